@@ -1,0 +1,7 @@
+export const FADE_MS = 125;
+export const TOAST_MS = 3500;
+export const LONG_TOAST_MS = 7000;
+
+export const MINUTE_MS = 60_000;
+export const DAY_MINUTES = 1440;
+export const DAY_MS = DAY_MINUTES * MINUTE_MS;

@@ -1,0 +1,16 @@
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+import type { LaunchOptions } from '@playwright/test';
+
+const NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'chrome.exe'];
+
+/** Launches the Chromium named by `CHROMIUM_PATH`, or else the one on the PATH. */
+export function chromiumOptions(): LaunchOptions {
+  const folders: string[] = (process.env.PATH ?? '').split(path.delimiter);
+  const executablePath =
+    process.env.CHROMIUM_PATH ??
+    NAMES.flatMap((name) => folders.map((folder) => path.join(folder, name))).find(existsSync);
+  if (!executablePath)
+    throw new Error('Chromium was not found. Put it on the PATH, or set CHROMIUM_PATH.');
+  return { executablePath, args: ['--disable-quic'] };
+}

@@ -1,0 +1,106 @@
+const expo = require('eslint-config-expo/flat');
+const { defineConfig } = require('eslint/config');
+
+/** What each folder of the product may import, besides itself. */
+const MAY_IMPORT = {
+  constants: [],
+  rules: ['constants'],
+  ports: ['constants', 'rules'],
+  device: ['constants', 'rules', 'ports'],
+  stores: ['constants', 'rules', 'ports'],
+  components: ['constants', 'rules', 'ports'],
+  app: ['constants', 'rules', 'ports', 'stores', 'components'],
+};
+const PRODUCT = Object.keys(MAY_IMPORT);
+const FOLDERS = [...PRODUCT, 'dev', 'test', 'bench'];
+
+const PHONE_ONLY =
+  '^(expo-(audio|crypto|document-picker|file-system|haptics|intent-launcher|linking|local-authentication|localization|notifications|print|screen-capture|sharing|task-manager)|@react-native-(async-storage|community)/.*)$';
+
+function forbiddenImports(folder) {
+  const others = FOLDERS.filter((other) => other !== folder && !MAY_IMPORT[folder].includes(other));
+  return [
+    {
+      regex: `^@/(${others.join('|')})/`,
+      message: 'Imports run one way: see docs/architecture.md.',
+    },
+    { regex: '^\\.\\./', message: 'Use @/ for other folders.' },
+    { regex: '^node:', message: 'A phone has no Node.' },
+    {
+      regex: '^(lucide-react-native|date-fns|chrono-node)$',
+      allowTypeImports: true,
+      message: 'Metro does not tree-shake: use a deep import.',
+    },
+    folder !== 'device' && { regex: PHONE_ONLY, message: 'Reach the phone through a port.' },
+    ['rules', 'constants'].includes(folder) && {
+      regex: '^(react|expo|zustand|@react-|@shopify)',
+      message: 'Rules are pure.',
+    },
+  ].filter(Boolean);
+}
+
+const NOT_ON_A_PHONE = [
+  { property: 'toSorted' },
+  { object: 'Object', property: 'groupBy' },
+  { object: 'Map', property: 'groupBy' },
+  { object: 'Array', property: 'fromAsync' },
+  { object: 'Uint8Array', property: 'fromBase64' },
+  ...['PluralRules', 'RelativeTimeFormat', 'Segmenter', 'ListFormat', 'supportedValuesOf'].map(
+    (property) => ({ object: 'Intl', property }),
+  ),
+].map((entry) => ({ ...entry, message: 'Hermes lacks it.' }));
+
+const PUSH = [
+  'getDevicePushTokenAsync',
+  'getExpoPushTokenAsync',
+  'setAutoServerRegistrationEnabledAsync',
+  'subscribeToTopicAsync',
+].map((property) => ({
+  property,
+  message: 'Daykeep uses no network.',
+}));
+
+module.exports = defineConfig([
+  { ignores: ['**/dist/', '**/.expo/', 'ios/', 'android/', 'test-results/'] },
+  expo,
+  {
+    settings: { 'import/resolver': { typescript: true }, 'import/ignore': ['node_modules'] },
+    rules: { 'import/no-cycle': ['error', { ignoreExternal: true }], 'import/namespace': 'off' },
+  },
+  { files: ['**/*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
+  ...PRODUCT.map((folder) => ({
+    files: [`${folder}/**/*.{ts,tsx}`],
+    rules: {
+      '@typescript-eslint/no-restricted-imports': ['error', { patterns: forbiddenImports(folder) }],
+      '@typescript-eslint/no-explicit-any': 'error',
+      '@typescript-eslint/explicit-module-boundary-types': 'error',
+      'no-restricted-globals': [
+        'error',
+        'fetch',
+        'XMLHttpRequest',
+        'WebSocket',
+        'crypto',
+        'Temporal',
+        'Buffer',
+        'window',
+        'document',
+      ],
+      'no-restricted-properties': [
+        'error',
+        ...NOT_ON_A_PHONE,
+        ...PUSH,
+        ...(folder === 'rules'
+          ? [{ object: 'Date', property: 'now', message: 'Rules take the time as an argument.' }]
+          : []),
+      ],
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            'CallExpression[callee.property.name=/^(map|filter|flatMap|forEach|reduce|some|every|find|take|drop|toArray)$/] > MemberExpression > CallExpression.object[callee.property.name=/^(keys|values|entries|matchAll)$/]:not([callee.object.name="Object"])',
+          message: 'Hermes lacks iterator helpers: spread into an array first.',
+        },
+      ],
+    },
+  })),
+]);
