@@ -1,0 +1,67 @@
+import type { SoundId } from '@/constants/sounds';
+import type { PlannerItem } from '@/rules/planner/schema';
+import type { ChangeContext, Records } from '@/rules/records/records';
+import type { Day } from '@/rules/time/days';
+import type { LocalTime } from '@/rules/time/localTime';
+import type { Moment } from '@/rules/time/moment';
+import type { Occurrence, OccurrenceState } from './schema';
+
+export type EntryKind = PlannerItem['type'] | 'reminder' | 'habit' | 'bill';
+
+/** One occurrence as it shows on one day. An item of several days has an entry on each. */
+export interface AgendaEntry {
+  occurrence: Occurrence;
+  kind: EntryKind;
+  title: string;
+  day: Day;
+  /** The whole occurrence in the phone's zone; it may begin before `day` and end after it. */
+  start: LocalTime;
+  end: LocalTime | null;
+  allDay: boolean;
+  repeats: boolean;
+  state: OccurrenceState;
+  /** When it was ticked or skipped, where that is known. */
+  recordedAt?: LocalTime;
+  color?: string;
+  amountMinor?: number;
+}
+
+/** A moment at which an occurrence wants an alert. */
+export interface AlertTime {
+  occurrence: Occurrence;
+  fireAt: number;
+}
+
+export interface AlertText {
+  title: string;
+  body: string;
+  /** The default sound and snooze length apply unless these are given. */
+  sound?: SoundId;
+  snoozeMinutes?: number;
+}
+
+export interface AlertWording {
+  /** When the alert rings, so that "today" and "tomorrow" are right then. */
+  at: Moment;
+  clock(clock: string): string;
+  money(minor: number): string;
+}
+
+/** What each kind of record contributes to the agenda and to the alerts. */
+export interface AgendaSource {
+  entriesBetween(records: Records, from: Day, to: Day, now: Moment): AgendaEntry[];
+  /** Leaves the records as they are when the record is gone or already in that state. */
+  setState(
+    records: Records,
+    occurrence: Occurrence,
+    state: OccurrenceState,
+    context: ChangeContext,
+  ): Records;
+  /** For each record, the alert times of its next `limit` open occurrences; past ones are ignored. */
+  alertTimes(records: Records, now: Moment, limit: number): AlertTime[][];
+  /** Null when the occurrence is done, paused or gone, and so must stay silent. */
+  alertText(records: Records, occurrence: Occurrence, wording: AlertWording): AlertText | null;
+}
+
+/** When all-day items and bills alert. */
+export const MORNING_ALERT = '09:00';

@@ -1,0 +1,34 @@
+import type { Records } from '@/rules/records/records';
+import type { Moment } from '@/rules/time/moment';
+import { type Occurrence, type OccurrenceMark, type OccurrenceState, slotKey } from './schema';
+
+export function markOf(
+  records: Records,
+  ownerId: string,
+  slot: string,
+): OccurrenceMark | undefined {
+  return records.occurrenceMarks.get(slotKey(slot, ownerId));
+}
+
+export function setMark(
+  records: Records,
+  { id, slot }: Occurrence,
+  state: OccurrenceState,
+  now: Moment,
+): Records {
+  if ((markOf(records, id, slot)?.state ?? 'open') === state) return records;
+  const occurrenceMarks =
+    state === 'open'
+      ? records.occurrenceMarks.remove([slotKey(slot, id)])
+      : records.occurrenceMarks.put([{ ownerId: id, slot, state, at: now.local }]);
+  return { ...records, occurrenceMarks };
+}
+
+/** Removes the marks and snoozes of a deleted record. */
+export function forgetOwner(records: Records, id: string): Records {
+  return {
+    ...records,
+    occurrenceMarks: records.occurrenceMarks.removeWhere((mark) => mark.ownerId === id),
+    snoozes: records.snoozes.removeWhere((snooze) => snooze.id === id),
+  };
+}

@@ -1,0 +1,39 @@
+import * as v from 'valibot';
+import { dayField, idField, localTimeField, timestampField } from '@/rules/records/fields';
+
+const slotField = v.union([localTimeField, dayField]);
+
+/** Names one occurrence of a record. */
+export const occurrenceSchema = v.object({
+  source: v.picklist(['item', 'reminder', 'habit', 'bill']),
+  id: idField,
+  /** A reminder's local time; the day of an item (in its own zone), a habit or a due bill. */
+  slot: slotField,
+});
+
+/** What the user recorded for one occurrence of a reminder or of a repeating item. */
+export const occurrenceMarkSchema = v.object({
+  ownerId: idField,
+  slot: slotField,
+  state: v.picklist(['done', 'skipped']),
+  at: localTimeField,
+});
+
+export const snoozeSchema = v.object({ ...occurrenceSchema.entries, fireAt: timestampField });
+
+/** An alert whose button has been acted on; a phone can deliver one press several times. */
+export const answeredAlertSchema = v.object({ id: idField, at: timestampField });
+
+export type Occurrence = v.InferOutput<typeof occurrenceSchema>;
+export type OccurrenceMark = v.InferOutput<typeof occurrenceMarkSchema>;
+export type OccurrenceState = OccurrenceMark['state'] | 'open';
+export type Snooze = v.InferOutput<typeof snoozeSchema>;
+
+export function occurrenceKey({ source, id, slot }: Occurrence): string {
+  return `${source}|${id}|${slot}`;
+}
+
+/** The key of a mark or a habit check. */
+export function slotKey(slot: string, ownerId: string): string {
+  return `${slot}|${ownerId}`;
+}

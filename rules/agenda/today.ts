@@ -1,0 +1,53 @@
+import { billsDueSoon } from '@/rules/bills/dueSoon';
+import { missedTasks, moveItemToDay } from '@/rules/planner/missed';
+import type { PlannerItem } from '@/rules/planner/schema';
+import { undatedTasks } from '@/rules/planner/undated';
+import type { Records } from '@/rules/records/records';
+import { missedReminders, moveReminderToToday } from '@/rules/reminders/missed';
+import { compareText } from '@/rules/time/days';
+import type { Moment } from '@/rules/time/moment';
+import { agendaOn } from './agenda';
+import type { AgendaEntry } from './entry';
+import { type Occurrence, occurrenceKey } from './schema';
+
+export interface TodayAgenda {
+  /** A row dealt with today stays, ticked, until the day ends. */
+  overdue: AgendaEntry[];
+  schedule: AgendaEntry[];
+  habits: AgendaEntry[];
+  bills: AgendaEntry[];
+  undated: PlannerItem[];
+}
+
+export function todayAgenda(records: Records, now: Moment): TodayAgenda {
+  const entries = agendaOn(records, now.today, now);
+  return {
+    overdue: [...missedReminders(records, now), ...missedTasks(records, now)].sort((a, b) =>
+      compareText(b.start, a.start),
+    ),
+    schedule: entries.filter(({ kind }) => kind !== 'habit' && kind !== 'bill'),
+    habits: entries.filter(({ kind }) => kind === 'habit'),
+    bills: billsDueSoon(records, now),
+    undated: undatedTasks(records, now.today),
+  };
+}
+
+/** Skipped entries count neither way. */
+export function progressOf(entries: AgendaEntry[]): { done: number; total: number } {
+  return {
+    done: entries.filter(({ state }) => state === 'done').length,
+    total: entries.filter(({ state }) => state !== 'skipped').length,
+  };
+}
+
+/** Repeats never move, so yesterday's tablets cannot land beside today's. */
+export function moveToToday(records: Records, occurrence: Occurrence, now: Moment): Records {
+  const { source, id } = occurrence;
+  const moved =
+    source === 'reminder'
+      ? moveReminderToToday(records, id, now)
+      : moveItemToDay(records, id, now.today, now);
+  return moved === records
+    ? records
+    : { ...moved, snoozes: moved.snoozes.remove([occurrenceKey(occurrence)]) };
+}

@@ -1,0 +1,50 @@
+export type DecimalMark = '.' | ',';
+
+/** A typed number as its digits, so that money never passes through a float. */
+export interface Decimal {
+  negative: boolean;
+  whole: string;
+  fraction: string;
+}
+
+// Groups of three, or India's groups of two before the last three.
+const GROUPED = /^[1-9]\d{0,2}(?:([.,' ])\d{3}(?:\1\d{3})*|(?:,\d{2})+,\d{3})$/;
+
+function decimalMarkIndex(digits: string, mark: DecimalMark): number {
+  const index = Math.max(digits.lastIndexOf('.'), digits.lastIndexOf(','));
+  const groupsOnly =
+    GROUPED.test(digits) && (digits[index] !== mark || digits.indexOf(mark) < index);
+  return groupsOnly ? -1 : index;
+}
+
+/** Reads either separator. Only `1,234` and `1.234` are ambiguous; `mark` settles them. */
+export function readDecimal(text: string, mark: DecimalMark): Decimal | null {
+  const plain = text.trim().replace(/\s/g, ' ').replace(/’/g, "'");
+  const [, sign, digits] = /^([-+−]?) ?([\d.,' ]+)$/.exec(plain) ?? [];
+  if (!digits || !/\d/.test(digits)) return null;
+  const index = decimalMarkIndex(digits, mark);
+  const whole = index < 0 ? digits : digits.slice(0, index);
+  const fraction = index < 0 ? '' : digits.slice(index + 1);
+  if (/\D/.test(fraction) || (/\D/.test(whole) && !GROUPED.test(whole))) return null;
+  if (index >= 0 && whole.includes(digits[index]!)) return null;
+  return {
+    negative: sign === '-' || sign === '−',
+    whole: whole.replace(/\D/g, '') || '0',
+    fraction,
+  };
+}
+
+/** Reads a measurement, such as a weight. Amounts of money use `readAmount`. */
+export function readNumber(text: string, mark: DecimalMark): number | null {
+  const decimal = readDecimal(text, mark);
+  return decimal && Number(`${decimal.negative ? '-' : ''}${decimal.whole}.${decimal.fraction}0`);
+}
+
+export function groupThousands(whole: number, mark: DecimalMark): string {
+  return String(whole).replace(/\B(?=(\d{3})+$)/g, mark === '.' ? ',' : '.');
+}
+
+/** Writes a measurement with at most `decimals` decimals. */
+export function formatNumber(value: number, mark: DecimalMark, decimals = 2): string {
+  return String(Number(value.toFixed(decimals))).replace('.', mark);
+}

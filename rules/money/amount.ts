@@ -1,0 +1,32 @@
+import { type DecimalMark, groupThousands, readDecimal } from '@/rules/decimals';
+import { twoDigits } from '@/rules/time/days';
+
+export const MAX_AMOUNT_MINOR = 10_000_000_00;
+
+export interface MoneyStyle {
+  currencySymbol: string;
+  decimalMark: DecimalMark;
+}
+
+export type AmountReading = { minor: number; error?: undefined } | { error: string };
+
+export function readAmount(text: string, mark: DecimalMark): AmountReading {
+  if (!text.trim()) return { error: 'Enter an amount.' };
+  const decimal = readDecimal(text, mark);
+  if (!decimal) return { error: `Enter a number, such as 12${mark}50.` };
+  if (decimal.fraction.length > 2) return { error: 'Use at most two decimals.' };
+  const minor = Number(decimal.whole + decimal.fraction.padEnd(2, '0'));
+  if (decimal.negative || minor === 0) return { error: 'The amount must be more than 0.' };
+  if (minor > MAX_AMOUNT_MINOR) {
+    return { error: `The amount can be at most ${groupThousands(MAX_AMOUNT_MINOR / 100, mark)}.` };
+  }
+  return { minor };
+}
+
+/** With an empty symbol, this is the text for an amount field. */
+export function formatAmount(minor: number, { currencySymbol, decimalMark }: MoneyStyle): string {
+  const size = Math.abs(minor);
+  const gap = /[a-zà-ÿłč]\.?$/i.test(currencySymbol) ? '\u00A0' : '';
+  const whole = groupThousands(Math.floor(size / 100), decimalMark);
+  return `${minor < 0 ? '-' : ''}${currencySymbol}${gap}${whole}${decimalMark}${twoDigits(size % 100)}`;
+}

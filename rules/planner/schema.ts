@@ -1,0 +1,56 @@
+import * as v from 'valibot';
+import { DAY_MINUTES } from '@/constants/durations';
+import {
+  dayField,
+  idField,
+  localTimeField,
+  snoozeField,
+  soundField,
+  timestampField,
+  titleField,
+  wholeNumber,
+} from '@/rules/records/fields';
+import { recurrenceSchema } from '@/rules/recurrence/schema';
+
+export const MAX_ALERT_LEAD_MINUTES = 28 * DAY_MINUTES;
+export const END_NOT_AFTER_START = 'The end must be after the start.';
+
+export const plannerItemSchema = v.pipe(
+  v.object({
+    id: idField,
+    type: v.picklist(['task', 'event', 'appointment']),
+    title: titleField,
+    notes: v.string(),
+    /** Null for a task with no date. An all-day item starts at 00:00. */
+    start: v.nullable(localTimeField),
+    /** An all-day item of several days ends at 23:59 on its last day. */
+    end: v.nullable(localTimeField),
+    allDay: v.boolean(),
+    recurrence: v.nullable(recurrenceSchema),
+    /** For a one-off. A repeating item's ticks are occurrence marks. */
+    done: v.boolean(),
+    reminderId: v.nullable(v.string()),
+    createdAt: timestampField,
+    updatedAt: timestampField,
+    doneAt: v.optional(localTimeField),
+    /** Minutes before the start; for an all-day item, before 09:00. */
+    alerts: v.optional(v.array(wholeNumber(0, MAX_ALERT_LEAD_MINUTES))),
+    sound: v.optional(soundField),
+    snoozeMinutes: v.optional(snoozeField),
+    /** When set, `start`, `end` and the rule are in this zone and not the phone's. */
+    zone: v.optional(v.string()),
+    /** Days on which the rule does not fall: deleted, or moved to an item of their own. */
+    exceptDays: v.optional(v.array(dayField)),
+    /** The repeating item that this one was split from. */
+    seriesId: v.optional(idField),
+  }),
+  v.forward(
+    v.check(
+      ({ start, end }) => end === null || (start !== null && end > start),
+      END_NOT_AFTER_START,
+    ),
+    ['end'],
+  ),
+);
+
+export type PlannerItem = v.InferOutput<typeof plannerItemSchema>;

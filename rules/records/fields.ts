@@ -1,0 +1,45 @@
+import * as v from 'valibot';
+import { DEFAULT_SOUND, SOUND_IDS } from '@/constants/sounds';
+import { isDay } from '@/rules/time/days';
+import { isClock, isLocalTime } from '@/rules/time/localTime';
+
+export const MAX_TITLE_LENGTH = 120;
+export const SNOOZE_CHOICES = [5, 10, 15, 30] as const;
+export type SnoozeMinutes = (typeof SNOOZE_CHOICES)[number];
+export const DEFAULT_SNOOZE: SnoozeMinutes = 10;
+
+export function wholeNumber(min: number, max: number): v.GenericSchema<number> {
+  const message = `Enter a whole number from ${min} to ${max}.`;
+  return v.pipe(
+    v.number(message),
+    v.integer(message),
+    v.minValue(min, message),
+    v.maxValue(max, message),
+  );
+}
+
+export function requiredText(noun: string, maxLength: number): v.GenericSchema<string> {
+  return v.pipe(
+    v.string(),
+    v.trim(),
+    v.nonEmpty(`Enter a ${noun}.`),
+    v.check(
+      // An emoji is two UTF-16 units, but one character to the user.
+      (text) => text.length <= maxLength || [...text].length <= maxLength,
+      `Keep the ${noun} to ${maxLength} characters or fewer.`,
+    ),
+  );
+}
+
+export const idField = v.pipe(v.string(), v.nonEmpty('The id is empty.'));
+export const titleField = requiredText('title', MAX_TITLE_LENGTH);
+export const dayField = v.pipe(v.string(), v.check(isDay, 'This is not a date.'));
+export const clockField = v.pipe(v.string(), v.check(isClock, 'This is not a time.'));
+export const localTimeField = v.pipe(
+  v.string(),
+  v.check(isLocalTime, 'This is not a date and time.'),
+);
+/** An instant in UTC, as `toISOString` writes it. */
+export const timestampField = v.pipe(v.string(), v.isoTimestamp('This is not a date and time.'));
+export const soundField = v.fallback(v.picklist(SOUND_IDS), DEFAULT_SOUND);
+export const snoozeField = v.picklist(SNOOZE_CHOICES);

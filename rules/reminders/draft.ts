@@ -1,0 +1,69 @@
+import * as v from 'valibot';
+import type { SoundId } from '@/constants/sounds';
+import {
+  clockField,
+  dayField,
+  DEFAULT_SNOOZE,
+  snoozeField,
+  soundField,
+  titleField,
+} from '@/rules/records/fields';
+import { everFalls, NEVER_FALLS } from '@/rules/recurrence/draft';
+import { recurrenceSchema } from '@/rules/recurrence/schema';
+import { clockOf, dayOf, type LocalTime } from '@/rules/time/localTime';
+import type { Reminder } from './schema';
+import { timesOf } from './slots';
+
+export const MAX_TIMES_A_DAY = 24;
+
+export const reminderDraftSchema = v.pipe(
+  v.object({
+    title: titleField,
+    note: v.pipe(v.string(), v.trim()),
+    day: dayField,
+    times: v.pipe(
+      v.array(clockField),
+      v.transform((times) => [...new Set(times)].sort()),
+      v.nonEmpty('Choose a time.'),
+      v.maxLength(MAX_TIMES_A_DAY, `Choose at most ${MAX_TIMES_A_DAY} times a day.`),
+    ),
+    recurrence: v.nullable(recurrenceSchema),
+    sound: soundField,
+    snoozeMinutes: snoozeField,
+    repeatUntilDone: v.boolean(),
+  }),
+  v.forward(
+    v.check(({ recurrence, day }) => everFalls(recurrence, day), NEVER_FALLS),
+    ['recurrence'],
+  ),
+);
+
+/** A reminder as its forms hold it. */
+export type ReminderDraft = v.InferOutput<typeof reminderDraftSchema>;
+
+export function blankReminderDraft(at: LocalTime, sound: SoundId): ReminderDraft {
+  return {
+    title: '',
+    note: '',
+    day: dayOf(at),
+    times: [clockOf(at)],
+    recurrence: null,
+    sound,
+    snoozeMinutes: DEFAULT_SNOOZE,
+    repeatUntilDone: false,
+  };
+}
+
+export function toReminderDraft(reminder: Reminder): ReminderDraft {
+  const { title, note, at, recurrence, sound, snoozeMinutes, repeatUntilDone = false } = reminder;
+  return {
+    title,
+    note,
+    day: dayOf(at),
+    times: timesOf(reminder),
+    recurrence,
+    sound,
+    snoozeMinutes,
+    repeatUntilDone,
+  };
+}

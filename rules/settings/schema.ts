@@ -1,0 +1,26 @@
+import * as v from 'valibot';
+import { PALETTE_IDS } from '@/constants/palettes';
+import { dayField, soundField, timestampField } from '@/rules/records/fields';
+
+export const SCHEMA_VERSION = 1;
+
+export const settingsSchema = v.object({
+  currencySymbol: v.string(),
+  weekStart: v.picklist([0, 1]),
+  defaultSound: soundField,
+  schemaVersion: v.literal(SCHEMA_VERSION),
+  palette: v.optional(v.picklist(PALETTE_IDS)),
+  /** Absent follows the phone, as does `clock24`. */
+  scheme: v.optional(v.picklist(['light', 'dark'])),
+  clock24: v.optional(v.boolean()),
+  appLock: v.optional(v.boolean()),
+  hideAlertTitles: v.optional(v.boolean()),
+  /** The zone in which the pending alerts were scheduled. */
+  lastZone: v.optional(v.string()),
+  lastBackupAt: v.optional(timestampField),
+  /** The day of the oldest change that no backup holds. */
+  unbackedSince: v.optional(dayField),
+  backupNudgeDismissedOn: v.optional(dayField),
+});
+
+export type Settings = v.InferOutput<typeof settingsSchema>;

@@ -1,0 +1,147 @@
+/** A calendar day, `YYYY-MM-DD`. It belongs to no zone, and sorts as text. */
+export type Day = string;
+/** `YYYY-MM`. */
+export type Month = string;
+
+export const FIRST_DAY: Day = '1000-01-01';
+export const LAST_DAY: Day = '9998-12-31';
+
+const TWO_DIGITS = Array.from({ length: 60 }, (_, value) => String(value).padStart(2, '0'));
+const MONTH_LENGTHS = [31, 28, 31, 30, 31, 30, 31, 31, 30, 31, 30, 31];
+const DAYS_BEFORE_MONTH = [0, 31, 59, 90, 120, 151, 181, 212, 243, 273, 304, 334];
+const DAYS_FROM_YEAR_1_TO_1970 = 719_162;
+const AVERAGE_MONTH_DAYS = 30.436875;
+
+export function twoDigits(value: number): string {
+  return TWO_DIGITS[value] ?? String(value);
+}
+
+function isLeapYear(year: number): boolean {
+  return year % 4 === 0 && (year % 100 !== 0 || year % 400 === 0);
+}
+
+/** A month number is `year * 12 + month - 1`, so months add and subtract as integers. */
+export function toMonthNumber(dayOrMonth: Day | Month): number {
+  return +dayOrMonth.slice(0, 4) * 12 + +dayOrMonth.slice(5, 7) - 1;
+}
+
+export function fromMonthNumber(monthNumber: number): Month {
+  return `${Math.floor(monthNumber / 12)}-${TWO_DIGITS[(monthNumber % 12) + 1]}`;
+}
+
+export function monthLength(monthNumber: number): number {
+  const month = monthNumber % 12;
+  return month === 1 && isLeapYear((monthNumber - 1) / 12) ? 29 : MONTH_LENGTHS[month]!;
+}
+
+/** The day number of a month's first day. */
+export function monthStart(monthNumber: number): number {
+  const month = monthNumber % 12;
+  const past = (monthNumber - month) / 12 - 1;
+  const leapDays = (past >> 2) - ((past / 100) | 0) + ((past / 400) | 0);
+  const leapDay = month > 1 && isLeapYear(past + 1) ? 1 : 0;
+  return past * 365 + leapDays + DAYS_BEFORE_MONTH[month]! + leapDay - DAYS_FROM_YEAR_1_TO_1970;
+}
+
+/** The month number that holds a day number. */
+export function monthAt(dayNumber: number): number {
+  const guess = 1970 * 12 + Math.floor(dayNumber / AVERAGE_MONTH_DAYS);
+  const start = monthStart(guess);
+  if (dayNumber < start) return guess - 1;
+  return dayNumber >= start + monthLength(guess) ? guess + 1 : guess;
+}
+
+/** Days since 1 January 1970. Also reads the day of a local time. */
+export function toDayNumber(day: Day): number {
+  return monthStart(toMonthNumber(day)) + +day.slice(8, 10) - 1;
+}
+
+export function fromDayNumber(dayNumber: number): Day {
+  const month = monthAt(dayNumber);
+  return `${fromMonthNumber(month)}-${TWO_DIGITS[dayNumber - monthStart(month) + 1]}`;
+}
+
+export function makeDay(year: number, month: number, date: number): Day {
+  return `${year}-${twoDigits(month)}-${twoDigits(date)}`;
+}
+
+export function isDay(text: string): boolean {
+  return (
+    /^[1-9]\d{3}-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])$/.test(text) &&
+    dateOf(text) <= monthLength(toMonthNumber(text))
+  );
+}
+
+export function addDays(day: Day, days: number): Day {
+  return fromDayNumber(toDayNumber(day) + days);
+}
+
+export function daysBetween(from: Day, to: Day): number {
+  return toDayNumber(to) - toDayNumber(from);
+}
+
+/** Every day of an inclusive range. */
+export function eachDay(from: Day, to: Day): Day[] {
+  const first = toDayNumber(from);
+  return Array.from({ length: toDayNumber(to) - first + 1 }, (_, i) => fromDayNumber(first + i));
+}
+
+/** 0 is Sunday. */
+export function weekdayAt(dayNumber: number): number {
+  return ((dayNumber % 7) + 11) % 7;
+}
+
+export function weekdayOf(day: Day): number {
+  return weekdayAt(toDayNumber(day));
+}
+
+/** The day number on which the week of `dayNumber` begins. */
+export function weekStartAt(dayNumber: number, weekStart: number): number {
+  return dayNumber - ((weekdayAt(dayNumber) - weekStart + 7) % 7);
+}
+
+export function startOfWeek(day: Day, weekStart: number): Day {
+  return fromDayNumber(weekStartAt(toDayNumber(day), weekStart));
+}
+
+export function weekdaysFrom(weekStart: number): number[] {
+  return Array.from({ length: 7 }, (_, i) => (weekStart + i) % 7);
+}
+
+export function dateOf(day: Day): number {
+  return +day.slice(8, 10);
+}
+
+export function monthOf(day: Day): Month {
+  return day.slice(0, 7);
+}
+
+export function addMonths(month: Month, months: number): Month {
+  return fromMonthNumber(toMonthNumber(month) + months);
+}
+
+/** The given date of a month, or its last day when the month is shorter. */
+export function dayInMonth(month: Month, date: number): Day {
+  return `${month}-${twoDigits(Math.min(date, monthLength(toMonthNumber(month))))}`;
+}
+
+/** Orders days, local times and instants, which all sort as text. */
+export function compareText(a: string, b: string): number {
+  return a < b ? -1 : a > b ? 1 : 0;
+}
+
+export function earlier(a: string, b: string): string {
+  return a < b ? a : b;
+}
+
+export function later(a: string, b: string): string {
+  return a > b ? a : b;
+}
+
+/** Every month that an inclusive range of days touches. */
+export function eachMonth(from: Day, to: Day): Month[] {
+  const first = toMonthNumber(from);
+  return Array.from({ length: toMonthNumber(to) - first + 1 }, (_, i) =>
+    fromMonthNumber(first + i),
+  );
+}

@@ -1,0 +1,60 @@
+import { DAY_MINUTES } from '@/constants/durations';
+import { type Day, fromDayNumber, isDay, toDayNumber, twoDigits } from './days';
+
+/** A time of day, `HH:mm`. */
+export type Clock = string;
+/** What a wall clock and calendar show, `YYYY-MM-DDTHH:mm`, in whatever zone the phone is in. */
+export type LocalTime = string;
+
+export const START_OF_DAY: Clock = '00:00';
+export const END_OF_DAY: Clock = '23:59';
+
+export function atClock(day: Day, clock: Clock): LocalTime {
+  return `${day}T${clock}`;
+}
+
+export function dayOf(time: LocalTime): Day {
+  return time.slice(0, 10);
+}
+
+export function clockOf(time: LocalTime): Clock {
+  return time.slice(11, 16);
+}
+
+export function isClock(text: string): boolean {
+  return /^([01]\d|2[0-3]):[0-5]\d$/.test(text);
+}
+
+export function isLocalTime(text: string): boolean {
+  return text[10] === 'T' && isDay(dayOf(text)) && isClock(text.slice(11));
+}
+
+export function clockToMinutes(clock: Clock): number {
+  return +clock.slice(0, 2) * 60 + +clock.slice(3, 5);
+}
+
+export function minutesToClock(minutes: number): Clock {
+  return `${twoDigits(Math.floor(minutes / 60))}:${twoDigits(minutes % 60)}`;
+}
+
+/** Wall-clock minutes since 1970, as if clocks never changed. */
+export function toMinuteNumber(time: LocalTime): number {
+  return toDayNumber(time) * DAY_MINUTES + clockToMinutes(clockOf(time));
+}
+
+export function fromMinuteNumber(minutes: number): LocalTime {
+  const day = Math.floor(minutes / DAY_MINUTES);
+  return atClock(fromDayNumber(day), minutesToClock(minutes - day * DAY_MINUTES));
+}
+
+export function addMinutes(time: LocalTime, minutes: number): LocalTime {
+  return fromMinuteNumber(toMinuteNumber(time) + minutes);
+}
+
+export function minutesBetween(from: LocalTime, to: LocalTime): number {
+  return toMinuteNumber(to) - toMinuteNumber(from);
+}
+
+export function nextFullHour(time: LocalTime): LocalTime {
+  return fromMinuteNumber((Math.floor(toMinuteNumber(time) / 60) + 1) * 60);
+}

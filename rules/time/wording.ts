@@ -1,0 +1,70 @@
+import { format } from 'date-fns/format';
+import { dateOf, type Day, daysBetween, type Month } from './days';
+import type { Clock } from './localTime';
+
+export const WEEKDAY_NAMES = [
+  'Sunday',
+  'Monday',
+  'Tuesday',
+  'Wednesday',
+  'Thursday',
+  'Friday',
+  'Saturday',
+];
+
+const DAY_PATTERNS = {
+  /** 8 Jan */
+  short: 'd MMM',
+  /** Fri 8 Jan */
+  medium: 'EEE d MMM',
+  /** Friday 8 January */
+  long: 'EEEE d MMMM',
+} as const;
+
+export type DayStyle = keyof typeof DAY_PATTERNS;
+
+export function weekdayName(weekday: number, letters?: 1 | 3): string {
+  return WEEKDAY_NAMES[weekday]!.slice(0, letters);
+}
+
+/** Writes a day with a date-fns pattern. */
+export function formatDayAs(day: Day, pattern: string): string {
+  return format(new Date(+day.slice(0, 4), +day.slice(5, 7) - 1, dateOf(day), 12), pattern);
+}
+
+/** The year is left out when it is that of `today`. */
+export function formatDay(day: Day, style: DayStyle, today?: Day): string {
+  const thisYear = today?.slice(0, 4) === day.slice(0, 4);
+  return formatDayAs(day, thisYear ? DAY_PATTERNS[style] : `${DAY_PATTERNS[style]} yyyy`);
+}
+
+/** "Today", "Tomorrow", "Yesterday", or the date. */
+export function formatNearDay(day: Day, today: Day, style: DayStyle = 'medium'): string {
+  return (
+    ['Yesterday', 'Today', 'Tomorrow'][daysBetween(today, day) + 1] ?? formatDay(day, style, today)
+  );
+}
+
+/** "today", "tomorrow", "in 3 days", "5 days ago". */
+export function formatDayDistance(day: Day, today: Day): string {
+  const days = daysBetween(today, day);
+  if (Math.abs(days) <= 1) return formatNearDay(day, today).toLowerCase();
+  return days > 0 ? `in ${days} days` : `${-days} days ago`;
+}
+
+export function formatMonth(month: Month): string {
+  return formatDayAs(`${month}-01`, 'MMMM yyyy');
+}
+
+export function formatClock(clock: Clock, clock24: boolean): string {
+  if (clock24) return clock;
+  const hour = +clock.slice(0, 2);
+  return `${hour % 12 || 12}${clock.slice(2)} ${hour < 12 ? 'am' : 'pm'}`;
+}
+
+/** "40 min", "2 h", "1 h 30 min". */
+export function formatMinutes(minutes: number): string {
+  const hours = Math.floor(minutes / 60);
+  if (hours === 0) return `${minutes} min`;
+  return minutes % 60 === 0 ? `${hours} h` : `${hours} h ${minutes % 60} min`;
+}
