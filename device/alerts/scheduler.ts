@@ -1,0 +1,122 @@
+import * as Notifications from 'expo-notifications';
+import { Platform } from 'react-native';
+import { SOUND_IDS, SOUND_NAMES, type SoundId } from '@/constants/sounds';
+import type { AlertPermission, NotificationScheduler } from '@/ports/notificationScheduler';
+import { listenForAnswers } from './answers';
+import { type AlertPayload, payloadOf } from './payload';
+
+const CATEGORY = 'reminder';
+/** Both systems drop an alert whose time passes while it is being scheduled. */
+const MIN_LEAD_MS = 2000;
+
+/** A channel's sound can never change, so a changed sound file needs a new version here. */
+function channelOf(sound: SoundId): string {
+  return `${sound}_v1`;
+}
+
+async function prepare(): Promise<void> {
+  // iOS runs no JavaScript for a button unless the button opens the app.
+  const options = { opensAppToForeground: Platform.OS === 'ios' };
+  await Notifications.setNotificationCategoryAsync(CATEGORY, [
+    { identifier: 'done', buttonTitle: 'Done', options },
+    { identifier: 'snooze', buttonTitle: 'Snooze', options },
+  ]);
+  if (Platform.OS !== 'android') return;
+  for (const sound of SOUND_IDS) {
+    await Notifications.setNotificationChannelAsync(channelOf(sound), {
+      name: `Alerts with the ${SOUND_NAMES[sound]} sound`,
+      importance: Notifications.AndroidImportance.HIGH,
+      sound: `${sound}.wav`,
+      enableVibrate: true,
+    });
+  }
+}
+
+export function createScheduler(): NotificationScheduler {
+  let prepared: Promise<void> | undefined;
+  let permission: AlertPermission | undefined;
+
+  Notifications.setNotificationHandler({
+    handleNotification: async () => ({
+      shouldShowBanner: true,
+      shouldShowList: true,
+      shouldPlaySound: true,
+      shouldSetBadge: false,
+    }),
+  });
+
+  function ensurePrepared(): Promise<void> {
+    return (prepared ??= prepare().catch((error: unknown) => {
+      prepared = undefined;
+      throw error;
+    }));
+  }
+
+  // Android reports "denied" before it has ever asked, so the status itself says nothing.
+  function remember({
+    granted,
+    canAskAgain,
+  }: Notifications.NotificationPermissionsStatus): AlertPermission {
+    return (permission = granted ? 'granted' : canAskAgain ? 'undetermined' : 'denied');
+  }
+
+  async function getPermission(): Promise<AlertPermission> {
+    return remember(await Notifications.getPermissionsAsync());
+  }
+
+  return {
+    capacity: Platform.OS === 'ios' ? 60 : 200,
+    getPermission,
+    onAction: listenForAnswers,
+    cancel: (id) => Notifications.cancelScheduledNotificationAsync(id),
+    cancelAll: () => Notifications.cancelAllScheduledNotificationsAsync(),
+
+    async requestPermission() {
+      // Android shows its prompt only once a channel exists.
+      await ensurePrepared();
+      return remember(
+        await Notifications.requestPermissionsAsync({
+          ios: { allowAlert: true, allowSound: true },
+        }),
+      );
+    },
+
+    async schedule(id, title, body, fireAt, sound, actions) {
+      if ((permission ?? (await getPermission())) !== 'granted') return null;
+      await ensurePrepared();
+      const data: AlertPayload = actions ? { fireAt, occurrence: actions } : { fireAt };
+      return Notifications.scheduleNotificationAsync({
+        identifier: id,
+        content: {
+          title,
+          body,
+          data,
+          sound: `${sound}.wav`,
+          interruptionLevel: 'timeSensitive',
+          ...(actions && { categoryIdentifier: CATEGORY }),
+        },
+        trigger: {
+          type: Notifications.SchedulableTriggerInputTypes.DATE,
+          date: Math.max(fireAt, Date.now() + MIN_LEAD_MS),
+          channelId: channelOf(sound),
+        },
+      });
+    },
+
+    async listPending() {
+      const requests = await Notifications.getAllScheduledNotificationsAsync();
+      return requests.map(({ identifier, content }) => ({
+        id: identifier,
+        fireAt: payloadOf(content).fireAt,
+      }));
+    },
+
+    async dismissShown(isSettled) {
+      for (const { request } of await Notifications.getPresentedNotificationsAsync()) {
+        const { occurrence } = payloadOf(request.content);
+        if (occurrence && isSettled(occurrence))
+          await Notifications.dismissNotificationAsync(request.identifier);
+      }
+    },
+  };
+}

@@ -1,0 +1,39 @@
+import { randomUUID } from 'expo-crypto';
+import { ImpactFeedbackStyle, impactAsync } from 'expo-haptics';
+import { openSettings } from 'expo-linking';
+import { getCalendars, getLocales } from 'expo-localization';
+import { useWindowDimensions } from 'react-native';
+import type { System } from '@/ports/system';
+
+const SUNDAY = 1;
+
+let lastZone: string | undefined;
+
+/** Hermes keeps the old zone's offsets, which the date picker uses, until its cache overflows. */
+function flushDateCache(): void {
+  for (let year = 1990; year < 2030; year++) new Date(Date.UTC(year, 0, 1)).getHours();
+}
+
+export const system: System = {
+  readRegion() {
+    const [calendar] = getCalendars();
+    const [locale] = getLocales();
+    const zone = calendar.timeZone ?? new Intl.DateTimeFormat().resolvedOptions().timeZone;
+    if (lastZone !== undefined && zone !== lastZone) flushDateCache();
+    lastZone = zone;
+    return {
+      zone,
+      clock24: calendar.uses24hourClock ?? true,
+      weekStart: calendar.firstWeekday === SUNDAY ? 0 : 1,
+      decimalMark: locale.decimalSeparator === ',' ? ',' : '.',
+      currencySymbol: locale.currencySymbol ?? '$',
+    };
+  },
+  useTextScale: () => useWindowDimensions().fontScale,
+  openSettings,
+  newId: () => randomUUID(),
+  tap() {
+    // A phone without a vibration motor rejects, and the tick counts all the same.
+    impactAsync(ImpactFeedbackStyle.Light).catch(() => undefined);
+  },
+};

@@ -1,0 +1,20 @@
+import type { FilePath } from './files';
+
+export interface PickedFile {
+  /** A copy under `cache/picked`, which the caller moves or removes. */
+  path: FilePath;
+  name: string;
+  mimeType: string;
+  /** Measured, since pickers can report none. */
+  sizeBytes: number;
+}
+
+/** How files enter and leave the app. */
+export interface FileExchange {
+  /** Null when the user cancels. */
+  pick(): Promise<PickedFile | null>;
+  /** Shares under the path's last name. Also resolves when the user cancels. */
+  share(path: FilePath, mimeType: string): Promise<void>;
+  /** Shows a file in whichever app the system has for it. */
+  open(path: FilePath, mimeType: string): Promise<void>;
+}

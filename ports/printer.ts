@@ -1,0 +1,3 @@
+export interface Printer {
+  print(html: string): Promise<void>;
+}

@@ -1,0 +1,20 @@
+import { create } from 'zustand';
+import type { AlertPermission } from '@/ports/notificationScheduler';
+
+interface AlertStatus {
+  /** Null until the phone has been asked. */
+  permission: AlertPermission | null;
+  /** How many alerts are pending, or would be with permission. */
+  wanted: number;
+  /** When the scheduled alerts run out; null when they cover everything. */
+  scheduledUntil: number | null;
+  /** The phone turned alerts down although it has permission. */
+  refused: boolean;
+}
+
+export const useAlertStatus = create<AlertStatus>(() => ({
+  permission: null,
+  wanted: 0,
+  scheduledUntil: null,
+  refused: false,
+}));

@@ -1,0 +1,13 @@
+import type { Wording } from '@/rules/alerts/plan';
+import { formatAmount } from '@/rules/money/amount';
+import type { Records } from '@/rules/records/records';
+import { formatClock } from '@/rules/time/wording';
+import { currentRegion } from '@/stores/clock';
+
+export function alertWording({ settings }: Records): Wording {
+  const { clock24, decimalMark } = currentRegion();
+  return {
+    clock: (clock) => formatClock(clock, settings.clock24 ?? clock24),
+    money: (minor) => formatAmount(minor, { currencySymbol: settings.currencySymbol, decimalMark }),
+  };
+}

@@ -1,0 +1,64 @@
+import { create } from 'zustand';
+import { shallow } from 'zustand/shallow';
+import { MINUTE_MS } from '@/constants/durations';
+import type { Region } from '@/ports/system';
+import type { Day } from '@/rules/time/days';
+import { type Moment, momentAt } from '@/rules/time/moment';
+import { ports } from './ports';
+
+interface ClockState {
+  /** Moves on each minute. */
+  now: Moment;
+  /** Moves on only with the day or the zone, for work that minutes do not affect. */
+  day: Moment;
+  region: Region;
+}
+
+const EPOCH: Moment = { instant: 0, zone: 'UTC', local: '1970-01-01T00:00', today: '1970-01-01' };
+
+export const useClock = create<ClockState>(() => ({
+  now: EPOCH,
+  day: EPOCH,
+  region: { zone: 'UTC', clock24: true, decimalMark: '.', currencySymbol: '$', weekStart: 1 },
+}));
+
+export function useNow(): Moment {
+  return useClock((state) => state.now);
+}
+
+export function useDayMoment(): Moment {
+  return useClock((state) => state.day);
+}
+
+export function useToday(): Day {
+  return useClock((state) => state.day.today);
+}
+
+export function currentRegion(): Region {
+  return useClock.getState().region;
+}
+
+export function currentMoment(): Moment {
+  return momentAt(Date.now(), currentRegion().zone);
+}
+
+export function refreshClock(): void {
+  const region = ports().system.readRegion();
+  const now = momentAt(Date.now(), region.zone);
+  useClock.setState((state) => ({
+    now,
+    day: state.day.today === now.today && state.day.zone === now.zone ? state.day : now,
+    region: shallow(state.region, region) ? state.region : region,
+  }));
+}
+
+/** Keeps the clock moving until the returned function is called. */
+export function runClock(): () => void {
+  let timer: ReturnType<typeof setTimeout>;
+  function tick(): void {
+    refreshClock();
+    timer = setTimeout(tick, MINUTE_MS - (Date.now() % MINUTE_MS));
+  }
+  tick();
+  return () => clearTimeout(timer);
+}

@@ -1,0 +1,82 @@
+import type { Ports } from '@/ports/ports';
+import type { AlertAnswer } from '@/rules/alerts/answer';
+import type { Records } from '@/rules/records/records';
+import { applyAlertAnswer } from './agenda';
+import { beginAlertSession, syncAlerts } from './alerts/sync';
+import { keepDailySnapshot, vetEmptyStorage } from './backup/upkeep';
+import { payAutomaticBills } from './bills/payAutomaticBills';
+import { refreshClock } from './clock';
+import { sweepLeftovers } from './files/sweep';
+import { connectPorts, ports } from './ports';
+import { loadRecords, useRecordsStore } from './records';
+import { useTappedAlert } from './viewState/tappedAlert';
+
+const ALERT_INPUTS: (keyof Records)[] = [
+  'reminders',
+  'plannerItems',
+  'habits',
+  'habitChecks',
+  'bills',
+  'occurrenceMarks',
+  'snoozes',
+  'settings',
+];
+
+let loading: Promise<void> | undefined;
+
+/** Called once by the entry point, before anything is drawn. */
+export function beginSession(given: Ports): void {
+  connectPorts(given);
+  refreshClock();
+  beginAlertSession();
+  useRecordsStore.setState(useRecordsStore.getInitialState());
+  loading = undefined;
+}
+
+/** Loads the records once, and again for as long as they are unreadable. */
+async function ensureLoaded(): Promise<boolean> {
+  if (useRecordsStore.getState().status !== 'ready') {
+    await (loading ??= loadRecords(vetEmptyStorage));
+    loading = undefined;
+  }
+  return useRecordsStore.getState().status === 'ready';
+}
+
+/** Brings the app up to date: at launch, on each return to the foreground, and at midnight. */
+export async function catchUp(): Promise<void> {
+  refreshClock();
+  if (!(await ensureLoaded())) return;
+  await payAutomaticBills();
+  await syncAlerts();
+  await keepDailySnapshot();
+}
+
+/** Resolves once the press is saved and the alerts follow, since Android may then end the process. */
+export async function handleAlertAnswer(answer: AlertAnswer): Promise<void> {
+  refreshClock();
+  if (answer.action === 'open') return useTappedAlert.setState({ occurrence: answer.occurrence });
+  await ensureLoaded();
+  if (!(await applyAlertAnswer(answer))) throw new Error('The answer to an alert was not saved.');
+  await syncAlerts();
+}
+
+/** Starts what runs while the app is on screen. `ready` resolves when the launch's work is done. */
+export function openSession(): { ready: Promise<void>; close(): void } {
+  const stopListening = ports().scheduler.onAction(handleAlertAnswer);
+  const stopWatching = useRecordsStore.subscribe(({ records }, previous) => {
+    if (
+      previous.status !== 'loading' &&
+      ALERT_INPUTS.some((name) => records[name] !== previous.records[name])
+    ) {
+      void syncAlerts({ ask: true });
+    }
+  });
+  return {
+    // Leftovers that cannot be swept now are tried again at the next launch.
+    ready: Promise.all([catchUp(), sweepLeftovers().catch(() => undefined)]).then(() => undefined),
+    close() {
+      stopListening();
+      stopWatching();
+    },
+  };
+}
