@@ -1,0 +1,87 @@
+import type { ReactNode } from 'react';
+import { type Glyph, Icon } from '@/components/icons/Icon';
+import {
+  BORDER,
+  CONTROL_HEIGHT,
+  DOCK_BUTTON_WIDTH,
+  RADIUS,
+  SPACE,
+  TOUCH_TARGET,
+} from '@/constants/sizes';
+import { Tappable } from './Tappable';
+import { Text, type Tone } from './Text';
+import { themedStyles, tint } from './theme';
+
+type Variant = 'solid' | 'bracket' | 'danger';
+
+const TONES: Record<Variant, Tone> = { solid: 'page', bracket: 'text', danger: 'bad' };
+
+export interface ButtonProps {
+  label: string;
+  /** A fuller name for a screen reader, such as "Move Return library books". */
+  spokenLabel?: string;
+  onPress(): void;
+  /** Solid is for a screen's one main action. */
+  variant?: Variant;
+  icon?: Glyph;
+  iconOnly?: boolean;
+  /** For headers and rows; the full size is for docks and sheets. */
+  small?: boolean;
+  /** Takes a share of the free width in its row. */
+  grow?: boolean;
+  disabled?: boolean;
+}
+
+export function Button({
+  label,
+  spokenLabel,
+  onPress,
+  variant = 'bracket',
+  icon,
+  iconOnly,
+  small,
+  grow,
+  disabled,
+}: ButtonProps): ReactNode {
+  const styles = useStyles();
+  const tone = TONES[variant];
+  return (
+    <Tappable
+      label={spokenLabel ?? label}
+      onPress={() => onPress()}
+      disabled={disabled}
+      style={[styles.button, styles[variant], small && styles.small, grow && styles.grow]}
+    >
+      {icon && <Icon glyph={icon} tone={tone} size={iconOnly && !small ? 22 : 18} />}
+      {!iconOnly && (
+        <Text size={small ? 'label' : 'body'} tone={tone} centered style={styles.label}>
+          {label}
+        </Text>
+      )}
+    </Tappable>
+  );
+}
+
+const useStyles = themedStyles((theme) => ({
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACE.small,
+    minHeight: CONTROL_HEIGHT,
+    minWidth: DOCK_BUTTON_WIDTH,
+    maxWidth: '100%',
+    paddingHorizontal: SPACE.medium,
+    paddingVertical: SPACE.tight,
+    borderRadius: RADIUS,
+    borderLeftWidth: BORDER,
+    borderRightWidth: BORDER,
+    overflow: 'hidden',
+  },
+  solid: { backgroundColor: theme.ink, borderColor: theme.ink },
+  bracket: { backgroundColor: theme.surface, borderColor: theme.ink },
+  danger: { backgroundColor: tint(theme.bad, 0.08), borderColor: theme.bad },
+  small: { minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET, paddingHorizontal: SPACE.page },
+  grow: { flexGrow: 1 },
+  label: { flexShrink: 1 },
+}));

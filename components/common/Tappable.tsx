@@ -1,0 +1,39 @@
+import type { ReactNode } from 'react';
+import {
+  Pressable,
+  type PressableProps,
+  type StyleProp,
+  StyleSheet,
+  type ViewStyle,
+} from 'react-native';
+import { useTheme } from './theme';
+
+export interface TappableProps extends Omit<PressableProps, 'style' | 'children'> {
+  /** What a screen reader calls it. */
+  label: string;
+  style?: StyleProp<ViewStyle>;
+  children?: ReactNode;
+}
+
+/** The base of every control: it has a role and a name, and shows that it was pressed. */
+export function Tappable({
+  label,
+  role = 'button',
+  style,
+  disabled,
+  ...props
+}: TappableProps): ReactNode {
+  const theme = useTheme();
+  return (
+    <Pressable
+      role={role}
+      aria-label={label}
+      disabled={disabled}
+      android_ripple={{ color: theme.rule, foreground: true }}
+      style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ pressed: { opacity: 0.65 }, disabled: { opacity: 0.4 } });

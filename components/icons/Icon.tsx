@@ -1,0 +1,25 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import type { Tone } from '@/components/common/Text';
+import { useTheme } from '@/components/common/theme';
+
+/** One deep import from `lucide-react-native/icons/`. */
+export type Glyph = LucideIcon;
+
+interface IconProps {
+  glyph: Glyph;
+  size?: number;
+  tone?: Tone;
+  /** For a record's own colour; overrides `tone`. */
+  color?: string;
+}
+
+export function Icon({ glyph: Drawing, size = 20, tone = 'text', color }: IconProps): ReactNode {
+  const theme = useTheme();
+  return (
+    <View aria-hidden>
+      <Drawing size={size} color={color ?? theme[tone]} strokeWidth={1.5} />
+    </View>
+  );
+}

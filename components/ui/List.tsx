@@ -1,0 +1,29 @@
+import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SPACE } from '@/constants/sizes';
+
+// Otherwise a row added at the top lands out of sight.
+const FOLLOW_THE_TOP = { disabled: true };
+
+function Gap(): ReactNode {
+  return <View style={styles.gap} />;
+}
+
+/** For any list that grows with the records: it draws only the rows in view. */
+export function List<Item>(props: FlashListProps<Item>): ReactNode {
+  return (
+    <FlashList
+      ItemSeparatorComponent={Gap}
+      keyboardShouldPersistTaps="handled"
+      maintainVisibleContentPosition={FOLLOW_THE_TOP}
+      contentContainerStyle={styles.content}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  gap: { height: SPACE.tight },
+  content: { paddingBottom: SPACE.small },
+});

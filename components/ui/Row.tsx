@@ -1,0 +1,124 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Badge } from '@/components/common/Badge';
+import { Tappable } from '@/components/common/Tappable';
+import { Text, type Tone } from '@/components/common/Text';
+import { themedStyles, useTheme } from '@/components/common/theme';
+import { RADIUS, ROW_HEIGHT, SPACE } from '@/constants/sizes';
+
+export interface RowProps {
+  title: string;
+  /** Drawn in place of the plain title or detail, such as with a match marked. */
+  titleContent?: ReactNode;
+  detailContent?: ReactNode;
+  detail?: string;
+  detailTone?: Tone;
+  badge?: { text: string; tone?: Tone };
+  /** An amount or a reading, at the end of the row. */
+  figure?: string;
+  /** Done: dimmed and struck through. */
+  struck?: boolean;
+  /** Pictures inside the pressable part. */
+  startIcon?: ReactNode;
+  endIcon?: ReactNode;
+  /** Controls of their own, before and after the pressable part. */
+  check?: ReactNode;
+  actions?: ReactNode;
+  onPress?(): void;
+}
+
+export function Row(props: RowProps): ReactNode {
+  const {
+    title,
+    detail,
+    detailTone = 'muted',
+    badge,
+    figure,
+    struck,
+    check,
+    actions,
+    onPress,
+  } = props;
+  const styles = useStyles();
+  const { largeText } = useTheme();
+  const figureText = figure !== undefined && <Text>{figure}</Text>;
+  const body = (
+    <>
+      {props.startIcon}
+      <View style={styles.texts}>
+        <View style={styles.titleLine}>
+          <Text
+            numberOfLines={largeText ? 4 : 2}
+            struck={struck}
+            tone={struck ? 'muted' : 'text'}
+            style={styles.title}
+          >
+            {props.titleContent ?? title}
+          </Text>
+          {badge && <Badge {...badge} />}
+        </View>
+        {!!detail && (
+          <Text size="secondary" tone={detailTone} numberOfLines={largeText ? 4 : 2}>
+            {props.detailContent ?? detail}
+          </Text>
+        )}
+        {largeText && figureText}
+      </View>
+      {!largeText && figureText}
+      {props.endIcon}
+    </>
+  );
+  const bodyStyle = [styles.body, !!check && styles.afterCheck];
+  const label = [title, badge?.text, detail, figure].filter(Boolean).join(', ');
+  return (
+    <View style={styles.row}>
+      <View style={styles.main}>
+        {check}
+        {onPress ? (
+          <Tappable label={label} onPress={onPress} style={bodyStyle}>
+            {body}
+          </Tappable>
+        ) : (
+          <View style={bodyStyle}>{body}</View>
+        )}
+      </View>
+      {!!actions && <View style={styles.actions}>{actions}</View>}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((theme) => ({
+  row: {
+    flexDirection: theme.largeText ? 'column' : 'row',
+    borderRadius: RADIUS,
+    backgroundColor: theme.surface,
+    overflow: 'hidden',
+  },
+  main: { flex: theme.largeText ? undefined : 1, flexDirection: 'row' },
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.medium,
+    minHeight: ROW_HEIGHT,
+    paddingHorizontal: SPACE.medium,
+    paddingVertical: SPACE.tight + 2,
+  },
+  afterCheck: { paddingLeft: 0 },
+  texts: { flex: 1, gap: SPACE.hair },
+  titleLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACE.small,
+  },
+  title: { flexShrink: 1, maxWidth: '100%' },
+  actions: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: SPACE.tight,
+    paddingRight: SPACE.small,
+    paddingVertical: SPACE.tight,
+  },
+}));

@@ -1,0 +1,68 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Tappable } from '@/components/common/Tappable';
+import { Text } from '@/components/common/Text';
+import { themedStyles } from '@/components/common/theme';
+import { BORDER, RADIUS, SPACE, TOUCH_TARGET } from '@/constants/sizes';
+
+interface SegmentedProps<Value> {
+  label: string;
+  options: readonly { value: Value; label: string }[];
+  value: Value;
+  onChange(value: Value): void;
+  /** Takes the free width of a dock. */
+  grow?: boolean;
+}
+
+export function Segmented<Value>({
+  label,
+  options,
+  value,
+  onChange,
+  grow,
+}: SegmentedProps<Value>): ReactNode {
+  const styles = useStyles();
+  return (
+    <View role="radiogroup" aria-label={label} style={[styles.frame, grow && styles.grow]}>
+      {options.map((option) => {
+        const chosen = option.value === value;
+        return (
+          <Tappable
+            key={option.label}
+            role="radio"
+            label={option.label}
+            aria-checked={chosen}
+            onPress={() => onChange(option.value)}
+            style={[styles.segment, chosen && styles.chosen]}
+          >
+            <Text size="label" tone={chosen ? 'page' : 'text'} centered>
+              {option.label}
+            </Text>
+          </Tappable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((theme) => ({
+  frame: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'stretch',
+    borderRadius: RADIUS,
+    borderWidth: BORDER,
+    borderColor: theme.ink,
+    overflow: 'hidden',
+  },
+  grow: { flex: 1 },
+  segment: {
+    flexGrow: 1,
+    minWidth: TOUCH_TARGET,
+    maxWidth: '100%',
+    minHeight: TOUCH_TARGET,
+    justifyContent: 'center',
+    paddingHorizontal: SPACE.tight - 1,
+  },
+  chosen: { backgroundColor: theme.ink },
+}));

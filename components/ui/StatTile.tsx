@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Text, type Tone } from '@/components/common/Text';
+import { themedStyles } from '@/components/common/theme';
+import { RADIUS, SPACE } from '@/constants/sizes';
+
+export function StatTile({
+  label,
+  value,
+  tone,
+}: {
+  label: string;
+  value: string;
+  tone?: Tone;
+}): ReactNode {
+  return (
+    <View accessible role="group" aria-label={`${label}: ${value}`} style={useStyles().tile}>
+      <Text size="figure" tone={tone}>
+        {value}
+      </Text>
+      <Text size="secondary" tone="muted">
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+/** Lays tiles side by side, and wraps them when they do not fit. */
+export function StatTiles({ children }: { children: ReactNode }): ReactNode {
+  return <View style={useStyles().tiles}>{children}</View>;
+}
+
+const useStyles = themedStyles((theme) => ({
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.tight },
+  tile: {
+    flexGrow: 1,
+    minWidth: '30%',
+    maxWidth: '100%',
+    gap: SPACE.hair,
+    padding: SPACE.medium,
+    borderRadius: RADIUS,
+    backgroundColor: theme.surface,
+  },
+}));

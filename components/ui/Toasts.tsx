@@ -1,0 +1,97 @@
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { type ReactNode, useState } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfig } from 'react-native-toast-message';
+import { Button } from '@/components/common/Button';
+import { Text } from '@/components/common/Text';
+import { themedStyles, useTheme } from '@/components/common/theme';
+import { Hexagon } from '@/components/icons/Hexagon';
+import { Icon } from '@/components/icons/Icon';
+import { LONG_TOAST_MS, TOAST_MS } from '@/constants/durations';
+import { BORDER, PAGE_MAX_WIDTH, RADIUS, ROW_HEIGHT, SPACE } from '@/constants/sizes';
+
+/** The height of a dock and the tab bar. */
+const CONTROLS_HEIGHT = 132;
+
+interface ToastContent {
+  text: string;
+  tone?: 'plain' | 'good' | 'bad';
+  undo?(): unknown;
+}
+
+export function showToast(content: ToastContent): void {
+  const { text, tone, undo } = content;
+  AccessibilityInfo.announceForAccessibility(undo ? `${text}. Undo is available.` : text);
+  Toast.show({
+    type: 'notice',
+    props: content,
+    // Undo belongs by the thumb; anything else stays clear of forms and the keyboard.
+    position: undo ? 'bottom' : 'top',
+    visibilityTime: undo || tone === 'bad' ? LONG_TOAST_MS : TOAST_MS,
+  });
+}
+
+function ToastCard({ text, tone = 'plain', undo }: ToastContent): ReactNode {
+  const theme = useTheme();
+  const styles = useStyles();
+  const color = tone === 'plain' ? theme.ink : theme[tone];
+  const [used] = useState(() => new WeakSet<object>());
+  function undoOnce(): void {
+    if (!undo || used.has(undo)) return;
+    used.add(undo);
+    Toast.hide();
+    undo();
+  }
+  return (
+    <View style={styles.frame}>
+      <View
+        role={tone === 'bad' ? 'alert' : 'status'}
+        style={[styles.card, { borderColor: color }]}
+      >
+        {tone === 'bad' ? (
+          <Icon glyph={TriangleAlert} tone="bad" />
+        ) : (
+          <Hexagon filled color={color} />
+        )}
+        <Text size="label" style={styles.text}>
+          {text}
+        </Text>
+        {undo && <Button label="Undo" small onPress={undoOnce} />}
+      </View>
+    </View>
+  );
+}
+
+const CONFIG: ToastConfig = {
+  // A hidden toast is only moved off screen, where a screen reader would still find its Undo.
+  notice: ({ isVisible, props }) => isVisible && <ToastCard {...(props as ToastContent)} />,
+};
+
+export function Toasts(): ReactNode {
+  const insets = useSafeAreaInsets();
+  return (
+    <Toast
+      config={CONFIG}
+      topOffset={insets.top + SPACE.medium}
+      bottomOffset={insets.bottom + CONTROLS_HEIGHT}
+    />
+  );
+}
+
+const useStyles = themedStyles((theme) => ({
+  frame: { width: '100%', maxWidth: PAGE_MAX_WIDTH, paddingHorizontal: SPACE.page },
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.page,
+    minHeight: ROW_HEIGHT,
+    paddingLeft: SPACE.medium,
+    paddingRight: SPACE.small,
+    paddingVertical: SPACE.tight,
+    borderRadius: RADIUS,
+    borderWidth: BORDER,
+    backgroundColor: theme.page,
+  },
+  text: { flex: 1 },
+}));

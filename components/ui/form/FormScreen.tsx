@@ -1,0 +1,101 @@
+import { useNavigation } from '@react-navigation/native';
+import { type ReactNode, useCallback, useRef, useState } from 'react';
+import { type ScrollView, StyleSheet, View } from 'react-native';
+import { Button } from '@/components/common/Button';
+import { DeleteButton } from '@/components/ui/Dock';
+import { Screen, type ScreenProps } from '@/components/ui/Screen';
+import { ScrollArea } from '@/components/ui/ScrollArea';
+import { SPACE } from '@/constants/sizes';
+import { RevealContext } from './FieldError';
+import type { Form } from './useForm';
+import { useLeaveGuard } from './useLeaveGuard';
+
+interface FormScreenProps<Output> extends Omit<ScreenProps, 'dock'> {
+  form: Pick<Form<object, Output>, 'changed' | 'submit'>;
+  /** These give true once done. On false the form stays, with what was typed. */
+  onSave(output: Output): Promise<boolean>;
+  onDelete?(): Promise<boolean>;
+  saveLabel?: string;
+  /** Adds "Save and add", which calls this in place of closing. */
+  onSavedForMore?(): void;
+  /** Where to go once finished, if not back. */
+  onFinished?(): void;
+}
+
+/** A bottom-anchored form that asks before it loses changes and saves once however often it is tapped. */
+export function FormScreen<Output>({
+  form,
+  onSave,
+  onDelete,
+  saveLabel = 'Save',
+  onSavedForMore,
+  onFinished,
+  children,
+  ...screen
+}: FormScreenProps<Output>): ReactNode {
+  const navigation = useNavigation();
+  const leave = useLeaveGuard(form.changed);
+  const busy = useRef(false);
+  const scroller = useRef<ScrollView>(null);
+  const fields = useRef<View>(null);
+  const [refusals, setRefusals] = useState(0);
+  const revealed = useRef(0);
+
+  // Each refused save scrolls once, to the first field with an error.
+  const reveal = useCallback(
+    (field: View) => {
+      if (!fields.current || revealed.current === refusals) return;
+      revealed.current = refusals;
+      field.measureLayout(fields.current, (_x, y) =>
+        scroller.current?.scrollTo({ y: Math.max(0, y - ROOM_FOR_FIELD) }),
+      );
+    },
+    [refusals],
+  );
+
+  async function runOnce(action: () => Promise<boolean>, stay?: () => void): Promise<void> {
+    if (busy.current) return;
+    busy.current = true;
+    let done = false;
+    try {
+      done = await action();
+    } finally {
+      // A closing form stays busy, so that a late second tap does nothing.
+      busy.current = done && !stay;
+    }
+    if (done && stay) stay();
+    else if (done) leave(onFinished);
+  }
+
+  async function save(): Promise<boolean> {
+    const output = form.submit();
+    if (output === undefined) setRefusals((count) => count + 1);
+    return output !== undefined && onSave(output);
+  }
+
+  return (
+    <Screen
+      {...screen}
+      dock={
+        <>
+          <Button label="Cancel" onPress={() => navigation.goBack()} />
+          {onDelete && <DeleteButton onPress={() => runOnce(onDelete)} />}
+          {onSavedForMore && (
+            <Button label="Save and add" onPress={() => runOnce(save, onSavedForMore)} />
+          )}
+          <Button label={saveLabel} variant="solid" grow onPress={() => runOnce(save)} />
+        </>
+      }
+    >
+      <ScrollArea ref={scroller} anchor="bottom">
+        <View ref={fields} collapsable={false} style={styles.fields}>
+          <RevealContext value={reveal}>{children}</RevealContext>
+        </View>
+      </ScrollArea>
+    </Screen>
+  );
+}
+
+const ROOM_FOR_FIELD = 120;
+
+const styles = StyleSheet.create({ fields: { gap: SPACE.tight } });

@@ -1,0 +1,96 @@
+import { type ReactNode, useState } from 'react';
+import { useFormat } from '@/components/common/format';
+import { Text } from '@/components/common/Text';
+import { Hint } from '@/components/ui/Hint';
+import { Segmented } from '@/components/ui/Segmented';
+import { CancelOrDone } from '@/components/ui/sheets/CancelOrDone';
+import { Sheet } from '@/components/ui/sheets/Sheet';
+import { describeNthWeekday, describeRecurrence } from '@/rules/recurrence/describe';
+import {
+  monthlyChoices,
+  nthWeekdayOf,
+  readRepeatDraft,
+  type RepeatDraft,
+  toRepeatDraft,
+} from '@/rules/recurrence/draft';
+import type { Recurrence } from '@/rules/recurrence/schema';
+import type { Day } from '@/rules/time/days';
+import { DateField, SelectField, TextField } from './fields';
+import { NextDates } from './NextDates';
+import type { FieldProps } from './useForm';
+import { WeekdayPicker } from './WeekdayPicker';
+
+const UNITS = [
+  { value: 'day', label: 'Days' },
+  { value: 'week', label: 'Weeks' },
+  { value: 'month', label: 'Months' },
+  { value: 'year', label: 'Years' },
+] as const;
+
+const ENDINGS = [
+  { value: 'never', label: 'Never' },
+  { value: 'until', label: 'On a date' },
+  { value: 'count', label: 'After a number of times' },
+] as const;
+
+const NUMBER_INPUT = { inputMode: 'numeric', selectTextOnFocus: true } as const;
+
+interface RepeatSheetProps {
+  rule: Recurrence;
+  start: Day;
+  close(rule?: Recurrence): void;
+}
+
+export function RepeatSheet({ rule: first, start, close }: RepeatSheetProps): ReactNode {
+  const { weekStart } = useFormat();
+  const [draft, setDraft] = useState(() => toRepeatDraft(first, start));
+  const { rule, errors } = readRepeatDraft(draft, start, first.weekStart ?? weekStart);
+  const byMonth = draft.unit === 'month' || draft.unit === 'year';
+  const monthlyOptions = monthlyChoices(start).map((value) => {
+    const nthWeekday = nthWeekdayOf(start, value);
+    return {
+      value,
+      label: nthWeekday ? `On ${describeNthWeekday(nthWeekday)}` : 'On a day of the month',
+    };
+  });
+
+  function field<Name extends keyof RepeatDraft>(name: Name): FieldProps<RepeatDraft[Name]> {
+    return {
+      value: draft[name],
+      error: errors[name],
+      onChange: (value) => setDraft((current) => ({ ...current, [name]: value })),
+    };
+  }
+
+  return (
+    <Sheet
+      title="Custom repeat"
+      dock={
+        <CancelOrDone disabled={!rule} onCancel={close} onDone={() => close(rule ?? undefined)} />
+      }
+    >
+      <Segmented label="Repeat by" options={UNITS} {...field('unit')} />
+      <TextField
+        label="Every"
+        {...NUMBER_INPUT}
+        {...field('interval')}
+        accessory={
+          <Text tone="muted">{draft.interval === '1' ? draft.unit : `${draft.unit}s`}</Text>
+        }
+      />
+      {draft.unit === 'week' && <WeekdayPicker {...field('weekdays')} />}
+      {byMonth && <SelectField label="Falls" options={monthlyOptions} {...field('monthlyBy')} />}
+      {byMonth && draft.monthlyBy === 'date' && (
+        <TextField label="Day" {...NUMBER_INPUT} {...field('monthDay')} />
+      )}
+      {byMonth && draft.monthlyBy === 'date' && Number(draft.monthDay) > 28 && (
+        <Hint>Shorter months use their last day.</Hint>
+      )}
+      <SelectField label="Ends" options={ENDINGS} {...field('ends')} />
+      {draft.ends === 'until' && <DateField label="Last day" {...field('until')} />}
+      {draft.ends === 'count' && <TextField label="Times" {...NUMBER_INPUT} {...field('count')} />}
+      {rule && <Hint>{describeRecurrence(rule, start, weekStart)}</Hint>}
+      <NextDates rule={rule} start={start} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,108 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { useFormat } from '@/components/common/format';
+import { TextBox, type TextBoxProps } from '@/components/common/TextBox';
+import { Toggle } from '@/components/common/Toggle';
+import type { Option } from '@/components/ui/OptionRow';
+import { chooseOption } from '@/components/ui/sheets/chooseOption';
+import { usePickDate } from '@/components/ui/sheets/usePickDate';
+import { FieldRow, type FieldRowProps, PressField } from './FieldRow';
+import type { FieldProps } from './useForm';
+
+type Labelled<Value> = FieldProps<Value> & FieldRowProps;
+
+export function TextField({
+  label,
+  error,
+  accessory,
+  onChange,
+  style,
+  ...input
+}: Labelled<string> & Omit<TextBoxProps, 'onChange'>): ReactNode {
+  return (
+    <FieldRow label={label} error={error} accessory={accessory}>
+      <TextBox
+        label={label}
+        onChangeText={onChange}
+        style={[styles.input, input.multiline && styles.multiline, style]}
+        {...input}
+      />
+    </FieldRow>
+  );
+}
+
+export function SelectField<Value>({
+  options,
+  value,
+  onChange,
+  ...row
+}: Labelled<Value> & { options: readonly Option<Value>[] }): ReactNode {
+  async function choose(): Promise<void> {
+    const chosen = await chooseOption(row.label, options, value);
+    if (chosen !== undefined) onChange(chosen);
+  }
+  return (
+    <PressField
+      {...row}
+      text={options.find((option) => option.value === value)?.label ?? 'Choose'}
+      onPress={choose}
+    />
+  );
+}
+
+interface ToggleFieldProps extends Omit<Labelled<boolean>, 'accessory'> {
+  /** In place of "On" and "Off". */
+  text?: string;
+  /** Makes the text open a picker. */
+  onPress?(): void;
+}
+
+export function ToggleField({
+  value,
+  onChange,
+  text = value ? 'On' : 'Off',
+  ...row
+}: ToggleFieldProps): ReactNode {
+  return (
+    <PressField
+      {...row}
+      text={text}
+      accessory={<Toggle label={row.label} value={value} onChange={onChange} />}
+    />
+  );
+}
+
+/** `text` replaces the written value, as in "No date". */
+type MomentFieldProps = Labelled<string> & { text?: string };
+
+function MomentField({
+  mode,
+  value,
+  onChange,
+  text,
+  ...row
+}: MomentFieldProps & { mode: 'date' | 'time' }): ReactNode {
+  const format = useFormat();
+  const pickDate = usePickDate();
+  async function pick(): Promise<void> {
+    const picked = await pickDate(mode, row.label, value);
+    if (picked !== undefined) onChange(picked);
+  }
+  return (
+    <PressField
+      {...row}
+      text={text ?? (mode === 'date' ? format.day(value) : format.clock(value))}
+      onPress={pick}
+    />
+  );
+}
+
+export function DateField(props: MomentFieldProps): ReactNode {
+  return <MomentField mode="date" {...props} />;
+}
+
+export function TimeField(props: MomentFieldProps): ReactNode {
+  return <MomentField mode="time" {...props} />;
+}
+
+const styles = StyleSheet.create({ input: { flex: 1 }, multiline: { maxHeight: 200 } });
