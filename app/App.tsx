@@ -1,0 +1,51 @@
+import { Oxanium_400Regular } from '@expo-google-fonts/oxanium/400Regular';
+import { Oxanium_500Medium } from '@expo-google-fonts/oxanium/500Medium';
+import { Oxanium_600SemiBold } from '@expo-google-fonts/oxanium/600SemiBold';
+import { useFonts } from 'expo-font';
+import * as SplashScreen from 'expo-splash-screen';
+import { type ReactNode, useEffect } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { SheetHost } from '@/components/ui/sheets/SheetHost';
+import { useRecordsStore } from '@/stores/records';
+import { RecoveryScreen } from './backup/RecoveryScreen';
+import { ErrorBoundary } from './ErrorBoundary';
+import { KitProvider } from './KitProvider';
+import { AppLock } from './lock/AppLock';
+import { Navigation } from './navigation/Navigation';
+import { Notices } from './Notices';
+import { useSession } from './useSession';
+
+void SplashScreen.preventAutoHideAsync();
+
+/** The entry point calls `beginSession` before this is drawn. */
+export function App(): ReactNode {
+  useSession();
+  const status = useRecordsStore((state) => state.status);
+  const [fontsLoaded, fontError] = useFonts({
+    Oxanium_400Regular,
+    Oxanium_500Medium,
+    Oxanium_600SemiBold,
+  });
+  const ready = status !== 'loading' && (fontsLoaded || fontError !== null);
+
+  useEffect(() => {
+    if (ready) void SplashScreen.hideAsync();
+  }, [ready]);
+
+  if (!ready) return null;
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <KitProvider>
+          <AppLock>
+            <ErrorBoundary>
+              <SheetHost>{status === 'ready' ? <Navigation /> : <RecoveryScreen />}</SheetHost>
+            </ErrorBoundary>
+            <Notices />
+          </AppLock>
+        </KitProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

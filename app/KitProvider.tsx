@@ -1,0 +1,45 @@
+import { StatusBar } from 'expo-status-bar';
+import { type ReactNode, useMemo } from 'react';
+import { useColorScheme } from 'react-native';
+import { createFormat, FormatContext } from '@/components/common/format';
+import { createTheme, ThemeContext } from '@/components/common/theme';
+import { DatePickerContext } from '@/components/ui/sheets/usePickDate';
+import { DEFAULT_PALETTE } from '@/constants/palettes';
+import { useClock, useToday } from '@/stores/clock';
+import { ports } from '@/stores/ports';
+import { useRecords } from '@/stores/records';
+
+/** Gives the kit, which reads no records, the user's look and conventions. */
+export function KitProvider({ children }: { children: ReactNode }): ReactNode {
+  const settings = useRecords((records) => records.settings);
+  const region = useClock((state) => state.region);
+  const today = useToday();
+  const { useTextScale } = ports().system;
+  const textScale = useTextScale();
+  const phoneScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const {
+    palette = DEFAULT_PALETTE,
+    scheme = phoneScheme,
+    clock24 = region.clock24,
+    weekStart,
+    currencySymbol,
+  } = settings;
+  const { decimalMark } = region;
+
+  const theme = useMemo(
+    () => createTheme(palette, scheme, textScale),
+    [palette, scheme, textScale],
+  );
+  const format = useMemo(
+    () => createFormat({ today, clock24, weekStart, currencySymbol, decimalMark }),
+    [today, clock24, weekStart, currencySymbol, decimalMark],
+  );
+  return (
+    <ThemeContext value={theme}>
+      <FormatContext value={format}>
+        <DatePickerContext value={ports().datePicker}>{children}</DatePickerContext>
+      </FormatContext>
+      <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
+    </ThemeContext>
+  );
+}

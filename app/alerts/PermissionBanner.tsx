@@ -1,0 +1,36 @@
+import BellOff from 'lucide-react-native/icons/bell-off';
+import type { ReactNode } from 'react';
+import { Button } from '@/components/common/Button';
+import { Banner } from '@/components/ui/Banner';
+import { useAlertStatus } from '@/stores/alerts/status';
+import { allowAlerts, syncAlerts } from '@/stores/alerts/sync';
+
+/** Says why alerts will not ring. `always` shows a denial even while nothing is due to alert. */
+export function PermissionBanner({ always }: { always?: boolean }): ReactNode {
+  const { permission, wanted, refused } = useAlertStatus();
+  if (permission === 'denied' && (always || wanted > 0)) {
+    return (
+      <Banner icon={BellOff} text="Notifications are off. Reminders are saved, but will not ring.">
+        <Button label="Open Settings" small onPress={allowAlerts} />
+      </Banner>
+    );
+  }
+  if (permission === 'undetermined' && wanted > 0) {
+    return (
+      <Banner icon={BellOff} text="Daykeep needs your permission before it can alert you.">
+        <Button label="Allow alerts" small onPress={allowAlerts} />
+      </Banner>
+    );
+  }
+  return (
+    refused && (
+      <Banner
+        icon={BellOff}
+        tone="bad"
+        text="The phone did not accept every alert, so some may not ring."
+      >
+        <Button label="Try again" small onPress={syncAlerts} />
+      </Banner>
+    )
+  );
+}

@@ -1,0 +1,11 @@
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList {
+      Backup: undefined;
+      Restore: undefined;
+      Erase: undefined;
+    }
+  }
+}
+
+export const backupScreens = {};

@@ -1,0 +1,10 @@
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList {
+      Bills: undefined;
+      BillDetail: { id: string };
+    }
+  }
+}
+
+export const billsScreens = {};

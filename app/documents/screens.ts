@@ -1,0 +1,10 @@
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList {
+      Documents: undefined;
+      DocumentView: { id: string };
+    }
+  }
+}
+
+export const documentsScreens = {};

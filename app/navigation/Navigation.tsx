@@ -1,0 +1,79 @@
+import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import {
+  createNativeStackNavigator,
+  type NativeStackNavigationOptions,
+} from '@react-navigation/native-stack';
+import { type ComponentType, type ReactNode, useMemo } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
+import { backupScreens } from '@/app/backup/screens';
+import { billsScreens } from '@/app/bills/screens';
+import { documentsScreens } from '@/app/documents/screens';
+import { habitsScreens } from '@/app/habits/screens';
+import { healthScreens } from '@/app/health/screens';
+import { moneyScreens } from '@/app/money/screens';
+import { notesScreens } from '@/app/notes/screens';
+import { plannerScreens } from '@/app/planner/screens';
+import { quickEntryScreens } from '@/app/quickEntry/screens';
+import { remindersScreens } from '@/app/reminders/screens';
+import { searchScreens } from '@/app/search/screens';
+import { settingsScreens } from '@/app/settings/screens';
+import { transferScreens } from '@/app/transfer/screens';
+import { useTheme } from '@/components/common/theme';
+import type { Screens } from './routes';
+import { Tabs } from './Tabs';
+
+const SCREENS: Partial<Screens> = {
+  Tabs,
+  ...backupScreens,
+  ...billsScreens,
+  ...documentsScreens,
+  ...habitsScreens,
+  ...healthScreens,
+  ...moneyScreens,
+  ...notesScreens,
+  ...plannerScreens,
+  ...quickEntryScreens,
+  ...remindersScreens,
+  ...searchScreens,
+  ...settingsScreens,
+  ...transferScreens,
+};
+
+// A native modal would cover the toasts, the sheets and the app lock, so this one only rises like one.
+const MODAL: NativeStackNavigationOptions = {
+  animation: 'slide_from_bottom',
+  animationDuration: 200,
+};
+
+/** Another record gets a screen of its own, even when an alert opens it over one of the same kind. */
+function screenId({ params }: { params?: object }): string {
+  return JSON.stringify(params ?? {});
+}
+
+const Stack = createNativeStackNavigator();
+
+export function Navigation(): ReactNode {
+  const { scheme, page } = useTheme();
+  const still = useReducedMotion();
+  const theme = useMemo(() => {
+    const base = scheme === 'dark' ? DarkTheme : DefaultTheme;
+    return { ...base, colors: { ...base.colors, background: page, card: page } };
+  }, [scheme, page]);
+  return (
+    <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
+      <Stack.Navigator
+        screenOptions={{ headerShown: false, animation: still ? 'none' : 'default' }}
+      >
+        {Object.entries(SCREENS).map(([name, screen]) => (
+          <Stack.Screen
+            key={name}
+            name={name}
+            component={screen as ComponentType}
+            getId={screenId}
+            options={name === 'QuickEntry' && !still ? MODAL : undefined}
+          />
+        ))}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,81 @@
+import History from 'lucide-react-native/icons/history';
+import { type ReactNode, useState } from 'react';
+import { PermissionBanner } from '@/app/alerts/PermissionBanner';
+import type { RouteProps } from '@/app/navigation/routes';
+import { Button } from '@/components/common/Button';
+import { DateField, SelectField, TextField, ToggleField } from '@/components/ui/form/fields';
+import { FormScreen } from '@/components/ui/form/FormScreen';
+import { RepeatField } from '@/components/ui/form/RepeatField';
+import { useForm } from '@/components/ui/form/useForm';
+import { SNOOZE_CHOICES } from '@/rules/records/fields';
+import { followStart } from '@/rules/recurrence/draft';
+import { blankReminderDraft, reminderDraftSchema, toReminderDraft } from '@/rules/reminders/draft';
+import { nextFullHour } from '@/rules/time/localTime';
+import { currentMoment } from '@/stores/clock';
+import { currentRecords } from '@/stores/records';
+import { removeReminder, saveReminder } from '@/stores/reminders';
+import { NextTimes } from './NextTimes';
+import { SoundField } from './SoundField';
+import { TimesField } from './TimesField';
+
+const SNOOZE_OPTIONS = SNOOZE_CHOICES.map((value) => ({ value, label: `${value} minutes` }));
+
+export function ReminderEditor({ route, navigation }: RouteProps<'ReminderEditor'>): ReactNode {
+  const [reminder] = useState(() => currentRecords().reminders.get(route.params?.id ?? ''));
+  const form = useForm(reminderDraftSchema, () =>
+    reminder
+      ? toReminderDraft(reminder)
+      : blankReminderDraft(
+          nextFullHour(currentMoment().local),
+          currentRecords().settings.defaultSound,
+        ),
+  );
+  const { day, recurrence, repeatUntilDone, snoozeMinutes } = form.values;
+  return (
+    <FormScreen
+      eyebrow={reminder ? 'Edit' : 'New'}
+      title="Reminder"
+      aside={
+        reminder && (
+          <Button
+            label="History"
+            icon={History}
+            small
+            onPress={() =>
+              navigation.navigate('ReminderHistory', { id: reminder.id }, { pop: true })
+            }
+          />
+        )
+      }
+      form={form}
+      onSave={(draft) => saveReminder(draft, reminder?.id)}
+      onDelete={reminder && (() => removeReminder(reminder.id))}
+    >
+      <PermissionBanner always />
+      <TextField
+        label="Title"
+        placeholder="Morning tablets"
+        autoFocus={!reminder}
+        {...form.field('title')}
+      />
+      <TextField label="Note" placeholder="Optional" multiline {...form.field('note')} />
+      <DateField
+        label={recurrence ? 'From' : 'Date'}
+        value={day}
+        onChange={(picked) =>
+          form.set({ day: picked, recurrence: followStart(recurrence, day, picked) })
+        }
+      />
+      <TimesField {...form.field('times')} />
+      <RepeatField start={day} {...form.field('recurrence')} />
+      <SoundField label="Sound" {...form.field('sound')} />
+      <SelectField label="Snooze" options={SNOOZE_OPTIONS} {...form.field('snoozeMinutes')} />
+      <ToggleField
+        label="Repeat until done"
+        text={repeatUntilDone ? `3 more, ${snoozeMinutes} min apart` : 'Off'}
+        {...form.field('repeatUntilDone')}
+      />
+      <NextTimes draft={form.values} />
+    </FormScreen>
+  );
+}

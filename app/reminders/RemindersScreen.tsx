@@ -1,0 +1,104 @@
+import { useNavigation } from '@react-navigation/native';
+import Bell from 'lucide-react-native/icons/bell';
+import { type ReactNode, useMemo, useState } from 'react';
+import { PermissionBanner } from '@/app/alerts/PermissionBanner';
+import { useFormat } from '@/components/common/format';
+import { Toggle } from '@/components/common/Toggle';
+import { AddButton, BackButton } from '@/components/ui/Dock';
+import { EmptyState, NoMatches } from '@/components/ui/EmptyState';
+import { List } from '@/components/ui/List';
+import { Row } from '@/components/ui/Row';
+import { Screen } from '@/components/ui/Screen';
+import { SearchBox } from '@/components/ui/SearchBox';
+import { SectionTitle } from '@/components/ui/SectionTitle';
+import { reminderOverview, type ReminderStanding } from '@/rules/reminders/overview';
+import { filterByQuery } from '@/rules/search/filter';
+import { capitalize, countOf, joinDetails } from '@/rules/words';
+import { useNow } from '@/stores/clock';
+import { useAllRecords } from '@/stores/records';
+import { switchReminder } from '@/stores/reminders';
+import { describeNext, describeSchedule } from './describeSchedule';
+
+const STATUSES = ['active', 'paused', 'finished'] as const;
+
+function textOf({ reminder }: ReminderStanding): string {
+  return `${reminder.title} ${reminder.note}`;
+}
+
+function ReminderRow({ reminder, status, next }: ReminderStanding): ReactNode {
+  const navigation = useNavigation();
+  const format = useFormat();
+  const { id, title, active, recurrence } = reminder;
+  return (
+    <Row
+      title={title}
+      detail={joinDetails(
+        describeSchedule(reminder, format),
+        next && recurrence && describeNext(next, format),
+      )}
+      onPress={() => navigation.navigate('ReminderEditor', { id })}
+      actions={
+        status !== 'finished' && (
+          <Toggle
+            label={`${title} is active`}
+            value={active}
+            onChange={(value) => switchReminder(id, value)}
+          />
+        )
+      }
+    />
+  );
+}
+
+export function RemindersScreen(): ReactNode {
+  const navigation = useNavigation();
+  const records = useAllRecords();
+  const { local } = useNow();
+  const [query, setQuery] = useState('');
+  const all = useMemo(() => reminderOverview(records, local), [records, local]);
+  const lines = useMemo(() => {
+    const found = filterByQuery(all, query, textOf);
+    return STATUSES.flatMap((status) => {
+      const rows = found.filter((standing) => standing.status === status);
+      return rows.length > 0
+        ? [{ title: capitalize(status), note: `${rows.length}` }, ...rows]
+        : [];
+    });
+  }, [all, query]);
+  const add = (): void => navigation.navigate('ReminderEditor');
+
+  return (
+    <Screen
+      eyebrow={all.length > 0 ? countOf(all.length, 'reminder') : 'Medicine, calls, anything timed'}
+      title="Reminders"
+      dock={
+        <>
+          <BackButton />
+          <SearchBox label="Search reminders" value={query} onChange={setQuery} />
+          <AddButton label="New reminder" onPress={add} />
+        </>
+      }
+    >
+      {all.length === 0 ? (
+        <EmptyState
+          icon={Bell}
+          title="No reminders yet"
+          text="Set one for a single time, or to repeat as often as you need."
+          action={{ label: 'Add a reminder', onPress: add }}
+        />
+      ) : lines.length === 0 ? (
+        <NoMatches query={query} />
+      ) : (
+        <List
+          data={lines}
+          ListHeaderComponent={<PermissionBanner always />}
+          keyExtractor={(line) => ('title' in line ? line.title : line.reminder.id)}
+          getItemType={(line) => ('title' in line ? 'title' : 'row')}
+          renderItem={({ item: line }) =>
+            'title' in line ? <SectionTitle {...line} /> : <ReminderRow {...line} />
+          }
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,60 @@
+import Plus from 'lucide-react-native/icons/plus';
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { Button } from '@/components/common/Button';
+import { TimeField } from '@/components/ui/form/fields';
+import type { FieldProps } from '@/components/ui/form/useForm';
+import { usePickDate } from '@/components/ui/sheets/usePickDate';
+import { DAY_MINUTES } from '@/constants/durations';
+import { type Clock, clockToMinutes, minutesToClock } from '@/rules/time/localTime';
+
+const SUGGESTED_GAP_MINUTES = 4 * 60;
+
+/** One row for each time of day at which a reminder rings. */
+export function TimesField({ value: times, onChange, error }: FieldProps<Clock[]>): ReactNode {
+  const pickDate = usePickDate();
+  const change = (next: Clock[]): void => onChange([...new Set(next)].sort());
+
+  async function addAfter(last: Clock): Promise<void> {
+    const suggestion = minutesToClock((clockToMinutes(last) + SUGGESTED_GAP_MINUTES) % DAY_MINUTES);
+    const time = await pickDate('time', 'Another time', suggestion);
+    if (time) change([...times, time]);
+  }
+
+  return times.map((time, index) => {
+    const label = times.length > 1 ? `Time ${index + 1}` : 'Time';
+    const others = times.filter((other) => other !== time);
+    const isLast = index === times.length - 1;
+    return (
+      <TimeField
+        key={time}
+        label={label}
+        value={time}
+        error={isLast ? error : undefined}
+        onChange={(picked) => change([...others, picked])}
+        accessory={
+          <>
+            {isLast && (
+              <Button
+                label="Add another time"
+                icon={Plus}
+                iconOnly
+                small
+                onPress={() => addAfter(time)}
+              />
+            )}
+            {times.length > 1 && (
+              <Button
+                label={`Remove time ${index + 1}`}
+                icon={X}
+                iconOnly
+                small
+                onPress={() => change(others)}
+              />
+            )}
+          </>
+        }
+      />
+    );
+  });
+}

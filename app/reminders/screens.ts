@@ -1,0 +1,19 @@
+import { ReminderEditor } from './ReminderEditor';
+import { ReminderHistoryScreen } from './ReminderHistoryScreen';
+import { RemindersScreen } from './RemindersScreen';
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList {
+      Reminders: undefined;
+      ReminderEditor: { id?: string } | undefined;
+      ReminderHistory: { id: string };
+    }
+  }
+}
+
+export const remindersScreens = {
+  Reminders: RemindersScreen,
+  ReminderEditor,
+  ReminderHistory: ReminderHistoryScreen,
+};

@@ -1,0 +1,9 @@
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList {
+      Settings: undefined;
+    }
+  }
+}
+
+export const settingsScreens = {};

@@ -1,0 +1,28 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ProgressBar } from '@/components/common/ProgressBar';
+import { Text } from '@/components/common/Text';
+import { SPACE } from '@/constants/sizes';
+import { progressOf, type TodayAgenda } from '@/rules/agenda/today';
+
+export function DayProgress({
+  agenda: { overdue, schedule, habits },
+}: {
+  agenda: TodayAgenda;
+}): ReactNode {
+  const { done, total } = progressOf([...overdue, ...schedule, ...habits]);
+  if (total === 0) return null;
+  return (
+    <View style={styles.progress}>
+      <Text
+        size="secondary"
+        tone={done === total ? 'good' : 'muted'}
+      >{`${done} of ${total} done`}</Text>
+      <ProgressBar label="Day progress" fraction={done / total} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  progress: { minWidth: 124, alignItems: 'flex-end', gap: SPACE.tight, paddingBottom: SPACE.small },
+});

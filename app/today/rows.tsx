@@ -1,0 +1,115 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import type { ReactNode } from 'react';
+import { describeOutcome, describeWhen } from '@/app/agenda/describeEntry';
+import { EntryRow } from '@/app/agenda/EntryRow';
+import { Button } from '@/components/common/Button';
+import { useFormat } from '@/components/common/format';
+import { Tappable } from '@/components/common/Tappable';
+import { Text } from '@/components/common/Text';
+import { themedStyles } from '@/components/common/theme';
+import { Icon } from '@/components/icons/Icon';
+import { BORDER, SPACE, TOUCH_TARGET } from '@/constants/sizes';
+import type { AgendaEntry } from '@/rules/agenda/entry';
+import { occurrenceKey } from '@/rules/agenda/schema';
+import { clockOf, minutesBetween } from '@/rules/time/localTime';
+import { formatMinutes } from '@/rules/time/wording';
+import { toLocalTime } from '@/rules/time/zones';
+import { joinDetails } from '@/rules/words';
+import { markOccurrence, moveOccurrenceToToday } from '@/stores/agenda';
+import { useNow } from '@/stores/clock';
+import { useRecords } from '@/stores/records';
+
+const SOON_MINUTES = 120;
+
+export function ScheduleRow({ entry }: { entry: AgendaEntry }): ReactNode {
+  const format = useFormat();
+  const now = useNow();
+  const snooze = useRecords((records) => records.snoozes.get(occurrenceKey(entry.occurrence)));
+  const snoozedUntil = snooze ? Date.parse(snooze.fireAt) : 0;
+  const wait = minutesBetween(now.local, entry.start);
+
+  function describeStatus(): string | undefined {
+    if (entry.state !== 'open') return describeOutcome(entry, format);
+    if (snoozedUntil > now.instant)
+      return `snoozed until ${format.clock(clockOf(toLocalTime(snoozedUntil, now.zone)))}`;
+    if (entry.allDay || wait > SOON_MINUTES) return undefined;
+    if (wait > 0) return `in ${formatMinutes(wait)}`;
+    if (entry.end ? now.local < entry.end : wait === 0) return 'now';
+    return entry.kind === 'reminder' || entry.kind === 'task' ? 'due' : undefined;
+  }
+
+  const status = describeStatus();
+  return (
+    <EntryRow
+      entry={entry}
+      detail={joinDetails(describeWhen(entry, format), status)}
+      detailTone={status === 'due' ? 'warning' : 'muted'}
+    />
+  );
+}
+
+export function OverdueRow({ entry }: { entry: AgendaEntry }): ReactNode {
+  const format = useFormat();
+  const { occurrence, title, allDay, day, start, state, repeats } = entry;
+  const when = allDay ? format.nearDay(day) : format.time(start);
+  if (state !== 'open') return <EntryRow entry={entry} detail={joinDetails(when, state)} />;
+  const action = repeats ? (
+    <Button
+      label="Skip"
+      spokenLabel={`Skip ${title}`}
+      small
+      onPress={() => markOccurrence(occurrence, 'skipped', 'Skipped')}
+    />
+  ) : (
+    <Button
+      label="Move"
+      spokenLabel={`Move ${title} to today`}
+      small
+      onPress={() => moveOccurrenceToToday(occurrence)}
+    />
+  );
+  return <EntryRow entry={entry} detail={when} detailTone="bad" actions={action} />;
+}
+
+export function UndatedFold({
+  count,
+  open,
+  onPress,
+}: {
+  count: number;
+  open: boolean;
+  onPress(): void;
+}): ReactNode {
+  const styles = useStyles();
+  return (
+    <Tappable
+      label={`No date, ${count}`}
+      aria-expanded={open}
+      onPress={onPress}
+      style={styles.fold}
+    >
+      <Text size="secondary" tone="muted" style={styles.title}>
+        No date
+      </Text>
+      <Text size="secondary" tone="muted">
+        {count}
+      </Text>
+      <Icon glyph={open ? ChevronUp : ChevronDown} tone="muted" size={18} />
+    </Tappable>
+  );
+}
+
+const useStyles = themedStyles((theme) => ({
+  fold: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.small,
+    minHeight: TOUCH_TARGET,
+    marginTop: SPACE.hair,
+    paddingHorizontal: SPACE.tight,
+    borderTopWidth: BORDER,
+    borderColor: theme.rule,
+  },
+  title: { flex: 1 },
+}));
