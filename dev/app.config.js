@@ -1,0 +1,8 @@
+const { name, slug, version } = require('../app.json').expo;
+
+module.exports = {
+  name,
+  slug,
+  version,
+  platforms: ['web'],
+};

@@ -1,0 +1,35 @@
+import { currentMoment, currentRegion } from '@/stores/clock';
+import { replaceRecords } from '@/stores/records';
+import { catchUp } from '@/stores/session';
+import { element } from './page';
+import { usePhoneSettings } from './phoneSettings';
+import { sampleRecords, usualYears } from './sample/records';
+import { clearFiles } from './standIns/files';
+import { clearStorage } from './standIns/storage';
+
+async function reset(): Promise<void> {
+  await Promise.all([clearStorage(), clearFiles()]);
+  localStorage.clear();
+  location.reload();
+}
+
+/** Wires up the panel beside the phone frame. */
+export function connectControls(): void {
+  element('load-sample').onclick = () =>
+    replaceRecords(sampleRecords(currentMoment(), currentRegion()));
+  element('load-decade').onclick = () =>
+    replaceRecords(usualYears(10, currentMoment(), currentRegion()));
+  element('reset').onclick = reset;
+  element('close-controls').onclick = () => document.body.classList.remove('show-controls');
+
+  const deny = element<HTMLInputElement>('deny-permission');
+  deny.checked = !usePhoneSettings.getState().notifications;
+  deny.onchange = () => {
+    usePhoneSettings.setState({ notifications: !deny.checked });
+    void catchUp();
+  };
+
+  const largeText = element<HTMLInputElement>('large-text');
+  largeText.checked = usePhoneSettings.getState().textScale > 1;
+  largeText.onchange = () => usePhoneSettings.setState({ textScale: largeText.checked ? 2 : 1 });
+}

@@ -1,0 +1,4 @@
+/** An element of `public/index.html`. */
+export function element<Found extends HTMLElement>(id: string): Found {
+  return document.getElementById(id) as Found;
+}

@@ -1,0 +1,29 @@
+import type { ComponentType } from 'react';
+import { App } from '@/app/App';
+import { soundPlayer } from '@/device/soundPlayer';
+import { beginSession } from '@/stores/session';
+import { connectControls } from './controls';
+import { datePicker } from './standIns/datePicker';
+import { fileExchange } from './standIns/fileExchange';
+import { files } from './standIns/files';
+import { printer } from './standIns/printer';
+import { createScheduler } from './standIns/scheduler';
+import { screenLock } from './standIns/screenLock';
+import { storage } from './standIns/storage';
+import { system } from './standIns/system';
+
+export function startPreview(): ComponentType {
+  beginSession({
+    storage,
+    scheduler: createScheduler(soundPlayer),
+    files,
+    exchange: fileExchange,
+    printer,
+    datePicker,
+    sounds: soundPlayer,
+    screenLock,
+    system,
+  });
+  connectControls();
+  return App;
+}

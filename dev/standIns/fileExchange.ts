@@ -1,0 +1,25 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import type { FileExchange } from '@/ports/fileExchange';
+import { blobAt, putBlob } from './files';
+
+export const fileExchange: FileExchange = {
+  async pick() {
+    const file = (await getDocumentAsync({ base64: false })).assets?.[0]?.file;
+    if (!file) return null;
+    const path = `cache/picked/${crypto.randomUUID()}` as const;
+    await putBlob(path, new Blob([file]));
+    return {
+      path,
+      name: file.name,
+      mimeType: file.type || 'application/octet-stream',
+      sizeBytes: file.size,
+    };
+  },
+  async share(path, type) {
+    const link = document.createElement('a');
+    link.href = URL.createObjectURL(new Blob([await blobAt(path)], { type }));
+    link.download = path.slice(path.lastIndexOf('/') + 1);
+    link.click();
+  },
+  open: (path, type) => fileExchange.share(path, type),
+};

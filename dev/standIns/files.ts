@@ -1,0 +1,57 @@
+import { clear, createStore, del, delMany, get, keys, set } from 'idb-keyval';
+import type { FilePath, Files } from '@/ports/files';
+
+const store = createStore('daykeep-files', 'values');
+
+export async function blobAt(path: FilePath): Promise<Blob> {
+  const blob = await get<Blob>(path, store);
+  if (!blob) throw new Error(`There is no file at ${path}.`);
+  return blob;
+}
+
+export function putBlob(path: FilePath, blob: Blob): Promise<void> {
+  return set(path, blob, store);
+}
+
+export function clearFiles(): Promise<void> {
+  return clear(store);
+}
+
+async function pathsUnder(folder: FilePath): Promise<string[]> {
+  return (await keys<string>(store)).filter((path) => path.startsWith(`${folder}/`));
+}
+
+export const files: Files = {
+  size: async (path) => (await get<Blob>(path, store))?.size ?? null,
+  async list(folder) {
+    const paths = await pathsUnder(folder);
+    return [...new Set(paths.map((path) => path.slice(folder.length + 1).split('/')[0]!))];
+  },
+  async openReader(path) {
+    const blob = await blobAt(path);
+    let offset = 0;
+    return {
+      read: async (length) =>
+        new Uint8Array(await blob.slice(offset, (offset += length)).arrayBuffer()),
+      close: async () => undefined,
+    };
+  },
+  async openWriter(path) {
+    const slices: Blob[] = [];
+    return {
+      write: async (bytes) => void slices.push(new Blob([bytes as Uint8Array<ArrayBuffer>])),
+      close: () => putBlob(path, new Blob(slices)),
+    };
+  },
+  copy: async (from, to) => putBlob(to, await blobAt(from)),
+  async move(from, to) {
+    await files.copy(from, to);
+    await del(from, store);
+  },
+  remove: async (path) => delMany([path, ...(await pathsUnder(path))], store),
+  async freeBytes() {
+    const { quota = Infinity, usage = 0 } = await navigator.storage.estimate();
+    return quota - usage;
+  },
+  displayUri: async (path) => URL.createObjectURL(await blobAt(path)),
+};

@@ -1,0 +1,80 @@
+import type { AlertPermission, NotificationScheduler } from '@/ports/notificationScheduler';
+import type { SoundPlayer } from '@/ports/soundPlayer';
+import type { AlertAnswer } from '@/rules/alerts/answer';
+import type { PlannedAlert } from '@/rules/alerts/plan';
+import { element } from '../page';
+import { usePhoneSettings } from '../phoneSettings';
+
+const POLL_MS = 500;
+
+async function getPermission(): Promise<AlertPermission> {
+  return usePhoneSettings.getState().notifications ? 'granted' : 'denied';
+}
+
+/** Rings alerts as cards over the phone frame, for as long as the tab is open. */
+export function createScheduler(sounds: SoundPlayer): NotificationScheduler {
+  const pending = new Map<string, PlannedAlert>();
+  const shown = new Map<HTMLElement, PlannedAlert>();
+  const handlers = new Set<(answer: AlertAnswer) => Promise<void>>();
+
+  function dismiss(card: HTMLElement): void {
+    card.remove();
+    shown.delete(card);
+  }
+
+  function ring(alert: PlannedAlert): void {
+    const { id, title, body, sound, occurrence, fireAt } = alert;
+    const card = Object.assign(document.createElement('section'), {
+      role: 'alertdialog',
+      ariaLabel: title,
+    });
+    function addButton(textContent: string, action: AlertAnswer['action']): void {
+      async function onclick(): Promise<void> {
+        for (const handler of occurrence ? handlers : []) {
+          await handler({ action, alertId: id, occurrence: occurrence!, firedAt: fireAt });
+        }
+        dismiss(card);
+      }
+      card.append(Object.assign(document.createElement('button'), { textContent, onclick }));
+    }
+    addButton(`${title}\n${body}`, 'open');
+    if (occurrence) {
+      addButton('Done', 'done');
+      addButton('Snooze', 'snooze');
+    }
+    element('alerts').prepend(card);
+    shown.set(card, alert);
+    // A browser refuses to play sound until the page has been touched.
+    if (navigator.userActivation.hasBeenActive) void sounds.play(sound);
+  }
+
+  setInterval(() => {
+    for (const alert of pending.values()) {
+      if (alert.fireAt > Date.now()) continue;
+      pending.delete(alert.id);
+      if (usePhoneSettings.getState().notifications) ring(alert);
+    }
+  }, POLL_MS);
+
+  return {
+    capacity: 60,
+    getPermission,
+    requestPermission: getPermission,
+    async schedule(id, title, body, fireAt, sound, occurrence) {
+      if ((await getPermission()) !== 'granted') return null;
+      pending.set(id, { id, title, body, fireAt, sound, occurrence });
+      return id;
+    },
+    cancel: async (id) => void pending.delete(id),
+    cancelAll: async () => pending.clear(),
+    listPending: async () => [...pending.values()].map(({ id, fireAt }) => ({ id, fireAt })),
+    async dismissShown(isSettled) {
+      for (const [card, { occurrence }] of shown)
+        if (occurrence && isSettled(occurrence)) dismiss(card);
+    },
+    onAction(handler) {
+      handlers.add(handler);
+      return () => handlers.delete(handler);
+    },
+  };
+}

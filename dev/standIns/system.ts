@@ -1,0 +1,33 @@
+import type { System } from '@/ports/system';
+import { element } from '../page';
+import { usePhoneSettings } from '../phoneSettings';
+
+const SUNDAY = 7;
+
+export const system: System = {
+  readRegion() {
+    const { language } = navigator;
+    const { timeZone, hour12 } = new Intl.DateTimeFormat(language, {
+      hour: 'numeric',
+    }).resolvedOptions();
+    const locale: Intl.Locale & { getWeekInfo?(): { firstDay: number } } = new Intl.Locale(
+      language,
+    );
+    const decimalMark = (1.5).toLocaleString(language).includes(',') ? ',' : '.';
+    return {
+      zone: timeZone,
+      clock24: !hour12,
+      weekStart: locale.getWeekInfo?.().firstDay === SUNDAY ? 0 : 1,
+      decimalMark,
+      // Browsers do not tell the region's currency.
+      currencySymbol: decimalMark === ',' ? '€' : '$',
+    };
+  },
+  useTextScale: () => usePhoneSettings((settings) => settings.textScale),
+  async openSettings() {
+    document.body.classList.add('show-controls');
+    element('deny-permission').focus();
+  },
+  newId: () => crypto.randomUUID(),
+  tap: () => void navigator.vibrate?.(10),
+};

@@ -1,0 +1,24 @@
+import { defineConfig } from '@playwright/test';
+import { chromiumOptions } from './dev/tools/chromium';
+
+const port = Number(process.env.PREVIEW_PORT ?? 4173);
+
+export default defineConfig({
+  testDir: 'test/e2e',
+  tsconfig: './tsconfig.json',
+  fullyParallel: true,
+  forbidOnly: !!process.env.CI,
+  timeout: 120_000,
+  expect: { timeout: 15_000 },
+  reporter: 'list',
+  use: {
+    baseURL: `http://127.0.0.1:${port}`,
+    viewport: { width: 390, height: 844 },
+    locale: 'en-GB',
+    timezoneId: 'Europe/Berlin',
+    actionTimeout: 20_000,
+    launchOptions: chromiumOptions(),
+    screenshot: 'only-on-failure',
+  },
+  webServer: { command: `npx sirv dev/dist --host 127.0.0.1 --port ${port} --quiet`, port },
+});

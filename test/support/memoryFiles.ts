@@ -1,0 +1,68 @@
+import type { FilePath, Files } from '@/ports/files';
+
+export class MemoryFiles implements Files {
+  contents = new Map<string, Uint8Array>();
+  free = Infinity;
+
+  bytesAt(path: FilePath) {
+    const bytes = this.contents.get(path);
+    if (!bytes) throw new Error(`There is no file at ${path}.`);
+    return bytes;
+  }
+
+  private pathsUnder(folder: FilePath) {
+    return [...this.contents.keys()].filter((path) => path.startsWith(`${folder}/`));
+  }
+
+  async size(path: FilePath) {
+    return this.contents.get(path)?.length ?? null;
+  }
+
+  async list(folder: FilePath) {
+    return [
+      ...new Set(
+        this.pathsUnder(folder).map((path) => path.slice(folder.length + 1).split('/')[0]!),
+      ),
+    ];
+  }
+
+  async openReader(path: FilePath) {
+    const bytes = this.bytesAt(path);
+    let offset = 0;
+    return {
+      read: async (length: number) => new Uint8Array(bytes.subarray(offset, (offset += length))),
+      close: async () => undefined,
+    };
+  }
+
+  async openWriter(path: FilePath) {
+    const slices: Uint8Array[] = [];
+    this.contents.set(path, new Uint8Array());
+    return {
+      write: async (bytes: Uint8Array) => void slices.push(new Uint8Array(bytes)),
+      close: async () => void this.contents.set(path, new Uint8Array(Buffer.concat(slices))),
+    };
+  }
+
+  async copy(from: FilePath, to: FilePath) {
+    if (this.contents.has(to)) throw new Error(`${to} exists.`);
+    this.contents.set(to, this.bytesAt(from));
+  }
+
+  async move(from: FilePath, to: FilePath) {
+    await this.copy(from, to);
+    this.contents.delete(from);
+  }
+
+  async remove(path: FilePath) {
+    for (const found of [path, ...this.pathsUnder(path)]) this.contents.delete(found);
+  }
+
+  async freeBytes() {
+    return this.free;
+  }
+
+  async displayUri(path: FilePath) {
+    return `file:///${path}`;
+  }
+}

@@ -1,0 +1,9 @@
+import type { ScreenLock } from '@/ports/screenLock';
+
+export class MemoryLock implements ScreenLock {
+  available = true;
+
+  async isAvailable() {
+    return this.available;
+  }
+}

@@ -1,0 +1,82 @@
+import { toInstant, toLocalTime } from '@/rules/time/zones';
+import { syncAlerts } from '@/stores/alerts/sync';
+import { useNotices } from '@/stores/notices';
+import { RecordKeeper } from '@/stores/saving/recordKeeper';
+import { beginSession, openSession } from '@/stores/session';
+import { newId, NOW, ZONE } from './builders';
+import { MemoryExchange } from './memoryExchange';
+import { MemoryFiles } from './memoryFiles';
+import { MemoryLock } from './memoryLock';
+import { MemoryPrinter } from './memoryPrinter';
+import { MemoryScheduler } from './memoryScheduler';
+import { MemoryStorage } from './memoryStorage';
+
+let session;
+
+afterEach(async () => {
+  session?.close();
+  await syncAlerts();
+});
+
+/** A phone made of in-memory ports, whose clock stands still until it is moved. */
+export async function createPhone({
+  now = NOW,
+  zone = ZONE,
+  records = undefined,
+  region = {},
+  ...ports
+} = {}) {
+  const setClock = (instant) => jest.spyOn(Date, 'now').mockReturnValue(instant);
+  const files = ports.files ?? new MemoryFiles();
+  const phone = {
+    region: { zone, clock24: true, decimalMark: '.', currencySymbol: '$', weekStart: 1, ...region },
+    storage: new MemoryStorage(),
+    scheduler: new MemoryScheduler(setClock),
+    files,
+    exchange: new MemoryExchange(files),
+    printer: new MemoryPrinter(files),
+    screenLock: new MemoryLock(),
+    datePicker: { openDialog: jest.fn() },
+    sounds: { play: jest.fn(async () => undefined) },
+    system: {
+      readRegion: () => ({ ...phone.region }),
+      useTextScale: () => 1,
+      openSettings: jest.fn(),
+      newId,
+      tap: jest.fn(),
+    },
+    ...ports,
+
+    /** A cold start of the stores, with no screens. Call it again to restart. */
+    async launch() {
+      session?.close();
+      beginSession(phone);
+      session = openSession();
+      await session.ready;
+      await syncAlerts();
+    },
+    /** Moves the clock on, and gives the alerts that rang on the way. */
+    async advanceTo(local, action = undefined) {
+      await syncAlerts();
+      return phone.scheduler.advanceTo(toInstant(local, phone.region.zone), action);
+    },
+    /** The pending alerts, as "2027-01-08T17:00 Tablets". */
+    async pendingAlerts() {
+      await syncAlerts();
+      return phone.scheduler.pending.map(
+        ({ fireAt, payload }) => `${toLocalTime(fireAt, phone.region.zone)} ${payload.title}`,
+      );
+    },
+    lastNotice: () => useNotices.getState().latest,
+  };
+  setClock(toInstant(now, zone));
+  useNotices.setState({ latest: null });
+  if (records) await new RecordKeeper(phone.storage).save(records);
+  return phone;
+}
+
+export async function launchPhone(options = {}) {
+  const phone = await createPhone(options);
+  await phone.launch();
+  return phone;
+}

@@ -1,0 +1,29 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { App } from '@/app/App';
+import { syncAlerts } from '@/stores/alerts/sync';
+import { breathe } from '@/stores/breathe';
+import { beginSession } from '@/stores/session';
+import { createPhone } from './phone';
+
+export async function settle() {
+  await act(() => breathe().then(() => syncAlerts()));
+  // A list that has just appeared finishes on the next frame.
+  await act(() => new Promise(requestAnimationFrame));
+}
+
+export async function renderApp(options = {}) {
+  const phone = await createPhone(options);
+  beginSession(phone);
+  render(<App />);
+  await settle();
+  return phone;
+}
+
+export async function press(name, role = 'button') {
+  fireEvent.press(await screen.findByRole(role, { name }, { timeout: 10_000 }));
+  await settle();
+}
+
+export function type(label, text) {
+  fireEvent.changeText(screen.getByLabelText(label), text);
+}
