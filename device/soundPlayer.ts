@@ -16,6 +16,7 @@ export const soundPlayer: SoundPlayer = {
   async play(sound) {
     // The user asked to hear it, so iOS's silent switch should not mute it.
     await setAudioModeAsync({ playsInSilentMode: true, interruptionMode: 'duckOthers' });
+    player?.pause();
     if (player) player.replace(SOUND_FILES[sound]);
     else player = createAudioPlayer(SOUND_FILES[sound]);
     player.play();
