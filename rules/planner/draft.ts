@@ -1,0 +1,117 @@
+import * as v from 'valibot';
+import { DAY_MINUTES } from '@/constants/durations';
+import { localTimeField, titleField } from '@/rules/records/fields';
+import { everFalls, followStart, NEVER_FALLS } from '@/rules/recurrence/draft';
+import { recurrenceSchema } from '@/rules/recurrence/schema';
+import type { Day } from '@/rules/time/days';
+import {
+  addMinutes,
+  atClock,
+  dayOf,
+  END_OF_DAY,
+  type LocalTime,
+  minutesBetween,
+  START_OF_DAY,
+} from '@/rules/time/localTime';
+import { isDated, lastDayOf, timesOnSlot } from './occurrences';
+import { END_NOT_AFTER_START, type PlannerItem, plannerItemSchema } from './schema';
+
+export const USUAL_LENGTH_MINUTES = 60;
+/** What a form offers when an item that had no times is given some. */
+const USUAL_START = '09:00';
+const USUAL_END = '10:00';
+
+export const itemDraftSchema = v.pipe(
+  v.object({
+    type: plannerItemSchema.entries.type,
+    title: titleField,
+    notes: v.pipe(v.string(), v.trim()),
+    /** False for a task with no date. */
+    dated: v.boolean(),
+    /** The times stay in the draft, so that switching back restores them. */
+    allDay: v.boolean(),
+    start: localTimeField,
+    end: v.nullable(localTimeField),
+    recurrence: v.nullable(recurrenceSchema),
+    alerts: v.unwrap(plannerItemSchema.entries.alerts),
+    zone: v.nullable(v.string()),
+  }),
+  v.forward(
+    v.check(
+      ({ dated, allDay, start, end }) =>
+        !dated || !end || (allDay ? dayOf(end) >= dayOf(start) : end > start),
+      END_NOT_AFTER_START,
+    ),
+    ['end'],
+  ),
+  v.forward(
+    v.check(
+      ({ dated, recurrence, start }) => !dated || everFalls(recurrence, dayOf(start)),
+      NEVER_FALLS,
+    ),
+    ['recurrence'],
+  ),
+);
+
+/** An item as its forms hold it. */
+export type ItemDraft = v.InferOutput<typeof itemDraftSchema>;
+export type ItemFields = Pick<PlannerItem, Exclude<keyof ItemDraft, 'dated'>>;
+
+export function blankItemDraft(type: PlannerItem['type'], start: LocalTime): ItemDraft {
+  return {
+    type,
+    title: '',
+    notes: '',
+    dated: true,
+    allDay: false,
+    start,
+    end: type === 'task' ? null : addMinutes(start, USUAL_LENGTH_MINUTES),
+    recurrence: null,
+    alerts: [],
+    zone: null,
+  };
+}
+
+/** The draft of the occurrence on `slot`. A task with no date is offered that day. */
+export function toItemDraft(item: PlannerItem, slot: Day): ItemDraft {
+  const { type, title, notes, allDay, recurrence, alerts = [], zone = null } = item;
+  const draft = { type, title, notes, dated: true, allDay, recurrence, alerts, zone };
+  const start = atClock(slot, USUAL_START);
+  if (!isDated(item)) return { ...draft, dated: false, allDay: true, start, end: null };
+  const times = timesOnSlot(item, slot);
+  if (!allDay) return { ...draft, ...times };
+  const hasEnd = type !== 'task' || lastDayOf(times) > slot;
+  return { ...draft, start, end: hasEnd ? atClock(lastDayOf(times), USUAL_END) : null };
+}
+
+/** Moves the start, and the end and the repeat with it. */
+export function withStart(draft: ItemDraft, start: LocalTime): ItemDraft {
+  const length = draft.end ? minutesBetween(draft.start, draft.end) : 0;
+  return {
+    ...draft,
+    start,
+    // An end that was too early stays: the user is putting the start right.
+    end: length > 0 ? addMinutes(start, length) : draft.end,
+    recurrence: followStart(draft.recurrence, dayOf(draft.start), dayOf(start)),
+  };
+}
+
+/** In order and once each. An all-day item's notice is in whole days. */
+export function tidyAlerts(alerts: number[], allDay: boolean): number[] {
+  const leads = alerts.map((lead) => (allDay ? lead - (lead % DAY_MINUTES) : lead));
+  return [...new Set(leads)].sort((a, b) => a - b);
+}
+
+/** What a draft says of its record; whatever the form had hidden is left out. */
+export function itemFieldsOf({ dated, ...draft }: ItemDraft): ItemFields {
+  const { allDay, start, end } = draft;
+  const fields = { ...draft, alerts: tidyAlerts(draft.alerts, allDay), zone: undefined };
+  if (!dated)
+    return { ...fields, allDay: false, start: null, end: null, recurrence: null, alerts: [] };
+  if (!allDay) return { ...fields, zone: draft.zone ?? undefined };
+  return {
+    ...fields,
+    start: atClock(dayOf(start), START_OF_DAY),
+    end: end && dayOf(end) > dayOf(start) ? atClock(dayOf(end), END_OF_DAY) : null,
+  };
+}
