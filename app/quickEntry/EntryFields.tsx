@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react';
+import { NextTimes } from '@/app/reminders/NextTimes';
+import { NextDates } from '@/components/ui/form/NextDates';
+import { RepeatField } from '@/components/ui/form/RepeatField';
+import { Hint } from '@/components/ui/Hint';
+import type { EntryDraft } from '@/rules/quickEntry/draft';
+import { AlertField } from './AlertField';
+import { DayField, EndField, type EntryFieldProps, StartField } from './WhenFields';
+
+interface EntryFieldsProps extends Omit<EntryFieldProps, 'error'> {
+  errors: Partial<Record<keyof EntryDraft, string>>;
+}
+
+/** The rows under the title. */
+export function EntryFields({ errors, ...field }: EntryFieldsProps): ReactNode {
+  const { draft, onChoose } = field;
+  const { type, day, recurrence } = draft;
+  return (
+    <>
+      <DayField {...field} />
+      {draft.undated ? (
+        <Hint>Give it a date to set a time, a repeat or an alert.</Hint>
+      ) : (
+        <>
+          <StartField {...field} error={errors.times} />
+          <EndField {...field} error={errors.end} />
+          <RepeatField
+            start={day}
+            required={type === 'habit'}
+            value={recurrence}
+            error={errors.recurrence}
+            onChange={(rule) => onChoose({ recurrence: rule })}
+          />
+          <AlertField {...field} />
+          {type === 'reminder' ? (
+            draft.alert && <NextTimes draft={draft} />
+          ) : (
+            <NextDates rule={recurrence} start={day} />
+          )}
+        </>
+      )}
+    </>
+  );
+}

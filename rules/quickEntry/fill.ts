@@ -1,0 +1,110 @@
+import { MORNING_ALERT } from '@/rules/agenda/entry';
+import { alertLeadChoices } from '@/rules/planner/alertLeads';
+import { USUAL_LENGTH_MINUTES } from '@/rules/planner/draft';
+import { nextOccurrences } from '@/rules/recurrence/expand';
+import { type Recurrence, repeating } from '@/rules/recurrence/schema';
+import { addDays, dateOf, type Day, daysBetween, weekdayOf } from '@/rules/time/days';
+import {
+  addMinutes,
+  atClock,
+  type Clock,
+  clockOf,
+  dayOf,
+  END_OF_DAY,
+  type LocalTime,
+  nextFullHour,
+} from '@/rules/time/localTime';
+import { lastDayOfSpan, type Meaning } from '@/rules/typing/meaning';
+import { type EntryDraft, type EntryType, hasEnd } from './draft';
+
+const USUAL_LEAD = 10;
+
+/** The fields set by hand, or by tapping a planner slot. */
+export type Choices = Partial<Omit<EntryDraft, 'title' | 'end'> & { endDay: Day; endClock: Clock }>;
+
+function timesFor(type: EntryType, given: Clock[] | undefined, soon: LocalTime): Clock[] {
+  if (type === 'reminder') return given?.length ? given : [clockOf(soon)];
+  return given?.slice(0, 1) ?? (hasEnd(type) ? [clockOf(soon)] : []);
+}
+
+/** "Weekly" and "monthly" take their day from the start. */
+function ruleFrom({ repeat, until, span, count }: Meaning, start: Day): Recurrence | null {
+  if (!repeat) return null;
+  return repeating(repeat.kind, {
+    ...(repeat.kind === 'weekly' && { weekdays: [weekdayOf(start)] }),
+    ...(repeat.kind === 'monthly' && { monthDay: dateOf(start) }),
+    ...(count && { count }),
+    until: until ?? (span ? lastDayOfSpan(start, span) : null),
+    ...repeat,
+  });
+}
+
+/** The first day on which what was typed is still to come. */
+function firstDay(meaning: Meaning, now: LocalTime, otherwise: Day): Day {
+  const lastTime = meaning.times?.at(-1);
+  const from =
+    meaning.day ?? (lastTime ? addDays(dayOf(now), lastTime > clockOf(now) ? 0 : 1) : otherwise);
+  const rule = ruleFrom({ repeat: meaning.repeat }, from);
+  return (rule && nextOccurrences({ ...rule, interval: 1 }, from, from, 1)[0]) ?? from;
+}
+
+function endFor(day: Day, time: Clock | undefined, chosen: Choices, meaning: Meaning): LocalTime {
+  const lastDay = meaning.span && !meaning.repeat ? lastDayOfSpan(day, meaning.span) : day;
+  if (!time) return atClock(chosen.endDay ?? lastDay, END_OF_DAY);
+  const usual = addMinutes(atClock(lastDay, time), meaning.minutes ?? USUAL_LENGTH_MINUTES);
+  const clock = chosen.endClock ?? clockOf(usual);
+  // An evening that ran past midnight comes back to its own day when its end is moved before it.
+  const backBeforeMidnight =
+    daysBetween(lastDay, usual) === 1 && clockOf(usual) <= time && clock > time;
+  return atClock(chosen.endDay ?? (backBeforeMidnight ? lastDay : dayOf(usual)), clock);
+}
+
+/** Fills each field from a choice, or else from the typed words, or else with its usual value. */
+export function fillDraft(
+  title: string,
+  chosen: Choices,
+  meaning: Meaning,
+  now: LocalTime,
+): EntryDraft {
+  const type = chosen.type ?? meaning.type ?? 'task';
+  const today = dayOf(now);
+  if (type === 'task' && chosen.undated) {
+    return {
+      type,
+      title,
+      day: today,
+      undated: true,
+      times: [],
+      end: null,
+      recurrence: null,
+      alert: false,
+      lead: 0,
+    };
+  }
+  const soon = nextFullHour(now);
+  const givenTimes = chosen.times ?? meaning.times;
+  const times = timesFor(type, givenTimes, soon);
+  const timed = times.length > 0;
+  const day =
+    chosen.day ?? firstDay(meaning, now, timed && !givenTimes?.length ? dayOf(soon) : today);
+  const rule = chosen.recurrence === undefined ? ruleFrom(meaning, day) : chosen.recurrence;
+  return {
+    type,
+    title,
+    day,
+    undated: false,
+    times,
+    end: hasEnd(type) ? endFor(day, times[0], chosen, meaning) : null,
+    recurrence: rule ?? (type === 'habit' ? repeating('daily') : null),
+    // A habit has no time but that of its alert.
+    alert: type === 'habit' ? timed : (chosen.alert ?? timed),
+    lead:
+      alertLeadChoices(!timed).find((lead) => lead === chosen.lead) ??
+      (timed && hasEnd(type) ? USUAL_LEAD : 0),
+  };
+}
+
+/** What the alert switch chooses. */
+export function alertChoice({ type }: EntryDraft, alert: boolean): Choices {
+  return type === 'habit' ? { times: alert ? [MORNING_ALERT] : [] } : { alert };
+}
