@@ -15,6 +15,8 @@ export const settingsSchema = v.object({
   clock24: v.optional(v.boolean()),
   appLock: v.optional(v.boolean()),
   hideAlertTitles: v.optional(v.boolean()),
+  /** The unit last used for each type of vital. */
+  lastUnits: v.optional(v.record(v.string(), v.string())),
   /** The zone in which the pending alerts were scheduled. */
   lastZone: v.optional(v.string()),
   lastBackupAt: v.optional(timestampField),
