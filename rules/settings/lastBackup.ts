@@ -1,0 +1,16 @@
+import type { Day } from '@/rules/time/days';
+import { type Moment, momentAt } from '@/rules/time/moment';
+import { formatDayDistance } from '@/rules/time/wording';
+import type { Settings } from './schema';
+
+export function lastBackupDay({ lastBackupAt }: Settings, zone: string): Day | null {
+  return lastBackupAt ? momentAt(Date.parse(lastBackupAt), zone).today : null;
+}
+
+/** "Last backup 3 days ago". */
+export function describeLastBackup(settings: Settings, { zone, today }: Moment): string {
+  const day = lastBackupDay(settings, zone);
+  if (!day) return 'No backup yet';
+  // The phone that made a restored backup may have had its clock ahead.
+  return `Last backup ${formatDayDistance(day < today ? day : today, today)}`;
+}
