@@ -1,8 +1,33 @@
 import { SWATCHES } from '@/constants/palettes';
+import { type OccurrenceState, slotKey } from '@/rules/agenda/schema';
 import type { ChangeContext, Records } from '@/rules/records/records';
+import { Refusal } from '@/rules/refusal';
+import { addDays, type Day, fromDayNumber } from '@/rules/time/days';
+import { checkStateOn } from './checks';
+import type { HabitDraft } from './draft';
+import { storeMilestonesThrough } from './milestones';
+import { nextOrder } from './order';
+import { reschedule } from './reschedule';
 import type { Habit } from './schema';
+import { archivedSince } from './spans';
 
 export type NewHabit = Pick<Habit, 'name' | 'schedule' | 'reminderTime'> & Partial<Habit>;
+
+export function nextHabitColor({ habits }: Records): string {
+  const swatches = Object.values(SWATCHES);
+  return swatches[habits.size % swatches.length]!.light;
+}
+
+function withHabit(records: Records, habit: Habit): Records {
+  return { ...records, habits: records.habits.put([habit]) };
+}
+
+function withoutSnoozes(records: Records, id: string): Records {
+  const snoozes = records.snoozes.removeWhere(
+    (snooze) => snooze.source === 'habit' && snooze.id === id,
+  );
+  return { ...records, snoozes };
+}
 
 /** `createdAt` is the day its schedule starts: today unless given. */
 export function addHabit(
@@ -10,15 +35,66 @@ export function addHabit(
   fields: NewHabit,
   { now, newId }: ChangeContext,
 ): Records {
-  const order = records.habits.size;
-  const swatches = Object.values(SWATCHES);
   const habit = {
     id: newId(),
-    color: swatches[order % swatches.length]!.light,
+    color: nextHabitColor(records),
     archived: false,
     createdAt: now.today,
-    order,
+    order: nextOrder(records),
     ...fields,
   };
   return { ...records, habits: records.habits.add([habit]) };
+}
+
+export function editHabit(records: Records, id: string, draft: HabitDraft, today: Day): Records {
+  const habit = records.habits.get(id);
+  if (!habit) throw new Refusal('This habit has been deleted.');
+  const { schedule, ...details } = draft;
+  const rescheduled = reschedule(records, habit, schedule, today);
+  const next = withHabit(records, { ...rescheduled, ...details });
+  const sameAlerts = rescheduled === habit && details.reminderTime === habit.reminderTime;
+  return sameAlerts ? next : withoutSnoozes(next, id);
+}
+
+export function archiveHabit(records: Records, id: string, today: Day): Records {
+  const habit = records.habits.get(id);
+  if (!habit || habit.archived) return records;
+  const archivedFrom = checkStateOn(records, id, today) === 'done' ? addDays(today, 1) : today;
+  return withoutSnoozes(withHabit(records, { ...habit, archived: true, archivedFrom }), id);
+}
+
+export function unarchiveHabit(records: Records, id: string, today: Day): Records {
+  const habit = records.habits.get(id);
+  if (!habit?.archived) return records;
+  const from = fromDayNumber(archivedSince(records, habit));
+  const pauses =
+    from < today ? [...(habit.pauses ?? []), { from, to: addDays(today, -1) }] : habit.pauses;
+  return withHabit(records, { ...habit, archived: false, archivedFrom: undefined, pauses });
+}
+
+export function deleteHabit(records: Records, id: string): Records {
+  return {
+    ...withoutSnoozes(records, id),
+    habits: records.habits.remove([id]),
+    habitChecks: records.habitChecks.removeWhere((check) => check.habitId === id),
+  };
+}
+
+/** Checks, skips or clears a day, and stores any milestone that this reaches. */
+export function setHabitDay(
+  records: Records,
+  id: string,
+  day: Day,
+  state: OccurrenceState,
+  today: Day,
+): Records {
+  const habit = records.habits.get(id);
+  if (!habit || checkStateOn(records, id, day) === state) return records;
+  if (state === 'open')
+    return { ...records, habitChecks: records.habitChecks.remove([slotKey(day, id)]) };
+  const done = state === 'done';
+  if (done && day > today) throw new Refusal('A habit cannot be ticked before its day.');
+  const check = { habitId: id, date: day, done, ...(!done && { skipped: true }) };
+  const habitChecks = records.habitChecks.put([check]);
+  return storeMilestonesThrough({ ...records, habitChecks }, habit, day, today);
 }

@@ -1,68 +1,81 @@
-import type { AgendaSource } from '@/rules/agenda/entry';
-import { type OccurrenceState, slotKey } from '@/rules/agenda/schema';
+import type { AgendaEntry, AgendaSource, AlertTime } from '@/rules/agenda/entry';
 import type { Records } from '@/rules/records/records';
-import { nextOccurrences, occurrencesBetween } from '@/rules/recurrence/expand';
-import type { Day } from '@/rules/time/days';
+import { type Day, eachDay, fromDayNumber, LAST_DAY, toDayNumber } from '@/rules/time/days';
 import { atClock, START_OF_DAY } from '@/rules/time/localTime';
+import type { Moment } from '@/rules/time/moment';
 import { toInstant } from '@/rules/time/zones';
+import { setHabitDay } from './changes';
+import { checkStateOn } from './checks';
+import { dayStates, isMet, recordedAs, weekProgress } from './dayStates';
+import { activeHabits } from './order';
+import type { Habit } from './schema';
+import { scheduledDays, spansBetween } from './spans';
 
-function stateOn(records: Records, habitId: string, day: Day): OccurrenceState {
-  const check = records.habitChecks.get(slotKey(day, habitId));
-  return check?.done ? 'done' : check?.skipped ? 'skipped' : 'open';
+const END_OF_TIME = toDayNumber(LAST_DAY);
+
+/** Whether a scheduled day still wants doing. A weekly target falls silent once it is met. */
+function isWaiting(records: Records, { id, schedule }: Habit, day: Day): boolean {
+  const target = schedule.timesPerWeek;
+  return (
+    checkStateOn(records, id, day) === 'open' &&
+    !(target && isMet(weekProgress(records, id, target, toDayNumber(day))))
+  );
+}
+
+function alertTimesOf(records: Records, habit: Habit, now: Moment, limit: number): AlertTime[] {
+  const { id, reminderTime } = habit;
+  if (!reminderTime) return [];
+  const times: AlertTime[] = [];
+  for (const span of spansBetween(records, habit, toDayNumber(now.today), END_OF_TIME)) {
+    let days = scheduledDays(span, limit - times.length);
+    while (days.length > 0) {
+      for (const slot of days.map(fromDayNumber)) {
+        const fireAt = toInstant(atClock(slot, reminderTime), now.zone);
+        if (fireAt > now.instant && isWaiting(records, habit, slot))
+          times.push({ occurrence: { source: 'habit', id, slot }, fireAt });
+      }
+      days = scheduledDays({ ...span, first: days.at(-1)! + 1 }, limit - times.length);
+    }
+  }
+  return times;
 }
 
 export const habitSource: AgendaSource = {
-  entriesBetween(records, from, to) {
-    return records.habits
-      .all()
-      .filter((habit) => !habit.archived)
-      .flatMap(({ id, name, color, schedule, createdAt }) =>
-        occurrencesBetween(schedule, createdAt, from, to).map((day) => ({
-          occurrence: { source: 'habit', id, slot: day },
+  entriesBetween(records, from, to, now) {
+    const days = eachDay(from, to);
+    const entries: AgendaEntry[] = [];
+    for (const habit of activeHabits(records)) {
+      dayStates(records, habit, from, to, now.today).forEach((state, index) => {
+        if (state === 'rest' || state === 'unscheduled') return;
+        const day = days[index]!;
+        entries.push({
+          occurrence: { source: 'habit', id: habit.id, slot: day },
           kind: 'habit',
-          title: name,
+          title: habit.name,
           day,
           start: atClock(day, START_OF_DAY),
           end: null,
           allDay: true,
           repeats: true,
-          state: stateOn(records, id, day),
-          color,
-        })),
-      );
+          state: recordedAs(state),
+          color: habit.color,
+        });
+      });
+    }
+    return entries;
   },
 
-  setState(records, { id, slot }, state) {
-    if (!records.habits.get(id) || stateOn(records, id, slot) === state) return records;
-    const check = {
-      habitId: id,
-      date: slot,
-      done: state === 'done',
-      skipped: state === 'skipped' || undefined,
-    };
-    const habitChecks =
-      state === 'open'
-        ? records.habitChecks.remove([slotKey(slot, id)])
-        : records.habitChecks.put([check]);
-    return { ...records, habitChecks };
+  setState(records, { id, slot }, state, { now }) {
+    return setHabitDay(records, id, slot, state, now.today);
   },
 
   alertTimes(records, now, limit) {
-    return records.habits.all().map(({ id, schedule, createdAt, archived, reminderTime }) =>
-      archived || !reminderTime
-        ? []
-        : nextOccurrences(schedule, createdAt, now.today, limit + 1)
-            .filter((day) => stateOn(records, id, day) === 'open')
-            .map((day) => ({
-              occurrence: { source: 'habit', id, slot: day },
-              fireAt: toInstant(atClock(day, reminderTime), now.zone),
-            })),
-    );
+    return activeHabits(records).map((habit) => alertTimesOf(records, habit, now, limit));
   },
 
   alertText(records, { id, slot }) {
     const habit = records.habits.get(id);
-    if (!habit || habit.archived || stateOn(records, id, slot) !== 'open') return null;
+    if (!habit || habit.archived || !isWaiting(records, habit, slot)) return null;
     return { title: habit.name, body: 'Time for your habit' };
   },
 };

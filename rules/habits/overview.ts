@@ -1,0 +1,106 @@
+import type { Records } from '@/rules/records/records';
+import {
+  addDays,
+  type Day,
+  dayInMonth,
+  eachDay,
+  eachMonth,
+  earlier,
+  fromDayNumber,
+  makeDay,
+  type Month,
+  toDayNumber,
+} from '@/rules/time/days';
+import { startOf } from './checks';
+import { type DayState, dayStates, recordedAs, type WeekProgress, weekProgress } from './dayStates';
+import { activeHabits } from './order';
+import type { Habit } from './schema';
+import { currentStreak } from './statistics';
+
+export const STRIP_DAYS = 7;
+export const HEATMAP_DAYS = 28;
+
+/** What a habit's card shows. */
+export interface HabitStanding {
+  habit: Habit;
+  streak: number;
+  week: WeekProgress | null;
+  /** The last seven days, today last. */
+  strip: DayState[];
+}
+
+export interface MonthHistory {
+  month: Month;
+  /** From the first of the month, and no further than today. */
+  states: DayState[];
+  done: number;
+  missed: number;
+  skipped: number;
+}
+
+export function daysEnding(last: Day, count: number): Day[] {
+  return eachDay(addDays(last, 1 - count), last);
+}
+
+/** Null for a habit on fixed days. */
+export function thisWeek(
+  records: Records,
+  { id, schedule }: Habit,
+  today: Day,
+): WeekProgress | null {
+  const target = schedule.timesPerWeek;
+  return target ? weekProgress(records, id, target, toDayNumber(today)) : null;
+}
+
+export function habitOverview(records: Records, today: Day): HabitStanding[] {
+  const from = addDays(today, 1 - STRIP_DAYS);
+  return activeHabits(records).map((habit) => ({
+    habit,
+    streak: currentStreak(records, habit, today),
+    week: thisWeek(records, habit, today),
+    strip: dayStates(records, habit, from, today, today),
+  }));
+}
+
+function countDone(states: DayState[]): number {
+  return states.filter((state) => recordedAs(state) === 'done').length;
+}
+
+function countIn(states: DayState[], wanted: DayState): number {
+  return states.filter((state) => state === wanted).length;
+}
+
+export function progressToday(standings: HabitStanding[]): { done: number; total: number } {
+  const states = standings.map(({ strip }) => strip.at(-1)!);
+  const done = countDone(states);
+  return { done, total: done + countIn(states, 'open') };
+}
+
+/** The calendar years from a habit's start to today. */
+export function yearsOf(
+  records: Records,
+  habit: Habit,
+  today: Day,
+): { first: number; last: number } {
+  const start = earlier(fromDayNumber(startOf(records, habit)), today);
+  return { first: parseInt(start, 10), last: parseInt(today, 10) };
+}
+
+export function yearHistory(
+  records: Records,
+  habit: Habit,
+  year: number,
+  today: Day,
+): MonthHistory[] {
+  return eachMonth(makeDay(year, 1, 1), makeDay(year, 12, 31)).map((month) => {
+    const last = earlier(dayInMonth(month, 31), today);
+    const states = dayStates(records, habit, dayInMonth(month, 1), last, today);
+    return {
+      month,
+      states,
+      done: countDone(states),
+      missed: countIn(states, 'missed'),
+      skipped: countIn(states, 'skipped'),
+    };
+  });
+}

@@ -1,0 +1,64 @@
+import type { Records } from '@/rules/records/records';
+import { type Day, toDayNumber, weekdaysFrom } from '@/rules/time/days';
+import { startOf } from './checks';
+import type { Habit } from './schema';
+import { tallySince, tallyThrough } from './tally';
+
+export interface WeekdayRecord {
+  weekday: number;
+  done: number;
+  scheduled: number;
+}
+
+export interface HabitStatistics {
+  currentStreak: number;
+  bestStreak: number;
+  /** A whole percent. */
+  completion: number;
+  missed: number;
+  /** Null until a scheduled day is done. */
+  bestWeekday: number | null;
+  /** In the order of the user's week. */
+  weekdays: WeekdayRecord[];
+}
+
+export function percentDone(done: number, scheduled: number): number {
+  return scheduled === 0 ? 0 : Math.round((done * 100) / scheduled);
+}
+
+/** A tie goes to the earlier day. */
+function bestOf(weekdays: WeekdayRecord[]): number | null {
+  let best: WeekdayRecord | undefined;
+  for (const day of weekdays) {
+    if (best ? day.done * best.scheduled > best.done * day.scheduled : day.done > 0) best = day;
+  }
+  return best?.weekday ?? null;
+}
+
+export function habitStatistics(records: Records, habit: Habit, today: Day): HabitStatistics {
+  const { streak, bestStreak, kept, missed, openToday, doneOn, undoneOn } = tallySince(
+    records,
+    habit,
+    startOf(records, habit),
+    toDayNumber(today),
+  );
+  const weekdays = weekdaysFrom(records.settings.weekStart).map((weekday) => ({
+    weekday,
+    done: doneOn[weekday]!,
+    scheduled: doneOn[weekday]! + undoneOn[weekday]!,
+  }));
+  return {
+    currentStreak: streak,
+    bestStreak,
+    completion: percentDone(kept, kept + missed + Number(openToday)),
+    missed,
+    bestWeekday: bestOf(weekdays),
+    weekdays,
+  };
+}
+
+/** Costs what the streak is long, however old the habit is. */
+export function currentStreak(records: Records, habit: Habit, today: Day): number {
+  const day = toDayNumber(today);
+  return tallyThrough(records, habit, day, day).streak;
+}
