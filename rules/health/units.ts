@@ -1,6 +1,13 @@
 export const VITAL_TYPES = ['bp', 'sugar', 'weight', 'sleep'] as const;
 export type VitalType = (typeof VITAL_TYPES)[number];
 
+export const VITAL_NAMES: Record<VitalType, string> = {
+  bp: 'Blood pressure',
+  sugar: 'Blood sugar',
+  weight: 'Weight',
+  sleep: 'Sleep',
+};
+
 export type Unit = 'mmHg' | 'mg/dL' | 'mmol/L' | 'kg' | 'lb' | 'h';
 
 interface UnitFacts {
@@ -18,7 +25,7 @@ export const UNITS: Record<Unit, UnitFacts> = {
   'mmol/L': { factor: 18, decimals: 1, spelling: /^(mmol|millimol)/ },
   kg: { factor: 1, decimals: 1, spelling: /^(kgs?$|kilo)/ },
   lb: { factor: 0.45359237, decimals: 1, spelling: /^(lb|pound)s?$/ },
-  h: { factor: 1, decimals: 1, spelling: /^(h|hrs?|hours?)$/ },
+  h: { factor: 1, decimals: 3, spelling: /^(h|hrs?|hours?)$/ },
 };
 
 export const UNITS_OF: Record<VitalType, readonly [Unit, ...Unit[]]> = {

@@ -1,0 +1,90 @@
+import { type ReactNode, useRef } from 'react';
+import type { TextInput } from 'react-native';
+import { Text } from '@/components/common/Text';
+import { TextField } from '@/components/ui/form/fields';
+import type { Form } from '@/components/ui/form/useForm';
+import { Segmented } from '@/components/ui/Segmented';
+import type { VitalDraft, VitalFields } from '@/rules/health/draft';
+import { UNITS_OF, VITAL_NAMES } from '@/rules/health/units';
+
+interface FigureFieldsProps {
+  form: Form<VitalDraft, VitalFields>;
+  autoFocus: boolean;
+}
+
+function Suffix({ unit }: { unit: string }): ReactNode {
+  return (
+    <Text size="secondary" tone="muted">
+      {unit}
+    </Text>
+  );
+}
+
+/** The fields for the numbers of the chosen vital. */
+export function FigureFields({ form, autoFocus }: FigureFieldsProps): ReactNode {
+  const second = useRef<TextInput>(null);
+  const { type, unit } = form.values;
+  const leadsOn = {
+    autoFocus,
+    enterKeyHint: 'next',
+    submitBehavior: 'submit',
+    onSubmitEditing: () => second.current?.focus(),
+  } as const;
+
+  if (type === 'bp')
+    return (
+      <>
+        <TextField
+          label="Systolic"
+          inputMode="numeric"
+          accessory={<Suffix unit={unit} />}
+          {...leadsOn}
+          {...form.field('systolic')}
+        />
+        <TextField
+          ref={second}
+          label="Diastolic"
+          inputMode="numeric"
+          accessory={<Suffix unit={unit} />}
+          {...form.field('diastolic')}
+        />
+        <TextField
+          label="Pulse"
+          inputMode="numeric"
+          placeholder="Optional"
+          accessory={<Suffix unit="bpm" />}
+          {...form.field('pulse')}
+        />
+      </>
+    );
+  if (type === 'sleep')
+    return (
+      <>
+        <TextField label="Hours" inputMode="decimal" {...leadsOn} {...form.field('value')} />
+        <TextField
+          ref={second}
+          label="Minutes"
+          inputMode="numeric"
+          placeholder="Optional"
+          {...form.field('minutes')}
+        />
+      </>
+    );
+  return (
+    <>
+      <TextField
+        label={VITAL_NAMES[type]}
+        inputMode="decimal"
+        autoFocus={autoFocus}
+        accessory={<Suffix unit={unit} />}
+        {...form.field('value')}
+      />
+      <Segmented
+        label="Unit"
+        options={UNITS_OF[type].map((value) => ({ value, label: value }))}
+        value={unit}
+        onChange={(chosen) => form.set({ unit: chosen })}
+      />
+    </>
+  );
+}

@@ -1,0 +1,49 @@
+import { type ReactNode, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import type { RouteProps } from '@/app/navigation/routes';
+import { DateField, TextField } from '@/components/ui/form/fields';
+import { FormScreen } from '@/components/ui/form/FormScreen';
+import { useForm } from '@/components/ui/form/useForm';
+import { type LabDraft, labDraftSchema } from '@/rules/health/draft';
+import { currentMoment } from '@/stores/clock';
+import { removeLabSummary, saveLabSummary } from '@/stores/health';
+import { currentRecords } from '@/stores/records';
+import { AttachmentField } from './AttachmentField';
+import { Disclaimer } from './Disclaimer';
+
+export function LabForm({ route }: RouteProps<'LabForm'>): ReactNode {
+  const [lab] = useState(() => currentRecords().labSummaries.get(route.params?.id ?? ''));
+  const form = useForm(
+    labDraftSchema,
+    (): LabDraft =>
+      lab ?? { title: '', date: currentMoment().today, summary: '', documentId: null },
+  );
+  return (
+    <FormScreen
+      eyebrow={lab ? 'Edit' : 'New'}
+      title="Lab summary"
+      footer={<Disclaimer />}
+      form={form}
+      onSave={(draft) => saveLabSummary(draft, lab?.id)}
+      onDelete={lab && (() => removeLabSummary(lab.id))}
+    >
+      <TextField
+        label="Title"
+        placeholder="Blood panel"
+        autoFocus={!lab}
+        {...form.field('title')}
+      />
+      <DateField label="Date" {...form.field('date')} />
+      <TextField
+        label="Summary"
+        placeholder="The results, and what was said about them"
+        multiline
+        style={styles.summary}
+        {...form.field('summary')}
+      />
+      <AttachmentField {...form.field('documentId')} />
+    </FormScreen>
+  );
+}
+
+const styles = StyleSheet.create({ summary: { minHeight: 180, maxHeight: 320 } });

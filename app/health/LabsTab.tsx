@@ -1,0 +1,59 @@
+import { useNavigation } from '@react-navigation/native';
+import FlaskConical from 'lucide-react-native/icons/flask-conical';
+import Paperclip from 'lucide-react-native/icons/paperclip';
+import type { ReactNode } from 'react';
+import { Button } from '@/components/common/Button';
+import { useFormat } from '@/components/common/format';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { List } from '@/components/ui/List';
+import { Row } from '@/components/ui/Row';
+import { labsNewestFirst } from '@/rules/health/readings';
+import type { LabSummary } from '@/rules/health/schema';
+import { joinDetails } from '@/rules/words';
+import { useRecords } from '@/stores/records';
+
+/** More than a row can show, even on a tablet. */
+const EXCERPT_LENGTH = 280;
+
+function LabRow({ lab }: { lab: LabSummary }): ReactNode {
+  const navigation = useNavigation();
+  const format = useFormat();
+  const attached = useRecords(({ documents }) => documents.get(lab.documentId ?? ''));
+  const excerpt = lab.summary.slice(0, EXCERPT_LENGTH).split(/\s*\n\s*/);
+  return (
+    <Row
+      title={lab.title}
+      detail={joinDetails(format.nearDay(lab.date, 'short'), ...excerpt)}
+      onPress={() => navigation.navigate('LabForm', { id: lab.id })}
+      actions={
+        attached && (
+          <Button
+            label={`Open ${attached.name}`}
+            icon={Paperclip}
+            iconOnly
+            small
+            onPress={() => navigation.navigate('DocumentView', { id: attached.id })}
+          />
+        )
+      }
+    />
+  );
+}
+
+export function LabsTab({ onAdd }: { onAdd(): void }): ReactNode {
+  const labs = labsNewestFirst(useRecords(({ labSummaries }) => labSummaries));
+  return labs.length > 0 ? (
+    <List
+      data={labs}
+      keyExtractor={({ id }) => id}
+      renderItem={({ item }) => <LabRow lab={item} />}
+    />
+  ) : (
+    <EmptyState
+      icon={FlaskConical}
+      title="No lab summaries yet"
+      text="Note what a test showed, and attach the report to keep them together."
+      action={{ label: 'Add a lab summary', onPress: onAdd }}
+    />
+  );
+}

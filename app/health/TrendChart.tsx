@@ -1,0 +1,113 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
+import { LineChart, PLOT_HEIGHT } from '@/components/charts/LineChart';
+import { Button } from '@/components/common/Button';
+import { useFormat } from '@/components/common/format';
+import { Text } from '@/components/common/Text';
+import { themedStyles, useTheme } from '@/components/common/theme';
+import { RADIUS, SPACE, TOUCH_TARGET } from '@/constants/sizes';
+import { daysAcross } from '@/rules/health/periods';
+import type { Trend } from '@/rules/health/trend';
+import { VITAL_NAMES } from '@/rules/health/units';
+import type { VitalsView } from '@/rules/health/view';
+import { countOf } from '@/rules/words';
+import { showVitals } from '@/stores/health';
+import { describePeriod, describeReadout, formatPeriodDay } from './describeTrend';
+
+interface TrendChartProps {
+  trend: Trend & { hasEarlier: boolean };
+  view: VitalsView;
+}
+
+/** The chart, under a line that names its period or reads out the touched point. */
+export function TrendChart({ trend, view: { span, back } }: TrendChartProps): ReactNode {
+  const styles = useStyles();
+  const format = useFormat();
+  const { largeText } = useTheme();
+  // A touch belongs to the trend it was made on, and lapses with it.
+  const [touch, setTouch] = useState<{ on: Trend; x?: number }>();
+  const touched = touch?.on === trend ? touch.x : undefined;
+  const { type, period, readings, series, stops, hasEarlier } = trend;
+  const picked = stops.flatMap((stop) => (stop.x === touched ? stop.readings : []));
+  const dates = describePeriod(period, format.today);
+  const count = countOf(readings.length, 'reading');
+  const readout = picked.length > 0 ? describeReadout(trend, picked, format) : undefined;
+  const caption = (
+    <View style={styles.caption}>
+      <Text size={readout ? 'body' : 'label'} strong={!!readout} centered>
+        {readout?.headline ?? dates}
+      </Text>
+      {readout && (
+        <Text size="small" tone="muted" centered numberOfLines={largeText ? 3 : 1}>
+          {readout.detail}
+        </Text>
+      )}
+    </View>
+  );
+
+  return (
+    <>
+      <View style={styles.heading}>
+        {span !== 'all' && (
+          <Button
+            label="Earlier period"
+            icon={ChevronLeft}
+            iconOnly
+            small
+            disabled={!hasEarlier}
+            onPress={() => showVitals({ span, back: back + 1 })}
+          />
+        )}
+        {caption}
+        {span !== 'all' && (
+          <Button
+            label="Later period"
+            icon={ChevronRight}
+            iconOnly
+            small
+            disabled={back === 0}
+            onPress={() => showVitals({ span, back: back - 1 })}
+          />
+        )}
+      </View>
+      {series.length > 0 ? (
+        <LineChart
+          label={`${VITAL_NAMES[type]} chart, ${dates}, ${count}. Its figures follow.`}
+          lines={series}
+          axisLabels={daysAcross(period, largeText ? 2 : 3).map((day) =>
+            formatPeriodDay(day, period, format.today),
+          )}
+          touched={touched}
+          onTouch={(x) => x !== touched && setTouch({ on: trend, x })}
+        />
+      ) : (
+        <View style={styles.blank}>
+          <Text centered>No readings in this period</Text>
+          <Text size="secondary" tone="muted" centered>
+            Choose a longer one, or add a reading.
+          </Text>
+        </View>
+      )}
+    </>
+  );
+}
+
+const useStyles = themedStyles((theme) => ({
+  heading: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.tight,
+    minHeight: TOUCH_TARGET,
+  },
+  caption: { flex: 1 },
+  blank: {
+    justifyContent: 'center',
+    gap: SPACE.tight,
+    minHeight: PLOT_HEIGHT + 2 * SPACE.page,
+    padding: SPACE.large,
+    borderRadius: RADIUS,
+    backgroundColor: theme.surface,
+  },
+}));

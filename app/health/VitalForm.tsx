@@ -1,0 +1,91 @@
+import { type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { RouteProps } from '@/app/navigation/routes';
+import { Button } from '@/components/common/Button';
+import { useFormat } from '@/components/common/format';
+import { DateField, TextField, TimeField } from '@/components/ui/form/fields';
+import { FormScreen } from '@/components/ui/form/FormScreen';
+import { useForm } from '@/components/ui/form/useForm';
+import { SPACE } from '@/constants/sizes';
+import { toVitalDraft, vitalDraftSchema } from '@/rules/health/draft';
+import { lastUnit } from '@/rules/health/readings';
+import { VITAL_NAMES, type VitalType } from '@/rules/health/units';
+import { later } from '@/rules/time/days';
+import { dayOf } from '@/rules/time/localTime';
+import { capitalize } from '@/rules/words';
+import { currentMoment } from '@/stores/clock';
+import { removeVital, saveVital } from '@/stores/health';
+import { currentRecords } from '@/stores/records';
+import { Disclaimer } from './Disclaimer';
+import { FigureFields } from './FigureFields';
+import { VitalPicker } from './VitalPicker';
+
+const USUAL_CONTEXTS: Record<VitalType, string[]> = {
+  bp: ['at rest', 'after exercise', 'after medicine'],
+  sugar: ['fasting', 'before meal', 'after meal', 'bedtime'],
+  weight: ['morning', 'evening'],
+  sleep: ['night', 'nap', 'interrupted'],
+};
+
+export function VitalForm({ route }: RouteProps<'VitalForm'>): ReactNode {
+  const { id = '', prefill = {} } = route.params ?? {};
+  const { decimalMark, today } = useFormat();
+  const [vital] = useState(() => (id ? currentRecords().vitals.get(id) : undefined));
+  const [first] = useState(() => {
+    const { type = 'bp', unit, at = currentMoment().local } = prefill;
+    return toVitalDraft(
+      vital ?? { ...prefill, type, unit: unit || lastUnit(currentRecords(), type), at },
+      decimalMark,
+    );
+  });
+  const form = useForm(
+    vitalDraftSchema(decimalMark, later(today, dayOf(vital?.at ?? today))),
+    first,
+  );
+  const { type } = form.values;
+
+  function changeType(next: VitalType): void {
+    if (next === type) return;
+    form.set({
+      type: next,
+      unit: next === first.type ? first.unit : lastUnit(currentRecords(), next),
+    });
+  }
+
+  return (
+    <FormScreen
+      eyebrow={vital ? 'Edit reading' : 'New reading'}
+      title={VITAL_NAMES[type]}
+      footer={<Disclaimer />}
+      form={form}
+      onSave={(fields) => saveVital(fields, vital?.id)}
+      onDelete={vital && (() => removeVital(vital.id))}
+    >
+      <VitalPicker value={type} onChange={changeType} />
+      <FigureFields key={type} form={form} autoFocus={first.systolic + first.value === ''} />
+      <TextField
+        label="Context"
+        placeholder="Optional"
+        autoCapitalize="none"
+        {...form.field('context')}
+      />
+      <View style={styles.contexts}>
+        {USUAL_CONTEXTS[type].map((context) => (
+          <Button
+            key={context}
+            label={capitalize(context)}
+            small
+            grow
+            onPress={() => form.set({ context })}
+          />
+        ))}
+      </View>
+      <DateField label="Date" {...form.field('day')} />
+      <TimeField label="Time" {...form.field('clock')} />
+    </FormScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  contexts: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.tight },
+});

@@ -1,0 +1,61 @@
+import { groupBy } from '@/rules/groupBy';
+import { memoize } from '@/rules/memoize';
+import type { Records } from '@/rules/records/records';
+import type { Table } from '@/rules/records/table';
+import { compareText, monthOf } from '@/rules/time/days';
+import { dayOf } from '@/rules/time/localTime';
+import { holds, type Period } from './periods';
+import type { LabSummary, Vital } from './schema';
+import { readUnit, type Unit, unitOf, UNITS_OF, type VitalType } from './units';
+
+const inOrder = memoize((month: readonly Vital[]) =>
+  [...month].sort((a, b) => compareText(a.at, b.at)),
+);
+const byType = memoize((month: readonly Vital[]) => groupBy(inOrder(month), ({ type }) => type));
+
+function readingsIn(month: readonly Vital[], type?: VitalType): Vital[] {
+  if (!type) return inOrder(month);
+  // Looking for a vital that was never recorded must not sort every month.
+  return month.some((vital) => vital.type === type) ? byType(month).get(type)! : [];
+}
+
+/** Earliest first. */
+export function readingsBetween(vitals: Table<Vital>, type: VitalType, period: Period): Vital[] {
+  return vitals
+    .partNames()
+    .filter((month) => month >= monthOf(period.from) && month <= monthOf(period.to))
+    .flatMap((month) => readingsIn(vitals.part(month), type))
+    .filter(({ at }) => holds(period, dayOf(at)));
+}
+
+function outermostReading(vitals: Table<Vital>, end: 0 | -1, type?: VitalType): Vital | undefined {
+  for (const month of end === 0 ? vitals.partNames() : vitals.partNames().reverse()) {
+    const reading = readingsIn(vitals.part(month), type).at(end);
+    if (reading) return reading;
+  }
+  return undefined;
+}
+
+export function firstReading(vitals: Table<Vital>, type: VitalType): Vital | undefined {
+  return outermostReading(vitals, 0, type);
+}
+
+/** Of one vital, or of any. */
+export function latestReading(vitals: Table<Vital>, type?: VitalType): Vital | undefined {
+  return outermostReading(vitals, -1, type);
+}
+
+/** The unit for a new reading, and the one in which the vital is charted. */
+export function lastUnit(
+  { settings, vitals }: Pick<Records, 'settings' | 'vitals'>,
+  type: VitalType,
+): Unit {
+  const remembered = readUnit(type, settings.lastUnits?.[type] ?? '');
+  if (remembered) return remembered;
+  const latest = latestReading(vitals, type);
+  return latest ? unitOf(latest) : UNITS_OF[type][0];
+}
+
+export const labsNewestFirst = memoize((labs: Table<LabSummary>): readonly LabSummary[] =>
+  [...labs.all()].sort((a, b) => compareText(b.date, a.date) || compareText(a.title, b.title)),
+);

@@ -1,0 +1,57 @@
+import { groupBy } from '@/rules/groupBy';
+import type { HistoryRow } from '@/rules/reminders/history';
+import { monthOf } from '@/rules/time/days';
+import { clockOf, dayOf } from '@/rules/time/localTime';
+import { formatClock, formatDay, formatMonth } from '@/rules/time/wording';
+import { countOf } from '@/rules/words';
+import type { Tables } from './contents';
+import { type Html, markup, table } from './html';
+
+/** No answer says nothing about whether it was done, so it is never called missed. */
+function answerOf({ slot, mark }: HistoryRow, clock24: boolean): string {
+  if (!mark) return 'not recorded';
+  if (mark.state === 'skipped') return 'skipped';
+  const day = dayOf(mark.at) === dayOf(slot) ? '' : `${formatDay(dayOf(mark.at), 'short', slot)} `;
+  return `done, ticked ${day}${formatClock(clockOf(mark.at), clock24)}`;
+}
+
+function tally(history: HistoryRow[]): [done: number, skipped: number, unrecorded: number] {
+  const count = (state?: string): number =>
+    history.filter(({ mark }) => mark?.state === state).length;
+  return [count('done'), count('skipped'), count()];
+}
+
+function daysTable(history: HistoryRow[], clock24: boolean): Html {
+  const rows = [...groupBy(history, ({ slot }) => dayOf(slot))].map(([day, due]) => [
+    formatDay(day, 'medium'),
+    due.map(
+      (row) =>
+        markup`<span class="answer"><b>${formatClock(clockOf(row.slot), clock24)}</b> ${answerOf(row, clock24)}</span> `,
+    ),
+  ]);
+  return table('days', ['Date', 'Time due and answer'], rows);
+}
+
+function monthsTable(history: HistoryRow[]): Html {
+  const rows = [...groupBy(history, ({ slot }) => monthOf(slot))].map(([month, due]) => [
+    formatMonth(month),
+    due.length,
+    ...tally(due),
+  ]);
+  return table('months', ['Month', 'Due', 'Done', 'Skipped', 'Not recorded'], rows);
+}
+
+/** `history` runs from the earliest. */
+export function reminderSection(
+  title: string,
+  history: HistoryRow[],
+  tables: Tables,
+  clock24: boolean,
+): Html {
+  const [done, skipped, unrecorded] = tally(history);
+  return markup`
+    <section>
+      <h2>${title} <small>Reminder, due ${countOf(history.length, 'time')}: ${done} done, ${skipped} skipped, ${unrecorded} not recorded</small></h2>
+      ${tables === 'months' ? monthsTable(history) : daysTable(history, clock24)}
+    </section>`;
+}

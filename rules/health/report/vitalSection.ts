@@ -1,0 +1,89 @@
+import type { DecimalMark } from '@/rules/decimals';
+import { groupBy } from '@/rules/groupBy';
+import type { Vital } from '@/rules/health/schema';
+import { type Measure, spreadOf, type Trend } from '@/rules/health/trend';
+import { convert, type Unit, unitOf, VITAL_NAMES } from '@/rules/health/units';
+import {
+  describeGrain,
+  formatFigure,
+  formatReading,
+  formatSpread,
+  SPREAD_NAMES,
+  unitName,
+} from '@/rules/health/wording';
+import { monthOf } from '@/rules/time/days';
+import { clockOf, dayOf } from '@/rules/time/localTime';
+import { formatClock, formatDay, formatMonth } from '@/rules/time/wording';
+import { countOf, joinDetails } from '@/rules/words';
+import { chartOf, legendOf } from './chart';
+import type { Tables } from './contents';
+import { type Content, type Html, markup, table } from './html';
+import type { ReportConventions } from './style';
+
+/** As it was entered, and also as it is charted if that differs. */
+function readingCell(vital: Vital, unit: Unit, mark: DecimalMark): Content {
+  const entered = formatReading(vital, mark);
+  if (unitOf(vital) === unit) return entered;
+  const charted = formatFigure(convert(Number(vital.value), unitOf(vital), unit), unit, mark);
+  return markup`${entered} <small>(${charted} ${unit})</small>`;
+}
+
+function readingsTable(
+  { type, unit, readings, series }: Trend,
+  { decimalMark, clock24 }: ReportConventions,
+): Html {
+  const withPulse = series.some(({ figure }) => figure === 'pulse');
+  return table(
+    'readings',
+    [
+      'Date',
+      'Time',
+      type === 'bp' ? 'Reading, mmHg' : 'Reading',
+      ...(withPulse ? ['Pulse, bpm'] : []),
+      'Context',
+    ],
+    readings.map((vital) => [
+      formatDay(dayOf(vital.at), 'medium'),
+      formatClock(clockOf(vital.at), clock24),
+      readingCell(vital, unit, decimalMark),
+      ...(withPulse ? [vital.pulse] : []),
+      vital.context,
+    ]),
+  );
+}
+
+function spreadCell(readings: Vital[], measure: Measure, mark: DecimalMark): Content {
+  const spread = spreadOf(readings, measure);
+  if (!spread) return undefined;
+  const [lowest, average, highest] = formatSpread({ ...measure, ...spread }, mark);
+  return markup`${average} <small>(${lowest} – ${highest})</small>`;
+}
+
+function monthsTable({ readings, series }: Trend, mark: DecimalMark): Html {
+  const rows = [...groupBy(readings, ({ at }) => monthOf(at))].map(([month, group]) => [
+    formatMonth(month),
+    group.length,
+    ...series.map((measure) => spreadCell(group, measure, mark)),
+  ]);
+  const headings = series.map(({ name }) => markup`${name}<br><small>average (range)</small>`);
+  return table('months', ['Month', 'Readings', ...headings], rows);
+}
+
+export function vitalSection(trend: Trend, tables: Tables, conventions: ReportConventions): Html {
+  const { type, unit, readings, series, grain } = trend;
+  const mark = conventions.decimalMark;
+  const spreads = series.map((line) => [
+    markup`${legendOf(line)} ${line.name}, ${unitName(line.unit)}`,
+    ...formatSpread(line, mark),
+  ]);
+  return markup`
+    <section>
+      <div class="together">
+        <h2>${VITAL_NAMES[type]} <small>${joinDetails(unitName(unit), countOf(readings.length, 'reading'))}</small></h2>
+        ${chartOf(trend, mark)}
+        <p class="quiet">${describeGrain(grain)}</p>
+        ${table('spreads', ['Whole period', ...SPREAD_NAMES], spreads)}
+      </div>
+      ${tables === 'months' ? monthsTable(trend, mark) : readingsTable(trend, conventions)}
+    </section>`;
+}

@@ -1,0 +1,133 @@
+import { DAY_MINUTES } from '@/constants/durations';
+import { SWATCHES } from '@/constants/palettes';
+import type { Line, Marker } from '@/rules/charts/linePlot';
+import { groupBy } from '@/rules/groupBy';
+import { daysBetween, monthOf, startOfWeek, toDayNumber } from '@/rules/time/days';
+import { dayOf, toMinuteNumber } from '@/rules/time/localTime';
+import { lengthOf, type Period } from './periods';
+import type { Figure } from './ranges';
+import type { Vital } from './schema';
+import { convert, type Unit, unitOf, VITAL_NAMES, type VitalType } from './units';
+
+/** Beyond this many points, a chart shows averages. */
+const MOST_POINTS = 125;
+
+/** One figure of a vital, as it is charted. */
+export interface Measure {
+  figure: Figure;
+  name: string;
+  unit: Unit | 'bpm';
+  color: string;
+  marker: Marker;
+}
+
+export interface Spread {
+  lowest: number;
+  average: number;
+  highest: number;
+}
+
+export type Grain = 'reading' | 'day' | 'week' | 'month';
+
+/** The readings behind one point of a chart. */
+export interface Stop {
+  x: number;
+  readings: Vital[];
+}
+
+export interface Trend {
+  type: VitalType;
+  unit: Unit;
+  period: Period;
+  /** Earliest first. */
+  readings: Vital[];
+  grain: Grain;
+  stops: Stop[];
+  /** None when the period has no readings. */
+  series: (Measure & Line & Spread)[];
+}
+
+const PRESSURE_MEASURES: Measure[] = [
+  {
+    figure: 'systolic',
+    name: 'Systolic',
+    unit: 'mmHg',
+    color: SWATCHES.violet.light,
+    marker: 'circle',
+  },
+  {
+    figure: 'diastolic',
+    name: 'Diastolic',
+    unit: 'mmHg',
+    color: SWATCHES.teal.light,
+    marker: 'square',
+  },
+  { figure: 'pulse', name: 'Pulse', unit: 'bpm', color: SWATCHES.grey.light, marker: 'diamond' },
+];
+
+function measuresOf(type: VitalType, unit: Unit): Measure[] {
+  if (type === 'bp') return PRESSURE_MEASURES;
+  return [
+    {
+      figure: 'value',
+      name: VITAL_NAMES[type],
+      unit,
+      color: SWATCHES.violet.light,
+      marker: 'circle',
+    },
+  ];
+}
+
+/** Undefined when none of the readings has this figure. */
+export function spreadOf(readings: Vital[], { figure, unit }: Measure): Spread | undefined {
+  let [lowest, highest, sum, count] = [Infinity, -Infinity, 0, 0];
+  for (const reading of readings) {
+    const entered = reading[figure];
+    if (typeof entered !== 'number') continue;
+    const value = unit === 'bpm' ? entered : convert(entered, unitOf(reading), unit);
+    if (value < lowest) lowest = value;
+    if (value > highest) highest = value;
+    sum += value;
+    count++;
+  }
+  return count > 0 ? { lowest, average: sum / count, highest } : undefined;
+}
+
+function grainOf(readings: Vital[]): Grain {
+  if (readings.length <= MOST_POINTS) return 'reading';
+  const days = daysBetween(readings[0]!.at, readings.at(-1)!.at);
+  return days <= MOST_POINTS ? 'day' : days <= MOST_POINTS * 7 ? 'week' : 'month';
+}
+
+function gather(readings: Vital[], grain: Grain, weekStart: number): Vital[][] {
+  if (grain === 'reading') return readings.map((reading) => [reading]);
+  const keyOf = { day: dayOf, week: (at: string) => startOfWeek(at, weekStart), month: monthOf }[
+    grain
+  ];
+  return [...groupBy(readings, ({ at }) => keyOf(at)).values()];
+}
+
+/** Places a period's readings on its time axis. The spreads come from every reading, not from the points. */
+export function trendOf(
+  subject: Pick<Trend, 'type' | 'unit' | 'period' | 'readings'>,
+  weekStart: number,
+): Trend {
+  const { type, unit, period, readings } = subject;
+  const start = toDayNumber(period.from) * DAY_MINUTES;
+  const minutes = lengthOf(period) * DAY_MINUTES;
+  const grain = grainOf(readings);
+  const stops = gather(readings, grain, weekStart).map((group) => {
+    const middle = (toMinuteNumber(group[0]!.at) + toMinuteNumber(group.at(-1)!.at)) / 2;
+    return { x: (middle - start) / minutes, readings: group };
+  });
+  const series = measuresOf(type, unit).flatMap((measure) => {
+    const whole = spreadOf(readings, measure);
+    if (!whole) return [];
+    const points = stops.flatMap((stop) => {
+      const spread = spreadOf(stop.readings, measure);
+      return spread ? [{ x: stop.x, ...spread }] : [];
+    });
+    return [{ ...measure, ...whole, points }];
+  });
+  return { ...subject, grain, stops, series };
+}

@@ -1,0 +1,46 @@
+import { type DecimalMark, formatNumber } from '@/rules/decimals';
+import { formatMinutes } from '@/rules/time/wording';
+import type { Reading } from './ranges';
+import type { Grain, Measure, Spread } from './trend';
+import { unitOf, UNITS } from './units';
+
+export const DISCLAIMER = 'For personal reference only. Not medical advice.';
+
+export const SPREAD_NAMES = ['Lowest', 'Average', 'Highest'];
+
+function formatHours(hours: number): string {
+  return formatMinutes(Math.round(hours * 60));
+}
+
+/** A reading as it was entered: "124 / 79", "5.5 mmol/L", "7 h 30 min". */
+export function formatReading(reading: Reading, mark: DecimalMark): string {
+  if (reading.type === 'bp') return `${reading.systolic} / ${reading.diastolic}`;
+  const value = Number(reading.value);
+  return reading.type === 'sleep'
+    ? formatHours(value)
+    : `${formatNumber(value, mark, 3)} ${unitOf(reading)}`;
+}
+
+/** A converted or averaged figure. Only sleep carries its unit. */
+export function formatFigure(value: number, unit: Measure['unit'], mark: DecimalMark): string {
+  if (unit === 'h') return formatHours(value);
+  return value.toFixed(unit === 'bpm' ? 0 : UNITS[unit].decimals).replace('.', mark);
+}
+
+/** In the order of `SPREAD_NAMES`. */
+export function formatSpread(
+  { lowest, average, highest, unit }: Spread & Measure,
+  mark: DecimalMark,
+): string[] {
+  return [lowest, average, highest].map((value) => formatFigure(value, unit, mark));
+}
+
+export function unitName(unit: Measure['unit']): string {
+  return unit === 'h' ? 'hours' : unit;
+}
+
+/** How to read a chart whose points are averages. */
+export function describeGrain(grain: Grain): string | undefined {
+  if (grain === 'reading') return undefined;
+  return `Each ${grain}’s average, shaded from its lowest to its highest.`;
+}
