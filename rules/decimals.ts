@@ -8,7 +8,10 @@ export interface Decimal {
 }
 
 // Groups of three, or India's groups of two before the last three.
-const GROUPED = /^[1-9]\d{0,2}(?:([.,' ])\d{3}(?:\1\d{3})*|(?:,\d{2})+,\d{3})$/;
+const GROUPED = /^[1-9](?:\d{0,2}([.,' ])\d{3}(?:\1\d{3})*|\d?(?:,\d{2})+,\d{3})$/;
+// What Arabic, Persian and full-width keypads type. Each run of ten starts at a multiple of 16.
+const OTHER_DIGITS = /[\u0660-\u0669\u06F0-\u06F9\uFF10-\uFF19]/g;
+const ARABIC_DECIMAL_MARK = '\u066B';
 
 function decimalMarkIndex(digits: string, mark: DecimalMark): number {
   const index = Math.max(digits.lastIndexOf('.'), digits.lastIndexOf(','));
@@ -19,7 +22,12 @@ function decimalMarkIndex(digits: string, mark: DecimalMark): number {
 
 /** Reads either separator. Only `1,234` and `1.234` are ambiguous; `mark` settles them. */
 export function readDecimal(text: string, mark: DecimalMark): Decimal | null {
-  const plain = text.trim().replace(/\s/g, ' ').replace(/’/g, "'");
+  const plain = text
+    .trim()
+    .replace(/\s/g, ' ')
+    .replace(/’/g, "'")
+    .replace(OTHER_DIGITS, (digit) => String(digit.charCodeAt(0) % 16))
+    .replace(ARABIC_DECIMAL_MARK, mark);
   const [, sign, digits] = /^([-+−]?) ?([\d.,' ]+)$/.exec(plain) ?? [];
   if (!digits || !/\d/.test(digits)) return null;
   const index = decimalMarkIndex(digits, mark);

@@ -8,6 +8,9 @@ import {
   wholeNumber,
 } from '@/rules/records/fields';
 
+export const MAX_BILL_INTERVAL = 99;
+export const MAX_NOTICE_DAYS = 30;
+
 export const billSchema = v.object({
   id: idField,
   kind: v.picklist(['bill', 'membership']),
@@ -15,8 +18,21 @@ export const billSchema = v.object({
   amountMinor: amountField,
   cycle: v.picklist(['weekly', 'monthly', 'yearly']),
   nextDue: dayField,
-  remindDaysBefore: wholeNumber(0, 30),
+  remindDaysBefore: wholeNumber(0, MAX_NOTICE_DAYS),
   active: v.boolean(),
+  /** How many cycles lie between due dates: quarterly is 3 monthly ones. */
+  interval: v.optional(wholeNumber(1, MAX_BILL_INTERVAL)),
+  /** The day of the month to return to after a shorter month. */
+  anchorDay: v.optional(wholeNumber(1, 31)),
+  categoryId: v.optional(idField),
+  autoPay: v.optional(v.boolean()),
+  /** Due dates up to this one are left to the user, who took a payment back. */
+  autoPayAfter: v.optional(dayField),
+  /** The day on which a due date alerts, when it was set too late for its notice. */
+  lateAlert: v.optional(v.object({ due: dayField, on: dayField, rangBefore: v.boolean() })),
+  pausedOn: v.optional(dayField),
+  /** Finished pauses, in which nothing fell due. */
+  pauses: v.optional(v.array(v.object({ from: dayField, resumedOn: dayField }))),
 });
 
 export const billPaymentSchema = v.object({

@@ -1,9 +1,100 @@
-import type { AgendaSource } from '@/rules/agenda/entry';
+import {
+  type AgendaEntry,
+  type AgendaSource,
+  type AlertTime,
+  MORNING_ALERT,
+} from '@/rules/agenda/entry';
+import type { Records } from '@/rules/records/records';
+import { compareText, type Day, eachMonth, isDay } from '@/rules/time/days';
+import { atClock, START_OF_DAY } from '@/rules/time/localTime';
+import type { Moment } from '@/rules/time/moment';
+import { formatDayDistance } from '@/rules/time/wording';
+import { toInstant } from '@/rules/time/zones';
+import { joinDetails } from '@/rules/words';
+import { isUnpaid, paymentFor, unpaidDueAfter, unpaidDues } from './dueDates';
+import { alertDayOf } from './notice';
+import { payBill, unpayBill } from './payments';
+import type { Bill, BillPayment } from './schema';
 
-/** Bills cannot be entered yet, so they contribute nothing. */
+export function unpaidEntry({ id, name, amountMinor }: Bill, due: Day): AgendaEntry {
+  return {
+    occurrence: { source: 'bill', id, slot: due },
+    kind: 'bill',
+    title: name,
+    day: due,
+    start: atClock(due, START_OF_DAY),
+    end: null,
+    allDay: true,
+    repeats: true,
+    state: 'open',
+    amountMinor,
+  };
+}
+
+/** A due date has one entry, even when the user has set the bill back to a date already paid. */
+export function paidEntries(records: Records, payments: readonly BillPayment[]): AgendaEntry[] {
+  return payments.flatMap((payment) => {
+    const { billId, due, amountMinor } = payment;
+    const bill = records.bills.get(billId);
+    if (!bill || bill.nextDue === due || paymentFor(records, billId, due) !== payment) return [];
+    return { ...unpaidEntry(bill, due), state: 'done', amountMinor };
+  });
+}
+
+/** Takes no account of what is paid, so that a row stays in its place when it is ticked. */
+export function byDueDate(a: AgendaEntry, b: AgendaEntry): number {
+  return compareText(a.day, b.day) || compareText(a.title, b.title);
+}
+
+function alertTimesOf(records: Records, bill: Bill, now: Moment, limit: number): AlertTime[] {
+  const times: AlertTime[] = [];
+  let due = bill.nextDue;
+  while (times.length < limit && isDay(due)) {
+    const time = atClock(alertDayOf(bill, due), MORNING_ALERT);
+    if (time > now.local) {
+      const occurrence = { source: 'bill' as const, id: bill.id, slot: due };
+      times.push({ occurrence, fireAt: toInstant(time, now.zone) });
+    }
+    due = unpaidDueAfter(records, bill, due);
+  }
+  return times;
+}
+
 export const billSource: AgendaSource = {
-  entriesBetween: () => [],
-  setState: (records) => records,
-  alertTimes: () => [],
-  alertText: () => null,
+  entriesBetween(records, from, to) {
+    const payments = eachMonth(from, to)
+      .flatMap((month) => records.billPayments.part(month))
+      .filter(({ due }) => due >= from && due <= to);
+    return records.bills
+      .all()
+      .flatMap((bill) => unpaidDues(records, bill, from, to).map((due) => unpaidEntry(bill, due)))
+      .concat(paidEntries(records, payments))
+      .sort(byDueDate);
+  },
+
+  setState(records, { id, slot }, state, context) {
+    if (state === 'done') return payBill(records, id, slot, context);
+    const alreadyOpen = records.bills.get(id)?.nextDue === slot;
+    if (state === 'skipped' || alreadyOpen) return records;
+    return unpayBill(records, id, slot, context.now.today);
+  },
+
+  alertTimes(records, now, limit) {
+    return records.bills
+      .all()
+      .filter((bill) => bill.active)
+      .map((bill) => alertTimesOf(records, bill, now, limit));
+  },
+
+  alertText(records, { id, slot }, { at, money }) {
+    const bill = records.bills.get(id);
+    if (!bill || !isUnpaid(records, bill, slot)) return null;
+    const verb = slot < at.today ? 'Was due' : bill.kind === 'membership' ? 'Renews' : 'Due';
+    const body = joinDetails(
+      `${verb} ${formatDayDistance(slot, at.today)}`,
+      money(bill.amountMinor),
+      bill.autoPay && 'pays automatically',
+    );
+    return { title: bill.name, body };
+  },
 };

@@ -1,5 +1,6 @@
 import { type DecimalMark, groupThousands, readDecimal } from '@/rules/decimals';
 import { twoDigits } from '@/rules/time/days';
+import { withoutCurrency } from './currency';
 
 export const MAX_AMOUNT_MINOR = 10_000_000_00;
 
@@ -10,9 +11,10 @@ export interface MoneyStyle {
 
 export type AmountReading = { minor: number; error?: undefined } | { error: string };
 
-export function readAmount(text: string, mark: DecimalMark): AmountReading {
+/** A currency beside the number is ignored, if it is a common one or the user's `ownSymbol`. */
+export function readAmount(text: string, mark: DecimalMark, ownSymbol = ''): AmountReading {
   if (!text.trim()) return { error: 'Enter an amount.' };
-  const decimal = readDecimal(text, mark);
+  const decimal = readDecimal(text, mark) ?? readDecimal(withoutCurrency(text, ownSymbol), mark);
   if (!decimal) return { error: `Enter a number, such as 12${mark}50.` };
   if (decimal.fraction.length > 2) return { error: 'Use at most two decimals.' };
   const minor = Number(decimal.whole + decimal.fraction.padEnd(2, '0'));
@@ -26,7 +28,7 @@ export function readAmount(text: string, mark: DecimalMark): AmountReading {
 /** With an empty symbol, this is the text for an amount field. */
 export function formatAmount(minor: number, { currencySymbol, decimalMark }: MoneyStyle): string {
   const size = Math.abs(minor);
-  const gap = /[a-zà-ÿłč]\.?$/i.test(currencySymbol) ? '\u00A0' : '';
+  const gap = /[a-zà-žа-я]\.?$/i.test(currencySymbol) ? '\u00A0' : '';
   const whole = groupThousands(Math.floor(size / 100), decimalMark);
   return `${minor < 0 ? '-' : ''}${currencySymbol}${gap}${whole}${decimalMark}${twoDigits(size % 100)}`;
 }

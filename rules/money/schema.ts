@@ -25,6 +25,8 @@ export const categorySchema = v.object({
   name: requiredText('name', MAX_TITLE_LENGTH),
   color: v.string(),
   order: v.number(),
+  icon: v.optional(v.string()),
+  monthlyLimitMinor: v.optional(amountField),
 });
 
 export type Expense = v.InferOutput<typeof expenseSchema>;

@@ -1,0 +1,59 @@
+import * as v from 'valibot';
+import { readNumber } from '@/rules/decimals';
+import type { MoneyStyle } from '@/rules/money/amount';
+import { amountText, typedAmount } from '@/rules/money/drafts';
+import { OTHER_CATEGORY_ID } from '@/rules/money/schema';
+import { dayField, wholeNumber } from '@/rules/records/fields';
+import type { Day } from '@/rules/time/days';
+import { type Bill, billSchema, MAX_BILL_INTERVAL, MAX_NOTICE_DAYS } from './schema';
+
+const USUAL_NOTICE_DAYS = 3;
+const CHOSEN = ['kind', 'name', 'cycle', 'nextDue', 'categoryId', 'autoPay'] as const;
+
+type Chosen = (typeof CHOSEN)[number];
+type Typed = 'amountMinor' | 'interval' | 'remindDaysBefore';
+
+export type BillDetails = Pick<Bill, Chosen | Typed>;
+/** A bill as its form holds it, with numbers as they are typed. */
+export type BillDraft = Required<Pick<Bill, Chosen>> & Record<Typed, string>;
+
+export interface PaymentDetails {
+  amountMinor: number;
+  paidOn: Day;
+  logExpense: boolean;
+}
+
+function typedCount(min: number, max: number): v.GenericSchema<string, number> {
+  return v.pipe(
+    v.string(),
+    v.transform((text) => readNumber(text, '.') ?? NaN),
+    wholeNumber(min, max),
+  );
+}
+
+export function billDraftSchema(style: MoneyStyle): v.GenericSchema<unknown, BillDetails> {
+  return v.object({
+    ...v.pick(billSchema, CHOSEN).entries,
+    amountMinor: typedAmount(style),
+    interval: typedCount(1, MAX_BILL_INTERVAL),
+    remindDaysBefore: typedCount(0, MAX_NOTICE_DAYS),
+  });
+}
+
+export function toBillDraft(bill: Bill | undefined, today: Day, style: MoneyStyle): BillDraft {
+  return {
+    kind: bill?.kind ?? 'bill',
+    name: bill?.name ?? '',
+    amountMinor: amountText(bill?.amountMinor, style),
+    cycle: bill?.cycle ?? 'monthly',
+    interval: String(bill?.interval ?? 1),
+    nextDue: bill?.nextDue ?? today,
+    remindDaysBefore: String(bill?.remindDaysBefore ?? USUAL_NOTICE_DAYS),
+    categoryId: bill?.categoryId ?? OTHER_CATEGORY_ID,
+    autoPay: bill?.autoPay ?? false,
+  };
+}
+
+export function paymentDraftSchema(style: MoneyStyle): v.GenericSchema<unknown, PaymentDetails> {
+  return v.object({ amountMinor: typedAmount(style), paidOn: dayField, logExpense: v.boolean() });
+}

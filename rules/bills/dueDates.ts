@@ -1,0 +1,70 @@
+import { slotKey } from '@/rules/agenda/schema';
+import { memoize } from '@/rules/memoize';
+import type { Records } from '@/rules/records/records';
+import { occurrencesBetween } from '@/rules/recurrence/expand';
+import { type Recurrence, repeating } from '@/rules/recurrence/schema';
+import { addDays, addMonths, dateOf, type Day, dayInMonth, monthOf } from '@/rules/time/days';
+import type { Bill, BillPayment } from './schema';
+
+const paymentsBySlot = memoize(
+  (payments: readonly BillPayment[]) =>
+    new Map(payments.map((payment) => [slotKey(payment.due, payment.billId), payment])),
+);
+
+export function paymentFor(records: Records, billId: string, due: Day): BillPayment | undefined {
+  return paymentsBySlot(records.billPayments.part(monthOf(due))).get(slotKey(due, billId));
+}
+
+const ruleOf = memoize(({ cycle, interval = 1, anchorDay, nextDue }: Bill): Recurrence =>
+  cycle === 'weekly'
+    ? repeating('everyNDays', { interval: interval * 7 })
+    : repeating('monthly', {
+        interval: cycle === 'yearly' ? interval * 12 : interval,
+        monthDay: anchorDay ?? dateOf(nextDue),
+      }),
+);
+
+function oneCycleAfter(bill: Bill, due: Day): Day {
+  const { kind, interval, monthDay } = ruleOf(bill);
+  return kind === 'monthly'
+    ? dayInMonth(addMonths(monthOf(due), interval), monthDay)
+    : addDays(due, interval);
+}
+
+/** Moves a bill to another of its due dates, and keeps its day of the month. */
+export function dueOn(bill: Bill, nextDue: Day): Bill {
+  const { kind, monthDay } = ruleOf(bill);
+  return { ...bill, nextDue, anchorDay: kind === 'monthly' ? monthDay : undefined };
+}
+
+/** A later due date can be paid ahead of its turn, or have fallen in a pause. */
+function isSettled(records: Records, { id, pauses = [] }: Bill, due: Day): boolean {
+  return (
+    paymentFor(records, id, due) !== undefined ||
+    pauses.some(({ from, resumedOn }) => due >= from && due < resumedOn)
+  );
+}
+
+export function unpaidDueAfter(records: Records, bill: Bill, due: Day): Day {
+  let next = oneCycleAfter(bill, due);
+  while (isSettled(records, bill, next)) next = oneCycleAfter(bill, next);
+  return next;
+}
+
+/** The due dates still to pay in an inclusive range. A paused bill has none. */
+export function unpaidDues(records: Records, bill: Bill, from: Day, to: Day): Day[] {
+  const { active, nextDue } = bill;
+  if (!active || nextDue > to) return [];
+  const following = occurrencesBetween(ruleOf(bill), oneCycleAfter(bill, nextDue), from, to).filter(
+    (due) => !isSettled(records, bill, due),
+  );
+  return nextDue >= from ? [nextDue, ...following] : following;
+}
+
+export function isUnpaid(records: Records, bill: Bill, due: Day): boolean {
+  return unpaidDues(records, bill, due, due).length > 0;
+}
+
+export function isOverdue({ active, nextDue }: Bill, today: Day): boolean {
+  return active && nextDue < today;
+}

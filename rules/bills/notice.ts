@@ -1,0 +1,25 @@
+import { MORNING_ALERT } from '@/rules/agenda/entry';
+import { addDays, type Day, earlier } from '@/rules/time/days';
+import { clockOf } from '@/rules/time/localTime';
+import type { Moment } from '@/rules/time/moment';
+import type { Bill } from './schema';
+
+/** The one day on which a due date alerts. It does not depend on the clock, so it cannot repeat. */
+export function alertDayOf({ remindDaysBefore, lateAlert }: Bill, due: Day): Day {
+  const withFullNotice = addDays(due, -remindDaysBefore);
+  if (!lateAlert || withFullNotice >= lateAlert.on) return withFullNotice;
+  // A notice longer than the cycle is too late for several dates, which should not ring together.
+  if (due !== lateAlert.due) return due;
+  return lateAlert.rangBefore ? withFullNotice : earlier(lateAlert.on, due);
+}
+
+/** When it is too late for a bill's notice, it alerts on the next morning, unless it already has. */
+export function withLateAlert(bill: Bill, old: Bill | undefined, now: Moment): Bill {
+  const { nextDue: due, remindDaysBefore } = bill;
+  const sameDue = old?.active === true && old.nextDue === due;
+  if (sameDue && old.remindDaysBefore === remindDaysBefore) return bill;
+  const nextMorning = addDays(now.today, clockOf(now.local) < MORNING_ALERT ? 0 : 1);
+  if (addDays(due, -remindDaysBefore) >= nextMorning) return { ...bill, lateAlert: undefined };
+  const rangBefore = sameDue && alertDayOf(old, due) < nextMorning;
+  return { ...bill, lateAlert: { due, on: nextMorning, rangBefore } };
+}

@@ -1,0 +1,98 @@
+import { groupBy } from '@/rules/groupBy';
+import { memoize } from '@/rules/memoize';
+import { categoryOf } from '@/rules/money/categories';
+import type { Expense } from '@/rules/money/schema';
+import type { ChangeContext, Records } from '@/rules/records/records';
+import { addDays, compareText, type Day, later } from '@/rules/time/days';
+import type { PaymentDetails } from './draft';
+import { dueOn, isUnpaid, paymentFor, unpaidDueAfter, unpaidDues } from './dueDates';
+import type { Bill, BillPayment } from './schema';
+
+function recordPayments(
+  records: Records,
+  bill: Bill,
+  paid: (PaymentDetails & { due: Day })[],
+  { newId }: ChangeContext,
+): Records {
+  if (paid.length === 0) return records;
+  const { id: billId, name: note, nextDue } = bill;
+  const categoryId = categoryOf(records.categories, bill.categoryId).id;
+  const expenses: Expense[] = [];
+  const payments: BillPayment[] = [];
+  for (const { due, amountMinor, paidOn, logExpense } of paid) {
+    const expenseId = logExpense ? newId() : null;
+    if (expenseId)
+      expenses.push({ id: expenseId, amountMinor, categoryId, date: paidOn, note, billId });
+    payments.push({ id: newId(), billId, due, paidOn, amountMinor, expenseId });
+  }
+  const next = {
+    ...records,
+    expenses: records.expenses.add(expenses),
+    billPayments: records.billPayments.add(payments),
+  };
+  const movesOn = paid.some(({ due }) => due === nextDue);
+  const moved = dueOn(bill, movesOn ? unpaidDueAfter(next, bill, nextDue) : nextDue);
+  return { ...next, bills: next.bills.put([moved]) };
+}
+
+/** Pays one due date, once. Unless told otherwise: in full, today, and with an expense. */
+export function payBill(
+  records: Records,
+  id: string,
+  due: Day,
+  context: ChangeContext,
+  details?: Partial<PaymentDetails>,
+): Records {
+  const bill = records.bills.get(id);
+  if (!bill || !isUnpaid(records, bill, due)) return records;
+  const usual = { amountMinor: bill.amountMinor, paidOn: context.now.today, logExpense: true };
+  return recordPayments(records, bill, [{ ...usual, ...details, due }], context);
+}
+
+/** Takes back a payment and its expense. The date falls due again, unless the bill has been rescheduled. */
+export function unpayBill(records: Records, id: string, due: Day, today: Day): Records {
+  const bill = records.bills.get(id);
+  const payment = paymentFor(records, id, due);
+  if (!bill || !payment) return records;
+  const onSchedule = unpaidDueAfter(records, bill, due) === bill.nextDue;
+  const reopened = dueOn(bill, onSchedule ? due : bill.nextDue);
+  if (bill.autoPay && due <= today) reopened.autoPayAfter = later(due, bill.autoPayAfter ?? due);
+  return {
+    ...records,
+    bills: records.bills.put([reopened]),
+    billPayments: records.billPayments.remove([payment.id]),
+    expenses: payment.expenseId ? records.expenses.remove([payment.expenseId]) : records.expenses,
+  };
+}
+
+/** The due dates that a bill is about to pay by itself. */
+export function automaticDues(records: Records, bill: Bill, today: Day): Day[] {
+  const { autoPay, autoPayAfter, nextDue } = bill;
+  if (!autoPay) return [];
+  return unpaidDues(records, bill, autoPayAfter ? addDays(autoPayAfter, 1) : nextDue, today);
+}
+
+/** Each expense is dated on its due date, however much later the app is opened. */
+export function payAutomatically(records: Records, context: ChangeContext): Records {
+  return records.bills.all().reduce((current, bill) => {
+    const paid = automaticDues(current, bill, context.now.today).map((due) => ({
+      due,
+      paidOn: due,
+      amountMinor: bill.amountMinor,
+      logExpense: true,
+    }));
+    return recordPayments(current, bill, paid, context);
+  }, records);
+}
+
+const paymentsByBill = memoize((payments: readonly BillPayment[]) =>
+  groupBy(payments, ({ billId }) => billId),
+);
+
+/** The latest payment first. */
+export function paymentHistory(payments: Records['billPayments'], billId: string): BillPayment[] {
+  return [...payments.parts.values()]
+    .flatMap((part) => paymentsByBill(part).get(billId) ?? [])
+    .sort((a, b) => compareText(a.due, b.due))
+    .reverse();
+}

@@ -1,0 +1,65 @@
+import { memoize } from '@/rules/memoize';
+import type { ChangeContext, Records } from '@/rules/records/records';
+import { Refusal } from '@/rules/refusal';
+import { type Category, FIRST_CATEGORIES, OTHER_CATEGORY_ID } from './schema';
+
+type Categories = Records['categories'];
+
+export type CategoryDetails = Omit<Category, 'id' | 'order'>;
+
+const FIRST_OTHER = FIRST_CATEGORIES.find(({ id }) => id === OTHER_CATEGORY_ID)!;
+
+/** Restored records may lack Other, which everything without a category relies on. */
+function withOther(categories: Categories): Categories {
+  return categories.get(OTHER_CATEGORY_ID) ? categories : categories.add([FIRST_OTHER]);
+}
+
+export const orderedCategories = memoize((categories: Categories): Category[] =>
+  [...withOther(categories).all()].sort((a, b) => a.order - b.order),
+);
+
+/** Other stands in for a category that is not given or is gone. */
+export function categoryOf(categories: Categories, id = OTHER_CATEGORY_ID): Category {
+  return categories.get(id) ?? categories.get(OTHER_CATEGORY_ID) ?? FIRST_OTHER;
+}
+
+/** Without an id, adds a category at the end. */
+export function putCategory(
+  records: Records,
+  details: CategoryDetails,
+  id: string | undefined,
+  { newId }: ChangeContext,
+): Records {
+  const all = orderedCategories(records.categories);
+  const old = all.find((category) => category.id === id);
+  const category = { id: newId(), order: all.at(-1)!.order + 1, ...old, ...details };
+  return { ...records, categories: records.categories.put([category]) };
+}
+
+export function shiftCategory(records: Records, id: string, step: -1 | 1): Records {
+  const all = [...orderedCategories(records.categories)];
+  const from = all.findIndex((category) => category.id === id);
+  if (from < 0 || !all[from + step]) return records;
+  all.splice(from + step, 0, ...all.splice(from, 1));
+  const renumbered = all.map((category, order) => ({ ...category, order }));
+  return { ...records, categories: records.categories.put(renumbered) };
+}
+
+/** Its expenses and bills move to Other. */
+export function deleteCategory(records: Records, id: string): Records {
+  const { categories, expenses, bills } = records;
+  if (id === OTHER_CATEGORY_ID)
+    throw new Refusal(`${categoryOf(categories).name} cannot be deleted.`);
+  if (!categories.get(id)) return records;
+  function movedToOther<Row extends { categoryId?: string }>(rows: readonly Row[]): Row[] {
+    return rows
+      .filter((row) => row.categoryId === id)
+      .map((row) => ({ ...row, categoryId: OTHER_CATEGORY_ID }));
+  }
+  return {
+    ...records,
+    categories: withOther(categories).remove([id]),
+    expenses: expenses.put(movedToOther(expenses.all())),
+    bills: bills.put(movedToOther(bills.all())),
+  };
+}

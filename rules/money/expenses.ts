@@ -1,0 +1,60 @@
+import { memoize } from '@/rules/memoize';
+import type { ChangeContext, Records } from '@/rules/records/records';
+import { categoryOf, orderedCategories } from './categories';
+import type { Expense } from './schema';
+
+export type ExpenseDetails = Omit<Expense, 'id' | 'billId'>;
+
+/** Without an id, adds an expense. Correcting a bill's expense corrects its payment too. */
+export function putExpense(
+  records: Records,
+  details: ExpenseDetails,
+  id: string | undefined,
+  { newId }: ChangeContext,
+): Records {
+  const { expenses, billPayments } = records;
+  const old = id === undefined ? undefined : expenses.get(id);
+  if (!old)
+    return { ...records, expenses: expenses.add([{ id: newId(), billId: null, ...details }]) };
+  const payment = old.billId && billPayments.all().find(({ expenseId }) => expenseId === id);
+  return {
+    ...records,
+    expenses: expenses.put([{ ...old, ...details }]),
+    billPayments: payment
+      ? billPayments.put([{ ...payment, amountMinor: details.amountMinor, paidOn: details.date }])
+      : billPayments,
+  };
+}
+
+/** A bill that the expense came from stays paid. */
+export function deleteExpense(records: Records, id: string): Records {
+  return { ...records, expenses: records.expenses.remove([id]) };
+}
+
+/** What is left of a note or a name when case and spacing do not count. */
+export function plainWords(text: string): string {
+  return text.trim().replace(/\s+/g, ' ').toLowerCase();
+}
+
+const latestByNote = memoize((expenses: readonly Expense[]) => {
+  const latest = new Map<string, Expense>();
+  for (const expense of expenses) {
+    const note = plainWords(expense.note);
+    if (expense.date >= (latest.get(note)?.date ?? '')) latest.set(note, expense);
+  }
+  return latest;
+});
+
+/** The id of the category that a note last had, or else of the one that it names. */
+export function suggestCategory(
+  { expenses, categories }: Records,
+  note: string,
+): string | undefined {
+  const words = plainWords(note);
+  if (!words) return undefined;
+  for (const month of expenses.partNames().reverse()) {
+    const earlier = latestByNote(expenses.part(month)).get(words);
+    if (earlier) return categoryOf(categories, earlier.categoryId).id;
+  }
+  return orderedCategories(categories).find(({ name }) => plainWords(name) === words)?.id;
+}

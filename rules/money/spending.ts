@@ -1,0 +1,104 @@
+import { groupBy } from '@/rules/groupBy';
+import { memoize } from '@/rules/memoize';
+import type { Records } from '@/rules/records/records';
+import { addMonths, compareText, type Day, type Month } from '@/rules/time/days';
+import { categoryOf, orderedCategories } from './categories';
+import type { Category, Expense } from './schema';
+
+const TREND_MONTHS = 12;
+
+export interface CategorySpending {
+  category: Category;
+  amountMinor: number;
+  percent: number;
+}
+
+export interface DaySpending {
+  day: Day;
+  amountMinor: number;
+  expenses: Expense[];
+}
+
+export interface MonthSpending {
+  month: Month;
+  amountMinor: number;
+  byCategory: Omit<CategorySpending, 'percent'>[];
+}
+
+export function totalOf(rows: readonly { amountMinor: number }[]): number {
+  return rows.reduce((total, { amountMinor }) => total + amountMinor, 0);
+}
+
+/** Whole percentages that add up to 100: the points left over go to the largest remainders. */
+export function sharesOf(amounts: readonly number[]): number[] {
+  const total = amounts.reduce((sum, amount) => sum + amount, 0);
+  if (total === 0) return amounts.map(() => 0);
+  const shares = amounts.map((amount) => ({
+    percent: Math.floor((amount * 100) / total),
+    remainder: (amount * 100) % total,
+  }));
+  const spare = shares.reduce((left, { percent }) => left - percent, 100);
+  const byRemainder = [...shares].sort((a, b) => b.remainder - a.remainder);
+  for (const share of byRemainder.slice(0, spare)) share.percent++;
+  return shares.map(({ percent }) => percent);
+}
+
+const totalsByCategoryId = memoize((expenses: readonly Expense[]) =>
+  [...groupBy(expenses, ({ categoryId }) => categoryId)].map(([id, rows]) => ({
+    id,
+    amountMinor: totalOf(rows),
+  })),
+);
+
+/** Every category, in the user's order. */
+function categoryTotals(
+  expenses: readonly Expense[],
+  categories: Records['categories'],
+): MonthSpending['byCategory'] {
+  const totals = groupBy(totalsByCategoryId(expenses), ({ id }) => categoryOf(categories, id).id);
+  return orderedCategories(categories).map((category) => ({
+    category,
+    amountMinor: totalOf(totals.get(category.id) ?? []),
+  }));
+}
+
+/** The categories that have expenses or a limit, largest first. */
+export function spendingByCategory(
+  expenses: readonly Expense[],
+  categories: Records['categories'],
+): CategorySpending[] {
+  const rows = categoryTotals(expenses, categories)
+    .filter(({ category, amountMinor }) => amountMinor > 0 || category.monthlyLimitMinor)
+    .sort((a, b) => b.amountMinor - a.amountMinor);
+  const shares = sharesOf(rows.map(({ amountMinor }) => amountMinor));
+  return rows.map((row, i) => ({ ...row, percent: shares[i]! }));
+}
+
+/** The latest day first, and within a day the latest entry. */
+export function spendingByDay(expenses: readonly Expense[]): DaySpending[] {
+  return [...groupBy(expenses, ({ date }) => date)]
+    .map(([day, rows]) => ({ day, amountMinor: totalOf(rows), expenses: rows.reverse() }))
+    .sort((a, b) => compareText(b.day, a.day));
+}
+
+/** The twelve months that end with `last`, for one category or for all. */
+export function spendingTrend(
+  records: Records,
+  last: Month,
+  categoryId: string | null,
+): MonthSpending[] {
+  return Array.from({ length: TREND_MONTHS }, (_, i) => {
+    const month = addMonths(last, i + 1 - TREND_MONTHS);
+    const byCategory = categoryTotals(records.expenses.part(month), records.categories).filter(
+      ({ category, amountMinor }) => amountMinor > 0 && (!categoryId || category.id === categoryId),
+    );
+    return { month, amountMinor: totalOf(byCategory), byCategory };
+  });
+}
+
+/** Counts finished months from the first with spending, since the others would drag it down. */
+export function monthlyAverage(trend: readonly MonthSpending[], thisMonth: Month): number | null {
+  const finished = trend.filter(({ month }) => month < thisMonth);
+  const first = finished.findIndex(({ amountMinor }) => amountMinor > 0);
+  return first < 0 ? null : Math.round(totalOf(finished) / (finished.length - first));
+}

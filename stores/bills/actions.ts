@@ -1,0 +1,37 @@
+import { deleteBill, putBill, setBillActive } from '@/rules/bills/changes';
+import type { BillDetails, PaymentDetails } from '@/rules/bills/draft';
+import { payBill, unpayBill } from '@/rules/bills/payments';
+import type { Bill, BillPayment } from '@/rules/bills/schema';
+import { ports } from '@/stores/ports';
+import { commit } from '@/stores/records';
+
+export function saveBill(details: BillDetails, id?: string): Promise<boolean> {
+  return commit((records, context) => putBill(records, details, id, context));
+}
+
+/** Pays the due date that the user saw, so a second tap cannot pay the one after it. */
+export function markBillPaid(
+  { id, name, nextDue }: Bill,
+  details?: Partial<PaymentDetails>,
+): Promise<boolean> {
+  ports().system.tap();
+  return commit(
+    (records, context) => payBill(records, id, nextDue, context, details),
+    `${name} marked paid`,
+  );
+}
+
+export function undoPayment({ billId, due }: BillPayment): Promise<boolean> {
+  return commit(
+    (records, { now }) => unpayBill(records, billId, due, now.today),
+    'Payment removed',
+  );
+}
+
+export function switchBill(id: string, active: boolean): Promise<boolean> {
+  return commit((records, context) => setBillActive(records, id, active, context));
+}
+
+export function removeBill({ id, name }: Bill): Promise<boolean> {
+  return commit((records) => deleteBill(records, id), `${name} deleted`);
+}
