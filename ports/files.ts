@@ -22,6 +22,12 @@ export interface Files {
   openReader(path: FilePath): Promise<SliceReader>;
   /** Starts the file afresh. */
   openWriter(path: FilePath): Promise<SliceWriter>;
+  /** Reads all of a small UTF-8 file. */
+  readText(path: FilePath): Promise<string>;
+  /** Reads all of a small file, which the system encodes far faster than JavaScript can. */
+  readBase64(path: FilePath): Promise<string>;
+  /** Starts the file afresh. Characters that are not base64 may be skipped or refused. */
+  writeBase64(path: FilePath, base64: string): Promise<void>;
   /** The target must not exist. */
   copy(from: FilePath, to: FilePath): Promise<void>;
   /** The target must not exist. */

@@ -21,6 +21,15 @@ async function pathsUnder(folder: FilePath): Promise<string[]> {
   return (await keys<string>(store)).filter((path) => path.startsWith(`${folder}/`));
 }
 
+function base64Of(blob: Blob): Promise<string> {
+  return new Promise((resolve, reject) => {
+    const reader = new FileReader();
+    reader.onload = () => resolve((reader.result as string).split(',')[1] ?? '');
+    reader.onerror = () => reject(reader.error);
+    reader.readAsDataURL(blob);
+  });
+}
+
 export const files: Files = {
   size: async (path) => (await get<Blob>(path, store))?.size ?? null,
   async list(folder) {
@@ -43,6 +52,10 @@ export const files: Files = {
       close: () => putBlob(path, new Blob(slices)),
     };
   },
+  readText: async (path) => (await blobAt(path)).text(),
+  readBase64: async (path) => base64Of(await blobAt(path)),
+  writeBase64: async (path, base64) =>
+    putBlob(path, new Blob([Uint8Array.from(atob(base64), (byte) => byte.charCodeAt(0))])),
   copy: async (from, to) => putBlob(to, await blobAt(from)),
   async move(from, to) {
     await files.copy(from, to);

@@ -1,7 +1,15 @@
+import type { FilePath } from '@/ports/files';
 import { ports } from '@/stores/ports';
 
-/** Removes what picking and sharing left behind. Runs at launch, when no other app needs it. */
+const LEFTOVERS: FilePath[] = [
+  'cache/picked',
+  'cache/outgoing',
+  // expo-document-picker and expo-print write here on both systems, and never clear up.
+  'cache/DocumentPicker',
+  'cache/Print',
+];
+
+/** Removes what picking, sharing and printing left. Runs at launch, when no other app needs it. */
 export async function sweepLeftovers(): Promise<void> {
-  await ports().files.remove('cache/picked');
-  await ports().files.remove('cache/outgoing');
+  await Promise.all(LEFTOVERS.map((folder) => ports().files.remove(folder)));
 }

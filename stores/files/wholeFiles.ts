@@ -2,14 +2,17 @@ import type { FilePath } from '@/ports/files';
 import { safeFileName } from '@/rules/fileName';
 import { ports } from '@/stores/ports';
 
-export async function readWholeFile(path: FilePath): Promise<Uint8Array> {
-  const { files } = ports();
-  const reader = await files.openReader(path);
+export async function readFileStart(path: FilePath, length: number): Promise<Uint8Array> {
+  const reader = await ports().files.openReader(path);
   try {
-    return await reader.read((await files.size(path)) ?? 0);
+    return await reader.read(length);
   } finally {
     await reader.close();
   }
+}
+
+export async function readWholeFile(path: FilePath): Promise<Uint8Array> {
+  return readFileStart(path, (await ports().files.size(path)) ?? 0);
 }
 
 export async function writeWholeFile(path: FilePath, bytes: Uint8Array): Promise<void> {

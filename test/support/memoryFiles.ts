@@ -44,6 +44,18 @@ export class MemoryFiles implements Files {
     };
   }
 
+  async readText(path: FilePath) {
+    return Buffer.from(this.bytesAt(path)).toString();
+  }
+
+  async readBase64(path: FilePath) {
+    return Buffer.from(this.bytesAt(path)).toString('base64');
+  }
+
+  async writeBase64(path: FilePath, base64: string) {
+    this.contents.set(path, new Uint8Array(Buffer.from(base64, 'base64')));
+  }
+
   async copy(from: FilePath, to: FilePath) {
     if (this.contents.has(to)) throw new Error(`${to} exists.`);
     this.contents.set(to, this.bytesAt(from));
