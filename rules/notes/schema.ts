@@ -12,3 +12,4 @@ export const noteSchema = v.object({
 });
 
 export type Note = v.InferOutput<typeof noteSchema>;
+export type ChecklistItem = Note['items'][number];

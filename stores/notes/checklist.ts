@@ -1,0 +1,68 @@
+import {
+  blankItem,
+  hasText,
+  moveItem,
+  removeItems,
+  restoreItems,
+  setChecked,
+  typeInItem,
+} from '@/rules/notes/checklist';
+import { countOf } from '@/rules/words';
+import { ports } from '@/stores/ports';
+import type { NoteDraft } from './noteDraft';
+
+/** Gives the id of the item in which typing goes on. */
+export function enterItemText(draft: NoteDraft, id: string, text: string): string {
+  const { items, lastId } = typeInItem(draft.note.items, id, text, ports().system.newId);
+  draft.edit({ items });
+  return lastId;
+}
+
+/** Gives the id of an empty item at the end of the list, adding one if there is none. */
+export function emptyLastItem(draft: NoteDraft): string {
+  const { items } = draft.note;
+  const last = items.at(-1);
+  if (last && !hasText(last)) return last.id;
+  const added = blankItem(ports().system.newId());
+  draft.edit({ items: [...items, added] });
+  return added.id;
+}
+
+export function tickItem(draft: NoteDraft, id: string, checked: boolean): void {
+  if (checked) ports().system.tap();
+  draft.edit({ items: setChecked(draft.note.items, [id], checked) });
+}
+
+export function placeItem(draft: NoteDraft, id: string, index: number): void {
+  const { items } = draft.note;
+  if (items[index]?.id === id) return;
+  ports().system.tap();
+  draft.edit({ items: moveItem(items, id, index) });
+}
+
+export function dropItems(draft: NoteDraft, ids: readonly string[]): void {
+  const before = draft.note.items;
+  const after = removeItems(before, ids);
+  draft.edit({ items: after });
+  const lost = before.filter(hasText).length - after.filter(hasText).length;
+  if (lost === 0) return;
+  draft.offerUndo(`${countOf(lost, 'item')} removed`, ({ items }) => ({
+    items: restoreItems(items, ids, before),
+  }));
+}
+
+function checkedIds({ note }: NoteDraft): string[] {
+  return note.items.filter(({ checked }) => checked).map(({ id }) => id);
+}
+
+export function clearChecked(draft: NoteDraft): void {
+  dropItems(draft, checkedIds(draft));
+}
+
+export function uncheckAll(draft: NoteDraft): void {
+  const ids = checkedIds(draft);
+  draft.edit({ items: setChecked(draft.note.items, ids, false) });
+  draft.offerUndo(`${countOf(ids.length, 'item')} unchecked`, ({ items }) => ({
+    items: setChecked(items, ids, true),
+  }));
+}

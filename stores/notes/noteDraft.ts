@@ -1,0 +1,116 @@
+import { createStore, type StoreApi } from 'zustand';
+import { deleteNote, isBlank, putNote, writeNote } from '@/rules/notes/changes';
+import { type Excess, excessOf, withinLimits } from '@/rules/notes/limits';
+import type { Note } from '@/rules/notes/schema';
+import type { Change } from '@/rules/records/records';
+import { notify } from '@/stores/notices';
+import { commit, currentRecords } from '@/stores/records';
+
+/** Counted from the first unsaved keystroke, so that steady typing is saved too. */
+const SAVE_AFTER_MS = 400;
+/** Each failure shows a toast, so further tries come slowly. */
+const RETRY_AFTER_MS = 15_000;
+
+interface DraftState {
+  /** As typed, whether or not it could be saved. */
+  note: Note;
+  excess: Excess;
+  saving: 'done' | 'due' | 'failed';
+}
+
+const openDrafts = new Map<string, NoteDraft>();
+
+/** A note being edited. A keystroke changes only this, and the records follow shortly after. */
+export class NoteDraft {
+  readonly state: StoreApi<DraftState>;
+  private savable: Note;
+  private timer?: ReturnType<typeof setTimeout>;
+  private abandoned = false;
+
+  constructor(private readonly opened: Note) {
+    this.savable = opened;
+    this.state = createStore<DraftState>(() => ({
+      note: opened,
+      excess: { title: 0, content: 0 },
+      saving: 'done',
+    }));
+  }
+
+  get note(): Note {
+    return this.state.getState().note;
+  }
+
+  edit(changes: Partial<Note>): void {
+    const note = { ...this.note, ...changes };
+    const excess = excessOf(note, this.opened);
+    const failed = this.state.getState().saving === 'failed';
+    this.savable = withinLimits(note, excess, this.savable);
+    this.state.setState({ note, excess, saving: failed ? 'failed' : 'due' });
+    this.timer ??= setTimeout(() => void this.save(), failed ? RETRY_AFTER_MS : SAVE_AFTER_MS);
+  }
+
+  /** Undo can be tapped after the editor was closed, or closed and opened again. */
+  offerUndo(text: string, takeBack: (note: Note) => Partial<Note>): void {
+    const { id } = this.note;
+    notify({
+      text,
+      undo: () => {
+        const draft =
+          openDrafts.get(id) ?? new NoteDraft(currentRecords().notes.get(id) ?? this.savable);
+        draft.edit(takeBack(draft.note));
+        return draft.save();
+      },
+    });
+  }
+
+  /** Saves at once. Gives true when everything that was typed is on the disk. */
+  async save(): Promise<boolean> {
+    clearTimeout(this.timer);
+    this.timer = undefined;
+    if (this.abandoned) return true;
+    const { savable } = this;
+    const { saving, excess } = this.state.getState();
+    const saved =
+      saving === 'done' || (await commit((records, { now }) => writeNote(records, savable, now)));
+    if (!saved) this.state.setState({ saving: 'failed' });
+    else if (savable === this.savable) this.state.setState({ saving: 'done' });
+    // What was typed during a retry should not wait for the next one.
+    else if (saving === 'failed') return this.save();
+    return saved && excess.title + excess.content === 0;
+  }
+
+  /** Gives up whatever is unsaved. */
+  abandon(): void {
+    this.abandoned = true;
+  }
+
+  async remove(): Promise<boolean> {
+    if (this.abandoned) return false;
+    const { savable } = this;
+    this.abandoned = true;
+    this.abandoned = await commit((records) => deleteNote(records, savable.id));
+    if (this.abandoned) this.offerBack('Note deleted', isBlank(savable) ? this.opened : savable);
+    else await this.save();
+    return this.abandoned;
+  }
+
+  /** Marks the draft as being on screen. The returned function closes it. */
+  open(): () => Promise<void> {
+    const { id } = this.note;
+    openDrafts.set(id, this);
+    return async () => {
+      if (openDrafts.get(id) === this) openDrafts.delete(id);
+      if (!this.abandoned && (await this.save()) && isBlank(this.note)) {
+        this.offerBack('Empty note deleted', this.opened);
+      }
+    };
+  }
+
+  private offerBack(text: string, note: Note): void {
+    if (isBlank(note)) return;
+    // An unedited note keeps its date, and so its place in the list.
+    const bringBack: Change = (records, { now }) =>
+      note === this.opened ? putNote(records, note) : writeNote(records, note, now);
+    notify({ text, undo: () => commit(bringBack) });
+  }
+}
