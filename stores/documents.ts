@@ -56,7 +56,7 @@ export function renameDocument(id: string, name: string): Promise<boolean> {
   return commit((records) => nameDocument(records, id, name));
 }
 
-/** The file stays for Undo, and is swept once neither a record nor a snapshot names it. */
+/** The file stays for Undo, until the next launch sweeps it. */
 export function removeDocument(id: string): Promise<boolean> {
   return commit((records) => deleteDocument(records, id), 'Document deleted');
 }

@@ -1,0 +1,34 @@
+import { type ReactNode, useState } from 'react';
+import type { RouteProps } from '@/app/navigation/routes';
+import { Text } from '@/components/common/Text';
+import { TextField } from '@/components/ui/form/fields';
+import { FormScreen } from '@/components/ui/form/FormScreen';
+import { useForm } from '@/components/ui/form/useForm';
+import { renameSchema } from '@/rules/documents/draft';
+import { splitFileName } from '@/rules/fileName';
+import { renameDocument } from '@/stores/documents';
+import { currentRecords } from '@/stores/records';
+
+export function DocumentRename({ route }: RouteProps<'DocumentRename'>): ReactNode {
+  const { id } = route.params;
+  const [{ stem, extension }] = useState(() =>
+    splitFileName(currentRecords().documents.get(id)?.name ?? ''),
+  );
+  const form = useForm(renameSchema(extension), { stem });
+  return (
+    <FormScreen
+      eyebrow="Document"
+      title="Rename"
+      form={form}
+      onSave={(name) => renameDocument(id, name)}
+    >
+      <TextField
+        label="Name"
+        autoFocus
+        selectTextOnFocus
+        accessory={extension !== '' && <Text tone="muted">{extension}</Text>}
+        {...form.field('stem')}
+      />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,110 @@
+import { useNavigation } from '@react-navigation/native';
+import ExternalLink from 'lucide-react-native/icons/external-link';
+import FileX from 'lucide-react-native/icons/file-x';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Share from 'lucide-react-native/icons/share';
+import Trash from 'lucide-react-native/icons/trash';
+import { type ReactNode, useState } from 'react';
+import type { RouteProps } from '@/app/navigation/routes';
+import { useLeaveWhenGone } from '@/app/navigation/useLeaveWhenGone';
+import { Button } from '@/components/common/Button';
+import { useFormat } from '@/components/common/format';
+import { useTheme } from '@/components/common/theme';
+import { BackButton } from '@/components/ui/Dock';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Screen } from '@/components/ui/Screen';
+import { documentKind, typeLabel } from '@/rules/documents/kind';
+import type { StoredDocument } from '@/rules/documents/schema';
+import { handOverDocument, loadPreview } from '@/stores/documentFiles';
+import { removeDocument } from '@/stores/documents';
+import { useRecords } from '@/stores/records';
+import { describeDocument } from './describeDocument';
+import { ImagePreview } from './ImagePreview';
+import { KIND_ICONS } from './kindIcons';
+import { TextPreview } from './TextPreview';
+import { usePreview } from './usePreview';
+
+function DocumentPage({ stored }: { stored: StoredDocument }): ReactNode {
+  const navigation = useNavigation();
+  const format = useFormat();
+  const { largeText } = useTheme();
+  const { preview, showIcon } = usePreview(stored, loadPreview);
+  const [busy, setBusy] = useState(false);
+  const { id, name } = stored;
+  const unavailable = preview?.shows === 'unavailable';
+  const remove = (): Promise<boolean> => removeDocument(id);
+  const docked = { grow: true, iconOnly: largeText, disabled: busy };
+
+  async function handOver(way: 'share' | 'open'): Promise<void> {
+    setBusy(true);
+    await handOverDocument(stored, way);
+    setBusy(false);
+  }
+
+  return (
+    <Screen
+      eyebrow={describeDocument(stored, format)}
+      title={name}
+      aside={
+        !unavailable && (
+          <>
+            <Button
+              label="Rename"
+              icon={Pencil}
+              iconOnly
+              small
+              onPress={() => navigation.navigate('DocumentRename', { id })}
+            />
+            <Button label="Delete" variant="danger" icon={Trash} iconOnly small onPress={remove} />
+          </>
+        )
+      }
+      dock={
+        <>
+          <BackButton />
+          {unavailable ? (
+            <Button label="Remove" variant="danger" icon={Trash} grow onPress={remove} />
+          ) : (
+            <>
+              <Button label="Share" icon={Share} {...docked} onPress={() => handOver('share')} />
+              <Button
+                label="Open"
+                variant="solid"
+                icon={ExternalLink}
+                {...docked}
+                onPress={() => handOver('open')}
+              />
+            </>
+          )}
+        </>
+      }
+    >
+      {preview?.shows === 'image' && (
+        <ImagePreview uri={preview.uri} label={name} onError={showIcon} />
+      )}
+      {preview?.shows === 'text' && (
+        <TextPreview passages={preview.passages} sizeBytes={stored.sizeBytes} />
+      )}
+      {preview?.shows === 'icon' && (
+        <EmptyState
+          icon={KIND_ICONS[documentKind(stored)]}
+          title={typeLabel(stored)}
+          text="Tap Open to see this file in another app on your phone."
+        />
+      )}
+      {unavailable && (
+        <EmptyState
+          icon={FileX}
+          title="File unavailable"
+          text="This file is no longer on the phone. Remove it here, then add it again if you have the original."
+        />
+      )}
+    </Screen>
+  );
+}
+
+export function DocumentView({ route }: RouteProps<'DocumentView'>): ReactNode {
+  const stored = useRecords((records) => records.documents.get(route.params.id));
+  useLeaveWhenGone(stored);
+  return stored && <DocumentPage stored={stored} />;
+}

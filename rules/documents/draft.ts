@@ -1,0 +1,21 @@
+import * as v from 'valibot';
+import { MAX_TITLE_LENGTH, requiredText } from '@/rules/records/fields';
+
+/** Gives the whole new name. It keeps its extension, once, whether or not the user types it. */
+export function renameSchema(extension: string): v.GenericSchema<unknown, string> {
+  function withoutExtension(typed: string): string {
+    const repeated = typed.toLowerCase().endsWith(extension.toLowerCase());
+    return repeated ? typed.slice(0, typed.length - extension.length) : typed;
+  }
+  return v.pipe(
+    v.object({
+      stem: v.pipe(
+        v.string(),
+        v.trim(),
+        v.transform(withoutExtension),
+        requiredText('name', MAX_TITLE_LENGTH),
+      ),
+    }),
+    v.transform(({ stem }) => stem + extension),
+  );
+}
