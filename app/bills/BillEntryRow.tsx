@@ -4,14 +4,23 @@ import { useFormat } from '@/components/common/format';
 import type { AgendaEntry } from '@/rules/agenda/entry';
 import { formatDayDistance } from '@/rules/time/wording';
 import { joinDetails } from '@/rules/words';
+import { useRecords } from '@/stores/records';
 
 /** A bill's row on Today. */
 export function BillEntryRow({ entry }: { entry: AgendaEntry }): ReactNode {
   const format = useFormat();
+  const { day, state, occurrence } = entry;
+  const automatic = useRecords((records) => records.bills.get(occurrence.id)?.autoPay);
+  const paid = state === 'done';
   return (
     <EntryRow
       entry={entry}
-      detail={joinDetails(format.day(entry.day), formatDayDistance(entry.day, format.today))}
+      badge={!paid && day < format.today ? { text: 'Overdue', tone: 'bad' } : undefined}
+      detail={joinDetails(
+        format.day(day),
+        paid ? 'paid' : formatDayDistance(day, format.today),
+        automatic && 'automatic',
+      )}
     />
   );
 }

@@ -1,4 +1,9 @@
 import type { Expense } from '@/rules/money/schema';
+import type { Month } from '@/rules/time/days';
+import { CategoriesScreen } from './CategoriesScreen';
+import { CategoryForm } from './CategoryForm';
+import { ExpenseForm } from './ExpenseForm';
+import { TrendScreen } from './TrendScreen';
 
 declare global {
   namespace ReactNavigation {
@@ -8,8 +13,15 @@ declare global {
         | { id?: string; prefill?: Partial<Pick<Expense, 'amountMinor' | 'note' | 'date'>> }
         | undefined;
       Categories: undefined;
+      CategoryForm: { id: string } | undefined;
+      SpendingTrend: { lastMonth: Month; categoryId?: string };
     }
   }
 }
 
-export const moneyScreens = {};
+export const moneyScreens = {
+  ExpenseForm,
+  Categories: CategoriesScreen,
+  CategoryForm,
+  SpendingTrend: TrendScreen,
+};

@@ -6,8 +6,9 @@ import { withLateAlert } from './notice';
 import { payAutomatically } from './payments';
 import type { Bill } from './schema';
 
-/** A due date chosen by hand starts the schedule afresh. */
-export function editedBill(old: Bill, details: BillDetails): Bill {
+/** The bill that a form makes. A due date chosen by hand starts the schedule afresh. */
+export function billFrom(details: BillDetails, old: Bill | undefined, newId: () => string): Bill {
+  if (!old) return { id: newId(), active: true, ...details };
   const edited = { ...old, ...details };
   if (details.nextDue === old.nextDue) return edited;
   return { ...edited, anchorDay: undefined, autoPayAfter: undefined, pauses: undefined };
@@ -18,16 +19,17 @@ function store(records: Records, bill: Bill, context: ChangeContext): Records {
   return payAutomatically({ ...records, bills: records.bills.put([alerting]) }, context);
 }
 
-/** Without an id, adds a bill. */
+/** `opened` is the bill as its form found it. Without it, adds a bill. */
 export function putBill(
   records: Records,
   details: BillDetails,
-  id: string | undefined,
+  opened: Bill | undefined,
   context: ChangeContext,
 ): Records {
-  const old = id === undefined ? undefined : records.bills.get(id);
-  const bill = old ? editedBill(old, details) : { id: context.newId(), active: true, ...details };
-  return store(records, bill, context);
+  const old = opened && records.bills.get(opened.id);
+  // An alert's Done or an automatic payment can move the bill on while the form is open.
+  const nextDue = old && details.nextDue === opened.nextDue ? old.nextDue : details.nextDue;
+  return store(records, billFrom({ ...details, nextDue }, old, context.newId), context);
 }
 
 /** Dates that fell in the pause are not owed. One that was overdue before it still is. */

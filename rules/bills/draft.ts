@@ -31,13 +31,22 @@ function typedCount(min: number, max: number): v.GenericSchema<string, number> {
   );
 }
 
+const typedInterval = typedCount(1, MAX_BILL_INTERVAL);
+
 export function billDraftSchema(style: MoneyStyle): v.GenericSchema<unknown, BillDetails> {
   return v.object({
     ...v.pick(billSchema, CHOSEN).entries,
     amountMinor: typedAmount(style),
-    interval: typedCount(1, MAX_BILL_INTERVAL),
+    interval: typedInterval,
     remindDaysBefore: typedCount(0, MAX_NOTICE_DAYS),
   });
+}
+
+/** A draft with stand-ins for all that does not decide its due dates, so that they can be previewed. */
+export function timingOf(draft: BillDraft): BillDetails | undefined {
+  const interval = v.safeParse(typedInterval, draft.interval);
+  if (!interval.success) return undefined;
+  return { ...draft, interval: interval.output, amountMinor: 0, remindDaysBefore: 0 };
 }
 
 export function toBillDraft(bill: Bill | undefined, today: Day, style: MoneyStyle): BillDraft {

@@ -1,20 +1,25 @@
 import { memoize } from '@/rules/memoize';
 import type { Records } from '@/rules/records/records';
 import { compareText, type Day, dayInMonth, monthOf } from '@/rules/time/days';
+import { countOf } from '@/rules/words';
 import { unpaidDues } from './dueDates';
 import type { Bill } from './schema';
 
 export const CYCLES = {
-  weekly: { unit: 'weeks', timesAYear: 52 },
-  monthly: { unit: 'months', timesAYear: 12 },
-  yearly: { unit: 'years', timesAYear: 1 },
+  weekly: { unit: 'week', timesAYear: 52 },
+  monthly: { unit: 'month', timesAYear: 12 },
+  yearly: { unit: 'year', timesAYear: 1 },
 } as const;
 
 /** "monthly", "quarterly", "every 2 years". */
 export function describeCycle({ cycle, interval = 1 }: Pick<Bill, 'cycle' | 'interval'>): string {
   if (interval === 1) return cycle;
   if (cycle === 'monthly' && interval === 3) return 'quarterly';
-  return `every ${interval} ${CYCLES[cycle].unit}`;
+  return `every ${countOf(interval, CYCLES[cycle].unit)}`;
+}
+
+export function describeNotice({ remindDaysBefore: days }: Pick<Bill, 'remindDaysBefore'>): string {
+  return days === 0 ? 'on the day' : `${countOf(days, 'day')} before`;
 }
 
 /** Paused bills come last. */

@@ -8,11 +8,13 @@ export type ExpenseDetails = Omit<Expense, 'id' | 'billId'>;
 /** Without an id, adds an expense. Correcting a bill's expense corrects its payment too. */
 export function putExpense(
   records: Records,
-  details: ExpenseDetails,
+  given: ExpenseDetails,
   id: string | undefined,
   { newId }: ChangeContext,
 ): Records {
-  const { expenses, billPayments } = records;
+  const { expenses, billPayments, categories } = records;
+  // The category can be deleted while the form is open.
+  const details = { ...given, categoryId: categoryOf(categories, given.categoryId).id };
   const old = id === undefined ? undefined : expenses.get(id);
   if (!old)
     return { ...records, expenses: expenses.add([{ id: newId(), billId: null, ...details }]) };

@@ -102,3 +102,7 @@ export function monthlyAverage(trend: readonly MonthSpending[], thisMonth: Month
   const first = finished.findIndex(({ amountMinor }) => amountMinor > 0);
   return first < 0 ? null : Math.round(totalOf(finished) / (finished.length - first));
 }
+
+export function describeShare({ amountMinor, percent }: CategorySpending): string {
+  return percent === 0 && amountMinor > 0 ? '<1%' : `${percent}%`;
+}

@@ -5,8 +5,8 @@ import type { Bill, BillPayment } from '@/rules/bills/schema';
 import { ports } from '@/stores/ports';
 import { commit } from '@/stores/records';
 
-export function saveBill(details: BillDetails, id?: string): Promise<boolean> {
-  return commit((records, context) => putBill(records, details, id, context));
+export function saveBill(details: BillDetails, opened?: Bill): Promise<boolean> {
+  return commit((records, context) => putBill(records, details, opened, context));
 }
 
 /** Pays the due date that the user saw, so a second tap cannot pay the one after it. */

@@ -1,0 +1,98 @@
+import { type ReactNode, useState } from 'react';
+import { PermissionBanner } from '@/app/alerts/PermissionBanner';
+import { AmountField } from '@/app/money/AmountField';
+import { categoryOptions } from '@/app/money/categoryOptions';
+import type { RouteProps } from '@/app/navigation/routes';
+import { useFormat } from '@/components/common/format';
+import { Text } from '@/components/common/Text';
+import { DateField, SelectField, TextField, ToggleField } from '@/components/ui/form/fields';
+import { FormScreen } from '@/components/ui/form/FormScreen';
+import { type FieldProps, useForm } from '@/components/ui/form/useForm';
+import { Hint } from '@/components/ui/Hint';
+import { Segmented } from '@/components/ui/Segmented';
+import { billFrom } from '@/rules/bills/changes';
+import { billDraftSchema, timingOf, toBillDraft } from '@/rules/bills/draft';
+import { unpaidDueAfter } from '@/rules/bills/dueDates';
+import { CYCLES } from '@/rules/bills/overview';
+import { automaticDues } from '@/rules/bills/payments';
+import { type Bill, billSchema } from '@/rules/bills/schema';
+import { categoryOf } from '@/rules/money/categories';
+import { capitalize, countOf } from '@/rules/words';
+import { removeBill, saveBill } from '@/stores/bills/actions';
+import { currentRecords, useAllRecords, useRecords } from '@/stores/records';
+
+function toOption<Value extends string>(value: Value): { value: Value; label: string } {
+  return { value, label: capitalize(value) };
+}
+
+const KIND_OPTIONS = billSchema.entries.kind.options.map(toOption);
+const CYCLE_OPTIONS = billSchema.entries.cycle.options.map(toOption);
+
+function CountField({
+  unit,
+  ...field
+}: FieldProps<string> & { label: string; unit: string }): ReactNode {
+  return (
+    <TextField
+      inputMode="numeric"
+      selectTextOnFocus
+      accessory={<Text tone="muted">{field.value === '1' ? unit : `${unit}s`}</Text>}
+      {...field}
+    />
+  );
+}
+
+/** Shows what the schedule means before it is saved. */
+function DuePreview({ bill }: { bill: Bill }): ReactNode {
+  const format = useFormat();
+  const records = useAllRecords();
+  const second = unpaidDueAfter(records, bill, bill.nextDue);
+  const days = [bill.nextDue, second, unpaidDueAfter(records, bill, second)];
+  const owed = automaticDues(records, bill, format.today).length;
+  return (
+    <Hint>
+      Due {days.map((day) => format.day(day, 'short')).join(', ')} and so on.
+      {owed > 0 && ` Saving logs ${countOf(owed, 'payment')} at once.`}
+    </Hint>
+  );
+}
+
+export function BillForm({ route }: RouteProps<'BillForm'>): ReactNode {
+  const format = useFormat();
+  const categories = useRecords((records) => records.categories);
+  const [bill] = useState(() => currentRecords().bills.get(route.params?.id ?? ''));
+  const form = useForm(billDraftSchema(format), () => toBillDraft(bill, format.today, format));
+  const { kind, cycle, categoryId } = form.values;
+  const timing = timingOf(form.values);
+  return (
+    <FormScreen
+      eyebrow={bill ? 'Edit' : 'New'}
+      title={capitalize(kind)}
+      form={form}
+      onSave={(details) => saveBill(details, bill)}
+      onDelete={bill && (() => removeBill(bill))}
+    >
+      <PermissionBanner always />
+      <Segmented label="Kind" options={KIND_OPTIONS} {...form.field('kind')} />
+      <TextField
+        label="Name"
+        placeholder={kind === 'bill' ? 'Rent' : 'Gym'}
+        autoFocus={!bill}
+        {...form.field('name')}
+      />
+      <AmountField {...form.field('amountMinor')} />
+      <DateField label="Next due" {...form.field('nextDue')} />
+      <SelectField label="Cycle" options={CYCLE_OPTIONS} {...form.field('cycle')} />
+      <CountField label="Every" unit={CYCLES[cycle].unit} {...form.field('interval')} />
+      <CountField label="Remind before" unit="day" {...form.field('remindDaysBefore')} />
+      <SelectField
+        label="Category"
+        options={categoryOptions(categories)}
+        {...form.field('categoryId')}
+        value={categoryOf(categories, categoryId).id}
+      />
+      <ToggleField label="Pays automatically" {...form.field('autoPay')} />
+      {timing && <DuePreview bill={billFrom(timing, bill, () => '')} />}
+    </FormScreen>
+  );
+}

@@ -1,0 +1,63 @@
+import Bell from 'lucide-react-native/icons/bell';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { CategoryIcon } from '@/app/money/CategoryIcon';
+import { useFormat } from '@/components/common/format';
+import { Icon } from '@/components/icons/Icon';
+import { Row } from '@/components/ui/Row';
+import { SectionTitle } from '@/components/ui/SectionTitle';
+import { StatTile, StatTiles } from '@/components/ui/StatTile';
+import { SPACE } from '@/constants/sizes';
+import { MORNING_ALERT } from '@/rules/agenda/entry';
+import { isOverdue } from '@/rules/bills/dueDates';
+import { describeCycle, describeNotice, runningCost } from '@/rules/bills/overview';
+import type { Bill, BillPayment } from '@/rules/bills/schema';
+import { categoryOf } from '@/rules/money/categories';
+import { totalOf } from '@/rules/money/spending';
+import { formatDayDistance } from '@/rules/time/wording';
+import { capitalize, joinDetails } from '@/rules/words';
+import { useRecords } from '@/stores/records';
+
+/** What stands above a bill's payments. */
+export function BillSummary({ bill, history }: { bill: Bill; history: BillPayment[] }): ReactNode {
+  const format = useFormat();
+  const category = useRecords((records) => categoryOf(records.categories, bill.categoryId));
+  const { active, nextDue } = bill;
+  const overdue = isOverdue(bill, format.today);
+  const distance = formatDayDistance(nextDue, format.today);
+  return (
+    <View style={styles.summary}>
+      <StatTiles>
+        <StatTile label={capitalize(describeCycle(bill))} value={format.money(bill.amountMinor)} />
+        {active ? (
+          <StatTile
+            label={overdue ? joinDetails('Overdue', distance) : `Due ${distance}`}
+            value={format.day(nextDue, 'short')}
+            tone={overdue ? 'bad' : undefined}
+          />
+        ) : (
+          <StatTile label="Nothing falls due" value="Paused" />
+        )}
+      </StatTiles>
+      <StatTiles>
+        {active && <StatTile label="A year" value={format.money(runningCost([bill]).yearMinor)} />}
+        <StatTile label="Paid so far" value={format.money(totalOf(history))} />
+      </StatTiles>
+      <Row
+        title={category.name}
+        detail="Category"
+        startIcon={<CategoryIcon category={category} />}
+      />
+      {active && (
+        <Row
+          title={`${capitalize(describeNotice(bill))}, at ${format.clock(MORNING_ALERT)}`}
+          detail="Alert"
+          startIcon={<Icon glyph={Bell} />}
+        />
+      )}
+      <SectionTitle title="Payments" note={`${history.length}`} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ summary: { gap: SPACE.tight, paddingBottom: SPACE.tight } });

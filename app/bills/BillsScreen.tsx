@@ -1,0 +1,126 @@
+import { useNavigation } from '@react-navigation/native';
+import Receipt from 'lucide-react-native/icons/receipt';
+import { type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { PermissionBanner } from '@/app/alerts/PermissionBanner';
+import { Button } from '@/components/common/Button';
+import { useFormat } from '@/components/common/format';
+import { AddButton, BackButton } from '@/components/ui/Dock';
+import { EmptyState, NoMatches } from '@/components/ui/EmptyState';
+import { List } from '@/components/ui/List';
+import { Row, type RowProps } from '@/components/ui/Row';
+import { Screen } from '@/components/ui/Screen';
+import { SearchBox } from '@/components/ui/SearchBox';
+import { SectionTitle } from '@/components/ui/SectionTitle';
+import { StatTile, StatTiles } from '@/components/ui/StatTile';
+import { SPACE } from '@/constants/sizes';
+import { isOverdue } from '@/rules/bills/dueDates';
+import { billsByDueDate, describeCycle, runningCost, stillToPay } from '@/rules/bills/overview';
+import type { Bill } from '@/rules/bills/schema';
+import { filterByQuery } from '@/rules/search/filter';
+import type { Day } from '@/rules/time/days';
+import { joinDetails } from '@/rules/words';
+import { switchBill } from '@/stores/bills/actions';
+import { useAllRecords } from '@/stores/records';
+import { askToMarkPaid } from './PaymentSheet';
+
+function textOf({ name, kind }: Bill): string {
+  return `${name} ${kind}`;
+}
+
+function badgeOf(bill: Bill, today: Day): RowProps['badge'] {
+  if (!bill.active) return { text: 'Paused' };
+  if (isOverdue(bill, today)) return { text: 'Overdue', tone: 'bad' };
+  return bill.autoPay ? { text: 'Automatic' } : undefined;
+}
+
+function BillRow({ bill }: { bill: Bill }): ReactNode {
+  const navigation = useNavigation();
+  const format = useFormat();
+  const { id, name, amountMinor, nextDue, active } = bill;
+  return (
+    <Row
+      title={name}
+      badge={badgeOf(bill, format.today)}
+      detail={joinDetails(
+        `${format.money(amountMinor)} ${describeCycle(bill)}`,
+        active && format.nearDay(nextDue, 'short'),
+      )}
+      onPress={() => navigation.navigate('BillDetail', { id })}
+      actions={
+        active ? (
+          <Button
+            label="Mark paid"
+            spokenLabel={`Mark paid: ${name}`}
+            small
+            onPress={() => askToMarkPaid(bill)}
+          />
+        ) : (
+          <Button
+            label="Resume"
+            spokenLabel={`Resume ${name}`}
+            small
+            onPress={() => switchBill(id, true)}
+          />
+        )
+      }
+    />
+  );
+}
+
+export function BillsScreen(): ReactNode {
+  const navigation = useNavigation();
+  const { money, today } = useFormat();
+  const records = useAllRecords();
+  const [query, setQuery] = useState('');
+  const all = billsByDueDate(records.bills);
+  const found = filterByQuery(all, query, textOf);
+  const cost = runningCost(all);
+  const add = (): void => navigation.navigate('BillForm');
+
+  return (
+    <Screen
+      eyebrow={all.length > 0 ? `${money(cost.monthMinor)} a month` : 'Know what falls due'}
+      title="Bills & Memberships"
+      dock={
+        <>
+          <BackButton />
+          <SearchBox label="Search bills" value={query} onChange={setQuery} />
+          <AddButton label="New bill" onPress={add} />
+        </>
+      }
+    >
+      {all.length === 0 ? (
+        <EmptyState
+          icon={Receipt}
+          title="No bills yet"
+          text="Add the rent, a subscription or a membership, and get an alert before it is due."
+          action={{ label: 'Add a bill', onPress: add }}
+        />
+      ) : found.length === 0 ? (
+        <NoMatches query={query} />
+      ) : (
+        <List
+          data={found}
+          ListHeaderComponent={
+            <View style={styles.summary}>
+              <PermissionBanner always />
+              <StatTiles>
+                <StatTile
+                  label="Still to pay this month"
+                  value={money(stillToPay(records, today))}
+                />
+                <StatTile label="A year" value={money(cost.yearMinor)} />
+              </StatTiles>
+              <SectionTitle title="By due date" note={`${found.length}`} />
+            </View>
+          }
+          keyExtractor={({ id }) => id}
+          renderItem={({ item }) => <BillRow bill={item} />}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ summary: { gap: SPACE.tight, paddingBottom: SPACE.tight } });

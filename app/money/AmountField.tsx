@@ -1,0 +1,32 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { useFormat } from '@/components/common/format';
+import { Text } from '@/components/common/Text';
+import type { TextBoxProps } from '@/components/common/TextBox';
+import { TextField } from '@/components/ui/form/fields';
+import type { FieldProps } from '@/components/ui/form/useForm';
+import { SPACE } from '@/constants/sizes';
+import { amountText } from '@/rules/money/drafts';
+
+type AmountFieldProps = FieldProps<string> &
+  Partial<Pick<TextBoxProps, 'label' | 'placeholder' | 'autoFocus' | 'size'>>;
+
+export function AmountField({ label = 'Amount', ...field }: AmountFieldProps): ReactNode {
+  const format = useFormat();
+  return (
+    <TextField
+      label={label}
+      placeholder={amountText(0, format)}
+      inputMode="decimal"
+      autoCorrect={false}
+      accessory={
+        <Text tone="muted" style={styles.symbol}>
+          {format.currencySymbol}
+        </Text>
+      }
+      {...field}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ symbol: { paddingRight: SPACE.tight } });

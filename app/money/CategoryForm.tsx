@@ -1,0 +1,62 @@
+import { type ReactNode, useState } from 'react';
+import type { RouteProps } from '@/app/navigation/routes';
+import { useFormat } from '@/components/common/format';
+import { ColorField } from '@/components/ui/form/ColorField';
+import { TextField } from '@/components/ui/form/fields';
+import { FormScreen } from '@/components/ui/form/FormScreen';
+import { useForm } from '@/components/ui/form/useForm';
+import { Hint } from '@/components/ui/Hint';
+import { confirm } from '@/components/ui/sheets/confirm';
+import { categoryOf, orderedCategories } from '@/rules/money/categories';
+import { amountText, categoryDraftSchema, unusedColor } from '@/rules/money/drafts';
+import { type Category, OTHER_CATEGORY_ID } from '@/rules/money/schema';
+import { removeCategory, saveCategory } from '@/stores/money';
+import { currentRecords } from '@/stores/records';
+import { AmountField } from './AmountField';
+import { iconOf, PLAIN_ICON } from './CategoryIcon';
+import { IconField } from './IconField';
+
+async function askToDelete({ id, name }: Category): Promise<boolean> {
+  const agreed = await confirm({
+    title: `Delete ${name}?`,
+    text: `Its expenses and bills move to ${categoryOf(currentRecords().categories).name}.`,
+    confirmLabel: 'Delete category',
+    destructive: true,
+  });
+  return agreed && removeCategory(id);
+}
+
+export function CategoryForm({ route }: RouteProps<'CategoryForm'>): ReactNode {
+  const format = useFormat();
+  const [all] = useState(() => orderedCategories(currentRecords().categories));
+  const category = all.find(({ id }) => id === route.params?.id);
+  const others = all.filter((other) => other !== category);
+  const permanent = category?.id === OTHER_CATEGORY_ID;
+  const form = useForm(categoryDraftSchema(others, format), {
+    name: category?.name ?? '',
+    color: category?.color ?? unusedColor(all),
+    icon: (category ? iconOf(category) : PLAIN_ICON).id,
+    monthlyLimitMinor: amountText(category?.monthlyLimitMinor, format),
+  });
+  return (
+    <FormScreen
+      eyebrow={category ? 'Edit' : 'New'}
+      title="Category"
+      form={form}
+      onSave={(details) => saveCategory(details, category?.id)}
+      onDelete={category && !permanent ? () => askToDelete(category) : undefined}
+    >
+      <TextField label="Name" placeholder="Travel" autoFocus={!category} {...form.field('name')} />
+      <AmountField
+        label="Monthly limit"
+        placeholder="Optional"
+        {...form.field('monthlyLimitMinor')}
+      />
+      <ColorField {...form.field('color')} />
+      <IconField {...form.field('icon')} />
+      {permanent && (
+        <Hint>This category cannot be deleted: it takes in the expenses of those that are.</Hint>
+      )}
+    </FormScreen>
+  );
+}

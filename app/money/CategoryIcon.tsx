@@ -1,0 +1,53 @@
+import Baby from 'lucide-react-native/icons/baby';
+import Bus from 'lucide-react-native/icons/bus';
+import Car from 'lucide-react-native/icons/car';
+import Clapperboard from 'lucide-react-native/icons/clapperboard';
+import Coffee from 'lucide-react-native/icons/coffee';
+import Dumbbell from 'lucide-react-native/icons/dumbbell';
+import Gift from 'lucide-react-native/icons/gift';
+import HeartPulse from 'lucide-react-native/icons/heart-pulse';
+import House from 'lucide-react-native/icons/house';
+import PawPrint from 'lucide-react-native/icons/paw-print';
+import Plane from 'lucide-react-native/icons/plane';
+import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
+import Tag from 'lucide-react-native/icons/tag';
+import Utensils from 'lucide-react-native/icons/utensils';
+import Zap from 'lucide-react-native/icons/zap';
+import type { ReactNode } from 'react';
+import { swatchColor, useTheme } from '@/components/common/theme';
+import { type Glyph, Icon } from '@/components/icons/Icon';
+import type { Category } from '@/rules/money/schema';
+
+interface IconChoice {
+  id: string;
+  glyph: Glyph;
+}
+
+export const PLAIN_ICON: IconChoice = { id: 'tag', glyph: Tag };
+
+export const CATEGORY_ICONS: IconChoice[] = [
+  PLAIN_ICON,
+  { id: 'food', glyph: Utensils },
+  { id: 'transport', glyph: Bus },
+  { id: 'housing', glyph: House },
+  { id: 'health', glyph: HeartPulse },
+  { id: 'shopping', glyph: ShoppingBag },
+  { id: 'coffee', glyph: Coffee },
+  { id: 'car', glyph: Car },
+  { id: 'energy', glyph: Zap },
+  { id: 'sport', glyph: Dumbbell },
+  { id: 'film', glyph: Clapperboard },
+  { id: 'travel', glyph: Plane },
+  { id: 'gift', glyph: Gift },
+  { id: 'child', glyph: Baby },
+  { id: 'pet', glyph: PawPrint },
+];
+
+/** Until another is chosen, the first categories have the icon that shares their id. */
+export function iconOf({ id, icon = id }: Category): IconChoice {
+  return CATEGORY_ICONS.find((choice) => choice.id === icon) ?? PLAIN_ICON;
+}
+
+export function CategoryIcon({ category }: { category: Category }): ReactNode {
+  return <Icon glyph={iconOf(category).glyph} color={swatchColor(useTheme(), category.color)} />;
+}

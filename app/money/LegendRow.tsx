@@ -1,0 +1,112 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { type Format, useFormat } from '@/components/common/format';
+import { ProgressBar } from '@/components/common/ProgressBar';
+import { Tappable } from '@/components/common/Tappable';
+import { Text } from '@/components/common/Text';
+import { swatchColor, themedStyles, useTheme } from '@/components/common/theme';
+import { Hexagon } from '@/components/icons/Hexagon';
+import { RADIUS, SPACE, TOUCH_TARGET } from '@/constants/sizes';
+import { type CategorySpending, describeShare } from '@/rules/money/spending';
+
+const KEY_SIZE = 16;
+const AMOUNT_WIDTH = 84;
+
+interface LegendRowProps {
+  spending: CategorySpending;
+  chosen: boolean;
+  onPress(): void;
+}
+
+function describeLimit(spent: number, limit: number, { money }: Format): string {
+  return spent > limit
+    ? `${money(spent - limit)} over the ${money(limit)} limit`
+    : `${money(limit - spent)} left of ${money(limit)}`;
+}
+
+export function LegendRow({ spending, chosen, onPress }: LegendRowProps): ReactNode {
+  const theme = useTheme();
+  const styles = useStyles();
+  const format = useFormat();
+  const { category, amountMinor } = spending;
+  const { name, monthlyLimitMinor: limit } = category;
+  const color = swatchColor(theme, category.color);
+  const [share, amount] = [describeShare(spending), format.money(amountMinor)];
+  const standing = limit !== undefined && describeLimit(amountMinor, limit, format);
+  return (
+    <Tappable
+      role="checkbox"
+      label={[name, share, amount, standing].filter(Boolean).join(', ')}
+      accessibilityHint="Lists only this category"
+      aria-checked={chosen}
+      onPress={onPress}
+      style={[styles.row, chosen && styles.chosen]}
+    >
+      <View style={styles.line}>
+        <View style={styles.category}>
+          {chosen ? (
+            <Hexagon filled size={KEY_SIZE} color={color} />
+          ) : (
+            <View style={[styles.key, { backgroundColor: color }]} />
+          )}
+          <Text numberOfLines={2} style={styles.name}>
+            {name}
+          </Text>
+        </View>
+        <Text size="secondary" tone="muted">
+          {share}
+        </Text>
+        <Text style={styles.amount}>{amount}</Text>
+      </View>
+      {limit !== undefined && (
+        <View aria-hidden style={styles.limit}>
+          <ProgressBar
+            label={`${name} limit`}
+            fraction={amountMinor / limit}
+            color={amountMinor > limit ? theme.bad : color}
+          />
+          <Text size="secondary" tone={amountMinor > limit ? 'bad' : 'muted'}>
+            {standing}
+          </Text>
+        </View>
+      )}
+    </Tappable>
+  );
+}
+
+const useStyles = themedStyles((theme) => ({
+  row: {
+    minHeight: TOUCH_TARGET,
+    justifyContent: 'center',
+    gap: SPACE.tight,
+    paddingHorizontal: SPACE.tight,
+    paddingVertical: SPACE.small,
+    borderRadius: RADIUS,
+    overflow: 'hidden',
+  },
+  chosen: { backgroundColor: theme.surface },
+  line: {
+    flexDirection: 'row',
+    flexWrap: theme.largeText ? 'wrap' : 'nowrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: SPACE.page,
+  },
+  category: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: theme.largeText ? '100%' : 0,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.small,
+  },
+  key: {
+    width: KEY_SIZE - 2 * SPACE.hair,
+    aspectRatio: 1,
+    margin: SPACE.hair,
+    borderRadius: RADIUS - 2,
+  },
+  name: { flex: 1 },
+  amount: { minWidth: AMOUNT_WIDTH, textAlign: 'right' },
+  limit: { gap: SPACE.tight, paddingLeft: theme.largeText ? 0 : KEY_SIZE + SPACE.small },
+}));

@@ -1,0 +1,75 @@
+import { useNavigation } from '@react-navigation/native';
+import { type ReactNode, useMemo } from 'react';
+import { useFormat } from '@/components/common/format';
+import { Hint } from '@/components/ui/Hint';
+import { List } from '@/components/ui/List';
+import { Row } from '@/components/ui/Row';
+import { SectionTitle } from '@/components/ui/SectionTitle';
+import { categoryOf } from '@/rules/money/categories';
+import type { Category, Expense } from '@/rules/money/schema';
+import { type CategorySpending, spendingByDay } from '@/rules/money/spending';
+import { joinDetails } from '@/rules/words';
+import { useRecords } from '@/stores/records';
+import { showCategory } from '@/stores/viewState/moneyView';
+import { CategoryIcon } from './CategoryIcon';
+import { LegendRow } from './LegendRow';
+import { SpendingDonut } from './SpendingDonut';
+
+function ExpenseRow({ id, amountMinor, categoryId, note, billId }: Expense): ReactNode {
+  const navigation = useNavigation();
+  const format = useFormat();
+  const category = useRecords((records) => categoryOf(records.categories, categoryId));
+  return (
+    <Row
+      title={note || category.name}
+      detail={joinDetails(note && category.name, billId && 'bill payment')}
+      figure={format.money(amountMinor)}
+      startIcon={<CategoryIcon category={category} />}
+      onPress={() => navigation.navigate('ExpenseForm', { id })}
+    />
+  );
+}
+
+interface MonthExpensesProps {
+  spending: CategorySpending[];
+  /** The category that `expenses` has been narrowed to. */
+  chosen?: Category;
+  expenses: readonly Expense[];
+}
+
+/** The donut and its legend, which scroll away above the days' expenses. */
+export function MonthExpenses({ spending, chosen, expenses }: MonthExpensesProps): ReactNode {
+  const format = useFormat();
+  const lines = useMemo(
+    () => spendingByDay(expenses).flatMap((day) => [day, ...day.expenses]),
+    [expenses],
+  );
+  return (
+    <List
+      data={lines}
+      ListHeaderComponent={
+        <>
+          <SpendingDonut spending={spending} chosenId={chosen?.id} />
+          {spending.map((row) => (
+            <LegendRow
+              key={row.category.id}
+              spending={row}
+              chosen={row.category === chosen}
+              onPress={() => showCategory(row.category === chosen ? null : row.category.id)}
+            />
+          ))}
+        </>
+      }
+      ListEmptyComponent={<Hint>Nothing spent here in this month. Tap + to add an expense.</Hint>}
+      keyExtractor={(line) => ('day' in line ? line.day : line.id)}
+      getItemType={(line) => ('day' in line ? 'day' : 'expense')}
+      renderItem={({ item: line }) =>
+        'day' in line ? (
+          <SectionTitle title={format.nearDay(line.day)} note={format.money(line.amountMinor)} />
+        ) : (
+          <ExpenseRow {...line} />
+        )
+      }
+    />
+  );
+}

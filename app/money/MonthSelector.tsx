@@ -1,0 +1,61 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactNode } from 'react';
+import { Button } from '@/components/common/Button';
+import { Tappable } from '@/components/common/Tappable';
+import { Text } from '@/components/common/Text';
+import { themedStyles, useTheme } from '@/components/common/theme';
+import { openSheet } from '@/components/ui/sheets/openSheet';
+import { BORDER, CONTROL_HEIGHT, RADIUS } from '@/constants/sizes';
+import { addMonths, dayInMonth, type Month } from '@/rules/time/days';
+import { formatDayAs, formatMonth } from '@/rules/time/wording';
+import { MonthSheet } from './MonthSheet';
+
+interface MonthSelectorProps {
+  month: Month;
+  onChange(month: Month): void;
+}
+
+/** Three controls of a dock: back a month, choose any, and on a month. */
+export function MonthSelector({ month, onChange }: MonthSelectorProps): ReactNode {
+  const styles = useStyles();
+  const { largeText } = useTheme();
+  async function choose(): Promise<void> {
+    const chosen = await openSheet<Month>((close) => <MonthSheet current={month} close={close} />);
+    if (chosen) onChange(chosen);
+  }
+  return (
+    <>
+      <Button
+        label="Previous month"
+        icon={ChevronLeft}
+        iconOnly
+        onPress={() => onChange(addMonths(month, -1))}
+      />
+      <Tappable label={`Month: ${formatMonth(month)}`} onPress={choose} style={styles.month}>
+        <Text size={largeText ? 'secondary' : 'body'} centered>
+          {largeText ? formatDayAs(dayInMonth(month, 1), 'MMM yyyy') : formatMonth(month)}
+        </Text>
+      </Tappable>
+      <Button
+        label="Next month"
+        icon={ChevronRight}
+        iconOnly
+        onPress={() => onChange(addMonths(month, 1))}
+      />
+    </>
+  );
+}
+
+const useStyles = themedStyles((theme) => ({
+  month: {
+    flex: 1,
+    minHeight: CONTROL_HEIGHT,
+    justifyContent: 'center',
+    borderRadius: RADIUS,
+    borderWidth: BORDER,
+    borderColor: theme.ink,
+    backgroundColor: theme.well,
+    overflow: 'hidden',
+  },
+}));

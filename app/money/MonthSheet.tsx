@@ -1,0 +1,68 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
+import { Button } from '@/components/common/Button';
+import { useFormat } from '@/components/common/format';
+import { themedStyles } from '@/components/common/theme';
+import { OptionRow } from '@/components/ui/OptionRow';
+import { Sheet } from '@/components/ui/sheets/Sheet';
+import { SPACE } from '@/constants/sizes';
+import { totalOf } from '@/rules/money/spending';
+import { dayInMonth, eachMonth, makeDay, type Month, monthOf } from '@/rules/time/days';
+import { formatDayAs } from '@/rules/time/wording';
+import { useRecords } from '@/stores/records';
+
+interface MonthSheetProps {
+  current: Month;
+  close(month?: Month): void;
+}
+
+/** A year's months with what was spent in each. */
+export function MonthSheet({ current, close }: MonthSheetProps): ReactNode {
+  const styles = useStyles();
+  const format = useFormat();
+  const expenses = useRecords((records) => records.expenses);
+  const [year, setYear] = useState(parseInt(current, 10));
+  return (
+    <Sheet
+      title={String(year)}
+      dock={
+        <>
+          <Button label="Cancel" onPress={close} />
+          <Button
+            label="Previous year"
+            icon={ChevronLeft}
+            iconOnly
+            onPress={() => setYear(year - 1)}
+          />
+          <Button
+            label="Next year"
+            icon={ChevronRight}
+            iconOnly
+            onPress={() => setYear(year + 1)}
+          />
+          <Button label="This month" grow onPress={() => close(monthOf(format.today))} />
+        </>
+      }
+    >
+      <View role="radiogroup" aria-label="Month" style={styles.months}>
+        {eachMonth(makeDay(year, 1, 1), makeDay(year, 12, 31)).map((month) => (
+          <View key={month} style={styles.month}>
+            <OptionRow
+              label={formatDayAs(dayInMonth(month, 1), 'MMMM')}
+              detail={format.money(totalOf(expenses.part(month)))}
+              chosen={month === current}
+              onPress={() => close(month)}
+            />
+          </View>
+        ))}
+      </View>
+    </Sheet>
+  );
+}
+
+const useStyles = themedStyles((theme) => ({
+  months: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.tight },
+  month: { flexGrow: 1, flexBasis: theme.largeText ? '100%' : '40%' },
+}));
