@@ -1,14 +1,17 @@
 import { type ReactNode, useEffect } from 'react';
 import { showToast, Toasts } from '@/components/ui/Toasts';
+import { useLock, useLocked } from '@/stores/lock';
 import { useNotices } from '@/stores/notices';
 
-/** Shows the stores' notices as toasts, including one raised before the first screen. */
+/** Shows the stores' notices as toasts. One raised while the app is out of sight waits for it. */
 export function Notices(): ReactNode {
   const notice = useNotices((state) => state.latest);
+  const away = useLock((state) => state.away);
+  const outOfSight = useLocked() || away;
   useEffect(() => {
-    if (!notice) return;
+    if (!notice || outOfSight) return;
     showToast(notice);
     useNotices.setState(({ latest }) => ({ latest: latest === notice ? null : latest }));
-  }, [notice]);
+  }, [notice, outOfSight]);
   return <Toasts />;
 }

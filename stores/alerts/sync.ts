@@ -2,6 +2,7 @@ import type { AlertPermission } from '@/ports/notificationScheduler';
 import type { Occurrence } from '@/rules/agenda/schema';
 import { alertTextOf, planAlerts, type PlannedAlert } from '@/rules/alerts/plan';
 import { currentMoment } from '@/stores/clock';
+import { runErrand } from '@/stores/lock';
 import { ports } from '@/stores/ports';
 import { changeSettings, currentRecords, useRecordsStore } from '@/stores/records';
 import { createSerialQueue } from '@/stores/serialQueue';
@@ -41,7 +42,7 @@ async function settlePermission(
   let permission = await scheduler.getPermission();
   if (permission === 'undetermined' && ask && !state.asked && currentPlan(1)[0].length > 0) {
     state.asked = true;
-    permission = await scheduler.requestPermission();
+    permission = await runErrand(() => scheduler.requestPermission());
   }
   // Android would prompt a second time, but the user has just said no.
   return permission === 'undetermined' && state.asked ? 'denied' : permission;
@@ -88,6 +89,6 @@ export function syncAlerts({ ask = false } = {}): Promise<void> {
 export async function allowAlerts(): Promise<void> {
   if (useAlertStatus.getState().permission === 'denied') return ports().system.openSettings();
   if (session) session.asked = true;
-  await ports().scheduler.requestPermission();
+  await runErrand(() => ports().scheduler.requestPermission());
   await syncAlerts();
 }

@@ -1,0 +1,157 @@
+import { create } from 'zustand';
+import { MINUTE_MS } from '@/constants/durations';
+import type { Ports } from '@/ports/ports';
+import { notify } from './notices';
+import { ports } from './ports';
+import { changeSettings, currentRecords, useRecords, useRecordsStore } from './records';
+
+/** How long an errand may keep the user out of the app before it locks after all. */
+const ERRAND_MS = 2 * MINUTE_MS;
+/** Android's print call ends before its dialog has taken the screen. */
+const HANDOVER_MS = 5000;
+
+interface LockState {
+  /** The phone has recognised its owner, who has not left since. */
+  admitted: boolean;
+  /** The app is in the background or the app switcher. */
+  away: boolean;
+  /** Without a passcode on the phone there is nothing to ask for. */
+  noPasscode: boolean;
+  /** The prompt shows by itself once a visit; after that it takes a tap. */
+  prompt: 'due' | 'showing' | 'shown';
+  leftAt: number | null;
+  errands: number;
+  errandBeganAt: number | null;
+}
+
+export const useLock = create<LockState>(() => ({
+  admitted: false,
+  away: true,
+  noPasscode: false,
+  prompt: 'due',
+  leftAt: null,
+  errands: 0,
+  errandBeganAt: null,
+}));
+
+export function useLockIsOn(): boolean {
+  return useRecords(({ settings }) => settings.appLock === true);
+}
+
+export function useLocked(): boolean {
+  const admitted = useLock((state) => state.admitted);
+  return useLockIsOn() && !admitted;
+}
+
+function lockIsOn(): boolean {
+  return currentRecords().settings.appLock === true;
+}
+
+/** A clock that was set back counts as too late. */
+function isWithin(limit: number, since: number | null): boolean {
+  return since !== null && Date.now() >= since && Date.now() - since <= limit;
+}
+
+async function askForOwner(reason: string): Promise<'recognised' | 'refused' | 'noPasscode'> {
+  if (useLock.getState().prompt === 'showing') return 'refused';
+  useLock.setState({ prompt: 'showing' });
+  try {
+    const noPasscode = !(await ports().screenLock.isAvailable());
+    useLock.setState({ noPasscode });
+    if (noPasscode) return 'noPasscode';
+    return (await ports().screenLock.authenticate(reason)) ? 'recognised' : 'refused';
+  } catch {
+    return 'refused';
+  } finally {
+    useLock.setState({ prompt: 'shown' });
+  }
+}
+
+/** A phone whose passcode was removed can recognise nobody, so the app opens without asking. */
+export async function unlock(): Promise<void> {
+  if ((await askForOwner('Unlock Daykeep')) !== 'refused') useLock.setState({ admitted: true });
+}
+
+/** Asking first proves that the owner can pass the lock, and that nobody else removes it. */
+export async function setAppLock(appLock: boolean): Promise<void> {
+  const answer = await askForOwner(`Turn ${appLock ? 'on' : 'off'} the app lock`);
+  if (answer === 'refused' || (answer === 'noPasscode' && appLock)) return;
+  useLock.setState({ admitted: true });
+  await changeSettings({ appLock });
+}
+
+function promptIfDue(): void {
+  const { admitted, away, prompt } = useLock.getState();
+  if (lockIsOn() && !admitted && !away && prompt === 'due') void unlock();
+}
+
+function lock(): void {
+  useLock.setState(({ prompt }) => ({
+    admitted: false,
+    // Android's passcode screen sends the app to the background, which must not ask again.
+    prompt: prompt === 'showing' ? prompt : 'due',
+  }));
+}
+
+/** Takes each of React Native's app states. */
+export function followAppState(appState: string): void {
+  const { prompt, leftAt, errands, errandBeganAt } = useLock.getState();
+  if (appState === 'background') {
+    useLock.setState({ away: true, leftAt: leftAt ?? Date.now() });
+    if (errands === 0 && !isWithin(HANDOVER_MS, errandBeganAt)) lock();
+  } else if (appState === 'inactive') {
+    // iOS is also inactive under its own prompt, when the user has gone nowhere.
+    if (prompt !== 'showing') useLock.setState({ away: true });
+  } else {
+    if (leftAt !== null && !isWithin(ERRAND_MS, leftAt)) lock();
+    useLock.setState({ away: false, leftAt: null, errandBeganAt: null });
+    promptIfDue();
+  }
+}
+
+function applyLockSetting(): void {
+  ports()
+    .screenLock.hideInAppSwitcher(lockIsOn())
+    .catch(() => {
+      if (lockIsOn()) notify({ text: 'The app switcher may still show Daykeep.', tone: 'bad' });
+    });
+  promptIfDue();
+}
+
+/** Starts locked, and follows the setting until the returned function is called. */
+export function startLock(appState: string): () => void {
+  useLock.setState(useLock.getInitialState());
+  followAppState(appState);
+  applyLockSetting();
+  return useRecordsStore.subscribe(({ records }, previous) => {
+    if (records.settings.appLock !== previous.records.settings.appLock) applyLockSetting();
+  });
+}
+
+/** Runs something that opens a screen of the system's, which Android reports as leaving the app. */
+export async function runErrand<Result>(errand: () => Promise<Result>): Promise<Result> {
+  useLock.setState(({ errands }) => ({ errands: errands + 1, errandBeganAt: Date.now() }));
+  try {
+    return await errand();
+  } finally {
+    useLock.setState(({ errands }) => ({ errands: Math.max(errands - 1, 0) }));
+  }
+}
+
+/** Makes an errand of every picker, share sheet and print dialog. */
+export function withErrands(given: Ports): Ports {
+  const { exchange, printer } = given;
+  return {
+    ...given,
+    exchange: {
+      pick: (...request) => runErrand(() => exchange.pick(...request)),
+      share: (...request) => runErrand(() => exchange.share(...request)),
+      open: (...request) => runErrand(() => exchange.open(...request)),
+    },
+    printer: {
+      print: (...request) => runErrand(() => printer.print(...request)),
+      printToFile: (...request) => printer.printToFile(...request),
+      fileType: printer.fileType,
+    },
+  };
+}
