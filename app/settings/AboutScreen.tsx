@@ -1,0 +1,51 @@
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import Scale from 'lucide-react-native/icons/scale';
+import Share from 'lucide-react-native/icons/share';
+import Smartphone from 'lucide-react-native/icons/smartphone';
+import type { ReactNode } from 'react';
+import config from '@/app.json';
+import type { RouteProps } from '@/app/navigation/routes';
+import { BackButton } from '@/components/ui/Dock';
+import { Screen } from '@/components/ui/Screen';
+import { ScrollArea } from '@/components/ui/ScrollArea';
+import { SectionTitle } from '@/components/ui/SectionTitle';
+import { SettingsLink } from './SettingsLink';
+import { Statement } from './Statement';
+
+export function AboutScreen({ navigation }: RouteProps<'About'>): ReactNode {
+  return (
+    <Screen eyebrow={`Version ${config.expo.version}`} title="About Daykeep" dock={<BackButton />}>
+      <ScrollArea>
+        <SectionTitle title="The privacy promise" />
+        <Statement
+          icon={Smartphone}
+          title="Everything stays on this phone"
+          text="There is no account and no server. Daykeep never connects to the internet."
+        />
+        <Statement
+          icon={EyeOff}
+          title="Nobody is watching"
+          text="There are no adverts, analytics or crash reports, and no access to your location, contacts, camera or microphone."
+        />
+        <Statement
+          icon={Share}
+          title="Only you send anything out"
+          text="Records leave only when you back up, export, print or share them, and go only where you choose."
+        />
+        <Statement
+          icon={CloudOff}
+          title="No copy in the cloud"
+          text="Daykeep keeps out of iCloud and Google backups. If this phone is lost, your own backup file is the only way back."
+        />
+        <SectionTitle title="Made with" />
+        <SettingsLink
+          icon={Scale}
+          title="Licences"
+          detail="Open-source code and the Oxanium typeface"
+          onPress={() => navigation.navigate('Licences')}
+        />
+      </ScrollArea>
+    </Screen>
+  );
+}

@@ -1,0 +1,115 @@
+import Archive from 'lucide-react-native/icons/archive';
+import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
+import ArrowDownUp from 'lucide-react-native/icons/arrow-down-up';
+import Bell from 'lucide-react-native/icons/bell';
+import Info from 'lucide-react-native/icons/info';
+import Palette from 'lucide-react-native/icons/palette';
+import Tags from 'lucide-react-native/icons/tags';
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactNode } from 'react';
+import type { RouteProps } from '@/app/navigation/routes';
+import { Button } from '@/components/common/Button';
+import { useFormat } from '@/components/common/format';
+import { BackButton } from '@/components/ui/Dock';
+import { Hint } from '@/components/ui/Hint';
+import { Screen } from '@/components/ui/Screen';
+import { ScrollArea } from '@/components/ui/ScrollArea';
+import { SectionTitle } from '@/components/ui/SectionTitle';
+import { lastBackupDay } from '@/rules/settings/lastBackup';
+import { countOf } from '@/rules/words';
+import { useAlertStatus } from '@/stores/alerts/status';
+import { useDayMoment } from '@/stores/clock';
+import { useRecords } from '@/stores/records';
+import { PreferenceFields } from './PreferenceFields';
+import { PrivacyFields } from './PrivacyFields';
+import { SettingsLink } from './SettingsLink';
+import { describeAppearance, describePermission } from './wording';
+
+export function SettingsScreen({ navigation }: RouteProps<'Settings'>): ReactNode {
+  const format = useFormat();
+  const settings = useRecords((records) => records.settings);
+  const categoryCount = useRecords((records) => records.categories.size);
+  const permission = useAlertStatus((status) => status.permission);
+  const backedUpOn = lastBackupDay(settings, useDayMoment().zone);
+  return (
+    <Screen
+      eyebrow="Changes apply at once"
+      title="Settings"
+      dock={
+        <>
+          <BackButton />
+          <Button
+            label="Back up"
+            variant="solid"
+            grow
+            onPress={() => navigation.navigate('Backup')}
+          />
+        </>
+      }
+    >
+      <ScrollArea>
+        <SectionTitle title="Your records" />
+        <SettingsLink
+          icon={Archive}
+          title="Backup"
+          detail={backedUpOn ? `Last backup ${format.day(backedUpOn)}` : 'No backup yet'}
+          detailTone={!backedUpOn && settings.unbackedSince ? 'warning' : 'muted'}
+          onPress={() => navigation.navigate('Backup')}
+        />
+        <Hint>The backup file is not encrypted. Keep it somewhere safe, off this phone.</Hint>
+        <SettingsLink
+          icon={ArchiveRestore}
+          title="Restore"
+          detail="Replace everything with a backup"
+          onPress={() => navigation.navigate('Restore')}
+        />
+        <SettingsLink
+          icon={ArrowDownUp}
+          title="Import and export"
+          detail="To and from other apps"
+          onPress={() => navigation.navigate('Transfer')}
+        />
+
+        <SectionTitle title="Preferences" />
+        <SettingsLink
+          icon={Palette}
+          title="Appearance"
+          detail={describeAppearance(settings)}
+          onPress={() => navigation.navigate('Appearance')}
+        />
+        <SettingsLink
+          icon={Bell}
+          title="Alerts"
+          detail={describePermission(permission)}
+          detailTone={permission === 'denied' ? 'warning' : 'muted'}
+          onPress={() => navigation.navigate('Alerts')}
+        />
+        <SettingsLink
+          icon={Tags}
+          title="Expense categories"
+          detail={countOf(categoryCount, 'category', 'categories')}
+          onPress={() => navigation.navigate('Categories')}
+        />
+        <PreferenceFields />
+
+        <SectionTitle title="Privacy" />
+        <PrivacyFields />
+
+        <SectionTitle title="Daykeep" />
+        <SettingsLink
+          icon={Info}
+          title="About"
+          detail="Privacy promise and licences"
+          onPress={() => navigation.navigate('About')}
+        />
+        <SettingsLink
+          icon={Trash}
+          destructive
+          title="Erase everything"
+          detail="Remove all records from this phone"
+          onPress={() => navigation.navigate('Erase')}
+        />
+      </ScrollArea>
+    </Screen>
+  );
+}

@@ -1,0 +1,30 @@
+import { useAlertStatus } from './alerts/status';
+import { allowAlerts, syncAlerts } from './alerts/sync';
+import { notify } from './notices';
+import { ports } from './ports';
+import { currentRecords } from './records';
+
+/** Long enough to lock the phone and see the alert arrive as a real one would. */
+const TEST_ALERT_SECONDS = 5;
+
+export async function sendTestAlert(): Promise<void> {
+  try {
+    await syncAlerts();
+    if (useAlertStatus.getState().permission === 'undetermined') await allowAlerts();
+    const scheduled = await ports().scheduler.schedule(
+      'test-alert',
+      'Test alert',
+      'Daykeep can alert you on this phone.',
+      Date.now() + TEST_ALERT_SECONDS * 1000,
+      currentRecords().settings.defaultSound,
+      null,
+    );
+    notify(
+      scheduled === null
+        ? { text: 'Notifications are off, so the test cannot ring.', tone: 'bad' }
+        : { text: `A test alert will ring in ${TEST_ALERT_SECONDS} seconds.` },
+    );
+  } catch {
+    notify({ text: 'The phone did not accept the test alert. Try again.', tone: 'bad' });
+  }
+}
