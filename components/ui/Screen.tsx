@@ -1,17 +1,22 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { type ReactNode, useContext } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Arrive } from '@/components/common/Arrive';
+import { Tappable } from '@/components/common/Tappable';
 import { Text } from '@/components/common/Text';
 import { themedStyles } from '@/components/common/theme';
-import { PAGE_MAX_WIDTH, SPACE } from '@/constants/sizes';
+import { Icon } from '@/components/icons/Icon';
+import { PAGE_MAX_WIDTH, SPACE, TOUCH_TARGET } from '@/constants/sizes';
 import { Dock } from './Dock';
 
 export interface ScreenProps {
   title: string;
   /** The small line above the title. */
   eyebrow?: string;
+  /** Makes the heading a button. */
+  headingAction?: { label: string; onPress(): void };
   /** Sits beside the title, or under it when there is no room. */
   aside?: ReactNode;
   /** Stays visible just above the dock. */
@@ -20,8 +25,37 @@ export interface ScreenProps {
   children?: ReactNode;
 }
 
+function Heading({ title, eyebrow, headingAction }: ScreenProps): ReactNode {
+  const styles = useStyles();
+  const lines = (
+    <>
+      {eyebrow !== undefined && (
+        <View style={styles.eyebrow}>
+          <Text size="label" tone="muted" numberOfLines={2} style={styles.eyebrowText}>
+            {eyebrow}
+          </Text>
+          {headingAction && <Icon glyph={ChevronDown} tone="muted" size={16} />}
+        </View>
+      )}
+      <Text role="heading" size="title" numberOfLines={2}>
+        {title}
+      </Text>
+    </>
+  );
+  if (!headingAction) return <View style={styles.heading}>{lines}</View>;
+  return (
+    <Tappable
+      label={`${headingAction.label}: ${[title, eyebrow].filter(Boolean).join(' ')}`}
+      onPress={() => headingAction.onPress()}
+      style={[styles.heading, styles.headingButton]}
+    >
+      {lines}
+    </Tappable>
+  );
+}
+
 /** The frame of every screen: heading, content, and controls by the thumb. */
-export function Screen({ title, eyebrow, aside, footer, dock, children }: ScreenProps): ReactNode {
+export function Screen({ aside, footer, dock, children, ...heading }: ScreenProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const aboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
@@ -41,16 +75,7 @@ export function Screen({ title, eyebrow, aside, footer, dock, children }: Screen
       <View style={[styles.column, padding]}>
         <Arrive from="above" style={styles.content}>
           <View style={styles.header}>
-            <View style={styles.heading}>
-              {eyebrow !== undefined && (
-                <Text size="label" tone="muted" numberOfLines={2}>
-                  {eyebrow}
-                </Text>
-              )}
-              <Text role="heading" size="title" numberOfLines={2}>
-                {title}
-              </Text>
-            </View>
+            <Heading {...heading} />
             {aside && <View style={styles.aside}>{aside}</View>}
           </View>
           {children}
@@ -76,5 +101,8 @@ const useStyles = themedStyles((theme) => ({
     paddingBottom: SPACE.page,
   },
   heading: { maxWidth: '100%' },
+  headingButton: { minHeight: TOUCH_TARGET },
+  eyebrow: { flexDirection: 'row', alignItems: 'center', gap: SPACE.hair },
+  eyebrowText: { flexShrink: 1 },
   aside: { flexDirection: 'row', alignItems: 'center', gap: SPACE.small },
 }));
