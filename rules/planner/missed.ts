@@ -2,11 +2,18 @@ import type { AgendaEntry } from '@/rules/agenda/entry';
 import { memoize } from '@/rules/memoize';
 import type { Records } from '@/rules/records/records';
 import { previousOccurrences } from '@/rules/recurrence/expand';
-import { type Day, later } from '@/rules/time/days';
+import { addDays, type Day, daysBetween, later } from '@/rules/time/days';
 import { dayOf } from '@/rules/time/localTime';
 import { type Moment, timestampOf } from '@/rules/time/moment';
 import { toLocalTime } from '@/rules/time/zones';
-import { type DatedItem, isDated, itemEntry, lastDayOf, timesOnSlot } from './occurrences';
+import {
+  type DatedItem,
+  isDated,
+  itemEntry,
+  lastDayOf,
+  timesOnSlot,
+  ZONE_SLACK_DAYS,
+} from './occurrences';
 import type { PlannerItem } from './schema';
 
 const tasksIn = memoize((items: readonly PlannerItem[]) => {
@@ -22,18 +29,22 @@ function lastEntryBefore(records: Records, task: DatedItem, now: Moment): Agenda
   const start = dayOf(task.start);
   if (!task.recurrence) return [itemEntry(records, task, start, now.zone)];
   const created = toLocalTime(Date.parse(task.createdAt), now.zone);
-  return previousOccurrences(task.recurrence, start, now.today, 1)
-    .filter((slot) => !task.exceptDays?.includes(slot))
+  const slack = task.zone ? ZONE_SLACK_DAYS : 0;
+  return previousOccurrences(task.recurrence, start, addDays(now.today, slack), 2 * slack + 1)
     .map((slot) => itemEntry(records, task, slot, now.zone))
+    .filter((entry) => entry.day < now.today)
+    .slice(0, 1)
+    .filter(({ occurrence }) => !task.exceptDays?.includes(occurrence.slot))
     .filter((entry) => entry.start >= (entry.allDay ? dayOf(created) : created));
 }
 
 /** Tasks that ended before today and were not dealt with by then; a repeat gives its last only. */
 export function missedTasks(records: Records, now: Moment): AgendaEntry[] {
+  const latestStart = addDays(now.today, ZONE_SLACK_DAYS);
   return [...records.plannerItems.parts.values()]
     .map(tasksIn)
     .flatMap(({ all, open, lastDoneAt }) => (lastDoneAt >= now.today ? all : open))
-    .filter((task) => task.start < now.today)
+    .filter((task) => task.start < latestStart)
     .flatMap((task) => lastEntryBefore(records, task, now))
     .filter((entry) => lastDayOf(entry) < now.today)
     .filter(({ state, recordedAt = '' }) => state === 'open' || recordedAt >= now.today);
@@ -43,6 +54,9 @@ export function missedTasks(records: Records, now: Moment): AgendaEntry[] {
 export function moveItemToDay(records: Records, id: string, day: Day, now: Moment): Records {
   const item = records.plannerItems.get(id);
   if (!item || !isDated(item) || item.recurrence) return records;
-  const moved = { ...item, ...timesOnSlot(item, day), updatedAt: timestampOf(now) };
+  const slot = dayOf(item.start);
+  // A pinned item's own date may not be the one on which it shows here.
+  const days = daysBetween(itemEntry(records, item, slot, now.zone).day, day);
+  const moved = { ...item, ...timesOnSlot(item, addDays(slot, days)), updatedAt: timestampOf(now) };
   return { ...records, plannerItems: records.plannerItems.put([moved]) };
 }

@@ -14,7 +14,12 @@ import {
 import { convertZone } from '@/rules/time/zones';
 import type { PlannerItem } from './schema';
 
+/** Two zones' calendars differ by at most this many days. */
+export const ZONE_SLACK_DAYS = 2;
+
 export type DatedItem = PlannerItem & { start: LocalTime };
+
+type Times = Pick<AgendaEntry, 'start' | 'end'>;
 
 export function isDated(item: PlannerItem): item is DatedItem {
   return item.start !== null;
@@ -36,14 +41,25 @@ export function itemSlots(item: DatedItem, from: Day, to: Day, limit = Infinity)
     .slice(0, limit);
 }
 
+export function fallsOn(item: DatedItem, slot: Day): boolean {
+  return itemSlots(item, slot, slot).length > 0;
+}
+
 /** One occurrence's start and end, in the item's own zone. */
-export function timesOnSlot(
-  item: DatedItem,
-  slot: Day,
-): { start: LocalTime; end: LocalTime | null } {
+export function timesOnSlot(item: DatedItem, slot: Day): Times {
   const start = atClock(slot, clockOf(item.start));
   if (start === item.start || !item.end) return { start, end: item.end };
   return { start, end: addMinutes(start, minutesBetween(item.start, item.end)) };
+}
+
+function timesOnPhone(item: DatedItem, slot: Day, phoneZone: string): Times {
+  const zone = zoneOf(item, phoneZone);
+  const own = timesOnSlot(item, slot);
+  const start = convertZone(own.start, zone, phoneZone);
+  if (!own.end) return { start, end: null };
+  const end = convertZone(own.end, zone, phoneZone);
+  // When the clocks change in between, the end can read earlier than the start.
+  return { start, end: end > start ? end : addMinutes(start, minutesBetween(own.start, own.end)) };
 }
 
 /** An occurrence's entry on its first day. */
@@ -53,9 +69,7 @@ export function itemEntry(
   slot: Day,
   phoneZone: string,
 ): AgendaEntry {
-  const zone = zoneOf(item, phoneZone);
-  const own = timesOnSlot(item, slot);
-  const start = convertZone(own.start, zone, phoneZone);
+  const { start, end } = timesOnPhone(item, slot, phoneZone);
   const mark = item.recurrence
     ? markOf(records, item.id, slot)
     : item.done
@@ -67,7 +81,7 @@ export function itemEntry(
     title: item.title,
     day: dayOf(start),
     start,
-    end: own.end && convertZone(own.end, zone, phoneZone),
+    end,
     allDay: item.allDay,
     repeats: item.recurrence !== null,
     state: mark?.state ?? 'open',
@@ -76,6 +90,6 @@ export function itemEntry(
 }
 
 /** Something that ends at midnight does not show on the day that begins then. */
-export function lastDayOf({ start, end }: Pick<AgendaEntry, 'start' | 'end'>): Day {
+export function lastDayOf({ start, end }: Times): Day {
   return dayOf(end && end > start ? addMinutes(end, -1) : start);
 }

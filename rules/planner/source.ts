@@ -18,10 +18,17 @@ import { atClock, clockOf } from '@/rules/time/localTime';
 import { type Moment, timestampOf } from '@/rules/time/moment';
 import { formatNearDay } from '@/rules/time/wording';
 import { toInstant } from '@/rules/time/zones';
-import { type DatedItem, isDated, itemEntry, itemSlots, lastDayOf, zoneOf } from './occurrences';
-
-/** Two zones' calendars differ by at most this many days. */
-const ZONE_SLACK_DAYS = 2;
+import {
+  type DatedItem,
+  fallsOn,
+  isDated,
+  itemEntry,
+  itemSlots,
+  lastDayOf,
+  ZONE_SLACK_DAYS,
+  zoneOf,
+} from './occurrences';
+import { isSeries } from './series';
 
 function alertInstant(item: DatedItem, slot: Day, lead: number, phoneZone: string): number {
   // Whole days go back on the calendar, so "a day before" keeps its hour when the clocks change.
@@ -80,7 +87,8 @@ export const itemSource: AgendaSource = {
 
   setState(records, occurrence, state, { now }) {
     const item = records.plannerItems.get(occurrence.id);
-    if (item?.recurrence) return setMark(records, occurrence, state, now);
+    if (item && isSeries(item))
+      return fallsOn(item, occurrence.slot) ? setMark(records, occurrence, state, now) : records;
     const done = state === 'done';
     if (!item || item.done === done) return records;
     const ticked = {
@@ -103,7 +111,7 @@ export const itemSource: AgendaSource = {
 
   alertText(records, { id, slot }, { at, clock }) {
     const item = records.plannerItems.get(id);
-    if (!item || !isDated(item) || itemSlots(item, slot, slot).length === 0) return null;
+    if (!item || !isDated(item) || !fallsOn(item, slot)) return null;
     const { state, day, start, allDay } = itemEntry(records, item, slot, at.zone);
     if (state !== 'open') return null;
     const body = formatNearDay(day, at.today) + (allDay ? '' : ` at ${clock(clockOf(start))}`);

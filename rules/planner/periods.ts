@@ -1,0 +1,76 @@
+import {
+  addDays,
+  addMonths,
+  dateOf,
+  type Day,
+  dayInMonth,
+  eachDay,
+  earlier,
+  later,
+  monthOf,
+  startOfWeek,
+} from '@/rules/time/days';
+import { formatDayAs } from '@/rules/time/wording';
+
+export type PlannerView = 'day' | 'week' | 'month';
+
+/** An inclusive range of days. */
+export interface Period {
+  from: Day;
+  to: Day;
+}
+
+// A year inside the days that can be written, so that no page runs over their edge.
+const FIRST_SHOWN: Day = '1001-01-01';
+const LAST_SHOWN: Day = '9997-12-31';
+
+export function nearestShownDay(day: Day): Day {
+  return earlier(later(day, FIRST_SHOWN), LAST_SHOWN);
+}
+
+/** The days that a view shows around `day`. A month is filled out to whole weeks. */
+export function periodOf(view: PlannerView, day: Day, weekStart: number): Period {
+  if (view === 'day') return { from: day, to: day };
+  const month = monthOf(day);
+  const [first, last] =
+    view === 'week' ? [day, day] : [dayInMonth(month, 1), dayInMonth(month, 31)];
+  return { from: startOfWeek(first, weekStart), to: addDays(startOfWeek(last, weekStart), 6) };
+}
+
+export function weeksOf({ from, to }: Period): Day[][] {
+  const days = eachDay(from, to);
+  return Array.from({ length: days.length / 7 }, (_, week) => days.slice(week * 7, week * 7 + 7));
+}
+
+export function dayAfterPaging(view: PlannerView, day: Day, pages: number): Day {
+  if (view === 'month') return dayInMonth(addMonths(monthOf(day), pages), dateOf(day));
+  return addDays(day, view === 'week' ? pages * 7 : pages);
+}
+
+interface Heading {
+  eyebrow: string;
+  title: string;
+}
+
+function weekHeading({ from, to }: Period, brief: boolean): Heading {
+  const oneMonth = monthOf(from) === monthOf(to);
+  if (brief) {
+    const months = oneMonth ? '' : `${formatDayAs(from, 'MMM')}–`;
+    return {
+      eyebrow: months + formatDayAs(to, 'MMM yyyy'),
+      title: `${dateOf(from)}–${dateOf(to)}`,
+    };
+  }
+  return {
+    eyebrow: [...new Set([from, to].map((day) => formatDayAs(day, 'yyyy')))].join('–'),
+    title: `${formatDayAs(from, oneMonth ? 'd' : 'd MMM')}–${formatDayAs(to, 'd MMM')}`,
+  };
+}
+
+/** `brief` is for narrow screens, where a long title would push the arrows about. */
+export function headingOf(view: PlannerView, day: Day, weekStart: number, brief: boolean): Heading {
+  if (view === 'week') return weekHeading(periodOf(view, day, weekStart), brief);
+  const [weekday, month] = brief ? ['EEE', 'MMM'] : ['EEEE', 'MMMM'];
+  const [eyebrow, title] = view === 'day' ? [`${month} yyyy`, `${weekday} d`] : ['yyyy', month];
+  return { eyebrow: formatDayAs(day, eyebrow), title: formatDayAs(day, title) };
+}
