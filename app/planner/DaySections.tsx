@@ -1,0 +1,60 @@
+import type { ReactElement, ReactNode } from 'react';
+import { EntryRow } from '@/app/agenda/EntryRow';
+import { useFormat } from '@/components/common/format';
+import { List } from '@/components/ui/List';
+import { SectionTitle } from '@/components/ui/SectionTitle';
+import type { AgendaEntry } from '@/rules/agenda/entry';
+import { occurrenceKey } from '@/rules/agenda/schema';
+import type { Period } from '@/rules/planner/periods';
+import { habitsLast } from '@/rules/planner/timeline';
+import { type Day, eachDay } from '@/rules/time/days';
+import { NothingPlanned } from './NothingPlanned';
+import type { Agenda } from './useAgenda';
+
+type Line = { day: Day } & (
+  { type: 'title'; count: number } | { type: 'empty' } | { type: 'entry'; entry: AgendaEntry }
+);
+
+function linesOf(day: Day, entries: AgendaEntry[]): Line[] {
+  const rows = entries.map((entry): Line => ({ day, type: 'entry', entry }));
+  const title: Line = { day, type: 'title', count: rows.length };
+  return rows.length > 0 ? [title, ...rows] : [title, { day, type: 'empty' }];
+}
+
+function keyOf(line: Line): string {
+  return line.day + (line.type === 'entry' ? occurrenceKey(line.entry.occurrence) : line.type);
+}
+
+function DayLine({ line }: { line: Line }): ReactNode {
+  const format = useFormat();
+  if (line.type === 'entry') return <EntryRow entry={line.entry} />;
+  if (line.type === 'empty') return <NothingPlanned day={line.day} />;
+  return (
+    <SectionTitle
+      title={format.day(line.day, 'long')}
+      note={line.count > 0 ? `${line.count}` : undefined}
+    />
+  );
+}
+
+interface DaySectionsProps {
+  period: Period;
+  agenda: Agenda;
+  /** Scrolls with the list, so that a small screen has room for both. */
+  header?: ReactElement;
+}
+
+/** Each day of a period as rows with check-offs. */
+export function DaySections({ period, agenda, header }: DaySectionsProps): ReactNode {
+  return (
+    <List
+      data={eachDay(period.from, period.to).flatMap((day) =>
+        linesOf(day, habitsLast(agenda.get(day))),
+      )}
+      ListHeaderComponent={header}
+      keyExtractor={keyOf}
+      getItemType={(line) => line.type}
+      renderItem={({ item }) => <DayLine line={item} />}
+    />
+  );
+}

@@ -1,0 +1,33 @@
+import type { ViewStyle } from 'react-native';
+import { describeWhen } from '@/app/agenda/describeEntry';
+import { KINDS } from '@/app/agenda/kinds';
+import type { Format } from '@/components/common/format';
+import { swatchColor, type Theme, tint } from '@/components/common/theme';
+import { DAY_MINUTES } from '@/constants/durations';
+import type { AgendaEntry } from '@/rules/agenda/entry';
+import type { Span } from '@/rules/planner/timeline';
+import type { Day } from '@/rules/time/days';
+import { minutesToClock } from '@/rules/time/localTime';
+import { countOf } from '@/rules/words';
+
+/** The stripe and the wash that tell an entry's kind. */
+export function entryColors(theme: Theme, { kind, color, state }: AgendaEntry): ViewStyle {
+  const ink = swatchColor(theme, color ?? KINDS[kind].color);
+  return { borderColor: ink, backgroundColor: tint(ink, state === 'open' ? 0.2 : 0.08) };
+}
+
+/** Says what a block shows only by its place and colour. */
+export function spokenEntry(entry: AgendaEntry, format: Format): string {
+  const { title, kind, day, state } = entry;
+  const details = [describeWhen(entry, format), KINDS[kind].name, format.day(day, 'long')];
+  return [title, ...new Set(details), ...(state === 'open' ? [] : [state])].join(', ');
+}
+
+export function spokenDay(day: Day, entries: AgendaEntry[] | undefined, format: Format): string {
+  const count = entries ? countOf(entries.length, 'item') : 'nothing planned';
+  return `${format.day(day, 'long')}, ${day === format.today ? 'today, ' : ''}${count}`;
+}
+
+export function describeSpan({ from, to }: Span, format: Format): string {
+  return [from, to].map((minute) => format.clock(minutesToClock(minute % DAY_MINUTES))).join('–');
+}

@@ -1,0 +1,42 @@
+import { memo, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { useFormat } from '@/components/common/format';
+import { Text, typeStyle } from '@/components/common/Text';
+import { themedStyles, useTheme } from '@/components/common/theme';
+import { BORDER, SPACE } from '@/constants/sizes';
+import { twoDigits } from '@/rules/time/days';
+import { formatClock } from '@/rules/time/wording';
+import { gutterWidth, minuteHeight } from './measures';
+
+const HOURS = Array.from({ length: 24 }, (_, hour) => twoDigits(hour));
+
+/** "09:00" or "9 am"; in brief, "09" or "9a". */
+function hourLabel(hour: string, clock24: boolean, brief: boolean): string {
+  if (clock24) return brief ? hour : `${hour}:00`;
+  const label = formatClock(hour, false);
+  return brief ? label.replace(/ (.)m/, '$1') : label;
+}
+
+export const HourLines = memo(function HourLines({ brief }: { brief: boolean }): ReactNode {
+  const { clock24 } = useFormat();
+  const styles = useStyles();
+  const width = gutterWidth(useTheme(), brief);
+  return (
+    <View aria-hidden>
+      {HOURS.map((hour) => (
+        <View key={hour} style={styles.hour}>
+          <Text size="small" tone="muted" style={[styles.label, { width }]}>
+            {hourLabel(hour, clock24, brief)}
+          </Text>
+          <View style={styles.line} />
+        </View>
+      ))}
+    </View>
+  );
+});
+
+const useStyles = themedStyles((theme) => ({
+  hour: { flexDirection: 'row', height: 60 * minuteHeight(theme) },
+  label: { marginTop: -typeStyle(theme, 'small').lineHeight / 2, paddingLeft: SPACE.tight },
+  line: { flex: 1, height: BORDER, backgroundColor: theme.well },
+}));

@@ -1,0 +1,105 @@
+import { type RefObject, useEffect, useMemo, useRef, useState } from 'react';
+import type { ScrollView } from 'react-native';
+import { useFormat } from '@/components/common/format';
+import type { AgendaEntry } from '@/rules/agenda/entry';
+import { draggedEntry } from '@/rules/planner/drag';
+import type { Period } from '@/rules/planner/periods';
+import { ports } from '@/stores/ports';
+import { dropEntry } from './dropEntry';
+
+/** A finger held this near the top or the bottom scrolls the hours. */
+const EDGE = 56;
+const SCROLL_STEP = 10;
+const SCROLL_EVERY_MS = 32;
+
+export interface Dragging {
+  /** `y` is where the finger is, from the top of the day. */
+  lift(entry: AgendaEntry, y: number): void;
+  move(dx: number, dy: number): void;
+  release(dropped: boolean): void;
+}
+
+interface Hold {
+  entry: AgendaEntry;
+  y: number;
+  scrolledAtLift: number;
+  dx: number;
+  dy: number;
+}
+
+interface DragArea {
+  scroller: RefObject<ScrollView | null>;
+  period: Period;
+  dayWidth: number;
+  perMinute: number;
+  height: number;
+}
+
+interface Drag {
+  /** The held entry, where it would land. */
+  preview: AgendaEntry | null;
+  dragging: Dragging;
+  onScroll(y: number): void;
+}
+
+export function useDrag({ scroller, period, dayWidth, perMinute, height }: DragArea): Drag {
+  const format = useFormat();
+  const [preview, setPreview] = useState<AgendaEntry | null>(null);
+  const hold = useRef<Hold | null>(null);
+  const scrolled = useRef(0);
+
+  const handlers = useMemo((): Omit<Drag, 'preview'> => {
+    function landing({ entry, dx, dy, scrolledAtLift }: Hold): AgendaEntry {
+      const minutes = (dy + scrolled.current - scrolledAtLift) / perMinute;
+      return draggedEntry(entry, { days: dx / dayWidth, minutes }, period);
+    }
+    function follow(): void {
+      if (!hold.current) return;
+      const next = landing(hold.current);
+      setPreview((shown) => (shown?.start === next.start ? shown : next));
+    }
+    return {
+      onScroll(y) {
+        scrolled.current = y;
+        follow();
+      },
+      dragging: {
+        lift(entry, y) {
+          hold.current = { entry, y, scrolledAtLift: scrolled.current, dx: 0, dy: 0 };
+          ports().system.tap();
+          follow();
+        },
+        move(dx, dy) {
+          hold.current &&= { ...hold.current, dx, dy };
+          follow();
+        },
+        async release(dropped) {
+          const held = hold.current;
+          hold.current = null;
+          if (held && dropped) await dropEntry(held.entry, landing(held).start, format);
+          setPreview(null);
+        },
+      },
+    };
+  }, [period, dayWidth, perMinute, format]);
+
+  const isDragging = preview !== null;
+  useEffect(() => {
+    if (!isDragging) return;
+    const timer = setInterval(() => {
+      if (!hold.current) return;
+      const { y, dy, scrolledAtLift } = hold.current;
+      const finger = y + dy - scrolledAtLift;
+      const atEdge = dy < 0 ? finger < EDGE / 2 : finger > height - EDGE;
+      // A press that begins at an edge is not yet a wish to scroll.
+      if (atEdge && Math.abs(dy) > SCROLL_STEP)
+        scroller.current?.scrollTo({
+          y: scrolled.current + Math.sign(dy) * SCROLL_STEP,
+          animated: false,
+        });
+    }, SCROLL_EVERY_MS);
+    return () => clearInterval(timer);
+  }, [isDragging, height, scroller]);
+
+  return { preview, ...handlers };
+}
