@@ -1,14 +1,11 @@
 import { dateOf, type Day, weekdayOf, weekdaysFrom } from '@/rules/time/days';
 import { formatDay, formatDayAs, weekdayName } from '@/rules/time/wording';
 import { countOf } from '@/rules/words';
-import type { Recurrence } from './schema';
+import type { NthWeekday, Recurrence } from './schema';
 
 const NTH_WORDS = { 1: 'first', 2: 'second', 3: 'third', 4: 'fourth', [-1]: 'last' };
 
-export function describeNthWeekday({
-  nth,
-  weekday,
-}: NonNullable<Recurrence['nthWeekday']>): string {
+export function describeNthWeekday({ nth, weekday }: NthWeekday): string {
   return `the ${NTH_WORDS[nth]} ${weekdayName(weekday)}`;
 }
 

@@ -9,17 +9,16 @@ import {
   weekdayOf,
 } from '@/rules/time/days';
 import { nextOccurrences } from './expand';
-import { MAX_COUNT, MAX_INTERVAL, type Recurrence, repeating } from './schema';
+import { MAX_COUNT, MAX_INTERVAL, type NthWeekday, type Recurrence, repeating } from './schema';
 
 export type RepeatUnit = 'day' | 'week' | 'month' | 'year';
-export type MonthlyBy = 'date' | 'weekday' | 'lastWeekday';
 
 /** A rule as the repeat editor holds it, with numbers still as typed. */
 export interface RepeatDraft {
   unit: RepeatUnit;
   interval: string;
   weekdays: number[];
-  monthlyBy: MonthlyBy;
+  nthWeekday: NthWeekday | null;
   monthDay: string;
   ends: 'never' | 'until' | 'count';
   until: Day;
@@ -32,23 +31,11 @@ export function everFalls(rule: Recurrence | null, start: Day): boolean {
   return !rule || nextOccurrences(rule, start, start, 1).length > 0;
 }
 
-export function nthWeekdayOf(day: Day, by: MonthlyBy): Recurrence['nthWeekday'] {
-  if (by === 'date') return undefined;
-  const nth = by === 'weekday' ? ([1, 2, 3, 4] as const)[Math.floor((dateOf(day) - 1) / 7)] : -1;
-  return { nth: nth ?? -1, weekday: weekdayOf(day) };
-}
-
-/** The ways in which a day can be told within its month. */
-export function monthlyChoices(day: Day): MonthlyBy[] {
-  const choices: MonthlyBy[] = ['date'];
-  if (dateOf(day) <= 28) choices.push('weekday');
-  if (dateOf(day) + 7 > monthLength(toMonthNumber(day))) choices.push('lastWeekday');
-  return choices;
-}
-
-function monthlyByOf({ nthWeekday }: Recurrence): MonthlyBy {
-  if (!nthWeekday) return 'date';
-  return nthWeekday.nth < 0 ? 'lastWeekday' : 'weekday';
+/** The ways in which a day is an nth weekday: "the fourth Friday", "the last Friday". */
+export function nthWeekdaysOf(day: Day): NthWeekday[] {
+  const counted = ([1, 2, 3, 4] as const).filter((nth) => nth === Math.ceil(dateOf(day) / 7));
+  const last = dateOf(day) + 7 > monthLength(toMonthNumber(day)) ? ([-1] as const) : [];
+  return [...counted, ...last].map((nth) => ({ nth, weekday: weekdayOf(day) }));
 }
 
 /** The usual rules for something that starts on `day`. */
@@ -69,8 +56,8 @@ export function followStart<Rule extends Recurrence | null>(rule: Rule, from: Da
   if (rule.kind === 'weekly' && rule.weekdays.length === 1)
     return { ...rule, weekdays: [weekdayOf(to)] };
   if (rule.kind !== 'monthly' || nextOccurrences(rule, to, to, 1)[0] === to) return rule;
-  const by = monthlyChoices(to).includes(monthlyByOf(rule)) ? monthlyByOf(rule) : 'weekday';
-  return { ...rule, monthDay: dateOf(to), nthWeekday: nthWeekdayOf(to, by) };
+  const nthWeekday = rule.nthWeekday && nthWeekdaysOf(to).at(rule.nthWeekday.nth < 0 ? -1 : 0);
+  return { ...rule, monthDay: dateOf(to), nthWeekday };
 }
 
 function unitOf({ kind, interval }: Recurrence): RepeatUnit {
@@ -84,7 +71,7 @@ export function toRepeatDraft(rule: Recurrence, start: Day): RepeatDraft {
     unit,
     interval: String(rule.kind === 'daily' ? 1 : rule.interval / (unit === 'year' ? 12 : 1)),
     weekdays: rule.weekdays.length > 0 ? rule.weekdays : [weekdayOf(start)],
-    monthlyBy: monthlyByOf(rule),
+    nthWeekday: rule.nthWeekday ?? null,
     monthDay: String(rule.kind === 'monthly' ? rule.monthDay : dateOf(start)),
     ends: rule.count ? 'count' : rule.until ? 'until' : 'never',
     until: rule.until ?? addDays(start, 30),
@@ -116,7 +103,7 @@ export function readRepeatDraft(draft: RepeatDraft, start: Day, weekStart: numbe
       const weekdays = [...draft.weekdays].sort();
       return repeating('weekly', { interval, weekdays, ...(interval > 1 && { weekStart }) });
     }
-    const nthWeekday = nthWeekdayOf(start, draft.monthlyBy);
+    const { nthWeekday } = draft;
     return repeating(
       'monthly',
       nthWeekday ? { interval, nthWeekday } : { interval, monthDay: numberIn('monthDay', 31) },

@@ -24,6 +24,8 @@ export const recurrenceSchema = v.object({
 
 export type Recurrence = v.InferOutput<typeof recurrenceSchema>;
 
+export type NthWeekday = NonNullable<Recurrence['nthWeekday']>;
+
 export function repeating(kind: Recurrence['kind'], details: Partial<Recurrence> = {}): Recurrence {
   return { kind, interval: 1, weekdays: [], monthDay: 1, until: null, ...details };
 }

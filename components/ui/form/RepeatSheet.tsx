@@ -2,18 +2,18 @@ import { type ReactNode, useState } from 'react';
 import { useFormat } from '@/components/common/format';
 import { Text } from '@/components/common/Text';
 import { Hint } from '@/components/ui/Hint';
+import type { Option } from '@/components/ui/OptionRow';
 import { Segmented } from '@/components/ui/Segmented';
 import { CancelOrDone } from '@/components/ui/sheets/CancelOrDone';
 import { Sheet } from '@/components/ui/sheets/Sheet';
 import { describeNthWeekday, describeRecurrence } from '@/rules/recurrence/describe';
 import {
-  monthlyChoices,
-  nthWeekdayOf,
+  nthWeekdaysOf,
   readRepeatDraft,
   type RepeatDraft,
   toRepeatDraft,
 } from '@/rules/recurrence/draft';
-import type { Recurrence } from '@/rules/recurrence/schema';
+import type { NthWeekday, Recurrence } from '@/rules/recurrence/schema';
 import type { Day } from '@/rules/time/days';
 import { DateField, SelectField, TextField } from './fields';
 import { NextDates } from './NextDates';
@@ -35,6 +35,16 @@ const ENDINGS = [
 
 const NUMBER_INPUT = { inputMode: 'numeric', selectTextOnFocus: true } as const;
 
+function monthlyOptions(start: Day, current: NthWeekday | null): Option<NthWeekday | null>[] {
+  const byLabel = new Map(
+    [null, ...nthWeekdaysOf(start), current].map((value) => [
+      `On ${value ? describeNthWeekday(value) : 'a day of the month'}`,
+      value,
+    ]),
+  );
+  return [...byLabel].map(([label, value]) => ({ label, value }));
+}
+
 interface RepeatSheetProps {
   rule: Recurrence;
   start: Day;
@@ -46,13 +56,6 @@ export function RepeatSheet({ rule: first, start, close }: RepeatSheetProps): Re
   const [draft, setDraft] = useState(() => toRepeatDraft(first, start));
   const { rule, errors } = readRepeatDraft(draft, start, first.weekStart ?? weekStart);
   const byMonth = draft.unit === 'month' || draft.unit === 'year';
-  const monthlyOptions = monthlyChoices(start).map((value) => {
-    const nthWeekday = nthWeekdayOf(start, value);
-    return {
-      value,
-      label: nthWeekday ? `On ${describeNthWeekday(nthWeekday)}` : 'On a day of the month',
-    };
-  });
 
   function field<Name extends keyof RepeatDraft>(name: Name): FieldProps<RepeatDraft[Name]> {
     return {
@@ -79,11 +82,17 @@ export function RepeatSheet({ rule: first, start, close }: RepeatSheetProps): Re
         }
       />
       {draft.unit === 'week' && <WeekdayPicker {...field('weekdays')} />}
-      {byMonth && <SelectField label="Falls" options={monthlyOptions} {...field('monthlyBy')} />}
-      {byMonth && draft.monthlyBy === 'date' && (
+      {byMonth && (
+        <SelectField
+          label="Falls"
+          options={monthlyOptions(start, draft.nthWeekday)}
+          {...field('nthWeekday')}
+        />
+      )}
+      {byMonth && !draft.nthWeekday && (
         <TextField label="Day" {...NUMBER_INPUT} {...field('monthDay')} />
       )}
-      {byMonth && draft.monthlyBy === 'date' && Number(draft.monthDay) > 28 && (
+      {byMonth && !draft.nthWeekday && Number(draft.monthDay) > 28 && (
         <Hint>Shorter months use their last day.</Hint>
       )}
       <SelectField label="Ends" options={ENDINGS} {...field('ends')} />
