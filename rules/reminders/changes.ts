@@ -1,31 +1,12 @@
-import { forgetOwner, markOf } from '@/rules/agenda/marks';
-import { slotKey } from '@/rules/agenda/schema';
+import { forgetOwner } from '@/rules/agenda/marks';
 import type { ChangeContext, Records } from '@/rules/records/records';
-import { earlier, later } from '@/rules/time/days';
-import {
-  addMinutes,
-  atClock,
-  clockOf,
-  dayOf,
-  END_OF_DAY,
-  type LocalTime,
-  START_OF_DAY,
-} from '@/rules/time/localTime';
+import { later } from '@/rules/time/days';
+import { addMinutes } from '@/rules/time/localTime';
 import type { Moment } from '@/rules/time/moment';
 import { type ReminderDraft, toReminderDraft } from './draft';
+import { pastUntil, reschedule, scheduleOf, type Timing } from './reschedule';
 import type { Reminder, ReminderSchedule } from './schema';
-import { LAST_TIME, scheduleSlots, timesOf } from './slots';
-
-type Timing = Pick<ReminderDraft, 'day' | 'times' | 'recurrence'>;
-
-function scheduleOf({ day, times, recurrence }: Timing): ReminderSchedule {
-  return {
-    at: atClock(day, times.reduce(earlier)),
-    recurrence,
-    times: times.length > 1 ? times : undefined,
-    since: undefined,
-  };
-}
+import { LAST_TIME, scheduleSlots } from './slots';
 
 /** A new repeat starts at its first time still to come, so it is never born overdue. */
 export function firstSchedule(timing: Timing, now: Moment): ReminderSchedule {
@@ -62,64 +43,6 @@ export function addReminder(
   return { ...records, reminders: records.reminders.add([reminder]) };
 }
 
-/** The reminder's past with its current schedule ended, leaving out schedules that never rang. */
-function pastUntil(reminder: Reminder, endedAt: LocalTime): Reminder['pastSchedules'] {
-  const { at, recurrence, times, since, active, pastSchedules } = reminder;
-  const ended = { at, recurrence, times, since, endedAt };
-  const rang = active && scheduleSlots(ended, at, LAST_TIME, 1).length > 0;
-  return rang ? [...(pastSchedules ?? []), ended] : pastSchedules;
-}
-
-/** Pairs each old time of day with what it became: itself, or the new time in its place. */
-function pairTimes(before: string[], after: string[]): Map<string, string> {
-  const pairs = new Map(before.filter((time) => after.includes(time)).map((time) => [time, time]));
-  const added = after.filter((time) => !pairs.has(time));
-  before
-    .filter((time) => !pairs.has(time))
-    .slice(0, added.length)
-    .forEach((time, i) => pairs.set(time, added[i]!));
-  return pairs;
-}
-
-/**
- * A new schedule applies from today. What was recorded today follows its time, so a dose taken
- * at 08:00 does not come up again when the reminder moves to 09:00.
- */
-function reschedule(records: Records, old: Reminder, draft: ReminderDraft, now: Moment): Records {
-  const dayStart = atClock(now.today, START_OF_DAY);
-  const pairs = pairTimes(timesOf(old), draft.times);
-  const moves = scheduleSlots(old, dayStart, atClock(now.today, END_OF_DAY)).flatMap((from) => {
-    const time = pairs.get(clockOf(from));
-    return time
-      ? [{ from, to: atClock(now.today, time), mark: markOf(records, old.id, from) }]
-      : [];
-  });
-  const schedule = scheduleOf(draft);
-  // A course that began in the afternoon keeps its count when only its times change.
-  const firstTime = old.recurrence && draft.day === dayOf(old.at) && pairs.get(clockOf(old.at));
-  if (firstTime && draft.day < now.today) schedule.at = atClock(draft.day, firstTime);
-  let { occurrenceMarks } = records;
-  let { pastSchedules } = old;
-  if (old.recurrence || draft.recurrence) {
-    schedule.since = old.active ? moves.map(({ to }) => to).reduce(earlier, now.local) : now.local;
-    if (draft.day === now.today)
-      schedule.at = firstSchedule(draft, { ...now, local: schedule.since }).at;
-    pastSchedules = pastUntil(old, dayStart);
-    occurrenceMarks = occurrenceMarks
-      .remove(moves.map(({ from }) => slotKey(from, old.id)))
-      .put(moves.flatMap(({ to, mark }) => (mark ? [{ ...mark, slot: to }] : [])));
-  }
-  const reminder = { ...old, ...detailsOf(draft), ...schedule, pastSchedules };
-  const stillRings = (slot: LocalTime): boolean =>
-    (slot < dayStart && old.recurrence !== null) || scheduleSlots(reminder, slot, slot).length > 0;
-  return {
-    ...records,
-    occurrenceMarks,
-    reminders: records.reminders.put([reminder]),
-    snoozes: records.snoozes.removeWhere(({ id, slot }) => id === old.id && !stillRings(slot)),
-  };
-}
-
 function timingText({ day, times, recurrence }: Timing): string {
   return JSON.stringify([
     day,
@@ -139,9 +62,10 @@ export function editReminder(
 ): Records {
   const old = records.reminders.get(id);
   if (!old) return addReminder(records, draft, context);
-  if (timingText(draft) !== timingText(toReminderDraft(old)))
-    return reschedule(records, old, draft, context.now);
-  return { ...records, reminders: records.reminders.put([{ ...old, ...detailsOf(draft) }]) };
+  const edited = { ...old, ...detailsOf(draft) };
+  return timingText(draft) === timingText(toReminderDraft(old))
+    ? { ...records, reminders: records.reminders.put([edited]) }
+    : reschedule(records, edited, draft, context.now);
 }
 
 /** The paused stretch holds no occurrences, so it never reads as missed. */

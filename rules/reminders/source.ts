@@ -27,7 +27,7 @@ const OCCURRENCES_WITH_FOLLOW_UPS = 2;
 // Long enough for the last follow-up and a change of the clocks.
 const LOOK_BACK_MINUTES = DAY_MINUTES / 6;
 
-const marksByOwner = memoize((marks: readonly OccurrenceMark[]) =>
+export const marksByOwner = memoize((marks: readonly OccurrenceMark[]) =>
   groupBy(marks, (mark) => mark.ownerId),
 );
 
