@@ -1,0 +1,35 @@
+import { act, screen } from '@testing-library/react-native';
+import { AppState } from 'react-native';
+import * as today from '@/rules/agenda/today';
+import { currentRecords } from '@/stores/records';
+import { aHabit, aReminder, recordsWith } from '../support/builders';
+import { press, renderApp, settle } from '../support/renderApp';
+
+test('left at 23:58 and resumed at 07:00, a tick lands on the new day', async () => {
+  const phone = await renderApp({
+    now: '2027-01-11T23:58',
+    records: recordsWith({ habits: [aHabit()] }),
+  });
+  await act(async () => {
+    await phone.advanceTo('2027-01-12T07:00');
+    for (const [event, listener] of AppState.addEventListener.mock.calls)
+      if (event === 'change') listener('active');
+  });
+  await settle();
+  expect(screen.getByText('Tuesday 12')).toBeOnTheScreen();
+  await press('Stretch', 'checkbox');
+  expect(currentRecords().habitChecks.all()).toMatchObject([{ date: '2027-01-12', done: true }]);
+});
+
+test('a screen that fails offers a retry and keeps the records', async () => {
+  const quiet = jest.spyOn(console, 'error').mockImplementation(() => undefined);
+  const broken = jest.spyOn(today, 'todayAgenda').mockImplementation(() => {
+    throw new Error('A fault in a screen');
+  });
+  await renderApp({ records: recordsWith({ reminders: [aReminder()] }) });
+  expect(screen.getByText('Something went wrong')).toBeOnTheScreen();
+  broken.mockRestore();
+  quiet.mockRestore();
+  await press('Try again');
+  expect(screen.getByRole('checkbox', { name: 'Tablets' })).toBeOnTheScreen();
+});
