@@ -35,6 +35,7 @@ export function EntryRow({ entry, ...row }: { entry: AgendaEntry } & Partial<Row
           label={title}
           checked={state === 'done'}
           skipped={state === 'skipped'}
+          disabled={entry.kind === 'habit' && entry.day > format.today}
           onChange={(checked) => markOccurrence(occurrence, checked ? 'done' : 'open')}
         />
       }

@@ -1,5 +1,5 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import type { ReactNode } from 'react';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import type { ReactNode, Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '@/constants/sizes';
 
@@ -11,7 +11,9 @@ function Gap(): ReactNode {
 }
 
 /** For any list that grows with the records: it draws only the rows in view. */
-export function List<Item>(props: FlashListProps<Item>): ReactNode {
+export function List<Item>(
+  props: FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> },
+): ReactNode {
   return (
     <FlashList
       ItemSeparatorComponent={Gap}
