@@ -1,6 +1,104 @@
-import type { ReactNode } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import Archive from 'lucide-react-native/icons/archive';
+import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
+import HexagonOutline from 'lucide-react-native/icons/hexagon';
+import { type ReactNode, useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '@/components/common/Button';
+import { useTheme } from '@/components/common/theme';
+import { AddButton } from '@/components/ui/Dock';
+import { EmptyState, NoMatches } from '@/components/ui/EmptyState';
+import { List } from '@/components/ui/List';
 import { Screen } from '@/components/ui/Screen';
+import { SearchBox } from '@/components/ui/SearchBox';
+import { SPACE } from '@/constants/sizes';
+import {
+  daysEnding,
+  habitOverview,
+  type HabitStanding,
+  progressToday,
+  STRIP_DAYS,
+} from '@/rules/habits/overview';
+import { filterByQuery } from '@/rules/search/filter';
+import { useToday } from '@/stores/clock';
+import { useAllRecords } from '@/stores/records';
+import { HabitCard, STRIP_INSET } from './HabitCard';
+import { WeekdayLetters } from './WeekdayLetters';
+
+function textOf({ habit }: HabitStanding): string {
+  return habit.name;
+}
+
+function describeProgress(standings: HabitStanding[]): string {
+  if (standings.length === 0) return 'A little, often';
+  const { done, total } = progressToday(standings);
+  return total > 0 ? `${done} of ${total} done today` : 'None due today';
+}
 
 export function HabitsScreen(): ReactNode {
-  return <Screen title="Habits" />;
+  const navigation = useNavigation();
+  const { largeText } = useTheme();
+  const records = useAllRecords();
+  const today = useToday();
+  const [query, setQuery] = useState('');
+  const days = useMemo(() => daysEnding(today, STRIP_DAYS), [today]);
+  const all = useMemo(() => habitOverview(records, today), [records, today]);
+  const found = filterByQuery(all, query, textOf);
+  const add = (): void => navigation.navigate('HabitEditor');
+
+  return (
+    <Screen
+      eyebrow={describeProgress(all)}
+      title="Habits"
+      aside={
+        all.length > 1 && (
+          <Button
+            label="Reorder"
+            icon={ArrowUpDown}
+            iconOnly={largeText}
+            small
+            onPress={() => navigation.navigate('HabitOrder')}
+          />
+        )
+      }
+      dock={
+        <>
+          <Button
+            label="Archived habits"
+            icon={Archive}
+            iconOnly
+            onPress={() => navigation.navigate('HabitArchive')}
+          />
+          <SearchBox label="Search habits" value={query} onChange={setQuery} />
+          <AddButton label="New habit" onPress={add} />
+        </>
+      }
+    >
+      {all.length === 0 ? (
+        <EmptyState
+          icon={HexagonOutline}
+          title={records.habits.size > 0 ? 'Every habit is archived' : 'No habits yet'}
+          text="Choose something small, tick it off, and watch the streak grow."
+          action={{ label: 'Add a habit', onPress: add }}
+        />
+      ) : found.length === 0 ? (
+        <NoMatches query={query} />
+      ) : (
+        <>
+          <View style={styles.letters}>
+            <WeekdayLetters days={days} />
+          </View>
+          <List
+            data={found}
+            keyExtractor={({ habit }) => habit.id}
+            renderItem={({ item }) => <HabitCard {...item} days={days} />}
+          />
+        </>
+      )}
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  letters: { paddingHorizontal: STRIP_INSET, paddingBottom: SPACE.tight },
+});

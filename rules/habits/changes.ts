@@ -2,7 +2,7 @@ import { SWATCHES } from '@/constants/palettes';
 import { type OccurrenceState, slotKey } from '@/rules/agenda/schema';
 import type { ChangeContext, Records } from '@/rules/records/records';
 import { Refusal } from '@/rules/refusal';
-import { addDays, type Day, fromDayNumber } from '@/rules/time/days';
+import { addDays, type Day } from '@/rules/time/days';
 import { checkStateOn } from './checks';
 import type { HabitDraft } from './draft';
 import { storeMilestonesThrough } from './milestones';
@@ -66,7 +66,7 @@ export function archiveHabit(records: Records, id: string, today: Day): Records 
 export function unarchiveHabit(records: Records, id: string, today: Day): Records {
   const habit = records.habits.get(id);
   if (!habit?.archived) return records;
-  const from = fromDayNumber(archivedSince(records, habit));
+  const from = archivedSince(records, habit);
   const pauses =
     from < today ? [...(habit.pauses ?? []), { from, to: addDays(today, -1) }] : habit.pauses;
   return withHabit(records, { ...habit, archived: false, archivedFrom: undefined, pauses });

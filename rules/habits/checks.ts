@@ -3,6 +3,7 @@ import { memoize } from '@/rules/memoize';
 import type { Records } from '@/rules/records/records';
 import {
   type Day,
+  dayInMonth,
   fromMonthNumber,
   type Month,
   monthAt,
@@ -81,10 +82,10 @@ export function startOf(records: Records, { id, createdAt }: Habit): number {
   return created;
 }
 
-export function lastDoneDay(records: Records, habitId: string): number | undefined {
+export function lastDoneDay(records: Records, habitId: string): Day | undefined {
   for (const month of [...monthsWithChecks(records.habitChecks)].reverse()) {
     const index = marksIn(records, habitId, month)?.lastIndexOf(DONE) ?? -1;
-    if (index >= 0) return monthStart(toMonthNumber(month)) + index;
+    if (index >= 0) return dayInMonth(month, index + 1);
   }
   return undefined;
 }

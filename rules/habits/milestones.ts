@@ -11,6 +11,12 @@ export function milestonesReached({ milestones = [] }: Habit, bestStreak: number
   return MILESTONES.filter((days) => days <= bestStreak || milestones.includes(days));
 }
 
+/** Null once all are reached. */
+export function daysToNextMilestone(reached: number[], streak: number): number | null {
+  const next = MILESTONES.find((days) => !reached.includes(days));
+  return next === undefined ? null : next - streak;
+}
+
 function storeMilestones(records: Records, habit: Habit, streak: number): Records {
   const milestones = milestonesReached(habit, streak);
   if (milestones.every((days) => habit.milestones?.includes(days))) return records;

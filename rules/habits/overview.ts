@@ -76,14 +76,26 @@ export function progressToday(standings: HabitStanding[]): { done: number; total
   return { done, total: done + countIn(states, 'open') };
 }
 
-/** The calendar years from a habit's start to today. */
-export function yearsOf(
+/** The heatmap's days up to `last`, seven to a row. */
+export function heatmapWeeks(
   records: Records,
   habit: Habit,
+  last: Day,
   today: Day,
-): { first: number; last: number } {
-  const start = earlier(fromDayNumber(startOf(records, habit)), today);
-  return { first: parseInt(start, 10), last: parseInt(today, 10) };
+): { days: Day[]; states: DayState[] }[] {
+  const days = daysEnding(last, HEATMAP_DAYS);
+  const states = dayStates(records, habit, days[0]!, last, today);
+  return Array.from({ length: HEATMAP_DAYS / 7 }, (_, row) => ({
+    days: days.slice(row * 7, row * 7 + 7),
+    states: states.slice(row * 7, row * 7 + 7),
+  }));
+}
+
+/** The calendar years from this one back to a habit's start. */
+export function yearsOf(records: Records, habit: Habit, today: Day): number[] {
+  const first = parseInt(earlier(fromDayNumber(startOf(records, habit)), today), 10);
+  const last = parseInt(today, 10);
+  return Array.from({ length: last - first + 1 }, (_, i) => last - i);
 }
 
 export function yearHistory(

@@ -10,12 +10,15 @@ function isSameSchedule(a: HabitSchedule, b: HabitSchedule, anchor: Day): boolea
   return describeHabitSchedule(a, anchor, 1) === describeHabitSchedule(b, anchor, 1);
 }
 
+/** A new schedule counts its intervals from today, or from a start that is still to come. */
+export function newAnchor(habit: Habit, today: Day): Day {
+  return later(today, habit.createdAt);
+}
+
 /** The day from which `schedule` would count its intervals, if the habit were given it today. */
 export function anchorFor(habit: Habit, schedule: HabitSchedule, today: Day): Day {
   const present = anchorOf(habit);
-  return isSameSchedule(schedule, habit.schedule, present)
-    ? present
-    : later(today, habit.createdAt);
+  return isSameSchedule(schedule, habit.schedule, present) ? present : newAnchor(habit, today);
 }
 
 /** Applies a schedule from today, and leaves earlier days to the schedules they had. */

@@ -1,6 +1,7 @@
 import type { Records } from '@/rules/records/records';
 import { dayNumbersBetween } from '@/rules/recurrence/expand';
 import {
+  addDays,
   type Day,
   fromDayNumber,
   LAST_DAY,
@@ -30,15 +31,14 @@ export function schedulesOf(habit: Habit): NonNullable<Habit['pastSchedules']> {
 }
 
 /** A backup need not say when a habit was archived; it then rests from after its last check. */
-export function archivedSince(records: Records, { id, archivedFrom, createdAt }: Habit): number {
-  if (archivedFrom) return toDayNumber(archivedFrom);
-  return (lastDoneDay(records, id) ?? toDayNumber(createdAt)) + 1;
+export function archivedSince(records: Records, { id, archivedFrom, createdAt }: Habit): Day {
+  return archivedFrom ?? addDays(lastDoneDay(records, id) ?? createdAt, 1);
 }
 
 /** The spans of a habit within an inclusive range of day numbers, in order. */
 export function spansBetween(records: Records, habit: Habit, from: number, to: number): Span[] {
   const spans: Span[] = [];
-  const end = habit.archived ? Math.min(to, archivedSince(records, habit) - 1) : to;
+  const end = habit.archived ? Math.min(to, toDayNumber(archivedSince(records, habit)) - 1) : to;
   let first = from < toDayNumber(habit.createdAt) ? Math.max(from, startOf(records, habit)) : from;
   for (const { schedule, anchor, lastDay } of schedulesOf(habit)) {
     const replacedAfter = toDayNumber(lastDay);

@@ -1,0 +1,64 @@
+import { useNavigation } from '@react-navigation/native';
+import Archive from 'lucide-react-native/icons/archive';
+import type { ReactNode } from 'react';
+import { Button } from '@/components/common/Button';
+import { useFormat } from '@/components/common/format';
+import { BackButton } from '@/components/ui/Dock';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { List } from '@/components/ui/List';
+import { Row } from '@/components/ui/Row';
+import { Screen } from '@/components/ui/Screen';
+import { lastDoneDay } from '@/rules/habits/checks';
+import { archivedHabits } from '@/rules/habits/order';
+import type { Habit } from '@/rules/habits/schema';
+import { countOf } from '@/rules/words';
+import { takeFromArchive } from '@/stores/habits/actions';
+import { useAllRecords } from '@/stores/records';
+import { ColorMark } from './ColorMark';
+
+function ArchivedRow({ habit: { id, name, color } }: { habit: Habit }): ReactNode {
+  const navigation = useNavigation();
+  const format = useFormat();
+  const lastDone = lastDoneDay(useAllRecords(), id);
+  return (
+    <Row
+      title={name}
+      detail={lastDone ? `Last done ${format.day(lastDone, 'short')}` : 'Never done'}
+      startIcon={<ColorMark color={color} />}
+      onPress={() => navigation.navigate('HabitDetail', { id })}
+      actions={
+        <Button
+          label="Unarchive"
+          spokenLabel={`Unarchive ${name}`}
+          small
+          onPress={() => takeFromArchive(id)}
+        />
+      }
+    />
+  );
+}
+
+export function HabitArchiveScreen(): ReactNode {
+  const habits = archivedHabits(useAllRecords());
+  return (
+    <Screen
+      eyebrow={habits.length > 0 ? countOf(habits.length, 'habit') : 'Habits'}
+      title="Archive"
+      dock={<BackButton />}
+    >
+      {habits.length === 0 ? (
+        <EmptyState
+          icon={Archive}
+          title="Nothing archived"
+          text="Archive a habit to take a break from it. It keeps its history and its streak."
+        />
+      ) : (
+        <List
+          data={habits}
+          keyExtractor={({ id }) => id}
+          renderItem={({ item }) => <ArchivedRow habit={item} />}
+        />
+      )}
+    </Screen>
+  );
+}

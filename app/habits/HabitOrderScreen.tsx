@@ -1,0 +1,55 @@
+import ArrowDown from 'lucide-react-native/icons/arrow-down';
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import { type ReactNode, useState } from 'react';
+import { Button } from '@/components/common/Button';
+import { useAnnouncement } from '@/components/common/useAnnouncement';
+import { BackButton } from '@/components/ui/Dock';
+import { List } from '@/components/ui/List';
+import { Row } from '@/components/ui/Row';
+import { Screen } from '@/components/ui/Screen';
+import { activeHabits } from '@/rules/habits/order';
+import { shiftHabit } from '@/stores/habits/actions';
+import { useAllRecords } from '@/stores/records';
+import { ColorMark } from './ColorMark';
+
+const MOVES = [
+  { step: -1, word: 'up', icon: ArrowUp },
+  { step: 1, word: 'down', icon: ArrowDown },
+] as const;
+
+export function HabitOrderScreen(): ReactNode {
+  const habits = activeHabits(useAllRecords());
+  const [movedId, setMovedId] = useState<string>();
+  const place = habits.findIndex(({ id }) => id === movedId);
+  useAnnouncement(habits[place] && `${habits[place].name}, ${place + 1} of ${habits.length}`);
+
+  function move(id: string, step: -1 | 1): void {
+    void shiftHabit(id, step).then(() => setMovedId(id));
+  }
+
+  return (
+    <Screen eyebrow="Habits" title="Reorder" dock={<BackButton />}>
+      <List
+        data={habits}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item: { id, name, color }, index }) => (
+          <Row
+            title={name}
+            startIcon={<ColorMark color={color} />}
+            actions={MOVES.map(({ step, word, icon }) => (
+              <Button
+                key={word}
+                label={`Move ${name} ${word}`}
+                icon={icon}
+                iconOnly
+                small
+                disabled={!habits[index + step]}
+                onPress={() => move(id, step)}
+              />
+            ))}
+          />
+        )}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,70 @@
+import { agendaBetween, agendaOn } from '@/rules/agenda/agenda';
+import { addHabit, archiveHabit, deleteHabit } from '@/rules/habits/changes';
+import { moveHabit } from '@/rules/habits/order';
+import { habitSource } from '@/rules/habits/source';
+import { repeating } from '@/rules/recurrence/schema';
+import { aHabit, at, contextAt, recordsWith } from '../../support/builders';
+import { habitHistory, MON_WED_FRI, timesAWeek } from '../../support/habitHistory';
+
+const datesShown = (records) =>
+  [...agendaBetween(records, '2027-01-04', '2027-01-11', at()).keys()].map((day) => +day.slice(8));
+
+test('the agenda shows each day under the schedule it had', () => {
+  const records = habitHistory({
+    scheduleAnchor: '2027-01-08',
+    pastSchedules: [{ schedule: MON_WED_FRI, anchor: '2027-01-03', lastDay: '2027-01-07' }],
+  });
+  expect(datesShown(records)).toEqual([4, 6, 8, 9, 10, 11]);
+});
+
+test('the agenda leaves out archived stretches and days before the start', () => {
+  const pauses = [{ from: '2027-01-05', to: '2027-01-07' }];
+  expect(datesShown(habitHistory({ pauses }))).toEqual([4, 8, 9, 10, 11]);
+  expect(datesShown(habitHistory({ createdAt: '2027-01-10' }))).toEqual([10, 11]);
+});
+
+test('a weekly target is on the agenda until its week is met', () => {
+  const twice = (done) => habitHistory({ schedule: timesAWeek(2), done });
+  expect(datesShown(twice(['2027-01-05']))).toEqual([5, 8, 9, 10, 11]);
+  expect(datesShown(twice(['2027-01-05', '2027-01-08']))).toEqual([5, 8, 11]);
+});
+
+test('a full limit of alerts is still to come, whatever has passed or is skipped', () => {
+  const records = habitHistory({ reminderTime: '07:30', skipped: ['2027-01-10..2027-01-20'] });
+  const [times] = habitSource.alertTimes(records, at(), 3);
+  expect(times.map(({ occurrence }) => occurrence.slot)).toEqual([
+    '2027-01-09',
+    '2027-01-21',
+    '2027-01-22',
+  ]);
+});
+
+test('alerts end with the schedule', () => {
+  const schedule = repeating('daily', { count: 7 });
+  const [times] = habitSource.alertTimes(
+    habitHistory({ reminderTime: '20:00', schedule }),
+    at(),
+    30,
+  );
+  expect(times.map(({ occurrence }) => occurrence.slot)).toEqual(['2027-01-08', '2027-01-09']);
+});
+
+describe('order', () => {
+  const abc = recordsWith({ habits: [...'abc'].map((id) => aHabit({ id, name: id })) });
+  const names = (records) =>
+    agendaOn(records, '2027-01-08', at())
+      .map(({ title }) => title)
+      .join('');
+
+  test('a habit moves past archived ones, and stops at the ends', () => {
+    expect(names(moveHabit(abc, 'a', 1))).toBe('bac');
+    expect(names(moveHabit(archiveHabit(abc, 'b', '2027-01-08'), 'c', -1))).toBe('ca');
+    expect(moveHabit(abc, 'a', -1)).toBe(abc);
+  });
+
+  test('a new habit comes last, after deletions too', () => {
+    const left = deleteHabit(deleteHabit(moveHabit(abc, 'a', 1), 'a'), 'b');
+    const fields = { name: 'd', schedule: repeating('daily'), reminderTime: null };
+    expect(names(addHabit(left, fields, contextAt()))).toBe('cd');
+  });
+});
