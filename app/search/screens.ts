@@ -1,3 +1,5 @@
+import { SearchScreen } from './SearchScreen';
+
 declare global {
   namespace ReactNavigation {
     interface RootParamList {
@@ -6,4 +8,4 @@ declare global {
   }
 }
 
-export const searchScreens = {};
+export const searchScreens = { Search: SearchScreen };

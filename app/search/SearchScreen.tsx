@@ -1,0 +1,91 @@
+import type { FlashListRef } from '@shopify/flash-list';
+import Search from 'lucide-react-native/icons/search';
+import { type ReactElement, type ReactNode, useMemo, useRef, useState } from 'react';
+import { Button } from '@/components/common/Button';
+import { useAnnouncement } from '@/components/common/useAnnouncement';
+import { BackButton } from '@/components/ui/Dock';
+import { EmptyState, NoMatches } from '@/components/ui/EmptyState';
+import { List } from '@/components/ui/List';
+import { Screen } from '@/components/ui/Screen';
+import { SearchBox } from '@/components/ui/SearchBox';
+import { SectionTitle } from '@/components/ui/SectionTitle';
+import { searchRecords, type SearchResult } from '@/rules/search/search';
+import { countOf } from '@/rules/words';
+import { useToday } from '@/stores/clock';
+import { useAllRecords } from '@/stores/records';
+import { HitRow } from './HitRow';
+import { RESULT_KINDS } from './kinds';
+import { PAGE_ROWS, type SearchLine, searchLines, type Shown } from './lines';
+import { usePreparedSearch } from './usePreparedSearch';
+
+function summaryOf({ groups, near }: SearchResult): string {
+  const count = groups.reduce((sum, { rows }) => sum + rows.length, 0);
+  if (count === 0) return 'No results';
+  return near
+    ? `Nothing exact, ${countOf(count, 'close match', 'close matches')}`
+    : countOf(count, 'result');
+}
+
+export function SearchScreen(): ReactNode {
+  const records = useAllRecords();
+  const today = useToday();
+  const [query, setQuery] = useState('');
+  const [shown, setShown] = useState<Shown>({});
+  const result = useMemo(() => searchRecords(records, query, today), [records, query, today]);
+  const lines = useMemo(() => searchLines(result?.groups ?? [], shown), [result, shown]);
+  const list = useRef<FlashListRef<SearchLine>>(null);
+  const summary = result && summaryOf(result);
+  usePreparedSearch(records);
+  useAnnouncement(summary);
+
+  function search(text: string): void {
+    setQuery(text);
+    setShown({});
+    list.current?.scrollToOffset({ offset: 0, animated: false });
+  }
+
+  function renderLine({ item: line }: { item: SearchLine }): ReactElement {
+    if (line.type === 'hit') return <HitRow {...line.hit} />;
+    const { name } = RESULT_KINDS[line.kind];
+    if (line.type === 'title') return <SectionTitle title={name} note={`${line.count}`} />;
+    return (
+      <Button
+        label="Show more"
+        spokenLabel={`Show more in ${name}`}
+        small
+        onPress={() => setShown({ ...shown, [line.kind]: line.shown + PAGE_ROWS })}
+      />
+    );
+  }
+
+  return (
+    <Screen
+      eyebrow={summary ?? 'Everything on this phone'}
+      title="Search"
+      dock={
+        <>
+          <BackButton />
+          <SearchBox label="Search everything" value={query} onChange={search} autoFocus />
+        </>
+      }
+    >
+      {!result ? (
+        <EmptyState
+          icon={Search}
+          title="Find anything"
+          text="Type a word from a plan, reminder, habit, bill, note, document, lab summary or expense."
+        />
+      ) : lines.length === 0 ? (
+        <NoMatches query={query} />
+      ) : (
+        <List
+          ref={list}
+          data={lines}
+          keyExtractor={(line) => line.key}
+          getItemType={(line) => line.type}
+          renderItem={renderLine}
+        />
+      )}
+    </Screen>
+  );
+}

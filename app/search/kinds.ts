@@ -1,0 +1,153 @@
+import FileText from 'lucide-react-native/icons/file-text';
+import FlaskConical from 'lucide-react-native/icons/flask-conical';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import Wallet from 'lucide-react-native/icons/wallet';
+import { KINDS } from '@/app/agenda/kinds';
+import { describeSchedule } from '@/app/reminders/describeSchedule';
+import type { Format } from '@/components/common/format';
+import type { Glyph } from '@/components/icons/Icon';
+import { describeHabitSchedule } from '@/rules/habits/wording';
+import { categoryOf } from '@/rules/money/categories';
+import { noteHeading, noteText } from '@/rules/notes/overview';
+import { zoneOf } from '@/rules/planner/occurrences';
+import type { PlannerItem } from '@/rules/planner/schema';
+import type { RowOf } from '@/rules/records/collections';
+import type { Records } from '@/rules/records/records';
+import { describeRecurrence } from '@/rules/recurrence/describe';
+import type { SearchKind } from '@/rules/search/search';
+import { dayOf } from '@/rules/time/localTime';
+import { convertZone, toLocalTime } from '@/rules/time/zones';
+
+interface Viewpoint {
+  format: Format;
+  records: Records;
+  zone: string;
+}
+
+interface Description {
+  icon: Glyph;
+  title: string;
+  when: string;
+  /** The record's other text, from which a matching passage is shown. */
+  body?: string;
+  figure?: string;
+  badge?: string | false;
+}
+
+interface ResultKind<Row> {
+  name: string;
+  route:
+    | 'ItemEditor'
+    | 'ReminderEditor'
+    | 'HabitDetail'
+    | 'BillDetail'
+    | 'NoteEditor'
+    | 'DocumentView'
+    | 'LabForm'
+    | 'ExpenseForm';
+  describe(row: Row, viewpoint: Viewpoint): Description;
+}
+
+function whenOfItem(item: PlannerItem, { format, zone }: Viewpoint): string {
+  if (!item.start) return 'No date';
+  if (item.recurrence)
+    return describeRecurrence(item.recurrence, dayOf(item.start), format.weekStart);
+  const start = convertZone(item.start, zoneOf(item, zone), zone);
+  return item.allDay ? format.nearDay(dayOf(start)) : format.time(start);
+}
+
+function dayOfStamp(timestamp: string, { format, zone }: Viewpoint): string {
+  return format.nearDay(dayOf(toLocalTime(Date.parse(timestamp), zone)));
+}
+
+export const RESULT_KINDS: { [Kind in SearchKind]: ResultKind<RowOf<Kind>> } = {
+  plannerItems: {
+    name: 'Planner',
+    route: 'ItemEditor',
+    describe: (item, viewpoint) => ({
+      icon: KINDS[item.type].icon,
+      title: item.title,
+      when: whenOfItem(item, viewpoint),
+      body: item.notes,
+      badge: item.done && 'Done',
+    }),
+  },
+  reminders: {
+    name: 'Reminders',
+    route: 'ReminderEditor',
+    describe: (reminder, { format }) => ({
+      icon: KINDS.reminder.icon,
+      title: reminder.title,
+      when: describeSchedule(reminder, format),
+      body: reminder.note,
+      badge: !reminder.active && 'Paused',
+    }),
+  },
+  habits: {
+    name: 'Habits',
+    route: 'HabitDetail',
+    describe: (
+      { name, schedule, createdAt, scheduleAnchor = createdAt, archived },
+      { format },
+    ) => ({
+      icon: KINDS.habit.icon,
+      title: name,
+      when: describeHabitSchedule(schedule, scheduleAnchor, format.weekStart),
+      badge: archived && 'Archived',
+    }),
+  },
+  bills: {
+    name: 'Bills & Memberships',
+    route: 'BillDetail',
+    describe: (bill, { format }) => ({
+      icon: KINDS.bill.icon,
+      title: bill.name,
+      when: bill.active ? `Due ${format.day(bill.nextDue)}` : 'Paused',
+      figure: format.money(bill.amountMinor),
+    }),
+  },
+  notes: {
+    name: 'Notes & Lists',
+    route: 'NoteEditor',
+    describe: (note, viewpoint) => ({
+      icon: note.kind === 'checklist' ? ListChecks : NotebookPen,
+      title: noteHeading(note),
+      when: dayOfStamp(note.updatedAt, viewpoint),
+      body: noteText(note),
+    }),
+  },
+  documents: {
+    name: 'Documents',
+    route: 'DocumentView',
+    describe: ({ name, addedAt }, viewpoint) => ({
+      icon: FileText,
+      title: name,
+      when: dayOfStamp(addedAt, viewpoint),
+    }),
+  },
+  labSummaries: {
+    name: 'Lab summaries',
+    route: 'LabForm',
+    describe: ({ title, date, summary }, { format }) => ({
+      icon: FlaskConical,
+      title,
+      when: format.nearDay(date),
+      body: summary,
+    }),
+  },
+  expenses: {
+    name: 'Expenses',
+    route: 'ExpenseForm',
+    describe({ note, categoryId, date, amountMinor }, { format, records }) {
+      const category = categoryOf(records.categories, categoryId).name;
+      return {
+        icon: Wallet,
+        title: note || category,
+        when: format.nearDay(date),
+        body: category,
+        figure: format.money(amountMinor),
+      };
+    },
+  },
+};

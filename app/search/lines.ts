@@ -1,0 +1,38 @@
+import type { RowOf } from '@/rules/records/collections';
+import type { SearchGroup, SearchKind } from '@/rules/search/search';
+
+/** Few enough that the next kind is in sight. */
+const FIRST_ROWS = 4;
+export const PAGE_ROWS = 50;
+
+export interface Hit<Kind extends SearchKind = SearchKind> {
+  kind: Kind;
+  row: RowOf<Kind>;
+  terms: string[];
+}
+
+export type SearchLine = { key: string } & (
+  | { type: 'title'; kind: SearchKind; count: number }
+  | { type: 'hit'; hit: Hit }
+  | { type: 'more'; kind: SearchKind; shown: number }
+);
+
+/** How many rows of a kind the user has asked to see. */
+export type Shown = Partial<Record<SearchKind, number>>;
+
+export function searchLines(groups: SearchGroup[], asked: Shown): SearchLine[] {
+  return groups.flatMap(({ kind, rows, terms }): SearchLine[] => {
+    const limit = asked[kind] ?? (groups.length > 1 ? FIRST_ROWS : PAGE_ROWS);
+    // A button would take the room of the one row that it hides.
+    const shown = rows.length === limit + 1 ? rows.length : limit;
+    return [
+      { type: 'title', key: kind, kind, count: rows.length },
+      ...rows.slice(0, shown).map((row): SearchLine => ({
+        type: 'hit',
+        key: `${kind}/${row.id}`,
+        hit: { kind, row, terms },
+      })),
+      ...(rows.length > shown ? [{ type: 'more', key: `more ${kind}`, kind, shown } as const] : []),
+    ];
+  });
+}

@@ -1,0 +1,36 @@
+// Accents, Hebrew and Arabic vowel points, apostrophes, and characters that only shape others.
+const IGNORED =
+  /[\u0300-\u036f\u0591-\u05bd\u05bf-\u05c7\u0640\u064b-\u065f\u0670\u00ad\u200b-\u200f\ufe0f'‘’ʼ]/g;
+const SEPARATORS = /[\t-\r!"()*,\-./:;<=>?[\\\]_{|}¡«·»¿،؟।‐-―“-„•、。「-』]/g;
+
+/** Letters that Unicode does not take apart into a plain letter and an accent. */
+const PLAIN_LETTERS: Record<string, string> = {
+  ß: 'ss',
+  æ: 'ae',
+  œ: 'oe',
+  þ: 'th',
+  ø: 'o',
+  ł: 'l',
+  đ: 'd',
+  ð: 'd',
+  ħ: 'h',
+  ı: 'i',
+  ς: 'σ',
+};
+const SPECIAL_LETTERS = new RegExp(`[${Object.keys(PLAIN_LETTERS).join('')}]`, 'g');
+
+/** The form in which texts are compared: lower case, without accents, and spaces for punctuation. */
+export function fold(text: string): string {
+  return text
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(IGNORED, '')
+    .replace(SEPARATORS, ' ')
+    .replace(SPECIAL_LETTERS, (letter) => PLAIN_LETTERS[letter]!);
+}
+
+/** "12.50" stays one term, so that it finds that amount and not any 12 with any 50. */
+export function termsOf(query: string): string[] {
+  const terms = query.split(/\s+/).map((word) => fold(word).trim());
+  return [...new Set(terms.filter(Boolean))];
+}

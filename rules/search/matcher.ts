@@ -1,0 +1,73 @@
+import { memoize } from '@/rules/memoize';
+import { fold } from './fold';
+import { wordsNear } from './typos';
+
+const BETWEEN_ROWS = '\0';
+
+/** Some rows with their texts folded once, ready for any number of keystrokes. */
+export interface Shelf<Row> {
+  rows: readonly Row[];
+  /** Each has a space at both ends, so that every word lies between two. */
+  texts: string[];
+  /** All the texts in one, by which a shelf with no match is passed over in a single call. */
+  whole: string;
+}
+
+export function shelve<Row>(rows: readonly Row[], textOf: (row: Row) => string): Shelf<Row> {
+  const whole = fold(
+    rows.map((row) => ` ${textOf(row).replaceAll(BETWEEN_ROWS, ' ')} `).join(BETWEEN_ROWS),
+  );
+  return { rows, whole, texts: whole.split(BETWEEN_ROWS) };
+}
+
+export const wordsOn = memoize(({ whole }: Shelf<unknown>) => new Set(whole.split(' ')));
+
+export const vocabularyOf = memoize((shelves: readonly Shelf<unknown>[]): string[] => {
+  const words = new Set<string>();
+  for (const shelf of shelves) for (const word of wordsOn(shelf)) words.add(word);
+  return [...words];
+});
+
+export interface Matches<Row> {
+  /** In the order of their shelves. */
+  rows: Row[];
+  /** What to mark in them. */
+  terms: string[];
+}
+
+/** The rows that hold every term. These loops run over every record on each keystroke. */
+export function exactMatches<Row>(shelves: readonly Shelf<Row>[], terms: string[]): Matches<Row> {
+  const found: Row[] = [];
+  const count = terms.length;
+  for (const { rows, texts, whole } of shelves) {
+    if (!terms.every((term) => whole.includes(term))) continue;
+    for (let i = 0; i < rows.length; i++) {
+      const text = texts[i]!;
+      let held = 0;
+      while (held < count && text.includes(terms[held]!)) held++;
+      if (held === count) found.push(rows[i]!);
+    }
+  }
+  return { rows: found, terms };
+}
+
+/** The rows that hold every term but one, and a word that is one typo away from that one. */
+export function nearMatches<Row>(shelves: readonly Shelf<Row>[], terms: string[]): Matches<Row> {
+  const guesses = terms.flatMap((term) => {
+    const others = terms.filter((other) => other !== term);
+    return wordsNear(term, vocabularyOf(shelves)).map((word) => ({
+      word,
+      terms: [` ${word} `, ...others],
+    }));
+  });
+  const rows = (guesses.length > 0 ? shelves : []).flatMap((shelf) => {
+    const words = wordsOn(shelf);
+    const found = guesses
+      .filter(({ word }) => words.has(word))
+      .map((guess) => exactMatches([shelf], guess.terms).rows);
+    if (found.length < 2) return found[0] ?? [];
+    const any = new Set(found.flat());
+    return shelf.rows.filter((row) => any.has(row));
+  });
+  return { rows, terms: [...terms, ...guesses.map(({ word }) => word)] };
+}
