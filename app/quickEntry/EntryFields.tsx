@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { NextTimes } from '@/app/reminders/NextTimes';
 import { NextDates } from '@/components/ui/form/NextDates';
-import { RepeatField } from '@/components/ui/form/RepeatField';
 import { Hint } from '@/components/ui/Hint';
 import type { EntryDraft } from '@/rules/quickEntry/draft';
 import { AlertField } from './AlertField';
+import { RuleField } from './RuleField';
 import { DayField, EndField, type EntryFieldProps, StartField } from './WhenFields';
 
 interface EntryFieldsProps extends Omit<EntryFieldProps, 'error'> {
@@ -13,7 +13,7 @@ interface EntryFieldsProps extends Omit<EntryFieldProps, 'error'> {
 
 /** The rows under the title. */
 export function EntryFields({ errors, ...field }: EntryFieldsProps): ReactNode {
-  const { draft, onChoose } = field;
+  const { draft } = field;
   const { type, day, recurrence } = draft;
   return (
     <>
@@ -24,13 +24,7 @@ export function EntryFields({ errors, ...field }: EntryFieldsProps): ReactNode {
         <>
           <StartField {...field} error={errors.times} />
           <EndField {...field} error={errors.end} />
-          <RepeatField
-            start={day}
-            required={type === 'habit'}
-            value={recurrence}
-            error={errors.recurrence}
-            onChange={(rule) => onChoose({ recurrence: rule })}
-          />
+          <RuleField {...field} error={errors.recurrence} />
           <AlertField {...field} />
           {type === 'reminder' ? (
             draft.alert && <NextTimes draft={draft} />

@@ -1,58 +1,100 @@
-import { type ReactNode, useRef, useState } from 'react';
+import { type ReactNode, useEffect, useRef, useState } from 'react';
 import type { TextInput } from 'react-native';
 import { KINDS } from '@/app/agenda/kinds';
 import type { RouteProps } from '@/app/navigation/routes';
-import { TextField } from '@/components/ui/form/fields';
+import { useFormat } from '@/components/common/format';
 import { FormScreen } from '@/components/ui/form/FormScreen';
 import { useForm } from '@/components/ui/form/useForm';
+import { Hint } from '@/components/ui/Hint';
 import { Segmented } from '@/components/ui/Segmented';
-import { ENTRY_TYPES, type EntryDraft, entryDraftSchema } from '@/rules/quickEntry/draft';
-import { type Choices, fillDraft } from '@/rules/quickEntry/fill';
+import {
+  ENTRY_TYPES,
+  type EntryDraft,
+  entryDraftSchema,
+  type EntryType,
+} from '@/rules/quickEntry/draft';
+import {
+  blankEntry,
+  type EntryContext,
+  nextEntry,
+  withChoices,
+  withLine,
+  withPlainPart,
+} from '@/rules/quickEntry/entry';
+import type { Choices } from '@/rules/quickEntry/fill';
+import type { Offer } from '@/rules/typing/offers';
 import { currentMoment } from '@/stores/clock';
 import { notify } from '@/stores/notices';
 import { saveEntry } from '@/stores/quickEntry';
 import { EntryFields } from './EntryFields';
+import { OfferRow } from './OfferRow';
+import { TitleBox } from './TitleBox';
 
 const TYPE_OPTIONS = ENTRY_TYPES.map((value) => ({ value, label: KINDS[value].name }));
 
-export function QuickEntryScreen({ route }: RouteProps<'QuickEntry'>): ReactNode {
-  const { type, day, time } = route.params ?? {};
-  const [now] = useState(() => currentMoment().local);
-  const filled = (title: string, chosen: Choices): EntryDraft & { chosen: Choices } => ({
-    ...fillDraft(title, chosen, {}, now),
-    chosen,
-  });
-  const form = useForm(entryDraftSchema, () =>
-    filled('', { type, day, times: time ? [time] : undefined }),
-  );
+const EXAMPLES: Record<EntryType, string> = {
+  task: 'Try “call the bank tue 3pm”',
+  event: 'Try “yoga every tue 6-7pm”',
+  appointment: 'Try “dentist 3 March at 9”',
+  habit: 'Try “run mon wed fri 7am”',
+  reminder: 'Try “call home in 20 min”',
+};
+
+export function QuickEntryScreen({ route, navigation }: RouteProps<'QuickEntry'>): ReactNode {
+  const origin = route.params ?? {};
+  const { currencySymbol, decimalMark } = useFormat();
+  const context = (): EntryContext => ({ now: currentMoment().local, currencySymbol, decimalMark });
+  const form = useForm(entryDraftSchema, () => blankEntry(origin, context()));
   const entry = form.values;
   const titleBox = useRef<TextInput>(null);
-  const choose = (choices: Choices): void =>
-    form.set(filled(entry.title, { ...entry.chosen, ...choices }));
+  const told = useRef(false);
+  const choose = (choices: Choices): void => form.set(withChoices(entry, choices, context()));
+
+  // The other form takes this one's place a render later, once there is nothing left to discard.
+  const [taken, setTaken] = useState<Offer | null>(null);
+  useEffect(() => {
+    if (taken?.kind === 'expense') navigation.replace('ExpenseForm', { prefill: taken.prefill });
+    if (taken?.kind === 'reading') navigation.replace('VitalForm', { prefill: taken.prefill });
+  }, [taken, navigation]);
 
   async function save(draft: EntryDraft): Promise<boolean> {
     const saved = await saveEntry(draft);
+    told.current = !!saved?.elsewhere;
     if (saved?.elsewhere) notify({ text: saved.elsewhere });
     return saved !== null;
   }
 
+  function startNext(): void {
+    if (!told.current) notify({ text: 'Saved on Today' });
+    form.reset(nextEntry(entry, origin, context()));
+    titleBox.current?.focus();
+  }
+
   return (
     <FormScreen
+      eyebrow="Type it, or fill in the fields"
       title="Quick Entry"
-      form={form}
+      form={{ submit: form.submit, changed: form.changed && !taken }}
       onSave={save}
-      onSavedForMore={() => {
-        form.reset(filled('', { type: entry.chosen.type, day }));
-        titleBox.current?.focus();
-      }}
+      onSavedForMore={startNext}
     >
       <Segmented
         label="Type"
         options={TYPE_OPTIONS}
         value={entry.type}
-        onChange={(picked) => choose({ type: picked })}
+        onChange={(type) => choose({ type })}
       />
-      <TextField ref={titleBox} label="Title" autoFocus {...form.field('title')} />
+      <TitleBox
+        ref={titleBox}
+        example={entry.chosen.day ? 'Title' : EXAMPLES[entry.type]}
+        value={entry.line}
+        error={form.errors.title}
+        parts={entry.parts}
+        onChange={(line) => form.set(withLine(entry, line, context()))}
+        onKeepAsText={(part) => form.set(withPlainPart(entry, part, context()))}
+      />
+      {!!entry.hint && <Hint>{entry.hint}</Hint>}
+      {entry.offer && <OfferRow offer={entry.offer} onTake={() => setTaken(entry.offer)} />}
       <EntryFields draft={entry} errors={form.errors} onChoose={choose} />
     </FormScreen>
   );

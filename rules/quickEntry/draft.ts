@@ -1,9 +1,8 @@
 import * as v from 'valibot';
-import { habitNameField } from '@/rules/habits/schema';
+import { habitNameField, habitScheduleSchema } from '@/rules/habits/schema';
 import { END_NOT_AFTER_START } from '@/rules/planner/schema';
 import { clockField, dayField, localTimeField, titleField } from '@/rules/records/fields';
 import { everFalls, NEVER_FALLS } from '@/rules/recurrence/draft';
-import { recurrenceSchema } from '@/rules/recurrence/schema';
 import { reminderDraftSchema } from '@/rules/reminders/draft';
 import { atClock, START_OF_DAY } from '@/rules/time/localTime';
 
@@ -18,7 +17,7 @@ const fields = {
   /** Empty for the whole day. Only a reminder has more than one. */
   times: v.array(clockField),
   end: v.nullable(localTimeField),
-  recurrence: v.nullable(recurrenceSchema),
+  recurrence: v.nullable(habitScheduleSchema),
   alert: v.boolean(),
   /** Minutes of notice, for the alert of a task, an event or an appointment. */
   lead: v.number(),

@@ -1,9 +1,10 @@
 import { MORNING_ALERT } from '@/rules/agenda/entry';
+import type { HabitSchedule } from '@/rules/habits/schema';
 import { alertLeadChoices } from '@/rules/planner/alertLeads';
 import { USUAL_LENGTH_MINUTES } from '@/rules/planner/draft';
 import { nextOccurrences } from '@/rules/recurrence/expand';
 import { type Recurrence, repeating } from '@/rules/recurrence/schema';
-import { addDays, dateOf, type Day, daysBetween, weekdayOf } from '@/rules/time/days';
+import { addDays, dateOf, type Day, daysBetween, earlier, weekdayOf } from '@/rules/time/days';
 import {
   addMinutes,
   atClock,
@@ -12,12 +13,14 @@ import {
   dayOf,
   END_OF_DAY,
   type LocalTime,
+  minutesBetween,
   nextFullHour,
 } from '@/rules/time/localTime';
 import { lastDayOfSpan, type Meaning } from '@/rules/typing/meaning';
 import { type EntryDraft, type EntryType, hasEnd } from './draft';
 
 const USUAL_LEAD = 10;
+const DAY_PART_MINUTES = 4 * 60;
 
 /** The fields set by hand, or by tapping a planner slot. */
 export type Choices = Partial<Omit<EntryDraft, 'title' | 'end'> & { endDay: Day; endClock: Clock }>;
@@ -39,13 +42,33 @@ function ruleFrom({ repeat, until, span, count }: Meaning, start: Day): Recurren
   });
 }
 
+function ruleFor(type: EntryType, rule: HabitSchedule | null): HabitSchedule | null {
+  if (type === 'habit') return rule ?? repeating('daily');
+  return rule?.timesPerWeek ? null : rule;
+}
+
+function typedTimes(
+  { times, roughTimes, day, repeat }: Meaning,
+  now: LocalTime,
+): Clock[] | undefined {
+  const [rough, another] = roughTimes ?? [];
+  if (times || !rough || another || !day || repeat) return times ?? roughTimes;
+  // "Tonight", said at nine, is still to come.
+  const late = minutesBetween(atClock(day, rough), now);
+  const soon = earlier(nextFullHour(now), atClock(day, END_OF_DAY));
+  return [late >= 0 && late < DAY_PART_MINUTES ? clockOf(soon) : rough];
+}
+
 /** The first day on which what was typed is still to come. */
 function firstDay(meaning: Meaning, now: LocalTime, otherwise: Day): Day {
-  const lastTime = meaning.times?.at(-1);
-  const from =
-    meaning.day ?? (lastTime ? addDays(dayOf(now), lastTime > clockOf(now) ? 0 : 1) : otherwise);
-  const rule = ruleFrom({ repeat: meaning.repeat }, from);
-  return (rule && nextOccurrences({ ...rule, interval: 1 }, from, from, 1)[0]) ?? from;
+  const { day = otherwise, byWeekday, repeat } = meaning;
+  const lastTime = typedTimes(meaning, now)?.at(-1);
+  const passed = !!lastTime && atClock(day, lastTime) <= now;
+  const from = passed ? addDays(day, byWeekday ? 7 : meaning.day ? 0 : 1) : day;
+  const rule = ruleFrom({ repeat }, day);
+  if (!rule || (rule.kind === 'monthly' && rule.interval % 12 === 0)) return rule ? day : from;
+  // "Every other Tuesday" begins on the next Tuesday, whichever week that is in.
+  return nextOccurrences({ ...rule, interval: 1 }, from, from, 1)[0] ?? from;
 }
 
 function endFor(day: Day, time: Clock | undefined, chosen: Choices, meaning: Meaning): LocalTime {
@@ -66,7 +89,7 @@ export function fillDraft(
   meaning: Meaning,
   now: LocalTime,
 ): EntryDraft {
-  const type = chosen.type ?? meaning.type ?? 'task';
+  const type = chosen.type ?? meaning.type ?? (typedTimes(meaning, now)?.[1] ? 'reminder' : 'task');
   const today = dayOf(now);
   if (type === 'task' && chosen.undated) {
     return {
@@ -81,8 +104,10 @@ export function fillDraft(
       lead: 0,
     };
   }
-  const soon = nextFullHour(now);
-  const givenTimes = chosen.times ?? meaning.times;
+  const soon =
+    meaning.day && meaning.day > today ? atClock(meaning.day, MORNING_ALERT) : nextFullHour(now);
+  const givenTimes =
+    chosen.times ?? typedTimes(meaning, now) ?? (meaning.span && !meaning.repeat ? [] : undefined);
   const times = timesFor(type, givenTimes, soon);
   const timed = times.length > 0;
   const day =
@@ -95,7 +120,7 @@ export function fillDraft(
     undated: false,
     times,
     end: hasEnd(type) ? endFor(day, times[0], chosen, meaning) : null,
-    recurrence: rule ?? (type === 'habit' ? repeating('daily') : null),
+    recurrence: ruleFor(type, rule),
     // A habit has no time but that of its alert.
     alert: type === 'habit' ? timed : (chosen.alert ?? timed),
     lead:

@@ -1,5 +1,5 @@
+import type { HabitSchedule } from '@/rules/habits/schema';
 import type { EntryType } from '@/rules/quickEntry/draft';
-import type { Recurrence } from '@/rules/recurrence/schema';
 import { addDays, addMonths, dateOf, type Day, dayInMonth, monthOf } from '@/rules/time/days';
 import type { Clock } from '@/rules/time/localTime';
 
@@ -9,23 +9,23 @@ export type Span = { days: number } | { months: number };
 export interface Meaning {
   type?: EntryType;
   day?: Day;
+  /** The day was named by its weekday alone, so it may as well be the one a week later. */
+  byWeekday?: boolean;
   /** In order. */
   times?: Clock[];
+  /** What "morning" or "tonight" stands for when no time is given. */
+  roughTimes?: Clock[];
   /** From the start to the end. */
   minutes?: number;
-  repeat?: Pick<Recurrence, 'kind'> & Partial<Recurrence>;
+  repeat?: Pick<HabitSchedule, 'kind'> & Partial<HabitSchedule>;
   /** How long a repeat goes on or, without one, how many days an event takes. */
   span?: Span;
   until?: Day;
   count?: number;
 }
 
-export function dayAfterSpan(start: Day, span: Span): Day {
-  return 'days' in span
-    ? addDays(start, span.days)
-    : dayInMonth(addMonths(monthOf(start), span.months), dateOf(start));
-}
-
 export function lastDayOfSpan(start: Day, span: Span): Day {
-  return addDays(dayAfterSpan(start, span), -1);
+  return 'days' in span
+    ? addDays(start, span.days - 1)
+    : addDays(dayInMonth(addMonths(monthOf(start), span.months), dateOf(start)), -1);
 }

@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react';
+import { useFormat } from '@/components/common/format';
+import { SelectField } from '@/components/ui/form/fields';
+import { RepeatField } from '@/components/ui/form/RepeatField';
+import { type HabitSchedule, MAX_TIMES_PER_WEEK } from '@/rules/habits/schema';
+import { describeHabitSchedule } from '@/rules/habits/wording';
+import { repeating } from '@/rules/recurrence/schema';
+import type { EntryFieldProps } from './WhenFields';
+
+/** No number of times means every day. */
+function timesAWeek(times: number): HabitSchedule {
+  return { ...repeating('daily'), timesPerWeek: times || undefined };
+}
+
+export function RuleField({
+  draft: { type, day, recurrence },
+  error,
+  onChoose,
+}: EntryFieldProps): ReactNode {
+  const { weekStart } = useFormat();
+  if (recurrence?.timesPerWeek) {
+    const options = Array.from({ length: MAX_TIMES_PER_WEEK + 1 }, (_, value) => ({
+      value,
+      label: describeHabitSchedule(timesAWeek(value), day, weekStart),
+    }));
+    return (
+      <SelectField
+        label="Repeat"
+        options={options}
+        value={recurrence.timesPerWeek}
+        onChange={(times) => onChoose({ recurrence: timesAWeek(times) })}
+      />
+    );
+  }
+  return (
+    <RepeatField
+      start={day}
+      required={type === 'habit'}
+      value={recurrence}
+      error={error}
+      onChange={(rule) => onChoose({ recurrence: rule })}
+    />
+  );
+}

@@ -1,0 +1,98 @@
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode, RefObject } from 'react';
+import { type TextInput, View } from 'react-native';
+import { Button } from '@/components/common/Button';
+import { MarkedText } from '@/components/common/MarkedText';
+import { Text } from '@/components/common/Text';
+import { TextBox } from '@/components/common/TextBox';
+import { themedStyles, tint, useTheme } from '@/components/common/theme';
+import { FieldError } from '@/components/ui/form/FieldError';
+import type { FieldProps } from '@/components/ui/form/useForm';
+import { BORDER, RADIUS, SPACE } from '@/constants/sizes';
+import type { Part } from '@/rules/typing/title';
+
+interface TitleBoxProps extends FieldProps<string> {
+  example: string;
+  parts: Part[];
+  onKeepAsText(part: Part): void;
+  ref: RefObject<TextInput | null>;
+}
+
+/**
+ * The marks belong to an invisible copy of the text, which lies behind the input and gives the
+ * box its height. The input stays plain, so autocorrect, dictation and selection work as usual.
+ */
+export function TitleBox({
+  value,
+  onChange,
+  error,
+  example,
+  parts,
+  onKeepAsText,
+  ref,
+}: TitleBoxProps): ReactNode {
+  const styles = useStyles();
+  const placeholder = useTheme().largeText ? 'Title' : example;
+  return (
+    <View>
+      <View style={[styles.box, !!error && styles.invalid]}>
+        <View aria-hidden>
+          <Text size="large" textBreakStrategy="simple" style={[styles.text, styles.copy]}>
+            <MarkedText text={value || placeholder} ranges={parts} />
+          </Text>
+        </View>
+        <TextBox
+          ref={ref}
+          label="Title"
+          size="large"
+          placeholder={placeholder}
+          value={value}
+          onChangeText={onChange}
+          autoFocus
+          multiline
+          scrollEnabled={false}
+          textBreakStrategy="simple"
+          enterKeyHint="done"
+          submitBehavior="blurAndSubmit"
+          style={[styles.text, styles.input]}
+        />
+      </View>
+      <FieldError error={error} />
+      {parts.length > 0 && (
+        <View style={styles.parts}>
+          {parts.map((part) => (
+            <Button
+              key={part.start}
+              label={part.words}
+              spokenLabel={`Keep “${part.words}” as text`}
+              icon={X}
+              small
+              onPress={() => onKeepAsText(part)}
+            />
+          ))}
+        </View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((theme) => ({
+  box: {
+    borderRadius: RADIUS,
+    borderWidth: BORDER,
+    borderColor: theme.ink,
+    backgroundColor: theme.well,
+  },
+  invalid: { borderColor: theme.bad },
+  text: { paddingHorizontal: SPACE.medium, paddingVertical: SPACE.large },
+  copy: { color: tint(theme.text, 0) },
+  input: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    width: '100%',
+    height: '100%',
+    overflow: 'hidden',
+  },
+  parts: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.tight, paddingTop: SPACE.tight },
+}));

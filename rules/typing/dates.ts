@@ -1,0 +1,216 @@
+import {
+  addDays,
+  addMonths,
+  type Day,
+  dayInMonth,
+  daysBetween,
+  monthOf,
+  startOfWeek,
+  weekdayOf,
+} from '@/rules/time/days';
+import { dayOf } from '@/rules/time/localTime';
+import { formatDay, weekdayName } from '@/rules/time/wording';
+import {
+  DATE_NUMBER,
+  DAY_THEN_MONTH,
+  dayNamed,
+  MONTH_THEN_DAY,
+  NAMED_DATE,
+  nextDayNumbered,
+  YEAR,
+} from './calendar';
+import type { Meaning } from './meaning';
+import {
+  type Doubt,
+  endsClause,
+  type Groups,
+  isTalkedAbout,
+  type Phrase,
+  type Setting,
+} from './phrase';
+import {
+  DAY_PART,
+  MONTH,
+  NUMBER,
+  numberOf,
+  ORDINAL,
+  roughTimesIn,
+  THROUGH,
+  WEEKDAY,
+  weekdaysIn,
+} from './vocabulary';
+
+const LEAD = '(?:(?:due|starting|starts|beginning)(?: on| by| from)?|on|by|for|before|from)';
+const TOMORROW = '(?:tomm?orr?ow|tmrw?|tmw|2moro)';
+const CLOCK_BEFORE = /(?:\d ?[ap]m|\d:\d\d|\bat \d\d?|noon)[ ,]*$/;
+const CLOCK_AFTER = /^[ ,]*(?:(?:at|from|@) *\d|\d[\d.]* ?(?:[ap]m|:\d\d|-)|(?:at )?noon)/;
+const FEAST = /\b(?:black|good|easter|palm|ash|shrove|pancake|cyber|taco|mothering|happy) +$/;
+const RESCHEDULING = /\b(?:move|change|reschedule|switch|swap|postpone|push)\b/;
+
+type DateReading = Meaning | Doubt | null;
+
+interface DateSetting extends Setting {
+  today: Day;
+  /** A word such as "on", or a time beside it, shows that a date is meant. */
+  signalled: boolean;
+}
+
+/** A date, with the word that leads to it and the part of the day that follows it. */
+function datePhrase(
+  core: string,
+  read: (groups: Groups, setting: DateSetting) => DateReading,
+): Phrase {
+  return {
+    pattern: `(?:(${LEAD}) )?${core}(?: (?:in the |at )?(${DAY_PART}))?`,
+    read([lead, ...groups], setting) {
+      if (!lead && isTalkedAbout(setting)) return null;
+      const { before, after, now } = setting;
+      const signalled =
+        (!!lead && lead !== 'for' && lead !== 'from') ||
+        CLOCK_BEFORE.test(before) ||
+        CLOCK_AFTER.test(after);
+      const reading = read(groups, { ...setting, today: dayOf(now), signalled });
+      return reading && { roughTimes: roughTimesIn(groups.at(-1)), ...reading };
+    },
+  };
+}
+
+function on(day: Day | null, { asTyped, today }: DateSetting, weekday?: string): DateReading {
+  if (!day) return { doubt: `“${asTyped}” is not a date in the year ahead.` };
+  if (!weekday || weekdaysIn(weekday)[0] === weekdayOf(day)) return { day };
+  return {
+    doubt: `${formatDay(day, 'short', today)} is a ${weekdayName(weekdayOf(day))}, so “${asTyped}” was not read.`,
+  };
+}
+
+function stretch(first: Day | null, last: Day | null, { line, asTyped }: Setting): DateReading {
+  if (!first || !last || last <= first || RESCHEDULING.test(line))
+    return { doubt: `“${asTyped}” names two days, so neither was read.` };
+  return { type: 'event', day: first, span: { days: daysBetween(first, last) + 1 } };
+}
+
+/** Works back from the last day, so that a stretch which has begun is not put off for a year. */
+function stretchInMonth(
+  from: string,
+  to: string,
+  month: string,
+  setting: DateSetting,
+): DateReading {
+  const last = dayNamed(`${to} ${month}`, setting.today);
+  return stretch(last && addDays(last, numberOf(from) - numberOf(to)), last, setting);
+}
+
+function stretchBetween([from, to]: Groups, setting: DateSetting): DateReading {
+  const first = dayNamed(from!, setting.today);
+  return stretch(first, first && dayNamed(to!, first), setting);
+}
+
+function namedDate([weekday, words]: Groups, setting: DateSetting): DateReading {
+  const couldBeVerb = /\b(?:may|march)\b/.test(words!) && !weekday && !setting.signalled;
+  if (couldBeVerb && !endsClause(setting)) return null;
+  return on(dayNamed(words!, setting.today), setting, weekday);
+}
+
+function numericDate(
+  [weekday, first, mark, second, year]: Groups,
+  setting: DateSetting,
+): DateReading {
+  const { today, asTyped, signalled } = setting;
+  const clear =
+    mark === '/' ? !!year || ((signalled || !!weekday) && endsClause(setting)) : year?.length === 4;
+  if (!clear || (first === '24' && second === '7' && !year)) return null;
+  const inOrder = (...numbers: Groups): Day | null =>
+    dayNamed(numbers.filter(Boolean).join('/'), today);
+  const days = [...new Set([inOrder(second, first, year), inOrder(first, second, year)])].filter(
+    (day) => day !== null,
+  );
+  const fitting = days.filter((day) => !weekday || weekdaysIn(weekday)[0] === weekdayOf(day));
+  if (fitting.length < 2) return on(fitting[0] ?? days[0] ?? null, setting, weekday);
+  const choices = fitting.map((day) => formatDay(day, 'short', today)).join(' or ');
+  return { doubt: `“${asTyped}” could be ${choices}. Write the month’s name.` };
+}
+
+function weekdayAlone([which, name]: Groups, setting: DateSetting): DateReading {
+  const { before, asTyped, signalled, today } = setting;
+  if (!which && FEAST.test(before)) return null;
+  const otherWord = /(?:^| )(?:[Ss]un|SAT)$/.test(asTyped);
+  if (!which && !signalled && (otherWord || !endsClause(setting))) return null;
+  const day = dayNamed(which === 'next' ? `next ${name}` : name!, today);
+  return day ? { day, byWeekday: !which } : null;
+}
+
+function weekdayOfNextWeek([name]: Groups, { today }: DateSetting): DateReading {
+  return { day: addDays(startOfWeek(today, 1), 7 + ((weekdaysIn(name!)[0]! + 6) % 7)) };
+}
+
+function relativeDay([words]: Groups, setting: DateSetting): DateReading {
+  const day =
+    endsClause(setting) && dayNamed(words!.replace('a fortnight', '2 weeks'), setting.today);
+  return day ? { day } : null;
+}
+
+const LATER = `(?:(?:${NUMBER}|a) (?:day|week|month|year)s?|a fortnight)`;
+
+/** The longer forms come first, so that none is read in pieces. */
+export const DATE_PHRASES: Phrase[] = [
+  datePhrase(`(${NAMED_DATE})${THROUGH}(${NAMED_DATE})`, stretchBetween),
+  datePhrase(
+    `(?:the )?(${DATE_NUMBER})${THROUGH}(?:the )?(${DATE_NUMBER})(?: of)? (${MONTH}${YEAR})`,
+    ([from, to, month], setting) => stretchInMonth(from!, to!, month!, setting),
+  ),
+  datePhrase(
+    `(${MONTH}) (${DATE_NUMBER})${THROUGH}(${DATE_NUMBER})(?! ?[ap]m)(${YEAR})`,
+    ([month, from, to, year], setting) =>
+      // In "12 Jan 9-5" the numbers after the month are hours.
+      /\d(?:st|nd|rd|th)?(?: of)? *$/.test(setting.before)
+        ? null
+        : stretchInMonth(from!, to!, month! + year, setting),
+  ),
+  datePhrase(`(?:(${WEEKDAY}),? )?(${DAY_THEN_MONTH})`, namedDate),
+  datePhrase(String.raw`(?:(${WEEKDAY}),? )?(${MONTH_THEN_DAY}|20\d\d-\d\d-\d\d)`, namedDate),
+  datePhrase(
+    String.raw`(?:(${WEEKDAY}),? )?(\d\d?)([/.-])(\d\d?)(?:[/.-]((?:20)?\d\d))?`,
+    numericDate,
+  ),
+  datePhrase(
+    String.raw`(?:(${WEEKDAY}),? )?(the )?(${ORDINAL})`,
+    ([weekday, the, date], setting) => {
+      const meant = /\d/.test(date!) ? weekday || setting.signalled : the && setting.signalled;
+      return meant && endsClause(setting)
+        ? on(nextDayNumbered(numberOf(date!), setting.today), setting, weekday)
+        : null;
+    },
+  ),
+  datePhrase(`(${WEEKDAY})${THROUGH}(${WEEKDAY})`, stretchBetween),
+  datePhrase(`(${WEEKDAY}) next week`, weekdayOfNextWeek),
+  datePhrase(`next week,?(?: on)? (${WEEKDAY})`, weekdayOfNextWeek),
+  datePhrase(
+    `(${NUMBER}|a) weeks? (?:on |from )?(${WEEKDAY}|today|tomorrow)`,
+    ([weeks, from], { today }) => {
+      const day = dayNamed(from!, today);
+      return day ? { day: addDays(day, 7 * numberOf(weeks!)) } : null;
+    },
+  ),
+  datePhrase(`(in ${LATER}|${LATER} from (?:now|today))(?:'?s?'? time)?`, relativeDay),
+  datePhrase(`(?:the )?day after ${TOMORROW}`, (_, { today }) => ({ day: addDays(today, 2) })),
+  datePhrase(TOMORROW, (_, { today }) => ({ day: addDays(today, 1) })),
+  datePhrase('today', (_, { today }) => ({ day: today })),
+  datePhrase(`(tonight|this ${DAY_PART})`, ([words], { today }) => ({
+    day: today,
+    roughTimes: roughTimesIn(words),
+  })),
+  datePhrase(`(?:(this coming|this|coming|next) )?(${WEEKDAY})`, weekdayAlone),
+  datePhrase(
+    '(?:at )?(?:the )?(?:end|last day) of (?:the |this |(next) )?month',
+    ([next], { today }) => ({
+      day: dayInMonth(addMonths(monthOf(today), next ? 1 : 0), 31),
+    }),
+  ),
+  datePhrase('(next (?:weekend|week|month|year))', (groups, setting) =>
+    // "Menu for next week" is about next week, and is wanted before it.
+    /^for /i.test(setting.asTyped) ? null : relativeDay(groups, setting),
+  ),
+  datePhrase('(?:this|at the|over the) weekend', (_, { today }) => ({
+    day: weekdayOf(today) === 0 ? today : addDays(today, 6 - weekdayOf(today)),
+  })),
+];

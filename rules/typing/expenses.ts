@@ -1,0 +1,53 @@
+import { type MoneyStyle, readAmount } from '@/rules/money/amount';
+import type { Expense } from '@/rules/money/schema';
+
+const SIGNS = '[$€£¥₹₩₺₽₪₱₦]';
+const CURRENCY_WORDS = 'euros?|eur|usd|gbp|chf|dollars?|bucks|quid|kr|zł|rs|rupees';
+const FIGURE = String.raw`\d(?:[\d.,']*\d)?`;
+const SPENT = /^(?:i )?(?:just )?(?:spent|paid|bought|expense:?) /i;
+const MEASURE =
+  /^(?:%|(?:k?g|kilos?|lbs?|oz|[mc]?l|litres?|[kcm]?m|metres?|miles?|inch(?:es)?|mg|[ap]m|h|hrs?|hours?|mins?|minutes?|days?|nights?|weeks?|months?|years?|times|cups?|x)(?: |$))/i;
+const STILL_TO_DO =
+  /^(?:pay|repay|buy|get|send|transfer|give|lend|owe|ask|save|withdraw|deposit|collect|return|refund|sell|order|book|call|check|cancel|claim|chase|invoice|budget|donate|bring|take|find|put|move|top up|remind|read|install|update|upgrade|release|fix)\b/i;
+const NUMBERED = /\b(?:version|v|chapter|section|exercise|page|room|no\.?|at|by|from|to|until)$/i;
+
+function amountMatcher(currencySymbol: string): RegExp {
+  const own = currencySymbol.trim().replace(/[^\w\s]/g, '\\$&');
+  const currency = [SIGNS, CURRENCY_WORDS, own].filter(Boolean).join('|');
+  return new RegExp(
+    `(?<![^ ])(?:(${currency}) ?)?(${FIGURE})(?: ?(${currency})| (pounds?))?(?=$|[ :]|, )`,
+    'gi',
+  );
+}
+
+export function isPastSpending(line: string): boolean {
+  return SPENT.test(line);
+}
+
+/** Reads "12,50 lunch", "coffee €3" and "spent 30 on taxi". A bare "2 apples" is no amount. */
+export function readExpense(
+  line: string,
+  { currencySymbol, decimalMark }: MoneyStyle,
+): Pick<Expense, 'amountMinor' | 'note'> | null {
+  if (STILL_TO_DO.test(line)) return null;
+  const words = line.replace(SPENT, '');
+  const readings = [...words.matchAll(amountMatcher(currencySymbol))].flatMap((match) => {
+    const [whole, sign, figure = '', currency] = match;
+    const before = words.slice(0, match.index).trim();
+    const after = words.slice(match.index + whole.length).replace(/^[ ,:–-]+/, '');
+    const amount = readAmount(figure, decimalMark);
+    if (amount.error !== undefined || MEASURE.test(after)) return [];
+    const priced =
+      !!(sign ?? currency) ||
+      (/[.,]\d\d$/.test(figure) && !(before && after) && !NUMBERED.test(before));
+    // "Bought 2 apples" counts apples; "bought apples for 2" and "spent 2 on apples" count money.
+    const told = words !== line && (before ? !after : !/bought/i.test(line));
+    if (!priced && !told) return [];
+    const note = `${before.replace(/(?: (?:for|was|cost)|[ ,:–-]+)$/i, '')} ${before ? after : after.replace(/^(?:on|for|at) /i, '')}`;
+    return [{ priced, amountMinor: amount.minor, note: note.trim() }];
+  });
+  const [best, rival] = readings.some(({ priced }) => priced)
+    ? readings.filter(({ priced }) => priced)
+    : readings;
+  return best && !rival ? { amountMinor: best.amountMinor, note: best.note } : null;
+}

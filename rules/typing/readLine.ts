@@ -1,0 +1,135 @@
+import { memoize } from '@/rules/memoize';
+import { ENTRY_TYPES } from '@/rules/quickEntry/draft';
+import type { LocalTime } from '@/rules/time/localTime';
+import { DATE_PHRASES } from './dates';
+import { LIMIT_PHRASES } from './limits';
+import type { Meaning } from './meaning';
+import { type Phrase, TAKEN } from './phrase';
+import { REPEAT_PHRASES } from './repeats';
+import { HOURLY_PHRASE, TIME_PHRASES } from './times';
+import { type Part, simplify, titleWithout } from './title';
+
+/** Far more than a title may hold, so only a pasted page goes unread. */
+const LONGEST_LINE = 400;
+const QUOTED = /"[^"]*"|“[^”]*”/g;
+/** The "to" of "remind me tomorrow to call". */
+const LATE_LINK = new RegExp(`^[ ,${TAKEN}]*${TAKEN} +(?:to|about|that)(?= )`);
+
+const TYPE_PHRASES: Phrase[] = [
+  {
+    pattern:
+      '^ ?(?:please )?(?:remind me(?: to| about| that| of)?|(?:(?:set|add) (?:a )?)?reminder(?::| to| about)|(?:set|add) (?:a )?reminder)',
+    read: () => ({ type: 'reminder' }),
+  },
+  {
+    pattern: '^ ?(task|to-?do|event|appointment|appt|habit):',
+    read: ([word]) => ({ type: ENTRY_TYPES.find((type) => type[0] === word![0]) }),
+  },
+];
+
+/** Each kind of phrase may rely on what the kinds before it have read. */
+const PHRASES = [
+  ...TYPE_PHRASES,
+  HOURLY_PHRASE,
+  ...REPEAT_PHRASES,
+  ...LIMIT_PHRASES,
+  ...DATE_PHRASES,
+  ...TIME_PHRASES,
+];
+
+const RIVALS = { day: 'dates', times: 'times', repeat: 'repeats' } as const;
+
+function wholeWords(pattern: string): RegExp {
+  const spaced = pattern.replace(/ \??/g, (space) => (space === ' ' ? ' +' : ' *'));
+  return new RegExp(`(?<![^ ,;(])(?:${spaced})(?=$|[ ;)]|,(?!\\d)|[.:!?]+(?:$|[ )]))`, 'g');
+}
+
+const matcherOf = memoize((phrase: Phrase) => wholeWords(phrase.pattern));
+
+export interface LineOptions {
+  /** Recognised words that the user has turned back into plain text. */
+  plain?: readonly string[];
+  /** The date has been set by hand. */
+  dated?: boolean;
+  /** Whether the form has room for a phrase. If not, its words stay in the title. */
+  accepts?(meaning: Meaning, known: Meaning): boolean;
+}
+
+export interface LineReading {
+  /** The line without its recognised parts. */
+  title: string;
+  parts: Part[];
+  meaning: Meaning;
+  doubt?: string;
+}
+
+/** The first part to say something has the last word on it. */
+export function meaningOf(parts: Part[]): Meaning {
+  const said = parts
+    .flatMap(({ meaning }) => Object.entries(meaning))
+    .filter(([, value]) => value !== undefined);
+  return Object.fromEntries(said.reverse());
+}
+
+function cover(words: string): string {
+  return TAKEN.repeat(words.length);
+}
+
+function findParts(
+  text: string,
+  now: LocalTime,
+  { plain = [], dated = false, accepts }: LineOptions,
+): Pick<LineReading, 'parts' | 'doubt'> {
+  const line = simplify(text);
+  let rest = line.replace(QUOTED, (quote) => '"'.repeat(quote.length));
+  for (const words of plain)
+    rest = rest.replace(wholeWords(simplify(words).replace(/[^\w ]/g, '\\$&')), cover);
+  const parts: Part[] = [];
+  let doubt: string | undefined;
+  for (const phrase of PHRASES) {
+    for (const match of [...rest.matchAll(matcherOf(phrase))]) {
+      const [start, end] = [match.index, match.index + match[0].length];
+      const [before, asTyped, after] = [
+        rest.slice(0, start),
+        text.slice(start, end),
+        rest.slice(end),
+      ];
+      const known = meaningOf(parts);
+      const groups = match.slice(1).map((group) => group?.replace(/ +/g, ' '));
+      const reading = phrase.read(groups, {
+        before,
+        after,
+        line,
+        asTyped,
+        known,
+        now,
+        dated: dated || !!known.day || !!known.repeat,
+      });
+      if (!reading) continue;
+      rest = before + cover(asTyped) + after;
+      if ('doubt' in reading) doubt ??= reading.doubt;
+      else if (accepts?.(reading, known) ?? true)
+        parts.push({ start, end, words: asTyped, meaning: reading });
+    }
+  }
+  const link = parts[0]?.meaning.type === 'reminder' && LATE_LINK.exec(rest)?.[0];
+  const linked = link && parts.find(({ end }) => end === link.lastIndexOf(TAKEN) + 1);
+  if (linked) linked.end = link.length;
+  return { parts, doubt };
+}
+
+/** Reads the type, date, times and repeat out of a typed title. Words in doubt are left alone. */
+export function readLine(text: string, now: LocalTime, options: LineOptions = {}): LineReading {
+  if (text.length > LONGEST_LINE || !text.trim()) return { title: text, parts: [], meaning: {} };
+  let { parts, doubt } = findParts(text, now, options);
+  for (const field of ['day', 'times', 'repeat'] as const) {
+    const rivals = parts.filter(({ meaning }) => meaning[field]);
+    if (new Set(rivals.map(({ meaning }) => JSON.stringify(meaning[field]))).size < 2) continue;
+    // What is left could belong to either of them, so only an opening "remind me" stands.
+    parts = parts.filter(({ meaning }) => Object.keys(meaning).join() === 'type');
+    doubt = `The title has two ${RIVALS[field]}, so neither was read. Put the one to ignore in quotes.`;
+  }
+  const meaning = meaningOf(parts);
+  parts.sort((a, b) => a.start - b.start);
+  return { title: titleWithout(text, parts), parts, meaning, doubt };
+}

@@ -1,0 +1,94 @@
+import { type DecimalMark, readNumber } from '@/rules/decimals';
+import { checkReading } from '@/rules/health/ranges';
+import type { Vital } from '@/rules/health/schema';
+import { readUnit, UNITS_OF } from '@/rules/health/units';
+import { DURATION, readDuration } from './clocks';
+import type { Groups } from './phrase';
+
+export type TypedVital = Pick<Vital, 'type'> & Partial<Omit<Vital, 'id'>>;
+
+const FIGURE = String.raw`(\d{1,4}(?:[.,]\d\d?)?)`;
+const IS = '(?: (?:is|was|of)|:| ?[=-])? ?';
+const CONTEXT =
+  '(fasting|fasted|random|(?:at )?bedtime|(?:before|after|pre|post)[ -](?:a )?[a-z]+)';
+const POUNDS_A_STONE = 14;
+
+function pressure([label, systolic, diastolic, pulse]: Groups): TypedVital | null {
+  const reading = {
+    type: 'bp' as const,
+    unit: 'mmHg',
+    systolic: Number(systolic),
+    diastolic: Number(diastolic),
+    ...(pulse && { pulse: Number(pulse) }),
+  };
+  // Unlabelled, "128/82" is a blood pressure and "60/40" is not.
+  return label || (reading.systolic >= 90 && !checkReading(reading)) ? reading : null;
+}
+
+function sugar([early, figure, unit, late]: Groups, mark: DecimalMark): TypedVital {
+  const value = readNumber(figure!, mark);
+  const possible = UNITS_OF.sugar.filter(
+    (each) => !checkReading({ type: 'sugar', unit: each, value }),
+  );
+  return {
+    type: 'sugar',
+    value,
+    // A figure that both units allow takes the one that the user last used.
+    unit: unit ? readUnit('sugar', unit) : possible.length === 1 ? possible[0] : undefined,
+    context: (early ?? late)?.replace('fasted', 'fasting').replace(/^at /, ''),
+  };
+}
+
+function weight([figure, unit]: Groups, mark: DecimalMark): TypedVital {
+  return {
+    type: 'weight',
+    value: readNumber(figure!, mark),
+    unit: unit && readUnit('weight', unit),
+  };
+}
+
+function sleep(hours: number | null): TypedVital {
+  return { type: 'sleep', unit: 'h', value: hours };
+}
+
+const WEIGHT = `(?:weight|weighed(?: in at)?|weigh[ -]in|weigh|wt)${IS}`;
+
+const FORMS: [string, (groups: Groups, mark: DecimalMark) => TypedVital | null][] = [
+  [
+    String.raw`(?:(bp|blood pressure|pressure)${IS})?(\d{2,3})(?: ?/ ?| over )(\d{2,3})(?: ?mmhg)?(?:(?:,? (?:pulse|hr|heart rate|p)${IS}|,? |/)(\d{2,3})(?: ?bpm)?)?(?: bp)?`,
+    pressure,
+  ],
+  [`${WEIGHT}${FIGURE}(?: ?(kgs?|kilos?|lbs?|pounds))?`, weight],
+  [`${FIGURE} ?(kgs?|lbs?)(?: weight)?`, weight],
+  [
+    String.raw`${WEIGHT}(\d\d?) ?(?:st|stone)(?: ?(\d\d?)(?: ?(?:lbs?|pounds))?)?`,
+    ([stones, pounds = '0']) => ({
+      type: 'weight',
+      unit: 'lb',
+      value: Number(stones) * POUNDS_A_STONE + Number(pounds),
+    }),
+  ],
+  [
+    `(?:${CONTEXT} )?(?:(?:blood )?(?:sugar|glucose)(?: level)?|bg|bs)${IS}${FIGURE}(?: ?(mg(?:/?dl)?|mmol(?:/?l)?))?(?:,? ${CONTEXT})?`,
+    sugar,
+  ],
+  [
+    `(?:slept(?: for)?(?: about)?|sleep)${IS}(${DURATION})`,
+    ([words]) => sleep(readDuration(words!) / 60),
+  ],
+  [`(${DURATION}) (?:of )?sleep`, ([words]) => sleep(readDuration(words!) / 60)],
+  [
+    String.raw`slept (\d\d?)(?::| ?h )([0-5]\d)`,
+    ([hours, minutes]) => sleep(Number(hours) + Number(minutes) / 60),
+  ],
+  [`(?:slept|sleep)${IS}${FIGURE}`, ([figure], mark) => sleep(readNumber(figure!, mark))],
+];
+
+/** Reads a line, in lower case, that is one measurement and nothing else. */
+export function readVital(line: string, mark: DecimalMark): TypedVital | null {
+  for (const [pattern, read] of FORMS) {
+    const match = new RegExp(`^(?:i |my )?${pattern}$`).exec(line);
+    if (match) return read(match.slice(1), mark);
+  }
+  return null;
+}

@@ -1,0 +1,67 @@
+import { MORNING_ALERT } from '@/rules/agenda/entry';
+import type { Clock } from '@/rules/time/localTime';
+import type { Span } from './meaning';
+
+const NUMBER_WORDS =
+  'one two three four five six seven eight nine ten eleven twelve thirteen fourteen fifteen'.split(
+    ' ',
+  );
+const OTHER_NUMBERS: Record<string, number> = {
+  a: 1,
+  an: 1,
+  other: 2,
+  twenty: 20,
+  thirty: 30,
+  forty: 40,
+  sixty: 60,
+  ninety: 90,
+};
+const ORDINAL_WORDS = ['first', 'second', 'third', 'fourth'];
+const WEEKDAY_STEMS = ['sun', 'mon', 'tue', 'wed', 'thu', 'fri', 'sat'];
+const DAY_PARTS: Record<string, Clock> = {
+  morning: MORNING_ALERT,
+  lunchtime: '12:00',
+  afternoon: '15:00',
+  evening: '18:00',
+  night: '20:00',
+};
+
+// These are pieces of patterns. None of them captures.
+export const NUMBER = String.raw`(?:\d{1,3}|${NUMBER_WORDS.join('|')}|twenty|thirty|forty|sixty|ninety)`;
+export const HOUR_WORD = `(?:${NUMBER_WORDS.slice(0, 12).join('|')})`;
+export const ORDINAL = String.raw`(?:\d{1,2}(?:st|nd|rd|th)|${ORDINAL_WORDS.join('|')})`;
+export const FULL_WEEKDAY = '(?:sun|mon|tues|wednes|thurs|fri|satur)day';
+export const WEEKDAY = `(?:${FULL_WEEKDAY}|sun|mon|tues?|weds?|thu(?:rs?)?|fri|sat)`;
+export const MONTH =
+  '(?:jan(?:uary)?|feb(?:ruary)?|mar(?:ch)?|apr(?:il)?|may|june?|july?|aug(?:ust)?|sep(?:t(?:ember)?)?|oct(?:ober)?|nov(?:ember)?|dec(?:ember)?)';
+export const DAY_PART = `(?:${Object.keys(DAY_PARTS).join('|')})`;
+export const SPAN_UNIT = '(?:day|week|wk|fortnight|month|quarter|year|yr)';
+export const THROUGH = '(?: ?- ?| (?:to|until|till|til|through|thru) )';
+export const AND = '(?:,? and | ?[,&+/] ?)';
+
+/** Reads "3", "three", "3rd" and "third", and the "other" of "every other day". */
+export function numberOf(word: string): number {
+  const place = Math.max(NUMBER_WORDS.indexOf(word), ORDINAL_WORDS.indexOf(word));
+  return place >= 0 ? place + 1 : (OTHER_NUMBERS[word] ?? parseFloat(word.replace(',', '.')));
+}
+
+/** The weekdays that some words name, in the order given. */
+export function weekdaysIn(words: string): number[] {
+  return (words.match(/\b(?:sun|mon(?!th)|tue|wed|thu|fri|sat)/g) ?? []).map((stem) =>
+    WEEKDAY_STEMS.indexOf(stem),
+  );
+}
+
+export function roughTimesIn(words = ''): Clock[] | undefined {
+  const times = Object.entries(DAY_PARTS).flatMap(([part, time]) =>
+    words.includes(part) ? [time] : [],
+  );
+  return times.length > 0 ? times : undefined;
+}
+
+export function spanOf(count: number, unit: string): Span {
+  if (unit.startsWith('d')) return { days: count };
+  if (unit.startsWith('w')) return { days: count * 7 };
+  if (unit.startsWith('f')) return { days: count * 14 };
+  return { months: count * (unit.startsWith('m') ? 1 : unit.startsWith('q') ? 3 : 12) };
+}

@@ -1,0 +1,160 @@
+import { asTyped, CONTEXT, outcomeOf, shown, typed } from './outcome';
+
+// Every line is typed on Friday 8 January 2027 at 13:50.
+const KINDS = {
+  'the first examples': {
+    'dentist tue 3pm': 'task | dentist | 12 Jan 15:00',
+    'Yoga every tue 6-7pm': 'event | Yoga | 12 Jan 18:00-19:00 | Weekly on Tue',
+    'remind me to call home in 20 min': 'reminder | call home | 8 Jan 14:10',
+    'gym mon wed fri 7am': 'task | gym | 11 Jan 07:00 | Weekly on Mon, Wed, Fri',
+    'tablets every day at 8am and 8pm': 'reminder | tablets | 8 Jan 08:00 20:00 | Daily',
+    'rent on the 1st every month': 'task | rent | 1 Feb | Monthly on day 1',
+    'water plants every 3 days': 'task | water plants | 8 Jan | Every 3 days',
+    'review tomorrow at 4 for 45 min': 'event | review | 9 Jan 16:00-16:45',
+    'party sat 8pm-1am': 'event | party | 9 Jan 20:00-10 Jan 01:00',
+    '12,50 lunch': 'expense | 1250 | lunch | 8 Jan',
+    'spent 30 on taxi': 'expense | 3000 | taxi | 8 Jan',
+    'bp 128/82': 'bp | 128/82',
+    'weight 72.5': 'weight | 72.5',
+    'sugar 5,6 fasting': 'sugar | 5.6 mmol/L | fasting',
+    'slept 7h30': 'sleep | 7.5 h',
+  },
+  dates: {
+    'vet on 3 March': 'task | vet | 3 Mar',
+    'vet March the 3rd, 2028': 'task | vet | 3 Mar 2028',
+    'vet 3 jan': 'task | vet | 3 Jan 2028',
+    'vet Tue 12 Jan 9-10': 'event | vet | 12 Jan 09:00-10:00',
+    'vet 2027-03-04': 'task | vet | 4 Mar',
+    'vet on 13/2': 'task | vet | 13 Feb',
+    'vet 2/13/27': 'task | vet | 13 Feb',
+    'vet 13.2.2027': 'task | vet | 13 Feb',
+    'vet on the 5th': 'task | vet | 5 Feb',
+    'vet next sat': 'task | vet | 16 Jan',
+    'vet next week thursday': 'task | vet | 14 Jan',
+    'vet a week on tuesday': 'task | vet | 19 Jan',
+    'vet in two weeks': 'task | vet | 22 Jan',
+    'vet in a fortnight': 'task | vet | 22 Jan',
+    'vet the day after tomorrow': 'task | vet | 10 Jan',
+    'vet fri 9am': 'task | vet | 15 Jan 09:00',
+    'vet fri 5pm': 'task | vet | 8 Jan 17:00',
+    'tax by the end of the month': 'task | tax | 31 Jan',
+    'call Jan 3 pm': 'task | call Jan | 8 Jan 15:00',
+    'Rome 12-15 march': 'event | Rome | 12 Mar-15 Mar',
+    'Rome 28 dec to 2 jan': 'event | Rome | 28 Dec-2 Jan 2028',
+    'Rome thu-sun': 'event | Rome | 14 Jan-17 Jan',
+  },
+  times: {
+    'call 9am': 'task | call | 9 Jan 09:00',
+    'call at 8': 'task | call | 8 Jan 20:00',
+    'call tomorrow at 8': 'task | call | 9 Jan 08:00',
+    'dinner tomorrow at 8': 'task | dinner | 9 Jan 20:00',
+    'run tomorrow morning at 6': 'task | run | 9 Jan 06:00',
+    'call tomorrow evening': 'task | call | 9 Jan 18:00',
+    'call tomorrow 12am': 'task | call | 9 Jan 00:00',
+    'call tomorrow at 12': 'task | call | 9 Jan 12:00',
+    'call tomorrow 930am': 'task | call | 9 Jan 09:30',
+    'call tomorrow 03:30': 'task | call | 9 Jan 03:30',
+    'call at half past three': 'task | call | 8 Jan 15:30',
+    'call mon at quarter to 1': 'task | call | 11 Jan 12:45',
+    'call @ 15h30': 'task | call | 8 Jan 15:30',
+    'call in 1h30': 'task | call | 8 Jan 15:20',
+    'call in 12 hours': 'task | call | 9 Jan 01:50',
+    'talk mon 11-1pm': 'event | talk | 11 Jan 11:00-13:00',
+    'shift mon 22:00-6:00': 'event | shift | 11 Jan 22:00-12 Jan 06:00',
+    'talk mon 10:00-09:00': 'event | talk | 11 Jan 10:00-09:00',
+    'talk mon between 2 and 4': 'event | talk | 11 Jan 14:00-16:00',
+    'talk mon 2pm for an hour and a half': 'event | talk | 11 Jan 14:00-15:30',
+  },
+  repeats: {
+    'bins every other tuesday': 'task | bins | 12 Jan | Every 2 weeks on Tue',
+    'bins on mondays': 'task | bins | 11 Jan | Weekly on Mon',
+    'review every week at 9am': 'task | review | 15 Jan 09:00 | Weekly on Fri',
+    'work mon-fri 9-5': 'event | work | 11 Jan 09:00-17:00 | Every weekday',
+    'walk every day except sunday': 'task | walk | 8 Jan | Weekly on Mon, Tue, Wed, Thu, Fri, Sat',
+    'club second tuesday of the month': 'task | club | 12 Jan | Monthly on the second Tuesday',
+    'club every last friday': 'task | club | 29 Jan | Monthly on the last Friday',
+    'meter last day of every month': 'task | meter | 31 Jan | Monthly on the last day',
+    'filter every 3 months on the 5th': 'task | filter | 5 Feb | Every 3 months on day 5',
+    'birthday every year on 3 March': 'task | birthday | 3 Mar | Yearly on 3 March',
+    'drops every morning and evening': 'reminder | drops | 8 Jan 09:00 18:00 | Daily',
+    'drops every 8 hours from 6am': 'reminder | drops | 8 Jan 06:00 14:00 22:00 | Daily',
+    'drops daily for 10 days': 'task | drops | 8 Jan | Daily, until 17 Jan 2027',
+    'class every wed until 3 March': 'task | class | 13 Jan | Weekly on Wed, until 3 Mar 2027',
+    'class every wed 6 times': 'task | class | 13 Jan | Weekly on Wed, 6 times',
+    'swim 3 times a week': 'habit | swim | 8 Jan | 3 a week',
+    'read for 20 min every day': 'task | read for 20 min | 8 Jan | Daily',
+  },
+  titles: {
+    'remind me tomorrow at 9 to ring Sam': 'reminder | ring Sam | 9 Jan 09:00',
+    'habit: floss': 'habit | floss | 8 Jan | Daily',
+    '  Dentist,  TUE   3 PM. ': 'task | Dentist | 12 Jan 15:00',
+    'Tomorrow: post the form': 'task | post the form | 9 Jan',
+    'lunch (tomorrow) with İpek': 'task | lunch with İpek | 9 Jan',
+    'watch "Friday" tomorrow 6–7pm': 'event | watch "Friday" | 9 Jan 18:00-19:00',
+  },
+  expenses: {
+    'coffee €3': 'expense | 300 | coffee | 8 Jan',
+    'laptop 1.234,56': 'expense | 123456 | laptop | 8 Jan',
+    'bought 2 apples for 3': 'expense | 300 | 2 apples | 8 Jan',
+    '8.20 bus yesterday': 'expense | 820 | bus | 7 Jan',
+    'paid 40 for petrol on monday': 'expense | 4000 | petrol | 4 Jan',
+  },
+  readings: {
+    'Blood pressure 128 over 82, pulse 64': 'bp | 128/82 | 64',
+    'bp 300/90': 'bp | 300/90',
+    'weight 160 lbs yesterday': 'weight | 160 lb | 7 Jan',
+    'weight 11st 4': 'weight | 158 lb',
+    'glucose 104 after lunch': 'sugar | 104 mg/dL | after lunch',
+    'slept 6,5 hours last night': 'sleep | 6.5 h',
+  },
+};
+
+describe.each(Object.entries(KINDS))('%s', (_, lines) => {
+  test.each(Object.entries(lines))('%s', (line, outcome) => {
+    expect(outcomeOf(line)).toBe(outcome);
+  });
+});
+
+test.each([
+  'buy 2 apples',
+  'sun cream',
+  'swim 50m',
+  'read 20 pages',
+  'Sunday roast',
+  'weekly review',
+  'ask about Friday',
+  'meet at 10 Downing Street',
+  'read John 3:16',
+  'pay Sam £20',
+  'spent 30 min on piano',
+  'sugar 2 kg',
+])('“%s” stays as typed', (line) => {
+  expect(typed(line)).toMatchObject({ parts: [], hint: undefined });
+  expect(outcomeOf(line)).toBe(asTyped(line));
+});
+
+test.each([
+  ['vet on 3/4', '“on 3/4” could be 3 Apr or 4 Mar. Write the month’s name.'],
+  ['vet 31 feb', '“31 feb” is not a date in the year ahead.'],
+  ['vet fri 12 jan', '12 Jan is a Tuesday, so “fri 12 jan” was not read.'],
+  ['vet at 15am', '“at 15am” is not a time of day.'],
+  ['drops twice a day', 'Give the times for “twice a day”, as in “at 8am and 8pm”.'],
+  ['club every second tuesday', expect.stringContaining('“every other”')],
+  ['call today or tomorrow', expect.stringContaining('two dates')],
+])('“%s” is not guessed at, and says why', (line, hint) => {
+  expect(typed(line).hint).toEqual(hint);
+  expect(outcomeOf(line)).toBe(asTyped(line));
+});
+
+test.each([
+  ['2027-01-08T23:50', 'call in 20 min', 'task | call | 9 Jan 00:10'],
+  ['2027-01-08T21:10', 'bins tonight', 'task | bins | 8 Jan 22:00'],
+  [
+    '2027-02-10T09:00',
+    'rent on the 31st every month',
+    'task | rent | 28 Feb | Monthly on the last day',
+  ],
+  ['2027-12-31T23:59', 'call tomorrow 9am', 'task | call | 1 Jan 2028 09:00'],
+])('at %s, “%s”', (now, line, outcome) => {
+  expect(shown(typed(line, {}, { ...CONTEXT, now }))).toBe(outcome);
+});
