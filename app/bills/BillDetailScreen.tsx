@@ -1,4 +1,4 @@
-import Pause from 'lucide-react-native/icons/pause';
+import Pencil from 'lucide-react-native/icons/pencil';
 import { type ReactNode, useMemo } from 'react';
 import type { RouteProps } from '@/app/navigation/routes';
 import { useLeaveWhenGone } from '@/app/navigation/useLeaveWhenGone';
@@ -26,7 +26,7 @@ function PaymentRow({ payment, latest }: { payment: BillPayment; latest: boolean
       title={format.money(payment.amountMinor)}
       detail={joinDetails(
         `Paid ${format.day(payment.paidOn, 'short')}`,
-        `due ${format.day(payment.due, 'short')}`,
+        payment.due !== payment.paidOn && `due ${format.day(payment.due, 'short')}`,
       )}
       startIcon={<Hexagon filled size={20} color={useTheme().good} />}
       actions={
@@ -53,23 +53,18 @@ export function BillDetailScreen({ route, navigation }: RouteProps<'BillDetail'>
   if (!bill) return null;
   return (
     <Screen
-      eyebrow={joinDetails(capitalize(bill.kind), bill.autoPay && 'pays automatically')}
+      eyebrow={capitalize(bill.kind)}
       title={bill.name}
-      aside={
-        bill.active && (
-          <Button
-            label="Pause"
-            icon={Pause}
-            iconOnly={largeText}
-            small
-            onPress={() => switchBill(id, false)}
-          />
-        )
-      }
       dock={
         <>
           <BackButton />
-          <Button label="Edit" grow onPress={() => navigation.navigate('BillForm', { id })} />
+          <Button
+            label="Edit"
+            icon={Pencil}
+            iconOnly={largeText}
+            grow={!largeText}
+            onPress={() => navigation.navigate('BillForm', { id })}
+          />
           <Button
             label={bill.active ? 'Mark paid' : 'Resume'}
             variant="solid"

@@ -12,14 +12,15 @@ export function BillEntryRow({ entry }: { entry: AgendaEntry }): ReactNode {
   const { day, state, occurrence } = entry;
   const automatic = useRecords((records) => records.bills.get(occurrence.id)?.autoPay);
   const paid = state === 'done';
+  const overdue = !paid && day < format.today;
   return (
     <EntryRow
       entry={entry}
-      badge={!paid && day < format.today ? { text: 'Overdue', tone: 'bad' } : undefined}
+      badge={overdue ? { text: 'Overdue', tone: 'bad' } : undefined}
       detail={joinDetails(
         format.day(day),
         paid ? 'paid' : formatDayDistance(day, format.today),
-        automatic && 'automatic',
+        automatic && !overdue && 'automatic',
       )}
     />
   );

@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { PermissionBanner } from '@/app/alerts/PermissionBanner';
 import { AmountField } from '@/app/money/AmountField';
-import { categoryOptions } from '@/app/money/categoryOptions';
+import { CategoryIcon } from '@/app/money/CategoryIcon';
 import type { RouteProps } from '@/app/navigation/routes';
 import { useFormat } from '@/components/common/format';
 import { Text } from '@/components/common/Text';
@@ -12,14 +12,14 @@ import { Hint } from '@/components/ui/Hint';
 import { Segmented } from '@/components/ui/Segmented';
 import { billFrom } from '@/rules/bills/changes';
 import { billDraftSchema, timingOf, toBillDraft } from '@/rules/bills/draft';
-import { unpaidDueAfter } from '@/rules/bills/dueDates';
+import { paymentFor, unpaidDueAfter } from '@/rules/bills/dueDates';
 import { CYCLES } from '@/rules/bills/overview';
 import { automaticDues } from '@/rules/bills/payments';
 import { type Bill, billSchema } from '@/rules/bills/schema';
-import { categoryOf } from '@/rules/money/categories';
+import { categoryOf, orderedCategories } from '@/rules/money/categories';
 import { capitalize, countOf } from '@/rules/words';
 import { removeBill, saveBill } from '@/stores/bills/actions';
-import { currentRecords, useAllRecords, useRecords } from '@/stores/records';
+import { useAllRecords } from '@/stores/records';
 
 function toOption<Value extends string>(value: Value): { value: Value; label: string } {
   return { value, label: capitalize(value) };
@@ -59,9 +59,14 @@ function DuePreview({ bill }: { bill: Bill }): ReactNode {
 
 export function BillForm({ route }: RouteProps<'BillForm'>): ReactNode {
   const format = useFormat();
-  const categories = useRecords((records) => records.categories);
-  const [bill] = useState(() => currentRecords().bills.get(route.params?.id ?? ''));
-  const form = useForm(billDraftSchema(format), () => toBillDraft(bill, format.today, format));
+  const records = useAllRecords();
+  const { categories } = records;
+  const [bill] = useState(() => records.bills.get(route.params?.id ?? ''));
+  const schema = billDraftSchema(
+    format,
+    (due) => !!bill && !!paymentFor(records, bill.id, due) && due !== bill.nextDue,
+  );
+  const form = useForm(schema, () => toBillDraft(bill, format.today, format));
   const { kind, cycle, categoryId } = form.values;
   const timing = timingOf(form.values);
   return (
@@ -87,7 +92,11 @@ export function BillForm({ route }: RouteProps<'BillForm'>): ReactNode {
       <CountField label="Remind before" unit="day" {...form.field('remindDaysBefore')} />
       <SelectField
         label="Category"
-        options={categoryOptions(categories)}
+        options={orderedCategories(categories).map((category) => ({
+          value: category.id,
+          label: category.name,
+          picture: <CategoryIcon category={category} />,
+        }))}
         {...form.field('categoryId')}
         value={categoryOf(categories, categoryId).id}
       />

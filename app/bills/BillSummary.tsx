@@ -1,7 +1,9 @@
 import Bell from 'lucide-react-native/icons/bell';
+import Repeat from 'lucide-react-native/icons/repeat';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CategoryIcon } from '@/app/money/CategoryIcon';
+import { Button } from '@/components/common/Button';
 import { useFormat } from '@/components/common/format';
 import { Icon } from '@/components/icons/Icon';
 import { Row } from '@/components/ui/Row';
@@ -16,6 +18,7 @@ import { categoryOf } from '@/rules/money/categories';
 import { totalOf } from '@/rules/money/spending';
 import { formatDayDistance } from '@/rules/time/wording';
 import { capitalize, joinDetails } from '@/rules/words';
+import { switchBill } from '@/stores/bills/actions';
 import { useRecords } from '@/stores/records';
 
 /** What stands above a bill's payments. */
@@ -53,6 +56,14 @@ export function BillSummary({ bill, history }: { bill: Bill; history: BillPaymen
           title={`${capitalize(describeNotice(bill))}, at ${format.clock(MORNING_ALERT)}`}
           detail="Alert"
           startIcon={<Icon glyph={Bell} />}
+        />
+      )}
+      {active && (
+        <Row
+          title={bill.autoPay ? 'Pays automatically' : 'You mark it paid'}
+          detail="Active"
+          startIcon={<Icon glyph={Repeat} />}
+          actions={<Button label="Pause" small onPress={() => switchBill(bill.id, false)} />}
         />
       )}
       <SectionTitle title="Payments" note={`${history.length}`} />

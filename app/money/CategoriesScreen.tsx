@@ -60,7 +60,7 @@ export function CategoriesScreen(): ReactNode {
   const categories = useRecords((records) => orderedCategories(records.categories));
   return (
     <Screen
-      eyebrow="Names, colours and monthly limits"
+      eyebrow="For expenses and bills"
       title="Categories"
       dock={
         <>

@@ -3,6 +3,7 @@ import { type ReactNode, useState } from 'react';
 import type { RouteProps } from '@/app/navigation/routes';
 import { Button } from '@/components/common/Button';
 import { useFormat } from '@/components/common/format';
+import { useTheme } from '@/components/common/theme';
 import { DateField, TextField } from '@/components/ui/form/fields';
 import { FormScreen } from '@/components/ui/form/FormScreen';
 import { useForm } from '@/components/ui/form/useForm';
@@ -14,12 +15,16 @@ import { currentRecords } from '@/stores/records';
 import { AmountField } from './AmountField';
 import { CategoryChips } from './CategoryChips';
 
+/** More characters than this would not fit a small phone in large figures. */
+const LONG_AMOUNT = 9;
+
 function suggestionFor(note: string): string {
   return suggestCategory(currentRecords(), note) ?? '';
 }
 
 export function ExpenseForm({ route, navigation }: RouteProps<'ExpenseForm'>): ReactNode {
   const format = useFormat();
+  const { largeText } = useTheme();
   const { id, prefill } = route.params ?? {};
   const [expense] = useState(() => (id ? currentRecords().expenses.get(id) : undefined));
   const form = useForm(expenseDraftSchema(format), () => {
@@ -40,6 +45,7 @@ export function ExpenseForm({ route, navigation }: RouteProps<'ExpenseForm'>): R
         <Button
           label="Categories"
           icon={Tags}
+          iconOnly={largeText}
           small
           onPress={() => navigation.navigate('Categories')}
         />
@@ -49,7 +55,7 @@ export function ExpenseForm({ route, navigation }: RouteProps<'ExpenseForm'>): R
       onDelete={expense && (() => removeExpense(expense.id))}
     >
       <AmountField
-        size="figure"
+        size={form.values.amountMinor.length > LONG_AMOUNT ? 'body' : 'figure'}
         autoFocus={!expense && !prefill?.amountMinor}
         {...form.field('amountMinor')}
       />

@@ -1,13 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import ChartColumn from 'lucide-react-native/icons/chart-column';
-import ListFilter from 'lucide-react-native/icons/list-filter';
-import Receipt from 'lucide-react-native/icons/receipt';
-import Tags from 'lucide-react-native/icons/tags';
 import Wallet from 'lucide-react-native/icons/wallet';
 import { type ReactNode, useMemo } from 'react';
-import { Button } from '@/components/common/Button';
-import { useTheme } from '@/components/common/theme';
-import { Banner } from '@/components/ui/Banner';
 import { AddButton } from '@/components/ui/Dock';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
@@ -16,19 +9,22 @@ import { spendingByCategory } from '@/rules/money/spending';
 import { formatMonth } from '@/rules/time/wording';
 import { countOf } from '@/rules/words';
 import { useRecords } from '@/stores/records';
-import { showCategory, showMonth, useMoneyView, useShownMonth } from '@/stores/viewState/moneyView';
+import { showMonth, useMoneyView, useShownMonth } from '@/stores/viewState/moneyView';
+import { MoneyLinks } from './MoneyLinks';
 import { MonthExpenses } from './MonthExpenses';
 import { MonthSelector } from './MonthSelector';
 
 export function MoneyScreen(): ReactNode {
   const navigation = useNavigation();
-  const { largeText } = useTheme();
   const month = useShownMonth();
   const categoryId = useMoneyView((view) => view.categoryId);
   const expenses = useRecords((records) => records.expenses.part(month));
   const categories = useRecords((records) => records.categories);
   const anyLogged = useRecords((records) => records.expenses.parts.size > 0);
-  const spending = useMemo(() => spendingByCategory(expenses, categories), [expenses, categories]);
+  const spending = useMemo(
+    () => spendingByCategory([expenses], categories),
+    [expenses, categories],
+  );
   const chosen = spending.find(({ category }) => category.id === categoryId)?.category;
   const listed = useMemo(
     () =>
@@ -41,42 +37,9 @@ export function MoneyScreen(): ReactNode {
 
   return (
     <Screen
-      eyebrow={anyLogged ? countOf(listed.length, 'expense') : 'See where it goes'}
+      eyebrow={anyLogged ? countOf(listed.length, 'expense') : 'Spending'}
       title="Money"
-      aside={
-        <>
-          <Button
-            label="Trend"
-            icon={ChartColumn}
-            iconOnly
-            small
-            onPress={() =>
-              navigation.navigate('SpendingTrend', { lastMonth: month, categoryId: chosen?.id })
-            }
-          />
-          <Button
-            label="Categories and limits"
-            icon={Tags}
-            iconOnly
-            small
-            onPress={() => navigation.navigate('Categories')}
-          />
-          <Button
-            label="Bills"
-            icon={Receipt}
-            iconOnly={largeText}
-            small
-            onPress={() => navigation.navigate('Bills')}
-          />
-        </>
-      }
-      footer={
-        chosen && (
-          <Banner icon={ListFilter} tone="muted" text={`Only ${chosen.name}`}>
-            <Button label="Show all" small onPress={() => showCategory(null)} />
-          </Banner>
-        )
-      }
+      aside={<MoneyLinks trend={{ lastMonth: month, categoryId: chosen?.id }} />}
       dock={
         <>
           <MonthSelector month={month} onChange={showMonth} />
@@ -85,12 +48,12 @@ export function MoneyScreen(): ReactNode {
       }
     >
       {spending.length > 0 ? (
-        <MonthExpenses key={month} spending={spending} chosen={chosen} expenses={listed} />
+        <MonthExpenses key={month} spending={spending} chosenId={chosen?.id} expenses={listed} />
       ) : (
         <EmptyState
           icon={Wallet}
           title={anyLogged ? `No expenses in ${formatMonth(month)}` : 'No expenses yet'}
-          text="Log what you spend, and see each month by category."
+          text="Log what you spend, and see where it goes."
           action={{ label: 'Add an expense', onPress: add }}
         />
       )}

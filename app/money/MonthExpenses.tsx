@@ -6,13 +6,13 @@ import { List } from '@/components/ui/List';
 import { Row } from '@/components/ui/Row';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { categoryOf } from '@/rules/money/categories';
-import type { Category, Expense } from '@/rules/money/schema';
+import type { Expense } from '@/rules/money/schema';
 import { type CategorySpending, spendingByDay } from '@/rules/money/spending';
 import { joinDetails } from '@/rules/words';
 import { useRecords } from '@/stores/records';
 import { showCategory } from '@/stores/viewState/moneyView';
 import { CategoryIcon } from './CategoryIcon';
-import { LegendRow } from './LegendRow';
+import { Legend } from './Legend';
 import { SpendingDonut } from './SpendingDonut';
 
 function ExpenseRow({ id, amountMinor, categoryId, note, billId }: Expense): ReactNode {
@@ -33,12 +33,12 @@ function ExpenseRow({ id, amountMinor, categoryId, note, billId }: Expense): Rea
 interface MonthExpensesProps {
   spending: CategorySpending[];
   /** The category that `expenses` has been narrowed to. */
-  chosen?: Category;
+  chosenId?: string;
   expenses: readonly Expense[];
 }
 
 /** The donut and its legend, which scroll away above the days' expenses. */
-export function MonthExpenses({ spending, chosen, expenses }: MonthExpensesProps): ReactNode {
+export function MonthExpenses({ spending, chosenId, expenses }: MonthExpensesProps): ReactNode {
   const format = useFormat();
   const lines = useMemo(
     () => spendingByDay(expenses).flatMap((day) => [day, ...day.expenses]),
@@ -49,15 +49,8 @@ export function MonthExpenses({ spending, chosen, expenses }: MonthExpensesProps
       data={lines}
       ListHeaderComponent={
         <>
-          <SpendingDonut spending={spending} chosenId={chosen?.id} />
-          {spending.map((row) => (
-            <LegendRow
-              key={row.category.id}
-              spending={row}
-              chosen={row.category === chosen}
-              onPress={() => showCategory(row.category === chosen ? null : row.category.id)}
-            />
-          ))}
+          <SpendingDonut spending={spending} chosenId={chosenId} />
+          <Legend spending={spending} withLimits chosenId={chosenId} onChoose={showCategory} />
         </>
       }
       ListEmptyComponent={<Hint>Nothing spent here in this month. Tap + to add an expense.</Hint>}

@@ -39,6 +39,7 @@ export function SpendingDonut({ spending, chosenId }: SpendingDonutProps): React
   const shares = spent.map((row) => `${row.category.name} ${describeShare(row)}`);
   return (
     <View style={styles.chart}>
+      {!sizeInHole && total}
       <Donut
         label={`Spending by category: ${shares.join(', ') || 'none'}`}
         slices={spent.map(({ category, amountMinor }) => ({
@@ -49,7 +50,6 @@ export function SpendingDonut({ spending, chosenId }: SpendingDonutProps): React
       >
         {sizeInHole && total}
       </Donut>
-      {!sizeInHole && total}
     </View>
   );
 }

@@ -1,5 +1,4 @@
 import ChartColumn from 'lucide-react-native/icons/chart-column';
-import ListFilter from 'lucide-react-native/icons/list-filter';
 import { type ReactNode, useState } from 'react';
 import type { RouteProps } from '@/app/navigation/routes';
 import { Button } from '@/components/common/Button';
@@ -10,73 +9,87 @@ import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollArea } from '@/components/ui/ScrollArea';
 import { SectionTitle } from '@/components/ui/SectionTitle';
-import { chooseOption } from '@/components/ui/sheets/chooseOption';
 import { StatTile, StatTiles } from '@/components/ui/StatTile';
-import { categoryOf } from '@/rules/money/categories';
-import { monthlyAverage, spendingTrend, totalOf } from '@/rules/money/spending';
-import { type Month, monthOf } from '@/rules/time/days';
-import { formatMonth } from '@/rules/time/wording';
-import { joinDetails } from '@/rules/words';
+import {
+  monthlyAverage,
+  spendingByCategory,
+  spendingTrend,
+  totalOf,
+  TREND_MONTHS,
+  trendMonths,
+} from '@/rules/money/spending';
+import { addMonths, dayInMonth, earlier, type Month, monthOf } from '@/rules/time/days';
+import { formatDayAs, formatMonth } from '@/rules/time/wording';
 import { useAllRecords } from '@/stores/records';
 import { showCategory, showMonth } from '@/stores/viewState/moneyView';
-import { categoryOptions } from './categoryOptions';
+import { Legend } from './Legend';
 import { TrendBars } from './TrendBars';
-
-const ALL = { value: null, label: 'All categories' };
 
 export function TrendScreen({ route, navigation }: RouteProps<'SpendingTrend'>): ReactNode {
   const { money, today } = useFormat();
   const records = useAllRecords();
+  const [lastMonth, setLastMonth] = useState(route.params.lastMonth);
   const [categoryId, setCategoryId] = useState(route.params.categoryId ?? null);
-  const trend = spendingTrend(records, route.params.lastMonth, categoryId);
+  const thisMonth = monthOf(today);
+  const months = trendMonths(lastMonth);
+  const spending = spendingByCategory(
+    months.map((month) => records.expenses.part(month)),
+    records.categories,
+  );
+  const chosenId = spending.find(({ category }) => category.id === categoryId)?.category.id;
+  const trend = spendingTrend(records, months, chosenId);
   const total = totalOf(trend);
-  const average = monthlyAverage(trend, monthOf(today));
-
-  async function chooseCategory(): Promise<void> {
-    const options = [ALL, ...categoryOptions(records.categories)];
-    const chosen = await chooseOption<string | null>('Category', options, categoryId);
-    if (chosen !== undefined) setCategoryId(chosen);
-  }
+  const average = monthlyAverage(trend, thisMonth);
 
   function open(month: Month): void {
     showMonth(month);
-    showCategory(categoryId);
+    showCategory(chosenId ?? null);
     navigation.goBack();
   }
 
   return (
     <Screen
-      eyebrow={joinDetails(
-        '12 months',
-        categoryId ? categoryOf(records.categories, categoryId).name : ALL.label,
-      )}
+      eyebrow={[months[0]!, lastMonth]
+        .map((month) => formatDayAs(dayInMonth(month, 1), 'MMM yyyy'))
+        .join(' – ')}
       title="Trend"
       dock={
         <>
           <BackButton />
-          <Button label="Category" icon={ListFilter} grow onPress={chooseCategory} />
+          <Button
+            label="Earlier"
+            grow
+            onPress={() => setLastMonth(addMonths(lastMonth, -TREND_MONTHS))}
+          />
+          <Button
+            label="Later"
+            grow
+            disabled={lastMonth >= thisMonth}
+            onPress={() => setLastMonth(earlier(addMonths(lastMonth, TREND_MONTHS), thisMonth))}
+          />
         </>
       }
     >
-      {total === 0 ? (
+      {totalOf(spending) === 0 ? (
         <EmptyState
           icon={ChartColumn}
-          title="Nothing to compare yet"
+          title="Nothing spent in these months"
           text="Log expenses, and their months line up here."
         />
       ) : (
         <ScrollArea>
-          <TrendBars trend={trend} />
+          {total > 0 && <TrendBars trend={trend} />}
           <StatTiles>
-            <StatTile label="In 12 months" value={money(total)} />
+            <StatTile label={`In ${TREND_MONTHS} months`} value={money(total)} />
             {average !== null && <StatTile label="Average month" value={money(average)} />}
           </StatTiles>
+          <Legend spending={spending} chosenId={chosenId} onChoose={setCategoryId} />
           <SectionTitle title="By month" />
           {[...trend].reverse().map(({ month, amountMinor }) => (
             <Row
               key={month}
               title={formatMonth(month)}
-              detail={month === monthOf(today) ? 'So far' : undefined}
+              detail={month === thisMonth ? 'So far' : undefined}
               figure={money(amountMinor)}
               onPress={() => open(month)}
             />

@@ -33,9 +33,19 @@ function typedCount(min: number, max: number): v.GenericSchema<string, number> {
 
 const typedInterval = typedCount(1, MAX_BILL_INTERVAL);
 
-export function billDraftSchema(style: MoneyStyle): v.GenericSchema<unknown, BillDetails> {
+export function billDraftSchema(
+  style: MoneyStyle,
+  isPaid: (due: Day) => boolean,
+): v.GenericSchema<unknown, BillDetails> {
   return v.object({
     ...v.pick(billSchema, CHOSEN).entries,
+    nextDue: v.pipe(
+      dayField,
+      v.check(
+        (due) => !isPaid(due),
+        'This date is already paid. Undo that payment, or choose another.',
+      ),
+    ),
     amountMinor: typedAmount(style),
     interval: typedInterval,
     remindDaysBefore: typedCount(0, MAX_NOTICE_DAYS),

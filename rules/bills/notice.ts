@@ -1,5 +1,5 @@
 import { MORNING_ALERT } from '@/rules/agenda/entry';
-import { addDays, type Day, earlier } from '@/rules/time/days';
+import { addDays, type Day, earlier, FIRST_DAY } from '@/rules/time/days';
 import { clockOf } from '@/rules/time/localTime';
 import type { Moment } from '@/rules/time/moment';
 import type { Bill } from './schema';
@@ -16,10 +16,11 @@ export function alertDayOf({ remindDaysBefore, lateAlert }: Bill, due: Day): Day
 /** When it is too late for a bill's notice, it alerts on the next morning, unless it already has. */
 export function withLateAlert(bill: Bill, old: Bill | undefined, now: Moment): Bill {
   const { nextDue: due, remindDaysBefore } = bill;
-  const sameDue = old?.active === true && old.nextDue === due;
-  if (sameDue && old.remindDaysBefore === remindDaysBefore) return bill;
+  const sameDue = old?.nextDue === due;
+  if (sameDue && old.active && old.remindDaysBefore === remindDaysBefore) return bill;
   const nextMorning = addDays(now.today, clockOf(now.local) < MORNING_ALERT ? 0 : 1);
   if (addDays(due, -remindDaysBefore) >= nextMorning) return { ...bill, lateAlert: undefined };
-  const rangBefore = sameDue && alertDayOf(old, due) < nextMorning;
+  const rangBefore =
+    sameDue && alertDayOf(old, due) < (old.active ? nextMorning : (old.pausedOn ?? FIRST_DAY));
   return { ...bill, lateAlert: { due, on: nextMorning, rangBefore } };
 }

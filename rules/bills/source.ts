@@ -31,7 +31,7 @@ export function unpaidEntry({ id, name, amountMinor }: Bill, due: Day): AgendaEn
   };
 }
 
-/** A due date has one entry, even when the user has set the bill back to a date already paid. */
+/** A due date has one entry, whatever payments restored records hold for it. */
 export function paidEntries(records: Records, payments: readonly BillPayment[]): AgendaEntry[] {
   return payments.flatMap((payment) => {
     const { billId, due, amountMinor } = payment;
@@ -74,9 +74,7 @@ export const billSource: AgendaSource = {
 
   setState(records, { id, slot }, state, context) {
     if (state === 'done') return payBill(records, id, slot, context);
-    const alreadyOpen = records.bills.get(id)?.nextDue === slot;
-    if (state === 'skipped' || alreadyOpen) return records;
-    return unpayBill(records, id, slot, context.now.today);
+    return state === 'open' ? unpayBill(records, id, slot, context.now.today) : records;
   },
 
   alertTimes(records, now, limit) {

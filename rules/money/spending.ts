@@ -5,7 +5,7 @@ import { addMonths, compareText, type Day, type Month } from '@/rules/time/days'
 import { categoryOf, orderedCategories } from './categories';
 import type { Category, Expense } from './schema';
 
-const TREND_MONTHS = 12;
+export const TREND_MONTHS = 12;
 
 export interface CategorySpending {
   category: Category;
@@ -52,22 +52,25 @@ const totalsByCategoryId = memoize((expenses: readonly Expense[]) =>
 
 /** Every category, in the user's order. */
 function categoryTotals(
-  expenses: readonly Expense[],
+  months: (readonly Expense[])[],
   categories: Records['categories'],
 ): MonthSpending['byCategory'] {
-  const totals = groupBy(totalsByCategoryId(expenses), ({ id }) => categoryOf(categories, id).id);
+  const totals = groupBy(
+    months.flatMap(totalsByCategoryId),
+    ({ id }) => categoryOf(categories, id).id,
+  );
   return orderedCategories(categories).map((category) => ({
     category,
     amountMinor: totalOf(totals.get(category.id) ?? []),
   }));
 }
 
-/** The categories that have expenses or a limit, largest first. */
+/** The categories that have a limit or expenses in these months, largest first. */
 export function spendingByCategory(
-  expenses: readonly Expense[],
+  months: (readonly Expense[])[],
   categories: Records['categories'],
 ): CategorySpending[] {
-  const rows = categoryTotals(expenses, categories)
+  const rows = categoryTotals(months, categories)
     .filter(({ category, amountMinor }) => amountMinor > 0 || category.monthlyLimitMinor)
     .sort((a, b) => b.amountMinor - a.amountMinor);
   const shares = sharesOf(rows.map(({ amountMinor }) => amountMinor));
@@ -81,15 +84,18 @@ export function spendingByDay(expenses: readonly Expense[]): DaySpending[] {
     .sort((a, b) => compareText(b.day, a.day));
 }
 
-/** The twelve months that end with `last`, for one category or for all. */
+export function trendMonths(last: Month): Month[] {
+  return Array.from({ length: TREND_MONTHS }, (_, i) => addMonths(last, i + 1 - TREND_MONTHS));
+}
+
+/** For one category, or for all. */
 export function spendingTrend(
   records: Records,
-  last: Month,
-  categoryId: string | null,
+  months: Month[],
+  categoryId?: string,
 ): MonthSpending[] {
-  return Array.from({ length: TREND_MONTHS }, (_, i) => {
-    const month = addMonths(last, i + 1 - TREND_MONTHS);
-    const byCategory = categoryTotals(records.expenses.part(month), records.categories).filter(
+  return months.map((month) => {
+    const byCategory = categoryTotals([records.expenses.part(month)], records.categories).filter(
       ({ category, amountMinor }) => amountMinor > 0 && (!categoryId || category.id === categoryId),
     );
     return { month, amountMinor: totalOf(byCategory), byCategory };

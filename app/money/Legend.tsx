@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { Button } from '@/components/common/Button';
 import { type Format, useFormat } from '@/components/common/format';
 import { ProgressBar } from '@/components/common/ProgressBar';
 import { Tappable } from '@/components/common/Tappable';
@@ -14,6 +15,7 @@ const AMOUNT_WIDTH = 84;
 
 interface LegendRowProps {
   spending: CategorySpending;
+  limit?: number;
   chosen: boolean;
   onPress(): void;
 }
@@ -24,12 +26,12 @@ function describeLimit(spent: number, limit: number, { money }: Format): string 
     : `${money(limit - spent)} left of ${money(limit)}`;
 }
 
-export function LegendRow({ spending, chosen, onPress }: LegendRowProps): ReactNode {
+function LegendRow({ spending, limit, chosen, onPress }: LegendRowProps): ReactNode {
   const theme = useTheme();
   const styles = useStyles();
   const format = useFormat();
   const { category, amountMinor } = spending;
-  const { name, monthlyLimitMinor: limit } = category;
+  const { name } = category;
   const color = swatchColor(theme, category.color);
   const [share, amount] = [describeShare(spending), format.money(amountMinor)];
   const standing = limit !== undefined && describeLimit(amountMinor, limit, format);
@@ -37,7 +39,7 @@ export function LegendRow({ spending, chosen, onPress }: LegendRowProps): ReactN
     <Tappable
       role="checkbox"
       label={[name, share, amount, standing].filter(Boolean).join(', ')}
-      accessibilityHint="Lists only this category"
+      accessibilityHint="Shows only this category"
       aria-checked={chosen}
       onPress={onPress}
       style={[styles.row, chosen && styles.chosen]}
@@ -74,7 +76,37 @@ export function LegendRow({ spending, chosen, onPress }: LegendRowProps): ReactN
   );
 }
 
+interface LegendProps {
+  spending: CategorySpending[];
+  withLimits?: boolean;
+  chosenId?: string;
+  onChoose(categoryId: string | null): void;
+}
+
+/** Choosing a category folds the others away, which brings what it filters into view. */
+export function Legend({ spending, withLimits, chosenId, onChoose }: LegendProps): ReactNode {
+  const styles = useStyles();
+  const narrowed = chosenId !== undefined;
+  return (
+    <View style={narrowed && styles.narrowed}>
+      {spending
+        .filter(({ category }) => !narrowed || category.id === chosenId)
+        .map((row) => (
+          <LegendRow
+            key={row.category.id}
+            spending={row}
+            limit={withLimits ? row.category.monthlyLimitMinor : undefined}
+            chosen={narrowed}
+            onPress={() => onChoose(narrowed ? null : row.category.id)}
+          />
+        ))}
+      {narrowed && <Button label="Show all categories" small onPress={() => onChoose(null)} />}
+    </View>
+  );
+}
+
 const useStyles = themedStyles((theme) => ({
+  narrowed: { gap: SPACE.tight, paddingBottom: SPACE.tight },
   row: {
     minHeight: TOUCH_TARGET,
     justifyContent: 'center',

@@ -1,0 +1,97 @@
+import { aBill, recordsWith } from '../support/builders';
+import { expect, test } from './fixtures';
+
+const withBills = (...bills) => ({
+  records: recordsWith({ bills: bills.map((bill) => aBill(bill)) }),
+});
+
+test('acceptance check 8: bill cycle', async ({ app }) => {
+  await app.open();
+  await app.more('Bills');
+  await app.tap('Add a bill');
+  await app.fill('Name', 'Rent');
+  await app.fill('Amount', '900');
+  await app.pick('Next due', '2027-01-31');
+  await app.choose('Category', 'Housing');
+  await app.tap('Save');
+  await expect(app.text('$900.00 monthly · 31 Jan')).toBeVisible();
+  await app.tap('Mark paid: Rent');
+  await app.tap('Mark paid');
+  await expect(app.text('$900.00 monthly · 28 Feb')).toBeVisible();
+
+  await app.reload();
+  await app.tab('Money');
+  await expect(app.button('Rent, Housing · bill payment, $900.00')).toBeVisible();
+});
+
+test('bills due within 7 days tick and untick on Today', async ({ app }) => {
+  await app.open(
+    withBills({}, { name: 'Gym', nextDue: '2027-01-05' }, { name: 'Rent', nextDue: '2027-01-16' }),
+  );
+  await expect(app.button(/^Gym, Overdue/)).toBeVisible();
+  await expect(app.check('Rent')).toBeHidden();
+  await app.check('Internet').click();
+  await expect(app.check('Internet')).toBeChecked();
+  await app.tab('Money');
+  await expect(app.control('group', 'Total spent: $39.99')).toBeVisible();
+  await app.tab('Today');
+  await app.check('Internet').click();
+  await app.tab('Money');
+  await expect(app.text('No expenses yet')).toBeVisible();
+  await app.tab('More');
+  await expect(app.button('Bills & Memberships, 1 overdue')).toBeVisible();
+});
+
+test('a bill keeps its payments, takes the last back, pauses and is deleted', async ({ app }) => {
+  await app.open(withBills({}));
+  await app.more('Bills');
+  await app.tap(/^Internet/);
+  await app.tap('Mark paid');
+  await app.fill('Amount', '42,10');
+  await app.tap('Mark paid');
+  await expect(app.control('group', 'Paid so far: $42.10')).toBeVisible();
+  await expect(app.text('Paid 8 Jan · due 11 Jan')).toBeVisible();
+
+  await app.tap('Edit');
+  await app.pick('Next due', '2027-01-11');
+  await app.tap('Save');
+  await expect(app.text(/^This date is already paid/)).toBeVisible();
+  await app.tap('Cancel');
+  await app.tap('Discard');
+  await app.tap('Undo the last payment');
+  await expect(app.control('group', 'Due in 3 days: 11 Jan')).toBeVisible();
+
+  await app.tap('Pause');
+  await expect(app.button('Resume')).toBeVisible();
+  await app.tap('Edit');
+  await app.tap('Delete');
+  await expect(app.text('No bills yet')).toBeVisible();
+  await app.tap('Undo');
+  await expect(app.button(/^Internet, Paused/)).toBeVisible();
+});
+
+test('a quarterly membership pays by itself while the app is closed', async ({ app, page }) => {
+  await app.open();
+  await app.more('Bills');
+  await app.tap('New bill');
+  await app.segment('Membership');
+  await app.fill('Name', 'Gym');
+  await app.fill('Amount', '90');
+  await app.fill('Every', '3');
+  await app.fill('Remind before', '31');
+  await app.control('switch', 'Pays automatically').click();
+  await expect(
+    app.text('Due 8 Jan, 8 Apr, 8 Jul and so on. Saving logs 1 payment at once.'),
+  ).toBeVisible();
+  await app.tap('Save');
+  await expect(app.text('Enter a whole number from 0 to 30.')).toBeVisible();
+  await app.fill('Remind before', '0');
+  await app.tap('Save');
+  await expect(app.text('$30.00 a month')).toBeVisible();
+
+  await page.clock.setSystemTime('2027-08-01T12:00Z');
+  await app.reload();
+  await app.more('Bills');
+  await app.tap('Gym, Automatic, $90.00 quarterly · 8 Oct');
+  await expect(app.control('group', 'Paid so far: $270.00')).toBeVisible();
+});
