@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useCallback, useRef, useState } from 'react';
 import { type ScrollView, StyleSheet, View } from 'react-native';
 import { Button } from '@/components/common/Button';
+import { useTheme } from '@/components/common/theme';
 import { DeleteButton } from '@/components/ui/Dock';
 import { Screen, type ScreenProps } from '@/components/ui/Screen';
 import { ScrollArea } from '@/components/ui/ScrollArea';
@@ -9,6 +10,9 @@ import { SPACE } from '@/constants/sizes';
 import { RevealContext } from './FieldError';
 import type { Form } from './useForm';
 import { useLeaveGuard } from './useLeaveGuard';
+
+/** Kept in view above an error, so that its field shows too. */
+const ROOM_FOR_FIELD = 120;
 
 interface FormScreenProps<Output> extends Omit<ScreenProps, 'dock'> {
   form: Pick<Form<object, Output>, 'changed' | 'submit'>;
@@ -34,6 +38,7 @@ export function FormScreen<Output>({
   ...screen
 }: FormScreenProps<Output>): ReactNode {
   const navigation = useNavigation();
+  const { largeText } = useTheme();
   const leave = useLeaveGuard(form.changed);
   const busy = useRef(false);
   const scroller = useRef<ScrollView>(null);
@@ -73,16 +78,22 @@ export function FormScreen<Output>({
     return output !== undefined && onSave(output);
   }
 
+  // With large text it takes a line of its own above the others.
+  const saveAndAdd = onSavedForMore && (
+    <View style={largeText && styles.ownLine}>
+      <Button label="Save and add" onPress={() => runOnce(save, onSavedForMore)} />
+    </View>
+  );
+
   return (
     <Screen
       {...screen}
       dock={
         <>
+          {largeText && saveAndAdd}
           <Button label="Cancel" onPress={() => navigation.goBack()} />
           {onDelete && <DeleteButton onPress={() => runOnce(onDelete)} />}
-          {onSavedForMore && (
-            <Button label="Save and add" onPress={() => runOnce(save, onSavedForMore)} />
-          )}
+          {!largeText && saveAndAdd}
           <Button label={saveLabel} variant="solid" grow onPress={() => runOnce(save)} />
         </>
       }
@@ -96,6 +107,4 @@ export function FormScreen<Output>({
   );
 }
 
-const ROOM_FOR_FIELD = 120;
-
-const styles = StyleSheet.create({ fields: { gap: SPACE.tight } });
+const styles = StyleSheet.create({ fields: { gap: SPACE.tight }, ownLine: { width: '100%' } });
