@@ -1,5 +1,5 @@
 import Share from 'lucide-react-native/icons/share';
-import { type ReactNode, useMemo, useState } from 'react';
+import { type ReactNode, useEffect, useMemo, useState } from 'react';
 import type { RouteProps } from '@/app/navigation/routes';
 import { Button } from '@/components/common/Button';
 import { useTheme } from '@/components/common/theme';
@@ -12,7 +12,7 @@ import { settleView } from '@/rules/health/view';
 import { unitName } from '@/rules/health/wording';
 import { countOf, joinDetails } from '@/rules/words';
 import { useToday } from '@/stores/clock';
-import { useChosenVitals } from '@/stores/health';
+import { showVitals, useChosenVitals } from '@/stores/health';
 import { useAllRecords } from '@/stores/records';
 import { Disclaimer } from './Disclaimer';
 import { LabsTab } from './LabsTab';
@@ -33,6 +33,9 @@ export function HealthScreen({ navigation }: RouteProps<'Health'>): ReactNode {
     !largeText && VITAL_NAMES[type],
     unitName(lastUnit(records, type)),
   );
+
+  // The next visit opens on the present again.
+  useEffect(() => () => showVitals({ back: 0 }), []);
 
   function add(): void {
     if (showsLabs) navigation.navigate('LabForm');

@@ -1,9 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import FlaskConical from 'lucide-react-native/icons/flask-conical';
 import Paperclip from 'lucide-react-native/icons/paperclip';
 import type { ReactNode } from 'react';
 import { Button } from '@/components/common/Button';
 import { useFormat } from '@/components/common/format';
+import { Icon } from '@/components/icons/Icon';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { List } from '@/components/ui/List';
 import { Row } from '@/components/ui/Row';
@@ -25,6 +27,7 @@ function LabRow({ lab }: { lab: LabSummary }): ReactNode {
       title={lab.title}
       detail={joinDetails(format.nearDay(lab.date, 'short'), ...excerpt)}
       onPress={() => navigation.navigate('LabForm', { id: lab.id })}
+      endIcon={!attached && <Icon glyph={ChevronRight} size={18} tone="muted" />}
       actions={
         attached && (
           <Button

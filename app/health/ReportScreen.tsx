@@ -41,7 +41,7 @@ const TABLE_OPTIONS = [
   {
     value: 'entries',
     label: 'Every entry',
-    detail: 'A year of daily readings takes about 9 pages',
+    detail: 'A year of daily readings takes about 8 pages',
   },
   { value: 'months', label: 'One line a month', detail: 'Averages, ranges and totals' },
 ] as const;
@@ -98,12 +98,12 @@ export function ReportScreen(): ReactNode {
             label="Print"
             icon={Printer}
             iconOnly={largeText}
-            grow
+            grow={!largeText}
             disabled={busy || !ready}
             onPress={() => send(printReport)}
           />
           <Button
-            label={busy ? 'Preparing…' : 'Share PDF'}
+            label={largeText ? 'Share' : busy ? 'Preparing…' : 'Share PDF'}
             icon={largeText ? undefined : Share}
             variant="solid"
             grow

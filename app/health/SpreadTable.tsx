@@ -5,8 +5,21 @@ import { useFormat } from '@/components/common/format';
 import { Text } from '@/components/common/Text';
 import { themedStyles, useTheme } from '@/components/common/theme';
 import { RADIUS, SPACE } from '@/constants/sizes';
-import type { Trend } from '@/rules/health/trend';
+import type { Measure, Trend } from '@/rules/health/trend';
 import { describeGrain, formatSpread, SPREAD_NAMES, unitName } from '@/rules/health/wording';
+
+function Legend({ line, alone }: { line: Measure; alone: boolean }): ReactNode {
+  const styles = useStyles();
+  const { name, unit, marker, color } = line;
+  return (
+    <View style={[styles.legend, !alone && styles.nameColumn]}>
+      <LineKey marker={marker} color={color} />
+      <Text size="label" style={styles.name}>
+        {alone || unit === 'bpm' ? `${name}, ${unitName(unit)}` : name}
+      </Text>
+    </View>
+  );
+}
 
 /** The chart's legend, with each line's lowest, average and highest. */
 export function SpreadTable({ trend: { series, grain } }: { trend: Trend }): ReactNode {
@@ -14,13 +27,17 @@ export function SpreadTable({ trend: { series, grain } }: { trend: Trend }): Rea
   const { largeText } = useTheme();
   const { decimalMark } = useFormat();
   const note = describeGrain(grain);
+  // A lone line is named above its figures, which leaves room for long ones such as "10 h 15 min".
+  const lone = series.length === 1 && !largeText ? series[0] : undefined;
+  const cell = [styles.cell, lone && styles.fromStart];
   return (
     <View style={styles.table}>
+      {lone && <Legend line={lone} alone />}
       {!largeText && (
         <View aria-hidden style={styles.row}>
-          <View style={styles.name} />
+          {!lone && <View style={styles.nameColumn} />}
           {SPREAD_NAMES.map((name) => (
-            <Text key={name} size="small" tone="muted" style={styles.cell}>
+            <Text key={name} size="small" tone="muted" style={cell}>
               {name}
             </Text>
           ))}
@@ -37,14 +54,9 @@ export function SpreadTable({ trend: { series, grain } }: { trend: Trend }): Rea
             aria-label={`${line.name} in ${unitName(line.unit)}: ${named.join(', ').toLowerCase()}`}
             style={styles.row}
           >
-            <View style={styles.name}>
-              <LineKey marker={line.marker} color={line.color} />
-              <Text size="label" strong={largeText}>
-                {line.unit === 'bpm' ? 'Pulse, bpm' : line.name}
-              </Text>
-            </View>
+            {!lone && <Legend line={line} alone={largeText} />}
             {(largeText ? named : figures).map((text, i) => (
-              <Text key={i} size="label" style={styles.cell}>
+              <Text key={i} size="label" style={cell}>
                 {text}
               </Text>
             ))}
@@ -69,11 +81,9 @@ const useStyles = themedStyles(({ surface, largeText }) => ({
     backgroundColor: surface,
   },
   row: { flexDirection: largeText ? 'column' : 'row' },
-  name: {
-    width: largeText ? undefined : '34%',
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACE.small,
-  },
+  legend: { flexDirection: 'row', alignItems: 'center', gap: SPACE.small },
+  name: { flexShrink: 1 },
+  nameColumn: { width: '36%' },
   cell: largeText ? {} : { flex: 1, textAlign: 'right' },
+  fromStart: { textAlign: 'left' },
 }));

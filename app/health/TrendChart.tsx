@@ -34,18 +34,6 @@ export function TrendChart({ trend, view: { span, back } }: TrendChartProps): Re
   const dates = describePeriod(period, format.today);
   const count = countOf(readings.length, 'reading');
   const readout = picked.length > 0 ? describeReadout(trend, picked, format) : undefined;
-  const caption = (
-    <View style={styles.caption}>
-      <Text size={readout ? 'body' : 'label'} strong={!!readout} centered>
-        {readout?.headline ?? dates}
-      </Text>
-      {readout && (
-        <Text size="small" tone="muted" centered numberOfLines={largeText ? 3 : 1}>
-          {readout.detail}
-        </Text>
-      )}
-    </View>
-  );
 
   return (
     <>
@@ -60,7 +48,16 @@ export function TrendChart({ trend, view: { span, back } }: TrendChartProps): Re
             onPress={() => showVitals({ span, back: back + 1 })}
           />
         )}
-        {caption}
+        <View style={styles.caption}>
+          <Text size={readout ? 'body' : 'label'} strong={!!readout} centered>
+            {readout?.headline ?? dates}
+          </Text>
+          {readout && (
+            <Text size="small" tone="muted" centered numberOfLines={largeText ? 3 : 1}>
+              {readout.detail}
+            </Text>
+          )}
+        </View>
         {span !== 'all' && (
           <Button
             label="Later period"

@@ -93,7 +93,7 @@ export function VitalsTab({ view, onAdd }: { view: VitalsView; onAdd(): void }):
         <EmptyState
           icon={ICONS[view.type]}
           title="No readings yet"
-          text={`Record your ${VITAL_NAMES[view.type].toLowerCase()} to see it on a chart over time.`}
+          text={`Record your ${VITAL_NAMES[view.type].toLowerCase()} to see it on a chart.`}
           action={{ label: 'Add a reading', onPress: onAdd }}
         />
       )}

@@ -93,7 +93,7 @@ export function LineChart({
                   />
                 )}
                 {plot.lines.map(({ marker, color, points, band, stroke, markers }) => {
-                  const picked = points.find(({ x }) => x === touched);
+                  const picked = points.find(({ x }) => x === touched || points.length === 1);
                   return (
                     <Group key={marker} color={swatchColor(theme, color)}>
                       <Path path={band} opacity={0.18} />

@@ -4,7 +4,7 @@ import type { LabSummary, Vital } from '@/rules/health/schema';
 import { VITAL_TYPES, type VitalType } from '@/rules/health/units';
 import type { Records } from '@/rules/records/records';
 import type { Reminder } from '@/rules/reminders/schema';
-import { slotsBetween } from '@/rules/reminders/slots';
+import { LAST_TIME, slotsBetween, slotsUpTo } from '@/rules/reminders/slots';
 import { compareText, type Day, daysBetween, earlier } from '@/rules/time/days';
 import { atClock, END_OF_DAY, type LocalTime, START_OF_DAY } from '@/rules/time/localTime';
 
@@ -90,8 +90,11 @@ export function tablesOf(entries: Entries, choice: ReportChoice): Tables {
   if (choice.tables) return choice.tables;
   const chosen = chosenEntries(entries, choice);
   const readings = VITAL_TYPES.reduce((sum, type) => sum + chosen[type].length, 0);
-  const longHistory =
-    chosen.reminders.length > 0 &&
-    daysBetween(choice.period.from, choice.period.to) > SPAN_DAYS.quarter;
+  const { from, to } = choice.period;
+  const longHistory = chosen.reminders.some((reminder) => {
+    const [first = to] = slotsBetween(reminder, atClock(from, START_OF_DAY), LAST_TIME, 1);
+    const [last = first] = slotsUpTo(reminder, atClock(to, END_OF_DAY), 1);
+    return daysBetween(first, last) > SPAN_DAYS.quarter;
+  });
   return readings > MOST_ROWS_BY_DEFAULT || longHistory ? 'months' : 'entries';
 }

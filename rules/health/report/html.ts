@@ -17,7 +17,7 @@ export function markup(parts: TemplateStringsArray, ...values: Content[]): Html 
   return { markup: parts.reduce((page, part, i) => page + markupOf(values[i - 1]) + part) };
 }
 
-/** `kind` is the class that sets the columns' widths. */
+/** `kind` is a class, for the columns' widths. Headings repeat on each page, so they name their subject. */
 export function table(kind: string, headings: Content[], rows: Content[][]): Html {
   const head = headings.map((heading) => markup`<th>${heading}</th>`);
   const body = rows.map(

@@ -21,7 +21,7 @@ function tally(history: HistoryRow[]): [done: number, skipped: number, unrecorde
   return [count('done'), count('skipped'), count()];
 }
 
-function daysTable(history: HistoryRow[], clock24: boolean): Html {
+function daysTable(title: string, history: HistoryRow[], clock24: boolean): Html {
   const rows = [...groupBy(history, ({ slot }) => dayOf(slot))].map(([day, due]) => [
     formatDay(day, 'medium'),
     due.map(
@@ -29,16 +29,20 @@ function daysTable(history: HistoryRow[], clock24: boolean): Html {
         markup`<span class="answer"><b>${formatClock(clockOf(row.slot), clock24)}</b> ${answerOf(row, clock24)}</span> `,
     ),
   ]);
-  return table('days', ['Date', 'Time due and answer'], rows);
+  return table('days', ['Date', markup`${title}<br><small>time due and answer</small>`], rows);
 }
 
-function monthsTable(history: HistoryRow[]): Html {
+function monthsTable(title: string, history: HistoryRow[]): Html {
   const rows = [...groupBy(history, ({ slot }) => monthOf(slot))].map(([month, due]) => [
     formatMonth(month),
     due.length,
     ...tally(due),
   ]);
-  return table('months', ['Month', 'Due', 'Done', 'Skipped', 'Not recorded'], rows);
+  return table(
+    'months',
+    ['Month', markup`${title}<br><small>times due</small>`, 'Done', 'Skipped', 'Not recorded'],
+    rows,
+  );
 }
 
 /** `history` runs from the earliest. */
@@ -52,6 +56,6 @@ export function reminderSection(
   return markup`
     <section>
       <h2>${title} <small>Reminder, due ${countOf(history.length, 'time')}: ${done} done, ${skipped} skipped, ${unrecorded} not recorded</small></h2>
-      ${tables === 'months' ? monthsTable(history) : daysTable(history, clock24)}
+      ${tables === 'months' ? monthsTable(title, history) : daysTable(title, history, clock24)}
     </section>`;
 }

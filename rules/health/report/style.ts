@@ -17,7 +17,7 @@ export const STYLE = markup`<style>
 body { max-width: 190mm; margin: 0 auto; color: #111; overflow-wrap: anywhere;
   font: 9.5pt/1.35 -apple-system, Roboto, "Helvetica Neue", Arial, sans-serif;
   -webkit-text-size-adjust: 100%; }
-h1, h2, h3, p, figure { margin: 0; }
+h1, h2, h3, p { margin: 0; }
 h1, h2 { color: #1a0f63; }
 h1 { font-size: 21pt; }
 h2 { margin: 20pt 0 6pt; padding-bottom: 3pt; border-bottom: 1pt solid; font-size: 13pt; }

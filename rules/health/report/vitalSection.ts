@@ -38,7 +38,7 @@ function readingsTable(
     [
       'Date',
       'Time',
-      type === 'bp' ? 'Reading, mmHg' : 'Reading',
+      type === 'bp' ? 'Pressure, mmHg' : VITAL_NAMES[type],
       ...(withPulse ? ['Pulse, bpm'] : []),
       'Context',
     ],
@@ -65,7 +65,9 @@ function monthsTable({ readings, series }: Trend, mark: DecimalMark): Html {
     group.length,
     ...series.map((measure) => spreadCell(group, measure, mark)),
   ]);
-  const headings = series.map(({ name }) => markup`${name}<br><small>average (range)</small>`);
+  const headings = series.map(
+    ({ name, unit }) => markup`${name}, ${unitName(unit)}<br><small>average (range)</small>`,
+  );
   return table('months', ['Month', 'Readings', ...headings], rows);
 }
 
