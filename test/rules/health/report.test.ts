@@ -1,0 +1,114 @@
+import fc from 'fast-check';
+import { usualYears } from '@/dev/sample/records';
+import { entriesIn, firstChoice, hasContent, reportPeriod } from '@/rules/health/report/contents';
+import { writeReport } from '@/rules/health/report/report';
+import { aReminder, at, NOW, recordsWith } from '../../support/builders';
+import { aLabSummary, aPressure, aReading } from '../../support/healthBuilders';
+
+const CHOICE = firstChoice('2027-01-08');
+const EVERYTHING = reportPeriod('all', '2027-01-08');
+
+const write = (records, choice = {}, conventions = {}) =>
+  writeReport(
+    records,
+    { ...CHOICE, ...choice },
+    { decimalMark: '.', clock24: true, weekStart: 1, ...conventions },
+    at(),
+  );
+
+const read = (...asked) =>
+  write(...asked)
+    .html.replace(/<[^>]*>/g, ' ')
+    .replace(/\s+/g, ' ');
+
+test('only the chosen parts of the chosen period are included', () => {
+  const records = recordsWith({
+    vitals: [
+      aPressure(124, 79),
+      aPressure(141, 91, { at: '2026-12-09T23:59' }),
+      aReading('weight', 72.5, 'kg'),
+    ],
+    labSummaries: [aLabSummary(), aLabSummary({ title: 'Old scan', date: '2026-01-01' })],
+    reminders: [aReminder({ title: 'Private matter', at: '2027-01-01T08:00' })],
+  });
+  const text = read(records, { parts: { ...CHOICE.parts, weight: false } });
+  expect(text).toMatch(/10 Dec 2026 – 8 Jan 2027.*Not medical advice.*124 \/ 79.*HbA1c 5.4%/);
+  expect(text).not.toMatch(/141|Weight|Old scan|Private matter/);
+});
+
+test('an unanswered time reads "not recorded", and one still to come is left out', () => {
+  const reminder = aReminder({ at: '2027-01-05T20:00' });
+  const occurrenceMarks = [
+    { ownerId: reminder.id, slot: '2027-01-05T20:00', state: 'done', at: '2027-01-06T00:06' },
+    { ownerId: reminder.id, slot: '2027-01-06T20:00', state: 'skipped', at: '2027-01-06T20:01' },
+  ];
+  const text = read(recordsWith({ reminders: [reminder], occurrenceMarks }), {
+    reminderIds: [reminder.id],
+    period: EVERYTHING,
+  });
+  expect(text).toContain('due 3 times: 1 done, 1 skipped, 1 not recorded');
+  expect(text).toMatch(
+    /5 Jan 2027 20:00 done, ticked 6 Jan 00:06 .* 20:00 skipped Thu 7 Jan 2027 20:00 not recorded $/,
+  );
+});
+
+test('a reading is listed as it was entered, and as it is charted', () => {
+  const records = recordsWith({
+    vitals: [aReading('sugar', 5.5, 'mmol/L', { context: 'fasting' })],
+    settings: { lastUnits: { sugar: 'mg/dL' } },
+  });
+  expect(read(records, {}, { decimalMark: ',', clock24: false })).toContain(
+    '7:40 am 5,5 mmol/L (99 mg/dL) fasting',
+  );
+});
+
+test('"Everything" starts at the first entry', () => {
+  const records = recordsWith({
+    vitals: [aPressure()],
+    labSummaries: [aLabSummary({ date: '2020-03-04' })],
+  });
+  expect(write(records, { period: EVERYTHING }).name).toBe(
+    'Health report 2020-03-04 to 2027-01-08',
+  );
+});
+
+test('a long report is summed up by month unless every entry is asked for', () => {
+  const records = usualYears(1, at());
+  const rows = (tables) =>
+    write(records, { period: EVERYTHING, tables }).html.match(/<tr>/g).length;
+  expect(rows()).toBeLessThan(80);
+  expect(rows('entries')).toBeGreaterThan(records.vitals.size);
+});
+
+test('there is nothing to report when the dates are backwards or the only part is left out', () => {
+  const reminder = aReminder({ at: '2027-01-01T08:00' });
+  const records = recordsWith({ vitals: [aPressure()], reminders: [reminder] });
+  const ready = (choice) => hasContent(entriesIn(records, choice.period, NOW), choice);
+  expect(ready(CHOICE)).toBe(true);
+  expect(ready({ ...CHOICE, parts: { ...CHOICE.parts, bp: false } })).toBe(false);
+  expect(
+    ready({
+      ...CHOICE,
+      reminderIds: [reminder.id],
+      period: { from: '2027-01-08', to: '2027-01-02' },
+    }),
+  ).toBe(false);
+});
+
+test('whatever the user wrote adds no markup', () => {
+  function signsWith(text) {
+    const reminder = aReminder({ title: text, at: '2027-01-07T08:00' });
+    const records = recordsWith({
+      vitals: [aPressure(120, 80, { context: text })],
+      labSummaries: [aLabSummary({ title: text, summary: text, documentId: 'scan' })],
+      documents: [{ id: 'scan', name: text }],
+      reminders: [reminder],
+    });
+    return write(records, { name: text, reminderIds: [reminder.id] }).html.replace(/[^<>"']/g, '');
+  }
+  const texts = fc.string({ unit: fc.constantFrom('<b>', '</td>', '<', '"', "'", '&', 'LDL < 3') });
+  fc.assert(
+    fc.property(texts, (text) => signsWith(text) === signsWith('plain')),
+    { seed: 6, numRuns: 30 },
+  );
+});
