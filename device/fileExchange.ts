@@ -6,7 +6,7 @@ import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 import type { FileExchange, PickedFile } from '@/ports/fileExchange';
 import { Refusal } from '@/rules/refusal';
-import { fileAt, removeAt, targetAt } from './files';
+import { fileAt, files, removeAt, targetAt } from './files';
 
 const GRANT_READ_URI_PERMISSION = 1;
 
@@ -45,6 +45,10 @@ export const fileExchange: FileExchange = {
         copyToCacheDirectory: Platform.OS === 'android',
       });
       return assets?.[0] ? await takeCopy(assets[0]) : null;
+    } catch (error) {
+      // Android keeps the part of a copy that filled the disk.
+      await files.remove('cache/DocumentPicker');
+      throw error;
     } finally {
       picking = false;
     }

@@ -1,10 +1,15 @@
+import type { Note } from '@/rules/notes/schema';
+import { NoteEditor } from './NoteEditor';
+import { NotesScreen } from './NotesScreen';
+
 declare global {
   namespace ReactNavigation {
     interface RootParamList {
       Notes: undefined;
-      NoteEditor: { id: string };
+      /** With `newKind`, the id is that of a note which does not exist yet. */
+      NoteEditor: { id: string; newKind?: Note['kind'] };
     }
   }
 }
 
-export const notesScreens = {};
+export const notesScreens = { Notes: NotesScreen, NoteEditor };

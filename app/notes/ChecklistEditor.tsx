@@ -1,0 +1,98 @@
+import type { FlashListRef } from '@shopify/flash-list';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import ListRestart from 'lucide-react-native/icons/list-restart';
+import ListX from 'lucide-react-native/icons/list-x';
+import { type ReactNode, useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+import { Button } from '@/components/common/Button';
+import { useTheme } from '@/components/common/theme';
+import { Icon } from '@/components/icons/Icon';
+import { AddButton } from '@/components/ui/Dock';
+import { Hint } from '@/components/ui/Hint';
+import { List } from '@/components/ui/List';
+import { SectionTitle } from '@/components/ui/SectionTitle';
+import { chooseOption } from '@/components/ui/sheets/chooseOption';
+import { SPACE } from '@/constants/sizes';
+import { describeProgress } from '@/rules/notes/overview';
+import type { ChecklistItem } from '@/rules/notes/schema';
+import { clearChecked, emptyLastItem, uncheckAll } from '@/stores/notes/checklist';
+import { ChecklistRow } from './ChecklistRow';
+import { EditorFrame, type EditorProps } from './EditorFrame';
+import { TitleBox } from './TitleBox';
+import { useItemFocus } from './useItemFocus';
+
+const CHECKED_ACTIONS = [
+  {
+    value: uncheckAll,
+    label: 'Uncheck all',
+    detail: 'Use the list again',
+    picture: <Icon glyph={ListRestart} />,
+  },
+  {
+    value: clearChecked,
+    label: 'Clear checked',
+    detail: 'Remove them from the list',
+    picture: <Icon glyph={ListX} />,
+  },
+];
+
+export function ChecklistEditor({ draft, isNew }: EditorProps): ReactNode {
+  const { largeText } = useTheme();
+  const items = useStore(draft.state, ({ note }) => note.items);
+  const list = useRef<FlashListRef<ChecklistItem>>(null);
+  const [focus, setFocus] = useItemFocus({ draft, isNew }, list);
+  const progress = describeProgress(items);
+  const addItem = (): void => setFocus({ id: emptyLastItem(draft), stage: 'wanted' });
+
+  async function actOnChecked(): Promise<void> {
+    (await chooseOption('Checked items', CHECKED_ACTIONS))?.(draft);
+  }
+
+  return (
+    <EditorFrame
+      draft={draft}
+      title="List"
+      dock={
+        <>
+          <Button
+            label="Checked items"
+            icon={ListChecks}
+            iconOnly={largeText}
+            grow
+            disabled={!items.some(({ checked }) => checked)}
+            onPress={actOnChecked}
+          />
+          <AddButton label="Add item" onPress={addItem} />
+        </>
+      }
+    >
+      <List
+        ref={list}
+        data={items}
+        keyExtractor={({ id }) => id}
+        ListHeaderComponent={
+          <View style={styles.header}>
+            <TitleBox draft={draft} onFocus={() => setFocus(undefined)} onNext={addItem} />
+            <SectionTitle title="Items" note={progress} />
+          </View>
+        }
+        ListFooterComponent={
+          progress ? null : <Hint>Enter adds the next item. Pasted lines become items.</Hint>
+        }
+        renderItem={({ item, index }) => (
+          <ChecklistRow
+            draft={draft}
+            list={list}
+            item={item}
+            index={index}
+            focus={focus?.id === item.id ? focus.stage : undefined}
+            setFocus={setFocus}
+          />
+        )}
+      />
+    </EditorFrame>
+  );
+}
+
+const styles = StyleSheet.create({ header: { paddingBottom: SPACE.tight } });

@@ -1,0 +1,106 @@
+import X from 'lucide-react-native/icons/x';
+import { memo, type ReactNode, useEffect, useRef } from 'react';
+import { type TextInput, type TextInputKeyPressEvent, View } from 'react-native';
+import { Check } from '@/components/common/Check';
+import { Tappable } from '@/components/common/Tappable';
+import { TextBox } from '@/components/common/TextBox';
+import { themedStyles } from '@/components/common/theme';
+import { Icon } from '@/components/icons/Icon';
+import { RADIUS, TOUCH_TARGET } from '@/constants/sizes';
+import type { ChecklistItem } from '@/rules/notes/schema';
+import { dropItems, enterItemText, tickItem } from '@/stores/notes/checklist';
+import type { NoteDraft } from '@/stores/notes/noteDraft';
+import { MoveHandle } from './MoveHandle';
+import type { ItemFocus, ItemList } from './useItemFocus';
+
+interface ChecklistRowProps {
+  draft: NoteDraft;
+  list: ItemList;
+  item: ChecklistItem;
+  index: number;
+  focus?: ItemFocus['stage'];
+  setFocus(focus: ItemFocus): void;
+}
+
+export const ChecklistRow = memo(function ChecklistRow({
+  draft,
+  list,
+  item,
+  index,
+  focus,
+  setFocus,
+}: ChecklistRowProps): ReactNode {
+  const styles = useStyles();
+  const input = useRef<TextInput>(null);
+  const { id, text, checked } = item;
+  const place = `Item ${index + 1}`;
+  const name = text.trim() || place;
+
+  useEffect(() => {
+    if (focus !== 'wanted') return;
+    input.current?.focus();
+    setFocus({ id, stage: 'held' });
+  }, [id, focus, setFocus]);
+
+  function enter(typed: string): void {
+    const next = enterItemText(draft, id, typed);
+    if (next !== id) setFocus({ id: next, stage: 'wanted' });
+  }
+
+  function removeOnBackspace(event: TextInputKeyPressEvent): void {
+    const previous = draft.note.items[index - 1];
+    if (event.nativeEvent.key !== 'Backspace' || text !== '' || !previous) return;
+    // Otherwise the same key would go on to delete from the item above.
+    event.preventDefault();
+    setFocus({ id: previous.id, stage: 'wanted' });
+    dropItems(draft, [id]);
+  }
+
+  return (
+    <View style={[styles.row, focus && styles.current]}>
+      <Check label={name} checked={checked} onChange={(value) => tickItem(draft, id, value)} />
+      <TextBox
+        // The list reuses rows, and the keyboard must not follow one to another item.
+        key={id}
+        ref={input}
+        label={place}
+        placeholder="List item"
+        // Long items wrap, and a paste keeps its line breaks.
+        multiline
+        scrollEnabled={false}
+        enterKeyHint="next"
+        submitBehavior="submit"
+        value={text}
+        selection={focus === 'wanted' ? { start: text.length, end: text.length } : undefined}
+        onChangeText={enter}
+        onSubmitEditing={({ nativeEvent }) => enter(`${nativeEvent.text}\n`)}
+        onKeyPress={removeOnBackspace}
+        onFocus={() => setFocus({ id, stage: 'held' })}
+        style={[styles.text, checked && styles.checked]}
+      />
+      {focus && (
+        <Tappable
+          label={`Remove ${name}`}
+          onPress={() => dropItems(draft, [id])}
+          style={styles.remove}
+        >
+          <Icon glyph={X} size={18} />
+        </Tappable>
+      )}
+      <MoveHandle draft={draft} list={list} id={id} name={name} setFocus={setFocus} />
+    </View>
+  );
+});
+
+const useStyles = themedStyles((theme) => ({
+  row: {
+    flexDirection: 'row',
+    borderRadius: RADIUS,
+    backgroundColor: theme.surface,
+    overflow: 'hidden',
+  },
+  current: { backgroundColor: theme.well },
+  text: { flexBasis: 0, paddingHorizontal: 0 },
+  checked: { color: theme.muted, textDecorationLine: 'line-through' },
+  remove: { width: TOUCH_TARGET, alignItems: 'center', justifyContent: 'center' },
+}));

@@ -1,0 +1,86 @@
+import { useNavigation } from '@react-navigation/native';
+import Pin from 'lucide-react-native/icons/pin';
+import PinOff from 'lucide-react-native/icons/pin-off';
+import Trash from 'lucide-react-native/icons/trash';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactNode } from 'react';
+import { useStore } from 'zustand';
+import { Button } from '@/components/common/Button';
+import { useFormat } from '@/components/common/format';
+import { useTheme } from '@/components/common/theme';
+import { Banner } from '@/components/ui/Banner';
+import { BackButton } from '@/components/ui/Dock';
+import { ErrorLine } from '@/components/ui/Hint';
+import { Screen } from '@/components/ui/Screen';
+import { describeExcess } from '@/rules/notes/limits';
+import type { NoteDraft } from '@/stores/notes/noteDraft';
+import { useRecords } from '@/stores/records';
+import { useAutosave } from './useAutosave';
+
+export interface EditorProps {
+  draft: NoteDraft;
+  isNew: boolean;
+}
+
+interface EditorFrameProps {
+  draft: NoteDraft;
+  title: string;
+  /** What follows the back button. */
+  dock: ReactNode;
+  children: ReactNode;
+}
+
+/** What notes and checklists share: saving and its problems, pinning and deleting. */
+export function EditorFrame({ draft, title, dock, children }: EditorFrameProps): ReactNode {
+  const navigation = useNavigation();
+  const { decimalMark } = useFormat();
+  const { largeText } = useTheme();
+  const pinned = useStore(draft.state, ({ note }) => note.pinned);
+  const saving = useStore(draft.state, (state) => state.saving);
+  const over = useStore(draft.state, ({ excess }) => excess.content);
+  const longTitle = useStore(draft.state, ({ excess }) => excess.title > 0);
+  const stored = useRecords((records) => records.notes.get(draft.note.id) !== undefined);
+  const stuck = saving === 'failed' || over > 0 || longTitle;
+  useAutosave(draft, stuck || saving === 'due');
+
+  async function remove(): Promise<void> {
+    if (await draft.remove()) navigation.goBack();
+  }
+
+  const progress = saving === 'due' ? 'Saving…' : 'Saved';
+  return (
+    <Screen
+      eyebrow={stuck ? 'Not saved' : stored ? progress : 'New'}
+      title={title}
+      aside={
+        <>
+          <Button
+            label={pinned ? 'Unpin' : 'Pin'}
+            icon={pinned ? PinOff : Pin}
+            iconOnly={largeText}
+            small
+            onPress={() => draft.edit({ pinned: !pinned })}
+          />
+          <Button label="Delete" variant="danger" icon={Trash} iconOnly small onPress={remove} />
+        </>
+      }
+      footer={
+        saving === 'failed' ? (
+          <Banner icon={TriangleAlert} tone="bad" text="Your text is still here.">
+            <Button label="Save again" small onPress={() => draft.save()} />
+          </Banner>
+        ) : (
+          over > 0 && <ErrorLine error={describeExcess(over, decimalMark)} />
+        )
+      }
+      dock={
+        <>
+          <BackButton />
+          {dock}
+        </>
+      }
+    >
+      {children}
+    </Screen>
+  );
+}

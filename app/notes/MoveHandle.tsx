@@ -1,0 +1,100 @@
+import ArrowDown from 'lucide-react-native/icons/arrow-down';
+import ArrowDownToLine from 'lucide-react-native/icons/arrow-down-to-line';
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import ArrowUpToLine from 'lucide-react-native/icons/arrow-up-to-line';
+import GripVertical from 'lucide-react-native/icons/grip-vertical';
+import { type ReactNode, useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector, type PanGesture } from 'react-native-gesture-handler';
+import { Tappable } from '@/components/common/Tappable';
+import { Icon } from '@/components/icons/Icon';
+import { chooseOption } from '@/components/ui/sheets/chooseOption';
+import { SPACE, TOUCH_TARGET } from '@/constants/sizes';
+import { indexAfterDrag } from '@/rules/notes/checklist';
+import { placeItem } from '@/stores/notes/checklist';
+import type { NoteDraft } from '@/stores/notes/noteDraft';
+import type { ItemFocus, ItemList } from './useItemFocus';
+
+interface MovableItem {
+  draft: NoteDraft;
+  list: ItemList;
+  id: string;
+  setFocus(focus: ItemFocus): void;
+}
+
+function indexOf(draft: NoteDraft, id: string): number {
+  return draft.note.items.findIndex((item) => item.id === id);
+}
+
+async function choosePlace(draft: NoteDraft, id: string): Promise<void> {
+  const [index, last] = [indexOf(draft, id), draft.note.items.length - 1];
+  const places = [
+    { value: 0, label: 'Move to top', picture: <Icon glyph={ArrowUpToLine} /> },
+    { value: index - 1, label: 'Move up', picture: <Icon glyph={ArrowUp} /> },
+    { value: index + 1, label: 'Move down', picture: <Icon glyph={ArrowDown} /> },
+    { value: last, label: 'Move to bottom', picture: <Icon glyph={ArrowDownToLine} /> },
+  ].filter(({ value }) => value !== index && value >= 0 && value <= last);
+  const chosen = places.length > 0 ? await chooseOption('Move item', places) : undefined;
+  if (chosen !== undefined) placeItem(draft, id, chosen);
+}
+
+function createMoves({ draft, list, id, setFocus }: MovableItem): {
+  drag: PanGesture;
+  tap(): void;
+} {
+  // An object, since the compiler gives each of a gesture's callbacks its own copy of a variable.
+  const grab = { y: 0, index: 0, heights: [] as number[], dragged: false };
+  const drag = Gesture.Pan()
+    .runOnJS(true)
+    // Sooner than the list would begin to scroll.
+    .activeOffsetY([-SPACE.tight, SPACE.tight])
+    .onBegin(({ absoluteY }) => {
+      grab.y = absoluteY;
+      grab.dragged = false;
+    })
+    .onStart(() => {
+      grab.dragged = true;
+      grab.index = indexOf(draft, id);
+      grab.heights = draft.note.items.map((_, i) => list.current?.getLayout(i)?.height ?? 0);
+      setFocus({ id, stage: 'held' });
+    })
+    .onUpdate(({ absoluteY }) => {
+      placeItem(draft, id, indexAfterDrag(grab.heights, grab.index, absoluteY - grab.y));
+    });
+  return {
+    drag,
+    tap() {
+      setFocus({ id, stage: 'held' });
+      // Letting go after a drag can count as a tap too.
+      if (!grab.dragged) void choosePlace(draft, id);
+      grab.dragged = false;
+    },
+  };
+}
+
+/** Drag it to move an item, or tap it to choose where the item goes. */
+export function MoveHandle({
+  draft,
+  list,
+  id,
+  setFocus,
+  name,
+}: MovableItem & { name: string }): ReactNode {
+  const { drag, tap } = useMemo(
+    () => createMoves({ draft, list, id, setFocus }),
+    [draft, list, id, setFocus],
+  );
+  return (
+    <GestureDetector gesture={drag}>
+      <View collapsable={false}>
+        <Tappable label={`Move ${name}`} onPress={tap} style={styles.handle}>
+          <Icon glyph={GripVertical} tone="muted" size={18} />
+        </Tappable>
+      </View>
+    </GestureDetector>
+  );
+}
+
+const styles = StyleSheet.create({
+  handle: { flexGrow: 1, width: TOUCH_TARGET, alignItems: 'center', justifyContent: 'center' },
+});

@@ -1,0 +1,125 @@
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import TextAlignStart from 'lucide-react-native/icons/text-align-start';
+import { type ReactNode, useMemo, useState } from 'react';
+import { useFormat } from '@/components/common/format';
+import { Icon } from '@/components/icons/Icon';
+import { AddButton, BackButton } from '@/components/ui/Dock';
+import { EmptyState, NoMatches } from '@/components/ui/EmptyState';
+import { List } from '@/components/ui/List';
+import type { Option } from '@/components/ui/OptionRow';
+import { Row } from '@/components/ui/Row';
+import { Screen } from '@/components/ui/Screen';
+import { SearchBox } from '@/components/ui/SearchBox';
+import { SectionTitle, type SectionTitleProps } from '@/components/ui/SectionTitle';
+import { chooseOption } from '@/components/ui/sheets/chooseOption';
+import {
+  describeNotes,
+  newestNotes,
+  noteGist,
+  noteHeading,
+  noteText,
+} from '@/rules/notes/overview';
+import type { Note } from '@/rules/notes/schema';
+import type { Table } from '@/rules/records/table';
+import { filterByQuery } from '@/rules/search/filter';
+import { momentAt } from '@/rules/time/moment';
+import { joinDetails } from '@/rules/words';
+import { useDayMoment } from '@/stores/clock';
+import { ports } from '@/stores/ports';
+import { currentRecords, useRecords } from '@/stores/records';
+
+const ICONS = { text: TextAlignStart, checklist: ListChecks };
+
+const KINDS: Option<Note['kind']>[] = [
+  { value: 'text', label: 'Note', detail: 'Plain text', picture: <Icon glyph={ICONS.text} /> },
+  {
+    value: 'checklist',
+    label: 'Checklist',
+    detail: 'Items to check off',
+    picture: <Icon glyph={ICONS.checklist} />,
+  },
+];
+
+/** Stands still under the editor, so that saving as you type does not sort every note. */
+function useNotesWhileInFront(): Table<Note> {
+  const inFront = useIsFocused();
+  const [shown, setShown] = useState(() => currentRecords().notes);
+  const notes = useRecords((records) => (inFront ? records.notes : shown));
+  if (notes !== shown) setShown(notes);
+  return notes;
+}
+
+function section(title: string, notes: readonly Note[]): (SectionTitleProps | Note)[] {
+  return notes.length > 0 ? [{ title, note: `${notes.length}` }, ...notes] : [];
+}
+
+function NoteRow({ note }: { note: Note }): ReactNode {
+  const navigation = useNavigation();
+  const format = useFormat();
+  const edited = momentAt(Date.parse(note.updatedAt), useDayMoment().zone);
+  return (
+    <Row
+      title={noteHeading(note)}
+      detail={joinDetails(format.nearDay(edited.today, 'short'), noteGist(note))}
+      startIcon={<Icon glyph={ICONS[note.kind]} />}
+      onPress={() => navigation.navigate('NoteEditor', { id: note.id })}
+    />
+  );
+}
+
+export function NotesScreen(): ReactNode {
+  const navigation = useNavigation();
+  const notes = useNotesWhileInFront();
+  const [query, setQuery] = useState('');
+  const lines = useMemo(() => {
+    const found = filterByQuery(newestNotes(notes), query, noteText);
+    const pinned = found.filter((note) => note.pinned);
+    const others = found.filter((note) => !note.pinned);
+    return pinned.length > 0
+      ? [...section('Pinned', pinned), ...section('Others', others)]
+      : others;
+  }, [notes, query]);
+
+  async function add(): Promise<void> {
+    const newKind = await chooseOption('New', KINDS);
+    if (!newKind) return;
+    setQuery('');
+    navigation.navigate('NoteEditor', { id: ports().system.newId(), newKind });
+  }
+
+  return (
+    <Screen
+      eyebrow={describeNotes(notes) || 'Saved as you type'}
+      title="Notes & Lists"
+      dock={
+        <>
+          <BackButton />
+          <SearchBox label="Search notes" value={query} onChange={setQuery} />
+          <AddButton label="New note or list" onPress={add} />
+        </>
+      }
+    >
+      {notes.size === 0 ? (
+        <EmptyState
+          icon={NotebookPen}
+          title="No notes yet"
+          text="Jot something down, or start a list to check off."
+          action={{ label: 'Add a note or list', onPress: add }}
+        />
+      ) : lines.length === 0 ? (
+        <NoMatches query={query} />
+      ) : (
+        <List
+          data={lines}
+          keyExtractor={(line) => ('id' in line ? line.id : line.title)}
+          getItemType={(line) => ('id' in line ? 'row' : 'title')}
+          renderItem={({ item: line }) =>
+            'id' in line ? <NoteRow note={line} /> : <SectionTitle {...line} />
+          }
+        />
+      )}
+    </Screen>
+  );
+}

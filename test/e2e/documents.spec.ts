@@ -1,0 +1,90 @@
+import { readFile } from 'node:fs/promises';
+import { recordsWith } from '../support/builders';
+import { aDocument } from '../support/notesAndDocuments';
+import { expect, test } from './fixtures';
+
+async function add({ app, page }, name, mimeType, buffer) {
+  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), app.tap('Add document')]);
+  await chooser.setFiles({ name, mimeType, buffer });
+}
+
+async function handedOver({ app, page }, button) {
+  const [download] = await Promise.all([page.waitForEvent('download'), app.tap(button)]);
+  return [download.suggestedFilename(), await readFile(await download.path())];
+}
+
+test('a real image and a real PDF come back byte for byte after a reload', async ({
+  app,
+  page,
+  context,
+}) => {
+  const phone = { app, page };
+  const image = await readFile('assets/images/icon.png');
+  const letter = await context.newPage();
+  await letter.setContent('<h1>Tenancy agreement</h1>');
+  const pdf = await letter.pdf();
+  await letter.close();
+
+  await app.open();
+  await app.more('Documents');
+  await expect(app.text('No documents yet')).toBeVisible();
+  await add(phone, 'X-ray 🦷.png', 'image/png', image);
+  await expect(app.button(/^X-ray/).locator('img')).toHaveJSProperty('naturalWidth', 1024);
+  await add(phone, 'scan.pdf', 'application/pdf', pdf);
+  await app.tap(/^scan\.pdf/);
+  await app.tap('Rename');
+  await app.fill('Name', ' ');
+  await app.tap('Save');
+  await expect(app.text('Enter a name.')).toBeVisible();
+  await app.fill('Name', 'Lease 2026/27');
+  await app.tap('Save');
+  await expect(app.control('heading', 'Lease 2026/27.pdf')).toBeVisible();
+
+  await app.reload();
+  await app.more('Documents, 2 files');
+  await app.tap(/^Lease/);
+  expect(await handedOver(phone, 'Open')).toEqual(['Lease 2026_27.pdf', pdf]);
+  await app.tap('Back');
+  await app.fill('Search files', 'ray');
+  await expect(app.button(/^Lease/)).toBeHidden();
+  await app.tap(/^X-ray/);
+  await expect(app.control('img', 'X-ray 🦷.png')).toHaveJSProperty('naturalWidth', 1024);
+  expect(await handedOver(phone, 'Share')).toEqual(['X-ray 🦷.png', image]);
+});
+
+test('text is previewed, and a deleted document returns with its file', async ({ app, page }) => {
+  await app.open();
+  await app.more('Documents');
+  await add({ app, page }, 'codes.txt', 'text/plain', Buffer.from('Gate: <b>4711</b> €'));
+  await app.tap(/^codes/);
+  await app.tap('Delete');
+  await expect(app.text('No documents yet')).toBeVisible();
+  await app.tap('Undo');
+  await app.tap(/^codes/);
+  await expect(app.text('Gate: <b>4711</b> €')).toBeVisible();
+});
+
+test('an image that cannot be drawn can still be opened', async ({ app, page }) => {
+  await app.open();
+  await app.more('Documents');
+  await add({ app, page }, 'scan.tiff', 'image/tiff', Buffer.from('II*'));
+  await app.tap(/^scan/);
+  await expect(app.text(/^Tap Open to see/)).toBeVisible();
+});
+
+test('a file over 25 MB is refused', async ({ app, page }) => {
+  await app.open();
+  await app.more('Documents');
+  await add({ app, page }, 'film.mp4', 'video/mp4', Buffer.alloc(25 * 1024 * 1024 + 1));
+  await expect(app.text(/^That file is over 25 MB/)).toBeInViewport();
+  await expect(app.text('No documents yet')).toBeVisible();
+});
+
+test('a missing file says so and can be removed', async ({ app }) => {
+  await app.open({ records: recordsWith({ documents: [aDocument()] }) });
+  await app.more('Documents');
+  await app.tap('Lease.pdf, File unavailable');
+  await expect(app.text('File unavailable')).toBeVisible();
+  await app.tap('Remove');
+  await expect(app.text('No documents yet')).toBeVisible();
+});
