@@ -30,7 +30,7 @@ export function HabitEditor({ route }: RouteProps<'HabitEditor'>): ReactNode {
       <TextField label="Name" placeholder="Stretch" autoFocus={!habit} {...form.field('name')} />
       <ColorField {...form.field('color')} />
       <ScheduleField habit={habit} {...form.field('schedule')} />
-      {habit && <Hint>A new schedule applies from today. Earlier days stay as they were.</Hint>}
+      {habit && <Hint>A new schedule leaves earlier days as they were.</Hint>}
       <ToggleField
         label="Reminder"
         value={reminderTime !== null}

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { EntryRow } from '@/app/agenda/EntryRow';
 import type { AgendaEntry } from '@/rules/agenda/entry';
 import { thisWeek } from '@/rules/habits/overview';
-import { currentStreak } from '@/rules/habits/statistics';
+import { currentStreak } from '@/rules/habits/streak';
 import { describeStreak, describeWeek } from '@/rules/habits/wording';
 import { joinDetails } from '@/rules/words';
 import { useAllRecords } from '@/stores/records';

@@ -35,7 +35,7 @@ function Legend(): ReactNode {
     <View aria-hidden style={styles.legend}>
       {SHADES.map((shade) => (
         <View key={shade} style={styles.key}>
-          <DaySign shade={shade} size={14} />
+          <DaySign shade={shade} size={13} />
           <Text size="small" tone="muted">
             {SHADE_NAMES[shade]}
           </Text>
@@ -62,7 +62,7 @@ export function Heatmap({ habit }: { habit: Habit }): ReactNode {
 
   return (
     <>
-      <SectionTitle title={title} note="Tap a day to tick or skip it" />
+      <SectionTitle title={title} note="Tap a day to change it" />
       <WeekdayLetters days={weeks.at(-1)!.days} />
       <View role="group" aria-label={title}>
         <ShadedDays
@@ -108,13 +108,14 @@ export function Heatmap({ habit }: { habit: Habit }): ReactNode {
 
 const styles = StyleSheet.create({
   week: { flexDirection: 'row', height: WEEK_HEIGHT },
-  day: { flex: 1, paddingLeft: SPACE.tight, paddingTop: SPACE.hair + 1 },
+  day: { flex: 1, paddingLeft: TILE_GAP + SPACE.hair, paddingTop: TILE_GAP },
   legend: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     columnGap: SPACE.small,
     rowGap: SPACE.hair,
     paddingHorizontal: SPACE.tight,
+    paddingBottom: SPACE.hair,
   },
-  key: { flexDirection: 'row', alignItems: 'center', gap: SPACE.hair },
+  key: { flexDirection: 'row', alignItems: 'center', gap: SPACE.hair + 1 },
 });

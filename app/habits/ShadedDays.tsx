@@ -8,6 +8,7 @@ import type { DayState } from '@/rules/habits/dayStates';
 import { SHADE_OF, SIGN_STROKE, signColor, signPath, tileColor } from './shades';
 
 const MAX_SIGN_RADIUS = 8;
+const UNSCHEDULED_OPACITY = 0.55;
 
 interface ShadedDaysProps {
   rows: DayState[][];
@@ -54,7 +55,11 @@ export function ShadedDays({ rows, columns, rowHeight, tileGap }: ShadedDaysProp
           {[...groupBy(cells, (cell) => cell.shade)].map(([shade, shaded]) => {
             const path = shaded.map(({ x, y }) => signPath(shade, x, y, radius)).join('');
             return (
-              <Group key={shade} color={signColor(theme, shade)}>
+              <Group
+                key={shade}
+                color={signColor(theme, shade)}
+                opacity={shade === 'unscheduled' ? UNSCHEDULED_OPACITY : 1}
+              >
                 {shade === 'done' && <Path path={path} />}
                 <Path
                   path={path}

@@ -25,7 +25,9 @@ export function signColor(theme: Theme, shade: Shade): string {
 }
 
 export function tileColor(theme: Theme, shade: Shade): string {
-  const opacity = { done: 0.16, missed: 0.1, skipped: 0.12, unscheduled: 0, future: 0.08 }[shade];
+  const opacity = { done: 0.16, missed: 0.1, skipped: 0.12, unscheduled: 0.04, future: 0.08 }[
+    shade
+  ];
   return tint(signColor(theme, shade), opacity);
 }
 

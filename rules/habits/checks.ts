@@ -28,7 +28,7 @@ const indexMonth = memoize((checks: readonly HabitCheck[]) => {
     const { habitId, date, done, skipped } = checks[i]!;
     let marks = index.get(habitId);
     if (!marks) index.set(habitId, (marks = new Uint8Array(31)));
-    // Every check passes here, and slicing its date would double the cost.
+    // Every check passes here, so its date is read without making a string.
     const dayOfMonth = (date.charCodeAt(8) - ZERO) * 10 + date.charCodeAt(9) - ZERO;
     marks[dayOfMonth - 1] = done ? DONE : skipped ? SKIPPED : 0;
   }
@@ -62,6 +62,16 @@ export function marksBetween(
     marks.set(found.subarray(first - start, to - start + 1), first - from);
   }
   return marks;
+}
+
+/** Whether two versions of the checks share every month up to that of `day`. */
+export function sameChecksUpTo(
+  a: Records['habitChecks'],
+  b: Records['habitChecks'],
+  day: Day,
+): boolean {
+  const isShared = (month: Month): boolean => month > day || a.part(month) === b.part(month);
+  return a === b || (monthsWithChecks(a).every(isShared) && monthsWithChecks(b).every(isShared));
 }
 
 export function countMarks(marks: Uint8Array, mark: typeof DONE | typeof SKIPPED): number {

@@ -1,8 +1,8 @@
 import type { Records } from '@/rules/records/records';
-import { type Day, toDayNumber } from '@/rules/time/days';
+import type { Day } from '@/rules/time/days';
 import type { Habit } from './schema';
 import { habitStatistics } from './statistics';
-import { tallyThrough } from './tally';
+import { bestStreakFrom } from './streak';
 
 export const MILESTONES = [7, 21, 30, 66, 100, 365];
 
@@ -30,8 +30,7 @@ export function storeMilestonesThrough(
   day: Day,
   today: Day,
 ): Records {
-  const { bestStreak } = tallyThrough(records, habit, toDayNumber(day), toDayNumber(today));
-  return storeMilestones(records, habit, bestStreak);
+  return storeMilestones(records, habit, bestStreakFrom(records, habit, day, today));
 }
 
 /** For imported histories: stores what every habit has already reached. */

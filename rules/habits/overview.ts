@@ -3,6 +3,7 @@ import {
   addDays,
   type Day,
   dayInMonth,
+  daysBetween,
   eachDay,
   eachMonth,
   earlier,
@@ -15,7 +16,7 @@ import { startOf } from './checks';
 import { type DayState, dayStates, recordedAs, type WeekProgress, weekProgress } from './dayStates';
 import { activeHabits } from './order';
 import type { Habit } from './schema';
-import { currentStreak } from './statistics';
+import { currentStreak } from './streak';
 
 export const STRIP_DAYS = 7;
 export const HEATMAP_DAYS = 28;
@@ -31,7 +32,7 @@ export interface HabitStanding {
 
 export interface MonthHistory {
   month: Month;
-  /** From the first of the month, and no further than today. */
+  /** One for each date. Days after today are left unscheduled. */
   states: DayState[];
   done: number;
   missed: number;
@@ -105,8 +106,9 @@ export function yearHistory(
   today: Day,
 ): MonthHistory[] {
   return eachMonth(makeDay(year, 1, 1), makeDay(year, 12, 31)).map((month) => {
-    const last = earlier(dayInMonth(month, 31), today);
-    const states = dayStates(records, habit, dayInMonth(month, 1), last, today);
+    const first = dayInMonth(month, 1);
+    const states = dayStates(records, habit, first, dayInMonth(month, 31), today);
+    states.fill('unscheduled', Math.max(0, daysBetween(first, today) + 1));
     return {
       month,
       states,

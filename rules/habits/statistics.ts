@@ -2,7 +2,7 @@ import type { Records } from '@/rules/records/records';
 import { type Day, toDayNumber, weekdaysFrom } from '@/rules/time/days';
 import { startOf } from './checks';
 import type { Habit } from './schema';
-import { tallySince, tallyThrough } from './tally';
+import { tallyDays } from './tally';
 
 export interface WeekdayRecord {
   weekday: number;
@@ -36,12 +36,9 @@ function bestOf(weekdays: WeekdayRecord[]): number | null {
 }
 
 export function habitStatistics(records: Records, habit: Habit, today: Day): HabitStatistics {
-  const { streak, bestStreak, kept, missed, openToday, doneOn, undoneOn } = tallySince(
-    records,
-    habit,
-    startOf(records, habit),
-    toDayNumber(today),
-  );
+  const to = toDayNumber(today);
+  const tally = tallyDays(records, habit, { from: startOf(records, habit), to, today: to });
+  const { streak, bestStreak, kept, missed, openToday, doneOn, undoneOn } = tally;
   const weekdays = weekdaysFrom(records.settings.weekStart).map((weekday) => ({
     weekday,
     done: doneOn[weekday]!,
@@ -55,10 +52,4 @@ export function habitStatistics(records: Records, habit: Habit, today: Day): Hab
     bestWeekday: bestOf(weekdays),
     weekdays,
   };
-}
-
-/** Costs what the streak is long, however old the habit is. */
-export function currentStreak(records: Records, habit: Habit, today: Day): number {
-  const day = toDayNumber(today);
-  return tallyThrough(records, habit, day, day).streak;
 }

@@ -1,10 +1,8 @@
 import type { Records } from '@/rules/records/records';
 import { toDayNumber, weekdayAt, weekStartAt } from '@/rules/time/days';
-import { DONE, marksBetween, SKIPPED, startOf } from './checks';
+import { DONE, marksBetween, SKIPPED } from './checks';
 import type { Habit } from './schema';
 import { scheduledDays, type Span, spansBetween } from './spans';
-
-const FIRST_LOOK_BACK_DAYS = 28;
 
 /** What a walk through a habit's days has counted. */
 export interface Tally {
@@ -78,10 +76,15 @@ function countWeeks(tally: Tally, span: Span, target: number, walk: Walk): void 
   }
 }
 
-/** Counts from one day number to today. */
-export function tallySince(records: Records, habit: Habit, from: number, today: number): Tally {
+/** Counts an inclusive range of day numbers that ends by today, going on from a `carried` streak. */
+export function tallyDays(
+  records: Records,
+  habit: Habit,
+  { from, to, today }: { from: number; to: number; today: number },
+  carried = 0,
+): Tally {
   const tally: Tally = {
-    streak: 0,
+    streak: carried,
     bestStreak: 0,
     kept: 0,
     missed: 0,
@@ -92,26 +95,16 @@ export function tallySince(records: Records, habit: Habit, from: number, today: 
   };
   const walk = {
     from,
-    marks: marksBetween(records, habit.id, from, today),
+    marks: marksBetween(records, habit.id, from, to),
     created: toDayNumber(habit.createdAt),
     today,
     weekStart: records.settings.weekStart,
   };
-  for (const span of spansBetween(records, habit, from, today)) {
+  for (const span of spansBetween(records, habit, from, to)) {
     const target = span.schedule.timesPerWeek;
     if (target) countWeeks(tally, span, target, walk);
     else countFixedDays(tally, span, walk);
   }
   tally.bestStreak = Math.max(tally.bestStreak, tally.streak);
   return tally;
-}
-
-/** Goes back only far enough to hold the whole streak that runs through `day`. */
-export function tallyThrough(records: Records, habit: Habit, day: number, today: number): Tally {
-  for (let days = FIRST_LOOK_BACK_DAYS; ; days *= 4) {
-    const from = weekStartAt(day - days, records.settings.weekStart);
-    const tally = tallySince(records, habit, from, today);
-    if (tally.firstBreak < day) return tally;
-    if (from <= toDayNumber(habit.createdAt) && from <= startOf(records, habit)) return tally;
-  }
 }

@@ -40,11 +40,11 @@ export function describeWeek({ done, needed }: WeekProgress): string {
   return `${done} of ${needed} this week`;
 }
 
-export function describeMonth({ month, states, done, missed, skipped }: MonthHistory): string {
+export function describeMonth({ month, done, missed, skipped }: MonthHistory): string {
   const counts = [`${done} done`, missed && `${missed} missed`, skipped && `${skipped} skipped`];
-  return `${formatMonth(month)}: ${states.length > 0 ? counts.filter(Boolean).join(', ') : 'to come'}`;
+  return `${formatMonth(month)}: ${counts.filter(Boolean).join(', ')}`;
 }
 
 export function describeStreak(days: number): string {
-  return days > 0 ? `${days}-day streak` : 'No streak';
+  return days > 0 ? `${days}-day streak` : 'No streak yet';
 }

@@ -2,7 +2,8 @@ import fc from 'fast-check';
 import { archiveHabit, editHabit, setHabitDay, unarchiveHabit } from '@/rules/habits/changes';
 import { dayStates } from '@/rules/habits/dayStates';
 import { toHabitDraft } from '@/rules/habits/draft';
-import { currentStreak, habitStatistics } from '@/rules/habits/statistics';
+import { habitStatistics } from '@/rules/habits/statistics';
+import { currentStreak } from '@/rules/habits/streak';
 import { repeating } from '@/rules/recurrence/schema';
 import { HABIT, habitHistory, timesAWeek } from '../../support/habitHistory';
 
