@@ -48,6 +48,10 @@ export function currentRecords(): Records {
   return useRecordsStore.getState().records;
 }
 
+export function areRecordsReady(): boolean {
+  return useRecordsStore.getState().status === 'ready';
+}
+
 /** `vetEmpty` throws when an empty storage cannot be a new install. */
 export function loadRecords(vetEmpty?: () => Promise<void>): Promise<void> {
   return inTurn(async () => {

@@ -29,7 +29,8 @@ export class RecordKeeper {
   private saved: Records | null = null;
   /** Undefined until the stored keys have been listed. */
   private lastCommit?: number;
-  private rootState: 'absent' | 'known' | 'unread' = 'unread';
+  /** `unsure` follows a failed switch that could not be taken back: the disk may hold either root. */
+  private rootState: 'absent' | 'known' | 'unsure' | 'unread' = 'unread';
   /** Keys that the next successful switch leaves unused. */
   private leftovers = new Set<string>();
 
@@ -57,12 +58,14 @@ export class RecordKeeper {
       await this.writeRoot(this.layout.root);
       this.rootState = 'known';
     }
+    if (this.rootState === 'unsure') await this.takeBackSwitch();
+    // What a failed or interrupted save left could otherwise keep a full storage full for good.
+    if (this.rootState === 'known') await this.removeLeftovers();
     const { layout, written, replaced } = await this.writeChanges(records, commit);
     try {
       await this.writeRoot(layout.root);
     } catch (error) {
-      // iOS keeps a failed write in its cache, and would save it along with the next one.
-      if (this.rootState === 'known') await this.writeRoot(this.layout.root).catch(() => undefined);
+      if (this.rootState !== 'unread') await this.takeBackSwitch();
       throw error;
     }
     this.layout = layout;
@@ -78,6 +81,16 @@ export class RecordKeeper {
     if (keys.length === 0) this.rootState = 'absent';
     this.leftovers = new Set(keys.filter((key) => key !== ROOT_KEY));
     return (this.lastCommit = keys.reduce((last, key) => Math.max(last, commitOfKey(key)), 0));
+  }
+
+  /** iOS keeps a failed write in its cache, and would save it along with the next one. */
+  private async takeBackSwitch(): Promise<void> {
+    try {
+      await this.writeRoot(this.layout.root);
+      this.rootState = 'known';
+    } catch {
+      this.rootState = 'unsure';
+    }
   }
 
   private writeRoot(root: Root): Promise<void> {
