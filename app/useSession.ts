@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
+import { keepDailySnapshot } from '@/stores/backup/upkeep';
 import { runClock, useClock } from '@/stores/clock';
 import { catchUp, openSession } from '@/stores/session';
 
@@ -13,6 +14,8 @@ export function useSession(): void {
     });
     const foreground = AppState.addEventListener('change', (state) => {
       if (state === 'active') void catchUp();
+      // A first day's records would otherwise have no snapshot until the next visit.
+      if (state === 'background') void keepDailySnapshot();
     });
     return () => {
       foreground.remove();

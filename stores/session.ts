@@ -3,12 +3,13 @@ import type { AlertAnswer } from '@/rules/alerts/answer';
 import type { Records } from '@/rules/records/records';
 import { applyAlertAnswer } from './agenda';
 import { beginAlertSession, syncAlerts } from './alerts/sync';
-import { keepDailySnapshot, vetEmptyStorage } from './backup/upkeep';
+import { keepDailySnapshot, openRecords } from './backup/upkeep';
 import { payAutomaticBills } from './bills/payAutomaticBills';
 import { refreshClock } from './clock';
 import { sweepLeftovers } from './files/sweep';
+import { withErrands } from './lock';
 import { connectPorts, ports } from './ports';
-import { loadRecords, useRecordsStore } from './records';
+import { useRecordsStore } from './records';
 import { useTappedAlert } from './viewState/tappedAlert';
 
 const ALERT_INPUTS: (keyof Records)[] = [
@@ -26,7 +27,7 @@ let loading: Promise<void> | undefined;
 
 /** Called once by the entry point, before anything is drawn. */
 export function beginSession(given: Ports): void {
-  connectPorts(given);
+  connectPorts(withErrands(given));
   refreshClock();
   beginAlertSession();
   useRecordsStore.setState(useRecordsStore.getInitialState());
@@ -36,7 +37,7 @@ export function beginSession(given: Ports): void {
 /** Loads the records once, and again for as long as they are unreadable. */
 async function ensureLoaded(): Promise<boolean> {
   if (useRecordsStore.getState().status !== 'ready') {
-    await (loading ??= loadRecords(vetEmptyStorage));
+    await (loading ??= openRecords());
     loading = undefined;
   }
   return useRecordsStore.getState().status === 'ready';

@@ -1,5 +1,35 @@
-/** Throws when storage is empty although this install has had records. */
-export async function vetEmptyStorage(): Promise<void> {}
+import { isBlank } from '@/rules/backup/standing';
+import { Refusal } from '@/rules/refusal';
+import { currentMoment } from '@/stores/clock';
+import { areRecordsReady, currentRecords, loadRecords } from '@/stores/records';
+import { exclusively } from './disk';
+import { listDocumentFiles, removeStrayFiles } from './documentFiles';
+import { listSnapshots, takeSnapshot } from './snapshots';
 
-/** Runs at launch, on each return to the foreground and at midnight. */
-export async function keepDailySnapshot(): Promise<void> {}
+/** Throws when storage is empty although this install has had records. */
+async function vetEmptyStorage(): Promise<void> {
+  if ((await listSnapshots()).length + (await listDocumentFiles()).length > 0) {
+    throw new Refusal('Daykeep’s storage on this phone is empty, although it held records before.');
+  }
+}
+
+/** Loads the records, then removes the files of documents that were deleted before this launch. */
+export function openRecords(): Promise<void> {
+  return exclusively(async () => {
+    if (areRecordsReady()) return;
+    const fileNames = await listDocumentFiles().catch(() => []);
+    await loadRecords(vetEmptyStorage);
+    await removeStrayFiles(fileNames);
+  });
+}
+
+/** Takes today's snapshot if there is none. One that fails is tried again at the next call. */
+export function keepDailySnapshot(): Promise<void> {
+  return exclusively(async () => {
+    if (!areRecordsReady()) return;
+    const snapshots = await listSnapshots();
+    if (snapshots.length === 0 && isBlank(currentRecords())) return;
+    const { today } = currentMoment();
+    if (!snapshots.some(({ taken }) => taken.today === today)) await takeSnapshot();
+  }).catch(() => undefined);
+}

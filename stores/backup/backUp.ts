@@ -1,0 +1,59 @@
+import type { FilePath } from '@/ports/files';
+import { markBackedUp } from '@/rules/backup/standing';
+import type { StoredDocument } from '@/rules/documents/schema';
+import type { Records } from '@/rules/records/records';
+import { timestampOf } from '@/rules/time/moment';
+import { currentMoment } from '@/stores/clock';
+import { documentPath } from '@/stores/documents';
+import { outgoingPath } from '@/stores/files/wholeFiles';
+import { notify } from '@/stores/notices';
+import { ports } from '@/stores/ports';
+import { commit, currentRecords } from '@/stores/records';
+import type { Pace } from './pace';
+import { writeBackup } from './writeBackup';
+
+export interface MadeBackup {
+  path: FilePath;
+  name: string;
+  sizeBytes: number;
+  exportedAt: string;
+  records: Records;
+  /** Documents whose files were gone, so that only their records went in. */
+  missingFiles: number;
+}
+
+export async function makeBackup(pace: Pace): Promise<MadeBackup> {
+  const { files } = ports();
+  const [records, now] = [currentRecords(), currentMoment()];
+  const documents: StoredDocument[] = [];
+  for (const stored of records.documents.all()) {
+    if ((await files.size(documentPath(stored))) !== null) documents.push(stored);
+  }
+  const name = `daykeep-backup-${now.today}.json`;
+  const [path, exportedAt] = [outgoingPath(name), timestampOf(now)];
+  await writeBackup(path, { records, documents, exportedAt }, pace);
+  const missingFiles = records.documents.size - documents.length;
+  return {
+    path,
+    name,
+    sizeBytes: (await files.size(path)) ?? 0,
+    exportedAt,
+    records,
+    missingFiles,
+  };
+}
+
+export async function shareBackup({ path }: MadeBackup): Promise<void> {
+  try {
+    await ports().exchange.share(path, 'application/json');
+  } catch {
+    notify({ text: 'The share sheet did not open. Try again.', tone: 'bad' });
+  }
+}
+
+/** Only the user can say so: a cancelled share sheet looks like a completed one. */
+export async function confirmBackupSaved(backup: MadeBackup): Promise<boolean> {
+  const saved = await commit((records, { now }) => markBackedUp(records, backup, now.today));
+  if (saved) notify({ text: 'Backup recorded', tone: 'good' });
+  return saved;
+}

@@ -1,0 +1,44 @@
+import type { FilePath } from '@/ports/files';
+import { recoveredDocument, SIGNATURE_LENGTH, strayFiles } from '@/rules/backup/documents';
+import type { StoredDocument } from '@/rules/documents/schema';
+import type { Records } from '@/rules/records/records';
+import { currentMoment } from '@/stores/clock';
+import { ports } from '@/stores/ports';
+import { areRecordsReady, currentRecords } from '@/stores/records';
+import { discard } from './disk';
+
+export const DOCUMENT_FILES: FilePath = 'documents/files';
+
+export function listDocumentFiles(): Promise<string[]> {
+  return ports().files.list(DOCUMENT_FILES);
+}
+
+export async function moveIntoDocuments(folder: FilePath, names: readonly string[]): Promise<void> {
+  const { files } = ports();
+  for (const name of names) await files.move(`${folder}/${name}`, `${DOCUMENT_FILES}/${name}`);
+}
+
+/**
+ * Removes the files that no record names. `fileNames` must have been listed before these records
+ * were published, so that a document being added, whose file precedes its record, is not among them.
+ */
+export async function removeStrayFiles(fileNames: readonly string[]): Promise<void> {
+  if (!areRecordsReady()) return;
+  for (const name of strayFiles(currentRecords(), fileNames))
+    await discard(`${DOCUMENT_FILES}/${name}`);
+}
+
+/** Gives a record to each file that has lost its own, since it may be the user's only copy. */
+export async function adoptStrayFiles(records: Records): Promise<Records> {
+  const { files, system } = ports();
+  const adopted: StoredDocument[] = [];
+  for (const name of strayFiles(records, await listDocumentFiles())) {
+    const path: FilePath = `${DOCUMENT_FILES}/${name}`;
+    const reader = await files.openReader(path);
+    const signature = await reader.read(SIGNATURE_LENGTH).finally(() => reader.close());
+    const file = { name, signature, sizeBytes: (await files.size(path)) ?? 0 };
+    const found = recoveredDocument(file, adopted.length + 1, currentMoment());
+    adopted.push({ id: system.newId(), ...found });
+  }
+  return { ...records, documents: records.documents.add(adopted) };
+}

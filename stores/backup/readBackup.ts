@@ -1,0 +1,32 @@
+import type { FilePath } from '@/ports/files';
+import { checkBackup, type CheckedBackup } from '@/rules/backup/check';
+import { type Base64Run, BackupSplitter } from '@/rules/backup/splitter';
+import { currentRegion } from '@/stores/clock';
+import { ports } from '@/stores/ports';
+import { readInSlices } from './disk';
+import type { Pace } from './pace';
+
+/** How much of the progress bar is reading; the rest is checking. */
+const READING_SHARE = 0.7;
+
+/** Reads and validates a backup or a snapshot, handing its files' base64 to `takeRun`. */
+export async function readBackup(
+  path: FilePath,
+  pace: Pace,
+  takeRun?: (run: Base64Run) => Promise<void>,
+): Promise<CheckedBackup> {
+  const size = (await ports().files.size(path)) ?? 0;
+  const splitter = new BackupSplitter();
+  let read = 0;
+  await readInSlices(path, async (slice) => {
+    for (const run of splitter.push(slice)) await takeRun?.(run);
+    read += slice.length;
+    await pace((READING_SHARE * read) / size);
+  });
+  const checking = checkBackup(splitter.finish(), currentRegion().zone);
+  let step = checking.next();
+  for (; !step.done; step = checking.next()) {
+    await pace(READING_SHARE + (1 - READING_SHARE) * step.value);
+  }
+  return step.value;
+}

@@ -1,0 +1,116 @@
+import type { FilePath } from '@/ports/files';
+import { attachFiles } from '@/rules/backup/documents';
+import { markBackedUp, rolledBackTo, withPhoneSettings } from '@/rules/backup/standing';
+import { firstRecords, type Records } from '@/rules/records/records';
+import { type Moment, momentAt, timestampOf } from '@/rules/time/moment';
+import { currentMoment, currentRegion } from '@/stores/clock';
+import { notify } from '@/stores/notices';
+import { ports } from '@/stores/ports';
+import { areRecordsReady, changeSettings, currentRecords, replaceRecords } from '@/stores/records';
+import { discard, exclusively, requireSpace } from './disk';
+import {
+  adoptStrayFiles,
+  listDocumentFiles,
+  moveIntoDocuments,
+  removeStrayFiles,
+} from './documentFiles';
+import { FileUnpacker } from './fileUnpacker';
+import type { Pace } from './pace';
+import { readBackup } from './readBackup';
+import { type Snapshot, takeSnapshot } from './snapshots';
+
+const NOT_RESTORED = 'Could not restore, so nothing was changed. Free some space and try again.';
+
+/** A validated backup or snapshot that waits for the user's word. Nothing has changed yet. */
+export interface StagedRestore {
+  kind: 'backup' | 'snapshot';
+  made: Moment;
+  records: Records;
+  /** The unpacked documents, in a folder that the next launch sweeps. */
+  files?: { folder: FilePath; names: string[] };
+}
+
+/** Has the user pick a backup, validates it and unpacks its documents. Gives nothing if they cancel. */
+export async function pickBackup(pace: Pace): Promise<StagedRestore | undefined> {
+  const picked = await ports().exchange.pick();
+  if (!picked) return undefined;
+  const { path, sizeBytes } = picked;
+  const folder: FilePath = `${path}-unpacked`;
+  const unpacker = new FileUnpacker(folder);
+  try {
+    await requireSpace((sizeBytes * 3) / 4);
+    const backup = await readBackup(path, pace, (run) => unpacker.take(run));
+    const { records, fileNames } = attachFiles(backup, unpacker.files, ports().system.newId);
+    const made = momentAt(backup.exportedAt, currentRegion().zone);
+    return {
+      kind: 'backup',
+      made,
+      records: markBackedUp(records, { records, exportedAt: timestampOf(made) }, made.today),
+      files: { folder, names: fileNames },
+    };
+  } catch (error) {
+    await unpacker.close().catch(() => undefined);
+    await discard(folder);
+    throw error;
+  } finally {
+    await discard(path);
+  }
+}
+
+export async function stageSnapshot({ path, taken }: Snapshot, pace: Pace): Promise<StagedRestore> {
+  const snapshot = (await readBackup(path, pace)).records;
+  const records = areRecordsReady()
+    ? rolledBackTo(snapshot, currentRecords(), currentMoment().today)
+    : await adoptStrayFiles(snapshot);
+  return { kind: 'snapshot', made: taken, records };
+}
+
+/** Waits its turn, so that it never takes files from under a restore that has begun. */
+export async function discardStaged({ files }: StagedRestore): Promise<void> {
+  if (files) await exclusively(() => discard(files.folder));
+}
+
+/** Saves the records as they are, after which the disk is known to name no other files. */
+function settleStorage(): Promise<boolean> {
+  return changeSettings({});
+}
+
+/** The files go in first under fresh names, so saving the records switches both at once. */
+async function switchTo({ records, files }: StagedRestore): Promise<boolean> {
+  const readable = areRecordsReady();
+  // On a new install, files beside an empty storage would look like lost records.
+  if (readable && !(await settleStorage())) return false;
+  try {
+    const oldNames = await listDocumentFiles();
+    if (files) await moveIntoDocuments(files.folder, files.names);
+    const restored = readable ? withPhoneSettings(records, currentRecords().settings) : records;
+    if (await replaceRecords(restored)) {
+      await removeStrayFiles(oldNames);
+      return true;
+    }
+  } catch {
+    notify({ text: NOT_RESTORED, tone: 'bad' });
+  }
+  // A save that failed may yet have reached the disk, and would then need its files.
+  if (files && readable && (await settleStorage())) await removeStrayFiles(files.names);
+  return false;
+}
+
+/** Replaces everything or nothing. Gives false, after telling the user, when nothing changed. */
+export function applyRestore(staged: StagedRestore): Promise<boolean> {
+  return exclusively(async () => {
+    if (!(await switchTo(staged))) return false;
+    // The other snapshots name the files that have just been replaced.
+    if (staged.files) await takeSnapshot().catch(() => undefined);
+    notify({ text: `Restored from the ${staged.kind}`, tone: 'good' });
+    return true;
+  });
+}
+
+/** Gives up on unreadable records. The documents' files and the snapshots are kept. */
+export function startAfresh(): Promise<void> {
+  return exclusively(async () => {
+    if (!areRecordsReady())
+      await replaceRecords(await adoptStrayFiles(firstRecords(currentRegion())));
+  }).catch(() => notify({ text: 'Could not start afresh. Nothing was changed.', tone: 'bad' }));
+}

@@ -1,0 +1,41 @@
+import type { FilePath } from '@/ports/files';
+import { type Moment, momentAt, timestampOf } from '@/rules/time/moment';
+import { breathe } from '@/stores/breathe';
+import { currentMoment, currentRegion } from '@/stores/clock';
+import { ports } from '@/stores/ports';
+import { currentRecords } from '@/stores/records';
+import { writeBackup } from './writeBackup';
+
+export const SNAPSHOTS: FilePath = 'documents/snapshots';
+const UNFINISHED: FilePath = `${SNAPSHOTS}/unfinished`;
+const SNAPSHOTS_KEPT = 4;
+
+/** A backup without files, named after the instant at which it was taken. */
+export interface Snapshot {
+  path: FilePath;
+  taken: Moment;
+}
+
+/** Newest first. */
+export async function listSnapshots(): Promise<Snapshot[]> {
+  return (await ports().files.list(SNAPSHOTS))
+    .filter((name) => /^\d+\.json$/.test(name))
+    .map((name): Snapshot => {
+      const taken = momentAt(parseInt(name, 10), currentRegion().zone);
+      return { path: `${SNAPSHOTS}/${name}`, taken };
+    })
+    .sort((a, b) => b.taken.instant - a.taken.instant);
+}
+
+/** Old snapshots go only once the new one is whole. */
+export async function takeSnapshot(): Promise<void> {
+  const { files } = ports();
+  const now = currentMoment();
+  const path: FilePath = `${SNAPSHOTS}/${now.instant}.json`;
+  const contents = { records: currentRecords(), documents: [], exportedAt: timestampOf(now) };
+  await writeBackup(UNFINISHED, contents, breathe);
+  await files.remove(path);
+  const others = await listSnapshots();
+  await files.move(UNFINISHED, path);
+  for (const old of others.slice(SNAPSHOTS_KEPT - 1)) await files.remove(old.path);
+}

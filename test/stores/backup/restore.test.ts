@@ -1,0 +1,259 @@
+import { sampleRecords } from '@/dev/sample/records';
+import { isBackupOverdue } from '@/rules/backup/standing';
+import { MAX_DOCUMENT_BYTES } from '@/rules/documents/schema';
+import { confirmBackupSaved, makeBackup, shareBackup } from '@/stores/backup/backUp';
+import { SLICE_BYTES } from '@/stores/backup/disk';
+import { createPace } from '@/stores/backup/pace';
+import { pickBackup } from '@/stores/backup/restore';
+import { documentPath } from '@/stores/documents';
+import { changeSettings, commit, currentRecords } from '@/stores/records';
+import {
+  addFile,
+  atOnce,
+  backupText,
+  everything,
+  offerFile,
+  pathsUnder,
+  plainBackup,
+  restoreFile,
+  someBytes,
+} from '../../support/backups';
+import { anExpense, aReminder, at, recordsWith } from '../../support/builders';
+import { launchPhone } from '../../support/phone';
+
+const spend = (fields = {}) =>
+  commit((records) => ({ ...records, expenses: records.expenses.add([anExpense(fields)]) }));
+
+const aFile = (fields = {}) => ({
+  id: 'd',
+  name: 'Scan.pdf',
+  mimeType: 'application/pdf',
+  base64: 'QUJD',
+  ...fields,
+});
+
+function reversed(value) {
+  if (Array.isArray(value)) return value.map(reversed);
+  if (typeof value !== 'object' || value === null) return value;
+  return Object.fromEntries(
+    Object.entries(value)
+      .map(([key, inner]) => [key, reversed(inner)])
+      .reverse(),
+  );
+}
+
+describe('a backup', () => {
+  const scan = someBytes(SLICE_BYTES * 2 + 1);
+  let text, before;
+
+  beforeAll(async () => {
+    const phone = await launchPhone({ records: sampleRecords(at()) });
+    await spend({ note: '€ 🙂 \ud83d "base64":"\\' });
+    await addFile(phone, 'Scan "1".pdf', scan);
+    await addFile(phone, 'Empty', new Uint8Array());
+    await phone.files.remove(documentPath(await addFile(phone, 'Lost.pdf', someBytes(5))));
+    [text, before] = [await backupText(phone), everything(phone)];
+  });
+
+  test('is plain JSON, with a record but no file for a document whose file is missing', () => {
+    const { data, ...rest } = JSON.parse(text);
+    expect(rest).toMatchObject({
+      format: 'daily-backup',
+      schemaVersion: 1,
+      exportedAt: '2027-01-08T12:50:00.000Z',
+    });
+    expect(Object.keys(data)).toEqual(expect.arrayContaining(Object.keys(plainBackup().data)));
+    expect(data.documents).toHaveLength(3);
+    expect(Object.fromEntries(rest.documents.map(({ name, base64 }) => [name, base64]))).toEqual({
+      'Scan "1".pdf': Buffer.from(scan).toString('base64'),
+      Empty: '',
+    });
+  });
+
+  test.each([
+    ['as written', (own) => own],
+    ['re-indented', (own) => JSON.stringify(JSON.parse(own), null, 4).replaceAll('\n', '\r\n')],
+    ['reordered', (own) => JSON.stringify(reversed(JSON.parse(own)))],
+    ['with a byte-order mark', (own) => `\ufeff${own}`],
+    ['with escapes', (own) => own.replaceAll('/', '\\/').replaceAll('+', '\\u002B')],
+  ])('restores on another phone %s', async (_, rewrite) => {
+    const phone = await launchPhone({ zone: 'America/New_York' });
+    await addFile(phone, 'Old.pdf', someBytes(9));
+    expect(await restoreFile(phone, rewrite(text))).toBe(true);
+    expect(pathsUnder(phone, 'documents/files')).toHaveLength(2);
+    expect(pathsUnder(phone, 'cache')).toEqual([]);
+    await phone.launch();
+    expect(everything(phone)).toEqual(before);
+  });
+
+  test('can be cancelled while it is written or read, and leaves nothing behind', async () => {
+    const phone = await launchPhone();
+    await addFile(phone, 'Scan.pdf', scan);
+    const paths = pathsUnder(phone, '');
+    offerFile(phone, text);
+    for (const job of [makeBackup, pickBackup]) {
+      const control = new AbortController();
+      await expect(job(createPace(control.signal, () => control.abort()))).rejects.toThrow(
+        'cancelled',
+      );
+      expect(pathsUnder(phone, '')).toEqual(paths);
+    }
+  });
+});
+
+describe('a refused file changes nothing', () => {
+  const whole = JSON.stringify(plainBackup({}, [aFile()]));
+  const withBase64 = (base64) => plainBackup({}, [aFile({ base64 })]);
+  const expense = anExpense({ id: 'twice' });
+
+  test.each([
+    ['empty', '', 'This file is empty.'],
+    ['malformed', '{"format": daily-backup}', 'not valid JSON'],
+    ['followed by more', whole + whole, 'not valid JSON'],
+    ['cut in its records', whole.slice(0, 150), 'cut short'],
+    ['cut in a document', whole.slice(0, -6), 'cut short'],
+    ['a picture', new Uint8Array([0xff, 0xd8, 0xff, 0xe0]), 'not a Daykeep backup'],
+    ['a table', 'date,amount\n', 'not a Daykeep backup'],
+    ['another format', { ...plainBackup(), format: 'other' }, 'not a Daykeep backup'],
+    ['Latin-1', Buffer.from(whole.replace('€', 'é'), 'latin1'), 'not UTF-8'],
+    ['UTF-16', Buffer.from(`\ufeff${whole}`, 'utf16le'), 'not UTF-8'],
+    ['newer', { format: 'daily-backup', schemaVersion: 2, base64: '?' }, 'newer Daykeep'],
+    ['without a version', { ...plainBackup(), schemaVersion: undefined }, 'version number'],
+    ['without a date', { ...plainBackup(), exportedAt: 'lately' }, 'no valid date'],
+    [
+      'incomplete',
+      plainBackup({ bills: undefined, notes: {}, settings: null }),
+      'missing: Bills, Notes, Settings.',
+    ],
+    ['without files', { ...plainBackup(), documents: undefined }, 'missing: Document files.'],
+    [
+      'a duplicate record',
+      plainBackup({ expenses: [expense, { ...expense, date: '2020-01-01' }] }),
+      'duplicate id (Expenses, “twice”)',
+    ],
+    ['a duplicate file', plainBackup({}, [aFile(), aFile()]), 'duplicate id (Document files, “d”)'],
+    [
+      'an invalid amount',
+      plainBackup({ expenses: [expense, anExpense({ amountMinor: -5 })] }),
+      'invalid record (Expenses, number 2, “amountMinor”)',
+    ],
+    [
+      'a missing field',
+      plainBackup({ expenses: [anExpense({ note: undefined })] }),
+      '“note”). It is missing.',
+    ],
+    ['a null record', plainBackup({ notes: [null] }), '(Notes, number 1). It cannot be null.'],
+    ...['QU!D', 'QUJDR', 'QQ==QUJD', 'QU\\D', 'QU  ', '===='].map((base64) => [
+      `the base64 ${base64}`,
+      withBase64(base64),
+      '“Scan.pdf” in this backup is damaged',
+    ]),
+  ])('%s', async (_, content, message) => {
+    const phone = await launchPhone();
+    await addFile(phone, 'Mine.pdf', someBytes(9));
+    const state = () => [currentRecords(), [...phone.storage.values], [...phone.files.contents]];
+    const before = state();
+    await expect(restoreFile(phone, content)).rejects.toThrow(message);
+    expect(state()).toEqual(before);
+  });
+
+  test('a document over 25 MB, where one of exactly 25 MB restores', async () => {
+    const phone = await launchPhone();
+    const ofSize = (size) => withBase64(Buffer.alloc(size).toString('base64'));
+    await expect(restoreFile(phone, ofSize(MAX_DOCUMENT_BYTES + 1))).rejects.toThrow(
+      'is over 25 MB',
+    );
+    expect(await restoreFile(phone, ofSize(MAX_DOCUMENT_BYTES))).toBe(true);
+  });
+
+  test('too little space, which also stops a backup', async () => {
+    const phone = await launchPhone();
+    phone.files.free = 1000;
+    await expect(restoreFile(phone, whole)).rejects.toThrow(
+      'too little space on this phone. Free about 2 MB',
+    );
+    await expect(makeBackup(atOnce)).rejects.toThrow('too little space');
+    expect(pathsUnder(phone, '')).toEqual([]);
+  });
+});
+
+test('a backup’s ids and paths never become paths on the phone', async () => {
+  const phone = await launchPhone();
+  const { base64, ...described } = aFile({
+    sizeBytes: 1,
+    addedAt: '2027-01-01',
+    localUri: 'snapshots/1.json',
+  });
+  const ids = ['../up', 'no file'];
+  await restoreFile(
+    phone,
+    plainBackup({ documents: ids.map((id) => ({ ...described, id })) }, [
+      aFile({ id: '../up' }),
+      aFile({ id: 'no record' }),
+    ]),
+  );
+  for (const { localUri } of currentRecords().documents.all())
+    expect(localUri).toMatch(/^files\/id-\d+$/);
+  expect(everything(phone).documents).toMatchObject({
+    '../up': { localUri: base64, sizeBytes: 3 },
+    'no file': { localUri: null },
+    'no record': { localUri: base64, name: 'Scan.pdf' },
+  });
+});
+
+test('restoring rebuilds the alerts', async () => {
+  const phone = await launchPhone({ records: recordsWith({ reminders: [aReminder()] }) });
+  await restoreFile(
+    phone,
+    plainBackup({ reminders: [aReminder({ title: 'Call', recurrence: null })] }),
+  );
+  expect(await phone.pendingAlerts()).toEqual(['2027-01-08T17:00 Call']);
+});
+
+test.each([true, undefined])('the phone keeps its own lock setting, %s', async (appLock) => {
+  const phone = await launchPhone();
+  await changeSettings({ appLock, hideAlertTitles: appLock });
+  const settings = {
+    ...plainBackup().data.settings,
+    appLock: !appLock,
+    hideAlertTitles: !appLock,
+    lastZone: 'Asia/Tokyo',
+    unbackedSince: '2020-01-01',
+  };
+  await restoreFile(phone, plainBackup({ settings }));
+  expect(currentRecords().settings).toMatchObject({
+    appLock,
+    hideAlertTitles: true,
+    currencySymbol: '€',
+    lastZone: undefined,
+    lastBackupAt: '2027-01-05T09:00:00.000Z',
+    unbackedSince: undefined,
+  });
+});
+
+test('a backup counts only once the user says that it is saved, and only for what it holds', async () => {
+  const phone = await launchPhone();
+  await spend();
+  const backup = await makeBackup(atOnce);
+  await shareBackup(backup);
+  expect(phone.exchange.shared).toMatchObject([{ name: 'daykeep-backup-2027-01-08.json' }]);
+  expect(currentRecords().settings.lastBackupAt).toBeUndefined();
+  await confirmBackupSaved(backup);
+  expect(currentRecords().settings).toMatchObject({
+    lastBackupAt: backup.exportedAt,
+    unbackedSince: undefined,
+  });
+  await spend();
+  await confirmBackupSaved(backup);
+  expect(currentRecords().settings.unbackedSince).toBe('2027-01-08');
+});
+
+test.each([
+  [{}, '2030-01-01', false],
+  [{ unbackedSince: '2027-01-01' }, '2027-01-31', false],
+  [{ unbackedSince: '2027-01-01' }, '2027-02-01', true],
+  [{ unbackedSince: '2027-01-01', backupNudgeDismissedOn: '2027-03-01' }, '2027-03-31', false],
+  [{ unbackedSince: '2027-01-01', backupNudgeDismissedOn: '2027-03-01' }, '2027-04-01', true],
+])('with %j, a backup is overdue on %s: %s', (settings, today, overdue) => {
+  expect(isBackupOverdue(settings, today)).toBe(overdue);
+});
