@@ -1,21 +1,53 @@
-import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
-import { EmptyState } from '@/components/ui/EmptyState';
-import { Screen } from '@/components/ui/Screen';
-import { useRecordsStore } from '@/stores/records';
+import { Button } from '@/components/common/Button';
+import { Icon } from '@/components/icons/Icon';
+import { Row } from '@/components/ui/Row';
+import { SectionTitle } from '@/components/ui/SectionTitle';
+import { confirm } from '@/components/ui/sheets/confirm';
+import { startAfresh } from '@/stores/backup/restore';
+import { notify } from '@/stores/notices';
+import { areRecordsReady, useRecordsStore } from '@/stores/records';
 import { catchUp } from '@/stores/session';
+import { RestoreFlow } from './RestoreFlow';
+
+async function tryAgain(): Promise<void> {
+  await catchUp();
+  if (!areRecordsReady()) notify({ text: 'Your records still did not open.', tone: 'bad' });
+}
+
+async function askToStartAfresh(): Promise<void> {
+  const sure = await confirm({
+    title: 'Start with no records?',
+    text: 'The records that did not open will be deleted for good. Restarting the phone sometimes brings them back, so try that first.',
+    confirmLabel: 'Start afresh',
+    destructive: true,
+  });
+  if (sure) await startAfresh();
+}
 
 export function RecoveryScreen(): ReactNode {
   const problem = useRecordsStore((state) => state.problem);
   return (
-    <Screen title="Daykeep">
-      <EmptyState
-        icon={TriangleAlert}
-        title="Your records did not open"
-        text={problem ?? ''}
-        action={{ label: 'Try again', icon: RotateCw, onPress: catchUp }}
+    <RestoreFlow
+      eyebrow="Daykeep"
+      title="Recovery"
+      statement={{
+        icon: TriangleAlert,
+        title: 'Your records did not open',
+        text: `${problem ?? ''} A daily snapshot or a backup file can bring them back.`,
+        alarming: true,
+      }}
+      leave={<Button label="Try again" grow onPress={tryAgain} />}
+    >
+      <SectionTitle title="If nothing else works" />
+      <Row
+        title="Start afresh"
+        detail="Keeps your documents"
+        endIcon={<Icon glyph={ChevronRight} size={18} />}
+        onPress={askToStartAfresh}
       />
-    </Screen>
+    </RestoreFlow>
   );
 }

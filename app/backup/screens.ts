@@ -1,3 +1,7 @@
+import { BackupScreen } from './BackupScreen';
+import { EraseScreen } from './EraseScreen';
+import { RestoreScreen } from './RestoreScreen';
+
 declare global {
   namespace ReactNavigation {
     interface RootParamList {
@@ -8,4 +12,4 @@ declare global {
   }
 }
 
-export const backupScreens = {};
+export const backupScreens = { Backup: BackupScreen, Restore: RestoreScreen, Erase: EraseScreen };

@@ -1,0 +1,49 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Text } from '@/components/common/Text';
+import { useTheme } from '@/components/common/theme';
+import { useAnnouncement } from '@/components/common/useAnnouncement';
+import { Hexagon } from '@/components/icons/Hexagon';
+import { type Glyph, Icon } from '@/components/icons/Icon';
+import { SPACE } from '@/constants/sizes';
+
+export interface StatementProps {
+  icon: Glyph;
+  title: string;
+  text: string;
+  /** Drawn as a problem, and announced. */
+  alarming?: boolean;
+}
+
+/** Fills the room above a screen's choices, and scrolls with them. */
+export function Statement({ icon, title, text, alarming }: StatementProps): ReactNode {
+  const theme = useTheme();
+  const tone = alarming ? 'bad' : 'ink';
+  useAnnouncement(alarming ? `${title}. ${text}` : null);
+  return (
+    <View role={alarming ? 'alert' : undefined} style={styles.statement}>
+      {!theme.largeText && (
+        <Hexagon size={104} color={theme[tone]}>
+          <Icon glyph={icon} tone={tone} size={40} />
+        </Hexagon>
+      )}
+      <Text size="large" strong centered>
+        {title}
+      </Text>
+      <Text size="label" tone={alarming ? 'text' : 'muted'} centered style={styles.text}>
+        {text}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  statement: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACE.large,
+    padding: SPACE.large,
+  },
+  text: { maxWidth: 320 },
+});
