@@ -20,8 +20,17 @@ interface ToastContent {
   undo?(): unknown;
 }
 
+let offersUndo = false;
+
+/** Clears the bottom of the screen for a sheet or a form that opens there. */
+export function hideUndoToast(): void {
+  if (offersUndo) Toast.hide();
+  offersUndo = false;
+}
+
 export function showToast(content: ToastContent): void {
   const { text, tone, undo } = content;
+  offersUndo = undo !== undefined;
   AccessibilityInfo.announceForAccessibility(undo ? `${text}. Undo is available.` : text);
   Toast.show({
     type: 'notice',

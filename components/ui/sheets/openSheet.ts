@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 import { create } from 'zustand';
+import { hideUndoToast } from '@/components/ui/Toasts';
 
 interface OpenSheet {
   id: number;
@@ -17,6 +18,7 @@ export function openSheet<Result>(
   render: (close: (result?: Result) => void) => ReactNode,
 ): Promise<Result | undefined> {
   Keyboard.dismiss();
+  hideUndoToast();
   return new Promise((resolve) => {
     const id = ++lastId;
     function close(result?: Result): void {
