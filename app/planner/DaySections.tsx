@@ -42,15 +42,18 @@ interface DaySectionsProps {
   agenda: Agenda;
   /** Scrolls with the list, so that a small screen has room for both. */
   header?: ReactElement;
+  opensOn?: Day;
 }
 
 /** Each day of a period as rows with check-offs. */
-export function DaySections({ period, agenda, header }: DaySectionsProps): ReactNode {
+export function DaySections({ period, agenda, header, opensOn }: DaySectionsProps): ReactNode {
+  const lines = eachDay(period.from, period.to).flatMap((day) =>
+    linesOf(day, habitsLast(agenda.get(day))),
+  );
   return (
     <List
-      data={eachDay(period.from, period.to).flatMap((day) =>
-        linesOf(day, habitsLast(agenda.get(day))),
-      )}
+      data={lines}
+      initialScrollIndex={opensOn ? lines.findIndex(({ day }) => day === opensOn) : undefined}
       ListHeaderComponent={header}
       keyExtractor={keyOf}
       getItemType={(line) => line.type}

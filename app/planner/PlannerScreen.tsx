@@ -28,7 +28,7 @@ const VIEWS = [
 ] as const;
 
 /** The least widths at the usual text size. */
-const WIDTH_FOR_FULL_TITLES = 368;
+const WIDTH_FOR_FULL_TITLE = { day: 368, week: 368, month: 325 };
 const WIDTH_FOR_SEVEN_COLUMNS = 270;
 
 export function PlannerScreen(): ReactNode {
@@ -60,7 +60,7 @@ export function PlannerScreen(): ReactNode {
     if (view === 'week' && isNarrowerThan(WIDTH_FOR_SEVEN_COLUMNS))
       return (
         <SwipeToPage fill>
-          <DaySections key={period.from} period={period} agenda={agenda} />
+          <DaySections key={`${day}${returns}`} period={period} agenda={agenda} opensOn={day} />
         </SwipeToPage>
       );
     return (
@@ -76,7 +76,7 @@ export function PlannerScreen(): ReactNode {
 
   return (
     <Screen
-      {...headingOf(view, day, weekStart, isNarrowerThan(WIDTH_FOR_FULL_TITLES))}
+      {...headingOf(view, day, weekStart, isNarrowerThan(WIDTH_FOR_FULL_TITLE[view]))}
       headingAction={{ label: 'Go to date', onPress: jump }}
       aside={
         <View style={styles.paging}>

@@ -1,8 +1,9 @@
 import type { ViewStyle } from 'react-native';
+import { interpolateColor } from 'react-native-reanimated';
 import { describeWhen } from '@/app/agenda/describeEntry';
 import { KINDS } from '@/app/agenda/kinds';
 import type { Format } from '@/components/common/format';
-import { swatchColor, type Theme, tint } from '@/components/common/theme';
+import { swatchColor, type Theme } from '@/components/common/theme';
 import { DAY_MINUTES } from '@/constants/durations';
 import type { AgendaEntry } from '@/rules/agenda/entry';
 import type { Span } from '@/rules/planner/timeline';
@@ -10,10 +11,15 @@ import type { Day } from '@/rules/time/days';
 import { minutesToClock } from '@/rules/time/localTime';
 import { countOf } from '@/rules/words';
 
+/** A tint that is opaque, so that an hour's line cannot seem to strike out a title. */
+export function wash({ page }: Theme, ink: string, strength: number): string {
+  return interpolateColor(strength, [0, 1], [page, ink], 'RGB', { gamma: 1 });
+}
+
 /** The stripe and the wash that tell an entry's kind. */
 export function entryColors(theme: Theme, { kind, color, state }: AgendaEntry): ViewStyle {
   const ink = swatchColor(theme, color ?? KINDS[kind].color);
-  return { borderColor: ink, backgroundColor: tint(ink, state === 'open' ? 0.2 : 0.08) };
+  return { borderColor: ink, backgroundColor: wash(theme, ink, state === 'open' ? 0.2 : 0.08) };
 }
 
 /** Says what a block shows only by its place and colour. */

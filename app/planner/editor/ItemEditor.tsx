@@ -72,7 +72,13 @@ function ItemForm({ item, askedSlot }: { item: PlannerItem; askedSlot?: Day }): 
         value={type}
         onChange={(chosen) => form.set({ type: chosen, dated: dated || chosen !== 'task' })}
       />
-      <TextField label="Title" {...form.field('title')} />
+      <TextField
+        label="Title"
+        multiline
+        submitBehavior="blurAndSubmit"
+        {...form.field('title')}
+        onChange={(title) => form.set({ title: title.replaceAll('\n', ' ') })}
+      />
       <TextField label="Notes" placeholder="Optional" multiline {...form.field('notes')} />
       {type === 'task' && (
         <ToggleField label="Has a date" text={dated ? 'Yes' : 'No date'} {...form.field('dated')} />

@@ -38,6 +38,7 @@ function FreeTime({ day }: { day: Day }): ReactNode {
 
   function add(): void {
     const time = touched.current === undefined ? undefined : minutesToClock(touched.current);
+    touch(undefined);
     navigation.navigate('QuickEntry', { day, time });
   }
 

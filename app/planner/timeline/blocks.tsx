@@ -4,7 +4,7 @@ import { View, type ViewStyle } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { describeWhen } from '@/app/agenda/describeEntry';
 import { useOpenOccurrence } from '@/app/agenda/useOpenOccurrence';
-import { describeSpan, entryColors, spokenEntry } from '@/app/planner/entryLook';
+import { describeSpan, entryColors, spokenEntry, wash } from '@/app/planner/entryLook';
 import { EntryTick } from '@/app/planner/EntryTick';
 import { useFormat } from '@/components/common/format';
 import { Tappable } from '@/components/common/Tappable';
@@ -15,6 +15,7 @@ import type { AgendaEntry } from '@/rules/agenda/entry';
 import { canDrag } from '@/rules/planner/drag';
 import type { Block } from '@/rules/planner/timeline';
 import { notify } from '@/stores/notices';
+import { BlockTitle } from './BlockTitle';
 import { STRIPE } from './measures';
 import type { Dragging } from './useDrag';
 
@@ -24,7 +25,6 @@ const LONG_PRESS_MS = HOLD_MS - 60;
 /** The least widths at the usual text size. */
 const WIDTH_FOR_TIMES = 96;
 const WIDTH_FOR_TICK = 104;
-const PADDING = SPACE.tight - 1;
 
 interface Frame {
   top: number;
@@ -69,18 +69,15 @@ export function EntryBlock(props: EntryBlockProps): ReactNode {
   const styles = useStyles();
   const format = useFormat();
   const open = useOpenOccurrence();
-  const { kind, state } = entry;
+  const { kind } = entry;
   const movable = canDrag(entry);
   const roomy = frame.width >= WIDTH_FOR_TIMES * theme.textScale;
   const hasTick =
     (kind === 'task' || kind === 'reminder') &&
     frame.width - TOUCH_TARGET >= WIDTH_FOR_TICK * theme.textScale;
-  const size = roomy ? 'label' : 'small';
-  const lines = Math.max(
-    1,
-    Math.floor((frame.height - PADDING) / typeStyle(theme, size).lineHeight),
-  );
-  const hasTimes = roomy && lines > 1;
+  const room = frame.height - SPACE.tight;
+  const roomAboveTimes = room - typeStyle(theme, 'small').lineHeight;
+  const hasTimes = roomy && roomAboveTimes >= typeStyle(theme, 'label').lineHeight;
 
   const block = (
     <View collapsable={false} style={touchArea(frame)}>
@@ -103,14 +100,12 @@ export function EntryBlock(props: EntryBlockProps): ReactNode {
             { height: frame.height },
           ]}
         >
-          <Text
-            size={size}
-            tone={state === 'open' ? 'text' : 'muted'}
-            struck={state === 'done'}
-            numberOfLines={hasTimes ? lines - 1 : lines}
-          >
-            {entry.title}
-          </Text>
+          <BlockTitle
+            entry={entry}
+            size={roomy ? 'label' : 'small'}
+            width={frame.width - 2 * SPACE.hair}
+            height={hasTimes ? roomAboveTimes : room}
+          />
           {hasTimes && (
             <Text size="small" numberOfLines={1}>
               {describeWhen(entry, format)}
@@ -148,19 +143,22 @@ export function CrowdBlock({ block, frame }: { block: Block; frame: Frame }): Re
 const useStyles = themedStyles((theme) => ({
   fill: { flex: 1 },
   face: {
-    paddingTop: PADDING + SPACE.hair,
+    paddingTop: SPACE.tight,
     paddingLeft: SPACE.hair,
     borderRadius: RADIUS,
     borderLeftWidth: SPACE.hair,
     overflow: 'hidden',
   },
   roomy: {
-    paddingTop: SPACE.tight,
     paddingLeft: SPACE.small,
-    paddingRight: PADDING,
+    paddingRight: SPACE.hair,
     borderLeftWidth: STRIPE,
   },
   beforeTick: { paddingRight: TOUCH_TARGET - SPACE.small },
   tick: { position: 'absolute', right: 0, justifyContent: 'flex-start', paddingTop: SPACE.tight },
-  crowd: { paddingTop: PADDING + SPACE.hair, borderRadius: RADIUS, backgroundColor: theme.well },
+  crowd: {
+    paddingTop: SPACE.tight,
+    borderRadius: RADIUS,
+    backgroundColor: wash(theme, theme.ink, 0.13),
+  },
 }));
