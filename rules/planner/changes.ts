@@ -104,7 +104,7 @@ function rewrite(
   if (isSeries(old)) {
     if (isSeries(edited)) return rewriteSeries(records, old, slot, edited);
     const tick = tickOf(markOf(records, old.id, slot));
-    return withItems(removeWhole(records, old.id), [{ ...edited, ...tick, exceptDays: undefined }]);
+    return withItems(removeWhole(records, old), [{ ...edited, ...tick, exceptDays: undefined }]);
   }
   if (!isSeries(edited) || !old.done) return withItems(records, [edited]);
   const at = old.doneAt ?? now.local;
@@ -142,10 +142,11 @@ export function editItem(
   return { ...after, snoozes: after.snoozes.removeWhere(({ id }) => id === item.id) };
 }
 
-function removeWhole(records: Records, id: string): Records {
-  const ids = [id, ...detachedFrom(records, id).map((item) => item.id)];
+function removeWhole(records: Records, { id, recurrence }: PlannerItem): Records {
+  // Only a series has marks and detached occurrences, and finding them means reading every row.
+  const ids = recurrence ? [id, ...detachedFrom(records, id).map((item) => item.id)] : [id];
   return {
-    ...forgetOwner(records, id),
+    ...(recurrence ? forgetOwner(records, id) : records),
     plannerItems: records.plannerItems.remove(ids),
     snoozes: records.snoozes.removeWhere((snooze) => ids.includes(snooze.id)),
   };
@@ -155,7 +156,7 @@ export function deleteItem(before: Records, target: ItemTarget, context: ChangeC
   const whole = before.plannerItems.get(target.id);
   if (!whole) return before;
   const { records, item } = isolate(before, whole, target, context);
-  return removeWhole(records, item.id);
+  return removeWhole(records, item);
 }
 
 /** Gives a task with no date a day, and no time. */

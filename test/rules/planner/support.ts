@@ -1,0 +1,75 @@
+import fc from 'fast-check';
+import { agendaBetween, setOccurrenceState } from '@/rules/agenda/agenda';
+import { deleteItem, editItem } from '@/rules/planner/changes';
+import { toItemDraft } from '@/rules/planner/draft';
+import { withOccurrenceAt } from '@/rules/planner/scope';
+import { checkChange } from '@/rules/records/records';
+import { repeating } from '@/rules/recurrence/schema';
+import { addDays } from '@/rules/time/days';
+import { addMinutes } from '@/rules/time/localTime';
+import { anItem, at, contextAt, ZONE } from '../../support/builders';
+
+export const ZONES = ['America/Los_Angeles', ZONE, 'Asia/Kolkata', 'Pacific/Kiritimati'];
+
+/** Every occurrence of a range, as "01-08T17:30 Title done". */
+export function listed(records, { from = '2026-01-01', to = '2028-12-31', zone = ZONE } = {}) {
+  return [...agendaBetween(records, from, to, at(undefined, zone)).values()]
+    .flat()
+    .filter(({ day, start }) => start.startsWith(day))
+    .map(({ start, title, state }) => `${start} ${title}${state === 'open' ? '' : ` ${state}`}`)
+    .sort()
+    .map((line) => line.slice(5));
+}
+
+export function draftOf(item, slot, { start = undefined, ...changes } = {}) {
+  const draft = toItemDraft(item, slot);
+  return { ...(start ? withOccurrenceAt(draft, start) : draft), ...changes };
+}
+
+export function edit(records, id, slot, scope, changes) {
+  const draft = draftOf(records.plannerItems.get(id), slot, changes);
+  const after = editItem(records, { id, slot, scope }, draft, contextAt());
+  checkChange(records, after);
+  return after;
+}
+
+export const remove = (records, id, slot, scope) =>
+  deleteItem(records, { id, slot, scope }, contextAt());
+
+export const tick = (records, id, slot) =>
+  setOccurrenceState(records, { source: 'item', id, slot }, 'done', contextAt());
+
+const upTo = (max, min = 0) => fc.integer({ min, max });
+
+export const anyDay = upTo(120).map((days) => addDays('2027-01-01', days));
+
+export const anyRule = fc
+  .record({
+    kind: fc.constantFrom('daily', 'weekly', 'monthly', 'everyNDays'),
+    interval: upTo(3, 1),
+    weekdays: fc.subarray([0, 1, 2, 3, 4, 5, 6], { maxLength: 3 }),
+    monthDay: upTo(31, 1),
+    nthWeekday: fc.option(fc.record({ nth: fc.constantFrom(1, 2, 4, -1), weekday: upTo(6) }), {
+      nil: undefined,
+      freq: 2,
+    }),
+    count: upTo(6, 1),
+  })
+  .map(({ kind, ...details }) => repeating(kind, details));
+
+export const anyItem = fc
+  .record({
+    type: fc.constantFrom('task', 'event'),
+    day: anyDay,
+    quarter: upTo(95),
+    minutes: fc.option(fc.oneof(upTo(600, 1), upTo(30_000, 1))),
+    allDay: fc.boolean(),
+    recurrence: fc.option(anyRule, { freq: 2 }),
+    zone: fc.constantFrom(undefined, ...ZONES),
+  })
+  .map(({ day, quarter, minutes, ...fields }) => {
+    const start = addMinutes(`${day}T00:00`, fields.allDay ? 0 : quarter * 15);
+    return anItem({ ...fields, start, end: minutes && addMinutes(start, minutes) });
+  });
+
+export const holds = (property, numRuns = 150) => fc.assert(property, { seed: 2027, numRuns });

@@ -1,0 +1,179 @@
+import fc from 'fast-check';
+import { agendaBetween, agendaOn } from '@/rules/agenda/agenda';
+import { todayAgenda } from '@/rules/agenda/today';
+import { canDrag, draggedEntry, droppedDraft } from '@/rules/planner/drag';
+import { dayAfterPaging, headingOf, periodOf } from '@/rules/planner/periods';
+import { allDayEntries, habitsLast, layOutDay, openingMinute } from '@/rules/planner/timeline';
+import { addMinutes } from '@/rules/time/localTime';
+import { aBill, aHabit, anItem, aReminder, at, recordsWith, ZONE } from '../../support/builders';
+import { anyDay, anyItem, anyRule, holds, ZONES } from './support';
+
+const DAY = '2027-01-08';
+const WEEK = periodOf('week', DAY, 1);
+
+function entriesOf(...items) {
+  const plannerItems = items.map(([clock, minutes]) => {
+    const start = clock.includes('T') ? clock : `${DAY}T${clock}`;
+    return anItem({ start, end: minutes ? addMinutes(start, minutes) : null });
+  });
+  return agendaOn(recordsWith({ plannerItems }), DAY, at());
+}
+
+test('Today, Day, Week and Month agree on every day’s items', () => {
+  const some = (arbitrary) => fc.array(arbitrary, { maxLength: 4 });
+  const anyRows = fc.record({
+    plannerItems: fc.array(anyItem, { minLength: 15, maxLength: 30 }),
+    reminders: some(
+      fc
+        .tuple(anyDay, fc.option(anyRule))
+        .map(([day, recurrence]) => aReminder({ at: `${day}T08:00`, recurrence })),
+    ),
+    habits: some(anyRule.map((rule) => aHabit({ schedule: { ...rule, count: undefined } }))),
+    bills: some(anyDay.map((nextDue) => aBill({ nextDue, cycle: 'weekly' }))),
+  });
+  const asSet = (entries) => entries.map((entry) => JSON.stringify(entry)).sort();
+
+  holds(
+    fc.property(
+      anyRows,
+      anyDay,
+      fc.constantFrom(...ZONES),
+      fc.nat(1),
+      (rows, day, zone, weekStart) => {
+        const records = recordsWith(rows);
+        const now = at(`${day}T12:00`, zone);
+        function entriesIn(view) {
+          const { from, to } = periodOf(view, day, weekStart);
+          return agendaBetween(records, from, to, now).get(day) ?? [];
+        }
+        const drawn = (entries, columns) =>
+          asSet([
+            ...allDayEntries(entries),
+            ...layOutDay(entries, columns).flatMap((block) => block.entries),
+          ]);
+        const month = habitsLast(entriesIn('month'));
+        expect(drawn(entriesIn('day'), 4)).toEqual(asSet(month));
+        expect(drawn(entriesIn('week'), 2)).toEqual(asSet(month));
+        const { schedule, habits, bills } = todayAgenda(records, now);
+        expect(asSet([...schedule, ...habits])).toEqual(
+          asSet(month.filter(({ kind }) => kind !== 'bill')),
+        );
+        // Today lists a bill once, under its earliest unpaid date.
+        const behind = bills
+          .filter((bill) => bill.day < day)
+          .map(({ occurrence }) => occurrence.id);
+        expect(asSet(bills.filter((bill) => bill.day === day))).toEqual(
+          asSet(
+            month.filter(
+              ({ kind, occurrence }) => kind === 'bill' && !behind.includes(occurrence.id),
+            ),
+          ),
+        );
+      },
+    ),
+  );
+});
+
+describe('pages', () => {
+  test('a week starts on the chosen day, and a month is whole weeks', () => {
+    expect(WEEK).toEqual({ from: '2027-01-04', to: '2027-01-10' });
+    expect(periodOf('month', DAY, 0)).toEqual({ from: '2026-12-27', to: '2027-02-06' });
+  });
+
+  test('paging from the 31st skips no month', () => {
+    expect(dayAfterPaging('month', '2027-01-31', 1)).toBe('2027-02-28');
+  });
+
+  test('a week across New Year names both years', () => {
+    expect(headingOf('week', '2027-01-01', 1, false)).toEqual({
+      eyebrow: '2026–2027',
+      title: '28 Dec–3 Jan',
+    });
+  });
+});
+
+describe('the timeline', () => {
+  const places = (entries, columns) =>
+    layOutDay(entries, columns).map(({ left, width, entries }) => [left, width, entries.length]);
+
+  test('puts overlapping items side by side, and what follows them at full width', () => {
+    expect(places(entriesOf(['09:30', 90], ['10:00', 60], ['11:00', 30]), 4)).toEqual([
+      [0, 0.5, 1],
+      [0.5, 0.5, 1],
+      [0, 1, 1],
+    ]);
+  });
+
+  test('gathers what does not fit into the last column', () => {
+    expect(places(entriesOf(...Array(30).fill(['10:00', 60])), 2)).toEqual([
+      [0, 0.5, 1],
+      [0.5, 0.5, 29],
+    ]);
+  });
+
+  test('never draws one block over another or outside the day', () => {
+    const anyTimes = fc.tuple(
+      fc.nat(1439).map((minute) => addMinutes(`${DAY}T00:00`, minute)),
+      fc.nat(300),
+    );
+    holds(
+      fc.property(
+        fc.array(anyTimes, { maxLength: 30, size: 'max' }),
+        fc.integer({ min: 2, max: 8 }),
+        (items, columns) => {
+          const blocks = layOutDay(entriesOf(...items), columns);
+          const precedes = (a, b) => a.to <= b.from || a.left + a.width <= b.left + 1e-9;
+          expect(
+            blocks.filter((a) => blocks.some((b) => a !== b && !precedes(a, b) && !precedes(b, a))),
+          ).toEqual([]);
+          expect(
+            blocks.filter(({ from, to, width }) => from < 0 || to > 1440 || width <= 0),
+          ).toEqual([]);
+        },
+      ),
+    );
+  });
+
+  test('opens at the first item, but keeps the current time in view', () => {
+    expect(openingMinute([], 540)).toBe(8 * 60);
+    expect(openingMinute(entriesOf(['19:30']), 540)).toBe(19 * 60);
+    expect(openingMinute(entriesOf(['06:00']), 540, `${DAY}T21:00`)).toBe(15 * 60);
+    expect(openingMinute(entriesOf(['19:30']), 540, `${DAY}T06:30`)).toBe(5 * 60);
+  });
+});
+
+describe('dragging', () => {
+  test('goes in whole days and quarters of an hour, and keeps the length', () => {
+    const [entry] = entriesOf(['10:00', 60]);
+    expect(draggedEntry(entry, { days: -1.2, minutes: 38 }, WEEK)).toMatchObject({
+      start: '2027-01-07T10:45',
+      end: '2027-01-07T11:45',
+    });
+  });
+
+  test('stops at the edges of the page', () => {
+    const [entry] = entriesOf(['10:00', 60]);
+    expect(draggedEntry(entry, { days: 9, minutes: 2000 }, WEEK).start).toBe('2027-01-10T23:45');
+    expect(draggedEntry(entry, { days: -9, minutes: -2000 }, WEEK).start).toBe('2027-01-04T00:00');
+  });
+
+  test('moves the whole of an overnight item by its second part', () => {
+    const [entry] = entriesOf(['2027-01-07T22:00', 480]);
+    expect(draggedEntry(entry, { days: 0, minutes: -60 }, WEEK).start).toBe('2027-01-07T21:00');
+  });
+
+  test('keeps a pinned item in its zone', () => {
+    const item = anItem({ start: '2027-01-08T09:00', zone: 'America/New_York' });
+    expect(droppedDraft(item, DAY, '2027-01-08T05:00', ZONE)).toMatchObject({
+      start: '2027-01-07T23:00',
+      zone: 'America/New_York',
+    });
+  });
+
+  test('is not for repeating reminders', () => {
+    const reminders = [aReminder(), aReminder({ title: 'Once', recurrence: null })];
+    expect(agendaOn(recordsWith({ reminders }), DAY, at()).filter(canDrag)).toMatchObject([
+      { title: 'Once' },
+    ]);
+  });
+});
