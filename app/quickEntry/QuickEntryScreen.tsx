@@ -3,6 +3,8 @@ import type { TextInput } from 'react-native';
 import { KINDS } from '@/app/agenda/kinds';
 import type { RouteProps } from '@/app/navigation/routes';
 import { useFormat } from '@/components/common/format';
+import { useTheme } from '@/components/common/theme';
+import { SelectField } from '@/components/ui/form/fields';
 import { FormScreen } from '@/components/ui/form/FormScreen';
 import { useForm } from '@/components/ui/form/useForm';
 import { Hint } from '@/components/ui/Hint';
@@ -43,6 +45,9 @@ const EXAMPLES: Record<EntryType, string> = {
 export function QuickEntryScreen({ route, navigation }: RouteProps<'QuickEntry'>): ReactNode {
   const origin = route.params ?? {};
   const { currencySymbol, decimalMark } = useFormat();
+  const { largeText } = useTheme();
+  // Five large segments would push the title behind the keyboard.
+  const TypeSelector = largeText ? SelectField : Segmented;
   const context = (): EntryContext => ({ now: currentMoment().local, currencySymbol, decimalMark });
   const form = useForm(entryDraftSchema, () => blankEntry(origin, context()));
   const entry = form.values;
@@ -72,13 +77,13 @@ export function QuickEntryScreen({ route, navigation }: RouteProps<'QuickEntry'>
 
   return (
     <FormScreen
-      eyebrow="Type it, or fill in the fields"
+      eyebrow={largeText ? undefined : 'Type it, or fill in the fields'}
       title="Quick Entry"
       form={{ submit: form.submit, changed: form.changed && !taken }}
       onSave={save}
       onSavedForMore={startNext}
     >
-      <Segmented
+      <TypeSelector
         label="Type"
         options={TYPE_OPTIONS}
         value={entry.type}

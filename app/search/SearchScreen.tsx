@@ -21,9 +21,7 @@ import { usePreparedSearch } from './usePreparedSearch';
 function summaryOf({ groups, near }: SearchResult): string {
   const count = groups.reduce((sum, { rows }) => sum + rows.length, 0);
   if (count === 0) return 'No results';
-  return near
-    ? `Nothing exact, ${countOf(count, 'close match', 'close matches')}`
-    : countOf(count, 'result');
+  return near ? countOf(count, 'close match', 'close matches') : countOf(count, 'result');
 }
 
 export function SearchScreen(): ReactNode {

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { Text as NativeText } from 'react-native';
+import { RADIUS, SPACE } from '@/constants/sizes';
 import { cutAt, type TextRange } from '@/rules/textRanges';
 import { themedStyles, tint } from './theme';
 
@@ -24,5 +25,9 @@ export function MarkedText({
 }
 
 const useStyles = themedStyles((theme) => ({
-  mark: { borderRadius: 3, backgroundColor: tint(theme.ink, theme.scheme === 'dark' ? 0.36 : 0.2) },
+  mark: {
+    paddingVertical: SPACE.hair,
+    borderRadius: RADIUS - 2,
+    backgroundColor: tint(theme.ink, theme.scheme === 'dark' ? 0.36 : 0.2),
+  },
 }));

@@ -1,7 +1,7 @@
 // Accents, Hebrew and Arabic vowel points, apostrophes, and characters that only shape others.
 const IGNORED =
   /[\u0300-\u036f\u0591-\u05bd\u05bf-\u05c7\u0640\u064b-\u065f\u0670\u00ad\u200b-\u200f\ufe0f'‘’ʼ]/g;
-const SEPARATORS = /[\t-\r!"()*,\-./:;<=>?[\\\]_{|}¡«·»¿،؟।‐-―“-„•、。「-』]/g;
+const SEPARATORS = /[\t-\r!"$£¥\u20a0-\u20c0()*,\-./:;<=>?[\\\]_{|}¡«·»¿،؟।‐-―“-„•、。「-』]/g;
 
 /** Letters that Unicode does not take apart into a plain letter and an accent. */
 const PLAIN_LETTERS: Record<string, string> = {

@@ -57,7 +57,8 @@ export function nearMatches<Row>(shelves: readonly Shelf<Row>[], terms: string[]
     const others = terms.filter((other) => other !== term);
     return wordsNear(term, vocabularyOf(shelves)).map((word) => ({
       word,
-      terms: [` ${word} `, ...others],
+      // The bare word rules most rows out faster than one that begins with a space.
+      terms: [word, ` ${word} `, ...others],
     }));
   });
   const rows = (guesses.length > 0 ? shelves : []).flatMap((shelf) => {

@@ -49,18 +49,25 @@ interface Shelver<Row> {
   shelvesOf(table: Table<Row>): Shelf<Row>[];
 }
 
+const BATCH_ROWS = 100;
+
+function inBatches<Row>(rows: Row[]): (readonly Row[])[] {
+  return Array.from({ length: Math.ceil(rows.length / BATCH_ROWS) }, (_, index) =>
+    rows.slice(index * BATCH_ROWS, (index + 1) * BATCH_ROWS),
+  );
+}
+
 /** Newest first. A collection held by month has a shelf a month, so a change refolds only that one. */
 function shelver<Row>(textOf: (row: Row) => string, dateOf: (row: Row) => string): Shelver<Row> {
-  const batchesOf = (table: Table<Row>): (readonly Row[])[] =>
-    table.shape.partOfKey
-      ? [table.all()]
-      : table
-          .partNames()
-          .reverse()
-          .map((name) => table.part(name));
-  const shelfOf = memoize((rows: readonly Row[]) =>
-    shelve([...rows].sort((a, b) => compareText(dateOf(a), dateOf(b))).reverse(), textOf),
+  const oldestFirst = (rows: readonly Row[]): Row[] =>
+    [...rows].sort((a, b) => compareText(dateOf(a), dateOf(b)));
+  const batchesOf = memoize((table: Table<Row>) =>
+    (table.shape.partOfKey
+      ? inBatches(oldestFirst(table.all()))
+      : table.partNames().map((name) => table.part(name))
+    ).reverse(),
   );
+  const shelfOf = memoize((rows: readonly Row[]) => shelve(oldestFirst(rows).reverse(), textOf));
   return { batchesOf, shelfOf, shelvesOf: memoize((table) => batchesOf(table).map(shelfOf)) };
 }
 

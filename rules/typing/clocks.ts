@@ -6,7 +6,8 @@ import { HOUR_WORD, NUMBER, numberOf } from './vocabulary';
 export const NOON = DAY_MINUTES / 2;
 
 const HALF_OF_DAY = String.raw`(?: ?[ap]\.m\.?| ?[ap]m| in the (?:morning|afternoon|evening)| at night)`;
-const PAST_OR_TO = '(?:half(?: past)?|(?:a )?quarter (?:past|to))';
+/** "Ten to" is left out: "ten to four" is as likely six hours. */
+const PAST_OR_TO = '(?:half(?: past)?|(?:a )?quarter (?:past|to)|(?:five|ten|twenty) past)';
 export const CLOCK = String.raw`(?:(?:12 )?(?:noon|midday|midnight)|\d{3,4}(?: ?[ap]m)|(?:${PAST_OR_TO} )?(?:\d\d?(?:[:.h]\d\d)?|${HOUR_WORD})(?: ?o'?clock)?${HALF_OF_DAY}?)`;
 
 const HOURS = '(?:hours?|hrs?|h)';
@@ -26,23 +27,22 @@ export interface TypedClock {
   certain: boolean;
 }
 
+function minutesPast(words: string): number {
+  if (words.includes('half')) return 30;
+  if (words.includes('quarter')) return words.includes(' to ') ? -15 : 15;
+  return words.includes(' past ') ? numberOf(words.split(' ')[0]!) : 0;
+}
+
 export function readClock(words: string): TypedClock | null {
   // Midnight stays on the day that was named, where a deadline belongs.
   if (words.includes('midnight')) return { minutes: DAY_MINUTES - 1, certain: true };
   if (/\bnoon|midday/.test(words)) return { minutes: NOON, certain: true };
-  const [, digits = '', minute = '0'] = HOUR_AND_MINUTE.exec(words) ?? [];
+  const [, digits = '', minute = '0'] = HOUR_AND_MINUTE.exec(words.replace(/.* past /, '')) ?? [];
   const hour = numberOf(digits);
-  const shift = words.includes('half')
-    ? 30
-    : words.includes('quarter')
-      ? words.includes(' to ')
-        ? -15
-        : 15
-      : 0;
   const early = /a\.?m|morning/.test(words) || (words.includes('night') && hour % 12 < 5);
   const late = !early && /p\.?m|afternoon|evening|night/.test(words);
   if (!(hour < 24) || +minute > 59 || (early && hour > 12)) return null;
-  const onDial = ((hour % 12) * 60 + +minute + shift + NOON) % NOON;
+  const onDial = ((hour % 12) * 60 + +minute + minutesPast(words) + NOON) % NOON;
   const certain = early || late || hour > 12 || digits.startsWith('0') || /\dh/.test(words);
   return { minutes: onDial + (late || (certain && !early && hour >= 12) ? NOON : 0), certain };
 }
@@ -66,7 +66,7 @@ export function minutesAfter(start: number, { minutes, certain }: TypedClock): n
 
 export function readDuration(words: string): number {
   if (words === 'half an hour') return 30;
-  const [count = ''] = /^[\d.,]+|^[a-z]+?(?= |h(?:ours?|rs?)?$|min)/.exec(words) ?? [];
+  const [count = ''] = /^[\d.,]+|^a couple of|^[a-z]+?(?= |h(?:ours?|rs?)?$|min)/.exec(words) ?? [];
   const rest = words.slice(count.length);
   if (/^ ?m/.test(rest)) return numberOf(count);
   return (

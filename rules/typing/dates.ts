@@ -29,6 +29,7 @@ import {
   type Setting,
 } from './phrase';
 import {
+  CHORE,
   DAY_PART,
   MONTH,
   NUMBER,
@@ -44,7 +45,11 @@ const LEAD = '(?:(?:due|starting|starts|beginning)(?: on| by| from)?|on|by|for|b
 const TOMORROW = '(?:tomm?orr?ow|tmrw?|tmw|2moro)';
 const CLOCK_BEFORE = /(?:\d ?[ap]m|\d:\d\d|\bat \d\d?|noon)[ ,]*$/;
 const CLOCK_AFTER = /^[ ,]*(?:(?:at|from|@) *\d|\d[\d.]* ?(?:[ap]m|:\d\d|-)|(?:at )?noon)/;
+const PADDED_DATE = /^(?:[0-3]\d\/0\d|0\d\/[0-3]\d)$/;
 const FEAST = /\b(?:black|good|easter|palm|ash|shrove|pancake|cyber|taco|mothering|happy) +$/;
+const CHORE_AFTER = new RegExp(`^ +${CHORE} `);
+/** The start of a film's or a book's name. */
+const NAMED_WORK = /\b(?:[Ww]atch|[Rr]ead|[Ss]tream)(?: [A-Z]\w*)+ $/;
 const RESCHEDULING = /\b(?:move|change|reschedule|switch|swap|postpone|push)\b/;
 
 type DateReading = Meaning | Doubt | null;
@@ -53,6 +58,13 @@ interface DateSetting extends Setting {
   today: Day;
   /** A word such as "on", or a time beside it, shows that a date is meant. */
   signalled: boolean;
+}
+
+/** "USA Today subscription", "watch Freaky Friday". */
+function isInName(setting: Setting): boolean {
+  const { asTyped, typedBefore } = setting;
+  if (!/^[A-Z][a-z]+$/.test(asTyped) || !typedBefore.trim()) return false;
+  return NAMED_WORK.test(typedBefore) || !endsClause(setting);
 }
 
 /** A date, with the word that leads to it and the part of the day that follows it. */
@@ -69,6 +81,7 @@ function datePhrase(
         (!!lead && lead !== 'for' && lead !== 'from') ||
         CLOCK_BEFORE.test(before) ||
         CLOCK_AFTER.test(after);
+      if (!signalled && isInName(setting)) return null;
       const reading = read(groups, { ...setting, today: dayOf(now), signalled });
       return reading && { roughTimes: roughTimesIn(groups.at(-1)), ...reading };
     },
@@ -117,7 +130,9 @@ function numericDate(
 ): DateReading {
   const { today, asTyped, signalled } = setting;
   const clear =
-    mark === '/' ? !!year || ((signalled || !!weekday) && endsClause(setting)) : year?.length === 4;
+    mark === '/'
+      ? !!year || ((signalled || !!weekday || PADDED_DATE.test(asTyped)) && endsClause(setting))
+      : year?.length === 4;
   if (!clear || (first === '24' && second === '7' && !year)) return null;
   const inOrder = (...numbers: Groups): Day | null =>
     dayNamed(numbers.filter(Boolean).join('/'), today);
@@ -131,10 +146,12 @@ function numericDate(
 }
 
 function weekdayAlone([which, name]: Groups, setting: DateSetting): DateReading {
-  const { before, asTyped, signalled, today } = setting;
+  const { before, after, asTyped, signalled, today } = setting;
   if (!which && FEAST.test(before)) return null;
-  const otherWord = /(?:^| )(?:[Ss]un|SAT)$/.test(asTyped);
-  if (!which && !signalled && (otherWord || !endsClause(setting))) return null;
+  const otherWord =
+    /(?:^| )(?:[Ss]un|SAT)$/.test(asTyped) || (name === 'sat' && /^ (?:on|by|next)\b/.test(after));
+  const opensChore = !before.trim() && CHORE_AFTER.test(after);
+  if (!which && !signalled && !opensChore && (otherWord || !endsClause(setting))) return null;
   const day = dayNamed(which === 'next' ? `next ${name}` : name!, today);
   return day ? { day, byWeekday: !which } : null;
 }
@@ -145,11 +162,15 @@ function weekdayOfNextWeek([name]: Groups, { today }: DateSetting): DateReading 
 
 function relativeDay([words]: Groups, setting: DateSetting): DateReading {
   const day =
-    endsClause(setting) && dayNamed(words!.replace('a fortnight', '2 weeks'), setting.today);
+    endsClause(setting) &&
+    dayNamed(
+      words!.replace('a fortnight', '2 weeks').replace('a couple of', '2').replace('wk', 'week'),
+      setting.today,
+    );
   return day ? { day } : null;
 }
 
-const LATER = `(?:(?:${NUMBER}|a) (?:day|week|month|year)s?|a fortnight)`;
+const LATER = `(?:(?:${NUMBER}|a) (?:day|week|wk|month|year|yr)s?|a fortnight)`;
 
 /** The longer forms come first, so that none is read in pieces. */
 export const DATE_PHRASES: Phrase[] = [
@@ -194,7 +215,7 @@ export const DATE_PHRASES: Phrase[] = [
   datePhrase(`(in ${LATER}|${LATER} from (?:now|today))(?:'?s?'? time)?`, relativeDay),
   datePhrase(`(?:the )?day after ${TOMORROW}`, (_, { today }) => ({ day: addDays(today, 2) })),
   datePhrase(TOMORROW, (_, { today }) => ({ day: addDays(today, 1) })),
-  datePhrase('today', (_, { today }) => ({ day: today })),
+  datePhrase('(?:later )?today', (_, { today }) => ({ day: today })),
   datePhrase(`(tonight|this ${DAY_PART})`, ([words], { today }) => ({
     day: today,
     roughTimes: roughTimesIn(words),

@@ -1,14 +1,17 @@
 import { type MoneyStyle, readAmount } from '@/rules/money/amount';
 import type { Expense } from '@/rules/money/schema';
+import { CHORE } from './vocabulary';
 
 const SIGNS = '[$€£¥₹₩₺₽₪₱₦]';
 const CURRENCY_WORDS = 'euros?|eur|usd|gbp|chf|dollars?|bucks|quid|kr|zł|rs|rupees';
 const FIGURE = String.raw`\d(?:[\d.,']*\d)?`;
+const PENCE = /(?<![^ ])(\d\d?)(?:p| pence| cents)(?= |$)/i;
 const SPENT = /^(?:i )?(?:just )?(?:spent|paid|bought|expense:?) /i;
 const MEASURE =
   /^(?:%|(?:k?g|kilos?|lbs?|oz|[mc]?l|litres?|[kcm]?m|metres?|miles?|inch(?:es)?|mg|[ap]m|h|hrs?|hours?|mins?|minutes?|days?|nights?|weeks?|months?|years?|times|cups?|x)(?: |$))/i;
-const STILL_TO_DO =
-  /^(?:pay|repay|buy|get|send|transfer|give|lend|owe|ask|save|withdraw|deposit|collect|return|refund|sell|order|book|call|check|cancel|claim|chase|invoice|budget|donate|bring|take|find|put|move|top up|remind|read|install|update|upgrade|release|fix)\b/i;
+const STILL_TO_DO = new RegExp(`^${CHORE} `, 'i');
+/** Verbs that also name something bought, as in "book 12.99". */
+const ALSO_A_THING = /^(?:book|phone|post|pack|top up|deposit) (?:[a-z]+ )?\S*\d/i;
 const NUMBERED = /\b(?:version|v|chapter|section|exercise|page|room|no\.?|at|by|from|to|until)$/i;
 
 function amountMatcher(currencySymbol: string): RegExp {
@@ -29,8 +32,10 @@ export function readExpense(
   line: string,
   { currencySymbol, decimalMark }: MoneyStyle,
 ): Pick<Expense, 'amountMinor' | 'note'> | null {
-  if (STILL_TO_DO.test(line)) return null;
-  const words = line.replace(SPENT, '');
+  if (STILL_TO_DO.test(line) && !ALSO_A_THING.test(line)) return null;
+  const words = line
+    .replace(SPENT, '')
+    .replace(PENCE, (_, pence: string) => `£0.${pence.padStart(2, '0')}`);
   const readings = [...words.matchAll(amountMatcher(currencySymbol))].flatMap((match) => {
     const [whole, sign, figure = '', currency] = match;
     const before = words.slice(0, match.index).trim();

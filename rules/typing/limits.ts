@@ -1,7 +1,8 @@
 import { type Day, dayInMonth, monthOf } from '@/rules/time/days';
 import { dayOf } from '@/rules/time/localTime';
 import { dayNamed, NAMED_DATE, nextDayNumbered } from './calendar';
-import { followsPhrase, type Phrase } from './phrase';
+import type { Meaning } from './meaning';
+import { followsPhrase, type Groups, type Phrase, type Setting } from './phrase';
 import { MONTH, NUMBER, numberOf, ORDINAL, SPAN_UNIT, spanOf, WEEKDAY } from './vocabulary';
 
 function untilPhrase(core: string, lastDay: (words: string, today: Day) => Day | null): Phrase {
@@ -14,12 +15,25 @@ function untilPhrase(core: string, lastDay: (words: string, today: Day) => Day |
   };
 }
 
+function course([count, unit]: Groups, { known }: Setting): Meaning | null {
+  if (numberOf(count!) === 0) return null;
+  const span = spanOf(numberOf(count!), unit!);
+  if (known.repeat) return { span };
+  return (known.times ?? known.roughTimes)?.[1] ? { span, repeat: { kind: 'daily' } } : null;
+}
+
 function endOf(period: string, today: Day): Day | null {
   const first = dayInMonth(monthOf(today), 1);
   const day =
     period === 'month' ? today : dayNamed(`1 ${period === 'year' ? 'dec' : period}`, first);
   return day && dayInMonth(monthOf(day), 31);
 }
+
+/** Read after the times, since "at 8am and 8pm for 7 days" is daily without saying so. */
+export const COURSE_PHRASE: Phrase = {
+  pattern: `for (?:the next )?(${NUMBER}|a) (${SPAN_UNIT})s?`,
+  read: course,
+};
 
 /** Where a repeat ends. Without a repeat these are ordinary words. */
 export const LIMIT_PHRASES: Phrase[] = [
@@ -29,11 +43,6 @@ export const LIMIT_PHRASES: Phrase[] = [
   ),
   untilPhrase(`((?:next )?${WEEKDAY}|tomorrow)`, dayNamed),
   untilPhrase(`(?:the )?end of (?:the )?(${MONTH}|month|year)`, endOf),
-  {
-    pattern: `for (?:the next )?(${NUMBER}|a) (${SPAN_UNIT})s?`,
-    read: ([count, unit], { known }) =>
-      known.repeat && numberOf(count!) > 0 ? { span: spanOf(numberOf(count!), unit!) } : null,
-  },
   {
     pattern: `(?:for )?(${NUMBER}) (?:times|sessions|lessons|doses)`,
     read: ([count], setting) =>

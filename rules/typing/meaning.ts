@@ -15,6 +15,8 @@ export interface Meaning {
   times?: Clock[];
   /** What "morning" or "tonight" stands for when no time is given. */
   roughTimes?: Clock[];
+  /** How many times "twice a day" promises. */
+  timesADay?: number;
   /** From the start to the end. */
   minutes?: number;
   repeat?: Pick<HabitSchedule, 'kind'> & Partial<HabitSchedule>;

@@ -4,7 +4,7 @@ import { addDays, type Day, weekdayOf } from '@/rules/time/days';
 import { atClock, clockOf, dayOf, type LocalTime } from '@/rules/time/localTime';
 import { dayNamed, NAMED_DATE } from './calendar';
 import { isPastSpending, readExpense } from './expenses';
-import { readLine } from './readLine';
+import { LONGEST_LINE, readLine } from './readLine';
 import { simplify } from './title';
 import { readVital, type TypedVital } from './vitals';
 import { DAY_PART, FULL_WEEKDAY, WEEKDAY, weekdaysIn } from './vocabulary';
@@ -28,7 +28,7 @@ function pastDay(words: string, today: Day): Day | null {
 }
 
 export function readOffer(text: string, now: LocalTime, style: MoneyStyle): Offer | null {
-  if (!/\d|slept/i.test(text)) return null;
+  if (text.length > LONGEST_LINE || !/\d|slept/i.test(text)) return null;
   const today = dayOf(now);
   const whole = text.trim().replace(/\s+/g, ' ').replace(/[.!]$/, '');
   const when =

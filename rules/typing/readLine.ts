@@ -2,23 +2,23 @@ import { memoize } from '@/rules/memoize';
 import { ENTRY_TYPES } from '@/rules/quickEntry/draft';
 import type { LocalTime } from '@/rules/time/localTime';
 import { DATE_PHRASES } from './dates';
-import { LIMIT_PHRASES } from './limits';
+import { COURSE_PHRASE, LIMIT_PHRASES } from './limits';
 import type { Meaning } from './meaning';
 import { type Phrase, TAKEN } from './phrase';
 import { REPEAT_PHRASES } from './repeats';
 import { HOURLY_PHRASE, TIME_PHRASES } from './times';
 import { type Part, simplify, titleWithout } from './title';
+import { CHORE } from './vocabulary';
 
 /** Far more than a title may hold, so only a pasted page goes unread. */
-const LONGEST_LINE = 400;
+export const LONGEST_LINE = 400;
 const QUOTED = /"[^"]*"|“[^”]*”/g;
 /** The "to" of "remind me tomorrow to call". */
 const LATE_LINK = new RegExp(`^[ ,${TAKEN}]*${TAKEN} +(?:to|about|that)(?= )`);
 
 const TYPE_PHRASES: Phrase[] = [
   {
-    pattern:
-      '^ ?(?:please )?(?:remind me(?: to| about| that| of)?|(?:(?:set|add) (?:a )?)?reminder(?::| to| about)|(?:set|add) (?:a )?reminder)',
+    pattern: `^ ?(?:please )?(?:(?:remind me|(?:set|add) (?:a )?reminder)(?: to| about| that| of)?|reminder(?::| to| about|(?= ${CHORE} )))`,
     read: () => ({ type: 'reminder' }),
   },
   {
@@ -35,6 +35,7 @@ const PHRASES = [
   ...LIMIT_PHRASES,
   ...DATE_PHRASES,
   ...TIME_PHRASES,
+  COURSE_PHRASE,
 ];
 
 const RIVALS = { day: 'dates', times: 'times', repeat: 'repeats' } as const;
@@ -101,6 +102,7 @@ function findParts(
         after,
         line,
         asTyped,
+        typedBefore: text.slice(0, start),
         known,
         now,
         dated: dated || !!known.day || !!known.repeat,
@@ -130,6 +132,15 @@ export function readLine(text: string, now: LocalTime, options: LineOptions = {}
     doubt = `The title has two ${RIVALS[field]}, so neither was read. Put the one to ignore in quotes.`;
   }
   const meaning = meaningOf(parts);
+  const often = parts.find((part) => part.meaning.timesADay !== undefined);
+  // A dose must not go missing because its time was left out.
+  if (often && meaning.timesADay !== (meaning.times ?? meaning.roughTimes)?.length) {
+    const plain = [...(options.plain ?? []), often.words];
+    return {
+      ...readLine(text, now, { ...options, plain }),
+      doubt: `Give each time for “${often.words}”, as in “at 8am and 8pm”.`,
+    };
+  }
   parts.sort((a, b) => a.start - b.start);
   return { title: titleWithout(text, parts), parts, meaning, doubt };
 }

@@ -91,7 +91,7 @@ function timesOf(often: string): number {
   return often === 'twice' ? 2 : numberOf(often.split(/ |x$/)[0]!);
 }
 
-function severalTimes([often, unit]: Groups, { line, asTyped }: Setting): Meaning | Doubt | null {
+function severalTimes([often, unit]: Groups, { line }: Setting): Meaning | null {
   const times = timesOf(often!);
   if (unit!.startsWith('week')) {
     // With its days named, as in "twice a week on Tue and Thu", the number adds nothing.
@@ -100,9 +100,7 @@ function severalTimes([often, unit]: Groups, { line, asTyped }: Setting): Meanin
       ? { type: 'habit', repeat: { kind: 'daily', timesPerWeek: times } }
       : null;
   }
-  return /\d ?[ap]m|\d:\d\d|\bat \d|morning/.test(line)
-    ? every(undefined, 'day')
-    : { doubt: `Give the times for “${asTyped}”, as in “at 8am and 8pm”.` };
+  return { ...every(undefined, 'day'), timesADay: times };
 }
 
 function allDaysBut([working, list]: Groups): Meaning | null {

@@ -37,7 +37,7 @@ function looksLikeTime(words: string): boolean {
   return SURELY_A_TIME.test(words) || /\d:\d[05]|(?:0\d|1[3-9]|2\d)[:h]\d\d/.test(words);
 }
 
-function oneTime([lead, words]: Groups, setting: Setting): Meaning | Doubt | null {
+function oneTime([lead, words, roughly]: Groups, setting: Setting): Meaning | Doubt | null {
   const clock = readClock(words!);
   const sure = SURELY_A_TIME.test(words!);
   if (!clock) return sure ? { doubt: `“${setting.asTyped}” is not a time of day.` } : null;
@@ -47,12 +47,14 @@ function oneTime([lead, words]: Groups, setting: Setting): Meaning | Doubt | nul
     return null;
   const pointedAt =
     /at|@/.test(lead ?? '') || (/^(?:by|around|before)/.test(lead ?? '') && adjoinsPhrase(setting));
-  const besideDate = /\d[:.h]\d/.test(words!) && !lead && adjoinsPhrase(setting);
+  const besideDate = (!!roughly || /\d[:.h]\d/.test(words!)) && !lead && adjoinsPhrase(setting);
   const isLength = lead?.startsWith('for') && !sure && !words!.includes(':');
+  // In "tomorrow at 10 bank" the title is still to come.
+  const opensLine = followsPhrase(setting) && !/\w/.test(setting.before);
   const meant =
     /\d/.test(words!) && looksLikeTime(words!)
       ? !isLength
-      : (pointedAt && (sure || words!.includes(':'))) ||
+      : (pointedAt && (sure || opensLine || words!.includes(':'))) ||
         ((pointedAt || besideDate || sure) && endsClause(setting));
   return meant ? { times: clocksOf([likelyMinutes(clock, setting)]) } : null;
 }
@@ -71,7 +73,7 @@ function timeRange([lead, from, to]: Groups, setting: Setting): Meaning | null {
           { ...first, certain: first.certain || last.certain },
           { ...setting, dated: true },
         );
-  const end = minutesAfter(start, last);
+  const end = from === to && looksLikeTime(to!) ? start : minutesAfter(start, last);
   // "10:00-09:00" is a slip and not a night away: the form shows it, and refuses it.
   const backwards = end >= DAY_MINUTES && end - start > LONGEST_NIGHT_MINUTES;
   return {
@@ -119,7 +121,7 @@ function fromNow([ahead, hence]: Groups, setting: Setting): Meaning | null {
 }
 
 function partOfDay([lead, parts]: Groups, setting: Setting): Meaning | null {
-  const meant = lead || (followsPhrase(setting) && setting.dated);
+  const meant = lead || (setting.dated && (parts === 'first thing' || followsPhrase(setting)));
   return meant && endsClause(setting) ? { roughTimes: roughTimesIn(parts) } : null;
 }
 
@@ -144,7 +146,7 @@ export const TIME_PHRASES: Phrase[] = [
   { pattern: `(between) (${CLOCK})(?: and | ?- ?)(${CLOCK})`, read: timeRange },
   { pattern: `(?:(from|at) )?(${CLOCK})${THROUGH}(${CLOCK})`, read: timeRange },
   { pattern: `(at )?(${CLOCK}(?:(?:${AND}| )(?:at )?${CLOCK})+)`, read: timeList },
-  { pattern: `(${LEAD})?(${CLOCK})(?:-?ish| sharp)?`, read: oneTime },
+  { pattern: `(${LEAD})?(${CLOCK})(-?ish| sharp)?`, read: oneTime },
   {
     pattern: `(in the |at )?(${DAY_PART}(?:${AND}${DAY_PART})*)`,
     read: partOfDay,

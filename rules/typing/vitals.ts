@@ -10,19 +10,29 @@ export type TypedVital = Pick<Vital, 'type'> & Partial<Omit<Vital, 'id'>>;
 const FIGURE = String.raw`(\d{1,4}(?:[.,]\d\d?)?)`;
 const IS = '(?: (?:is|was|of)|:| ?[=-])? ?';
 const CONTEXT =
-  '(fasting|fasted|random|(?:at )?bedtime|(?:before|after|pre|post)[ -](?:a )?[a-z]+)';
+  '(fasting|fasted|random|sitting|seated|standing|resting|morning|evening|(?:left|right) arm|(?:at )?bedtime|(?:before|after|pre|post)[ -](?:a )?[a-z]+)';
 const POUNDS_A_STONE = 14;
 
-function pressure([label, systolic, diastolic, pulse]: Groups): TypedVital | null {
+function pressure([
+  label,
+  systolic,
+  between,
+  diastolic,
+  pulse,
+  context,
+]: Groups): TypedVital | null {
   const reading = {
     type: 'bp' as const,
     unit: 'mmHg',
     systolic: Number(systolic),
     diastolic: Number(diastolic),
+    context,
     ...(pulse && { pulse: Number(pulse) }),
   };
   // Unlabelled, "128/82" is a blood pressure and "60/40" is not.
-  return label || (reading.systolic >= 90 && !checkReading(reading)) ? reading : null;
+  return label || (between !== ' ' && reading.systolic >= 90 && !checkReading(reading))
+    ? reading
+    : null;
 }
 
 function sugar([early, figure, unit, late]: Groups, mark: DecimalMark): TypedVital {
@@ -39,11 +49,12 @@ function sugar([early, figure, unit, late]: Groups, mark: DecimalMark): TypedVit
   };
 }
 
-function weight([figure, unit]: Groups, mark: DecimalMark): TypedVital {
+function weight([figure, unit, context]: Groups, mark: DecimalMark): TypedVital {
   return {
     type: 'weight',
     value: readNumber(figure!, mark),
     unit: unit && readUnit('weight', unit),
+    context,
   };
 }
 
@@ -55,10 +66,10 @@ const WEIGHT = `(?:weight|weighed(?: in at)?|weigh[ -]in|weigh|wt)${IS}`;
 
 const FORMS: [string, (groups: Groups, mark: DecimalMark) => TypedVital | null][] = [
   [
-    String.raw`(?:(bp|blood pressure|pressure)${IS})?(\d{2,3})(?: ?/ ?| over )(\d{2,3})(?: ?mmhg)?(?:(?:,? (?:pulse|hr|heart rate|p)${IS}|,? |/)(\d{2,3})(?: ?bpm)?)?(?: bp)?`,
+    String.raw`(?:(bp|blood pressure|pressure)${IS})?(\d{2,3})( ?/ ?| over | )(\d{2,3})(?: ?mmhg)?(?:(?:,? (?:pulse|hr|heart rate|p)${IS}|,? |/)(\d{2,3})(?: ?bpm)?)?(?: bp)?(?:,? ${CONTEXT})?`,
     pressure,
   ],
-  [`${WEIGHT}${FIGURE}(?: ?(kgs?|kilos?|lbs?|pounds))?`, weight],
+  [`${WEIGHT}${FIGURE}(?: ?(kgs?|kilos?|lbs?|pounds))?(?:,? ${CONTEXT})?`, weight],
   [`${FIGURE} ?(kgs?|lbs?)(?: weight)?`, weight],
   [
     String.raw`${WEIGHT}(\d\d?) ?(?:st|stone)(?: ?(\d\d?)(?: ?(?:lbs?|pounds))?)?`,

@@ -10,6 +10,7 @@ const OTHER_NUMBERS: Record<string, number> = {
   a: 1,
   an: 1,
   other: 2,
+  'a couple of': 2,
   twenty: 20,
   thirty: 30,
   forty: 40,
@@ -20,6 +21,7 @@ const ORDINAL_WORDS = ['first', 'second', 'third', 'fourth'];
 const WEEKDAY_STEMS = ['sun', 'mon', 'tue', 'wed', 'thu', 'fri', 'sat'];
 const DAY_PARTS: Record<string, Clock> = {
   morning: MORNING_ALERT,
+  'first thing': MORNING_ALERT,
   lunchtime: '12:00',
   afternoon: '15:00',
   evening: '18:00',
@@ -27,7 +29,7 @@ const DAY_PARTS: Record<string, Clock> = {
 };
 
 // These are pieces of patterns. None of them captures.
-export const NUMBER = String.raw`(?:\d{1,3}|${NUMBER_WORDS.join('|')}|twenty|thirty|forty|sixty|ninety)`;
+export const NUMBER = String.raw`(?:\d{1,3}|${NUMBER_WORDS.join('|')}|twenty|thirty|forty|sixty|ninety|a couple of)`;
 export const HOUR_WORD = `(?:${NUMBER_WORDS.slice(0, 12).join('|')})`;
 export const ORDINAL = String.raw`(?:\d{1,2}(?:st|nd|rd|th)|${ORDINAL_WORDS.join('|')})`;
 export const FULL_WEEKDAY = '(?:sun|mon|tues|wednes|thurs|fri|satur)day';
@@ -36,6 +38,9 @@ export const MONTH =
   '(?:jan(?:uary)?|feb(?:ruary)?|mar(?:ch)?|apr(?:il)?|may|june?|july?|aug(?:ust)?|sep(?:t(?:ember)?)?|oct(?:ober)?|nov(?:ember)?|dec(?:ember)?)';
 export const DAY_PART = `(?:${Object.keys(DAY_PARTS).join('|')})`;
 export const SPAN_UNIT = '(?:day|week|wk|fortnight|month|quarter|year|yr)';
+/** The verbs with which something still to do begins. */
+export const CHORE =
+  '(?:ask|book|borrow|bring|budget|buy|call|cancel|chase|check|claim|clean|collect|cook|deposit|do|donate|drop|email|feed|find|finish|fix|get|give|go|install|invoice|lend|make|meet|move|order|owe|pack|pay|phone|pick|post|put|read|refund|release|remind|renew|repay|return|ring|save|see|sell|send|submit|take|text|top up|transfer|update|upgrade|visit|wash|withdraw|write)';
 export const THROUGH = '(?: ?- ?| (?:to|until|till|til|through|thru) )';
 export const AND = '(?:,? and | ?[,&+/] ?)';
 
@@ -56,7 +61,7 @@ export function roughTimesIn(words = ''): Clock[] | undefined {
   const times = Object.entries(DAY_PARTS).flatMap(([part, time]) =>
     words.includes(part) ? [time] : [],
   );
-  return times.length > 0 ? times : undefined;
+  return times.length > 0 ? [...new Set(times)] : undefined;
 }
 
 export function spanOf(count: number, unit: string): Span {

@@ -138,7 +138,7 @@ test.each([
   ['vet 31 feb', '“31 feb” is not a date in the year ahead.'],
   ['vet fri 12 jan', '12 Jan is a Tuesday, so “fri 12 jan” was not read.'],
   ['vet at 15am', '“at 15am” is not a time of day.'],
-  ['drops twice a day', 'Give the times for “twice a day”, as in “at 8am and 8pm”.'],
+  ['drops twice a day', 'Give each time for “twice a day”, as in “at 8am and 8pm”.'],
   ['club every second tuesday', expect.stringContaining('“every other”')],
   ['call today or tomorrow', expect.stringContaining('two dates')],
 ])('“%s” is not guessed at, and says why', (line, hint) => {

@@ -1,0 +1,148 @@
+import fc from 'fast-check';
+import { filterByQuery } from '@/rules/search/filter';
+import { termsOf } from '@/rules/search/fold';
+import { excerptOf, matchRanges } from '@/rules/search/marks';
+import { searchRecords } from '@/rules/search/search';
+import { cutAt } from '@/rules/textRanges';
+import { anExpense, anItem, recordsWith } from '../support/builders';
+import { oneOfEachKind } from '../support/searchable';
+
+const TODAY = '2027-01-08';
+const textOf = ({ text }) => text;
+const filter = (texts, query) =>
+  filterByQuery(
+    texts.map((text) => ({ text })),
+    query,
+    textOf,
+  ).map(textOf);
+const marked = (text, query) =>
+  cutAt(text, matchRanges(text, termsOf(query)))
+    .map((piece, index) => (index % 2 ? `[${piece}]` : piece))
+    .join('');
+const rowsFound = (records, query) =>
+  searchRecords(records, query, TODAY).groups.flatMap(({ rows }) => rows);
+
+test.each([
+  ['Café crème', 'CREME cafe', '[Café] [crème]'],
+  ['Cafe\u0301 au lait', 'café', '[Cafe\u0301] au lait'],
+  ['Große Straße 4', 'strasse', 'Große [Straße] 4'],
+  ['Łódź, Tromsø', 'lodz tromso', '[Łódź], [Tromsø]'],
+  ['İstanbul ılık', 'istanbul ILIK', '[İstanbul] [ılık]'],
+  ['ΟΔΟΣ Ερμού', 'οδός', '[ΟΔΟΣ] Ερμού'],
+  ['Купить ёлку', 'ЕЛКУ', 'Купить [ёлку]'],
+  ['给妈妈打电话', '电话', '给妈妈打[电话]'],
+  ['치과 예약', '예약', '치과 [예약]'],
+  ['مَوْعِد الطبيب', 'موعد', '[مَوْعِد] الطبيب'],
+  ['दवा लेना', 'दवा', '[दवा] लेना'],
+  ['🎂 Mum’s cake', "mum's 🎂", '[🎂] [Mum’s] cake'],
+  ['Learn C++ (again)', 'c++ (again', 'Learn [C++] ([again])'],
+  ['Current rent', 'rent', 'Current [rent]'],
+])('“%s” is found by “%s”', (text, query, marks) => {
+  expect(filter([text, 'Something else'], query)).toEqual([text]);
+  expect(marked(text, query)).toBe(marks);
+});
+
+describe('typos', () => {
+  const texts = ['Dentist bill', 'Gym', 'Book train tickets', 'Tax 2026', '给妈妈打电话'];
+
+  test.each(['dentsit', 'dntist', 'denttist', 'fentist', 'edntist', 'dnet', 'bill dentust'])(
+    '“%s” is forgiven',
+    (query) => expect(filter(texts, query)).toEqual(['Dentist bill']),
+  );
+
+  test('in a short word, and in a script without spaces', () => {
+    expect(filter(texts, 'gmy')).toEqual(['Gym']);
+    expect(filter(texts, '打电活')).toEqual(['给妈妈打电话']);
+  });
+
+  test.each(['dnetsit', 'bokk trian', '2027', 'gx'])('“%s” is not', (query) => {
+    expect(filter(texts, query)).toEqual([]);
+  });
+
+  test('only when nothing, of any kind, matches as typed', () => {
+    const records = recordsWith({
+      plannerItems: [anItem({ title: 'Launch' })],
+      expenses: [anExpense()],
+    });
+    expect(searchRecords(records, 'lunch', TODAY)).toMatchObject({
+      near: false,
+      groups: [{ kind: 'expenses' }],
+    });
+    expect(searchRecords(records, 'launhc', TODAY)).toMatchObject({
+      near: true,
+      groups: [{ kind: 'plannerItems' }],
+    });
+  });
+
+  test('any one slip in any word is forgiven', () => {
+    fc.assert(
+      fc.property(
+        fc.stringMatching(/^[a-e]{5,10}$/),
+        fc.nat(),
+        fc.constantFrom(...'abz'),
+        (word, place, letter) => {
+          const i = place % word.length;
+          const [head, here, next, tail] = [
+            word.slice(0, i),
+            word[i],
+            word[i + 1] ?? '',
+            word.slice(i + 2),
+          ];
+          for (const slip of [next, letter + next, letter + here + next, next + here])
+            expect(filter([`my ${word}`], head + slip + tail)).toHaveLength(1);
+        },
+      ),
+      { seed: 8, numRuns: 500 },
+    );
+  });
+});
+
+test('any text finds itself, and marks never change a text', () => {
+  const anyText = fc.oneof(fc.string(), fc.string({ unit: 'grapheme' }));
+  fc.assert(
+    fc.property(anyText, anyText, (first, second) => {
+      const text = `${first} ${second}`;
+      expect(filter(['\0', text], `${second} ${first}`)).toContain(text);
+      expect(cutAt(text, matchRanges(text, termsOf(second))).join('')).toBe(text);
+    }),
+    { seed: 8, numRuns: 500 },
+  );
+});
+
+test('every kind of record is searched', () => {
+  const { groups } = searchRecords(oneOfEachKind(), 'zinc', TODAY);
+  expect(
+    groups
+      .map(({ kind }) => kind)
+      .sort()
+      .join(' '),
+  ).toBe('bills documents expenses habits labSummaries notes plannerItems reminders');
+});
+
+test('an empty query is no search', () => {
+  expect(searchRecords(oneOfEachKind(), ' - ', TODAY)).toBeNull();
+});
+
+test('items to come are listed soonest first, and then past ones, latest first', () => {
+  const days = ['2027-01-08', '2027-01-20', '2027-06-01', '2027-01-02', '2019-03-04'];
+  const plannerItems = [...days].sort().map((day) => anItem({ start: `${day}T10:00` }));
+  expect(
+    rowsFound(recordsWith({ plannerItems }), 'parcel').map(({ start }) => start.slice(0, 10)),
+  ).toEqual(days);
+});
+
+test('an expense is found by its amount, and by its category’s present name', () => {
+  const records = recordsWith({ expenses: [anExpense(), anExpense({ amountMinor: 5012 })] });
+  expect(rowsFound(records, '12,50')).toMatchObject([{ amountMinor: 1250 }]);
+  expect(rowsFound(records, '$12.50')).toMatchObject([{ amountMinor: 1250 }]);
+  expect(rowsFound(records, 'food')).toHaveLength(2);
+  const categories = records.categories.put([{ ...records.categories.get('food'), name: 'Meals' }]);
+  expect(rowsFound({ ...records, categories }, 'food')).toEqual([]);
+  expect(rowsFound({ ...records, categories }, 'meals')).toHaveLength(2);
+});
+
+test('an excerpt shows the passage that the title does not', () => {
+  const body = `First line\n${'filler '.repeat(50)}the cumin goes in last`;
+  expect(excerptOf('Soup', body, ['soup', 'cumin'])).toBe('…filler filler the cumin goes in last');
+  expect(excerptOf('Soup', body, ['soup'])).toBeUndefined();
+});

@@ -1,0 +1,41 @@
+import { withChoices } from '@/rules/quickEntry/entry';
+import { saveEntry } from '@/stores/quickEntry';
+import { currentRecords } from '@/stores/records';
+import { CONTEXT, typed } from '../rules/typing/outcome';
+import { launchPhone } from '../support/phone';
+
+test.each([
+  ['post the form', {}, undefined, null],
+  ['post the form tomorrow', { alert: true }, '2027-01-09T09:00', 'Saved in Planner for tomorrow'],
+  ['post the form', { undated: true }, undefined, 'Saved under “No date” on Today'],
+  ['dentist tue 3pm', {}, '2027-01-12T15:00', 'Saved in Planner for Tue 12 Jan'],
+  ['dentist 3pm', { alert: false }, undefined, null],
+  ['Yoga every tue 6-7pm', {}, '2027-01-12T17:50', 'Saved in Planner for Tue 12 Jan'],
+  ['tablets every day at 8am and 8pm', {}, '2027-01-08T20:00', null],
+  ['remind me to stretch daily at 7am', {}, '2027-01-09T07:00', 'Saved in Planner for tomorrow'],
+  [
+    'remind me to call in 20 min',
+    { alert: false },
+    undefined,
+    'Saved as paused in Reminders, under More',
+  ],
+  ['habit: run every mon 7am', {}, '2027-01-11T07:00', 'Saved in Habits for Mon 11 Jan'],
+])('“%s” with %j first rings at %s', async (line, choices, firstAlert, elsewhere) => {
+  const phone = await launchPhone();
+  expect(await saveEntry(withChoices(typed(line), choices, CONTEXT))).toEqual({ elsewhere });
+  expect((await phone.pendingAlerts())[0]?.slice(0, 16)).toBe(firstAlert);
+});
+
+test('a stretch of days is saved as one all-day event', async () => {
+  await launchPhone();
+  await saveEntry(typed('Rome 12-15 march'));
+  expect(currentRecords().plannerItems.all()).toMatchObject([
+    {
+      type: 'event',
+      title: 'Rome',
+      allDay: true,
+      start: '2027-03-12T00:00',
+      end: '2027-03-15T23:59',
+    },
+  ]);
+});
