@@ -21,11 +21,13 @@ function readingsIn(month: readonly Vital[], type?: VitalType): Vital[] {
 
 /** Earliest first. */
 export function readingsBetween(vitals: Table<Vital>, type: VitalType, period: Period): Vital[] {
-  return vitals
-    .partNames()
-    .filter((month) => month >= monthOf(period.from) && month <= monthOf(period.to))
-    .flatMap((month) => readingsIn(vitals.part(month), type))
-    .filter(({ at }) => holds(period, dayOf(at)));
+  const [first, last] = [monthOf(period.from), monthOf(period.to)];
+  return vitals.partNames().flatMap((month) => {
+    if (month < first || month > last) return [];
+    const readings = readingsIn(vitals.part(month), type);
+    const whole = month > first && month < last;
+    return whole ? readings : readings.filter(({ at }) => holds(period, dayOf(at)));
+  });
 }
 
 function outermostReading(vitals: Table<Vital>, end: 0 | -1, type?: VitalType): Vital | undefined {

@@ -25,6 +25,8 @@ export interface Spread {
   lowest: number;
   average: number;
   highest: number;
+  /** How many readings have this figure. */
+  count: number;
 }
 
 export type Grain = 'reading' | 'day' | 'week' | 'month';
@@ -84,13 +86,24 @@ export function spreadOf(readings: Vital[], { figure, unit }: Measure): Spread |
   for (const reading of readings) {
     const entered = reading[figure];
     if (typeof entered !== 'number') continue;
-    const value = unit === 'bpm' ? entered : convert(entered, unitOf(reading), unit);
+    const asCharted = unit === reading.unit || unit === 'bpm';
+    const value = asCharted ? entered : convert(entered, unitOf(reading), unit);
     if (value < lowest) lowest = value;
     if (value > highest) highest = value;
     sum += value;
     count++;
   }
-  return count > 0 ? { lowest, average: sum / count, highest } : undefined;
+  return count > 0 ? { lowest, average: sum / count, highest, count } : undefined;
+}
+
+function combine(spreads: Spread[]): Spread {
+  const count = spreads.reduce((sum, spread) => sum + spread.count, 0);
+  return {
+    lowest: Math.min(...spreads.map(({ lowest }) => lowest)),
+    average: spreads.reduce((sum, spread) => sum + spread.average * spread.count, 0) / count,
+    highest: Math.max(...spreads.map(({ highest }) => highest)),
+    count,
+  };
 }
 
 function grainOf(readings: Vital[]): Grain {
@@ -107,7 +120,7 @@ function gather(readings: Vital[], grain: Grain, weekStart: number): Vital[][] {
   return [...groupBy(readings, ({ at }) => keyOf(at)).values()];
 }
 
-/** Places a period's readings on its time axis. The spreads come from every reading, not from the points. */
+/** Places a period's readings on its time axis. Each counts once in the averages. */
 export function trendOf(
   subject: Pick<Trend, 'type' | 'unit' | 'period' | 'readings'>,
   weekStart: number,
@@ -121,13 +134,11 @@ export function trendOf(
     return { x: (middle - start) / minutes, readings: group };
   });
   const series = measuresOf(type, unit).flatMap((measure) => {
-    const whole = spreadOf(readings, measure);
-    if (!whole) return [];
     const points = stops.flatMap((stop) => {
       const spread = spreadOf(stop.readings, measure);
       return spread ? [{ x: stop.x, ...spread }] : [];
     });
-    return [{ ...measure, ...whole, points }];
+    return points.length > 0 ? [{ ...measure, ...combine(points), points }] : [];
   });
   return { ...subject, grain, stops, series };
 }

@@ -42,5 +42,5 @@ export function unitName(unit: Measure['unit']): string {
 /** How to read a chart whose points are averages. */
 export function describeGrain(grain: Grain): string | undefined {
   if (grain === 'reading') return undefined;
-  return `Each ${grain}’s average, shaded from its lowest to its highest.`;
+  return `The chart shows each ${grain}’s average and range.`;
 }

@@ -61,6 +61,15 @@ test('ten years become monthly points that still show the one high reading', () 
   expect(series[0].points.filter(({ highest }) => highest === 210)).toHaveLength(1);
 });
 
+test('a day with many readings weighs more in the average than a day with one', () => {
+  const many = Array.from({ length: 199 }, () => aReading('sugar', 100, 'mg/dL'));
+  const { grain, series } = trend([
+    ...many,
+    aReading('sugar', 300, 'mg/dL', { at: '2027-01-07T08:00' }),
+  ]);
+  expect([grain, series[0].average]).toEqual(['day', 101]);
+});
+
 test('"All" includes a restored reading dated ahead of today', () => {
   expect(trend([aPressure(120, 80, { at: '2027-02-01T08:00' })], { span: 'all' }).period).toEqual({
     from: '2027-01-02',
