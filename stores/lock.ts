@@ -11,6 +11,8 @@ const ERRAND_MS = 2 * MINUTE_MS;
 const HANDOVER_MS = 5000;
 
 interface LockState {
+  /** False while the stores run without any screen to guard. */
+  started: boolean;
   /** The phone has recognised its owner, who has not left since. */
   admitted: boolean;
   /** The app is in the background or the app switcher. */
@@ -25,6 +27,7 @@ interface LockState {
 }
 
 export const useLock = create<LockState>(() => ({
+  started: false,
   admitted: false,
   away: true,
   noPasscode: false,
@@ -120,7 +123,7 @@ function applyLockSetting(): void {
 
 /** Starts locked, and follows the setting until the returned function is called. */
 export function startLock(appState: string): () => void {
-  useLock.setState(useLock.getInitialState());
+  useLock.setState({ ...useLock.getInitialState(), started: true });
   followAppState(appState);
   applyLockSetting();
   return useRecordsStore.subscribe(({ records }, previous) => {
@@ -138,18 +141,33 @@ export async function runErrand<Result>(errand: () => Promise<Result>): Promise<
   }
 }
 
+/** A long backup may finish after the app has locked, and its share sheet would cover the lock. */
+async function runWhenUnlocked<Result>(errand: () => Promise<Result>): Promise<Result> {
+  const state = useLock.getState();
+  if (state.started && lockIsOn() && !state.admitted) {
+    await new Promise<void>((resolve) => {
+      const stopWaiting = useLock.subscribe(({ admitted }) => {
+        if (!admitted) return;
+        stopWaiting();
+        resolve();
+      });
+    });
+  }
+  return runErrand(errand);
+}
+
 /** Makes an errand of every picker, share sheet and print dialog. */
 export function withErrands(given: Ports): Ports {
   const { exchange, printer } = given;
   return {
     ...given,
     exchange: {
-      pick: (...request) => runErrand(() => exchange.pick(...request)),
-      share: (...request) => runErrand(() => exchange.share(...request)),
-      open: (...request) => runErrand(() => exchange.open(...request)),
+      pick: (...request) => runWhenUnlocked(() => exchange.pick(...request)),
+      share: (...request) => runWhenUnlocked(() => exchange.share(...request)),
+      open: (...request) => runWhenUnlocked(() => exchange.open(...request)),
     },
     printer: {
-      print: (...request) => runErrand(() => printer.print(...request)),
+      print: (...request) => runWhenUnlocked(() => printer.print(...request)),
       printToFile: (...request) => printer.printToFile(...request),
       fileType: printer.fileType,
     },

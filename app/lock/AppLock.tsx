@@ -23,6 +23,8 @@ export function AppLock({ children }: { children: ReactNode }): ReactNode {
       <View
         aria-hidden={covered}
         collapsable={false}
+        // A keyboard could otherwise reach controls that nobody can see.
+        onFocus={covered ? ({ target }) => target.blur() : undefined}
         style={[styles.app, covered && styles.hidden]}
       >
         {children}

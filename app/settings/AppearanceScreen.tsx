@@ -8,7 +8,6 @@ import { DEFAULT_PALETTE, PALETTE_IDS } from '@/constants/palettes';
 import { SPACE } from '@/constants/sizes';
 import { changeSettings, useRecords } from '@/stores/records';
 import { PaletteOption } from './PaletteOption';
-import { describeAppearance } from './wording';
 
 const SCHEMES = [
   { value: undefined, label: 'Auto' },
@@ -20,7 +19,7 @@ export function AppearanceScreen(): ReactNode {
   const settings = useRecords((records) => records.settings);
   return (
     <Screen
-      eyebrow={describeAppearance(settings)}
+      eyebrow="Settings"
       title="Appearance"
       dock={
         <>

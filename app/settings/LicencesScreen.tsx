@@ -45,7 +45,7 @@ export function LicencesScreen(): ReactNode {
   const found = filterByQuery(licences.packages, query, textOf);
   return (
     <Screen
-      eyebrow={countOf(licences.packages.length, 'open-source package')}
+      eyebrow={countOf(licences.packages.length, 'package')}
       title="Licences"
       dock={
         <>

@@ -33,7 +33,6 @@ export function SettingsScreen({ navigation }: RouteProps<'Settings'>): ReactNod
   const backedUpOn = lastBackupDay(settings, useDayMoment().zone);
   return (
     <Screen
-      eyebrow="Changes apply at once"
       title="Settings"
       dock={
         <>

@@ -35,9 +35,10 @@ export function Statement({ icon, title, text }: StatementProps): ReactNode {
 const styles = StyleSheet.create({
   statement: {
     flexDirection: 'row',
+    alignItems: 'flex-start',
     gap: SPACE.medium,
     paddingHorizontal: SPACE.tight,
     paddingVertical: SPACE.small,
   },
-  texts: { flex: 1, justifyContent: 'center', gap: SPACE.hair },
+  texts: { flex: 1, gap: SPACE.hair },
 });

@@ -22,6 +22,11 @@ const SKIA: Package = {
   text: readFileSync('node_modules/canvaskit-wasm/LICENSE', 'utf8'),
 };
 
+/** No Metro package has the file. Its sources name Meta's MIT licence, which React Native ships. */
+const SAME_TERMS_AS: Record<string, string> = {
+  'github.com/react/metro': 'github.com/react/react-native',
+};
+
 function bundledFolders(): string[] {
   const maps = readdirSync('dist', { recursive: true, encoding: 'utf8' }).filter((file) =>
     file.endsWith('.map'),
@@ -51,8 +56,9 @@ function readPackage(folder: string): Package {
 
 /** Some packages of a monorepo are published without the licence file that covers them all. */
 function termsOf({ name, licence, source, text }: Package, all: Package[]): string {
+  const home = SAME_TERMS_AS[source] ?? source;
   const terms =
-    text || all.find((one) => one.text && one.source === source && one.licence === licence)?.text;
+    text || all.find((one) => one.text && one.source === home && one.licence === licence)?.text;
   assert(terms, `${name} ships no licence text.`);
   return terms;
 }
@@ -60,6 +66,7 @@ function termsOf({ name, licence, source, text }: Package, all: Package[]): stri
 /** Undoes the hard wrapping, rules and boxes of a text file, which a phone is too narrow for. */
 function paragraphsOf(text: string): string[] {
   return text
+    .replace(/^\/\//gm, '')
     .replace(/^\* (.*)\*$/gm, '$1')
     .replace(/^ *[-=*]{3,} *$|^#+ /gm, '')
     .split(/\n\s*\n/)
