@@ -5,6 +5,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Share from 'lucide-react-native/icons/share';
 import Trash from 'lucide-react-native/icons/trash';
 import { type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import type { RouteProps } from '@/app/navigation/routes';
 import { useLeaveWhenGone } from '@/app/navigation/useLeaveWhenGone';
 import { Button } from '@/components/common/Button';
@@ -13,6 +14,7 @@ import { useTheme } from '@/components/common/theme';
 import { BackButton } from '@/components/ui/Dock';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
+import { SPACE } from '@/constants/sizes';
 import { documentKind, typeLabel } from '@/rules/documents/kind';
 import type { StoredDocument } from '@/rules/documents/schema';
 import { handOverDocument, loadPreview } from '@/stores/documentFiles';
@@ -33,7 +35,7 @@ function DocumentPage({ stored }: { stored: StoredDocument }): ReactNode {
   const { id, name } = stored;
   const unavailable = preview?.shows === 'unavailable';
   const remove = (): Promise<boolean> => removeDocument(id);
-  const docked = { grow: true, iconOnly: largeText, disabled: busy };
+  const sideBySide = { grow: true, iconOnly: largeText, disabled: busy };
 
   async function handOver(way: 'share' | 'open'): Promise<void> {
     setBusy(true);
@@ -45,18 +47,25 @@ function DocumentPage({ stored }: { stored: StoredDocument }): ReactNode {
     <Screen
       eyebrow={describeDocument(stored, format)}
       title={name}
-      aside={
+      footer={
         !unavailable && (
-          <>
+          <View style={styles.changes}>
             <Button
               label="Rename"
               icon={Pencil}
-              iconOnly
               small
+              {...sideBySide}
               onPress={() => navigation.navigate('DocumentRename', { id })}
             />
-            <Button label="Delete" variant="danger" icon={Trash} iconOnly small onPress={remove} />
-          </>
+            <Button
+              label="Delete"
+              variant="danger"
+              icon={Trash}
+              small
+              {...sideBySide}
+              onPress={remove}
+            />
+          </View>
         )
       }
       dock={
@@ -66,12 +75,17 @@ function DocumentPage({ stored }: { stored: StoredDocument }): ReactNode {
             <Button label="Remove" variant="danger" icon={Trash} grow onPress={remove} />
           ) : (
             <>
-              <Button label="Share" icon={Share} {...docked} onPress={() => handOver('share')} />
+              <Button
+                label="Share"
+                icon={Share}
+                {...sideBySide}
+                onPress={() => handOver('share')}
+              />
               <Button
                 label="Open"
                 variant="solid"
                 icon={ExternalLink}
-                {...docked}
+                {...sideBySide}
                 onPress={() => handOver('open')}
               />
             </>
@@ -89,7 +103,7 @@ function DocumentPage({ stored }: { stored: StoredDocument }): ReactNode {
         <EmptyState
           icon={KIND_ICONS[documentKind(stored)]}
           title={typeLabel(stored)}
-          text="Tap Open to see this file in another app on your phone."
+          text="Tap Open to see this file in another app."
         />
       )}
       {unavailable && (
@@ -108,3 +122,7 @@ export function DocumentView({ route }: RouteProps<'DocumentView'>): ReactNode {
   useLeaveWhenGone(stored);
   return stored && <DocumentPage stored={stored} />;
 }
+
+const styles = StyleSheet.create({
+  changes: { flexDirection: 'row', gap: SPACE.small, paddingBottom: SPACE.small },
+});

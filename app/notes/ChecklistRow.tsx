@@ -4,7 +4,7 @@ import { type TextInput, type TextInputKeyPressEvent, View } from 'react-native'
 import { Check } from '@/components/common/Check';
 import { Tappable } from '@/components/common/Tappable';
 import { TextBox } from '@/components/common/TextBox';
-import { themedStyles } from '@/components/common/theme';
+import { themedStyles, useTheme } from '@/components/common/theme';
 import { Icon } from '@/components/icons/Icon';
 import { RADIUS, TOUCH_TARGET } from '@/constants/sizes';
 import type { ChecklistItem } from '@/rules/notes/schema';
@@ -31,6 +31,7 @@ export const ChecklistRow = memo(function ChecklistRow({
   setFocus,
 }: ChecklistRowProps): ReactNode {
   const styles = useStyles();
+  const { largeText } = useTheme();
   const input = useRef<TextInput>(null);
   const { id, text, checked } = item;
   const place = `Item ${index + 1}`;
@@ -78,7 +79,7 @@ export const ChecklistRow = memo(function ChecklistRow({
         onFocus={() => setFocus({ id, stage: 'held' })}
         style={[styles.text, checked && styles.checked]}
       />
-      {focus && (
+      {focus && !largeText && (
         <Tappable
           label={`Remove ${name}`}
           onPress={() => dropItems(draft, [id])}

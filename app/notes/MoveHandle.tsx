@@ -3,6 +3,7 @@ import ArrowDownToLine from 'lucide-react-native/icons/arrow-down-to-line';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import ArrowUpToLine from 'lucide-react-native/icons/arrow-up-to-line';
 import GripVertical from 'lucide-react-native/icons/grip-vertical';
+import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector, type PanGesture } from 'react-native-gesture-handler';
@@ -11,7 +12,7 @@ import { Icon } from '@/components/icons/Icon';
 import { chooseOption } from '@/components/ui/sheets/chooseOption';
 import { SPACE, TOUCH_TARGET } from '@/constants/sizes';
 import { indexAfterDrag } from '@/rules/notes/checklist';
-import { placeItem } from '@/stores/notes/checklist';
+import { dropItems, placeItem } from '@/stores/notes/checklist';
 import type { NoteDraft } from '@/stores/notes/noteDraft';
 import type { ItemFocus, ItemList } from './useItemFocus';
 
@@ -34,8 +35,12 @@ async function choosePlace(draft: NoteDraft, id: string): Promise<void> {
     { value: index + 1, label: 'Move down', picture: <Icon glyph={ArrowDown} /> },
     { value: last, label: 'Move to bottom', picture: <Icon glyph={ArrowDownToLine} /> },
   ].filter(({ value }) => value !== index && value >= 0 && value <= last);
-  const chosen = places.length > 0 ? await chooseOption('Move item', places) : undefined;
-  if (chosen !== undefined) placeItem(draft, id, chosen);
+  const chosen = await chooseOption<number | 'remove'>(`Item ${index + 1}`, [
+    ...places,
+    { value: 'remove', label: 'Remove', picture: <Icon glyph={X} /> },
+  ]);
+  if (chosen === 'remove') dropItems(draft, [id]);
+  else if (chosen !== undefined) placeItem(draft, id, chosen);
 }
 
 function createMoves({ draft, list, id, setFocus }: MovableItem): {
@@ -87,7 +92,7 @@ export function MoveHandle({
   return (
     <GestureDetector gesture={drag}>
       <View collapsable={false}>
-        <Tappable label={`Move ${name}`} onPress={tap} style={styles.handle}>
+        <Tappable label={`Move or remove ${name}`} onPress={tap} style={styles.handle}>
           <Icon glyph={GripVertical} tone="muted" size={18} />
         </Tappable>
       </View>

@@ -40,5 +40,5 @@ export function withinLimits(note: Note, excess: Excess, fitted: Note): Note {
 
 export function describeExcess(characters: number, mark: DecimalMark): string {
   const limit = groupThousands(MAX_NOTE_LENGTH, mark);
-  return `A note holds ${limit} characters. Remove ${groupThousands(characters, mark)} to save this one.`;
+  return `A note holds ${limit} characters. Remove ${groupThousands(characters, mark)} to save it.`;
 }

@@ -110,18 +110,20 @@ test('a checklist is typed, pasted, checked and cleared', async ({ app, page }) 
 test('items are reordered by dragging, or without a gesture', async ({ app, page }) => {
   await openNotes(app, aChecklist(['A', 'B', 'C', 'D']));
   await app.tap(/^Shopping/);
-  await app.button('Move A').hover();
-  const target = await app.button('Move C').boundingBox();
+  await app.button('Move or remove A').hover();
+  const target = await app.button('Move or remove C').boundingBox();
   await page.mouse.down();
   await page.mouse.move(target.x + 20, target.y + 25, { steps: 12 });
   await page.mouse.up();
   await expectItems(app, ['B', 'C', 'A', 'D']);
-  await app.tap('Move A');
+  await app.tap('Move or remove A');
   await app.tap('Move down');
-  await app.tap('Move D');
+  await app.tap('Move or remove D');
   await app.tap('Move to top');
+  await app.tap('Move or remove C');
+  await app.tap('Remove');
   await reopen(app, /^Shopping/);
-  await expectItems(app, ['D', 'B', 'C', 'A']);
+  await expectItems(app, ['D', 'B', 'A']);
 });
 
 test('a long checklist draws only what is in view, and follows the typing', async ({
@@ -143,9 +145,7 @@ test('text past the limit is refused and stays in the editor', async ({ app }) =
   await openNotes(app, aNote());
   await app.tap(/^Boiler/);
   await app.fill('Note', 'word '.repeat(20_001));
-  await expect(
-    app.text('A note holds 100,000 characters. Remove 5 to save this one.'),
-  ).toBeVisible();
+  await expect(app.text('A note holds 100,000 characters. Remove 5 to save it.')).toBeVisible();
   await app.tap('Back');
   await app.tap('Keep editing');
   await expect(app.text('100,005 of 100,000 characters')).toBeVisible();
