@@ -26,12 +26,12 @@ export function TrendChart({ trend, view: { span, back } }: TrendChartProps): Re
   const styles = useStyles();
   const format = useFormat();
   const { largeText } = useTheme();
-  // A touch belongs to the trend it was made on, and lapses with it.
-  const [touch, setTouch] = useState<{ on: Trend; x?: number }>();
-  const touched = touch?.on === trend ? touch.x : undefined;
+  // A touch belongs to the period it was made in, and lapses with it.
+  const [touch, setTouch] = useState<{ dates: string; x?: number }>();
   const { type, period, readings, series, stops, hasEarlier } = trend;
-  const picked = stops.flatMap((stop) => (stop.x === touched ? stop.readings : []));
   const dates = describePeriod(period, format.today);
+  const touched = touch?.dates === dates ? touch.x : undefined;
+  const picked = stops.flatMap((stop) => (stop.x === touched ? stop.readings : []));
   const count = countOf(readings.length, 'reading');
   const readout = picked.length > 0 ? describeReadout(trend, picked, format) : undefined;
 
@@ -76,8 +76,8 @@ export function TrendChart({ trend, view: { span, back } }: TrendChartProps): Re
           axisLabels={daysAcross(period, largeText ? 2 : 3).map((day) =>
             formatPeriodDay(day, period, format.today),
           )}
-          touched={touched}
-          onTouch={(x) => x !== touched && setTouch({ on: trend, x })}
+          touched={readout && touched}
+          onTouch={(x) => x !== touched && setTouch({ dates, x })}
         />
       ) : (
         <View style={styles.blank}>

@@ -11,6 +11,8 @@ import { formatNumber } from '@/rules/decimals';
 
 export const PLOT_HEIGHT = 170;
 const LEVEL_LABEL_WIDTH = 34;
+/** The default half second would ignore a slow press. */
+const SLOWEST_TAP_MS = 10_000;
 
 interface LineChartProps {
   /** The chart in words, for a screen reader. */
@@ -47,6 +49,7 @@ export function LineChart({
   const tap = Gesture.Tap()
     .runOnJS(true)
     .maxDistance(SPACE.small)
+    .maxDuration(SLOWEST_TAP_MS)
     .onStart(({ x }) => onTouch(nearestTo(x) === touched ? undefined : nearestTo(x)));
   // Only a sideways drag is taken, so that the list around the chart still scrolls.
   const drag = Gesture.Pan()

@@ -6,7 +6,7 @@ export interface Period {
   to: Day;
 }
 
-export const SPANS = ['week', 'month', 'quarter', 'year', 'all'] as const;
+const SPANS = ['week', 'month', 'quarter', 'year', 'all'] as const;
 export type Span = (typeof SPANS)[number];
 
 export const SPAN_DAYS = { week: 7, month: 30, quarter: 91, year: 365 };

@@ -65,7 +65,7 @@ test('the chart reads out a touched point and pages back in time', async ({ app,
   await app.open({ records: recordsWith({ vitals }) });
   await app.more('Health');
   const chart = app.control('img', /^Blood pressure chart/);
-  await chart.click({ position: { x: 70, y: 80 } });
+  await chart.click({ position: { x: 70, y: 80 }, delay: 800 });
   await expect(app.text('132 / 85 · 71 bpm')).toBeVisible();
   const { y } = await chart.boundingBox();
   await page.mouse.down();
