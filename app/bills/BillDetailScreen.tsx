@@ -1,4 +1,3 @@
-import Pencil from 'lucide-react-native/icons/pencil';
 import { type ReactNode, useMemo } from 'react';
 import type { RouteProps } from '@/app/navigation/routes';
 import { useLeaveWhenGone } from '@/app/navigation/useLeaveWhenGone';
@@ -45,7 +44,6 @@ function PaymentRow({ payment, latest }: { payment: BillPayment; latest: boolean
 
 export function BillDetailScreen({ route, navigation }: RouteProps<'BillDetail'>): ReactNode {
   const { id } = route.params;
-  const { largeText } = useTheme();
   const bill = useRecords((records) => records.bills.get(id));
   const payments = useRecords((records) => records.billPayments);
   const history = useMemo(() => paymentHistory(payments, id), [payments, id]);
@@ -58,13 +56,7 @@ export function BillDetailScreen({ route, navigation }: RouteProps<'BillDetail'>
       dock={
         <>
           <BackButton />
-          <Button
-            label="Edit"
-            icon={Pencil}
-            iconOnly={largeText}
-            grow={!largeText}
-            onPress={() => navigation.navigate('BillForm', { id })}
-          />
+          <Button label="Edit" grow onPress={() => navigation.navigate('BillForm', { id })} />
           <Button
             label={bill.active ? 'Mark paid' : 'Resume'}
             variant="solid"

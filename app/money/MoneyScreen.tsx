@@ -22,8 +22,8 @@ export function MoneyScreen(): ReactNode {
   const categories = useRecords((records) => records.categories);
   const anyLogged = useRecords((records) => records.expenses.parts.size > 0);
   const spending = useMemo(
-    () => spendingByCategory([expenses], categories),
-    [expenses, categories],
+    () => spendingByCategory([expenses], categories, categoryId),
+    [expenses, categories, categoryId],
   );
   const chosen = spending.find(({ category }) => category.id === categoryId)?.category;
   const listed = useMemo(
@@ -48,7 +48,7 @@ export function MoneyScreen(): ReactNode {
       }
     >
       {spending.length > 0 ? (
-        <MonthExpenses key={month} spending={spending} chosenId={chosen?.id} expenses={listed} />
+        <MonthExpenses month={month} spending={spending} chosenId={chosen?.id} expenses={listed} />
       ) : (
         <EmptyState
           icon={Wallet}

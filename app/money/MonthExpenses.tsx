@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactNode, useMemo } from 'react';
+import type { FlashListRef } from '@shopify/flash-list';
+import { type ReactNode, useEffect, useMemo, useRef } from 'react';
 import { useFormat } from '@/components/common/format';
 import { Hint } from '@/components/ui/Hint';
 import { List } from '@/components/ui/List';
@@ -7,7 +8,8 @@ import { Row } from '@/components/ui/Row';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { categoryOf } from '@/rules/money/categories';
 import type { Expense } from '@/rules/money/schema';
-import { type CategorySpending, spendingByDay } from '@/rules/money/spending';
+import { type CategorySpending, type DaySpending, spendingByDay } from '@/rules/money/spending';
+import type { Month } from '@/rules/time/days';
 import { joinDetails } from '@/rules/words';
 import { useRecords } from '@/stores/records';
 import { showCategory } from '@/stores/viewState/moneyView';
@@ -31,6 +33,7 @@ function ExpenseRow({ id, amountMinor, categoryId, note, billId }: Expense): Rea
 }
 
 interface MonthExpensesProps {
+  month: Month;
   spending: CategorySpending[];
   /** The category that `expenses` has been narrowed to. */
   chosenId?: string;
@@ -38,14 +41,24 @@ interface MonthExpensesProps {
 }
 
 /** The donut and its legend, which scroll away above the days' expenses. */
-export function MonthExpenses({ spending, chosenId, expenses }: MonthExpensesProps): ReactNode {
+export function MonthExpenses({
+  month,
+  spending,
+  chosenId,
+  expenses,
+}: MonthExpensesProps): ReactNode {
   const format = useFormat();
   const lines = useMemo(
     () => spendingByDay(expenses).flatMap((day) => [day, ...day.expenses]),
     [expenses],
   );
+  const list = useRef<FlashListRef<DaySpending | Expense>>(null);
+  useEffect(() => {
+    list.current?.scrollToTop({ animated: false });
+  }, [month]);
   return (
     <List
+      ref={list}
       data={lines}
       ListHeaderComponent={
         <>

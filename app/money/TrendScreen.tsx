@@ -35,6 +35,7 @@ export function TrendScreen({ route, navigation }: RouteProps<'SpendingTrend'>):
   const spending = spendingByCategory(
     months.map((month) => records.expenses.part(month)),
     records.categories,
+    categoryId,
   );
   const chosenId = spending.find(({ category }) => category.id === categoryId)?.category.id;
   const trend = spendingTrend(records, months, chosenId);

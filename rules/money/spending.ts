@@ -65,13 +65,17 @@ function categoryTotals(
   }));
 }
 
-/** The categories that have a limit or expenses in these months, largest first. */
+/** The categories with expenses in these months or a limit, and the chosen one, largest first. */
 export function spendingByCategory(
   months: (readonly Expense[])[],
   categories: Records['categories'],
+  chosenId: string | null = null,
 ): CategorySpending[] {
   const rows = categoryTotals(months, categories)
-    .filter(({ category, amountMinor }) => amountMinor > 0 || category.monthlyLimitMinor)
+    .filter(
+      ({ category, amountMinor }) =>
+        amountMinor > 0 || category.monthlyLimitMinor || category.id === chosenId,
+    )
     .sort((a, b) => b.amountMinor - a.amountMinor);
   const shares = sharesOf(rows.map(({ amountMinor }) => amountMinor));
   return rows.map((row, i) => ({ ...row, percent: shares[i]! }));

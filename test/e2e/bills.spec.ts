@@ -42,6 +42,13 @@ test('bills due within 7 days tick and untick on Today', async ({ app }) => {
   await expect(app.button('Bills & Memberships, 1 overdue')).toBeVisible();
 });
 
+test('due dates show in the Planner', async ({ app }) => {
+  await app.open(withBills({ cycle: 'weekly', nextDue: '2027-01-02' }));
+  await app.tab('Planner');
+  await app.segment('Week');
+  await expect(app.button(/Saturday 9 January: Internet/)).toBeVisible();
+});
+
 test('a bill keeps its payments, takes the last back, pauses and is deleted', async ({ app }) => {
   await app.open(withBills({}));
   await app.more('Bills');
