@@ -20,7 +20,7 @@ function recordPayments(
   const expenses: Expense[] = [];
   const payments: BillPayment[] = [];
   for (const { due, amountMinor, paidOn, logExpense } of paid) {
-    const expenseId = logExpense ? newId() : null;
+    const expenseId = logExpense && amountMinor > 0 ? newId() : null;
     if (expenseId)
       expenses.push({ id: expenseId, amountMinor, categoryId, date: paidOn, note, billId });
     payments.push({ id: newId(), billId, due, paidOn, amountMinor, expenseId });

@@ -1,5 +1,4 @@
 import * as v from 'valibot';
-import { amountField } from '@/rules/money/schema';
 import {
   dayField,
   idField,
@@ -11,11 +10,14 @@ import {
 export const MAX_BILL_INTERVAL = 99;
 export const MAX_NOTICE_DAYS = 30;
 
+/** Wider than the form allows, since a restored bill may be a free membership. */
+const billAmountField = wholeNumber(0, Number.MAX_SAFE_INTEGER);
+
 export const billSchema = v.object({
   id: idField,
   kind: v.picklist(['bill', 'membership']),
   name: requiredText('name', MAX_TITLE_LENGTH),
-  amountMinor: amountField,
+  amountMinor: billAmountField,
   cycle: v.picklist(['weekly', 'monthly', 'yearly']),
   nextDue: dayField,
   remindDaysBefore: wholeNumber(0, MAX_NOTICE_DAYS),
@@ -40,7 +42,7 @@ export const billPaymentSchema = v.object({
   billId: idField,
   due: dayField,
   paidOn: dayField,
-  amountMinor: amountField,
+  amountMinor: billAmountField,
   expenseId: v.nullable(v.string()),
 });
 

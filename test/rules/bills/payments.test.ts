@@ -8,6 +8,7 @@ import { runningCost, stillToPay } from '@/rules/bills/overview';
 import { payAutomatically, payBill, unpayBill } from '@/rules/bills/payments';
 import { billSource } from '@/rules/bills/source';
 import { putExpense } from '@/rules/money/expenses';
+import { checkChange } from '@/rules/records/records';
 import { addDays } from '@/rules/time/days';
 import { aBill, at, contextAt, recordsWith } from '../../support/builders';
 
@@ -72,6 +73,13 @@ describe('paying', () => {
     const records = pay(withBill(), TODAY, { amountMinor: 4200, logExpense: false });
     expect(records.billPayments.all()).toMatchObject([{ amountMinor: 4200, expenseId: null }]);
     expect([records.expenses.size, billIn(records).amountMinor]).toEqual([0, 3999]);
+  });
+
+  test('a free membership moves it on, with no expense', () => {
+    const before = withBill({ amountMinor: 0 });
+    const records = pay(before);
+    expect(() => checkChange(before, records)).not.toThrow();
+    expect([billIn(records).nextDue, records.expenses.size]).toEqual(['2027-02-11', 0]);
   });
 
   test('the same date twice, or a date that is not due, does nothing', () => {
