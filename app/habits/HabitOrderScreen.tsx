@@ -1,21 +1,14 @@
-import ArrowDown from 'lucide-react-native/icons/arrow-down';
-import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import { type ReactNode, useState } from 'react';
-import { Button } from '@/components/common/Button';
 import { useAnnouncement } from '@/components/common/useAnnouncement';
 import { BackButton } from '@/components/ui/Dock';
 import { List } from '@/components/ui/List';
+import { MoveButtons } from '@/components/ui/MoveButtons';
 import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
 import { activeHabits } from '@/rules/habits/order';
 import { shiftHabit } from '@/stores/habits/actions';
 import { useAllRecords } from '@/stores/records';
 import { ColorMark } from './ColorMark';
-
-const MOVES = [
-  { step: -1, word: 'up', icon: ArrowUp },
-  { step: 1, word: 'down', icon: ArrowDown },
-] as const;
 
 export function HabitOrderScreen(): ReactNode {
   const habits = activeHabits(useAllRecords());
@@ -36,17 +29,14 @@ export function HabitOrderScreen(): ReactNode {
           <Row
             title={name}
             startIcon={<ColorMark color={color} />}
-            actions={MOVES.map(({ step, word, icon }) => (
-              <Button
-                key={word}
-                label={`Move ${name} ${word}`}
-                icon={icon}
-                iconOnly
-                small
-                disabled={!habits[index + step]}
-                onPress={() => move(id, step)}
+            actions={
+              <MoveButtons
+                name={name}
+                first={index === 0}
+                last={index === habits.length - 1}
+                onMove={(step) => move(id, step)}
               />
-            ))}
+            }
           />
         )}
       />

@@ -1,4 +1,4 @@
-import { Canvas, Group, Path, RoundedRect } from '@shopify/react-native-skia';
+import { Canvas, Path, RoundedRect } from '@shopify/react-native-skia';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '@/components/common/theme';
@@ -7,7 +7,7 @@ import { groupBy } from '@/rules/groupBy';
 import type { DayState } from '@/rules/habits/dayStates';
 import { SHADE_OF, SIGN_STROKE, signColor, signPath, tileColor } from './shades';
 
-const MAX_SIGN_RADIUS = 8;
+const MAX_SIGN_RADIUS = 8.5;
 const UNSCHEDULED_OPACITY = 0.55;
 
 interface ShadedDaysProps {
@@ -23,7 +23,7 @@ export function ShadedDays({ rows, columns, rowHeight, tileGap }: ShadedDaysProp
   const theme = useTheme();
   const [width, setWidth] = useState(0);
   const columnWidth = width / columns;
-  const radius = Math.min(MAX_SIGN_RADIUS, columnWidth * 0.38);
+  const radius = Math.min(MAX_SIGN_RADIUS, Math.min(columnWidth, rowHeight) * 0.44);
   const cells = rows.flatMap((states, row) =>
     states.map((state, column) => ({
       shade: SHADE_OF[state],
@@ -52,25 +52,18 @@ export function ShadedDays({ rows, columns, rowHeight, tileGap }: ShadedDaysProp
                 color={tileColor(theme, shade)}
               />
             ))}
-          {[...groupBy(cells, (cell) => cell.shade)].map(([shade, shaded]) => {
-            const path = shaded.map(({ x, y }) => signPath(shade, x, y, radius)).join('');
-            return (
-              <Group
-                key={shade}
-                color={signColor(theme, shade)}
-                opacity={shade === 'unscheduled' ? UNSCHEDULED_OPACITY : 1}
-              >
-                {shade === 'done' && <Path path={path} />}
-                <Path
-                  path={path}
-                  style="stroke"
-                  strokeWidth={SIGN_STROKE}
-                  strokeCap="round"
-                  strokeJoin="round"
-                />
-              </Group>
-            );
-          })}
+          {[...groupBy(cells, (cell) => cell.shade)].map(([shade, shaded]) => (
+            <Path
+              key={shade}
+              path={shaded.map(({ x, y }) => signPath(shade, x, y, radius)).join('')}
+              color={signColor(theme, shade)}
+              opacity={shade === 'unscheduled' ? UNSCHEDULED_OPACITY : 1}
+              style={shade === 'done' ? 'fill' : 'stroke'}
+              strokeWidth={SIGN_STROKE}
+              strokeCap="round"
+              strokeJoin="round"
+            />
+          ))}
         </Canvas>
       )}
     </View>

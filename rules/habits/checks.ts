@@ -15,6 +15,8 @@ import {
 } from '@/rules/time/days';
 import type { Habit, HabitCheck } from './schema';
 
+type Checks = Records['habitChecks'];
+
 /** What a day holds in an array of marks; 0 is nothing. */
 export const DONE = 1;
 export const SKIPPED = 2;
@@ -35,7 +37,7 @@ const indexMonth = memoize((checks: readonly HabitCheck[]) => {
   return index;
 });
 
-const monthsWithChecks = memoize((checks: Records['habitChecks']) => checks.partNames());
+const monthsWithChecks = memoize((checks: Checks) => checks.partNames());
 
 function marksIn(records: Records, habitId: string, month: Month): Uint8Array | undefined {
   return indexMonth(records.habitChecks.part(month)).get(habitId);
@@ -64,14 +66,15 @@ export function marksBetween(
   return marks;
 }
 
+const changedMonths = memoize((a: Checks) =>
+  memoize((b: Checks) =>
+    [...a.parts.keys(), ...b.parts.keys()].filter((month) => a.part(month) !== b.part(month)),
+  ),
+);
+
 /** Whether two versions of the checks share every month up to that of `day`. */
-export function sameChecksUpTo(
-  a: Records['habitChecks'],
-  b: Records['habitChecks'],
-  day: Day,
-): boolean {
-  const isShared = (month: Month): boolean => month > day || a.part(month) === b.part(month);
-  return a === b || (monthsWithChecks(a).every(isShared) && monthsWithChecks(b).every(isShared));
+export function sameChecksUpTo(a: Checks, b: Checks, day: Day): boolean {
+  return a === b || changedMonths(a)(b).every((month) => month > day);
 }
 
 export function countMarks(marks: Uint8Array, mark: typeof DONE | typeof SKIPPED): number {

@@ -63,10 +63,16 @@ function anchorBefore({ kind, interval }: HabitSchedule, anchor: number, day: nu
   return stepBack(anchor, day, kind === 'weekly' ? interval * 7 : interval);
 }
 
+function everyDay(first: number, last: number): number[] {
+  const days = new Array<number>(last - first + 1);
+  for (let day = first; day <= last; day++) days[day - first] = day;
+  return days;
+}
+
 /** The days of a span on which the habit can fall due: all of them under a weekly target. */
 export function scheduledDays({ schedule, anchor, first, last }: Span, limit = Infinity): number[] {
-  if (schedule.timesPerWeek)
-    return Array.from({ length: Math.min(limit, last - first + 1) }, (_, i) => first + i);
+  if (schedule.timesPerWeek || (schedule.kind === 'daily' && !schedule.count))
+    return everyDay(first, Math.min(last, first + limit - 1));
   const days = dayNumbersBetween(schedule, anchor, first, last, limit);
   const anchorDay = toDayNumber(anchor);
   if (first >= anchorDay) return days;
