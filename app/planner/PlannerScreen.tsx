@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { type ReactNode, useMemo, useState } from 'react';
+import { type ReactNode, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/common/Button';
 import { useFormat } from '@/components/common/format';
@@ -19,6 +19,7 @@ import { MonthGrid } from './MonthGrid';
 import { SwipeToPage } from './SwipeToPage';
 import { Timeline } from './timeline/Timeline';
 import { useAgenda } from './useAgenda';
+import { useSize } from './useSize';
 import { WeekHeader } from './WeekHeader';
 
 const VIEWS = [
@@ -37,7 +38,7 @@ export function PlannerScreen(): ReactNode {
   const { textScale } = useTheme();
   const pickDate = usePickDate();
   const { view, day: chosenDay, returns } = usePlannerPage();
-  const [width, setWidth] = useState(0);
+  const [{ width }, onLayout] = useSize();
   const day = chosenDay ?? today;
   const period = useMemo(() => periodOf(view, day, weekStart), [view, day, weekStart]);
   const agenda = useAgenda(period);
@@ -68,7 +69,7 @@ export function PlannerScreen(): ReactNode {
         {view === 'day' && <AllDayStrip key={day} day={day} entries={agenda.get(day)} />}
         <SwipeToPage fill>
           {view === 'week' && <WeekHeader period={period} agenda={agenda} chosenDay={day} />}
-          <Timeline key={`${view}${returns}`} period={period} agenda={agenda} width={width} />
+          <Timeline key={`${view}${returns}`} period={period} agenda={agenda} />
         </SwipeToPage>
       </>
     );
@@ -107,12 +108,8 @@ export function PlannerScreen(): ReactNode {
         </>
       }
     >
-      <View
-        style={styles.content}
-        // A screen under another can be measured as nothing, and must keep its place all the same.
-        onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setWidth(layout.width)}
-      >
-        {width > 0 && content()}
+      <View style={styles.content} onLayout={onLayout}>
+        {content()}
       </View>
     </Screen>
   );

@@ -26,7 +26,7 @@ const WELL_KNOWN: Record<string, string> = {
   'Pacific/Auckland': 'NZST NZDT Wellington',
 };
 
-export interface ZoneChoice {
+interface ZoneChoice {
   zone: string;
   country?: string;
 }

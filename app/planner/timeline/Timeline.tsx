@@ -1,6 +1,7 @@
-import { type ReactNode, useEffect, useEffectEvent, useRef, useState } from 'react';
+import { type ReactNode, useEffectEvent, useLayoutEffect, useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import type { Agenda } from '@/app/planner/useAgenda';
+import { useSize } from '@/app/planner/useSize';
 import { useTheme } from '@/components/common/theme';
 import { SPACE } from '@/constants/sizes';
 import type { Period } from '@/rules/planner/periods';
@@ -16,14 +17,13 @@ import { useDrag } from './useDrag';
 interface TimelineProps {
   period: Period;
   agenda: Agenda;
-  width: number;
 }
 
 /** The hours of one day, or of seven side by side. */
-export function Timeline({ period, agenda, width }: TimelineProps): ReactNode {
+export function Timeline({ period, agenda }: TimelineProps): ReactNode {
   const theme = useTheme();
   const scroller = useRef<ScrollView>(null);
-  const [height, setHeight] = useState(0);
+  const [{ width, height }, onLayout] = useSize();
   const days = eachDay(period.from, period.to);
   const isWeek = days.length > 1;
   const gutter = gutterWidth(theme, isWeek);
@@ -44,14 +44,14 @@ export function Timeline({ period, agenda, width }: TimelineProps): ReactNode {
     scroller.current?.scrollTo({ y: minute * perMinute, animated: false });
   });
   const isMeasured = height > 0;
-  useEffect(() => {
+  useLayoutEffect(() => {
     if (isMeasured) scrollToOpening();
   }, [isMeasured, period.from]);
 
   return (
     <ScrollView
       ref={scroller}
-      onLayout={({ nativeEvent: { layout } }) => layout.height > 0 && setHeight(layout.height)}
+      onLayout={onLayout}
       onScroll={({ nativeEvent }) => onScroll(nativeEvent.contentOffset.y)}
       scrollEventThrottle={16}
       style={[styles.scroller, !isMeasured && styles.unplaced]}
@@ -60,15 +60,16 @@ export function Timeline({ period, agenda, width }: TimelineProps): ReactNode {
       <View>
         <HourLines brief={isWeek} />
         <View style={[styles.days, { left: gutter }]}>
-          {days.map((day) => (
-            <DayColumn
-              key={day}
-              day={day}
-              entries={agenda.get(day)}
-              width={dayWidth}
-              dragging={dragging}
-            />
-          ))}
+          {isMeasured &&
+            days.map((day) => (
+              <DayColumn
+                key={day}
+                day={day}
+                entries={agenda.get(day)}
+                width={dayWidth}
+                dragging={dragging}
+              />
+            ))}
           {preview && (
             <DropPreview entry={preview} column={days.indexOf(preview.day)} columns={days.length} />
           )}
