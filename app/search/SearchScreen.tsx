@@ -1,6 +1,13 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import Search from 'lucide-react-native/icons/search';
-import { type ReactElement, type ReactNode, useMemo, useRef, useState } from 'react';
+import {
+  type ReactElement,
+  type ReactNode,
+  useDeferredValue,
+  useMemo,
+  useRef,
+  useState,
+} from 'react';
 import { Button } from '@/components/common/Button';
 import { useAnnouncement } from '@/components/common/useAnnouncement';
 import { BackButton } from '@/components/ui/Dock';
@@ -29,7 +36,9 @@ export function SearchScreen(): ReactNode {
   const today = useToday();
   const [query, setQuery] = useState('');
   const [shown, setShown] = useState<Shown>({});
-  const result = useMemo(() => searchRecords(records, query, today), [records, query, today]);
+  // The typed letter is drawn first, and the rows after it.
+  const sought = useDeferredValue(query);
+  const result = useMemo(() => searchRecords(records, sought, today), [records, sought, today]);
   const lines = useMemo(() => searchLines(result?.groups ?? [], shown), [result, shown]);
   const list = useRef<FlashListRef<SearchLine>>(null);
   const summary = result && summaryOf(result);
@@ -74,7 +83,7 @@ export function SearchScreen(): ReactNode {
           text="Type a word from a plan, reminder, habit, bill, note, document, lab summary or expense."
         />
       ) : lines.length === 0 ? (
-        <NoMatches query={query} />
+        <NoMatches query={sought} />
       ) : (
         <List
           ref={list}

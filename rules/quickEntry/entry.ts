@@ -56,9 +56,9 @@ function fitsType(meaning: Meaning, known: Meaning, { chosen, assumed }: Input):
   const type = chosen.type ?? known.type ?? meaning.type;
   if (meaning.repeat?.timesPerWeek) return type === 'habit';
   if (known.repeat?.timesPerWeek && (meaning.until ?? meaning.span ?? meaning.count)) return false;
-  if (meaning.times) return meaning.times.length === 1 || type === 'reminder';
+  if ((meaning.times ?? meaning.roughTimes)?.[1]) return !type || type === 'reminder';
   if (meaning.day && meaning.span) return hasEnd(type);
-  if (meaning.minutes === undefined) return true;
+  if (meaning.times || meaning.minutes === undefined) return true;
   // With no start, "read for 20 min" says what to do and not how long an event is.
   const start = chosen.times ?? known.times ?? assumed.times;
   return hasEnd(type) && (start ? start.length > 0 : hasEnd(chosen.type));

@@ -31,7 +31,7 @@ function timesFor(type: EntryType, given: Clock[] | undefined, soon: LocalTime):
 }
 
 /** "Weekly" and "monthly" take their day from the start. */
-function ruleFrom({ repeat, until, span, count }: Meaning, start: Day): Recurrence | null {
+function ruleFrom({ repeat, onlyOn, until, span, count }: Meaning, start: Day): Recurrence | null {
   if (!repeat) return null;
   return repeating(repeat.kind, {
     ...(repeat.kind === 'weekly' && { weekdays: [weekdayOf(start)] }),
@@ -39,6 +39,7 @@ function ruleFrom({ repeat, until, span, count }: Meaning, start: Day): Recurren
     ...(count && { count }),
     until: until ?? (span ? lastDayOfSpan(start, span) : null),
     ...repeat,
+    ...(onlyOn && { kind: 'weekly', weekdays: onlyOn }),
   });
 }
 
@@ -61,11 +62,11 @@ function typedTimes(
 
 /** The first day on which what was typed is still to come. */
 function firstDay(meaning: Meaning, now: LocalTime, otherwise: Day): Day {
-  const { day = otherwise, byWeekday, repeat } = meaning;
+  const { day = otherwise, byWeekday, repeat, onlyOn } = meaning;
   const lastTime = typedTimes(meaning, now)?.at(-1);
   const passed = !!lastTime && atClock(day, lastTime) <= now;
   const from = passed ? addDays(day, byWeekday ? 7 : meaning.day ? 0 : 1) : day;
-  const rule = ruleFrom({ repeat }, day);
+  const rule = ruleFrom({ repeat, onlyOn }, day);
   if (!rule || (rule.kind === 'monthly' && rule.interval % 12 === 0)) return rule ? day : from;
   // "Every other Tuesday" begins on the next Tuesday, whichever week that is in.
   return nextOccurrences({ ...rule, interval: 1 }, from, from, 1)[0] ?? from;

@@ -53,9 +53,13 @@ export function exactMatches<Row>(shelves: readonly Shelf<Row>[], terms: string[
 
 /** The rows that hold every term but one, and a word that is one typo away from that one. */
 export function nearMatches<Row>(shelves: readonly Shelf<Row>[], terms: string[]): Matches<Row> {
+  const vocabulary = vocabularyOf(shelves);
+  const occurs = (term: string): boolean =>
+    term.includes(' ') || vocabulary.some((word) => word.includes(term));
   const guesses = terms.flatMap((term) => {
     const others = terms.filter((other) => other !== term);
-    return wordsNear(term, vocabularyOf(shelves)).map((word) => ({
+    if (!others.every(occurs)) return [];
+    return wordsNear(term, vocabulary).map((word) => ({
       word,
       // The bare word rules most rows out faster than one that begins with a space.
       terms: [word, ` ${word} `, ...others],

@@ -17,7 +17,7 @@ export const DURATION = String.raw`(?:half an hour|an hour and a half|(?:\d\d?[.
 
 const MORNING_CUE = /\b(?:mornings?|breakfast|wake|get up|alarm|sunrise)\b/;
 const EVENING_CUE =
-  /\b(?:afternoons?|evenings?|(?:to)?nights?|nightly|dinner|supper|drinks|party|pub|cinema|concert|bed|bedtime)\b/;
+  /\b(?:afternoons?|evenings?|(?:to)?nights?|nightly|dinner|supper|drinks|party|pub|cinema|concert|sleep|bed|bedtime)\b/;
 const HOUR_AND_MINUTE = new RegExp(String.raw`(\d\d??|${HOUR_WORD})[:.h]?(\d\d)?(?!\d)`);
 
 export interface TypedClock {
@@ -55,7 +55,8 @@ export function likelyMinutes(
   if (certain || MORNING_CUE.test(line)) return minutes;
   if (minutes < 7 * 60 || EVENING_CUE.test(line)) return minutes + NOON;
   const current = clockToMinutes(clockOf(now));
-  return !dated && minutes <= current && minutes + NOON > current ? minutes + NOON : minutes;
+  const thisEvening = !dated && minutes <= current && minutes + NOON > current;
+  return thisEvening && minutes < 9 * 60 ? minutes + NOON : minutes;
 }
 
 /** The first time after `start` that a clock could mean, which may be on the next day. */

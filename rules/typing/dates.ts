@@ -89,7 +89,7 @@ function datePhrase(
 }
 
 function on(day: Day | null, { asTyped, today }: DateSetting, weekday?: string): DateReading {
-  if (!day) return { doubt: `“${asTyped}” is not a date in the year ahead.` };
+  if (!day) return { doubt: `“${asTyped}” is not a date.` };
   if (!weekday || weekdaysIn(weekday)[0] === weekdayOf(day)) return { day };
   return {
     doubt: `${formatDay(day, 'short', today)} is a ${weekdayName(weekdayOf(day))}, so “${asTyped}” was not read.`,
@@ -121,7 +121,13 @@ function stretchBetween([from, to]: Groups, setting: DateSetting): DateReading {
 function namedDate([weekday, words]: Groups, setting: DateSetting): DateReading {
   const couldBeVerb = /\b(?:may|march)\b/.test(words!) && !weekday && !setting.signalled;
   if (couldBeVerb && !endsClause(setting)) return null;
-  return on(dayNamed(words!, setting.today), setting, weekday);
+  const { today } = setting;
+  const nextLeapYear = Math.ceil((parseInt(today) + 1) / 4) * 4;
+  return on(
+    dayNamed(words!, today) ?? dayNamed(`${words} ${nextLeapYear}`, today),
+    setting,
+    weekday,
+  );
 }
 
 function numericDate(
@@ -203,6 +209,7 @@ export const DATE_PHRASES: Phrase[] = [
     },
   ),
   datePhrase(`(${WEEKDAY})${THROUGH}(${WEEKDAY})`, stretchBetween),
+  datePhrase('(sat|saturday) (?:and|&) (sun|sunday)', stretchBetween),
   datePhrase(`(${WEEKDAY}) next week`, weekdayOfNextWeek),
   datePhrase(`next week,?(?: on)? (${WEEKDAY})`, weekdayOfNextWeek),
   datePhrase(

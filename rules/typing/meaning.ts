@@ -20,6 +20,8 @@ export interface Meaning {
   /** From the start to the end. */
   minutes?: number;
   repeat?: Pick<HabitSchedule, 'kind'> & Partial<HabitSchedule>;
+  /** The weekdays that "except" leaves of a repeat. */
+  onlyOn?: number[];
   /** How long a repeat goes on or, without one, how many days an event takes. */
   span?: Span;
   until?: Day;

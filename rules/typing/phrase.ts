@@ -36,7 +36,7 @@ export interface Phrase {
 }
 
 const CLAUSE_END = new RegExp(
-  String.raw`^ *(?:$|[,.;:!?()@${TAKEN}-]|\d|(?:at|on|in|for|from|with|about|re|to|and|then|by|every|each|until|till|starting|between|around|before|after|if|when|this|next|today|tonight|tomorrow|noon|midday|midnight|half|quarter|first thing)\b)`,
+  String.raw`^ *(?:$|[,.;:!?()@${TAKEN}-]|\d|(?:at|on|in|for|from|with|about|re|to|and|then|by|every|each|until|till|except|but|apart|starting|between|around|before|after|if|when|this|next|today|tonight|tomorrow|noon|midday|midnight|half|quarter|first thing)\b)`,
 );
 const NAMES_A_THING =
   /(?:^| )(?:the|an?|my|our|your|his|their|some|about|re|of|last|since|after|until|till|except|not|than|every|each|other|per) +$/;

@@ -103,11 +103,10 @@ function severalTimes([often, unit]: Groups, { line }: Setting): Meaning | null 
   return { ...every(undefined, 'day'), timesADay: times };
 }
 
-function allDaysBut([working, list]: Groups): Meaning | null {
-  const weekdays = (working ? WORKING_DAYS : WEEK).filter(
-    (day) => !daysOfList(list!).includes(day),
-  );
-  return weekdays.length > 0 ? { repeat: { kind: 'weekly', weekdays } } : null;
+function exceptions([list]: Groups, { known: { repeat } }: Setting): Meaning | null {
+  const days = repeat?.kind === 'daily' && !repeat.timesPerWeek ? WEEK : (repeat?.weekdays ?? []);
+  const onlyOn = days.filter((day) => !daysOfList(list!).includes(day));
+  return onlyOn.length > 0 ? { onlyOn } : null;
 }
 
 function yearlyOn([date]: Groups, { now }: Setting): Meaning | null {
@@ -128,10 +127,6 @@ function adverb([word]: Groups, setting: Setting): Meaning | null {
 }
 
 export const REPEAT_PHRASES: Phrase[] = [
-  {
-    pattern: `(?:${EVERY} day|daily|${EVERY} (weekday)),? (?:except|but not|but|apart from)(?: on)? (${DAY_LIST})`,
-    read: allDaysBut,
-  },
   {
     pattern: `(?:on )?(?:the |${EVERY} )?${IN_MONTH},? (?:of )?${MONTHLY}`,
     read: ([place, day, count]) => monthlyOn(place!, day, count),
@@ -178,4 +173,5 @@ export const REPEAT_PHRASES: Phrase[] = [
     read: adverb,
   },
   { pattern: `(?:on |at )?(${DAY_LIST})(?: (${DAY_PARTS}))?`, read: bareDayList },
+  { pattern: `(?:except|but not|apart from)(?: on)? (${DAY_LIST})`, read: exceptions },
 ];

@@ -45,6 +45,7 @@ function oneTime([lead, words, roughly]: Groups, setting: Setting): Meaning | Do
     return { doubt: 'A time in another zone is not read. Give it in your own.' };
   if (!lead && (isTalkedAbout(setting) || /\b(?:ratio|scale|high) +$/.test(setting.before)))
     return null;
+  if (!sure && /^ to \d/.test(setting.after)) return null;
   const pointedAt =
     /at|@/.test(lead ?? '') || (/^(?:by|around|before)/.test(lead ?? '') && adjoinsPhrase(setting));
   const besideDate = (!!roughly || /\d[:.h]\d/.test(words!)) && !lead && adjoinsPhrase(setting);
@@ -113,7 +114,8 @@ function roundTheClock([count = '1', from]: Groups, setting: Setting): Meaning |
 
 function fromNow([ahead, hence]: Groups, setting: Setting): Meaning | null {
   if (!endsClause(setting) && setting.before.trim()) return null;
-  // In "5k in 25 min on Sunday" the minutes are a target.
+  // In "5k in 25 min", or on another day, the minutes are a target.
+  if (/\d ?(?:km?|m|miles?) +$/.test(setting.before)) return null;
   if (setting.known.repeat || (setting.known.day ?? dayOf(setting.now)) !== dayOf(setting.now))
     return null;
   const time = addMinutes(setting.now, readDuration((ahead ?? hence)!));

@@ -22,6 +22,8 @@ const KINDS = {
   dates: {
     'vet on 3 March': 'task | vet | 3 Mar',
     'vet March the 3rd, 2028': 'task | vet | 3 Mar 2028',
+    'vet 29 feb': 'task | vet | 29 Feb 2028',
+    'Rome sat and sun': 'event | Rome | 9 Jan-10 Jan',
     'vet 3 jan': 'task | vet | 3 Jan 2028',
     'vet Tue 12 Jan 9-10': 'event | vet | 12 Jan 09:00-10:00',
     'vet 2027-03-04': 'task | vet | 4 Mar',
@@ -45,6 +47,7 @@ const KINDS = {
   },
   times: {
     'call 9am': 'task | call | 9 Jan 09:00',
+    'call 10:30': 'task | call | 9 Jan 10:30',
     'call at 8': 'task | call | 8 Jan 20:00',
     'call tomorrow at 8': 'task | call | 9 Jan 08:00',
     'dinner tomorrow at 8': 'task | dinner | 9 Jan 20:00',
@@ -67,6 +70,7 @@ const KINDS = {
   },
   repeats: {
     'bins every other tuesday': 'task | bins | 12 Jan | Every 2 weeks on Tue',
+    'standup daily at 9 except weekends': 'task | standup | 11 Jan 09:00 | Every weekday',
     'bins on mondays': 'task | bins | 11 Jan | Weekly on Mon',
     'review every week at 9am': 'task | review | 15 Jan 09:00 | Weekly on Fri',
     'work mon-fri 9-5': 'event | work | 11 Jan 09:00-17:00 | Every weekday',
@@ -122,6 +126,7 @@ test.each([
   'read 20 pages',
   'Sunday roast',
   'weekly review',
+  'run 5k in 25 min',
   'ask about Friday',
   'meet at 10 Downing Street',
   'read John 3:16',
@@ -135,7 +140,7 @@ test.each([
 
 test.each([
   ['vet on 3/4', '“on 3/4” could be 3 Apr or 4 Mar. Write the month’s name.'],
-  ['vet 31 feb', '“31 feb” is not a date in the year ahead.'],
+  ['vet 31 feb', '“31 feb” is not a date.'],
   ['vet fri 12 jan', '12 Jan is a Tuesday, so “fri 12 jan” was not read.'],
   ['vet at 15am', '“at 15am” is not a time of day.'],
   ['drops twice a day', 'Give each time for “twice a day”, as in “at 8am and 8pm”.'],
