@@ -8,13 +8,13 @@ import { Button } from '@/components/common/Button';
 import { useFormat } from '@/components/common/format';
 import { Banner } from '@/components/ui/Banner';
 import { BackButton } from '@/components/ui/Dock';
-import { EmptyState } from '@/components/ui/EmptyState';
 import { Hint } from '@/components/ui/Hint';
+import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollArea } from '@/components/ui/ScrollArea';
 import { formatBytes } from '@/rules/documents/size';
 import { describeLastBackup } from '@/rules/settings/lastBackup';
-import { countOf } from '@/rules/words';
+import { countOf, joinDetails } from '@/rules/words';
 import {
   confirmBackupSaved,
   type MadeBackup,
@@ -26,6 +26,7 @@ import { useDayMoment } from '@/stores/clock';
 import { useAllRecords } from '@/stores/records';
 import { CountTable } from './CountTable';
 import { ProgressScreen } from './ProgressScreen';
+import { Statement } from './Statement';
 import { useJob } from './useJob';
 
 const NOT_WRITTEN = 'Could not write the backup. Nothing was lost. Free some space and try again.';
@@ -40,14 +41,6 @@ function SavedQuestion({ backup }: { backup: MadeBackup }): ReactNode {
     <Screen
       eyebrow="One step left"
       title="Backup"
-      footer={
-        backup.missingFiles > 0 && (
-          <Banner
-            icon={TriangleAlert}
-            text={`${countOf(backup.missingFiles, 'document')} had no file on this phone to include.`}
-          />
-        )
-      }
       dock={
         <>
           <BackButton />
@@ -56,11 +49,17 @@ function SavedQuestion({ backup }: { backup: MadeBackup }): ReactNode {
         </>
       }
     >
-      <EmptyState
-        icon={FileCheck}
-        title="Did you save the file?"
-        text={`${backup.name} · ${size}\n\nDaykeep cannot see where it went. It counts as a backup once you say that it is safe, off this phone.`}
-      />
+      <ScrollArea tabIndex={0}>
+        <Statement
+          icon={FileCheck}
+          title="Did you save the file?"
+          text="Daykeep cannot see where it went. It counts as a backup once you have saved it somewhere off this phone."
+        />
+        {backup.missingFiles > 0 && (
+          <Banner icon={TriangleAlert} text={`${countOf(backup.missingFiles, 'document')} had no file on this phone to include.`} />
+        )}
+        <Row title={backup.name} detail={joinDetails(size, 'not encrypted')} />
+      </ScrollArea>
     </Screen>
   );
 }

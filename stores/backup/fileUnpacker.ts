@@ -56,6 +56,8 @@ export class FileUnpacker {
 
   /** Null when the text is not base64. */
   private async decode(groups: string): Promise<Uint8Array | null> {
+    // Overwriting a file makes ext4 flush it to the disk, where a new one stays in memory.
+    await ports().files.remove(this.scratch);
     try {
       await ports().files.writeBase64(this.scratch, groups);
       const bytes = await readWholeFile(this.scratch);
