@@ -25,8 +25,8 @@ import { estimateBackupBytes } from '@/stores/backup/writeBackup';
 import { useDayMoment } from '@/stores/clock';
 import { useAllRecords } from '@/stores/records';
 import { CountTable } from './CountTable';
+import { Headline } from './Headline';
 import { ProgressScreen } from './ProgressScreen';
-import { Statement } from './Statement';
 import { useJob } from './useJob';
 
 const NOT_WRITTEN = 'Could not write the backup. Nothing was lost. Free some space and try again.';
@@ -50,13 +50,16 @@ function SavedQuestion({ backup }: { backup: MadeBackup }): ReactNode {
       }
     >
       <ScrollArea tabIndex={0}>
-        <Statement
+        <Headline
           icon={FileCheck}
           title="Did you save the file?"
           text="Daykeep cannot see where it went. It counts as a backup once you have saved it somewhere off this phone."
         />
         {backup.missingFiles > 0 && (
-          <Banner icon={TriangleAlert} text={`${countOf(backup.missingFiles, 'document')} had no file on this phone to include.`} />
+          <Banner
+            icon={TriangleAlert}
+            text={`${countOf(backup.missingFiles, 'document')} had no file on this phone to include.`}
+          />
         )}
         <Row title={backup.name} detail={joinDetails(size, 'not encrypted')} />
       </ScrollArea>

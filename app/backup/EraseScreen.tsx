@@ -1,5 +1,7 @@
+import Trash from 'lucide-react-native/icons/trash';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import type { RouteProps } from '@/app/navigation/routes';
 import { Button } from '@/components/common/Button';
 import { Banner } from '@/components/ui/Banner';
@@ -8,6 +10,7 @@ import { Hint } from '@/components/ui/Hint';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollArea } from '@/components/ui/ScrollArea';
 import { confirm } from '@/components/ui/sheets/confirm';
+import { SPACE } from '@/constants/sizes';
 import { describeLastBackup } from '@/rules/settings/lastBackup';
 import { eraseEverything } from '@/stores/backup/erase';
 import { useDayMoment } from '@/stores/clock';
@@ -34,11 +37,21 @@ export function EraseScreen({ navigation }: RouteProps<'Erase'>): ReactNode {
     <Screen
       eyebrow={describeLastBackup(records.settings, day)}
       title="Erase everything"
+      // Above the dock, so that a double tap cannot also answer the question.
+      footer={
+        <View style={styles.erase}>
+          <Button label="Erase" icon={Trash} variant="danger" onPress={erase} />
+        </View>
+      }
       dock={
         <>
           <BackButton />
-          <Button label="Erase" variant="danger" grow onPress={erase} />
-          <Button label="Back up first" grow onPress={() => navigation.navigate('Backup')} />
+          <Button
+            label="Back up first"
+            variant="solid"
+            grow
+            onPress={() => navigation.navigate('Backup')}
+          />
         </>
       }
     >
@@ -53,3 +66,5 @@ export function EraseScreen({ navigation }: RouteProps<'Erase'>): ReactNode {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ erase: { paddingVertical: SPACE.small } });

@@ -33,7 +33,7 @@ export function RecoveryScreen(): ReactNode {
     <RestoreFlow
       eyebrow="Daykeep"
       title="Recovery"
-      statement={{
+      headline={{
         icon: TriangleAlert,
         title: 'Your records did not open',
         text: `${problem ?? ''} A daily snapshot or a backup file can bring them back.`,

@@ -17,9 +17,9 @@ import {
   stageSnapshot,
 } from '@/stores/backup/restore';
 import { listSnapshots, type Snapshot } from '@/stores/backup/snapshots';
+import { Headline, type HeadlineProps } from './Headline';
 import { ProgressScreen } from './ProgressScreen';
 import { RestorePreview } from './RestorePreview';
-import { Statement, type StatementProps } from './Statement';
 import { useJob } from './useJob';
 
 const NOT_READ = 'The file could not be read or unpacked. Free some space and try again.';
@@ -27,7 +27,7 @@ const NOT_READ = 'The file could not be read or unpacked. Free some space and tr
 interface RestoreFlowProps {
   title: string;
   eyebrow: string;
-  statement: StatementProps;
+  headline: HeadlineProps;
   /** The dock's first control. */
   leave: ReactNode;
   onRestored?(): void;
@@ -39,7 +39,7 @@ interface RestoreFlowProps {
 export function RestoreFlow({
   title,
   eyebrow,
-  statement,
+  headline,
   leave,
   onRestored,
   children,
@@ -86,9 +86,9 @@ export function RestoreFlow({
       {/* The key scrolls a new error into view. */}
       <ScrollArea key={error} tabIndex={0}>
         {error === null ? (
-          <Statement {...statement} />
+          <Headline {...headline} />
         ) : (
-          <Statement icon={FileX} title="Nothing was changed" text={error} alarming />
+          <Headline icon={FileX} title="Nothing was changed" text={error} alarming />
         )}
         {snapshots.length > 0 && <SectionTitle title="Daily snapshots" note="Records only" />}
         {snapshots.map((snapshot, i) => (

@@ -50,7 +50,7 @@ export function RestorePreview({ staged, onEnd }: RestorePreviewProps): ReactNod
         <>
           <Button label="Cancel" grow disabled={busy} onPress={() => onEnd(false)} />
           <Button
-            label={busy ? 'Restoring…' : files ? 'Replace everything' : 'Restore records'}
+            label={busy ? 'Restoring…' : files ? 'Replace all' : 'Restore records'}
             variant={status === 'ready' ? 'danger' : 'solid'}
             grow
             disabled={busy}

@@ -7,9 +7,9 @@ import { RestoreFlow } from './RestoreFlow';
 export function RestoreScreen({ navigation }: RouteProps<'Restore'>): ReactNode {
   return (
     <RestoreFlow
-      eyebrow="From this phone or another"
+      eyebrow="From any phone"
       title="Restore"
-      statement={{
+      headline={{
         icon: ArchiveRestore,
         title: 'Bring back a backup',
         text: 'Choose a Daykeep backup file. You will see what it holds before anything is replaced.',

@@ -41,7 +41,9 @@ const CHECKING = { abortEarly: true, message: describeIssue };
 function invalid(place: string, [issue]: [v.BaseIssue<unknown>, ...unknown[]]): Refusal {
   const field = v.getDotPath(issue);
   const where = field ? `${place}, “${field}”` : place;
-  return new Refusal(`This backup has an invalid record (${where}). ${issue.message}`);
+  // The schemas word their messages for forms.
+  const reason = issue.message.replace(/^Enter /, 'It needs ');
+  return new Refusal(`This backup has an invalid record (${where}). ${reason}`);
 }
 
 /** Gives a function that checks the rows of one list, in order. */

@@ -5,12 +5,15 @@ import type { Records } from '@/rules/records/records';
 import { timestampOf } from '@/rules/time/moment';
 import { currentMoment } from '@/stores/clock';
 import { documentPath } from '@/stores/documents';
-import { outgoingPath } from '@/stores/files/wholeFiles';
 import { notify } from '@/stores/notices';
 import { ports } from '@/stores/ports';
 import { commit, currentRecords } from '@/stores/records';
+import { discard } from './disk';
 import type { Pace } from './pace';
 import { writeBackup } from './writeBackup';
+
+/** Swept at launch. Only the latest is kept until then, as each may take hundreds of megabytes. */
+const BACKUPS: FilePath = 'cache/outgoing/backups';
 
 export interface MadeBackup {
   path: FilePath;
@@ -23,14 +26,16 @@ export interface MadeBackup {
 }
 
 export async function makeBackup(pace: Pace): Promise<MadeBackup> {
-  const { files } = ports();
+  const { files, system } = ports();
   const [records, now] = [currentRecords(), currentMoment()];
   const documents: StoredDocument[] = [];
   for (const stored of records.documents.all()) {
     if ((await files.size(documentPath(stored))) !== null) documents.push(stored);
   }
   const name = `daykeep-backup-${now.today}.json`;
-  const [path, exportedAt] = [outgoingPath(name), timestampOf(now)];
+  const path: FilePath = `${BACKUPS}/${system.newId()}/${name}`;
+  const exportedAt = timestampOf(now);
+  await discard(BACKUPS);
   await writeBackup(path, { records, documents, exportedAt }, pace);
   const missingFiles = records.documents.size - documents.length;
   return {

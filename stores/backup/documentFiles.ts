@@ -5,7 +5,7 @@ import type { Records } from '@/rules/records/records';
 import { currentMoment } from '@/stores/clock';
 import { ports } from '@/stores/ports';
 import { areRecordsReady, currentRecords } from '@/stores/records';
-import { discard } from './disk';
+import { discard, readStart } from './disk';
 
 export const DOCUMENT_FILES: FilePath = 'documents/files';
 
@@ -34,8 +34,7 @@ export async function adoptStrayFiles(records: Records): Promise<Records> {
   const adopted: StoredDocument[] = [];
   for (const name of strayFiles(records, await listDocumentFiles())) {
     const path: FilePath = `${DOCUMENT_FILES}/${name}`;
-    const reader = await files.openReader(path);
-    const signature = await reader.read(SIGNATURE_LENGTH).finally(() => reader.close());
+    const signature = await readStart(path, SIGNATURE_LENGTH);
     const file = { name, signature, sizeBytes: (await files.size(path)) ?? 0 };
     const found = recoveredDocument(file, adopted.length + 1, currentMoment());
     adopted.push({ id: system.newId(), ...found });

@@ -17,7 +17,7 @@ import {
 import { FileUnpacker } from './fileUnpacker';
 import type { Pace } from './pace';
 import { readBackup } from './readBackup';
-import { type Snapshot, takeSnapshot } from './snapshots';
+import { type Snapshot, takeSnapshot, wasLocked } from './snapshots';
 
 const NOT_RESTORED = 'Could not restore, so nothing was changed. Free some space and try again.';
 
@@ -75,6 +75,15 @@ function settleStorage(): Promise<boolean> {
   return changeSettings({});
 }
 
+/** Recovery is shown without the app lock, and must not be a way round it. */
+async function replaceOnThisPhone(records: Records): Promise<boolean> {
+  const { settings } = currentRecords();
+  const relock = !areRecordsReady() && (await wasLocked());
+  return replaceRecords(
+    withPhoneSettings(records, relock ? { ...settings, appLock: true } : settings),
+  );
+}
+
 /** The files go in first under fresh names, so saving the records switches both at once. */
 async function switchTo({ records, files }: StagedRestore): Promise<boolean> {
   const readable = areRecordsReady();
@@ -83,8 +92,7 @@ async function switchTo({ records, files }: StagedRestore): Promise<boolean> {
   try {
     const oldNames = await listDocumentFiles();
     if (files) await moveIntoDocuments(files.folder, files.names);
-    const restored = readable ? withPhoneSettings(records, currentRecords().settings) : records;
-    if (await replaceRecords(restored)) {
+    if (await replaceOnThisPhone(records)) {
       await removeStrayFiles(oldNames);
       return true;
     }
@@ -111,6 +119,6 @@ export function applyRestore(staged: StagedRestore): Promise<boolean> {
 export function startAfresh(): Promise<void> {
   return exclusively(async () => {
     if (!areRecordsReady())
-      await replaceRecords(await adoptStrayFiles(firstRecords(currentRegion())));
+      await replaceOnThisPhone(await adoptStrayFiles(firstRecords(currentRegion())));
   }).catch(() => notify({ text: 'Could not start afresh. Nothing was changed.', tone: 'bad' }));
 }

@@ -4,11 +4,14 @@ import { breathe } from '@/stores/breathe';
 import { currentMoment, currentRegion } from '@/stores/clock';
 import { ports } from '@/stores/ports';
 import { currentRecords } from '@/stores/records';
+import { readStart } from './disk';
 import { writeBackup } from './writeBackup';
 
 export const SNAPSHOTS: FilePath = 'documents/snapshots';
 const UNFINISHED: FilePath = `${SNAPSHOTS}/unfinished`;
 const SNAPSHOTS_KEPT = 4;
+/** A snapshot begins with its settings, and they end well within this. */
+const SETTINGS_BYTES = 4096;
 
 /** A backup without files, named after the instant at which it was taken. */
 export interface Snapshot {
@@ -25,6 +28,15 @@ export async function listSnapshots(): Promise<Snapshot[]> {
       return { path: `${SNAPSHOTS}/${name}`, taken };
     })
     .sort((a, b) => b.taken.instant - a.taken.instant);
+}
+
+/** Whether the app lock was last seen on, for when the settings themselves are unreadable. */
+export async function wasLocked(): Promise<boolean> {
+  for (const { path } of await listSnapshots()) {
+    const start = await readStart(path, SETTINGS_BYTES).catch(() => undefined);
+    if (start?.length) return new TextDecoder().decode(start).includes('"appLock":true');
+  }
+  return false;
 }
 
 /** Old snapshots go only once the new one is whole. */

@@ -53,7 +53,7 @@ test('acceptance check 10: backup and restore', async ({ app, page }) => {
   await chooseFile(page, app.button('Choose a file'), 'backup.json', backup);
   await expect(app.text(/^Made Fri 8 Jan 2027 at 13:5/)).toBeVisible();
   await expect(app.control('group', 'Expenses: Now 0, Backup 270')).toBeVisible();
-  await app.tap('Replace everything');
+  await app.tap('Replace all');
   await expect(app.control('heading', 'Friday 8')).toBeVisible();
   await app.reload();
   await openSetting(app, 'Backup');

@@ -137,7 +137,7 @@ test('a backup restores over lost storage, and gets a snapshot of its own', asyn
   }
 });
 
-test('starting afresh keeps the files and the snapshots', async () => {
+test('starting afresh keeps the files, the snapshots and the lock', async () => {
   const phone = await usedPhone();
   phone.storage.values.clear();
   await phone.launch();
@@ -145,6 +145,7 @@ test('starting afresh keeps the files and the snapshots', async () => {
   await phone.launch();
   expect([status(), currentRecords().expenses.size]).toEqual(['ready', 0]);
   expect(documentNames()).toEqual(['Recovered file 1.pdf']);
+  expect(currentRecords().settings.appLock).toBe(true);
   expect(await snapshotDays()).toHaveLength(2);
 });
 

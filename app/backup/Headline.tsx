@@ -7,7 +7,7 @@ import { Hexagon } from '@/components/icons/Hexagon';
 import { type Glyph, Icon } from '@/components/icons/Icon';
 import { SPACE } from '@/constants/sizes';
 
-export interface StatementProps {
+export interface HeadlineProps {
   icon: Glyph;
   title: string;
   text: string;
@@ -16,12 +16,12 @@ export interface StatementProps {
 }
 
 /** Fills the room above a screen's choices, and scrolls with them. */
-export function Statement({ icon, title, text, alarming }: StatementProps): ReactNode {
+export function Headline({ icon, title, text, alarming }: HeadlineProps): ReactNode {
   const theme = useTheme();
   const tone = alarming ? 'bad' : 'ink';
   useAnnouncement(alarming ? `${title}. ${text}` : null);
   return (
-    <View role={alarming ? 'alert' : undefined} style={styles.statement}>
+    <View role={alarming ? 'alert' : undefined} style={styles.headline}>
       {!theme.largeText && (
         <Hexagon size={104} color={theme[tone]}>
           <Icon glyph={icon} tone={tone} size={40} />
@@ -38,7 +38,7 @@ export function Statement({ icon, title, text, alarming }: StatementProps): Reac
 }
 
 const styles = StyleSheet.create({
-  statement: {
+  headline: {
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
