@@ -3,7 +3,7 @@ import { decodedLength, isBase64, takeGroups } from '@/rules/backup/base64';
 import type { UnpackedFile } from '@/rules/backup/documents';
 import type { Base64Run } from '@/rules/backup/splitter';
 import { MAX_DOCUMENT_BYTES } from '@/rules/documents/schema';
-import { readWholeFile, writeWholeFile } from '@/stores/files/wholeFiles';
+import { readWholeFile } from '@/stores/files/wholeFiles';
 import { ports } from '@/stores/ports';
 
 /**
@@ -25,7 +25,7 @@ export class FileUnpacker {
     const file = (this.files[index] ??= { name: ports().system.newId(), sizeBytes: 0 });
     this.writer ??= await ports().files.openWriter(`${this.folder}/${file.name}`);
     if (!file.fault) {
-      const taken = takeGroups(this.rest + (await this.textOf(bytes)), last);
+      const taken = takeGroups(await this.textWithRest(bytes), last);
       const decoded = taken && (await this.decode(taken.groups));
       this.rest = taken?.rest ?? '';
       file.sizeBytes += decoded?.length ?? 0;
@@ -43,8 +43,15 @@ export class FileUnpacker {
     await writer?.close();
   }
 
-  private async textOf(bytes: Uint8Array): Promise<string> {
-    await writeWholeFile(this.scratch, bytes);
+  /** Joining the two in the file spares a copy of the whole string. */
+  private async textWithRest(bytes: Uint8Array): Promise<string> {
+    const writer = await ports().files.openWriter(this.scratch);
+    try {
+      await writer.write(new TextEncoder().encode(this.rest));
+      await writer.write(bytes);
+    } finally {
+      await writer.close();
+    }
     try {
       return await ports().files.readText(this.scratch);
     } catch (error) {
