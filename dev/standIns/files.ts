@@ -2,6 +2,8 @@ import { clear, createStore, del, delMany, get, keys, set } from 'idb-keyval';
 import type { FilePath, Files } from '@/ports/files';
 
 const store = createStore('daykeep-files', 'values');
+/** An object URL lasts as long as the page, so each file gets only one. */
+const addresses = new Map<FilePath, string>();
 
 export async function blobAt(path: FilePath): Promise<Blob> {
   const blob = await get<Blob>(path, store);
@@ -66,5 +68,8 @@ export const files: Files = {
     const { quota = Infinity, usage = 0 } = await navigator.storage.estimate();
     return quota - usage;
   },
-  displayUri: async (path) => URL.createObjectURL(await blobAt(path)),
+  async displayUri(path) {
+    if (!addresses.has(path)) addresses.set(path, URL.createObjectURL(await blobAt(path)));
+    return addresses.get(path)!;
+  },
 };

@@ -1,15 +1,14 @@
 import type { DecimalMark } from '@/rules/decimals';
 import { memoize } from '@/rules/memoize';
 import type { Table } from '@/rules/records/table';
+import { compareText } from '@/rules/time/days';
 import { countOf, joinDetails } from '@/rules/words';
 import type { StoredDocument } from './schema';
 import { formatBytes } from './size';
 
 export const newestDocuments = memoize(
   (documents: Table<StoredDocument>): readonly StoredDocument[] =>
-    [...documents.all()].sort(
-      (a, b) => Number(a.addedAt < b.addedAt) - Number(a.addedAt > b.addedAt),
-    ),
+    [...documents.all()].sort((a, b) => compareText(b.addedAt, a.addedAt)),
 );
 
 /** "8 files · 14 MB". */

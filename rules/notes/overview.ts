@@ -1,5 +1,6 @@
 import { memoize } from '@/rules/memoize';
 import type { Table } from '@/rules/records/table';
+import { compareText } from '@/rules/time/days';
 import { countOf, joinDetails } from '@/rules/words';
 import { hasText } from './checklist';
 import type { ChecklistItem, Note } from './schema';
@@ -43,9 +44,7 @@ export function noteText({ title, body, items }: Note): string {
 }
 
 export const newestNotes = memoize((notes: Table<Note>): readonly Note[] =>
-  [...notes.all()].sort(
-    (a, b) => Number(a.updatedAt < b.updatedAt) - Number(a.updatedAt > b.updatedAt),
-  ),
+  [...notes.all()].sort((a, b) => compareText(b.updatedAt, a.updatedAt)),
 );
 
 const listsIn = memoize(

@@ -6,8 +6,9 @@ import type { Change } from '@/rules/records/records';
 import { notify } from '@/stores/notices';
 import { commit, currentRecords } from '@/stores/records';
 
-/** Counted from the first unsaved keystroke, so that steady typing is saved too. */
-const SAVE_AFTER_MS = 400;
+/** A pause in typing saves. So does going on for long without one. */
+const PAUSE_MS = 400;
+const LONGEST_UNSAVED_MS = 2000;
 /** Each failure shows a toast, so further tries come slowly. */
 const RETRY_AFTER_MS = 15_000;
 
@@ -24,7 +25,8 @@ const openDrafts = new Map<string, NoteDraft>();
 export class NoteDraft {
   readonly state: StoreApi<DraftState>;
   private savable: Note;
-  private timer?: ReturnType<typeof setTimeout>;
+  private pause?: ReturnType<typeof setTimeout>;
+  private deadline?: ReturnType<typeof setTimeout>;
   private abandoned = false;
 
   constructor(private readonly opened: Note) {
@@ -46,7 +48,10 @@ export class NoteDraft {
     const failed = this.state.getState().saving === 'failed';
     this.savable = withinLimits(note, excess, this.savable);
     this.state.setState({ note, excess, saving: failed ? 'failed' : 'due' });
-    this.timer ??= setTimeout(() => void this.save(), failed ? RETRY_AFTER_MS : SAVE_AFTER_MS);
+    const save = (): void => void this.save();
+    clearTimeout(this.pause);
+    if (!failed) this.pause = setTimeout(save, PAUSE_MS);
+    this.deadline ??= setTimeout(save, failed ? RETRY_AFTER_MS : LONGEST_UNSAVED_MS);
   }
 
   /** Undo can be tapped after the editor was closed, or closed and opened again. */
@@ -65,8 +70,9 @@ export class NoteDraft {
 
   /** Saves at once. Gives true when everything that was typed is on the disk. */
   async save(): Promise<boolean> {
-    clearTimeout(this.timer);
-    this.timer = undefined;
+    clearTimeout(this.pause);
+    clearTimeout(this.deadline);
+    this.deadline = undefined;
     if (this.abandoned) return true;
     const { savable } = this;
     const { saving, excess } = this.state.getState();

@@ -16,15 +16,17 @@ async function edit(note, notes = [note]) {
   return { phone, draft, close: draft.open(), stored: () => currentRecords().notes.get(note.id) };
 }
 
-test('steady typing is saved as it goes, but not at every key', async () => {
+test('steady typing is saved as it goes and at a pause, but not at every key', async () => {
   const { draft, stored } = await edit(aNote({ body: '' }));
   const saved = new Set();
   for (const key of 'abcdefgh') {
     draft.edit({ body: draft.note.body + key });
-    await jest.advanceTimersByTimeAsync(100);
+    await jest.advanceTimersByTimeAsync(300);
     saved.add(stored().body);
   }
-  expect([...saved]).toEqual(['', 'abcd', 'abcdefgh']);
+  expect([...saved]).toEqual(['', 'abcdefg']);
+  await jest.advanceTimersByTimeAsync(100);
+  expect(stored().body).toBe('abcdefgh');
 });
 
 test('what is typed during a save is saved after it', async () => {
