@@ -26,11 +26,9 @@ export function EntryFields({ errors, ...field }: EntryFieldsProps): ReactNode {
           <EndField {...field} error={errors.end} />
           <RuleField {...field} error={errors.recurrence} />
           <AlertField {...field} />
-          {type === 'reminder' ? (
-            draft.alert && <NextTimes draft={draft} />
-          ) : (
-            <NextDates rule={recurrence} start={day} />
-          )}
+          {type === 'reminder'
+            ? draft.alert && <NextTimes draft={draft} />
+            : !recurrence?.timesPerWeek && <NextDates rule={recurrence} start={day} />}
         </>
       )}
     </>

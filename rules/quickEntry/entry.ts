@@ -78,7 +78,8 @@ function entryOf(input: Input, context: EntryContext): Entry {
       return fits && !overruled;
     },
   });
-  const draft = fillDraft(offer ? line : title, chosen, { ...assumed, ...meaning }, context.now);
+  const said = { ...assumed, ...(meaning.roughTimes && { times: undefined }), ...meaning };
+  const draft = fillDraft(offer ? line : title, chosen, said, context.now);
   return { line, plain, chosen, assumed, ...draft, parts, offer, hint: doubt ?? hint };
 }
 

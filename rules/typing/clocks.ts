@@ -20,7 +20,7 @@ const EVENING_CUE =
   /\b(?:afternoons?|evenings?|(?:to)?nights?|nightly|dinner|supper|drinks|party|pub|cinema|concert|sleep|bed|bedtime)\b/;
 const HOUR_AND_MINUTE = new RegExp(String.raw`(\d\d??|${HOUR_WORD})[:.h]?(\d\d)?(?!\d)`);
 
-export interface TypedClock {
+interface TypedClock {
   /** Since midnight. */
   minutes: number;
   /** False when it could as well be twelve hours later. */

@@ -47,7 +47,7 @@ function wholeWords(pattern: string): RegExp {
 
 const matcherOf = memoize((phrase: Phrase) => wholeWords(phrase.pattern));
 
-export interface LineOptions {
+interface LineOptions {
   /** Recognised words that the user has turned back into plain text. */
   plain?: readonly string[];
   /** The date has been set by hand. */
@@ -56,7 +56,7 @@ export interface LineOptions {
   accepts?(meaning: Meaning, known: Meaning): boolean;
 }
 
-export interface LineReading {
+interface LineReading {
   /** The line without its recognised parts. */
   title: string;
   parts: Part[];
