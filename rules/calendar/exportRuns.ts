@@ -1,0 +1,83 @@
+import type { PlannerItem } from '@/rules/planner/schema';
+import {
+  nextOccurrences,
+  occurrencesBetween,
+  previousOccurrences,
+} from '@/rules/recurrence/expand';
+import type { Recurrence } from '@/rules/recurrence/schema';
+import type { Reminder, ReminderSchedule } from '@/rules/reminders/schema';
+import { LAST_TIME, scheduleSlots, slotsUpTo, timesOf } from '@/rules/reminders/slots';
+import { dateOf, type Day, LAST_DAY } from '@/rules/time/days';
+import { atClock, clockOf, dayOf, type LocalTime } from '@/rules/time/localTime';
+import { stepsToReturn } from './patterns';
+import { everHappens, monthEndHorizon, once, type Run, runBetween } from './runs';
+
+/** The last day of a repeat that ends. */
+export function finalDay(rule: Recurrence, start: LocalTime): Day | null {
+  if (!rule.until && !rule.count) return null;
+  return previousOccurrences(rule, dayOf(start), LAST_DAY, 1)[0] ?? null;
+}
+
+function inFebruary(day: Day): boolean {
+  return day.slice(5, 7) === '02';
+}
+
+/**
+ * "Day 30, or the last of February" is one rule only with BYSETPOS, which calendars built on
+ * ical.js get wrong. Two plain rules mean the same everywhere: day 30, and February's last.
+ */
+function splitAtFebruary(run: Run, today: Day): Run[] {
+  const { start, recurrence: rule } = run;
+  if (rule?.kind !== 'monthly' || rule.nthWeekday || ![29, 30].includes(rule.monthDay))
+    return [run];
+  const cycle = stepsToReturn(rule.interval, 12);
+  const days = nextOccurrences(rule, dayOf(start), start, cycle);
+  const [february, other] = [days.find(inFebruary), days.find((day) => !inFebruary(day))];
+  if (!february) return [run];
+  const ended = { ...rule, count: undefined, until: finalDay(rule, start) };
+  const yearly = { ...ended, interval: rule.interval * cycle, monthDay: 31 };
+  const februaries = {
+    start: atClock(february, clockOf(start)),
+    recurrence: yearly,
+    exceptDays: run.exceptDays.filter(inFebruary),
+  };
+  if (!other) return [februaries];
+  // In a leap year both rules would give the 29th.
+  const shared = occurrencesBetween(yearly, february, other, monthEndHorizon(today)).filter(
+    (day) => dateOf(day) === rule.monthDay,
+  );
+  const exceptDays = [...new Set([...run.exceptDays, ...shared])].sort();
+  return [{ start: atClock(other, clockOf(start)), recurrence: ended, exceptDays }, februaries];
+}
+
+/** The events that stand for an item in a file. Each starts on a day that its rule falls on. */
+export function itemRuns({ start, recurrence, exceptDays = [] }: PlannerItem, today: Day): Run[] {
+  if (!start) return [];
+  if (!recurrence) return [once(start)];
+  return runBetween({ start, recurrence, exceptDays }, start, LAST_TIME)
+    .filter(everHappens)
+    .flatMap((run) => splitAtFebruary(run, today));
+}
+
+function scheduleRuns(reminder: Reminder, schedule: ReminderSchedule): Run[] {
+  const { at, recurrence: rule, endedAt } = schedule;
+  if (!rule) return scheduleSlots(schedule, at, LAST_TIME).map(once);
+  const [first] = scheduleSlots(schedule, at, LAST_TIME, 1);
+  if (!first) return [];
+  const pastSchedules = [{ ...schedule, endedAt: endedAt ?? LAST_TIME }];
+  const [last = LAST_TIME] =
+    endedAt || rule.count
+      ? slotsUpTo({ ...reminder, active: false, pastSchedules }, LAST_TIME, 1)
+      : [];
+  const recurrence = { ...rule, count: undefined };
+  return timesOf(schedule).flatMap((time) =>
+    runBetween({ start: atClock(dayOf(at), time), recurrence, exceptDays: [] }, first, last),
+  );
+}
+
+/** An event for each time of day of each schedule, since few calendars follow BYHOUR. */
+export function reminderRuns(reminder: Reminder, today: Day): Run[] {
+  return [...(reminder.pastSchedules ?? []), ...(reminder.active ? [reminder] : [])]
+    .flatMap((schedule) => scheduleRuns(reminder, schedule))
+    .flatMap((run) => splitAtFebruary(run, today));
+}

@@ -1,0 +1,175 @@
+import * as v from 'valibot';
+import { groupBy } from '@/rules/groupBy';
+import { plannerItemSchema } from '@/rules/planner/schema';
+import type { ChangeContext, Records } from '@/rules/records/records';
+import { Refusal } from '@/rules/refusal';
+import type { ImportPlan, Steps } from '@/rules/transfer/importPlan';
+import { CalendarClocks } from './clocks';
+import type { Entry } from './entry';
+import { contentKey, familiesOf, type Family } from './families';
+import { itemsOf, type Reading } from './items';
+import { KnownRecords } from './known';
+import { isItem, ownerOf, readMarks, readRecord } from './ownRecords';
+import { type Component, parseCalendars, textOf } from './parse';
+import { describeEntry } from './wording';
+import { reporting, type Work } from './work';
+
+export const MAX_CALENDAR_ITEMS = 100_000;
+
+const TOO_MANY = 'This calendar has more than 100,000 events. Export it in smaller parts.';
+/** The share of the progress that goes to reading the text. */
+const PARSING = 0.5;
+const NOT_PLANNED: Partial<Record<string, string>> = {
+  vjournal: 'It is a journal entry, not an event or a to-do.',
+  vfreebusy: 'It lists busy times, not an event or a to-do.',
+};
+
+type Rows = Required<Pick<ImportPlan['rows'], 'plannerItems' | 'reminders' | 'occurrenceMarks'>>;
+
+interface Job {
+  plan: ImportPlan & { rows: Rows };
+  known: KnownRecords;
+  context: ChangeContext;
+}
+
+function leaveOut({ plan }: Job, entry: Entry, reason: string): void {
+  plan.leftOut.push({ about: describeEntry(entry), reason });
+}
+
+function uidOf({ component }: Entry): string {
+  return textOf(component, 'uid');
+}
+
+function* refuseTooMany(texts: string[]): Work<void> {
+  let count = 0;
+  for (const text of texts) {
+    const beginnings = /^BEGIN:V(EVENT|TODO)/gim;
+    while (beginnings.test(text)) {
+      if (++count > MAX_CALENDAR_ITEMS) throw new Refusal(TOO_MANY);
+      if (count % 100 === 0) yield;
+    }
+  }
+}
+
+function* parseAll(texts: string[], { plan }: Job): Steps<Component[]> {
+  const size = texts.reduce((sum, text) => sum + text.length, 0);
+  const files: Component[][] = [];
+  let done = 0;
+  for (const text of texts) {
+    const calendars = yield* parseCalendars(text, (at) => (PARSING * (done + at)) / size);
+    const about = texts.length > 1 ? `File ${files.length + 1}` : 'The file';
+    if (calendars.length === 0) plan.leftOut.push({ about, reason: 'It is not a calendar.' });
+    if (calendars.at(-1)?.whole === false)
+      plan.leftOut.push({ about, reason: 'It stops before its end, so events may be missing.' });
+    files.push(calendars);
+    done += text.length;
+  }
+  if (files.every((calendars) => calendars.length === 0))
+    throw new Refusal('This is not a calendar file. Choose one that ends in .ics.');
+  return files.flat();
+}
+
+/** The events and to-dos that belong together: those of one UID, or of one record of ours. */
+function* groupEntries(calendars: Component[], job: Job): Work<Map<string, Entry[]>> {
+  const groups = new Map<string, Entry[]>();
+  const copies = new Map<string, number>();
+  function keyOf(entry: Entry): string {
+    const uid = uidOf(entry);
+    const owner = ownerOf(uid);
+    if (uid) return owner ? `${owner.collection}\n${owner.id}` : uid;
+    const content = contentKey(entry);
+    copies.set(content, (copies.get(content) ?? 0) + 1);
+    return `${content}\n${copies.get(content)}`;
+  }
+  for (const calendar of calendars) {
+    const clocks = new CalendarClocks(calendar, job.context.now.zone);
+    for (const component of calendar.children) {
+      const entry = { component, calendar, clocks };
+      const reason = NOT_PLANNED[component.name];
+      if (component.name === 'vevent' || component.name === 'vtodo') {
+        const key = keyOf(entry);
+        if (!component.whole) leaveOut(job, entry, 'The file stops in the middle of it.');
+        else if (groups.has(key)) groups.get(key)!.push(entry);
+        else groups.set(key, [entry]);
+      } else if (reason) leaveOut(job, entry, reason);
+      yield;
+    }
+  }
+  return groups;
+}
+
+/** False when the entries are not, or are no longer, exactly what Daykeep exported. */
+function* planOwnRecord(entries: Entry[], { plan, known, context }: Job): Work<boolean> {
+  const owner = ownerOf(uidOf(entries[0]!));
+  if (owner && known.has(owner)) {
+    plan.alreadyHere++;
+    return true;
+  }
+  const record = owner && readRecord(owner, entries, context.now.today);
+  if (!record) return false;
+  if (isItem(record)) plan.rows.plannerItems.push(record);
+  else plan.rows.reminders.push(record);
+  for (const mark of yield* readMarks(entries[0]!, record.id)) plan.rows.occurrenceMarks.push(mark);
+  return true;
+}
+
+function* planFamily(family: Family, job: Job): Work<void> {
+  const { plan, known, context } = job;
+  const reading: Reading = { ...context, changes: new Set(), leftOut: plan.leftOut };
+  try {
+    const items = yield* itemsOf(family, reading);
+    for (const item of items) {
+      if (!v.is(plannerItemSchema, item)) throw new Refusal('Its dates are out of range.');
+      yield;
+    }
+    const standing = known.claim(items);
+    if (standing === 'different')
+      throw new Refusal('It came in before and has changed since. Daykeep’s version is kept.');
+    if (standing === 'same') {
+      plan.alreadyHere++;
+      return;
+    }
+    for (const item of items) plan.rows.plannerItems.push(item);
+    if (reading.changes.size > 0) {
+      const reason = [...reading.changes].join(' ');
+      plan.adjusted.push({ about: describeEntry(family.head), reason });
+    }
+  } catch (error) {
+    if (!(error instanceof Refusal)) throw error;
+    leaveOut(job, family.head, error.message);
+  }
+}
+
+function* planGroup(key: string, group: Entry[], job: Job): Work<void> {
+  yield;
+  if (yield* planOwnRecord(group, job)) return;
+  for (const [uid, entries] of groupBy(group, uidOf)) {
+    const { families, outdated } = familiesOf(uid || key, entries);
+    for (const entry of outdated) yield leaveOut(job, entry, 'The file has a newer version of it.');
+    for (const family of families) {
+      yield* planFamily(family, job);
+      if (job.plan.rows.plannerItems.length > MAX_CALENDAR_ITEMS) throw new Refusal(TOO_MANY);
+    }
+  }
+}
+
+/** What importing these `.ics` files together would do. */
+export function* planCalendarImport(
+  texts: string[],
+  records: Records,
+  context: ChangeContext,
+): Steps<ImportPlan> {
+  const rows: Rows = { plannerItems: [], reminders: [], occurrenceMarks: [] };
+  const plan = { rows, alreadyHere: 0, adjusted: [], leftOut: [] };
+  const job: Job = { plan, known: new KnownRecords(), context };
+  yield* reporting(0, refuseTooMany(texts));
+  const calendars = yield* parseAll(texts, job);
+  const groups = yield* reporting(PARSING, groupEntries(calendars, job));
+  yield* reporting(PARSING, job.known.learn(records));
+  let done = 0;
+  for (const [key, group] of groups) {
+    const progress = PARSING + ((1 - PARSING) * done++) / groups.size;
+    yield* reporting(progress, planGroup(key, group, job));
+  }
+  return plan;
+}

@@ -1,0 +1,63 @@
+import { LAST_TIME } from '@/rules/reminders/slots';
+import { type Day, earlier, later } from '@/rules/time/days';
+import { addMinutes, atClock, type LocalTime, START_OF_DAY } from '@/rules/time/localTime';
+import { expandRule } from './expandRule';
+import type { Rule } from './rule';
+import { yearOf } from './values';
+import type { Work } from './work';
+
+const MAX_LISTED_DATES = 1000;
+/** How many years ahead a rule is followed. */
+const YEARS_IF_ENDLESS = 10;
+const YEARS_IF_ENDING = 100;
+
+export interface Listing {
+  times: LocalTime[];
+  /** False when the rule has times besides these. */
+  whole: boolean;
+}
+
+/** Stops once it has more than `limit`. */
+function* collect(periods: Iterable<LocalTime[]>, limit: number): Work<LocalTime[]> {
+  const times: LocalTime[] = [];
+  for (const period of periods) {
+    times.push(...period.slice(0, limit + 1));
+    if (times.length > limit) break;
+    yield;
+  }
+  return times;
+}
+
+/** A rule's times one by one. When there are too many, those still to come are preferred. */
+export function* listDates(
+  rule: Rule,
+  start: LocalTime,
+  until: LocalTime,
+  today: Day,
+): Work<Listing> {
+  const ends = rule.count !== null || until < LAST_TIME;
+  const year = yearOf(later(start, today)) + (ends ? YEARS_IF_ENDING : YEARS_IF_ENDLESS);
+  const last = earlier(until, `${Math.min(year, yearOf(LAST_TIME))}-12-31T23:59`);
+  const following = expandRule(rule, start, addMinutes(start, 1), last);
+  const times = [start, ...(yield* collect(following, MAX_LISTED_DATES))];
+  if (times.length <= MAX_LISTED_DATES)
+    return { times, whole: last === until || times.length === rule.count };
+  const coming = expandRule(rule, start, atClock(today, START_OF_DAY), last);
+  const upcoming = start < today ? yield* collect(coming, MAX_LISTED_DATES) : [];
+  const kept = upcoming.length > 0 ? upcoming : times;
+  return { times: kept.slice(0, MAX_LISTED_DATES), whole: false };
+}
+
+/** Takes from `times` those at which a rule falls. */
+export function* removeDates(
+  times: Set<LocalTime>,
+  rule: Rule,
+  start: LocalTime,
+  until: LocalTime,
+): Work<void> {
+  const [from, to] = [[...times].reduce(earlier, LAST_TIME), [...times].reduce(later, start)];
+  for (const period of expandRule(rule, start, from, earlier(to, until))) {
+    for (const time of period) times.delete(time);
+    yield;
+  }
+}
