@@ -1,5 +1,6 @@
+import { PALETTE_IDS, PALETTES } from '@/constants/palettes';
 import { currentMoment, currentRegion } from '@/stores/clock';
-import { replaceRecords } from '@/stores/records';
+import { changeSettings, replaceRecords } from '@/stores/records';
 import { catchUp } from '@/stores/session';
 import { element } from './page';
 import { usePhoneSettings } from './phoneSettings';
@@ -20,6 +21,15 @@ export function connectControls(): void {
   element('load-decade').onclick = () =>
     replaceRecords(usualYears(10, currentMoment(), currentRegion()));
   element('reset').onclick = reset;
+  element('palettes').append(
+    ...PALETTE_IDS.map((palette) =>
+      Object.assign(document.createElement('button'), {
+        id: `palette-${palette}`,
+        textContent: PALETTES[palette].name,
+        onclick: () => changeSettings({ palette }),
+      }),
+    ),
+  );
   element('close-controls').onclick = () => document.body.classList.remove('show-controls');
 
   const deny = element<HTMLInputElement>('deny-permission');

@@ -22,6 +22,8 @@
       <button id="load-sample">Load sample data</button>
       <button id="load-decade">Load ten years</button>
       <button id="reset">Reset to a new install</button>
+      <h3>Palette</h3>
+      <div id="palettes"></div>
       <h3>Phone settings</h3>
       <label><input id="deny-permission" type="checkbox" /> Deny notification permission</label>
       <label><input id="large-text" type="checkbox" /> Text at 200%</label>

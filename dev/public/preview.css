@@ -69,6 +69,12 @@ body {
   gap: 8px;
   min-height: 32px;
 }
+#palettes {
+  display: grid;
+  grid-auto-flow: column;
+  gap: 4px;
+}
+
 :is(#controls, #alerts) button {
   min-height: 44px;
   border: solid var(--ink);
