@@ -30,10 +30,19 @@ function endOf(period: string, today: Day): Day | null {
 }
 
 /** Read after the times, since "at 8am and 8pm for 7 days" is daily without saying so. */
-export const COURSE_PHRASE: Phrase = {
-  pattern: `for (?:the next )?(${NUMBER}|a) (${SPAN_UNIT})s?`,
-  read: course,
-};
+export const COURSE_PHRASES: Phrase[] = [
+  {
+    pattern: `for (?:the next )?(${NUMBER}|a) (${SPAN_UNIT})s?`,
+    read: course,
+  },
+  {
+    pattern: `(?:for )?(${NUMBER}) (?:times|sessions|lessons|doses)`,
+    read: ([count], setting) =>
+      setting.known.repeat && followsPhrase(setting) && numberOf(count!) > 0
+        ? { count: numberOf(count!) }
+        : null,
+  },
+];
 
 /** Where a repeat ends. Without a repeat these are ordinary words. */
 export const LIMIT_PHRASES: Phrase[] = [
@@ -43,11 +52,4 @@ export const LIMIT_PHRASES: Phrase[] = [
   ),
   untilPhrase(`((?:next )?${WEEKDAY}|tomorrow)`, dayNamed),
   untilPhrase(`(?:the )?end of (?:the )?(${MONTH}|month|year)`, endOf),
-  {
-    pattern: `(?:for )?(${NUMBER}) (?:times|sessions|lessons|doses)`,
-    read: ([count], setting) =>
-      setting.known.repeat && followsPhrase(setting) && numberOf(count!) > 0
-        ? { count: numberOf(count!) }
-        : null,
-  },
 ];

@@ -2,7 +2,7 @@ import { memoize } from '@/rules/memoize';
 import { ENTRY_TYPES } from '@/rules/quickEntry/draft';
 import type { LocalTime } from '@/rules/time/localTime';
 import { DATE_PHRASES } from './dates';
-import { COURSE_PHRASE, LIMIT_PHRASES } from './limits';
+import { COURSE_PHRASES, LIMIT_PHRASES } from './limits';
 import type { Meaning } from './meaning';
 import { type Phrase, TAKEN } from './phrase';
 import { REPEAT_PHRASES } from './repeats';
@@ -35,7 +35,7 @@ const PHRASES = [
   ...LIMIT_PHRASES,
   ...DATE_PHRASES,
   ...TIME_PHRASES,
-  COURSE_PHRASE,
+  ...COURSE_PHRASES,
 ];
 
 const RIVALS = { day: 'dates', times: 'times', repeat: 'repeats' } as const;

@@ -84,7 +84,12 @@ function bareDayList([list, parts]: Groups, setting: Setting): Meaning | null {
   const oneWeek =
     /\b(?:this|next|from) +$/.test(setting.before) || /^ (?:this|next) week/.test(setting.after);
   const repeats = (plural || listed) && !oneWeek && endsClause(setting) && !isTalkedAbout(setting);
-  return repeats ? weeklyOn(list!, undefined, parts) : null;
+  if (!repeats) return null;
+  const { repeat } = setting.known;
+  // An "every week" elsewhere in the line is the same repeat, not a second one.
+  return repeat?.kind === 'weekly' && !repeat.weekdays
+    ? { onlyOn: days, roughTimes: roughTimesIn(parts) }
+    : weeklyOn(list!, undefined, parts);
 }
 
 function timesOf(often: string): number {

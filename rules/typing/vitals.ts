@@ -89,7 +89,8 @@ const FORMS: [string, (groups: Groups, mark: DecimalMark) => TypedVital | null][
   ],
   [`(${DURATION}) (?:of )?sleep`, ([words]) => sleep(readDuration(words!) / 60)],
   [
-    String.raw`slept (\d\d?)(?::| ?h )([0-5]\d)`,
+    // "Sleep 10:30" is more likely a bedtime.
+    String.raw`(?:slept |sleep (?=\d\D))(\d\d?)(?::| ?(?:h|hrs?|hours?) )([0-5]\d)`,
     ([hours, minutes]) => sleep(Number(hours) + Number(minutes) / 60),
   ],
   [`(?:slept|sleep)${IS}${FIGURE}`, ([figure], mark) => sleep(readNumber(figure!, mark))],
