@@ -34,8 +34,7 @@ export const ChecklistRow = memo(function ChecklistRow({
   const { largeText } = useTheme();
   const input = useRef<TextInput>(null);
   const { id, text, checked } = item;
-  const place = `Item ${index + 1}`;
-  const name = text.trim() || place;
+  const name = text.trim() || `Empty item ${index + 1}`;
 
   useEffect(() => {
     if (focus !== 'wanted') return;
@@ -64,7 +63,7 @@ export const ChecklistRow = memo(function ChecklistRow({
         // The list reuses rows, and the keyboard must not follow one to another item.
         key={id}
         ref={input}
-        label={place}
+        label={`Item ${index + 1}`}
         placeholder="List item"
         // Long items wrap, and a paste keeps its line breaks.
         multiline
