@@ -50,6 +50,11 @@ body {
   height: 100%;
 }
 
+#root:empty::before {
+  content: 'Starting Daykeep…';
+  margin: auto;
+}
+
 #controls {
   display: none;
   flex-direction: column;
