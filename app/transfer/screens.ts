@@ -1,3 +1,5 @@
+import { TransferScreen } from './TransferScreen';
+
 declare global {
   namespace ReactNavigation {
     interface RootParamList {
@@ -6,4 +8,4 @@ declare global {
   }
 }
 
-export const transferScreens = {};
+export const transferScreens = { Transfer: TransferScreen };

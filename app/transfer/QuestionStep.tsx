@@ -1,0 +1,50 @@
+import FileQuestion from 'lucide-react-native/icons/file-question-mark';
+import type { ReactNode } from 'react';
+import { Statement } from '@/app/backup/Statement';
+import { Button } from '@/components/common/Button';
+import { useAnnouncement } from '@/components/common/useAnnouncement';
+import { OptionRow } from '@/components/ui/OptionRow';
+import { Screen } from '@/components/ui/Screen';
+import { ScrollArea } from '@/components/ui/ScrollArea';
+import type { Question } from '@/rules/transfer/questions';
+
+interface QuestionStepProps {
+  name: string;
+  question: Question;
+  onAnswer(answer: string): void;
+  onColumns?(): void;
+  onCancel(): void;
+}
+
+export function QuestionStep({
+  name,
+  question,
+  onAnswer,
+  onColumns,
+  onCancel,
+}: QuestionStepProps): ReactNode {
+  useAnnouncement(question.text);
+  return (
+    <Screen
+      eyebrow={name}
+      title={question.topic}
+      dock={
+        <>
+          <Button label="Cancel" grow onPress={onCancel} />
+          {onColumns && <Button label="Columns" grow onPress={onColumns} />}
+        </>
+      }
+    >
+      <ScrollArea anchor="bottom">
+        <Statement
+          icon={FileQuestion}
+          title={question.text}
+          text="Your answer holds for the whole file."
+        />
+        {question.options.map(({ value, ...option }) => (
+          <OptionRow key={value} {...option} onPress={() => onAnswer(value)} />
+        ))}
+      </ScrollArea>
+    </Screen>
+  );
+}

@@ -1,0 +1,138 @@
+import Calendar from 'lucide-react-native/icons/calendar';
+import FileDown from 'lucide-react-native/icons/file-down';
+import FileX from 'lucide-react-native/icons/file-x';
+import HeartPulse from 'lucide-react-native/icons/heart-pulse';
+import HexagonOutline from 'lucide-react-native/icons/hexagon';
+import Share from 'lucide-react-native/icons/share';
+import Sheet from 'lucide-react-native/icons/sheet';
+import Wallet from 'lucide-react-native/icons/wallet';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '@/components/common/Button';
+import { useFormat } from '@/components/common/format';
+import { Text } from '@/components/common/Text';
+import { useTheme } from '@/components/common/theme';
+import { type Glyph, Icon } from '@/components/icons/Icon';
+import { Banner } from '@/components/ui/Banner';
+import { BackButton } from '@/components/ui/Dock';
+import { Hint } from '@/components/ui/Hint';
+import { Row } from '@/components/ui/Row';
+import { Screen } from '@/components/ui/Screen';
+import { ScrollArea } from '@/components/ui/ScrollArea';
+import { SectionTitle } from '@/components/ui/SectionTitle';
+import { SPACE } from '@/constants/sizes';
+import { groupThousands } from '@/rules/decimals';
+import type { CollectionName } from '@/rules/records/collections';
+import { LIMITS_TEXT } from '@/rules/transfer/limits';
+import { useAllRecords } from '@/stores/records';
+import type { ExportKind } from '@/stores/transfer/exporting';
+import { LastImport } from './LastImport';
+
+const SOURCES = [
+  {
+    icon: Calendar,
+    title: 'Calendars',
+    text: 'An .ics file from Google, Apple, Outlook or another calendar, or Google’s ZIP',
+  },
+  {
+    icon: HexagonOutline,
+    title: 'Loop Habit Tracker',
+    text: 'The ZIP from “Export as CSV”, with all your streaks',
+  },
+  {
+    icon: Sheet,
+    title: 'Expenses or vitals',
+    text: 'A CSV file from any app, bank or spreadsheet',
+  },
+];
+
+const CSV = 'CSV, for a spreadsheet';
+const EXPORTS: {
+  kind: ExportKind;
+  icon: Glyph;
+  title: string;
+  format: string;
+  from: CollectionName[];
+}[] = [
+  { kind: 'expenses', icon: Wallet, title: 'Expenses', format: CSV, from: ['expenses'] },
+  { kind: 'vitals', icon: HeartPulse, title: 'Vitals', format: CSV, from: ['vitals'] },
+  {
+    kind: 'habits',
+    icon: HexagonOutline,
+    title: 'Habit checks',
+    format: CSV,
+    from: ['habitChecks'],
+  },
+];
+
+interface TransferMenuProps {
+  error: string | null;
+  onPick(): void;
+  onExport(kind: ExportKind): void;
+}
+
+export function TransferMenu({ error, onPick, onExport }: TransferMenuProps): ReactNode {
+  const records = useAllRecords();
+  const { largeText } = useTheme();
+  const { decimalMark } = useFormat();
+  return (
+    <Screen
+      eyebrow="To and from other apps"
+      title="Import and export"
+      dock={
+        <>
+          <BackButton />
+          <Button label="Import a file" icon={FileDown} variant="solid" grow onPress={onPick} />
+        </>
+      }
+    >
+      {/* The key scrolls a new error into view. */}
+      <ScrollArea key={error} tabIndex={0}>
+        {error !== null && <Banner icon={FileX} tone="bad" text={error} />}
+        <LastImport />
+        <SectionTitle title="Import" note="You see a preview first" />
+        {SOURCES.map(({ icon, title, text }) => (
+          <View key={title} accessible style={styles.source}>
+            {!largeText && <Icon glyph={icon} size={22} />}
+            <View style={styles.texts}>
+              <Text>{title}</Text>
+              <Text size="secondary" tone="muted">
+                {text}
+              </Text>
+            </View>
+          </View>
+        ))}
+        <Hint>{LIMITS_TEXT}</Hint>
+        <SectionTitle title="Export" note="Files are not encrypted" />
+        {EXPORTS.map(({ kind, icon, title, format, from }) => {
+          const size = from.reduce((sum, name) => sum + records[name].size, 0);
+          return (
+            <Row
+              key={kind}
+              title={title}
+              detail="Nothing to export yet"
+              startIcon={!largeText && <Icon glyph={icon} size={22} />}
+              {...(size > 0 && {
+                detail: format,
+                figure: groupThousands(size, decimalMark),
+                endIcon: <Icon glyph={Share} size={18} />,
+                onPress: () => onExport(kind),
+              })}
+            />
+          );
+        })}
+      </ScrollArea>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  source: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.medium,
+    paddingHorizontal: SPACE.medium,
+    paddingVertical: SPACE.tight,
+  },
+  texts: { flex: 1, gap: SPACE.hair },
+});

@@ -1,0 +1,110 @@
+import { type ReactNode, useState } from 'react';
+import { ProgressScreen } from '@/app/backup/ProgressScreen';
+import { useJob } from '@/app/backup/useJob';
+import type { Corrections } from '@/rules/transfer/review';
+import type { Pace } from '@/stores/backup/pace';
+import { shareExport } from '@/stores/transfer/exporting';
+import {
+  confirmImport,
+  type PendingImport,
+  pickImport,
+  reviewImport,
+} from '@/stores/transfer/importing';
+import { ColumnsStep } from './ColumnsStep';
+import { PreviewStep } from './PreviewStep';
+import { QuestionStep } from './QuestionStep';
+import { TransferMenu } from './TransferMenu';
+
+const FAILED =
+  'The file could not be read or written. Nothing was changed. Free some space and try again.';
+const READING = 'Reading the file';
+
+export function TransferScreen(): ReactNode {
+  const { fraction, error, run, cancel } = useJob(FAILED);
+  const [activity, setActivity] = useState(READING);
+  const [pending, setPending] = useState<PendingImport>();
+  const [editingColumns, setEditingColumns] = useState(false);
+
+  /** The task gives the import to go on with, if there is one. */
+  async function work(
+    name: string,
+    task: (pace: Pace) => Promise<PendingImport | void>,
+  ): Promise<void> {
+    await run(async (pace) => {
+      setActivity(name);
+      let next: PendingImport | undefined;
+      try {
+        next = (await task(pace)) ?? undefined;
+      } finally {
+        setPending(next);
+        setEditingColumns(false);
+      }
+    });
+  }
+
+  if (fraction !== null) {
+    return (
+      <ProgressScreen
+        title="Import and export"
+        activity={activity}
+        fraction={fraction}
+        onCancel={cancel}
+      />
+    );
+  }
+  if (!pending) {
+    return (
+      <TransferMenu
+        error={error}
+        onPick={() => work(READING, pickImport)}
+        onExport={(kind) => work('Writing the file', (pace) => shareExport(kind, pace))}
+      />
+    );
+  }
+
+  const { name, source, corrections, review } = pending;
+  const giveUp = (): void => setPending(undefined);
+  const correct = (changes: Corrections): Promise<void> =>
+    work(READING, (pace) => reviewImport(pending, { ...corrections, ...changes }, pace));
+  const onColumns = source.format === 'table' ? () => setEditingColumns(true) : undefined;
+
+  if (review.next === 'columns' || editingColumns) {
+    return (
+      source.format === 'table' && (
+        <ColumnsStep
+          pending={pending}
+          sheet={source.sheet}
+          onCancel={editingColumns ? () => setEditingColumns(false) : giveUp}
+          onDone={correct}
+        />
+      )
+    );
+  }
+  if (review.next === 'question') {
+    return (
+      <QuestionStep
+        name={name}
+        question={review.question}
+        onCancel={giveUp}
+        onColumns={onColumns}
+        onAnswer={(answer) =>
+          correct({ answers: { ...corrections.answers, [review.question.topic]: answer } })
+        }
+      />
+    );
+  }
+  return (
+    <PreviewStep
+      name={name}
+      plan={review.plan}
+      records={pending.records}
+      onCancel={giveUp}
+      onColumns={onColumns}
+      onConfirm={() =>
+        work('Importing', async (pace) =>
+          (await confirmImport(pending, review.plan, pace)) ? undefined : pending,
+        )
+      }
+    />
+  );
+}

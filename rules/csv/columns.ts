@@ -1,0 +1,75 @@
+import { looksLikeDate } from './dates';
+import { EXPENSE_ROLES } from './expenses/roles';
+import { headerWords, type Role, type RoleFacts } from './roles';
+import type { Column, Sheet } from './sheet';
+import { readVitalType, VITAL_ROLES } from './vitals/roles';
+
+export type TableKind = 'expenses' | 'vitals';
+
+/** What a table holds, and what each of its columns means. */
+export interface Layout {
+  kind: TableKind;
+  roles: (Role | null)[];
+}
+
+export const ROLES: Record<TableKind, RoleFacts[]> = {
+  expenses: EXPENSE_ROLES,
+  vitals: VITAL_ROLES,
+};
+
+const READINGS: Role[] = ['systolic', 'bp', 'sugar', 'weight', 'sleep', 'sleepStage'];
+
+function mostlyFits({ samples }: Column, fits: (cell: string) => boolean = () => true): boolean {
+  return samples.filter(fits).length * 3 >= samples.length;
+}
+
+export function guessColumns({ columns }: Sheet, kind: TableKind): Layout {
+  const roles: Layout['roles'] = columns.map(() => null);
+  // With and without what is in brackets.
+  const names = columns.map(({ header }) => [header, header.split(/[([]/)[0]!].map(headerWords));
+  for (const { role, headers, fits, shared } of ROLES[kind]) {
+    const found = headers.flatMap((pattern) =>
+      columns.flatMap((column, i) =>
+        !roles[i] && names[i]!.some((name) => pattern.test(name)) && mostlyFits(column, fits)
+          ? i
+          : [],
+      ),
+    );
+    if (role === 'date') {
+      found.push(columns.findIndex((one) => one.samples[0] && mostlyFits(one, looksLikeDate)));
+    }
+    const best = found.find((i) => columns[i]?.samples[0]) ?? found[0] ?? -1;
+    for (const i of shared ? found : [best]) if (i >= 0) roles[i] = role;
+  }
+  return { kind, roles };
+}
+
+function has({ roles }: Layout, ...wanted: Role[]): boolean {
+  return wanted.some((role) => roles.includes(role));
+}
+
+export function guessLayout(sheet: Sheet): Layout {
+  const [expenses, vitals] = [guessColumns(sheet, 'expenses'), guessColumns(sheet, 'vitals')];
+  const types = sheet.columns[vitals.roles.indexOf('type')]?.samples ?? [];
+  if (has(vitals, 'systolic', 'bp') || types.some(readVitalType)) return vitals;
+  return has(vitals, ...READINGS) && !has(expenses, 'amount', 'debit') ? vitals : expenses;
+}
+
+/** Takes the role from any other column, unless columns can share it. */
+export function withRole(layout: Layout, column: number, role: Role | null): Layout {
+  const shared = ROLES[layout.kind].some((facts) => facts.role === role && facts.shared);
+  const others = layout.roles.map((old) => (old === role && !shared ? null : old));
+  return { ...layout, roles: others.map((old, i) => (i === column ? role : old)) };
+}
+
+/** What must still be chosen before the table can be read. */
+export function layoutProblem(layout: Layout): string | undefined {
+  if (!has(layout, 'date')) return 'Choose the column that holds the date.';
+  if (layout.kind === 'expenses') {
+    return has(layout, 'amount', 'debit') ? undefined : 'Choose the column that holds the amount.';
+  }
+  if (has(layout, 'systolic') !== has(layout, 'diastolic')) {
+    return 'Choose a column for systolic and another for diastolic.';
+  }
+  return has(layout, ...READINGS, 'value') ? undefined : 'Choose a column that holds a reading.';
+}

@@ -1,0 +1,72 @@
+import type { Steps } from '@/rules/transfer/importPlan';
+import type { Interview } from '@/rules/transfer/questions';
+import { eachInSteps } from '@/rules/transfer/steps';
+import { quote } from '@/rules/transfer/wording';
+import { countOf } from '@/rules/words';
+import type { Payment } from './payments';
+
+/** Why a payment is not an expense, if it is not. */
+type Objection = (payment: Payment) => string | undefined;
+
+interface Side {
+  payments: Payment[];
+  /** How many of them say themselves that money went out. */
+  outgoing: number;
+}
+
+const ALL = '';
+/** A column with more words than this lists something other than income, expense and transfer. */
+const MAX_TYPES = 4;
+
+/** Mostly positive amounts can be a card's purchases or an account's income, so that is asked. */
+function settleSign(minus: Side, plus: Side, interview: Interview): Objection {
+  function option(value: string, label: string, { payments }: Side) {
+    const detail = `${countOf(payments.length, 'row')}, such as ${quote(payments[0]!.text)}`;
+    return { value, label, detail };
+  }
+  const mostlyMinus = minus.outgoing > 0 || minus.payments.length >= plus.payments.length;
+  const sign = interview.settle(
+    {
+      topic: 'Expenses',
+      text: 'Which amounts are your expenses?',
+      options: [
+        option('minus', 'The negative amounts', minus),
+        option('plus', 'The positive amounts', plus),
+        { value: 'both', label: 'Both', detail: 'The sign means nothing' },
+      ],
+    },
+    plus.outgoing > minus.outgoing ? 'plus' : mostlyMinus ? 'minus' : undefined,
+  );
+  return ({ negative }) =>
+    sign === (negative ? 'plus' : 'minus') ? 'Income or a refund, not an expense.' : undefined;
+}
+
+/** With no signs to go by, a type in words that we do not know may be what tells income apart. */
+function settleType(types: Set<string>, interview: Interview): Objection {
+  if (types.size < 2 || types.size > MAX_TYPES) return () => undefined;
+  const chosen = interview.settle({
+    topic: 'Expenses',
+    text: 'Which rows are your expenses?',
+    options: [
+      ...[...types].map((value) => ({ value, label: `Those marked ${quote(value)}` })),
+      { value: ALL, label: 'All of them' },
+    ],
+  });
+  return ({ unknownType = chosen }) =>
+    chosen === ALL || unknownType === chosen ? undefined : `Marked ${quote(unknownType)}.`;
+}
+
+export function* settleDirection(payments: Payment[], interview: Interview): Steps<Objection> {
+  const minus: Side = { payments: [], outgoing: 0 };
+  const plus: Side = { payments: [], outgoing: 0 };
+  const types = new Set<string>();
+  yield* eachInSteps(payments, (payment) => {
+    const side = payment.negative ? minus : plus;
+    side.payments.push(payment);
+    if (payment.outgoing) side.outgoing++;
+    if (payment.unknownType) types.add(payment.unknownType);
+  });
+  return minus.payments.length > 0 && plus.payments.length > 0
+    ? settleSign(minus, plus, interview)
+    : settleType(minus.payments.length > 0 ? new Set() : types, interview);
+}

@@ -1,0 +1,88 @@
+import { timeFrom, withoutMidnight } from '@/rules/csv/dates';
+import { splitNumber } from '@/rules/csv/numbers';
+import type { Line } from '@/rules/csv/parse';
+import { type Cell, perText, type SheetReader } from '@/rules/csv/reader';
+import type { Day } from '@/rules/time/days';
+import { dayOf } from '@/rules/time/localTime';
+import type { Steps } from '@/rules/transfer/importPlan';
+import type { Interview } from '@/rules/transfer/questions';
+import { quote } from '@/rules/transfer/wording';
+import { currencyInHeader, currencyName, isCurrency } from './currencies';
+import { createKindReader, type Kind } from './kinds';
+
+/** A row that may be an expense, depending on what the whole file shows. */
+export interface Payment {
+  line: Line;
+  date: Day;
+  /** The amount's cell. */
+  text: string;
+  digits: string;
+  negative: boolean;
+  currency: string;
+  /** The row itself says that money went out. */
+  outgoing: boolean;
+  unknownType?: string;
+}
+
+const REASONS: Partial<Record<Kind, string>> = {
+  void: 'This payment did not go through.',
+  transfer: 'A transfer, not an expense.',
+  income: 'Income, not an expense.',
+};
+const DEBIT_OR_CREDIT = /\b(dr|db|cr)\b\.?/i;
+
+export function notAnAmount(text: string): string {
+  return `${quote(text)} is not an amount.`;
+}
+
+function amountCell(reader: SheetReader, line: Line): { cell?: Cell; side?: Kind } {
+  // Statements fill the column that a row does not use with zero.
+  const isUsed = ({ text }: Cell): boolean => /[1-9]/.test(text) || !text.includes('0');
+  const debit = reader.cells(line, 'debit')[0];
+  if (debit && isUsed(debit)) return { cell: debit, side: 'out' };
+  const credit = reader.cells(line, 'credit')[0];
+  if (credit && isUsed(credit)) return { cell: credit, side: 'income' };
+  return { cell: reader.cells(line, 'amount')[0] ?? debit };
+}
+
+export function* readPayments(
+  reader: SheetReader,
+  interview: Interview,
+  ownSymbol: string,
+  zone: string,
+): Steps<Payment[]> {
+  const payments: Payment[] = [];
+  const kindOf = createKindReader(reader);
+  const headerCurrency = perText(currencyInHeader);
+  const readLabel = perText((label): { sign: string; side?: Kind } | undefined => {
+    const mark = DEBIT_OR_CREDIT.exec(label)?.[1];
+    const words = label.replace(DEBIT_OR_CREDIT, '').split(' ').filter(Boolean);
+    if (!words.every((word) => /^[A-Z]{3}$/.test(word) || isCurrency(word, ownSymbol))) return;
+    const sign = words.sort((a, b) => b.length - a.length)[0] ?? '';
+    return { sign, side: mark ? (/cr/i.test(mark) ? 'income' : 'out') : undefined };
+  });
+
+  function read(line: Line, when: string): void {
+    const { cell, side } = amountCell(reader, line);
+    if (!cell) return reader.leaveOut(line, 'No amount.');
+    const { text, header } = cell;
+    const number = splitNumber(text);
+    const label = number && readLabel(number.label);
+    if (!number || !label) return reader.leaveOut(line, notAnAmount(text));
+    const { digits, negative } = number;
+    if (!/[1-9]/.test(digits)) return reader.leaveOut(line, 'The amount is 0.');
+    const { kind, unknownType } = kindOf(line, side ?? label.side, negative);
+    const reason = kind && REASONS[kind];
+    if (reason) return reader.leaveOut(line, reason);
+    const named = reader.cells(line, 'currency')[0]?.text || label.sign || headerCurrency(header);
+    const [date, currency] = [dayOf(when), currencyName(named)];
+    payments.push({ line, date, text, digits, negative, currency, outgoing: !!kind, unknownType });
+  }
+
+  yield* reader.eachDated(
+    interview,
+    (date, order) => timeFrom(withoutMidnight(date), order, zone),
+    read,
+  );
+  return payments;
+}

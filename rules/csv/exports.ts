@@ -1,0 +1,78 @@
+import type { DecimalMark } from '@/rules/decimals';
+import { unitOf, VITAL_NAMES } from '@/rules/health/units';
+import { categoryOf } from '@/rules/money/categories';
+import type { Records } from '@/rules/records/records';
+import type { Table } from '@/rules/records/table';
+import { compareText, twoDigits } from '@/rules/time/days';
+import { clockOf, dayOf } from '@/rules/time/localTime';
+import type { Steps } from '@/rules/transfer/importPlan';
+import { mapInSteps } from '@/rules/transfer/steps';
+import { BYTE_ORDER_MARK, writeRows } from './write';
+
+const ROWS_PER_STEP = 300;
+
+interface Columns<Row> {
+  headers: string[];
+  timeOf(row: Row): string;
+  /** Undefined leaves the row out. */
+  cellsOf(row: Row): string[] | undefined;
+}
+
+/** Oldest first. The table's parts must be months. */
+function* writeTable<Row>(
+  table: Table<Row>,
+  mark: DecimalMark,
+  { headers, timeOf, cellsOf }: Columns<Row>,
+): Steps<string> {
+  const pieces = [BYTE_ORDER_MARK, writeRows([headers], mark)];
+  yield* mapInSteps(table.partNames(), function* (month) {
+    const rows = [...table.part(month)].sort((a, b) => compareText(timeOf(a), timeOf(b)));
+    for (let start = 0; start < rows.length; start += ROWS_PER_STEP) {
+      yield start / rows.length;
+      const lines = rows.slice(start, start + ROWS_PER_STEP).map(cellsOf);
+      const kept = lines.filter((cells) => cells !== undefined);
+      pieces.push(writeRows(kept, mark));
+    }
+  });
+  return pieces.join('');
+}
+
+export function exportExpenses(records: Records, mark: DecimalMark): Steps<string> {
+  return writeTable(records.expenses, mark, {
+    // The type tells an importer that these positive amounts are neither income nor transfers.
+    headers: ['Date', 'Amount', 'Currency', 'Category', 'Note', 'Type'],
+    timeOf: ({ date }) => date,
+    cellsOf: ({ date, amountMinor, categoryId, note }) => [
+      date,
+      `${Math.floor(amountMinor / 100)}${mark}${twoDigits(amountMinor % 100)}`,
+      records.settings.currencySymbol,
+      categoryOf(records.categories, categoryId).name,
+      note,
+      'Expense',
+    ],
+  });
+}
+
+export function exportVitals({ vitals }: Records, mark: DecimalMark): Steps<string> {
+  return writeTable(vitals, mark, {
+    headers: ['Date', 'Time', 'Type', 'Systolic', 'Diastolic', 'Pulse', 'Value', 'Unit', 'Context'],
+    timeOf: ({ at }) => at,
+    cellsOf(vital) {
+      const { at, type, systolic, diastolic, pulse, value, context } = vital;
+      const figures = type === 'bp' ? [systolic, diastolic, pulse, ''] : ['', '', '', value];
+      const written = figures.map((figure) => String(figure ?? '').replace('.', mark));
+      return [dayOf(at), clockOf(at), VITAL_NAMES[type], ...written, unitOf(vital), context];
+    },
+  });
+}
+
+export function exportHabitChecks(records: Records, mark: DecimalMark): Steps<string> {
+  return writeTable(records.habitChecks, mark, {
+    headers: ['Date', 'Habit', 'State'],
+    timeOf: ({ date }) => date,
+    cellsOf({ date, habitId, done, skipped }) {
+      const habit = records.habits.get(habitId);
+      return habit && (done || skipped) ? [date, habit.name, done ? 'Done' : 'Skipped'] : undefined;
+    },
+  });
+}

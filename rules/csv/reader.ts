@@ -1,0 +1,110 @@
+import type { Remark, Steps } from '@/rules/transfer/importPlan';
+import type { Interview } from '@/rules/transfer/questions';
+import { eachInSteps, within } from '@/rules/transfer/steps';
+import { quote, shorten } from '@/rules/transfer/wording';
+import { joinDetails } from '@/rules/words';
+import { groupBy } from '@/rules/groupBy';
+import type { Layout } from './columns';
+import { settleDateOrder } from './dateOrder';
+import { type DateOrder, splitDate, type WrittenDate } from './dates';
+import type { Line } from './parse';
+import { DATE_HEADER, headerWords, type Role } from './roles';
+import { isBlank, type Sheet } from './sheet';
+
+export interface Cell {
+  text: string;
+  header: string;
+}
+
+const MAX_NOTE_IN_REMARK = 60;
+
+/** Remembers what was worked out for a text, since a column repeats a few values many times. */
+export function perText<Result>(read: (text: string) => Result): (text: string) => Result {
+  const results = new Map<string, Result>();
+  return (text) => {
+    if (!results.has(text)) results.set(text, read(text));
+    return results.get(text) as Result;
+  };
+}
+
+/** Reads a sheet's cells by what they mean, and collects why rows were left out. */
+export class SheetReader {
+  private readonly columns: Map<Role | null | undefined, number[]>;
+  private readonly reasons = new Map<Line, string[]>();
+
+  constructor(
+    private readonly sheet: Sheet,
+    { roles }: Layout,
+  ) {
+    this.columns = groupBy(roles.keys(), (i) => roles[i]);
+  }
+
+  /** Those that are not blank. */
+  cells(line: Line, role: Role): Cell[] {
+    const found: Cell[] = [];
+    this.columns.get(role)?.forEach((i) => {
+      const text = line.cells[i];
+      if (text && !isBlank(text)) found.push({ text, header: this.sheet.columns[i]!.header });
+    });
+    return found;
+  }
+
+  /** The user's own words, in which "None" is not a blank. */
+  words(line: Line, role: Role): string {
+    const texts = this.columns.get(role)?.map((i) => line.cells[i]) ?? [];
+    return texts.length > 1 ? joinDetails(...new Set(texts)) : (texts[0] ?? '');
+  }
+
+  remark(line: Line, reason: string): Remark {
+    const note = this.words(line, 'note') || this.words(line, 'category');
+    return { about: joinDetails(`Row ${line.number}`, shorten(note, MAX_NOTE_IN_REMARK)), reason };
+  }
+
+  leaveOut(line: Line, reason: string): void {
+    this.reasons.set(line, [...(this.reasons.get(line) ?? []), reason]);
+  }
+
+  /** In the order of the file. */
+  *leftOut(): Steps<Remark[]> {
+    const remarks: Remark[] = [];
+    yield* eachInSteps(this.sheet.lines, (line) =>
+      this.reasons.get(line)?.forEach((reason) => remarks.push(this.remark(line, reason))),
+    );
+    return remarks;
+  }
+
+  /** Visits the rows that have a date and fit the header, and leaves out the others. */
+  *eachDated(
+    interview: Interview,
+    resolve: (date: WrittenDate, order: DateOrder) => string | undefined,
+    visit: (line: Line, when: string) => void,
+  ): Steps<void> {
+    const { lines, columns } = this.sheet;
+    const dateOf = (line: Line): string => this.words(line, 'date');
+    const order = yield* within(0, 0.25, settleDateOrder(lines, dateOf, interview));
+    let inOtherTable = false;
+    const read = (line: Line): void => {
+      const text = dateOf(line);
+      const written = splitDate(text);
+      const when = written && resolve(written, order);
+      if (!when && isHeader(line)) {
+        inOtherTable = line.cells.some((cell, i) => cell && !columns[i]?.header.startsWith(cell));
+      } else if (inOtherTable) {
+        this.leaveOut(line, 'Part of another table. Import that as a file of its own.');
+      } else if (!when) {
+        this.leaveOut(line, isBlank(text) ? 'No date.' : `${quote(text)} is not a date.`);
+      } else if (line.cells.slice(columns.length).some(Boolean)) {
+        this.leaveOut(line, 'It has more cells than there are columns.');
+      } else visit(line, when);
+    };
+    yield* within(0.25, 1, eachInSteps(lines, read));
+  }
+}
+
+function isHeader({ cells }: Line): boolean {
+  return (
+    cells.filter(Boolean).length > 1 &&
+    cells.every((cell) => !/\d/.test(cell)) &&
+    cells.some((cell) => DATE_HEADER.test(headerWords(cell)) || /\btime$/i.test(cell))
+  );
+}

@@ -1,0 +1,57 @@
+import type { Line } from '@/rules/csv/parse';
+import { type Cell, perText, type SheetReader } from '@/rules/csv/reader';
+import { VITAL_NAMES, VITAL_TYPES, type VitalType } from '@/rules/health/units';
+import type { Interview, Question } from '@/rules/transfer/questions';
+import { quote } from '@/rules/transfer/wording';
+import { addStages, type Measured, readPressure, readSleep, readWithUnit } from './measures';
+import { readVitalType } from './roles';
+
+const WHAT_IS_MEASURED: Question<VitalType> = {
+  topic: 'Values',
+  text: 'What do the values in this file measure?',
+  options: VITAL_TYPES.map((value) => ({ value, label: VITAL_NAMES[value] })),
+};
+
+/** A row has a column for each vital, or else one value and a column that says what it is. */
+export function createRowReader(
+  reader: SheetReader,
+  interview: Interview,
+  hasTypes: boolean,
+): (line: Line) => Measured[] {
+  const typeNamed = perText(readVitalType);
+
+  function read(type: VitalType, cell: Cell, line: Line): Measured {
+    if (type === 'bp') {
+      const [upper, lower] = cell.text.split(/ ?\/ ?/);
+      return readPressure(upper, lower);
+    }
+    const units = reader.cells(line, 'unit').map(({ text }) => text);
+    return type === 'sleep'
+      ? readSleep(cell, units, interview)
+      : readWithUnit(type, cell, units, interview);
+  }
+
+  function readValue(cell: Cell, line: Line): Measured {
+    const name = reader.words(line, 'type');
+    const type = hasTypes ? typeNamed(name) : interview.settle(WHAT_IS_MEASURED);
+    if (type) return read(type, cell, line);
+    return name ? `Daykeep does not keep ${quote(name)}.` : 'It does not say what was measured.';
+  }
+
+  return (line) => {
+    const found: Measured[] = [];
+    const [upper, lower] = [reader.cells(line, 'systolic')[0], reader.cells(line, 'diastolic')[0]];
+    if (upper || lower) found.push(readPressure(upper?.text, lower?.text));
+    for (const type of VITAL_TYPES) {
+      // Further columns of one vital repeat the reading in another form.
+      const cell = reader.cells(line, type)[0];
+      if (cell && !(type === 'bp' && upper)) found.push(read(type, cell, line));
+    }
+    const stages = reader.cells(line, 'sleepStage');
+    if (stages.length > 0 && reader.cells(line, 'sleep').length === 0) {
+      found.push(addStages(stages.map((stage) => read('sleep', stage, line))));
+    }
+    const value = reader.cells(line, 'value')[0];
+    return found.length === 0 && value ? [readValue(value, line)] : found;
+  };
+}

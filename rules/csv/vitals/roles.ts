@@ -1,0 +1,123 @@
+import {
+  dateRole,
+  headerWords,
+  isNumeric,
+  isTime,
+  NOTE_HEADER,
+  type RoleFacts,
+} from '@/rules/csv/roles';
+import { VITAL_NAMES, VITAL_TYPES, type VitalType } from '@/rules/health/units';
+
+/** How a header or a cell names each vital. */
+const VITAL_WORDS: Record<VitalType, RegExp> = {
+  bp: /blood ?pressure|^bp\b|^pressure|blutdruck|bloeddruk|tension|pres+ion|давление|血压|血圧/,
+  sugar:
+    /^(?!.*(a1c|target|rate|ketone)).*(glu[ck]os|sugar|^bg\b|zucker|gl[yiu]cemi|глюкоз|сахар|血糖)/,
+  weight:
+    /^(?!.*(fat|lean|muscle|bone|water|goal|target|ideal|change|loss|lost|trend|control)).*(weight|gewicht|poids|peso|vikt|waga|body mass(?! index)|^вес|体重)/,
+  sleep:
+    /^((total|hours|minutes|time)( of)? )?(a?sleep|slept|schlaf(dauer)?|sommeil|sueno|slaap)( (duration|time|length))?( in)?( (h|hrs?|hours|mins?|minutes|s|secs?|seconds|hh? mm))?$/,
+};
+
+export function readVitalType(cell: string): VitalType | undefined {
+  const words = headerWords(cell);
+  return VITAL_TYPES.find((type) => VITAL_WORDS[type].test(words));
+}
+
+function hasDigit(cell: string): boolean {
+  return /\d/.test(cell);
+}
+
+function isDuration(cell: string): boolean {
+  return hasDigit(cell) && !/%|[ap]m$|\d[-/]\d/i.test(cell);
+}
+
+/** In the order in which columns are given out. */
+export const VITAL_ROLES: RoleFacts[] = [
+  // A night belongs to the morning on which it ends.
+  dateRole(/^to$|\bend\b|^wake/),
+  {
+    role: 'time',
+    name: 'Time',
+    headers: [
+      /^((measurement|reading|local) )?(time|(uhr)?zeit|heure|hora|ora|tijd|время)( of day| hh mm.*| 24h)?$/,
+    ],
+    fits: isTime,
+  },
+  {
+    role: 'systolic',
+    name: 'Systolic',
+    headers: [/s[yi]stol|\b(sys|sbp)\b|^upper|bovendruk|систол|收缩压|最高血圧/],
+    fits: isNumeric,
+  },
+  {
+    role: 'diastolic',
+    name: 'Diastolic',
+    headers: [/diastol|onderdruk|диастол|舒张压|最低血圧/, /\b(dia|dbp)\b|^lower/],
+    fits: isNumeric,
+  },
+  {
+    role: 'bp',
+    name: 'Pressure, as 120/80',
+    headers: [VITAL_WORDS.bp, /sys.*dia/],
+    fits: (cell) => /\d ?\/ ?\d/.test(cell),
+  },
+  {
+    role: 'pulse',
+    name: 'Pulse',
+    headers: [
+      /\bpul(s[eo]?)?\b(?! pressure)|pouls|hartslag|пульс|脉搏|脈拍/,
+      /heart ?rate|^(hr|bpm)\b/,
+    ],
+    fits: isNumeric,
+  },
+  {
+    role: 'unit',
+    name: 'Unit',
+    headers: [/^((weight|glucose) )?(units?|uom|einheit|unite|unidad)$/],
+    shared: true,
+  },
+  {
+    role: 'sugar',
+    name: VITAL_NAMES.sugar,
+    headers: [VITAL_WORDS.sugar],
+    fits: hasDigit,
+    shared: true,
+  },
+  {
+    role: 'weight',
+    name: VITAL_NAMES.weight,
+    headers: [VITAL_WORDS.weight, /^(kg|lbs?)$/],
+    fits: hasDigit,
+  },
+  {
+    role: 'sleep',
+    name: VITAL_NAMES.sleep,
+    headers: [VITAL_WORDS.sleep, /^time in bed/],
+    fits: isDuration,
+  },
+  {
+    role: 'sleepStage',
+    name: 'Part of sleep',
+    headers: [/^(light|deep|rem|core)( sleep)?( duration)?( (h|hr|min|s|seconds))?$/],
+    fits: isDuration,
+    shared: true,
+  },
+  {
+    role: 'value',
+    name: 'Value',
+    headers: [/^(value|reading|result|measurement|wert)\b/],
+    fits: hasDigit,
+  },
+  {
+    role: 'type',
+    name: 'What the value is',
+    headers: [/^(type|kind|vital|metric|measure(ment)?)( type)?$/],
+  },
+  {
+    role: 'note',
+    name: 'Context',
+    headers: [/^(context|tags?|meal( tag)?|description)$/, NOTE_HEADER],
+    shared: true,
+  },
+];

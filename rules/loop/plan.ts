@@ -1,0 +1,108 @@
+import { slotKey } from '@/rules/agenda/schema';
+import { settleDateOrder } from '@/rules/csv/dateOrder';
+import { dayFrom, splitDate } from '@/rules/csv/dates';
+import { perText } from '@/rules/csv/reader';
+import { nextOrder } from '@/rules/habits/order';
+import type { Habit, HabitCheck } from '@/rules/habits/schema';
+import type { Records } from '@/rules/records/records';
+import type { Day } from '@/rules/time/days';
+import type { Moment } from '@/rules/time/moment';
+import type { ImportPlan, Steps } from '@/rules/transfer/importPlan';
+import type { Interview } from '@/rules/transfer/questions';
+import { recogniserOf } from '@/rules/transfer/recognise';
+import { eachInSteps, mapInSteps, within } from '@/rules/transfer/steps';
+import { quote, shorten } from '@/rules/transfer/wording';
+import { countOf, joinDetails } from '@/rules/words';
+import { convertHabit, nearestSwatch } from './convert';
+import type { LoopEntry, LoopHabit } from './files';
+import { readLoopValue } from './history';
+
+const MAX_NAME_LENGTH = 60;
+
+/** A habit that the app already has keeps its settings, and gains the days that it lacks. */
+export function* planLoopImport(
+  loopHabits: LoopHabit[],
+  interview: Interview,
+  records: Records,
+  { today }: Moment,
+): Steps<ImportPlan> {
+  const habits: Habit[] = [];
+  const habitChecks: HabitCheck[] = [];
+  const plan: ImportPlan = {
+    rows: { habits, habitChecks },
+    alreadyHere: 0,
+    adjusted: [],
+    leftOut: [],
+  };
+  const recognise = yield* within(
+    0,
+    0,
+    recogniserOf(records.habits.all(), ({ name }) => name),
+  );
+  const entries = ([] as LoopEntry[]).concat(...loopHabits.map((habit) => habit.entries));
+  const order = yield* within(
+    0,
+    0.1,
+    settleDateOrder(entries, ({ date }) => date, interview),
+  );
+  const readDay = perText((text) => {
+    const written = splitDate(text);
+    return written && dayFrom(written, order);
+  });
+
+  function leaveOut(name: string, what: string, reason: string): void {
+    plan.leftOut.push({ about: joinDetails(name, what), reason });
+  }
+
+  function* readValues(loop: LoopHabit, name: string): Steps<Map<Day, number>> {
+    const values = new Map<Day, number>();
+    let notes = 0;
+    yield* eachInSteps(loop.entries, (entry) => {
+      const [day, value] = [readDay(entry.date), readLoopValue(entry.value)];
+      if (entry.hasNote) notes++;
+      if (!day) leaveOut(name, '', `${quote(entry.date)} is not a date.`);
+      else if (value === undefined) leaveOut(name, day, `${quote(entry.value)} is not a check.`);
+      else values.set(day, value);
+    });
+    if (notes > 0) leaveOut(name, countOf(notes, 'note'), 'A habit’s days have no notes here.');
+    return values;
+  }
+
+  function* add(loop: LoopHabit): Steps<void> {
+    const name = shorten(loop.name, MAX_NAME_LENGTH) || 'Unnamed habit';
+    if (!loop.position) return leaveOut(name, '', 'Its row in Habits.csv has no number.');
+    const values = yield* within(0, 0.5, readValues(loop, name));
+    const { timing, marks, difference } = convertHabit(
+      loop,
+      values,
+      today,
+      records.settings.weekStart,
+    );
+    const { id, known } = recognise(name);
+    if (known) plan.alreadyHere++;
+    else {
+      habits.push({
+        id,
+        name,
+        color: nearestSwatch(loop.color),
+        reminderTime: null,
+        archived: loop.archived,
+        order: nextOrder(records) + habits.length,
+        ...timing,
+      });
+      if (difference) plan.adjusted.push({ about: name, reason: difference });
+      if (loop.name.length > name.length)
+        plan.adjusted.push({ about: name, reason: 'Its name is shortened.' });
+    }
+    function addCheck(date: Day): void {
+      const done = marks.get(date) === 'done';
+      if (done && date > today) leaveOut(name, date, 'This day is still to come.');
+      else if (known && records.habitChecks.get(slotKey(date, id))) plan.alreadyHere++;
+      else habitChecks.push({ habitId: id, date, done, ...(!done && { skipped: true }) });
+    }
+    yield* within(0.5, 1, eachInSteps([...marks.keys()], addCheck));
+  }
+
+  yield* within(0.1, 1, mapInSteps(loopHabits, add));
+  return plan;
+}

@@ -1,0 +1,36 @@
+/** Something about a file that can be read in more than one way. */
+export interface Question<Value extends string = string> {
+  /** A short name, by which its answer is kept. */
+  topic: string;
+  text: string;
+  options: { value: Value; label: string; detail?: string }[];
+}
+
+export type Answers = Record<string, string>;
+
+export interface Settled extends Question {
+  answer: string;
+}
+
+/** Stops an importer until the user has answered. */
+export class OpenQuestion extends Error {
+  constructor(readonly question: Question) {
+    super(question.text);
+  }
+}
+
+/** Answers an importer's questions, and notes each answer so that the user can change it. */
+export class Interview {
+  readonly settled = new Map<string, Settled>();
+
+  constructor(private readonly answers: Answers) {}
+
+  /** The user's answer comes before what is `evident` from the file. */
+  settle<Value extends string>(question: Question<Value>, evident?: Value): Value {
+    const given = question.options.find(({ value }) => value === this.answers[question.topic]);
+    const answer = given?.value ?? evident;
+    if (answer === undefined) throw new OpenQuestion(question);
+    this.settled.set(question.topic, { ...question, answer });
+    return answer;
+  }
+}

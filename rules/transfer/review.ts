@@ -1,0 +1,48 @@
+import { guessLayout, type Layout, layoutProblem } from '@/rules/csv/columns';
+import { planExpenses } from '@/rules/csv/expenses/plan';
+import { planVitals } from '@/rules/csv/vitals/plan';
+import { planLoopImport } from '@/rules/loop/plan';
+import type { ChangeContext, Records } from '@/rules/records/records';
+import type { ImportPlan, Steps } from './importPlan';
+import { type Answers, Interview, OpenQuestion, type Question, type Settled } from './questions';
+import type { Source } from './source';
+
+/** What the user has said about a file. */
+export interface Corrections {
+  layout?: Layout;
+  answers: Answers;
+}
+
+/** What comes next for a file: choosing its columns, a question, or the preview. */
+export type Review = { settled: Settled[] } & (
+  | { next: 'columns' }
+  | { next: 'question'; question: Question }
+  | { next: 'preview'; plan: ImportPlan }
+);
+
+export function* reviewSource(
+  source: Source,
+  { layout, answers }: Corrections,
+  records: Records,
+  context: ChangeContext,
+): Steps<Review> {
+  const interview = new Interview(answers);
+
+  function importer(): Steps<ImportPlan> | undefined {
+    const { now } = context;
+    if (source.format === 'loop') return planLoopImport(source.habits, interview, records, now);
+    const chosen = layout ?? guessLayout(source.sheet);
+    if (layoutProblem(chosen)) return undefined;
+    const planTable = chosen.kind === 'expenses' ? planExpenses : planVitals;
+    return planTable(source.sheet, chosen, interview, records, now);
+  }
+
+  try {
+    const steps = importer();
+    if (!steps) return { next: 'columns', settled: [] };
+    return { next: 'preview', plan: yield* steps, settled: [...interview.settled.values()] };
+  } catch (error) {
+    if (!(error instanceof OpenQuestion)) throw error;
+    return { next: 'question', question: error.question, settled: [...interview.settled.values()] };
+  }
+}

@@ -1,0 +1,34 @@
+import type { Steps } from './importPlan';
+
+const ITEMS_PER_STEP = 200;
+
+export function* eachInSteps<Item>(
+  items: readonly Item[],
+  visit: (item: Item) => void,
+): Steps<void> {
+  for (let i = 0; i < items.length; i++) {
+    if (i % ITEMS_PER_STEP === 0) yield i / items.length;
+    visit(items[i]!);
+  }
+}
+
+/** Runs steps as the part of a longer job that lies between two fractions. */
+export function* within<Result>(from: number, to: number, steps: Steps<Result>): Steps<Result> {
+  for (;;) {
+    const step = steps.next();
+    if (step.done) return step.value;
+    yield from + step.value * (to - from);
+  }
+}
+
+/** Runs one long job for each item, each with an equal share of the progress. */
+export function* mapInSteps<Item, Result>(
+  items: readonly Item[],
+  work: (item: Item) => Steps<Result>,
+): Steps<Result[]> {
+  const results: Result[] = [];
+  for (const [i, item] of items.entries()) {
+    results.push(yield* within(i / items.length, (i + 1) / items.length, work(item)));
+  }
+  return results;
+}

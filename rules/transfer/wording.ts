@@ -1,0 +1,12 @@
+const MAX_QUOTED = 40;
+
+/** Never divides an emoji. */
+export function shorten(text: string, maxLength: number): string {
+  const characters = [...text.slice(0, maxLength * 2 + 1)];
+  return characters.length <= maxLength ? text : `${characters.slice(0, maxLength - 1).join('')}…`;
+}
+
+/** A piece of a file, for a message about it. */
+export function quote(text: string): string {
+  return `“${shorten(text, MAX_QUOTED)}”`;
+}

@@ -1,0 +1,39 @@
+import { exportExpenses, exportHabitChecks, exportVitals } from '@/rules/csv/exports';
+import type { Records } from '@/rules/records/records';
+import type { Steps } from '@/rules/transfer/importPlan';
+import type { Pace } from '@/stores/backup/pace';
+import { currentMoment, currentRegion } from '@/stores/clock';
+import { outgoingPath, writeWholeFile } from '@/stores/files/wholeFiles';
+import { ports } from '@/stores/ports';
+import { currentRecords } from '@/stores/records';
+import { runSteps } from './runSteps';
+
+interface Exporter {
+  extension: string;
+  mimeType: string;
+  write(records: Records): Steps<string>;
+}
+
+function asCsv(write: typeof exportExpenses): Exporter {
+  return {
+    extension: 'csv',
+    mimeType: 'text/csv',
+    write: (records) => write(records, currentRegion().decimalMark),
+  };
+}
+
+const EXPORTERS = {
+  expenses: asCsv(exportExpenses),
+  vitals: asCsv(exportVitals),
+  habits: asCsv(exportHabitChecks),
+} satisfies Record<string, Exporter>;
+
+export type ExportKind = keyof typeof EXPORTERS;
+
+export async function shareExport(kind: ExportKind, pace: Pace): Promise<void> {
+  const { extension, mimeType, write } = EXPORTERS[kind];
+  const text = await runSteps(write(currentRecords()), pace);
+  const path = outgoingPath(`daykeep-${kind}-${currentMoment().today}.${extension}`);
+  await writeWholeFile(path, new TextEncoder().encode(text));
+  await ports().exchange.share(path, mimeType);
+}

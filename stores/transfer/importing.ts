@@ -1,0 +1,87 @@
+import { create } from 'zustand';
+import type { Records } from '@/rules/records/records';
+import { addImported, holdsImported, removeImported } from '@/rules/transfer/changes';
+import type { ImportPlan } from '@/rules/transfer/importPlan';
+import { checkFileSize } from '@/rules/transfer/limits';
+import { type Corrections, type Review, reviewSource } from '@/rules/transfer/review';
+import { openSource, type Source } from '@/rules/transfer/source';
+import type { Pace } from '@/stores/backup/pace';
+import { currentMoment } from '@/stores/clock';
+import { readWholeFile } from '@/stores/files/wholeFiles';
+import { notify } from '@/stores/notices';
+import { ports } from '@/stores/ports';
+import { commit, currentRecords, useRecords } from '@/stores/records';
+import { runSteps } from './runSteps';
+
+/** A file on its way in. Nothing has been changed yet. */
+export interface PendingImport {
+  name: string;
+  source: Source;
+  corrections: Corrections;
+  review: Review;
+  /** The records that it was reviewed against. */
+  records: Records;
+}
+
+export interface FinishedImport {
+  name: string;
+  rows: ImportPlan['rows'];
+}
+
+/** Opening a file is about this much of the work up to its preview. */
+const OPENING_SHARE = 0.3;
+
+/** Kept until the app is closed, so that the user can look around before deciding to undo it. */
+const useImports = create<{ last?: FinishedImport }>(() => ({}));
+
+export function useUndoableImport(): FinishedImport | undefined {
+  const { last } = useImports();
+  return useRecords((records) => (last && holdsImported(records, last.rows) ? last : undefined));
+}
+
+export async function reviewImport(
+  { name, source }: Pick<PendingImport, 'name' | 'source'>,
+  corrections: Corrections,
+  pace: Pace,
+): Promise<PendingImport> {
+  const records = currentRecords();
+  const context = { now: currentMoment(), newId: ports().system.newId };
+  const review = await runSteps(reviewSource(source, corrections, records, context), pace);
+  return { name, source, corrections, review, records };
+}
+
+/** Gives nothing when the user cancels. */
+export async function pickImport(pace: Pace): Promise<PendingImport | undefined> {
+  const picked = await ports().exchange.pick();
+  if (!picked) return undefined;
+  try {
+    checkFileSize(picked.sizeBytes);
+    const opening = openSource(await readWholeFile(picked.path));
+    const source = await runSteps(opening, (fraction) => pace(fraction * OPENING_SHARE));
+    return await reviewImport({ name: picked.name, source }, { answers: {} }, (fraction) =>
+      pace(OPENING_SHARE + fraction * (1 - OPENING_SHARE)),
+    );
+  } finally {
+    await ports().files.remove(picked.path);
+  }
+}
+
+/** Adds everything in one change. Gives nothing if that could not be saved. */
+export async function confirmImport(
+  { name, records: planned }: PendingImport,
+  { rows }: ImportPlan,
+  pace: Pace,
+): Promise<FinishedImport | undefined> {
+  await pace(0);
+  const saved = await commit((records, { now }) => addImported(records, rows, planned, now.today));
+  if (!saved) return undefined;
+  const last = { name, rows };
+  useImports.setState({ last });
+  return last;
+}
+
+export async function undoImport({ rows }: FinishedImport): Promise<void> {
+  if (!(await commit((records) => removeImported(records, rows)))) return;
+  useImports.setState({ last: undefined });
+  notify({ text: 'Import undone' });
+}

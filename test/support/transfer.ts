@@ -1,0 +1,32 @@
+import { zipSync } from 'fflate';
+import { checkChange } from '@/rules/records/records';
+import { addImported } from '@/rules/transfer/changes';
+import { reviewSource } from '@/rules/transfer/review';
+import { openSource } from '@/rules/transfer/source';
+import { contextAt, recordsWith } from './builders';
+
+export const bytesOf = (file) => (typeof file === 'string' ? new TextEncoder().encode(file) : file);
+
+export const zipOf = (files) =>
+  zipSync(Object.fromEntries(Object.entries(files).map(([path, text]) => [path, bytesOf(text)])));
+
+export function finish(steps) {
+  for (;;) {
+    const step = steps.next();
+    if (step.done) return step.value;
+  }
+}
+
+export function review(file, { records = recordsWith(), answers = {}, zone = undefined } = {}) {
+  const source = finish(openSource(bytesOf(file)));
+  return finish(reviewSource(source, { answers }, records, contextAt(undefined, zone)));
+}
+
+/** A file's plan, and the records after it. */
+export function imported(file, { records = recordsWith(), ...options } = {}) {
+  const { plan, next, question } = review(file, { records, ...options });
+  if (!plan) throw new Error(`The import stopped at: ${question?.text ?? next}`);
+  const after = addImported(records, plan.rows, records, contextAt().now.today);
+  checkChange(records, after);
+  return { ...plan, reasons: plan.leftOut.map(({ reason }) => reason), records: after };
+}
