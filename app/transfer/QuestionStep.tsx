@@ -1,11 +1,11 @@
 import FileQuestion from 'lucide-react-native/icons/file-question-mark';
 import type { ReactNode } from 'react';
-import { Statement } from '@/app/backup/Statement';
 import { Button } from '@/components/common/Button';
 import { useAnnouncement } from '@/components/common/useAnnouncement';
 import { OptionRow } from '@/components/ui/OptionRow';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollArea } from '@/components/ui/ScrollArea';
+import { Statement } from '@/app/settings/Statement';
 import type { Question } from '@/rules/transfer/questions';
 
 interface QuestionStepProps {

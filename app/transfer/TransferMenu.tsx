@@ -54,6 +54,13 @@ const EXPORTS: {
   format: string;
   from: CollectionName[];
 }[] = [
+  {
+    kind: 'calendar',
+    icon: Calendar,
+    title: 'Planner and reminders',
+    format: '.ics, for any calendar',
+    from: ['plannerItems', 'reminders'],
+  },
   { kind: 'expenses', icon: Wallet, title: 'Expenses', format: CSV, from: ['expenses'] },
   { kind: 'vitals', icon: HeartPulse, title: 'Vitals', format: CSV, from: ['vitals'] },
   {

@@ -1,3 +1,4 @@
+import { planCalendarImport } from '@/rules/calendar/import';
 import { guessLayout, type Layout, layoutProblem } from '@/rules/csv/columns';
 import { planExpenses } from '@/rules/csv/expenses/plan';
 import { planVitals } from '@/rules/csv/vitals/plan';
@@ -30,6 +31,7 @@ export function* reviewSource(
 
   function importer(): Steps<ImportPlan> | undefined {
     const { now } = context;
+    if (source.format === 'calendar') return planCalendarImport(source.texts, records, context);
     if (source.format === 'loop') return planLoopImport(source.habits, interview, records, now);
     const chosen = layout ?? guessLayout(source.sheet);
     if (layoutProblem(chosen)) return undefined;

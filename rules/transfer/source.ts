@@ -6,7 +6,10 @@ import { within } from './steps';
 import { isZip, readZip } from './zip';
 
 /** What a file holds, whatever its name says. */
-export type Source = { format: 'loop'; habits: LoopHabit[] } | { format: 'table'; sheet: Sheet };
+export type Source =
+  | { format: 'calendar'; texts: string[] }
+  | { format: 'loop'; habits: LoopHabit[] }
+  | { format: 'table'; sheet: Sheet };
 
 const SLICE_BYTES = 32 * 1024;
 const READABLE = 'Daykeep reads calendars (.ics), CSV files and Loop Habit Tracker’s ZIP.';
@@ -33,6 +36,8 @@ function* decode(bytes: Uint8Array): Steps<string> {
 
 function* openText(text: string): Steps<Source> {
   const start = text.slice(0, 2000);
+  if (/^\s*BEGIN:V(CALENDAR|EVENT|TODO)/im.test(start))
+    return { format: 'calendar', texts: [text] };
   const mistake = MISTAKES.find(([pattern]) => pattern.test(start));
   if (mistake) throw new Refusal(mistake[1]);
   return { format: 'table', sheet: yield* readSheet(text) };
@@ -48,6 +53,8 @@ function* openZip(bytes: Uint8Array): Steps<Source> {
   if (isLoopExport(files)) {
     return { format: 'loop', habits: yield* within(0.5, 1, readLoopExport(files)) };
   }
+  const texts = files.filter(({ path }) => /\.ics$/i.test(path)).map(({ text }) => text);
+  if (texts.length > 0) return { format: 'calendar', texts };
   if (files.length === 1) return yield* within(0.5, 1, openText(files[0]!.text));
   throw new Refusal(
     files.length > 1

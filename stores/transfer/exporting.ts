@@ -1,3 +1,4 @@
+import { exportCalendar } from '@/rules/calendar/export';
 import { exportExpenses, exportHabitChecks, exportVitals } from '@/rules/csv/exports';
 import type { Records } from '@/rules/records/records';
 import type { Steps } from '@/rules/transfer/importPlan';
@@ -23,6 +24,11 @@ function asCsv(write: typeof exportExpenses): Exporter {
 }
 
 const EXPORTERS = {
+  calendar: {
+    extension: 'ics',
+    mimeType: 'text/calendar',
+    write: (records) => exportCalendar(records, currentMoment()),
+  },
   expenses: asCsv(exportExpenses),
   vitals: asCsv(exportVitals),
   habits: asCsv(exportHabitChecks),
