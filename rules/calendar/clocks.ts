@@ -37,11 +37,15 @@ function isEdgeOfDay(time: LocalTime): boolean {
   return clockOf(time) === START_OF_DAY || clockOf(time) === END_OF_DAY;
 }
 
+function namesZone({ properties }: Component): boolean {
+  return ['dtstart', 'due'].some((name) => properties.get(name)?.[0]?.params.tzid);
+}
+
 /** Reads the times of one calendar by its own zones. */
 export class CalendarClocks {
   readonly phone: FileZone;
   /** The zone that the calendar says it is kept in. */
-  private readonly home: FileZone | null;
+  private readonly home: FileZone | null = null;
   private readonly nearby: string[];
   private readonly definitions = new Map<string, Component>();
   private readonly readings = new Map<string, ZoneReading>();
@@ -50,11 +54,11 @@ export class CalendarClocks {
     const stated = textOf(calendar, 'x-wr-timezone');
     const home = ianaZone(stated) ?? labelledZone(stated);
     this.phone = knownZone(phoneZone);
-    this.home = home ? knownZone(home) : null;
     this.nearby = home ? [home, phoneZone] : [phoneZone];
     for (const child of calendar.children) {
       if (child.name === 'vtimezone') this.definitions.set(textOf(child, 'tzid'), child);
     }
+    this.home = home ? knownZone(home) : this.impliedZone(calendar);
   }
 
   /** Each value of a property; null for one that is no date. */
@@ -90,6 +94,13 @@ export class CalendarClocks {
     return addDays(time, Number(clockOf(time) > '12:00') - Number(time.endsWith('9')));
   }
 
+  /** A file's only zone, if no event names it, can only be meant for the times without one. */
+  private impliedZone({ children }: Component): FileZone | null {
+    const [only, ...others] = this.definitions.keys();
+    if (!only || others.length > 0 || children.some(namesZone)) return null;
+    return this.read(only).zone;
+  }
+
   private place(written: WrittenTime, zoneName?: string): Stamp {
     if (written.isDate) return { ...written, zone: null };
     if (written.isUtc) return { ...written, zone: UTC };
@@ -104,8 +115,9 @@ export class CalendarClocks {
 
   private resolve(name: string): ZoneReading {
     const iana = ianaZone(name);
-    if (iana) return { zone: knownZone(iana) };
-    const hints = { named: labelledZone(name), nearby: this.nearby };
+    // Google has written `Europe/lisbon` and defined it as another zone, so only exact names win.
+    if (iana && name.endsWith(iana)) return { zone: knownZone(iana) };
+    const hints = { named: iana ?? labelledZone(name), nearby: this.nearby };
     const definition = this.definitions.get(name);
     const defined = definition && definedZone(definition, hints);
     if (defined) return { zone: defined };

@@ -53,6 +53,10 @@ export class OccurrenceSet {
     return sameDay.length === 1 ? sameDay[0]! : time;
   }
 
+  includes(time: LocalTime): boolean {
+    return this.isGiven(time) && !this.removed.has(time);
+  }
+
   remove(time: LocalTime): void {
     this.removed.add(time);
   }
@@ -80,7 +84,7 @@ export class OccurrenceSet {
     }
   }
 
-  private has(time: LocalTime): boolean {
+  private isGiven(time: LocalTime): boolean {
     return (
       this.singles.has(time) ||
       this.repeats.some((run) => fallsAt(run, time) && !run.exceptDays.includes(dayOf(time)))
@@ -90,12 +94,12 @@ export class OccurrenceSet {
   private onDayOf(time: LocalTime): LocalTime[] {
     return [...this.timesOfDay]
       .map((clock) => atClock(dayOf(time), clock))
-      .filter((each) => this.has(each));
+      .filter((each) => this.isGiven(each));
   }
 
   private add(stamp: Stamp): void {
     const time = this.timeOf(stamp);
-    if (this.has(time)) return;
+    if (this.isGiven(time)) return;
     this.singles.add(time);
     this.timesOfDay.add(clockOf(time));
     if (!stamp.periodEnd) return;
@@ -108,12 +112,19 @@ export class OccurrenceSet {
 
   private exclude(stamp: Stamp): void {
     const time = this.timeOf(stamp);
-    if (!stamp.isDate && this.has(time)) return this.remove(time);
-    const { zone } = this.repeat.start;
+    if (!stamp.isDate && this.isGiven(time)) return this.remove(time);
+    const { start, changes } = this.repeat;
     const wholeDay = stamp.isDate || clockOf(time) === START_OF_DAY;
-    for (const each of this.onDayOf(time)) {
-      // A time that the clocks skip has two spellings.
-      if (wholeDay || (zone && zone.toInstant(each) === zone.toInstant(time))) this.remove(each);
-    }
+    const sameDay = this.onDayOf(time);
+    // Some writers mark a local time as UTC, and a time that the clocks skip has two spellings.
+    const meant = sameDay.filter(
+      (each) =>
+        wholeDay ||
+        each === stamp.time ||
+        (start.zone && start.zone.toInstant(each) === start.zone.toInstant(time)),
+    );
+    for (const each of meant) this.remove(each);
+    if (sameDay.length > 0 && meant.length === 0)
+      changes.add('An excluded date has another time of day than the event, so that date stays.');
   }
 }

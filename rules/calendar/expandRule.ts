@@ -80,19 +80,30 @@ function minutesOn(rule: Rule, day: number, start: number): number[] {
   });
 }
 
-function minutesInPeriod(rule: Rule, firstDay: number, endDay: number, start: number): number[] {
-  const times: number[] = [];
+/** A period's times in batches: by the day, unless BYSETPOS must see them all. */
+function* minutesInPeriod(
+  rule: Rule,
+  firstDay: number,
+  endDay: number,
+  start: number,
+): Generator<number[], void, void> {
+  const isByDay = isWithinDay(rule) || rule.positions.length === 0;
+  const held: number[] = [];
   for (let day = firstDay; day < endDay; day++) {
     const month = monthAt(day);
-    if (!allows(rule.months, (wanted) => wanted === (month % 12) + 1))
+    if (!allows(rule.months, (wanted) => wanted === (month % 12) + 1)) {
       day = monthStart(month) + monthLength(month) - 1;
-    else if (fallsOn(rule, day)) times.push(...minutesOn(rule, day, start));
+    } else if (fallsOn(rule, day)) {
+      const times = minutesOn(rule, day, start);
+      if (isByDay) yield times;
+      else held.push(...times);
+    }
   }
-  return isWithinDay(rule) ? times : atPositions(times, rule.positions);
+  yield atPositions(held, rule.positions);
 }
 
 /**
- * The times of any rule within an inclusive range, a period at a time. UNTIL needs a zone, so it is
+ * The times of any rule within an inclusive range, in small batches. UNTIL needs a zone, so it is
  * left to `to`. ical.js's own expansion is slow on a phone, and wrong for BYSETPOS.
  */
 export function* expandRule(
@@ -106,12 +117,13 @@ export function* expandRule(
   const [origin, last] = [at(toDayNumber(start)), at(toDayNumber(to))];
   const step = isWithinDay(rule) ? 1 : rule.interval;
   const skipped = rule.count ? 0 : Math.max(0, Math.floor((at(toDayNumber(from)) - origin) / step));
-  // The start always counts as the first time, whether or not the rule falls on it.
-  let left = (rule.count ?? Infinity) - 1;
-  for (let period = origin + skipped * step; period <= last && left >= 0; period += step) {
-    yield minutesInPeriod(rule, firstDay(period), firstDay(period + 1), first)
-      .filter((time) => time === first || (time > first && left-- > 0))
-      .filter((time) => time >= low && time <= high)
-      .map(fromMinuteNumber);
+  let left = rule.count ?? Infinity;
+  for (let period = origin + skipped * step; period <= last && left > 0; period += step) {
+    for (const times of minutesInPeriod(rule, firstDay(period), firstDay(period + 1), first)) {
+      yield times
+        .filter((time) => time >= first && left-- > 0)
+        .filter((time) => time >= low && time <= high)
+        .map(fromMinuteNumber);
+    }
   }
 }

@@ -1,7 +1,7 @@
 import type { OccurrenceMark } from '@/rules/agenda/schema';
 import type { Records } from '@/rules/records/records';
-import { marksByOwner } from '@/rules/reminders/source';
 import { slotsBetween } from '@/rules/reminders/slots';
+import { marksByOwner } from '@/rules/reminders/source';
 import { isLocalTime } from '@/rules/time/localTime';
 import type { Moment } from '@/rules/time/moment';
 import { toLocalTime } from '@/rules/time/zones';
@@ -61,7 +61,7 @@ function isOffSchedule(record: OwnRecord, { slot }: OccurrenceMark): boolean {
 }
 
 function* writeComponents(record: OwnRecord, marks: OccurrenceMark[], now: Moment): Work<string> {
-  const runs = runsOf(record, now.today);
+  const runs = runsOf(record);
   const own = [writeRecord(record)];
   for (const mark of marks) {
     own.push(writeMark(mark));
@@ -100,8 +100,9 @@ export function* exportCalendar(records: Records, now: Moment): Steps<string> {
     const work = writeComponents(record, marks.get(record.id) ?? [], now);
     components.push(yield* reporting(i / all.length, work));
     const { zone } = frameOf(record);
-    if (zone && zone !== 'UTC' && isItem(record) && record.start)
-      firstYears.set(zone, Math.min(yearOf(record.start), firstYears.get(zone) ?? Infinity));
+    const [first] = zone && zone !== 'UTC' ? runsOf(record) : [];
+    if (zone && first)
+      firstYears.set(zone, Math.min(yearOf(first.start), firstYears.get(zone) ?? Infinity));
   }
   const lines = ['BEGIN:VCALENDAR', 'VERSION:2.0', `PRODID:${PRODUCT_ID}`, 'X-WR-CALNAME:Daykeep'];
   for (const [zone, year] of firstYears)

@@ -10,7 +10,10 @@ import { LAST_TIME, scheduleSlots, slotsUpTo, timesOf } from '@/rules/reminders/
 import { dateOf, type Day, LAST_DAY } from '@/rules/time/days';
 import { atClock, clockOf, dayOf, type LocalTime } from '@/rules/time/localTime';
 import { stepsToReturn } from './patterns';
-import { everHappens, monthEndHorizon, once, type Run, runBetween } from './runs';
+import { everHappens, once, type Run, runBetween } from './runs';
+import { yearOf } from './values';
+
+const LEAP_DAY_YEARS = 200;
 
 /** The last day of a repeat that ends. */
 export function finalDay(rule: Recurrence, start: LocalTime): Day | null {
@@ -26,7 +29,7 @@ function inFebruary(day: Day): boolean {
  * "Day 30, or the last of February" is one rule only with BYSETPOS, which calendars built on
  * ical.js get wrong. Two plain rules mean the same everywhere: day 30, and February's last.
  */
-function splitAtFebruary(run: Run, today: Day): Run[] {
+function splitAtFebruary(run: Run): Run[] {
   const { start, recurrence: rule } = run;
   if (rule?.kind !== 'monthly' || rule.nthWeekday || ![29, 30].includes(rule.monthDay))
     return [run];
@@ -42,8 +45,9 @@ function splitAtFebruary(run: Run, today: Day): Run[] {
     exceptDays: run.exceptDays.filter(inFebruary),
   };
   if (!other) return [februaries];
+  const horizon = `${Math.min(yearOf(start) + LEAP_DAY_YEARS, yearOf(LAST_DAY))}-12-31`;
   // In a leap year both rules would give the 29th.
-  const shared = occurrencesBetween(yearly, february, other, monthEndHorizon(today)).filter(
+  const shared = occurrencesBetween(yearly, february, other, horizon).filter(
     (day) => dateOf(day) === rule.monthDay,
   );
   const exceptDays = [...new Set([...run.exceptDays, ...shared])].sort();
@@ -51,12 +55,12 @@ function splitAtFebruary(run: Run, today: Day): Run[] {
 }
 
 /** The events that stand for an item in a file. Each starts on a day that its rule falls on. */
-export function itemRuns({ start, recurrence, exceptDays = [] }: PlannerItem, today: Day): Run[] {
+export function itemRuns({ start, recurrence, exceptDays = [] }: PlannerItem): Run[] {
   if (!start) return [];
   if (!recurrence) return [once(start)];
   return runBetween({ start, recurrence, exceptDays }, start, LAST_TIME)
     .filter(everHappens)
-    .flatMap((run) => splitAtFebruary(run, today));
+    .flatMap(splitAtFebruary);
 }
 
 function scheduleRuns(reminder: Reminder, schedule: ReminderSchedule): Run[] {
@@ -76,8 +80,8 @@ function scheduleRuns(reminder: Reminder, schedule: ReminderSchedule): Run[] {
 }
 
 /** An event for each time of day of each schedule, since few calendars follow BYHOUR. */
-export function reminderRuns(reminder: Reminder, today: Day): Run[] {
+export function reminderRuns(reminder: Reminder): Run[] {
   return [...(reminder.pastSchedules ?? []), ...(reminder.active ? [reminder] : [])]
     .flatMap((schedule) => scheduleRuns(reminder, schedule))
-    .flatMap((run) => splitAtFebruary(run, today));
+    .flatMap(splitAtFebruary);
 }

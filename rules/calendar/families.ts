@@ -5,36 +5,40 @@ import { textOf } from './parse';
 /** An event or to-do with the occurrences of it that were changed by themselves. */
 export interface Family {
   /** The same whenever the file is read, so that a second import finds the first. */
-  id: string;
+  key: string;
   head: Entry;
   overrides: Entry[];
 }
 
 /** Two 32-bit FNV-style hashes: a UID can be hundreds of characters of any kind. */
-function idFrom(text: string): string {
+export function idOf({ key }: Family): string {
   let [low, high] = [0x811c9dc5, 0x9e3779b9];
-  for (let i = 0; i < text.length; i++) {
-    const code = text.charCodeAt(i);
+  for (let i = 0; i < key.length; i++) {
+    const code = key.charCodeAt(i);
     low = Math.imul(low ^ code, 0x01000193);
     high = Math.imul(high ^ code, 0x5bd1e995) ^ (high >>> 15);
   }
   return `ics-${(low >>> 0).toString(36)}-${(high >>> 0).toString(36)}`;
 }
 
-function sequenceOf({ component }: Entry): number {
+export function sequenceOf({ component }: Entry): number {
   return Number(textOf(component, 'sequence')) || 0;
 }
 
-function newest(versions: Entry[]): Entry {
-  const modified = ({ component }: Entry): string => textOf(component, 'last-modified');
-  return versions.reduce((best, entry) => {
-    const lead = sequenceOf(entry) - sequenceOf(best);
-    return lead > 0 || (lead === 0 && modified(entry) >= modified(best)) ? entry : best;
-  });
+function newer(a: Entry, b: Entry): Entry {
+  if (sequenceOf(a) !== sequenceOf(b)) return sequenceOf(a) > sequenceOf(b) ? a : b;
+  return textOf(a.component, 'last-modified') > textOf(b.component, 'last-modified') ? a : b;
 }
 
-function newestOfEach(entries: Entry[], keyOf: (entry: Entry) => string): Entry[] {
-  return entries.length < 2 ? entries : [...groupBy(entries, keyOf).values()].map(newest);
+function* newestOfEach(entries: Entry[], keyOf: (entry: Entry) => string): Work<Entry[]> {
+  if (entries.length < 2) return entries;
+  const newest = new Map<string, Entry>();
+  for (const entry of entries) {
+    const key = keyOf(entry);
+    newest.set(key, newer(newest.get(key) ?? entry, entry));
+    yield;
+  }
+  return [...newest.values()];
 }
 
 /** Tells entries apart where their UIDs do not. */
@@ -52,32 +56,31 @@ function occurrenceKey({ component, clocks }: Entry): string {
  * Sorts out the entries that share a UID. Usually they are one family; some writers keep outdated
  * versions, and some give every event the same UID.
  */
-export function familiesOf(
+export function* familiesOf(
   uid: string,
   entries: Entry[],
-): { families: Family[]; outdated: Entry[] } {
-  const overrides = newestOfEach(entries.filter(isOverride), occurrenceKey);
-  const heads = newestOfEach(
-    entries.filter((entry) => !isOverride(entry)),
-    contentKey,
-  );
+): Work<{ families: Family[]; outdated: Entry[] }> {
+  const overrides = yield* newestOfEach(entries.filter(isOverride), occurrenceKey);
+  const copies = entries.filter((entry) => !isOverride(entry));
+  const heads = yield* newestOfEach(copies, contentKey);
   if (heads.length === 0) {
-    const alone = (head: Entry): Family => ({
-      id: idFrom(`${uid}\n${occurrenceKey(head)}`),
+    const families = overrides.map((head) => ({
+      key: `${uid}\n${occurrenceKey(head)}`,
       head,
       overrides: [],
-    });
-    return { families: overrides.map(alone), outdated: [] };
+    }));
+    return { families, outdated: [] };
   }
   const areVersions = new Set(heads.map(sequenceOf)).size === heads.length;
-  const current = areVersions ? [newest(heads)] : heads;
+  const current = areVersions ? [heads.reduce(newer)] : heads;
   const parent = current.find(({ component }) => component.properties.has('rrule')) ?? current[0];
+  const kept = new Set(current);
   return {
     families: current.map((head) => ({
-      id: idFrom(areVersions ? uid : `${uid}\n${contentKey(head)}`),
+      key: areVersions ? uid : `${uid}\n${contentKey(head)}`,
       head,
       overrides: head === parent ? overrides : [],
     })),
-    outdated: areVersions ? heads.filter((head) => head !== current[0]) : [],
+    outdated: copies.filter((entry) => !kept.has(entry)),
   };
 }

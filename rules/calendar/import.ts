@@ -14,9 +14,10 @@ import { type Component, parseCalendars, textOf } from './parse';
 import { describeEntry } from './wording';
 import { reporting, type Work } from './work';
 
-export const MAX_CALENDAR_ITEMS = 100_000;
+const MAX_CALENDAR_ITEMS = 100_000;
 
 const TOO_MANY = 'This calendar has more than 100,000 events. Export it in smaller parts.';
+const REPEATED = 'The file has it more than once, and only the newest comes in.';
 /** The share of the progress that goes to reading the text. */
 const PARSING = 0.5;
 const NOT_PLANNED: Partial<Record<string, string>> = {
@@ -99,13 +100,13 @@ function* groupEntries(calendars: Component[], job: Job): Work<Map<string, Entry
 }
 
 /** False when the entries are not, or are no longer, exactly what Daykeep exported. */
-function* planOwnRecord(entries: Entry[], { plan, known, context }: Job): Work<boolean> {
+function* planOwnRecord(entries: Entry[], { plan, known }: Job): Work<boolean> {
   const owner = ownerOf(uidOf(entries[0]!));
   if (owner && known.has(owner)) {
     plan.alreadyHere++;
     return true;
   }
-  const record = owner && readRecord(owner, entries, context.now.today);
+  const record = owner && readRecord(owner, entries);
   if (!record) return false;
   if (isItem(record)) plan.rows.plannerItems.push(record);
   else plan.rows.reminders.push(record);
@@ -145,7 +146,7 @@ function* planGroup(key: string, group: Entry[], job: Job): Work<void> {
   if (yield* planOwnRecord(group, job)) return;
   for (const [uid, entries] of groupBy(group, uidOf)) {
     const { families, outdated } = familiesOf(uid || key, entries);
-    for (const entry of outdated) yield leaveOut(job, entry, 'The file has a newer version of it.');
+    for (const entry of outdated) yield leaveOut(job, entry, REPEATED);
     for (const family of families) {
       yield* planFamily(family, job);
       if (job.plan.rows.plannerItems.length > MAX_CALENDAR_ITEMS) throw new Refusal(TOO_MANY);

@@ -26,7 +26,7 @@ import {
   timingOf,
 } from './entry';
 import { OccurrenceSet } from './exceptions';
-import type { Family } from './families';
+import { type Family, idOf, sequenceOf } from './families';
 import { propertiesOf } from './parse';
 import { placeRun } from './placing';
 import { scheduleOf } from './repeats';
@@ -107,8 +107,12 @@ function* detach(family: Family, occurrences: OccurrenceSet, reading: Reading): 
   const items: Fields[] = [];
   for (const entry of family.overrides) {
     const id = entry.clocks.stamp(entry.component, 'recurrence-id');
-    if (id) occurrences.remove(occurrences.identify(id));
+    const time = id && occurrences.identify(id);
+    const isLeftOver =
+      time && !occurrences.includes(time) && sequenceOf(entry) < sequenceOf(family.head);
+    if (time) occurrences.remove(time);
     try {
+      if (isLeftOver) throw new Refusal('This date has since been taken out of its repeat.');
       if (isCancelled(entry))
         throw new Refusal(`It is cancelled ${reachesOnward(entry) ? 'from' : 'on'} this date.`);
       items.push(singleItem(entry, family.head, timingOf(entry, reading.changes), reading));
@@ -160,14 +164,14 @@ function* fieldsOf(family: Family, reading: Reading): Work<Fields[]> {
   return [singleItem(head, head, timing, reading)];
 }
 
-/** The planner items of a family; the first has the family's id. Refuses one that gives none. */
+/** The planner items of a family. Refuses one that gives none. */
 export function* itemsOf(family: Family, reading: Reading): Work<PlannerItem[]> {
   const all = yield* fieldsOf(family, reading);
   if (all.length === 0) throw new Refusal('Every one of its dates is deleted or cancelled.');
-  const idAt = (i: number): string => (i === 0 ? family.id : `${family.id}-${i}`);
+  const id = idOf(family);
   const series = all.findIndex((fields) => fields.recurrence);
   return all.map((fields, i) => {
-    const link = series >= 0 && !fields.recurrence && { seriesId: idAt(series) };
-    return newItem({ ...fields, ...link, id: idAt(i) }, reading);
+    const link = series >= 0 && !fields.recurrence && { seriesId: `${id}-${series}` };
+    return newItem({ ...fields, ...link, id: `${id}-${i}` }, reading);
   });
 }

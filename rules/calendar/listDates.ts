@@ -1,6 +1,6 @@
 import { LAST_TIME } from '@/rules/reminders/slots';
 import { type Day, earlier, later } from '@/rules/time/days';
-import { addMinutes, atClock, type LocalTime, START_OF_DAY } from '@/rules/time/localTime';
+import { atClock, type LocalTime, START_OF_DAY } from '@/rules/time/localTime';
 import { expandRule } from './expandRule';
 import type { Rule } from './rule';
 import { yearOf } from './values';
@@ -38,10 +38,10 @@ export function* listDates(
   const ends = rule.count !== null || until < LAST_TIME;
   const year = yearOf(later(start, today)) + (ends ? YEARS_IF_ENDING : YEARS_IF_ENDLESS);
   const last = earlier(until, `${Math.min(year, yearOf(LAST_TIME))}-12-31T23:59`);
-  const following = expandRule(rule, start, addMinutes(start, 1), last);
-  const times = [start, ...(yield* collect(following, MAX_LISTED_DATES))];
+  const ruled = yield* collect(expandRule(rule, start, start, last), MAX_LISTED_DATES);
+  const times = ruled[0] === start ? ruled : [start, ...ruled];
   if (times.length <= MAX_LISTED_DATES)
-    return { times, whole: last === until || times.length === rule.count };
+    return { times, whole: last === until || ruled.length === rule.count };
   const coming = expandRule(rule, start, atClock(today, START_OF_DAY), last);
   const upcoming = start < today ? yield* collect(coming, MAX_LISTED_DATES) : [];
   const kept = upcoming.length > 0 ? upcoming : times;

@@ -2,7 +2,6 @@ import * as v from 'valibot';
 import { type OccurrenceMark, occurrenceMarkSchema } from '@/rules/agenda/schema';
 import { type PlannerItem, plannerItemSchema } from '@/rules/planner/schema';
 import { type Reminder, reminderSchema } from '@/rules/reminders/schema';
-import type { Day } from '@/rules/time/days';
 import { minutesBetween } from '@/rules/time/localTime';
 import type { Entry } from './entry';
 import { itemRuns, reminderRuns } from './exportRuns';
@@ -29,8 +28,8 @@ export function isItem(record: OwnRecord): record is PlannerItem {
   return 'type' in record;
 }
 
-export function runsOf(record: OwnRecord, today: Day): Run[] {
-  return isItem(record) ? itemRuns(record, today) : reminderRuns(record, today);
+export function runsOf(record: OwnRecord): Run[] {
+  return isItem(record) ? itemRuns(record) : reminderRuns(record);
 }
 
 export function frameOf(record: OwnRecord): Frame {
@@ -83,12 +82,12 @@ function timesAsExported(run: Run, frame: Frame): string {
 }
 
 /** The record behind these entries; null if their times were changed after we exported them. */
-export function readRecord(owner: Owner, entries: Entry[], today: Day): OwnRecord | null {
+export function readRecord(owner: Owner, entries: Entry[]): OwnRecord | null {
   const first = entries[0]!;
   const record = textOf(first.calendar, 'prodid') === PRODUCT_ID && parseRecord(first, owner);
   if (!record) return null;
   const frame = frameOf(record);
-  const untouched = runsOf(record, today).every(
+  const untouched = runsOf(record).every(
     (run, i) => entries[i] && timesAsWritten(entries[i]) === timesAsExported(run, frame),
   );
   return untouched ? record : null;

@@ -18,6 +18,7 @@ export interface Component {
 const LINES_PER_STEP = 200;
 const TOP_LEVEL = new Set(['vevent', 'vtodo', 'vjournal', 'vfreebusy', 'vtimezone']);
 const TEXTS = ['summary', 'description', 'location', 'uid', 'tzid', 'x-daykeep-record'];
+const CONTROL_CODES = /[\0-\x08\x0b-\x1f]/g;
 const UNUSED = /^(attendee|organizer|dtstamp|created|transp|class|x-(?!daykeep|wr-t|.*-allday))/i;
 
 // Only text is decoded. ical.js cuts dates at fixed places, which garbles those of lax writers.
@@ -42,14 +43,14 @@ export function keywordOf(component: Component, name: string): string {
 /** One folded line of a file. */
 export function writeProperty(name: string, value: string, params = {}): string {
   const property = TEXTS.includes(name)
-    ? [name, params, 'text', value.replace(/\r\n?/g, '\n')]
+    ? [name, params, 'text', value.replace(CONTROL_CODES, '')]
     : [name, params, 'unknown', value];
   return ICAL.stringify.property(property, DESIGN, false);
 }
 
 function addProperty(component: Component, line: string): void {
   try {
-    const [name, params, , value] = ICAL.parse.property(line, DESIGN);
+    const [name, params, , value] = ICAL.parse.property(line.replace(CONTROL_CODES, ''), DESIGN);
     if (value === '') return;
     const others = component.properties.get(name);
     if (others) others.push({ value, params });

@@ -1,6 +1,6 @@
 import { DAY_MINUTES, MINUTE_MS } from '@/constants/durations';
 import type { PlannerItem } from '@/rules/planner/schema';
-import { addMinutes, type LocalTime } from '@/rules/time/localTime';
+import { addMinutes, type LocalTime, minutesBetween } from '@/rules/time/localTime';
 import { isKnownZone, toInstant, toLocalTime } from '@/rules/time/zones';
 import { UTC } from './clocks';
 import type { Timing } from './entry';
@@ -25,17 +25,27 @@ function pinned(time: LocalTime, length: Duration, own: FileZone, phoneZone: str
   return { start: from!, end: to! > from! ? to! : null, zone: fits ? preferred : 'UTC' };
 }
 
+/** A night shift ends at 06:00 every time, even if the clocks changed during the first. */
+function minutesOnClock({ start: { time, isDate, zone }, length }: Timing): number {
+  const minutes = minutesIn(length);
+  const days = Math.ceil(minutes / DAY_MINUTES);
+  if (isDate) return days > 1 ? days * DAY_MINUTES - 1 : 0;
+  if (!zone || length.days > 0 || minutes === 0) return minutes;
+  const instant = zone.toInstant(time);
+  return minutesBetween(zone.toLocal(instant), zone.toLocal(instant + minutes * MINUTE_MS));
+}
+
 /** When an item happens, for a run that has the zone and length of `timing`. */
 export function placeRun(
   { start, recurrence, exceptDays }: Run,
-  { start: { isDate, zone }, length }: Timing,
+  timing: Timing,
   phoneZone: string,
   repeatZone?: string,
 ): Placing {
+  const { isDate, zone } = timing.start;
   const repeat = { allDay: isDate, recurrence, ...(exceptDays.length > 0 && { exceptDays }) };
-  if (zone && !recurrence) return { ...repeat, ...pinned(start, length, zone, phoneZone) };
-  const days = Math.ceil(minutesIn(length) / DAY_MINUTES);
-  const minutes = isDate ? (days > 1 ? days * DAY_MINUTES - 1 : 0) : minutesIn(length);
+  if (zone && !recurrence) return { ...repeat, ...pinned(start, timing.length, zone, phoneZone) };
+  const minutes = minutesOnClock(timing);
   const end = minutes > 0 ? addMinutes(start, minutes) : null;
   return { ...repeat, start, end, ...(zone && { zone: repeatZone }) };
 }

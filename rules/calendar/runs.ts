@@ -102,18 +102,22 @@ function endedAt(last: LocalTime, run: Run, byCount: boolean): Run {
   };
 }
 
+function fallsAgain({ start, recurrence }: Run): boolean {
+  return nextOccurrences(recurrence!, dayOf(start), start, 2).length > 1;
+}
+
 /** Ends a rule's patterns where it ends. Its start is an occurrence even if none falls there. */
 export function runsOfPatterns(
   patterns: Pattern[],
   { start, until, count }: { start: LocalTime; until: LocalTime; count: number | null },
   today: Day,
 ): Run[] {
-  if (count === 1) return [once(start)];
   const horizon = earlier(monthEndHorizon(today), until);
   const runs = patterns.map((pattern) => endlessRun(pattern, horizon));
   const inStep = runs.some((run) => run.start === start && run.exceptDays[0] !== dayOf(start));
   const extra = inStep ? [] : [once(start)];
-  const last = count ? earlier(until, timeOfCount(runs, count - extra.length)) : until;
+  const last = count ? earlier(until, timeOfCount(runs, count)) : until;
   const byCount = count !== null && runs.length === 1;
-  return [...extra, ...runs.map((run) => endedAt(last, run, byCount)).filter(everHappens)];
+  const ended = runs.map((run) => endedAt(last, run, byCount)).filter(everHappens);
+  return [...extra, ...ended.map((run) => (fallsAgain(run) ? run : once(run.start)))];
 }

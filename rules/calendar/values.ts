@@ -18,6 +18,7 @@ export interface Duration {
   minutes: number;
 }
 
+const LONGEST_SECONDS = 1000 * 366 * DAY_MINUTES * 60;
 const TIME =
   /^(\d{4})-?(\d\d)-?(\d\d)(?:[T ](\d\d):?(\d\d)(?::?\d\d(?:\.\d+)?)?(Z|[+-]\d\d:?\d\d)?|T?Z?)$/i;
 
@@ -50,6 +51,7 @@ export function readDuration(text: string): Duration | null {
   if (!text) return null;
   try {
     const duration = ICAL.Duration.fromString(text.trim().toUpperCase());
+    if (Math.abs(duration.toSeconds()) > LONGEST_SECONDS) return null;
     const days = (duration.weeks * 7 + duration.days) * (duration.isNegative ? -1 : 1);
     return { days, minutes: Math.trunc(duration.toSeconds() / 60) - days * DAY_MINUTES };
   } catch {

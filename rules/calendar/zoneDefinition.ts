@@ -41,7 +41,8 @@ export interface ZoneHints {
 
 function readObservance(component: Component): Observance | null {
   const to = readOffset(textOf(component, 'tzoffsetto'));
-  const start = readTime(textOf(component, 'dtstart'));
+  // "Since for ever" is the year 1601 to Outlook, and the year 1 to some others.
+  const start = readTime(textOf(component, 'dtstart').replace(/^0\d{3}/, '1601'));
   if (to === null || !start) return null;
   const ruleText = textOf(component, 'rrule');
   const rule = ruleText ? readRule(ruleText, start) : null;
@@ -90,9 +91,9 @@ class DefinedZone implements FileZone {
 
   nameFor(firstYear: number, lastYear: number): string | undefined {
     const { named, nearby } = this.hints;
-    // A named zone knows of changes in the law that came after the file was written.
-    if (named && this.agrees(named, firstYear)) return named;
     const years = Array.from({ length: lastYear - firstYear + 1 }, (_, i) => firstYear + i);
+    // Outlook defines only the rules of the day; the named zone knows earlier and later ones too.
+    if (named && years.some((year) => this.agrees(named, year))) return named;
     const offsets = this.changesIn(firstYear).map(({ to }) => to);
     const standard = Math.min(this.openingOffset(firstYear), ...offsets);
     return [...nearby, ...zonesAtOffset(standard)].find(
