@@ -1,6 +1,6 @@
-import { groupBy } from '@/rules/groupBy';
 import { type Entry, isOverride, startName } from './entry';
 import { textOf } from './parse';
+import type { Work } from './work';
 
 /** An event or to-do with the occurrences of it that were changed by themselves. */
 export interface Family {

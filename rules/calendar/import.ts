@@ -145,7 +145,7 @@ function* planGroup(key: string, group: Entry[], job: Job): Work<void> {
   yield;
   if (yield* planOwnRecord(group, job)) return;
   for (const [uid, entries] of groupBy(group, uidOf)) {
-    const { families, outdated } = familiesOf(uid || key, entries);
+    const { families, outdated } = yield* familiesOf(uid || key, entries);
     for (const entry of outdated) yield leaveOut(job, entry, REPEATED);
     for (const family of families) {
       yield* planFamily(family, job);
