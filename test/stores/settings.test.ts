@@ -1,5 +1,5 @@
+import { sendTestAlert } from '@/stores/alerts/testAlert';
 import { changeSettings, currentRecords } from '@/stores/records';
-import { sendTestAlert } from '@/stores/settings';
 import { aReminder, recordsWith } from '../support/builders';
 import { launchPhone } from '../support/phone';
 

@@ -1,8 +1,8 @@
-import { useAlertStatus } from './alerts/status';
-import { allowAlerts, syncAlerts } from './alerts/sync';
-import { notify } from './notices';
-import { ports } from './ports';
-import { currentRecords } from './records';
+import { notify } from '@/stores/notices';
+import { ports } from '@/stores/ports';
+import { currentRecords } from '@/stores/records';
+import { useAlertStatus } from './status';
+import { allowAlerts, syncAlerts } from './sync';
 
 /** Long enough to lock the phone and see the alert arrive as a real one would. */
 const TEST_ALERT_SECONDS = 5;
