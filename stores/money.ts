@@ -7,7 +7,7 @@ import {
 import { deleteExpense, type ExpenseDetails, putExpense } from '@/rules/money/expenses';
 import { monthOf } from '@/rules/time/days';
 import { commit } from './records';
-import { showCategory, showMonth, useMoneyView } from './viewState/moneyView';
+import { showCategory, showMonth, useMoneyView } from './viewState/money';
 
 /** Money then shows the expense, whichever month or category it was on. */
 export async function saveExpense(details: ExpenseDetails, id?: string): Promise<boolean> {

@@ -9,7 +9,7 @@ import { spendingByCategory } from '@/rules/money/spending';
 import { formatMonth } from '@/rules/time/wording';
 import { countOf } from '@/rules/words';
 import { useRecords } from '@/stores/records';
-import { showMonth, useMoneyView, useShownMonth } from '@/stores/viewState/moneyView';
+import { showMonth, useMoneyView, useShownMonth } from '@/stores/viewState/money';
 import { MoneyLinks } from './MoneyLinks';
 import { MonthExpenses } from './MonthExpenses';
 import { MonthSelector } from './MonthSelector';

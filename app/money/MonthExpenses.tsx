@@ -12,7 +12,7 @@ import { type CategorySpending, type DaySpending, spendingByDay } from '@/rules/
 import type { Month } from '@/rules/time/days';
 import { joinDetails } from '@/rules/words';
 import { useRecords } from '@/stores/records';
-import { showCategory } from '@/stores/viewState/moneyView';
+import { showCategory } from '@/stores/viewState/money';
 import { CategoryIcon } from './CategoryIcon';
 import { Legend } from './Legend';
 import { SpendingDonut } from './SpendingDonut';

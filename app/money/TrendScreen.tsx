@@ -21,7 +21,7 @@ import {
 import { addMonths, dayInMonth, earlier, type Month, monthOf } from '@/rules/time/days';
 import { formatDayAs, formatMonth } from '@/rules/time/wording';
 import { useAllRecords } from '@/stores/records';
-import { showCategory, showMonth } from '@/stores/viewState/moneyView';
+import { showCategory, showMonth } from '@/stores/viewState/money';
 import { Legend } from './Legend';
 import { TrendBars } from './TrendBars';
 
