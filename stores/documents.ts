@@ -1,17 +1,30 @@
 import type { PickedFile } from '@/ports/fileExchange';
 import type { FilePath } from '@/ports/files';
 import { deleteDocument, nameDocument } from '@/rules/documents/changes';
+import { documentKind, nameWithExtension } from '@/rules/documents/kind';
 import { MAX_DOCUMENT_BYTES, type StoredDocument } from '@/rules/documents/schema';
+import { readPassages, TEXT_PREVIEW_BYTES } from '@/rules/documents/textPreview';
 import { safeFileName } from '@/rules/fileName';
 import { messageOf, Refusal } from '@/rules/refusal';
 import { timestampOf } from '@/rules/time/moment';
 import { currentMoment } from './clock';
+import { outgoingPath, readFileStart } from './files/wholeFiles';
 import { notify } from './notices';
 import { ports } from './ports';
 import { commit } from './records';
 
 const NOT_COPIED = 'Could not copy that file, so it was not added. Free some space and try again.';
 const TOO_LARGE = 'That file is over 25 MB, so it was not added. Choose a smaller one.';
+const NOT_PREPARED = 'Could not prepare the file. Free some space and try again.';
+const NOT_HANDED_OVER = {
+  share: 'Could not share the file. Try again.',
+  open: 'No app on this phone opens this kind of file. You can still share it.',
+};
+
+export type Preview =
+  | { shows: 'unavailable' | 'icon' }
+  | { shows: 'image'; uri: string }
+  | { shows: 'text'; passages: string[] };
 
 /** Whatever `localUri` holds, the path stays inside the documents folder. */
 export function documentPath({ localUri }: Pick<StoredDocument, 'localUri'>): FilePath {
@@ -59,4 +72,37 @@ export function renameDocument(id: string, name: string): Promise<boolean> {
 /** The file stays for Undo, until the next launch sweeps it. */
 export function removeDocument(id: string): Promise<boolean> {
   return commit((records) => deleteDocument(records, id), 'Document deleted');
+}
+
+export async function loadThumbnail(stored: StoredDocument): Promise<Preview> {
+  const { files } = ports();
+  const path = documentPath(stored);
+  if ((await files.size(path)) === null) return { shows: 'unavailable' };
+  return documentKind(stored) === 'image'
+    ? { shows: 'image', uri: await files.displayUri(path) }
+    : { shows: 'icon' };
+}
+
+export async function loadPreview(stored: StoredDocument): Promise<Preview> {
+  const thumbnail = await loadThumbnail(stored);
+  if (thumbnail.shows !== 'icon' || documentKind(stored) !== 'text') return thumbnail;
+  const passages = readPassages(await readFileStart(documentPath(stored), TEXT_PREVIEW_BYTES));
+  return passages ? { shows: 'text', passages } : thumbnail;
+}
+
+/** Gives another app a copy under the document's own name. */
+export async function handOverDocument(
+  stored: StoredDocument,
+  way: 'share' | 'open',
+): Promise<void> {
+  const { files, exchange } = ports();
+  const copy = outgoingPath(nameWithExtension(stored));
+  let problem = NOT_PREPARED;
+  try {
+    await files.copy(documentPath(stored), copy);
+    problem = NOT_HANDED_OVER[way];
+    await exchange[way](copy, stored.mimeType);
+  } catch {
+    notify({ text: problem, tone: 'bad' });
+  }
 }

@@ -11,7 +11,7 @@ import { Icon } from '@/components/icons/Icon';
 import { RADIUS, SPACE } from '@/constants/sizes';
 import { documentKind, typeLabel } from '@/rules/documents/kind';
 import type { StoredDocument } from '@/rules/documents/schema';
-import { loadThumbnail } from '@/stores/documentFiles';
+import { loadThumbnail } from '@/stores/documents';
 import { describeDocument } from './describeDocument';
 import { KIND_ICONS } from './kindIcons';
 import { usePreview } from './usePreview';

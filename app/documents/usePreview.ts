@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import type { StoredDocument } from '@/rules/documents/schema';
-import type { Preview } from '@/stores/documentFiles';
+import type { Preview } from '@/stores/documents';
 
 const ICON: Preview = { shows: 'icon' };
 

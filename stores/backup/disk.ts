@@ -26,11 +26,6 @@ export async function readInSlices(
   }
 }
 
-export async function readStart(path: FilePath, length: number): Promise<Uint8Array> {
-  const reader = await ports().files.openReader(path);
-  return reader.read(length).finally(() => reader.close());
-}
-
 export async function requireSpace(bytes: number): Promise<void> {
   const lacking = bytes + SPARE_BYTES - (await ports().files.freeBytes());
   if (lacking <= 0) return;

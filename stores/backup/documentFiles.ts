@@ -3,9 +3,10 @@ import { recoveredDocument, SIGNATURE_LENGTH, strayFiles } from '@/rules/backup/
 import type { StoredDocument } from '@/rules/documents/schema';
 import type { Records } from '@/rules/records/records';
 import { currentMoment } from '@/stores/clock';
+import { readFileStart } from '@/stores/files/wholeFiles';
 import { ports } from '@/stores/ports';
 import { areRecordsReady, currentRecords } from '@/stores/records';
-import { discard, readStart } from './disk';
+import { discard } from './disk';
 
 export const DOCUMENT_FILES: FilePath = 'documents/files';
 
@@ -34,7 +35,7 @@ export async function adoptStrayFiles(records: Records): Promise<Records> {
   const adopted: StoredDocument[] = [];
   for (const name of strayFiles(records, await listDocumentFiles())) {
     const path: FilePath = `${DOCUMENT_FILES}/${name}`;
-    const signature = await readStart(path, SIGNATURE_LENGTH);
+    const signature = await readFileStart(path, SIGNATURE_LENGTH);
     const file = { name, signature, sizeBytes: (await files.size(path)) ?? 0 };
     const found = recoveredDocument(file, adopted.length + 1, currentMoment());
     adopted.push({ id: system.newId(), ...found });

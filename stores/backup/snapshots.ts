@@ -2,9 +2,9 @@ import type { FilePath } from '@/ports/files';
 import { type Moment, momentAt, timestampOf } from '@/rules/time/moment';
 import { breathe } from '@/stores/breathe';
 import { currentMoment, currentRegion } from '@/stores/clock';
+import { readFileStart } from '@/stores/files/wholeFiles';
 import { ports } from '@/stores/ports';
 import { currentRecords } from '@/stores/records';
-import { readStart } from './disk';
 import { writeBackup } from './writeBackup';
 
 export const SNAPSHOTS: FilePath = 'documents/snapshots';
@@ -33,7 +33,7 @@ export async function listSnapshots(): Promise<Snapshot[]> {
 /** Whether the app lock was last seen on, for when the settings themselves are unreadable. */
 export async function wasLocked(): Promise<boolean> {
   for (const { path } of await listSnapshots()) {
-    const start = await readStart(path, SETTINGS_BYTES).catch(() => undefined);
+    const start = await readFileStart(path, SETTINGS_BYTES).catch(() => undefined);
     if (start?.length) return new TextDecoder().decode(start).includes('"appLock":true');
   }
   return false;

@@ -1,6 +1,11 @@
 import { MAX_DOCUMENT_BYTES } from '@/rules/documents/schema';
-import { handOverDocument, loadPreview } from '@/stores/documentFiles';
-import { addDocument, documentPath, removeDocument } from '@/stores/documents';
+import {
+  addDocument,
+  documentPath,
+  handOverDocument,
+  loadPreview,
+  removeDocument,
+} from '@/stores/documents';
 import { currentRecords } from '@/stores/records';
 import { recordsWith } from '../support/builders';
 import { aDocument } from '../support/notesAndDocuments';
