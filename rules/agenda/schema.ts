@@ -4,7 +4,7 @@ import { dayField, idField, localTimeField, timestampField } from '@/rules/recor
 const slotField = v.union([localTimeField, dayField]);
 
 /** Names one occurrence of a record. */
-export const occurrenceSchema = v.object({
+const occurrenceSchema = v.object({
   source: v.picklist(['item', 'reminder', 'habit', 'bill']),
   id: idField,
   /** A reminder's local time; the day of an item (in its own zone), a habit or a due bill. */
@@ -27,7 +27,6 @@ export const answeredAlertSchema = v.object({ id: idField, at: timestampField })
 export type Occurrence = v.InferOutput<typeof occurrenceSchema>;
 export type OccurrenceMark = v.InferOutput<typeof occurrenceMarkSchema>;
 export type OccurrenceState = OccurrenceMark['state'] | 'open';
-export type Snooze = v.InferOutput<typeof snoozeSchema>;
 
 export function occurrenceKey({ source, id, slot }: Occurrence): string {
   return `${source}|${id}|${slot}`;

@@ -1,7 +1,7 @@
 export type Marker = 'circle' | 'square' | 'diamond';
 
 /** `x` runs from 0 to 1 across the chart. A point that stands for several values spans them. */
-export interface LinePoint {
+interface LinePoint {
   x: number;
   average: number;
   lowest: number;

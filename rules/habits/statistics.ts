@@ -4,7 +4,7 @@ import { startOf } from './checks';
 import type { Habit } from './schema';
 import { tallyDays } from './tally';
 
-export interface WeekdayRecord {
+interface WeekdayRecord {
   weekday: number;
   done: number;
   scheduled: number;

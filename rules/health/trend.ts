@@ -32,7 +32,7 @@ export interface Spread {
 export type Grain = 'reading' | 'day' | 'week' | 'month';
 
 /** The readings behind one point of a chart. */
-export interface Stop {
+interface Stop {
   x: number;
   readings: Vital[];
 }

@@ -9,7 +9,7 @@ import {
 } from '@/rules/records/fields';
 import { MAX_AMOUNT_MINOR } from './amount';
 
-export const amountField = wholeNumber(1, MAX_AMOUNT_MINOR);
+const amountField = wholeNumber(1, MAX_AMOUNT_MINOR);
 
 export const expenseSchema = v.object({
   id: idField,

@@ -11,7 +11,7 @@ import {
 import { nextOccurrences } from './expand';
 import { MAX_COUNT, MAX_INTERVAL, type NthWeekday, type Recurrence, repeating } from './schema';
 
-export type RepeatUnit = 'day' | 'week' | 'month' | 'year';
+type RepeatUnit = 'day' | 'week' | 'month' | 'year';
 
 /** A rule as the repeat editor holds it, with numbers still as typed. */
 export interface RepeatDraft {

@@ -14,7 +14,7 @@ import { clockOf, dayOf, type LocalTime } from '@/rules/time/localTime';
 import type { Reminder } from './schema';
 import { timesOf } from './slots';
 
-export const MAX_TIMES_A_DAY = 24;
+const MAX_TIMES_A_DAY = 24;
 
 export const reminderDraftSchema = v.pipe(
   v.object({

@@ -2,7 +2,7 @@ import { format } from 'date-fns/format';
 import { dateOf, type Day, daysBetween, type Month } from './days';
 import type { Clock } from './localTime';
 
-export const WEEKDAY_NAMES = [
+const WEEKDAY_NAMES = [
   'Sunday',
   'Monday',
   'Tuesday',
