@@ -1,15 +1,12 @@
 import type { Format } from '@/components/common/format';
 import type { StoredDocument } from '@/rules/documents/schema';
 import { formatBytes } from '@/rules/documents/size';
-import { momentAt } from '@/rules/time/moment';
+import { dayOfTimestamp } from '@/rules/time/moment';
 import { joinDetails } from '@/rules/words';
 import { currentRegion } from '@/stores/clock';
 
 /** "2.4 MB · 5 Jan". */
 export function describeDocument({ sizeBytes, addedAt }: StoredDocument, format: Format): string {
-  const added = momentAt(Date.parse(addedAt), currentRegion().zone);
-  return joinDetails(
-    formatBytes(sizeBytes, format.decimalMark),
-    format.nearDay(added.today, 'short'),
-  );
+  const added = dayOfTimestamp(addedAt, currentRegion().zone);
+  return joinDetails(formatBytes(sizeBytes, format.decimalMark), format.nearDay(added, 'short'));
 }

@@ -7,6 +7,7 @@ import { KINDS } from '@/app/agenda/kinds';
 import { describeSchedule } from '@/app/reminders/describeSchedule';
 import type { Format } from '@/components/common/format';
 import type { Glyph } from '@/components/icons/Icon';
+import { anchorOf } from '@/rules/habits/spans';
 import { describeHabitSchedule } from '@/rules/habits/wording';
 import { categoryOf } from '@/rules/money/categories';
 import { noteHeading, noteText } from '@/rules/notes/overview';
@@ -17,7 +18,8 @@ import type { Records } from '@/rules/records/records';
 import { describeRecurrence } from '@/rules/recurrence/describe';
 import type { SearchKind } from '@/rules/search/search';
 import { dayOf } from '@/rules/time/localTime';
-import { convertZone, toLocalTime } from '@/rules/time/zones';
+import { dayOfTimestamp } from '@/rules/time/moment';
+import { convertZone } from '@/rules/time/zones';
 
 interface Viewpoint {
   format: Format;
@@ -57,8 +59,8 @@ function whenOfItem(item: PlannerItem, { format, zone }: Viewpoint): string {
   return item.allDay ? format.nearDay(dayOf(start)) : format.time(start);
 }
 
-function dayOfStamp(timestamp: string, { format, zone }: Viewpoint): string {
-  return format.nearDay(dayOf(toLocalTime(Date.parse(timestamp), zone)));
+function whenOfTimestamp(timestamp: string, { format, zone }: Viewpoint): string {
+  return format.nearDay(dayOfTimestamp(timestamp, zone));
 }
 
 export const RESULT_KINDS: { [Kind in SearchKind]: ResultKind<RowOf<Kind>> } = {
@@ -87,14 +89,11 @@ export const RESULT_KINDS: { [Kind in SearchKind]: ResultKind<RowOf<Kind>> } = {
   habits: {
     name: 'Habits',
     route: 'HabitDetail',
-    describe: (
-      { name, schedule, createdAt, scheduleAnchor = createdAt, archived },
-      { format },
-    ) => ({
+    describe: (habit, { format }) => ({
       icon: KINDS.habit.icon,
-      title: name,
-      when: describeHabitSchedule(schedule, scheduleAnchor, format.weekStart),
-      badge: archived && 'Archived',
+      title: habit.name,
+      when: describeHabitSchedule(habit.schedule, anchorOf(habit), format.weekStart),
+      badge: habit.archived && 'Archived',
     }),
   },
   bills: {
@@ -113,7 +112,7 @@ export const RESULT_KINDS: { [Kind in SearchKind]: ResultKind<RowOf<Kind>> } = {
     describe: (note, viewpoint) => ({
       icon: note.kind === 'checklist' ? ListChecks : NotebookPen,
       title: noteHeading(note),
-      when: dayOfStamp(note.updatedAt, viewpoint),
+      when: whenOfTimestamp(note.updatedAt, viewpoint),
       body: noteText(note),
     }),
   },
@@ -123,7 +122,7 @@ export const RESULT_KINDS: { [Kind in SearchKind]: ResultKind<RowOf<Kind>> } = {
     describe: ({ name, addedAt }, viewpoint) => ({
       icon: FileText,
       title: name,
-      when: dayOfStamp(addedAt, viewpoint),
+      when: whenOfTimestamp(addedAt, viewpoint),
     }),
   },
   labSummaries: {

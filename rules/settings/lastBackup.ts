@@ -1,10 +1,10 @@
-import type { Day } from '@/rules/time/days';
-import { type Moment, momentAt } from '@/rules/time/moment';
+import { type Day, earlier } from '@/rules/time/days';
+import { dayOfTimestamp, type Moment } from '@/rules/time/moment';
 import { formatDayDistance } from '@/rules/time/wording';
 import type { Settings } from './schema';
 
 export function lastBackupDay({ lastBackupAt }: Settings, zone: string): Day | null {
-  return lastBackupAt ? momentAt(Date.parse(lastBackupAt), zone).today : null;
+  return lastBackupAt ? dayOfTimestamp(lastBackupAt, zone) : null;
 }
 
 /** "Last backup 3 days ago". */
@@ -12,5 +12,5 @@ export function describeLastBackup(settings: Settings, { zone, today }: Moment):
   const day = lastBackupDay(settings, zone);
   if (!day) return 'No backup yet';
   // The phone that made a restored backup may have had its clock ahead.
-  return `Last backup ${formatDayDistance(day < today ? day : today, today)}`;
+  return `Last backup ${formatDayDistance(earlier(day, today), today)}`;
 }

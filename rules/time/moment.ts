@@ -19,3 +19,7 @@ export function momentAt(instant: number, zone: string): Moment {
 export function timestampOf(now: Moment): string {
   return new Date(now.instant).toISOString();
 }
+
+export function dayOfTimestamp(timestamp: string, zone: string): Day {
+  return dayOf(toLocalTime(Date.parse(timestamp), zone));
+}
