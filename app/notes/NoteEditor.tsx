@@ -1,25 +1,15 @@
 import { type ReactNode, useState } from 'react';
-import type { RouteProps, Routes } from '@/app/navigation/routes';
+import type { RouteProps } from '@/app/navigation/routes';
 import { useLeaveWhenGone } from '@/app/navigation/useLeaveWhenGone';
-import { blankNote } from '@/rules/notes/changes';
-import { currentMoment } from '@/stores/clock';
-import { NoteDraft } from '@/stores/notes/noteDraft';
-import { ports } from '@/stores/ports';
-import { currentRecords } from '@/stores/records';
+import { draftOfNote } from '@/stores/notes/noteDraft';
 import { ChecklistEditor } from './ChecklistEditor';
 import { TextEditor } from './TextEditor';
 
-function draftFor({ id, newKind }: Routes['NoteEditor']): NoteDraft | undefined {
-  const note =
-    currentRecords().notes.get(id) ??
-    (newKind && blankNote(id, newKind, { now: currentMoment(), newId: ports().system.newId }));
-  return note && new NoteDraft(note);
-}
-
 export function NoteEditor({ route }: RouteProps<'NoteEditor'>): ReactNode {
-  const [draft] = useState(() => draftFor(route.params));
+  const { id, newKind } = route.params;
+  const [draft] = useState(() => draftOfNote(id, newKind));
   useLeaveWhenGone(draft);
   if (!draft) return null;
   const Editor = draft.note.kind === 'text' ? TextEditor : ChecklistEditor;
-  return <Editor draft={draft} isNew={route.params.newKind !== undefined} />;
+  return <Editor draft={draft} isNew={newKind !== undefined} />;
 }

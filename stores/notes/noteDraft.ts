@@ -1,9 +1,11 @@
 import { createStore, type StoreApi } from 'zustand';
-import { deleteNote, isBlank, putNote, writeNote } from '@/rules/notes/changes';
+import { blankNote, deleteNote, isBlank, putNote, writeNote } from '@/rules/notes/changes';
 import { type Excess, excessOf, withinLimits } from '@/rules/notes/limits';
 import type { Note } from '@/rules/notes/schema';
 import type { Change } from '@/rules/records/records';
+import { currentMoment } from '@/stores/clock';
 import { notify } from '@/stores/notices';
+import { ports } from '@/stores/ports';
 import { commit, currentRecords } from '@/stores/records';
 
 /** A pause in typing saves. So does going on for long without one. */
@@ -119,4 +121,11 @@ export class NoteDraft {
       note === this.opened ? putNote(records, note) : writeNote(records, note, now);
     notify({ text, undo: () => commit(bringBack) });
   }
+}
+
+/** With `newKind`, a note that is not stored yet starts blank. */
+export function draftOfNote(id: string, newKind?: Note['kind']): NoteDraft | undefined {
+  const context = { now: currentMoment(), newId: ports().system.newId };
+  const note = currentRecords().notes.get(id) ?? (newKind && blankNote(id, newKind, context));
+  return note && new NoteDraft(note);
 }
