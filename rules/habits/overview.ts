@@ -1,3 +1,4 @@
+import { inChunks } from '@/rules/chunks';
 import type { Records } from '@/rules/records/records';
 import {
   addDays,
@@ -85,11 +86,8 @@ export function heatmapWeeks(
   today: Day,
 ): { days: Day[]; states: DayState[] }[] {
   const days = daysEnding(last, HEATMAP_DAYS);
-  const states = dayStates(records, habit, days[0]!, last, today);
-  return Array.from({ length: HEATMAP_DAYS / 7 }, (_, row) => ({
-    days: days.slice(row * 7, row * 7 + 7),
-    states: states.slice(row * 7, row * 7 + 7),
-  }));
+  const states = inChunks(dayStates(records, habit, days[0]!, last, today), 7);
+  return inChunks(days, 7).map((week, row) => ({ days: week, states: states[row]! }));
 }
 
 /** The calendar years from this one back to a habit's start. */

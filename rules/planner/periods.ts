@@ -1,3 +1,4 @@
+import { inChunks } from '@/rules/chunks';
 import {
   addDays,
   addMonths,
@@ -38,8 +39,7 @@ export function periodOf(view: PlannerView, day: Day, weekStart: number): Period
 }
 
 export function weeksOf({ from, to }: Period): Day[][] {
-  const days = eachDay(from, to);
-  return Array.from({ length: days.length / 7 }, (_, week) => days.slice(week * 7, week * 7 + 7));
+  return inChunks(eachDay(from, to), 7);
 }
 
 export function dayAfterPaging(view: PlannerView, day: Day, pages: number): Day {

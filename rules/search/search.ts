@@ -1,3 +1,4 @@
+import { inChunks } from '@/rules/chunks';
 import { memoize } from '@/rules/memoize';
 import { categoryOf } from '@/rules/money/categories';
 import type { Category, Expense } from '@/rules/money/schema';
@@ -51,19 +52,13 @@ interface Shelver<Row> {
 
 const BATCH_ROWS = 100;
 
-function inBatches<Row>(rows: Row[]): (readonly Row[])[] {
-  return Array.from({ length: Math.ceil(rows.length / BATCH_ROWS) }, (_, index) =>
-    rows.slice(index * BATCH_ROWS, (index + 1) * BATCH_ROWS),
-  );
-}
-
 /** Newest first. A collection held by month has a shelf a month, so a change refolds only that one. */
 function shelver<Row>(textOf: (row: Row) => string, dateOf: (row: Row) => string): Shelver<Row> {
   const oldestFirst = (rows: readonly Row[]): Row[] =>
     [...rows].sort((a, b) => compareText(dateOf(a), dateOf(b)));
   const batchesOf = memoize((table: Table<Row>) =>
     (table.shape.partOfKey
-      ? inBatches(oldestFirst(table.all()))
+      ? inChunks(oldestFirst(table.all()), BATCH_ROWS)
       : table.partNames().map((name) => table.part(name))
     ).reverse(),
   );
