@@ -110,13 +110,13 @@ function shelverOf(records: Records, kind: SearchKind): Shelver<RowOf<SearchKind
 
 /** Turns the items to come around, so that the next one leads and not the furthest. */
 function soonestFirst(newestFirst: PlannerItem[], today: Day): PlannerItem[] {
-  const past = newestFirst.findIndex(
-    ({ start, end, recurrence }) => !recurrence && (end ?? start ?? today) < today,
-  );
-  const ahead = past < 0 ? newestFirst : newestFirst.slice(0, past);
-  return ahead
-    .sort((a, b) => compareText(a.start ?? today, b.start ?? today))
-    .concat(newestFirst.slice(ahead.length));
+  const ahead: PlannerItem[] = [];
+  const past: PlannerItem[] = [];
+  for (const item of newestFirst) {
+    const isPast = !item.recurrence && (item.end ?? item.start ?? today) < today;
+    (isPast ? past : ahead).push(item);
+  }
+  return ahead.sort((a, b) => compareText(a.start ?? today, b.start ?? today)).concat(past);
 }
 
 /** Null for a query with nothing to look for. */

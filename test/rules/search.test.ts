@@ -146,3 +146,19 @@ test('an excerpt shows the passage that the title does not', () => {
   expect(excerptOf('Soup', body, ['soup', 'cumin'])).toBe('…filler filler the cumin goes in last');
   expect(excerptOf('Soup', body, ['soup'])).toBeUndefined();
 });
+
+test('coming plans lead, soonest first, even when a long past one matches', () => {
+  const records = recordsWith({
+    plannerItems: [
+      anItem({ title: 'Trip last summer', start: '2026-07-01T09:00', end: '2026-07-31T18:00' }),
+      anItem({ title: 'Trip in May', start: '2027-05-01T09:00' }),
+      anItem({ title: 'Trip in February', start: '2027-02-01T09:00' }),
+    ],
+  });
+  const [{ rows }] = searchRecords(records, 'trip', '2027-01-08').groups;
+  expect(rows.map(({ title }) => title)).toEqual([
+    'Trip in February',
+    'Trip in May',
+    'Trip last summer',
+  ]);
+});
