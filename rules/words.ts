@@ -11,3 +11,8 @@ export function joinDetails(...parts: (string | false | null | undefined)[]): st
 export function capitalize(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
+
+/** An emoji is two UTF-16 units, but one character to the user. */
+export function countCharacters(text: string): number {
+  return text.length - (text.match(/[\udc00-\udfff]/g)?.length ?? 0);
+}

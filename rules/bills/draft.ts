@@ -1,9 +1,8 @@
 import * as v from 'valibot';
-import { readNumber } from '@/rules/decimals';
 import type { MoneyStyle } from '@/rules/money/amount';
 import { amountText, typedAmount } from '@/rules/money/drafts';
 import { OTHER_CATEGORY_ID } from '@/rules/money/schema';
-import { dayField, wholeNumber } from '@/rules/records/fields';
+import { dayField, typedCount } from '@/rules/records/fields';
 import type { Day } from '@/rules/time/days';
 import { type Bill, billSchema, MAX_BILL_INTERVAL, MAX_NOTICE_DAYS } from './schema';
 
@@ -21,14 +20,6 @@ export interface PaymentDetails {
   amountMinor: number;
   paidOn: Day;
   logExpense: boolean;
-}
-
-function typedCount(min: number, max: number): v.GenericSchema<string, number> {
-  return v.pipe(
-    v.string(),
-    v.transform((text) => readNumber(text, '.') ?? NaN),
-    wholeNumber(min, max),
-  );
 }
 
 const typedInterval = typedCount(1, MAX_BILL_INTERVAL);

@@ -3,6 +3,7 @@ import { type DecimalMark, formatNumber, groupThousands, readNumber } from '@/ru
 import { clockField, dayField } from '@/rules/records/fields';
 import type { Day } from '@/rules/time/days';
 import { atClock, clockOf, dayOf, type LocalTime } from '@/rules/time/localTime';
+import { countCharacters } from '@/rules/words';
 import { entryProblems, type Reading } from './ranges';
 import { type LabSummary, labSummarySchema, type Vital } from './schema';
 import { unitOf, VITAL_TYPES } from './units';
@@ -19,7 +20,7 @@ function optionalText(noun: string, maxLength: number): v.GenericSchema<string> 
   return v.pipe(
     v.string(),
     v.trim(),
-    v.check((text) => [...text].length <= maxLength, message),
+    v.check((text) => countCharacters(text) <= maxLength, message),
   );
 }
 

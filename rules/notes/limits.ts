@@ -1,5 +1,6 @@
 import { type DecimalMark, groupThousands } from '@/rules/decimals';
 import { MAX_TITLE_LENGTH } from '@/rules/records/fields';
+import { countCharacters } from '@/rules/words';
 import type { Note } from './schema';
 
 export const MAX_NOTE_LENGTH = 100_000;
@@ -10,13 +11,8 @@ export interface Excess {
   content: number;
 }
 
-/** An emoji is two UTF-16 units, but one character to the user. */
-function lengthOf(text: string): number {
-  return text.length - (text.match(/[\udc00-\udfff]/g)?.length ?? 0);
-}
-
 export function noteLength({ body, items }: Note): number {
-  return lengthOf(body + items.map(({ text }) => text).join(''));
+  return countCharacters(body + items.map(({ text }) => text).join(''));
 }
 
 /** A restored note can be over a limit already. It stays editable as long as it does not grow. */
@@ -26,7 +22,7 @@ export function excessOf(note: Note, opened: Note): Excess {
     return length > limit ? Math.max(0, length - Math.max(limit, measure(opened))) : 0;
   }
   return {
-    title: over(({ title }) => lengthOf(title.trim()), MAX_TITLE_LENGTH),
+    title: over(({ title }) => countCharacters(title.trim()), MAX_TITLE_LENGTH),
     content: over(noteLength, MAX_NOTE_LENGTH),
   };
 }

@@ -1,7 +1,9 @@
 import * as v from 'valibot';
 import { DEFAULT_SOUND, SOUND_IDS } from '@/constants/sounds';
+import { readNumber } from '@/rules/decimals';
 import { isDay } from '@/rules/time/days';
 import { isClock, isLocalTime } from '@/rules/time/localTime';
+import { countCharacters } from '@/rules/words';
 
 export const MAX_TITLE_LENGTH = 120;
 export const SNOOZE_CHOICES = [5, 10, 15, 30] as const;
@@ -18,14 +20,22 @@ export function wholeNumber(min: number, max: number): v.GenericSchema<number> {
   );
 }
 
+/** A form's whole number, which is typed as text. */
+export function typedCount(min: number, max: number): v.GenericSchema<string, number> {
+  return v.pipe(
+    v.string(),
+    v.transform((text) => readNumber(text, '.') ?? NaN),
+    wholeNumber(min, max),
+  );
+}
+
 export function requiredText(noun: string, maxLength: number): v.GenericSchema<string> {
   return v.pipe(
     v.string(),
     v.trim(),
     v.nonEmpty(`Enter a ${noun}.`),
     v.check(
-      // An emoji is two UTF-16 units, but one character to the user.
-      (text) => text.length <= maxLength || [...text].length <= maxLength,
+      (text) => text.length <= maxLength || countCharacters(text) <= maxLength,
       `Keep the ${noun} to ${maxLength} characters or fewer.`,
     ),
   );

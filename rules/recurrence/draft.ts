@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { wholeNumber } from '@/rules/records/fields';
+import { typedCount } from '@/rules/records/fields';
 import {
   addDays,
   dateOf,
@@ -88,7 +88,7 @@ export interface RepeatReading {
 export function readRepeatDraft(draft: RepeatDraft, start: Day, weekStart: number): RepeatReading {
   const errors: RepeatReading['errors'] = {};
   function numberIn(field: 'interval' | 'monthDay' | 'count', max: number): number {
-    const result = v.safeParse(wholeNumber(1, max), Number(draft[field]));
+    const result = v.safeParse(typedCount(1, max), draft[field]);
     if (result.success) return result.output;
     errors[field] = result.issues[0].message;
     return 1;
