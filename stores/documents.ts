@@ -2,7 +2,7 @@ import type { PickedFile } from '@/ports/fileExchange';
 import type { FilePath } from '@/ports/files';
 import { deleteDocument, nameDocument } from '@/rules/documents/changes';
 import { documentKind, nameWithExtension } from '@/rules/documents/kind';
-import { MAX_DOCUMENT_BYTES, type StoredDocument } from '@/rules/documents/schema';
+import { localUriOf, MAX_DOCUMENT_BYTES, type StoredDocument } from '@/rules/documents/schema';
 import { readPassages, TEXT_PREVIEW_BYTES } from '@/rules/documents/textPreview';
 import { safeFileName } from '@/rules/fileName';
 import { messageOf, Refusal } from '@/rules/refusal';
@@ -38,7 +38,7 @@ async function keep(picked: PickedFile): Promise<StoredDocument | undefined> {
     name: picked.name.trim() || 'Untitled',
     mimeType: picked.mimeType,
     sizeBytes: picked.sizeBytes,
-    localUri: `files/${system.newId()}`,
+    localUri: localUriOf(system.newId()),
     addedAt: timestampOf(currentMoment()),
   };
   let saved = false;

@@ -1,4 +1,4 @@
-import type { StoredDocument } from '@/rules/documents/schema';
+import { localUriOf, type StoredDocument } from '@/rules/documents/schema';
 import type { Records } from '@/rules/records/records';
 import { Refusal } from '@/rules/refusal';
 import { type Moment, timestampOf } from '@/rules/time/moment';
@@ -21,10 +21,6 @@ const SIGNATURES = [
   { start: /^\x89PNG/, extension: '.png', mimeType: 'image/png' },
   { start: /ftyphei[cx]$/, extension: '.heic', mimeType: 'image/heic' },
 ];
-
-function localUriOf(fileName: string): string {
-  return `files/${fileName}`;
-}
 
 /**
  * Points each document at its unpacked file, since a backup's own `localUri` could name any path.

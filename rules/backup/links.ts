@@ -1,6 +1,6 @@
 import { MORNING_ALERT } from '@/rules/agenda/entry';
 import { groupBy } from '@/rules/groupBy';
-import { FIRST_CATEGORIES, OTHER_CATEGORY_ID } from '@/rules/money/schema';
+import { OTHER_CATEGORY, OTHER_CATEGORY_ID } from '@/rules/money/schema';
 import { type DatedItem, isDated, itemSlots } from '@/rules/planner/occurrences';
 import { MAX_ALERT_LEAD_MINUTES, type PlannerItem } from '@/rules/planner/schema';
 import type { Records } from '@/rules/records/records';
@@ -19,8 +19,7 @@ export function withOtherCategory(records: Records): Records {
   const found = categories.all().find(({ name }) => name.toLowerCase() === 'other');
   if (!found) {
     const order = Math.max(-1, ...categories.all().map((category) => category.order)) + 1;
-    const other = FIRST_CATEGORIES.find(({ id }) => id === OTHER_CATEGORY_ID)!;
-    return { ...records, categories: categories.add([{ ...other, order }]) };
+    return { ...records, categories: categories.add([{ ...OTHER_CATEGORY, order }]) };
   }
   const moved = expenses.all().filter(({ categoryId }) => categoryId === found.id);
   return {

@@ -14,3 +14,7 @@ export const documentSchema = v.object({
 });
 
 export type StoredDocument = v.InferOutput<typeof documentSchema>;
+
+export function localUriOf(fileName: string): string {
+  return `files/${fileName}`;
+}

@@ -1,17 +1,15 @@
 import { memoize } from '@/rules/memoize';
 import type { ChangeContext, Records } from '@/rules/records/records';
 import { Refusal } from '@/rules/refusal';
-import { type Category, FIRST_CATEGORIES, OTHER_CATEGORY_ID } from './schema';
+import { type Category, OTHER_CATEGORY, OTHER_CATEGORY_ID } from './schema';
 
 type Categories = Records['categories'];
 
 export type CategoryDetails = Omit<Category, 'id' | 'order'>;
 
-const FIRST_OTHER = FIRST_CATEGORIES.find(({ id }) => id === OTHER_CATEGORY_ID)!;
-
 /** Restored records may lack Other, which everything without a category relies on. */
 function withOther(categories: Categories): Categories {
-  return categories.get(OTHER_CATEGORY_ID) ? categories : categories.add([FIRST_OTHER]);
+  return categories.get(OTHER_CATEGORY_ID) ? categories : categories.add([OTHER_CATEGORY]);
 }
 
 export const orderedCategories = memoize((categories: Categories): Category[] =>
@@ -20,7 +18,7 @@ export const orderedCategories = memoize((categories: Categories): Category[] =>
 
 /** Other stands in for a category that is not given or is gone. */
 export function categoryOf(categories: Categories, id = OTHER_CATEGORY_ID): Category {
-  return categories.get(id) ?? categories.get(OTHER_CATEGORY_ID) ?? FIRST_OTHER;
+  return categories.get(id) ?? categories.get(OTHER_CATEGORY_ID) ?? OTHER_CATEGORY;
 }
 
 /** Without an id, adds a category at the end. */

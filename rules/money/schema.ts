@@ -34,11 +34,19 @@ export type Category = v.InferOutput<typeof categorySchema>;
 
 export const OTHER_CATEGORY_ID = 'other';
 
+/** As a new install has it. */
+export const OTHER_CATEGORY: Category = {
+  id: OTHER_CATEGORY_ID,
+  name: 'Other',
+  color: SWATCHES.grey.light,
+  order: 5,
+};
+
 export const FIRST_CATEGORIES: Category[] = [
   { id: 'food', name: 'Food', color: SWATCHES.teal.light, order: 0 },
   { id: 'transport', name: 'Transport', color: SWATCHES.pink.light, order: 1 },
   { id: 'housing', name: 'Housing', color: SWATCHES.violet.light, order: 2 },
   { id: 'health', name: 'Health', color: SWATCHES.orange.light, order: 3 },
   { id: 'shopping', name: 'Shopping', color: SWATCHES.green.light, order: 4 },
-  { id: OTHER_CATEGORY_ID, name: 'Other', color: SWATCHES.grey.light, order: 5 },
+  OTHER_CATEGORY,
 ];
