@@ -30,21 +30,21 @@ export function readingsBetween(vitals: Table<Vital>, type: VitalType, period: P
   });
 }
 
-function outermostReading(vitals: Table<Vital>, end: 0 | -1, type?: VitalType): Vital | undefined {
-  for (const month of end === 0 ? vitals.partNames() : vitals.partNames().reverse()) {
-    const reading = readingsIn(vitals.part(month), type).at(end);
+export function firstReading(vitals: Table<Vital>, type: VitalType): Vital | undefined {
+  for (const month of vitals.partNames()) {
+    const [reading] = readingsIn(vitals.part(month), type);
     if (reading) return reading;
   }
   return undefined;
 }
 
-export function firstReading(vitals: Table<Vital>, type: VitalType): Vital | undefined {
-  return outermostReading(vitals, 0, type);
-}
-
 /** Of one vital, or of any. */
 export function latestReading(vitals: Table<Vital>, type?: VitalType): Vital | undefined {
-  return outermostReading(vitals, -1, type);
+  for (const month of vitals.partNames().reverse()) {
+    const reading = readingsIn(vitals.part(month), type).at(-1);
+    if (reading) return reading;
+  }
+  return undefined;
 }
 
 /** The unit for a new reading, and the one in which the vital is charted. */

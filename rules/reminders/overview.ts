@@ -10,7 +10,14 @@ export interface ReminderStanding {
   next?: LocalTime;
 }
 
-/** Every reminder with its next time: the soonest first, then those with none, newest first. */
+/** The soonest first, then those with no next time, newest first. */
+function inListOrder(a: ReminderStanding, b: ReminderStanding): number {
+  if (a.next && b.next) return compareText(a.next, b.next);
+  if (a.next || b.next) return a.next ? -1 : 1;
+  return compareText(b.reminder.at, a.reminder.at);
+}
+
+/** Every reminder with its next time. */
 export function reminderOverview(records: Records, now: LocalTime): ReminderStanding[] {
   const from = addMinutes(now, 1);
   return records.reminders
@@ -20,9 +27,5 @@ export function reminderOverview(records: Records, now: LocalTime): ReminderStan
       const [next] = ranOut ? [] : nextOpenSlots(records, reminder, from, 1);
       return { reminder, next, status: next ? 'active' : reminder.active ? 'finished' : 'paused' };
     })
-    .sort(
-      (a, b) =>
-        Number(!a.next) - Number(!b.next) ||
-        compareText(a.next ?? b.reminder.at, b.next ?? a.reminder.at),
-    );
+    .sort(inListOrder);
 }
