@@ -9,7 +9,7 @@ import { refreshClock } from './clock';
 import { sweepLeftovers } from './files/sweep';
 import { withErrands } from './lock';
 import { connectPorts, ports } from './ports';
-import { useRecordsStore } from './records';
+import { areRecordsReady, useRecordsStore } from './records';
 import { useTappedAlert } from './viewState/tappedAlert';
 
 const ALERT_INPUTS: (keyof Records)[] = [
@@ -36,11 +36,11 @@ export function beginSession(given: Ports): void {
 
 /** Loads the records once, and again for as long as they are unreadable. */
 async function ensureLoaded(): Promise<boolean> {
-  if (useRecordsStore.getState().status !== 'ready') {
+  if (!areRecordsReady()) {
     await (loading ??= openRecords());
     loading = undefined;
   }
-  return useRecordsStore.getState().status === 'ready';
+  return areRecordsReady();
 }
 
 /** Brings the app up to date: at launch, on each return to the foreground, and at midnight. */
