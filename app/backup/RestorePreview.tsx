@@ -1,7 +1,8 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { Button } from '@/components/common/Button';
 import { useFormat } from '@/components/common/format';
+import { useBusy } from '@/components/common/useBusy';
 import { Banner } from '@/components/ui/Banner';
 import { Hint } from '@/components/ui/Hint';
 import { Screen } from '@/components/ui/Screen';
@@ -27,7 +28,7 @@ interface RestorePreviewProps {
 export function RestorePreview({ staged, onEnd }: RestorePreviewProps): ReactNode {
   const format = useFormat();
   const { status, records: current } = useRecordsStore();
-  const [busy, setBusy] = useState(false);
+  const [busy, whileBusy] = useBusy();
   const { kind, made, records, files } = staged;
   const withoutFile = files ? records.documents.size - files.names.length : 0;
   const columns = [
@@ -36,7 +37,6 @@ export function RestorePreview({ staged, onEnd }: RestorePreviewProps): ReactNod
   ];
 
   async function restore(): Promise<void> {
-    setBusy(true);
     const restored = await applyRestore(staged);
     onEnd(restored);
     if (restored) await catchUp();
@@ -54,7 +54,7 @@ export function RestorePreview({ staged, onEnd }: RestorePreviewProps): ReactNod
             variant={status === 'ready' ? 'danger' : 'solid'}
             grow
             disabled={busy}
-            onPress={restore}
+            onPress={() => whileBusy(restore)}
           />
         </>
       }

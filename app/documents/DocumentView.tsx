@@ -4,13 +4,14 @@ import FileX from 'lucide-react-native/icons/file-x';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Share from 'lucide-react-native/icons/share';
 import Trash from 'lucide-react-native/icons/trash';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { RouteProps } from '@/app/navigation/routes';
 import { useLeaveWhenGone } from '@/app/navigation/useLeaveWhenGone';
 import { Button } from '@/components/common/Button';
 import { useFormat } from '@/components/common/format';
 import { useTheme } from '@/components/common/theme';
+import { useBusy } from '@/components/common/useBusy';
 import { BackButton } from '@/components/ui/Dock';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
@@ -30,16 +31,14 @@ function DocumentPage({ stored }: { stored: StoredDocument }): ReactNode {
   const format = useFormat();
   const { largeText } = useTheme();
   const { preview, showIcon } = usePreview(stored, loadPreview);
-  const [busy, setBusy] = useState(false);
+  const [busy, whileBusy] = useBusy();
   const { id, name } = stored;
   const unavailable = preview?.shows === 'unavailable';
   const remove = (): Promise<boolean> => removeDocument(id);
   const sideBySide = { grow: true, iconOnly: largeText, disabled: busy };
 
-  async function handOver(way: 'share' | 'open'): Promise<void> {
-    setBusy(true);
-    await handOverDocument(stored, way);
-    setBusy(false);
+  function handOver(way: 'share' | 'open'): Promise<void> {
+    return whileBusy(() => handOverDocument(stored, way));
   }
 
   return (

@@ -4,6 +4,7 @@ import { type ReactNode, useMemo, useState } from 'react';
 import { Button } from '@/components/common/Button';
 import { useFormat } from '@/components/common/format';
 import { useTheme } from '@/components/common/theme';
+import { useBusy } from '@/components/common/useBusy';
 import { BackButton } from '@/components/ui/Dock';
 import { PressField } from '@/components/ui/form/FieldRow';
 import { DateField, SelectField, TextField, ToggleField } from '@/components/ui/form/fields';
@@ -53,7 +54,7 @@ export function ReportScreen(): ReactNode {
   const { local, today } = useNow();
   const [span, setSpan] = useState<Span | 'dates'>('month');
   const [choice, setChoice] = useState(() => firstChoice(today));
-  const [busy, setBusy] = useState(false);
+  const [busy, whileBusy] = useBusy();
   const { period, parts } = choice;
   const entries = useMemo(() => entriesIn(records, period, local), [records, period, local]);
   const backwards = period.to < period.from;
@@ -66,10 +67,8 @@ export function ReportScreen(): ReactNode {
     if (next !== span) change({ period: reportPeriod(next === 'dates' ? 'month' : next, today) });
   }
 
-  async function send(deliver: typeof printReport): Promise<void> {
-    setBusy(true);
-    await deliver(choice, format);
-    setBusy(false);
+  function send(deliver: typeof printReport): Promise<void> {
+    return whileBusy(() => deliver(choice, format));
   }
 
   function partField(part: ReportPart, label: string, count: string): ReactNode {
