@@ -1,18 +1,14 @@
 import { SWATCHES } from '@/constants/palettes';
 import { SOUND_IDS } from '@/constants/sounds';
 import type { OccurrenceMark } from '@/rules/agenda/schema';
+import { storePastMilestones } from '@/rules/habits/milestones';
 import type { Habit } from '@/rules/habits/schema';
 import type { Vital } from '@/rules/health/schema';
 import { type Expense, FIRST_CATEGORIES } from '@/rules/money/schema';
 import type { Note } from '@/rules/notes/schema';
 import { newItem } from '@/rules/planner/newItem';
 import type { PlannerItem } from '@/rules/planner/schema';
-import {
-  type ChangeContext,
-  firstRecords,
-  type Records,
-  recordsFrom,
-} from '@/rules/records/records';
+import { firstRecords, type Records, recordsFrom } from '@/rules/records/records';
 import { occurrencesBetween } from '@/rules/recurrence/expand';
 import { repeating } from '@/rules/recurrence/schema';
 import type { Reminder } from '@/rules/reminders/schema';
@@ -21,29 +17,13 @@ import type { Settings } from '@/rules/settings/schema';
 import { addDays, type Day, eachDay } from '@/rules/time/days';
 import { addMinutes, atClock } from '@/rules/time/localTime';
 import type { Moment } from '@/rules/time/moment';
+import { billsPaidSince } from './bills';
+import { createMaker, type Maker } from './maker';
 import { BILLS, HABITS, ITEMS, LISTS, NOTES, PURCHASES, REMINDERS } from './words';
 
 type Conventions = Pick<Settings, 'currencySymbol' | 'weekStart'>;
 
 const CONVENTIONS: Conventions = { currencySymbol: '$', weekStart: 1 };
-
-interface Maker extends ChangeContext {
-  /** A seeded whole number from 0 up to, but not including, `limit`. */
-  below(limit: number): number;
-  oneOf<Value>(values: readonly Value[]): Value;
-}
-
-function createMaker(now: Moment): Maker {
-  let seed = 20_270_108;
-  const below = (limit: number): number => (seed = (seed * 48_271) % 2_147_483_647) % limit;
-  const hex = (): string => (0x10000 + below(0x10000)).toString(16).slice(1);
-  return {
-    now,
-    below,
-    oneOf: (values) => values[below(values.length)]!,
-    newId: () => `${hex()}${hex()}-${hex()}-${hex()}-${hex()}-${hex()}${hex()}${hex()}`,
-  };
-}
 
 function itemsOn(day: Day, make: Maker): PlannerItem[] {
   return (['event', 'appointment', 'task'] as const).map((type, i) => {
@@ -114,9 +94,11 @@ function noteOn(day: Day, index: number, make: Maker): Note {
   return { ...note, kind: 'checklist', title, body: '', items };
 }
 
-function habitFrom(createdAt: Day, name: string, order: number, make: Maker): Habit {
-  const schedule = order === 2 ? repeating('weekly', { weekdays: [1, 3, 5] }) : repeating('daily');
-  const color = Object.values(SWATCHES)[order]!.light;
+function habitFrom(createdAt: Day, order: number, make: Maker): Habit {
+  const name = HABITS[order % HABITS.length]!;
+  const schedule =
+    name === 'Run' ? repeating('weekly', { weekdays: [1, 3, 5] }) : repeating('daily');
+  const color = Object.values(SWATCHES)[order % HABITS.length]!.light;
   return {
     id: make.newId(),
     name,
@@ -126,11 +108,10 @@ function habitFrom(createdAt: Day, name: string, order: number, make: Maker): Ha
     archived: false,
     createdAt,
     order,
-    milestones: [7],
   };
 }
 
-function reminderFrom(day: Day, index: number, make: Maker): Reminder {
+export function reminderFrom(day: Day, index: number, make: Maker): Reminder {
   const [title, time] = REMINDERS[index]!;
   return {
     id: make.newId(),
@@ -165,13 +146,13 @@ interface Life {
   notes: number;
 }
 
-function recordsOf(life: Life, now: Moment, conventions: Conventions): Records {
+export function recordsOf(life: Life, now: Moment, conventions = CONVENTIONS): Records {
   const make = createMaker(now);
   const first = addDays(now.today, 1 - life.days);
   const days = eachDay(first, now.today);
-  const habits = HABITS.slice(0, life.habits).map((name, i) => habitFrom(first, name, i, make));
+  const habits = Array.from({ length: life.habits }, (_, i) => habitFrom(first, i, make));
   const reminders = Array.from({ length: life.reminders }, (_, i) => reminderFrom(first, i, make));
-  return recordsFrom(firstRecords(conventions).settings, {
+  const records = recordsFrom(firstRecords(conventions).settings, {
     categories: FIRST_CATEGORIES,
     habits,
     habitChecks: habits.flatMap(({ id, schedule }, i) =>
@@ -196,17 +177,9 @@ function recordsOf(life: Life, now: Moment, conventions: Conventions): Records {
         summary: 'HbA1c 5.4%, LDL 2.6 mmol/L, ferritin 88 µg/L.',
         documentId: null,
       })),
-    bills: BILLS.map(([name, kind, amountMinor, cycle, dueIn]) => ({
-      id: make.newId(),
-      kind,
-      name,
-      amountMinor,
-      cycle,
-      nextDue: addDays(now.today, dueIn),
-      remindDaysBefore: 2,
-      active: true,
-    })),
+    ...billsPaidSince(first, BILLS.length, make),
   });
+  return storePastMilestones(records, now.today);
 }
 
 /** A few months of a light user, for looking around. */

@@ -64,12 +64,12 @@ export const PURCHASES = [
   ['other', 'Postage', 350],
 ] as const;
 
-/** Name, kind, amount in minor units, cycle, and days until it is due. */
+/** Name, kind, category, amount in minor units, cycle, and days until it is due. */
 export const BILLS = [
-  ['Internet', 'bill', 3999, 'monthly', 3],
-  ['Gym', 'membership', 3000, 'monthly', 12],
-  ['Rent', 'bill', 90_000, 'monthly', 23],
-  ['Museum pass', 'membership', 12_000, 'yearly', 84],
+  ['Internet', 'bill', 'housing', 3999, 'monthly', 3],
+  ['Gym', 'membership', 'health', 3000, 'monthly', 12],
+  ['Rent', 'bill', 'housing', 90_000, 'monthly', 23],
+  ['Museum pass', 'membership', 'other', 12_000, 'yearly', 84],
 ] as const;
 
 export const NOTES = [

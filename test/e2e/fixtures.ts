@@ -1,34 +1,7 @@
 import { test as base, expect } from '@playwright/test';
 import { toInstant } from '@/rules/time/zones';
-import { RecordKeeper } from '@/stores/saving/recordKeeper';
 import { NOW } from '../support/builders';
-import { MemoryStorage } from '../support/memoryStorage';
-
-async function seed(page, records, phoneSettings) {
-  const storage = new MemoryStorage();
-  if (records) await new RecordKeeper(storage).save(records);
-  await page.route(
-    '/blank',
-    (route) => route.fulfill({ contentType: 'text/html', body: '<link rel="icon" href="data:,">' }),
-    { times: 1 },
-  );
-  await page.goto('/blank');
-  await page.evaluate(
-    ([pairs, state]) =>
-      new Promise((resolve) => {
-        localStorage.setItem('phone-settings', JSON.stringify({ state, version: 0 }));
-        const request = indexedDB.open('daykeep-records');
-        request.onupgradeneeded = () => request.result.createObjectStore('values');
-        request.onsuccess = () => {
-          const store = request.result.transaction('values', 'readwrite').objectStore('values');
-          store.clear();
-          for (const [key, value] of pairs) store.put(value, key);
-          store.transaction.oncomplete = () => resolve(request.result.close());
-        };
-      }),
-    [[...storage.values], phoneSettings],
-  );
-}
+import { seed } from './seed';
 
 /** Drives the built preview the way a person would. Names match whole, unless they are patterns. */
 export function drive(page, zone) {

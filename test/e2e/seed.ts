@@ -1,0 +1,36 @@
+import type { Page } from '@playwright/test';
+import type { PhoneSettings } from '@/dev/phoneSettings';
+import type { Records } from '@/rules/records/records';
+import { RecordKeeper } from '@/stores/saving/recordKeeper';
+import { MemoryStorage } from '../support/memoryStorage';
+
+/** Puts records and the phone's settings where the preview will find them when it opens. */
+export async function seed(
+  page: Page,
+  records: Records | undefined,
+  phoneSettings: PhoneSettings,
+): Promise<void> {
+  const storage = new MemoryStorage();
+  if (records) await new RecordKeeper(storage).save(records);
+  await page.route(
+    '/blank',
+    (route) => route.fulfill({ contentType: 'text/html', body: '<link rel="icon" href="data:,">' }),
+    { times: 1 },
+  );
+  await page.goto('/blank');
+  await page.evaluate(
+    ([pairs, state]) =>
+      new Promise((resolve) => {
+        localStorage.setItem('phone-settings', JSON.stringify({ state, version: 0 }));
+        const request = indexedDB.open('daykeep-records');
+        request.onupgradeneeded = () => request.result.createObjectStore('values');
+        request.onsuccess = () => {
+          const store = request.result.transaction('values', 'readwrite').objectStore('values');
+          store.clear();
+          for (const [key, value] of pairs) store.put(value, key);
+          store.transaction.oncomplete = () => resolve(request.result.close());
+        };
+      }),
+    [[...storage.values], phoneSettings] as const,
+  );
+}
