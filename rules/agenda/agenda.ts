@@ -17,7 +17,8 @@ export const SOURCES: Record<Occurrence['source'], AgendaSource> = {
 };
 
 function inDayOrder(a: AgendaEntry, b: AgendaEntry): number {
-  return Number(b.allDay) - Number(a.allDay) || compareText(a.start, b.start);
+  if (a.allDay !== b.allDay) return a.allDay ? -1 : 1;
+  return compareText(a.start, b.start);
 }
 
 /** What is on each day of an inclusive range: all-day entries first, then by time. Empty days are absent. */

@@ -57,8 +57,11 @@ export interface AgendaSource {
     state: OccurrenceState,
     context: ChangeContext,
   ): Records;
-  /** For each record, the alert times of its next `limit` open occurrences; past ones are ignored. */
-  alertTimes(records: Records, now: Moment, limit: number): AlertTime[][];
+  /**
+   * For each record, the alert times of its next `limit` open occurrences. Past ones are ignored,
+   * and those after the day `until` may be left out.
+   */
+  alertTimes(records: Records, now: Moment, limit: number, until: Day): AlertTime[][];
   /** Null when the occurrence is done, paused or gone, and so must stay silent. */
   alertText(records: Records, occurrence: Occurrence, wording: AlertWording): AlertText | null;
 }

@@ -4,9 +4,13 @@ import { SOURCES } from '@/rules/agenda/agenda';
 import type { AlertText, AlertTime, AlertWording } from '@/rules/agenda/entry';
 import { type Occurrence, occurrenceKey } from '@/rules/agenda/schema';
 import type { Records } from '@/rules/records/records';
+import { addDays, type Day, LAST_DAY } from '@/rules/time/days';
+import { atClock, END_OF_DAY } from '@/rules/time/localTime';
 import { type Moment, momentAt } from '@/rules/time/moment';
+import { toInstant } from '@/rules/time/zones';
 
-export const OCCURRENCES_PER_RECORD = 30;
+const OCCURRENCES_PER_RECORD = 30;
+const BUSY_DAY_ALERTS = 10;
 
 export interface PlannedAlert {
   /** The same for the same occurrence and time, so that two plans can be compared. */
@@ -56,12 +60,20 @@ function withSnoozes(records: Records, times: AlertTime[]): AlertTime[] {
   );
 }
 
-/** Every wanted time, soonest first, and the first time that the limit for each record left out. */
-function wantedTimes(records: Records, now: Moment): { times: AlertTime[]; firstLeftOut: number } {
+interface Wanted {
+  /** Soonest first. */
+  times: AlertTime[];
+  /** No time before this one is missing. */
+  firstLeftOut: number;
+}
+
+/** Every wanted time up to the end of a day, within the limit for each record. */
+function wantedUntil(records: Records, now: Moment, until: Day): Wanted {
+  const end = until === LAST_DAY ? Infinity : toInstant(atClock(until, END_OF_DAY), now.zone);
   const times: AlertTime[] = [];
-  let firstLeftOut = Infinity;
+  let firstLeftOut = end;
   for (const source of Object.values(SOURCES)) {
-    for (const recordTimes of source.alertTimes(records, now, OCCURRENCES_PER_RECORD + 1)) {
+    for (const recordTimes of source.alertTimes(records, now, OCCURRENCES_PER_RECORD + 1, until)) {
       const slots = new Set<string>();
       for (const time of recordTimes) {
         if (time.fireAt <= now.instant) continue;
@@ -70,7 +82,21 @@ function wantedTimes(records: Records, now: Moment): { times: AlertTime[]; first
       }
     }
   }
-  return { times: withSnoozes(records, times).sort((a, b) => a.fireAt - b.fireAt), firstLeftOut };
+  return {
+    times: withSnoozes(records, times)
+      .filter(({ fireAt }) => fireAt > now.instant && fireAt <= end)
+      .sort((a, b) => a.fireAt - b.fireAt),
+    firstLeftOut,
+  };
+}
+
+/** Looks no further than it takes to fill the phone, so that birthdays are not worked out for 30 years. */
+function wantedTimes(records: Records, now: Moment, capacity: number): Wanted {
+  for (const days of [Math.ceil(capacity / BUSY_DAY_ALERTS), 366]) {
+    const wanted = wantedUntil(records, now, addDays(now.today, days));
+    if (wanted.times.length > capacity + records.snoozes.size) return wanted;
+  }
+  return wantedUntil(records, now, LAST_DAY);
 }
 
 /** The alerts that should be pending now: the soonest `capacity`, and one more where they run out. */
@@ -81,11 +107,10 @@ export function planAlerts(
   wording: Wording,
 ): PlannedAlert[] {
   const { defaultSound, hideAlertTitles } = records.settings;
-  const wanted = wantedTimes(records, now);
+  const wanted = wantedTimes(records, now, capacity);
   let runsOutAt = wanted.firstLeftOut;
   const alerts = new Map<string, PlannedAlert>();
   for (const { occurrence, fireAt } of wanted.times) {
-    if (fireAt <= now.instant) continue;
     if (alerts.size === capacity) {
       runsOutAt = Math.min(runsOutAt, fireAt);
       break;

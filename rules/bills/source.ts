@@ -5,7 +5,7 @@ import {
   MORNING_ALERT,
 } from '@/rules/agenda/entry';
 import type { Records } from '@/rules/records/records';
-import { compareText, type Day, eachMonth, isDay } from '@/rules/time/days';
+import { addDays, compareText, type Day, eachMonth, isDay } from '@/rules/time/days';
 import { atClock, START_OF_DAY } from '@/rules/time/localTime';
 import type { Moment } from '@/rules/time/moment';
 import { formatDayDistance } from '@/rules/time/wording';
@@ -46,10 +46,17 @@ export function byDueDate(a: AgendaEntry, b: AgendaEntry): number {
   return compareText(a.day, b.day) || compareText(a.title, b.title);
 }
 
-function alertTimesOf(records: Records, bill: Bill, now: Moment, limit: number): AlertTime[] {
+function alertTimesOf(
+  records: Records,
+  bill: Bill,
+  now: Moment,
+  limit: number,
+  until: Day,
+): AlertTime[] {
   const times: AlertTime[] = [];
+  const lastDue = addDays(until, bill.remindDaysBefore);
   let due = bill.nextDue;
-  while (times.length < limit && isDay(due)) {
+  while (times.length < limit && isDay(due) && due <= lastDue) {
     const time = atClock(alertDayOf(bill, due), MORNING_ALERT);
     if (time > now.local) {
       const occurrence = { source: 'bill' as const, id: bill.id, slot: due };
@@ -77,11 +84,11 @@ export const billSource: AgendaSource = {
     return state === 'open' ? unpayBill(records, id, slot, context.now.today) : records;
   },
 
-  alertTimes(records, now, limit) {
+  alertTimes(records, now, limit, until) {
     return records.bills
       .all()
       .filter((bill) => bill.active)
-      .map((bill) => alertTimesOf(records, bill, now, limit));
+      .map((bill) => alertTimesOf(records, bill, now, limit, until));
   },
 
   alertText(records, { id, slot }, { at, money }) {

@@ -1,6 +1,6 @@
 import type { AgendaEntry, AgendaSource, AlertTime } from '@/rules/agenda/entry';
 import type { Records } from '@/rules/records/records';
-import { type Day, eachDay, fromDayNumber, LAST_DAY, toDayNumber } from '@/rules/time/days';
+import { type Day, eachDay, fromDayNumber, toDayNumber } from '@/rules/time/days';
 import { atClock, START_OF_DAY } from '@/rules/time/localTime';
 import type { Moment } from '@/rules/time/moment';
 import { toInstant } from '@/rules/time/zones';
@@ -11,8 +11,6 @@ import { activeHabits } from './order';
 import type { Habit } from './schema';
 import { scheduledDays, spansBetween } from './spans';
 
-const END_OF_TIME = toDayNumber(LAST_DAY);
-
 /** Whether a scheduled day still wants doing. A weekly target falls silent once it is met. */
 function isWaiting(records: Records, { id, schedule }: Habit, day: Day): boolean {
   const target = schedule.timesPerWeek;
@@ -22,11 +20,17 @@ function isWaiting(records: Records, { id, schedule }: Habit, day: Day): boolean
   );
 }
 
-function alertTimesOf(records: Records, habit: Habit, now: Moment, limit: number): AlertTime[] {
+function alertTimesOf(
+  records: Records,
+  habit: Habit,
+  now: Moment,
+  limit: number,
+  until: Day,
+): AlertTime[] {
   const { id, reminderTime } = habit;
   if (!reminderTime) return [];
   const times: AlertTime[] = [];
-  for (const span of spansBetween(records, habit, toDayNumber(now.today), END_OF_TIME)) {
+  for (const span of spansBetween(records, habit, toDayNumber(now.today), toDayNumber(until))) {
     let days = scheduledDays(span, limit - times.length);
     while (days.length > 0) {
       for (const slot of days.map(fromDayNumber)) {
@@ -69,8 +73,8 @@ export const habitSource: AgendaSource = {
     return setHabitDay(records, id, slot, state, now.today);
   },
 
-  alertTimes(records, now, limit) {
-    return activeHabits(records).map((habit) => alertTimesOf(records, habit, now, limit));
+  alertTimes(records, now, limit, until) {
+    return activeHabits(records).map((habit) => alertTimesOf(records, habit, now, limit, until));
   },
 
   alertText(records, { id, slot }) {

@@ -2,7 +2,7 @@ import type { AgendaEntry } from '@/rules/agenda/entry';
 import { markOf } from '@/rules/agenda/marks';
 import type { Records } from '@/rules/records/records';
 import { occurrencesBetween } from '@/rules/recurrence/expand';
-import type { Day } from '@/rules/time/days';
+import { addDays, type Day, daysBetween } from '@/rules/time/days';
 import {
   addMinutes,
   atClock,
@@ -10,6 +10,7 @@ import {
   dayOf,
   type LocalTime,
   minutesBetween,
+  START_OF_DAY,
 } from '@/rules/time/localTime';
 import { convertZone } from '@/rules/time/zones';
 import type { PlannerItem } from './schema';
@@ -32,9 +33,10 @@ export function zoneOf(item: PlannerItem, phoneZone: string): string {
 
 /** The days, in the item's own zone, on which it starts within an inclusive range. */
 export function itemSlots(item: DatedItem, from: Day, to: Day, limit = Infinity): Day[] {
-  const { recurrence, exceptDays = [] } = item;
+  const { recurrence, exceptDays } = item;
   const start = dayOf(item.start);
   if (!recurrence) return start >= from && start <= to ? [start] : [];
+  if (!exceptDays) return occurrencesBetween(recurrence, start, from, to, limit);
   const excepted = new Set(exceptDays.filter((day) => day >= from));
   return occurrencesBetween(recurrence, start, from, to, limit + excepted.size)
     .filter((day) => !excepted.has(day))
@@ -48,13 +50,16 @@ export function fallsOn(item: DatedItem, slot: Day): boolean {
 /** One occurrence's start and end, in the item's own zone. */
 export function timesOnSlot(item: DatedItem, slot: Day): Times {
   const start = atClock(slot, clockOf(item.start));
-  if (start === item.start || !item.end) return { start, end: item.end };
-  return { start, end: addMinutes(start, minutesBetween(item.start, item.end)) };
+  if (!item.end) return { start, end: null };
+  const sameDay = dayOf(item.end) === dayOf(item.start);
+  const endDay = sameDay ? slot : addDays(slot, daysBetween(item.start, item.end));
+  return { start, end: atClock(endDay, clockOf(item.end)) };
 }
 
 function timesOnPhone(item: DatedItem, slot: Day, phoneZone: string): Times {
   const zone = zoneOf(item, phoneZone);
   const own = timesOnSlot(item, slot);
+  if (zone === phoneZone) return own;
   const start = convertZone(own.start, zone, phoneZone);
   if (!own.end) return { start, end: null };
   const end = convertZone(own.end, zone, phoneZone);
@@ -91,5 +96,6 @@ export function itemEntry(
 
 /** Something that ends at midnight does not show on the day that begins then. */
 export function lastDayOf({ start, end }: Times): Day {
-  return dayOf(end && end > start ? addMinutes(end, -1) : start);
+  if (!end || end <= start) return dayOf(start);
+  return clockOf(end) === START_OF_DAY ? addDays(end, -1) : dayOf(end);
 }

@@ -1,8 +1,15 @@
 import { DAY_MINUTES, MINUTE_MS } from '@/constants/durations';
-import { type AgendaSource, type AlertTime, MORNING_ALERT } from '@/rules/agenda/entry';
+import {
+  type AgendaEntry,
+  type AgendaSource,
+  type AlertTime,
+  MORNING_ALERT,
+} from '@/rules/agenda/entry';
 import { markOf, setMark } from '@/rules/agenda/marks';
+import { memoize } from '@/rules/memoize';
 import { SHORT_ITEM_DAYS, STANDING_PART } from '@/rules/records/collections';
 import type { Records } from '@/rules/records/records';
+import { lastDayNumberOf } from '@/rules/recurrence/expand';
 import {
   addDays,
   type Day,
@@ -10,11 +17,12 @@ import {
   eachDay,
   eachMonth,
   earlier,
-  LAST_DAY,
   later,
+  type Month,
   monthOf,
+  toDayNumber,
 } from '@/rules/time/days';
-import { atClock, clockOf } from '@/rules/time/localTime';
+import { atClock, clockOf, dayOf } from '@/rules/time/localTime';
 import { type Moment, timestampOf } from '@/rules/time/moment';
 import { formatNearDay } from '@/rules/time/wording';
 import { toInstant } from '@/rules/time/zones';
@@ -28,6 +36,7 @@ import {
   ZONE_SLACK_DAYS,
   zoneOf,
 } from './occurrences';
+import { MAX_ALERT_LEAD_MINUTES, type PlannerItem } from './schema';
 import { isSeries } from './series';
 
 function alertInstant(item: DatedItem, slot: Day, lead: number, phoneZone: string): number {
@@ -40,11 +49,11 @@ function alertInstant(item: DatedItem, slot: Day, lead: number, phoneZone: strin
 function alertTimesOf(
   records: Records,
   item: DatedItem,
-  from: Day,
+  [from, to]: [Day, Day],
   now: Moment,
   limit: number,
 ): AlertTime[] {
-  const slots = itemSlots(item, from, LAST_DAY, limit);
+  const slots = itemSlots(item, from, to, limit);
   const upcoming: AlertTime[][] = slots
     .filter((slot) => (item.recurrence ? !markOf(records, item.id, slot) : !item.done))
     .map((slot) =>
@@ -55,34 +64,47 @@ function alertTimesOf(
     )
     .filter((times) => times.some(({ fireAt }) => fireAt > now.instant));
   if (slots.length < limit || upcoming.length === limit) return upcoming.flat();
-  return upcoming
-    .flat()
-    .concat(alertTimesOf(records, item, addDays(slots.at(-1)!, 1), now, limit - upcoming.length));
+  const rest: [Day, Day] = [addDays(slots.at(-1)!, 1), to];
+  return upcoming.flat().concat(alertTimesOf(records, item, rest, now, limit - upcoming.length));
+}
+
+/** With the day number by which each is over. Most series of an imported calendar ended long ago. */
+const withLastDays = memoize((items: readonly PlannerItem[]) =>
+  items.filter(isDated).map((item) => {
+    const { start, end, recurrence } = item;
+    if (!recurrence) return { item, lastDay: toDayNumber(end ?? start) };
+    const length = end ? daysBetween(start, end) : 0;
+    return { item, lastDay: lastDayNumberOf(recurrence, dayOf(start)) + length };
+  }),
+);
+
+/** The standing items, and those that start in these months, unless they are over before `day`. */
+function itemsLasting({ plannerItems }: Records, months: Month[], day: Day): DatedItem[] {
+  const dayNumber = toDayNumber(day);
+  return [STANDING_PART, ...months].flatMap((part) =>
+    withLastDays(plannerItems.part(part))
+      .filter(({ lastDay }) => lastDay >= dayNumber)
+      .map(({ item }) => item),
+  );
 }
 
 export const itemSource: AgendaSource = {
   entriesBetween(records, from, to, { zone }) {
-    const [earliest, latest] = [
-      addDays(from, -SHORT_ITEM_DAYS - ZONE_SLACK_DAYS),
-      addDays(to, ZONE_SLACK_DAYS),
-    ];
-    const reach = addDays(from, -ZONE_SLACK_DAYS);
-    return [STANDING_PART, ...eachMonth(earliest, latest)]
-      .flatMap((part) => records.plannerItems.part(part))
-      .filter(isDated)
-      .filter((item) => item.recurrence !== null || (item.end ?? item.start) >= reach)
-      .flatMap((item) => {
-        const firstSlot = item.end ? addDays(reach, -daysBetween(item.start, item.end)) : reach;
-        return itemSlots(item, firstSlot, latest).map((slot) =>
-          itemEntry(records, item, slot, zone),
-        );
-      })
-      .flatMap((entry) =>
-        eachDay(later(entry.day, from), earlier(lastDayOf(entry), to)).map((day) => ({
-          ...entry,
-          day,
-        })),
-      );
+    const [first, last] = [addDays(from, -ZONE_SLACK_DAYS), addDays(to, ZONE_SLACK_DAYS)];
+    const entries: AgendaEntry[] = [];
+    const months = eachMonth(addDays(first, -SHORT_ITEM_DAYS), last);
+    for (const item of itemsLasting(records, months, first)) {
+      const firstSlot = item.end ? addDays(first, -daysBetween(item.start, item.end)) : first;
+      for (const slot of itemSlots(item, firstSlot, last)) {
+        const entry = itemEntry(records, item, slot, zone);
+        const lastDay = lastDayOf(entry);
+        if (lastDay !== entry.day) {
+          for (const day of eachDay(later(entry.day, from), earlier(lastDay, to)))
+            entries.push({ ...entry, day });
+        } else if (lastDay >= from && lastDay <= to) entries.push(entry);
+      }
+    }
+    return entries;
   },
 
   setState(records, occurrence, state, { now }) {
@@ -100,13 +122,15 @@ export const itemSource: AgendaSource = {
     return { ...records, plannerItems: records.plannerItems.put([ticked]) };
   },
 
-  alertTimes(records, now, limit) {
+  alertTimes(records, now, limit, until) {
     const from = addDays(now.today, -ZONE_SLACK_DAYS);
-    return [...records.plannerItems.parts]
-      .flatMap(([part, items]) => (part === STANDING_PART || part >= monthOf(from) ? items : []))
-      .filter(isDated)
+    const to = addDays(until, MAX_ALERT_LEAD_MINUTES / DAY_MINUTES + ZONE_SLACK_DAYS);
+    const months = [...records.plannerItems.parts.keys()].filter(
+      (part) => part >= monthOf(from) && part <= to,
+    );
+    return itemsLasting(records, months, from)
       .filter((item) => item.alerts?.length)
-      .map((item) => alertTimesOf(records, item, from, now, limit));
+      .map((item) => alertTimesOf(records, item, [from, to], now, limit));
   },
 
   alertText(records, { id, slot }, { at, clock }) {

@@ -10,6 +10,9 @@ export interface TableShape<Row> {
 
 export type Parts<Row> = ReadonlyMap<string, readonly Row[]>;
 
+/** For more keys than this, one look at every row is quicker than a search for each. */
+const FEW_KEYS = 50;
+
 const NO_ROWS: readonly never[] = [];
 const keyIndexes = new WeakMap<object, Map<string, unknown>>();
 
@@ -19,6 +22,7 @@ const keyIndexes = new WeakMap<object, Map<string, unknown>>();
  */
 export class Table<Row> {
   private everyRow?: readonly Row[];
+  private latestFirst?: string[];
 
   constructor(
     readonly shape: TableShape<Row>,
@@ -48,12 +52,8 @@ export class Table<Row> {
   }
 
   get(key: string): Row | undefined {
-    if (this.shape.partOfKey) return this.indexOf(this.part(this.shape.partOfKey(key))).get(key);
-    for (const rows of this.parts.values()) {
-      const row = this.indexOf(rows).get(key);
-      if (row) return row;
-    }
-    return undefined;
+    const name = this.shape.partOfKey?.(key) ?? this.partHolding(key);
+    return name === undefined ? undefined : this.indexOf(this.part(name)).get(key);
   }
 
   /** Adds rows whose keys are new, which spares `put`'s search for what they replace. */
@@ -89,8 +89,7 @@ export class Table<Row> {
 
   /** Looks at every row. */
   removeWhere(isUnwanted: (row: Row) => boolean): Table<Row> {
-    const names = [...this.parts.keys()].filter((name) => this.part(name).some(isUnwanted));
-    return this.rewrite(names, (row) => (isUnwanted(row) ? undefined : row));
+    return this.rewrite(this.partsWhere(isUnwanted), (row) => (isUnwanted(row) ? undefined : row));
   }
 
   /** The rows that `other` lacks or holds in another version. */
@@ -113,15 +112,22 @@ export class Table<Row> {
     return index as Map<string, Row>;
   }
 
+  /** Looks from the latest part back, since a row that is asked for is seldom years old. */
+  private partHolding(key: string): string | undefined {
+    this.latestFirst ??= this.partNames().reverse();
+    return this.latestFirst.find((name) => this.indexOf(this.part(name)).has(key));
+  }
+
   private partsHolding(keys: readonly string[]): string[] {
-    const { keyOf, partOfKey } = this.shape;
+    const { keyOf, partOf, partOfKey } = this.shape;
+    if (partOfKey || keys.length <= FEW_KEYS)
+      return [...new Set(keys.flatMap((key) => this.get(key) ?? []).map(partOf))];
     const wanted = new Set(keys);
-    return [...(partOfKey ? new Set(keys.map(partOfKey)) : this.parts.keys())].filter((name) => {
-      const rows = this.part(name);
-      if (keys.length > rows.length) return rows.some((row) => wanted.has(keyOf(row)));
-      const index = this.indexOf(rows);
-      return keys.some((key) => index.has(key));
-    });
+    return this.partsWhere((row) => wanted.has(keyOf(row)));
+  }
+
+  private partsWhere(matches: (row: Row) => boolean): string[] {
+    return [...this.parts.keys()].filter((name) => this.part(name).some(matches));
   }
 
   private rewrite(

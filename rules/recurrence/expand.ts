@@ -137,6 +137,11 @@ export function nextOccurrences(rule: Recurrence, start: Day, from: Day, limit: 
   return occurrencesBetween(rule, start, from, LAST_DAY, limit);
 }
 
+/** A rule never falls after this day number. */
+export function lastDayNumberOf(rule: Recurrence, start: Day): number {
+  return sequenceOf(rule, start).last;
+}
+
 /** How many times a rule falls before `day`. */
 export function countBefore(rule: Recurrence, start: Day, day: Day): number {
   const { indexFrom, first, last } = sequenceOf(rule, start);

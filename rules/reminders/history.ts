@@ -50,11 +50,12 @@ export function nextOpenSlots(
   reminder: Reminder,
   from: LocalTime,
   limit: number,
+  to = LAST_TIME,
 ): LocalTime[] {
-  const slots = slotsBetween(reminder, from, LAST_TIME, limit);
+  const slots = slotsBetween(reminder, from, to, limit);
   const open = slots.filter((slot) => !markOf(records, reminder.id, slot));
   if (slots.length < limit || open.length === limit) return open;
   return open.concat(
-    nextOpenSlots(records, reminder, addMinutes(slots.at(-1)!, 1), limit - open.length),
+    nextOpenSlots(records, reminder, addMinutes(slots.at(-1)!, 1), limit - open.length, to),
   );
 }

@@ -6,7 +6,7 @@ import { groupBy } from '@/rules/groupBy';
 import { memoize } from '@/rules/memoize';
 import { STANDING_PART } from '@/rules/records/collections';
 import type { Records } from '@/rules/records/records';
-import { addDays, eachMonth, monthOf } from '@/rules/time/days';
+import { addDays, type Day, eachMonth, monthOf } from '@/rules/time/days';
 import {
   addMinutes,
   atClock,
@@ -52,12 +52,14 @@ function alertTimesOf(
   reminder: Reminder,
   now: Moment,
   limit: number,
+  until: Day,
 ): AlertTime[] {
   const gap = reminder.snoozeMinutes * MINUTE_MS;
   const from = addMinutes(now.local, -LOOK_BACK_MINUTES);
+  const to = atClock(until, END_OF_DAY);
   const times: AlertTime[] = [];
   let upcoming = 0;
-  for (const slot of nextOpenSlots(records, reminder, from, limit + timesOf(reminder).length)) {
+  for (const slot of nextOpenSlots(records, reminder, from, limit + timesOf(reminder).length, to)) {
     const occurrence = { source: 'reminder' as const, id: reminder.id, slot };
     const due = toInstant(slot, now.zone);
     if (due > now.instant && ++upcoming > limit) break;
@@ -94,14 +96,14 @@ export const reminderSource: AgendaSource = {
       : records;
   },
 
-  alertTimes(records, now, limit) {
+  alertTimes(records, now, limit, until) {
     const firstPart = monthOf(addDays(now.today, -1));
     return [...records.reminders.parts]
       .flatMap(([part, reminders]) =>
         part === STANDING_PART || part >= firstPart ? reminders : [],
       )
       .filter((reminder) => reminder.active)
-      .map((reminder) => alertTimesOf(records, reminder, now, limit));
+      .map((reminder) => alertTimesOf(records, reminder, now, limit, until));
   },
 
   alertText(records, { id, slot }, wording) {

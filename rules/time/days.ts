@@ -56,9 +56,17 @@ export function toDayNumber(day: Day): number {
   return monthStart(toMonthNumber(day)) + +day.slice(8, 10) - 1;
 }
 
+/** Every rule on a page of the planner names the same few days, so each is written once. */
+const writtenDays = new Map<number, Day>();
+
 export function fromDayNumber(dayNumber: number): Day {
-  const month = monthAt(dayNumber);
-  return `${fromMonthNumber(month)}-${TWO_DIGITS[dayNumber - monthStart(month) + 1]}`;
+  let day = writtenDays.get(dayNumber);
+  if (day === undefined) {
+    const month = monthAt(dayNumber);
+    day = `${fromMonthNumber(month)}-${TWO_DIGITS[dayNumber - monthStart(month) + 1]}`;
+    writtenDays.set(dayNumber, day);
+  }
+  return day;
 }
 
 export function makeDay(year: number, month: number, date: number): Day {

@@ -31,7 +31,7 @@ test('a weekly target is on the agenda until its week is met', () => {
 
 test('a full limit of alerts is still to come, whatever has passed or is skipped', () => {
   const records = habitHistory({ reminderTime: '07:30', skipped: ['2027-01-10..2027-01-20'] });
-  const [times] = habitSource.alertTimes(records, at(), 3);
+  const [times] = habitSource.alertTimes(records, at(), 3, '2027-12-31');
   expect(times.map(({ occurrence }) => occurrence.slot)).toEqual([
     '2027-01-09',
     '2027-01-21',
@@ -45,6 +45,7 @@ test('alerts end with the schedule', () => {
     habitHistory({ reminderTime: '20:00', schedule }),
     at(),
     30,
+    '2027-12-31',
   );
   expect(times.map(({ occurrence }) => occurrence.slot)).toEqual(['2027-01-08', '2027-01-09']);
 });
