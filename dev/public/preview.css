@@ -45,6 +45,11 @@ body {
 #phone textarea {
   field-sizing: content;
 }
+/* As on a phone, a covered screen keeps its size. Measured at none, lists and charts flash blank. */
+#root [aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
 #root {
   display: flex;
   height: 100%;

@@ -126,3 +126,17 @@ test('categories take a limit, a name and a place, and are deleted into Other', 
     'Sundries',
   ]);
 });
+
+test('the list is whole again after an expense is saved over it', async ({ app, page }) => {
+  await openMoney(app, SPENT);
+  const lunch = page.locator('[aria-label^="Lunch"]');
+  const { width } = await lunch.boundingBox();
+  await app.tap('New expense');
+  await app.fill('Amount', '3');
+  await expect(lunch).toBeHidden();
+  await expect(lunch).toHaveJSProperty('offsetWidth', width);
+  await app.segment('Health');
+  await app.tap('Save');
+  await expect(app.button('Health, $3.00')).toHaveJSProperty('offsetWidth', width);
+  await expect(lunch).toBeInViewport();
+});
