@@ -2,20 +2,29 @@ import { useNavigation } from '@react-navigation/native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import FlaskConical from 'lucide-react-native/icons/flask-conical';
 import Paperclip from 'lucide-react-native/icons/paperclip';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/common/Button';
 import { useFormat } from '@/components/common/format';
 import { Icon } from '@/components/icons/Icon';
-import { EmptyState } from '@/components/ui/EmptyState';
+import { EmptyState, NoMatches } from '@/components/ui/EmptyState';
 import { List } from '@/components/ui/List';
 import { Row } from '@/components/ui/Row';
+import { SearchBox } from '@/components/ui/SearchBox';
+import { SPACE } from '@/constants/sizes';
 import { labsNewestFirst } from '@/rules/health/readings';
 import type { LabSummary } from '@/rules/health/schema';
+import { filterByQuery } from '@/rules/search/filter';
+import { formatDay } from '@/rules/time/wording';
 import { joinDetails } from '@/rules/words';
 import { useRecords } from '@/stores/records';
 
 /** More than a row can show, even on a tablet. */
 const EXCERPT_LENGTH = 280;
+
+function textOf({ title, summary, date }: LabSummary): string {
+  return `${title} ${summary} ${formatDay(date, 'long')}`;
+}
 
 function LabRow({ lab }: { lab: LabSummary }): ReactNode {
   const navigation = useNavigation();
@@ -45,18 +54,34 @@ function LabRow({ lab }: { lab: LabSummary }): ReactNode {
 
 export function LabsTab({ onAdd }: { onAdd(): void }): ReactNode {
   const labs = labsNewestFirst(useRecords(({ labSummaries }) => labSummaries));
-  return labs.length > 0 ? (
-    <List
-      data={labs}
-      keyExtractor={({ id }) => id}
-      renderItem={({ item }) => <LabRow lab={item} />}
-    />
-  ) : (
-    <EmptyState
-      icon={FlaskConical}
-      title="No lab summaries yet"
-      text="Note what a test showed, and attach the report to keep them together."
-      action={{ label: 'Add a lab summary', onPress: onAdd }}
-    />
+  const [query, setQuery] = useState('');
+  if (labs.length === 0) {
+    return (
+      <EmptyState
+        icon={FlaskConical}
+        title="No lab summaries yet"
+        text="Note what a test showed, and attach the report to keep them together."
+        action={{ label: 'Add a lab summary', onPress: onAdd }}
+      />
+    );
+  }
+  const found = filterByQuery(labs, query, textOf);
+  return (
+    <>
+      <View style={styles.filter}>
+        <SearchBox label="Search lab summaries" value={query} onChange={setQuery} />
+      </View>
+      {found.length > 0 ? (
+        <List
+          data={found}
+          keyExtractor={({ id }) => id}
+          renderItem={({ item }) => <LabRow lab={item} />}
+        />
+      ) : (
+        <NoMatches query={query} />
+      )}
+    </>
   );
 }
+
+const styles = StyleSheet.create({ filter: { flexDirection: 'row', paddingBottom: SPACE.tight } });

@@ -118,6 +118,17 @@ test('a lab summary attaches a new or a stored document', async ({ app, page }) 
   await expect(app.text('Ferritin 88')).toBeVisible();
 });
 
+test('lab summaries are filtered by their words and their date', async ({ app }) => {
+  const iron = aLabSummary({ title: 'Iron', summary: 'Ferritin 88', date: '2025-03-02' });
+  await app.open({ records: recordsWith({ labSummaries: [aLabSummary(), iron] }) });
+  await app.more('Health');
+  await app.segment('Lab Summaries');
+  await app.fill('Search lab summaries', 'ferritin 2025');
+  await expect(app.button(/^(Iron|Blood panel)/)).toHaveText([/^Iron/]);
+  await app.tap('Clear search');
+  await expect(app.button(/^(Iron|Blood panel)/)).toHaveCount(2);
+});
+
 test('the report holds what was chosen', async ({ app, page, context }) => {
   await app.open({
     records: recordsWith({
