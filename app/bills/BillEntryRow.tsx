@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { EntryRow } from '@/app/agenda/EntryRow';
 import { useFormat } from '@/components/common/format';
 import type { AgendaEntry } from '@/rules/agenda/entry';
+import { describeArrears } from '@/rules/bills/overview';
 import { formatDayDistance } from '@/rules/time/wording';
 import { joinDetails } from '@/rules/words';
 import { useRecords } from '@/stores/records';
@@ -13,13 +14,17 @@ export function BillEntryRow({ entry }: { entry: AgendaEntry }): ReactNode {
   const automatic = useRecords((records) => records.bills.get(occurrence.id)?.autoPay);
   const paid = state === 'done';
   const overdue = !paid && day < format.today;
+  const arrears = useRecords((records) => {
+    const bill = overdue ? records.bills.get(occurrence.id) : undefined;
+    return bill && describeArrears(records, bill, format.today);
+  });
   return (
     <EntryRow
       entry={entry}
       badge={overdue ? { text: 'Overdue', tone: 'bad' } : undefined}
       detail={joinDetails(
         format.day(day),
-        paid ? 'paid' : formatDayDistance(day, format.today),
+        paid ? 'paid' : (arrears ?? formatDayDistance(day, format.today)),
         automatic && !overdue && 'automatic',
       )}
     />

@@ -12,7 +12,12 @@ import { StatTile, StatTiles } from '@/components/ui/StatTile';
 import { SPACE } from '@/constants/sizes';
 import { MORNING_ALERT } from '@/rules/agenda/entry';
 import { isOverdue } from '@/rules/bills/dueDates';
-import { describeCycle, describeNotice, runningCost } from '@/rules/bills/overview';
+import {
+  describeArrears,
+  describeCycle,
+  describeNotice,
+  runningCost,
+} from '@/rules/bills/overview';
 import type { Bill, BillPayment } from '@/rules/bills/schema';
 import { categoryOf } from '@/rules/money/categories';
 import { totalOf } from '@/rules/money/spending';
@@ -28,13 +33,14 @@ export function BillSummary({ bill, history }: { bill: Bill; history: BillPaymen
   const { active, nextDue } = bill;
   const overdue = isOverdue(bill, format.today);
   const distance = formatDayDistance(nextDue, format.today);
+  const arrears = useRecords((records) => describeArrears(records, bill, format.today));
   return (
     <View style={styles.summary}>
       <StatTiles>
         <StatTile label={capitalize(describeCycle(bill))} value={format.money(bill.amountMinor)} />
         {active ? (
           <StatTile
-            label={overdue ? joinDetails('Overdue', distance) : `Due ${distance}`}
+            label={overdue ? joinDetails('Overdue', arrears ?? distance) : `Due ${distance}`}
             value={format.day(nextDue, 'short')}
             tone={overdue ? 'bad' : undefined}
           />

@@ -15,17 +15,24 @@ import { SectionTitle } from '@/components/ui/SectionTitle';
 import { StatTile, StatTiles } from '@/components/ui/StatTile';
 import { SPACE } from '@/constants/sizes';
 import { isOverdue } from '@/rules/bills/dueDates';
-import { billsByDueDate, describeCycle, runningCost, stillToPay } from '@/rules/bills/overview';
+import {
+  billsByDueDate,
+  describeArrears,
+  describeCycle,
+  runningCost,
+  stillToPay,
+} from '@/rules/bills/overview';
 import type { Bill } from '@/rules/bills/schema';
 import { filterByQuery } from '@/rules/search/filter';
 import type { Day } from '@/rules/time/days';
 import { joinDetails } from '@/rules/words';
 import { switchBill } from '@/stores/bills/actions';
-import { useAllRecords } from '@/stores/records';
+import { useAllRecords, useRecords } from '@/stores/records';
 import { askToMarkPaid } from './PaymentSheet';
 
-function textOf({ name, kind }: Bill): string {
-  return `${name} ${kind}`;
+function textOf(bill: Bill): string {
+  const { name, kind, autoPay, active } = bill;
+  return joinDetails(name, kind, describeCycle(bill), autoPay && 'automatic', !active && 'paused');
 }
 
 function badgeOf(bill: Bill, today: Day): RowProps['badge'] {
@@ -34,10 +41,34 @@ function badgeOf(bill: Bill, today: Day): RowProps['badge'] {
   return bill.autoPay ? { text: 'Automatic' } : undefined;
 }
 
+/** A bill that pays by itself needs nothing, so the buttons pick out those that do. */
+function actionFor(bill: Bill, today: Day): ReactNode {
+  const { id, name, active, autoPay } = bill;
+  if (!active)
+    return (
+      <Button
+        label="Resume"
+        spokenLabel={`Resume ${name}`}
+        small
+        onPress={() => switchBill(id, true)}
+      />
+    );
+  if (autoPay && !isOverdue(bill, today)) return undefined;
+  return (
+    <Button
+      label="Mark paid"
+      spokenLabel={`Mark paid: ${name}`}
+      small
+      onPress={() => askToMarkPaid(bill)}
+    />
+  );
+}
+
 function BillRow({ bill }: { bill: Bill }): ReactNode {
   const navigation = useNavigation();
   const format = useFormat();
   const { id, name, amountMinor, nextDue, active } = bill;
+  const arrears = useRecords((records) => describeArrears(records, bill, format.today));
   return (
     <Row
       title={name}
@@ -45,25 +76,10 @@ function BillRow({ bill }: { bill: Bill }): ReactNode {
       detail={joinDetails(
         `${format.money(amountMinor)} ${describeCycle(bill)}`,
         active && format.nearDay(nextDue, 'short'),
+        arrears,
       )}
       onPress={() => navigation.navigate('BillDetail', { id })}
-      actions={
-        active ? (
-          <Button
-            label="Mark paid"
-            spokenLabel={`Mark paid: ${name}`}
-            small
-            onPress={() => askToMarkPaid(bill)}
-          />
-        ) : (
-          <Button
-            label="Resume"
-            spokenLabel={`Resume ${name}`}
-            small
-            onPress={() => switchBill(id, true)}
-          />
-        )
-      }
+      actions={actionFor(bill, format.today)}
     />
   );
 }

@@ -2,9 +2,10 @@ import type { AgendaEntry } from '@/rules/agenda/entry';
 import { groupBy } from '@/rules/groupBy';
 import { memoize } from '@/rules/memoize';
 import type { Records } from '@/rules/records/records';
-import { addDays } from '@/rules/time/days';
+import { addDays, type Day, monthOf } from '@/rules/time/days';
 import type { Moment } from '@/rules/time/moment';
-import type { BillPayment } from './schema';
+import { isOverdue, unpaidDues } from './dueDates';
+import type { Bill, BillPayment } from './schema';
 import { byDueDate, paidEntries, unpaidEntry } from './source';
 
 const SOON_DAYS = 7;
@@ -13,16 +14,23 @@ const paymentsByDayPaid = memoize((payments: readonly BillPayment[]) =>
   groupBy(payments, ({ paidOn }) => paidOn),
 );
 
-/** The bills that Today shows: those overdue or due within a week, and those paid today. */
+/** However far behind a bill is, its oldest unpaid date stands for the rest and never hides its next. */
+function duesToShow(records: Records, bill: Bill, today: Day): Day[] {
+  const coming = unpaidDues(records, bill, today, addDays(today, SOON_DAYS)).slice(0, 1);
+  return isOverdue(bill, today) ? [bill.nextDue, ...coming] : coming;
+}
+
+/** The bills that Today shows: those overdue or due within a week, and those paid on or for today. */
 export function billsDueSoon(records: Records, { today }: Moment): AgendaEntry[] {
-  const horizon = addDays(today, SOON_DAYS);
   const paidToday = [...records.billPayments.parts.values()].flatMap(
     (part) => paymentsByDayPaid(part).get(today) ?? [],
   );
+  const paidForToday = records.billPayments
+    .part(monthOf(today))
+    .filter(({ due, paidOn }) => due === today && paidOn !== today);
   return records.bills
     .all()
-    .filter(({ active, nextDue }) => active && nextDue <= horizon)
-    .map((bill) => unpaidEntry(bill, bill.nextDue))
-    .concat(paidEntries(records, paidToday))
+    .flatMap((bill) => duesToShow(records, bill, today).map((due) => unpaidEntry(bill, due)))
+    .concat(paidEntries(records, [...paidToday, ...paidForToday]))
     .sort(byDueDate);
 }

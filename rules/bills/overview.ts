@@ -1,6 +1,6 @@
 import { memoize } from '@/rules/memoize';
 import type { Records } from '@/rules/records/records';
-import { compareText, type Day, dayInMonth, monthOf } from '@/rules/time/days';
+import { addDays, compareText, type Day, dayInMonth, monthOf } from '@/rules/time/days';
 import { countOf } from '@/rules/words';
 import { unpaidDues } from './dueDates';
 import type { Bill } from './schema';
@@ -20,6 +20,12 @@ export function describeCycle({ cycle, interval = 1 }: Pick<Bill, 'cycle' | 'int
 
 export function describeNotice({ remindDaysBefore: days }: Pick<Bill, 'remindDaysBefore'>): string {
   return days === 0 ? 'on the day' : `${countOf(days, 'day')} before`;
+}
+
+/** "3 payments behind", once more than one due date has passed unpaid. */
+export function describeArrears(records: Records, bill: Bill, today: Day): string | undefined {
+  const { length } = unpaidDues(records, bill, bill.nextDue, addDays(today, -1));
+  return length > 1 ? `${length} payments behind` : undefined;
 }
 
 /** Paused bills come last. */

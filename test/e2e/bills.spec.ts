@@ -102,3 +102,17 @@ test('a quarterly membership pays by itself while the app is closed', async ({ a
   await app.tap('Gym, Automatic, $90.00 quarterly · 8 Oct');
   await expect(app.control('group', 'Paid so far: $270.00')).toBeVisible();
 });
+
+test('a bill says how far behind it is, and an automatic one asks for nothing', async ({ app }) => {
+  await app.open(
+    withBills({ cycle: 'weekly', nextDue: '2026-12-18' }, { name: 'Music', autoPay: true }),
+  );
+  await expect(app.text('Fri 18 Dec 2026 · 3 payments behind')).toBeVisible();
+  await expect(app.button('Internet, Fri 8 Jan · today, $39.99')).toBeVisible();
+  await app.more('Bills');
+  await expect(app.button('Mark paid: Internet')).toBeVisible();
+  await app.fill('Search bills', 'automatic');
+  await expect(app.button(/^Mark paid/)).toBeHidden();
+  await app.tap(/^Music/);
+  await expect(app.button('Mark paid')).toBeVisible();
+});

@@ -4,7 +4,7 @@ import fc from 'fast-check';
 import { deleteBill, putBill, setBillActive } from '@/rules/bills/changes';
 import { isOverdue } from '@/rules/bills/dueDates';
 import { billsDueSoon } from '@/rules/bills/dueSoon';
-import { runningCost, stillToPay } from '@/rules/bills/overview';
+import { describeArrears, runningCost, stillToPay } from '@/rules/bills/overview';
 import { payAutomatically, payBill, unpayBill } from '@/rules/bills/payments';
 import { billSource } from '@/rules/bills/source';
 import { putExpense } from '@/rules/money/expenses';
@@ -217,6 +217,20 @@ test('Today shows what is overdue, due within 7 days, or was paid today', () => 
     '2027-01-15 open',
     '2027-01-16 open',
   ]);
+});
+
+test('a bill that is behind shows its oldest unpaid date and its next one', () => {
+  const records = withBill({ cycle: 'weekly', nextDue: '2026-12-18' });
+  expect(states(billsDueSoon(records, at()))).toEqual(['2026-12-18 open', `${TODAY} open`]);
+  expect(describeArrears(records, billIn(records), TODAY)).toBe('3 payments behind');
+  const oneBehind = pay(pay(records));
+  expect(describeArrears(oneBehind, billIn(oneBehind), TODAY)).toBeUndefined();
+});
+
+test('a bill paid early shows as paid on its due date, on Today as in the Planner', () => {
+  const records = pay(withBill({ nextDue: TODAY }), '2027-01-05');
+  expect(states(billsDueSoon(records, at()))).toEqual([`${TODAY} done`]);
+  expect(planned(records, TODAY, TODAY)).toEqual([`${TODAY} done`]);
 });
 
 test('the costs count every cycle, and no paused bill', () => {
