@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
-import { useOpenOccurrence } from '@/app/agenda/useOpenOccurrence';
+import { OR_GO_BACK, useOpenOccurrence } from '@/app/agenda/useOpenOccurrence';
 import { currentRecords } from '@/stores/records';
 import { useTappedAlert } from '@/stores/viewState/tappedAlert';
 
@@ -21,7 +21,7 @@ export function useOpenTappedAlert(): void {
     const { source, id } = occurrence;
     if (!currentRecords()[COLLECTION_OF[source]].get(id)) return;
     // Whoever taps a reminder wants to tick it off, which its history offers and its editor does not.
-    if (source === 'reminder') navigation.navigate('ReminderHistory', { id });
+    if (source === 'reminder') navigation.navigate('ReminderHistory', { id }, OR_GO_BACK);
     else open(occurrence);
   }, [occurrence, navigation, open]);
 }

@@ -62,7 +62,12 @@ export function Navigation(): ReactNode {
   return (
     <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
       <Stack.Navigator
-        screenOptions={{ headerShown: false, animation: still ? 'none' : 'default' }}
+        screenOptions={{
+          headerShown: false,
+          animation: still ? 'none' : 'default',
+          // From iOS 26, dragging across a chart or a picture would otherwise go back.
+          fullScreenGestureEnabled: false,
+        }}
       >
         {Object.entries(SCREENS).map(([name, screen]) => (
           <Stack.Screen

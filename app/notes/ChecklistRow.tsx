@@ -1,6 +1,6 @@
 import X from 'lucide-react-native/icons/x';
 import { memo, type ReactNode, useEffect, useRef } from 'react';
-import { type TextInput, type TextInputKeyPressEvent, View } from 'react-native';
+import { Platform, type TextInput, type TextInputKeyPressEvent, View } from 'react-native';
 import { Check } from '@/components/common/Check';
 import { Tappable } from '@/components/common/Tappable';
 import { TextBox } from '@/components/common/TextBox';
@@ -12,6 +12,9 @@ import { dropItems, enterItemText, tickItem } from '@/stores/notes/checklist';
 import type { NoteDraft } from '@/stores/notes/noteDraft';
 import { MoveHandle } from './MoveHandle';
 import type { ItemFocus, ItemList } from './useItemFocus';
+
+/** Android can report the Backspace that took an item's last letter after the item is empty. */
+const KEY_LAG_MS = Platform.OS === 'android' ? 200 : 0;
 
 interface ChecklistRowProps {
   draft: NoteDraft;
@@ -33,6 +36,7 @@ export const ChecklistRow = memo(function ChecklistRow({
   const styles = useStyles();
   const { largeText } = useTheme();
   const input = useRef<TextInput>(null);
+  const typedAt = useRef(-Infinity);
   const { id, text, checked } = item;
   const name = text.trim() || `Empty item ${index + 1}`;
 
@@ -43,6 +47,7 @@ export const ChecklistRow = memo(function ChecklistRow({
   }, [id, focus, setFocus]);
 
   function enter(typed: string): void {
+    typedAt.current = performance.now();
     const next = enterItemText(draft, id, typed);
     if (next !== id) setFocus({ id: next, stage: 'wanted' });
   }
@@ -50,6 +55,7 @@ export const ChecklistRow = memo(function ChecklistRow({
   function removeOnBackspace(event: TextInputKeyPressEvent): void {
     const previous = draft.note.items[index - 1];
     if (event.nativeEvent.key !== 'Backspace' || text !== '' || !previous) return;
+    if (performance.now() - typedAt.current < KEY_LAG_MS) return;
     // Otherwise the same key would go on to delete from the item above.
     event.preventDefault();
     setFocus({ id: previous.id, stage: 'wanted' });

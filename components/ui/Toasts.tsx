@@ -1,6 +1,6 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { type ReactNode, useState } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo, Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { Button } from '@/components/common/Button';
@@ -35,8 +35,8 @@ export function showToast(content: ToastContent): void {
   Toast.show({
     type: 'notice',
     props: content,
-    // Undo belongs by the thumb; anything else stays clear of forms and the keyboard.
-    position: undo ? 'bottom' : 'top',
+    // Undo belongs by the thumb, unless the keyboard would cover it. The rest stays clear of forms.
+    position: undo && !Keyboard.isVisible() ? 'bottom' : 'top',
     visibilityTime: undo || tone === 'bad' ? LONG_TOAST_MS : TOAST_MS,
   });
 }

@@ -1,0 +1,83 @@
+// What the browser preview cannot show: the keyboard and the native stack.
+import { act, fireEvent, renderHook, screen } from '@testing-library/react-native';
+import { DeviceEventEmitter, Keyboard, Platform, TextInput } from 'react-native';
+import Toast from 'react-native-toast-message';
+import { showToast } from '@/components/ui/Toasts';
+import { useInputAboveKeyboard } from '@/components/ui/useInputAboveKeyboard';
+import { aReminder, recordsWith } from '../support/builders';
+import { aChecklist } from '../support/notesAndDocuments';
+import { press, renderApp, settle, type } from '../support/renderApp';
+
+test.each([
+  ['below the area is scrolled up', { top: 500, bottom: 550 }, true, [[{ y: 188 }]]],
+  ['taller than the area keeps its top', { top: 200, bottom: 900 }, true, [[{ y: 130 }]]],
+  ['in view stays where it is', { top: 200, bottom: 250 }, true, []],
+  ['elsewhere scrolls nothing', { top: 500, bottom: 550 }, false, []],
+])('when the keyboard opens, an input %s', (_, box, inside, scrolls) => {
+  const area = {
+    scrollTop: 30,
+    contains: () => inside,
+    getBoundingClientRect: () => ({ top: 100, bottom: 400 }),
+  };
+  const scroller = { current: { getNativeScrollRef: () => area, scrollTo: jest.fn() } };
+  jest
+    .spyOn(TextInput.State, 'currentlyFocusedInput')
+    .mockReturnValueOnce({ getBoundingClientRect: () => box });
+  renderHook(() => useInputAboveKeyboard(scroller));
+  DeviceEventEmitter.emit('keyboardDidShow', {});
+  DeviceEventEmitter.emit('keyboardDidHide', {});
+  expect(scroller.current.scrollTo.mock.calls).toEqual(scrolls);
+});
+
+test.each([
+  ['bottom', false],
+  ['top', true],
+])('Undo is offered at the %s when the keyboard’s visibility is %s', (position, visible) => {
+  const show = jest.spyOn(Toast, 'show').mockImplementationOnce(() => undefined);
+  jest.spyOn(Keyboard, 'isVisible').mockReturnValueOnce(visible);
+  showToast({ text: 'Item removed', undo: jest.fn() });
+  expect(show).toHaveBeenLastCalledWith(expect.objectContaining({ position }));
+});
+
+test('an alert goes back to its screen when that is open under another', async () => {
+  const reminders = [
+    aReminder({ title: 'Tablets', at: '2027-01-08T14:00' }),
+    aReminder({ title: 'Drops', at: '2027-01-08T14:05' }),
+  ];
+  const phone = await renderApp({ records: recordsWith({ reminders }) });
+  await act(() => phone.advanceTo('2027-01-08T14:10'));
+  const [tablets, drops] = phone.scheduler.fired;
+  const headings = (name) =>
+    screen.queryAllByRole('heading', { name, includeHiddenElements: true });
+  for (const alert of [tablets, drops]) await act(() => phone.scheduler.press('open', alert));
+  expect(headings('Drops')).toHaveLength(1);
+
+  await act(() => phone.scheduler.press('open', tablets));
+  await settle();
+  expect(headings('Tablets')).toHaveLength(1);
+  expect(headings('Drops')).toHaveLength(0);
+});
+
+test('deleting an item’s last letter keeps the item, and one more Backspace removes it', async () => {
+  const notes = [aChecklist(['Milk', 'E'], { title: 'Market' })];
+  await renderApp({ records: recordsWith({ notes }) });
+  await press('More', 'tab');
+  await press(/^Notes/);
+  await press(/^Market/);
+  const clock = jest.spyOn(performance, 'now').mockReturnValue(0);
+  const backspace = () =>
+    fireEvent(screen.getByDisplayValue(/^E?$/), 'keyPress', {
+      nativeEvent: { key: 'Backspace' },
+      preventDefault() {},
+    });
+  // Android reports the key after its change while a word is being composed.
+  if (Platform.OS === 'ios') backspace();
+  type('Item 2', '');
+  if (Platform.OS === 'android') backspace();
+  expect(screen.getAllByPlaceholderText('List item')).toHaveLength(2);
+
+  clock.mockReturnValue(500);
+  backspace();
+  expect(screen.getAllByPlaceholderText('List item')).toHaveLength(1);
+  clock.mockRestore();
+});
