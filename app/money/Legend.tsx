@@ -125,9 +125,8 @@ const useStyles = themedStyles((theme) => ({
     columnGap: SPACE.page,
   },
   category: {
-    flexGrow: 1,
-    flexShrink: 1,
-    flexBasis: theme.largeText ? '100%' : 0,
+    // Not a basis of 100%, which phones ignore in a row's only flexible child.
+    ...(theme.largeText ? { width: '100%' } : { flex: 1 }),
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACE.small,
