@@ -50,6 +50,10 @@ async function settlePermission(
 
 async function reconcile(ask: boolean): Promise<void> {
   if (!session || useRecordsStore.getState().status !== 'ready') return;
+  // First, so that Done clears its alert without waiting for a cold start to arm all the others.
+  await ports()
+    .scheduler.dismissShown(isSettled)
+    .catch(() => undefined);
   const permission = await settlePermission(session, ask);
   const { zone } = currentMoment();
   const { lastZone } = currentRecords().settings;
@@ -68,7 +72,6 @@ async function reconcile(ask: boolean): Promise<void> {
     scheduledUntil: plan.find(({ occurrence }) => !occurrence)?.fireAt ?? null,
     refused: !accepted,
   });
-  await ports().scheduler.dismissShown(isSettled);
   if (moved || (!lastZone && plan.length > 0)) await changeSettings({ lastZone: zone });
 }
 

@@ -4,7 +4,7 @@ import { markOccurrence } from '@/stores/agenda';
 import { useAlertStatus } from '@/stores/alerts/status';
 import { changeSettings, commit, currentRecords } from '@/stores/records';
 import { removeReminder, saveReminder } from '@/stores/reminders';
-import { catchUp } from '@/stores/session';
+import { beginSession, catchUp, handleAlertAnswer } from '@/stores/session';
 import { anItem, aReminder, recordsWith } from '../support/builders';
 import { createPhone, launchPhone } from '../support/phone';
 
@@ -270,4 +270,18 @@ describe('repeat until done', () => {
     await phone.scheduler.press('snooze');
     expect(clocks(await nextAlerts(3))).toEqual(['08T17:14', '08T17:20', '08T17:30']);
   });
+});
+
+test('Done with the app closed clears the alert before the others are armed again', async () => {
+  const { phone } = await withReminder();
+  const [{ id, fireAt, payload }] = await phone.advanceTo('2027-01-08T17:01');
+  beginSession(phone);
+  const shownWhileArming = new Set();
+  jest.spyOn(phone.scheduler, 'schedule').mockImplementation(async (alertId) => {
+    shownWhileArming.add(phone.scheduler.shown.length);
+    return alertId;
+  });
+  const { occurrence } = payload;
+  await handleAlertAnswer({ action: 'done', alertId: id, occurrence, firedAt: fireAt });
+  expect([...shownWhileArming]).toEqual([0]);
 });
