@@ -10,15 +10,18 @@ import type { SoundPlayer } from '@/ports/soundPlayer';
 
 const SOUND_FILES: Record<SoundId, number> = { chime, marimba, bell, harp, pulse, droplet };
 
+/** After a pause, iOS would otherwise close the audio session while the next sound loads. */
+const PLAYER_OPTIONS = { keepAudioSessionActive: true };
+
 let player: AudioPlayer | undefined;
 
 export const soundPlayer: SoundPlayer = {
   async play(sound) {
     // The user asked to hear it, so iOS's silent switch should not mute it.
-    await setAudioModeAsync({ playsInSilentMode: true, interruptionMode: 'duckOthers' });
+    await setAudioModeAsync({ playsInSilentMode: true, interruptionMode: 'mixWithOthers' });
     player?.pause();
     if (player) player.replace(SOUND_FILES[sound]);
-    else player = createAudioPlayer(SOUND_FILES[sound]);
+    else player = createAudioPlayer(SOUND_FILES[sound], PLAYER_OPTIONS);
     player.play();
   },
 };
