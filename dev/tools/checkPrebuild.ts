@@ -103,6 +103,10 @@ function checkAndroidDarkMode(android: string): void {
   const main = join(android, 'app/src/main');
   const styles = read(main, 'res/values/styles.xml');
   assert.match(styles, /name="AppTheme" parent="Theme\.AppCompat\.DayNight/);
+  assert.match(styles, /name="colorAccent">@color\/colorAccent</);
+  for (const values of ['values', 'values-night']) {
+    assert.match(read(main, 'res', values, 'colors.xml'), /name="colorAccent">#/);
+  }
   assert.match(styles, /name="postSplashScreenTheme">@style\/AppTheme</);
   assert.match(read(main, 'AndroidManifest.xml'), /android:configChanges="[^"]*\buiMode\b/);
   for (const source of ['MainActivity.kt', 'MainApplication.kt']) {
