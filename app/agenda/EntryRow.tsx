@@ -33,6 +33,7 @@ export function EntryRow({ entry, ...row }: { entry: AgendaEntry } & Partial<Row
       check={
         <Check
           label={title}
+          hint={row.detail ?? describeWhen(entry, format)}
           checked={state === 'done'}
           skipped={state === 'skipped'}
           disabled={entry.kind === 'habit' && entry.day > format.today}

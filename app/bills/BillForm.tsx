@@ -4,8 +4,13 @@ import { AmountField } from '@/app/money/AmountField';
 import { CategoryIcon } from '@/app/money/CategoryIcon';
 import type { RouteProps } from '@/app/navigation/routes';
 import { useFormat } from '@/components/common/format';
-import { Text } from '@/components/common/Text';
-import { DateField, SelectField, TextField, ToggleField } from '@/components/ui/form/fields';
+import {
+  DateField,
+  SelectField,
+  TextField,
+  TitleField,
+  ToggleField,
+} from '@/components/ui/form/fields';
 import { FormScreen } from '@/components/ui/form/FormScreen';
 import { type FieldProps, useForm } from '@/components/ui/form/useForm';
 import { Hint } from '@/components/ui/Hint';
@@ -36,7 +41,7 @@ function CountField({
     <TextField
       inputMode="numeric"
       selectTextOnFocus
-      accessory={<Text tone="muted">{field.value === '1' ? unit : `${unit}s`}</Text>}
+      unit={field.value === '1' ? unit : `${unit}s`}
       {...field}
     />
   );
@@ -79,7 +84,7 @@ export function BillForm({ route }: RouteProps<'BillForm'>): ReactNode {
     >
       <PermissionBanner always />
       <Segmented label="Kind" options={KIND_OPTIONS} {...form.field('kind')} />
-      <TextField
+      <TitleField
         label="Name"
         placeholder={kind === 'bill' ? 'Rent' : 'Gym'}
         autoFocus={!bill}

@@ -1,7 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import type { RouteProps } from '@/app/navigation/routes';
-import { Text } from '@/components/common/Text';
-import { TextField } from '@/components/ui/form/fields';
+import { TitleField } from '@/components/ui/form/fields';
 import { FormScreen } from '@/components/ui/form/FormScreen';
 import { useForm } from '@/components/ui/form/useForm';
 import { renameSchema } from '@/rules/documents/draft';
@@ -17,16 +16,16 @@ export function DocumentRename({ route }: RouteProps<'DocumentRename'>): ReactNo
   const form = useForm(renameSchema(extension), { stem });
   return (
     <FormScreen
-      eyebrow="Document"
-      title="Rename"
+      eyebrow="Rename"
+      title="Document"
       form={form}
       onSave={(name) => renameDocument(id, name)}
     >
-      <TextField
+      <TitleField
         label="Name"
         autoFocus
         selectTextOnFocus
-        accessory={extension !== '' && <Text tone="muted">{extension}</Text>}
+        unit={extension}
         {...form.field('stem')}
       />
     </FormScreen>

@@ -75,7 +75,9 @@ export function HabitCard({
         >
           <ColorMark color={habit.color} />
           <View style={styles.texts}>
-            <Text size="large">{name}</Text>
+            <Text size="large" numberOfLines={3}>
+              {name}
+            </Text>
             <Text size="secondary" tone="muted">
               {detail}
             </Text>

@@ -2,7 +2,7 @@ import { type ReactNode, useState } from 'react';
 import { PermissionBanner } from '@/app/alerts/PermissionBanner';
 import type { RouteProps } from '@/app/navigation/routes';
 import { ColorField } from '@/components/ui/form/ColorField';
-import { TextField, TimeField, ToggleField } from '@/components/ui/form/fields';
+import { TimeField, TitleField, ToggleField } from '@/components/ui/form/fields';
 import { FormScreen } from '@/components/ui/form/FormScreen';
 import { useForm } from '@/components/ui/form/useForm';
 import { Hint } from '@/components/ui/Hint';
@@ -27,7 +27,7 @@ export function HabitEditor({ route }: RouteProps<'HabitEditor'>): ReactNode {
       onSave={(draft) => saveHabit(draft, habit?.id)}
     >
       {reminderTime !== null && <PermissionBanner always />}
-      <TextField label="Name" placeholder="Stretch" autoFocus={!habit} {...form.field('name')} />
+      <TitleField label="Name" placeholder="Stretch" autoFocus={!habit} {...form.field('name')} />
       <ColorField {...form.field('color')} />
       <ScheduleField habit={habit} {...form.field('schedule')} />
       {habit && <Hint>A new schedule leaves earlier days as they were.</Hint>}

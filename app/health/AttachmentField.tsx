@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
+import { describeDocument } from '@/app/documents/describeDocument';
 import { Button } from '@/components/common/Button';
 import { useFormat } from '@/components/common/format';
 import { PressField } from '@/components/ui/form/FieldRow';
@@ -10,11 +11,7 @@ import { OptionRow } from '@/components/ui/OptionRow';
 import { openSheet } from '@/components/ui/sheets/openSheet';
 import { Sheet } from '@/components/ui/sheets/Sheet';
 import type { StoredDocument } from '@/rules/documents/schema';
-import { formatBytes } from '@/rules/documents/size';
 import { compareText } from '@/rules/time/days';
-import { momentAt } from '@/rules/time/moment';
-import { joinDetails } from '@/rules/words';
-import { useDayMoment } from '@/stores/clock';
 import { addDocument } from '@/stores/documents';
 import { useRecords } from '@/stores/records';
 import { Shortlist } from './Shortlist';
@@ -33,7 +30,6 @@ function DocumentSheet({
   close(choice?: Choice): void;
 }): ReactNode {
   const format = useFormat();
-  const { zone } = useDayMoment();
   return (
     <Sheet
       title="Attach a document"
@@ -52,10 +48,7 @@ function DocumentSheet({
           <OptionRow
             key={file.id}
             label={file.name}
-            detail={joinDetails(
-              format.nearDay(momentAt(Date.parse(file.addedAt), zone).today, 'short'),
-              formatBytes(file.sizeBytes, format.decimalMark),
-            )}
+            detail={describeDocument(file, format)}
             onPress={() => close(file)}
           />
         )}

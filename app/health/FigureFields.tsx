@@ -1,6 +1,5 @@
 import { type ReactNode, useRef } from 'react';
 import type { TextInput } from 'react-native';
-import { Text } from '@/components/common/Text';
 import { TextField } from '@/components/ui/form/fields';
 import type { Form } from '@/components/ui/form/useForm';
 import { Segmented } from '@/components/ui/Segmented';
@@ -10,14 +9,6 @@ import { UNITS_OF, VITAL_NAMES } from '@/rules/health/units';
 interface FigureFieldsProps {
   form: Form<VitalDraft, VitalFields>;
   autoFocus: boolean;
-}
-
-function Suffix({ unit }: { unit: string }): ReactNode {
-  return (
-    <Text size="secondary" tone="muted">
-      {unit}
-    </Text>
-  );
 }
 
 /** The fields for the numbers of the chosen vital. */
@@ -37,7 +28,7 @@ export function FigureFields({ form, autoFocus }: FigureFieldsProps): ReactNode 
         <TextField
           label="Systolic"
           inputMode="numeric"
-          accessory={<Suffix unit={unit} />}
+          unit={unit}
           {...leadsOn}
           {...form.field('systolic')}
         />
@@ -45,14 +36,14 @@ export function FigureFields({ form, autoFocus }: FigureFieldsProps): ReactNode 
           ref={second}
           label="Diastolic"
           inputMode="numeric"
-          accessory={<Suffix unit={unit} />}
+          unit={unit}
           {...form.field('diastolic')}
         />
         <TextField
           label="Pulse"
           inputMode="numeric"
           placeholder="Optional"
-          accessory={<Suffix unit="bpm" />}
+          unit="bpm"
           {...form.field('pulse')}
         />
       </>
@@ -76,7 +67,7 @@ export function FigureFields({ form, autoFocus }: FigureFieldsProps): ReactNode 
         label={VITAL_NAMES[type]}
         inputMode="decimal"
         autoFocus={autoFocus}
-        accessory={<Suffix unit={unit} />}
+        unit={unit}
         {...form.field('value')}
       />
       <Segmented

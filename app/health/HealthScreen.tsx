@@ -29,10 +29,8 @@ export function HealthScreen({ navigation }: RouteProps<'Health'>): ReactNode {
   const labCount = records.labSummaries.size;
   const aboutLabs =
     labCount > 0 ? countOf(labCount, 'lab summary', 'lab summaries') : 'Lab summaries';
-  const aboutVitals = joinDetails(
-    !largeText && VITAL_NAMES[type],
-    unitName(lastUnit(records, type)),
-  );
+  const unit = unitName(lastUnit(records, type));
+  const aboutVitals = largeText ? `In ${unit}` : joinDetails(VITAL_NAMES[type], unit);
 
   // The next visit opens on the present again.
   useEffect(() => () => showVitals({ back: 0 }), []);

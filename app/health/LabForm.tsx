@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import type { RouteProps } from '@/app/navigation/routes';
-import { DateField, TextField } from '@/components/ui/form/fields';
+import { DateField, TextField, TitleField } from '@/components/ui/form/fields';
 import { FormScreen } from '@/components/ui/form/FormScreen';
 import { useForm } from '@/components/ui/form/useForm';
 import { type LabDraft, labDraftSchema } from '@/rules/health/draft';
@@ -27,7 +27,7 @@ export function LabForm({ route }: RouteProps<'LabForm'>): ReactNode {
       onSave={(draft) => saveLabSummary(draft, lab?.id)}
       onDelete={lab && (() => removeLabSummary(lab.id))}
     >
-      <TextField
+      <TitleField
         label="Title"
         placeholder="Blood panel"
         autoFocus={!lab}

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import type { RouteProps } from '@/app/navigation/routes';
 import { Button } from '@/components/common/Button';
 import { useFormat } from '@/components/common/format';
-import { DateField, TextField, TimeField } from '@/components/ui/form/fields';
+import { DateField, TimeField, TitleField } from '@/components/ui/form/fields';
 import { FormScreen } from '@/components/ui/form/FormScreen';
 import { useForm } from '@/components/ui/form/useForm';
 import { SPACE } from '@/constants/sizes';
@@ -63,7 +63,7 @@ export function VitalForm({ route }: RouteProps<'VitalForm'>): ReactNode {
     >
       <VitalPicker value={type} onChange={changeType} />
       <FigureFields key={type} form={form} autoFocus={first.systolic + first.value === ''} />
-      <TextField
+      <TitleField
         label="Context"
         placeholder="Optional"
         autoCapitalize="none"

@@ -1,11 +1,8 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 import { useFormat } from '@/components/common/format';
-import { Text } from '@/components/common/Text';
 import type { TextBoxProps } from '@/components/common/TextBox';
 import { TextField } from '@/components/ui/form/fields';
 import type { FieldProps } from '@/components/ui/form/useForm';
-import { SPACE } from '@/constants/sizes';
 import { amountText } from '@/rules/money/drafts';
 
 type AmountFieldProps = FieldProps<string> &
@@ -19,14 +16,8 @@ export function AmountField({ label = 'Amount', ...field }: AmountFieldProps): R
       placeholder={amountText(0, format)}
       inputMode="decimal"
       autoCorrect={false}
-      accessory={
-        <Text tone="muted" style={styles.symbol}>
-          {format.currencySymbol}
-        </Text>
-      }
+      unit={format.currencySymbol}
       {...field}
     />
   );
 }
-
-const styles = StyleSheet.create({ symbol: { paddingRight: SPACE.tight } });

@@ -1,12 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import ArrowDown from 'lucide-react-native/icons/arrow-down';
-import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { Button } from '@/components/common/Button';
 import { useFormat } from '@/components/common/format';
 import { BackButton } from '@/components/ui/Dock';
 import { List } from '@/components/ui/List';
+import { MoveButtons } from '@/components/ui/MoveButtons';
 import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
 import { orderedCategories } from '@/rules/money/categories';
@@ -32,24 +31,12 @@ function CategoryRow({ category, first, last }: CategoryRowProps): ReactNode {
       startIcon={<CategoryIcon category={category} />}
       onPress={() => navigation.navigate('CategoryForm', { id })}
       actions={
-        <>
-          <Button
-            label={`Move ${name} up`}
-            icon={ArrowUp}
-            iconOnly
-            small
-            disabled={first}
-            onPress={() => moveCategory(id, -1)}
-          />
-          <Button
-            label={`Move ${name} down`}
-            icon={ArrowDown}
-            iconOnly
-            small
-            disabled={last}
-            onPress={() => moveCategory(id, 1)}
-          />
-        </>
+        <MoveButtons
+          name={name}
+          first={first}
+          last={last}
+          onMove={(step) => moveCategory(id, step)}
+        />
       }
     />
   );
@@ -66,8 +53,8 @@ export function CategoriesScreen(): ReactNode {
         <>
           <BackButton />
           <Button
-            label="New"
-            spokenLabel="New category"
+            label="Add"
+            spokenLabel="Add a category"
             variant="solid"
             icon={Plus}
             grow

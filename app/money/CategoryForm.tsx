@@ -2,7 +2,7 @@ import { type ReactNode, useState } from 'react';
 import type { RouteProps } from '@/app/navigation/routes';
 import { useFormat } from '@/components/common/format';
 import { ColorField } from '@/components/ui/form/ColorField';
-import { TextField } from '@/components/ui/form/fields';
+import { TitleField } from '@/components/ui/form/fields';
 import { FormScreen } from '@/components/ui/form/FormScreen';
 import { useForm } from '@/components/ui/form/useForm';
 import { Hint } from '@/components/ui/Hint';
@@ -18,7 +18,7 @@ import { IconField } from './IconField';
 
 async function askToDelete({ id, name }: Category): Promise<boolean> {
   const agreed = await confirm({
-    title: `Delete ${name}?`,
+    title: `Delete “${name}”?`,
     text: `Its expenses and bills move to ${categoryOf(currentRecords().categories).name}.`,
     confirmLabel: 'Delete category',
     destructive: true,
@@ -46,7 +46,7 @@ export function CategoryForm({ route }: RouteProps<'CategoryForm'>): ReactNode {
       onSave={(details) => saveCategory(details, category?.id)}
       onDelete={category && !permanent ? () => askToDelete(category) : undefined}
     >
-      <TextField label="Name" placeholder="Travel" autoFocus={!category} {...form.field('name')} />
+      <TitleField label="Name" placeholder="Travel" autoFocus={!category} {...form.field('name')} />
       <AmountField
         label="Monthly limit"
         placeholder="Optional"

@@ -4,7 +4,7 @@ import type { RouteProps } from '@/app/navigation/routes';
 import { Button } from '@/components/common/Button';
 import { useFormat } from '@/components/common/format';
 import { useTheme } from '@/components/common/theme';
-import { DateField, TextField } from '@/components/ui/form/fields';
+import { DateField, TitleField } from '@/components/ui/form/fields';
 import { FormScreen } from '@/components/ui/form/FormScreen';
 import { useForm } from '@/components/ui/form/useForm';
 import { categoryOf } from '@/rules/money/categories';
@@ -66,7 +66,7 @@ export function ExpenseForm({ route, navigation }: RouteProps<'ExpenseForm'>): R
           form.set({ categoryId });
         }}
       />
-      <TextField
+      <TitleField
         label="Note"
         placeholder="Optional"
         value={form.values.note}

@@ -29,7 +29,7 @@ export function MonthSheet({ current, close }: MonthSheetProps): ReactNode {
       title={String(year)}
       dock={
         <>
-          <Button label="Cancel" onPress={close} />
+          <Button label="Cancel" grow onPress={close} />
           <Button
             label="Previous year"
             icon={ChevronLeft}

@@ -52,7 +52,7 @@ export function ChecklistEditor({ draft, isNew }: EditorProps): ReactNode {
   return (
     <EditorFrame
       draft={draft}
-      title="List"
+      title="Checklist"
       dock={
         <>
           <Button

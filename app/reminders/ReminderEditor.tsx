@@ -3,7 +3,14 @@ import { type ReactNode, useState } from 'react';
 import { PermissionBanner } from '@/app/alerts/PermissionBanner';
 import type { RouteProps } from '@/app/navigation/routes';
 import { Button } from '@/components/common/Button';
-import { DateField, SelectField, TextField, ToggleField } from '@/components/ui/form/fields';
+import { useTheme } from '@/components/common/theme';
+import {
+  DateField,
+  SelectField,
+  TextField,
+  TitleField,
+  ToggleField,
+} from '@/components/ui/form/fields';
 import { FormScreen } from '@/components/ui/form/FormScreen';
 import { RepeatField } from '@/components/ui/form/RepeatField';
 import { useForm } from '@/components/ui/form/useForm';
@@ -21,6 +28,7 @@ import { TimesField } from './TimesField';
 const SNOOZE_OPTIONS = SNOOZE_CHOICES.map((value) => ({ value, label: `${value} minutes` }));
 
 export function ReminderEditor({ route, navigation }: RouteProps<'ReminderEditor'>): ReactNode {
+  const { largeText } = useTheme();
   const [reminder] = useState(() => currentRecords().reminders.get(route.params?.id ?? ''));
   const form = useForm(reminderDraftSchema, () =>
     reminder
@@ -40,6 +48,7 @@ export function ReminderEditor({ route, navigation }: RouteProps<'ReminderEditor
           <Button
             label="History"
             icon={History}
+            iconOnly={largeText}
             small
             onPress={() =>
               navigation.navigate('ReminderHistory', { id: reminder.id }, { pop: true })
@@ -52,7 +61,7 @@ export function ReminderEditor({ route, navigation }: RouteProps<'ReminderEditor
       onDelete={reminder && (() => removeReminder(reminder.id))}
     >
       <PermissionBanner always />
-      <TextField
+      <TitleField
         label="Title"
         placeholder="Morning tablets"
         autoFocus={!reminder}

@@ -1,5 +1,6 @@
 import History from 'lucide-react-native/icons/history';
 import { type ReactNode, useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import type { RouteProps } from '@/app/navigation/routes';
 import { useLeaveWhenGone } from '@/app/navigation/useLeaveWhenGone';
 import { Button } from '@/components/common/Button';
@@ -11,6 +12,8 @@ import { Hint } from '@/components/ui/Hint';
 import { List } from '@/components/ui/List';
 import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
+import { SectionTitle } from '@/components/ui/SectionTitle';
+import { SPACE } from '@/constants/sizes';
 import type { OccurrenceState } from '@/rules/agenda/schema';
 import { type HistoryRow, nextOpenSlots, reminderHistory } from '@/rules/reminders/history';
 import { slotsUpTo } from '@/rules/reminders/slots';
@@ -114,7 +117,12 @@ export function ReminderHistoryScreen({
       ) : (
         <List
           data={rows}
-          ListHeaderComponent={<Hint>{[reminder.note, standing].filter(Boolean).join('\n')}</Hint>}
+          ListHeaderComponent={
+            <View style={styles.header}>
+              {reminder.note !== '' && <Hint>{reminder.note}</Hint>}
+              <SectionTitle title="History" note={standing} />
+            </View>
+          }
           keyExtractor={(row) => row.slot}
           renderItem={({ item }) => <DoseRow id={id} row={item} />}
           onEndReached={() => rows.length >= limit && setLimit(limit * 2)}
@@ -123,3 +131,5 @@ export function ReminderHistoryScreen({
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ header: { gap: SPACE.tight, paddingBottom: SPACE.tight } });

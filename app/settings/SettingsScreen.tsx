@@ -33,6 +33,7 @@ export function SettingsScreen({ navigation }: RouteProps<'Settings'>): ReactNod
   const backedUpOn = lastBackupDay(settings, useDayMoment().zone);
   return (
     <Screen
+      eyebrow="Daykeep"
       title="Settings"
       dock={
         <>

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ProgressBar } from '@/components/common/ProgressBar';
 import { Text } from '@/components/common/Text';
+import { useTheme } from '@/components/common/theme';
 import { SPACE } from '@/constants/sizes';
 import { progressOf, type TodayAgenda } from '@/rules/agenda/today';
 
@@ -11,18 +12,19 @@ export function DayProgress({
   agenda: TodayAgenda;
 }): ReactNode {
   const { done, total } = progressOf([...overdue, ...schedule, ...habits]);
+  const { largeText } = useTheme();
   if (total === 0) return null;
   return (
-    <View style={styles.progress}>
-      <Text
-        size="secondary"
-        tone={done === total ? 'good' : 'muted'}
-      >{`${done} of ${total} done`}</Text>
+    <View style={[styles.progress, !largeText && styles.wide]}>
+      <Text size="secondary" tone={done === total ? 'good' : 'muted'}>
+        {largeText ? `${done}/${total}` : `${done} of ${total} done`}
+      </Text>
       <ProgressBar label="Day progress" fraction={done / total} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  progress: { minWidth: 124, alignItems: 'flex-end', gap: SPACE.tight, paddingBottom: SPACE.small },
+  wide: { minWidth: 124 },
+  progress: { alignItems: 'flex-end', gap: SPACE.tight, paddingBottom: SPACE.small },
 });

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { type Glyph, Icon } from '@/components/icons/Icon';
 import {
   BORDER,
@@ -10,7 +11,7 @@ import {
 } from '@/constants/sizes';
 import { Tappable } from './Tappable';
 import { Text, type Tone } from './Text';
-import { themedStyles, tint } from './theme';
+import { themedStyles, tint, useTheme } from './theme';
 
 type Variant = 'solid' | 'bracket' | 'danger';
 
@@ -45,43 +46,56 @@ export function Button({
 }: ButtonProps): ReactNode {
   const styles = useStyles();
   const tone = TONES[variant];
+  const iconSize = (iconOnly && !small ? 22 : 18) + (useTheme().largeText ? 6 : 0);
   return (
     <Tappable
       label={spokenLabel ?? label}
       onPress={() => onPress()}
       disabled={disabled}
-      style={[styles.button, styles[variant], small && styles.small, grow && styles.grow]}
+      style={[styles.target, grow && styles.grow]}
     >
-      {icon && <Icon glyph={icon} tone={tone} size={iconOnly && !small ? 22 : 18} />}
-      {!iconOnly && (
-        <Text size={small ? 'label' : 'body'} tone={tone} centered style={styles.label}>
-          {label}
-        </Text>
-      )}
+      <View style={[styles.face, styles[variant], small ? styles.small : styles.grow]}>
+        {icon && <Icon glyph={icon} tone={tone} size={iconSize} />}
+        {!iconOnly && (
+          <Text size={small ? 'label' : 'body'} tone={tone} centered style={styles.label}>
+            {label}
+          </Text>
+        )}
+      </View>
     </Tappable>
   );
 }
 
 const useStyles = themedStyles((theme) => ({
-  button: {
+  target: {
+    justifyContent: 'center',
+    minHeight: TOUCH_TARGET,
+    maxWidth: '100%',
+    borderRadius: RADIUS,
+    overflow: 'hidden',
+  },
+  face: {
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACE.small,
     minHeight: CONTROL_HEIGHT,
     minWidth: DOCK_BUTTON_WIDTH,
-    maxWidth: '100%',
     paddingHorizontal: SPACE.medium,
     paddingVertical: SPACE.tight,
     borderRadius: RADIUS,
     borderLeftWidth: BORDER,
     borderRightWidth: BORDER,
-    overflow: 'hidden',
   },
   solid: { backgroundColor: theme.ink, borderColor: theme.ink },
   bracket: { backgroundColor: theme.surface, borderColor: theme.ink },
   danger: { backgroundColor: tint(theme.bad, 0.08), borderColor: theme.bad },
-  small: { minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET, paddingHorizontal: SPACE.page },
+  // Drawn lower than its target, so that it does not crowd the row it sits in.
+  small: {
+    minHeight: TOUCH_TARGET - SPACE.small,
+    minWidth: TOUCH_TARGET,
+    paddingHorizontal: SPACE.page,
+  },
   grow: { flexGrow: 1 },
   label: { flexShrink: 1 },
 }));

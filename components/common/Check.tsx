@@ -9,6 +9,8 @@ import { themedStyles } from './theme';
 
 interface CheckProps {
   label: string;
+  /** Tells a screen reader which it is, where several share a name. */
+  hint?: string;
   checked: boolean;
   /** Shows a dash: dealt with, but not done. */
   skipped?: boolean;
@@ -16,12 +18,20 @@ interface CheckProps {
   onChange(checked: boolean): void;
 }
 
-export function Check({ label, checked, skipped, disabled, onChange }: CheckProps): ReactNode {
+export function Check({
+  label,
+  hint,
+  checked,
+  skipped,
+  disabled,
+  onChange,
+}: CheckProps): ReactNode {
   const styles = useStyles();
   return (
     <Tappable
       role="checkbox"
       label={label}
+      accessibilityHint={hint}
       aria-checked={checked}
       disabled={disabled}
       onPress={() => onChange(!checked)}
@@ -47,8 +57,8 @@ const useStyles = themedStyles((theme) => ({
     justifyContent: 'center',
   },
   box: {
-    width: 26,
-    height: 26,
+    width: theme.largeText ? 32 : 26,
+    aspectRatio: 1,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADIUS,

@@ -28,7 +28,7 @@ export function Banner({ icon, text, tone = 'warning', children }: BannerProps):
       ]}
     >
       <View style={[styles.message, theme.largeText && styles.wholeLine]}>
-        <Icon glyph={icon} tone={tone} />
+        {!theme.largeText && <Icon glyph={icon} tone={tone} />}
         <Text size="secondary" style={styles.text}>
           {text}
         </Text>

@@ -3,10 +3,8 @@ import Search from 'lucide-react-native/icons/search';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button, type ButtonProps } from '@/components/common/Button';
-import { Text } from '@/components/common/Text';
-import { Hexagon } from '@/components/icons/Hexagon';
-import { type Glyph, Icon } from '@/components/icons/Icon';
-import { SPACE } from '@/constants/sizes';
+import type { Glyph } from '@/components/icons/Icon';
+import { Headline } from './Headline';
 import { ScrollArea } from './ScrollArea';
 
 interface EmptyStateProps {
@@ -18,23 +16,16 @@ interface EmptyStateProps {
   action?: Pick<ButtonProps, 'label' | 'onPress' | 'icon'>;
 }
 
-export function EmptyState({ icon, title, text, action }: EmptyStateProps): ReactNode {
+export function EmptyState({ action, ...headline }: EmptyStateProps): ReactNode {
   return (
-    <ScrollArea anchor="middle" contentContainerStyle={styles.content}>
-      <Hexagon size={104}>
-        <Icon glyph={icon} tone="ink" size={40} />
-      </Hexagon>
-      <Text size="large" strong centered>
-        {title}
-      </Text>
-      <Text size="label" tone="muted" centered style={styles.text}>
-        {text}
-      </Text>
-      {action && (
-        <View style={styles.action}>
-          <Button variant="solid" icon={Plus} {...action} />
-        </View>
-      )}
+    <ScrollArea>
+      <Headline {...headline}>
+        {action && (
+          <View style={styles.action}>
+            <Button variant="solid" icon={Plus} {...action} />
+          </View>
+        )}
+      </Headline>
     </ScrollArea>
   );
 }
@@ -50,7 +41,5 @@ export function NoMatches({ query }: { query: string }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  content: { alignItems: 'center', gap: SPACE.large, padding: SPACE.large },
-  text: { maxWidth: 320 },
-  action: { minWidth: 144, maxWidth: '100%' },
+  action: { minWidth: 208, maxWidth: '100%' },
 });

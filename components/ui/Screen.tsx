@@ -104,5 +104,11 @@ const useStyles = themedStyles((theme) => ({
   headingButton: { minHeight: TOUCH_TARGET },
   eyebrow: { flexDirection: 'row', alignItems: 'center', gap: SPACE.hair },
   eyebrowText: { flexShrink: 1 },
-  aside: { flexDirection: 'row', alignItems: 'center', gap: SPACE.small },
+  aside: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: SPACE.small,
+  },
 }));

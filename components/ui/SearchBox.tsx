@@ -71,7 +71,7 @@ const useStyles = themedStyles((theme) => ({
     borderColor: theme.ink,
     backgroundColor: theme.well,
   },
-  text: { flex: 1, paddingHorizontal: SPACE.small },
+  text: { flex: 1, paddingHorizontal: SPACE.small, paddingVertical: 0 },
   clear: {
     width: TOUCH_TARGET,
     alignSelf: 'stretch',

@@ -62,7 +62,10 @@ const useStyles = themedStyles((theme) => ({
     maxWidth: '100%',
     minHeight: TOUCH_TARGET,
     justifyContent: 'center',
-    paddingHorizontal: SPACE.tight - 1,
+    paddingHorizontal: SPACE.hair + 1,
+    // Large labels fill their segments, and would read as one phrase.
+    borderLeftWidth: theme.largeText ? BORDER : 0,
+    borderColor: theme.rule,
   },
   chosen: { backgroundColor: theme.ink },
 }));

@@ -6,7 +6,8 @@ import type { RouteProps } from '@/app/navigation/routes';
 import { useLeaveWhenGone } from '@/app/navigation/useLeaveWhenGone';
 import { chooseScope } from '@/app/planner/chooseScope';
 import { Button } from '@/components/common/Button';
-import { TextField, ToggleField } from '@/components/ui/form/fields';
+import { useTheme } from '@/components/common/theme';
+import { TextField, TitleField, ToggleField } from '@/components/ui/form/fields';
 import { FormScreen } from '@/components/ui/form/FormScreen';
 import { NextDates } from '@/components/ui/form/NextDates';
 import { RepeatField } from '@/components/ui/form/RepeatField';
@@ -31,6 +32,7 @@ const TYPES = plannerItemSchema.entries.type.options.map((value) => ({
 }));
 
 function ItemForm({ item, askedSlot }: { item: PlannerItem; askedSlot?: Day }): ReactNode {
+  const { largeText } = useTheme();
   const [slot] = useState(() => slotToEdit(item, askedSlot, currentMoment().today));
   const [isCopy, setIsCopy] = useState(false);
   const form = useForm(itemDraftSchema, () => toItemDraft(item, slot));
@@ -59,7 +61,11 @@ function ItemForm({ item, askedSlot }: { item: PlannerItem; askedSlot?: Day }): 
     <FormScreen
       eyebrow={isCopy ? 'New copy' : 'Edit'}
       title={KINDS[type].name}
-      aside={!isCopy && <Button label="Duplicate" icon={Copy} small onPress={duplicate} />}
+      aside={
+        !isCopy && (
+          <Button label="Duplicate" icon={Copy} iconOnly={largeText} small onPress={duplicate} />
+        )
+      }
       form={form}
       saveLabel={isCopy ? 'Save copy' : 'Save'}
       onSave={save}
@@ -72,13 +78,7 @@ function ItemForm({ item, askedSlot }: { item: PlannerItem; askedSlot?: Day }): 
         value={type}
         onChange={(chosen) => form.set({ type: chosen, dated: dated || chosen !== 'task' })}
       />
-      <TextField
-        label="Title"
-        multiline
-        submitBehavior="blurAndSubmit"
-        {...form.field('title')}
-        onChange={(title) => form.set({ title: title.replaceAll('\n', ' ') })}
-      />
+      <TitleField label="Title" {...form.field('title')} />
       <TextField label="Notes" placeholder="Optional" multiline {...form.field('notes')} />
       {type === 'task' && (
         <ToggleField label="Has a date" text={dated ? 'Yes' : 'No date'} {...form.field('dated')} />

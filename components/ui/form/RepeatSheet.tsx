@@ -1,6 +1,5 @@
 import { type ReactNode, useState } from 'react';
 import { useFormat } from '@/components/common/format';
-import { Text } from '@/components/common/Text';
 import { Hint } from '@/components/ui/Hint';
 import type { Option } from '@/components/ui/OptionRow';
 import { Segmented } from '@/components/ui/Segmented';
@@ -77,9 +76,7 @@ export function RepeatSheet({ rule: first, start, close }: RepeatSheetProps): Re
         label="Every"
         {...NUMBER_INPUT}
         {...field('interval')}
-        accessory={
-          <Text tone="muted">{draft.interval === '1' ? draft.unit : `${draft.unit}s`}</Text>
-        }
+        unit={draft.interval === '1' ? draft.unit : `${draft.unit}s`}
       />
       {draft.unit === 'week' && <WeekdayPicker {...field('weekdays')} />}
       {byMonth && (

@@ -1,26 +1,44 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useFormat } from '@/components/common/format';
+import { Text } from '@/components/common/Text';
 import { TextBox, type TextBoxProps } from '@/components/common/TextBox';
 import { Toggle } from '@/components/common/Toggle';
 import type { Option } from '@/components/ui/OptionRow';
 import { chooseOption } from '@/components/ui/sheets/chooseOption';
 import { usePickDate } from '@/components/ui/sheets/usePickDate';
+import { SPACE } from '@/constants/sizes';
 import { FieldRow, type FieldRowProps, PressField } from './FieldRow';
 import type { FieldProps } from './useForm';
 
 type Labelled<Value> = FieldProps<Value> & FieldRowProps;
 
+type TextFieldProps = Omit<Labelled<string>, 'accessory'> &
+  Omit<TextBoxProps, 'onChange'> & {
+    /** Stands after what is typed, such as "kg". */
+    unit?: string;
+  };
+
 export function TextField({
   label,
   error,
-  accessory,
+  unit,
   onChange,
   style,
   ...input
-}: Labelled<string> & Omit<TextBoxProps, 'onChange'>): ReactNode {
+}: TextFieldProps): ReactNode {
   return (
-    <FieldRow label={label} error={error} accessory={accessory}>
+    <FieldRow
+      label={label}
+      error={error}
+      accessory={
+        !!unit && (
+          <Text size="label" tone="muted" style={styles.unit}>
+            {unit}
+          </Text>
+        )
+      }
+    >
       <TextBox
         label={label}
         onChangeText={onChange}
@@ -28,6 +46,19 @@ export function TextField({
         {...input}
       />
     </FieldRow>
+  );
+}
+
+/** One line of text, which wraps so that all of a long title stays in view. */
+export function TitleField({ onChange, ...field }: TextFieldProps): ReactNode {
+  return (
+    <TextField
+      multiline
+      enterKeyHint="done"
+      submitBehavior="blurAndSubmit"
+      onChange={(text) => onChange(text.replaceAll('\n', ' '))}
+      {...field}
+    />
   );
 }
 
@@ -105,4 +136,8 @@ export function TimeField(props: MomentFieldProps): ReactNode {
   return <MomentField mode="time" {...props} />;
 }
 
-const styles = StyleSheet.create({ input: { flex: 1 }, multiline: { maxHeight: 200 } });
+const styles = StyleSheet.create({
+  input: { flex: 1 },
+  multiline: { maxHeight: 200 },
+  unit: { paddingRight: SPACE.tight },
+});

@@ -24,7 +24,7 @@ export function Sheet({ title, dock, children }: SheetProps): ReactNode {
     <View role="dialog" aria-modal aria-label={title} style={styles.sheet}>
       <Arrive from="below" style={[styles.column, { paddingBottom: bottom + SPACE.page }]}>
         <ScrollArea style={styles.body}>
-          <Text role="heading" size="large" strong style={styles.title}>
+          <Text role="heading" size="large" strong numberOfLines={3} style={styles.title}>
             {title}
           </Text>
           {children}
