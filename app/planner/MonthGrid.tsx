@@ -4,7 +4,7 @@ import { useFormat } from '@/components/common/format';
 import { Tappable } from '@/components/common/Tappable';
 import { Text, typeStyle } from '@/components/common/Text';
 import { themedStyles, useTheme } from '@/components/common/theme';
-import { BORDER, RADIUS, SPACE } from '@/constants/sizes';
+import { BORDER, LARGE_TEXT_SCALE, RADIUS, SPACE } from '@/constants/sizes';
 import type { AgendaEntry } from '@/rules/agenda/entry';
 import { type Period, weeksOf } from '@/rules/planner/periods';
 import { dateOf, type Day, monthOf, weekdaysFrom } from '@/rules/time/days';
@@ -48,7 +48,7 @@ const DateCell = memo(function DateCell({
       </Text>
       <View style={[styles.count, entries && (chosen ? styles.chosenDot : styles.dot)]}>
         {entries && (
-          <Text size="small" tone={tone} numberOfLines={1}>
+          <Text tone={tone} numberOfLines={1} style={styles.countType}>
             {entries.length}
           </Text>
         )}
@@ -93,7 +93,12 @@ export function MonthGrid({ period, agenda, chosenDay }: MonthGridProps): ReactN
 
 const useStyles = themedStyles((theme) => {
   const gap = theme.largeText ? SPACE.hair : SPACE.tight - 1;
-  const dotSize = typeStyle(theme, 'small').lineHeight + SPACE.tight;
+  // Any larger, and a count could be taken for a date.
+  const countType = typeStyle(
+    { ...theme, textScale: Math.min(theme.textScale, LARGE_TEXT_SCALE) },
+    'small',
+  );
+  const dotSize = countType.lineHeight + SPACE.tight;
   return {
     grid: { gap, paddingBottom: SPACE.tight },
     week: { flexDirection: 'row', gap },
@@ -118,6 +123,7 @@ const useStyles = themedStyles((theme) => {
       paddingHorizontal: gap,
       borderRadius: dotSize / 2,
     },
+    countType,
     dot: { backgroundColor: theme.well },
     chosenDot: { backgroundColor: theme.page },
   };

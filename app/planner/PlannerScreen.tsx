@@ -80,7 +80,7 @@ export function PlannerScreen(): ReactNode {
       {...headingOf(view, day, weekStart, isNarrowerThan(WIDTH_FOR_FULL_TITLE[view]))}
       headingAction={{ label: 'Go to date', onPress: jump }}
       aside={
-        <View style={styles.paging}>
+        <View style={[styles.paging, isNarrowerThan(WIDTH_FOR_SEVEN_COLUMNS) && styles.wide]}>
           <Button
             label={`Previous ${view}`}
             icon={ChevronLeft}
@@ -88,7 +88,7 @@ export function PlannerScreen(): ReactNode {
             small
             onPress={() => turnPage(-1)}
           />
-          <Button label="Today" small onPress={showToday} />
+          <Button label="Today" small grow onPress={showToday} />
           <Button
             label={`Next ${view}`}
             icon={ChevronRight}
@@ -117,5 +117,6 @@ export function PlannerScreen(): ReactNode {
 
 const styles = StyleSheet.create({
   content: { flex: 1 },
+  wide: { flexGrow: 1 },
   paging: { flexDirection: 'row', gap: SPACE.tight },
 });

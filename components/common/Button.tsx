@@ -10,7 +10,7 @@ import {
   TOUCH_TARGET,
 } from '@/constants/sizes';
 import { Tappable } from './Tappable';
-import { Text, type Tone } from './Text';
+import { Text, type Tone, typeStyle } from './Text';
 import { themedStyles, tint, useTheme } from './theme';
 
 type Variant = 'solid' | 'bracket' | 'danger';
@@ -92,7 +92,10 @@ const useStyles = themedStyles((theme) => ({
   danger: { backgroundColor: tint(theme.bad, 0.08), borderColor: theme.bad },
   // Drawn lower than its target, so that it does not crowd the row it sits in.
   small: {
-    minHeight: TOUCH_TARGET - SPACE.small,
+    minHeight: Math.max(
+      TOUCH_TARGET - SPACE.small,
+      typeStyle(theme, 'label').lineHeight + 2 * SPACE.tight,
+    ),
     minWidth: TOUCH_TARGET,
     paddingHorizontal: SPACE.page,
   },
