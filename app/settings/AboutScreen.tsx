@@ -10,8 +10,8 @@ import { BackButton } from '@/components/ui/Dock';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollArea } from '@/components/ui/ScrollArea';
 import { SectionTitle } from '@/components/ui/SectionTitle';
+import { Statement } from '@/components/ui/Statement';
 import { SettingsLink } from './SettingsLink';
-import { Statement } from './Statement';
 
 export function AboutScreen({ navigation }: RouteProps<'About'>): ReactNode {
   return (

@@ -12,6 +12,7 @@ import { BackButton } from '@/components/ui/Dock';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollArea } from '@/components/ui/ScrollArea';
 import { SectionTitle } from '@/components/ui/SectionTitle';
+import { Statement } from '@/components/ui/Statement';
 import { clockOf, dayOf } from '@/rules/time/localTime';
 import { toLocalTime } from '@/rules/time/zones';
 import { countOf } from '@/rules/words';
@@ -21,7 +22,6 @@ import { sendTestAlert } from '@/stores/alerts/testAlert';
 import { useDayMoment } from '@/stores/clock';
 import { ports } from '@/stores/ports';
 import { SettingsLink } from './SettingsLink';
-import { Statement } from './Statement';
 import { describePermission } from './wording';
 
 function useScheduleSummary(): { title: string; text: string } {

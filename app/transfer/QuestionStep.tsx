@@ -5,7 +5,7 @@ import { useAnnouncement } from '@/components/common/useAnnouncement';
 import { OptionRow } from '@/components/ui/OptionRow';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollArea } from '@/components/ui/ScrollArea';
-import { Statement } from '@/app/settings/Statement';
+import { Statement } from '@/components/ui/Statement';
 import type { Question } from '@/rules/transfer/questions';
 
 interface QuestionStepProps {
