@@ -4,8 +4,7 @@ import { type ReactNode, useMemo } from 'react';
 import { AddButton } from '@/components/ui/Dock';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
-import { categoryOf } from '@/rules/money/categories';
-import { spendingByCategory } from '@/rules/money/spending';
+import { expensesIn, spendingByCategory } from '@/rules/money/spending';
 import { formatMonth } from '@/rules/time/wording';
 import { countOf } from '@/rules/words';
 import { useRecords } from '@/stores/records';
@@ -27,10 +26,7 @@ export function MoneyScreen(): ReactNode {
   );
   const chosen = spending.find(({ category }) => category.id === categoryId)?.category;
   const listed = useMemo(
-    () =>
-      expenses.filter(
-        (expense) => !chosen || categoryOf(categories, expense.categoryId) === chosen,
-      ),
+    () => (chosen ? expensesIn(chosen, expenses, categories) : expenses),
     [expenses, categories, chosen],
   );
   const add = (): void => navigation.navigate('ExpenseForm');

@@ -81,6 +81,15 @@ export function spendingByCategory(
   return rows.map((row, i) => ({ ...row, percent: shares[i]! }));
 }
 
+/** Other also holds the expenses whose category is gone. */
+export function expensesIn(
+  { id }: Category,
+  expenses: readonly Expense[],
+  categories: Records['categories'],
+): Expense[] {
+  return expenses.filter(({ categoryId }) => categoryOf(categories, categoryId).id === id);
+}
+
 /** The latest day first, and within a day the latest entry. */
 export function spendingByDay(expenses: readonly Expense[]): DaySpending[] {
   return [...groupBy(expenses, ({ date }) => date)]
