@@ -1,8 +1,8 @@
 import type { Format } from '@/components/common/format';
 import { lengthOf, type Period, SPAN_DAYS } from '@/rules/health/periods';
+import type { Reading } from '@/rules/health/ranges';
 import type { Vital } from '@/rules/health/schema';
-import { spreadOf, type Trend } from '@/rules/health/trend';
-import { UNITS } from '@/rules/health/units';
+import { averageReading, type Trend } from '@/rules/health/trend';
 import { formatReading } from '@/rules/health/wording';
 import { type Day, daysBetween } from '@/rules/time/days';
 import { dayOf } from '@/rules/time/localTime';
@@ -21,31 +21,22 @@ export function describePeriod(period: Period, today: Day): string {
     .join(' – ');
 }
 
-export function describePulse({ pulse }: { pulse?: number }): string | undefined {
-  return pulse === undefined ? undefined : `${pulse} bpm`;
+export function describePulse({ pulse }: Reading): string | undefined {
+  return typeof pulse === 'number' ? `${pulse} bpm` : undefined;
 }
 
 /** What a touched point of the chart stands for: one reading, or the average of several. */
 export function describeReadout(
-  { type, unit, series }: Trend,
+  trend: Trend,
   readings: Vital[],
   format: Format,
 ): { headline: string; detail: string } {
   const [first, last] = [readings[0]!, readings.at(-1)!];
-  const averages = series.map((measure) => {
-    const average = spreadOf(readings, measure)?.average;
-    return [measure.figure, average && Number(average.toFixed(UNITS[unit].decimals))] as const;
-  });
-  const shown =
-    first === last ? first : { type, unit, pulse: undefined, ...Object.fromEntries(averages) };
-  return {
-    headline: joinDetails(formatReading(shown, format.decimalMark), describePulse(shown)),
-    detail:
-      first === last
-        ? joinDetails(format.time(first.at), first.context)
-        : joinDetails(
-            `Average of ${readings.length}`,
-            describePeriod({ from: dayOf(first.at), to: dayOf(last.at) }, format.today),
-          ),
-  };
+  const shown = first === last ? first : averageReading(trend, readings);
+  const headline = joinDetails(formatReading(shown, format.decimalMark), describePulse(shown));
+  if (first === last)
+    return { headline, detail: joinDetails(format.time(first.at), first.context) };
+
+  const dates = describePeriod({ from: dayOf(first.at), to: dayOf(last.at) }, format.today);
+  return { headline, detail: joinDetails(`Average of ${readings.length}`, dates) };
 }

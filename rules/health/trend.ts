@@ -5,9 +5,9 @@ import { groupBy } from '@/rules/groupBy';
 import { daysBetween, monthOf, startOfWeek, toDayNumber } from '@/rules/time/days';
 import { dayOf, toMinuteNumber } from '@/rules/time/localTime';
 import { lengthOf, type Period } from './periods';
-import type { Figure } from './ranges';
+import type { Figure, Reading } from './ranges';
 import type { Vital } from './schema';
-import { convert, type Unit, unitOf, VITAL_NAMES, type VitalType } from './units';
+import { convert, type Unit, unitOf, UNITS, VITAL_NAMES, type VitalType } from './units';
 
 /** Beyond this many points, a chart shows averages. */
 const MOST_POINTS = 125;
@@ -94,6 +94,16 @@ export function spreadOf(readings: Vital[], { figure, unit }: Measure): Spread |
     count++;
   }
   return count > 0 ? { lowest, average: sum / count, highest, count } : undefined;
+}
+
+/** Some of a trend's readings as one, in the unit of its chart. */
+export function averageReading({ type, unit, series }: Trend, readings: Vital[]): Reading {
+  const average: Reading = { type, unit };
+  for (const measure of series) {
+    const spread = spreadOf(readings, measure);
+    if (spread) average[measure.figure] = Number(spread.average.toFixed(UNITS[unit].decimals));
+  }
+  return average;
 }
 
 function combine(spreads: Spread[]): Spread {
