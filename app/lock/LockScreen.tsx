@@ -1,27 +1,24 @@
 import Lock from 'lucide-react-native/icons/lock';
 import LockOpen from 'lucide-react-native/icons/lock-open';
 import { type ReactNode, useEffect } from 'react';
-import { BackHandler, Keyboard, Platform, StyleSheet, View } from 'react-native';
+import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
 import { Button } from '@/components/common/Button';
+import { useHardwareBack } from '@/components/common/useHardwareBack';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { unlock } from '@/stores/lock';
 
 /** Back would otherwise close the screens and sheets under the lock. */
-function leaveApp(): boolean {
+function leaveApp(): void {
   BackHandler.exitApp();
-  return true;
 }
 
 /** Unless `locked`, it only stands in for the app in the app switcher. */
 export function LockScreen({ locked }: { locked: boolean }): ReactNode {
   useEffect(() => {
-    if (!locked) return;
-    Keyboard.dismiss();
-    if (Platform.OS !== 'android') return;
-    const listener = BackHandler.addEventListener('hardwareBackPress', leaveApp);
-    return () => listener.remove();
+    if (locked) Keyboard.dismiss();
   }, [locked]);
+  useHardwareBack(locked ? leaveApp : undefined);
 
   return (
     <View style={StyleSheet.absoluteFill}>

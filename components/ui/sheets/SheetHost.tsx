@@ -1,14 +1,8 @@
 import { type ReactNode, useEffect } from 'react';
-import {
-  BackHandler,
-  KeyboardAvoidingView,
-  Platform,
-  Pressable,
-  StyleSheet,
-  View,
-} from 'react-native';
+import { KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { themedStyles, tint } from '@/components/common/theme';
+import { useHardwareBack } from '@/components/common/useHardwareBack';
 import { SPACE } from '@/constants/sizes';
 import { useOpenSheets } from './openSheet';
 
@@ -24,14 +18,7 @@ export function SheetHost({ children }: { children: ReactNode }): ReactNode {
   const top = sheets.at(-1);
 
   useEffect(() => dismissAll, []);
-  useEffect(() => {
-    if (!top || Platform.OS !== 'android') return;
-    const listener = BackHandler.addEventListener('hardwareBackPress', () => {
-      top.dismiss();
-      return true;
-    });
-    return () => listener.remove();
-  }, [top]);
+  useHardwareBack(top?.dismiss);
 
   return (
     <>
