@@ -1,6 +1,6 @@
 import { aBill, aHabit, anExpense, anItem, aReminder, recordsWith } from './builders';
-
-const STAMP = '2027-01-05T10:00:00.000Z';
+import { aLabSummary } from './healthBuilders';
+import { aChecklist, aDocument } from './notesAndDocuments';
 
 /** One record of each kind that Search covers, each with "zinc" somewhere in it. */
 export const oneOfEachKind = () =>
@@ -10,28 +10,7 @@ export const oneOfEachKind = () =>
     habits: [aHabit({ name: 'Zinc cream' })],
     bills: [aBill({ name: 'Zinc Gym' })],
     expenses: [anExpense({ note: 'Zinc screws' })],
-    labSummaries: [
-      { id: 'lab', title: 'Minerals', date: '2027-01-04', summary: 'Zinc 14', documentId: null },
-    ],
-    notes: [
-      {
-        id: 'list',
-        kind: 'checklist',
-        title: 'Hardware',
-        body: '',
-        items: [{ id: 'item', text: 'Zinc bucket', checked: false }],
-        pinned: false,
-        updatedAt: STAMP,
-      },
-    ],
-    documents: [
-      {
-        id: 'file',
-        name: 'zinc_roof.pdf',
-        mimeType: 'application/pdf',
-        sizeBytes: 9,
-        localUri: 'documents/file.pdf',
-        addedAt: STAMP,
-      },
-    ],
+    labSummaries: [aLabSummary({ title: 'Minerals', date: '2027-01-04', summary: 'Zinc 14' })],
+    notes: [aChecklist(['Zinc bucket'], { title: 'Hardware' })],
+    documents: [aDocument({ name: 'zinc_roof.pdf' })],
   });
