@@ -1,3 +1,4 @@
+import { DAY_MINUTES } from '@/constants/durations';
 import { MORNING_ALERT } from '@/rules/agenda/entry';
 import { MAX_ALERT_LEAD_MINUTES } from '@/rules/planner/schema';
 import { clockToMinutes, minutesBetween } from '@/rules/time/localTime';
@@ -8,6 +9,7 @@ import { minutesIn, readDuration } from './values';
 
 /** A file counts an all-day alarm from midnight, and Daykeep from the morning. */
 export const MORNING_MINUTES = clockToMinutes(MORNING_ALERT);
+export const MOVED_TO_MORNING = `Alerts keep their day, and ring at ${MORNING_ALERT}.`;
 
 const MAX_ALERTS = 10;
 
@@ -38,6 +40,20 @@ function isAlarm(child: Component): boolean {
   );
 }
 
+/** All-day items alert in the morning, so only the day of the alarm is kept. */
+function allDayLead(ring: number, changes: Changes): number {
+  const lead = -Math.floor(ring / DAY_MINUTES) * DAY_MINUTES;
+  if (ring + lead !== MORNING_MINUTES) changes.add(MOVED_TO_MORNING);
+  return lead;
+}
+
+function withinLimits(lead: number, changes: Changes): number {
+  if (lead < 0) changes.add('An alert after the start is moved to the start.');
+  if (lead > MAX_ALERT_LEAD_MINUTES)
+    changes.add('An alert more than four weeks ahead is moved to four weeks before.');
+  return Math.max(0, Math.min(lead, MAX_ALERT_LEAD_MINUTES));
+}
+
 export function alertsOf(entry: Entry, timing: Timing | null, changes: Changes): number[] {
   const leads = new Set<number>();
   for (const alarm of entry.component.children.filter(isAlarm)) {
@@ -45,14 +61,8 @@ export function alertsOf(entry: Entry, timing: Timing | null, changes: Changes):
     if (!timing) changes.add('It has no date, so its alert is left out.');
     else if (first === null) changes.add('An alert that cannot be read is left out.');
     else {
-      for (const ring of ringsOf(alarm, first)) {
-        const lead = (timing.start.isDate ? MORNING_MINUTES : 0) - ring;
-        const latest = timing.start.isDate ? MORNING_ALERT : 'the start';
-        if (lead < 0) changes.add(`An alert after ${latest} is moved to ${latest}.`);
-        if (lead > MAX_ALERT_LEAD_MINUTES)
-          changes.add('An alert more than four weeks ahead is moved to four weeks before.');
-        leads.add(Math.max(0, Math.min(lead, MAX_ALERT_LEAD_MINUTES)));
-      }
+      for (const ring of ringsOf(alarm, first))
+        leads.add(withinLimits(timing.start.isDate ? allDayLead(ring, changes) : -ring, changes));
     }
   }
   if (leads.size > MAX_ALERTS) changes.add(`Only its last ${MAX_ALERTS} alerts are kept.`);

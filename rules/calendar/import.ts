@@ -4,6 +4,8 @@ import { plannerItemSchema } from '@/rules/planner/schema';
 import type { ChangeContext, Records } from '@/rules/records/records';
 import { Refusal } from '@/rules/refusal';
 import type { ImportPlan, Steps } from '@/rules/transfer/importPlan';
+import { countOf } from '@/rules/words';
+import { MOVED_TO_MORNING } from './alarms';
 import { CalendarClocks } from './clocks';
 import type { Entry } from './entry';
 import { contentKey, familiesOf, type Family } from './families';
@@ -31,6 +33,8 @@ interface Job {
   plan: ImportPlan & { rows: Rows };
   known: KnownRecords;
   context: ChangeContext;
+  /** Nearly every birthday is one of these, so they share a remark and bury no other. */
+  movedToMorning: number;
 }
 
 function leaveOut({ plan }: Job, entry: Entry, reason: string): void {
@@ -131,6 +135,7 @@ function* planFamily(family: Family, job: Job): Work<void> {
       return;
     }
     for (const item of items) plan.rows.plannerItems.push(item);
+    if (reading.changes.delete(MOVED_TO_MORNING)) job.movedToMorning++;
     if (reading.changes.size > 0) {
       const reason = [...reading.changes].join(' ');
       plan.adjusted.push({ about: describeEntry(family.head), reason });
@@ -161,8 +166,8 @@ export function* planCalendarImport(
   context: ChangeContext,
 ): Steps<ImportPlan> {
   const rows: Rows = { plannerItems: [], reminders: [], occurrenceMarks: [] };
-  const plan = { rows, alreadyHere: 0, adjusted: [], leftOut: [] };
-  const job: Job = { plan, known: new KnownRecords(), context };
+  const plan: Job['plan'] = { rows, alreadyHere: 0, adjusted: [], leftOut: [] };
+  const job: Job = { plan, known: new KnownRecords(), context, movedToMorning: 0 };
   yield* reporting(0, refuseTooMany(texts));
   const calendars = yield* parseAll(texts, job);
   const groups = yield* reporting(PARSING, groupEntries(calendars, job));
@@ -171,6 +176,10 @@ export function* planCalendarImport(
   for (const [key, group] of groups) {
     const progress = PARSING + ((1 - PARSING) * done++) / groups.size;
     yield* reporting(progress, planGroup(key, group, job));
+  }
+  if (job.movedToMorning > 0) {
+    const about = countOf(job.movedToMorning, 'all-day item');
+    plan.adjusted.push({ about, reason: MOVED_TO_MORNING });
   }
   return plan;
 }

@@ -26,6 +26,13 @@ const BY_WINDOWS_NAME = new Map(
     .map(([name, zone]) => [name.toLowerCase(), zone]),
 );
 
+const BY_OFFSET = new Map(
+  Object.entries(WINDOWS_ZONES).map(([offset, zones]) => [
+    readOffset(offset),
+    Object.values<string>(zones),
+  ]),
+);
+
 /** The zone of an IANA name, also behind a prefix such as `/mozilla.org/20050126_1/`. */
 export function ianaZone(name: string): string | undefined {
   const path = name.replaceAll(' ', '_').split('/');
@@ -37,7 +44,8 @@ export function ianaZone(name: string): string | undefined {
 
 /** The zone of a Windows name, or of a label such as "(UTC+01:00) Amsterdam, Berlin". */
 export function labelledZone(name: string): string | undefined {
-  const label = name.toLowerCase().replace(/^\((utc|gmt)[^)]*\)\s*/, '');
+  // iOS may not know old names such as US/Eastern.
+  const label = name.toLowerCase().replace(/^(\((utc|gmt)[^)]*\)\s*|us\/|etc\/)/, '');
   const region = label.replace(/( (standard|daylight|summer))?( time)?( \(us.*| \d+)?$/, '');
   return [
     SHORT_NAMES.find(([pattern]) => pattern.test(label))?.[1],
@@ -49,7 +57,5 @@ export function labelledZone(name: string): string | undefined {
 
 /** One zone for each set of clock rules in use at a standard offset, given in minutes. */
 export function zonesAtOffset(minutes: number): string[] {
-  return Object.entries(WINDOWS_ZONES)
-    .filter(([offset]) => readOffset(offset) === minutes)
-    .flatMap(([, zones]) => Object.values<string>(zones));
+  return BY_OFFSET.get(minutes) ?? [];
 }

@@ -103,7 +103,9 @@ test.each([
   [START, ['TRIGGER:-PT30M', 'REPEAT:2', 'DURATION:PT10M'], [10, 20, 30], /^$/],
   [START, ['TRIGGER;VALUE=DATE-TIME:19760401T005545Z', 'ACTION:NONE'], [], /^$/],
   [ALL_DAY, ['TRIGGER:-PT15H'], [1440], /^$/],
-  [ALL_DAY, ['TRIGGER:PT12H'], [0], /moved to 09:00/],
+  [ALL_DAY, ['TRIGGER:PT12H'], [0], /ring at 09:00/],
+  [ALL_DAY, ['TRIGGER:-P0DT7H0M0S'], [1440], /ring at 09:00/],
+  [START, ['TRIGGER:PT5M'], [0], /moved to the start/],
   [START, ['TRIGGER:-P6W'], [40_320], /four weeks/],
   [START, ['TRIGGER:soon'], [], /cannot be read/],
 ])('%s with the alarm %j', (start, lines, alerts, remark) => {
