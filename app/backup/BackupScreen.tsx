@@ -4,6 +4,8 @@ import LockOpen from 'lucide-react-native/icons/lock-open';
 import Share from 'lucide-react-native/icons/share';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { type ReactNode, useState } from 'react';
+import { ProgressScreen } from '@/app/jobs/ProgressScreen';
+import { useJob } from '@/app/jobs/useJob';
 import { Button } from '@/components/common/Button';
 import { useFormat } from '@/components/common/format';
 import { Banner } from '@/components/ui/Banner';
@@ -26,8 +28,6 @@ import { useDayMoment } from '@/stores/clock';
 import { useAllRecords } from '@/stores/records';
 import { CountTable } from './CountTable';
 import { Headline } from './Headline';
-import { ProgressScreen } from './ProgressScreen';
-import { useJob } from './useJob';
 
 const NOT_WRITTEN = 'Could not write the backup. Nothing was lost. Free some space and try again.';
 

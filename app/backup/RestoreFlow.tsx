@@ -2,6 +2,8 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import FileX from 'lucide-react-native/icons/file-x';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { type ReactNode, useEffect, useState } from 'react';
+import { ProgressScreen } from '@/app/jobs/ProgressScreen';
+import { useJob } from '@/app/jobs/useJob';
 import { Button } from '@/components/common/Button';
 import { useFormat } from '@/components/common/format';
 import { Icon } from '@/components/icons/Icon';
@@ -9,7 +11,6 @@ import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollArea } from '@/components/ui/ScrollArea';
 import { SectionTitle } from '@/components/ui/SectionTitle';
-import type { Pace } from '@/stores/backup/pace';
 import {
   discardStaged,
   pickBackup,
@@ -17,10 +18,9 @@ import {
   stageSnapshot,
 } from '@/stores/backup/restore';
 import { listSnapshots, type Snapshot } from '@/stores/backup/snapshots';
+import type { Pace } from '@/stores/pace';
 import { Headline, type HeadlineProps } from './Headline';
-import { ProgressScreen } from './ProgressScreen';
 import { RestorePreview } from './RestorePreview';
-import { useJob } from './useJob';
 
 const NOT_READ = 'The file could not be read or unpacked. Free some space and try again.';
 

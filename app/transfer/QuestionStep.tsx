@@ -1,11 +1,11 @@
 import FileQuestion from 'lucide-react-native/icons/file-question-mark';
 import type { ReactNode } from 'react';
+import { Headline } from '@/app/backup/Headline';
 import { Button } from '@/components/common/Button';
 import { useAnnouncement } from '@/components/common/useAnnouncement';
 import { OptionRow } from '@/components/ui/OptionRow';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollArea } from '@/components/ui/ScrollArea';
-import { Statement } from '@/components/ui/Statement';
 import type { Question } from '@/rules/transfer/questions';
 
 interface QuestionStepProps {
@@ -36,7 +36,7 @@ export function QuestionStep({
       }
     >
       <ScrollArea anchor="bottom">
-        <Statement
+        <Headline
           icon={FileQuestion}
           title={question.text}
           text="Your answer holds for the whole file."

@@ -1,8 +1,8 @@
 import { type ReactNode, useState } from 'react';
-import { ProgressScreen } from '@/app/backup/ProgressScreen';
-import { useJob } from '@/app/backup/useJob';
+import { ProgressScreen } from '@/app/jobs/ProgressScreen';
+import { useJob } from '@/app/jobs/useJob';
 import type { Corrections } from '@/rules/transfer/review';
-import type { Pace } from '@/stores/backup/pace';
+import type { Pace } from '@/stores/pace';
 import { shareExport } from '@/stores/transfer/exporting';
 import {
   confirmImport,

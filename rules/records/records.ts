@@ -62,16 +62,25 @@ export function changedCollections(before: Records, after: Records): CollectionN
   return COLLECTION_NAMES.filter((name) => before[name] !== after[name]);
 }
 
+const checkedAhead = new WeakSet<object>();
+
+function check(schema: v.GenericSchema, value: unknown): void {
+  const result = v.safeParse(schema, value, { abortEarly: true });
+  if (!result.success) throw new Refusal(`Not saved. ${result.issues[0].message}`);
+}
+
+/** Lets a very large change have its rows checked a few at a time, before it is made. */
+export function checkAhead(name: CollectionName, row: unknown): void {
+  check(COLLECTIONS[name].schema, row);
+  checkedAhead.add(row as object);
+}
+
 /** Holds what a change wrote to the schemas of restore, so that every backup can be restored. */
 export function checkChange(before: Records, after: Records): void {
-  function check(schema: v.GenericSchema, value: unknown): void {
-    const result = v.safeParse(schema, value, { abortEarly: true });
-    if (!result.success) throw new Refusal(`Not saved. ${result.issues[0].message}`);
-  }
   if (after.settings !== before.settings) check(settingsSchema, after.settings);
   for (const name of changedCollections(before, after)) {
     for (const row of tableOf(after, name).rowsNotIn(tableOf(before, name))) {
-      check(COLLECTIONS[name].schema, row);
+      if (!checkedAhead.has(row as object)) check(COLLECTIONS[name].schema, row);
     }
   }
 }

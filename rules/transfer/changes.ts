@@ -1,15 +1,23 @@
 import { storePastMilestones } from '@/rules/habits/milestones';
 import { COLLECTION_NAMES, type CollectionName } from '@/rules/records/collections';
-import { buildRecords, type Records, tableOf } from '@/rules/records/records';
+import { buildRecords, checkAhead, type Records, tableOf } from '@/rules/records/records';
 import type { Day } from '@/rules/time/days';
-import type { ImportPlan } from './importPlan';
+import type { ImportPlan, Steps } from './importPlan';
+import { eachInSteps, mapInSteps } from './steps';
 
 type Rows = ImportPlan['rows'];
 
 const ROWS_TO_LOOK_FOR = 50;
 
-export function rowsOf(rows: Rows, name: CollectionName): readonly unknown[] {
+function rowsOf(rows: Rows, name: CollectionName): readonly unknown[] {
   return rows[name] ?? [];
+}
+
+export function* checkImported(rows: Rows): Steps<void> {
+  const names = COLLECTION_NAMES.filter((name) => rows[name]?.length);
+  yield* mapInSteps(names, (name) =>
+    eachInSteps(rowsOf(rows, name), (row) => checkAhead(name, row)),
+  );
 }
 
 /** `planned` is the state that the rows were worked out against. What was recorded since stays. */

@@ -6,10 +6,10 @@ import { timestampOf } from '@/rules/time/moment';
 import { currentMoment } from '@/stores/clock';
 import { documentPath } from '@/stores/documents';
 import { notify } from '@/stores/notices';
+import type { Pace } from '@/stores/pace';
 import { ports } from '@/stores/ports';
 import { commit, currentRecords } from '@/stores/records';
 import { discard } from './disk';
-import type { Pace } from './pace';
 import { writeBackup } from './writeBackup';
 
 /** Swept at launch. Only the latest is kept until then, as each may take hundreds of megabytes. */

@@ -2,9 +2,9 @@ import type { FilePath } from '@/ports/files';
 import { checkBackup, type CheckedBackup } from '@/rules/backup/check';
 import { type Base64Run, BackupSplitter } from '@/rules/backup/splitter';
 import { currentRegion } from '@/stores/clock';
+import type { Pace } from '@/stores/pace';
 import { ports } from '@/stores/ports';
 import { readInSlices } from './disk';
-import type { Pace } from './pace';
 
 /** How much of the progress bar is reading; the rest is checking. */
 const READING_SHARE = 0.7;

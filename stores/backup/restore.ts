@@ -5,6 +5,7 @@ import { firstRecords, type Records } from '@/rules/records/records';
 import { type Moment, momentAt, timestampOf } from '@/rules/time/moment';
 import { currentMoment, currentRegion } from '@/stores/clock';
 import { notify } from '@/stores/notices';
+import type { Pace } from '@/stores/pace';
 import { ports } from '@/stores/ports';
 import { areRecordsReady, changeSettings, currentRecords, replaceRecords } from '@/stores/records';
 import { discard, exclusively, requireSpace } from './disk';
@@ -15,7 +16,6 @@ import {
   removeStrayFiles,
 } from './documentFiles';
 import { FileUnpacker } from './fileUnpacker';
-import type { Pace } from './pace';
 import { readBackup } from './readBackup';
 import { type Snapshot, takeSnapshot, wasLocked } from './snapshots';
 

@@ -5,9 +5,9 @@ import type { StoredDocument } from '@/rules/documents/schema';
 import type { Records } from '@/rules/records/records';
 import { documentPath } from '@/stores/documents';
 import { writeWholeFile } from '@/stores/files/wholeFiles';
+import type { Pace } from '@/stores/pace';
 import { ports } from '@/stores/ports';
 import { discard, readInSlices, requireSpace, SLICE_BYTES } from './disk';
-import type { Pace } from './pace';
 
 const USUAL_ROW_BYTES = 130;
 

@@ -1,14 +1,19 @@
 import { create } from 'zustand';
 import type { Records } from '@/rules/records/records';
-import { addImported, holdsImported, removeImported } from '@/rules/transfer/changes';
+import {
+  addImported,
+  checkImported,
+  holdsImported,
+  removeImported,
+} from '@/rules/transfer/changes';
 import type { ImportPlan } from '@/rules/transfer/importPlan';
 import { checkFileSize } from '@/rules/transfer/limits';
 import { type Corrections, type Review, reviewSource } from '@/rules/transfer/review';
 import { openSource, type Source } from '@/rules/transfer/source';
-import type { Pace } from '@/stores/backup/pace';
 import { currentMoment } from '@/stores/clock';
 import { readWholeFile } from '@/stores/files/wholeFiles';
 import { notify } from '@/stores/notices';
+import type { Pace } from '@/stores/pace';
 import { ports } from '@/stores/ports';
 import { commit, currentRecords, useRecords } from '@/stores/records';
 import { runSteps } from './runSteps';
@@ -66,18 +71,16 @@ export async function pickImport(pace: Pace): Promise<PendingImport | undefined>
   }
 }
 
-/** Adds everything in one change. Gives nothing if that could not be saved. */
+/** Adds everything in one change. Gives false if that could not be saved. */
 export async function confirmImport(
   { name, records: planned }: PendingImport,
   { rows }: ImportPlan,
   pace: Pace,
-): Promise<FinishedImport | undefined> {
-  await pace(0);
+): Promise<boolean> {
+  await runSteps(checkImported(rows), pace);
   const saved = await commit((records, { now }) => addImported(records, rows, planned, now.today));
-  if (!saved) return undefined;
-  const last = { name, rows };
-  useImports.setState({ last });
-  return last;
+  if (saved) useImports.setState({ last: { name, rows } });
+  return saved;
 }
 
 export async function undoImport({ rows }: FinishedImport): Promise<void> {

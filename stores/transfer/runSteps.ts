@@ -1,5 +1,5 @@
 import type { Steps } from '@/rules/transfer/importPlan';
-import type { Pace } from '@/stores/backup/pace';
+import type { Pace } from '@/stores/pace';
 
 export async function runSteps<Result>(steps: Steps<Result>, pace: Pace): Promise<Result> {
   for (;;) {

@@ -3,9 +3,9 @@ import { isBackupOverdue } from '@/rules/backup/standing';
 import { MAX_DOCUMENT_BYTES } from '@/rules/documents/schema';
 import { confirmBackupSaved, makeBackup, shareBackup } from '@/stores/backup/backUp';
 import { SLICE_BYTES } from '@/stores/backup/disk';
-import { createPace } from '@/stores/backup/pace';
 import { pickBackup } from '@/stores/backup/restore';
 import { documentPath } from '@/stores/documents';
+import { createPace } from '@/stores/pace';
 import { changeSettings, commit, currentRecords } from '@/stores/records';
 import {
   addFile,

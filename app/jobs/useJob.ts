@@ -1,6 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 import { messageOf } from '@/rules/refusal';
-import { createPace, type Pace } from '@/stores/backup/pace';
+import { createPace, type Pace } from '@/stores/pace';
 
 interface Job {
   /** Null while nothing runs. */

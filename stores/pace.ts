@@ -1,4 +1,4 @@
-import { breathe } from '@/stores/breathe';
+import { breathe } from './breathe';
 
 /** Called between the steps of a long job with the fraction done. It throws to cancel the job. */
 export type Pace = (fraction: number) => Promise<void>;
