@@ -19,6 +19,8 @@ export const ROLES: Record<TableKind, RoleFacts[]> = {
 
 const READINGS: Role[] = ['systolic', 'bp', 'sugar', 'weight', 'sleep', 'sleepStage'];
 
+const MONEY_HEADER = /^(amount|debit)|price|cost|currency/i;
+
 function mostlyFits({ samples }: Column, fits: (cell: string) => boolean = () => true): boolean {
   return samples.filter(fits).length * 3 >= samples.length;
 }
@@ -52,7 +54,9 @@ export function guessLayout(sheet: Sheet): Layout {
   const [expenses, vitals] = [guessColumns(sheet, 'expenses'), guessColumns(sheet, 'vitals')];
   const types = sheet.columns[vitals.roles.indexOf('type')]?.samples ?? [];
   if (has(vitals, 'systolic', 'bp') || types.some(readVitalType)) return vitals;
-  return has(vitals, ...READINGS) && !has(expenses, 'amount', 'debit') ? vitals : expenses;
+  // "Glucose value" and "Total body water" would pass for amounts, and a shopping list has weights.
+  const aboutMoney = sheet.columns.some(({ header }) => MONEY_HEADER.test(header));
+  return has(vitals, ...READINGS) && !aboutMoney ? vitals : expenses;
 }
 
 /** Takes the role from any other column, unless columns can share it. */

@@ -18,7 +18,7 @@ export function* settleDateOrder<Item>(
   cellOf: (item: Item) => string,
   interview: Interview,
 ): Steps<DateOrder> {
-  const ruledOut = new Set<DateOrder>();
+  const [fitSome, ruledOut] = [new Set<DateOrder>(), new Set<DateOrder>()];
   const [firsts, lasts] = [new Set<number>(), new Set<number>()];
   let example = '';
   let mostReadings = 0;
@@ -30,7 +30,7 @@ export function* settleDateOrder<Item>(
     const days = ORDERS.map((order) => dayFrom(date, order));
     const readings = new Set(days.filter(Boolean)).size;
     if (readings === 0) return;
-    ORDERS.forEach((order, i) => days[i] ?? ruledOut.add(order));
+    ORDERS.forEach((order, i) => (days[i] ? fitSome : ruledOut).add(order));
     if (readings > mostReadings) [example, mostReadings] = [cell, readings];
     dayAndMonthDiffer ||= days[0] !== days[1];
     firsts.add(date.numbers[0]);
@@ -44,9 +44,12 @@ export function* settleDateOrder<Item>(
   if (!yearSeemsFirst) ruledOut.add('ymd');
   if (!dayAndMonthDiffer) ruledOut.add('mdy');
   const possible = ORDERS.filter((order) => !ruledOut.has(order));
-  const options = ORDERS.flatMap((value) => {
+  const options = ORDERS.filter((order) => fitSome.has(order)).map((value) => {
     const day = dayFrom(written, value);
-    return day ? { value, label: ORDER_NAMES[value], detail: formatDayAs(day, 'd MMMM yyyy') } : [];
+    const detail = day
+      ? formatDayAs(day, 'd MMMM yyyy')
+      : 'Fits other rows, but leaves this one out';
+    return { value, label: ORDER_NAMES[value], detail };
   });
   return interview.settle(
     { topic: 'Dates', text: `Which day is ${quote(example)}?`, options },

@@ -53,12 +53,12 @@ function markShownBy(digits: string): DecimalMark | undefined {
 
 /** Only numbers like 1,234 need a mark. The rest of the column tells it, or else the user. */
 export function* settleDecimalMark(
-  column: readonly { digits: string }[],
+  column: readonly string[],
   interview: Interview,
 ): Steps<DecimalMark> {
   const shown = new Set<DecimalMark | undefined>();
   let example = '';
-  yield* eachInSteps(column, ({ digits }) => {
+  yield* eachInSteps(column, (digits) => {
     if (AMBIGUOUS.test(digits)) example ||= digits;
     else shown.add(markShownBy(digits));
   });

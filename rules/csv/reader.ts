@@ -17,6 +17,8 @@ export interface Cell {
 }
 
 const MAX_NOTE_IN_REMARK = 60;
+const OTHER_TABLE = 'Part of another table. Import that as a file of its own.';
+const TIME_ALONE = /^\d\d?:\d\d(:\d\d)?\s?([ap]m)?$/i;
 
 /** Remembers what was worked out for a text, since a column repeats a few values many times. */
 export function perText<Result>(read: (text: string) => Result): (text: string) => Result {
@@ -66,7 +68,10 @@ export class SheetReader {
 
   /** In the order of the file. */
   *leftOut(): Steps<Remark[]> {
-    const remarks: Remark[] = [];
+    const remarks = this.sheet.above.map(({ number }) => ({
+      about: `Row ${number}`,
+      reason: OTHER_TABLE,
+    }));
     yield* eachInSteps(this.sheet.lines, (line) =>
       this.reasons.get(line)?.forEach((reason) => remarks.push(this.remark(line, reason))),
     );
@@ -83,14 +88,19 @@ export class SheetReader {
     const dateOf = (line: Line): string => this.words(line, 'date');
     const order = yield* within(0, 0.25, settleDateOrder(lines, dateOf, interview));
     let inOtherTable = false;
+    // Some exports give each day a row of its own, above rows that have only a time.
+    const hasHeadings = lines.slice(0, 3).some((line) => TIME_ALONE.test(dateOf(line)));
+    let heading = '';
     const read = (line: Line): void => {
       const text = dateOf(line);
-      const written = splitDate(text);
+      const written = splitDate(TIME_ALONE.test(text) ? `${heading} ${text}` : text);
       const when = written && resolve(written, order);
-      if (!when && isHeader(line)) {
+      if (when && hasHeadings && line.cells.filter(Boolean).length === 1) {
+        heading = text;
+      } else if (!when && isHeader(line)) {
         inOtherTable = line.cells.some((cell, i) => cell && !columns[i]?.header.startsWith(cell));
       } else if (inOtherTable) {
-        this.leaveOut(line, 'Part of another table. Import that as a file of its own.');
+        this.leaveOut(line, OTHER_TABLE);
       } else if (!when) {
         this.leaveOut(line, isBlank(text) ? 'No date.' : `${quote(text)} is not a date.`);
       } else if (line.cells.slice(columns.length).some(Boolean)) {

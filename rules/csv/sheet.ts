@@ -1,5 +1,5 @@
 import { Refusal } from '@/rules/refusal';
-import type { Steps } from '@/rules/transfer/importPlan';
+import type { Remark, Steps } from '@/rules/transfer/importPlan';
 import { looksLikeDate } from './dates';
 import { EXPENSE_ROLES } from './expenses/roles';
 import { type Line, parseCsv } from './parse';
@@ -17,6 +17,9 @@ export interface Column {
 export interface Sheet {
   columns: Column[];
   lines: Line[];
+  /** Rows of data above the header. */
+  above: Line[];
+  warnings: Remark[];
 }
 
 const MAX_COLUMNS = 200;
@@ -24,6 +27,10 @@ const MAX_TITLE_ROWS = 40;
 const SAMPLED_ROWS = 200;
 const SAMPLES = 12;
 const NOTHING = /^(null|none|nil|n\/?a|nan|undefined|[-–—]*)$/i;
+const GARBLED: Remark = {
+  about: 'Some letters could not be read',
+  reason: 'The file is not UTF-8. To keep its accents and currency signs, save it as “CSV UTF-8”.',
+};
 const ALL_ROLES = [...EXPENSE_ROLES, ...VITAL_ROLES];
 
 /** Empty, or one of the words that programs write for that. */
@@ -77,5 +84,6 @@ export function* readSheet(text: string): Steps<Sheet> {
       samples: [...values].filter((cell) => !isBlank(cell)).slice(0, SAMPLES),
     };
   });
-  return { columns, lines };
+  const above = all.slice(0, start).filter(holdsData);
+  return { columns, lines, above, warnings: text.includes('\uFFFD') ? [GARBLED] : [] };
 }

@@ -1,9 +1,10 @@
+import { splitNumber } from '@/rules/csv/numbers';
 import { type Line, parseCsv } from '@/rules/csv/parse';
 import { readNumber } from '@/rules/decimals';
 import { Refusal } from '@/rules/refusal';
 import type { Steps } from '@/rules/transfer/importPlan';
 import { checkRowCount } from '@/rules/transfer/limits';
-import { mapInSteps, within } from '@/rules/transfer/steps';
+import { eachInSteps, mapInSteps, within } from '@/rules/transfer/steps';
 import type { TextFile } from '@/rules/transfer/zip';
 
 export interface LoopEntry {
@@ -34,6 +35,13 @@ export function isLoopExport(files: TextFile[]): boolean {
   return files.some(({ path }) => HABIT_LIST.test(path));
 }
 
+export function readLoopNumber(text: string): number | null {
+  const number = splitNumber(text);
+  return number?.label === ''
+    ? readNumber(`${number.negative ? '-' : ''}${number.digits}`, '.')
+    : null;
+}
+
 function lettersOf(cell: string): string {
   return cell.toLowerCase().replace(/[^a-z]/g, '');
 }
@@ -49,7 +57,7 @@ function readHabitList(lines: Line[]): Omit<LoopHabit, 'entries'>[] {
   return rows.map(({ cells }) => {
     const cell = (...names: string[]): string =>
       cells[headers.findIndex((header) => names.includes(header))] ?? '';
-    const number = (...names: string[]): number | null => readNumber(cell(...names), '.');
+    const number = (...names: string[]): number | null => readLoopNumber(cell(...names));
     const amount = /^(numerical|1)$/i.test(cell('type')) ? number('targetvalue') : null;
     return {
       position: Number(cell('position')),
@@ -63,25 +71,33 @@ function readHabitList(lines: Line[]): Omit<LoopHabit, 'entries'>[] {
   });
 }
 
-/** Titles and headers have no figure in their date column, or nothing beside it. */
-function entriesIn(lines: Line[], valueColumn: number, noteColumn = -1): LoopEntry[] {
-  const start = lines.findIndex(isHeader) + 1;
-  return lines.slice(start).flatMap(({ cells }) => {
-    const [date = '', value] = [cells[0], cells[valueColumn]];
-    return value && /\d/.test(date) ? { date, value, hasNote: !!cells[noteColumn] } : [];
-  });
+/** The older layout has no header. */
+function splitHeader(lines: Line[]): { headers: string[]; rows: Line[] } {
+  const index = lines.findIndex(({ cells }) => cells.some((cell) => /^date$/i.test(cell)));
+  return { headers: lines[index]?.cells ?? ['Date', 'Value'], rows: lines.slice(index + 1) };
 }
 
-function isHeader({ cells }: Line): boolean {
-  return /^date$/i.test(cells[0] ?? '');
+function* entriesIn(lines: Line[], valueColumn?: number): Steps<LoopEntry[]> {
+  const { headers, rows } = splitHeader(lines);
+  const [dates, values, notes] = ['date', 'value', 'notes'].map((name) =>
+    headers.map(lettersOf).indexOf(name),
+  );
+  const entries: LoopEntry[] = [];
+  yield* eachInSteps(rows, ({ cells }) => {
+    const [date = '', value] = [cells[dates!], cells[valueColumn ?? values!]];
+    const hasNote = valueColumn === undefined && !!cells[notes!];
+    if (value && /\d/.test(date)) entries.push({ date, value, hasNote });
+  });
+  return entries;
 }
 
 /** Loop does not quote the names in the combined file, so a comma in one shifts the header. */
-function combinedColumn(lines: Line[], name: string, index: number, habitCount: number): number {
-  const values = lines.at(-1)?.cells.filter(Boolean).length ?? 0;
-  if (values === habitCount + 1) return index + 1;
-  const names = lines.find(isHeader)?.cells.filter(Boolean) ?? [];
-  return names.length === values ? names.indexOf(name, 1) : -1;
+function combinedColumn(lines: Line[], names: string[], index: number): number {
+  const { headers, rows } = splitHeader(lines);
+  const width = rows[0]?.cells.filter(Boolean).length;
+  const named = headers.filter(Boolean).length === width && new Set(names).size === names.length;
+  if (named) return headers.indexOf(names[index]!);
+  return width === names.length + 1 ? index + 1 : -1;
 }
 
 /** A habit's history is in the folder with its number or, failing that, in the combined file. */
@@ -91,23 +107,20 @@ export function* readLoopExport(files: TextFile[]): Steps<LoopHabit[]> {
   const histories = new Map<number, string>();
   for (const { path, text } of files) {
     const match = path.startsWith(root) && HISTORY.exec(path.slice(root.length));
-    if (match) histories.set(Number(match[1] ?? COMBINED), text);
+    if (match && /\d/.test(text)) histories.set(Number(match[1] ?? COMBINED), text);
   }
   const habits = readHabitList(yield* within(0, 0, parseCsv(list.text)));
   const needsCombined = habits.some(({ position }) => !histories.has(position));
   const combinedText = (needsCombined && histories.get(COMBINED)) || '';
   const combined = yield* within(0, 0.2, parseCsv(combinedText));
 
+  const names = habits.map(({ name }) => name);
   let rows = 0;
   function* withHistory(habit: Omit<LoopHabit, 'entries'>): Steps<LoopHabit> {
     const own = habit.position === COMBINED ? '' : histories.get(habit.position);
-    const entries =
-      own === undefined
-        ? entriesIn(
-            combined,
-            combinedColumn(combined, habit.name, habits.indexOf(habit), habits.length),
-          )
-        : entriesIn(yield* parseCsv(own), 1, 2);
+    const entries = yield* own === undefined
+      ? entriesIn(combined, combinedColumn(combined, names, habits.indexOf(habit)))
+      : entriesIn(yield* within(0, 0, parseCsv(own)));
     checkRowCount((rows += entries.length));
     return { ...habit, entries };
   }

@@ -1,6 +1,6 @@
 import { groupBy } from '@/rules/groupBy';
 import { addDays, type Day, dayInMonth, eachDay, monthOf, startOfWeek } from '@/rules/time/days';
-import type { LoopHabit } from './files';
+import { type LoopHabit, readLoopNumber } from './files';
 
 /** A `free` day is one on which the habit's frequency asked for nothing. */
 export type Mark = 'done' | 'skipped' | 'free';
@@ -17,7 +17,8 @@ export function readLoopValue(text: string): number | undefined {
   const word = text.toUpperCase();
   if (word === 'UNKNOWN') return UNKNOWN;
   if (CODES.includes(word)) return CODES.indexOf(word);
-  return /^-?\d+([.,]0{1,2})?$/.test(text) ? parseInt(text, 10) : undefined;
+  const value = readLoopNumber(text);
+  return value !== null && Number.isInteger(value) ? value : undefined;
 }
 
 /** Older exports do not say which habits are measured, but their values show it. */

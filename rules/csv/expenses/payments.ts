@@ -1,11 +1,13 @@
 import { timeFrom, withoutMidnight } from '@/rules/csv/dates';
-import { splitNumber } from '@/rules/csv/numbers';
+import { settleDecimalMark, splitNumber } from '@/rules/csv/numbers';
 import type { Line } from '@/rules/csv/parse';
 import { type Cell, perText, type SheetReader } from '@/rules/csv/reader';
+import type { DecimalMark } from '@/rules/decimals';
 import type { Day } from '@/rules/time/days';
 import { dayOf } from '@/rules/time/localTime';
 import type { Steps } from '@/rules/transfer/importPlan';
 import type { Interview } from '@/rules/transfer/questions';
+import { within } from '@/rules/transfer/steps';
 import { quote } from '@/rules/transfer/wording';
 import { currencyInHeader, currencyName, isCurrency } from './currencies';
 import { createKindReader, type Kind } from './kinds';
@@ -50,8 +52,9 @@ export function* readPayments(
   interview: Interview,
   ownSymbol: string,
   zone: string,
-): Steps<Payment[]> {
+): Steps<{ payments: Payment[]; mark: DecimalMark }> {
   const payments: Payment[] = [];
+  const column: string[] = [];
   const kindOf = createKindReader(reader);
   const headerCurrency = perText(currencyInHeader);
   const readLabel = perText((label): { sign: string; side?: Kind } | undefined => {
@@ -70,6 +73,7 @@ export function* readPayments(
     const label = number && readLabel(number.label);
     if (!number || !label) return reader.leaveOut(line, notAnAmount(text));
     const { digits, negative } = number;
+    column.push(digits);
     if (!/[1-9]/.test(digits)) return reader.leaveOut(line, 'The amount is 0.');
     const { kind, unknownType } = kindOf(line, side ?? label.side, negative);
     const reason = kind && REASONS[kind];
@@ -79,10 +83,11 @@ export function* readPayments(
     payments.push({ line, date, text, digits, negative, currency, outgoing: !!kind, unknownType });
   }
 
-  yield* reader.eachDated(
+  const reading = reader.eachDated(
     interview,
     (date, order) => timeFrom(withoutMidnight(date), order, zone),
     read,
   );
-  return payments;
+  yield* within(0, 0.9, reading);
+  return { payments, mark: yield* within(0.9, 1, settleDecimalMark(column, interview)) };
 }

@@ -1,5 +1,4 @@
 import type { Layout } from '@/rules/csv/columns';
-import { settleDecimalMark } from '@/rules/csv/numbers';
 import { SheetReader } from '@/rules/csv/reader';
 import type { Sheet } from '@/rules/csv/sheet';
 import { type Decimal, readDecimal } from '@/rules/decimals';
@@ -67,8 +66,7 @@ export function* planExpenses(
 ): Steps<ImportPlan> {
   const reader = new SheetReader(sheet, layout);
   const symbol = records.settings.currencySymbol;
-  const payments = yield* within(0, 0.5, readPayments(reader, interview, symbol, zone));
-  const mark = yield* within(0.5, 0.55, settleDecimalMark(payments, interview));
+  const { payments, mark } = yield* within(0, 0.55, readPayments(reader, interview, symbol, zone));
   const choosing = chooseExpenses(payments, reader, interview, symbol);
   const { chosen, warnings } = yield* within(0.55, 0.6, choosing);
   const categories = yield* within(0.6, 0.6, createCategoryFinder(records));
@@ -104,7 +102,7 @@ export function* planExpenses(
   return {
     rows: { expenses, categories: categories.added },
     alreadyHere,
-    adjusted: warnings.concat(categories.remarks, rounded),
+    adjusted: warnings.concat(sheet.warnings, categories.remarks, rounded),
     leftOut: yield* within(0.95, 1, reader.leftOut()),
   };
 }

@@ -9,7 +9,7 @@ const IN =
 const NOT_PAID =
   'balance|saldo|solde|original|foreign|local|split|tax|vat|budget|limit|card|date|id|no|number';
 const PAYEE =
-  /^(title|titel|name|items?|what|shop|store|text|(merchant|payee|vendor|counter ?party)( name)?)$|descri[pcz]|details|narrati|particulars|beschreibung|verwendungszweck|empfanger|begunstigter|libelle|concepto|omschrijving|causale|описание/;
+  /^(title|titel|name|items?|what|shop|store|text|(merchant|payee|vendor|counter ?party)( name)?)$|descri[pcz]|details|narrati|particulars|beschreibung|verwendungszweck|empfanger|begue?nstigter|libelle|concepto|omschrijving|causale|описание/;
 
 function naming(words: string, without: string): RegExp {
   return new RegExp(`^(?!.*\\b(${without})\\b)(.* )?(${words})( |$)`);
@@ -54,6 +54,7 @@ export const EXPENSE_ROLES: RoleFacts[] = [
     role: 'note',
     name: 'Note',
     headers: [PAYEE, NOTE_HEADER, /^expense( name)?$/],
+    fits: (cell) => !/^(debit|credit|check|dslip)$/i.test(cell),
     shared: true,
   },
   {
@@ -70,7 +71,7 @@ export const EXPENSE_ROLES: RoleFacts[] = [
     name: 'Expense or income',
     headers: [
       /^((transaction|txn|entry) )?(type?|tipo|kind|art|direction|тип|类型|收 支)$/,
-      /^(is )?(income|transfer)$/,
+      /^(is )?(income|transfer)$|^details$/,
       /income.*expense|expense.*income|debit.*credit|credit.*debit|^(dr cr|cr dr|d c|af bij|in out|s h)$|soll haben/,
     ],
     shared: true,

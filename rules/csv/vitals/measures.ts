@@ -6,8 +6,11 @@ import { readUnit, UNITS_OF, VITAL_NAMES } from '@/rules/health/units';
 import type { Interview } from '@/rules/transfer/questions';
 import { quote } from '@/rules/transfer/wording';
 
+/** `column` tells apart several readings of one vital in a row. */
+export type FoundReading = Reading & { column?: string };
+
 /** A reading that is still to be checked against its range, or why there is none. */
-export type Measured = Reading | string;
+export type Measured = FoundReading | string;
 
 const UNIT_IN_HEADER =
   /(?:^|[^a-z])(mg ?[/_]? ?d?l|mmol(?:[/_]?l)?|g\/l|kgs?|kilo[a-z]*|lbs?|pounds?|st|stones?|g|grams)(?![a-z])/i;
@@ -18,12 +21,18 @@ const SLEEP_UNITS = [
 ];
 const HOURS_AND_MINUTES = /^(\d\d?) ?(?::|h[a-z]*) ?([0-5]?\d)(?::\d\d| ?m[a-z]*| ?h)?$/i;
 
+const STONES_AND_POUNDS = /^(\d\d?) ?st(?:ones?)?(?: ?(\d\d?(?:[.,]\d)?) ?(?:lbs?)?)?$/i;
+
 function notANumber(text: string): string {
   return `${quote(text)} is not a number.`;
 }
 
 function unknownUnit(unit: string): string {
   return `Daykeep does not know the unit ${quote(unit)} for this reading.`;
+}
+
+export function unitInHeader(header: string): string | undefined {
+  return UNIT_IN_HEADER.exec(header.replace(/([a-z])(Kg|Lb)/, '$1 $2'))?.[1];
 }
 
 export function readFigure(text: string): number | null {
@@ -45,16 +54,15 @@ export function readWithUnit(
   units: string[],
   interview: Interview,
 ): Measured {
+  const [, stones, pounds = '0'] = (type === 'weight' && STONES_AND_POUNDS.exec(text)) || [];
+  if (stones) return { type, unit: 'lb', value: +stones * 14 + Number(pounds.replace(',', '.')) };
   const number = splitNumber(text);
   const value = number ? readSmallNumber(number) : null;
   if (!number || value === null) return notANumber(text);
   const stated =
-    number.label ||
-    units.find((unit) => readUnit(type, unit)) ||
-    UNIT_IN_HEADER.exec(header.replace(/([a-z])(Kg|Lb)/, '$1 $2'))?.[1] ||
-    units[0];
+    number.label || units.find((unit) => readUnit(type, unit)) || unitInHeader(header) || units[0];
   if (stated) {
-    const unit = /[<>]/.test(stated) ? undefined : readUnit(type, stated);
+    const unit = /^[<>≤≥]/.test(stated) ? undefined : readUnit(type, stated);
     return unit ? { type, unit, value } : unknownUnit(stated);
   }
   const readings = UNITS_OF[type].map((unit) => ({ type, unit, value }));

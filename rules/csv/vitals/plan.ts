@@ -14,9 +14,10 @@ import type { Interview } from '@/rules/transfer/questions';
 import { recogniserOf } from '@/rules/transfer/recognise';
 import { within } from '@/rules/transfer/steps';
 import { quote } from '@/rules/transfer/wording';
-import { countOf } from '@/rules/words';
-import { readFigure } from './measures';
+import { countOf, joinDetails } from '@/rules/words';
+import { type FoundReading, readFigure } from './measures';
 import { createRowReader } from './readings';
+import { namesReading } from './roles';
 
 const NOON = '12:00';
 
@@ -24,6 +25,16 @@ const NOON = '12:00';
 function contentOf(vital: Omit<Vital, 'id'>): string {
   const { at, type, systolic, diastolic, value } = vital;
   return `${at} ${type === 'bp' ? `${systolic}/${diastolic}` : value?.toFixed(2)} ${unitOf(vital)}`;
+}
+
+/** Such as the evening's blood pressure, beside the morning's. */
+function unusedReadings({ columns }: Sheet, { roles }: Layout): Remark[] {
+  return columns
+    .filter(({ header, samples }, i) => !roles[i] && samples.length > 0 && namesReading(header))
+    .map(({ header }) => ({
+      about: `Column ${quote(header)}`,
+      reason: 'Not used. To add it too, import the file again and choose it under Columns.',
+    }));
 }
 
 export function* planVitals(
@@ -37,7 +48,7 @@ export function* planVitals(
   const readRow = createRowReader(reader, interview, layout.roles.includes('type'));
   const recognise = yield* within(0, 0.1, recogniserOf<Vital>(records.vitals.all(), contentOf));
   const vitals: Vital[] = [];
-  const adjusted: Remark[] = [];
+  const adjusted = [...sheet.warnings];
   let alreadyHere = 0;
   let untimed = 0;
 
@@ -51,14 +62,15 @@ export function* planVitals(
     return problem ? {} : { pulse };
   }
 
-  function add(line: Line, reading: Reading, day: string, clock: string): void {
+  function add(line: Line, reading: FoundReading, day: string, clock: string): void {
     const problem = checkReading(reading);
     const { type, unit, systolic = null, diastolic = null, value = null } = reading;
     if (problem) {
       const figure = value === null ? `${systolic}/${diastolic}` : Number(value.toFixed(2));
       return reader.leaveOut(line, `${figure} is out of range. ${problem}`);
     }
-    const [at, context] = [atClock(day, clock || NOON), reader.words(line, 'note')];
+    const at = atClock(day, clock || NOON);
+    const context = joinDetails(reading.column, reader.words(line, 'note'));
     const fields = { type, unit, systolic, diastolic, value, at, context };
     const { id, known } = recognise(contentOf(fields));
     if (known) return void alreadyHere++;
@@ -91,6 +103,6 @@ export function* planVitals(
     rows: { vitals },
     alreadyHere,
     adjusted,
-    leftOut: yield* within(0.95, 1, reader.leftOut()),
+    leftOut: unusedReadings(sheet, layout).concat(yield* within(0.95, 1, reader.leftOut())),
   };
 }

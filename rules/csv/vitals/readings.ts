@@ -1,9 +1,16 @@
 import type { Line } from '@/rules/csv/parse';
 import { type Cell, perText, type SheetReader } from '@/rules/csv/reader';
-import { VITAL_NAMES, VITAL_TYPES, type VitalType } from '@/rules/health/units';
+import { readUnit, VITAL_NAMES, VITAL_TYPES, type VitalType } from '@/rules/health/units';
 import type { Interview, Question } from '@/rules/transfer/questions';
 import { quote } from '@/rules/transfer/wording';
-import { addStages, type Measured, readPressure, readSleep, readWithUnit } from './measures';
+import {
+  addStages,
+  type Measured,
+  readPressure,
+  readSleep,
+  readWithUnit,
+  unitInHeader,
+} from './measures';
 import { readVitalType } from './roles';
 
 const WHAT_IS_MEASURED: Question<VitalType> = {
@@ -31,6 +38,20 @@ export function createRowReader(
       : readWithUnit(type, cell, units, interview);
   }
 
+  /** "Fasting" and "After meal" are two readings, but a column in another unit repeats one. */
+  function readColumns(type: VitalType, line: Line): Measured[] {
+    const all = reader.cells(line, type);
+    if (all.length < 2) return all.map((cell) => read(type, cell, line));
+    const units = all.map(({ header }) => readUnit(type, unitInHeader(header) ?? ''));
+    const cells = all.filter((_, i) => !units[0] || !units[i] || units[i] === units[0]);
+    return cells.map((cell) => {
+      const measured = read(type, cell, line);
+      return typeof measured === 'string' || cells.length === 1
+        ? measured
+        : { ...measured, column: cell.header };
+    });
+  }
+
   function readValue(cell: Cell, line: Line): Measured {
     const name = reader.words(line, 'type');
     const type = hasTypes ? typeNamed(name) : interview.settle(WHAT_IS_MEASURED);
@@ -43,9 +64,7 @@ export function createRowReader(
     const [upper, lower] = [reader.cells(line, 'systolic')[0], reader.cells(line, 'diastolic')[0]];
     if (upper || lower) found.push(readPressure(upper?.text, lower?.text));
     for (const type of VITAL_TYPES) {
-      // Further columns of one vital repeat the reading in another form.
-      const cell = reader.cells(line, type)[0];
-      if (cell && !(type === 'bp' && upper)) found.push(read(type, cell, line));
+      if (type !== 'bp' || !upper) found.push(...readColumns(type, line));
     }
     const stages = reader.cells(line, 'sleepStage');
     if (stages.length > 0 && reader.cells(line, 'sleep').length === 0) {

@@ -19,9 +19,15 @@ const VITAL_WORDS: Record<VitalType, RegExp> = {
     /^((total|hours|minutes|time)( of)? )?(a?sleep|slept|schlaf(dauer)?|sommeil|sueno|slaap)( (duration|time|length))?( in)?( (h|hrs?|hours|mins?|minutes|s|secs?|seconds|hh? mm))?$/,
 };
 
+const SYSTOLIC = /s[yi]stol|\b(sys|sbp)\b|^upper|bovendruk|систол|收缩压|最高血圧/;
+
 export function readVitalType(cell: string): VitalType | undefined {
   const words = headerWords(cell);
   return VITAL_TYPES.find((type) => VITAL_WORDS[type].test(words));
+}
+
+export function namesReading(header: string): boolean {
+  return !!readVitalType(header) || SYSTOLIC.test(headerWords(header));
 }
 
 function hasDigit(cell: string): boolean {
@@ -47,7 +53,7 @@ export const VITAL_ROLES: RoleFacts[] = [
   {
     role: 'systolic',
     name: 'Systolic',
-    headers: [/s[yi]stol|\b(sys|sbp)\b|^upper|bovendruk|систол|收缩压|最高血圧/],
+    headers: [SYSTOLIC],
     fits: isNumeric,
   },
   {
@@ -61,6 +67,7 @@ export const VITAL_ROLES: RoleFacts[] = [
     name: 'Pressure, as 120/80',
     headers: [VITAL_WORDS.bp, /sys.*dia/],
     fits: (cell) => /\d ?\/ ?\d/.test(cell),
+    shared: true,
   },
   {
     role: 'pulse',

@@ -1,0 +1,197 @@
+import { anExpense, recordsWith } from '../../support/builders';
+import { imported, review } from '../../support/transfer';
+
+const INCOME = expect.stringMatching(/^Income/);
+const TRANSFER = expect.stringMatching(/transfer/);
+
+const listed = ({ rows, records }) =>
+  rows.expenses.map(({ date, amountMinor, categoryId, note }) =>
+    `${date} ${amountMinor} ${records.categories.get(categoryId).name} ${note}`.trim(),
+  );
+const withDates = (...dates) => `Date;Amount\n${dates.map((date) => `${date};-1`).join('\n')}`;
+const withAmounts = (...amounts) =>
+  `Date;Amount\n${amounts.map((amount) => `2027-01-04;${amount}`).join('\n')}`;
+const datesOf = (file, options = {}) =>
+  imported(file, options).rows.expenses.map(({ date }) => date);
+const amountsOf = (file, options = {}) =>
+  imported(file, options).rows.expenses.map(({ amountMinor }) => amountMinor);
+
+describe('layouts', () => {
+  test.each([
+    [
+      'signed amounts',
+      'Date,Amount,Category,Title\n2027-01-04 23:05:10.661,-12.5,Food,Soup\n2027-01-05,250,Gifts,',
+      [INCOME],
+    ],
+    [
+      'an income flag',
+      'amount,title,date,income,type,category name,subcategory name\n-12.5,Soup,2027-01-04,false,null,Food,Hot\n9,,2027-01-04,true,null,,',
+      [INCOME],
+    ],
+    [
+      'debit and credit columns',
+      'Posting Date,Description,Category,Debit Amount,Credit Amount,Balance\n2027-01-04,Soup,Food,12.50,,87.50\n2027-01-05,Pay,,,900,987.50',
+      [INCOME],
+    ],
+    [
+      'zeros in the unused column',
+      'Date,Payee,Category Group,Category,Outflow,Inflow\n2027-01-04,Soup,Daily,Food,$12.50,$0.00\n2027-01-05,Pay,,,$0.00,$9.00\n2027-01-06,Transfer : Savings,,,$5.00,$0.00',
+      [INCOME, TRANSFER],
+    ],
+    [
+      'a type beside positive amounts',
+      'Period,Category,Note,Income/Expense,Amount\n2027-01-04,Food,Soup,Exp.,12.50000000\n2027-01-04,Gift,,Income,9\n2027-01-04,Cash,,Transfer-Out,9',
+      [INCOME, TRANSFER],
+    ],
+    [
+      'a transfer flag',
+      'category;amount;type;payment_type;note;date;transfer\nFood;12,50;Ausgaben;Transfer;Soup;2027-01-04;false\n;9;Ausgaben;Cash;;2027-01-04;true',
+      [TRANSFER],
+    ],
+    [
+      'a status',
+      'Started Date,Description,Category,Amount,State\n2027-01-04,Soup,Food,-12.5,COMPLETED\n2027-01-04,Cab,,-9,DECLINED',
+      ['This payment did not go through.'],
+    ],
+    [
+      'a title, empty rows, CRLF and a total',
+      '\uFEFFSpending, January\r\nExported;2027-01-08\r\n\r\nDate;Amount;Category;Note\r\n;;;\r\n4 Jan 2027;-12,50;food;Soup\r\n;-12,50;;Total\r\n',
+      ['No date.'],
+    ],
+    [
+      'spaces before quotes',
+      'Date, Note, Amount, Category\n"Jan 4, 2027", "Soup", "-12,50", Food',
+      [],
+    ],
+    [
+      'an unquoted decimal comma',
+      'Date,Amount,Category,Note\n2027-01-04,-12.50,Food,Soup\n2027-01-05,-3,20,Food,Tea',
+      ['It has more cells than there are columns.'],
+    ],
+  ])('%s', (_, file, reasons) => {
+    const result = imported(file);
+    expect(listed(result)).toEqual(['2027-01-04 1250 Food Soup']);
+    expect(result.reasons).toEqual(reasons);
+    expect(result.rows.categories).toEqual([]);
+  });
+
+  test('a file without known headers waits for its columns', () => {
+    expect(review('01/15/2027,-5.25,Tea\n01/16/2027,-3,Bus').next).toBe('columns');
+  });
+
+  test('a row that is left out has its number in the spreadsheet', () => {
+    expect(imported('Title\n\nDate,Amount,Note\n2027-01-04,12k,Bike').leftOut).toEqual([
+      { about: 'Row 4 · Bike', reason: '“12k” is not an amount.' },
+    ]);
+  });
+});
+
+describe('dates', () => {
+  test.each([
+    '2027/4/25',
+    '25.04.27',
+    '4/25/2027 6:10 PM',
+    '25-Apr-27',
+    'Sunday, April 25th, 2027',
+    'dim. 25 avr. 2027',
+    '2027年4月25日',
+    '20270425',
+    '46502',
+    '1808647200',
+    '2027-04-24T23:30:00Z',
+  ])('%s', (date) => {
+    expect(datesOf(withDates(date))).toEqual(['2027-04-25']);
+  });
+
+  test('the whole column settles the order', () => {
+    expect(datesOf(withDates('03/04/2027', '25/04/2027'))).toEqual(['2027-04-03', '2027-04-25']);
+    expect(datesOf(withDates('03/04/2027', '04/25/2027'))).toEqual(['2027-03-04', '2027-04-25']);
+  });
+
+  test.each([[['03/04/2027']], [['25/04/2027', '04/25/2027']], [['27/01/14', '27/01/15']]])(
+    '%j is asked about',
+    (dates) => {
+      expect(review(withDates(...dates)).question.options.length).toBeGreaterThan(1);
+    },
+  );
+
+  test('midnight UTC stays on its day west of Greenwich', () => {
+    expect(datesOf(withDates('2027-03-01T00:00:00.000Z'), { zone: 'America/Chicago' })).toEqual([
+      '2027-03-01',
+    ]);
+  });
+});
+
+describe('amounts', () => {
+  test.each([
+    ' -110.7 €',
+    '(110.70)',
+    '110,70-',
+    '−$110.70',
+    'EUR -110,7',
+    '110.70 DR',
+    'Rs.110.70',
+    '-1.107E+02',
+    '110.699999',
+  ])('%s is an expense of 110.70', (amount) => {
+    expect(amountsOf(withAmounts(amount))).toEqual([110_70]);
+  });
+
+  test('the whole column settles the decimal mark, and otherwise the user does', () => {
+    expect(amountsOf(withAmounts('-1.234', '9,50'))).toEqual([1234_00]);
+    expect(amountsOf(withAmounts('-1.234', '-9.50'))).toEqual([1_23, 9_50]);
+    expect(review(withAmounts('1.234', '5')).question.topic).toBe('Numbers');
+    expect(amountsOf(withAmounts('1.234'), { answers: { Numbers: ',' } })).toEqual([1234_00]);
+  });
+
+  test('mostly positive amounts are asked about', () => {
+    const card = withAmounts('5', '6', '-300');
+    expect(review(card).question.topic).toBe('Expenses');
+    expect(amountsOf(card, { answers: { Expenses: 'plus' } })).toEqual([5_00, 6_00]);
+  });
+
+  test('types in unknown words are asked about', () => {
+    const file = 'Date,Type,Amount\n2027-01-04,Meno,5\n2027-01-04,Tulo,900';
+    expect(review(file).question.topic).toBe('Expenses');
+    expect(amountsOf(file, { answers: { Expenses: 'Meno' } })).toEqual([5_00]);
+  });
+
+  test('amounts that an expense cannot have are reported', () => {
+    expect(imported(withAmounts('0', '0.001', '10000000.01', '50¢')).reasons).toHaveLength(4);
+  });
+
+  test('currencies are never mixed silently', () => {
+    const file = withAmounts('$5', '6 USD', '7', '8 €');
+    expect(review(file).question.options.map(({ label }) => label)).toEqual([
+      'Only USD',
+      'Only €',
+      'All of them',
+    ]);
+    expect(imported(file, { answers: { Currency: 'USD' } })).toMatchObject({
+      adjusted: [],
+      reasons: ['In another currency (€).'],
+    });
+    expect(imported('Date,Amount (GBP)\n2027-01-04,5').adjusted[0].about).toBe('Amounts in GBP');
+  });
+});
+
+describe('importing again', () => {
+  const coffees = (count) =>
+    `Date,Amount,Category,Note${'\n2027-01-04,3.50,Cafés,Coffee'.repeat(count)}`;
+
+  test('two identical coffees stay two, and only a third is new', () => {
+    const { records } = imported(coffees(2));
+    expect(records.expenses.size).toBe(2);
+    expect(imported(coffees(2), { records })).toMatchObject({
+      alreadyHere: 2,
+      rows: { expenses: [], categories: [] },
+    });
+    expect(imported(coffees(3), { records }).records.expenses.size).toBe(3);
+  });
+
+  test('an expense is recognised after it has been edited', () => {
+    const [{ id }] = imported(coffees(1)).rows.expenses;
+    const records = recordsWith({ expenses: [anExpense({ id, note: 'On the train' })] });
+    expect(imported(coffees(1), { records }).alreadyHere).toBe(1);
+  });
+});

@@ -1,0 +1,109 @@
+import { formatReading } from '@/rules/health/wording';
+import { imported, review } from '../../support/transfer';
+
+const readings = (file, options = {}) =>
+  imported(file, options).rows.vitals.map(
+    (vital) => `${vital.at.slice(5)} ${formatReading(vital, '.')}`,
+  );
+
+test.each([
+  [
+    'a twelve-hour clock',
+    'Date,Time,Systolic (mmHg),Diastolic (mmHg)\n"Jan 4, 2027",12:05 AM,120,80\n"Jan 4, 2027",12:05 PM,121,81',
+    ['01-04T00:05 120 / 80', '01-04T12:05 121 / 81'],
+  ],
+  [
+    'Unix times',
+    'timestampUnixMs, systolic, diastolic\n1799046000000, 120, 80',
+    ['01-04T08:00 120 / 80'],
+  ],
+  [
+    'several vitals in a row',
+    'Date,Blood pressure,Blood Sugar (mg/dL),Fat mass (kg),Weight (lbs),Total body water\n2027-01-04 08:00,120/80,99,20,170.5,55',
+    ['01-04T08:00 120 / 80', '01-04T08:00 99 mg/dL', '01-04T08:00 170.5 lb'],
+  ],
+  [
+    'a row of units',
+    'Datum;Uhrzeit;Gewicht\n;;kg\n24.12.2026;7.30;72,125',
+    ['12-24T07:30 72.125 kg'],
+  ],
+  [
+    'a sensor with two columns',
+    'Glucose data,Generated on,2027-01-08 18:00\nDevice,Device Timestamp,Historic Glucose mmol/L,Scan Glucose mmol/L\nA,12-24-2026 08:15 AM,5.1,\nA,12-24-2026 01:15 PM,,9.4',
+    ['12-24T08:15 5.1 mmol/L', '12-24T13:15 9.4 mmol/L'],
+  ],
+  [
+    'two readings of one vital',
+    'Date,Fasting glucose (mg/dL),Evening glucose (mg/dL)\n2027-01-04,95,140',
+    ['01-04T12:00 95 mg/dL', '01-04T12:00 140 mg/dL'],
+  ],
+  [
+    'one reading in two units',
+    'Date,Glucose Value (mg/dL),Glucose Value (mmol/L)\n2027-01-04,90,5',
+    ['01-04T12:00 90 mg/dL'],
+  ],
+  [
+    'days as headings',
+    'Time,Weight,BMI\n"Jan 4, 2027",\n7:10 AM,12 st 4 lb,24',
+    ['01-04T07:10 172 lb'],
+  ],
+  [
+    'sleep in minutes',
+    'Start Time,End Time,Minutes Asleep,Time in Bed\n2027-01-03 11:10PM,2027-01-04 6:40AM,412,450',
+    ['01-04T06:40 6 h 52 min'],
+  ],
+  [
+    'sleep in stages',
+    'from,to,light (s),deep (s),awake (s)\n2027-01-03 23:00,2027-01-04 07:00,18000,"7,200",900',
+    ['01-04T07:00 7 h'],
+  ],
+  [
+    'sleep as people write it',
+    'Date,Sleep\n2027-01-04,7:30\n2027-01-05,6h 15m\n2027-01-06,8 hours',
+    ['01-04T12:00 7 h 30 min', '01-05T12:00 6 h 15 min', '01-06T12:00 8 h'],
+  ],
+])('%s', (_, file, expected) => {
+  expect(readings(file)).toEqual(expected);
+});
+
+test('a unit is asked for, and never guessed', () => {
+  const file = 'Date,Weight\n2027-01-04,150';
+  expect(review(file).question.options.map(({ label }) => label)).toEqual(['kg', 'lb']);
+  expect(readings(file, { answers: { Weight: 'lb' } })).toEqual(['01-04T12:00 150 lb']);
+  expect(imported('Date,Glucose (g/L)\n2027-01-04,1.1').reasons).toEqual([
+    expect.stringContaining('“g/L”'),
+  ]);
+});
+
+test('rows that hold no possible reading are reported', () => {
+  const { rows, reasons, adjusted } = imported(`date;systolic;diastolic;pulse;bodyweight
+2027-01-01 08:00;null;null;null;
+2027-01-02 08:00;312;315;46;
+2027-01-03 08:00;null;null;null;90000.0
+2027-01-04 08:00;120;;60;
+2027-01-05 08:00;120;80;999;
+2027-01-06 08:00;120;80;61;`);
+  expect(rows.vitals.map(({ pulse }) => pulse)).toEqual([undefined, 61]);
+  expect(adjusted).toEqual([
+    { about: 'Row 6', reason: expect.stringContaining('without its pulse') },
+  ]);
+  expect(reasons).toEqual([
+    'No blood pressure, sugar, weight or sleep.',
+    '312/315 is out of range. Systolic must be from 50 to 260 mmHg.',
+    '90000 is out of range. Weight must be from 1 to 500 kg.',
+    'Blood pressure needs both systolic and diastolic.',
+  ]);
+});
+
+test('a second table is not read under the first one’s header', () => {
+  const { rows, reasons } = imported(
+    'Date,Weight (kg)\n2027-01-04,70\nDate,Weight (kg)\n2027-01-05,71\n\nDate,Calories\n2027-01-04,300',
+  );
+  expect(rows.vitals.map(({ value }) => value)).toEqual([70, 71]);
+  expect(reasons).toEqual([expect.stringContaining('another table')]);
+});
+
+test('a column of readings that is not used is reported', () => {
+  const { leftOut } = imported('Date,AM sys,AM dia,PM sys,PM dia\n2027-01-04,120,80,130,85');
+  expect(leftOut.map(({ about }) => about)).toEqual(['Column “PM sys”']);
+});

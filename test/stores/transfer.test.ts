@@ -1,0 +1,74 @@
+import { setHabitDay } from '@/rules/habits/changes';
+import { saveExpense } from '@/stores/money';
+import { createPace } from '@/stores/pace';
+import { commit, currentRecords } from '@/stores/records';
+import { confirmImport, pickImport, undoImport } from '@/stores/transfer/importing';
+import { launchPhone } from '../support/phone';
+import { bytesOf, zipOf } from '../support/transfer';
+
+const BOOKS = 'Date,Amount,Category\n2027-01-04,5,Books\n2026-12-04,6,Games';
+const pace = async () => undefined;
+const loop = (history) =>
+  zipOf({ 'Habits.csv': 'Position,Name\n001,Run', '001 Run/Checkmarks.csv': history });
+
+function pick(phone, file) {
+  phone.exchange.toPick.push({ name: 'file', mimeType: '', bytes: bytesOf(file) });
+  return pickImport(pace);
+}
+
+async function confirm(pending) {
+  expect(await confirmImport(pending, pending.review.plan, pace)).toBe(true);
+  return { name: pending.name, rows: pending.review.plan.rows };
+}
+
+const tick = (id, day) =>
+  commit((records, { now }) => setHabitDay(records, id, day, 'done', now.today));
+
+test('nothing changes before the confirmation, and all of it survives a restart', async () => {
+  const phone = await launchPhone();
+  const pending = await pick(phone, BOOKS);
+  expect(currentRecords().expenses.size).toBe(0);
+  expect(await phone.files.list('cache/picked')).toEqual([]);
+  await confirm(pending);
+  await phone.launch();
+  expect(currentRecords().expenses.size).toBe(2);
+});
+
+test('a cancelled import or a failed save adds nothing', async () => {
+  const phone = await launchPhone();
+  const pending = await pick(phone, BOOKS);
+  const cancelled = createPace(AbortSignal.abort(), () => undefined);
+  await expect(confirmImport(pending, pending.review.plan, cancelled)).rejects.toThrow();
+  jest.spyOn(phone.storage, 'multiSet').mockRejectedValueOnce(new Error('Full'));
+  expect(await confirmImport(pending, pending.review.plan, pace)).toBe(false);
+  await phone.launch();
+  expect([currentRecords().expenses.size, currentRecords().categories.size]).toEqual([0, 6]);
+});
+
+test('a file that is too large is refused unread', async () => {
+  const phone = await launchPhone();
+  const opened = jest.spyOn(phone.files, 'openReader');
+  await expect(pick(phone, new Uint8Array(50 * 2 ** 20 + 1))).rejects.toThrow('50 MB');
+  expect(opened).not.toHaveBeenCalled();
+});
+
+test('Undo keeps what the user has added since, and the category that it uses', async () => {
+  const finished = await confirm(await pick(await launchPhone(), BOOKS));
+  const [books, games] = finished.rows.categories;
+  await saveExpense({ amountMinor: 9_00, categoryId: books.id, date: '2027-01-08', note: 'Mine' });
+  await undoImport(finished);
+  const { expenses, categories } = currentRecords();
+  expect(expenses.all().map(({ note }) => note)).toEqual(['Mine']);
+  expect([categories.get(books.id), categories.get(games.id)]).toEqual([books, undefined]);
+});
+
+test('a day ticked during the preview is not added twice, and Undo leaves no stray checks', async () => {
+  const phone = await launchPhone();
+  const first = await confirm(await pick(phone, loop('2027-01-06,2')));
+  const pending = await pick(phone, loop('2027-01-06,2\n2027-01-07,2\n2027-01-08,2'));
+  await tick(first.rows.habits[0].id, '2027-01-08');
+  await confirm(pending);
+  expect(currentRecords().habitChecks.size).toBe(3);
+  await undoImport(first);
+  expect([currentRecords().habits.size, currentRecords().habitChecks.size]).toEqual([0, 0]);
+});
