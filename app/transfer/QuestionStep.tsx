@@ -1,8 +1,8 @@
 import FileQuestion from 'lucide-react-native/icons/file-question-mark';
 import type { ReactNode } from 'react';
-import { Headline } from '@/app/backup/Headline';
 import { Button } from '@/components/common/Button';
 import { useAnnouncement } from '@/components/common/useAnnouncement';
+import { Headline } from '@/components/ui/Headline';
 import { OptionRow } from '@/components/ui/OptionRow';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollArea } from '@/components/ui/ScrollArea';

@@ -7,10 +7,8 @@ import Share from 'lucide-react-native/icons/share';
 import Sheet from 'lucide-react-native/icons/sheet';
 import Wallet from 'lucide-react-native/icons/wallet';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/common/Button';
 import { useFormat } from '@/components/common/format';
-import { Text } from '@/components/common/Text';
 import { useTheme } from '@/components/common/theme';
 import { type Glyph, Icon } from '@/components/icons/Icon';
 import { Banner } from '@/components/ui/Banner';
@@ -20,7 +18,7 @@ import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollArea } from '@/components/ui/ScrollArea';
 import { SectionTitle } from '@/components/ui/SectionTitle';
-import { SPACE } from '@/constants/sizes';
+import { Statement } from '@/components/ui/Statement';
 import { groupThousands } from '@/rules/decimals';
 import type { CollectionName } from '@/rules/records/collections';
 import { LIMITS_TEXT } from '@/rules/transfer/limits';
@@ -98,16 +96,8 @@ export function TransferMenu({ error, onPick, onExport }: TransferMenuProps): Re
         {error !== null && <Banner icon={FileX} tone="bad" text={error} />}
         <LastImport />
         <SectionTitle title="Import" note="You see a preview first" />
-        {SOURCES.map(({ icon, title, text }) => (
-          <View key={title} accessible style={styles.source}>
-            {!largeText && <Icon glyph={icon} size={22} />}
-            <View style={styles.texts}>
-              <Text>{title}</Text>
-              <Text size="secondary" tone="muted">
-                {text}
-              </Text>
-            </View>
-          </View>
+        {SOURCES.map((source) => (
+          <Statement key={source.title} {...source} />
         ))}
         <Hint>{LIMITS_TEXT}</Hint>
         <SectionTitle title="Export" note="Files are not encrypted" />
@@ -132,14 +122,3 @@ export function TransferMenu({ error, onPick, onExport }: TransferMenuProps): Re
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  source: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACE.medium,
-    paddingHorizontal: SPACE.medium,
-    paddingVertical: SPACE.tight,
-  },
-  texts: { flex: 1, gap: SPACE.hair },
-});

@@ -4,7 +4,7 @@ import { headerWords, type Role, type RoleFacts } from './roles';
 import type { Column, Sheet } from './sheet';
 import { readVitalType, VITAL_ROLES } from './vitals/roles';
 
-export type TableKind = 'expenses' | 'vitals';
+type TableKind = 'expenses' | 'vitals';
 
 /** What a table holds, and what each of its columns means. */
 export interface Layout {

@@ -14,7 +14,7 @@ import {
 import { toLocalTime } from '@/rules/time/zones';
 
 export type DateOrder = 'dmy' | 'mdy' | 'ymd';
-export type DateNumbers = [number, number, number];
+type DateNumbers = [number, number, number];
 
 /** A date as it is written. Its `order` is missing where the spelling does not tell it. */
 export interface WrittenDate {

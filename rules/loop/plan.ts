@@ -64,7 +64,8 @@ export function* planLoopImport(
       else if (value === undefined) leaveOut(name, day, `${quote(entry.value)} is not a check.`);
       else values.set(day, value);
     });
-    if (notes > 0) leaveOut(name, countOf(notes, 'note'), 'A habit’s days have no notes here.');
+    if (notes > 0)
+      leaveOut(name, countOf(notes, 'note'), 'Daykeep keeps no notes on a habit’s days.');
     return values;
   }
 

@@ -28,7 +28,7 @@ const TRANSFER_NOTE =
   /^((online|internal) )?transfer( ?:| to | from )|^(starting|opening|closing) balance/i;
 const INCOME_CATEGORY = /^(income|salary|wages|paychecks?|gehalt|einnahmen?)$/i;
 
-export interface RowKind {
+interface RowKind {
   kind?: Kind;
   /** What its type column says, if that is a word we do not know. */
   unknownType?: string;
