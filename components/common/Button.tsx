@@ -31,6 +31,8 @@ export interface ButtonProps {
   /** Takes a share of the free width in its row. */
   grow?: boolean;
   disabled?: boolean;
+  /** False keeps a press from being taken over by a swipe of its parent's. */
+  cancelable?: boolean;
 }
 
 export function Button({
@@ -43,6 +45,7 @@ export function Button({
   small,
   grow,
   disabled,
+  cancelable,
 }: ButtonProps): ReactNode {
   const styles = useStyles();
   const tone = TONES[variant];
@@ -52,6 +55,7 @@ export function Button({
       label={spokenLabel ?? label}
       onPress={() => onPress()}
       disabled={disabled}
+      cancelable={cancelable}
       style={[styles.target, grow && styles.grow]}
     >
       <View style={[styles.face, styles[variant], small ? styles.small : styles.grow]}>

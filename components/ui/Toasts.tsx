@@ -66,7 +66,8 @@ function ToastCard({ text, tone = 'plain', undo }: ToastContent): ReactNode {
         <Text size="label" style={styles.text}>
           {text}
         </Text>
-        {undo && <Button label="Undo" small onPress={undoOnce} />}
+        {/* The toast takes a finger that slips by two points for a swipe. */}
+        {undo && <Button label="Undo" small cancelable={false} onPress={undoOnce} />}
       </View>
     </View>
   );
@@ -82,7 +83,7 @@ export function Toasts(): ReactNode {
   return (
     <Toast
       config={CONFIG}
-      topOffset={insets.top + SPACE.medium}
+      topOffset={Math.max(insets.top, SPACE.medium) + SPACE.medium}
       bottomOffset={insets.bottom + CONTROLS_HEIGHT}
     />
   );

@@ -1,6 +1,6 @@
-// What the browser preview cannot show: the keyboard and the native stack.
+// What the browser preview cannot show: the keyboard, fingers and the native stack.
 import { act, fireEvent, renderHook, screen } from '@testing-library/react-native';
-import { DeviceEventEmitter, Keyboard, Platform, TextInput } from 'react-native';
+import { Animated, DeviceEventEmitter, Keyboard, Platform, TextInput } from 'react-native';
 import Toast from 'react-native-toast-message';
 import { showToast } from '@/components/ui/Toasts';
 import { useInputAboveKeyboard } from '@/components/ui/useInputAboveKeyboard';
@@ -37,6 +37,14 @@ test.each([
   jest.spyOn(Keyboard, 'isVisible').mockReturnValueOnce(visible);
   showToast({ text: 'Item removed', undo: jest.fn() });
   expect(show).toHaveBeenLastCalledWith(expect.objectContaining({ position }));
+});
+
+test('Undo keeps a press when the finger slips', async () => {
+  await renderApp();
+  jest.spyOn(Animated, 'spring').mockReturnValue({ start: jest.fn() });
+  act(() => showToast({ text: 'Item removed', undo: jest.fn() }));
+  const { props } = screen.getByRole('button', { name: 'Undo' });
+  expect(props.onResponderTerminationRequest()).toBe(false);
 });
 
 test('an alert goes back to its screen when that is open under another', async () => {
