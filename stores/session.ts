@@ -4,7 +4,7 @@ import type { Records } from '@/rules/records/records';
 import { applyAlertAnswer } from './agenda';
 import { beginAlertSession, syncAlerts } from './alerts/sync';
 import { keepDailySnapshot, openRecords } from './backup/upkeep';
-import { payAutomaticBills } from './bills/payAutomaticBills';
+import { payAutomaticBills } from './bills';
 import { refreshClock } from './clock';
 import { sweepLeftovers } from './files/sweep';
 import { withErrands } from './lock';

@@ -13,7 +13,7 @@ import { Screen } from '@/components/ui/Screen';
 import { paymentHistory } from '@/rules/bills/payments';
 import type { BillPayment } from '@/rules/bills/schema';
 import { capitalize, joinDetails } from '@/rules/words';
-import { switchBill, undoPayment } from '@/stores/bills/actions';
+import { switchBill, undoPayment } from '@/stores/bills';
 import { useRecords } from '@/stores/records';
 import { BillSummary } from './BillSummary';
 import { askToMarkPaid } from './PaymentSheet';

@@ -23,7 +23,7 @@ import { automaticDues } from '@/rules/bills/payments';
 import { type Bill, billSchema } from '@/rules/bills/schema';
 import { categoryOf, orderedCategories } from '@/rules/money/categories';
 import { capitalize, countOf } from '@/rules/words';
-import { removeBill, saveBill } from '@/stores/bills/actions';
+import { removeBill, saveBill } from '@/stores/bills';
 import { useAllRecords } from '@/stores/records';
 
 function toOption<Value extends string>(value: Value): { value: Value; label: string } {

@@ -23,7 +23,7 @@ import { categoryOf } from '@/rules/money/categories';
 import { totalOf } from '@/rules/money/spending';
 import { formatDayDistance } from '@/rules/time/wording';
 import { capitalize, joinDetails } from '@/rules/words';
-import { switchBill } from '@/stores/bills/actions';
+import { switchBill } from '@/stores/bills';
 import { useRecords } from '@/stores/records';
 
 /** What stands above a bill's payments. */

@@ -26,7 +26,7 @@ import type { Bill } from '@/rules/bills/schema';
 import { filterByQuery } from '@/rules/search/filter';
 import type { Day } from '@/rules/time/days';
 import { joinDetails } from '@/rules/words';
-import { switchBill } from '@/stores/bills/actions';
+import { switchBill } from '@/stores/bills';
 import { useAllRecords, useRecords } from '@/stores/records';
 import { askToMarkPaid } from './PaymentSheet';
 

@@ -12,7 +12,7 @@ import { unpaidDueAfter } from '@/rules/bills/dueDates';
 import type { Bill } from '@/rules/bills/schema';
 import { categoryOf } from '@/rules/money/categories';
 import { amountText } from '@/rules/money/drafts';
-import { markBillPaid } from '@/stores/bills/actions';
+import { markBillPaid } from '@/stores/bills';
 import { useAllRecords } from '@/stores/records';
 
 function PaymentSheet({ bill, close }: { bill: Bill; close(): void }): ReactNode {

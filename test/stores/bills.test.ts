@@ -1,6 +1,5 @@
 import { markOccurrence } from '@/stores/agenda';
-import { markBillPaid, saveBill, switchBill } from '@/stores/bills/actions';
-import { payAutomaticBills } from '@/stores/bills/payAutomaticBills';
+import { markBillPaid, payAutomaticBills, saveBill, switchBill } from '@/stores/bills';
 import { currentRecords } from '@/stores/records';
 import { aBill, recordsWith } from '../support/builders';
 import { launchPhone } from '../support/phone';

@@ -1,6 +1,6 @@
 import { sampleRecords } from '@/dev/sample/records';
 import { eraseEverything } from '@/stores/backup/erase';
-import { markBillPaid } from '@/stores/bills/actions';
+import { markBillPaid } from '@/stores/bills';
 import { removeCategory } from '@/stores/money';
 import { areRecordsReady, commit, currentRecords } from '@/stores/records';
 import {

@@ -1,9 +1,9 @@
 import { deleteBill, putBill, setBillActive } from '@/rules/bills/changes';
 import type { BillDetails, PaymentDetails } from '@/rules/bills/draft';
-import { payBill, unpayBill } from '@/rules/bills/payments';
+import { payAutomatically, payBill, unpayBill } from '@/rules/bills/payments';
 import type { Bill, BillPayment } from '@/rules/bills/schema';
-import { ports } from '@/stores/ports';
-import { commit } from '@/stores/records';
+import { ports } from './ports';
+import { commit } from './records';
 
 export function saveBill(details: BillDetails, opened?: Bill): Promise<boolean> {
   return commit((records, context) => putBill(records, details, opened, context));
@@ -34,4 +34,9 @@ export function switchBill(id: string, active: boolean): Promise<boolean> {
 
 export function removeBill({ id, name }: Bill): Promise<boolean> {
   return commit((records) => deleteBill(records, id), `${name} deleted`);
+}
+
+/** Writes nothing unless a due date has come. */
+export async function payAutomaticBills(): Promise<void> {
+  await commit(payAutomatically);
 }
