@@ -1,16 +1,16 @@
-import { create } from 'zustand';
 import { addVital, editVital, putLabSummary } from '@/rules/health/changes';
 import type { LabDraft, VitalFields } from '@/rules/health/draft';
-import { settleView, viewShowing, type VitalsView } from '@/rules/health/view';
+import type { ReportChoice } from '@/rules/health/report/contents';
+import { type Report, writeReport } from '@/rules/health/report/report';
+import type { ReportConventions } from '@/rules/health/report/style';
+import { settleView, viewShowing } from '@/rules/health/view';
+import { breathe } from './breathe';
 import { currentMoment } from './clock';
+import { outgoingPath } from './files/wholeFiles';
+import { notify } from './notices';
+import { ports } from './ports';
 import { commit, currentRecords } from './records';
-
-/** What the user has chosen to see on the Vitals tab. */
-export const useChosenVitals = create<Partial<VitalsView>>(() => ({}));
-
-export function showVitals(changes: Partial<VitalsView>): void {
-  useChosenVitals.setState(changes);
-}
+import { showVitals, useChosenVitals } from './viewState/health';
 
 /** Also turns the Vitals tab to the reading, so that a save never seems to have done nothing. */
 export async function saveVital(fields: VitalFields, id?: string): Promise<boolean> {
@@ -39,4 +39,38 @@ export function removeLabSummary(id: string): Promise<boolean> {
     (records) => ({ ...records, labSummaries: records.labSummaries.remove([id]) }),
     'Lab summary deleted',
   );
+}
+
+async function prepareReport(
+  choice: ReportChoice,
+  conventions: ReportConventions,
+): Promise<Report> {
+  await breathe();
+  return writeReport(currentRecords(), choice, conventions, currentMoment());
+}
+
+export async function printReport(
+  choice: ReportChoice,
+  conventions: ReportConventions,
+): Promise<void> {
+  try {
+    await ports().printer.print((await prepareReport(choice, conventions)).html);
+  } catch {
+    notify({ text: 'Could not print the report. Try again, or share it instead.', tone: 'bad' });
+  }
+}
+
+export async function shareReport(
+  choice: ReportChoice,
+  conventions: ReportConventions,
+): Promise<void> {
+  const { printer, exchange } = ports();
+  try {
+    const { name, html } = await prepareReport(choice, conventions);
+    const path = outgoingPath(`${name}.${printer.fileType.extension}`);
+    await printer.printToFile(html, path);
+    await exchange.share(path, printer.fileType.mimeType);
+  } catch {
+    notify({ text: 'Could not share the report. Free some space and try again.', tone: 'bad' });
+  }
 }

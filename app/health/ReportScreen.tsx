@@ -24,7 +24,7 @@ import {
 import { VITAL_NAMES, VITAL_TYPES } from '@/rules/health/units';
 import { countOf } from '@/rules/words';
 import { useNow } from '@/stores/clock';
-import { printReport, shareReport } from '@/stores/healthReport';
+import { printReport, shareReport } from '@/stores/health';
 import { useAllRecords } from '@/stores/records';
 import { Disclaimer } from './Disclaimer';
 import { RemindersField } from './RemindersField';

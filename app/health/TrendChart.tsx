@@ -13,7 +13,7 @@ import type { Trend } from '@/rules/health/trend';
 import { VITAL_NAMES } from '@/rules/health/units';
 import type { VitalsView } from '@/rules/health/view';
 import { countOf } from '@/rules/words';
-import { showVitals } from '@/stores/health';
+import { showVitals } from '@/stores/viewState/health';
 import { describePeriod, describeReadout, formatPeriodDay } from './describeTrend';
 
 interface TrendChartProps {

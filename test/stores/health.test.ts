@@ -1,7 +1,6 @@
 import { lastUnit } from '@/rules/health/readings';
 import { firstChoice } from '@/rules/health/report/contents';
-import { removeVital, saveLabSummary, saveVital } from '@/stores/health';
-import { printReport, shareReport } from '@/stores/healthReport';
+import { printReport, removeVital, saveLabSummary, saveVital, shareReport } from '@/stores/health';
 import { currentRecords } from '@/stores/records';
 import { recordsWith } from '../support/builders';
 import { aLabSummary, aPressure, aReading } from '../support/healthBuilders';
