@@ -1,7 +1,7 @@
 import { repeating } from '@/rules/recurrence/schema';
 import { markOccurrence } from '@/stores/agenda';
 import { moveReminder, removeItem, saveItem } from '@/stores/planner';
-import { draftOf } from '../rules/planner/support';
+import { draftOf } from '@/test/support/planner';
 import { anItem, aReminder, recordsWith } from '../support/builders';
 import { launchPhone } from '../support/phone';
 

@@ -10,8 +10,8 @@ import {
 import { missedTasks, moveItemToDay } from '@/rules/planner/missed';
 import { describeOffset, findZones, zoneChoices } from '@/rules/planner/zoneChoices';
 import { repeating } from '@/rules/recurrence/schema';
+import { listed, tick } from '@/test/support/planner';
 import { anItem, at, recordsWith } from '../../support/builders';
-import { listed, tick } from './support';
 
 const recordsOf = (fields) =>
   recordsWith({ plannerItems: [anItem({ id: 'a', title: 'A', ...fields })] });

@@ -3,8 +3,17 @@ import { itemSlots } from '@/rules/planner/occurrences';
 import { editScopes, slotToEdit } from '@/rules/planner/scope';
 import { repeating } from '@/rules/recurrence/schema';
 import { addDays, FIRST_DAY, LAST_DAY } from '@/rules/time/days';
+import {
+  anyDay,
+  anyRule,
+  draftOf,
+  edit,
+  holds,
+  listed,
+  remove,
+  tick,
+} from '@/test/support/planner';
 import { anItem, recordsWith } from '../../support/builders';
-import { anyDay, anyRule, draftOf, edit, holds, listed, remove, tick } from './support';
 
 const FOUR_MONDAYS = repeating('weekly', { weekdays: [1], count: 4 });
 const yoga = (fields = {}) =>

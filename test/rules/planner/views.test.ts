@@ -5,8 +5,8 @@ import { canDrag, draggedEntry, droppedDraft } from '@/rules/planner/drag';
 import { dayAfterPaging, headingOf, periodOf } from '@/rules/planner/periods';
 import { allDayEntries, habitsLast, layOutDay, openingMinute } from '@/rules/planner/timeline';
 import { addMinutes } from '@/rules/time/localTime';
+import { anyDay, anyItem, anyRule, holds, ZONES } from '@/test/support/planner';
 import { aBill, aHabit, anItem, aReminder, at, recordsWith, ZONE } from '../../support/builders';
-import { anyDay, anyItem, anyRule, holds, ZONES } from './support';
 
 const DAY = '2027-01-08';
 const WEEK = periodOf('week', DAY, 1);

@@ -7,7 +7,7 @@ import { checkChange } from '@/rules/records/records';
 import { repeating } from '@/rules/recurrence/schema';
 import { addDays } from '@/rules/time/days';
 import { addMinutes } from '@/rules/time/localTime';
-import { anItem, at, contextAt, ZONE } from '../../support/builders';
+import { anItem, at, contextAt, ZONE } from './builders';
 
 export const ZONES = ['America/Los_Angeles', ZONE, 'Asia/Kolkata', 'Pacific/Kiritimati'];
 
