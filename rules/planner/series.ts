@@ -1,4 +1,4 @@
-import { markOf } from '@/rules/agenda/marks';
+import { forgetOwner, markOf } from '@/rules/agenda/marks';
 import { occurrenceKey, type OccurrenceMark, slotKey } from '@/rules/agenda/schema';
 import type { ChangeContext, Records } from '@/rules/records/records';
 import { countBefore } from '@/rules/recurrence/expand';
@@ -57,15 +57,15 @@ function separate(records: Records, rest: Series, item: DatedItem): Separated {
   const snoozes = records.snoozes
     .all()
     .filter(({ id, slot }) => id === rest.id && fallsOn(item, slot));
-  const items = hasNoDays(rest)
-    ? records.plannerItems.remove([rest.id])
-    : records.plannerItems.put([rest]);
+  const remaining = hasNoDays(rest)
+    ? { ...forgetOwner(records, rest.id), plannerItems: records.plannerItems.remove([rest.id]) }
+    : { ...records, plannerItems: records.plannerItems.put([rest]) };
   return {
     item,
     records: {
-      ...records,
-      plannerItems: items.add([item]),
-      snoozes: records.snoozes
+      ...remaining,
+      plannerItems: remaining.plannerItems.add([item]),
+      snoozes: remaining.snoozes
         .remove(snoozes.map(occurrenceKey))
         .add(snoozes.map((snooze) => ({ ...snooze, id: item.id }))),
     },

@@ -237,3 +237,14 @@ describe('for any repeat', () => {
     );
   });
 });
+
+test('a series whose last occurrence is deleted leaves no ticks behind', () => {
+  const records = recordsWith({
+    plannerItems: [anItem({ id: 'walk', recurrence: repeating('daily', { count: 1 }) })],
+    occurrenceMarks: [
+      { ownerId: 'walk', slot: '2027-01-07', state: 'done', at: '2027-01-07T18:00' },
+    ],
+  });
+  const { plannerItems, occurrenceMarks } = remove(records, 'walk', '2027-01-08', 'one');
+  expect([plannerItems.size, occurrenceMarks.size]).toEqual([0, 0]);
+});
