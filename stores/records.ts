@@ -1,4 +1,5 @@
-import { create } from 'zustand';
+import { createContext, useContext } from 'react';
+import { create, type StoreApi, useStore } from 'zustand';
 import {
   type Change,
   changedCollections,
@@ -35,13 +36,17 @@ export const useRecordsStore = create<RecordsState>(() => ({
 const inTurn = createSerialQueue();
 let keeper: RecordKeeper | undefined;
 
-/** The selector must give something that the records hold; derive the rest in `useMemo`. */
+/** Where the hooks below read the records. The navigators give each screen its own. */
+export const ShownRecords =
+  createContext<Omit<StoreApi<{ records: Records }>, 'setState'>>(useRecordsStore);
+
+/** The selector must give a plain value or something that the records hold; derive the rest in `useMemo`. */
 export function useRecords<Value>(select: (records: Records) => Value): Value {
-  return useRecordsStore((state) => select(state.records));
+  return useStore(useContext(ShownRecords), ({ records }) => select(records));
 }
 
 export function useAllRecords(): Records {
-  return useRecordsStore((state) => state.records);
+  return useRecords((records) => records);
 }
 
 export function currentRecords(): Records {

@@ -20,6 +20,7 @@ import { settingsScreens } from '@/app/settings/screens';
 import { transferScreens } from '@/app/transfer/screens';
 import { useTheme } from '@/components/common/theme';
 import type { Screens } from './routes';
+import { screenLayout } from './screenLayout';
 import { Tabs } from './Tabs';
 
 const SCREENS: Partial<Screens> = {
@@ -62,6 +63,7 @@ export function Navigation(): ReactNode {
   return (
     <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
       <Stack.Navigator
+        screenLayout={screenLayout}
         screenOptions={{
           headerShown: false,
           animation: still ? 'none' : 'default',

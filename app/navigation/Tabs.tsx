@@ -7,6 +7,7 @@ import { MoneyScreen } from '@/app/money/MoneyScreen';
 import { MoreScreen } from '@/app/more/MoreScreen';
 import { PlannerScreen } from '@/app/planner/PlannerScreen';
 import { TodayScreen } from '@/app/today/TodayScreen';
+import { screenLayout } from './screenLayout';
 import { TabBar, type TabName } from './TabBar';
 
 type TabRoutes = Record<TabName, undefined>;
@@ -26,6 +27,7 @@ export function Tabs(): ReactNode {
   return (
     <Tab.Navigator
       tabBar={(props) => <TabBar {...props} />}
+      screenLayout={screenLayout}
       screenOptions={{ headerShown: false, freezeOnBlur: true }}
     >
       <Tab.Screen name="Today" component={TodayScreen} />

@@ -1,4 +1,4 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import TextAlignStart from 'lucide-react-native/icons/text-align-start';
@@ -22,13 +22,12 @@ import {
   noteText,
 } from '@/rules/notes/overview';
 import type { Note } from '@/rules/notes/schema';
-import type { Table } from '@/rules/records/table';
 import { filterByQuery } from '@/rules/search/filter';
 import { momentAt } from '@/rules/time/moment';
 import { joinDetails } from '@/rules/words';
 import { useDayMoment } from '@/stores/clock';
 import { ports } from '@/stores/ports';
-import { currentRecords, useRecords } from '@/stores/records';
+import { useRecords } from '@/stores/records';
 
 const ICONS = { text: TextAlignStart, checklist: ListChecks };
 
@@ -41,15 +40,6 @@ const KINDS: Option<Note['kind']>[] = [
     picture: <Icon glyph={ICONS.checklist} />,
   },
 ];
-
-/** Stands still under the editor, so that saving as you type does not sort every note. */
-function useNotesWhileInFront(): Table<Note> {
-  const inFront = useIsFocused();
-  const [shown, setShown] = useState(() => currentRecords().notes);
-  const notes = useRecords((records) => (inFront ? records.notes : shown));
-  if (notes !== shown) setShown(notes);
-  return notes;
-}
 
 function section(title: string, notes: readonly Note[]): (SectionTitleProps | Note)[] {
   return notes.length > 0 ? [{ title, note: `${notes.length}` }, ...notes] : [];
@@ -71,7 +61,7 @@ function NoteRow({ note }: { note: Note }): ReactNode {
 
 export function NotesScreen(): ReactNode {
   const navigation = useNavigation();
-  const notes = useNotesWhileInFront();
+  const notes = useRecords((records) => records.notes);
   const [query, setQuery] = useState('');
   const lines = useMemo(() => {
     const found = filterByQuery(newestNotes(notes), query, noteText);

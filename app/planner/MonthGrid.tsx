@@ -74,11 +74,11 @@ export function MonthGrid({ period, agenda, chosenDay }: MonthGridProps): ReactN
           </Text>
         ))}
       </View>
-      {weeksOf(period).map((days) => (
-        <View key={days[0]} style={styles.week}>
-          {days.map((day) => (
+      {weeksOf(period).map((days, row) => (
+        <View key={row} style={styles.week}>
+          {days.map((day, column) => (
             <DateCell
-              key={day}
+              key={column}
               day={day}
               entries={agenda.get(day)}
               chosen={day === chosenDay}

@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import type { Tone } from '@/components/common/Text';
 import { useTheme } from '@/components/common/theme';
@@ -15,11 +15,16 @@ interface IconProps {
   color?: string;
 }
 
-export function Icon({ glyph: Drawing, size = 20, tone = 'text', color }: IconProps): ReactNode {
+export const Icon = memo(function Icon({
+  glyph: Drawing,
+  size = 20,
+  tone = 'text',
+  color,
+}: IconProps): ReactNode {
   const theme = useTheme();
   return (
     <View aria-hidden>
       <Drawing size={size} color={color ?? theme[tone]} strokeWidth={1.5} />
     </View>
   );
-}
+});

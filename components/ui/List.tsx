@@ -1,8 +1,26 @@
-import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { type ReactNode, type Ref, useLayoutEffect, useRef } from 'react';
+import {
+  FlashList,
+  type FlashListProps,
+  type FlashListRef,
+  type ListRenderItem,
+} from '@shopify/flash-list';
+import {
+  memo,
+  type PropsWithChildren,
+  type ReactNode,
+  type Ref,
+  useCallback,
+  useLayoutEffect,
+  useRef,
+} from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { SPACE } from '@/constants/sizes';
+import { isSameData } from '@/rules/sameData';
 
+/** How far beyond the screen rows are drawn. */
+const DRAW_DISTANCE = 250;
+/** Two rows at a time, the default, takes a dozen layout passes to fill a screen. */
+const FIRST_DRAW = { initialDrawBatchSize: 8 };
 // Otherwise a row added at the top lands out of sight.
 const FOLLOW_THE_TOP = { disabled: true };
 
@@ -22,12 +40,25 @@ function Cell({ onLayout, ...props }: ViewProps): ReactNode {
   return <View {...props} onLayout={(event) => listener.current?.(event)} />;
 }
 
+/** Screens derive their rows afresh after each change, but only those that differ are redrawn. */
+const SteadyRow = memo(function SteadyRow({ children }: PropsWithChildren): ReactNode {
+  return children;
+}, isSameData);
+
 /** For any list that grows with the records: it draws only the rows in view. */
-export function List<Item>(
-  props: FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> },
-): ReactNode {
+export function List<Item>({
+  renderItem,
+  ...props
+}: FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> }): ReactNode {
+  const renderRow = useCallback<ListRenderItem<Item>>(
+    (row) => <SteadyRow>{renderItem?.(row)}</SteadyRow>,
+    [renderItem],
+  );
   return (
     <FlashList
+      renderItem={renderRow}
+      drawDistance={DRAW_DISTANCE}
+      overrideProps={FIRST_DRAW}
       CellRendererComponent={Cell}
       ItemSeparatorComponent={Gap}
       keyboardShouldPersistTaps="handled"

@@ -6,7 +6,7 @@ import { useTheme } from '@/components/common/theme';
 import { SPACE } from '@/constants/sizes';
 import type { Period } from '@/rules/planner/periods';
 import { openingMinute } from '@/rules/planner/timeline';
-import { eachDay } from '@/rules/time/days';
+import { type Day, eachDay } from '@/rules/time/days';
 import { currentMoment } from '@/stores/clock';
 import { DayColumn } from './DayColumn';
 import { DropPreview } from './DropPreview';
@@ -44,8 +44,12 @@ export function Timeline({ period, agenda }: TimelineProps): ReactNode {
     scroller.current?.scrollTo({ y: minute * perMinute, animated: false });
   });
   const isMeasured = height > 0;
+  const opened = useRef<Day>(undefined);
   useLayoutEffect(() => {
-    if (isMeasured) scrollToOpening();
+    // A phone runs a hidden tab's layout effects again when it returns.
+    if (!isMeasured || opened.current === period.from) return;
+    opened.current = period.from;
+    scrollToOpening();
   }, [isMeasured, period.from]);
 
   return (
@@ -61,9 +65,9 @@ export function Timeline({ period, agenda }: TimelineProps): ReactNode {
         <HourLines brief={isWeek} />
         <View style={[styles.days, { left: gutter }]}>
           {isMeasured &&
-            days.map((day) => (
+            days.map((day, column) => (
               <DayColumn
-                key={day}
+                key={column}
                 day={day}
                 entries={agenda.get(day)}
                 width={dayWidth}

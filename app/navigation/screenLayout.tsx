@@ -1,0 +1,39 @@
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
+import {
+  type PropsWithChildren,
+  type ReactElement,
+  type ReactNode,
+  useLayoutEffect,
+  useState,
+} from 'react';
+import { createStore } from 'zustand';
+import { currentRecords, ShownRecords, useRecordsStore } from '@/stores/records';
+import type { Routes } from './routes';
+
+type StackNavigation = NativeStackNavigationProp<Routes>;
+
+function RecordsWhileInFront({ children }: PropsWithChildren): ReactNode {
+  const navigation = useNavigation<StackNavigation>();
+  const inFront = useIsFocused();
+  const [shown] = useState(() => createStore(() => ({ records: currentRecords() })));
+
+  // A layout effect, so that a screen that returns to the front is never painted out of date.
+  useLayoutEffect(() => {
+    const catchUp = (): void => shown.setState({ records: currentRecords() });
+    if (inFront) {
+      catchUp();
+      return useRecordsStore.subscribe(catchUp);
+    }
+    // Swiping back uncovers a screen before it is in front.
+    const stack = navigation.getParent<StackNavigation | undefined>() ?? navigation;
+    return stack.addListener('transitionStart', catchUp);
+  }, [inFront, navigation, shown]);
+
+  return <ShownRecords value={shown}>{children}</ShownRecords>;
+}
+
+/** For every navigator: a screen out of sight keeps its records, so a change redraws one screen. */
+export function screenLayout({ children }: PropsWithChildren): ReactElement {
+  return <RecordsWhileInFront>{children}</RecordsWhileInFront>;
+}
