@@ -10,6 +10,7 @@ import { Button } from '@/components/common/Button';
 import { useFormat } from '@/components/common/format';
 import { Banner } from '@/components/ui/Banner';
 import { BackButton } from '@/components/ui/Dock';
+import { Headline } from '@/components/ui/Headline';
 import { Hint } from '@/components/ui/Hint';
 import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
@@ -27,7 +28,6 @@ import { estimateBackupBytes } from '@/stores/backup/writeBackup';
 import { useDayMoment } from '@/stores/clock';
 import { useAllRecords } from '@/stores/records';
 import { CountTable } from './CountTable';
-import { Headline } from './Headline';
 
 const NOT_WRITTEN = 'Could not write the backup. Nothing was lost. Free some space and try again.';
 

@@ -7,6 +7,7 @@ import { useJob } from '@/app/jobs/useJob';
 import { Button } from '@/components/common/Button';
 import { useFormat } from '@/components/common/format';
 import { Icon } from '@/components/icons/Icon';
+import { Headline, type HeadlineProps } from '@/components/ui/Headline';
 import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollArea } from '@/components/ui/ScrollArea';
@@ -19,7 +20,6 @@ import {
 } from '@/stores/backup/restore';
 import { listSnapshots, type Snapshot } from '@/stores/backup/snapshots';
 import type { Pace } from '@/stores/pace';
-import { Headline, type HeadlineProps } from './Headline';
 import { RestorePreview } from './RestorePreview';
 
 const NOT_READ = 'The file could not be read or unpacked. Free some space and try again.';

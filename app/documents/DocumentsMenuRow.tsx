@@ -14,7 +14,7 @@ export function DocumentsMenuRow(): ReactNode {
     <MenuRow
       icon={Files}
       title="Documents"
-      detail={documents.size > 0 ? describeDocuments(documents, decimalMark) : 'No files yet'}
+      detail={documents.size > 0 ? describeDocuments(documents, decimalMark) : 'No documents yet'}
       onPress={() => navigation.navigate('Documents')}
     />
   );

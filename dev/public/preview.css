@@ -36,6 +36,7 @@ body {
   width: 100%;
   height: 100%;
   overflow: clip;
+  user-select: none;
   background: var(--page);
 }
 #phone * {

@@ -2,12 +2,18 @@ import { createContext, type ReactNode, useContext, useEffect, useRef } from 're
 import { View } from 'react-native';
 import { ErrorLine } from '@/components/ui/Hint';
 
-/** Scrolls the surrounding form to a view. */
-export const RevealContext = createContext<((view: View) => void) | null>(null);
+interface Refusals {
+  /** How many saves the surrounding form has refused. */
+  count: number;
+  /** Scrolls the form to a view. */
+  reveal?(view: View): void;
+}
 
-/** A field's error, which the form brings into view. */
+export const RefusalsContext = createContext<Refusals>({ count: 0 });
+
+/** A field's error, which each refused save brings into view and announces again. */
 export function FieldError({ error }: { error?: string }): ReactNode {
-  const reveal = useContext(RevealContext);
+  const { count, reveal } = useContext(RefusalsContext);
   const line = useRef<View>(null);
   useEffect(() => {
     if (line.current) reveal?.(line.current);
@@ -15,7 +21,7 @@ export function FieldError({ error }: { error?: string }): ReactNode {
   return (
     !!error && (
       <View ref={line} collapsable={false}>
-        <ErrorLine error={error} />
+        <ErrorLine key={count} error={error} />
       </View>
     )
   );

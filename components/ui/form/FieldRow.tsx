@@ -73,6 +73,8 @@ const useStyles = themedStyles((theme) => ({
   },
   label: {
     width: theme.largeText ? '100%' : '32%',
+    // Holds the longest word of any label on the smallest phone.
+    minWidth: 108,
     justifyContent: 'center',
     paddingLeft: SPACE.medium,
     paddingRight: SPACE.tight,

@@ -8,7 +8,7 @@ import { Screen, type ScreenProps } from '@/components/ui/Screen';
 import { ScrollArea } from '@/components/ui/ScrollArea';
 import { hideUndoToast } from '@/components/ui/Toasts';
 import { SPACE } from '@/constants/sizes';
-import { RevealContext } from './FieldError';
+import { RefusalsContext } from './FieldError';
 import type { Form } from './useForm';
 import { useLeaveGuard } from './useLeaveGuard';
 
@@ -103,7 +103,7 @@ export function FormScreen<Output>({
     >
       <ScrollArea ref={scroller} anchor="bottom">
         <View ref={fields} collapsable={false} style={styles.fields}>
-          <RevealContext value={reveal}>{children}</RevealContext>
+          <RefusalsContext value={{ count: refusals, reveal }}>{children}</RefusalsContext>
         </View>
       </ScrollArea>
     </Screen>
