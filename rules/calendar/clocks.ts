@@ -1,7 +1,7 @@
 import { addDays, type Day } from '@/rules/time/days';
 import { clockOf, dayOf, END_OF_DAY, type LocalTime, START_OF_DAY } from '@/rules/time/localTime';
 import { toInstant, toLocalTime } from '@/rules/time/zones';
-import { type Component, type Property, textOf } from './parse';
+import { type Component, propertiesOf, type Property, textOf } from './parse';
 import { readOffset, readTime, type WrittenTime } from './values';
 import { definedZone, type FileZone, fixedZone } from './zoneDefinition';
 import { ianaZone, labelledZone } from './zoneNames';
@@ -96,9 +96,11 @@ export class CalendarClocks {
 
   /** A file's only zone, if no event names it, can only be meant for the times without one. */
   private impliedZone({ children }: Component): FileZone | null {
-    const [only, ...others] = this.definitions.keys();
+    const [only, ...others] = [...this.definitions.values()].flatMap((each) =>
+      propertiesOf(each, 'tzid'),
+    );
     if (!only || others.length > 0 || children.some(namesZone)) return null;
-    return this.read(only).zone;
+    return this.read(only.value).zone;
   }
 
   private place(written: WrittenTime, zoneName?: string): Stamp {

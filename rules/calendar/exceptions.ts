@@ -1,12 +1,5 @@
 import { compareText } from '@/rules/time/days';
-import {
-  atClock,
-  type Clock,
-  clockOf,
-  dayOf,
-  type LocalTime,
-  START_OF_DAY,
-} from '@/rules/time/localTime';
+import { atClock, type Clock, clockOf, dayOf, type LocalTime } from '@/rules/time/localTime';
 import { type Stamp, timeIn } from './clocks';
 import { lengthBetween } from './entry';
 import { propertiesOf } from './parse';
@@ -46,7 +39,7 @@ export class OccurrenceSet {
     return atClock(entry.clocks.dayMeant(stamp), clockOf(start.time));
   }
 
-  /** The occurrence that a RECURRENCE-ID names. Its hour is stale if the series has since moved. */
+  /** The occurrence that a stamp names. Its hour is stale if the series has since moved. */
   identify(stamp: Stamp): LocalTime {
     const time = this.timeOf(stamp);
     const sameDay = this.onDayOf(time);
@@ -112,19 +105,12 @@ export class OccurrenceSet {
 
   private exclude(stamp: Stamp): void {
     const time = this.timeOf(stamp);
-    if (!stamp.isDate && this.isGiven(time)) return this.remove(time);
-    const { start, changes } = this.repeat;
-    const wholeDay = stamp.isDate || clockOf(time) === START_OF_DAY;
-    const sameDay = this.onDayOf(time);
-    // Some writers mark a local time as UTC, and a time that the clocks skip has two spellings.
-    const meant = sameDay.filter(
-      (each) =>
-        wholeDay ||
-        each === stamp.time ||
-        (start.zone && start.zone.toInstant(each) === start.zone.toInstant(time)),
-    );
-    for (const each of meant) this.remove(each);
-    if (sameDay.length > 0 && meant.length === 0)
-      changes.add('An excluded date has another time of day than the event, so that date stays.');
+    if (stamp.isDate) return this.onDayOf(time).forEach((each) => this.remove(each));
+    const meant = this.identify(stamp);
+    if (meant !== time && this.includes(meant))
+      this.repeat.changes.add(
+        'A deleted date is given with another time of day. It is taken as deleted.',
+      );
+    this.remove(meant);
   }
 }

@@ -10,6 +10,9 @@ export interface Family {
   overrides: Entry[];
 }
 
+/** A UID that some other site's calendar will have too. */
+const ROW_NUMBER = /^\d{1,6}$/;
+
 /** Two 32-bit FNV-style hashes: a UID can be hundreds of characters of any kind. */
 export function idOf({ key }: Family): string {
   let [low, high] = [0x811c9dc5, 0x9e3779b9];
@@ -77,7 +80,7 @@ export function* familiesOf(
   const kept = new Set(current);
   return {
     families: current.map((head) => ({
-      key: areVersions ? uid : `${uid}\n${contentKey(head)}`,
+      key: areVersions && !ROW_NUMBER.test(uid) ? uid : `${uid}\n${contentKey(head)}`,
       head,
       overrides: head === parent ? overrides : [],
     })),

@@ -139,6 +139,11 @@ describe('importing again', () => {
     expect(reasons(again.leftOut)).toMatch(/changed since/);
   });
 
+  test('two calendars that both number their events from 1 do not hide each other', () => {
+    const school = importing(event('UID:1', 'SUMMARY:Half term', ALL_DAY)).records;
+    expect(importFiles([calendar(event('UID:1', START))], school).items).toHaveLength(1);
+  });
+
   test('of several versions the newest comes in, but other events with its UID are kept', () => {
     const later = ['UID:a', 'DTSTART:20270311T190000'];
     const files = [calendar(event(...later, 'SEQUENCE:2')), calendar(event('UID:a', START))];

@@ -117,10 +117,10 @@ describe('changed occurrences', () => {
     expect(days(importing(weekly(line)))).toBe('03-15T00:30 03-29T00:30');
   });
 
-  test('an exclusion at another hour is reported', () => {
+  test('an exclusion at another hour of the day counts, and is reported', () => {
     const plan = importing(weekly(berlin('EXDATE', '22T1500')));
-    expect(starts(plan)).toHaveLength(3);
-    expect(reasons(plan.adjusted)).toMatch(/that date stays/);
+    expect(days(plan)).toBe('03-15T00:30 03-29T00:30');
+    expect(reasons(plan.adjusted)).toMatch(/taken as deleted/);
   });
 
   test('a moved one belongs to its series, wherever it stands in the file', () => {
