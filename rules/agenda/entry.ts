@@ -22,6 +22,8 @@ export interface AgendaEntry {
   state: OccurrenceState;
   /** When it was ticked or skipped, where that is known. */
   recordedAt?: LocalTime;
+  /** When it starts in the zone that it is pinned to, if the phone's clock reads otherwise. */
+  pinned?: { zone: string; start: LocalTime };
   color?: string;
   amountMinor?: number;
 }

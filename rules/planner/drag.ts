@@ -26,7 +26,7 @@ export function draggedEntry(
   by: { days: number; minutes: number },
   { from, to }: Period,
 ): AgendaEntry {
-  const { start, end } = entry;
+  const { start, end, pinned } = entry;
   const day = earlier(later(addDays(entry.day, Math.round(by.days)), from), to);
   const edge = minuteOfDay(end && dayOf(start) < entry.day ? addMinutes(end, -1) : start);
   const steps = Math.min(
@@ -34,7 +34,13 @@ export function draggedEntry(
     Math.floor((DAY_MINUTES - 1 - edge) / STEP_MINUTES),
   );
   const minutes = daysBetween(entry.day, day) * DAY_MINUTES + steps * STEP_MINUTES;
-  return { ...entry, day, start: addMinutes(start, minutes), end: end && addMinutes(end, minutes) };
+  return {
+    ...entry,
+    day,
+    start: addMinutes(start, minutes),
+    end: end && addMinutes(end, minutes),
+    pinned: pinned && { ...pinned, start: addMinutes(pinned.start, minutes) },
+  };
 }
 
 /** The draft of an occurrence that was dropped at a time on the phone's clock. */

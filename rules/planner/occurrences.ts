@@ -56,15 +56,24 @@ export function timesOnSlot(item: DatedItem, slot: Day): Times {
   return { start, end: atClock(endDay, clockOf(item.end)) };
 }
 
-function timesOnPhone(item: DatedItem, slot: Day, phoneZone: string): Times {
+function timesOnPhone(
+  item: DatedItem,
+  slot: Day,
+  phoneZone: string,
+): Times & Pick<AgendaEntry, 'pinned'> {
   const zone = zoneOf(item, phoneZone);
   const own = timesOnSlot(item, slot);
   if (zone === phoneZone) return own;
   const start = convertZone(own.start, zone, phoneZone);
-  if (!own.end) return { start, end: null };
+  const pinned = start === own.start ? undefined : { zone, start: own.start };
+  if (!own.end) return { start, end: null, pinned };
   const end = convertZone(own.end, zone, phoneZone);
   // When the clocks change in between, the end can read earlier than the start.
-  return { start, end: end > start ? end : addMinutes(start, minutesBetween(own.start, own.end)) };
+  return {
+    start,
+    end: end > start ? end : addMinutes(start, minutesBetween(own.start, own.end)),
+    pinned,
+  };
 }
 
 /** An occurrence's entry on its first day. */
@@ -74,7 +83,7 @@ export function itemEntry(
   slot: Day,
   phoneZone: string,
 ): AgendaEntry {
-  const { start, end } = timesOnPhone(item, slot, phoneZone);
+  const { start, end, pinned } = timesOnPhone(item, slot, phoneZone);
   const mark = item.recurrence
     ? markOf(records, item.id, slot)
     : item.done
@@ -91,6 +100,7 @@ export function itemEntry(
     repeats: item.recurrence !== null,
     state: mark?.state ?? 'open',
     recordedAt: mark?.at,
+    pinned,
   };
 }
 

@@ -144,7 +144,7 @@ test('the editor refuses an early end, and keeps what was typed', async ({ app }
   await app.field('Time zone').click();
   await app.fill('Search city or country', 'new york');
   await app.segment('New York');
-  await expect(app.text('Where you are: Today 21:00')).toBeVisible();
+  await expect(app.text('Where you are: Today 21:00 – Tomorrow 12:00')).toBeVisible();
   await app.choose('Alert', '1 week before');
   await app.tap('Add another alert');
   await app.tap('1 hour before');
@@ -153,6 +153,16 @@ test('the editor refuses an early end, and keeps what was typed', async ({ app }
   await expect(app.button(/^Night shift/)).toHaveCount(2);
   await app.advanceTo('2027-01-08T20:00');
   await expect(app.alert('Night shift')).toBeVisible();
+});
+
+test('an overnight flight shows both its days, and its time where it is pinned', async ({
+  app,
+}) => {
+  const times = { start: '2027-01-07T17:30', end: '2027-01-08T01:15', zone: 'America/New_York' };
+  await app.open({
+    records: recordsWith({ plannerItems: [anEvent({ title: 'Flight', ...times })] }),
+  });
+  await expect(app.text('7 Jan 23:30 – 8 Jan 07:15 · 17:30 in New York')).toBeVisible();
 });
 
 test('a repeat is ticked, changed and deleted in part', async ({ app }) => {

@@ -36,7 +36,7 @@ function ItemForm({ item, askedSlot }: { item: PlannerItem; askedSlot?: Day }): 
   const [slot] = useState(() => slotToEdit(item, askedSlot, currentMoment().today));
   const [isCopy, setIsCopy] = useState(false);
   const form = useForm(itemDraftSchema, () => toItemDraft(item, slot));
-  const { type, dated, allDay, start, recurrence, alerts } = form.values;
+  const { type, dated, allDay, start, end, recurrence, alerts } = form.values;
 
   async function save(draft: ItemDraft): Promise<boolean> {
     if (isCopy) return createItem(draft, 'Copy added');
@@ -87,7 +87,7 @@ function ItemForm({ item, askedSlot }: { item: PlannerItem; askedSlot?: Day }): 
         <>
           <ToggleField label="All day" {...form.field('allDay')} />
           <StartAndEnd draft={form.values} endError={form.errors.end} onChange={form.set} />
-          {!allDay && <ZoneField start={start} {...form.field('zone')} />}
+          {!allDay && <ZoneField start={start} end={end} {...form.field('zone')} />}
           <AlertsField allDay={allDay} {...form.field('alerts')} />
           <RepeatField start={dayOf(start)} {...form.field('recurrence')} />
           {(isCopy || recurrence !== item.recurrence) && (

@@ -64,10 +64,13 @@ export function ZoneField({
   value,
   onChange,
   start,
-}: FieldProps<string | null> & { start: LocalTime }): ReactNode {
+  end,
+}: FieldProps<string | null> & { start: LocalTime; end: LocalTime | null }): ReactNode {
   const format = useFormat();
   const { zone: phoneZone } = useDayMoment();
-  const startHere = convertZone(start, value ?? phoneZone, phoneZone);
+  const here = (end ? [start, end] : [start]).map((time) =>
+    convertZone(time, value ?? phoneZone, phoneZone),
+  );
 
   async function choose(): Promise<void> {
     const zone = await openSheet<string | null>((close) => (
@@ -79,7 +82,7 @@ export function ZoneField({
   return (
     <>
       <PressField label="Time zone" text={value ? cityOf(value) : UNPINNED} onPress={choose} />
-      {startHere !== start && <Hint>{`Where you are: ${format.time(startHere)}`}</Hint>}
+      {here[0] !== start && <Hint>{`Where you are: ${here.map(format.time).join(' – ')}`}</Hint>}
     </>
   );
 }
