@@ -59,7 +59,7 @@ export function formatMonth(month: Month): string {
 export function formatClock(clock: Clock, clock24: boolean): string {
   if (clock24) return clock;
   const hour = +clock.slice(0, 2);
-  return `${hour % 12 || 12}${clock.slice(2)} ${hour < 12 ? 'am' : 'pm'}`;
+  return `${hour % 12 || 12}${clock.slice(2)}\u00A0${hour < 12 ? 'am' : 'pm'}`;
 }
 
 /** "40 min", "2 h", "1 h 30 min". */

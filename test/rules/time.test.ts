@@ -96,8 +96,8 @@ test('days and times are written the way people say them', () => {
   expect(formatDay('2026-12-31', 'short', '2027-01-01')).toBe('31 Dec 2026');
   expect(formatNearDay('2027-01-07', '2027-01-08')).toBe('Yesterday');
   expect(['00:05', '12:00', '17:30'].map((clock) => formatClock(clock, false))).toEqual([
-    '12:05 am',
-    '12:00 pm',
-    '5:30 pm',
+    '12:05\u00A0am',
+    '12:00\u00A0pm',
+    '5:30\u00A0pm',
   ]);
 });

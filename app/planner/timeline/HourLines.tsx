@@ -14,7 +14,7 @@ const HOURS = Array.from({ length: 24 }, (_, hour) => twoDigits(hour));
 function hourLabel(hour: string, clock24: boolean, brief: boolean): string {
   if (clock24) return brief ? hour : `${hour}:00`;
   const label = formatClock(hour, false);
-  return brief ? label.replace(/ (.)m/, '$1') : label;
+  return brief ? label.replace(/\s(.)m/, '$1') : label;
 }
 
 export const HourLines = memo(function HourLines({ brief }: { brief: boolean }): ReactNode {
