@@ -66,10 +66,14 @@ function shelver<Row>(textOf: (row: Row) => string, dateOf: (row: Row) => string
   return { batchesOf, shelfOf, shelvesOf: memoize((table) => batchesOf(table).map(shelfOf)) };
 }
 
+function figureOf(amountMinor: number): string {
+  return `${Math.floor(amountMinor / 100)}.${twoDigits(amountMinor % 100)}`;
+}
+
 const expenseShelver = memoize((categories: Table<Category>) =>
   shelver<Expense>(
     ({ note, categoryId, amountMinor }) =>
-      `${note} ${categoryOf(categories, categoryId).name} ${Math.floor(amountMinor / 100)}.${twoDigits(amountMinor % 100)}`,
+      `${note} ${categoryOf(categories, categoryId).name} ${figureOf(amountMinor)}`,
     ({ date }) => date,
   ),
 );
@@ -90,7 +94,7 @@ const SHELVERS: Omit<Shelvers, 'expenses'> = {
     ({ createdAt }) => createdAt,
   ),
   bills: shelver(
-    ({ name }) => name,
+    ({ name, amountMinor }) => `${name} ${figureOf(amountMinor)}`,
     ({ nextDue }) => nextDue,
   ),
   notes: shelver(noteText, ({ updatedAt }) => updatedAt),

@@ -4,7 +4,7 @@ import { termsOf } from '@/rules/search/fold';
 import { excerptOf, matchRanges } from '@/rules/search/marks';
 import { searchRecords } from '@/rules/search/search';
 import { cutAt } from '@/rules/textRanges';
-import { anExpense, anItem, recordsWith } from '../support/builders';
+import { aBill, anExpense, anItem, recordsWith } from '../support/builders';
 import { oneOfEachKind } from '../support/searchable';
 
 const TODAY = '2027-01-08';
@@ -139,6 +139,11 @@ test('an expense is found by its amount, and by its category’s present name', 
   const categories = records.categories.put([{ ...records.categories.get('food'), name: 'Meals' }]);
   expect(rowsFound({ ...records, categories }, 'food')).toEqual([]);
   expect(rowsFound({ ...records, categories }, 'meals')).toHaveLength(2);
+});
+
+test('a bill is found by the amount on a bank statement', () => {
+  const records = recordsWith({ bills: [aBill(), aBill({ name: 'Gym', amountMinor: 2450 })] });
+  expect(rowsFound(records, '24,50')).toMatchObject([{ name: 'Gym' }]);
 });
 
 test('an excerpt shows the passage that the title does not', () => {
