@@ -24,15 +24,15 @@ export function KitProvider({ children }: { children: ReactNode }): ReactNode {
     weekStart,
     currencySymbol,
   } = settings;
-  const { decimalMark } = region;
+  const { decimalMark, symbolAfter } = region;
 
   const theme = useMemo(
     () => createTheme(palette, scheme, textScale),
     [palette, scheme, textScale],
   );
   const format = useMemo(
-    () => createFormat({ today, clock24, weekStart, currencySymbol, decimalMark }),
-    [today, clock24, weekStart, currencySymbol, decimalMark],
+    () => createFormat({ today, clock24, weekStart, currencySymbol, decimalMark, symbolAfter }),
+    [today, clock24, weekStart, currencySymbol, decimalMark, symbolAfter],
   );
   return (
     <ThemeContext value={theme}>

@@ -4,6 +4,7 @@ import { openSettings } from 'expo-linking';
 import { getCalendars, getLocales } from 'expo-localization';
 import { useWindowDimensions } from 'react-native';
 import type { System } from '@/ports/system';
+import { writesSymbolAfter } from '@/rules/money/amount';
 
 const SUNDAY = 1;
 
@@ -27,6 +28,7 @@ export const system: System = {
       weekStart: calendar.firstWeekday === SUNDAY ? 0 : 1,
       decimalMark: locale.decimalSeparator === ',' ? ',' : '.',
       currencySymbol: locale.currencySymbol ?? '$',
+      symbolAfter: writesSymbolAfter(locale.languageTag),
     };
   },
   useTextScale: () => useWindowDimensions().fontScale,

@@ -5,6 +5,7 @@ export interface Region {
   clock24: boolean;
   decimalMark: DecimalMark;
   currencySymbol: string;
+  symbolAfter: boolean;
   weekStart: 0 | 1;
 }
 

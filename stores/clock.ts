@@ -19,7 +19,14 @@ const EPOCH: Moment = { instant: 0, zone: 'UTC', local: '1970-01-01T00:00', toda
 export const useClock = create<ClockState>(() => ({
   now: EPOCH,
   day: EPOCH,
-  region: { zone: 'UTC', clock24: true, decimalMark: '.', currencySymbol: '$', weekStart: 1 },
+  region: {
+    zone: 'UTC',
+    clock24: true,
+    decimalMark: '.',
+    currencySymbol: '$',
+    symbolAfter: false,
+    weekStart: 1,
+  },
 }));
 
 export function useNow(): Moment {

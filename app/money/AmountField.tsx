@@ -3,6 +3,8 @@ import { useFormat } from '@/components/common/format';
 import type { TextBoxProps } from '@/components/common/TextBox';
 import { TextField } from '@/components/ui/form/fields';
 import type { FieldProps } from '@/components/ui/form/useForm';
+import { WarningLine } from '@/components/ui/Hint';
+import { currencyIn, foreignCurrencyWarning } from '@/rules/money/currency';
 import { amountText } from '@/rules/money/drafts';
 
 type AmountFieldProps = FieldProps<string> &
@@ -11,13 +13,18 @@ type AmountFieldProps = FieldProps<string> &
 export function AmountField({ label = 'Amount', ...field }: AmountFieldProps): ReactNode {
   const format = useFormat();
   return (
-    <TextField
-      label={label}
-      placeholder={amountText(0, format)}
-      inputMode="decimal"
-      autoCorrect={false}
-      unit={format.currencySymbol}
-      {...field}
-    />
+    <>
+      <TextField
+        label={label}
+        placeholder={amountText(0, format)}
+        inputMode="decimal"
+        autoCorrect={false}
+        unit={format.currencySymbol}
+        {...field}
+      />
+      <WarningLine
+        warning={foreignCurrencyWarning(currencyIn(field.value), format.currencySymbol)}
+      />
+    </>
   );
 }

@@ -5,6 +5,7 @@ import { Button } from '@/components/common/Button';
 import { type Format, useFormat } from '@/components/common/format';
 import { useAnnouncement } from '@/components/common/useAnnouncement';
 import { Icon } from '@/components/icons/Icon';
+import { WarningLine } from '@/components/ui/Hint';
 import { Row, type RowProps } from '@/components/ui/Row';
 import { lastUnit } from '@/rules/health/readings';
 import { VITAL_NAMES } from '@/rules/health/units';
@@ -42,10 +43,13 @@ export function OfferRow({ offer, onTake }: { offer: Offer; onTake(): void }): R
   const description = describeOffer(offer, useAllRecords(), useFormat());
   useAnnouncement(`${label} is available.`);
   return (
-    <Row
-      {...description}
-      startIcon={<Icon glyph={icon} />}
-      actions={<Button label={label} variant="solid" small onPress={onTake} />}
-    />
+    <>
+      <Row
+        {...description}
+        startIcon={<Icon glyph={icon} />}
+        actions={<Button label={label} variant="solid" small onPress={onTake} />}
+      />
+      {offer.kind === 'expense' && <WarningLine warning={offer.warning} />}
+    </>
   );
 }

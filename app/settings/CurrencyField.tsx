@@ -21,10 +21,10 @@ interface CurrencySheetProps {
 }
 
 function CurrencySheet({ current, close }: CurrencySheetProps): ReactNode {
-  const { decimalMark } = useFormat();
+  const format = useFormat();
   const form = useForm(currencyDraftSchema, { symbol: current });
   const currencySymbol = form.values.symbol.trim();
-  const example = formatAmount(EXAMPLE_MINOR, { currencySymbol, decimalMark });
+  const example = formatAmount(EXAMPLE_MINOR, { ...format, currencySymbol });
   function finish(): void {
     const draft = form.submit();
     if (draft) close(draft.symbol);

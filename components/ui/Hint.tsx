@@ -13,6 +13,18 @@ export function Hint({ children }: { children: ReactNode }): ReactNode {
   );
 }
 
+/** Something to know before saving, which does not prevent it. */
+export function WarningLine({ warning }: { warning?: string }): ReactNode {
+  useAnnouncement(warning);
+  return (
+    !!warning && (
+      <Text size="secondary" tone="warning" style={styles.line}>
+        {warning}
+      </Text>
+    )
+  );
+}
+
 /** A problem, beside what caused it. */
 export function ErrorLine({ error }: { error?: string | null }): ReactNode {
   useAnnouncement(error);

@@ -1,4 +1,5 @@
 import type { System } from '@/ports/system';
+import { writesSymbolAfter } from '@/rules/money/amount';
 import { element } from '../page';
 import { usePhoneSettings } from '../phoneSettings';
 
@@ -21,6 +22,7 @@ export const system: System = {
       decimalMark,
       // Browsers do not tell the region's currency.
       currencySymbol: decimalMark === ',' ? '€' : '$',
+      symbolAfter: writesSymbolAfter(language),
     };
   },
   useTextScale: () => usePhoneSettings((settings) => settings.textScale),

@@ -7,6 +7,8 @@ export const MAX_AMOUNT_MINOR = 10_000_000_00;
 export interface MoneyStyle {
   currencySymbol: string;
   decimalMark: DecimalMark;
+  /** "12,50 €" and not "€12,50". */
+  symbolAfter?: boolean;
 }
 
 export type AmountReading = { minor: number; error?: undefined } | { error: string };
@@ -26,9 +28,23 @@ export function readAmount(text: string, mark: DecimalMark, ownSymbol = ''): Amo
 }
 
 /** With an empty symbol, this is the text for an amount field. */
-export function formatAmount(minor: number, { currencySymbol, decimalMark }: MoneyStyle): string {
+export function formatAmount(minor: number, style: MoneyStyle): string {
+  const { currencySymbol, decimalMark, symbolAfter } = style;
   const size = Math.abs(minor);
-  const gap = /[a-zà-žа-я]\.?$/i.test(currencySymbol) ? '\u00A0' : '';
+  const sign = minor < 0 ? '-' : '';
   const whole = groupThousands(Math.floor(size / 100), decimalMark);
-  return `${minor < 0 ? '-' : ''}${currencySymbol}${gap}${whole}${decimalMark}${twoDigits(size % 100)}`;
+  const figure = `${whole}${decimalMark}${twoDigits(size % 100)}`;
+  if (symbolAfter && currencySymbol) return `${sign}${figure}\u00A0${currencySymbol}`;
+  const gap = /[a-zà-žа-я]\.?$/i.test(currencySymbol) ? '\u00A0' : '';
+  return `${sign}${currencySymbol}${gap}${figure}`;
+}
+
+export function writesSymbolAfter(locale: string): boolean {
+  try {
+    const price = new Intl.NumberFormat(locale, { style: 'currency', currency: 'EUR' }).format(1);
+    return /^\d/.test(price);
+  } catch {
+    // Intl throws on a tag that it cannot parse, which must not keep the app from opening.
+    return false;
+  }
 }

@@ -7,6 +7,29 @@ const CODES = new Set(
     /\s+/,
   ),
 );
+const CODES_OF_SIGN = new Map(
+  Object.entries({
+    $: 'USD CAD AUD NZD SGD HKD MXN ARS CLP COP TWD',
+    US$: 'USD',
+    R$: 'BRL',
+    '€': 'EUR',
+    '£': 'GBP',
+    '¥': 'JPY CNY',
+    '₹': 'INR',
+    '₩': 'KRW',
+    '₽': 'RUB',
+    '₴': 'UAH',
+    '₺': 'TRY',
+    '₪': 'ILS',
+    '₱': 'PHP',
+    '฿': 'THB',
+    KR: 'SEK NOK DKK ISK',
+    FR: 'CHF',
+    RS: 'INR PKR',
+    ZŁ: 'PLN',
+    KČ: 'CZK',
+  }).map(([sign, codes]) => [sign, codes.split(' ')]),
+);
 const PARTS = /^([-+−]?)([^\d.,+−-]*)(.*\d)(?:[.,][-–—]{1,2})?(\D*)$/;
 // This dot belongs to the currency: "Rs.50" is fifty, whereas "$.50" is a half.
 const DOTTED_START = /^([-+−]?)(kr|rs|fr)\./;
@@ -32,4 +55,27 @@ export function withoutCurrency(text: string, ownSymbol: string): string {
     .replace(DOTTED_START, '$1$2 ');
   const signed = ownSymbol ? plain.replace(ownSymbol.toLowerCase(), ANY_CURRENCY) : plain;
   return bareNumber(plain) ?? bareNumber(signed) ?? text;
+}
+
+/** The "€" of "12,50 €", or nothing. */
+export function currencyIn(text: string): string {
+  const [, , before = '', , after = ''] = PARTS.exec(text.trim()) ?? [];
+  const word = before.trim() || after.trim();
+  return isCurrency(word.toLowerCase()) ? word : '';
+}
+
+export function currencyName(text: string): string {
+  return text.toUpperCase().replace(/\.$/, '');
+}
+
+/** Takes two results of `currencyName`. "$" can be "USD", but never "EUR". */
+export function canBeSameCurrency(a: string, b: string): boolean {
+  return a === b || !!CODES_OF_SIGN.get(a)?.includes(b) || !!CODES_OF_SIGN.get(b)?.includes(a);
+}
+
+/** What to tell someone who gives an amount in a currency that is not their own. */
+export function foreignCurrencyWarning(currency: string, ownSymbol: string): string | undefined {
+  if (!currency || !ownSymbol || canBeSameCurrency(currencyName(currency), currencyName(ownSymbol)))
+    return undefined;
+  return `${currency} is not converted: this amount will count as ${ownSymbol}.`;
 }

@@ -42,6 +42,13 @@ export function cityOf(zone: string): string {
   return zone.slice(zone.lastIndexOf('/') + 1).replaceAll('_', ' ');
 }
 
+/** Whether a name, in lower case, is that of a zone's city or country. */
+export function isZonePlace(name: string): boolean {
+  return [...COUNTRIES].some(([zone, country]) =>
+    [cityOf(zone), country].some((place) => place.toLowerCase() === name),
+  );
+}
+
 /** "UTC+5:30", at an instant. */
 export function describeOffset(zone: string, instant: number): string {
   const offset = offsetAt(instant, zone) / MINUTE_MS;

@@ -151,6 +151,16 @@ function numericDate(
   return { doubt: `“${asTyped}” could be ${choices}. Write the month’s name.` };
 }
 
+/** "9.3." and "9.3.2027": wherever dates are written with dots, the day comes first. */
+function dottedDate([weekday, date, month, year]: Groups, setting: DateSetting): DateReading {
+  const { before, after, asTyped, today } = setting;
+  // "By 9.10." may as well be a time that ends the sentence.
+  const clear =
+    !!year || /^on /i.test(asTyped) || CLOCK_BEFORE.test(before) || CLOCK_AFTER.test(after);
+  if (!clear || Number(month) < 1 || Number(month) > 12) return null;
+  return on(dayNamed([month, date, year].filter(Boolean).join('/'), today), setting, weekday);
+}
+
 function weekdayAlone([which, name]: Groups, setting: DateSetting): DateReading {
   const { before, after, asTyped, signalled, today } = setting;
   if (!which && FEAST.test(before)) return null;
@@ -195,6 +205,7 @@ export const DATE_PHRASES: Phrase[] = [
   ),
   datePhrase(`(?:(${WEEKDAY}),? )?(${DAY_THEN_MONTH})`, namedDate),
   datePhrase(String.raw`(?:(${WEEKDAY}),? )?(${MONTH_THEN_DAY}|20\d\d-\d\d-\d\d)`, namedDate),
+  datePhrase(String.raw`(?:(${WEEKDAY}),? )?(\d\d?)\.(\d\d?)\.(20\d\d)?`, dottedDate),
   datePhrase(
     String.raw`(?:(${WEEKDAY}),? )?(\d\d?)([/.-])(\d\d?)(?:[/.-]((?:20)?\d\d))?`,
     numericDate,

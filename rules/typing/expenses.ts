@@ -4,6 +4,14 @@ import { CHORE } from './vocabulary';
 
 const SIGNS = '[$€£¥₹₩₺₽₪₱₦]';
 const CURRENCY_WORDS = 'euros?|eur|usd|gbp|chf|dollars?|bucks|quid|kr|zł|rs|rupees';
+const SIGN_OF_WORD: Record<string, string> = {
+  euro: '€',
+  dollar: '$',
+  buck: '$',
+  pound: '£',
+  quid: '£',
+  rupee: '₹',
+};
 const FIGURE = String.raw`\d(?:[\d.,']*\d)?`;
 const PENCE = /(?<![^ ])(\d\d?)(?:p| pence| cents)(?= |$)/i;
 const SPENT = /^(?:i )?(?:just )?(?:spent|paid|bought|expense:?) /i;
@@ -13,6 +21,15 @@ const STILL_TO_DO = new RegExp(`^${CHORE} `, 'i');
 /** Verbs that also name something bought, as in "book 12.99". */
 const ALSO_A_THING = /^(?:book|phone|post|pack|top up|deposit) (?:[a-z]+ )?\S*\d/i;
 const NUMBERED = /\b(?:version|v|chapter|section|exercise|page|room|no\.?|at|by|from|to|until)$/i;
+
+interface TypedExpense extends Pick<Expense, 'amountMinor' | 'note'> {
+  /** Empty when the line names none. */
+  currency: string;
+}
+
+function signOf(currency: string): string {
+  return SIGN_OF_WORD[currency.toLowerCase().replace(/s$/, '')] ?? currency;
+}
 
 function amountMatcher(currencySymbol: string): RegExp {
   const own = currencySymbol.trim().replace(/[^\w\s]/g, '\\$&');
@@ -31,13 +48,13 @@ export function isPastSpending(line: string): boolean {
 export function readExpense(
   line: string,
   { currencySymbol, decimalMark }: MoneyStyle,
-): Pick<Expense, 'amountMinor' | 'note'> | null {
+): TypedExpense | null {
   if (STILL_TO_DO.test(line) && !ALSO_A_THING.test(line)) return null;
   const words = line
     .replace(SPENT, '')
     .replace(PENCE, (_, pence: string) => `£0.${pence.padStart(2, '0')}`);
   const readings = [...words.matchAll(amountMatcher(currencySymbol))].flatMap((match) => {
-    const [whole, sign, figure = '', currency] = match;
+    const [whole, sign, figure = '', currency, pounds = ''] = match;
     const before = words.slice(0, match.index).trim();
     const after = words.slice(match.index + whole.length).replace(/^[ ,:–-]+/, '');
     const amount = readAmount(figure, decimalMark);
@@ -49,10 +66,11 @@ export function readExpense(
     const told = words !== line && (before ? !after : !/bought/i.test(line));
     if (!priced && !told) return [];
     const note = `${before.replace(/(?: (?:for|was|cost)|[ ,:–-]+)$/i, '')} ${before ? after : after.replace(/^(?:on|for|at) /i, '')}`;
-    return [{ priced, amountMinor: amount.minor, note: note.trim() }];
+    const named = signOf(sign ?? currency ?? pounds);
+    return [{ priced, expense: { amountMinor: amount.minor, note: note.trim(), currency: named } }];
   });
   const [best, rival] = readings.some(({ priced }) => priced)
     ? readings.filter(({ priced }) => priced)
     : readings;
-  return best && !rival ? { amountMinor: best.amountMinor, note: best.note } : null;
+  return best && !rival ? best.expense : null;
 }

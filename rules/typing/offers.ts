@@ -1,4 +1,5 @@
 import type { MoneyStyle } from '@/rules/money/amount';
+import { foreignCurrencyWarning } from '@/rules/money/currency';
 import type { Expense } from '@/rules/money/schema';
 import { addDays, type Day, weekdayOf } from '@/rules/time/days';
 import { atClock, clockOf, dayOf, type LocalTime } from '@/rules/time/localTime';
@@ -11,7 +12,7 @@ import { DAY_PART, FULL_WEEKDAY, WEEKDAY, weekdaysIn } from './vocabulary';
 
 /** A line that belongs in another form, and what to fill that form with. */
 export type Offer =
-  | { kind: 'expense'; prefill: Pick<Expense, 'amountMinor' | 'note' | 'date'> }
+  | { kind: 'expense'; prefill: Pick<Expense, 'amountMinor' | 'note' | 'date'>; warning?: string }
   | { kind: 'reading'; prefill: TypedVital };
 
 const LATELY = `today|this ${DAY_PART}|yesterday(?: ${DAY_PART})?|last night|last ${WEEKDAY}`;
@@ -49,5 +50,7 @@ export function readOffer(text: string, now: LocalTime, style: MoneyStyle): Offe
   const expense = readExpense(line, style);
   // With a day to come or a repeat, it is something to pay and not something paid.
   if (!expense || (!isPastSpending(line) && readLine(line, now).parts.length > 0)) return null;
-  return { kind: 'expense', prefill: { ...expense, date } };
+  const { currency, ...prefill } = expense;
+  const warning = foreignCurrencyWarning(currency, style.currencySymbol);
+  return { kind: 'expense', prefill: { ...prefill, date }, warning };
 }

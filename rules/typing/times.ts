@@ -21,11 +21,11 @@ import {
   type Setting,
 } from './phrase';
 import { AND, DAY_PART, NUMBER, numberOf, roughTimesIn, THROUGH } from './vocabulary';
+import { inOwnZoneOnly } from './zones';
 
 const LEAD =
   '(?:(?:at (?:about|around)|starting at|due at|due by|at|around|by|before|from|for) |@ ?)';
 const SURELY_A_TIME = /[\d ][ap]\.?m|clock|noon|midday|night|morning|evening|past|quarter/;
-const ZONE_AFTER = /^ (?:utc|gmt|bst|ces?t|[ecmp][sd]?t|ist|aest)\b/;
 const LONGEST_NIGHT_MINUTES = 18 * 60;
 
 function clocksOf(minutes: number[]): Clock[] {
@@ -41,8 +41,6 @@ function oneTime([lead, words, roughly]: Groups, setting: Setting): Meaning | Do
   const clock = readClock(words!);
   const sure = SURELY_A_TIME.test(words!);
   if (!clock) return sure ? { doubt: `“${setting.asTyped}” is not a time of day.` } : null;
-  if (ZONE_AFTER.test(setting.after))
-    return { doubt: 'A time in another zone is not read. Give it in your own.' };
   if (!lead && (isTalkedAbout(setting) || /\b(?:ratio|scale|high) +$/.test(setting.before)))
     return null;
   if (!sure && /^ to \d/.test(setting.after)) return null;
@@ -140,7 +138,7 @@ export const HOURLY_PHRASE: Phrase = {
   read: roundTheClock,
 };
 
-export const TIME_PHRASES: Phrase[] = [
+const PHRASES: Phrase[] = [
   {
     pattern: String.raw`(?:in (${DURATION}|\d\d?m)(?:'?s?'? time)?|(${DURATION}) from now)`,
     read: fromNow,
@@ -158,3 +156,5 @@ export const TIME_PHRASES: Phrase[] = [
     read: length,
   },
 ];
+
+export const TIME_PHRASES = PHRASES.map(inOwnZoneOnly);

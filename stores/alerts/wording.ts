@@ -5,9 +5,9 @@ import { formatClock } from '@/rules/time/wording';
 import { currentRegion } from '@/stores/clock';
 
 export function alertWording({ settings }: Records): Wording {
-  const { clock24, decimalMark } = currentRegion();
+  const region = currentRegion();
   return {
-    clock: (clock) => formatClock(clock, settings.clock24 ?? clock24),
-    money: (minor) => formatAmount(minor, { currencySymbol: settings.currencySymbol, decimalMark }),
+    clock: (clock) => formatClock(clock, settings.clock24 ?? region.clock24),
+    money: (minor) => formatAmount(minor, { ...region, currencySymbol: settings.currencySymbol }),
   };
 }

@@ -140,3 +140,24 @@ test('the list is whole again after an expense is saved over it', async ({ app, 
   await expect(app.button('Health, $3.00')).toHaveJSProperty('offsetWidth', width);
   await expect(lunch).toBeInViewport();
 });
+
+test.describe('on a German phone', () => {
+  test.use({ locale: 'de-DE' });
+
+  test('the symbol follows the amount, and another currency is pointed out', async ({ app }) => {
+    const warning = app.text('₹ is not converted: this amount will count as €.');
+    await app.open();
+    await app.tap('Quick Entry');
+    await app.fill('Title', '₹450 rickshaw');
+    await expect(warning).toBeVisible();
+    await app.tap('Log expense');
+    await app.fill('Amount', '₹450');
+    await expect(warning).toBeVisible();
+    await app.fill('Amount', '1.204,5 EUR');
+    await expect(app.text(/not converted/)).toBeHidden();
+    await app.segment('Transport');
+    await app.tap('Save');
+    await app.tab('Money');
+    await expect(total(app, '1.204,50 €')).toBeVisible();
+  });
+});

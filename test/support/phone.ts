@@ -29,7 +29,15 @@ export async function createPhone({
   const setClock = (instant) => jest.spyOn(Date, 'now').mockReturnValue(instant);
   const files = ports.files ?? new MemoryFiles();
   const phone = {
-    region: { zone, clock24: true, decimalMark: '.', currencySymbol: '$', weekStart: 1, ...region },
+    region: {
+      zone,
+      clock24: true,
+      decimalMark: '.',
+      currencySymbol: '$',
+      symbolAfter: false,
+      weekStart: 1,
+      ...region,
+    },
     storage: new MemoryStorage(),
     scheduler: new MemoryScheduler(setClock),
     files,

@@ -1,6 +1,11 @@
 import fc from 'fast-check';
 import { formatNumber, readNumber } from '@/rules/decimals';
-import { formatAmount, MAX_AMOUNT_MINOR, readAmount } from '@/rules/money/amount';
+import {
+  formatAmount,
+  MAX_AMOUNT_MINOR,
+  readAmount,
+  writesSymbolAfter,
+} from '@/rules/money/amount';
 
 const SEEDED = { seed: 5, numRuns: 500 };
 const marks = fc.constantFrom('.', ',');
@@ -81,12 +86,27 @@ test.each([
   expect(formatAmount(minor, { currencySymbol, decimalMark })).toBe(text);
 });
 
+test.each([
+  ['de-DE', '-1.234,56\u00A0€'],
+  ['fr-FR', '-1.234,56\u00A0€'],
+  ['nl-NL', '-€1.234,56'],
+  ['en-IE', '-€1.234,56'],
+  ['not a locale', '-€1.234,56'],
+])('the symbol goes where %s puts it', (locale, text) => {
+  const style = { currencySymbol: '€', decimalMark: ',', symbolAfter: writesSymbolAfter(locale) };
+  expect(formatAmount(-123456, style)).toBe(text);
+});
+
 test('an amount written on one phone reads back exactly on any other', () => {
   const symbols = fc.constantFrom('', '$', '€', 'kr', 'Rs.', 'KSh', 'B/.', 'د.إ');
+  const styles = fc.record({
+    currencySymbol: symbols,
+    decimalMark: marks,
+    symbolAfter: fc.boolean(),
+  });
   fc.assert(
-    fc.property(amounts, symbols, marks, marks, (minor, currencySymbol, decimalMark, mark) => {
-      const text = formatAmount(minor, { currencySymbol, decimalMark });
-      expect(readAmount(text, mark, currencySymbol)).toEqual({ minor });
+    fc.property(amounts, styles, marks, (minor, style, mark) => {
+      expect(readAmount(formatAmount(minor, style), mark, style.currencySymbol)).toEqual({ minor });
     }),
     SEEDED,
   );

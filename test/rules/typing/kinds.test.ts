@@ -30,6 +30,9 @@ const KINDS = {
     'vet on 13/2': 'task | vet | 13 Feb',
     'vet 2/13/27': 'task | vet | 13 Feb',
     'vet 13.2.2027': 'task | vet | 13 Feb',
+    'vet 9.3.2027': 'task | vet | 9 Mar',
+    'vet on 9.3.': 'task | vet | 9 Mar',
+    'Flight LH 400 tue 09.03. 10:50-13:40': 'event | Flight LH 400 | 9 Mar 10:50-13:40',
     'vet on the 5th': 'task | vet | 5 Feb',
     'vet next sat': 'task | vet | 16 Jan',
     'vet next week thursday': 'task | vet | 14 Jan',
@@ -40,6 +43,7 @@ const KINDS = {
     'vet fri 9am': 'task | vet | 15 Jan 09:00',
     'vet fri 5pm': 'task | vet | 8 Jan 17:00',
     'tax by the end of the month': 'task | tax | 31 Jan',
+    '3pm story time': 'task | story time | 8 Jan 15:00',
     'call Jan 3 pm': 'task | call Jan | 8 Jan 15:00',
     'Rome 12-15 march': 'event | Rome | 12 Mar-15 Mar',
     'Rome 28 dec to 2 jan': 'event | Rome | 28 Dec-2 Jan 2028',
@@ -133,6 +137,8 @@ test.each([
   'pay Sam £20',
   'spent 30 min on piano',
   'sugar 2 kg',
+  'read section 9.3.',
+  'ask about Berlin time',
 ])('“%s” stays as typed', (line) => {
   expect(typed(line)).toMatchObject({ parts: [], hint: undefined });
   expect(outcomeOf(line)).toBe(asTyped(line));
@@ -140,9 +146,13 @@ test.each([
 
 test.each([
   ['vet on 3/4', '“on 3/4” could be 3 Apr or 4 Mar. Write the month’s name.'],
+  ['vet on 31.2.', '“on 31.2.” is not a date.'],
   ['vet 31 feb', '“31 feb” is not a date.'],
   ['vet fri 12 jan', '12 Jan is a Tuesday, so “fri 12 jan” was not read.'],
   ['vet at 15am', '“at 15am” is not a time of day.'],
+  ['call 3pm New York time', expect.stringContaining('another zone')],
+  ['call at 15:00 CET', expect.stringContaining('another zone')],
+  ['call 3-4pm Berlin time', expect.stringContaining('another zone')],
   ['drops twice a day', 'Give each time for “twice a day”, as in “at 8am and 8pm”.'],
   ['club every second tuesday', expect.stringContaining('“every other”')],
   ['call today or tomorrow', expect.stringContaining('two dates')],
@@ -163,3 +173,18 @@ test.each([
 ])('at %s, “%s”', (now, line, outcome) => {
   expect(shown(typed(line, {}, { ...CONTEXT, now }))).toBe(outcome);
 });
+
+test.each([
+  ['₹450 rickshaw', '€', '₹ is not converted: this amount will count as €.'],
+  ['taxi 30 dollars', '€', '$ is not converted: this amount will count as €.'],
+  ['taxi 30 euros', '€', undefined],
+  ['taxi 30 usd', '$', undefined],
+  ['taxi €30', 'EUR', undefined],
+  ['spent 30 on taxi', '€', undefined],
+])(
+  '“%s” warns someone who counts in %s only of another currency',
+  (line, currencySymbol, warning) => {
+    const { offer } = typed(line, {}, { ...CONTEXT, currencySymbol });
+    expect(offer).toMatchObject({ kind: 'expense', warning });
+  },
+);
