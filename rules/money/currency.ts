@@ -7,7 +7,7 @@ const CODES = new Set(
     /\s+/,
   ),
 );
-const CODES_OF_SIGN = new Map(
+export const CODES_OF_SIGN = new Map(
   Object.entries({
     $: 'USD CAD AUD NZD SGD HKD MXN ARS CLP COP TWD',
     US$: 'USD',

@@ -1,38 +1,15 @@
-import { withoutCurrency } from '@/rules/money/currency';
+import {
+  canBeSameCurrency,
+  CODES_OF_SIGN,
+  currencyName,
+  withoutCurrency,
+} from '@/rules/money/currency';
 import type { Remark } from '@/rules/transfer/importPlan';
 import type { Interview } from '@/rules/transfer/questions';
 import { countOf } from '@/rules/words';
 
-const CODES_OF_SIGN = new Map(
-  Object.entries({
-    $: 'USD CAD AUD NZD SGD HKD MXN ARS CLP COP TWD',
-    US$: 'USD',
-    R$: 'BRL',
-    '€': 'EUR',
-    '£': 'GBP',
-    '¥': 'JPY CNY',
-    '₹': 'INR',
-    '₩': 'KRW',
-    '₽': 'RUB',
-    '₴': 'UAH',
-    '₺': 'TRY',
-    '₪': 'ILS',
-    '₱': 'PHP',
-    '฿': 'THB',
-    KR: 'SEK NOK DKK ISK',
-    FR: 'CHF',
-    RS: 'INR PKR',
-    ZŁ: 'PLN',
-    KČ: 'CZK',
-  }).map(([sign, codes]) => [sign, codes.split(' ')]),
-);
-
 const ALL = 'all';
 const MAX_OFFERED = 20;
-
-export function currencyName(text: string): string {
-  return text.toUpperCase().replace(/\.$/, '');
-}
 
 export function isCurrency(word: string, ownSymbol: string): boolean {
   return withoutCurrency(`1 ${word}`, ownSymbol) === '1';
@@ -41,10 +18,6 @@ export function isCurrency(word: string, ownSymbol: string): boolean {
 /** The "EUR" of "Amount (EUR)". */
 export function currencyInHeader(header: string): string {
   return header.split(/[\s()[\]_]+/).find((word) => word && isCurrency(word, '')) ?? '';
-}
-
-function canBeSame(a: string, b: string): boolean {
-  return a === b || !!CODES_OF_SIGN.get(a)?.includes(b) || !!CODES_OF_SIGN.get(b)?.includes(a);
 }
 
 /**
@@ -84,7 +57,7 @@ export function settleCurrencies(
   const chosen = sizes.size > 1 ? interview.settle({ topic: 'Currency', text, options }) : ALL;
   const isChosen = (group: string): boolean => chosen === ALL || group === chosen;
   const warnings = largest
-    .filter(([group]) => isChosen(group) && !canBeSame(group, own))
+    .filter(([group]) => isChosen(group) && !canBeSameCurrency(group, own))
     .map(([group]) => ({
       about: `Amounts in ${group}`,
       reason: `They are not converted, and will count as ${ownSymbol}. The symbol can be changed in Settings.`,

@@ -3,13 +3,14 @@ import { settleDecimalMark, splitNumber } from '@/rules/csv/numbers';
 import type { Line } from '@/rules/csv/parse';
 import { type Cell, perText, type SheetReader } from '@/rules/csv/reader';
 import type { DecimalMark } from '@/rules/decimals';
+import { currencyName } from '@/rules/money/currency';
 import type { Day } from '@/rules/time/days';
 import { dayOf } from '@/rules/time/localTime';
 import type { Steps } from '@/rules/transfer/importPlan';
 import type { Interview } from '@/rules/transfer/questions';
 import { within } from '@/rules/transfer/steps';
 import { quote } from '@/rules/transfer/wording';
-import { currencyInHeader, currencyName, isCurrency } from './currencies';
+import { currencyInHeader, isCurrency } from './currencies';
 import { createKindReader, type Kind } from './kinds';
 
 /** A row that may be an expense, depending on what the whole file shows. */
