@@ -13,14 +13,19 @@ const SPARE_BYTES = 2 * 1024 * 1024;
 /** Loading, snapshots, restoring and erasing take turns, since each judges files by the records. */
 export const exclusively = createSerialQueue();
 
+/** `unreadable` is what the user is told if this file, and not `take`, is what fails. */
 export async function readInSlices(
   path: FilePath,
   take: (slice: Uint8Array) => Promise<void>,
+  unreadable?: string,
 ): Promise<void> {
-  const reader = await ports().files.openReader(path);
+  function refuse(error: unknown): never {
+    throw unreadable ? new Refusal(unreadable) : error;
+  }
+  const reader = await ports().files.openReader(path).catch(refuse);
   try {
     let slice: Uint8Array;
-    while ((slice = await reader.read(SLICE_BYTES)).length > 0) await take(slice);
+    while ((slice = await reader.read(SLICE_BYTES).catch(refuse)).length > 0) await take(slice);
   } finally {
     await reader.close();
   }

@@ -56,10 +56,14 @@ export async function writeBackup(
     const base64 = await files.readBase64(scratch);
     await add(base64, base64.length);
   }
+  function addFile(file: StoredDocument): Promise<void> {
+    const unreadable = `No backup was made, because “${file.name}” could not be read. Try again, or delete it from Documents.`;
+    return readInSlices(documentPath(file), addEncoded, unreadable);
+  }
 
   try {
     for (const stretch of backupStretches(records, documents, exportedAt)) {
-      if ('file' in stretch) await readInSlices(documentPath(stretch.file), addEncoded);
+      if ('file' in stretch) await addFile(stretch.file);
       else await add(stretch.text, (stretch.rows ?? 0) * USUAL_ROW_BYTES);
     }
     await flush();

@@ -257,3 +257,16 @@ test.each([
 ])('with %j, a backup is overdue on %s: %s', (settings, today, overdue) => {
   expect(isBackupOverdue(settings, today)).toBe(overdue);
 });
+
+test('a document that cannot be read is named, and leaves no half-written backup', async () => {
+  const phone = await launchPhone();
+  await addFile(phone, 'Visa.pdf', someBytes(9));
+  const fail = () => Promise.reject(new Error('I/O error'));
+  jest
+    .spyOn(phone.files, 'openReader')
+    .mockImplementationOnce(fail)
+    .mockResolvedValueOnce({ read: fail, close: async () => undefined });
+  await expect(backupText(phone)).rejects.toThrow('“Visa.pdf” could not be read');
+  await expect(backupText(phone)).rejects.toThrow('“Visa.pdf” could not be read');
+  expect(pathsUnder(phone, 'cache/outgoing')).toEqual([]);
+});
