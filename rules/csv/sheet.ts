@@ -1,5 +1,5 @@
 import { Refusal } from '@/rules/refusal';
-import type { Remark, Steps } from '@/rules/transfer/importPlan';
+import type { Steps } from '@/rules/transfer/importPlan';
 import { looksLikeDate } from './dates';
 import { EXPENSE_ROLES } from './expenses/roles';
 import { type Line, parseCsv } from './parse';
@@ -19,7 +19,6 @@ export interface Sheet {
   lines: Line[];
   /** Rows of data above the header. */
   above: Line[];
-  warnings: Remark[];
 }
 
 const MAX_COLUMNS = 200;
@@ -27,10 +26,8 @@ const MAX_TITLE_ROWS = 40;
 const SAMPLED_ROWS = 200;
 const SAMPLES = 12;
 const NOTHING = /^(null|none|nil|n\/?a|nan|undefined|[-–—]*)$/i;
-const GARBLED: Remark = {
-  about: 'Some letters could not be read',
-  reason: 'The file is not UTF-8. To keep its accents and currency signs, save it as “CSV UTF-8”.',
-};
+const NOT_UTF8 =
+  'This file is not UTF-8, so its accents and currency signs would be lost. Save it as “CSV UTF-8”.';
 const ALL_ROLES = [...EXPENSE_ROLES, ...VITAL_ROLES];
 
 /** Empty, or one of the words that programs write for that. */
@@ -65,6 +62,7 @@ function findTable(lines: Line[]): { headers: string[]; start: number } {
 }
 
 export function* readSheet(text: string): Steps<Sheet> {
+  if (text.includes('\uFFFD')) throw new Refusal(NOT_UTF8);
   const all = yield* parseCsv(text);
   const { headers, start } = findTable(all);
   const below = all[start]?.cells ?? [];
@@ -85,5 +83,5 @@ export function* readSheet(text: string): Steps<Sheet> {
     };
   });
   const above = all.slice(0, start).filter(holdsData);
-  return { columns, lines, above, warnings: text.includes('\uFFFD') ? [GARBLED] : [] };
+  return { columns, lines, above };
 }

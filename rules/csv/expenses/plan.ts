@@ -102,7 +102,7 @@ export function* planExpenses(
   return {
     rows: { expenses, categories: categories.added },
     alreadyHere,
-    adjusted: warnings.concat(sheet.warnings, categories.remarks, rounded),
+    adjusted: warnings.concat(categories.remarks, rounded),
     leftOut: yield* within(0.95, 1, reader.leftOut()),
   };
 }

@@ -48,7 +48,7 @@ export function* planVitals(
   const readRow = createRowReader(reader, interview, layout.roles.includes('type'));
   const recognise = yield* within(0, 0.1, recogniserOf<Vital>(records.vitals.all(), contentOf));
   const vitals: Vital[] = [];
-  const adjusted = [...sheet.warnings];
+  const adjusted: Remark[] = [];
   let alreadyHere = 0;
   let untimed = 0;
 

@@ -144,8 +144,8 @@ describe('reading a file', () => {
     expect(() => review(file)).toThrow(message);
   });
 
-  test('letters that are not UTF-8 are pointed out', () => {
+  test('a file whose letters would be lost is refused', () => {
     const file = new Uint8Array(Buffer.from('Date,Amount,Note\n2027-01-04,5,Café', 'latin1'));
-    expect(imported(file).adjusted[0].reason).toMatch(/not UTF-8/);
+    expect(() => review(file)).toThrow(/not UTF-8/);
   });
 });
