@@ -22,8 +22,8 @@ export function createScheduler(sounds: SoundPlayer): NotificationScheduler {
     shown.delete(card);
   }
 
-  function ring(alert: PlannedAlert): void {
-    const { id, title, body, sound, occurrence, fireAt } = alert;
+  function show(alert: PlannedAlert): void {
+    const { id, title, body, occurrence, fireAt } = alert;
     const card = Object.assign(document.createElement('section'), {
       role: 'alertdialog',
       ariaLabel: title,
@@ -44,16 +44,16 @@ export function createScheduler(sounds: SoundPlayer): NotificationScheduler {
     }
     element('alerts').prepend(card);
     shown.set(card, alert);
-    // A browser refuses to play sound until the page has been touched.
-    if (navigator.userActivation.hasBeenActive) void sounds.play(sound);
   }
 
   setInterval(() => {
-    for (const alert of pending.values()) {
-      if (alert.fireAt > Date.now()) continue;
-      pending.delete(alert.id);
-      if (usePhoneSettings.getState().notifications) ring(alert);
-    }
+    const due = [...pending.values()].filter(({ fireAt }) => fireAt <= Date.now());
+    for (const { id } of due) pending.delete(id);
+    const last = due.at(-1);
+    if (!last || !usePhoneSettings.getState().notifications) return;
+    due.forEach(show);
+    // A browser throws if one sound cuts off another that is loading, or the page is yet untouched.
+    if (navigator.userActivation.hasBeenActive) void sounds.play(last.sound);
   }, POLL_MS);
 
   return {

@@ -116,3 +116,10 @@ test('a bill says how far behind it is, and an automatic one asks for nothing', 
   await app.tap(/^Music/);
   await expect(app.button('Mark paid')).toBeVisible();
 });
+
+test('two bills alert on the same morning', async ({ app }) => {
+  await app.open(withBills({}, { name: 'Gym' }));
+  await app.tab('More');
+  await app.advanceTo('2027-01-10T09:00');
+  for (const name of ['Internet', 'Gym']) await expect(app.alert(name)).toBeVisible();
+});
