@@ -11,15 +11,16 @@ import { anchorOf } from '@/rules/habits/spans';
 import { describeHabitSchedule } from '@/rules/habits/wording';
 import { categoryOf } from '@/rules/money/categories';
 import { noteHeading, noteText } from '@/rules/notes/overview';
-import { zoneOf } from '@/rules/planner/occurrences';
+import { isDated, itemEntry } from '@/rules/planner/occurrences';
 import type { PlannerItem } from '@/rules/planner/schema';
+import { slotToEdit } from '@/rules/planner/scope';
 import type { RowOf } from '@/rules/records/collections';
 import type { Records } from '@/rules/records/records';
 import { describeRecurrence } from '@/rules/recurrence/describe';
 import type { SearchKind } from '@/rules/search/search';
 import { dayOf } from '@/rules/time/localTime';
 import { dayOfTimestamp } from '@/rules/time/moment';
-import { convertZone } from '@/rules/time/zones';
+import { joinDetails } from '@/rules/words';
 
 interface Viewpoint {
   format: Format;
@@ -51,12 +52,13 @@ interface ResultKind<Row> {
   describe(row: Row, viewpoint: Viewpoint): Description;
 }
 
-function whenOfItem(item: PlannerItem, { format, zone }: Viewpoint): string {
-  if (!item.start) return 'No date';
-  if (item.recurrence)
-    return describeRecurrence(item.recurrence, dayOf(item.start), format.weekStart);
-  const start = convertZone(item.start, zoneOf(item, zone), zone);
-  return item.allDay ? format.nearDay(dayOf(start)) : format.time(start);
+function whenOfItem(item: PlannerItem, { format, records, zone }: Viewpoint): string {
+  if (!isDated(item)) return 'No date';
+  const { day, start } = itemEntry(records, item, slotToEdit(item, undefined, format.today), zone);
+  return joinDetails(
+    item.allDay ? format.nearDay(day) : format.time(start),
+    item.recurrence && describeRecurrence(item.recurrence, dayOf(item.start), format.weekStart),
+  );
 }
 
 function whenOfTimestamp(timestamp: string, { format, zone }: Viewpoint): string {

@@ -56,7 +56,7 @@ test('an event, an expense and a reading are typed, and the first two found by s
 
   await app.tap('Search everything');
   await app.fill('Search everything', 'yoga');
-  await expect(app.button('Yoga, Weekly on Tue')).toBeVisible();
+  await expect(app.button('Yoga, Tue 12 Jan 18:00 · Weekly on Tue')).toBeVisible();
   await app.fill('Search everything', 'lnuch');
   await expect(app.text('1 close match')).toBeVisible();
   await expect(app.button('lunch, Today, $12.50')).toBeVisible();
