@@ -2,7 +2,7 @@ import type { AgendaEntry } from '@/rules/agenda/entry';
 import { groupBy } from '@/rules/groupBy';
 import { memoize } from '@/rules/memoize';
 import type { Records } from '@/rules/records/records';
-import { addDays, type Day, monthOf } from '@/rules/time/days';
+import { addDays, type Day, eachMonth } from '@/rules/time/days';
 import type { Moment } from '@/rules/time/moment';
 import { isOverdue, unpaidDues } from './dueDates';
 import type { Bill, BillPayment } from './schema';
@@ -20,17 +20,20 @@ function duesToShow(records: Records, bill: Bill, today: Day): Day[] {
   return isOverdue(bill, today) ? [bill.nextDue, ...coming] : coming;
 }
 
-/** The bills that Today shows: those overdue or due within a week, and those paid on or for today. */
+/** The bills that Today shows: those overdue or due within a week, and those just ticked or paid for today. */
 export function billsDueSoon(records: Records, { today }: Moment): AgendaEntry[] {
   const paidToday = [...records.billPayments.parts.values()].flatMap(
     (part) => paymentsByDayPaid(part).get(today) ?? [],
   );
-  const paidForToday = records.billPayments
-    .part(monthOf(today))
-    .filter(({ due, paidOn }) => due === today && paidOn !== today);
+  const horizon = addDays(today, SOON_DAYS);
+  const tickedAhead = eachMonth(today, horizon)
+    .flatMap((month) => records.billPayments.part(month))
+    .filter(
+      ({ due, paidOn }) => (due === today && paidOn < today) || (due <= horizon && paidOn > today),
+    );
   return records.bills
     .all()
     .flatMap((bill) => duesToShow(records, bill, today).map((due) => unpaidEntry(bill, due)))
-    .concat(paidEntries(records, [...paidToday, ...paidForToday]))
+    .concat(paidEntries(records, [...paidToday, ...tickedAhead]))
     .sort(byDueDate);
 }

@@ -45,7 +45,10 @@ export function payBill(
 ): Records {
   const bill = records.bills.get(id);
   if (!bill || !isUnpaid(records, bill, due)) return records;
-  const usual = { amountMinor: bill.amountMinor, paidOn: context.now.today, logExpense: true };
+  const { today } = context.now;
+  // Done on the advance notice of an automatic bill must not pull its expense into an earlier month.
+  const paidOn = bill.autoPay ? later(due, today) : today;
+  const usual = { amountMinor: bill.amountMinor, paidOn, logExpense: true };
   return recordPayments(records, bill, [{ ...usual, ...details, due }], context);
 }
 

@@ -233,6 +233,12 @@ test('a bill paid early shows as paid on its due date, on Today as in the Planne
   expect(planned(records, TODAY, TODAY)).toEqual([`${TODAY} done`]);
 });
 
+test('an automatic bill ticked ahead is still spent on its due date, once', () => {
+  const records = pay(withBill({ nextDue: '2027-04-01', autoPay: true }), '2027-03-29');
+  expect(states(billsDueSoon(records, at('2027-03-29T12:00')))).toEqual(['2027-04-01 done']);
+  expect(expenseDates(payAutomatically(records, on('2027-04-02')))).toEqual(['2027-04-01']);
+});
+
 test('the costs count every cycle, and no paused bill', () => {
   const bills = [
     aBill({ amountMinor: 1000, cycle: 'weekly', nextDue: '2027-01-10' }),
