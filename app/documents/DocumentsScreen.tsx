@@ -3,6 +3,7 @@ import { type ReactNode, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useFormat } from '@/components/common/format';
 import { useTheme } from '@/components/common/theme';
+import { useSize } from '@/components/common/useSize';
 import { AddButton, BackButton } from '@/components/ui/Dock';
 import { EmptyState, NoMatches } from '@/components/ui/EmptyState';
 import { List } from '@/components/ui/List';
@@ -25,14 +26,10 @@ function textOf({ name }: StoredDocument): string {
 
 function DocumentGrid({ documents }: { documents: readonly StoredDocument[] }): ReactNode {
   const { textScale } = useTheme();
-  const [width, setWidth] = useState(0);
+  const [{ width }, onLayout] = useSize();
   const columns = Math.max(1, Math.floor(width / (MIN_TILE_WIDTH * textScale)));
   return (
-    <View
-      // A covered screen can measure nothing, and the grid keeps its place meanwhile.
-      onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setWidth(layout.width)}
-      style={styles.grid}
-    >
+    <View onLayout={onLayout} style={styles.grid}>
       {width > 0 && (
         <List
           key={columns}

@@ -1,7 +1,8 @@
 import { Canvas, Path, RoundedRect } from '@shopify/react-native-skia';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '@/components/common/theme';
+import { useSize } from '@/components/common/useSize';
 import { RADIUS } from '@/constants/sizes';
 import { groupBy } from '@/rules/groupBy';
 import type { DayState } from '@/rules/habits/dayStates';
@@ -21,7 +22,7 @@ interface ShadedDaysProps {
 /** Draws a grid of days on one canvas that fills its parent, which supplies the words. */
 export function ShadedDays({ rows, columns, rowHeight, tileGap }: ShadedDaysProps): ReactNode {
   const theme = useTheme();
-  const [width, setWidth] = useState(0);
+  const [{ width }, onLayout] = useSize();
   const columnWidth = width / columns;
   const radius = Math.min(MAX_SIGN_RADIUS, Math.min(columnWidth, rowHeight) * 0.44);
   const cells = rows.flatMap((states, row) =>
@@ -32,12 +33,7 @@ export function ShadedDays({ rows, columns, rowHeight, tileGap }: ShadedDaysProp
     })),
   );
   return (
-    <View
-      aria-hidden
-      style={[StyleSheet.absoluteFill, styles.drawing]}
-      // A screen that another one covers may measure as nothing.
-      onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setWidth(layout.width)}
-    >
+    <View aria-hidden style={[StyleSheet.absoluteFill, styles.drawing]} onLayout={onLayout}>
       {width > 0 && (
         <Canvas style={{ width, height: rows.length * rowHeight }}>
           {tileGap !== undefined &&

@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/common/Button';
 import { useFormat } from '@/components/common/format';
 import { useTheme } from '@/components/common/theme';
+import { useSize } from '@/components/common/useSize';
 import { AddButton } from '@/components/ui/Dock';
 import { Screen } from '@/components/ui/Screen';
 import { Segmented } from '@/components/ui/Segmented';
@@ -19,7 +20,6 @@ import { MonthGrid } from './MonthGrid';
 import { SwipeToPage } from './SwipeToPage';
 import { Timeline } from './timeline/Timeline';
 import { useAgenda } from './useAgenda';
-import { useSize } from './useSize';
 import { WeekHeader } from './WeekHeader';
 
 const VIEWS = [

@@ -1,10 +1,11 @@
 import { Canvas, Circle, Group, Path } from '@shopify/react-native-skia';
-import { type ReactNode, useMemo, useState } from 'react';
+import { type ReactNode, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useFormat } from '@/components/common/format';
 import { Text, typeStyle } from '@/components/common/Text';
 import { swatchColor, useTheme } from '@/components/common/theme';
+import { useSize } from '@/components/common/useSize';
 import { SPACE } from '@/constants/sizes';
 import { type Line, type Marker, plotLines } from '@/rules/charts/linePlot';
 import { formatNumber } from '@/rules/decimals';
@@ -35,7 +36,7 @@ export function LineChart({
 }: LineChartProps): ReactNode {
   const theme = useTheme();
   const { decimalMark } = useFormat();
-  const [width, setWidth] = useState(0);
+  const [{ width }, onLayout] = useSize();
   const plot = useMemo(() => plotLines(lines, width, PLOT_HEIGHT), [lines, width]);
   const halfLine = typeStyle(theme, 'small').lineHeight / 2;
   const gutter = LEVEL_LABEL_WIDTH * theme.textScale;
@@ -79,11 +80,7 @@ export function LineChart({
           ))}
         </View>
         <GestureDetector gesture={Gesture.Race(drag, tap)} touchAction="pan-y">
-          <View
-            collapsable={false}
-            style={styles.plot}
-            onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
-          >
+          <View collapsable={false} style={styles.plot} onLayout={onLayout}>
             {width > 0 && (
               <Canvas style={{ width, height: PLOT_HEIGHT }}>
                 <Path path={plot.grid} style="stroke" strokeWidth={1} color={theme.well} />

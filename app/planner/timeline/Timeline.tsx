@@ -1,8 +1,8 @@
 import { type ReactNode, useEffectEvent, useLayoutEffect, useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import type { Agenda } from '@/app/planner/useAgenda';
-import { useSize } from '@/app/planner/useSize';
 import { useTheme } from '@/components/common/theme';
+import { useSize } from '@/components/common/useSize';
 import { SPACE } from '@/constants/sizes';
 import type { Period } from '@/rules/planner/periods';
 import { openingMinute } from '@/rules/planner/timeline';
