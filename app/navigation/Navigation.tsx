@@ -23,7 +23,7 @@ import type { Screens } from './routes';
 import { screenLayout } from './screenLayout';
 import { Tabs } from './Tabs';
 
-const SCREENS: Partial<Screens> = {
+const SCREENS: Screens = {
   Tabs,
   ...backupScreens,
   ...billsScreens,
