@@ -3,15 +3,16 @@ import type { Records } from '@/rules/records/records';
 import {
   addDays,
   type Day,
-  dayInMonth,
   daysBetween,
   eachDay,
-  eachMonth,
   earlier,
+  endOfMonth,
   fromDayNumber,
-  makeDay,
   type Month,
+  monthsOfYear,
+  startOfMonth,
   toDayNumber,
+  yearOf,
 } from '@/rules/time/days';
 import { startOf } from './checks';
 import { type DayState, dayStates, recordedAs, type WeekProgress, weekProgress } from './dayStates';
@@ -92,8 +93,8 @@ export function heatmapWeeks(
 
 /** The calendar years from this one back to a habit's start. */
 export function yearsOf(records: Records, habit: Habit, today: Day): number[] {
-  const first = parseInt(earlier(fromDayNumber(startOf(records, habit)), today), 10);
-  const last = parseInt(today, 10);
+  const first = yearOf(earlier(fromDayNumber(startOf(records, habit)), today));
+  const last = yearOf(today);
   return Array.from({ length: last - first + 1 }, (_, i) => last - i);
 }
 
@@ -103,9 +104,9 @@ export function yearHistory(
   year: number,
   today: Day,
 ): MonthHistory[] {
-  return eachMonth(makeDay(year, 1, 1), makeDay(year, 12, 31)).map((month) => {
-    const first = dayInMonth(month, 1);
-    const states = dayStates(records, habit, first, dayInMonth(month, 31), today);
+  return monthsOfYear(year).map((month) => {
+    const first = startOfMonth(month);
+    const states = dayStates(records, habit, first, endOfMonth(month), today);
     states.fill('unscheduled', Math.max(0, daysBetween(first, today) + 1));
     return {
       month,

@@ -5,11 +5,11 @@ import {
   addDays,
   addMonths,
   type Day,
-  dayInMonth,
   daysBetween,
   earlier,
   later,
   monthOf,
+  startOfMonth,
 } from '@/rules/time/days';
 
 const SHORTEST_MONTH_DAYS = 28;
@@ -60,7 +60,7 @@ export function patternChangeOf({ rule, slot, next, day }: PatternEdit): Pattern
 function rewind({ kind, interval }: Recurrence, day: Day, days: number): Day {
   if (kind === 'monthly') {
     const periods = Math.ceil(days / SHORTEST_MONTH_DAYS / interval);
-    return dayInMonth(addMonths(monthOf(day), -periods * interval), 1);
+    return startOfMonth(addMonths(monthOf(day), -periods * interval));
   }
   const period = kind === 'weekly' ? interval * 7 : interval;
   return addDays(day, -Math.ceil(days / period) * period);

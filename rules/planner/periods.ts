@@ -7,8 +7,10 @@ import {
   dayInMonth,
   eachDay,
   earlier,
+  endOfMonth,
   later,
   monthOf,
+  startOfMonth,
   startOfWeek,
 } from '@/rules/time/days';
 import { formatDayAs } from '@/rules/time/wording';
@@ -32,9 +34,8 @@ export function nearestShownDay(day: Day): Day {
 /** The days that a view shows around `day`. A month is filled out to whole weeks. */
 export function periodOf(view: PlannerView, day: Day, weekStart: number): Period {
   if (view === 'day') return { from: day, to: day };
-  const month = monthOf(day);
-  const [first, last] =
-    view === 'week' ? [day, day] : [dayInMonth(month, 1), dayInMonth(month, 31)];
+
+  const [first, last] = view === 'week' ? [day, day] : [startOfMonth(day), endOfMonth(day)];
   return { from: startOfWeek(first, weekStart), to: addDays(startOfWeek(last, weekStart), 6) };
 }
 

@@ -124,6 +124,10 @@ export function monthOf(day: Day): Month {
   return day.slice(0, 7);
 }
 
+export function yearOf(dayOrMonth: Day | Month): number {
+  return +dayOrMonth.slice(0, 4);
+}
+
 export function addMonths(month: Month, months: number): Month {
   return fromMonthNumber(toMonthNumber(month) + months);
 }
@@ -131,6 +135,14 @@ export function addMonths(month: Month, months: number): Month {
 /** The given date of a month, or its last day when the month is shorter. */
 export function dayInMonth(month: Month, date: number): Day {
   return `${month}-${twoDigits(Math.min(date, monthLength(toMonthNumber(month))))}`;
+}
+
+export function startOfMonth(dayOrMonth: Day | Month): Day {
+  return dayInMonth(monthOf(dayOrMonth), 1);
+}
+
+export function endOfMonth(dayOrMonth: Day | Month): Day {
+  return dayInMonth(monthOf(dayOrMonth), 31);
 }
 
 /** Orders days, local times and instants, which all sort as text. */
@@ -152,4 +164,8 @@ export function eachMonth(from: Day, to: Day): Month[] {
   return Array.from({ length: toMonthNumber(to) - first + 1 }, (_, i) =>
     fromMonthNumber(first + i),
   );
+}
+
+export function monthsOfYear(year: number): Month[] {
+  return eachMonth(makeDay(year, 1, 1), makeDay(year, 12, 31));
 }

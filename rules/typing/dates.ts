@@ -2,11 +2,12 @@ import {
   addDays,
   addMonths,
   type Day,
-  dayInMonth,
   daysBetween,
+  endOfMonth,
   monthOf,
   startOfWeek,
   weekdayOf,
+  yearOf,
 } from '@/rules/time/days';
 import { dayOf } from '@/rules/time/localTime';
 import { formatDay, weekdayName } from '@/rules/time/wording';
@@ -122,7 +123,7 @@ function namedDate([weekday, words]: Groups, setting: DateSetting): DateReading 
   const couldBeVerb = /\b(?:may|march)\b/.test(words!) && !weekday && !setting.signalled;
   if (couldBeVerb && !endsClause(setting)) return null;
   const { today } = setting;
-  const nextLeapYear = Math.ceil((parseInt(today) + 1) / 4) * 4;
+  const nextLeapYear = Math.ceil((yearOf(today) + 1) / 4) * 4;
   return on(
     dayNamed(words!, today) ?? dayNamed(`${words} ${nextLeapYear}`, today),
     setting,
@@ -242,7 +243,7 @@ export const DATE_PHRASES: Phrase[] = [
   datePhrase(
     '(?:at )?(?:the )?(?:end|last day) of (?:the |this |(next) )?month',
     ([next], { today }) => ({
-      day: dayInMonth(addMonths(monthOf(today), next ? 1 : 0), 31),
+      day: endOfMonth(addMonths(monthOf(today), next ? 1 : 0)),
     }),
   ),
   datePhrase('(next (?:weekend|week|month|year))', (groups, setting) =>

@@ -1,4 +1,4 @@
-import { type Day, dayInMonth, monthOf } from '@/rules/time/days';
+import { type Day, endOfMonth, startOfMonth } from '@/rules/time/days';
 import { dayOf } from '@/rules/time/localTime';
 import { dayNamed, NAMED_DATE, nextDayNumbered } from './calendar';
 import type { Meaning } from './meaning';
@@ -23,10 +23,10 @@ function course([count, unit]: Groups, { known }: Setting): Meaning | null {
 }
 
 function endOf(period: string, today: Day): Day | null {
-  const first = dayInMonth(monthOf(today), 1);
+  const first = startOfMonth(today);
   const day =
     period === 'month' ? today : dayNamed(`1 ${period === 'year' ? 'dec' : period}`, first);
-  return day && dayInMonth(monthOf(day), 31);
+  return day && endOfMonth(day);
 }
 
 /** Read after the times, since "at 8am and 8pm for 7 days" is daily without saying so. */
