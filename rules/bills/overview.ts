@@ -1,6 +1,6 @@
 import { memoize } from '@/rules/memoize';
 import type { Records } from '@/rules/records/records';
-import { addDays, compareText, type Day, dayInMonth, monthOf } from '@/rules/time/days';
+import { addDays, compareText, type Day, endOfMonth } from '@/rules/time/days';
 import { countOf } from '@/rules/words';
 import { unpaidDues } from './dueDates';
 import type { Bill } from './schema';
@@ -49,7 +49,7 @@ export function runningCost(bills: readonly Bill[]): { monthMinor: number; yearM
 
 /** Every unpaid due date up to the end of this month, overdue ones included. */
 export function stillToPay(records: Records, today: Day): number {
-  const monthEnd = dayInMonth(monthOf(today), 31);
+  const monthEnd = endOfMonth(today);
   let total = 0;
   for (const bill of records.bills.all()) {
     total += bill.amountMinor * unpaidDues(records, bill, bill.nextDue, monthEnd).length;
