@@ -8,8 +8,7 @@ import { RADIUS, SPACE } from '@/constants/sizes';
 import { yearHistory, yearsOf } from '@/rules/habits/overview';
 import type { Habit } from '@/rules/habits/schema';
 import { describeMonth } from '@/rules/habits/wording';
-import { dayInMonth } from '@/rules/time/days';
-import { formatDayAs } from '@/rules/time/wording';
+import { formatMonth } from '@/rules/time/wording';
 import { countOf } from '@/rules/words';
 import { useToday } from '@/stores/clock';
 import { useAllRecords } from '@/stores/records';
@@ -54,7 +53,7 @@ export function YearView({ habit }: { habit: Habit }): ReactNode {
               style={[styles.month, { height: rowHeight }]}
             >
               <Text size="small" tone="muted">
-                {formatDayAs(dayInMonth(history.month, 1), 'MMM')}
+                {formatMonth(history.month, 'MMM')}
               </Text>
             </View>
           ))}

@@ -7,8 +7,8 @@ import { Text } from '@/components/common/Text';
 import { themedStyles, useTheme } from '@/components/common/theme';
 import { openSheet } from '@/components/ui/sheets/openSheet';
 import { BORDER, CONTROL_HEIGHT, RADIUS } from '@/constants/sizes';
-import { addMonths, dayInMonth, type Month } from '@/rules/time/days';
-import { formatDayAs, formatMonth } from '@/rules/time/wording';
+import { addMonths, type Month } from '@/rules/time/days';
+import { formatMonth } from '@/rules/time/wording';
 import { MonthSheet } from './MonthSheet';
 
 interface MonthSelectorProps {
@@ -34,7 +34,7 @@ export function MonthSelector({ month, onChange }: MonthSelectorProps): ReactNod
       />
       <Tappable label={`Month: ${formatMonth(month)}`} onPress={choose} style={styles.month}>
         <Text size={largeText ? 'secondary' : 'body'} centered>
-          {largeText ? formatDayAs(dayInMonth(month, 1), 'MMM yyyy') : formatMonth(month)}
+          {largeText ? formatMonth(month, 'MMM yyyy') : formatMonth(month)}
         </Text>
       </Tappable>
       <Button

@@ -9,8 +9,8 @@ import { OptionRow } from '@/components/ui/OptionRow';
 import { Sheet } from '@/components/ui/sheets/Sheet';
 import { SPACE } from '@/constants/sizes';
 import { totalOf } from '@/rules/money/spending';
-import { dayInMonth, eachMonth, makeDay, type Month, monthOf } from '@/rules/time/days';
-import { formatDayAs } from '@/rules/time/wording';
+import { eachMonth, makeDay, type Month, monthOf } from '@/rules/time/days';
+import { formatMonth } from '@/rules/time/wording';
 import { useRecords } from '@/stores/records';
 
 interface MonthSheetProps {
@@ -50,7 +50,7 @@ export function MonthSheet({ current, close }: MonthSheetProps): ReactNode {
         {eachMonth(makeDay(year, 1, 1), makeDay(year, 12, 31)).map((month) => (
           <View key={month} style={styles.month}>
             <OptionRow
-              label={formatDayAs(dayInMonth(month, 1), 'MMMM')}
+              label={formatMonth(month, 'MMMM')}
               detail={format.money(totalOf(expenses.part(month)))}
               chosen={month === current}
               onPress={() => close(month)}

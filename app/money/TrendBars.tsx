@@ -5,8 +5,7 @@ import { Text } from '@/components/common/Text';
 import { swatchColor, themedStyles, useTheme } from '@/components/common/theme';
 import { BORDER, RADIUS, SPACE } from '@/constants/sizes';
 import type { MonthSpending } from '@/rules/money/spending';
-import { dayInMonth } from '@/rules/time/days';
-import { formatDayAs, formatMonth } from '@/rules/time/wording';
+import { formatMonth } from '@/rules/time/wording';
 
 const HEIGHT = 150;
 
@@ -47,7 +46,7 @@ export function TrendBars({ trend }: { trend: MonthSpending[] }): ReactNode {
       <View style={styles.axis}>
         {trend.map(({ month }) => (
           <Text key={month} size="small" tone="muted" centered style={styles.initial}>
-            {formatDayAs(dayInMonth(month, 1), 'MMMMM')}
+            {formatMonth(month, 'MMMMM')}
           </Text>
         ))}
       </View>

@@ -18,8 +18,8 @@ import {
   TREND_MONTHS,
   trendMonths,
 } from '@/rules/money/spending';
-import { addMonths, dayInMonth, earlier, type Month, monthOf } from '@/rules/time/days';
-import { formatDayAs, formatMonth } from '@/rules/time/wording';
+import { addMonths, earlier, type Month, monthOf } from '@/rules/time/days';
+import { formatMonth } from '@/rules/time/wording';
 import { useAllRecords } from '@/stores/records';
 import { showCategory, showMonth } from '@/stores/viewState/money';
 import { Legend } from './Legend';
@@ -50,9 +50,7 @@ export function TrendScreen({ route, navigation }: RouteProps<'SpendingTrend'>):
 
   return (
     <Screen
-      eyebrow={[months[0]!, lastMonth]
-        .map((month) => formatDayAs(dayInMonth(month, 1), 'MMM yyyy'))
-        .join(' – ')}
+      eyebrow={[months[0]!, lastMonth].map((month) => formatMonth(month, 'MMM yyyy')).join(' – ')}
       title="Trend"
       dock={
         <>

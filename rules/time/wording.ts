@@ -52,8 +52,9 @@ export function formatDayDistance(day: Day, today: Day): string {
   return days > 0 ? `in ${days} days` : `${-days} days ago`;
 }
 
-export function formatMonth(month: Month): string {
-  return formatDayAs(`${month}-01`, 'MMMM yyyy');
+/** "January 2027", unless another date-fns pattern is given. */
+export function formatMonth(month: Month, pattern = 'MMMM yyyy'): string {
+  return formatDayAs(`${month}-01`, pattern);
 }
 
 export function formatClock(clock: Clock, clock24: boolean): string {
