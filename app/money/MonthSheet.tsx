@@ -9,7 +9,7 @@ import { OptionRow } from '@/components/ui/OptionRow';
 import { Sheet } from '@/components/ui/sheets/Sheet';
 import { SPACE } from '@/constants/sizes';
 import { totalOf } from '@/rules/money/spending';
-import { eachMonth, makeDay, type Month, monthOf } from '@/rules/time/days';
+import { type Month, monthOf, monthsOfYear, yearOf } from '@/rules/time/days';
 import { formatMonth } from '@/rules/time/wording';
 import { useRecords } from '@/stores/records';
 
@@ -23,7 +23,7 @@ export function MonthSheet({ current, close }: MonthSheetProps): ReactNode {
   const styles = useStyles();
   const format = useFormat();
   const expenses = useRecords((records) => records.expenses);
-  const [year, setYear] = useState(parseInt(current, 10));
+  const [year, setYear] = useState(yearOf(current));
   return (
     <Sheet
       title={String(year)}
@@ -47,7 +47,7 @@ export function MonthSheet({ current, close }: MonthSheetProps): ReactNode {
       }
     >
       <View role="radiogroup" aria-label="Month" style={styles.months}>
-        {eachMonth(makeDay(year, 1, 1), makeDay(year, 12, 31)).map((month) => (
+        {monthsOfYear(year).map((month) => (
           <View key={month} style={styles.month}>
             <OptionRow
               label={formatMonth(month, 'MMMM')}
