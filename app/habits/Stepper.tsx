@@ -1,8 +1,7 @@
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/common/Button';
+import { NextButton, PreviousButton } from '@/components/ui/StepButtons';
 import { SPACE } from '@/constants/sizes';
 
 interface StepperProps {
@@ -29,10 +28,8 @@ export function Stepper({
 }: StepperProps): ReactNode {
   return (
     <View style={styles.stepper}>
-      <Button
+      <PreviousButton
         label={`Previous ${unit}`}
-        icon={ChevronLeft}
-        iconOnly
         small
         disabled={atStart}
         onPress={() => onStep(-1)}
@@ -46,14 +43,7 @@ export function Stepper({
           onPress={onChoose}
         />
       </View>
-      <Button
-        label={`Next ${unit}`}
-        icon={ChevronRight}
-        iconOnly
-        small
-        disabled={atEnd}
-        onPress={() => onStep(1)}
-      />
+      <NextButton label={`Next ${unit}`} small disabled={atEnd} onPress={() => onStep(1)} />
     </View>
   );
 }

@@ -1,12 +1,10 @@
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { LineChart, PLOT_HEIGHT } from '@/components/charts/LineChart';
-import { Button } from '@/components/common/Button';
 import { useFormat } from '@/components/common/format';
 import { Text } from '@/components/common/Text';
 import { themedStyles, useTheme } from '@/components/common/theme';
+import { NextButton, PreviousButton } from '@/components/ui/StepButtons';
 import { RADIUS, SPACE, TOUCH_TARGET } from '@/constants/sizes';
 import { daysAcross } from '@/rules/health/periods';
 import type { Trend } from '@/rules/health/trend';
@@ -39,10 +37,8 @@ export function TrendChart({ trend, view: { span, back } }: TrendChartProps): Re
     <>
       <View style={styles.heading}>
         {span !== 'all' && (
-          <Button
+          <PreviousButton
             label="Earlier period"
-            icon={ChevronLeft}
-            iconOnly
             small
             disabled={!hasEarlier}
             onPress={() => showVitals({ span, back: back + 1 })}
@@ -59,10 +55,8 @@ export function TrendChart({ trend, view: { span, back } }: TrendChartProps): Re
           )}
         </View>
         {span !== 'all' && (
-          <Button
+          <NextButton
             label="Later period"
-            icon={ChevronRight}
-            iconOnly
             small
             disabled={back === 0}
             onPress={() => showVitals({ span, back: back - 1 })}

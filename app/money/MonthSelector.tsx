@@ -1,11 +1,9 @@
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { Button } from '@/components/common/Button';
 import { Tappable } from '@/components/common/Tappable';
 import { Text } from '@/components/common/Text';
 import { themedStyles, useTheme } from '@/components/common/theme';
 import { openSheet } from '@/components/ui/sheets/openSheet';
+import { NextButton, PreviousButton } from '@/components/ui/StepButtons';
 import { BORDER, CONTROL_HEIGHT, RADIUS } from '@/constants/sizes';
 import { addMonths, type Month } from '@/rules/time/days';
 import { formatMonth } from '@/rules/time/wording';
@@ -26,23 +24,13 @@ export function MonthSelector({ month, onChange }: MonthSelectorProps): ReactNod
   }
   return (
     <>
-      <Button
-        label="Previous month"
-        icon={ChevronLeft}
-        iconOnly
-        onPress={() => onChange(addMonths(month, -1))}
-      />
+      <PreviousButton label="Previous month" onPress={() => onChange(addMonths(month, -1))} />
       <Tappable label={`Month: ${formatMonth(month)}`} onPress={choose} style={styles.month}>
         <Text size={largeText ? 'secondary' : 'body'} centered>
           {largeText ? formatMonth(month, 'MMM yyyy') : formatMonth(month)}
         </Text>
       </Tappable>
-      <Button
-        label="Next month"
-        icon={ChevronRight}
-        iconOnly
-        onPress={() => onChange(addMonths(month, 1))}
-      />
+      <NextButton label="Next month" onPress={() => onChange(addMonths(month, 1))} />
     </>
   );
 }

@@ -1,5 +1,3 @@
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/common/Button';
@@ -7,6 +5,7 @@ import { useFormat } from '@/components/common/format';
 import { themedStyles } from '@/components/common/theme';
 import { OptionRow } from '@/components/ui/OptionRow';
 import { Sheet } from '@/components/ui/sheets/Sheet';
+import { NextButton, PreviousButton } from '@/components/ui/StepButtons';
 import { SPACE } from '@/constants/sizes';
 import { totalOf } from '@/rules/money/spending';
 import { type Month, monthOf, monthsOfYear, yearOf } from '@/rules/time/days';
@@ -30,18 +29,8 @@ export function MonthSheet({ current, close }: MonthSheetProps): ReactNode {
       dock={
         <>
           <Button label="Cancel" grow onPress={close} />
-          <Button
-            label="Previous year"
-            icon={ChevronLeft}
-            iconOnly
-            onPress={() => setYear(year - 1)}
-          />
-          <Button
-            label="Next year"
-            icon={ChevronRight}
-            iconOnly
-            onPress={() => setYear(year + 1)}
-          />
+          <PreviousButton label="Previous year" onPress={() => setYear(year - 1)} />
+          <NextButton label="Next year" onPress={() => setYear(year + 1)} />
           <Button label="This month" grow onPress={() => close(monthOf(format.today))} />
         </>
       }

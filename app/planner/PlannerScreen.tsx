@@ -1,6 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { type ReactNode, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/common/Button';
@@ -11,6 +9,7 @@ import { AddButton } from '@/components/ui/Dock';
 import { Screen } from '@/components/ui/Screen';
 import { Segmented } from '@/components/ui/Segmented';
 import { usePickDate } from '@/components/ui/sheets/usePickDate';
+import { NextButton, PreviousButton } from '@/components/ui/StepButtons';
 import { SPACE } from '@/constants/sizes';
 import { headingOf, periodOf } from '@/rules/planner/periods';
 import { showDay, showToday, showView, turnPage, usePlannerPage } from '@/stores/viewState/planner';
@@ -81,21 +80,9 @@ export function PlannerScreen(): ReactNode {
       headingAction={{ label: 'Go to date', onPress: jump }}
       aside={
         <View style={[styles.paging, isNarrowerThan(WIDTH_FOR_SEVEN_COLUMNS) && styles.wide]}>
-          <Button
-            label={`Previous ${view}`}
-            icon={ChevronLeft}
-            iconOnly
-            small
-            onPress={() => turnPage(-1)}
-          />
+          <PreviousButton label={`Previous ${view}`} small onPress={() => turnPage(-1)} />
           <Button label="Today" small grow onPress={showToday} />
-          <Button
-            label={`Next ${view}`}
-            icon={ChevronRight}
-            iconOnly
-            small
-            onPress={() => turnPage(1)}
-          />
+          <NextButton label={`Next ${view}`} small onPress={() => turnPage(1)} />
         </View>
       }
       dock={

@@ -1,0 +1,14 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactNode } from 'react';
+import { Button, type ButtonProps } from '@/components/common/Button';
+
+type StepButtonProps = Pick<ButtonProps, 'label' | 'small' | 'disabled' | 'onPress'>;
+
+export function PreviousButton(props: StepButtonProps): ReactNode {
+  return <Button icon={ChevronLeft} iconOnly {...props} />;
+}
+
+export function NextButton(props: StepButtonProps): ReactNode {
+  return <Button icon={ChevronRight} iconOnly {...props} />;
+}
