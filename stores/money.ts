@@ -1,8 +1,8 @@
 import {
   type CategoryDetails,
   deleteCategory,
+  moveCategory,
   putCategory,
-  shiftCategory,
 } from '@/rules/money/categories';
 import { deleteExpense, type ExpenseDetails, putExpense } from '@/rules/money/expenses';
 import { monthOf } from '@/rules/time/days';
@@ -30,8 +30,8 @@ export function saveCategory(details: CategoryDetails, id?: string): Promise<boo
   return commit((records, context) => putCategory(records, details, id, context));
 }
 
-export function moveCategory(id: string, step: -1 | 1): Promise<boolean> {
-  return commit((records) => shiftCategory(records, id, step));
+export function shiftCategory(id: string, step: -1 | 1): Promise<boolean> {
+  return commit((records) => moveCategory(records, id, step));
 }
 
 export function removeCategory(id: string): Promise<boolean> {

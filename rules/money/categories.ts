@@ -34,7 +34,7 @@ export function putCategory(
   return { ...records, categories: records.categories.put([category]) };
 }
 
-export function shiftCategory(records: Records, id: string, step: -1 | 1): Records {
+export function moveCategory(records: Records, id: string, step: -1 | 1): Records {
   const all = [...orderedCategories(records.categories)];
   const from = all.findIndex((category) => category.id === id);
   if (from < 0 || !all[from + step]) return records;

@@ -1,9 +1,9 @@
 import * as v from 'valibot';
 import {
   deleteCategory,
+  moveCategory,
   orderedCategories,
   putCategory,
-  shiftCategory,
 } from '@/rules/money/categories';
 import { categoryDraftSchema } from '@/rules/money/drafts';
 import { suggestCategory } from '@/rules/money/expenses';
@@ -54,9 +54,9 @@ test('a new category goes last, and moves one place at a time', () => {
     contextAt(),
   );
   const { id } = orderedCategories(records.categories).at(-1);
-  expect(names(shiftCategory(records, id, -1)).slice(-3)).toEqual(['Shopping', 'Pets', 'Other']);
-  expect(shiftCategory(records, id, 1)).toBe(records);
-  expect(shiftCategory(records, 'food', -1)).toBe(records);
+  expect(names(moveCategory(records, id, -1)).slice(-3)).toEqual(['Shopping', 'Pets', 'Other']);
+  expect(moveCategory(records, id, 1)).toBe(records);
+  expect(moveCategory(records, 'food', -1)).toBe(records);
 });
 
 test('the form refuses a name in use, and an emptied limit is removed', () => {
