@@ -10,8 +10,8 @@ import type { FieldProps } from '@/components/ui/form/useForm';
 import { OptionRow } from '@/components/ui/OptionRow';
 import { openSheet } from '@/components/ui/sheets/openSheet';
 import { Sheet } from '@/components/ui/sheets/Sheet';
+import { newestDocuments } from '@/rules/documents/overview';
 import type { StoredDocument } from '@/rules/documents/schema';
-import { compareText } from '@/rules/time/days';
 import { addDocument } from '@/stores/documents';
 import { useRecords } from '@/stores/records';
 import { Shortlist } from './Shortlist';
@@ -26,7 +26,7 @@ function DocumentSheet({
   stored,
   close,
 }: {
-  stored: StoredDocument[];
+  stored: readonly StoredDocument[];
   close(choice?: Choice): void;
 }): ReactNode {
   const format = useFormat();
@@ -64,7 +64,7 @@ export function AttachmentField({ value, onChange }: FieldProps<string | null>):
   const attached = documents.get(value ?? '');
 
   async function attach(): Promise<void> {
-    const stored = [...documents.all()].sort((a, b) => compareText(b.addedAt, a.addedAt));
+    const stored = newestDocuments(documents);
     const choice =
       stored.length === 0
         ? 'new'
