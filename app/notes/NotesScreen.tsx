@@ -23,7 +23,7 @@ import {
 } from '@/rules/notes/overview';
 import type { Note } from '@/rules/notes/schema';
 import { filterByQuery } from '@/rules/search/filter';
-import { momentAt } from '@/rules/time/moment';
+import { dayOfTimestamp } from '@/rules/time/moment';
 import { joinDetails } from '@/rules/words';
 import { useDayMoment } from '@/stores/clock';
 import { ports } from '@/stores/ports';
@@ -48,11 +48,11 @@ function section(title: string, notes: readonly Note[]): (SectionTitleProps | No
 function NoteRow({ note }: { note: Note }): ReactNode {
   const navigation = useNavigation();
   const format = useFormat();
-  const edited = momentAt(Date.parse(note.updatedAt), useDayMoment().zone);
+  const edited = dayOfTimestamp(note.updatedAt, useDayMoment().zone);
   return (
     <Row
       title={noteHeading(note)}
-      detail={joinDetails(format.nearDay(edited.today, 'short'), noteGist(note))}
+      detail={joinDetails(format.nearDay(edited, 'short'), noteGist(note))}
       startIcon={<Icon glyph={ICONS[note.kind]} />}
       onPress={() => navigation.navigate('NoteEditor', { id: note.id })}
     />
