@@ -1,9 +1,9 @@
 import { type ReactNode, useState } from 'react';
 import { PermissionBanner } from '@/app/alerts/PermissionBanner';
-import { AmountField } from '@/app/money/AmountField';
 import { CategoryIcon } from '@/app/money/CategoryIcon';
 import type { RouteProps } from '@/app/navigation/routes';
 import { useFormat } from '@/components/common/format';
+import { AmountField } from '@/components/ui/form/AmountField';
 import {
   DateField,
   SelectField,

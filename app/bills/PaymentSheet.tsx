@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { AmountField } from '@/app/money/AmountField';
 import { useFormat } from '@/components/common/format';
+import { AmountField } from '@/components/ui/form/AmountField';
 import { DateField, ToggleField } from '@/components/ui/form/fields';
 import { useForm } from '@/components/ui/form/useForm';
 import { Hint } from '@/components/ui/Hint';

@@ -1,6 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import type { RouteProps } from '@/app/navigation/routes';
 import { useFormat } from '@/components/common/format';
+import { AmountField } from '@/components/ui/form/AmountField';
 import { ColorField } from '@/components/ui/form/ColorField';
 import { TitleField } from '@/components/ui/form/fields';
 import { FormScreen } from '@/components/ui/form/FormScreen';
@@ -12,7 +13,6 @@ import { amountText, categoryDraftSchema, unusedColor } from '@/rules/money/draf
 import { type Category, OTHER_CATEGORY_ID } from '@/rules/money/schema';
 import { removeCategory, saveCategory } from '@/stores/money';
 import { currentRecords } from '@/stores/records';
-import { AmountField } from './AmountField';
 import { iconOf, PLAIN_ICON } from './CategoryIcon';
 import { IconField } from './IconField';
 

@@ -4,6 +4,7 @@ import type { RouteProps } from '@/app/navigation/routes';
 import { Button } from '@/components/common/Button';
 import { useFormat } from '@/components/common/format';
 import { useTheme } from '@/components/common/theme';
+import { AmountField } from '@/components/ui/form/AmountField';
 import { DateField, TitleField } from '@/components/ui/form/fields';
 import { FormScreen } from '@/components/ui/form/FormScreen';
 import { useForm } from '@/components/ui/form/useForm';
@@ -12,7 +13,6 @@ import { amountText, expenseDraftSchema } from '@/rules/money/drafts';
 import { suggestCategory } from '@/rules/money/expenses';
 import { removeExpense, saveExpense } from '@/stores/money';
 import { currentRecords } from '@/stores/records';
-import { AmountField } from './AmountField';
 import { CategoryChips } from './CategoryChips';
 
 /** More characters than this would not fit a small phone in large figures. */

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { useFormat } from '@/components/common/format';
 import type { TextBoxProps } from '@/components/common/TextBox';
-import { TextField } from '@/components/ui/form/fields';
-import type { FieldProps } from '@/components/ui/form/useForm';
 import { WarningLine } from '@/components/ui/Hint';
 import { currencyIn, foreignCurrencyWarning } from '@/rules/money/currency';
 import { amountText } from '@/rules/money/drafts';
+import { TextField } from './fields';
+import type { FieldProps } from './useForm';
 
 type AmountFieldProps = FieldProps<string> &
   Partial<Pick<TextBoxProps, 'label' | 'placeholder' | 'autoFocus' | 'size'>>;
