@@ -1,3 +1,4 @@
+import { fingerprint } from '@/rules/transfer/fingerprint';
 import { type Entry, isOverride, startName } from './entry';
 import { textOf } from './parse';
 import type { Work } from './work';
@@ -13,15 +14,9 @@ export interface Family {
 /** A UID that some other site's calendar will have too. */
 const ROW_NUMBER = /^\d{1,6}$/;
 
-/** Two 32-bit FNV-style hashes: a UID can be hundreds of characters of any kind. */
+/** A UID can be hundreds of characters of any kind. */
 export function idOf({ key }: Family): string {
-  let [low, high] = [0x811c9dc5, 0x9e3779b9];
-  for (let i = 0; i < key.length; i++) {
-    const code = key.charCodeAt(i);
-    low = Math.imul(low ^ code, 0x01000193);
-    high = Math.imul(high ^ code, 0x5bd1e995) ^ (high >>> 15);
-  }
-  return `ics-${(low >>> 0).toString(36)}-${(high >>> 0).toString(36)}`;
+  return `ics-${fingerprint(key)}`;
 }
 
 export function sequenceOf({ component }: Entry): number {

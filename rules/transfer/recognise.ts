@@ -1,21 +1,10 @@
 import { plainWords } from '@/rules/money/expenses';
+import { fingerprint } from './fingerprint';
 import type { Steps } from './importPlan';
 import { eachInSteps } from './steps';
 
 /** Gives the id for the next thing in a file that has this content, and whether the app has it. */
 export type Recognise = (content: string) => { id: string; known: boolean };
-
-/** Two 32-bit hashes side by side, since one alone would collide within a large file. */
-function fingerprint(text: string): string {
-  let a = 0x811c9dc5;
-  let b = text.length;
-  for (let i = 0; i < text.length; i++) {
-    const code = text.charCodeAt(i);
-    a = Math.imul(a ^ code, 0x01000193);
-    b = Math.imul(b ^ code ^ (b >>> 15), 0x5bd1e995);
-  }
-  return `${(a >>> 0).toString(36)}-${(b >>> 0).toString(36)}`;
-}
 
 export function comparable(text: string): string {
   return plainWords(text).normalize();
