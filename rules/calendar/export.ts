@@ -2,6 +2,7 @@ import type { OccurrenceMark } from '@/rules/agenda/schema';
 import type { Records } from '@/rules/records/records';
 import { slotsBetween } from '@/rules/reminders/slots';
 import { marksByOwner } from '@/rules/reminders/source';
+import { yearOf } from '@/rules/time/days';
 import { isLocalTime } from '@/rules/time/localTime';
 import type { Moment } from '@/rules/time/moment';
 import { toLocalTime } from '@/rules/time/zones';
@@ -21,7 +22,7 @@ import {
 } from './ownRecords';
 import { writeProperty } from './parse';
 import { once, type Run } from './runs';
-import { writeDuration, writeTime, yearOf } from './values';
+import { writeDuration, writeTime } from './values';
 import { reporting, type Work } from './work';
 
 const LINE_END = '\r\n';

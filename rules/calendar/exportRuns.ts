@@ -7,11 +7,10 @@ import {
 import type { Recurrence } from '@/rules/recurrence/schema';
 import type { Reminder, ReminderSchedule } from '@/rules/reminders/schema';
 import { LAST_TIME, scheduleSlots, slotsUpTo, timesOf } from '@/rules/reminders/slots';
-import { dateOf, type Day, LAST_DAY } from '@/rules/time/days';
+import { dateOf, type Day, LAST_DAY, yearOf } from '@/rules/time/days';
 import { atClock, clockOf, dayOf, type LocalTime } from '@/rules/time/localTime';
 import { stepsToReturn } from './patterns';
 import { everHappens, once, type Run, runBetween } from './runs';
-import { yearOf } from './values';
 
 const LEAP_DAY_YEARS = 200;
 

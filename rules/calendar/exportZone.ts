@@ -1,9 +1,9 @@
 import { DAY_MS, MINUTE_MS } from '@/constants/durations';
-import { dateOf, monthLength, toMonthNumber, weekdayOf } from '@/rules/time/days';
+import { dateOf, monthLength, toMonthNumber, weekdayOf, yearOf } from '@/rules/time/days';
 import { clockOf, fromMinuteNumber, type LocalTime, minutesToClock } from '@/rules/time/localTime';
 import { offsetAt } from '@/rules/time/zones';
 import { writeProperty } from './parse';
-import { WEEKDAY_CODES, writeTime, yearOf } from './values';
+import { WEEKDAY_CODES, writeTime } from './values';
 import type { Work } from './work';
 
 /** In this many years a date falls on every weekday, which shows the rule behind a change. */

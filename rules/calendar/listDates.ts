@@ -1,9 +1,8 @@
 import { LAST_TIME } from '@/rules/reminders/slots';
-import { type Day, earlier, later } from '@/rules/time/days';
+import { type Day, earlier, later, yearOf } from '@/rules/time/days';
 import { atClock, type LocalTime, START_OF_DAY } from '@/rules/time/localTime';
 import { expandRule } from './expandRule';
 import type { Rule } from './rule';
-import { yearOf } from './values';
 import type { Work } from './work';
 
 const MAX_LISTED_DATES = 1000;

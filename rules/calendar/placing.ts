@@ -1,11 +1,12 @@
 import { DAY_MINUTES, MINUTE_MS } from '@/constants/durations';
 import type { PlannerItem } from '@/rules/planner/schema';
+import { yearOf } from '@/rules/time/days';
 import { addMinutes, type LocalTime, minutesBetween } from '@/rules/time/localTime';
 import { isKnownZone, toInstant, toLocalTime } from '@/rules/time/zones';
 import { UTC } from './clocks';
 import type { Timing } from './entry';
 import type { Run } from './runs';
-import { type Duration, minutesIn, yearOf } from './values';
+import { type Duration, minutesIn } from './values';
 import type { FileZone } from './zoneDefinition';
 
 type Times = Pick<PlannerItem, 'start' | 'end' | 'zone'>;

@@ -1,7 +1,7 @@
 import { NEVER_FALLS } from '@/rules/recurrence/draft';
 import { Refusal } from '@/rules/refusal';
 import { LAST_TIME } from '@/rules/reminders/slots';
-import { type Day, earlier, LAST_DAY, later } from '@/rules/time/days';
+import { type Day, earlier, LAST_DAY, later, yearOf } from '@/rules/time/days';
 import { atClock, dayOf, END_OF_DAY, type LocalTime } from '@/rules/time/localTime';
 import { formatDay } from '@/rules/time/wording';
 import { countOf } from '@/rules/words';
@@ -12,7 +12,6 @@ import { propertiesOf } from './parse';
 import { patternsOf } from './patterns';
 import { readRule, type Rule } from './rule';
 import { monthEndHorizon, once, type Run, runBetween, runsOfPatterns } from './runs';
-import { yearOf } from './values';
 import type { Work } from './work';
 
 /** An entry whose rules are being read. */

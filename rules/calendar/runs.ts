@@ -1,7 +1,7 @@
 import { countBefore, nextOccurrences, occurrencesBetween } from '@/rules/recurrence/expand';
 import { MAX_COUNT, type Recurrence } from '@/rules/recurrence/schema';
 import { LAST_TIME } from '@/rules/reminders/slots';
-import { addDays, dateOf, type Day, earlier, LAST_DAY } from '@/rules/time/days';
+import { addDays, dateOf, type Day, earlier, LAST_DAY, yearOf } from '@/rules/time/days';
 import {
   atClock,
   clockOf,
@@ -11,7 +11,6 @@ import {
   toMinuteNumber,
 } from '@/rules/time/localTime';
 import type { Pattern } from './patterns';
-import { yearOf } from './values';
 
 /** How far ahead the exceptions of an endless repeat at a month's end are written out. */
 const MONTH_END_YEARS = 100;

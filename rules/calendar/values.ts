@@ -72,7 +72,3 @@ export function writeDuration(minutes: number): string {
 export function minutesIn({ days, minutes }: Duration): number {
   return days * DAY_MINUTES + minutes;
 }
-
-export function yearOf(time: LocalTime): number {
-  return +time.slice(0, 4);
-}

@@ -1,5 +1,5 @@
 import { DAY_MINUTES, MINUTE_MS } from '@/constants/durations';
-import { compareText, earlier } from '@/rules/time/days';
+import { compareText, earlier, yearOf } from '@/rules/time/days';
 import {
   addMinutes,
   fromMinuteNumber,
@@ -10,7 +10,7 @@ import { isKnownZone, offsetAt } from '@/rules/time/zones';
 import { expandRule } from './expandRule';
 import { type Component, propertiesOf, textOf } from './parse';
 import { readRule, type Rule } from './rule';
-import { readOffset, readTime, yearOf } from './values';
+import { readOffset, readTime } from './values';
 import { zonesAtOffset } from './zoneNames';
 
 /** The clocks by which a file's times are read. */

@@ -1,9 +1,10 @@
 import type { DecimalMark } from '@/rules/decimals';
 import { unitOf, VITAL_NAMES } from '@/rules/health/units';
+import { bareAmount } from '@/rules/money/amount';
 import { categoryOf } from '@/rules/money/categories';
 import type { Records } from '@/rules/records/records';
 import type { Table } from '@/rules/records/table';
-import { compareText, twoDigits } from '@/rules/time/days';
+import { compareText } from '@/rules/time/days';
 import { clockOf, dayOf } from '@/rules/time/localTime';
 import type { Steps } from '@/rules/transfer/importPlan';
 import { mapInSteps } from '@/rules/transfer/steps';
@@ -44,7 +45,7 @@ export function exportExpenses(records: Records, mark: DecimalMark): Steps<strin
     timeOf: ({ date }) => date,
     cellsOf: ({ date, amountMinor, categoryId, note }) => [
       date,
-      `${Math.floor(amountMinor / 100)}${mark}${twoDigits(amountMinor % 100)}`,
+      bareAmount(amountMinor, mark),
       records.settings.currencySymbol,
       categoryOf(records.categories, categoryId).name,
       note,

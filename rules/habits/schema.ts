@@ -2,9 +2,10 @@ import * as v from 'valibot';
 import { clockField, dayField, idField, requiredText, wholeNumber } from '@/rules/records/fields';
 import { recurrenceSchema } from '@/rules/recurrence/schema';
 
+export const MAX_HABIT_NAME_LENGTH = 60;
 export const MAX_TIMES_PER_WEEK = 6;
 
-export const habitNameField = requiredText('name', 60);
+export const habitNameField = requiredText('name', MAX_HABIT_NAME_LENGTH);
 
 export const habitScheduleSchema = v.object({
   ...recurrenceSchema.entries,

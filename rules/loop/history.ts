@@ -1,5 +1,12 @@
 import { groupBy } from '@/rules/groupBy';
-import { addDays, type Day, dayInMonth, eachDay, monthOf, startOfWeek } from '@/rules/time/days';
+import {
+  addDays,
+  type Day,
+  eachDay,
+  endOfMonth,
+  startOfMonth,
+  startOfWeek,
+} from '@/rules/time/days';
 import { type LoopHabit, readLoopNumber } from './files';
 
 /** A `free` day is one on which the habit's frequency asked for nothing. */
@@ -48,14 +55,14 @@ export function measuredMarks(
     else if (value > 0 || (value === 0 && target.atMost)) recorded.push(day);
   });
   const firstOf = (day: Day): Day =>
-    days <= 1 ? day : days <= 7 ? startOfWeek(day, weekStart) : dayInMonth(monthOf(day), 1);
+    days <= 1 ? day : days <= 7 ? startOfWeek(day, weekStart) : startOfMonth(day);
   const goal = Math.round(target.amount * SCALE);
   for (const [first, period] of groupBy(recorded, firstOf)) {
     const total = period.reduce((sum, day) => sum + values.get(day)!, 0);
     if (target.atMost ? total > goal : total < goal) continue;
     for (const day of period) marks.set(day, 'done');
     if (days <= 1) continue;
-    const last = days <= 7 ? addDays(first, 6) : dayInMonth(monthOf(first), 31);
+    const last = days <= 7 ? addDays(first, 6) : endOfMonth(first);
     for (const day of eachDay(first, last)) if (!marks.has(day)) marks.set(day, 'free');
   }
   return marks;

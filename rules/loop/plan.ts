@@ -3,7 +3,7 @@ import { settleDateOrder } from '@/rules/csv/dateOrder';
 import { dayFrom, splitDate } from '@/rules/csv/dates';
 import { perText } from '@/rules/csv/reader';
 import { nextOrder } from '@/rules/habits/order';
-import type { Habit, HabitCheck } from '@/rules/habits/schema';
+import { type Habit, type HabitCheck, MAX_HABIT_NAME_LENGTH } from '@/rules/habits/schema';
 import type { Records } from '@/rules/records/records';
 import type { Day } from '@/rules/time/days';
 import type { Moment } from '@/rules/time/moment';
@@ -16,8 +16,6 @@ import { countOf, joinDetails } from '@/rules/words';
 import { convertHabit, nearestSwatch } from './convert';
 import type { LoopEntry, LoopHabit } from './files';
 import { readLoopValue } from './history';
-
-const MAX_NAME_LENGTH = 60;
 
 /** A habit that the app already has keeps its settings, and gains the days that it lacks. */
 export function* planLoopImport(
@@ -70,7 +68,7 @@ export function* planLoopImport(
   }
 
   function* add(loop: LoopHabit): Steps<void> {
-    const name = shorten(loop.name, MAX_NAME_LENGTH) || 'Unnamed habit';
+    const name = shorten(loop.name, MAX_HABIT_NAME_LENGTH) || 'Unnamed habit';
     if (!loop.position) return leaveOut(name, '', 'Its row in Habits.csv has no number.');
     const values = yield* within(0, 0.5, readValues(loop, name));
     const { timing, marks, difference } = convertHabit(

@@ -48,3 +48,8 @@ export function writesSymbolAfter(locale: string): boolean {
     return false;
   }
 }
+
+/** "1234.50", with no symbol and no grouping. */
+export function bareAmount(minor: number, mark: DecimalMark): string {
+  return `${Math.floor(minor / 100)}${mark}${twoDigits(minor % 100)}`;
+}

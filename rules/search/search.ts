@@ -1,5 +1,6 @@
 import { inChunks } from '@/rules/chunks';
 import { memoize } from '@/rules/memoize';
+import { bareAmount } from '@/rules/money/amount';
 import { categoryOf } from '@/rules/money/categories';
 import type { Category, Expense } from '@/rules/money/schema';
 import { noteText } from '@/rules/notes/overview';
@@ -7,7 +8,7 @@ import type { PlannerItem } from '@/rules/planner/schema';
 import type { RowOf } from '@/rules/records/collections';
 import type { Records } from '@/rules/records/records';
 import type { Table } from '@/rules/records/table';
-import { compareText, type Day, twoDigits } from '@/rules/time/days';
+import { compareText, type Day } from '@/rules/time/days';
 import { termsOf } from './fold';
 import {
   exactMatches,
@@ -67,7 +68,7 @@ function shelver<Row>(textOf: (row: Row) => string, dateOf: (row: Row) => string
 }
 
 function figureOf(amountMinor: number): string {
-  return `${Math.floor(amountMinor / 100)}.${twoDigits(amountMinor % 100)}`;
+  return `${bareAmount(amountMinor, '.')}`;
 }
 
 const expenseShelver = memoize((categories: Table<Category>) =>
