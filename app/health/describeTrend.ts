@@ -1,10 +1,10 @@
 import type { Format } from '@/components/common/format';
-import { lengthOf, type Period, SPAN_DAYS } from '@/rules/health/periods';
+import { lengthOf, SPAN_DAYS } from '@/rules/health/periods';
 import type { Reading } from '@/rules/health/ranges';
 import type { Vital } from '@/rules/health/schema';
 import { averageReading, type Trend } from '@/rules/health/trend';
 import { formatReading } from '@/rules/health/wording';
-import { type Day, daysBetween } from '@/rules/time/days';
+import { type Day, daysBetween, type Period } from '@/rules/time/days';
 import { dayOf } from '@/rules/time/localTime';
 import { formatDay } from '@/rules/time/wording';
 import { joinDetails } from '@/rules/words';

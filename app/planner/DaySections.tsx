@@ -5,9 +5,8 @@ import { List } from '@/components/ui/List';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import type { AgendaEntry } from '@/rules/agenda/entry';
 import { occurrenceKey } from '@/rules/agenda/schema';
-import type { Period } from '@/rules/planner/periods';
 import { habitsLast } from '@/rules/planner/timeline';
-import { type Day, eachDay } from '@/rules/time/days';
+import { type Day, eachDay, type Period } from '@/rules/time/days';
 import { NothingPlanned } from './NothingPlanned';
 import type { Agenda } from './useAgenda';
 

@@ -1,8 +1,7 @@
 import { useMemo } from 'react';
 import { agendaBetween } from '@/rules/agenda/agenda';
 import type { AgendaEntry } from '@/rules/agenda/entry';
-import type { Period } from '@/rules/planner/periods';
-import type { Day } from '@/rules/time/days';
+import type { Day, Period } from '@/rules/time/days';
 import { useDayMoment } from '@/stores/clock';
 import { useAllRecords } from '@/stores/records';
 

@@ -1,10 +1,11 @@
-import { addDays, type Day, daysBetween, FIRST_DAY, LAST_DAY } from '@/rules/time/days';
-
-/** Both days are included. */
-export interface Period {
-  from: Day;
-  to: Day;
-}
+import {
+  addDays,
+  type Day,
+  daysBetween,
+  FIRST_DAY,
+  LAST_DAY,
+  type Period,
+} from '@/rules/time/days';
 
 const SPANS = ['week', 'month', 'quarter', 'year', 'all'] as const;
 export type Span = (typeof SPANS)[number];

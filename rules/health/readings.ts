@@ -2,9 +2,9 @@ import { groupBy } from '@/rules/groupBy';
 import { memoize } from '@/rules/memoize';
 import type { Records } from '@/rules/records/records';
 import type { Table } from '@/rules/records/table';
-import { compareText, monthOf } from '@/rules/time/days';
+import { compareText, monthOf, type Period } from '@/rules/time/days';
 import { dayOf } from '@/rules/time/localTime';
-import { holds, type Period } from './periods';
+import { holds } from './periods';
 import type { LabSummary, Vital } from './schema';
 import { readUnit, type Unit, unitOf, UNITS_OF, type VitalType } from './units';
 

@@ -1,7 +1,7 @@
 import type { Records } from '@/rules/records/records';
-import { type Day, earlier, later } from '@/rules/time/days';
+import { type Day, earlier, later, type Period } from '@/rules/time/days';
 import { dayOf } from '@/rules/time/localTime';
-import { holds, type Period, periodOf, type Span, spanReaching } from './periods';
+import { holds, periodOf, type Span, spanReaching } from './periods';
 import { firstReading, lastUnit, latestReading, readingsBetween } from './readings';
 import type { Vital } from './schema';
 import { type Trend, trendOf } from './trend';

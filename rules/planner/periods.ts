@@ -10,18 +10,13 @@ import {
   endOfMonth,
   later,
   monthOf,
+  type Period,
   startOfMonth,
   startOfWeek,
 } from '@/rules/time/days';
 import { formatDayAs } from '@/rules/time/wording';
 
 export type PlannerView = 'day' | 'week' | 'month';
-
-/** An inclusive range of days. */
-export interface Period {
-  from: Day;
-  to: Day;
-}
 
 // A year inside the days that can be written, so that no page runs over their edge.
 const FIRST_SHOWN: Day = '1001-01-01';

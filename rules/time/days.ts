@@ -3,6 +3,12 @@ export type Day = string;
 /** `YYYY-MM`. */
 export type Month = string;
 
+/** Both days are included. */
+export interface Period {
+  from: Day;
+  to: Day;
+}
+
 export const FIRST_DAY: Day = '1000-01-01';
 export const LAST_DAY: Day = '9998-12-31';
 

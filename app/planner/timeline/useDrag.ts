@@ -3,7 +3,7 @@ import type { ScrollView } from 'react-native';
 import { useFormat } from '@/components/common/format';
 import type { AgendaEntry } from '@/rules/agenda/entry';
 import { draggedEntry } from '@/rules/planner/drag';
-import type { Period } from '@/rules/planner/periods';
+import type { Period } from '@/rules/time/days';
 import { ports } from '@/stores/ports';
 import { dropEntry } from './dropEntry';
 

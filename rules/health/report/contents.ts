@@ -1,11 +1,11 @@
-import { holds, type Period, periodOf, type Span, SPAN_DAYS } from '@/rules/health/periods';
+import { holds, periodOf, type Span, SPAN_DAYS } from '@/rules/health/periods';
 import { labsNewestFirst, readingsBetween } from '@/rules/health/readings';
 import type { LabSummary, Vital } from '@/rules/health/schema';
 import { VITAL_TYPES, type VitalType } from '@/rules/health/units';
 import type { Records } from '@/rules/records/records';
 import type { Reminder } from '@/rules/reminders/schema';
 import { LAST_TIME, slotsBetween, slotsUpTo } from '@/rules/reminders/slots';
-import { compareText, type Day, daysBetween, earlier } from '@/rules/time/days';
+import { compareText, type Day, daysBetween, earlier, type Period } from '@/rules/time/days';
 import { atClock, END_OF_DAY, type LocalTime, START_OF_DAY } from '@/rules/time/localTime';
 
 /** About ten pages of tables. */
