@@ -42,6 +42,7 @@ export function PlannerScreen(): ReactNode {
   const period = useMemo(() => periodOf(view, day, weekStart), [view, day, weekStart]);
   const agenda = useAgenda(period);
   const isNarrowerThan = (least: number): boolean => width > 0 && width < least * textScale;
+  const cramped = isNarrowerThan(WIDTH_FOR_SEVEN_COLUMNS);
 
   async function jump(): Promise<void> {
     const picked = await pickDate('date', 'Go to date', day);
@@ -57,7 +58,7 @@ export function PlannerScreen(): ReactNode {
       );
       return <DaySections period={{ from: day, to: day }} agenda={agenda} header={grid} />;
     }
-    if (view === 'week' && isNarrowerThan(WIDTH_FOR_SEVEN_COLUMNS))
+    if (view === 'week' && cramped)
       return (
         <SwipeToPage fill>
           <DaySections key={`${day}${returns}`} period={period} agenda={agenda} opensOn={day} />
@@ -79,9 +80,10 @@ export function PlannerScreen(): ReactNode {
       {...headingOf(view, day, weekStart, isNarrowerThan(WIDTH_FOR_FULL_TITLE[view]))}
       headingAction={{ label: 'Go to date', onPress: jump }}
       aside={
-        <View style={[styles.paging, isNarrowerThan(WIDTH_FOR_SEVEN_COLUMNS) && styles.wide]}>
+        <View style={[styles.paging, cramped && styles.wide]}>
           <PreviousButton label={`Previous ${view}`} small onPress={() => turnPage(-1)} />
-          <Button label="Today" small grow onPress={showToday} />
+          {/* On a phone, a child that grows stretches its row to the full width. */}
+          <Button label="Today" small grow={cramped} onPress={showToday} />
           <NextButton label={`Next ${view}`} small onPress={() => turnPage(1)} />
         </View>
       }
