@@ -79,12 +79,13 @@ const CONFIG: ToastConfig = {
 };
 
 export function Toasts(): ReactNode {
+  const { largeText } = useTheme();
   const insets = useSafeAreaInsets();
   return (
     <Toast
       config={CONFIG}
       topOffset={Math.max(insets.top, SPACE.medium) + SPACE.medium}
-      bottomOffset={insets.bottom + CONTROLS_HEIGHT}
+      bottomOffset={insets.bottom + CONTROLS_HEIGHT + (largeText ? SPACE.wide : 0)}
     />
   );
 }
