@@ -6,8 +6,8 @@ import { repeating } from '@/rules/recurrence/schema';
 import { addDays } from '@/rules/time/days';
 import { addMinutes } from '@/rules/time/localTime';
 import { convertZone, toInstant } from '@/rules/time/zones';
+import { exported, importFiles, shown } from '@/test/support/calendarTransfer';
 import { anItem, aReminder, at, contextAt, recordsWith } from '../../support/builders';
-import { exported, importFiles, shown } from './support';
 
 const [FROM, TO] = ['2026-01-01', '2029-03-31'];
 

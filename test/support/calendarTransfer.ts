@@ -2,15 +2,9 @@ import { agendaBetween } from '@/rules/agenda/agenda';
 import { exportCalendar } from '@/rules/calendar/export';
 import { planCalendarImport } from '@/rules/calendar/import';
 import { checkChange } from '@/rules/records/records';
-import { at, contextAt, NOW, recordsWith, ZONE } from '../../support/builders';
-import { calendar } from '../../support/calendarFiles';
-
-function finish(steps) {
-  for (;;) {
-    const step = steps.next();
-    if (step.done) return step.value;
-  }
-}
+import { at, contextAt, NOW, recordsWith, ZONE } from './builders';
+import { calendar } from './calendarFiles';
+import { finish } from './transfer';
 
 /** The plan for these files, with its rows as the records of a new install. */
 export function importFiles(texts, into = recordsWith(), context = contextAt()) {
