@@ -24,9 +24,12 @@ export function* checkImported(rows: Rows): Steps<void> {
 export function addImported(records: Records, rows: Rows, planned: Records, today: Day): Records {
   const added = buildRecords(records.settings, (name) => {
     const table = tableOf(records, name);
-    const { keyOf } = table.shape;
-    const taken = new Set(table.rowsNotIn(tableOf(planned, name)).map(keyOf));
     const all = rowsOf(rows, name);
+    if (all.length === 0) return table;
+    const { keyOf, partOfKey } = table.shape;
+    // A tick's key comes from its day and owner, so even an older row can hold it.
+    const rivals = partOfKey ? table.all() : table.rowsNotIn(tableOf(planned, name));
+    const taken = new Set(rivals.map(keyOf));
     return table.add(taken.size === 0 ? all : all.filter((row) => !taken.has(keyOf(row))));
   });
   return rows.habitChecks?.length ? storePastMilestones(added, today) : added;

@@ -7,6 +7,7 @@ import { addDays } from '@/rules/time/days';
 import { addMinutes } from '@/rules/time/localTime';
 import { convertZone, toInstant } from '@/rules/time/zones';
 import { exported, importFiles, shown } from '@/test/support/calendarTransfer';
+import { imported } from '@/test/support/transfer';
 import { anItem, aReminder, at, contextAt, recordsWith } from '../../support/builders';
 
 const [FROM, TO] = ['2026-01-01', '2029-03-31'];
@@ -206,4 +207,15 @@ test.each([
     return read.toUnixTime() * 1000 !== toInstant(noon, name);
   });
   expect(wrong).toEqual([]);
+});
+
+test('a tick that outlived its reminder is not doubled when the reminder comes back', () => {
+  const reminder = aReminder();
+  const occurrenceMarks = [
+    { ownerId: reminder.id, slot: reminder.at, state: 'done', at: reminder.at },
+  ];
+  const file = exported(recordsWith({ reminders: [reminder], occurrenceMarks }));
+  const { records } = imported(file, { records: recordsWith({ occurrenceMarks }) });
+  expect(records.reminders.size).toBe(1);
+  expect(records.occurrenceMarks.all()).toEqual(occurrenceMarks);
 });
