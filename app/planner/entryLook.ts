@@ -6,6 +6,7 @@ import type { Format } from '@/components/common/format';
 import { swatchColor, type Theme } from '@/components/common/theme';
 import { DAY_MINUTES } from '@/constants/durations';
 import type { AgendaEntry } from '@/rules/agenda/entry';
+import { memoize, memoizeForGood } from '@/rules/memoize';
 import type { Span } from '@/rules/planner/timeline';
 import type { Day } from '@/rules/time/days';
 import { minutesToClock } from '@/rules/time/localTime';
@@ -16,10 +17,19 @@ export function wash({ page }: Theme, ink: string, strength: number): string {
   return interpolateColor(strength, [0, 1], [page, ink], 'RGB', { gamma: 1 });
 }
 
+const colorsIn = memoize((theme: Theme) =>
+  memoizeForGood((color: string) => {
+    const ink = swatchColor(theme, color);
+    return {
+      open: { borderColor: ink, backgroundColor: wash(theme, ink, 0.2) },
+      settled: { borderColor: ink, backgroundColor: wash(theme, ink, 0.08) },
+    };
+  }),
+);
+
 /** The stripe and the wash that tell an entry's kind. */
 export function entryColors(theme: Theme, { kind, color, state }: AgendaEntry): ViewStyle {
-  const ink = swatchColor(theme, color ?? KINDS[kind].color);
-  return { borderColor: ink, backgroundColor: wash(theme, ink, state === 'open' ? 0.2 : 0.08) };
+  return colorsIn(theme)(color ?? KINDS[kind].color)[state === 'open' ? 'open' : 'settled'];
 }
 
 /** Says what a block shows only by its place and colour. */

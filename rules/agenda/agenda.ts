@@ -28,8 +28,9 @@ export function agendaBetween(
   to: Day,
   now: Moment,
 ): Map<Day, AgendaEntry[]> {
-  const entries = Object.values(SOURCES).flatMap((source) =>
-    source.entriesBetween(records, from, to, now),
+  const entries = Object.values(SOURCES).reduce<AgendaEntry[]>(
+    (all, source) => all.concat(source.entriesBetween(records, from, to, now)),
+    [],
   );
   const days = groupBy(entries, (entry) => entry.day);
   for (const dayEntries of days.values()) dayEntries.sort(inDayOrder);

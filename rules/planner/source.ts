@@ -94,8 +94,9 @@ export const itemSource: AgendaSource = {
     const entries: AgendaEntry[] = [];
     const months = eachMonth(addDays(first, -SHORT_ITEM_DAYS), last);
     for (const item of itemsLasting(records, months, first)) {
-      const firstSlot = item.end ? addDays(first, -daysBetween(item.start, item.end)) : first;
-      for (const slot of itemSlots(item, firstSlot, last)) {
+      const length = item.end ? daysBetween(item.start, item.end) : 0;
+      const slack = item.zone ? ZONE_SLACK_DAYS : 0;
+      for (const slot of itemSlots(item, addDays(from, -length - slack), addDays(to, slack))) {
         const entry = itemEntry(records, item, slot, zone);
         const lastDay = lastDayOf(entry);
         if (lastDay !== entry.day) {

@@ -35,20 +35,25 @@ export interface Matches<Row> {
   terms: string[];
 }
 
+function holdsAll(text: string, terms: string[]): boolean {
+  for (let i = 0; i < terms.length; i++) if (!text.includes(terms[i]!)) return false;
+  return true;
+}
+
 /** The rows that hold every term. These loops run over every record on each keystroke. */
 export function exactMatches<Row>(shelves: readonly Shelf<Row>[], terms: string[]): Matches<Row> {
-  const found: Row[] = [];
-  const count = terms.length;
-  for (const { rows, texts, whole } of shelves) {
-    if (!terms.every((term) => whole.includes(term))) continue;
-    for (let i = 0; i < rows.length; i++) {
+  const [first = '', ...others] = terms;
+  const alone = others.length === 0;
+  const found = shelves.map(({ rows, texts, whole }) => {
+    const matches: Row[] = [];
+    if (!holdsAll(whole, terms)) return matches;
+    for (let i = 0, count = rows.length; i < count; i++) {
       const text = texts[i]!;
-      let held = 0;
-      while (held < count && text.includes(terms[held]!)) held++;
-      if (held === count) found.push(rows[i]!);
+      if (text.includes(first) && (alone || holdsAll(text, others))) matches.push(rows[i]!);
     }
-  }
-  return { rows: found, terms };
+    return matches;
+  });
+  return { rows: ([] as Row[]).concat(...found), terms };
 }
 
 /** The rows that hold every term but one, and a word that is one typo away from that one. */

@@ -1,3 +1,5 @@
+import { memoizeForGood } from '@/rules/memoize';
+
 /** A calendar day, `YYYY-MM-DD`. It belongs to no zone, and sorts as text. */
 export type Day = string;
 /** `YYYY-MM`. */
@@ -57,23 +59,19 @@ export function monthAt(dayNumber: number): number {
   return dayNumber >= start + monthLength(guess) ? guess + 1 : guess;
 }
 
+const numberOfDay = memoizeForGood(
+  (day: Day): number => monthStart(toMonthNumber(day)) + dateOf(day) - 1,
+);
+
 /** Days since 1 January 1970. Also reads the day of a local time. */
 export function toDayNumber(day: Day): number {
-  return monthStart(toMonthNumber(day)) + +day.slice(8, 10) - 1;
+  return numberOfDay(day.slice(0, 10));
 }
 
-/** Every rule on a page of the planner names the same few days, so each is written once. */
-const writtenDays = new Map<number, Day>();
-
-export function fromDayNumber(dayNumber: number): Day {
-  let day = writtenDays.get(dayNumber);
-  if (day === undefined) {
-    const month = monthAt(dayNumber);
-    day = `${fromMonthNumber(month)}-${TWO_DIGITS[dayNumber - monthStart(month) + 1]}`;
-    writtenDays.set(dayNumber, day);
-  }
-  return day;
-}
+export const fromDayNumber = memoizeForGood((dayNumber: number): Day => {
+  const month = monthAt(dayNumber);
+  return `${fromMonthNumber(month)}-${TWO_DIGITS[dayNumber - monthStart(month) + 1]}`;
+});
 
 export function makeDay(year: number, month: number, date: number): Day {
   return `${year}-${twoDigits(month)}-${twoDigits(date)}`;

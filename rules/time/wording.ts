@@ -1,4 +1,5 @@
 import { format } from 'date-fns/format';
+import { memoizeForGood } from '@/rules/memoize';
 import { dateOf, type Day, daysBetween, type Month } from './days';
 import type { Clock } from './localTime';
 
@@ -27,9 +28,15 @@ export function weekdayName(weekday: number, letters?: 1 | 3): string {
   return WEEKDAY_NAMES[weekday]!.slice(0, letters);
 }
 
+const dayWriter = memoizeForGood((pattern: string) =>
+  memoizeForGood((day: Day) =>
+    format(new Date(+day.slice(0, 4), +day.slice(5, 7) - 1, dateOf(day), 12), pattern),
+  ),
+);
+
 /** Writes a day with a date-fns pattern. */
 export function formatDayAs(day: Day, pattern: string): string {
-  return format(new Date(+day.slice(0, 4), +day.slice(5, 7) - 1, dateOf(day), 12), pattern);
+  return dayWriter(pattern)(day);
 }
 
 /** The year is left out when it is that of `today`. */
