@@ -74,11 +74,11 @@ export function MonthGrid({ period, agenda, chosenDay }: MonthGridProps): ReactN
           </Text>
         ))}
       </View>
-      {weeksOf(period).map((days, row) => (
-        <View key={row} style={styles.week}>
-          {days.map((day, column) => (
+      {weeksOf(period).map((days) => (
+        <View key={days[0]} style={styles.week}>
+          {days.map((day) => (
             <DateCell
-              key={column}
+              key={day}
               day={day}
               entries={agenda.get(day)}
               chosen={day === chosenDay}

@@ -53,7 +53,7 @@ export function PlannerScreen(): ReactNode {
     if (view === 'month') {
       const grid = (
         <SwipeToPage>
-          <MonthGrid period={period} agenda={agenda} chosenDay={day} />
+          <MonthGrid key={period.from} period={period} agenda={agenda} chosenDay={day} />
         </SwipeToPage>
       );
       return <DaySections period={{ from: day, to: day }} agenda={agenda} header={grid} />;

@@ -5,6 +5,7 @@ import { useFormat } from '@/components/common/format';
 import { themedStyles, useTheme } from '@/components/common/theme';
 import { RADIUS, SPACE } from '@/constants/sizes';
 import type { AgendaEntry } from '@/rules/agenda/entry';
+import { occurrenceKey } from '@/rules/agenda/schema';
 import { layOutDay, minuteOfDay, SLOT_MINUTES, slotAt } from '@/rules/planner/timeline';
 import type { Day } from '@/rules/time/days';
 import { minutesToClock } from '@/rules/time/localTime';
@@ -75,19 +76,19 @@ export const DayColumn = memo(function DayColumn({
   return (
     <View style={{ width }}>
       <FreeTime day={day} />
-      {layOutDay(entries, mostColumns).map((block, place) => {
+      {layOutDay(entries, mostColumns).map((block) => {
         const [entry] = block.entries;
+        const key = occurrenceKey(entry.occurrence);
         const frame = {
           top: block.from * perMinute,
           height: (block.to - block.from) * perMinute - SPACE.hair,
           left: block.left * width,
           width: block.width * width - SPACE.hair,
         };
-        // Keyed by place, so that turning the page reuses the views and their gestures.
         return block.entries.length > 1 ? (
-          <CrowdBlock key={place} block={block} frame={frame} />
+          <CrowdBlock key={key} block={block} frame={frame} />
         ) : (
-          <EntryBlock key={place} entry={entry} frame={frame} dragging={dragging} />
+          <EntryBlock key={key} entry={entry} frame={frame} dragging={dragging} />
         );
       })}
       {day === today && <NowLine />}

@@ -64,9 +64,9 @@ export function Timeline({ period, agenda }: TimelineProps): ReactNode {
         <HourLines brief={isWeek} />
         <View style={[styles.days, { left: gutter }]}>
           {isMeasured &&
-            days.map((day, column) => (
+            days.map((day) => (
               <DayColumn
-                key={column}
+                key={day}
                 day={day}
                 entries={agenda.get(day)}
                 width={dayWidth}
