@@ -1,8 +1,9 @@
-import { looksLikeDate } from './dates';
+import { canBeDate, looksLikeDate } from './dates';
 import { EXPENSE_ROLES } from './expenses/roles';
 import { headerWords, type Role, type RoleFacts } from './roles';
 import type { Column, Sheet } from './sheet';
-import { readVitalType, VITAL_ROLES } from './vitals/roles';
+import { FINDERS, showsMoney } from './unnamed';
+import { readVitalType, typeOfUnit, VITAL_ROLES } from './vitals/roles';
 
 type TableKind = 'expenses' | 'vitals';
 
@@ -25,6 +26,10 @@ function mostlyFits({ samples }: Column, fits: (cell: string) => boolean = () =>
   return samples.filter(fits).length * 3 >= samples.length;
 }
 
+function holdsCompactDates({ samples }: Column): boolean {
+  return samples.length > 0 && samples.every((cell) => /^\d{8}$/.test(cell) && canBeDate(cell));
+}
+
 export function guessColumns({ columns }: Sheet, kind: TableKind): Layout {
   const roles: Layout['roles'] = columns.map(() => null);
   // With and without what is in brackets.
@@ -38,10 +43,24 @@ export function guessColumns({ columns }: Sheet, kind: TableKind): Layout {
       ),
     );
     if (role === 'date') {
-      found.push(columns.findIndex((one) => one.samples[0] && mostlyFits(one, looksLikeDate)));
+      found.push(
+        columns.findIndex((one) => one.samples[0] && mostlyFits(one, looksLikeDate)),
+        columns.findIndex(holdsCompactDates),
+      );
     }
     const best = found.find((i) => columns[i]?.samples[0]) ?? found[0] ?? -1;
     for (const i of shared ? found : [best]) if (i >= 0) roles[i] = role;
+  }
+  const having = (...wanted: Role[]): Column[] =>
+    columns.filter((_, i) => wanted.some((role) => role === roles[i]));
+  // One part of sleep is not a night.
+  if (having('sleepStage').length === 1) roles[roles.indexOf('sleepStage')] = null;
+  for (const [role, find] of FINDERS[kind]) {
+    // A "Type" may list kinds of payment, while another column says which way the money went.
+    if (role !== 'direction' && roles.includes(role)) continue;
+    const free = columns.filter(({ samples }, i) => !roles[i] && samples.length > 0);
+    const column = find({ all: columns, free, having });
+    if (column) roles[columns.indexOf(column)] = role;
   }
   return { kind, roles };
 }
@@ -52,11 +71,22 @@ function has({ roles }: Layout, ...wanted: Role[]): boolean {
 
 export function guessLayout(sheet: Sheet): Layout {
   const [expenses, vitals] = [guessColumns(sheet, 'expenses'), guessColumns(sheet, 'vitals')];
-  const types = sheet.columns[vitals.roles.indexOf('type')]?.samples ?? [];
-  if (has(vitals, 'systolic', 'bp') || types.some(readVitalType)) return vitals;
+  const samplesOf = (role: Role): string[] =>
+    sheet.columns[vitals.roles.indexOf(role)]?.samples ?? [];
+  if (has(vitals, 'systolic', 'bp') || samplesOf('type').some(readVitalType)) return vitals;
   // "Glucose value" and "Total body water" would pass for amounts, and a shopping list has weights.
   const aboutMoney = sheet.columns.some(({ header }) => MONEY_HEADER.test(header));
-  return has(vitals, ...READINGS) && !aboutMoney ? vitals : expenses;
+  const units = has(vitals, 'value') ? samplesOf('unit') : [];
+  const measured = has(vitals, ...READINGS) || (units.length > 0 && units.every(typeOfUnit));
+  return measured && !aboutMoney ? vitals : withoutBareValue(sheet, expenses);
+}
+
+/** With nothing else that speaks of money, "Value" may be a weight or a count. */
+function withoutBareValue({ columns }: Sheet, layout: Layout): Layout {
+  const index = layout.roles.indexOf('amount');
+  const { header = '', samples = [] } = columns[index] ?? {};
+  const isMoney = has(layout, 'category', 'currency', 'direction') || samples.some(showsMoney);
+  return /^value$/i.test(header) && !isMoney ? withRole(layout, index, null) : layout;
 }
 
 /** Takes the role from any other column, unless columns can share it. */

@@ -18,6 +18,7 @@ export interface Cell {
 
 const MAX_NOTE_IN_REMARK = 60;
 const OTHER_TABLE = 'Part of another table. Import that as a file of its own.';
+const FILLER = /^[-–—/]*$/;
 const TIME_ALONE = /^\d\d?:\d\d(:\d\d)?\s?([ap]m)?$/i;
 
 /** Remembers what was worked out for a text, since a column repeats a few values many times. */
@@ -54,7 +55,8 @@ export class SheetReader {
   /** The user's own words, in which "None" is not a blank. */
   words(line: Line, role: Role): string {
     const texts = this.columns.get(role)?.map((i) => line.cells[i]) ?? [];
-    return texts.length > 1 ? joinDetails(...new Set(texts)) : (texts[0] ?? '');
+    if (texts.length < 2) return texts[0] ?? '';
+    return joinDetails(...new Set(texts.filter((text = '') => !FILLER.test(text))));
   }
 
   remark(line: Line, reason: string): Remark {
@@ -78,6 +80,13 @@ export class SheetReader {
     return remarks;
   }
 
+  /** Whether a row names every column that is used just as the header does. */
+  private repeatsHeader({ cells }: Line): boolean {
+    return [...this.columns].every(
+      ([role, places]) => !role || places.every((i) => cells[i] === this.sheet.columns[i]!.header),
+    );
+  }
+
   /** Visits the rows that have a date and fit the header, and leaves out the others. */
   *eachDated(
     interview: Interview,
@@ -87,6 +96,7 @@ export class SheetReader {
     const { lines, columns } = this.sheet;
     const dateOf = (line: Line): string => this.words(line, 'date');
     const order = yield* within(0, 0.25, settleDateOrder(lines, dateOf, interview));
+    let { width } = this.sheet;
     let inOtherTable = false;
     // Some exports give each day a row of its own, above rows that have only a time.
     const hasHeadings = lines.slice(0, 3).some((line) => TIME_ALONE.test(dateOf(line)));
@@ -97,13 +107,16 @@ export class SheetReader {
       const when = written && resolve(written, order);
       if (when && hasHeadings && line.cells.filter(Boolean).length === 1) {
         heading = text;
+      } else if (!when && text && this.repeatsHeader(line)) {
+        inOtherTable = false;
+        width = line.cells.length;
       } else if (!when && isHeader(line)) {
         inOtherTable = line.cells.some((cell, i) => cell && !columns[i]?.header.startsWith(cell));
       } else if (inOtherTable) {
         this.leaveOut(line, OTHER_TABLE);
       } else if (!when) {
         this.leaveOut(line, isBlank(text) ? 'No date.' : `${quote(text)} is not a date.`);
-      } else if (line.cells.slice(columns.length).some(Boolean)) {
+      } else if (line.cells.slice(width).some(Boolean)) {
         this.leaveOut(line, 'It has more cells than there are columns.');
       } else visit(line, when);
     };

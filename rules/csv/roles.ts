@@ -70,4 +70,4 @@ export function dateRole(preferred: RegExp): RoleFacts {
 }
 
 export const NOTE_HEADER =
-  /\b(notes?|memo|comments?|remarks?|notiz(en)?|bemerkung(en)?|kommentar|notas?|commentaires?|comentarios?|opmerking(en)?)\b|заметк|комментари|备注|メモ/;
+  /\b(notes?|memo|comments?|remarks?|notiz(en)?|bemerkung(en)?|kommentar|notas?|notat(er)?|commentaires?|comentarios?|opmerking(en)?)\b|заметк|комментари|备注|メモ/;

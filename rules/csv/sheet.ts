@@ -1,6 +1,6 @@
 import { Refusal } from '@/rules/refusal';
 import type { Steps } from '@/rules/transfer/importPlan';
-import { looksLikeDate } from './dates';
+import { canBeDate, looksLikeDate } from './dates';
 import { EXPENSE_ROLES } from './expenses/roles';
 import { type Line, parseCsv } from './parse';
 import { headerWords, isNumeric } from './roles';
@@ -16,6 +16,8 @@ export interface Column {
 /** The table in a CSV file, without whatever stands above it. */
 export interface Sheet {
   columns: Column[];
+  /** How many cells a row may have. A tracker's raw figures can run on past the `columns`. */
+  width: number;
   lines: Line[];
   /** Rows of data above the header. */
   above: Line[];
@@ -39,9 +41,13 @@ function holdsData({ cells }: Line): boolean {
   return cells.some(looksLikeDate) && cells.some((cell) => isNumeric(cell) && !looksLikeDate(cell));
 }
 
-function knownHeaders({ cells }: Line): number {
-  if (cells.some((cell) => looksLikeDate(cell) || /^-?\d+[.,]\d+$/.test(cell))) return 0;
-  return [...new Set(cells.slice(0, MAX_COLUMNS).map(headerWords))].filter((words) =>
+function cannotBeHeader({ cells }: Line): boolean {
+  return cells.some((cell) => canBeDate(cell) || /^-?\d+[.,]\d+$/.test(cell));
+}
+
+function knownHeaders(line: Line): number {
+  if (cannotBeHeader(line)) return 0;
+  return [...new Set(line.cells.slice(0, MAX_COLUMNS).map(headerWords))].filter((words) =>
     ALL_ROLES.some(({ headers }) => headers.some((pattern) => pattern.test(words))),
   ).length;
 }
@@ -56,7 +62,10 @@ function findTable(lines: Line[]): { headers: string[]; start: number } {
   const best = Math.max(...scores);
   const index = scores.indexOf(best);
   if (best >= 2) return { headers: top[index]!.cells, start: index + 1 };
-  const start = data.includes(true) ? data.indexOf(true) : 1;
+  const firstFigures = top.findIndex(
+    (line) => line.cells.filter(Boolean).length > 1 && cannotBeHeader(line),
+  );
+  const start = [data.indexOf(true), firstFigures].find((i) => i >= 0) ?? 1;
   const above = top[start - 1]?.cells ?? [];
   return { headers: above.filter(Boolean).length > 1 ? above : [], start };
 }
@@ -73,8 +82,7 @@ export function* readSheet(text: string): Steps<Sheet> {
   const width = headers.length || Math.max(0, ...sampled.map(({ cells }) => cells.length));
   if (width < 2) throw new Refusal('This file holds no table with dates and figures.');
   if (lines.length === 0) throw new Refusal('This file has column names, but no rows under them.');
-  if (width > MAX_COLUMNS) throw new Refusal(`This file has more than ${MAX_COLUMNS} columns.`);
-  const columns = Array.from({ length: width }, (_, i) => {
+  const columns = Array.from({ length: Math.min(width, MAX_COLUMNS) }, (_, i) => {
     const [header = '', unit = ''] = [headers[i], units[i]];
     const values = new Set(sampled.map(({ cells }) => cells[i] ?? ''));
     return {
@@ -83,5 +91,5 @@ export function* readSheet(text: string): Steps<Sheet> {
     };
   });
   const above = all.slice(0, start).filter(holdsData);
-  return { columns, lines, above };
+  return { columns, width, lines, above };
 }

@@ -29,6 +29,8 @@ export interface LoopHabit {
 const HABIT_LIST = /(^|[/\\])Habits\.csv$/i;
 const HISTORY = /^(?:(\d+)[^/\\]*[/\\])?Checkmarks\.csv$/i;
 const COMBINED = 0;
+/** One version of Loop wrote each value in the combined file this way. */
+const WRAPPED_VALUE = /Entry\(timestamp=[\d-]+, value=(-?\d+)\)/g;
 const MAX_HABITS = 1000;
 
 export function isLoopExport(files: TextFile[]): boolean {
@@ -112,7 +114,7 @@ export function* readLoopExport(files: TextFile[]): Steps<LoopHabit[]> {
   const habits = readHabitList(yield* within(0, 0, parseCsv(list.text)));
   const needsCombined = habits.some(({ position }) => !histories.has(position));
   const combinedText = (needsCombined && histories.get(COMBINED)) || '';
-  const combined = yield* within(0, 0.2, parseCsv(combinedText));
+  const combined = yield* within(0, 0.2, parseCsv(combinedText.replace(WRAPPED_VALUE, '$1')));
 
   const names = habits.map(({ name }) => name);
   let rows = 0;

@@ -19,6 +19,10 @@ const MISTAKES: [RegExp, string][] = [
   [/^\s*$/, 'This file is empty. Export it again.'],
   [/^\s*\{[^]*"daily-backup"/, 'This is a backup. Open it with Restore, in Settings.'],
   [/^SQLite format/, 'This is another app’s own backup. In that app, export as CSV.'],
+  [
+    /^Position,Name,.*,Color|,YES_(MANUAL|AUTO)\b/,
+    'This is one file of Loop Habit Tracker’s export. Import the whole ZIP, without unpacking it.',
+  ],
   [/^(%PDF|\s*[{<])/, `This kind of file cannot be imported. ${READABLE}`],
   [/\0[^]?\0/, `This is not a UTF-8 text file. ${READABLE} Save a spreadsheet as “CSV UTF-8”.`],
 ];

@@ -56,6 +56,21 @@ function settleType(types: Set<string>, interview: Interview): Objection {
     chosen === ALL || unknownType === chosen ? undefined : `Marked ${quote(unknownType)}.`;
 }
 
+/** Where some rows say that they are spending, one that says something else may be a top-up. */
+function settleOtherTypes(types: Set<string>, interview: Interview): Objection {
+  const named = [...types].slice(0, MAX_TYPES).map(quote).join(', ');
+  const answer = interview.settle({
+    topic: 'Expenses',
+    text: `Are the rows marked ${named}${types.size > MAX_TYPES ? ' and so on' : ''} expenses too?`,
+    options: [
+      { value: 'stated', label: 'Only rows marked as spending' },
+      { value: 'all', label: 'These rows too' },
+    ],
+  });
+  return ({ unknownType }) =>
+    unknownType && answer === 'stated' ? `Marked ${quote(unknownType)}.` : undefined;
+}
+
 export function* settleDirection(payments: Payment[], interview: Interview): Steps<Objection> {
   const minus: Side = { payments: [], outgoing: 0 };
   const plus: Side = { payments: [], outgoing: 0 };
@@ -66,7 +81,10 @@ export function* settleDirection(payments: Payment[], interview: Interview): Ste
     if (payment.outgoing) side.outgoing++;
     if (payment.unknownType) types.add(payment.unknownType);
   });
-  return minus.payments.length > 0 && plus.payments.length > 0
-    ? settleSign(minus, plus, interview)
-    : settleType(minus.payments.length > 0 ? new Set() : types, interview);
+  if (minus.payments.length > 0) {
+    return plus.payments.length > 0 ? settleSign(minus, plus, interview) : () => undefined;
+  }
+  return plus.outgoing > 0 && types.size > 0
+    ? settleOtherTypes(types, interview)
+    : settleType(types, interview);
 }

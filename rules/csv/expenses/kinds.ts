@@ -9,14 +9,17 @@ export type Kind = 'void' | 'transfer' | 'income' | 'expense' | 'out';
 const KIND_WORDS: [Kind, RegExp][] = [
   [
     'transfer',
-    /^((is|incoming|outgoing|internal|pot|account|acct) )?(transfers?|xfer|tfr)( in| out)?$|^(exchange|umbuchung|traspaso|transfert|transferencia|перевод|转账)$/,
+    /^((is|incoming|outgoing|internal|debit|credit|pot|account|acct) )?(transfers?|xfer|tfr)( in| out)?$|^(exchange|umbuchung|traspaso|transfert|transferencia|перевод|转账)$/,
   ],
   [
     'income',
-    /^((is )?income|credit|cr|crdt|c|in|inflow|deposit|refund|return|top ?up|bij|h|haben|einnahmen?|gutschrift|ingresos?|revenus?|receitas?|entrat[ae]|доходы?|收入|収入)$/,
+    /^((is )?income|credit|cr|crdt|c|in|inflow|deposit|refund|return|top ?up|bij|h|haben|einnahmen?|gutschrift|accredito|ingresos?|revenus?|receitas?|entrat[ae]|доходы?|收入|収入)$/,
   ],
   ['expense', /^(exp|expenses?|ausgaben?|gastos?|depenses?|despesas?|spes[ae]|расходы?|支出)$/],
-  ['out', /^(debit|dr|db|dbit|d|out|outflow|withdrawal|purchase|sale|card payment|af|s|soll)$/],
+  [
+    'out',
+    /^(debit|dr|db|dbit|d|out|outflow|withdrawal|purchase|sale|card payment|af|s|soll|belastung|addebito)$/,
+  ],
 ];
 
 const VOID = /^(declined|denied|reverted|reversed|failed|cancell?ed|void(ed)?)$/i;
@@ -28,6 +31,15 @@ const TRANSFER_NOTE =
   /^((online|internal) )?transfer( ?:| to | from )|^(starting|opening|closing) balance/i;
 const INCOME_CATEGORY = /^(income|salary|wages|paychecks?|gehalt|einnahmen?)$/i;
 
+function rankOfKind(text: string): number {
+  const words = headerWords(text);
+  return KIND_WORDS.findIndex(([, pattern]) => pattern.test(words));
+}
+
+export function kindNamed(text: string): Kind | undefined {
+  return KIND_WORDS[rankOfKind(text)]?.[0];
+}
+
 interface RowKind {
   kind?: Kind;
   /** What its type column says, if that is a word we do not know. */
@@ -38,10 +50,7 @@ interface RowKind {
 export function createKindReader(
   reader: SheetReader,
 ): (line: Line, byAmount: Kind | undefined, negative: boolean) => RowKind {
-  const rankOf = perText((text) => {
-    const words = headerWords(text);
-    return KIND_WORDS.findIndex(([, pattern]) => pattern.test(words));
-  });
+  const rankOf = perText(rankOfKind);
   return (line, byAmount, negative) => {
     if (VOID.test(reader.words(line, 'status'))) return { kind: 'void' };
     // "true" under the header "transfer" says the same as "transfer" under "type".

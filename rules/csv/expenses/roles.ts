@@ -1,27 +1,31 @@
+import { looksLikeDate } from '@/rules/csv/dates';
 import { dateRole, isNumeric, NOTE_HEADER, type RoleFacts } from '@/rules/csv/roles';
 
 const AMOUNT =
-  'amount|amt|betrag|umsatz|montant|importe?|importo|monto|valor|bedrag|belopp|belo[bp]|kwota|castka|tutar|jumlah|сумма|金额|金額';
+  'amount|amt|(buchungs|brutto|gesamt|rechnungs)?betrag|umsatz|montant|importe?|importo|monto|valor|bedrag|belopp|belo[bp]|kwota|castka|osszege?|tutar|jumlah|сумма|金额|金額';
 const OUT =
-  'debits?|debito|debet|withdrawals?|outflow|out|spent|spending|expenses?|soll|ausgaben?|belastung|cargos?|gastos?|depenses?|uscite|addebiti';
+  'debits?|debito|debet|withdrawals?|outflow|out|spent|spending|expenses?|soll|ausgaben?|belastung(en|sbetrag)?|lastschrift|cargos?|gastos?|depenses?|uscite|addebit[io]|支出';
 const IN =
-  'credits?|credito|deposits?|inflow|(money|paid) in|^in$|received|income|haben|einnahmen?|gutschrift|abonos?|ingresos?|recettes?|entrate|accrediti';
+  'credits?|credito|deposits?|inflow|(money|paid) in|^in$|received|income|haben|einnahmen?|gutschrift(en|sbetrag)?|abonos?|ingresos?|recettes?|entrate|accredit[io]|收入|収入';
 const NOT_PAID =
-  'balance|saldo|solde|original|foreign|local|split|tax|vat|budget|limit|card|date|id|no|number';
+  'balance|saldo|solde|original|foreign|fremdwahrung|local|split|tax|vat|budget|limit|card|date|id|no|number';
 const PAYEE =
-  /^(title|titel|name|items?|what|shop|store|text|(merchant|payee|vendor|counter ?party)( name)?)$|descri[pcz]|details|narrati|particulars|beschreibung|verwendungszweck|empfanger|begue?nstigter|libelle|concepto|omschrijving|causale|описание/;
+  /^(title|titel|name|naam( tegenpartij)?|desc|items?|what|shop|store|text|tekst|(merchant|payee|vendor|recipient|counter ?party)( name)?|partner name|handler|handelaar|commercant|commerciante|交易对方|商户名称|商品|摘要|内容)$|^(texte|testo|opis|tytul(em)?|historico)\b|(buchungs|umsatz)text|odbiorca|descri[pcz]|details|narrati|particulars|beschreibung|verwendungszweck|empfanger|begue?nstigter|libelle|concepto|omschrijving|causale|описание/;
 
 function naming(words: string, without: string): RegExp {
   return new RegExp(`^(?!.*\\b(${without})\\b)(.* )?(${words})( |$)`);
 }
 
-function isText(cell: string): boolean {
-  return !/^[-+\d.,\s]+$/.test(cell);
+/** "Valuta" is a currency in some languages and a value date in others. */
+function canBeCurrency(cell: string): boolean {
+  return !/^[-+\d.,\s]+$/.test(cell) && !looksLikeDate(cell);
 }
 
 /** In the order in which columns are given out. */
 export const EXPENSE_ROLES: RoleFacts[] = [
-  dateRole(/^(transaction|trans|txn|purchase|started) date/),
+  dateRole(
+    /^(transaction|trans|txn|purchase|started) date|^(transaktions|einkaufs|kauf|beleg)datum|^dat[ae] .*(achat|acquisto)/,
+  ),
   {
     role: 'debit',
     name: 'Money out',
@@ -61,10 +65,10 @@ export const EXPENSE_ROLES: RoleFacts[] = [
     role: 'currency',
     name: 'Currency',
     headers: [
-      /^(currency|ccy|wa(e)?hrung|devise|moneda|moeda|divisa|valuta|waluta|валюта|币种)( code)?$/,
-      naming('currency', NOT_PAID),
+      /^(currency|ccy|wa(e)?hrung|devise|monnaie|munt|moneda|moeda|divisa|valuta|waluta|валюта|币种)( code)?$/,
+      naming('currency|.+币种', NOT_PAID),
     ],
-    fits: isText,
+    fits: canBeCurrency,
   },
   {
     role: 'direction',
@@ -72,7 +76,7 @@ export const EXPENSE_ROLES: RoleFacts[] = [
     headers: [
       /^((transaction|txn|entry) )?(type?|tipo|kind|art|direction|тип|类型|收 支)$/,
       /^(is )?(income|transfer)$|^details$/,
-      /income.*expense|expense.*income|debit.*credit|credit.*debit|^(dr cr|cr dr|d c|af bij|in out|s h)$|soll haben/,
+      /income.*expense|expense.*income|debit.*[ck]redit|[ck]redit.*debit|^(dr cr|cr dr|d c|af bij|in out|s h)$|soll haben/,
     ],
     shared: true,
   },

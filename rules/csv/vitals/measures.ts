@@ -110,5 +110,5 @@ export function addStages(stages: Measured[]): Measured {
     if (typeof stage === 'string') return stage;
     value += Number(stage.value);
   }
-  return { type: 'sleep', unit: 'h', value };
+  return value === 0 ? 'No sleep was recorded.' : { type: 'sleep', unit: 'h', value };
 }

@@ -11,7 +11,7 @@ import {
   readWithUnit,
   unitInHeader,
 } from './measures';
-import { readVitalType } from './roles';
+import { readVitalType, typeOfUnit } from './roles';
 
 const WHAT_IS_MEASURED: Question<VitalType> = {
   topic: 'Values',
@@ -26,6 +26,7 @@ export function createRowReader(
   hasTypes: boolean,
 ): (line: Line) => Measured[] {
   const typeNamed = perText(readVitalType);
+  const typeMeasuredIn = perText(typeOfUnit);
 
   function read(type: VitalType, cell: Cell, line: Line): Measured {
     if (type === 'bp') {
@@ -54,7 +55,9 @@ export function createRowReader(
 
   function readValue(cell: Cell, line: Line): Measured {
     const name = reader.words(line, 'type');
-    const type = hasTypes ? typeNamed(name) : interview.settle(WHAT_IS_MEASURED);
+    const type = hasTypes
+      ? typeNamed(name)
+      : interview.settle(WHAT_IS_MEASURED, typeMeasuredIn(reader.words(line, 'unit')));
     if (type) return read(type, cell, line);
     return name ? `Daykeep does not keep ${quote(name)}.` : 'It does not say what was measured.';
   }

@@ -6,15 +6,15 @@ import {
   NOTE_HEADER,
   type RoleFacts,
 } from '@/rules/csv/roles';
-import { VITAL_NAMES, VITAL_TYPES, type VitalType } from '@/rules/health/units';
+import { readUnit, VITAL_NAMES, VITAL_TYPES, type VitalType } from '@/rules/health/units';
 
 /** How a header or a cell names each vital. */
 const VITAL_WORDS: Record<VitalType, RegExp> = {
-  bp: /blood ?pressure|^bp\b|^pressure|blutdruck|bloeddruk|tension|pres+ion|давление|血压|血圧/,
+  bp: /blood ?pressure|^bp\b|^pressure|blutdruck|bloeddruk|blodtry[ck]|tension|pres+ion|давление|血压|血圧/,
   sugar:
-    /^(?!.*(a1c|target|rate|ketone)).*(glu[ck]os|sugar|^bg\b|zucker|gl[yiu]cemi|глюкоз|сахар|血糖)/,
+    /^(?!.*(a1c|target|rate|ketone)).*(glu[ck]os|sugar|^bg\b|zucker|sukker|socker|suiker|gl[yiu]cemi|глюкоз|сахар|血糖)/,
   weight:
-    /^(?!.*(fat|lean|muscle|bone|water|goal|target|ideal|change|loss|lost|trend|control)).*(weight|gewicht|poids|peso|vikt|waga|body mass(?! index)|^вес|体重)/,
+    /^(?!.*(fat|lean|muscle|bone|water|goal|target|ideal|change|loss|lost|trend|control)).*(weight|gewicht|poids|peso|vikt|vaegt|vekt|waga|body mass(?! index)|^вес|体重)/,
   sleep:
     /^((total|hours|minutes|time)( of)? )?(a?sleep|slept|schlaf(dauer)?|sommeil|sueno|slaap)( (duration|time|length))?( in)?( (h|hrs?|hours|mins?|minutes|s|secs?|seconds|hh? mm))?$/,
 };
@@ -26,6 +26,10 @@ export function readVitalType(cell: string): VitalType | undefined {
   return VITAL_TYPES.find((type) => VITAL_WORDS[type].test(words));
 }
 
+export function typeOfUnit(unit: string): VitalType | undefined {
+  return (['sugar', 'weight'] as const).find((type) => readUnit(type, unit));
+}
+
 export function namesReading(header: string): boolean {
   return !!readVitalType(header) || SYSTOLIC.test(headerWords(header));
 }
@@ -35,7 +39,7 @@ function hasDigit(cell: string): boolean {
 }
 
 function isDuration(cell: string): boolean {
-  return hasDigit(cell) && !/%|[ap]m$|\d[-/]\d/i.test(cell);
+  return hasDigit(cell) && !/%|[ap]m$|\d[-/]\d|[a-z]{8}/i.test(cell);
 }
 
 /** In the order in which columns are given out. */
@@ -46,7 +50,7 @@ export const VITAL_ROLES: RoleFacts[] = [
     role: 'time',
     name: 'Time',
     headers: [
-      /^((measurement|reading|local) )?(time|(uhr)?zeit|heure|hora|ora|tijd|время)( of day| hh mm.*| 24h)?$/,
+      /^((measurement|reading|local) )?(time|(uhr)?zeit|heure|hora|ora|tijd|tid|время)( of day| hh mm.*| 24h)?$/,
     ],
     fits: isTime,
   },
@@ -124,7 +128,7 @@ export const VITAL_ROLES: RoleFacts[] = [
   {
     role: 'note',
     name: 'Context',
-    headers: [/^(context|tags?|meal( tag)?|description)$/, NOTE_HEADER],
+    headers: [/^(context|tags?|meal( tag)?|description|rem)$/, NOTE_HEADER],
     shared: true,
   },
 ];

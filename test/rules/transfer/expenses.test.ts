@@ -48,6 +48,24 @@ describe('layouts', () => {
       'category;amount;type;payment_type;note;date;transfer\nFood;12,50;Ausgaben;Transfer;Soup;2027-01-04;false\n;9;Ausgaben;Cash;;2027-01-04;true',
       [TRANSFER],
     ],
+    ['no header', '20270104;4711;Soup;-12,50\n20270105;4712;Pay;900,00', [INCOME], 'Other'],
+    [
+      'a card’s kinds in an unnamed column',
+      '2027-01-04,$12.50,Soup,purchase\n2027-01-05,$-9.00,Hat,return',
+      [INCOME],
+      'Other',
+    ],
+    [
+      'a payee under an unknown header',
+      'Date,Amount,Account,Saaja\n2027-01-04,-12.5,Joint current account,Soup',
+      [],
+      'Other',
+    ],
+    [
+      'compound headers, and a day of purchase',
+      'Buchungsdatum;Einkaufsdatum;Buchungstext;Belastungsbetrag;Gutschriftsbetrag;Kategorie;Notiz\n2027-01-06;2027-01-04;Soup;12,50;;Food;/\n2027-01-06;2027-01-05;Pay;;900;;/',
+      [INCOME],
+    ],
     [
       'a status',
       'Started Date,Description,Category,Amount,State\n2027-01-04,Soup,Food,-12.5,COMPLETED\n2027-01-04,Cab,,-9,DECLINED',
@@ -68,15 +86,19 @@ describe('layouts', () => {
       'Date,Amount,Category,Note\n2027-01-04,-12.50,Food,Soup\n2027-01-05,-3,20,Food,Tea',
       ['It has more cells than there are columns.'],
     ],
-  ])('%s', (_, file, reasons) => {
+  ])('%s', (...[, file, reasons, category = 'Food']) => {
     const result = imported(file);
-    expect(listed(result)).toEqual(['2027-01-04 1250 Food Soup']);
+    expect(listed(result)).toEqual([`2027-01-04 1250 ${category} Soup`]);
     expect(result.reasons).toEqual(reasons);
     expect(result.rows.categories).toEqual([]);
   });
 
-  test('a file without known headers waits for its columns', () => {
-    expect(review('01/15/2027,-5.25,Tea\n01/16/2027,-3,Bus').next).toBe('columns');
+  test.each([
+    ['may be a balance', '01/15/2027,-5.25,Tea,-94.75\n01/16/2027,-3,Bus,-97.75'],
+    ['may be a reading', '01/15/2027,71.25,Morning'],
+    ['is only called a value', 'Date,Value,Notes\n2027-01-04,2000,'],
+  ])('a figure that %s waits for its column to be chosen', (_, file) => {
+    expect(review(file).next).toBe('columns');
   });
 
   test('a row that is left out has its number in the spreadsheet', () => {
@@ -154,6 +176,26 @@ describe('amounts', () => {
     const file = 'Date,Type,Amount\n2027-01-04,Meno,5\n2027-01-04,Tulo,900';
     expect(review(file).question.topic).toBe('Expenses');
     expect(amountsOf(file, { answers: { Expenses: 'Meno' } })).toEqual([5_00]);
+  });
+
+  test('rows marked as neither spending nor income are asked about', () => {
+    const file = 'Date,Type,Amount\n2027-01-04,Expense,5\n2027-01-04,Neutral,900';
+    expect(review(file).question.text).toContain('“Neutral”');
+    expect(amountsOf(file, { answers: { Expenses: 'stated' } })).toEqual([5_00]);
+    expect(amountsOf(file, { answers: { Expenses: 'all' } })).toEqual([5_00, 900_00]);
+  });
+
+  test('paying by credit is not income', () => {
+    expect(amountsOf('Date,Amount,Card\n2027-01-04,5,Credit\n2027-01-04,6,Debit')).toEqual([
+      5_00, 6_00,
+    ]);
+  });
+
+  test('the currency column is told by its cells', () => {
+    const file = (header) =>
+      `Date,Amount,Valuta,${header}\n2027-01-04,-5,05/01/2027,USD\n2027-01-04,-6,05/01/2027,HUF`;
+    expect(amountsOf(file('Pénznem'), { answers: { Currency: 'USD' } })).toEqual([5_00]);
+    expect(imported(file('Original currency'))).toMatchObject({ adjusted: [], reasons: [] });
   });
 
   test('amounts that an expense cannot have are reported', () => {

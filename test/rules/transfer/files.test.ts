@@ -132,6 +132,7 @@ describe('reading a file', () => {
   test.each([
     ['empty', ''],
     ['no rows', 'Date,Amount'],
+    ['the whole ZIP', 'Date,Value,Notes\n2027-01-04,YES_MANUAL,'],
     ['Restore', '{"format":"daily-backup"}'],
     ['not a UTF-8', new Uint8Array(Buffer.from('Date,Amount', 'utf16le'))],
     ['Row 2 has a quotation mark', 'Date,Note,Amount\n2027-01-04,"Tea,5\n2027-01-05,Bus,3'],

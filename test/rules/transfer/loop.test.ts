@@ -120,3 +120,11 @@ test('a later export adds only the new days', () => {
   const later = loopHabit('YES_NO,1,1,,,,false', [2, 2, 2], { records });
   expect([later.rows.habits, days(later), later.streak]).toEqual([[], ['07'], 3]);
 });
+
+test('values that the combined file spells out as entries are read', () => {
+  const files = {
+    'Habits.csv': `${OLD_HEADER}\n001,Read,,1,1,`,
+    'Checkmarks.csv': 'Date,Read,\n2027-01-06,Entry(timestamp=2027-01-06, value=2),',
+  };
+  expect(days(imported(zipOf(files)))).toEqual(['06']);
+});

@@ -58,6 +58,31 @@ test.each([
     ['01-04T07:00 7 h'],
   ],
   [
+    'a header above each night, and raw figures beside it',
+    [250, 300]
+      .map(
+        (count, i) =>
+          `To,Hours,DeepSleep${',0:05'.repeat(count)}\n2027-01-0${4 + i} 07:00,7.5,0.4${',1'.repeat(count)}`,
+      )
+      .join('\n'),
+    ['01-04T07:00 7 h 30 min', '01-05T07:00 7 h 30 min'],
+  ],
+  [
+    'remarks under “REM”',
+    'Date,SYS,DIA,REM\n2027-01-04 08:00,120,80,30 min',
+    ['01-04T08:00 120 / 80'],
+  ],
+  [
+    'a unit that tells what was measured',
+    'date,value,unit\n2027-01-04 08:00,170.5,lb',
+    ['01-04T08:00 170.5 lb'],
+  ],
+  [
+    'a time under an unknown header',
+    'Date,Aika,SYS,DIA\n2027-01-04,8:15,120,80',
+    ['01-04T08:15 120 / 80'],
+  ],
+  [
     'sleep as people write it',
     'Date,Sleep\n2027-01-04,7:30\n2027-01-05,6h 15m\n2027-01-06,8 hours',
     ['01-04T12:00 7 h 30 min', '01-05T12:00 6 h 15 min', '01-06T12:00 8 h'],
@@ -92,6 +117,12 @@ test('rows that hold no possible reading are reported', () => {
     '312/315 is out of range. Systolic must be from 50 to 260 mmHg.',
     '90000 is out of range. Weight must be from 1 to 500 kg.',
     'Blood pressure needs both systolic and diastolic.',
+  ]);
+});
+
+test('a night that the tracker missed is not a night without sleep', () => {
+  expect(imported('to,light (s),deep (s)\n2027-01-04 07:00,0,0').reasons).toEqual([
+    'No sleep was recorded.',
   ]);
 });
 
