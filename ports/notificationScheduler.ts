@@ -26,6 +26,8 @@ export interface NotificationScheduler {
   listPending(): Promise<{ id: string; fireAt: number }[]>;
   /** Takes alerts that have already rung off the screen. */
   dismissShown(isSettled: (occurrence: Occurrence) => boolean): Promise<void>;
+  /** Android lets the user switch off the alerts of each sound separately. */
+  listSwitchedOff?(): Promise<SoundId[]>;
   getPermission(): Promise<AlertPermission>;
   requestPermission(): Promise<AlertPermission>;
   /** Also delivers the press that launched the app. Returns a function that stops listening. */

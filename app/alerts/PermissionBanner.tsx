@@ -7,7 +7,7 @@ import { allowAlerts, syncAlerts } from '@/stores/alerts/sync';
 
 /** Says why alerts will not ring. `always` shows a denial even while nothing is due to alert. */
 export function PermissionBanner({ always }: { always?: boolean }): ReactNode {
-  const { permission, wanted, refused } = useAlertStatus();
+  const { permission, wanted, refused, switchedOff } = useAlertStatus();
   if (permission === 'denied' && (always || wanted > 0)) {
     return (
       <Banner icon={BellOff} text="Notifications are off. Reminders are saved, but will not ring.">
@@ -19,6 +19,16 @@ export function PermissionBanner({ always }: { always?: boolean }): ReactNode {
     return (
       <Banner icon={BellOff} text="Daykeep needs your permission before it can alert you.">
         <Button label="Allow alerts" small onPress={allowAlerts} />
+      </Banner>
+    );
+  }
+  if (switchedOff) {
+    return (
+      <Banner
+        icon={BellOff}
+        text="One of Daykeep’s notification categories is off, so some alerts will not ring."
+      >
+        <Button label="Open Settings" small onPress={allowAlerts} />
       </Banner>
     );
   }

@@ -32,6 +32,14 @@ async function prepare(): Promise<void> {
   }
 }
 
+async function listSwitchedOff(): Promise<SoundId[]> {
+  const channels = await Notifications.getNotificationChannelsAsync();
+  const off = channels.filter(
+    ({ importance }) => importance === Notifications.AndroidImportance.NONE,
+  );
+  return SOUND_IDS.filter((sound) => off.some(({ id }) => id === channelOf(sound)));
+}
+
 export function createScheduler(): NotificationScheduler {
   let prepared: Promise<void> | undefined;
   let permission: AlertPermission | undefined;
@@ -67,6 +75,7 @@ export function createScheduler(): NotificationScheduler {
   return {
     capacity: Platform.OS === 'ios' ? 60 : 200,
     getPermission,
+    listSwitchedOff: Platform.OS === 'android' ? listSwitchedOff : undefined,
     onAction: listenForAnswers,
     cancel: (id) => Notifications.cancelScheduledNotificationAsync(id),
     cancelAll: () => Notifications.cancelAllScheduledNotificationsAsync(),

@@ -10,6 +10,8 @@ interface AlertStatus {
   scheduledUntil: number | null;
   /** The phone turned alerts down although it has permission. */
   refused: boolean;
+  /** The user has switched off a kind of alert that is pending. */
+  switchedOff: boolean;
 }
 
 export const useAlertStatus = create<AlertStatus>(() => ({
@@ -17,4 +19,5 @@ export const useAlertStatus = create<AlertStatus>(() => ({
   wanted: 0,
   scheduledUntil: null,
   refused: false,
+  switchedOff: false,
 }));

@@ -66,11 +66,13 @@ async function reconcile(ask: boolean): Promise<void> {
     [plan, now] = currentPlan(session.capacity);
     accepted = await session.armed.apply(plan, now, isSettled);
   }
+  const soundsOff = (await ports().scheduler.listSwitchedOff?.()) ?? [];
   useAlertStatus.setState({
     permission,
     wanted: plan.filter(({ occurrence }) => occurrence).length,
     scheduledUntil: plan.find(({ occurrence }) => !occurrence)?.fireAt ?? null,
     refused: !accepted,
+    switchedOff: plan.some(({ sound }) => soundsOff.includes(sound)),
   });
   if (moved || (!lastZone && plan.length > 0)) await changeSettings({ lastZone: zone });
 }
@@ -90,7 +92,7 @@ export function syncAlerts({ ask = false } = {}): Promise<void> {
 
 /** Shows the system's prompt if it still can be shown, and its settings if not. */
 export async function allowAlerts(): Promise<void> {
-  if (useAlertStatus.getState().permission === 'denied') return ports().system.openSettings();
+  if (useAlertStatus.getState().permission !== 'undetermined') return ports().system.openSettings();
   if (session) session.asked = true;
   await runErrand(() => ports().scheduler.requestPermission());
   await syncAlerts();

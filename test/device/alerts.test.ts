@@ -155,3 +155,14 @@ test('alerts ring again once the app is opened after a force-stop', async () => 
   await centre.ringUntil(FIVE_PM);
   expect(centre.shown).toHaveLength(1);
 });
+
+test('a notification category that is switched off is noticed when an alert needs it', async () => {
+  await install([aReminder({ sound: 'harp' })]);
+  async function switchOff(sound) {
+    for (const channel of centre.channels.values())
+      if (channel.sound === sound) channel.importance = fakeNotifications.AndroidImportance.NONE;
+    await syncAlerts();
+    return useAlertStatus.getState().switchedOff;
+  }
+  expect([await switchOff('bell.wav'), await switchOff('harp.wav')]).toEqual([false, android]);
+});

@@ -88,7 +88,7 @@ const permission = () => ({
 
 export const fakeNotifications = {
   DEFAULT_ACTION_IDENTIFIER: 'expo.modules.notifications.actions.DEFAULT',
-  AndroidImportance: { HIGH: 6 },
+  AndroidImportance: { NONE: 2, HIGH: 6 },
   SchedulableTriggerInputTypes: { DATE: 'date' },
   setNotificationHandler: (handler) => (centre.handler = handler),
   async setNotificationCategoryAsync(id, buttons) {
@@ -98,6 +98,8 @@ export const fakeNotifications = {
   async setNotificationChannelAsync(id, channel) {
     if (!centre.channels.has(id)) centre.channels.set(id, channel);
   },
+  getNotificationChannelsAsync: async () =>
+    [...centre.channels].map(([id, channel]) => ({ id, ...channel })),
   getPermissionsAsync: async () => permission(),
   async requestPermissionsAsync() {
     if (centre.canAskAgain && (!android || centre.channels.size > 0)) {
