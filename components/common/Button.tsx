@@ -49,7 +49,10 @@ export function Button({
 }: ButtonProps): ReactNode {
   const styles = useStyles();
   const tone = TONES[variant];
-  const iconSize = (iconOnly && !small ? 22 : 18) + (useTheme().largeText ? 6 : 0);
+  const { largeText } = useTheme();
+  const iconSize = (iconOnly && !small ? 22 : 18) + (largeText ? 6 : 0);
+  // A large label needs the whole of a dock's button.
+  const hasRoomForIcon = iconOnly || small || !largeText;
   return (
     <Tappable
       label={spokenLabel ?? label}
@@ -59,7 +62,7 @@ export function Button({
       style={[styles.target, grow && styles.grow]}
     >
       <View style={[styles.face, styles[variant], small ? styles.small : styles.grow]}>
-        {icon && <Icon glyph={icon} tone={tone} size={iconSize} />}
+        {icon && hasRoomForIcon && <Icon glyph={icon} tone={tone} size={iconSize} />}
         {!iconOnly && (
           <Text size={small ? 'label' : 'body'} tone={tone} centered style={styles.label}>
             {label}

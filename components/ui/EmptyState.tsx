@@ -3,7 +3,6 @@ import Search from 'lucide-react-native/icons/search';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button, type ButtonProps } from '@/components/common/Button';
-import { useTheme } from '@/components/common/theme';
 import type { Glyph } from '@/components/icons/Icon';
 import { Headline } from './Headline';
 import { ScrollArea } from './ScrollArea';
@@ -18,13 +17,12 @@ interface EmptyStateProps {
 }
 
 export function EmptyState({ action, ...headline }: EmptyStateProps): ReactNode {
-  const { largeText } = useTheme();
   return (
     <ScrollArea>
       <Headline {...headline}>
         {action && (
           <View style={styles.action}>
-            <Button variant="solid" icon={largeText ? undefined : Plus} {...action} />
+            <Button variant="solid" icon={Plus} {...action} />
           </View>
         )}
       </Headline>

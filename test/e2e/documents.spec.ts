@@ -3,11 +3,6 @@ import { recordsWith } from '../support/builders';
 import { aDocument } from '../support/notesAndDocuments';
 import { expect, test } from './fixtures';
 
-async function add({ app, page }, name, mimeType, buffer) {
-  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), app.tap('Add document')]);
-  await chooser.setFiles({ name, mimeType, buffer });
-}
-
 async function handedOver({ app, page }, button) {
   const [download] = await Promise.all([page.waitForEvent('download'), app.tap(button)]);
   return [download.suggestedFilename(), await readFile(await download.path())];
@@ -28,9 +23,9 @@ test('a real image and a real PDF come back byte for byte after a reload', async
   await app.open();
   await app.more('Documents');
   await expect(app.text('No documents yet')).toBeVisible();
-  await add(phone, 'X-ray 🦷.png', 'image/png', image);
+  await app.chooseFile('Add document', 'X-ray 🦷.png', image);
   await expect(app.button(/^X-ray/).locator('img')).toHaveJSProperty('naturalWidth', 1024);
-  await add(phone, 'scan.pdf', 'application/pdf', pdf);
+  await app.chooseFile('Add document', 'scan.pdf', pdf);
   await app.tap(/^scan\.pdf/);
   await app.tap('Rename');
   await app.fill('Name', ' ');
@@ -55,7 +50,7 @@ test('a real image and a real PDF come back byte for byte after a reload', async
 test('text is previewed, and a deleted document returns with its file', async ({ app, page }) => {
   await app.open();
   await app.more('Documents');
-  await add({ app, page }, 'codes.txt', 'text/plain', Buffer.from('Gate: <b>4711</b> €'));
+  await app.chooseFile('Add document', 'codes.txt', Buffer.from('Gate: <b>4711</b> €'));
   await app.tap(/^codes/);
   await app.tap('Delete');
   await expect(app.text('No documents yet')).toBeVisible();
@@ -67,7 +62,7 @@ test('text is previewed, and a deleted document returns with its file', async ({
 test('an image that cannot be drawn can still be opened', async ({ app, page }) => {
   await app.open();
   await app.more('Documents');
-  await add({ app, page }, 'scan.tiff', 'image/tiff', Buffer.from('II*'));
+  await app.chooseFile('Add document', 'scan.tiff', Buffer.from('II*'));
   await app.tap(/^scan/);
   await expect(app.text(/^Tap Open to see/)).toBeVisible();
 });
@@ -75,7 +70,7 @@ test('an image that cannot be drawn can still be opened', async ({ app, page }) 
 test('a file over 25 MB is refused', async ({ app, page }) => {
   await app.open();
   await app.more('Documents');
-  await add({ app, page }, 'film.mp4', 'video/mp4', Buffer.alloc(25 * 1024 * 1024 + 1));
+  await app.chooseFile('Add document', 'film.mp4', Buffer.alloc(25 * 1024 * 1024 + 1));
   await expect(app.text(/^That file is over 25 MB/)).toBeInViewport();
   await expect(app.text('No documents yet')).toBeVisible();
 });

@@ -1,3 +1,4 @@
+import { writeFileSync } from 'node:fs';
 import { test as base, expect } from '@playwright/test';
 import { toInstant } from '@/rules/time/zones';
 import { NOW } from '../support/builders';
@@ -47,6 +48,13 @@ export function drive(page, zone) {
     async pick(label, value) {
       await app.field(label).click();
       await app.answerPicker(value);
+    },
+    /** The file comes from disk, where its size costs nothing, and its name gives its type. */
+    async chooseFile(button, name, content) {
+      const path = base.info().outputPath(name);
+      writeFileSync(path, content);
+      const [chooser] = await Promise.all([page.waitForEvent('filechooser'), app.tap(button)]);
+      await chooser.setFiles(path);
     },
     async advanceTo(local) {
       await page.clock.fastForward(

@@ -48,15 +48,10 @@ const launch =
   ({ app, textScale }) =>
     app.open({ records: demandingRecords(), textScale, ...options });
 
-export const chooseFile =
-  (button, name, content, mimeType = 'application/octet-stream') =>
-  async (phone) => {
-    const [chooser] = await Promise.all([
-      phone.page.waitForEvent('filechooser'),
-      tap(button)(phone),
-    ]);
-    await chooser.setFiles({ name, mimeType, buffer: Buffer.from(content) });
-  };
+const chooseFile =
+  (button, name, content) =>
+  ({ app }) =>
+    app.chooseFile(button, name, content);
 
 /** Large text folds Money's links into a menu. */
 const moneyLink = (name) => (phone) => tap(...(phone.textScale > 1 ? ['Menu'] : []), name)(phone);
@@ -157,9 +152,9 @@ export const TOUR = {
     Documents: [
       tap('Back', 'Back'),
       more('Documents'),
-      chooseFile('Add document', `${long('Deed', 80)}.txt`, long('Contract'), 'text/plain'),
+      chooseFile('Add document', `${long('Deed', 80)}.txt`, long('Contract')),
       waitOutToast,
-      chooseFile('Add document', 'Badge.png', readFileSync('assets/images/icon.png'), 'image/png'),
+      chooseFile('Add document', 'Badge.png', readFileSync('assets/images/icon.png')),
       waitOutToast,
     ],
     'DocumentView, picture': [tap(/^Badge/)],
@@ -168,7 +163,7 @@ export const TOUR = {
     'DocumentView, unavailable': [tap('Cancel', 'Back', /^Lease/), see('File unavailable')],
     'Documents, error toast': [
       tap('Back'),
-      chooseFile('Add document', 'Film.mp4', new ArrayBuffer(MAX_DOCUMENT_BYTES + 1)),
+      chooseFile('Add document', 'Film.mp4', Buffer.alloc(MAX_DOCUMENT_BYTES + 1)),
       holdToast(/^That file is over/),
     ],
   },
@@ -195,7 +190,14 @@ export const TOUR = {
       chooseFile('Import a file', `${long('Statement', 60)}.csv`, STATEMENT),
       see('Columns'),
     ],
-    'Transfer, question': [tap(/^Hinta/), segment('Amount'), tap('Continue'), see('Day first')],
+    'Transfer, question': [
+      tap(/^Hinta/),
+      segment('Amount'),
+      tap(/^Mikä/),
+      segment('Note'),
+      tap('Continue'),
+      see('Day first'),
+    ],
     'Transfer, preview': [tap('Day first'), see('Import this file?')],
     'Transfer, imported': [tap('Import'), see('Imported')],
     Erase: [tap('Back', /^Erase everything/)],

@@ -1,6 +1,5 @@
 import { readFileSync } from 'node:fs';
 import { expect, test } from './fixtures';
-import { chooseFile } from './tour';
 import { exportFile, pickFile } from './transferFlow';
 
 test('acceptance check 1: empty start', async ({ app, page }) => {
@@ -105,7 +104,7 @@ test('acceptance check 12: offline', async ({ app, page, context, baseURL }) => 
   await app.tap('Done');
 
   await goOnTo('Documents');
-  await chooseFile('Add document', 'gate.txt', 'Code 4711', 'text/plain')({ app, page });
+  await app.chooseFile('Add document', 'gate.txt', 'Code 4711');
   await app.tap(/^gate/);
   await expect(app.text('Code 4711')).toBeVisible();
   await app.tap('Back');
@@ -124,11 +123,7 @@ test('acceptance check 12: offline', async ({ app, page, context, baseURL }) => 
   // Restore rightly warns before it replaces anything.
   expect(await errorsShown.jsonValue()).toEqual([]);
   await app.tap(/^Restore/);
-  await chooseFile(
-    'Choose a file',
-    'backup.json',
-    readFileSync(await backup.path()),
-  )({ app, page });
+  await app.chooseFile('Choose a file', 'backup.json', readFileSync(await backup.path()));
   await app.tap('Replace all');
 
   await expect(app.check('Tablets')).toBeChecked();
