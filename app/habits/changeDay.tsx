@@ -1,8 +1,13 @@
+import type { Option } from '@/components/ui/OptionRow';
 import { chooseOption } from '@/components/ui/sheets/chooseOption';
 import type { OccurrenceState } from '@/rules/agenda/schema';
 import { type DayState, recordedAs } from '@/rules/habits/dayStates';
+import { gapAround } from '@/rules/habits/gap';
 import type { Day } from '@/rules/time/days';
-import { markHabitDay } from '@/stores/habits/actions';
+import { formatDay } from '@/rules/time/wording';
+import { currentMoment } from '@/stores/clock';
+import { markHabitDay, skipMissedDaysAround } from '@/stores/habits/actions';
+import { currentRecords } from '@/stores/records';
 import { DaySign } from './DaySign';
 
 const OPTIONS = [
@@ -16,6 +21,15 @@ const OPTIONS = [
   { value: 'open', label: 'Not done', picture: <DaySign shade="future" /> },
 ] as const;
 
+function gapOptions(habitId: string, day: Day): Option<'gap'>[] {
+  const { today } = currentMoment();
+  const gap = gapAround(currentRecords(), habitId, day, today);
+  if (gap.length < 2) return [];
+  const detail = [gap[0]!, gap.at(-1)!].map((end) => formatDay(end, 'short', today)).join(' – ');
+  const label = `Skip all ${gap.length} missed days`;
+  return [{ value: 'gap', label, detail, picture: <DaySign shade="skipped" /> }];
+}
+
 /** Asks what happened on a day, and saves the answer. */
 export async function changeDay(
   title: string,
@@ -23,6 +37,8 @@ export async function changeDay(
   day: Day,
   state: DayState,
 ): Promise<void> {
-  const chosen = await chooseOption<OccurrenceState>(title, OPTIONS, recordedAs(state));
-  if (chosen) await markHabitDay(habitId, day, chosen);
+  const options = [...OPTIONS, ...gapOptions(habitId, day)];
+  const chosen = await chooseOption<OccurrenceState | 'gap'>(title, options, recordedAs(state));
+  if (chosen === 'gap') await skipMissedDaysAround(habitId, day);
+  else if (chosen) await markHabitDay(habitId, day, chosen);
 }

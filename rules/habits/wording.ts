@@ -46,5 +46,5 @@ export function describeMonth({ month, done, missed, skipped }: MonthHistory): s
 }
 
 export function describeStreak(days: number): string {
-  return days > 0 ? `${days}-day streak` : 'No streak yet';
+  return days > 0 ? `${days}-day streak` : 'No streak';
 }

@@ -7,10 +7,12 @@ import {
   unarchiveHabit,
 } from '@/rules/habits/changes';
 import type { HabitDraft } from '@/rules/habits/draft';
+import { skipGap } from '@/rules/habits/gap';
 import { moveHabit } from '@/rules/habits/order';
 import type { Day } from '@/rules/time/days';
 import { markOccurrence } from '@/stores/agenda';
 import { commit } from '@/stores/records';
+import { commitTick } from './commitTick';
 
 export function saveHabit(draft: HabitDraft, id?: string): Promise<boolean> {
   return commit((records, context) =>
@@ -20,6 +22,10 @@ export function saveHabit(draft: HabitDraft, id?: string): Promise<boolean> {
 
 export function markHabitDay(id: string, day: Day, state: OccurrenceState): Promise<boolean> {
   return markOccurrence({ source: 'habit', id, slot: day }, state);
+}
+
+export function skipMissedDaysAround(id: string, day: Day): Promise<boolean> {
+  return commitTick((records, { now }) => skipGap(records, id, day, now.today), 'Days skipped');
 }
 
 export function sendToArchive(id: string): Promise<boolean> {

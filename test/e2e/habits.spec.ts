@@ -148,3 +148,13 @@ test('the habit screens have no serious accessibility finding', async ({ app, pa
   await app.tap('Back');
   expect(await seriousFindings()).toEqual([]);
 });
+
+test('weeks away are skipped at once', async ({ app }) => {
+  await openDetail(app, { createdAt: '2026-12-14', done: ['2026-12-14..2026-12-17'] });
+  await app
+    .button(/, missed$/)
+    .first()
+    .click();
+  await app.segment(/^Skip all 21 missed days/);
+  await expectFigures(app, 'Current streak: 4 days', 'Missed days: 0');
+});

@@ -1,15 +1,18 @@
 import { toHabitDraft } from '@/rules/habits/draft';
+import { gapAround } from '@/rules/habits/gap';
 import { storePastMilestones } from '@/rules/habits/milestones';
+import { habitStatistics } from '@/rules/habits/statistics';
 import {
   markHabitDay,
   removeHabit,
   saveHabit,
   sendToArchive,
+  skipMissedDaysAround,
   takeFromArchive,
 } from '@/stores/habits/actions';
 import { useNotices } from '@/stores/notices';
 import { commit, currentRecords } from '@/stores/records';
-import { HABIT, habitHistory, timesAWeek } from '../support/habitHistory';
+import { HABIT, habitHistory, MON_WED_FRI, timesAWeek } from '../support/habitHistory';
 import { launchPhone } from '../support/phone';
 
 const TODAY = '2027-01-08';
@@ -137,4 +140,42 @@ test('deleting a habit deletes its checks, and Undo brings both back', async () 
   expect(sizes()).toEqual([0, 0]);
   await phone.lastNotice().undo();
   expect(sizes()).toEqual([1, 4]);
+});
+
+describe('skipping a gap', () => {
+  const figures = () => habitStatistics(currentRecords(), habit(), TODAY);
+
+  test('carries the streak over time away, leaves other missed days, and can be undone', async () => {
+    const phone = await launch({
+      createdAt: '2026-12-10',
+      done: ['2026-12-10', '2026-12-14..2026-12-17'],
+    });
+    await skipMissedDaysAround(HABIT, '2026-12-30');
+    expect(figures()).toMatchObject({ currentStreak: 4, missed: 3 });
+    await phone.lastNotice().undo();
+    expect(figures()).toMatchObject({ currentStreak: 0, missed: 24 });
+  });
+
+  test('celebrates the milestone of the streaks that it joins', async () => {
+    await launch({
+      createdAt: '2026-12-10',
+      done: ['2026-12-10..2026-12-14', '2027-01-06..2027-01-08'],
+    });
+    await skipMissedDaysAround(HABIT, '2026-12-15');
+    expect(toasts.at(-1)).toBe('7-day milestone: Stretch');
+  });
+
+  test('takes only scheduled days, around one that was missed', () => {
+    const records = habitHistory({
+      createdAt: '2026-12-28',
+      schedule: MON_WED_FRI,
+      done: ['2026-12-30'],
+    });
+    expect(gapAround(records, HABIT, '2027-01-04', TODAY)).toEqual([
+      '2027-01-01',
+      '2027-01-04',
+      '2027-01-06',
+    ]);
+    expect(gapAround(records, HABIT, '2027-01-05', TODAY)).toEqual([]);
+  });
 });
