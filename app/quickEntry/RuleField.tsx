@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { NextTimes } from '@/app/reminders/NextTimes';
 import { useFormat } from '@/components/common/format';
 import { SelectField } from '@/components/ui/form/fields';
 import { RepeatField } from '@/components/ui/form/RepeatField';
@@ -13,7 +14,7 @@ function timesAWeek(times: number): HabitSchedule {
 }
 
 export function RuleField({
-  draft: { type, day, recurrence },
+  draft: { type, day, times, recurrence },
   error,
   onChoose,
 }: EntryFieldProps): ReactNode {
@@ -38,6 +39,11 @@ export function RuleField({
       required={type === 'habit'}
       value={recurrence}
       error={error}
+      renderPreview={
+        type === 'reminder'
+          ? (rule) => <NextTimes draft={{ day, times, recurrence: rule }} />
+          : undefined
+      }
       onChange={(rule) => onChoose({ recurrence: rule })}
     />
   );

@@ -1,26 +1,28 @@
 import type { ReactNode } from 'react';
 import { useFormat } from '@/components/common/format';
 import { Hint } from '@/components/ui/Hint';
-import { firstSchedule } from '@/rules/reminders/changes';
-import type { ReminderDraft } from '@/rules/reminders/draft';
-import { LAST_TIME, scheduleSlots } from '@/rules/reminders/slots';
+import { scheduleIfSaved } from '@/rules/reminders/changes';
+import type { Timing } from '@/rules/reminders/reschedule';
+import { finalSlot, LAST_TIME, scheduleSlots } from '@/rules/reminders/slots';
 import { addMinutes } from '@/rules/time/localTime';
 import { useNow } from '@/stores/clock';
+import { useAllRecords } from '@/stores/records';
 
-/** When a reminder would ring if it were saved now. */
-export function NextTimes({
-  draft,
-}: {
-  draft: Pick<ReminderDraft, 'day' | 'times' | 'recurrence'>;
-}): ReactNode {
+/** When a new reminder, or the one with `id`, would ring if it were saved now. */
+export function NextTimes({ draft, id }: { draft: Timing; id?: string }): ReactNode {
   const format = useFormat();
   const now = useNow();
-  const next = scheduleSlots(firstSchedule(draft, now), addMinutes(now.local, 1), LAST_TIME, 3);
+  const schedule = scheduleIfSaved(useAllRecords(), draft, now, id);
+  const next = scheduleSlots(schedule, addMinutes(now.local, 1), LAST_TIME, 3);
+  if (next.length === 0) {
+    const cause = draft.recurrence ? 'This repeat has ended' : 'This time has passed';
+    return <Hint>{`${cause}, so it will not ring.`}</Hint>;
+  }
+  const last = finalSlot(schedule);
   return (
-    <Hint>
-      {next.length > 0
-        ? `Next: ${next.map(format.time).join(', ')}`
-        : 'This time has passed, so it will not ring.'}
-    </Hint>
+    <>
+      {last && <Hint>{`Ends: ${format.time(last)}`}</Hint>}
+      <Hint>{`Next: ${next.map(format.time).join(', ')}`}</Hint>
+    </>
   );
 }

@@ -45,6 +45,8 @@ function describePattern(rule: Recurrence, start: Day, weekStart: number): strin
 export function describeRecurrence(rule: Recurrence | null, start: Day, weekStart: number): string {
   if (!rule) return 'Never';
   const until = rule.until && `until ${formatDay(rule.until, 'short')}`;
-  const count = rule.count && countOf(rule.count, 'time');
-  return [describePattern(rule, start, weekStart), count, until].filter(Boolean).join(', ');
+  const pattern = describePattern(rule, start, weekStart);
+  // "Daily, 3 times" would read as three times a day.
+  const count = rule.count && countOf(rule.count, 'time') + (pattern === 'Daily' ? ' in all' : '');
+  return [pattern, count, until].filter(Boolean).join(', ');
 }

@@ -4,17 +4,27 @@ import { later } from '@/rules/time/days';
 import { addMinutes } from '@/rules/time/localTime';
 import type { Moment } from '@/rules/time/moment';
 import { type ReminderDraft, toReminderDraft } from './draft';
-import { pastUntil, reschedule, scheduleOf, type Timing } from './reschedule';
+import {
+  pastUntil,
+  reschedule,
+  scheduleOf,
+  type Timing,
+  uncounted,
+  withCountCarried,
+} from './reschedule';
 import type { Reminder, ReminderSchedule } from './schema';
 import { LAST_TIME, scheduleSlots } from './slots';
 
 /** A new repeat starts at its first time still to come, so it is never born overdue. */
-export function firstSchedule(timing: Timing, now: Moment): ReminderSchedule {
+function firstSchedule(timing: Timing, now: Moment): ReminderSchedule {
   const schedule = scheduleOf(timing);
   if (!schedule.recurrence) return schedule;
-  if (timing.day < now.today) return { ...schedule, since: now.local };
-  const uncounted = { ...schedule, recurrence: { ...schedule.recurrence, count: undefined } };
-  const [at] = scheduleSlots(uncounted, now.local, LAST_TIME, 1);
+  if (timing.day < now.today) {
+    const { count } = schedule.recurrence;
+    const counted = count && scheduleSlots(schedule, schedule.at, addMinutes(now.local, -1)).length;
+    return { ...schedule, since: now.local, counted };
+  }
+  const [at] = scheduleSlots(uncounted(schedule), now.local, LAST_TIME, 1);
   return at ? { ...schedule, at } : { ...schedule, since: now.local };
 }
 
@@ -54,6 +64,23 @@ function timingText({ day, times, recurrence }: Timing): string {
   ]);
 }
 
+function retime(records: Records, reminder: Reminder, timing: Timing, now: Moment): Records {
+  return timingText(timing) === timingText(toReminderDraft(reminder))
+    ? { ...records, reminders: records.reminders.put([reminder]) }
+    : reschedule(records, reminder, timing, now);
+}
+
+/** The schedule that saving would give, for a form to show beforehand. */
+export function scheduleIfSaved(
+  records: Records,
+  timing: Timing,
+  now: Moment,
+  id = '',
+): ReminderSchedule {
+  const old = records.reminders.get(id);
+  return old ? retime(records, old, timing, now).reminders.get(id)! : firstSchedule(timing, now);
+}
+
 export function editReminder(
   records: Records,
   id: string,
@@ -62,10 +89,7 @@ export function editReminder(
 ): Records {
   const old = records.reminders.get(id);
   if (!old) return addReminder(records, draft, context);
-  const edited = { ...old, ...detailsOf(draft) };
-  return timingText(draft) === timingText(toReminderDraft(old))
-    ? { ...records, reminders: records.reminders.put([edited]) }
-    : reschedule(records, edited, draft, context.now);
+  return retime(records, { ...old, ...detailsOf(draft) }, draft, context.now);
 }
 
 /** The paused stretch holds no occurrences, so it never reads as missed. */
@@ -83,7 +107,7 @@ export function setReminderActive(
   if (old.recurrence && !active) reminder.pastSchedules = pastUntil(old, addMinutes(now.local, 1));
   return {
     ...records,
-    reminders: records.reminders.put([reminder]),
+    reminders: records.reminders.put([withCountCarried(reminder, old)]),
     snoozes: records.snoozes.removeWhere((snooze) => snooze.id === id),
   };
 }

@@ -5,7 +5,6 @@ import { earlier } from '@/rules/time/days';
 import {
   atClock,
   type Clock,
-  clockOf,
   clockToMinutes,
   dayOf,
   END_OF_DAY,
@@ -25,7 +24,12 @@ export function scheduleOf({ day, times, recurrence }: Timing): ReminderSchedule
     recurrence,
     times: times.length > 1 ? times : undefined,
     since: undefined,
+    counted: undefined,
   };
+}
+
+export function uncounted({ recurrence, ...schedule }: ReminderSchedule): ReminderSchedule {
+  return { ...schedule, recurrence: recurrence && { ...recurrence, count: undefined } };
 }
 
 /** The reminder's schedules cut off at `end`, leaving out those that never rang. */
@@ -36,6 +40,19 @@ export function pastUntil(reminder: Reminder, end: LocalTime): Reminder['pastSch
     .map((schedule) => ({ ...schedule, endedAt: earlier(schedule.endedAt, end) }))
     .filter((schedule) => scheduleSlots(schedule, schedule.at, LAST_TIME, 1).length > 0);
   return past.length > 0 ? past : undefined;
+}
+
+/** Carries a course's count over an edit or a pause, so that it rings as often as it says. */
+export function withCountCarried(reminder: Reminder, old: Reminder): Reminder {
+  const count = reminder.recurrence?.count;
+  if (!count) return reminder;
+  const start = dayOf(reminder.at);
+  const [origin = old] = old.pastSchedules ?? [];
+  const beforeItWasAdded = dayOf(origin.at) === start ? (origin.counted ?? 0) : 0;
+  const rung = (reminder.pastSchedules ?? []).flatMap((schedule) =>
+    scheduleSlots(schedule, atClock(start, START_OF_DAY), LAST_TIME, count),
+  );
+  return { ...reminder, counted: beforeItWasAdded + rung.length };
 }
 
 /** What each old time of day became: in order if as many were added as taken off, else the nearest. */
@@ -67,14 +84,10 @@ function rescheduleRepeat(records: Records, old: Reminder, timing: Timing, now: 
   const [dayStart, dayEnd] = [atClock(now.today, START_OF_DAY), atClock(now.today, END_OF_DAY)];
   const pairs = pairTimes(timesOf(old), timing.times);
   const schedule = scheduleOf(timing);
-  // A course that began in the afternoon keeps its count when only its times change.
-  const firstTime =
-    timing.recurrence?.count && timing.day === dayOf(old.at) && pairs.get(clockOf(old.at));
-  if (firstTime) schedule.at = atClock(timing.day, firstTime);
 
   const [wasDue, isDue] = [
     slotsBetween(old, dayStart, dayEnd),
-    scheduleSlots(schedule, dayStart, dayEnd),
+    scheduleSlots(uncounted(schedule), dayStart, dayEnd),
   ];
   const moves = [...pairs]
     .map(([from, to]) => ({ from: atClock(now.today, from), to: atClock(now.today, to) }))
@@ -84,7 +97,7 @@ function rescheduleRepeat(records: Records, old: Reminder, timing: Timing, now: 
   return {
     ...records,
     reminders: records.reminders.put([
-      { ...old, ...schedule, pastSchedules: pastUntil(old, dayStart) },
+      withCountCarried({ ...old, ...schedule, pastSchedules: pastUntil(old, dayStart) }, old),
     ]),
     occurrenceMarks: records.occurrenceMarks
       .remove(moves.map(({ from }) => slotKey(from, old.id)))

@@ -18,6 +18,8 @@ const scheduleSchema = v.object({
   times: v.optional(v.array(clockField)),
   /** The schedule holds from here on: its last edit or resumption. */
   since: v.optional(localTimeField),
+  /** How much of the repeat's count was used up before `since`. */
+  counted: v.optional(v.pipe(v.number(), v.integer(), v.minValue(0))),
 });
 
 export const reminderSchema = v.object({
@@ -36,6 +38,8 @@ export const reminderSchema = v.object({
   pastSchedules: v.optional(
     v.array(v.object({ ...scheduleSchema.entries, endedAt: localTimeField })),
   ),
+  /** What it was called up to each of these times, oldest first, such as before a change of dose. */
+  pastTitles: v.optional(v.array(v.object({ title: titleField, lastSlot: localTimeField }))),
 });
 
 export type Reminder = v.InferOutput<typeof reminderSchema>;

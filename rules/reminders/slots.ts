@@ -33,34 +33,25 @@ interface Pattern {
 }
 
 /** "After N times" counts each ring, so 21 tablets at three a day are 21 alerts. */
-function lastCountedSlot(
-  rule: Recurrence,
-  count: number,
-  at: LocalTime,
-  times: Clock[],
-): LocalTime {
-  const start = dayOf(at);
-  const ringsOnStart = nextOccurrences(rule, start, start, 1)[0] === start;
+function lastCountedSlot({ rule, start, times, first }: Pattern, left: number): LocalTime {
+  if (left < 1) return addMinutes(first, -1);
+  const ringsOnFirstDay = nextOccurrences(rule, start, dayOf(first), 1)[0] === dayOf(first);
   const position =
-    count - 1 + (ringsOnStart ? times.filter((time) => time < clockOf(at)).length : 0);
-  const days = { ...rule, until: null, count: Math.floor(position / times.length) + 1 };
-  const [day = LAST_DAY] = previousOccurrences(days, start, LAST_DAY, 1);
-  return atClock(day, times[position % times.length]!);
+    left - 1 + (ringsOnFirstDay ? times.filter((time) => time < clockOf(first)).length : 0);
+  const dayIndex = Math.floor(position / times.length);
+  const day = nextOccurrences(rule, start, dayOf(first), dayIndex + 1)[dayIndex];
+  return day ? atClock(day, times[position % times.length]!) : LAST_TIME;
 }
 
 const patternOf = memoize((schedule: ReminderSchedule): Pattern => {
-  const { at, recurrence, since = at, endedAt } = schedule;
+  const { at, recurrence, since = at, counted = 0, endedAt } = schedule;
   const start = dayOf(at);
-  const times = timesOf(schedule);
   const { count, ...rule } = recurrence ?? repeating('daily', { until: start });
-  const last = count ? lastCountedSlot(rule, count, at, times) : LAST_TIME;
-  return {
-    rule,
-    start,
-    times,
-    first: later(at, since),
-    last: endedAt ? earlier(last, addMinutes(endedAt, -1)) : last,
-  };
+  const last = endedAt ? addMinutes(endedAt, -1) : LAST_TIME;
+  const pattern = { rule, start, times: timesOf(schedule), first: later(at, since), last };
+  return count
+    ? { ...pattern, last: earlier(last, lastCountedSlot(pattern, count - counted)) }
+    : pattern;
 });
 
 /** The times at which one schedule rings within an inclusive range, earliest first. */
@@ -86,6 +77,12 @@ function scheduleSlotsUpTo(schedule: ReminderSchedule, to: LocalTime, limit: num
     .flatMap((day) => times.map((time) => atClock(day, time)).reverse())
     .filter((slot) => slot >= first && slot <= high)
     .slice(0, limit);
+}
+
+/** The last time of a repeat that has an end. */
+export function finalSlot(schedule: ReminderSchedule): LocalTime | undefined {
+  const ends = schedule.recurrence?.count ?? schedule.recurrence?.until;
+  return ends ? scheduleSlotsUpTo(schedule, LAST_TIME, 1)[0] : undefined;
 }
 
 function schedulesOf(reminder: Reminder): ReminderSchedule[] {

@@ -122,7 +122,7 @@ test('the end date is included', () => {
 });
 
 test.each([
-  [repeating('daily', { count: 10 }), 'Daily, 10 times'],
+  [repeating('daily', { count: 10 }), 'Daily, 10 times in all'],
   [repeating('everyNDays', { interval: 3, until: '2027-03-03' }), 'Every 3 days, until 3 Mar 2027'],
   [repeating('weekly', { weekdays: [1, 2, 3, 4, 5] }), 'Every weekday'],
   [

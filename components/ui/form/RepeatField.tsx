@@ -16,6 +16,8 @@ interface RepeatFieldProps extends FieldProps<Recurrence | null> {
   start: Day;
   /** Leaves out "Never". */
   required?: boolean;
+  /** Takes the place of a custom repeat's next dates. */
+  renderPreview?(rule: Recurrence): ReactNode;
 }
 
 export function RepeatField({
@@ -24,6 +26,7 @@ export function RepeatField({
   error,
   start,
   required,
+  renderPreview,
 }: RepeatFieldProps): ReactNode {
   const { weekStart } = useFormat();
   const text = describeRecurrence(value, start, weekStart);
@@ -41,7 +44,12 @@ export function RepeatField({
     const rule =
       label === CUSTOM
         ? await openSheet<Recurrence>((close) => (
-            <RepeatSheet rule={value ?? repeating('daily')} start={start} close={close} />
+            <RepeatSheet
+              rule={value ?? repeating('daily')}
+              start={start}
+              renderPreview={renderPreview}
+              close={close}
+            />
           ))
         : rules.get(label ?? '');
     if (rule !== undefined) onChange(rule);

@@ -47,10 +47,16 @@ function monthlyOptions(start: Day, current: NthWeekday | null): Option<NthWeekd
 interface RepeatSheetProps {
   rule: Recurrence;
   start: Day;
+  renderPreview?(rule: Recurrence): ReactNode;
   close(rule?: Recurrence): void;
 }
 
-export function RepeatSheet({ rule: first, start, close }: RepeatSheetProps): ReactNode {
+export function RepeatSheet({
+  rule: first,
+  start,
+  renderPreview,
+  close,
+}: RepeatSheetProps): ReactNode {
   const { weekStart } = useFormat();
   const [draft, setDraft] = useState(() => toRepeatDraft(first, start));
   const { rule, errors } = readRepeatDraft(draft, start, first.weekStart ?? weekStart);
@@ -96,7 +102,7 @@ export function RepeatSheet({ rule: first, start, close }: RepeatSheetProps): Re
       {draft.ends === 'until' && <DateField label="Last day" {...field('until')} />}
       {draft.ends === 'count' && <TextField label="Times" {...NUMBER_INPUT} {...field('count')} />}
       {rule && <Hint>{describeRecurrence(rule, start, weekStart)}</Hint>}
-      <NextDates rule={rule} start={start} />
+      {rule && renderPreview ? renderPreview(rule) : <NextDates rule={rule} start={start} />}
     </Sheet>
   );
 }
