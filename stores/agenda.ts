@@ -2,10 +2,12 @@ import { setOccurrenceState } from '@/rules/agenda/agenda';
 import type { Occurrence, OccurrenceState } from '@/rules/agenda/schema';
 import { moveToToday } from '@/rules/agenda/today';
 import { type AlertAnswer, answerAlert } from '@/rules/alerts/answer';
+import { describeSlip } from '@/rules/reminders/slips';
 import { alertWording } from './alerts/wording';
+import { currentMoment } from './clock';
 import { commitTick } from './habits/commitTick';
 import { ports } from './ports';
-import { commit } from './records';
+import { commit, currentRecords } from './records';
 
 /** Ticks, skips or reopens an occurrence of anything. */
 export function markOccurrence(
@@ -14,9 +16,11 @@ export function markOccurrence(
   undoText?: string,
 ): Promise<boolean> {
   if (state === 'done') ports().system.tap();
+  const before = currentRecords();
   return commitTick(
     (records, context) => setOccurrenceState(records, occurrence, state, context),
-    undoText,
+    undoText ??
+      describeSlip(before, occurrence, state, currentMoment(), alertWording(before).clock),
   );
 }
 
@@ -26,6 +30,10 @@ export function applyAlertAnswer(answer: AlertAnswer): Promise<boolean> {
   );
 }
 
-export function moveOccurrenceToToday(occurrence: Occurrence): Promise<boolean> {
-  return commit((records, { now }) => moveToToday(records, occurrence, now), 'Moved to today');
+export function moveOccurrencesToToday(occurrences: Occurrence[]): Promise<boolean> {
+  return commit(
+    (records, { now }) =>
+      occurrences.reduce((moved, occurrence) => moveToToday(moved, occurrence, now), records),
+    'Moved to today',
+  );
 }

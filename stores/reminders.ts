@@ -5,6 +5,8 @@ import {
   setReminderActive,
 } from '@/rules/reminders/changes';
 import type { ReminderDraft } from '@/rules/reminders/draft';
+import type { Reminder } from '@/rules/reminders/schema';
+import { keepPastTitle } from '@/rules/reminders/titles';
 import { commit } from './records';
 
 export function saveReminder(draft: ReminderDraft, id?: string): Promise<boolean> {
@@ -13,8 +15,21 @@ export function saveReminder(draft: ReminderDraft, id?: string): Promise<boolean
   );
 }
 
+/** Saves an edit whose new title applies from now on. */
+export function saveKeepingPastTitle(
+  draft: ReminderDraft,
+  { id, title }: Reminder,
+): Promise<boolean> {
+  return commit((records, context) =>
+    keepPastTitle(editReminder(records, id, draft, context), id, title, context.now),
+  );
+}
+
 export function switchReminder(id: string, active: boolean): Promise<boolean> {
-  return commit((records, { now }) => setReminderActive(records, id, active, now));
+  return commit(
+    (records, { now }) => setReminderActive(records, id, active, now),
+    active ? undefined : 'Reminder paused',
+  );
 }
 
 export function removeReminder(id: string): Promise<boolean> {

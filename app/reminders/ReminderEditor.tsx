@@ -16,11 +16,12 @@ import { RepeatField } from '@/components/ui/form/RepeatField';
 import { useForm } from '@/components/ui/form/useForm';
 import { SNOOZE_CHOICES } from '@/rules/records/fields';
 import { followStart } from '@/rules/recurrence/draft';
+import { repeating } from '@/rules/recurrence/schema';
 import { blankReminderDraft, reminderDraftSchema, toReminderDraft } from '@/rules/reminders/draft';
-import { nextFullHour } from '@/rules/time/localTime';
+import { type Clock, nextFullHour } from '@/rules/time/localTime';
 import { currentMoment } from '@/stores/clock';
 import { currentRecords } from '@/stores/records';
-import { removeReminder, saveReminder } from '@/stores/reminders';
+import { deleteAskingAboutHistory, saveAskingAboutHistory } from './keepHistory';
 import { NextTimes } from './NextTimes';
 import { SoundField } from './SoundField';
 import { TimesField } from './TimesField';
@@ -38,7 +39,14 @@ export function ReminderEditor({ route, navigation }: RouteProps<'ReminderEditor
           currentRecords().settings.defaultSound,
         ),
   );
-  const { day, recurrence, repeatUntilDone, snoozeMinutes } = form.values;
+  const { day, times, recurrence, repeatUntilDone, snoozeMinutes } = form.values;
+
+  // Twice a day nearly always means every day, and a forgotten repeat would be silent tomorrow.
+  function changeTimes(picked: Clock[]): void {
+    const becomesDaily = !reminder && !recurrence && times.length === 1 && picked.length === 2;
+    form.set({ times: picked, recurrence: becomesDaily ? repeating('daily') : recurrence });
+  }
+
   return (
     <FormScreen
       eyebrow={reminder ? 'Edit' : 'New'}
@@ -57,8 +65,8 @@ export function ReminderEditor({ route, navigation }: RouteProps<'ReminderEditor
         )
       }
       form={form}
-      onSave={(draft) => saveReminder(draft, reminder?.id)}
-      onDelete={reminder && (() => removeReminder(reminder.id))}
+      onSave={(draft) => saveAskingAboutHistory(draft, reminder)}
+      onDelete={reminder && (() => deleteAskingAboutHistory(reminder))}
     >
       <PermissionBanner always />
       <TitleField
@@ -75,8 +83,14 @@ export function ReminderEditor({ route, navigation }: RouteProps<'ReminderEditor
           form.set({ day: picked, recurrence: followStart(recurrence, day, picked) })
         }
       />
-      <TimesField {...form.field('times')} />
-      <RepeatField start={day} {...form.field('recurrence')} />
+      <TimesField {...form.field('times')} onChange={changeTimes} />
+      <RepeatField
+        start={day}
+        {...form.field('recurrence')}
+        renderPreview={(rule) => (
+          <NextTimes draft={{ day, times, recurrence: rule }} id={reminder?.id} />
+        )}
+      />
       <SoundField label="Sound" {...form.field('sound')} />
       <SelectField label="Snooze" options={SNOOZE_OPTIONS} {...form.field('snoozeMinutes')} />
       <ToggleField
@@ -84,7 +98,7 @@ export function ReminderEditor({ route, navigation }: RouteProps<'ReminderEditor
         text={repeatUntilDone ? `3 more, ${snoozeMinutes} min apart` : 'Off'}
         {...form.field('repeatUntilDone')}
       />
-      <NextTimes draft={form.values} />
+      <NextTimes draft={form.values} id={reminder?.id} />
     </FormScreen>
   );
 }

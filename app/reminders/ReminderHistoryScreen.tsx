@@ -16,10 +16,12 @@ import { SectionTitle } from '@/components/ui/SectionTitle';
 import { SPACE } from '@/constants/sizes';
 import type { OccurrenceState } from '@/rules/agenda/schema';
 import { type HistoryRow, nextOpenSlots, reminderHistory } from '@/rules/reminders/history';
+import type { Reminder } from '@/rules/reminders/schema';
 import { slotsUpTo } from '@/rules/reminders/slots';
+import { titleAt } from '@/rules/reminders/titles';
 import { FIRST_DAY } from '@/rules/time/days';
 import { addMinutes, clockOf, dayOf } from '@/rules/time/localTime';
-import { capitalize } from '@/rules/words';
+import { capitalize, joinDetails } from '@/rules/words';
 import { markOccurrence } from '@/stores/agenda';
 import { useNow } from '@/stores/clock';
 import { useAllRecords } from '@/stores/records';
@@ -34,17 +36,18 @@ function describeMark({ slot, mark }: HistoryRow, format: Format): string {
   return `Done ${day}at ${format.clock(clockOf(mark.at))}`;
 }
 
-function DoseRow({ id, row }: { id: string; row: HistoryRow }): ReactNode {
+function DoseRow({ reminder, row }: { reminder: Reminder; row: HistoryRow }): ReactNode {
   const format = useFormat();
   const title = format.time(row.slot);
   const state = row.mark?.state ?? 'open';
   const mark = (next: OccurrenceState): Promise<boolean> =>
-    markOccurrence({ source: 'reminder', id, slot: row.slot }, next);
+    markOccurrence({ source: 'reminder', id: reminder.id, slot: row.slot }, next);
+  const titleThen = titleAt(reminder, row.slot);
   const skipLabel = state === 'open' ? 'Skip' : 'Clear';
   return (
     <Row
       title={title}
-      detail={describeMark(row, format)}
+      detail={joinDetails(describeMark(row, format), titleThen !== reminder.title && titleThen)}
       detailTone={state === 'done' ? 'good' : 'muted'}
       check={
         <Check
@@ -73,7 +76,7 @@ export function ReminderHistoryScreen({
   route,
   navigation,
 }: RouteProps<'ReminderHistory'>): ReactNode {
-  const { id } = route.params;
+  const { id, slot = '' } = route.params;
   const format = useFormat();
   const records = useAllRecords();
   const { local } = useNow();
@@ -88,6 +91,7 @@ export function ReminderHistoryScreen({
   if (!reminder) return null;
 
   const [next] = nextOpenSlots(records, reminder, addMinutes(local, 1), 1);
+  const canSkipAhead = slot > local && nextOpenSlots(records, reminder, slot, 1)[0] === slot;
   const standing = next
     ? capitalize(describeNext(next, format))
     : reminder.active
@@ -100,6 +104,13 @@ export function ReminderHistoryScreen({
       dock={
         <>
           <BackButton />
+          {canSkipAhead && (
+            <Button
+              label={`Skip ${format.clock(clockOf(slot))}`}
+              grow
+              onPress={() => markOccurrence({ source: 'reminder', id, slot }, 'skipped')}
+            />
+          )}
           <Button
             label="Edit"
             grow
@@ -124,7 +135,7 @@ export function ReminderHistoryScreen({
             </View>
           }
           keyExtractor={(row) => row.slot}
-          renderItem={({ item }) => <DoseRow id={id} row={item} />}
+          renderItem={({ item }) => <DoseRow reminder={reminder} row={item} />}
           onEndReached={() => rows.length >= limit && setLimit(limit * 2)}
         />
       )}

@@ -7,7 +7,8 @@ declare global {
     interface RootParamList {
       Reminders: undefined;
       ReminderEditor: { id?: string } | undefined;
-      ReminderHistory: { id: string };
+      /** `slot` is the time that was tapped. */
+      ReminderHistory: { id: string; slot?: string };
     }
   }
 }

@@ -15,14 +15,14 @@ import { Screen } from '@/components/ui/Screen';
 import { SearchLink } from '@/components/ui/SearchBox';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { SPACE } from '@/constants/sizes';
-import { todayAgenda } from '@/rules/agenda/today';
+import { todayAgenda, withoutOvertaken } from '@/rules/agenda/today';
 import { monthOf } from '@/rules/time/days';
 import { formatDayAs, formatMonth } from '@/rules/time/wording';
-import { useDayMoment } from '@/stores/clock';
+import { useDayMoment, useNow } from '@/stores/clock';
 import { useAllRecords } from '@/stores/records';
 import { DayProgress } from './DayProgress';
 import { type TodayLine, todayLines } from './lines';
-import { OverdueRow, ScheduleRow, UndatedFold } from './rows';
+import { MoveAllButton, OverdueRow, ScheduleRow, UndatedFold } from './rows';
 
 const ENTRY_ROWS = {
   overdue: OverdueRow,
@@ -36,8 +36,10 @@ export function TodayScreen(): ReactNode {
   const format = useFormat();
   const records = useAllRecords();
   const day = useDayMoment();
+  const { local } = useNow();
   const [showUndated, setShowUndated] = useState(false);
-  const agenda = useMemo(() => todayAgenda(records, day), [records, day]);
+  const wholeDay = useMemo(() => todayAgenda(records, day), [records, day]);
+  const agenda = useMemo(() => withoutOvertaken(wholeDay, local), [wholeDay, local]);
   const lines = useMemo(
     () => todayLines(agenda, showUndated, format),
     [agenda, showUndated, format],
@@ -47,6 +49,7 @@ export function TodayScreen(): ReactNode {
   const renderLine = useCallback(({ item: line }: { item: TodayLine }) => {
     if (line.type === 'title') return <SectionTitle {...line.heading} />;
     if (line.type === 'undated') return <UndatedTaskRow task={line.task} />;
+    if (line.type === 'moveAll') return <MoveAllButton occurrences={line.occurrences} />;
     if (line.type === 'fold')
       return (
         <UndatedFold

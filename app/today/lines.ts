@@ -1,7 +1,7 @@
 import type { Format } from '@/components/common/format';
 import type { SectionTitleProps } from '@/components/ui/SectionTitle';
 import type { AgendaEntry } from '@/rules/agenda/entry';
-import { occurrenceKey } from '@/rules/agenda/schema';
+import { type Occurrence, occurrenceKey } from '@/rules/agenda/schema';
 import { progressOf, type TodayAgenda } from '@/rules/agenda/today';
 import type { PlannerItem } from '@/rules/planner/schema';
 
@@ -10,6 +10,7 @@ type EntrySection = Exclude<keyof TodayAgenda, 'undated'>;
 export type TodayLine = { key: string } & (
   | { type: 'title'; heading: SectionTitleProps }
   | { type: EntrySection; entry: AgendaEntry }
+  | { type: 'moveAll'; occurrences: Occurrence[] }
   | { type: 'fold'; count: number; open: boolean }
   | { type: 'undated'; task: PlannerItem }
 );
@@ -26,6 +27,11 @@ export function todayLines(agenda: TodayAgenda, showUndated: boolean, format: Fo
   }
   const { overdue, schedule, bills, undated } = agenda;
   const stillOverdue = overdue.filter(({ state }) => state === 'open').length;
+  const occurrences = overdue
+    .filter(({ state, repeats }) => state === 'open' && !repeats)
+    .map(({ occurrence }) => occurrence);
+  const moveAll: TodayLine[] =
+    occurrences.length > 1 ? [{ key: 'moveAll', type: 'moveAll', occurrences }] : [];
   const habits = progressOf(agenda.habits);
   const toPay = bills.reduce(
     (sum, { state, amountMinor = 0 }) => sum + (state === 'open' ? amountMinor : 0),
@@ -38,6 +44,7 @@ export function todayLines(agenda: TodayAgenda, showUndated: boolean, format: Fo
         ? { title: 'Overdue', note: `${stillOverdue}`, tone: 'bad' }
         : { title: 'Caught up' },
     ),
+    ...moveAll,
     ...section('schedule', { title: 'Schedule', note: `${schedule.length}` }),
     ...section('habits', { title: 'Habits', note: `${habits.done} of ${habits.total}` }),
     ...section('bills', {

@@ -1,6 +1,7 @@
+import { useNavigation } from '@react-navigation/native';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
-import type { ReactNode } from 'react';
+import type { ComponentProps, ReactNode } from 'react';
 import { describeOutcome, describeWhen } from '@/app/agenda/describeEntry';
 import { EntryRow } from '@/app/agenda/EntryRow';
 import { Button } from '@/components/common/Button';
@@ -11,21 +12,36 @@ import { themedStyles } from '@/components/common/theme';
 import { Icon } from '@/components/icons/Icon';
 import { BORDER, SPACE, TOUCH_TARGET } from '@/constants/sizes';
 import type { AgendaEntry } from '@/rules/agenda/entry';
-import { occurrenceKey } from '@/rules/agenda/schema';
+import { type Occurrence, occurrenceKey } from '@/rules/agenda/schema';
 import { clockOf, minutesBetween } from '@/rules/time/localTime';
 import { formatMinutes } from '@/rules/time/wording';
 import { toLocalTime } from '@/rules/time/zones';
 import { joinDetails } from '@/rules/words';
-import { markOccurrence, moveOccurrenceToToday } from '@/stores/agenda';
+import { markOccurrence, moveOccurrencesToToday } from '@/stores/agenda';
 import { useNow } from '@/stores/clock';
 import { useRecords } from '@/stores/records';
 
 const SOON_MINUTES = 120;
 
+/** A repeating reminder opens on its history, which answers "did I take it?" and can skip it. */
+function TodayRow(row: ComponentProps<typeof EntryRow>): ReactNode {
+  const navigation = useNavigation();
+  const { kind, repeats } = row.entry;
+  const { id, slot } = row.entry.occurrence;
+  const openHistory = (): void => navigation.navigate('ReminderHistory', { id, slot });
+  return <EntryRow {...row} {...(kind === 'reminder' && repeats && { onPress: openHistory })} />;
+}
+
 export function ScheduleRow({ entry }: { entry: AgendaEntry }): ReactNode {
   const format = useFormat();
   const now = useNow();
   const snooze = useRecords((records) => records.snoozes.get(occurrenceKey(entry.occurrence)));
+  const note = useRecords(
+    ({ reminders }) =>
+      entry.kind === 'reminder' &&
+      entry.state === 'open' &&
+      reminders.get(entry.occurrence.id)?.note.split('\n')[0],
+  );
   const snoozedUntil = snooze ? Date.parse(snooze.fireAt) : 0;
   const wait = minutesBetween(now.local, entry.start);
 
@@ -41,9 +57,9 @@ export function ScheduleRow({ entry }: { entry: AgendaEntry }): ReactNode {
 
   const status = describeStatus();
   return (
-    <EntryRow
+    <TodayRow
       entry={entry}
-      detail={joinDetails(describeWhen(entry, format), status)}
+      detail={joinDetails(describeWhen(entry, format), status, note)}
       detailTone={status === 'due' ? 'warning' : 'muted'}
     />
   );
@@ -53,23 +69,33 @@ export function OverdueRow({ entry }: { entry: AgendaEntry }): ReactNode {
   const format = useFormat();
   const { occurrence, title, allDay, day, start, state, repeats } = entry;
   const when = allDay ? format.nearDay(day) : format.time(start);
-  if (state !== 'open') return <EntryRow entry={entry} detail={joinDetails(when, state)} />;
+  if (state !== 'open') return <TodayRow entry={entry} detail={joinDetails(when, state)} />;
   const action = repeats ? (
     <Button
       label="Skip"
       spokenLabel={`Skip ${title}`}
       small
-      onPress={() => markOccurrence(occurrence, 'skipped', 'Skipped')}
+      onPress={() => markOccurrence(occurrence, 'skipped', joinDetails(`Skipped ${title}`, when))}
     />
   ) : (
     <Button
       label="Move"
       spokenLabel={`Move ${title} to today`}
       small
-      onPress={() => moveOccurrenceToToday(occurrence)}
+      onPress={() => moveOccurrencesToToday([occurrence])}
     />
   );
-  return <EntryRow entry={entry} detail={when} detailTone="bad" actions={action} />;
+  return <TodayRow entry={entry} detail={when} detailTone="bad" actions={action} />;
+}
+
+export function MoveAllButton({ occurrences }: { occurrences: Occurrence[] }): ReactNode {
+  return (
+    <Button
+      label={`Move ${occurrences.length} to today`}
+      small
+      onPress={() => moveOccurrencesToToday(occurrences)}
+    />
+  );
 }
 
 export function UndatedFold({

@@ -5,6 +5,7 @@ import { undatedTasks } from '@/rules/planner/undated';
 import type { Records } from '@/rules/records/records';
 import { missedReminders, moveReminderToToday } from '@/rules/reminders/missed';
 import { compareText } from '@/rules/time/days';
+import { clockOf, type LocalTime } from '@/rules/time/localTime';
 import type { Moment } from '@/rules/time/moment';
 import { agendaOn } from './agenda';
 import type { AgendaEntry } from './entry';
@@ -30,6 +31,24 @@ export function todayAgenda(records: Records, now: Moment): TodayAgenda {
     bills: billsDueSoon(records, now),
     undated: undatedTasks(records, now.today),
   };
+}
+
+/**
+ * Drops a reminder's missed time once the same time has come round again. Side by side, the two
+ * invite a double dose, or a tick on the wrong one.
+ */
+export function withoutOvertaken(agenda: TodayAgenda, now: LocalTime): TodayAgenda {
+  const reached = agenda.schedule.filter(
+    ({ kind, start, state }) => kind === 'reminder' && (start <= now || state !== 'open'),
+  );
+  const overdue = agenda.overdue.filter(
+    ({ occurrence, start, state }) =>
+      state !== 'open' ||
+      !reached.some(
+        (again) => again.occurrence.id === occurrence.id && clockOf(again.start) === clockOf(start),
+      ),
+  );
+  return overdue.length === agenda.overdue.length ? agenda : { ...agenda, overdue };
 }
 
 /** Skipped entries count neither way. */

@@ -44,6 +44,12 @@ export function reminderHistory(
     .map((slot) => rows.get(slot)!);
 }
 
+/** Whether anything was ever recorded for a repeat. */
+export function hasHistory({ occurrenceMarks }: Records, { id, recurrence }: Reminder): boolean {
+  const months = [...occurrenceMarks.parts.values()];
+  return !!recurrence && months.some((marks) => marks.some(({ ownerId }) => ownerId === id));
+}
+
 /** The next times from `from` on that are neither done nor skipped. */
 export function nextOpenSlots(
   records: Records,

@@ -21,6 +21,7 @@ import { toInstant } from '@/rules/time/zones';
 import { nextOpenSlots } from './history';
 import type { Reminder } from './schema';
 import { slotsBetween, timesOf } from './slots';
+import { titleAt } from './titles';
 
 const FOLLOW_UPS = [1, 2, 3];
 const OCCURRENCES_WITH_FOLLOW_UPS = 2;
@@ -36,7 +37,7 @@ export function reminderEntry(records: Records, reminder: Reminder, slot: LocalT
   return {
     occurrence: { source: 'reminder', id: reminder.id, slot },
     kind: 'reminder',
-    title: reminder.title,
+    title: titleAt(reminder, slot),
     day: dayOf(slot),
     start: slot,
     end: null,

@@ -118,3 +118,23 @@ test('an overdue task moves to today, and Today moves on at midnight', async ({ 
   await expect(app.text('Saturday 9')).toBeVisible();
   await expect(app.text('Nothing planned today')).toBeVisible();
 });
+
+test('after weeks away, one tap moves every one-off and leaves the repeats', async ({ app }) => {
+  await app.open({
+    records: recordsWith({
+      plannerItems: [anItem({ start: '2026-12-20T17:30' })],
+      reminders: [
+        aReminder({ title: 'Call home', at: '2026-12-27T18:00', recurrence: null }),
+        aReminder({ at: '2026-12-01T17:00' }),
+      ],
+    }),
+  });
+  await app.tap('Move 2 to today');
+  await expect(app.button('Pick up parcel, 17:30')).toBeVisible();
+  await expect(app.button('Call home, 18:00')).toBeVisible();
+  await expect(app.button('Tablets, Yesterday 17:00')).toBeVisible();
+
+  await app.advanceTo('2027-01-08T17:00');
+  await expect(app.text('Overdue')).toBeHidden();
+  await expect(app.check('Tablets')).toHaveCount(1);
+});

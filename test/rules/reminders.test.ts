@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { setOccurrenceState } from '@/rules/agenda/agenda';
-import { moveToToday, todayAgenda } from '@/rules/agenda/today';
+import { moveToToday, todayAgenda, withoutOvertaken } from '@/rules/agenda/today';
 import { repeating } from '@/rules/recurrence/schema';
 import {
   addReminder,
@@ -41,13 +41,31 @@ function lifeOf(fields, createdAt = NOW) {
     move: (now, slot) => (records = moveToToday(records, occurrence(slot), at(now))),
     remove: () => deleteReminder(records, id),
     schedule: (now) => rows(todayAgenda(records, at(now)).schedule),
-    overdue: (now) => rows(todayAgenda(records, at(now)).overdue),
+    overdue: (now) => rows(withoutOvertaken(todayAgenda(records, at(now)), now).overdue),
     slots: (limit = 500) => slotsBetween(reminder(), '2000-01-01T00:00', LAST_TIME, limit),
     history: (now) =>
       reminderHistory(records, reminder(), '2000-01-01', now).map(
         ({ slot, mark }) => `${slot} ${mark?.state ?? 'not recorded'}`,
       ),
   };
+}
+
+const aTime = fc.nat(23).map((hour) => minutesToClock(hour * 60));
+const aStep = fc.record({
+  wait: fc.nat(900),
+  active: fc.boolean(),
+  times: fc.option(fc.uniqueArray(aTime, { minLength: 1, maxLength: 3 }), { freq: 2 }),
+});
+
+function after(steps, life) {
+  let now = NOW;
+  for (const { wait, active, times } of steps) {
+    now = addMinutes(now, wait);
+    if (times) life.edit(now, { times: times.sort() });
+    else life.setActive(now, active);
+  }
+  life.setActive(now, true);
+  return life;
 }
 
 describe('a new reminder', () => {
@@ -103,6 +121,21 @@ describe('overdue', () => {
     expect(life.overdue('2027-01-10T07:00')).toEqual(['2027-01-09T14:00 open']);
     life.mark('2027-01-09T14:00', 'skipped', '2027-01-10T07:00');
     expect(life.overdue('2027-01-10T07:00')).toEqual(['2027-01-09T08:00 open']);
+  });
+
+  test("a missed dose gives way once today's is due or ticked, and stays in the history", () => {
+    const life = lifeOf({ times: ['08:00'] });
+    expect(life.overdue('2027-01-10T07:59')).toEqual(['2027-01-09T08:00 open']);
+    expect(life.overdue('2027-01-10T08:00')).toEqual([]);
+    life.mark('2027-01-10T08:00', 'done', '2027-01-10T07:30');
+    expect(life.overdue('2027-01-10T07:30')).toEqual([]);
+    expect(life.history('2027-01-10T08:00')).toContain('2027-01-09T08:00 not recorded');
+  });
+
+  test("last night's dose outlasts this morning's", () => {
+    const life = lifeOf({ times: ['08:00', '22:00'] });
+    life.mark('2027-01-09T08:00');
+    expect(life.overdue('2027-01-09T09:00')).toEqual(['2027-01-08T22:00 open']);
   });
 
   test('past events are never overdue', () => {
@@ -191,21 +224,9 @@ describe('editing', () => {
   });
 
   test('whatever is done to it, its times stay in order and none repeats', () => {
-    const aTime = fc.nat(23).map((hour) => minutesToClock(hour * 60));
-    const aStep = fc.record({
-      wait: fc.nat(900),
-      active: fc.boolean(),
-      times: fc.option(fc.uniqueArray(aTime, { minLength: 1, maxLength: 3 }), { freq: 2 }),
-    });
     fc.assert(
       fc.property(fc.array(aStep), (steps) => {
-        const life = lifeOf({ times: ['08:00', '20:00'] });
-        let now = NOW;
-        for (const { wait, active, times } of steps) {
-          now = addMinutes(now, wait);
-          if (times) life.edit(now, { times: times.sort() });
-          else life.setActive(now, active);
-        }
+        const life = after(steps, lifeOf({ times: ['08:00', '20:00'] }));
         expect(life.slots(40)).toEqual([...new Set(life.slots(40))].sort());
       }),
       { numRuns: 1000 },
@@ -219,6 +240,59 @@ describe('editing', () => {
     life.edit('2027-01-09T08:11', { times: ['09:00'] });
     life.setActive('2027-01-09T08:12', true);
     expect(life.schedule('2027-01-09T08:12')).toEqual(['2027-01-09T09:00 done']);
+  });
+});
+
+describe('a course of 21 at three a day', () => {
+  const COURSE = {
+    times: ['08:00', '14:00', '20:00'],
+    recurrence: repeating('daily', { count: 21 }),
+  };
+
+  test('goes on after a pause where it left off', () => {
+    const life = lifeOf(COURSE);
+    life.setActive('2027-01-10T09:00', false);
+    life.setActive('2027-01-12T09:00', true);
+    expect([life.slots().length, life.slots().at(-1)]).toEqual([21, '2027-01-17T08:00']);
+  });
+
+  test.each([[['08:00', '20:00']], [['06:00', '12:00', '18:00', '23:00']]])(
+    'is still 21 when its times become %j',
+    (times) => {
+      const life = lifeOf(COURSE);
+      life.edit('2027-01-12T05:00', { times });
+      expect(life.slots()).toHaveLength(21);
+    },
+  );
+
+  test('added two days after it began counts those days, also after an edit', () => {
+    const life = lifeOf({ ...COURSE, day: '2027-01-06' });
+    expect([life.slots().length, life.slots().at(-1)]).toEqual([14, '2027-01-12T20:00']);
+    life.edit('2027-01-08T13:55', { times: ['08:00', '15:00', '20:00'] });
+    life.edit('2027-01-10T07:00', { times: ['09:00', '21:00'] });
+    expect(life.slots()).toHaveLength(14);
+  });
+
+  test('does not offer its last dose again when the time moves after it was taken', () => {
+    const life = lifeOf(COURSE);
+    life.mark('2027-01-15T08:00');
+    life.edit('2027-01-15T08:30', { times: ['09:00', '14:00', '20:00'] });
+    expect(life.schedule('2027-01-15T08:30')).toEqual(['2027-01-15T09:00 done']);
+  });
+
+  test('starts afresh from a new date', () => {
+    const life = lifeOf(COURSE);
+    life.edit('2027-03-01T12:00', { day: '2027-03-01' });
+    expect(life.slots().filter((slot) => slot > '2027-03')).toHaveLength(21);
+  });
+
+  test('keeps its count through any edits and pauses', () => {
+    fc.assert(
+      fc.property(fc.array(aStep, { maxLength: 6 }), (steps) => {
+        expect(after(steps, lifeOf(COURSE)).slots()).toHaveLength(21);
+      }),
+      { numRuns: 500 },
+    );
   });
 });
 

@@ -7,6 +7,14 @@ import { countOf } from '@/rules/words';
 import type { Tables } from './contents';
 import { type Html, markup, table } from './html';
 
+const ANSWERS = ['Done', 'Skipped', 'Not recorded'];
+
+interface TitledHistory {
+  title: string;
+  /** From the earliest; never empty. */
+  rows: HistoryRow[];
+}
+
 /** No answer says nothing about whether it was done, so it is never called missed. */
 function answerOf({ slot, mark }: HistoryRow, clock24: boolean): string {
   if (!mark) return 'not recorded';
@@ -38,17 +46,23 @@ function monthsTable(title: string, history: HistoryRow[]): Html {
     due.length,
     ...tally(due),
   ]);
-  return table(
-    'months',
-    ['Month', markup`${title}<br><small>times due</small>`, 'Done', 'Skipped', 'Not recorded'],
-    rows,
-  );
+  return table('months', ['Month', markup`${title}<br><small>times due</small>`, ...ANSWERS], rows);
 }
 
-/** `history` runs from the earliest. */
+/** One line for each, so that a doctor sees every medicine without leafing through their tables. */
+export function remindersSummary(histories: TitledHistory[]): Html {
+  const lines = histories.map(({ title, rows }) => [
+    title,
+    ...[rows[0]!, rows.at(-1)!].map(({ slot }) => formatDay(dayOf(slot), 'short')),
+    rows.length,
+    ...tally(rows),
+  ]);
+  const headings = ['Reminder', 'From', 'To', 'Times due', ...ANSWERS];
+  return markup`<section><h2>Reminders</h2>${table('summary', headings, lines)}</section>`;
+}
+
 export function reminderSection(
-  title: string,
-  history: HistoryRow[],
+  { title, rows: history }: TitledHistory,
   tables: Tables,
   clock24: boolean,
 ): Html {

@@ -1,3 +1,4 @@
+import { groupBy } from '@/rules/groupBy';
 import { lastUnit } from '@/rules/health/readings';
 import type { LabSummary } from '@/rules/health/schema';
 import { trendOf } from '@/rules/health/trend';
@@ -5,6 +6,7 @@ import { VITAL_TYPES } from '@/rules/health/units';
 import { DISCLAIMER } from '@/rules/health/wording';
 import type { Records } from '@/rules/records/records';
 import { reminderHistory } from '@/rules/reminders/history';
+import { titleAt } from '@/rules/reminders/titles';
 import { earlier, FIRST_DAY } from '@/rules/time/days';
 import { dayOf } from '@/rules/time/localTime';
 import type { Moment } from '@/rules/time/moment';
@@ -12,7 +14,7 @@ import { formatDay } from '@/rules/time/wording';
 import { joinDetails } from '@/rules/words';
 import { chosenEntries, entriesIn, historyEnd, type ReportChoice, tablesOf } from './contents';
 import { type Html, markup } from './html';
-import { reminderSection } from './reminderSection';
+import { reminderSection, remindersSummary } from './reminderSection';
 import { type ReportConventions, STYLE } from './style';
 import { vitalSection } from './vitalSection';
 
@@ -44,10 +46,11 @@ export function writeReport(
   const entries = chosenEntries(entriesIn(records, asked, now.local), choice);
   const tables = tablesOf(entries, choice);
   const types = VITAL_TYPES.filter((type) => entries[type].length > 0);
-  const histories = entries.reminders.map((reminder) => ({
-    title: reminder.title,
-    rows: reminderHistory(records, reminder, asked.from, historyEnd(asked, now.local)).reverse(),
-  }));
+  const histories = entries.reminders.flatMap((reminder) => {
+    const history = reminderHistory(records, reminder, asked.from, historyEnd(asked, now.local));
+    const byTitle = groupBy(history.reverse(), ({ slot }) => titleAt(reminder, slot));
+    return [...byTitle].map(([title, rows]) => ({ title, rows }));
+  });
 
   const firstEntry = [
     ...types.map((type) => entries[type][0]?.at),
@@ -78,9 +81,10 @@ export function writeReport(
         <h1>Health report</h1>
         <p class="lead">${joinDetails(choice.name.trim(), dates)}</p>
         <p class="quiet">Self-recorded in Daykeep. Made on ${formatDay(now.today, 'short')}. ${DISCLAIMER}</p>
+        ${histories.length > 1 && remindersSummary(histories)}
         ${trends.map((trend) => vitalSection(trend, tables, conventions))}
         ${entries.labs.length > 0 && labSection(records, entries.labs)}
-        ${histories.map(({ title, rows }) => reminderSection(title, rows, tables, conventions.clock24))}
+        ${histories.map((history) => reminderSection(history, tables, conventions.clock24))}
       </body>
     </html>`;
   return { name, html: page.markup };

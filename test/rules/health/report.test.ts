@@ -36,6 +36,17 @@ test('only the chosen parts of the chosen period are included', () => {
   expect(text).not.toMatch(/141|Weight|Old scan|Private matter/);
 });
 
+test('a changed dose has a summary line and a section for each title', () => {
+  const reminder = aReminder({
+    title: 'Ramipril 10 mg',
+    at: '2027-01-04T08:00',
+    pastTitles: [{ title: 'Ramipril 5 mg', lastSlot: '2027-01-06T08:00' }],
+  });
+  const text = read(recordsWith({ reminders: [reminder] }), { reminderIds: [reminder.id] });
+  expect(text).toContain('Ramipril 5 mg 4 Jan 2027 6 Jan 2027 3 0 0 3 Ramipril 10 mg 7 Jan 2027');
+  expect(text).toMatch(/Ramipril 5 mg Reminder, due 3 times.*Ramipril 10 mg Reminder, due 2 times/);
+});
+
 test('an unanswered time reads "not recorded", and one still to come is left out', () => {
   const reminder = aReminder({ at: '2027-01-05T20:00' });
   const occurrenceMarks = [

@@ -1,0 +1,46 @@
+import { chooseOption } from '@/components/ui/sheets/chooseOption';
+import type { ReminderDraft } from '@/rules/reminders/draft';
+import { hasHistory, nextOpenSlots } from '@/rules/reminders/history';
+import type { Reminder } from '@/rules/reminders/schema';
+import { currentMoment } from '@/stores/clock';
+import { currentRecords } from '@/stores/records';
+import {
+  removeReminder,
+  saveKeepingPastTitle,
+  saveReminder,
+  switchReminder,
+} from '@/stores/reminders';
+
+const STOP = {
+  value: 'stop',
+  label: 'Stop it and keep the history',
+  detail: 'It is paused, and can still go in a health report',
+};
+const DELETE = { value: 'delete', label: 'Delete it and its history' };
+
+/** A new title may be a new dose, which must not be written over what was taken before. */
+export async function saveAskingAboutHistory(
+  draft: ReminderDraft,
+  old?: Reminder,
+): Promise<boolean> {
+  if (!old || old.title === draft.title || !hasHistory(currentRecords(), old))
+    return saveReminder(draft, old?.id);
+  const reach = await chooseOption('Use the new title', [
+    { value: 'fromNow', label: 'From now on', detail: `The history keeps “${old.title}”` },
+    { value: 'history', label: 'In the history too', detail: 'To correct a mistake' },
+  ]);
+  if (!reach) return false;
+  return reach === 'fromNow' ? saveKeepingPastTitle(draft, old) : saveReminder(draft, old.id);
+}
+
+export async function deleteAskingAboutHistory(reminder: Reminder): Promise<boolean> {
+  const records = currentRecords();
+  if (!hasHistory(records, reminder)) return removeReminder(reminder.id);
+  const stillRings = nextOpenSlots(records, reminder, currentMoment().local, 1).length > 0;
+  const choice = await chooseOption(
+    'Delete its history too?',
+    stillRings ? [STOP, DELETE] : [DELETE],
+  );
+  if (!choice) return false;
+  return choice === 'stop' ? switchReminder(reminder.id, false) : removeReminder(reminder.id);
+}
