@@ -10,12 +10,13 @@ import { Tappable } from '@/components/common/Tappable';
 import { Text } from '@/components/common/Text';
 import { themedStyles } from '@/components/common/theme';
 import { Icon } from '@/components/icons/Icon';
+import { MINUTE_MS } from '@/constants/durations';
 import { BORDER, SPACE, TOUCH_TARGET } from '@/constants/sizes';
 import type { AgendaEntry } from '@/rules/agenda/entry';
 import { type Occurrence, occurrenceKey } from '@/rules/agenda/schema';
-import { clockOf, minutesBetween } from '@/rules/time/localTime';
+import { clockOf } from '@/rules/time/localTime';
 import { formatMinutes } from '@/rules/time/wording';
-import { toLocalTime } from '@/rules/time/zones';
+import { toInstant, toLocalTime } from '@/rules/time/zones';
 import { joinDetails } from '@/rules/words';
 import { markOccurrence, moveOccurrencesToToday } from '@/stores/agenda';
 import { useNow } from '@/stores/clock';
@@ -43,7 +44,7 @@ export function ScheduleRow({ entry }: { entry: AgendaEntry }): ReactNode {
       reminders.get(entry.occurrence.id)?.note.split('\n')[0],
   );
   const snoozedUntil = snooze ? Date.parse(snooze.fireAt) : 0;
-  const wait = minutesBetween(now.local, entry.start);
+  const wait = Math.ceil((toInstant(entry.start, now.zone) - now.instant) / MINUTE_MS);
 
   function describeStatus(): string | undefined {
     if (entry.state !== 'open') return describeOutcome(entry, format);

@@ -88,7 +88,8 @@ test('a custom repeat shows its words and next dates', async ({ app }) => {
   await app.fill('Times', '0');
   await expect(app.text('Enter a whole number from 1 to 9999.')).toBeVisible();
   await app.fill('Times', '6');
-  await expect(app.text('Next: 12 Jan, 9 Feb, 9 Mar')).toBeVisible();
+  await expect(app.text('Next: Tue 12 Jan 14:00, Tue 9 Feb 14:00, Tue 9 Mar 14:00')).toBeVisible();
+  await expect(app.text('Ends: Tue 8 Jun 14:00')).toBeVisible();
   await app.tap('Done');
   await expect(app.button('Repeat: Monthly on the second Tuesday, 6 times')).toBeVisible();
 });
@@ -137,4 +138,10 @@ test('after weeks away, one tap moves every one-off and leaves the repeats', asy
   await app.advanceTo('2027-01-08T17:00');
   await expect(app.text('Overdue')).toBeHidden();
   await expect(app.check('Tablets')).toHaveCount(1);
+});
+
+test('the wait on Today allows for the hour that the clocks skip', async ({ app }) => {
+  const records = recordsWith({ reminders: [aReminder({ at: '2027-03-28T03:15' })] });
+  await app.open({ now: '2027-03-28T01:30', records });
+  await expect(app.text('03:15 · in 45 min')).toBeVisible();
 });
