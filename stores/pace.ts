@@ -1,3 +1,4 @@
+import type { Steps } from '@/rules/steps';
 import { breathe } from './breathe';
 
 /** Called between the steps of a long job with the fraction done. It throws to cancel the job. */
@@ -16,4 +17,12 @@ export function createPace(signal: AbortSignal, onProgress: (fraction: number) =
     }
     if (signal.aborted) throw new Error('The job was cancelled.');
   };
+}
+
+export async function runSteps<Result>(steps: Steps<Result>, pace: Pace): Promise<Result> {
+  for (;;) {
+    const step = steps.next();
+    if (step.done) return step.value;
+    await pace(step.value);
+  }
 }

@@ -10,6 +10,7 @@ import { buildRecords, type Records } from '@/rules/records/records';
 import { Table } from '@/rules/records/table';
 import { Refusal } from '@/rules/refusal';
 import { SCHEMA_VERSION, settingsSchema } from '@/rules/settings/schema';
+import type { Steps } from '@/rules/steps';
 import { BACKUP_FORMAT, isLoose, type Loose, REQUIRED_COLLECTIONS } from './format';
 import { readIsoTime } from './isoTimes';
 import { foldLinkedReminders, withOtherCategory } from './links';
@@ -84,11 +85,8 @@ function labelOf(name: CollectionName): string {
   return REQUIRED_COLLECTIONS.get(name) ?? name;
 }
 
-/**
- * Validates a parsed backup, and refuses with the first thing that is wrong. It yields the fraction
- * done every few thousand rows, so that the caller can let the screen move.
- */
-export function* checkBackup(file: unknown, zone: string): Generator<number, CheckedBackup> {
+/** Validates a parsed backup, and refuses with the first thing that is wrong. */
+export function* checkBackup(file: unknown, zone: string): Steps<CheckedBackup> {
   if (!isLoose(file) || file.format !== BACKUP_FORMAT) throw new Refusal(NOT_A_BACKUP);
   checkVersion(file.schemaVersion);
   const data = isLoose(file.data) ? file.data : {};

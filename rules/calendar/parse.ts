@@ -1,5 +1,5 @@
 import ICAL from 'ical.js';
-import type { Steps } from '@/rules/transfer/importPlan';
+import type { Steps } from '@/rules/steps';
 
 export interface Property {
   value: string;

@@ -1,4 +1,4 @@
-import type { Steps } from '@/rules/transfer/importPlan';
+import type { Steps } from '@/rules/steps';
 
 /** A part of long work: it pauses often, but does not know how far along the whole is. */
 export type Work<Result> = Generator<void, Result, void>;

@@ -1,7 +1,6 @@
+import { eachInSteps, type Steps } from '@/rules/steps';
 import { formatDayAs } from '@/rules/time/wording';
-import type { Steps } from '@/rules/transfer/importPlan';
 import type { Interview } from '@/rules/transfer/questions';
-import { eachInSteps } from '@/rules/transfer/steps';
 import { quote } from '@/rules/transfer/wording';
 import { type DateOrder, dayFrom, splitDate } from './dates';
 

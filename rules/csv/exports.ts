@@ -4,10 +4,9 @@ import { bareAmount } from '@/rules/money/amount';
 import { categoryOf } from '@/rules/money/categories';
 import type { Records } from '@/rules/records/records';
 import type { Table } from '@/rules/records/table';
+import { mapInSteps, type Steps } from '@/rules/steps';
 import { compareText } from '@/rules/time/days';
 import { clockOf, dayOf } from '@/rules/time/localTime';
-import type { Steps } from '@/rules/transfer/importPlan';
-import { mapInSteps } from '@/rules/transfer/steps';
 import { BYTE_ORDER_MARK, writeRows } from './write';
 
 const ROWS_PER_STEP = 300;

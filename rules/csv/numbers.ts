@@ -1,7 +1,6 @@
 import { type DecimalMark, readNumber } from '@/rules/decimals';
-import type { Steps } from '@/rules/transfer/importPlan';
+import { eachInSteps, type Steps } from '@/rules/steps';
 import type { Interview } from '@/rules/transfer/questions';
-import { eachInSteps } from '@/rules/transfer/steps';
 import { quote } from '@/rules/transfer/wording';
 
 /** A number as it is written, before its decimal mark is known. */

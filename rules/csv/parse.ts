@@ -1,6 +1,6 @@
 import { parse } from 'papaparse';
 import { Refusal } from '@/rules/refusal';
-import type { Steps } from '@/rules/transfer/importPlan';
+import type { Steps } from '@/rules/steps';
 import { checkRowCount } from '@/rules/transfer/limits';
 import { looksLikeDate } from './dates';
 import { unguardText } from './write';

@@ -1,9 +1,9 @@
-import type { Remark, Steps } from '@/rules/transfer/importPlan';
+import { groupBy } from '@/rules/groupBy';
+import { eachInSteps, type Steps, within } from '@/rules/steps';
+import type { Remark } from '@/rules/transfer/importPlan';
 import type { Interview } from '@/rules/transfer/questions';
-import { eachInSteps, within } from '@/rules/transfer/steps';
 import { quote, shorten } from '@/rules/transfer/wording';
 import { joinDetails } from '@/rules/words';
-import { groupBy } from '@/rules/groupBy';
 import type { Layout } from './columns';
 import { settleDateOrder } from './dateOrder';
 import { type DateOrder, splitDate, type WrittenDate } from './dates';

@@ -1,5 +1,5 @@
 import { Refusal } from '@/rules/refusal';
-import type { Steps } from '@/rules/transfer/importPlan';
+import type { Steps } from '@/rules/steps';
 import { canBeDate, looksLikeDate } from './dates';
 import { EXPENSE_ROLES } from './expenses/roles';
 import { type Line, parseCsv } from './parse';

@@ -2,9 +2,8 @@ import { splitNumber } from '@/rules/csv/numbers';
 import { type Line, parseCsv } from '@/rules/csv/parse';
 import { readNumber } from '@/rules/decimals';
 import { Refusal } from '@/rules/refusal';
-import type { Steps } from '@/rules/transfer/importPlan';
+import { eachInSteps, mapInSteps, type Steps, within } from '@/rules/steps';
 import { checkRowCount } from '@/rules/transfer/limits';
-import { eachInSteps, mapInSteps, within } from '@/rules/transfer/steps';
 import type { TextFile } from '@/rules/transfer/zip';
 
 export interface LoopEntry {

@@ -1,9 +1,9 @@
 import { storePastMilestones } from '@/rules/habits/milestones';
 import { COLLECTION_NAMES, type CollectionName } from '@/rules/records/collections';
 import { buildRecords, checkAhead, type Records, tableOf } from '@/rules/records/records';
+import { eachInSteps, mapInSteps, type Steps } from '@/rules/steps';
 import type { Day } from '@/rules/time/days';
-import type { ImportPlan, Steps } from './importPlan';
-import { eachInSteps, mapInSteps } from './steps';
+import type { ImportPlan } from './importPlan';
 
 type Rows = ImportPlan['rows'];
 

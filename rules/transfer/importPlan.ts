@@ -1,8 +1,5 @@
 import type { CollectionName, RowOf } from '@/rules/records/collections';
 
-/** Long work that pauses often, each time giving how far along it is, from 0 to 1. */
-export type Steps<Result> = Generator<number, Result, void>;
-
 /** Something in a file, and what became of it. */
 export interface Remark {
   /** "Row 12", or an event's title and date. */

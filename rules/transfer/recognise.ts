@@ -1,7 +1,6 @@
 import { plainWords } from '@/rules/money/expenses';
+import { eachInSteps, type Steps } from '@/rules/steps';
 import { fingerprint } from './fingerprint';
-import type { Steps } from './importPlan';
-import { eachInSteps } from './steps';
 
 /** Gives the id for the next thing in a file that has this content, and whether the app has it. */
 export type Recognise = (content: string) => { id: string; known: boolean };

@@ -4,7 +4,8 @@ import { planExpenses } from '@/rules/csv/expenses/plan';
 import { planVitals } from '@/rules/csv/vitals/plan';
 import { planLoopImport } from '@/rules/loop/plan';
 import type { ChangeContext, Records } from '@/rules/records/records';
-import type { ImportPlan, Steps } from './importPlan';
+import type { Steps } from '@/rules/steps';
+import type { ImportPlan } from './importPlan';
 import { type Answers, Interview, OpenQuestion, type Question, type Settled } from './questions';
 import type { Source } from './source';
 

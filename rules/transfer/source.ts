@@ -1,8 +1,7 @@
 import { readSheet, type Sheet } from '@/rules/csv/sheet';
 import { isLoopExport, type LoopHabit, readLoopExport } from '@/rules/loop/files';
 import { Refusal } from '@/rules/refusal';
-import type { Steps } from './importPlan';
-import { within } from './steps';
+import { type Steps, within } from '@/rules/steps';
 import { isZip, readZip } from './zip';
 
 /** What a file holds, whatever its name says. */

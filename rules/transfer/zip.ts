@@ -1,6 +1,6 @@
 import { Unzip, UnzipInflate, unzipSync } from 'fflate';
 import { messageOf, Refusal } from '@/rules/refusal';
-import type { Steps } from './importPlan';
+import type { Steps } from '@/rules/steps';
 import { checkUnpackedSize } from './limits';
 
 const SLICE_BYTES = 4096;

@@ -1,8 +1,9 @@
 import type { FilePath } from '@/ports/files';
 import { checkBackup, type CheckedBackup } from '@/rules/backup/check';
-import { type Base64Run, BackupSplitter } from '@/rules/backup/splitter';
+import { BackupSplitter, type Base64Run } from '@/rules/backup/splitter';
+import { within } from '@/rules/steps';
 import { currentRegion } from '@/stores/clock';
-import type { Pace } from '@/stores/pace';
+import { type Pace, runSteps } from '@/stores/pace';
 import { ports } from '@/stores/ports';
 import { readInSlices } from './disk';
 
@@ -24,9 +25,5 @@ export async function readBackup(
     await pace((READING_SHARE * read) / size);
   });
   const checking = checkBackup(splitter.finish(), currentRegion().zone);
-  let step = checking.next();
-  for (; !step.done; step = checking.next()) {
-    await pace(READING_SHARE + (1 - READING_SHARE) * step.value);
-  }
-  return step.value;
+  return runSteps(within(READING_SHARE, 1, checking), pace);
 }

@@ -1,13 +1,12 @@
 import { exportCalendar } from '@/rules/calendar/export';
 import { exportExpenses, exportHabitChecks, exportVitals } from '@/rules/csv/exports';
 import type { Records } from '@/rules/records/records';
-import type { Steps } from '@/rules/transfer/importPlan';
+import type { Steps } from '@/rules/steps';
 import { currentMoment, currentRegion } from '@/stores/clock';
 import { outgoingPath, writeWholeFile } from '@/stores/files/wholeFiles';
-import type { Pace } from '@/stores/pace';
+import { type Pace, runSteps } from '@/stores/pace';
 import { ports } from '@/stores/ports';
 import { currentRecords } from '@/stores/records';
-import { runSteps } from './runSteps';
 
 interface Exporter {
   extension: string;

@@ -13,10 +13,9 @@ import { openSource, type Source } from '@/rules/transfer/source';
 import { currentMoment } from '@/stores/clock';
 import { readWholeFile } from '@/stores/files/wholeFiles';
 import { notify } from '@/stores/notices';
-import type { Pace } from '@/stores/pace';
+import { type Pace, runSteps } from '@/stores/pace';
 import { ports } from '@/stores/ports';
 import { commit, currentRecords, useRecords } from '@/stores/records';
-import { runSteps } from './runSteps';
 
 /** A file on its way in. Nothing has been changed yet. */
 export interface PendingImport {

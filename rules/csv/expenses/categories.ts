@@ -4,7 +4,8 @@ import { unusedColor } from '@/rules/money/drafts';
 import { type Category, OTHER_CATEGORY_ID } from '@/rules/money/schema';
 import { MAX_TITLE_LENGTH } from '@/rules/records/fields';
 import type { Records } from '@/rules/records/records';
-import type { Remark, Steps } from '@/rules/transfer/importPlan';
+import type { Steps } from '@/rules/steps';
+import type { Remark } from '@/rules/transfer/importPlan';
 import { comparable, recogniserOf } from '@/rules/transfer/recognise';
 import { quote, shorten } from '@/rules/transfer/wording';
 

@@ -1,6 +1,5 @@
-import type { Steps } from '@/rules/transfer/importPlan';
+import { eachInSteps, type Steps } from '@/rules/steps';
 import type { Interview } from '@/rules/transfer/questions';
-import { eachInSteps } from '@/rules/transfer/steps';
 import { quote } from '@/rules/transfer/wording';
 import { countOf } from '@/rules/words';
 import type { Payment } from './payments';

@@ -1,4 +1,5 @@
-import type { Steps } from './importPlan';
+/** Long work that pauses often, each time giving how far along it is, from 0 to 1. */
+export type Steps<Result> = Generator<number, Result, void>;
 
 const ITEMS_PER_STEP = 200;
 
