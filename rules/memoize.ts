@@ -1,5 +1,6 @@
 interface Memory<Input, Output> {
   get(input: Input): Output | undefined;
+  has(input: Input): boolean;
   set(input: Input, output: Output): unknown;
 }
 
@@ -9,11 +10,11 @@ function remembering<Input, Output>(
 ): (input: Input) => Output {
   return (input) => {
     let result = results.get(input);
-    if (result === undefined) {
+    if (result === undefined && !results.has(input)) {
       result = derive(input);
       results.set(input, result);
     }
-    return result;
+    return result as Output;
   };
 }
 
@@ -24,7 +25,7 @@ export function memoize<Input extends object, Output>(
   return remembering(new WeakMap(), derive);
 }
 
-/** Never forgets, so it is only for arguments of which there are few, such as days and colours. */
+/** Keeps every result while the returned function lives: for few arguments, or for one job. */
 export function memoizeForGood<Input extends string | number, Output>(
   derive: (input: Input) => Output,
 ): (input: Input) => Output {

@@ -21,15 +21,6 @@ const OTHER_TABLE = 'Part of another table. Import that as a file of its own.';
 const FILLER = /^[-–—/]*$/;
 const TIME_ALONE = /^\d\d?:\d\d(:\d\d)?\s?([ap]m)?$/i;
 
-/** Remembers what was worked out for a text, since a column repeats a few values many times. */
-export function perText<Result>(read: (text: string) => Result): (text: string) => Result {
-  const results = new Map<string, Result>();
-  return (text) => {
-    if (!results.has(text)) results.set(text, read(text));
-    return results.get(text) as Result;
-  };
-}
-
 /** Reads a sheet's cells by what they mean, and collects why rows were left out. */
 export class SheetReader {
   private readonly columns: Map<Role | null | undefined, number[]>;

@@ -1,9 +1,9 @@
 import { slotKey } from '@/rules/agenda/schema';
 import { settleDateOrder } from '@/rules/csv/dateOrder';
 import { dayFrom, splitDate } from '@/rules/csv/dates';
-import { perText } from '@/rules/csv/reader';
 import { nextOrder } from '@/rules/habits/order';
 import { type Habit, type HabitCheck, MAX_HABIT_NAME_LENGTH } from '@/rules/habits/schema';
+import { memoizeForGood } from '@/rules/memoize';
 import type { Records } from '@/rules/records/records';
 import { eachInSteps, mapInSteps, type Steps, within } from '@/rules/steps';
 import type { Day } from '@/rules/time/days';
@@ -43,7 +43,7 @@ export function* planLoopImport(
     0.1,
     settleDateOrder(entries, ({ date }) => date, interview),
   );
-  const readDay = perText((text) => {
+  const readDay = memoizeForGood((text: string) => {
     const written = splitDate(text);
     return written && dayFrom(written, order);
   });

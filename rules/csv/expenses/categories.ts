@@ -1,4 +1,4 @@
-import { perText } from '@/rules/csv/reader';
+import { memoizeForGood } from '@/rules/memoize';
 import { orderedCategories } from '@/rules/money/categories';
 import { unusedColor } from '@/rules/money/drafts';
 import { type Category, OTHER_CATEGORY_ID } from '@/rules/money/schema';
@@ -40,7 +40,7 @@ export function* createCategoryFinder({ categories }: Records): Steps<CategoryFi
     return id;
   }
 
-  const idFor = perText((text) => {
+  const idFor = memoizeForGood((text: string) => {
     const name = shorten(text, MAX_TITLE_LENGTH);
     const key = comparable(name);
     if (!ids.has(key)) ids.set(key, findOrAdd(name));

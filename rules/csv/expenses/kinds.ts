@@ -1,6 +1,7 @@
 import type { Line } from '@/rules/csv/parse';
-import { perText, type SheetReader } from '@/rules/csv/reader';
+import type { SheetReader } from '@/rules/csv/reader';
 import { headerWords } from '@/rules/csv/roles';
+import { memoizeForGood } from '@/rules/memoize';
 
 /** What a row says that it is. Money `out` may still be a transfer; an `expense` is not. */
 export type Kind = 'void' | 'transfer' | 'income' | 'expense' | 'out';
@@ -50,7 +51,7 @@ interface RowKind {
 export function createKindReader(
   reader: SheetReader,
 ): (line: Line, byAmount: Kind | undefined, negative: boolean) => RowKind {
-  const rankOf = perText(rankOfKind);
+  const rankOf = memoizeForGood(rankOfKind);
   return (line, byAmount, negative) => {
     if (VOID.test(reader.words(line, 'status'))) return { kind: 'void' };
     // "true" under the header "transfer" says the same as "transfer" under "type".

@@ -1,8 +1,9 @@
 import { timeFrom, withoutMidnight } from '@/rules/csv/dates';
 import { settleDecimalMark, splitNumber } from '@/rules/csv/numbers';
 import type { Line } from '@/rules/csv/parse';
-import { type Cell, perText, type SheetReader } from '@/rules/csv/reader';
+import type { Cell, SheetReader } from '@/rules/csv/reader';
 import type { DecimalMark } from '@/rules/decimals';
+import { memoizeForGood } from '@/rules/memoize';
 import { currencyName } from '@/rules/money/currency';
 import { type Steps, within } from '@/rules/steps';
 import type { Day } from '@/rules/time/days';
@@ -56,8 +57,8 @@ export function* readPayments(
   const payments: Payment[] = [];
   const column: string[] = [];
   const kindOf = createKindReader(reader);
-  const headerCurrency = perText(currencyInHeader);
-  const readLabel = perText((label): { sign: string; side?: Kind } | undefined => {
+  const headerCurrency = memoizeForGood(currencyInHeader);
+  const readLabel = memoizeForGood((label: string): { sign: string; side?: Kind } | undefined => {
     const mark = DEBIT_OR_CREDIT.exec(label)?.[1];
     const words = label.replace(DEBIT_OR_CREDIT, '').split(' ').filter(Boolean);
     if (!words.every((word) => /^[A-Z]{3}$/.test(word) || isCurrency(word, ownSymbol))) return;

@@ -1,6 +1,7 @@
 import type { Line } from '@/rules/csv/parse';
-import { type Cell, perText, type SheetReader } from '@/rules/csv/reader';
+import type { Cell, SheetReader } from '@/rules/csv/reader';
 import { readUnit, VITAL_NAMES, VITAL_TYPES, type VitalType } from '@/rules/health/units';
+import { memoizeForGood } from '@/rules/memoize';
 import type { Interview, Question } from '@/rules/transfer/questions';
 import { quote } from '@/rules/transfer/wording';
 import {
@@ -25,8 +26,8 @@ export function createRowReader(
   interview: Interview,
   hasTypes: boolean,
 ): (line: Line) => Measured[] {
-  const typeNamed = perText(readVitalType);
-  const typeMeasuredIn = perText(typeOfUnit);
+  const typeNamed = memoizeForGood(readVitalType);
+  const typeMeasuredIn = memoizeForGood(typeOfUnit);
 
   function read(type: VitalType, cell: Cell, line: Line): Measured {
     if (type === 'bp') {
