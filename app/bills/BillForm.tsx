@@ -17,7 +17,7 @@ import { Hint } from '@/components/ui/Hint';
 import { Segmented } from '@/components/ui/Segmented';
 import { billFrom } from '@/rules/bills/changes';
 import { billDraftSchema, timingOf, toBillDraft } from '@/rules/bills/draft';
-import { paymentFor, unpaidDueAfter } from '@/rules/bills/dueDates';
+import { nextDues, paymentFor } from '@/rules/bills/dueDates';
 import { CYCLES } from '@/rules/bills/overview';
 import { automaticDues } from '@/rules/bills/payments';
 import { type Bill, billSchema } from '@/rules/bills/schema';
@@ -51,8 +51,7 @@ function CountField({
 function DuePreview({ bill }: { bill: Bill }): ReactNode {
   const format = useFormat();
   const records = useAllRecords();
-  const second = unpaidDueAfter(records, bill, bill.nextDue);
-  const days = [bill.nextDue, second, unpaidDueAfter(records, bill, second)];
+  const days = nextDues(records, bill, 3);
   const owed = automaticDues(records, bill, format.today).length;
   return (
     <Hint>

@@ -51,6 +51,13 @@ export function unpaidDueAfter(records: Records, bill: Bill, due: Day): Day {
   return next;
 }
 
+/** The next due date and the unpaid ones after it, whether or not the bill is paused. */
+export function nextDues(records: Records, bill: Bill, count: number): Day[] {
+  const dues = [bill.nextDue];
+  while (dues.length < count) dues.push(unpaidDueAfter(records, bill, dues.at(-1)!));
+  return dues;
+}
+
 /** The due dates still to pay in an inclusive range. A paused bill has none. */
 export function unpaidDues(records: Records, bill: Bill, from: Day, to: Day): Day[] {
   const { active, nextDue } = bill;
