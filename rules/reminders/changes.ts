@@ -107,7 +107,7 @@ export function setReminderActive(
   if (old.recurrence && !active) reminder.pastSchedules = pastUntil(old, addMinutes(now.local, 1));
   return {
     ...records,
-    reminders: records.reminders.put([withCountCarried(reminder, old)]),
+    reminders: records.reminders.put([withCountCarried(records, reminder, old)]),
     snoozes: records.snoozes.removeWhere((snooze) => snooze.id === id),
   };
 }

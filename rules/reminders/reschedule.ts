@@ -13,6 +13,7 @@ import {
 } from '@/rules/time/localTime';
 import type { Moment } from '@/rules/time/moment';
 import type { ReminderDraft } from './draft';
+import { reminderHistory } from './history';
 import type { Reminder, ReminderSchedule } from './schema';
 import { LAST_TIME, scheduleSlots, slotsBetween, timesOf } from './slots';
 
@@ -43,7 +44,7 @@ export function pastUntil(reminder: Reminder, end: LocalTime): Reminder['pastSch
 }
 
 /** Carries a course's count over an edit or a pause, so that it rings as often as it says. */
-export function withCountCarried(reminder: Reminder, old: Reminder): Reminder {
+export function withCountCarried(records: Records, reminder: Reminder, old: Reminder): Reminder {
   const count = reminder.recurrence?.count;
   if (!count) return reminder;
   const start = dayOf(reminder.at);
@@ -52,7 +53,14 @@ export function withCountCarried(reminder: Reminder, old: Reminder): Reminder {
   const rung = (reminder.pastSchedules ?? []).flatMap((schedule) =>
     scheduleSlots(schedule, atClock(start, START_OF_DAY), LAST_TIME, count),
   );
-  return { ...reminder, counted: beforeItWasAdded + rung.length };
+  const endless = { ...reminder, ...uncounted(reminder) };
+  const recordedAtDroppedTimes = reminderHistory(
+    records,
+    endless,
+    start,
+    reminder.since ?? reminder.at,
+  ).filter(({ slot }) => slotsBetween(endless, slot, slot).length === 0);
+  return { ...reminder, counted: beforeItWasAdded + rung.length + recordedAtDroppedTimes.length };
 }
 
 /** What each old time of day became: in order if as many were added as taken off, else the nearest. */
@@ -94,15 +102,14 @@ function rescheduleRepeat(records: Records, old: Reminder, timing: Timing, now: 
     .map((move) => ({ ...move, mark: markOf(records, old.id, move.from) }))
     .filter(({ from, to, mark }) => isDue.includes(to) && (mark || wasDue.includes(from)));
   schedule.since = moves.map(({ to }) => to).reduce(earlier, now.local);
-  return {
+  const next = {
     ...records,
-    reminders: records.reminders.put([
-      withCountCarried({ ...old, ...schedule, pastSchedules: pastUntil(old, dayStart) }, old),
-    ]),
     occurrenceMarks: records.occurrenceMarks
       .remove(moves.map(({ from }) => slotKey(from, old.id)))
       .put(moves.flatMap(({ to, mark }) => (mark ? [{ ...mark, slot: to }] : []))),
   };
+  const reminder = { ...old, ...schedule, pastSchedules: pastUntil(old, dayStart) };
+  return { ...next, reminders: next.reminders.put([withCountCarried(next, reminder, old)]) };
 }
 
 /** Gives a reminder new times, and drops the snoozes of times that it no longer has. */

@@ -286,6 +286,15 @@ describe('a course of 21 at three a day', () => {
     expect(life.slots().filter((slot) => slot > '2027-03')).toHaveLength(21);
   });
 
+  test('counts a dose that was taken at a time it no longer has', () => {
+    const life = lifeOf(COURSE);
+    life.mark('2027-01-10T14:00');
+    life.edit('2027-01-10T15:00', { times: ['08:00', '20:00'] });
+    expect(life.history('2027-02-01T00:00')).toHaveLength(21);
+    life.edit('2027-01-12T07:00', { times: ['09:00', '21:00'] });
+    expect(life.history('2027-02-01T00:00')).toHaveLength(21);
+  });
+
   test('keeps its count through any edits and pauses', () => {
     fc.assert(
       fc.property(fc.array(aStep, { maxLength: 6 }), (steps) => {
