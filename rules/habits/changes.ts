@@ -1,5 +1,5 @@
-import { SWATCHES } from '@/constants/palettes';
 import { type OccurrenceState, slotKey } from '@/rules/agenda/schema';
+import { unusedColor } from '@/rules/colors';
 import type { ChangeContext, Records } from '@/rules/records/records';
 import { Refusal } from '@/rules/refusal';
 import { addDays, type Day } from '@/rules/time/days';
@@ -14,8 +14,7 @@ import { archivedSince } from './spans';
 export type NewHabit = Pick<Habit, 'name' | 'schedule' | 'reminderTime'> & Partial<Habit>;
 
 export function nextHabitColor({ habits }: Records): string {
-  const swatches = Object.values(SWATCHES);
-  return swatches[habits.size % swatches.length]!.light;
+  return unusedColor(habits.all());
 }
 
 function withHabit(records: Records, habit: Habit): Records {

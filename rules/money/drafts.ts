@@ -1,5 +1,4 @@
 import * as v from 'valibot';
-import { SWATCHES } from '@/constants/palettes';
 import { dayField } from '@/rules/records/fields';
 import { formatAmount, type MoneyStyle, readAmount } from './amount';
 import type { CategoryDetails } from './categories';
@@ -51,11 +50,4 @@ export function categoryDraftSchema(
       v.optional(typedAmount(style)),
     ),
   });
-}
-
-/** A colour for a new category, so that its slice of the chart can be told from the others. */
-export function unusedColor(categories: readonly Category[]): string {
-  const colors = Object.values(SWATCHES).map(({ light }) => light);
-  const unused = colors.find((color) => categories.every((category) => category.color !== color));
-  return unused ?? colors[categories.length % colors.length]!;
 }

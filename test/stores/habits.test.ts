@@ -1,3 +1,5 @@
+import { SWATCHES } from '@/constants/palettes';
+import { nextHabitColor } from '@/rules/habits/changes';
 import { toHabitDraft } from '@/rules/habits/draft';
 import { gapAround } from '@/rules/habits/gap';
 import { storePastMilestones } from '@/rules/habits/milestones';
@@ -12,6 +14,7 @@ import {
 } from '@/stores/habits/actions';
 import { useNotices } from '@/stores/notices';
 import { commit, currentRecords } from '@/stores/records';
+import { aHabit, recordsWith } from '@/test/support/builders';
 import { HABIT, habitHistory, MON_WED_FRI, timesAWeek } from '../support/habitHistory';
 import { launchPhone } from '../support/phone';
 
@@ -178,4 +181,9 @@ describe('skipping a gap', () => {
     ]);
     expect(gapAround(records, HABIT, '2027-01-05', TODAY)).toEqual([]);
   });
+});
+
+test('a new habit takes a colour that no other habit has', () => {
+  const habits = [aHabit({ color: SWATCHES.teal.light })];
+  expect(nextHabitColor(recordsWith({ habits }))).toBe(SWATCHES.violet.light);
 });

@@ -1,6 +1,6 @@
+import { unusedColor } from '@/rules/colors';
 import { memoizeForGood } from '@/rules/memoize';
 import { orderedCategories } from '@/rules/money/categories';
-import { unusedColor } from '@/rules/money/drafts';
 import { type Category, OTHER_CATEGORY_ID } from '@/rules/money/schema';
 import { MAX_TITLE_LENGTH } from '@/rules/records/fields';
 import type { Records } from '@/rules/records/records';
