@@ -5,14 +5,14 @@ import type { RouteProps } from '@/app/navigation/routes';
 import { useFormat } from '@/components/common/format';
 import { AmountField } from '@/components/ui/form/AmountField';
 import {
+  CountField,
   DateField,
   SelectField,
-  TextField,
   TitleField,
   ToggleField,
 } from '@/components/ui/form/fields';
 import { FormScreen } from '@/components/ui/form/FormScreen';
-import { type FieldProps, useForm } from '@/components/ui/form/useForm';
+import { useForm } from '@/components/ui/form/useForm';
 import { Hint } from '@/components/ui/Hint';
 import { Segmented } from '@/components/ui/Segmented';
 import { billFrom } from '@/rules/bills/changes';
@@ -32,20 +32,6 @@ function toOption<Value extends string>(value: Value): { value: Value; label: st
 
 const KIND_OPTIONS = billSchema.entries.kind.options.map(toOption);
 const CYCLE_OPTIONS = billSchema.entries.cycle.options.map(toOption);
-
-function CountField({
-  unit,
-  ...field
-}: FieldProps<string> & { label: string; unit: string }): ReactNode {
-  return (
-    <TextField
-      inputMode="numeric"
-      selectTextOnFocus
-      unit={field.value === '1' ? unit : `${unit}s`}
-      {...field}
-    />
-  );
-}
 
 /** Shows what the schedule means before it is saved. */
 function DuePreview({ bill }: { bill: Bill }): ReactNode {

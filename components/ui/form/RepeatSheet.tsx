@@ -14,7 +14,7 @@ import {
 } from '@/rules/recurrence/draft';
 import type { NthWeekday, Recurrence } from '@/rules/recurrence/schema';
 import type { Day } from '@/rules/time/days';
-import { DateField, SelectField, TextField } from './fields';
+import { CountField, DateField, SelectField } from './fields';
 import { NextDates } from './NextDates';
 import type { FieldProps } from './useForm';
 import { WeekdayPicker } from './WeekdayPicker';
@@ -31,8 +31,6 @@ const ENDINGS = [
   { value: 'until', label: 'On a date' },
   { value: 'count', label: 'After a number of times' },
 ] as const;
-
-const NUMBER_INPUT = { inputMode: 'numeric', selectTextOnFocus: true } as const;
 
 function monthlyOptions(start: Day, current: NthWeekday | null): Option<NthWeekday | null>[] {
   const byLabel = new Map(
@@ -78,12 +76,7 @@ export function RepeatSheet({
       }
     >
       <Segmented label="Repeat by" options={UNITS} {...field('unit')} />
-      <TextField
-        label="Every"
-        {...NUMBER_INPUT}
-        {...field('interval')}
-        unit={draft.interval === '1' ? draft.unit : `${draft.unit}s`}
-      />
+      <CountField label="Every" unit={draft.unit} {...field('interval')} />
       {draft.unit === 'week' && <WeekdayPicker {...field('weekdays')} />}
       {byMonth && (
         <SelectField
@@ -92,15 +85,13 @@ export function RepeatSheet({
           {...field('nthWeekday')}
         />
       )}
-      {byMonth && !draft.nthWeekday && (
-        <TextField label="Day" {...NUMBER_INPUT} {...field('monthDay')} />
-      )}
+      {byMonth && !draft.nthWeekday && <CountField label="Day" {...field('monthDay')} />}
       {byMonth && !draft.nthWeekday && Number(draft.monthDay) > 28 && (
         <Hint>Shorter months use their last day.</Hint>
       )}
       <SelectField label="Ends" options={ENDINGS} {...field('ends')} />
       {draft.ends === 'until' && <DateField label="Last day" {...field('until')} />}
-      {draft.ends === 'count' && <TextField label="Times" {...NUMBER_INPUT} {...field('count')} />}
+      {draft.ends === 'count' && <CountField label="Times" {...field('count')} />}
       {rule && <Hint>{describeRecurrence(rule, start, weekStart)}</Hint>}
       {rule && renderPreview ? renderPreview(rule) : <NextDates rule={rule} start={start} />}
     </Sheet>

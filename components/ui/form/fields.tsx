@@ -62,6 +62,18 @@ export function TitleField({ onChange, ...field }: TextFieldProps): ReactNode {
   );
 }
 
+/** For a whole number. `unit` is in the singular. */
+export function CountField({ unit, ...field }: TextFieldProps): ReactNode {
+  return (
+    <TextField
+      inputMode="numeric"
+      selectTextOnFocus
+      unit={unit && (field.value === '1' ? unit : `${unit}s`)}
+      {...field}
+    />
+  );
+}
+
 export function SelectField<Value>({
   options,
   value,
