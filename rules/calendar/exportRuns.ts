@@ -6,7 +6,7 @@ import {
 } from '@/rules/recurrence/expand';
 import type { Recurrence } from '@/rules/recurrence/schema';
 import type { Reminder, ReminderSchedule } from '@/rules/reminders/schema';
-import { LAST_TIME, scheduleSlots, slotsUpTo, timesOf } from '@/rules/reminders/slots';
+import { LAST_TIME, scheduleSlots, schedulesOf, slotsUpTo, timesOf } from '@/rules/reminders/slots';
 import { dateOf, type Day, LAST_DAY, yearOf } from '@/rules/time/days';
 import { atClock, clockOf, dayOf, type LocalTime } from '@/rules/time/localTime';
 import { stepsToReturn } from './patterns';
@@ -80,7 +80,7 @@ function scheduleRuns(reminder: Reminder, schedule: ReminderSchedule): Run[] {
 
 /** An event for each time of day of each schedule, since few calendars follow BYHOUR. */
 export function reminderRuns(reminder: Reminder): Run[] {
-  return [...(reminder.pastSchedules ?? []), ...(reminder.active ? [reminder] : [])]
+  return schedulesOf(reminder)
     .flatMap((schedule) => scheduleRuns(reminder, schedule))
     .flatMap(splitAtFebruary);
 }

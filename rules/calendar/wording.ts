@@ -2,6 +2,7 @@ import type { PlannerItem } from '@/rules/planner/schema';
 import { MAX_TITLE_LENGTH } from '@/rules/records/fields';
 import { dayOf } from '@/rules/time/localTime';
 import { formatDay } from '@/rules/time/wording';
+import { shorten } from '@/rules/transfer/wording';
 import { joinDetails } from '@/rules/words';
 import { timeIn } from './clocks';
 import { type Changes, type Entry, startName } from './entry';
@@ -31,13 +32,6 @@ function summaryOf({ component }: Entry): string {
   return textOf(component, 'summary').replace(/\s+/g, ' ');
 }
 
-function shortened(title: string): string {
-  if (title.length <= MAX_TITLE_LENGTH) return title;
-  const letters = [...title.slice(0, 2 * MAX_TITLE_LENGTH + 1)];
-  if (letters.length <= MAX_TITLE_LENGTH) return title;
-  return `${letters.slice(0, MAX_TITLE_LENGTH - 1).join('')}…`;
-}
-
 /** An occurrence with no title of its own takes that of its `series`. */
 export function wordsOf(
   entry: Entry,
@@ -46,7 +40,7 @@ export function wordsOf(
 ): Pick<PlannerItem, 'title' | 'notes'> {
   const { component } = entry;
   const summary = summaryOf(entry) || summaryOf(series);
-  const title = shortened(summary);
+  const title = shorten(summary, MAX_TITLE_LENGTH);
   if (!title) changes.add(`It has no title, so it is called “${UNTITLED}”.`);
   if (title !== summary) changes.add('Its title is shortened. The whole of it is in the notes.');
   const attachments = propertiesOf(component, 'attach').map(({ value }) => value);
@@ -69,7 +63,7 @@ export function describeEntry(entry: Entry): string {
   const name = startName(entry);
   const start = name && clocks.stamp(component, name);
   return joinDetails(
-    shortened(summaryOf(entry)) || UNTITLED,
+    shorten(summaryOf(entry), MAX_TITLE_LENGTH) || UNTITLED,
     start && formatDay(dayOf(timeIn(clocks.phone, start)), 'short'),
   );
 }

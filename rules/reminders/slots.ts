@@ -85,7 +85,8 @@ export function finalSlot(schedule: ReminderSchedule): LocalTime | undefined {
   return ends ? scheduleSlotsUpTo(schedule, LAST_TIME, 1)[0] : undefined;
 }
 
-function schedulesOf(reminder: Reminder): ReminderSchedule[] {
+/** Oldest first. A paused reminder has only its past ones. */
+export function schedulesOf(reminder: Reminder): ReminderSchedule[] {
   const past = reminder.pastSchedules ?? [];
   return reminder.active ? [...past, reminder] : past;
 }

@@ -2,6 +2,7 @@ const MAX_QUOTED = 40;
 
 /** Never divides an emoji. */
 export function shorten(text: string, maxLength: number): string {
+  if (text.length <= maxLength) return text;
   const characters = [...text.slice(0, maxLength * 2 + 1)];
   return characters.length <= maxLength ? text : `${characters.slice(0, maxLength - 1).join('')}…`;
 }
