@@ -1,6 +1,12 @@
+import { groupBy } from '@/rules/groupBy';
+import { memoize } from '@/rules/memoize';
 import type { Records } from '@/rules/records/records';
 import type { Moment } from '@/rules/time/moment';
 import { type Occurrence, type OccurrenceMark, type OccurrenceState, slotKey } from './schema';
+
+export const marksByOwner = memoize((marks: readonly OccurrenceMark[]) =>
+  groupBy(marks, (mark) => mark.ownerId),
+);
 
 export function markOf(
   records: Records,

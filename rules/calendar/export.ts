@@ -1,7 +1,7 @@
+import { marksByOwner } from '@/rules/agenda/marks';
 import type { OccurrenceMark } from '@/rules/agenda/schema';
 import type { Records } from '@/rules/records/records';
 import { slotsBetween } from '@/rules/reminders/slots';
-import { marksByOwner } from '@/rules/reminders/source';
 import type { Steps } from '@/rules/steps';
 import { yearOf } from '@/rules/time/days';
 import { isLocalTime } from '@/rules/time/localTime';

@@ -1,4 +1,5 @@
 import type { AgendaEntry } from '@/rules/agenda/entry';
+import { marksByOwner } from '@/rules/agenda/marks';
 import type { OccurrenceMark } from '@/rules/agenda/schema';
 import { memoize } from '@/rules/memoize';
 import { STANDING_PART } from '@/rules/records/collections';
@@ -16,7 +17,7 @@ import {
 import type { Moment } from '@/rules/time/moment';
 import type { Reminder } from './schema';
 import { LAST_TIME, slotsBetween, slotsUpTo, timesOf } from './slots';
-import { marksByOwner, reminderEntry } from './source';
+import { reminderEntry } from './source';
 
 /** When the last of a month's one-offs was dealt with. A month settled before today needs no look. */
 const settledAt = memoize((oneOffs: readonly Reminder[]) =>

@@ -1,9 +1,6 @@
 import { DAY_MINUTES, MINUTE_MS } from '@/constants/durations';
 import type { AgendaEntry, AgendaSource, AlertTime } from '@/rules/agenda/entry';
-import { markOf, setMark } from '@/rules/agenda/marks';
-import type { OccurrenceMark } from '@/rules/agenda/schema';
-import { groupBy } from '@/rules/groupBy';
-import { memoize } from '@/rules/memoize';
+import { markOf, marksByOwner, setMark } from '@/rules/agenda/marks';
 import { STANDING_PART } from '@/rules/records/collections';
 import type { Records } from '@/rules/records/records';
 import { addDays, type Day, eachMonth, monthOf } from '@/rules/time/days';
@@ -27,10 +24,6 @@ const FOLLOW_UPS = [1, 2, 3];
 const OCCURRENCES_WITH_FOLLOW_UPS = 2;
 // Long enough for the last follow-up and a change of the clocks.
 const LOOK_BACK_MINUTES = DAY_MINUTES / 6;
-
-export const marksByOwner = memoize((marks: readonly OccurrenceMark[]) =>
-  groupBy(marks, (mark) => mark.ownerId),
-);
 
 export function reminderEntry(records: Records, reminder: Reminder, slot: LocalTime): AgendaEntry {
   const mark = markOf(records, reminder.id, slot);
