@@ -1,14 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import type { FlashListRef } from '@shopify/flash-list';
 import { type ReactNode, useEffect, useMemo, useRef } from 'react';
 import { useFormat } from '@/components/common/format';
 import { Hint } from '@/components/ui/Hint';
-import { List } from '@/components/ui/List';
 import { Row } from '@/components/ui/Row';
-import { SectionTitle } from '@/components/ui/SectionTitle';
+import { SectionedList, type SectionedListRef } from '@/components/ui/SectionedList';
 import { categoryOf } from '@/rules/money/categories';
 import type { Expense } from '@/rules/money/schema';
-import { type CategorySpending, type DaySpending, spendingByDay } from '@/rules/money/spending';
+import { type CategorySpending, spendingByDay } from '@/rules/money/spending';
 import type { Month } from '@/rules/time/days';
 import { joinDetails } from '@/rules/words';
 import { useRecords } from '@/stores/records';
@@ -48,18 +46,22 @@ export function MonthExpenses({
   expenses,
 }: MonthExpensesProps): ReactNode {
   const format = useFormat();
-  const lines = useMemo(
-    () => spendingByDay(expenses).flatMap((day) => [day, ...day.expenses]),
-    [expenses],
+  const sections = useMemo(
+    () =>
+      spendingByDay(expenses).map((spent) => ({
+        heading: { title: format.nearDay(spent.day), note: format.money(spent.amountMinor) },
+        items: spent.expenses,
+      })),
+    [expenses, format],
   );
-  const list = useRef<FlashListRef<DaySpending | Expense>>(null);
+  const list = useRef<SectionedListRef<Expense>>(null);
   useEffect(() => {
     list.current?.scrollToTop({ animated: false });
   }, [month]);
   return (
-    <List
+    <SectionedList
       ref={list}
-      data={lines}
+      sections={sections}
       ListHeaderComponent={
         <>
           <SpendingDonut spending={spending} chosenId={chosenId} />
@@ -67,15 +69,8 @@ export function MonthExpenses({
         </>
       }
       ListEmptyComponent={<Hint>Nothing spent here in this month. Tap + to add an expense.</Hint>}
-      keyExtractor={(line) => ('day' in line ? line.day : line.id)}
-      getItemType={(line) => ('day' in line ? 'day' : 'expense')}
-      renderItem={({ item: line }) =>
-        'day' in line ? (
-          <SectionTitle title={format.nearDay(line.day)} note={format.money(line.amountMinor)} />
-        ) : (
-          <ExpenseRow {...line} />
-        )
-      }
+      keyOf={({ id }) => id}
+      renderItem={(expense) => <ExpenseRow {...expense} />}
     />
   );
 }

@@ -7,12 +7,11 @@ import { useFormat } from '@/components/common/format';
 import { Icon } from '@/components/icons/Icon';
 import { AddButton, BackButton } from '@/components/ui/Dock';
 import { EmptyState, NoMatches } from '@/components/ui/EmptyState';
-import { List } from '@/components/ui/List';
 import type { Option } from '@/components/ui/OptionRow';
 import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
 import { SearchBox } from '@/components/ui/SearchBox';
-import { SectionTitle, type SectionTitleProps } from '@/components/ui/SectionTitle';
+import { countedSection, type Section, SectionedList } from '@/components/ui/SectionedList';
 import { chooseOption } from '@/components/ui/sheets/chooseOption';
 import {
   describeNotes,
@@ -41,8 +40,11 @@ const KINDS: Option<Note['kind']>[] = [
   },
 ];
 
-function section(title: string, notes: readonly Note[]): (SectionTitleProps | Note)[] {
-  return notes.length > 0 ? [{ title, note: `${notes.length}` }, ...notes] : [];
+function sectionsOf(notes: readonly Note[]): Section<Note>[] {
+  const pinned = notes.filter((note) => note.pinned);
+  if (pinned.length === 0) return [{ items: notes }];
+  const others = notes.filter((note) => !note.pinned);
+  return [countedSection('Pinned', pinned), countedSection('Others', others)];
 }
 
 function NoteRow({ note }: { note: Note }): ReactNode {
@@ -63,14 +65,8 @@ export function NotesScreen(): ReactNode {
   const navigation = useNavigation();
   const notes = useRecords((records) => records.notes);
   const [query, setQuery] = useState('');
-  const lines = useMemo(() => {
-    const found = filterByQuery(newestNotes(notes), query, noteText);
-    const pinned = found.filter((note) => note.pinned);
-    const others = found.filter((note) => !note.pinned);
-    return pinned.length > 0
-      ? [...section('Pinned', pinned), ...section('Others', others)]
-      : others;
-  }, [notes, query]);
+  const found = useMemo(() => filterByQuery(newestNotes(notes), query, noteText), [notes, query]);
+  const sections = useMemo(() => sectionsOf(found), [found]);
 
   async function add(): Promise<void> {
     const newKind = await chooseOption('New', KINDS);
@@ -98,16 +94,13 @@ export function NotesScreen(): ReactNode {
           text="Jot something down, or start a list to check off."
           action={{ label: 'Add a note or list', onPress: add }}
         />
-      ) : lines.length === 0 ? (
+      ) : found.length === 0 ? (
         <NoMatches query={query} />
       ) : (
-        <List
-          data={lines}
-          keyExtractor={(line) => ('id' in line ? line.id : line.title)}
-          getItemType={(line) => ('id' in line ? 'row' : 'title')}
-          renderItem={({ item: line }) =>
-            'id' in line ? <NoteRow note={line} /> : <SectionTitle {...line} />
-          }
+        <SectionedList
+          sections={sections}
+          keyOf={({ id }) => id}
+          renderItem={(note) => <NoteRow note={note} />}
         />
       )}
     </Screen>

@@ -6,11 +6,11 @@ import { useFormat } from '@/components/common/format';
 import { Toggle } from '@/components/common/Toggle';
 import { AddButton, BackButton } from '@/components/ui/Dock';
 import { EmptyState, NoMatches } from '@/components/ui/EmptyState';
-import { List } from '@/components/ui/List';
 import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
 import { SearchBox } from '@/components/ui/SearchBox';
-import { SectionTitle } from '@/components/ui/SectionTitle';
+import { countedSection, type Section, SectionedList } from '@/components/ui/SectionedList';
+import { groupBy } from '@/rules/groupBy';
 import { reminderOverview, type ReminderStanding } from '@/rules/reminders/overview';
 import { filterByQuery } from '@/rules/search/filter';
 import { capitalize, countOf, joinDetails } from '@/rules/words';
@@ -23,6 +23,11 @@ const STATUSES = ['active', 'paused', 'finished'] as const;
 
 function textOf({ reminder }: ReminderStanding): string {
   return `${reminder.title} ${reminder.note}`;
+}
+
+function sectionsOf(standings: readonly ReminderStanding[]): Section<ReminderStanding>[] {
+  const byStatus = groupBy(standings, ({ status }) => status);
+  return STATUSES.map((status) => countedSection(capitalize(status), byStatus.get(status) ?? []));
 }
 
 function ReminderRow({ reminder, status, next }: ReminderStanding): ReactNode {
@@ -56,15 +61,8 @@ export function RemindersScreen(): ReactNode {
   const { local } = useNow();
   const [query, setQuery] = useState('');
   const all = useMemo(() => reminderOverview(records, local), [records, local]);
-  const lines = useMemo(() => {
-    const found = filterByQuery(all, query, textOf);
-    return STATUSES.flatMap((status) => {
-      const rows = found.filter((standing) => standing.status === status);
-      return rows.length > 0
-        ? [{ title: capitalize(status), note: `${rows.length}` }, ...rows]
-        : [];
-    });
-  }, [all, query]);
+  const found = useMemo(() => filterByQuery(all, query, textOf), [all, query]);
+  const sections = useMemo(() => sectionsOf(found), [found]);
   const add = (): void => navigation.navigate('ReminderEditor');
 
   return (
@@ -86,17 +84,14 @@ export function RemindersScreen(): ReactNode {
           text="Set one for a single time, or to repeat as often as you need."
           action={{ label: 'Add a reminder', onPress: add }}
         />
-      ) : lines.length === 0 ? (
+      ) : found.length === 0 ? (
         <NoMatches query={query} />
       ) : (
-        <List
-          data={lines}
+        <SectionedList
+          sections={sections}
           ListHeaderComponent={<PermissionBanner always />}
-          keyExtractor={(line) => ('title' in line ? line.title : line.reminder.id)}
-          getItemType={(line) => ('title' in line ? 'title' : 'row')}
-          renderItem={({ item: line }) =>
-            'title' in line ? <SectionTitle {...line} /> : <ReminderRow {...line} />
-          }
+          keyOf={({ reminder }) => reminder.id}
+          renderItem={(standing) => <ReminderRow {...standing} />}
         />
       )}
     </Screen>

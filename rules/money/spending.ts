@@ -13,7 +13,7 @@ export interface CategorySpending {
   percent: number;
 }
 
-export interface DaySpending {
+interface DaySpending {
   day: Day;
   amountMinor: number;
   expenses: Expense[];
