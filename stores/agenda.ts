@@ -2,12 +2,27 @@ import { setOccurrenceState } from '@/rules/agenda/agenda';
 import type { Occurrence, OccurrenceState } from '@/rules/agenda/schema';
 import { moveToToday } from '@/rules/agenda/today';
 import { type AlertAnswer, answerAlert } from '@/rules/alerts/answer';
+import { newMilestone } from '@/rules/habits/milestones';
+import type { Change } from '@/rules/records/records';
 import { describeSlip } from '@/rules/reminders/slips';
 import { alertWording } from './alerts/wording';
 import { currentMoment } from './clock';
-import { commitTick } from './habits/commitTick';
+import { notify } from './notices';
 import { ports } from './ports';
 import { commit, currentRecords } from './records';
+
+/** Every tick passes here, from a screen or from an alert, so a milestone is celebrated once. */
+export async function commitTick(change: Change, undoText?: string): Promise<boolean> {
+  let celebration: string | undefined;
+  const saved = await commit((before, context) => {
+    const after = change(before, context);
+    const reached = newMilestone(before, after, context.now.today);
+    celebration = reached && `${reached.days}-day milestone: ${reached.habit.name}`;
+    return after;
+  }, undoText);
+  if (saved && celebration) notify({ text: celebration, tone: 'good' });
+  return saved;
+}
 
 /** Ticks, skips or reopens an occurrence of anything. */
 export function markOccurrence(

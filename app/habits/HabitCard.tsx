@@ -13,7 +13,7 @@ import type { Habit } from '@/rules/habits/schema';
 import { DAY_WORDS, describeRhythm, describeStreak, describeWeek } from '@/rules/habits/wording';
 import type { Day } from '@/rules/time/days';
 import { joinDetails } from '@/rules/words';
-import { markHabitDay } from '@/stores/habits/actions';
+import { markHabitDay } from '@/stores/habits';
 import { changeDay } from './changeDay';
 import { ColorMark } from './ColorMark';
 import { DaySign } from './DaySign';

@@ -20,7 +20,7 @@ import { describeRhythm } from '@/rules/habits/wording';
 import { weekdayName } from '@/rules/time/wording';
 import { countOf, joinDetails } from '@/rules/words';
 import { useToday } from '@/stores/clock';
-import { removeHabit, sendToArchive, takeFromArchive } from '@/stores/habits/actions';
+import { removeHabit, sendToArchive, takeFromArchive } from '@/stores/habits';
 import { useAllRecords, useRecords } from '@/stores/records';
 import { Heatmap } from './Heatmap';
 import { Milestones } from './Milestones';

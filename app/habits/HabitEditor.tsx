@@ -9,7 +9,7 @@ import { Hint } from '@/components/ui/Hint';
 import { MORNING_ALERT } from '@/rules/agenda/entry';
 import { nextHabitColor } from '@/rules/habits/changes';
 import { blankHabitDraft, habitDraftSchema, toHabitDraft } from '@/rules/habits/draft';
-import { saveHabit } from '@/stores/habits/actions';
+import { saveHabit } from '@/stores/habits';
 import { currentRecords } from '@/stores/records';
 import { ScheduleField } from './ScheduleField';
 

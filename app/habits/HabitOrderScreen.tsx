@@ -6,7 +6,7 @@ import { MoveButtons } from '@/components/ui/MoveButtons';
 import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
 import { activeHabits } from '@/rules/habits/order';
-import { shiftHabit } from '@/stores/habits/actions';
+import { shiftHabit } from '@/stores/habits';
 import { useAllRecords } from '@/stores/records';
 import { ColorMark } from './ColorMark';
 

@@ -6,7 +6,7 @@ import { gapAround } from '@/rules/habits/gap';
 import type { Day } from '@/rules/time/days';
 import { formatDay } from '@/rules/time/wording';
 import { currentMoment } from '@/stores/clock';
-import { markHabitDay, skipMissedDaysAround } from '@/stores/habits/actions';
+import { markHabitDay, skipMissedDaysAround } from '@/stores/habits';
 import { currentRecords } from '@/stores/records';
 import { DaySign } from './DaySign';
 

@@ -11,7 +11,7 @@ import {
   sendToArchive,
   skipMissedDaysAround,
   takeFromArchive,
-} from '@/stores/habits/actions';
+} from '@/stores/habits';
 import { useNotices } from '@/stores/notices';
 import { commit, currentRecords } from '@/stores/records';
 import { aHabit, recordsWith } from '@/test/support/builders';

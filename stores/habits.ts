@@ -10,9 +10,8 @@ import type { HabitDraft } from '@/rules/habits/draft';
 import { skipGap } from '@/rules/habits/gap';
 import { moveHabit } from '@/rules/habits/order';
 import type { Day } from '@/rules/time/days';
-import { markOccurrence } from '@/stores/agenda';
-import { commit } from '@/stores/records';
-import { commitTick } from './commitTick';
+import { commitTick, markOccurrence } from './agenda';
+import { commit } from './records';
 
 export function saveHabit(draft: HabitDraft, id?: string): Promise<boolean> {
   return commit((records, context) =>
