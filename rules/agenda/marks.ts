@@ -30,11 +30,14 @@ export function setMark(
   return { ...records, occurrenceMarks };
 }
 
+export function withoutSnoozes(records: Records, ownerId: string): Records {
+  return { ...records, snoozes: records.snoozes.removeWhere(({ id }) => id === ownerId) };
+}
+
 /** Removes the marks and snoozes of a deleted record. */
 export function forgetOwner(records: Records, id: string): Records {
   return {
-    ...records,
+    ...withoutSnoozes(records, id),
     occurrenceMarks: records.occurrenceMarks.removeWhere((mark) => mark.ownerId === id),
-    snoozes: records.snoozes.removeWhere((snooze) => snooze.id === id),
   };
 }

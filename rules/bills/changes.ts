@@ -1,3 +1,4 @@
+import { withoutSnoozes } from '@/rules/agenda/marks';
 import type { ChangeContext, Records } from '@/rules/records/records';
 import type { Day } from '@/rules/time/days';
 import type { BillDetails } from './draft';
@@ -57,9 +58,8 @@ export function setBillActive(
 /** Its expenses stay, since that money was spent. */
 export function deleteBill(records: Records, id: string): Records {
   return {
-    ...records,
+    ...withoutSnoozes(records, id),
     bills: records.bills.remove([id]),
     billPayments: records.billPayments.removeWhere(({ billId }) => billId === id),
-    snoozes: records.snoozes.removeWhere((snooze) => snooze.id === id),
   };
 }

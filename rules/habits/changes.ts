@@ -1,3 +1,4 @@
+import { withoutSnoozes } from '@/rules/agenda/marks';
 import { type OccurrenceState, slotKey } from '@/rules/agenda/schema';
 import { unusedColor } from '@/rules/colors';
 import type { ChangeContext, Records } from '@/rules/records/records';
@@ -19,13 +20,6 @@ export function nextHabitColor({ habits }: Records): string {
 
 function withHabit(records: Records, habit: Habit): Records {
   return { ...records, habits: records.habits.put([habit]) };
-}
-
-function withoutSnoozes(records: Records, id: string): Records {
-  const snoozes = records.snoozes.removeWhere(
-    (snooze) => snooze.source === 'habit' && snooze.id === id,
-  );
-  return { ...records, snoozes };
 }
 
 /** `createdAt` is the day its schedule starts: today unless given. */

@@ -1,4 +1,4 @@
-import { forgetOwner, markOf } from '@/rules/agenda/marks';
+import { forgetOwner, markOf, withoutSnoozes } from '@/rules/agenda/marks';
 import type { Occurrence } from '@/rules/agenda/schema';
 import type { ChangeContext, Records } from '@/rules/records/records';
 import { NEVER_FALLS } from '@/rules/recurrence/draft';
@@ -139,7 +139,7 @@ export function editItem(
   const fields = itemFieldsOf(repeatInScope(draft, whole, item));
   const after = rewrite(records, item, target.slot, fields, context.now);
   if (!endsSnoozes(itemFieldsOf(toItemDraft(item, target.slot)), fields)) return after;
-  return { ...after, snoozes: after.snoozes.removeWhere(({ id }) => id === item.id) };
+  return withoutSnoozes(after, item.id);
 }
 
 function removeWhole(records: Records, { id, recurrence }: PlannerItem): Records {

@@ -1,4 +1,4 @@
-import { forgetOwner } from '@/rules/agenda/marks';
+import { forgetOwner, withoutSnoozes } from '@/rules/agenda/marks';
 import type { ChangeContext, Records } from '@/rules/records/records';
 import { later } from '@/rules/time/days';
 import { addMinutes } from '@/rules/time/localTime';
@@ -106,9 +106,8 @@ export function setReminderActive(
     reminder.since = later(now.local, old.pastSchedules?.at(-1)?.endedAt ?? now.local);
   if (old.recurrence && !active) reminder.pastSchedules = pastUntil(old, addMinutes(now.local, 1));
   return {
-    ...records,
+    ...withoutSnoozes(records, id),
     reminders: records.reminders.put([withCountCarried(records, reminder, old)]),
-    snoozes: records.snoozes.removeWhere((snooze) => snooze.id === id),
   };
 }
 
