@@ -18,6 +18,7 @@ import { SNOOZE_CHOICES } from '@/rules/records/fields';
 import { followStart } from '@/rules/recurrence/draft';
 import { repeating } from '@/rules/recurrence/schema';
 import { blankReminderDraft, reminderDraftSchema, toReminderDraft } from '@/rules/reminders/draft';
+import { FOLLOW_UPS } from '@/rules/reminders/source';
 import { type Clock, nextFullHour } from '@/rules/time/localTime';
 import { currentMoment } from '@/stores/clock';
 import { currentRecords } from '@/stores/records';
@@ -95,7 +96,7 @@ export function ReminderEditor({ route, navigation }: RouteProps<'ReminderEditor
       <SelectField label="Snooze" options={SNOOZE_OPTIONS} {...form.field('snoozeMinutes')} />
       <ToggleField
         label="Repeat until done"
-        text={repeatUntilDone ? `3 more, ${snoozeMinutes} min apart` : 'Off'}
+        text={repeatUntilDone ? `${FOLLOW_UPS.length} more, ${snoozeMinutes} min apart` : 'Off'}
         {...form.field('repeatUntilDone')}
       />
       <NextTimes draft={form.values} id={reminder?.id} />

@@ -5,10 +5,8 @@ import { Button } from '@/components/common/Button';
 import { TimeField } from '@/components/ui/form/fields';
 import type { FieldProps } from '@/components/ui/form/useForm';
 import { usePickDate } from '@/components/ui/sheets/usePickDate';
-import { DAY_MINUTES } from '@/constants/durations';
-import { type Clock, clockToMinutes, minutesToClock } from '@/rules/time/localTime';
-
-const SUGGESTED_GAP_MINUTES = 4 * 60;
+import { suggestTimeAfter } from '@/rules/reminders/draft';
+import type { Clock } from '@/rules/time/localTime';
 
 /** One row for each time of day at which a reminder rings. */
 export function TimesField({ value: times, onChange, error }: FieldProps<Clock[]>): ReactNode {
@@ -16,8 +14,7 @@ export function TimesField({ value: times, onChange, error }: FieldProps<Clock[]
   const change = (next: Clock[]): void => onChange([...new Set(next)].sort());
 
   async function addAfter(last: Clock): Promise<void> {
-    const suggestion = minutesToClock((clockToMinutes(last) + SUGGESTED_GAP_MINUTES) % DAY_MINUTES);
-    const time = await pickDate('time', 'Another time', suggestion);
+    const time = await pickDate('time', 'Another time', suggestTimeAfter(last));
     if (time) change([...times, time]);
   }
 

@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { DAY_MINUTES } from '@/constants/durations';
 import type { SoundId } from '@/constants/sounds';
 import {
   clockField,
@@ -10,11 +11,19 @@ import {
 } from '@/rules/records/fields';
 import { everFalls, NEVER_FALLS } from '@/rules/recurrence/draft';
 import { recurrenceSchema } from '@/rules/recurrence/schema';
-import { clockOf, dayOf, type LocalTime } from '@/rules/time/localTime';
+import {
+  type Clock,
+  clockOf,
+  clockToMinutes,
+  dayOf,
+  type LocalTime,
+  minutesToClock,
+} from '@/rules/time/localTime';
 import type { Reminder } from './schema';
 import { timesOf } from './slots';
 
 const MAX_TIMES_A_DAY = 24;
+const SUGGESTED_GAP_MINUTES = 4 * 60;
 
 export const reminderDraftSchema = v.pipe(
   v.object({
@@ -66,4 +75,9 @@ export function toReminderDraft(reminder: Reminder): ReminderDraft {
     snoozeMinutes,
     repeatUntilDone,
   };
+}
+
+/** Where the picker opens for one more time of day. */
+export function suggestTimeAfter(last: Clock): Clock {
+  return minutesToClock((clockToMinutes(last) + SUGGESTED_GAP_MINUTES) % DAY_MINUTES);
 }

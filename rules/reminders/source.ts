@@ -20,7 +20,7 @@ import type { Reminder } from './schema';
 import { slotsBetween, timesOf } from './slots';
 import { titleAt } from './titles';
 
-const FOLLOW_UPS = [1, 2, 3];
+export const FOLLOW_UPS = [1, 2, 3];
 const OCCURRENCES_WITH_FOLLOW_UPS = 2;
 // Long enough for the last follow-up and a change of the clocks.
 const LOOK_BACK_MINUTES = DAY_MINUTES / 6;
