@@ -3,6 +3,7 @@ import type { SectionTitleProps } from '@/components/ui/SectionTitle';
 import type { AgendaEntry } from '@/rules/agenda/entry';
 import { type Occurrence, occurrenceKey } from '@/rules/agenda/schema';
 import { progressOf, type TodayAgenda } from '@/rules/agenda/today';
+import { SOON_DAYS } from '@/rules/bills/dueSoon';
 import type { PlannerItem } from '@/rules/planner/schema';
 
 type EntrySection = Exclude<keyof TodayAgenda, 'undated'>;
@@ -48,7 +49,7 @@ export function todayLines(agenda: TodayAgenda, showUndated: boolean, format: Fo
     ...section('schedule', { title: 'Schedule', note: `${schedule.length}` }),
     ...section('habits', { title: 'Habits', note: `${habits.done} of ${habits.total}` }),
     ...section('bills', {
-      title: 'Bills due in 7 days',
+      title: `Bills due in ${SOON_DAYS} days`,
       note: toPay > 0 ? format.money(toPay) : 'All paid',
     }),
   ];

@@ -5,24 +5,26 @@ import type { ComponentProps, ReactNode } from 'react';
 import { describeOutcome, describeWhen } from '@/app/agenda/describeEntry';
 import { EntryRow } from '@/app/agenda/EntryRow';
 import { Button } from '@/components/common/Button';
-import { useFormat } from '@/components/common/format';
+import { type Format, useFormat } from '@/components/common/format';
 import { Tappable } from '@/components/common/Tappable';
 import { Text } from '@/components/common/Text';
 import { themedStyles } from '@/components/common/theme';
 import { Icon } from '@/components/icons/Icon';
-import { MINUTE_MS } from '@/constants/durations';
 import { BORDER, SPACE, TOUCH_TARGET } from '@/constants/sizes';
 import type { AgendaEntry } from '@/rules/agenda/entry';
-import { type Occurrence, occurrenceKey } from '@/rules/agenda/schema';
+import type { Occurrence } from '@/rules/agenda/schema';
+import { type Urgency, urgencyOf } from '@/rules/agenda/urgency';
 import { clockOf } from '@/rules/time/localTime';
 import { formatMinutes } from '@/rules/time/wording';
-import { toInstant, toLocalTime } from '@/rules/time/zones';
 import { joinDetails } from '@/rules/words';
 import { markOccurrence, moveOccurrencesToToday } from '@/stores/agenda';
 import { useNow } from '@/stores/clock';
 import { useRecords } from '@/stores/records';
 
-const SOON_MINUTES = 120;
+function describeUrgency(urgency: Urgency, format: Format): string {
+  if (urgency.is === 'snoozed') return `snoozed until ${format.clock(clockOf(urgency.until))}`;
+  return urgency.is === 'soon' ? `in ${formatMinutes(urgency.minutes)}` : urgency.is;
+}
 
 /** A repeating reminder opens on its history, which answers "did I take it?" and can skip it. */
 function TodayRow(row: ComponentProps<typeof EntryRow>): ReactNode {
@@ -36,32 +38,20 @@ function TodayRow(row: ComponentProps<typeof EntryRow>): ReactNode {
 export function ScheduleRow({ entry }: { entry: AgendaEntry }): ReactNode {
   const format = useFormat();
   const now = useNow();
-  const snooze = useRecords((records) => records.snoozes.get(occurrenceKey(entry.occurrence)));
+  const snoozes = useRecords((records) => records.snoozes);
   const note = useRecords(
     ({ reminders }) =>
       entry.kind === 'reminder' &&
       entry.state === 'open' &&
       reminders.get(entry.occurrence.id)?.note.split('\n')[0],
   );
-  const snoozedUntil = snooze ? Date.parse(snooze.fireAt) : 0;
-  const wait = Math.ceil((toInstant(entry.start, now.zone) - now.instant) / MINUTE_MS);
-
-  function describeStatus(): string | undefined {
-    if (entry.state !== 'open') return describeOutcome(entry, format);
-    if (snoozedUntil > now.instant)
-      return `snoozed until ${format.clock(clockOf(toLocalTime(snoozedUntil, now.zone)))}`;
-    if (entry.allDay || wait > SOON_MINUTES) return undefined;
-    if (wait > 0) return `in ${formatMinutes(wait)}`;
-    if (entry.end ? now.local < entry.end : wait === 0) return 'now';
-    return entry.kind === 'reminder' || entry.kind === 'task' ? 'due' : undefined;
-  }
-
-  const status = describeStatus();
+  const urgency = entry.state === 'open' ? urgencyOf(entry, snoozes, now) : null;
+  const status = urgency ? describeUrgency(urgency, format) : describeOutcome(entry, format);
   return (
     <TodayRow
       entry={entry}
       detail={joinDetails(describeWhen(entry, format), status, note)}
-      detailTone={status === 'due' ? 'warning' : 'muted'}
+      detailTone={urgency?.is === 'due' ? 'warning' : 'muted'}
     />
   );
 }

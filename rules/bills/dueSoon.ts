@@ -8,7 +8,7 @@ import { isOverdue, unpaidDues } from './dueDates';
 import type { Bill, BillPayment } from './schema';
 import { byDueDate, paidEntries, unpaidEntry } from './source';
 
-const SOON_DAYS = 7;
+export const SOON_DAYS = 7;
 
 const paymentsByDayPaid = memoize((payments: readonly BillPayment[]) =>
   groupBy(payments, ({ paidOn }) => paidOn),
