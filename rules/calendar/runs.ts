@@ -31,7 +31,7 @@ export function monthEndHorizon(today: Day): Day {
 }
 
 /** The last day on which something at the time of day of `start` is not after `last`. */
-export function lastDayBy(last: LocalTime, start: LocalTime): Day {
+function lastDayBy(last: LocalTime, start: LocalTime): Day {
   return addDays(last, clockOf(start) > clockOf(last) ? -1 : 0);
 }
 

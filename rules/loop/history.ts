@@ -10,7 +10,7 @@ import {
 import { type LoopHabit, readLoopNumber } from './files';
 
 /** A `free` day is one on which the habit's frequency asked for nothing. */
-export type Mark = 'done' | 'skipped' | 'free';
+type Mark = 'done' | 'skipped' | 'free';
 export type Marks = Map<Day, Mark>;
 
 const UNKNOWN = -1;
