@@ -1,6 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
+import type { FlashListRef } from '@shopify/flash-list';
 import Sun from 'lucide-react-native/icons/sun';
-import { type ReactNode, useCallback, useMemo, useState } from 'react';
+import {
+  type ReactNode,
+  useCallback,
+  useEffect,
+  useEffectEvent,
+  useMemo,
+  useRef,
+  useState,
+} from 'react';
 import { StyleSheet, View } from 'react-native';
 import { PermissionBanner } from '@/app/alerts/PermissionBanner';
 import { BackupNudge } from '@/app/backup/BackupNudge';
@@ -45,6 +54,15 @@ export function TodayScreen(): ReactNode {
     [agenda, showUndated, format],
   );
   const add = (): void => navigation.navigate('QuickEntry');
+
+  // The fold ends the list, so what it opens would otherwise lie out of sight.
+  const list = useRef<FlashListRef<TodayLine>>(null);
+  const scrollToFold = useEffectEvent(() =>
+    list.current?.scrollToIndex({ index: lines.findIndex(({ type }) => type === 'fold') }),
+  );
+  useEffect(() => {
+    if (showUndated) void scrollToFold();
+  }, [showUndated]);
 
   const renderLine = useCallback(({ item: line }: { item: TodayLine }) => {
     if (line.type === 'title') return <SectionTitle {...line.heading} />;
@@ -93,6 +111,7 @@ export function TodayScreen(): ReactNode {
         top
       ) : (
         <List
+          ref={list}
           data={lines}
           ListHeaderComponent={top}
           keyExtractor={(line) => line.key}

@@ -84,7 +84,10 @@ async function loseStorage({ app, page }) {
 export const TOUR = {
   'Today and Quick Entry': {
     Today: [launch()],
-    'Today, undated tasks': [tap(/^No date/)],
+    'Today, undated tasks': [
+      tap(/^No date/),
+      ({ app }) => expect(app.button(/^Chore/)).toBeInViewport({ ratio: 0.5 }),
+    ],
     Search: [tap('Search everything')],
     'Search, results': [fill('Search everything', 'neighbours'), see(/^\d+ results/)],
     'Search, nothing found': [fill('Search everything', 'xylophone'), see('Nothing found')],
