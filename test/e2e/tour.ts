@@ -138,7 +138,17 @@ export const TOUR = {
     ReminderEditor: [tap(/^Dose/)],
     'ReminderEditor, sound sheet': [tap(/^Sound: /)],
     ReminderHistory: [tap('Cancel', 'History')],
-    Health: [tap('Back', 'Cancel', 'Back'), more('Health')],
+    'ReminderEditor, delete sheet': [
+      tap('Back', 'Cancel', /^Morning/, 'Delete'),
+      see('Delete its history too?'),
+    ],
+    'ReminderEditor, new title sheet': [
+      tap('Cancel'),
+      fill('Title', 'Half a tablet'),
+      tap('Save'),
+      see('Use the new title'),
+    ],
+    Health: [tap('Cancel', 'Cancel', 'Discard', 'Back'), more('Health')],
     'Health, sleep': [segment('Sleep')],
     VitalForm: [tap('New reading'), segment('Sugar'), tap('Save')],
     'Health, lab summaries': [tap('Cancel', 'Discard'), segment(/^Lab/)],
