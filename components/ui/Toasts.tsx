@@ -3,6 +3,7 @@ import { type ReactNode, useState } from 'react';
 import { AccessibilityInfo, Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
+import { Arrive } from '@/components/common/Arrive';
 import { Button } from '@/components/common/Button';
 import { Text } from '@/components/common/Text';
 import { themedStyles, useTheme } from '@/components/common/theme';
@@ -13,6 +14,9 @@ import { BORDER, PAGE_MAX_WIDTH, RADIUS, ROW_HEIGHT, SPACE } from '@/constants/s
 
 /** The height of a dock and the tab bar. */
 const CONTROLS_HEIGHT = 132;
+
+// Sliding in across the dock, a toast would take taps that were meant for it.
+const NO_SLIDE = { type: 'timing', duration: 0 } as const;
 
 interface ToastContent {
   text: string;
@@ -53,7 +57,7 @@ function ToastCard({ text, tone = 'plain', undo }: ToastContent): ReactNode {
     undo();
   }
   return (
-    <View style={styles.frame}>
+    <Arrive from={undo ? 'below' : 'above'} style={styles.frame}>
       <View
         role={tone === 'bad' ? 'alert' : 'status'}
         style={[styles.card, { borderColor: color }]}
@@ -69,7 +73,7 @@ function ToastCard({ text, tone = 'plain', undo }: ToastContent): ReactNode {
         {/* The toast takes a finger that slips by two points for a swipe. */}
         {undo && <Button label="Undo" small cancelable={false} onPress={undoOnce} />}
       </View>
-    </View>
+    </Arrive>
   );
 }
 
@@ -84,6 +88,7 @@ export function Toasts(): ReactNode {
   return (
     <Toast
       config={CONFIG}
+      animationConfig={NO_SLIDE}
       topOffset={Math.max(insets.top, SPACE.medium) + SPACE.medium}
       bottomOffset={insets.bottom + CONTROLS_HEIGHT + (largeText ? SPACE.wide : 0)}
     />
