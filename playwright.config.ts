@@ -7,6 +7,7 @@ export default defineConfig({
   testDir: 'test/e2e',
   tsconfig: './tsconfig.json',
   fullyParallel: true,
+  workers: 2,
   forbidOnly: !!process.env.CI,
   timeout: 120_000,
   expect: { timeout: 15_000 },

@@ -1,7 +1,7 @@
 /** A place in the app's private area. The system may empty `cache/` while the app is closed. */
 export type FilePath = `${'documents' | 'cache'}/${string}`;
 
-export interface SliceReader {
+interface SliceReader {
   /** Gives `length` bytes, fewer at the end of the file, and then none. */
   read(length: number): Promise<Uint8Array>;
   close(): Promise<void>;

@@ -20,7 +20,6 @@ import { useAlertStatus } from '@/stores/alerts/status';
 import { allowAlerts } from '@/stores/alerts/sync';
 import { sendTestAlert } from '@/stores/alerts/testAlert';
 import { useDayMoment } from '@/stores/clock';
-import { ports } from '@/stores/ports';
 import { SettingsLink } from './SettingsLink';
 import { describePermission } from './wording';
 
@@ -77,7 +76,7 @@ export function AlertsScreen(): ReactNode {
           title="Notifications"
           detail={describePermission(permission)}
           detailTone={allowed ? 'good' : 'warning'}
-          onPress={() => (allowed ? ports().system.openSettings() : allowAlerts())}
+          onPress={allowAlerts}
         />
         <Statement icon={CalendarClock} {...useScheduleSummary()} />
         <SectionTitle title="If an alert does not ring" />

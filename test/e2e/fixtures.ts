@@ -5,7 +5,7 @@ import { NOW } from '../support/builders';
 import { seed } from './seed';
 
 /** Drives the built preview the way a person would. Names match whole, unless they are patterns. */
-export function drive(page, zone) {
+function drive(page, zone) {
   const control = (role, name) => page.getByRole(role, { name, exact: true });
   const app = {
     control,
