@@ -2,7 +2,7 @@ import { eachInSteps, type Steps } from '@/rules/steps';
 import type { Interview } from '@/rules/transfer/questions';
 import { quote } from '@/rules/transfer/wording';
 import { countOf } from '@/rules/words';
-import type { Payment } from './payments';
+import type { Ledger, Payment } from './payments';
 
 /** Why a payment is not an expense, if it is not. */
 type Objection = (payment: Payment) => string | undefined;
@@ -14,6 +14,7 @@ interface Side {
 }
 
 const ALL = '';
+const INCOMING = 'Income or a refund, not an expense.';
 /** A column with more words than this lists something other than income, expense and transfer. */
 const MAX_TYPES = 4;
 
@@ -36,8 +37,7 @@ function settleSign(minus: Side, plus: Side, interview: Interview): Objection {
     },
     plus.outgoing > minus.outgoing ? 'plus' : mostlyMinus ? 'minus' : undefined,
   );
-  return ({ negative }) =>
-    sign === (negative ? 'plus' : 'minus') ? 'Income or a refund, not an expense.' : undefined;
+  return ({ negative }) => (sign === (negative ? 'plus' : 'minus') ? INCOMING : undefined);
 }
 
 /** With no signs to go by, a type in words that we do not know may be what tells income apart. */
@@ -70,7 +70,22 @@ function settleOtherTypes(types: Set<string>, interview: Interview): Objection {
     unknownType && answer === 'stated' ? `Marked ${quote(unknownType)}.` : undefined;
 }
 
-export function* settleDirection(payments: Payment[], interview: Interview): Steps<Objection> {
+function settlePositives(interview: Interview): Objection {
+  const answer = interview.settle({
+    topic: 'Expenses',
+    text: 'The negative amounts could not be read. Are the positive ones expenses?',
+    options: [
+      { value: 'income', label: 'They are income' },
+      { value: 'plus', label: 'They are expenses' },
+    ],
+  });
+  return () => (answer === 'plus' ? undefined : INCOMING);
+}
+
+export function* settleDirection(
+  { payments, hasUnreadMinus }: Ledger,
+  interview: Interview,
+): Steps<Objection> {
   const minus: Side = { payments: [], outgoing: 0 };
   const plus: Side = { payments: [], outgoing: 0 };
   const types = new Set<string>();
@@ -83,6 +98,8 @@ export function* settleDirection(payments: Payment[], interview: Interview): Ste
   if (minus.payments.length > 0) {
     return plus.payments.length > 0 ? settleSign(minus, plus, interview) : () => undefined;
   }
+  if (hasUnreadMinus && plus.payments.length > 0 && plus.outgoing === 0)
+    return settlePositives(interview);
   return plus.outgoing > 0 && types.size > 0
     ? settleOtherTypes(types, interview)
     : settleType(types, interview);

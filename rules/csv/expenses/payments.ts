@@ -27,6 +27,12 @@ export interface Payment {
   unknownType?: string;
 }
 
+export interface Ledger {
+  payments: Payment[];
+  /** An amount that could not be read has a minus, so the file may use signs. */
+  hasUnreadMinus: boolean;
+}
+
 const REASONS: Partial<Record<Kind, string>> = {
   void: 'This payment did not go through.',
   transfer: 'A transfer, not an expense.',
@@ -53,8 +59,9 @@ export function* readPayments(
   interview: Interview,
   ownSymbol: string,
   zone: string,
-): Steps<{ payments: Payment[]; mark: DecimalMark }> {
+): Steps<Ledger & { mark: DecimalMark }> {
   const payments: Payment[] = [];
+  let hasUnreadMinus = false;
   const column: string[] = [];
   const kindOf = createKindReader(reader);
   const headerCurrency = memoizeForGood(currencyInHeader);
@@ -72,7 +79,10 @@ export function* readPayments(
     const { text, header } = cell;
     const number = splitNumber(text);
     const label = number && readLabel(number.label);
-    if (!number || !label) return reader.leaveOut(line, notAnAmount(text));
+    if (!number || !label) {
+      hasUnreadMinus ||= /^\D{0,8}[-−]\D{0,4}\d/.test(text);
+      return reader.leaveOut(line, notAnAmount(text));
+    }
     const { digits, negative } = number;
     column.push(digits);
     if (!/[1-9]/.test(digits)) return reader.leaveOut(line, 'The amount is 0.');
@@ -90,5 +100,9 @@ export function* readPayments(
     read,
   );
   yield* within(0, 0.9, reading);
-  return { payments, mark: yield* within(0.9, 1, settleDecimalMark(column, interview)) };
+  return {
+    payments,
+    hasUnreadMinus,
+    mark: yield* within(0.9, 1, settleDecimalMark(column, interview)),
+  };
 }

@@ -15,7 +15,7 @@ import { quote } from '@/rules/transfer/wording';
 import { createCategoryFinder } from './categories';
 import { settleCurrencies } from './currencies';
 import { settleDirection } from './direction';
-import { notAnAmount, type Payment, readPayments } from './payments';
+import { type Ledger, notAnAmount, type Payment, readPayments } from './payments';
 
 /** Two expenses are the same if these are. The category counts only where there is no note. */
 function contentOf(
@@ -31,12 +31,13 @@ function roundToMinor({ whole, fraction }: Decimal): number {
 
 /** The payments that are expenses in a currency that comes in. */
 function* chooseExpenses(
-  payments: Payment[],
+  ledger: Ledger,
   reader: SheetReader,
   interview: Interview,
   ownSymbol: string,
 ): Steps<{ chosen: Payment[]; warnings: Remark[] }> {
-  const objectionTo = yield* within(0, 0.3, settleDirection(payments, interview));
+  const { payments } = ledger;
+  const objectionTo = yield* within(0, 0.3, settleDirection(ledger, interview));
   const counts = new Map<string, number>();
   function count(payment: Payment): void {
     if (!objectionTo(payment))
@@ -66,8 +67,8 @@ export function* planExpenses(
 ): Steps<ImportPlan> {
   const reader = new SheetReader(sheet, layout);
   const symbol = records.settings.currencySymbol;
-  const { payments, mark } = yield* within(0, 0.55, readPayments(reader, interview, symbol, zone));
-  const choosing = chooseExpenses(payments, reader, interview, symbol);
+  const { mark, ...ledger } = yield* within(0, 0.55, readPayments(reader, interview, symbol, zone));
+  const choosing = chooseExpenses(ledger, reader, interview, symbol);
   const { chosen, warnings } = yield* within(0.55, 0.6, choosing);
   const categories = yield* within(0.6, 0.6, createCategoryFinder(records));
   const indexing = recogniserOf(records.expenses.all(), (expense) =>

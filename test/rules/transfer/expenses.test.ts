@@ -172,6 +172,13 @@ describe('amounts', () => {
     expect(amountsOf(card, { answers: { Expenses: 'plus' } })).toEqual([5_00, 6_00]);
   });
 
+  test('a salary is not taken for spending because the only negative amount is unreadable', () => {
+    const file = 'Date,Amount\n2027-01-04,-5x0\n2027-01-05,900';
+    expect(review(file).question.text).toMatch(/^The negative amounts could not be read/);
+    expect(amountsOf(file, { answers: { Expenses: 'income' } })).toEqual([]);
+    expect(amountsOf(file, { answers: { Expenses: 'plus' } })).toEqual([900_00]);
+  });
+
   test('types in unknown words are asked about', () => {
     const file = 'Date,Type,Amount\n2027-01-04,Meno,5\n2027-01-04,Tulo,900';
     expect(review(file).question.topic).toBe('Expenses');
