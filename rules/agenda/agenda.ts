@@ -7,7 +7,8 @@ import { reminderSource } from '@/rules/reminders/source';
 import { compareText, type Day } from '@/rules/time/days';
 import type { Moment } from '@/rules/time/moment';
 import type { AgendaEntry, AgendaSource } from './entry';
-import { type Occurrence, occurrenceKey, type OccurrenceState } from './schema';
+import { unsnoozedIfChanged } from './marks';
+import type { Occurrence, OccurrenceState } from './schema';
 
 export const SOURCES: Record<Occurrence['source'], AgendaSource> = {
   reminder: reminderSource,
@@ -49,7 +50,5 @@ export function setOccurrenceState(
   context: ChangeContext,
 ): Records {
   const next = SOURCES[occurrence.source].setState(records, occurrence, state, context);
-  return next === records
-    ? records
-    : { ...next, snoozes: next.snoozes.remove([occurrenceKey(occurrence)]) };
+  return unsnoozedIfChanged(records, next, occurrence);
 }

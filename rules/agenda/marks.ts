@@ -2,7 +2,13 @@ import { groupBy } from '@/rules/groupBy';
 import { memoize } from '@/rules/memoize';
 import type { Records } from '@/rules/records/records';
 import type { Moment } from '@/rules/time/moment';
-import { type Occurrence, type OccurrenceMark, type OccurrenceState, slotKey } from './schema';
+import {
+  type Occurrence,
+  occurrenceKey,
+  type OccurrenceMark,
+  type OccurrenceState,
+  slotKey,
+} from './schema';
 
 export const marksByOwner = memoize((marks: readonly OccurrenceMark[]) =>
   groupBy(marks, (mark) => mark.ownerId),
@@ -32,6 +38,17 @@ export function setMark(
 
 export function withoutSnoozes(records: Records, ownerId: string): Records {
   return { ...records, snoozes: records.snoozes.removeWhere(({ id }) => id === ownerId) };
+}
+
+/** An occurrence that a change has dealt with no longer needs its snooze. */
+export function unsnoozedIfChanged(
+  before: Records,
+  after: Records,
+  occurrence: Occurrence,
+): Records {
+  return after === before
+    ? before
+    : { ...after, snoozes: after.snoozes.remove([occurrenceKey(occurrence)]) };
 }
 
 /** Removes the marks and snoozes of a deleted record. */

@@ -9,7 +9,8 @@ import { clockOf, type LocalTime } from '@/rules/time/localTime';
 import type { Moment } from '@/rules/time/moment';
 import { agendaOn } from './agenda';
 import type { AgendaEntry } from './entry';
-import { type Occurrence, occurrenceKey } from './schema';
+import { unsnoozedIfChanged } from './marks';
+import type { Occurrence } from './schema';
 
 export interface TodayAgenda {
   /** A row dealt with today stays, ticked, until the day ends. */
@@ -66,7 +67,5 @@ export function moveToToday(records: Records, occurrence: Occurrence, now: Momen
     source === 'reminder'
       ? moveReminderToToday(records, id, now)
       : moveItemToDay(records, id, now.today, now);
-  return moved === records
-    ? records
-    : { ...moved, snoozes: moved.snoozes.remove([occurrenceKey(occurrence)]) };
+  return unsnoozedIfChanged(records, moved, occurrence);
 }

@@ -4,7 +4,7 @@ import { alertTextOf, planAlerts, type PlannedAlert } from '@/rules/alerts/plan'
 import { currentMoment } from '@/stores/clock';
 import { runErrand } from '@/stores/lock';
 import { ports } from '@/stores/ports';
-import { changeSettings, currentRecords, useRecordsStore } from '@/stores/records';
+import { areRecordsReady, changeSettings, currentRecords } from '@/stores/records';
 import { createSerialQueue } from '@/stores/serialQueue';
 import { ArmedAlerts } from './armedAlerts';
 import { useAlertStatus } from './status';
@@ -49,7 +49,7 @@ async function settlePermission(
 }
 
 async function reconcile(ask: boolean): Promise<void> {
-  if (!session || useRecordsStore.getState().status !== 'ready') return;
+  if (!session || !areRecordsReady()) return;
   // First, so that Done clears its alert without waiting for a cold start to arm all the others.
   await ports()
     .scheduler.dismissShown(isSettled)
