@@ -4,7 +4,7 @@ import type { ReportChoice } from '@/rules/health/report/contents';
 import { type Report, writeReport } from '@/rules/health/report/report';
 import type { ReportConventions } from '@/rules/health/report/style';
 import { settleView, viewShowing } from '@/rules/health/view';
-import { breathe } from './breathe';
+import { yieldToUi } from './yieldToUi';
 import { currentMoment } from './clock';
 import { outgoingPath } from './files/wholeFiles';
 import { notify } from './notices';
@@ -45,7 +45,7 @@ async function prepareReport(
   choice: ReportChoice,
   conventions: ReportConventions,
 ): Promise<Report> {
-  await breathe();
+  await yieldToUi();
   return writeReport(currentRecords(), choice, conventions, currentMoment());
 }
 

@@ -5,8 +5,8 @@ import { notify } from './notices';
 import { ports } from './ports';
 import { changeSettings, currentRecords, useRecords, useRecordsStore } from './records';
 
-/** How long an errand may keep the user out of the app before it locks after all. */
-const ERRAND_MS = 2 * MINUTE_MS;
+/** How long a system screen may keep the user out of the app before it locks after all. */
+const SYSTEM_SCREEN_LIMIT_MS = 2 * MINUTE_MS;
 /** Android's print call ends before its dialog has taken the screen. */
 const HANDOVER_MS = 5000;
 
@@ -22,8 +22,8 @@ interface LockState {
   /** The prompt shows by itself once a visit; after that it takes a tap. */
   prompt: 'due' | 'showing' | 'shown';
   leftAt: number | null;
-  errands: number;
-  errandBeganAt: number | null;
+  openSystemScreens: number;
+  systemScreenOpenedAt: number | null;
 }
 
 export const useLock = create<LockState>(() => ({
@@ -33,8 +33,8 @@ export const useLock = create<LockState>(() => ({
   noPasscode: false,
   prompt: 'due',
   leftAt: null,
-  errands: 0,
-  errandBeganAt: null,
+  openSystemScreens: 0,
+  systemScreenOpenedAt: null,
 }));
 
 export function useLockIsOn(): boolean {
@@ -98,16 +98,16 @@ function lock(): void {
 
 /** Takes each of React Native's app states. */
 export function followAppState(appState: string): void {
-  const { prompt, leftAt, errands, errandBeganAt } = useLock.getState();
+  const { prompt, leftAt, openSystemScreens, systemScreenOpenedAt } = useLock.getState();
   if (appState === 'background') {
     useLock.setState({ away: true, leftAt: leftAt ?? Date.now() });
-    if (errands === 0 && !isWithin(HANDOVER_MS, errandBeganAt)) lock();
+    if (openSystemScreens === 0 && !isWithin(HANDOVER_MS, systemScreenOpenedAt)) lock();
   } else if (appState === 'inactive') {
     // iOS is also inactive under its own prompt, when the user has gone nowhere.
     if (prompt !== 'showing') useLock.setState({ away: true });
   } else {
-    if (leftAt !== null && !isWithin(ERRAND_MS, leftAt)) lock();
-    useLock.setState({ away: false, leftAt: null, errandBeganAt: null });
+    if (leftAt !== null && !isWithin(SYSTEM_SCREEN_LIMIT_MS, leftAt)) lock();
+    useLock.setState({ away: false, leftAt: null, systemScreenOpenedAt: null });
     promptIfDue();
   }
 }
@@ -132,17 +132,22 @@ export function startLock(appState: string): () => void {
 }
 
 /** Runs something that opens a screen of the system's, which Android reports as leaving the app. */
-export async function runErrand<Result>(errand: () => Promise<Result>): Promise<Result> {
-  useLock.setState(({ errands }) => ({ errands: errands + 1, errandBeganAt: Date.now() }));
+export async function runWithoutLocking<Result>(open: () => Promise<Result>): Promise<Result> {
+  useLock.setState(({ openSystemScreens }) => ({
+    openSystemScreens: openSystemScreens + 1,
+    systemScreenOpenedAt: Date.now(),
+  }));
   try {
-    return await errand();
+    return await open();
   } finally {
-    useLock.setState(({ errands }) => ({ errands: Math.max(errands - 1, 0) }));
+    useLock.setState(({ openSystemScreens }) => ({
+      openSystemScreens: Math.max(openSystemScreens - 1, 0),
+    }));
   }
 }
 
 /** A long backup may finish after the app has locked, and its share sheet would cover the lock. */
-async function runWhenUnlocked<Result>(errand: () => Promise<Result>): Promise<Result> {
+async function runWhenUnlocked<Result>(open: () => Promise<Result>): Promise<Result> {
   const state = useLock.getState();
   if (state.started && lockIsOn() && !state.admitted) {
     await new Promise<void>((resolve) => {
@@ -153,11 +158,11 @@ async function runWhenUnlocked<Result>(errand: () => Promise<Result>): Promise<R
       });
     });
   }
-  return runErrand(errand);
+  return runWithoutLocking(open);
 }
 
-/** Makes an errand of every picker, share sheet and print dialog. */
-export function withErrands(given: Ports): Ports {
+/** Keeps pickers, share sheets and print dialogs from locking the app. */
+export function withLockExemptions(given: Ports): Ports {
   const { exchange, printer } = given;
   return {
     ...given,

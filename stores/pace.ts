@@ -1,19 +1,19 @@
 import type { Steps } from '@/rules/steps';
-import { breathe } from './breathe';
+import { yieldToUi } from './yieldToUi';
 
 /** Called between the steps of a long job with the fraction done. It throws to cancel the job. */
 export type Pace = (fraction: number) => Promise<void>;
 
-const BREATH_EVERY_MS = 50;
+const YIELD_EVERY_MS = 50;
 
-/** A breath costs a phone a whole frame, so quick steps share one. */
+/** Yielding costs a phone a whole frame, so quick steps run together. */
 export function createPace(signal: AbortSignal, onProgress: (fraction: number) => void): Pace {
-  let lastBreath = -Infinity;
+  let lastYield = -Infinity;
   return async (fraction) => {
-    if (performance.now() - lastBreath >= BREATH_EVERY_MS) {
+    if (performance.now() - lastYield >= YIELD_EVERY_MS) {
       onProgress(fraction);
-      await breathe();
-      lastBreath = performance.now();
+      await yieldToUi();
+      lastYield = performance.now();
     }
     if (signal.aborted) throw new Error('The job was cancelled.');
   };

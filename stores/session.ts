@@ -7,7 +7,7 @@ import { keepDailySnapshot, openRecords } from './backup/upkeep';
 import { payAutomaticBills } from './bills';
 import { refreshClock } from './clock';
 import { sweepLeftovers } from './files/sweep';
-import { withErrands } from './lock';
+import { withLockExemptions } from './lock';
 import { connectPorts, ports } from './ports';
 import { areRecordsReady, useRecordsStore } from './records';
 import { useTappedAlert } from './viewState/tappedAlert';
@@ -27,7 +27,7 @@ let loading: Promise<void> | undefined;
 
 /** Called once by the entry point, before anything is drawn. */
 export function beginSession(given: Ports): void {
-  connectPorts(withErrands(given));
+  connectPorts(withLockExemptions(given));
   refreshClock();
   beginAlertSession();
   useRecordsStore.setState(useRecordsStore.getInitialState());

@@ -2,7 +2,7 @@ import type { AlertPermission } from '@/ports/notificationScheduler';
 import type { Occurrence } from '@/rules/agenda/schema';
 import { alertTextOf, planAlerts, type PlannedAlert } from '@/rules/alerts/plan';
 import { currentMoment } from '@/stores/clock';
-import { runErrand } from '@/stores/lock';
+import { runWithoutLocking } from '@/stores/lock';
 import { ports } from '@/stores/ports';
 import { areRecordsReady, changeSettings, currentRecords } from '@/stores/records';
 import { createSerialQueue } from '@/stores/serialQueue';
@@ -42,7 +42,7 @@ async function settlePermission(
   let permission = await scheduler.getPermission();
   if (permission === 'undetermined' && ask && !state.asked && currentPlan(1)[0].length > 0) {
     state.asked = true;
-    permission = await runErrand(() => scheduler.requestPermission());
+    permission = await runWithoutLocking(() => scheduler.requestPermission());
   }
   // Android would prompt a second time, but the user has just said no.
   return permission === 'undetermined' && state.asked ? 'denied' : permission;
@@ -94,6 +94,6 @@ export function syncAlerts({ ask = false } = {}): Promise<void> {
 export async function allowAlerts(): Promise<void> {
   if (useAlertStatus.getState().permission !== 'undetermined') return ports().system.openSettings();
   if (session) session.asked = true;
-  await runErrand(() => ports().scheduler.requestPermission());
+  await runWithoutLocking(() => ports().scheduler.requestPermission());
   await syncAlerts();
 }

@@ -1,6 +1,6 @@
 import type { FilePath } from '@/ports/files';
 import { type Moment, momentAt, timestampOf } from '@/rules/time/moment';
-import { breathe } from '@/stores/breathe';
+import { yieldToUi } from '@/stores/yieldToUi';
 import { currentMoment, currentRegion } from '@/stores/clock';
 import { readFileStart } from '@/stores/files/wholeFiles';
 import { ports } from '@/stores/ports';
@@ -45,7 +45,7 @@ export async function takeSnapshot(): Promise<void> {
   const now = currentMoment();
   const path: FilePath = `${SNAPSHOTS}/${now.instant}.json`;
   const contents = { records: currentRecords(), documents: [], exportedAt: timestampOf(now) };
-  await writeBackup(UNFINISHED, contents, breathe);
+  await writeBackup(UNFINISHED, contents, yieldToUi);
   await files.remove(path);
   const others = await listSnapshots();
   await files.move(UNFINISHED, path);

@@ -4,7 +4,7 @@ import { createScheduler } from '@/device/alerts/scheduler';
 import { toReminderDraft } from '@/rules/reminders/draft';
 import { useAlertStatus } from '@/stores/alerts/status';
 import { syncAlerts } from '@/stores/alerts/sync';
-import { breathe } from '@/stores/breathe';
+import { yieldToUi } from '@/stores/yieldToUi';
 import { saveReminder } from '@/stores/reminders';
 import { RecordKeeper } from '@/stores/saving/recordKeeper';
 import { beginSession, handleAlertAnswer } from '@/stores/session';
@@ -37,7 +37,7 @@ function startProcess() {
 async function openApp() {
   startProcess();
   await phone.launch();
-  await breathe();
+  await yieldToUi();
 }
 
 async function install(reminders, system = { granted: true }) {

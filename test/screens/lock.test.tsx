@@ -1,7 +1,7 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { BackHandler, Platform, Text } from 'react-native';
 import { AppLock } from '@/app/lock/AppLock';
-import { breathe } from '@/stores/breathe';
+import { yieldToUi } from '@/stores/yieldToUi';
 import { recordsWith } from '../support/builders';
 import { launchPhone } from '../support/phone';
 
@@ -19,13 +19,13 @@ test('the lock keeps screen readers and the back button from the app', async () 
       <Text>Sertraline</Text>
     </AppLock>,
   );
-  await act(breathe);
+  await act(yieldToUi);
   expect(screen.queryByText('Sertraline')).toBeNull();
   expect(backIsTaken()).toBe(Platform.OS === 'android');
 
   phone.screenLock.answer = () => true;
   fireEvent.press(screen.getByRole('button', { name: 'Unlock' }));
-  await act(breathe);
+  await act(yieldToUi);
   expect(screen.getByText('Sertraline')).toBeVisible();
   expect(backIsTaken()).toBe(false);
 });

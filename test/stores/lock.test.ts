@@ -1,4 +1,4 @@
-import { breathe } from '@/stores/breathe';
+import { yieldToUi } from '@/stores/yieldToUi';
 import { followAppState, setAppLock, startLock, unlock, useLock } from '@/stores/lock';
 import { ports } from '@/stores/ports';
 import { currentRecords, replaceRecords } from '@/stores/records';
@@ -14,13 +14,13 @@ async function open({ appLock = true, appState = 'active', ...lock } = {}) {
   const phone = await launchPhone({ records: recordsWith({ settings: { appLock } }) });
   Object.assign(phone.screenLock, lock);
   stopLock = startLock(appState);
-  await breathe();
+  await yieldToUi();
   return phone;
 }
 
 async function pass(...appStates) {
   appStates.forEach(followAppState);
-  await breathe();
+  await yieldToUi();
 }
 
 test('while off, it asks nothing and hides nothing', async () => {
@@ -58,7 +58,7 @@ test('a look at the app switcher covers the app without locking it', async () =>
 describe.each(['inactive', 'background'])('a prompt that makes the app %s', (appState) => {
   test.each([true, false])('is not shown again after the answer %s', async (recognised) => {
     const { screenLock } = await open({ answer: () => pass(appState).then(() => recognised) });
-    await breathe();
+    await yieldToUi();
     await pass('active');
     expect(isOpen()).toBe(recognised);
     expect(screenLock.prompts).toHaveLength(1);
@@ -85,7 +85,7 @@ test('it opens once the passcode is removed, and locks again once there is one',
 test('recovered records that have the lock on ask for the owner', async () => {
   const { screenLock } = await open({ appLock: false, answer: () => false });
   await replaceRecords(recordsWith({ settings: { appLock: true } }));
-  await breathe();
+  await yieldToUi();
   expect(screenLock).toMatchObject({ prompts: ['Unlock Daykeep'], hiddenInAppSwitcher: true });
   expect(isOpen()).toBe(false);
 });

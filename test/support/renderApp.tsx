@@ -1,12 +1,12 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { App } from '@/app/App';
 import { syncAlerts } from '@/stores/alerts/sync';
-import { breathe } from '@/stores/breathe';
+import { yieldToUi } from '@/stores/yieldToUi';
 import { beginSession } from '@/stores/session';
 import { createPhone } from './phone';
 
 export async function settle() {
-  await act(() => breathe().then(() => syncAlerts()));
+  await act(() => yieldToUi().then(() => syncAlerts()));
   // A list that has just appeared finishes on the next frame.
   await act(() => new Promise(requestAnimationFrame));
 }
