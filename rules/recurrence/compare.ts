@@ -1,0 +1,31 @@
+import { isSameData } from '@/rules/sameData';
+import { type Day, weekdayOf } from '@/rules/time/days';
+import { type Recurrence, repeating } from './schema';
+
+function canonicalPattern(rule: Recurrence, start: Day): Recurrence {
+  const { kind, interval, monthDay, nthWeekday, weekStart = 1 } = rule;
+  if (kind === 'monthly') {
+    if (!nthWeekday) return repeating(kind, { interval, monthDay });
+    const { nth, weekday } = nthWeekday;
+    return repeating(kind, { interval, nthWeekday: { nth, weekday } });
+  }
+  if (kind !== 'weekly')
+    return kind === 'daily' || interval === 1 ? repeating('daily') : repeating(kind, { interval });
+  const weekdays = rule.weekdays.length ? [...new Set(rule.weekdays)].sort() : [weekdayOf(start)];
+  if (interval > 1) return repeating(kind, { interval, weekdays, weekStart });
+  return weekdays.length === 7 ? repeating('daily') : repeating(kind, { weekdays });
+}
+
+/** One spelling for rules that mean the same: without the fields that their kind ignores. */
+export function canonicalRule(rule: Recurrence, start: Day): Recurrence {
+  return { ...canonicalPattern(rule, start), until: rule.until, count: rule.count };
+}
+
+/** Whether two rules begun on `start` fall on the same days, wherever each of them ends. */
+export function isSamePattern(a: Recurrence, b: Recurrence, start: Day): boolean {
+  return isSameData(canonicalPattern(a, start), canonicalPattern(b, start));
+}
+
+export function isSameRule(a: Recurrence | null, b: Recurrence | null, start: Day): boolean {
+  return a && b ? isSameData(canonicalRule(a, start), canonicalRule(b, start)) : a === b;
+}
