@@ -1,14 +1,25 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { COLLECTIONS } from '@/rules/records/collections';
-import { everything, restoreFile } from '../../support/backups';
+import { toReminderDraft } from '@/rules/reminders/draft';
+import { applyRestore, stageSnapshot } from '@/stores/backup/restore';
+import { listSnapshots } from '@/stores/backup/snapshots';
+import { markBillPaid } from '@/stores/bills';
+import { currentMoment } from '@/stores/clock';
+import { markHabitDay } from '@/stores/habits';
+import { startLock } from '@/stores/lock';
+import { areRecordsReady, changeSettings, currentRecords } from '@/stores/records';
+import { saveReminder } from '@/stores/reminders';
+import { atOnce, backupText, everything, restoreFile } from '../../support/backups';
+import { figuresOf } from '../../support/figures';
 import { createPhone, launchPhone } from '../../support/phone';
 
 // These stand for what is on users' phones and in their files: never regenerate them.
 const fixture = (name) => readFileSync(join(__dirname, '../../fixtures', name), 'utf8');
+const parsed = (name) => JSON.parse(fixture(name));
 
 function expectVersion1Content(phone) {
-  const { data, documents } = JSON.parse(fixture('backup-v1.json'));
+  const { data, documents } = parsed('backup-v1.json');
   const { settings, ...collections } = data;
   const found = everything(phone);
   for (const stored of collections.documents)
@@ -29,18 +40,119 @@ function expectVersion1Content(phone) {
   });
 }
 
-test('a version 1 store opens', async () => {
-  const { values, files } = JSON.parse(fixture('store-v1.json'));
+async function launchStored({ values, files }) {
   const phone = await createPhone();
   phone.storage.values = new Map(Object.entries(values));
   for (const [path, base64] of Object.entries(files)) await phone.files.writeBase64(path, base64);
   await phone.launch();
+  return phone;
+}
+
+async function launchRestored(backup) {
+  const phone = await launchPhone();
+  expect(await restoreFile(phone, backup)).toBe(true);
+  return phone;
+}
+
+test('a version 1 store opens', async () => {
+  const phone = await launchStored(parsed('store-v1.json'));
   expectVersion1Content(phone);
   expect(await phone.pendingAlerts()).not.toEqual([]);
 });
 
 test('a version 1 backup restores', async () => {
-  const phone = await launchPhone();
-  expect(await restoreFile(phone, fixture('backup-v1.json'))).toBe(true);
-  expectVersion1Content(phone);
+  expectVersion1Content(await launchRestored(fixture('backup-v1.json')));
+});
+
+// Three months of edits, pauses, splits and wrong clocks, with what version 1 showed at their end.
+describe('a life in version 1', () => {
+  const figures = () => figuresOf(currentRecords(), currentMoment());
+  const named = (table, name) => table.all().find((row) => (row.title ?? row.name) === name);
+  const openStore = () => launchStored(parsed('life-store-v1.json'));
+
+  async function recoverFromSnapshot() {
+    const phone = await launchStored({ ...parsed('life-store-v1.json'), values: {} });
+    expect(areRecordsReady()).toBe(false);
+    const [snapshot] = await listSnapshots();
+    expect(await applyRestore(await stageSnapshot(snapshot, atOnce))).toBe(true);
+    return phone;
+  }
+
+  describe.each([
+    ['its store', 'life', openStore],
+    ['its snapshot', 'life', recoverFromSnapshot],
+    ['its backup', 'life', () => launchRestored(fixture('life-backup-v1.json'))],
+    [
+      'a backup with no optional field',
+      'plain',
+      () => launchRestored(fixture('plain-backup-v1.json')),
+    ],
+  ])('%s', (_, name, open) => {
+    test('shows the same figures, also after a restart', async () => {
+      const phone = await open();
+      expect(figures()).toEqual(parsed(`${name}-figures-v1.json`));
+      await phone.launch();
+      expect(figures()).toEqual(parsed(`${name}-figures-v1.json`));
+    });
+
+    test('keeps its notes, readings, lab summaries and files', async () => {
+      const found = everything(await open());
+      const { data, documents } = parsed('life-backup-v1.json');
+      for (const kind of ['notes', 'vitals', 'labSummaries'])
+        for (const row of data[kind]) expect(found[kind][row.id]).toMatchObject(row);
+      for (const { id, base64 } of documents) expect(found.documents[id].localUri).toBe(base64);
+    });
+
+    test('can be changed, backed up and restored on another phone', async () => {
+      const phone = await open();
+      const { reminders, habits, bills } = currentRecords();
+      const [bins, piano, water] = [
+        named(reminders, 'Bins'),
+        named(habits, 'Piano'),
+        named(bills, 'Water'),
+      ];
+      expect([
+        await changeSettings({ defaultSound: 'harp' }),
+        await saveReminder({ ...toReminderDraft(bins), times: ['21:15'] }, bins.id),
+        await markHabitDay(piano.id, '2027-01-08', 'done'),
+        await markBillPaid(water),
+      ]).not.toContain(false);
+      const changed = { records: everything(phone), figures: figures() };
+      expect(changed.records.settings.defaultSound).toBe('harp');
+      expect(changed.figures.reminders[bins.id].next).toBe('2027-01-12T21:15');
+      expect(changed.figures.bills[water.id].payments).toEqual(['2026-11-20 2027-01-08 6400']);
+
+      await phone.launch();
+      expect({ records: everything(phone), figures: figures() }).toEqual(changed);
+      for (const own of ['appLock', 'backupNudgeDismissedOn']) delete changed.records.settings[own];
+      const other = await launchRestored(await backupText(phone));
+      expect({ records: everything(other), figures: figures() }).toEqual(changed);
+    });
+  });
+
+  test.each([
+    ['store', openStore],
+    ['snapshot', recoverFromSnapshot],
+  ])('the app lock is still on after opening its %s', async (_, open) => {
+    const phone = await open();
+    const stop = startLock('active');
+    await new Promise(setImmediate);
+    stop();
+    expect(phone.screenLock.prompts).toHaveLength(1);
+  });
+
+  test('the phone keeps its backup dates and its snoozes', async () => {
+    const phone = await openStore();
+    expect(currentRecords().settings).toMatchObject({
+      lastBackupAt: '2026-12-06T11:00:00.000Z',
+      unbackedSince: '2026-12-06',
+      backupNudgeDismissedOn: '2027-01-08',
+    });
+    expect(await phone.pendingAlerts()).toEqual(
+      expect.arrayContaining([
+        '2027-01-08T13:57 Antibiotic',
+        '2027-01-08T13:57 Collect the prescription',
+      ]),
+    );
+  });
 });
