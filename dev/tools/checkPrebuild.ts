@@ -1,4 +1,5 @@
-// Holds the generated native projects to docs/privacy.md. It needs no phone SDK and no network.
+// Holds the generated native projects to docs/privacy.md, and to what a phone needs to run them.
+// It needs no phone SDK and no network.
 import assert from 'node:assert/strict';
 import { execSync } from 'node:child_process';
 import { cpSync, existsSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
@@ -6,6 +7,7 @@ import { tmpdir } from 'node:os';
 import { join, resolve } from 'node:path';
 import { type AndroidConfig, XML } from 'expo/config-plugins';
 import mavenPermissions from '@/plugins/mavenPermissions.json';
+import { checkMissedAlerts } from './checkMissedAlerts';
 import { linkedPackages } from './linkedPackages';
 
 const RELEASE_PERMISSIONS = [
@@ -137,8 +139,27 @@ function checkIos(ios: string): void {
   assert.match(read(ios, 'Supporting/Expo.plist'), /EXUpdatesEnabled<\/key>\s*<false/);
   assert.match(
     read(ios, 'AppDelegate.swift'),
-    /didFinishLaunching[^]*\.documentDirectory[^]*isExcludedFromBackup = true[^]*startReactNative/,
+    /didFinishLaunching[^]*\.documentDirectory[^]*isExcludedFromBackup = true[^]*return super\.application/,
   );
+}
+
+/** iOS 27 stops an app at launch unless a scene delegate makes its window. */
+function checkIosScenes(ios: string): void {
+  assert.match(
+    read(ios, 'Info.plist'),
+    /UIApplicationSceneManifest[^]*UISceneDelegateClassName<\/key>\s*<string>EXExpoAppSceneDelegate</,
+  );
+  const appDelegate = read(ios, 'AppDelegate.swift');
+  assert.match(appDelegate, /class AppDelegate: .*ExpoReactNativeFactoryProvider/);
+  assert.match(appDelegate, /reactNativeFactory = factory/);
+  assert.doesNotMatch(appDelegate, /UIWindow\(|startReactNative/);
+}
+
+function checkLeftToRight(android: string, ios: string): void {
+  assert.match(read(android, 'app/src/main/AndroidManifest.xml'), /android:supportsRtl="false"/);
+  assert.match(read(ios, 'Info.plist'), /ExpoLocalization_supportsRTL<\/key>\s*<false/);
+  // On iOS this key turns right-to-left support on, even when it is false.
+  assert.doesNotMatch(read(ios, 'Info.plist'), /ExpoLocalization_forcesRTL/);
 }
 
 async function main(): Promise<void> {
@@ -157,8 +178,12 @@ async function main(): Promise<void> {
     await checkAndroidPermissions(android);
     checkAndroidStorage(android);
     checkAndroidDarkMode(android);
-    checkIos(join(copy, 'ios/Daykeep'));
-    console.log('The native projects match docs/privacy.md.');
+    await checkMissedAlerts(android);
+    const ios = join(copy, 'ios/Daykeep');
+    checkIos(ios);
+    checkIosScenes(ios);
+    checkLeftToRight(android, ios);
+    console.log('The native projects pass every check.');
   } finally {
     rmSync(copy, { recursive: true });
   }
