@@ -1,0 +1,58 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { AppRegistry, Platform } from 'react-native';
+import { RecordKeeper } from '@/stores/saving/recordKeeper';
+import { catchUp } from '@/stores/session';
+import { aReminder, at, NOW, recordsWith } from '../support/builders';
+import { notificationCentre as centre } from '../support/fakeNotifications';
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock(
+  'expo-notifications',
+  () => jest.requireActual('../support/fakeNotifications').fakeNotifications,
+);
+jest.mock(
+  'expo-task-manager',
+  () => jest.requireActual('../support/fakeNotifications').fakeTaskManager,
+);
+jest.mock('expo-localization', () => ({
+  getCalendars: () => [{ timeZone: jest.requireActual('../support/builders').ZONE }],
+  getLocales: () => [{ languageTag: 'en-GB' }],
+}));
+jest.mock('@react-native-community/datetimepicker', () => ({}));
+jest.mock('@/app/App', () => mockLoadApp());
+jest.mock('expo-intent-launcher', () => ({}));
+jest.mock('expo-audio', () => ({}));
+jest.mock('expo/src/launch/withDevTools', () => ({ withDevTools: (Root) => Root }));
+
+const mockLoadApp = jest.fn(() => ({ App: () => null }));
+
+const ONLY_FOR_SCREENS =
+  /^\/(app|components)\/|\/node_modules\/(@react-navigation|@shopify|lucide-|chrono-node|react-native-(reanimated|gesture-handler|svg|screens))/;
+
+const evaluated = () =>
+  Object.keys(require.cache)
+    .filter((path) => !path.endsWith('jestSetup.js'))
+    .map((path) => path.replace(process.cwd(), '').replaceAll('\\', '/'));
+
+test('the entry evaluates no screen, even for Done, until the app is drawn', async () => {
+  jest.spyOn(Date, 'now').mockReturnValue(at(NOW).instant);
+  const register = jest.spyOn(AppRegistry, 'registerComponent');
+  await new RecordKeeper(AsyncStorage).save(recordsWith({ reminders: [aReminder()] }));
+  centre.granted = true;
+
+  jest.requireActual('@/index');
+  if (Platform.OS === 'android') {
+    await catchUp();
+    await centre.ringUntil(at('2027-01-08T17:00').instant);
+    await centre.press('done');
+    expect((await new RecordKeeper(AsyncStorage).load()).occurrenceMarks.size).toBe(1);
+  }
+  expect(evaluated().filter((path) => ONLY_FOR_SCREENS.test(path))).toEqual([]);
+  expect(evaluated()).toContain('/stores/session.ts');
+  expect(mockLoadApp).not.toHaveBeenCalled();
+
+  const [name, provideRoot] = register.mock.lastCall;
+  expect([name, provideRoot()().type.name]).toEqual(['main', 'App']);
+});
