@@ -1,4 +1,9 @@
-import { authenticateAsync, getEnrolledLevelAsync, SecurityLevel } from 'expo-local-authentication';
+import {
+  authenticateAsync,
+  cancelAuthenticate,
+  getEnrolledLevelAsync,
+  SecurityLevel,
+} from 'expo-local-authentication';
 import {
   allowScreenCaptureAsync,
   disableAppSwitcherProtectionAsync,
@@ -23,7 +28,10 @@ async function secureWindow(hidden: boolean): Promise<void> {
 export const screenLock: ScreenLock = {
   // `isEnrolledAsync` would overlook a phone that has only a passcode.
   isAvailable: async () => (await getEnrolledLevelAsync()) !== SecurityLevel.NONE,
-  authenticate: async (promptMessage) =>
-    (await authenticateAsync({ promptMessage, requireConfirmation: false })).success,
+  async authenticate(promptMessage) {
+    // After a prompt that never appeared, Android's module would refuse every other.
+    if (Platform.OS === 'android') await cancelAuthenticate();
+    return (await authenticateAsync({ promptMessage, requireConfirmation: false })).success;
+  },
   hideInAppSwitcher: Platform.OS === 'ios' ? blurWhenInactive : secureWindow,
 };

@@ -55,9 +55,12 @@ function isWithin(limit: number, since: number | null): boolean {
   return since !== null && Date.now() >= since && Date.now() - since <= limit;
 }
 
+let latestPrompt = 0;
+
 async function askForOwner(reason: string): Promise<'recognised' | 'refused' | 'noPasscode'> {
   if (useLock.getState().prompt === 'showing') return 'refused';
   useLock.setState({ prompt: 'showing' });
+  const thisPrompt = ++latestPrompt;
   try {
     const noPasscode = !(await ports().screenLock.isAvailable());
     useLock.setState({ noPasscode });
@@ -66,7 +69,7 @@ async function askForOwner(reason: string): Promise<'recognised' | 'refused' | '
   } catch {
     return 'refused';
   } finally {
-    useLock.setState({ prompt: 'shown' });
+    if (thisPrompt === latestPrompt) useLock.setState({ prompt: 'shown' });
   }
 }
 
@@ -98,7 +101,7 @@ function lock(): void {
 
 /** Takes each of React Native's app states. */
 export function followAppState(appState: string): void {
-  const { prompt, leftAt, openSystemScreens, systemScreenOpenedAt } = useLock.getState();
+  const { away, prompt, leftAt, openSystemScreens, systemScreenOpenedAt } = useLock.getState();
   if (appState === 'background') {
     useLock.setState({ away: true, leftAt: leftAt ?? Date.now() });
     if (openSystemScreens === 0 && !isWithin(HANDOVER_MS, systemScreenOpenedAt)) lock();
@@ -107,6 +110,9 @@ export function followAppState(appState: string): void {
     if (prompt !== 'showing') useLock.setState({ away: true });
   } else {
     if (leftAt !== null && !isWithin(SYSTEM_SCREEN_LIMIT_MS, leftAt)) lock();
+    // Android drops a prompt that starts as the user leaves, and never answers it. A passcode's
+    // answer may still be on its way, so the next prompt waits for a tap.
+    if (away && prompt === 'showing') useLock.setState({ prompt: 'shown' });
     useLock.setState({ away: false, leftAt: null, systemScreenOpenedAt: null });
     promptIfDue();
   }

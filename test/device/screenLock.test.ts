@@ -7,6 +7,9 @@ import { screenLock } from '@/device/screenLock';
 jest.mock('expo-local-authentication/build/ExpoLocalAuthentication', () => ({
   getEnrolledLevelAsync: jest.fn(),
   authenticateAsync: jest.fn(),
+  ...(jest.requireActual('react-native').Platform.OS === 'android' && {
+    cancelAuthenticate: jest.fn(),
+  }),
 }));
 jest.mock('expo-screen-capture/build/ExpoScreenCapture', () => {
   const window = { secure: false, blur: 0 };
@@ -43,6 +46,16 @@ test.each([{ success: true }, { success: false, error: 'user_cancel' }])(
     expect(options.disableDeviceFallback).toBeFalsy();
   },
 );
+
+test('a prompt that never ended does not block the next', async () => {
+  // Android's module stays busy until it is cancelled; iOS starts afresh each time.
+  let busy = Platform.OS === 'android';
+  authentication.cancelAuthenticate?.mockImplementation(async () => (busy = false));
+  authentication.authenticateAsync.mockImplementation(async () =>
+    busy ? { success: false, error: 'app_cancel' } : { success: true },
+  );
+  expect(await screenLock.authenticate('Unlock Daykeep')).toBe(true);
+});
 
 test('it hides the window, hides a new one, and shows it again', async () => {
   await screenLock.hideInAppSwitcher(true);

@@ -74,6 +74,34 @@ test('a prompt that breaks keeps the lock shut, and can be tried again', async (
   expect(screenLock.prompts).toHaveLength(2);
 });
 
+describe('a prompt that is lost as the user leaves', () => {
+  const unanswered = () => new Promise(() => undefined);
+
+  test.each([true, false])('gives way to Unlock, answered %s', async (recognised) => {
+    const { screenLock } = await open({ answer: unanswered });
+    await pass('background', 'active');
+    expect(isOpen()).toBe(false);
+    // The lost prompt ends while the new one is up, which then goes to the passcode screen.
+    screenLock.answer = async () => {
+      await yieldToUi();
+      await pass('background', 'active');
+      return recognised;
+    };
+    await unlock();
+    expect(isOpen()).toBe(recognised);
+    expect(screenLock.prompts).toHaveLength(2);
+  });
+
+  test('does not stop the lock from being turned on', async () => {
+    const { screenLock } = await open({ appLock: false, answer: unanswered });
+    void setAppLock(true);
+    await pass('background', 'active');
+    screenLock.answer = () => true;
+    await setAppLock(true);
+    expect(currentRecords().settings.appLock).toBe(true);
+  });
+});
+
 test('it opens once the passcode is removed, and locks again once there is one', async () => {
   const { screenLock } = await open({ available: false, answer: () => false });
   expect(isOpen()).toBe(true);

@@ -6,6 +6,7 @@ export class MemoryLock implements ScreenLock {
   prompts: string[] = [];
   /** Runs while the prompt is up, and gives its result. */
   answer: () => boolean | Promise<boolean> = () => true;
+  private cancelPrompt?: (result: boolean) => void;
 
   async isAvailable() {
     return this.available;
@@ -13,7 +14,9 @@ export class MemoryLock implements ScreenLock {
 
   async authenticate(reason: string) {
     this.prompts.push(reason);
-    return this.available && this.answer();
+    this.cancelPrompt?.(false);
+    const cancelled = new Promise<boolean>((resolve) => (this.cancelPrompt = resolve));
+    return this.available && Promise.race([this.answer(), cancelled]);
   }
 
   async hideInAppSwitcher(hidden: boolean) {
