@@ -1,10 +1,11 @@
 import { randomUUID } from 'expo-crypto';
 import { type DocumentPickerAsset, getDocumentAsync } from 'expo-document-picker';
 import { File } from 'expo-file-system';
+import { copyAsync } from 'expo-file-system/legacy';
 import { startActivityAsync } from 'expo-intent-launcher';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
-import type { FileExchange, PickedFile } from '@/ports/fileExchange';
+import type { FileExchange, PickedFile, SizeCheck } from '@/ports/fileExchange';
 import { Refusal } from '@/rules/refusal';
 import { fileAt, files, removeAt, targetAt } from './files';
 
@@ -13,42 +14,53 @@ const GRANT_READ_URI_PERMISSION = 1;
 /** The picker rejects a second call while it is open, which a double tap would make. */
 let picking = false;
 
-async function takeCopy({ uri, name, mimeType }: DocumentPickerAsset): Promise<PickedFile> {
+/** Android gives the address of the user's original, which must never be moved or deleted. */
+async function copyOriginal({ uri, size }: DocumentPickerAsset, target: File): Promise<void> {
+  await new File(uri).copy(target);
+  // A cloud drive may send its file through a pipe, which `copy` takes to be empty.
+  if (target.size === 0) await copyAsync({ from: uri, to: target.uri });
+  if (size && target.size === 0)
+    throw new Refusal('That file could not be read. Save it to this phone, and try again.');
+}
+
+/** iOS gives a copy of its own. */
+async function moveCopy({ uri }: DocumentPickerAsset, target: File): Promise<void> {
+  const copy = new File(uri);
+  // It offers packages, such as some Pages documents, as if they were files.
+  if (!copy.exists)
+    throw new Refusal('That is a folder of files. Compress it first, or export it as a PDF.');
+  await copy.move(target);
+}
+
+async function bringIn(asset: DocumentPickerAsset, checkSize?: SizeCheck): Promise<PickedFile> {
+  const { uri, name, mimeType, size } = asset;
   const path = `cache/picked/${randomUUID()}` as const;
+  const isOriginal = Platform.OS === 'android';
   try {
-    const copy = new File(uri);
-    // iOS offers packages, such as some Pages documents, as if they were files.
-    if (!copy.exists)
-      throw new Refusal('That is a folder of files. Compress it first, or export it as a PDF.');
-    await copy.move(targetAt(path));
+    checkSize?.(size ?? 0);
+    await (isOriginal ? copyOriginal : moveCopy)(asset, targetAt(path));
+    const sizeBytes = fileAt(path).size;
+    checkSize?.(sizeBytes);
+    return { path, name, mimeType: mimeType ?? 'application/octet-stream', sizeBytes };
   } catch (error) {
-    removeAt(uri);
+    await files.remove(path);
+    if (!isOriginal) removeAt(uri);
     throw error;
   }
-  return {
-    path,
-    name,
-    mimeType: mimeType ?? 'application/octet-stream',
-    sizeBytes: fileAt(path).size,
-  };
 }
 
 export const fileExchange: FileExchange = {
-  async pick() {
+  async pick(checkSize) {
     if (picking) return null;
     picking = true;
     try {
       const { assets } = await getDocumentAsync({
         // Narrower filters grey out valid files on some Android phones.
         type: '*/*',
-        // iOS hands over a copy of its own.
-        copyToCacheDirectory: Platform.OS === 'android',
+        // Android would copy on its UI thread, whatever the size.
+        copyToCacheDirectory: false,
       });
-      return assets?.[0] ? await takeCopy(assets[0]) : null;
-    } catch (error) {
-      // Android keeps the part of a copy that filled the disk.
-      await files.remove('cache/DocumentPicker');
-      throw error;
+      return assets?.[0] ? await bringIn(assets[0], checkSize) : null;
     } finally {
       picking = false;
     }

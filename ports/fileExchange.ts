@@ -9,10 +9,15 @@ export interface PickedFile {
   sizeBytes: number;
 }
 
+export type SizeCheck = (bytes: number) => void;
+
 /** How files enter and leave the app. */
 export interface FileExchange {
-  /** Null when the user cancels. */
-  pick(): Promise<PickedFile | null>;
+  /**
+   * Null when the user cancels. `checkSize` throws to refuse a file. It is given the reported size
+   * before anything is copied, and then the measured one.
+   */
+  pick(checkSize?: SizeCheck): Promise<PickedFile | null>;
   /** Shares under the path's last name. Also resolves when the user cancels. */
   share(path: FilePath, mimeType: string): Promise<void>;
   /** Shows a file in whichever app the system has for it. */

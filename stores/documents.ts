@@ -31,6 +31,10 @@ export function documentPath({ localUri }: Pick<StoredDocument, 'localUri'>): Fi
   return `documents/${localUri.split('/').map(safeFileName).join('/')}`;
 }
 
+function checkDocumentSize(bytes: number): void {
+  if (bytes > MAX_DOCUMENT_BYTES) throw new Refusal(TOO_LARGE);
+}
+
 async function keep(picked: PickedFile): Promise<StoredDocument | undefined> {
   const { files, system } = ports();
   const added: StoredDocument = {
@@ -43,7 +47,6 @@ async function keep(picked: PickedFile): Promise<StoredDocument | undefined> {
   };
   let saved = false;
   try {
-    if (picked.sizeBytes > MAX_DOCUMENT_BYTES) throw new Refusal(TOO_LARGE);
     await files.move(picked.path, documentPath(added));
     saved = await commit((records) => ({ ...records, documents: records.documents.add([added]) }));
     return saved ? added : undefined;
@@ -57,7 +60,7 @@ async function keep(picked: PickedFile): Promise<StoredDocument | undefined> {
 /** Has the user pick a file and keeps a copy. Gives nothing if they cancel, or after telling them why not. */
 export async function addDocument(): Promise<StoredDocument | undefined> {
   try {
-    const picked = await ports().exchange.pick();
+    const picked = await ports().exchange.pick(checkDocumentSize);
     return picked ? await keep(picked) : undefined;
   } catch (error) {
     notify({ text: messageOf(error, NOT_COPIED), tone: 'bad' });

@@ -3,9 +3,10 @@ import type { FileExchange } from '@/ports/fileExchange';
 import { blobAt, putBlob } from './files';
 
 export const fileExchange: FileExchange = {
-  async pick() {
+  async pick(checkSize) {
     const file = (await getDocumentAsync({ base64: false })).assets?.[0]?.file;
     if (!file) return null;
+    checkSize?.(file.size);
     const path = `cache/picked/${crypto.randomUUID()}` as const;
     await putBlob(path, new Blob([file]));
     return {

@@ -4,8 +4,7 @@ import { ports } from '@/stores/ports';
 const LEFTOVERS: FilePath[] = [
   'cache/picked',
   'cache/outgoing',
-  // expo-document-picker and expo-print write here on both systems, and never clear up.
-  'cache/DocumentPicker',
+  // expo-print writes here on both systems, and never clears up.
   'cache/Print',
 ];
 

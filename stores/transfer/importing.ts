@@ -56,10 +56,9 @@ export async function reviewImport(
 
 /** Gives nothing when the user cancels. */
 export async function pickImport(pace: Pace): Promise<PendingImport | undefined> {
-  const picked = await ports().exchange.pick();
+  const picked = await ports().exchange.pick(checkFileSize);
   if (!picked) return undefined;
   try {
-    checkFileSize(picked.sizeBytes);
     const opening = openSource(await readWholeFile(picked.path));
     const source = await runSteps(opening, (fraction) => pace(fraction * OPENING_SHARE));
     return await reviewImport({ name: picked.name, source }, { answers: {} }, (fraction) =>

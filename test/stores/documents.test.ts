@@ -115,7 +115,7 @@ test('the user hears when no app opens a file', async () => {
 
 test('a launch sweeps what picking, sharing and printing left, and nothing else', async () => {
   const phone = await createPhone();
-  for (const folder of ['picked', 'outgoing/1', 'DocumentPicker', 'Print', 'fonts']) {
+  for (const folder of ['picked', 'outgoing/1', 'Print', 'fonts']) {
     phone.files.contents.set(`cache/${folder}/a`, Uint8Array.of(1));
   }
   await phone.launch();

@@ -1,4 +1,4 @@
-import type { FileExchange } from '@/ports/fileExchange';
+import type { FileExchange, SizeCheck } from '@/ports/fileExchange';
 import type { FilePath } from '@/ports/files';
 import type { MemoryFiles } from './memoryFiles';
 
@@ -24,9 +24,10 @@ export class MemoryExchange implements FileExchange {
     return { name: path.split('/').at(-1)!, mimeType, bytes: this.files.bytesAt(path) };
   }
 
-  async pick() {
+  async pick(checkSize?: SizeCheck) {
     const file = this.toPick.shift();
     if (!file) return null;
+    checkSize?.(file.bytes.length);
     const path = `cache/picked/${++this.picks}` as const;
     this.files.contents.set(path, file.bytes);
     return { path, name: file.name, mimeType: file.mimeType, sizeBytes: file.bytes.length };
