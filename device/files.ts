@@ -63,6 +63,5 @@ export const files: Files = {
   copy: async (from, to) => fileAt(from).copy(targetAt(to)),
   move: async (from, to) => fileAt(from).move(targetAt(to)),
   remove: async (path) => removeAt(uriOf(path)),
-  freeBytes: async () => Paths.availableDiskSpace,
   displayUri: async (path) => uriOf(path),
 };

@@ -34,7 +34,6 @@ export interface Files {
   move(from: FilePath, to: FilePath): Promise<void>;
   /** Removes a file or a whole folder, if it is there. */
   remove(path: FilePath): Promise<void>;
-  freeBytes(): Promise<number>;
   /** An address from which an image can be shown. */
   displayUri(path: FilePath): Promise<string>;
 }

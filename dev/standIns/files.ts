@@ -64,10 +64,6 @@ export const files: Files = {
     await del(from, store);
   },
   remove: async (path) => delMany([path, ...(await pathsUnder(path))], store),
-  async freeBytes() {
-    const { quota = Infinity, usage = 0 } = await navigator.storage.estimate();
-    return quota - usage;
-  },
   async displayUri(path) {
     if (!addresses.has(path)) addresses.set(path, URL.createObjectURL(await blobAt(path)));
     return addresses.get(path)!;

@@ -8,7 +8,7 @@ import { notify } from '@/stores/notices';
 import type { Pace } from '@/stores/pace';
 import { ports } from '@/stores/ports';
 import { areRecordsReady, changeSettings, currentRecords, replaceRecords } from '@/stores/records';
-import { discard, exclusively, requireSpace } from './disk';
+import { discard, exclusively } from './disk';
 import {
   adoptStrayFiles,
   listDocumentFiles,
@@ -34,11 +34,10 @@ export interface StagedRestore {
 export async function pickBackup(pace: Pace): Promise<StagedRestore | undefined> {
   const picked = await ports().exchange.pick();
   if (!picked) return undefined;
-  const { path, sizeBytes } = picked;
+  const { path } = picked;
   const folder: FilePath = `${path}-unpacked`;
   const unpacker = new FileUnpacker(folder);
   try {
-    await requireSpace((sizeBytes * 3) / 4);
     const backup = await readBackup(path, pace, (run) => unpacker.take(run));
     const { records, fileNames } = attachFiles(backup, unpacker.files, ports().system.newId);
     const made = momentAt(backup.exportedAt, currentRegion().zone);

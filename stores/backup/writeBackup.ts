@@ -7,7 +7,7 @@ import { documentPath } from '@/stores/documents';
 import { writeWholeFile } from '@/stores/files/wholeFiles';
 import type { Pace } from '@/stores/pace';
 import { ports } from '@/stores/ports';
-import { discard, readInSlices, requireSpace, SLICE_BYTES } from './disk';
+import { discard, readInSlices, SLICE_BYTES } from './disk';
 
 const USUAL_ROW_BYTES = 130;
 
@@ -34,7 +34,6 @@ export async function writeBackup(
 ): Promise<void> {
   const { files } = ports();
   const total = estimateBackupBytes(records, documents);
-  await requireSpace(total);
   const scratch: FilePath = `${path}.slice`;
   const writer = await files.openWriter(path);
   let [pending, done] = ['', 0];

@@ -2,7 +2,7 @@ import type { FilePath, Files } from '@/ports/files';
 
 export class MemoryFiles implements Files {
   contents = new Map<string, Uint8Array>();
-  free = Infinity;
+  capacity = Infinity;
 
   bytesAt(path: FilePath) {
     const bytes = this.contents.get(path);
@@ -12,6 +12,12 @@ export class MemoryFiles implements Files {
 
   private pathsUnder(folder: FilePath) {
     return [...this.contents.keys()].filter((path) => path.startsWith(`${folder}/`));
+  }
+
+  private requireRoom(added: Uint8Array[]) {
+    if (this.capacity === Infinity) return;
+    const used = [...this.contents.values(), ...added].reduce((sum, { length }) => sum + length, 0);
+    if (used > this.capacity) throw new Error('No space left on device');
   }
 
   async size(path: FilePath) {
@@ -39,7 +45,10 @@ export class MemoryFiles implements Files {
     const slices: Uint8Array[] = [];
     this.contents.set(path, new Uint8Array());
     return {
-      write: async (bytes: Uint8Array) => void slices.push(new Uint8Array(bytes)),
+      write: async (bytes: Uint8Array) => {
+        this.requireRoom([...slices, bytes]);
+        slices.push(new Uint8Array(bytes));
+      },
       close: async () => void this.contents.set(path, new Uint8Array(Buffer.concat(slices))),
     };
   }
@@ -53,7 +62,9 @@ export class MemoryFiles implements Files {
   }
 
   async writeBase64(path: FilePath, base64: string) {
-    this.contents.set(path, new Uint8Array(Buffer.from(base64, 'base64')));
+    const bytes = new Uint8Array(Buffer.from(base64, 'base64'));
+    this.requireRoom([bytes]);
+    this.contents.set(path, bytes);
   }
 
   async copy(from: FilePath, to: FilePath) {
@@ -68,10 +79,6 @@ export class MemoryFiles implements Files {
 
   async remove(path: FilePath) {
     for (const found of [path, ...this.pathsUnder(path)]) this.contents.delete(found);
-  }
-
-  async freeBytes() {
-    return this.free;
   }
 
   async displayUri(path: FilePath) {

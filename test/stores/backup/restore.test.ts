@@ -168,11 +168,9 @@ describe('a refused file changes nothing', () => {
 
   test('too little space, which also stops a backup', async () => {
     const phone = await launchPhone();
-    phone.files.free = 1000;
-    await expect(restoreFile(phone, whole)).rejects.toThrow(
-      'too little space on this phone. Free about 2 MB',
-    );
-    await expect(makeBackup(atOnce)).rejects.toThrow('too little space');
+    phone.files.capacity = 100;
+    await expect(restoreFile(phone, withBase64('AAAA'))).rejects.toThrow('No space');
+    await expect(makeBackup(atOnce)).rejects.toThrow('No space');
     expect(pathsUnder(phone, '')).toEqual([]);
   });
 });
