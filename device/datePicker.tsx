@@ -2,18 +2,24 @@ import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/d
 import type { ReactNode } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import type { DateInputProps, DatePicker, DateRequest } from '@/ports/datePicker';
-import { makeDay } from '@/rules/time/days';
-import { minutesToClock } from '@/rules/time/localTime';
+import { dayOf, minutesToClock } from '@/rules/time/localTime';
+import { toInstant, toLocalTime } from '@/rules/time/zones';
+import { system } from './system';
 
-// Times are picked on a day when no zone changes its clocks, and days at noon.
-function toDate({ mode, value }: DateRequest): Date {
-  return new Date(mode === 'date' ? `${value}T12:00:00` : `2025-01-15T${value}:00`);
+/**
+ * Times are picked in GMT, on whose offset JavaScript and the picker cannot disagree. Days are
+ * picked at noon in the phone's zone, so that the calendar marks the right one as today.
+ */
+function pickerValue({ mode, value }: DateRequest): { value: Date; timeZoneName?: string } {
+  return mode === 'time'
+    ? { value: new Date(`2025-01-15T${value}:00Z`), timeZoneName: 'GMT' }
+    : { value: new Date(toInstant(`${value}T12:00`, system.readRegion().zone)) };
 }
 
 function fromDate(date: Date, { mode }: DateRequest): string {
-  return mode === 'date'
-    ? makeDay(date.getFullYear(), date.getMonth() + 1, date.getDate())
-    : minutesToClock(date.getHours() * 60 + date.getMinutes());
+  return mode === 'time'
+    ? minutesToClock(date.getUTCHours() * 60 + date.getUTCMinutes())
+    : dayOf(toLocalTime(date.getTime(), system.readRegion().zone));
 }
 
 function InlinePicker(props: DateInputProps): ReactNode {
@@ -21,7 +27,7 @@ function InlinePicker(props: DateInputProps): ReactNode {
     <DateTimePicker
       mode={props.mode}
       display={props.mode === 'date' ? 'inline' : 'spinner'}
-      value={toDate(props)}
+      {...pickerValue(props)}
       themeVariant={props.scheme}
       accentColor={props.ink}
       onValueChange={(_event, date) => props.onChange(fromDate(date, props))}
@@ -34,7 +40,7 @@ function openDialog(request: DateRequest): Promise<string | undefined> {
   return new Promise((resolve) => {
     DateTimePickerAndroid.open({
       mode: request.mode,
-      value: toDate(request),
+      ...pickerValue(request),
       is24Hour: request.clock24,
       firstDayOfWeek: request.weekStart,
       onValueChange: (_event, date) => resolve(fromDate(date, request)),
