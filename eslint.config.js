@@ -60,6 +60,37 @@ const PUSH = [
   message: 'Daykeep uses no network.',
 }));
 
+const ITERATOR_HELPERS = {
+  selector:
+    'CallExpression[callee.property.name=/^(map|filter|flatMap|forEach|reduce|some|every|find|take|drop|toArray)$/] > MemberExpression > CallExpression.object[callee.property.name=/^(keys|values|entries|matchAll)$/]:not([callee.object.name="Object"])',
+  message: 'Hermes lacks iterator helpers: spread into an array first.',
+};
+
+const MAKES_DATE =
+  ':matches(NewExpression[callee.name="Date"], CallExpression[callee.object.name="Date"][callee.property.name="parse"])';
+const TEXT_WITHOUT_ZONE =
+  ':matches(Literal[value=/[^Z]$/], TemplateLiteral:not(:has(TemplateElement[tail=true][value.raw=/Z$/])))';
+
+const LOCAL_DATES = [
+  'MemberExpression[property.name=/^([gs]et(FullYear|Month|Date|Day|Hours|Minutes)|getTimezoneOffset|to(Locale)?(Date|Time)String|(to|from)JSDate)$/]',
+  'NewExpression[callee.name="Date"][arguments.length>1]',
+  `${MAKES_DATE} > ${TEXT_WITHOUT_ZONE}`,
+  `${MAKES_DATE} > ConditionalExpression > ${TEXT_WITHOUT_ZONE}`,
+  'ImportDeclaration[source.value=/^date-fns.(?!(format|parseISO)$)/]',
+].map((selector) => ({
+  selector,
+  message: 'Hermes has wrong local times wherever a zone’s rules have changed: use rules/time.',
+}));
+
+const TIMERS = {
+  selector: 'Identifier[name=/^(setTimeout|setInterval|requestAnimationFrame)$/]',
+  message: 'Android stops timers in the background: use yieldToUi.',
+};
+
+function restrictSyntax(files, ...restrictions) {
+  return { files, rules: { 'no-restricted-syntax': ['error', ITERATOR_HELPERS, ...restrictions] } };
+}
+
 module.exports = defineConfig([
   { ignores: ['**/dist/', '**/.expo/', 'ios/', 'android/', 'test-results/'] },
   expo,
@@ -89,18 +120,22 @@ module.exports = defineConfig([
         'error',
         ...NOT_ON_A_PHONE,
         ...PUSH,
+        {
+          property: 'availableDiskSpace',
+          message: 'iOS leaves out the space that it would free: try the write.',
+        },
         ...(folder === 'rules'
           ? [{ object: 'Date', property: 'now', message: 'Rules take the time as an argument.' }]
           : []),
       ],
-      'no-restricted-syntax': [
-        'error',
-        {
-          selector:
-            'CallExpression[callee.property.name=/^(map|filter|flatMap|forEach|reduce|some|every|find|take|drop|toArray)$/] > MemberExpression > CallExpression.object[callee.property.name=/^(keys|values|entries|matchAll)$/]:not([callee.object.name="Object"])',
-          message: 'Hermes lacks iterator helpers: spread into an array first.',
-        },
-      ],
     },
   })),
+  restrictSyntax([`{${PRODUCT}}/**/*.{ts,tsx}`], ...LOCAL_DATES, TIMERS),
+  // These timers serve only what is on screen. A note is also saved as the app leaves it.
+  restrictSyntax(
+    ['{app,components}/**/*.{ts,tsx}', 'stores/clock.ts', 'stores/notes/noteDraft.ts'],
+    ...LOCAL_DATES,
+  ),
+  // One formats a local noon that it has just made; the other asks Date when Intl lacks the zone.
+  restrictSyntax(['rules/time/{wording,zones}.ts'], TIMERS),
 ]);

@@ -10,8 +10,9 @@ const SUNDAY = 1;
 
 let lastZone: string | undefined;
 
-/** Hermes keeps the old zone's offsets, which the date picker uses, until its cache overflows. */
+/** Hermes keeps the old zone's offsets, which stand in when Intl lacks a zone, until its cache overflows. */
 function flushDateCache(): void {
+  // eslint-disable-next-line no-restricted-syntax -- The hours are not used.
   for (let year = 1990; year < 2030; year++) new Date(Date.UTC(year, 0, 1)).getHours();
 }
 
@@ -32,6 +33,8 @@ export const system: System = {
     };
   },
   useTextScale: () => useWindowDimensions().fontScale,
+  // Android stops timers in the background. Idle callbacks run on the JavaScript thread's own queue.
+  whenIdle: () => new Promise((resolve) => requestIdleCallback(() => resolve())),
   openSettings,
   newId: () => randomUUID(),
   tap() {

@@ -14,6 +14,8 @@ export interface System {
   readRegion(): Region;
   /** The user's text size, where 1 is the usual. */
   useTextScale(): number;
+  /** Resolves once waiting touches and drawing have had their turn, also in the background. */
+  whenIdle(): Promise<void>;
   openSettings(): Promise<void>;
   newId(): string;
   /** The haptic for a check-off. */

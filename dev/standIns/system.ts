@@ -26,6 +26,7 @@ export const system: System = {
     };
   },
   useTextScale: () => usePhoneSettings((settings) => settings.textScale),
+  whenIdle: () => new Promise((resolve) => setTimeout(resolve, 0)),
   async openSettings() {
     document.body.classList.add('show-controls');
     element('deny-permission').focus();

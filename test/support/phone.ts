@@ -49,6 +49,7 @@ export async function createPhone({
     system: {
       readRegion: () => ({ ...phone.region }),
       useTextScale: () => 1,
+      whenIdle: () => new Promise((resolve) => setTimeout(resolve, 0)),
       openSettings: jest.fn(),
       newId,
       tap: jest.fn(),
