@@ -1,5 +1,6 @@
 import type { SoundId } from '@/constants/sounds';
 import type { Occurrence } from '@/rules/agenda/schema';
+import type { HeldAlert } from '@/rules/alerts/alert';
 import type { AlertAnswer } from '@/rules/alerts/answer';
 
 /** `undetermined` means that the system would still show its prompt. */
@@ -11,7 +12,7 @@ export interface NotificationScheduler {
   /**
    * Replaces a pending alert with the same id. `actions` is the occurrence that Done and Snooze
    * apply to, or null for an alert without buttons. Gives null when permission is missing, and
-   * rejects when the system refuses.
+   * rejects when the system refuses. With `everyDays` it rings at that interval, counted from now.
    */
   schedule(
     id: string,
@@ -20,12 +21,13 @@ export interface NotificationScheduler {
     fireAt: number,
     sound: SoundId,
     actions: Occurrence | null,
+    everyDays?: number,
   ): Promise<string | null>;
   cancel(id: string): Promise<void>;
   cancelAll(): Promise<void>;
-  listPending(): Promise<{ id: string; fireAt: number }[]>;
-  /** Takes alerts that have already rung off the screen. */
-  dismissShown(isSettled: (occurrence: Occurrence) => boolean): Promise<void>;
+  listPending(): Promise<HeldAlert[]>;
+  /** Of the alerts that have rung and are still on show, takes away those that `choose` gives. */
+  dismissShown(choose: (shown: HeldAlert[]) => HeldAlert[]): Promise<void>;
   /** Android lets the user switch off the alerts of each sound separately. */
   listSwitchedOff?(): Promise<SoundId[]>;
   getPermission(): Promise<AlertPermission>;

@@ -2,7 +2,7 @@ import type { Ports } from '@/ports/ports';
 import type { AlertAnswer } from '@/rules/alerts/answer';
 import type { Records } from '@/rules/records/records';
 import { applyAlertAnswer } from './agenda';
-import { beginAlertSession, syncAlerts } from './alerts/sync';
+import { beginAlertSession, rearmAllAlerts, resyncAlerts, syncAlerts } from './alerts/sync';
 import { keepDailySnapshot, openRecords } from './backup/upkeep';
 import { payAutomaticBills } from './bills';
 import { refreshClock } from './clock';
@@ -48,7 +48,7 @@ export async function catchUp(): Promise<void> {
   refreshClock();
   if (!(await ensureLoaded())) return;
   await payAutomaticBills();
-  await syncAlerts();
+  await resyncAlerts();
   await keepDailySnapshot();
 }
 
@@ -58,11 +58,13 @@ export async function handleAlertAnswer(answer: AlertAnswer): Promise<void> {
   if (answer.action === 'open') return useTappedAlert.setState({ occurrence: answer.occurrence });
   await ensureLoaded();
   if (!(await applyAlertAnswer(answer))) throw new Error('The answer to an alert was not saved.');
-  await syncAlerts();
+  await resyncAlerts();
 }
 
 /** Starts what runs while the app is on screen. `ready` resolves when the launch's work is done. */
 export function openSession(): { ready: Promise<void>; close(): void } {
+  // Here and not in `beginSession`, which also runs for a button pressed with the app closed.
+  rearmAllAlerts();
   const stopListening = ports().scheduler.onAction(handleAlertAnswer);
   const stopWatching = useRecordsStore.subscribe(({ records }, previous) => {
     if (

@@ -51,7 +51,7 @@ function useScheduleSummary(): { title: string; text: string } {
   const until = toLocalTime(scheduledUntil, zone);
   return {
     title: `Alerts are scheduled until ${format.day(dayOf(until))}, ${format.clock(clockOf(until))}`,
-    text: 'A phone holds only so many. Daykeep adds more each time you open it, and tells you if they run out.',
+    text: 'A phone holds only so many, so reminders come first and may reach further. Daykeep adds more whenever you open it or answer an alert. If they run out, it keeps asking you to open it.',
   };
 }
 

@@ -12,6 +12,7 @@ import {
 } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { PermissionBanner } from '@/app/alerts/PermissionBanner';
+import { ZoneChangeBanner } from '@/app/alerts/ZoneChangeBanner';
 import { BackupNudge } from '@/app/backup/BackupNudge';
 import { BillEntryRow } from '@/app/bills/BillEntryRow';
 import { HabitEntryRow } from '@/app/habits/HabitEntryRow';
@@ -83,6 +84,7 @@ export function TodayScreen(): ReactNode {
   const top = (
     <View style={[styles.top, lines.length === 0 && styles.alone]}>
       <PermissionBanner always={agenda.schedule.some(({ kind }) => kind === 'reminder')} />
+      <ZoneChangeBanner />
       <BackupNudge />
       {lines[0]?.type !== 'title' && (
         <EmptyState

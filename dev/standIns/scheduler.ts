@@ -1,7 +1,8 @@
+import { DAY_MS } from '@/constants/durations';
 import type { AlertPermission, NotificationScheduler } from '@/ports/notificationScheduler';
 import type { SoundPlayer } from '@/ports/soundPlayer';
+import type { PlannedAlert } from '@/rules/alerts/alert';
 import type { AlertAnswer } from '@/rules/alerts/answer';
-import type { PlannedAlert } from '@/rules/alerts/plan';
 import { element } from '../page';
 import { usePhoneSettings } from '../phoneSettings';
 
@@ -48,7 +49,11 @@ export function createScheduler(sounds: SoundPlayer): NotificationScheduler {
 
   setInterval(() => {
     const due = [...pending.values()].filter(({ fireAt }) => fireAt <= Date.now());
-    for (const { id } of due) pending.delete(id);
+    for (const alert of due) {
+      const { id, everyDays } = alert;
+      if (everyDays) pending.set(id, { ...alert, fireAt: Date.now() + everyDays * DAY_MS });
+      else pending.delete(id);
+    }
     const last = due.at(-1);
     if (!last || !usePhoneSettings.getState().notifications) return;
     due.forEach(show);
@@ -60,17 +65,17 @@ export function createScheduler(sounds: SoundPlayer): NotificationScheduler {
     capacity: 60,
     getPermission,
     requestPermission: getPermission,
-    async schedule(id, title, body, fireAt, sound, occurrence) {
+    async schedule(id, title, body, fireAt, sound, occurrence, everyDays) {
       if ((await getPermission()) !== 'granted') return null;
-      pending.set(id, { id, title, body, fireAt, sound, occurrence });
+      pending.set(id, { id, title, body, fireAt, sound, occurrence, everyDays });
       return id;
     },
     cancel: async (id) => void pending.delete(id),
     cancelAll: async () => pending.clear(),
-    listPending: async () => [...pending.values()].map(({ id, fireAt }) => ({ id, fireAt })),
-    async dismissShown(isSettled) {
-      for (const [card, { occurrence }] of shown)
-        if (occurrence && isSettled(occurrence)) dismiss(card);
+    listPending: async () => [...pending.values()],
+    async dismissShown(choose) {
+      const chosen = choose([...shown.values()]);
+      for (const [card, alert] of shown) if (chosen.includes(alert)) dismiss(card);
     },
     onAction(handler) {
       handlers.add(handler);

@@ -1,7 +1,9 @@
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
+import { DAY_MS } from '@/constants/durations';
 import { SOUND_IDS, SOUND_NAMES, type SoundId } from '@/constants/sounds';
 import type { AlertPermission, NotificationScheduler } from '@/ports/notificationScheduler';
+import type { HeldAlert } from '@/rules/alerts/alert';
 import { listenForAnswers } from './answers';
 import { type AlertPayload, payloadOf } from './payload';
 
@@ -38,6 +40,21 @@ async function listSwitchedOff(): Promise<SoundId[]> {
     ({ importance }) => importance === Notifications.AndroidImportance.NONE,
   );
   return SOUND_IDS.filter((sound) => off.some(({ id }) => id === channelOf(sound)));
+}
+
+function triggerOf(
+  fireAt: number,
+  everyDays: number | undefined,
+): Notifications.DateTriggerInput | Notifications.TimeIntervalTriggerInput {
+  const { DATE, TIME_INTERVAL } = Notifications.SchedulableTriggerInputTypes;
+  return everyDays
+    ? { type: TIME_INTERVAL, seconds: (everyDays * DAY_MS) / 1000, repeats: true }
+    : { type: DATE, date: Math.max(fireAt, Date.now() + MIN_LEAD_MS) };
+}
+
+function heldAlert({ identifier, content }: Notifications.NotificationRequest): HeldAlert {
+  const [title, body] = [content.title ?? '', content.body ?? ''];
+  return { ...payloadOf(content), id: identifier, title, body };
 }
 
 export function createScheduler(): NotificationScheduler {
@@ -90,10 +107,15 @@ export function createScheduler(): NotificationScheduler {
       );
     },
 
-    async schedule(id, title, body, fireAt, sound, actions) {
+    async schedule(id, title, body, fireAt, sound, actions, everyDays) {
       if ((permission ?? (await getPermission())) !== 'granted') return null;
       await ensurePrepared();
-      const data: AlertPayload = actions ? { fireAt, occurrence: actions } : { fireAt };
+      // The systems do not tell a pending alert's sound by name.
+      const data: AlertPayload & Pick<HeldAlert, 'sound'> = {
+        fireAt,
+        sound,
+        ...(actions && { occurrence: actions }),
+      };
       return Notifications.scheduleNotificationAsync({
         identifier: id,
         content: {
@@ -104,28 +126,18 @@ export function createScheduler(): NotificationScheduler {
           interruptionLevel: 'timeSensitive',
           ...(actions && { categoryIdentifier: CATEGORY }),
         },
-        trigger: {
-          type: Notifications.SchedulableTriggerInputTypes.DATE,
-          date: Math.max(fireAt, Date.now() + MIN_LEAD_MS),
-          channelId: channelOf(sound),
-        },
+        trigger: { ...triggerOf(fireAt, everyDays), channelId: channelOf(sound) },
       });
     },
 
     async listPending() {
-      const requests = await Notifications.getAllScheduledNotificationsAsync();
-      return requests.map(({ identifier, content }) => ({
-        id: identifier,
-        fireAt: payloadOf(content).fireAt,
-      }));
+      return (await Notifications.getAllScheduledNotificationsAsync()).map(heldAlert);
     },
 
-    async dismissShown(isSettled) {
-      for (const { request } of await Notifications.getPresentedNotificationsAsync()) {
-        const { occurrence } = payloadOf(request.content);
-        if (occurrence && isSettled(occurrence))
-          await Notifications.dismissNotificationAsync(request.identifier);
-      }
+    async dismissShown(choose) {
+      const shown = await Notifications.getPresentedNotificationsAsync();
+      for (const { id } of choose(shown.map(({ request }) => heldAlert(request))))
+        await Notifications.dismissNotificationAsync(id);
     },
   };
 }

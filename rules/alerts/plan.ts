@@ -1,36 +1,27 @@
-import { MINUTE_MS } from '@/constants/durations';
-import type { SoundId } from '@/constants/sounds';
+import { DAY_MS, MINUTE_MS } from '@/constants/durations';
 import { SOURCES } from '@/rules/agenda/agenda';
 import type { AlertText, AlertTime, AlertWording } from '@/rules/agenda/entry';
 import { type Occurrence, occurrenceKey } from '@/rules/agenda/schema';
+import { groupBy } from '@/rules/groupBy';
+import { SNOOZE_CHOICES } from '@/rules/records/fields';
 import type { Records } from '@/rules/records/records';
-import { addDays, type Day, LAST_DAY } from '@/rules/time/days';
-import { atClock, END_OF_DAY } from '@/rules/time/localTime';
+import { addDays, compareText, type Day, LAST_DAY } from '@/rules/time/days';
+import { atClock, END_OF_DAY, type LocalTime } from '@/rules/time/localTime';
 import { type Moment, momentAt } from '@/rules/time/moment';
 import { toInstant } from '@/rules/time/zones';
+import { type PlannedAlert, WARNING_ID } from './alert';
+import { OCCURRENCES_AHEAD, soonestFirst, type Upcoming, upcomingTimes } from './times';
+import { describeWhen, privateText } from './wording';
+import { recentZoneChange, withoutRung } from './zoneChange';
 
-const OCCURRENCES_PER_RECORD = 30;
-const BUSY_DAY_ALERTS = 10;
-
-export interface PlannedAlert {
-  /** The same for the same occurrence and time, so that two plans can be compared. */
-  id: string;
-  title: string;
-  body: string;
-  fireAt: number;
-  sound: SoundId;
-  /** Null for the alert that asks the user to open the app. */
-  occurrence: Occurrence | null;
-}
+const SOON_MS = 2 * DAY_MS;
+const FAVOURED_ONE_OFFS = 10;
+/** Past this a repeat waits its turn, or a birthday 20 years off would oust next week's dentist. */
+const FAVOURED_REPEAT_DAYS = 30;
+/** A snooze that ends later than this was timed by a wrong clock. */
+const LONGEST_SNOOZE_MS = 2 * Math.max(...SNOOZE_CHOICES) * MINUTE_MS;
 
 export type Wording = Omit<AlertWording, 'at'>;
-
-const PRIVATE_TITLES: Record<Occurrence['source'], string> = {
-  reminder: 'Reminder',
-  item: 'Something is planned',
-  habit: 'Habit reminder',
-  bill: 'A bill is due',
-};
 
 /** Null when the occurrence is done, paused or gone. */
 export function alertTextOf(
@@ -42,12 +33,17 @@ export function alertTextOf(
   return SOURCES[occurrence.source].alertText(records, occurrence, { ...wording, at });
 }
 
+function idOf({ occurrence, fireAt }: AlertTime): string {
+  return `${occurrenceKey(occurrence)}|${fireAt}`;
+}
+
 /** Snoozing means "not before then", so a reminder's follow-ups wait until it has rung. */
-function withSnoozes(records: Records, times: AlertTime[]): AlertTime[] {
+function withSnoozes(records: Records, times: AlertTime[], now: Moment): AlertTime[] {
   if (records.snoozes.size === 0) return times;
   const snoozes = records.snoozes
     .all()
-    .map(({ fireAt, ...occurrence }) => ({ occurrence, fireAt: Date.parse(fireAt) }));
+    .map(({ fireAt, ...occurrence }) => ({ occurrence, fireAt: Date.parse(fireAt) }))
+    .filter(({ fireAt }) => fireAt <= now.instant + LONGEST_SNOOZE_MS);
   const quietUntil = new Map(
     snoozes
       .filter(({ occurrence }) => occurrence.source === 'reminder')
@@ -60,79 +56,125 @@ function withSnoozes(records: Records, times: AlertTime[]): AlertTime[] {
   );
 }
 
-interface Wanted {
-  /** Soonest first. */
-  times: AlertTime[];
-  /** No time before this one is missing. */
-  firstLeftOut: number;
-}
-
 /** Every wanted time up to the end of a day, within the limit for each record. */
-function wantedUntil(records: Records, now: Moment, until: Day): Wanted {
+function wantedUntil(records: Records, now: Moment, until: Day): Upcoming {
   const end = until === LAST_DAY ? Infinity : toInstant(atClock(until, END_OF_DAY), now.zone);
-  const times: AlertTime[] = [];
-  let firstLeftOut = end;
-  for (const source of Object.values(SOURCES)) {
-    for (const recordTimes of source.alertTimes(records, now, OCCURRENCES_PER_RECORD + 1, until)) {
-      const slots = new Set<string>();
-      for (const time of recordTimes) {
-        if (time.fireAt <= now.instant) continue;
-        if (slots.add(time.occurrence.slot).size <= OCCURRENCES_PER_RECORD) times.push(time);
-        else firstLeftOut = Math.min(firstLeftOut, time.fireAt);
-      }
-    }
-  }
+  const upcoming = Object.values(SOURCES).flatMap((source) =>
+    upcomingTimes(source, records, now, OCCURRENCES_AHEAD, until),
+  );
+  const times = upcoming.flatMap((record) => record.times);
   return {
-    times: withSnoozes(records, times)
-      .filter(({ fireAt }) => fireAt > now.instant && fireAt <= end)
-      .sort((a, b) => a.fireAt - b.fireAt),
-    firstLeftOut,
+    times: withSnoozes(records, withoutRung(times, records.settings, now), now).filter(
+      ({ fireAt }) => fireAt > now.instant && fireAt <= end,
+    ),
+    firstLeftOut: upcoming.reduce((first, record) => Math.min(first, record.firstLeftOut), end),
   };
 }
 
 /** Looks no further than it takes to fill the phone, so that birthdays are not worked out for 30 years. */
-function wantedTimes(records: Records, now: Moment, capacity: number): Wanted {
-  for (const days of [Math.ceil(capacity / BUSY_DAY_ALERTS), 366]) {
+function wantedTimes(records: Records, now: Moment, capacity: number): Upcoming {
+  for (const days of [FAVOURED_REPEAT_DAYS + 1, 366]) {
     const wanted = wantedUntil(records, now, addDays(now.today, days));
     if (wanted.times.length > capacity + records.snoozes.size) return wanted;
   }
   return wantedUntil(records, now, LAST_DAY);
 }
 
-/** The alerts that should be pending now: the soonest `capacity`, and one more where they run out. */
+/**
+ * The order in which places are given: snoozes and the next 48 hours, the nearest one-off reminders
+ * however far off, repeating reminders, and the rest. A time may come more than once.
+ */
+function inOrderOfClaim(records: Records, times: AlertTime[], now: Moment): AlertTime[] {
+  const isSoon = ({ fireAt }: AlertTime): boolean => fireAt <= now.instant + SOON_MS;
+  const oneOffs = upcomingTimes(SOURCES.reminder, records, now, 1, LAST_DAY)
+    .flatMap((reminder) => (reminder.firstLeftOut === Infinity ? reminder.times : []))
+    .sort(soonestFirst);
+  const oneOffIds = new Set(oneOffs.map(({ occurrence }) => occurrence.id));
+  const withFollowUps = groupBy(oneOffs, ({ occurrence }) => occurrenceKey(occurrence));
+  const firstRings = [...withFollowUps.values()].map(([first]) => first!);
+  const repeats = times.filter(
+    ({ occurrence: { source, id }, fireAt }) =>
+      source === 'reminder' &&
+      !oneOffIds.has(id) &&
+      fireAt <= now.instant + FAVOURED_REPEAT_DAYS * DAY_MS,
+  );
+  return [
+    ...times.filter(isSoon),
+    ...firstRings.filter((time) => !isSoon(time)).slice(0, FAVOURED_ONE_OFFS),
+    ...repeats,
+    ...times,
+  ];
+}
+
+/** They ask for the app to be opened: when the alerts run out, on the next two days, and for good. */
+function warnings(
+  records: Records,
+  runsOutAt: number,
+  now: Moment,
+  wording: Wording,
+): PlannedAlert[] {
+  if (runsOutAt === Infinity) return [];
+  const at = momentAt(runsOutAt, now.zone);
+  const warning = {
+    title: 'Open Daykeep to keep your alerts coming',
+    body: `From ${describeWhen(at.local, { ...wording, at })}, some will not ring until you do.`,
+    sound: records.settings.defaultSound,
+    occurrence: null,
+  };
+  // A repeating alert cannot be given a start, so its interval has to reach past the other three.
+  const thisMinute = now.instant - (now.instant % MINUTE_MS);
+  const everyDays = Math.floor((runsOutAt - thisMinute) / DAY_MS) + 3;
+  return [
+    { ...warning, id: WARNING_ID, fireAt: runsOutAt },
+    { ...warning, id: `${WARNING_ID}-2`, fireAt: runsOutAt + DAY_MS },
+    { ...warning, id: `${WARNING_ID}-3`, fireAt: runsOutAt + 2 * DAY_MS },
+    { ...warning, id: `${WARNING_ID}-again`, fireAt: thisMinute + everyDays * DAY_MS, everyDays },
+  ];
+}
+
+/** The alerts that should be pending now: `capacity` at most, and four warnings if they run out. */
 export function planAlerts(
   records: Records,
   now: Moment,
   capacity: number,
   wording: Wording,
+  { nearestOnly = false } = {},
 ): PlannedAlert[] {
   const { defaultSound, hideAlertTitles } = records.settings;
   const wanted = wantedTimes(records, now, capacity);
   let runsOutAt = wanted.firstLeftOut;
   const alerts = new Map<string, PlannedAlert>();
-  for (const { occurrence, fireAt } of wanted.times) {
-    if (alerts.size === capacity) {
-      runsOutAt = Math.min(runsOutAt, fireAt);
-      break;
-    }
-    const text = alertTextOf(records, occurrence, momentAt(fireAt, now.zone), wording);
+  const times = wanted.times.sort(soonestFirst);
+  for (const time of nearestOnly ? times : inOrderOfClaim(records, times, now)) {
+    const { occurrence, fireAt } = time;
+    const isFull = alerts.size === capacity;
+    if (isFull && fireAt >= runsOutAt) continue;
+    const id = idOf(time);
+    if (alerts.has(id)) continue;
+    const at = momentAt(fireAt, now.zone);
+    const text = alertTextOf(records, occurrence, at, wording);
     if (!text) continue;
-    const { title, body } = hideAlertTitles
-      ? { title: PRIVATE_TITLES[occurrence.source], body: 'Open Daykeep to see it.' }
-      : text;
-    const id = `${occurrenceKey(occurrence)}|${fireAt}`;
-    alerts.set(id, { id, title, body, fireAt, sound: text.sound ?? defaultSound, occurrence });
+    if (isFull) {
+      runsOutAt = fireAt;
+      continue;
+    }
+    const shown = hideAlertTitles ? privateText(text, occurrence, { ...wording, at }) : text;
+    const { title, body, sound = defaultSound } = shown;
+    alerts.set(id, { id, title, body, fireAt, sound, occurrence });
   }
-  if (runsOutAt === Infinity) return [...alerts.values()];
-  return [
-    ...alerts.values(),
-    {
-      id: 'open-the-app',
-      title: 'Open Daykeep to keep your alerts coming',
-      body: 'Something is due now. Opening the app schedules the next alerts.',
-      fireAt: runsOutAt,
-      sound: defaultSound,
-      occurrence: null,
-    },
-  ];
+  return [...alerts.values()].sort(soonestFirst).concat(warnings(records, runsOutAt, now, wording));
+}
+
+/** The alerts that a flight east jumped over, while they are open and the user has not been told. */
+export function passedOverAlerts(
+  records: Records,
+  now: Moment,
+  wording: Wording,
+): { title: string; time: LocalTime }[] {
+  return (recentZoneChange(records.settings, now)?.alerts ?? [])
+    .flatMap(({ occurrence, time, fate }) => {
+      const text = fate === 'passed' && alertTextOf(records, occurrence, now, wording);
+      return text ? { title: text.title, time } : [];
+    })
+    .sort((a, b) => compareText(a.time, b.time));
 }

@@ -4,11 +4,11 @@ import {
   type AlertTime,
   MORNING_ALERT,
 } from '@/rules/agenda/entry';
+import { describeWhen } from '@/rules/alerts/wording';
 import type { Records } from '@/rules/records/records';
 import { addDays, compareText, type Day, eachMonth, isDay } from '@/rules/time/days';
 import { atClock, START_OF_DAY } from '@/rules/time/localTime';
 import type { Moment } from '@/rules/time/moment';
-import { formatDayDistance } from '@/rules/time/wording';
 import { toInstant } from '@/rules/time/zones';
 import { joinDetails } from '@/rules/words';
 import { isUnpaid, paymentFor, unpaidDueAfter, unpaidDues } from './dueDates';
@@ -91,13 +91,14 @@ export const billSource: AgendaSource = {
       .map((bill) => alertTimesOf(records, bill, now, limit, until));
   },
 
-  alertText(records, { id, slot }, { at, money }) {
+  alertText(records, { id, slot }, wording) {
     const bill = records.bills.get(id);
     if (!bill || !isUnpaid(records, bill, slot)) return null;
-    const verb = slot < at.today ? 'Was due' : bill.kind === 'membership' ? 'Renews' : 'Due';
+    const verb =
+      slot < wording.at.today ? 'Was due' : bill.kind === 'membership' ? 'Renews' : 'Due';
     const body = joinDetails(
-      `${verb} ${formatDayDistance(slot, at.today)}`,
-      money(bill.amountMinor),
+      `${verb} ${describeWhen(slot, wording)}`,
+      wording.money(bill.amountMinor),
       bill.autoPay && 'pays automatically',
     );
     return { title: bill.name, body };

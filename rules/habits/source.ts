@@ -1,4 +1,5 @@
 import type { AgendaEntry, AgendaSource, AlertTime } from '@/rules/agenda/entry';
+import { describeWhen } from '@/rules/alerts/wording';
 import type { Records } from '@/rules/records/records';
 import { type Day, eachDay, fromDayNumber, toDayNumber } from '@/rules/time/days';
 import { atClock, START_OF_DAY } from '@/rules/time/localTime';
@@ -77,9 +78,9 @@ export const habitSource: AgendaSource = {
     return activeHabits(records).map((habit) => alertTimesOf(records, habit, now, limit, until));
   },
 
-  alertText(records, { id, slot }) {
+  alertText(records, { id, slot }, wording) {
     const habit = records.habits.get(id);
     if (!habit || habit.archived || !isWaiting(records, habit, slot)) return null;
-    return { title: habit.name, body: 'Time for your habit' };
+    return { title: habit.name, body: `Your habit for ${describeWhen(slot, wording)}` };
   },
 };

@@ -6,6 +6,7 @@ import {
   MORNING_ALERT,
 } from '@/rules/agenda/entry';
 import { markOf, setMark } from '@/rules/agenda/marks';
+import { describeWhen } from '@/rules/alerts/wording';
 import { memoize } from '@/rules/memoize';
 import { SHORT_ITEM_DAYS, STANDING_PART } from '@/rules/records/collections';
 import type { Records } from '@/rules/records/records';
@@ -24,7 +25,6 @@ import {
 } from '@/rules/time/days';
 import { atClock, clockOf, dayOf } from '@/rules/time/localTime';
 import { type Moment, timestampOf } from '@/rules/time/moment';
-import { formatNearDay } from '@/rules/time/wording';
 import { toInstant } from '@/rules/time/zones';
 import {
   type DatedItem,
@@ -134,12 +134,12 @@ export const itemSource: AgendaSource = {
       .map((item) => alertTimesOf(records, item, [from, to], now, limit));
   },
 
-  alertText(records, { id, slot }, { at, clock }) {
+  alertText(records, { id, slot }, wording) {
     const item = records.plannerItems.get(id);
     if (!item || !isDated(item) || !fallsOn(item, slot)) return null;
-    const { state, day, start, allDay } = itemEntry(records, item, slot, at.zone);
+    const { state, day, start, allDay } = itemEntry(records, item, slot, wording.at.zone);
     if (state !== 'open') return null;
-    const body = formatNearDay(day, at.today) + (allDay ? '' : ` at ${clock(clockOf(start))}`);
+    const body = describeWhen(allDay ? day : start, wording);
     return { title: item.title, body, sound: item.sound, snoozeMinutes: item.snoozeMinutes };
   },
 };

@@ -1,13 +1,13 @@
 import { DAY_MINUTES, MINUTE_MS } from '@/constants/durations';
 import type { AgendaEntry, AgendaSource, AlertTime } from '@/rules/agenda/entry';
 import { markOf, marksByOwner, setMark } from '@/rules/agenda/marks';
+import { describeWhen } from '@/rules/alerts/wording';
 import { STANDING_PART } from '@/rules/records/collections';
 import type { Records } from '@/rules/records/records';
 import { addDays, type Day, eachMonth, monthOf } from '@/rules/time/days';
 import {
   addMinutes,
   atClock,
-  clockOf,
   dayOf,
   END_OF_DAY,
   type LocalTime,
@@ -106,6 +106,6 @@ export const reminderSource: AgendaSource = {
     if (slotsBetween(reminder, slot, slot).length === 0) return null;
     const { title, sound, snoozeMinutes } = reminder;
     // The note stays out: Android shows alert text on the lock screen whatever the app asks.
-    return { title, body: `Due at ${wording.clock(clockOf(slot))}`, sound, snoozeMinutes };
+    return { title, body: `Due ${describeWhen(slot, wording)}`, sound, snoozeMinutes };
   },
 };

@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 import { PALETTE_IDS } from '@/constants/palettes';
-import { dayField, soundField, timestampField } from '@/rules/records/fields';
+import { snoozeSchema } from '@/rules/agenda/schema';
+import { dayField, localTimeField, soundField, timestampField } from '@/rules/records/fields';
 
 export const SCHEMA_VERSION = 1;
 
@@ -19,6 +20,19 @@ export const settingsSchema = v.object({
   lastUnits: v.optional(v.record(v.string(), v.string())),
   /** The zone in which the pending alerts were scheduled. */
   lastZone: v.optional(v.string()),
+  /** The alerts that the last change of zone brought round again (`rung`) or jumped over. */
+  zoneChange: v.optional(
+    v.object({
+      at: timestampField,
+      alerts: v.array(
+        v.object({
+          occurrence: v.omit(snoozeSchema, ['fireAt']),
+          time: localTimeField,
+          fate: v.picklist(['rung', 'passed', 'told']),
+        }),
+      ),
+    }),
+  ),
   lastBackupAt: v.optional(timestampField),
   /** The day of the oldest change that no backup holds. */
   unbackedSince: v.optional(dayField),

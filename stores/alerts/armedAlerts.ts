@@ -1,10 +1,15 @@
+import { MINUTE_MS } from '@/constants/durations';
 import type { NotificationScheduler } from '@/ports/notificationScheduler';
 import type { Occurrence } from '@/rules/agenda/schema';
-import type { PlannedAlert } from '@/rules/alerts/plan';
+import { type HeldAlert, isWarning, type PlannedAlert } from '@/rules/alerts/alert';
 
-type Armed = Pick<PlannedAlert, 'id' | 'fireAt'> & Partial<PlannedAlert>;
+/** Android can ring this late. One still pending after that only takes up a place. */
+const MAY_STILL_RING_MS = 60 * MINUTE_MS;
 
-function isSame(armed: Armed | undefined, { title, body, sound, fireAt }: PlannedAlert): boolean {
+function isSame(
+  armed: HeldAlert | undefined,
+  { title, body, sound, fireAt }: PlannedAlert,
+): boolean {
   return (
     armed?.fireAt === fireAt &&
     armed.title === title &&
@@ -15,9 +20,21 @@ function isSame(armed: Armed | undefined, { title, body, sound, fireAt }: Planne
 
 /** Knows what the phone holds, so that a new plan costs only its differences. */
 export class ArmedAlerts {
-  private armed?: Map<string, Armed>;
+  private armed = new Map<string, HeldAlert>();
+  private isStale = true;
+  private isInDoubt = false;
 
   constructor(private readonly scheduler: NotificationScheduler) {}
+
+  /** Has the phone asked again: a clock set ahead and back has used up alerts that still look due. */
+  refresh(): void {
+    this.isStale = true;
+  }
+
+  /** Has the next plan armed whole: after a force-stop, Android lists alerts that have no alarm. */
+  doubt(): void {
+    this.isInDoubt = true;
+  }
 
   async cancelAll(): Promise<void> {
     await this.scheduler.cancelAll();
@@ -30,28 +47,41 @@ export class ArmedAlerts {
     now: number,
     isSettled: (occurrence: Occurrence) => boolean,
   ): Promise<boolean> {
-    // Alerts from before this launch match no plan, so all are armed again: Android's list of
-    // pending alerts outlives its alarms.
-    this.armed ??= new Map((await this.scheduler.listPending()).map((alert) => [alert.id, alert]));
+    if (this.isStale) {
+      this.armed = new Map((await this.scheduler.listPending()).map((alert) => [alert.id, alert]));
+      this.isStale = false;
+    }
     const wanted = new Set(plan.map(({ id }) => id));
-    for (const { id, fireAt, occurrence } of [...this.armed.values()]) {
+    for (const alert of [...this.armed.values()]) {
+      const { id, fireAt, occurrence } = alert;
       if (wanted.has(id)) continue;
-      // One that has just fallen due may not have rung yet.
-      if (fireAt > now || (occurrence && isSettled(occurrence))) await this.scheduler.cancel(id);
+      const isJustDue = fireAt <= now && now - fireAt < MAY_STILL_RING_MS;
+      if (!isJustDue || isWarning(alert) || (occurrence && isSettled(occurrence)))
+        await this.scheduler.cancel(id);
       this.armed.delete(id);
     }
+    const armAll = this.isInDoubt;
     let accepted = true;
     for (const alert of plan) {
-      const { id, title, body, fireAt, sound, occurrence } = alert;
-      if (isSame(this.armed.get(id), alert)) continue;
+      const { id, title, body, fireAt, sound, occurrence, everyDays } = alert;
+      if (!armAll && isSame(this.armed.get(id), alert)) continue;
       try {
-        if ((await this.scheduler.schedule(id, title, body, fireAt, sound, occurrence)) === null)
-          break;
+        const held = await this.scheduler.schedule(
+          id,
+          title,
+          body,
+          fireAt,
+          sound,
+          occurrence,
+          everyDays,
+        );
+        if (held === null) return accepted;
         this.armed.set(id, alert);
       } catch {
         accepted = false;
       }
     }
+    if (armAll && accepted) this.isInDoubt = false;
     return accepted;
   }
 }

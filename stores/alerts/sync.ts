@@ -1,6 +1,7 @@
 import type { AlertPermission } from '@/ports/notificationScheduler';
 import type { Occurrence } from '@/rules/agenda/schema';
-import { alertTextOf, planAlerts, type PlannedAlert } from '@/rules/alerts/plan';
+import { alertsToDismiss, isWarning, type PlannedAlert } from '@/rules/alerts/alert';
+import { alertTextOf, planAlerts } from '@/rules/alerts/plan';
 import { currentMoment } from '@/stores/clock';
 import { runWithoutLocking } from '@/stores/lock';
 import { ports } from '@/stores/ports';
@@ -9,24 +10,41 @@ import { createSerialQueue } from '@/stores/serialQueue';
 import { ArmedAlerts } from './armedAlerts';
 import { useAlertStatus } from './status';
 import { alertWording } from './wording';
+import { followZone } from './zone';
 
 const CAPACITY_AFTER_REFUSAL = 30;
 
+interface AlertSession {
+  armed: ArmedAlerts;
+  wasRefused: boolean;
+  asked: boolean;
+  /** Until then, one place is left free for an alert that is not in the plan. */
+  placeKeptUntil: number;
+}
+
 const inTurn = createSerialQueue();
-let session: { armed: ArmedAlerts; capacity: number; asked: boolean } | undefined;
+let session: AlertSession | undefined;
 let waiting: Promise<void> | undefined;
 let shouldAsk = false;
 
-/** Forgets what is armed, so that the next sync arms everything again. */
 export function beginAlertSession(): void {
-  const { scheduler } = ports();
-  session = { armed: new ArmedAlerts(scheduler), capacity: scheduler.capacity, asked: false };
+  session = {
+    armed: new ArmedAlerts(ports().scheduler),
+    wasRefused: false,
+    asked: false,
+    placeKeptUntil: 0,
+  };
   useAlertStatus.setState(useAlertStatus.getInitialState());
 }
 
-function currentPlan(capacity: number): [plan: PlannedAlert[], now: number] {
+/** Makes the next sync arm everything again, whatever the phone says it holds. */
+export function rearmAllAlerts(): void {
+  session?.armed.doubt();
+}
+
+function currentPlan(capacity: number, nearestOnly = false): [plan: PlannedAlert[], now: number] {
   const [records, now] = [currentRecords(), currentMoment()];
-  return [planAlerts(records, now, capacity, alertWording(records)), now.instant];
+  return [planAlerts(records, now, capacity, alertWording(records), { nearestOnly }), now.instant];
 }
 
 function isSettled(occurrence: Occurrence): boolean {
@@ -34,10 +52,7 @@ function isSettled(occurrence: Occurrence): boolean {
   return alertTextOf(records, occurrence, currentMoment(), alertWording(records)) === null;
 }
 
-async function settlePermission(
-  state: NonNullable<typeof session>,
-  ask: boolean,
-): Promise<AlertPermission> {
+async function settlePermission(state: AlertSession, ask: boolean): Promise<AlertPermission> {
   const { scheduler } = ports();
   let permission = await scheduler.getPermission();
   if (permission === 'undetermined' && ask && !state.asked && currentPlan(1)[0].length > 0) {
@@ -48,33 +63,36 @@ async function settlePermission(
   return permission === 'undetermined' && state.asked ? 'denied' : permission;
 }
 
+async function armPlan(state: AlertSession): Promise<{ plan: PlannedAlert[]; accepted: boolean }> {
+  const capacity = state.wasRefused ? CAPACITY_AFTER_REFUSAL : ports().scheduler.capacity;
+  const keptPlaces = Date.now() < state.placeKeptUntil ? 1 : 0;
+  const [plan, now] = currentPlan(capacity - keptPlaces, state.wasRefused);
+  const accepted = await state.armed.apply(plan, now, isSettled);
+  if (accepted || state.wasRefused) return { plan, accepted };
+  state.wasRefused = true;
+  return armPlan(state);
+}
+
 async function reconcile(ask: boolean): Promise<void> {
   if (!session || !areRecordsReady()) return;
   // First, so that Done clears its alert without waiting for a cold start to arm all the others.
   await ports()
-    .scheduler.dismissShown(isSettled)
+    .scheduler.dismissShown((shown) => alertsToDismiss(shown, isSettled))
     .catch(() => undefined);
   const permission = await settlePermission(session, ask);
   const { zone } = currentMoment();
-  const { lastZone } = currentRecords().settings;
-  const moved = lastZone !== undefined && lastZone !== zone;
-  if (moved) await session.armed.cancelAll();
-  let [plan, now] = currentPlan(session.capacity);
-  let accepted = await session.armed.apply(plan, now, isSettled);
-  if (!accepted) {
-    session.capacity = CAPACITY_AFTER_REFUSAL;
-    [plan, now] = currentPlan(session.capacity);
-    accepted = await session.armed.apply(plan, now, isSettled);
-  }
+  if (await followZone(permission === 'granted')) await session.armed.cancelAll();
+  const { plan, accepted } = await armPlan(session);
   const soundsOff = (await ports().scheduler.listSwitchedOff?.()) ?? [];
   useAlertStatus.setState({
     permission,
     wanted: plan.filter(({ occurrence }) => occurrence).length,
-    scheduledUntil: plan.find(({ occurrence }) => !occurrence)?.fireAt ?? null,
+    scheduledUntil: plan.find(isWarning)?.fireAt ?? null,
     refused: !accepted,
     switchedOff: plan.some(({ sound }) => soundsOff.includes(sound)),
   });
-  if (moved || (!lastZone && plan.length > 0)) await changeSettings({ lastZone: zone });
+  if (!currentRecords().settings.lastZone && plan.length > 0)
+    await changeSettings({ lastZone: zone });
 }
 
 /**
@@ -88,6 +106,18 @@ export function syncAlerts({ ask = false } = {}): Promise<void> {
     [waiting, shouldAsk] = [undefined, false];
     await reconcile(asking).catch(() => useAlertStatus.setState({ refused: true }));
   }));
+}
+
+/** A sync after the app has been away, which goes by what the phone says it holds. */
+export function resyncAlerts(): Promise<void> {
+  session?.armed.refresh();
+  return syncAlerts();
+}
+
+/** A full iPhone drops an alert without a word, so an extra one needs a place made for it. */
+export function keepPlaceUntil(instant: number): Promise<void> {
+  if (session) session.placeKeptUntil = instant;
+  return syncAlerts();
 }
 
 /** Shows the system's prompt if it still can be shown, and its settings if not. */

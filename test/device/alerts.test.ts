@@ -1,13 +1,15 @@
 import { Platform } from 'react-native';
+import { DAY_MS } from '@/constants/durations';
 import { answerAlertsInBackground } from '@/device/alerts/answers';
 import { createScheduler } from '@/device/alerts/scheduler';
 import { toReminderDraft } from '@/rules/reminders/draft';
 import { useAlertStatus } from '@/stores/alerts/status';
 import { syncAlerts } from '@/stores/alerts/sync';
+import { sendTestAlert } from '@/stores/alerts/testAlert';
 import { yieldToUi } from '@/stores/yieldToUi';
 import { saveReminder } from '@/stores/reminders';
 import { RecordKeeper } from '@/stores/saving/recordKeeper';
-import { beginSession, handleAlertAnswer } from '@/stores/session';
+import { beginSession, handleAlertAnswer, openSession } from '@/stores/session';
 import { useTappedAlert } from '@/stores/viewState/tappedAlert';
 import { aReminder, at, recordsWith } from '../support/builders';
 import { notificationCentre as centre, fakeNotifications } from '../support/fakeNotifications';
@@ -64,7 +66,7 @@ test.each([true, false])(
     await install([aReminder({ sound: 'harp' })]);
     await centre.ringUntil(FIVE_PM, { foreground });
     expect(centre.shown).toMatchObject([
-      { request: { content: { title: 'Tablets', body: 'Due at 17:00' } } },
+      { request: { content: { title: 'Tablets', body: 'Due Fri 8 Jan at 17:00' } } },
     ]);
     expect(centre.heard).toEqual(['harp.wav']);
   },
@@ -72,8 +74,39 @@ test.each([true, false])(
 
 test('many reminders stay within what the system holds', async () => {
   await install(Array.from({ length: 20 }, () => aReminder()));
-  expect(centre.saved.size).toBe(android ? 201 : 61);
+  expect(centre.saved.size).toBe(android ? 204 : 64);
   expect(centre.saved.has('open-the-app')).toBe(true);
+});
+
+test('a test alert rings on a phone that is full, and costs no warning', async () => {
+  await install(Array.from({ length: 20 }, () => aReminder()));
+  await sendTestAlert();
+  await centre.ringUntil(Date.now() + 6000);
+  expect(centre.shown).toMatchObject([{ request: { content: { title: 'Test alert' } } }]);
+  expect([...centre.saved.keys()].filter((id) => id.startsWith('open-the-app'))).toHaveLength(4);
+});
+
+test('the last warning repeats without end, until the app is opened', async () => {
+  await install([aReminder()]);
+  await centre.ringUntil(FIVE_PM + 365 * DAY_MS);
+  centre.shown = [];
+  await centre.ringUntil(FIVE_PM + 400 * DAY_MS);
+  expect(centre.shown).toMatchObject([{ request: { identifier: 'open-the-app-again' } }]);
+  await openApp();
+  expect(centre.shown).toEqual([]);
+});
+
+test('unanswered alerts are thinned out, so that new ones still show', async () => {
+  await install(Array.from({ length: 8 }, () => aReminder({ repeatUntilDone: true })));
+  const shownTimes = () => centre.shown.map(({ request }) => request.trigger.date);
+  const lastFollowUp = (day) => FIVE_PM + day * DAY_MS + 30 * 60_000;
+  for (const day of [0, 1, 2]) {
+    await centre.ringUntil(lastFollowUp(day));
+    await openApp();
+  }
+  expect(shownTimes()).toEqual(
+    [4, 8, 8].flatMap((count, day) => Array(count).fill(lastFollowUp(day))),
+  );
 });
 
 test('the first saved reminder asks for permission', async () => {
@@ -105,6 +138,21 @@ test('Done with the app killed is saved, and the alert leaves the screen', async
   await pressWithAppKilled('done');
   expect(await storedMarks()).toMatchObject([{ slot: '2027-01-08T17:00', state: 'done' }]);
   expect(centre.shown).toEqual([]);
+});
+
+test('an answer with no screen arms only the difference, and opening the app then arms all', async () => {
+  await install(Array.from({ length: 20 }, () => aReminder()));
+  const [{ identifier, content }] = centre.saved.values();
+  const { occurrence, fireAt } = content.data;
+  centre.killApp();
+  centre.armed.clear();
+  startProcess();
+  await handleAlertAnswer({ action: 'done', alertId: identifier, occurrence, firedAt: fireAt });
+  expect([...centre.armed].filter((id) => id.startsWith('reminder'))).toHaveLength(1);
+  const session = openSession();
+  await session.ready;
+  session.close();
+  expect(centre.armed.size).toBe(android ? 204 : 64);
 });
 
 test('Snooze with the app killed rings again, and opening the app later does not repeat it', async () => {

@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import { DAY_MS } from '@/constants/durations';
 import { planAlerts } from '@/rules/alerts/plan';
 import { MAX_ALERT_LEAD_MINUTES } from '@/rules/planner/schema';
 import { repeating } from '@/rules/recurrence/schema';
@@ -17,7 +18,11 @@ const some = (build, fields) => fc.array(fc.record(fields).map(build), { maxLeng
 
 const someRecords = fc
   .record({
-    reminders: some(aReminder, { at: aTime, recurrence: aRule, repeatUntilDone: fc.boolean() }),
+    reminders: some(aReminder, {
+      at: aTime,
+      recurrence: fc.option(aRule, { freq: 3 }),
+      repeatUntilDone: fc.boolean(),
+    }),
     habits: some(aHabit, { schedule: aRule, reminderTime: aClock }),
     plannerItems: some(anItem, {
       start: aTime,
@@ -34,18 +39,54 @@ const someRecords = fc
   })
   .map((rows) => recordsWith(rows));
 
-test('a phone with little room gets the soonest alerts, and a warning at the first left out', () => {
+function rankOf({ occurrence, fireAt }, records) {
+  const days = (fireAt - at().instant) / DAY_MS;
+  const reminder = records.reminders.get(occurrence.id);
+  if (days <= 2) return 0;
+  if (reminder && !reminder.recurrence && fireAt === at(occurrence.slot).instant) return 1;
+  return reminder?.recurrence && days <= 30 ? 2 : 3;
+}
+
+test('a phone with little room gives places by rank, and warns from the first alert left out', () => {
   fc.assert(
     fc.property(someRecords, fc.integer({ min: 1, max: 60 }), (records, capacity) => {
       const whole = planAlerts(records, at(), 10_000, WORDING);
-      const alerts = whole.filter(({ occurrence }) => occurrence);
-      const leftOut = whole.slice(Math.min(capacity, alerts.length)).map(({ fireAt }) => fireAt);
-      const warning = { occurrence: null, fireAt: Math.min(...leftOut) };
-      expect(planAlerts(records, at(), capacity, WORDING)).toMatchObject([
-        ...alerts.slice(0, capacity),
-        ...(leftOut.length > 0 ? [warning] : []),
-      ]);
+      const ranked = whole
+        .filter(({ occurrence }) => occurrence)
+        .sort((a, b) => rankOf(a, records) - rankOf(b, records));
+      const leftOut = [...ranked.slice(capacity), ...whole.slice(ranked.length)];
+      const plan = planAlerts(records, at(), capacity, WORDING);
+      const idsOf = (alerts) =>
+        alerts.flatMap(({ id, occurrence }) => (occurrence ? id : [])).sort();
+      expect(idsOf(plan)).toEqual(idsOf(ranked.slice(0, capacity)));
+      expect(plan.find(({ occurrence }) => !occurrence)?.fireAt ?? Infinity).toBe(
+        Math.min(...leftOut.map(({ fireAt }) => fireAt)),
+      );
     }),
     { numRuns: 60 },
+  );
+});
+
+test('birthdays of years to come leave room for next week', () => {
+  const yearly = repeating('monthly', { interval: 12 });
+  const records = recordsWith({
+    reminders: ['03', '06', '09'].map((month) =>
+      aReminder({ at: `2027-${month}-01T09:00`, recurrence: yearly }),
+    ),
+    plannerItems: [anItem({ title: 'Dentist', start: '2027-01-15T10:00', alerts: [60] })],
+  });
+  expect(planAlerts(records, at(), 60, WORDING)[0].title).toBe('Dentist');
+});
+
+test('every alert names its day, in words that stay true, with titles shown or hidden', () => {
+  fc.assert(
+    fc.property(someRecords, fc.boolean(), (records, hideAlertTitles) => {
+      const settings = { ...records.settings, hideAlertTitles };
+      for (const { body } of planAlerts({ ...records, settings }, at(), 60, WORDING)) {
+        expect(body).toMatch(/(Mon|Tue|Wed|Thu|Fri|Sat|Sun) \d+ [A-Z]/);
+        expect(body).not.toMatch(/\b(today|tomorrow|yesterday|now|days)\b/i);
+      }
+    }),
+    { numRuns: 20 },
   );
 });

@@ -19,19 +19,35 @@ async function withReminder(fields, options = {}) {
   return { phone, reminder, tick, nextAlerts };
 }
 
-const threeDaily = () =>
+const threeDaily = (...others) =>
   recordsWith({
-    reminders: ['14:00', '17:00', '20:00'].map((time) => aReminder({ at: `2027-01-08T${time}` })),
+    reminders: ['14:00', '17:00', '20:00']
+      .map((time) => aReminder({ at: `2027-01-08T${time}` }))
+      .concat(others),
   });
 
 describe('what is scheduled', () => {
-  test('the next 30 of a reminder, then one alert that asks to open the app', async () => {
+  test('the next 30 of a reminder, then four alerts that ask to open the app', async () => {
     const { phone } = await withReminder();
     const pending = await phone.pendingAlerts();
-    expect(pending).toHaveLength(31);
-    expect(pending.slice(-2)).toEqual([
+    expect(pending).toHaveLength(34);
+    expect(pending.slice(-5)).toEqual([
       '2027-02-06T17:00 Tablets',
       `2027-02-07T17:00 ${OPEN_THE_APP}`,
+      `2027-02-08T17:00 ${OPEN_THE_APP}`,
+      `2027-02-09T17:00 ${OPEN_THE_APP}`,
+      `2027-02-10T13:50 ${OPEN_THE_APP}`,
+    ]);
+  });
+
+  test('a reminder with three times gets 30 of each', async () => {
+    const reminder = aReminder({ at: '2027-01-08T08:00', times: ['08:00', '14:00', '20:00'] });
+    const phone = await createPhone({ records: recordsWith({ reminders: [reminder] }) });
+    phone.scheduler.capacity = 200;
+    await phone.launch();
+    expect((await phone.pendingAlerts()).slice(89, 91)).toEqual([
+      '2027-02-07T08:00 Tablets',
+      `2027-02-07T14:00 ${OPEN_THE_APP}`,
     ]);
   });
 
@@ -41,25 +57,26 @@ describe('what is scheduled', () => {
     expect(useAlertStatus.getState().scheduledUntil).toBeNull();
   });
 
-  test('three daily reminders and a snooze on iOS are the soonest 60 and one more', async () => {
+  test('three daily reminders and a snooze on iOS are the soonest 60 and the warnings', async () => {
     const phone = await launchPhone({ records: threeDaily() });
     await phone.advanceTo('2027-01-08T14:00', 'snooze');
     const pending = await phone.pendingAlerts();
-    expect(pending).toHaveLength(61);
+    expect(pending).toHaveLength(64);
     expect(pending[0]).toBe('2027-01-08T14:10 Tablets');
-    expect(pending.slice(-2)).toEqual([
+    expect(pending.slice(59, 61)).toEqual([
       '2027-01-27T20:00 Tablets',
       `2027-01-28T14:00 ${OPEN_THE_APP}`,
     ]);
   });
 
   test('when the system refuses, the nearest 30 are kept', async () => {
-    const phone = await createPhone({ records: threeDaily() });
+    const farOff = aReminder({ at: '2027-10-08T09:00', recurrence: null });
+    const phone = await createPhone({ records: threeDaily(farOff) });
     phone.scheduler.systemLimit = 40;
     await phone.launch();
     const pending = await phone.pendingAlerts();
-    expect(pending).toHaveLength(31);
-    expect(pending.at(-1)).toBe(`2027-01-18T14:00 ${OPEN_THE_APP}`);
+    expect(pending).toHaveLength(34);
+    expect(pending[30]).toBe(`2027-01-18T14:00 ${OPEN_THE_APP}`);
     expect(useAlertStatus.getState().refused).toBe(false);
   });
 
@@ -78,7 +95,7 @@ describe('what is scheduled', () => {
     expect(schedule.mock.calls.map(([, title]) => title)).toEqual([
       'Tablets',
       'Tablets',
-      OPEN_THE_APP,
+      ...Array(4).fill(OPEN_THE_APP),
     ]);
   });
 
@@ -87,7 +104,7 @@ describe('what is scheduled', () => {
     await phone.advanceTo('2027-01-08T17:00', 'snooze');
     const schedule = jest.spyOn(phone.scheduler, 'schedule');
     await phone.launch();
-    expect(schedule).toHaveBeenCalledTimes(32);
+    expect(schedule).toHaveBeenCalledTimes(35);
     expect(await nextAlerts(1)).toEqual(['2027-01-08T17:10']);
   });
 
@@ -98,14 +115,14 @@ describe('what is scheduled', () => {
     expect(await phone.pendingAlerts()).toEqual([]);
     phone.scheduler.permission = 'granted';
     await catchUp();
-    expect(phone.scheduler.pending).toHaveLength(61);
+    expect(phone.scheduler.pending).toHaveLength(64);
   });
 
   test('unreadable records leave the pending alerts alone', async () => {
     const { phone } = await withReminder();
     jest.spyOn(phone.storage, 'multiGet').mockRejectedValue(new Error('Locked'));
     await phone.launch();
-    expect(await phone.pendingAlerts()).toHaveLength(31);
+    expect(await phone.pendingAlerts()).toHaveLength(34);
   });
 
   test('notes never show, and titles can be kept out too', async () => {

@@ -14,7 +14,7 @@ test('a bill alerts at 09:00, its days of notice before each due date', async ()
   const alerts = await phone.pendingAlerts();
   expect(alerts.slice(0, 2)).toEqual(['2027-01-10T09:00 Internet', '2027-02-10T09:00 Internet']);
   expect(alerts.filter((alert) => alert.endsWith('09:00 Internet'))).toHaveLength(30);
-  expect(phone.scheduler.pending[0].payload.body).toBe('Due tomorrow · $39.99');
+  expect(phone.scheduler.pending[0].payload.body).toBe('Due Mon 11 Jan · $39.99');
 });
 
 describe('added 3 days before it is due with 7 days of notice', () => {

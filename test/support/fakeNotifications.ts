@@ -32,10 +32,12 @@ export const notificationCentre = {
     if (android) centre.armed.clear();
   },
   async ringUntil(time, { foreground = false } = {}) {
-    for (const request of [...centre.saved.values()].filter(
-      ({ identifier, trigger }) => centre.armed.has(identifier) && trigger.date <= time,
-    )) {
-      centre.saved.delete(request.identifier);
+    for (let request = nextDue(time); request; request = nextDue(time)) {
+      const { identifier, trigger } = request;
+      centre.saved.delete(identifier);
+      if (trigger.repeats) centre.saved.set(identifier, withDate(request, trigger.date));
+      centre.shown = centre.shown.filter((shown) => shown.request.identifier !== identifier);
+      if (android && centre.shown.length >= 50) continue;
       const shows = foreground
         ? await centre.handler?.handleNotification()
         : { shouldShowBanner: true, shouldPlaySound: true };
@@ -80,6 +82,20 @@ export const notificationCentre = {
 
 const centre = notificationCentre;
 
+const nextDue = (time) =>
+  [...centre.saved.values()]
+    .filter(({ identifier, trigger }) => centre.armed.has(identifier) && trigger.date <= time)
+    .sort((a, b) => a.trigger.date - b.trigger.date)[0];
+
+/** Notes when an interval that starts at `from` next ends. */
+function withDate(request, from) {
+  const { trigger } = request;
+  if (trigger.type === 'date') return request;
+  if (trigger.type !== 'timeInterval')
+    throw new Error('A trigger without a type would fire at once.');
+  return { ...request, trigger: { ...trigger, date: from + trigger.seconds * 1000 } };
+}
+
 const permission = () => ({
   granted: centre.granted,
   canAskAgain: centre.canAskAgain,
@@ -89,7 +105,7 @@ const permission = () => ({
 export const fakeNotifications = {
   DEFAULT_ACTION_IDENTIFIER: 'expo.modules.notifications.actions.DEFAULT',
   AndroidImportance: { NONE: 2, HIGH: 6 },
-  SchedulableTriggerInputTypes: { DATE: 'date' },
+  SchedulableTriggerInputTypes: { DATE: 'date', TIME_INTERVAL: 'timeInterval' },
   setNotificationHandler: (handler) => (centre.handler = handler),
   async setNotificationCategoryAsync(id, buttons) {
     if (/[:-]/.test(id)) throw new Error('A category id cannot hold ":" or "-".');
@@ -108,9 +124,9 @@ export const fakeNotifications = {
     }
     return permission();
   },
-  async scheduleNotificationAsync(request) {
+  async scheduleNotificationAsync(given) {
+    const request = withDate(given, Date.now());
     const { identifier, trigger } = request;
-    if (trigger.type !== 'date') throw new Error('A trigger without a type would fire at once.');
     centre.saved.delete(identifier);
     if (trigger.date < Date.now() + 1000) {
       if (android) return identifier;

@@ -1,13 +1,18 @@
+import { DAY_MS } from '@/constants/durations';
 import type { SoundId } from '@/constants/sounds';
 import type { AlertPermission, NotificationScheduler } from '@/ports/notificationScheduler';
 import type { Occurrence } from '@/rules/agenda/schema';
+import type { HeldAlert } from '@/rules/alerts/alert';
 import type { AlertAnswer } from '@/rules/alerts/answer';
 
 export interface MemoryAlert {
   id: string;
   fireAt: number;
+  everyDays?: number;
   payload: { title: string; body: string; sound: SoundId; occurrence: Occurrence | null };
 }
+
+const held = ({ id, fireAt, payload }: MemoryAlert): HeldAlert => ({ id, fireAt, ...payload });
 
 export class MemoryScheduler implements NotificationScheduler {
   capacity = 60;
@@ -32,14 +37,19 @@ export class MemoryScheduler implements NotificationScheduler {
     fireAt: number,
     sound: SoundId,
     occurrence: Occurrence | null,
+    everyDays?: number,
   ) {
     if (this.permission !== 'granted') return null;
     const others = this.pending.filter((alert) => alert.id !== id);
     if (others.length >= this.systemLimit) throw new Error('Too many alarms.');
-    this.pending = [...others, { id, fireAt, payload: { title, body, sound, occurrence } }].sort(
-      (a, b) => a.fireAt - b.fireAt,
-    );
+    this.hold({ id, fireAt, everyDays, payload: { title, body, sound, occurrence } });
     return id;
+  }
+
+  private hold(alert: MemoryAlert) {
+    const others = this.pending.filter(({ id }) => id !== alert.id);
+    const fireAt = alert.everyDays ? Date.now() + alert.everyDays * DAY_MS : alert.fireAt;
+    this.pending = [...others, { ...alert, fireAt }].sort((a, b) => a.fireAt - b.fireAt);
   }
 
   async cancel(id: string) {
@@ -51,13 +61,12 @@ export class MemoryScheduler implements NotificationScheduler {
   }
 
   async listPending() {
-    return this.pending.map(({ id, fireAt }) => ({ id, fireAt }));
+    return this.pending.map(held);
   }
 
-  async dismissShown(isSettled: (occurrence: Occurrence) => boolean) {
-    this.shown = this.shown.filter(
-      ({ payload }) => !payload.occurrence || !isSettled(payload.occurrence),
-    );
+  async dismissShown(choose: (shown: HeldAlert[]) => HeldAlert[]) {
+    const chosen = choose(this.shown.map(held)).map(({ id }) => id);
+    this.shown = this.shown.filter(({ id }) => !chosen.includes(id));
   }
 
   async getPermission() {
@@ -82,6 +91,7 @@ export class MemoryScheduler implements NotificationScheduler {
     while (this.pending[0] && this.pending[0].fireAt <= time) {
       const alert = this.pending.shift()!;
       this.setClock(alert.fireAt);
+      if (alert.everyDays) this.hold(alert);
       this.fired.push(alert);
       this.shown.push(alert);
       if (action) await this.press(action, alert);

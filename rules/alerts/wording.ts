@@ -1,0 +1,31 @@
+import type { AlertText, AlertWording } from '@/rules/agenda/entry';
+import type { Occurrence } from '@/rules/agenda/schema';
+import type { Day } from '@/rules/time/days';
+import { clockOf, dayOf, type LocalTime } from '@/rules/time/localTime';
+import { formatDay } from '@/rules/time/wording';
+import { joinDetails } from '@/rules/words';
+
+const PRIVATE_TITLES: Record<Occurrence['source'], string> = {
+  reminder: 'Reminder',
+  item: 'Something is planned',
+  habit: 'Habit reminder',
+  bill: 'A bill is due',
+};
+
+/** "Fri 8 Jan at 20:00". Never "today": an alert may be read days after it rang. */
+export function describeWhen(when: Day | LocalTime, { at, clock }: AlertWording): string {
+  const day = formatDay(dayOf(when), 'medium', at.today);
+  return clockOf(when) ? `${day} at ${clock(clockOf(when))}` : day;
+}
+
+/** Says only what kind of thing is due, and when. */
+export function privateText(
+  text: AlertText,
+  { source, slot }: Occurrence,
+  wording: AlertWording,
+): AlertText {
+  // An item's slot is a day in its own zone, while its body is its time on this phone.
+  const when = source === 'item' ? text.body : describeWhen(slot, wording);
+  const body = joinDetails(when, 'Open Daykeep to see it');
+  return { ...text, title: PRIVATE_TITLES[source], body };
+}

@@ -1,0 +1,36 @@
+import { passedOverAlerts } from '@/rules/alerts/plan';
+import { noteZoneChange, recentZoneChange, withPassedOverTold } from '@/rules/alerts/zoneChange';
+import { withSettings } from '@/rules/records/records';
+import { currentMoment } from '@/stores/clock';
+import { ports } from '@/stores/ports';
+import { changeSettings, commit, currentRecords, useAllRecords } from '@/stores/records';
+import { alertWording } from './wording';
+
+/** Notes what a new zone does to the alerts, and forgets an old note. Gives true if the zone is new. */
+export async function followZone(mayAlert: boolean): Promise<boolean> {
+  const [records, now] = [currentRecords(), currentMoment()];
+  const { lastZone, zoneChange } = records.settings;
+  if (lastZone === undefined || lastZone === now.zone) {
+    if (zoneChange && !recentZoneChange(records.settings, now))
+      await changeSettings({ zoneChange: undefined });
+    return false;
+  }
+  const held = mayAlert ? await ports().scheduler.listPending() : null;
+  await changeSettings({
+    lastZone: now.zone,
+    zoneChange: noteZoneChange(records, lastZone, now, held),
+  });
+  return true;
+}
+
+export function usePassedOverAlerts(): ReturnType<typeof passedOverAlerts> {
+  const records = useAllRecords();
+  return passedOverAlerts(records, currentMoment(), alertWording(records));
+}
+
+export function dismissPassedOverAlerts(): Promise<boolean> {
+  return commit((records) => {
+    const { zoneChange } = records.settings;
+    return withSettings(records, { zoneChange: zoneChange && withPassedOverTold(zoneChange) });
+  });
+}
