@@ -6,11 +6,31 @@ import expo.modules.notifications.notifications.model.Notification
 import expo.modules.notifications.notifications.model.NotificationRequest
 import expo.modules.notifications.notifications.triggers.DateTrigger
 import expo.modules.notifications.service.NotificationsService
+import org.json.JSONObject
 
-private const val MAX_SHOWN = 10
+private const val MAX_MISSED = 10
+private const val MAX_SHOWN = 20
 
-/** After a restart, shows the alerts that fell due meanwhile, which the library deletes unshown. */
+/** Keeps alerts from going unseen while no JavaScript runs. */
 class MissedAlertsReceiver : NotificationsService() {
+  /** Android drops an app's new alerts once 50 are showing, so the older ones make room. */
+  override fun onPresentNotification(context: Context, intent: Intent) {
+    val presentation = getPresentationDelegate(context)
+    val arriving = intent.getParcelableExtra<Notification>(NotificationsService.NOTIFICATION_KEY)
+    // Android's own heading of the group has no trigger, and would take the whole group with it.
+    val shown = presentation.getAllPresentedNotifications()
+      .filter { it.notificationRequest.trigger != null }
+      .sortedByDescending { it.originDate }
+    val kept = (listOfNotNull(arriving) + shown)
+      .distinctBy { occurrence(it.notificationRequest)?.toString() }
+      .take(MAX_SHOWN)
+    presentation.dismissNotifications(
+      shown.filter { it !in kept }.map { it.notificationRequest.identifier }
+    )
+    super.onPresentNotification(context, intent)
+  }
+
+  /** After a restart, shows the alerts that fell due meanwhile, which the library deletes unshown. */
   override fun onSetupScheduledNotifications(context: Context, intent: Intent) {
     val saved = getSchedulingDelegate(context).getAllScheduledNotifications()
     super.onSetupScheduledNotifications(context, intent)
@@ -19,8 +39,8 @@ class MissedAlertsReceiver : NotificationsService() {
     saved
       .filter { dueAt(it) < now }
       .sortedByDescending { dueAt(it) }
-      .distinctBy { recordId(it) }
-      .take(MAX_SHOWN)
+      .distinctBy { occurrence(it)?.optString("id") }
+      .take(MAX_MISSED)
       .forEach { NotificationsService.receive(context, Notification(it)) }
   }
 
@@ -29,6 +49,6 @@ class MissedAlertsReceiver : NotificationsService() {
     (request.trigger as? DateTrigger)?.timestamp ?: Long.MAX_VALUE
 
   /** Reads device/alerts/payload.ts. The "open the app" alerts have none, so count as one. */
-  private fun recordId(request: NotificationRequest): String? =
-    request.content.body?.optJSONObject("occurrence")?.optString("id")
+  private fun occurrence(request: NotificationRequest): JSONObject? =
+    request.content.body?.optJSONObject("occurrence")
 }

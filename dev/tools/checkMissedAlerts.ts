@@ -13,8 +13,15 @@ const DECLARATIONS = {
   'service/NotificationsService.kt': [
     'open class NotificationsService : BroadcastReceiver() {',
     'open fun onSetupScheduledNotifications(context: Context, intent: Intent) =',
+    'open fun onPresentNotification(context: Context, intent: Intent) =',
+    'const val NOTIFICATION_KEY =',
+    'protected open fun getPresentationDelegate(context: Context): PresentationDelegate',
     'protected open fun getSchedulingDelegate(context: Context): SchedulingDelegate',
     'fun receive(context: Context, notification: Notification, receiver: ResultReceiver? = null) {',
+  ],
+  'service/interfaces/PresentationDelegate.kt': [
+    'fun getAllPresentedNotifications(): Collection<Notification>',
+    'fun dismissNotifications(identifiers: Collection<String>)',
   ],
   'service/interfaces/SchedulingDelegate.kt': [
     'fun getAllScheduledNotifications(): Collection<NotificationRequest>',
@@ -22,8 +29,13 @@ const DECLARATIONS = {
   'notifications/triggers/NotificationTriggers.kt': [
     'class DateTrigger(override val channelId: String?, val timestamp: Long)',
   ],
-  'notifications/model/Notification.java': ['public Notification(NotificationRequest request) {'],
+  'notifications/model/Notification.java': [
+    'public Notification(NotificationRequest request) {',
+    'public Date getOriginDate() {',
+    'public NotificationRequest getNotificationRequest() {',
+  ],
   'notifications/model/NotificationRequest.java': [
+    'public String getIdentifier() {',
     'public NotificationTrigger getTrigger() {',
     'public INotificationContent getContent() {',
   ],
