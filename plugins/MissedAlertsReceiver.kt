@@ -13,8 +13,14 @@ private const val MAX_SHOWN = 20
 
 /** Keeps alerts from going unseen while no JavaScript runs. */
 class MissedAlertsReceiver : NotificationsService() {
-  /** Android drops an app's new alerts once 50 are showing, so the older ones make room. */
   override fun onPresentNotification(context: Context, intent: Intent) {
+    // A failure to tidy up must not cost the alert.
+    runCatching { makeRoom(context, intent) }
+    super.onPresentNotification(context, intent)
+  }
+
+  /** Android drops an app's new alerts once 50 are showing, so the older ones go. */
+  private fun makeRoom(context: Context, intent: Intent) {
     val presentation = getPresentationDelegate(context)
     val arriving = intent.getParcelableExtra<Notification>(NotificationsService.NOTIFICATION_KEY)
     // Android's own heading of the group has no trigger, and would take the whole group with it.
@@ -27,7 +33,6 @@ class MissedAlertsReceiver : NotificationsService() {
     presentation.dismissNotifications(
       shown.filter { it !in kept }.map { it.notificationRequest.identifier }
     )
-    super.onPresentNotification(context, intent)
   }
 
   /** After a restart, shows the alerts that fell due meanwhile, which the library deletes unshown. */
