@@ -115,7 +115,8 @@ function* detach(family: Family, occurrences: OccurrenceSet, reading: Reading): 
       if (isLeftOver) throw new Refusal('This date has since been taken out of its repeat.');
       if (isCancelled(entry))
         throw new Refusal(`It is cancelled ${reachesOnward(entry) ? 'from' : 'on'} this date.`);
-      items.push(singleItem(entry, family.head, timingOf(entry, reading.changes), reading));
+      const item = singleItem(entry, family.head, timingOf(entry, reading.changes), reading);
+      items.push(time ? { ...item, seriesSlot: dayOf(time) } : item);
     } catch (error) {
       if (!(error instanceof Refusal)) throw error;
       reading.leftOut.push({ about: describeEntry(entry), reason: error.message });
@@ -169,9 +170,6 @@ export function* itemsOf(family: Family, reading: Reading): Work<PlannerItem[]> 
   const all = yield* fieldsOf(family, reading);
   if (all.length === 0) throw new Refusal('Every one of its dates is deleted or cancelled.');
   const id = idOf(family);
-  const series = all.findIndex((fields) => fields.recurrence);
-  return all.map((fields, i) => {
-    const link = series >= 0 && !fields.recurrence && { seriesId: `${id}-${series}` };
-    return newItem({ ...fields, ...link, id: `${id}-${i}` }, reading);
-  });
+  const label = all.length > 1 && { seriesId: `${id}-0` };
+  return all.map((fields, i) => newItem({ ...fields, ...label, id: `${id}-${i}` }, reading));
 }

@@ -1,15 +1,14 @@
 import type { PlannerItem } from '@/rules/planner/schema';
 import type { Records } from '@/rules/records/records';
-import { recurrenceSchema } from '@/rules/recurrence/schema';
+import { canonicalRule } from '@/rules/recurrence/compare';
+import { dayOf } from '@/rules/time/localTime';
 import { toInstant } from '@/rules/time/zones';
 import type { Owner } from './ownRecords';
 import type { Work } from './work';
 
-const RULE_FIELDS = [...Object.keys(recurrenceSchema.entries), 'nth', 'weekday'];
-
 function likenessOf(item: PlannerItem): string {
   const { type, title, notes, start, end, zone, allDay, recurrence, exceptDays } = item;
-  const rule = recurrence && JSON.stringify(recurrence, RULE_FIELDS);
+  const rule = recurrence && start && JSON.stringify(canonicalRule(recurrence, dayOf(start)));
   // The zone of a single time depends on where the phone was when it came in.
   const times =
     zone && !rule ? [start, end].map((time) => time && toInstant(time, zone)) : [start, end, zone];

@@ -1,28 +1,46 @@
-import { forgetOwner, markOf, withoutSnoozes } from '@/rules/agenda/marks';
+import { markOf } from '@/rules/agenda/marks';
 import type { Occurrence } from '@/rules/agenda/schema';
 import type { ChangeContext, Records } from '@/rules/records/records';
+import { isSameRule } from '@/rules/recurrence/compare';
 import { NEVER_FALLS } from '@/rules/recurrence/draft';
 import { Refusal } from '@/rules/refusal';
+import { isSameData } from '@/rules/sameData';
 import type { Day } from '@/rules/time/days';
-import { dayOf } from '@/rules/time/localTime';
-import { type Moment, timestampOf } from '@/rules/time/moment';
-import { type ItemDraft, type ItemFields, itemFieldsOf, toItemDraft } from './draft';
-import { newItem } from './newItem';
-import { fallsOn, timesOnSlot } from './occurrences';
-import { slotsAfter, startAfter } from './pattern';
-import type { PlannerItem } from './schema';
-import { patternEditOf, type Scope } from './scope';
 import {
-  detachedFrom,
-  detachOccurrence,
-  hasNoDays,
-  isSeries,
-  marksOf,
-  replaceMarks,
-  type Separated,
+  addMinutes,
+  atClock,
+  type Clock,
+  clockOf,
+  dayOf,
+  minutesBetween,
+} from '@/rules/time/localTime';
+import { type ItemDraft, itemFieldsOf, toItemDraft } from './draft';
+import { newItem } from './newItem';
+import { type DatedItem, fallsOn, itemMark, markFields } from './occurrences';
+import { reschedule } from './reschedule';
+import type { PlannerItem } from './schema';
+import {
+  chainOf,
+  leadsRepeat,
+  movedDraft,
+  type Opened,
+  openOccurrence,
+  repeatDayOf,
+  type Scope,
+} from './scope';
+import {
+  hasDays,
+  isPart,
+  partOf,
+  partsOf,
+  removeItems,
+  saveSeries,
   type Series,
-  splitSeries,
-  tickOf,
+  seriesOf,
+  singleOf,
+  slotOf,
+  splitAt,
+  withoutDays,
 } from './series';
 
 /** The occurrence that the user chose, and how far the change reaches from it. */
@@ -30,10 +48,112 @@ export interface ItemTarget extends Pick<Occurrence, 'id' | 'slot'> {
   scope: Scope;
 }
 
-const SHARED_DETAILS = ['type', 'title', 'notes', 'alerts'] as const;
+/** A change in the making. For "This and following", the series is already split. */
+interface Change extends Opened, ChangeContext {
+  scope: Scope;
+  series: Series;
+  reaches(row: DatedItem): boolean;
+}
 
-function withItems(records: Records, items: PlannerItem[]): Records {
-  return { ...records, plannerItems: records.plannerItems.put(items) };
+/** What an occurrence can have of its own, each apart from the others. */
+type Traits = Omit<ItemDraft, 'start' | 'end' | 'allDay' | 'zone'> & {
+  time: Pick<ItemDraft, 'allDay' | 'zone'> & { clock: Clock };
+  length: number | null;
+};
+
+function traitsOf({ start, end, allDay, zone, ...details }: ItemDraft): Traits {
+  const length = end === null ? null : minutesBetween(start, end);
+  return { ...details, recurrence: null, time: { allDay, zone, clock: clockOf(start) }, length };
+}
+
+function rowTraits(row: DatedItem): Traits {
+  return traitsOf(toItemDraft(row, dayOf(row.start)));
+}
+
+function withTraits(
+  row: DatedItem,
+  day: Day,
+  { time: { clock, ...time }, length, ...details }: Traits,
+): DatedItem {
+  const start = atClock(day, clock);
+  const end = length === null ? null : addMinutes(start, length);
+  const fields = itemFieldsOf({ ...details, ...time, start, end, recurrence: row.recurrence });
+  return { ...row, ...fields, start: fields.start! };
+}
+
+/** Gives the rows in scope what the form changed, unless a single occurrence has its own. */
+function withDetails(change: Change, draft: ItemDraft, chain: Set<string>): Series {
+  const { series, item, reaches } = change;
+  const [shown, wanted] = [traitsOf(change.draft), traitsOf(draft)];
+  const names = Object.keys(wanted) as (keyof Traits)[];
+  const changed = names.filter((name) => !isSameData(shown[name], wanted[name]));
+  const parts = partsOf(series.rows);
+  // Where an import gave only dates, an unchanged one shows what is usual.
+  const plain = series.rows.find((row) => !row.seriesSlot);
+  const rows = series.rows.map((row) => {
+    if (!reaches(row)) return row;
+    const part = partOf(parts, row);
+    const [own, usual] = [rowTraits(row), rowTraits(part ?? ((row.seriesSlot && plain) || row))];
+    // An imported repeat may have several times a day, which must not become one.
+    const sharesTime = (part && chain.has(part.id)) || isSameData(own.time, shown.time);
+    const taken = changed
+      .filter((name) => row.id === item.id || isSameData(own[name], usual[name]))
+      .filter((name) => name !== 'time' || sharesTime);
+    const day = dayOf(
+      row === item && !isPart(row) && !leadsRepeat(change) ? draft.start : row.start,
+    );
+    if (taken.length === 0 && day === dayOf(row.start)) return row;
+    const next = taken.reduce((traits, name) => ({ ...traits, [name]: wanted[name] }), own);
+    const { length } = next.time.allDay === draft.allDay ? next : own;
+    return withTraits(row, day, { ...next, length });
+  });
+  return { ...series, rows };
+}
+
+function editSeries(change: Change, draft: ItemDraft): Series {
+  const { part, place, reaches, newId } = change;
+  const chain = new Set(part && chainOf(change.series.rows, part).map(({ id }) => id));
+  const series = withDetails(change, draft, chain);
+  const rule = draft.recurrence;
+  const shown = movedDraft(change, change.draft, draft.start).recurrence;
+  if (!part || !rule || !shown) return series;
+  const day = repeatDayOf(change, draft);
+  const next = reschedule(series, { chain, part, place, day, shown, rule, reaches, newId });
+  if (!next.rows.some(hasDays)) throw new Refusal(NEVER_FALLS);
+  return next;
+}
+
+function withoutScope({ series, item, slot, scope, reaches }: Change): Series {
+  const { rows, marks } = series;
+  if (scope !== 'one' || !isPart(item)) return { rows: rows.filter((row) => !reaches(row)), marks };
+  return {
+    rows: rows.map((row) => (row === item ? withoutDays(item, [slot]) : row)),
+    marks: marks.filter((mark) => mark.ownerId !== item.id || mark.slot !== slot),
+  };
+}
+
+/** A part with no days of its own is kept for its rule and its count, until nothing else is left. */
+function unlessEmpty(series: Series): Series {
+  return series.rows.some(hasDays) ? series : { rows: [], marks: [] };
+}
+
+function changeItem(
+  records: Records,
+  item: PlannerItem,
+  { slot: asked, scope }: ItemTarget,
+  context: ChangeContext,
+  revise: (change: Change) => Series<PlannerItem> | undefined,
+): Records {
+  if (isPart(item) && !fallsOn(item, asked))
+    throw new Refusal('This repeat has changed. Open it again.');
+  const slot = item.start && !item.recurrence ? dayOf(item.start) : asked;
+  const [old, opened] = [seriesOf(records, item), openOccurrence(records, item, slot)];
+  const series = scope === 'following' ? splitAt(old, opened.place, context.newId) : old;
+  const inScope = (row: DatedItem): boolean =>
+    scope === 'one' ? row === item : scope === 'all' || slotOf(row) >= opened.place;
+  const ids = new Set(series.rows.filter(inScope).map(({ id }) => id));
+  const next = revise({ ...opened, ...context, scope, series, reaches: ({ id }) => ids.has(id) });
+  return next ? saveSeries(records, old, next, context.now) : records;
 }
 
 export function addItem(records: Records, draft: ItemDraft, context: ChangeContext): Records {
@@ -41,122 +161,49 @@ export function addItem(records: Records, draft: ItemDraft, context: ChangeConte
   return { ...records, plannerItems: records.plannerItems.add([item]) };
 }
 
-/** Makes what is in scope one item, so that a change then applies to the whole of it. */
-function isolate(
-  records: Records,
-  item: PlannerItem,
-  { slot, scope }: ItemTarget,
-  context: ChangeContext,
-): Separated {
-  if (!isSeries(item)) return { records, item };
-  if (!fallsOn(item, slot)) throw new Refusal('This repeat has changed. Open it again.');
-  if (scope === 'all') return { records, item };
-  return (scope === 'one' ? detachOccurrence : splitSeries)(records, item, slot, context);
-}
-
-/** Detached occurrences take a new title or the like, unless they were given their own. */
-function shareDetails(records: Records, old: Series, edited: Series): Records {
-  const differs = (a: PlannerItem, name: (typeof SHARED_DETAILS)[number]): boolean =>
-    String(a[name] ?? '') !== String(old[name] ?? '');
-  const changed = SHARED_DETAILS.filter((name) => differs(edited, name));
-  if (changed.length === 0) return records;
-  const followers = detachedFrom(records, old.id).map((item) =>
-    changed
-      .filter((name) => !differs(item, name))
-      .reduce(
-        (next, name) => ({ ...next, [name]: edited[name], updatedAt: edited.updatedAt }),
-        item,
-      ),
-  );
-  return withItems(records, followers);
-}
-
-/** `edited` starts on the edited occurrence; the series is wound back to its beginning. */
-function rewriteSeries(records: Records, old: Series, slot: Day, edited: Series): Records {
-  const edit = patternEditOf(old, slot, edited.recurrence, edited.start);
-  const exceptDays =
-    old.exceptDays && slotsAfter(edit, old.exceptDays).filter((day) => day !== edit.day);
-  const series = { ...edited, ...timesOnSlot(edited, startAfter(edit)), exceptDays };
-  if (hasNoDays(series)) throw new Refusal(NEVER_FALLS);
-  const saved = withItems(shareDetails(records, old, edited), [series]);
-  if (edit.day === slot) return saved;
-  const marks = marksOf(records, old.id);
-  const slots = slotsAfter(
-    edit,
-    marks.map((mark) => mark.slot),
-  );
-  return replaceMarks(
-    saved,
-    marks,
-    marks.map((mark, i) => ({ ...mark, slot: slots[i]! })),
-  );
-}
-
-function rewrite(
-  records: Records,
-  old: PlannerItem,
-  slot: Day,
-  fields: ItemFields,
-  now: Moment,
-): Records {
-  const seriesId = fields.start && !fields.recurrence ? old.seriesId : undefined;
-  const edited = { ...old, ...fields, seriesId, updatedAt: timestampOf(now) };
-  if (isSeries(old)) {
-    if (isSeries(edited)) return rewriteSeries(records, old, slot, edited);
-    const tick = tickOf(markOf(records, old.id, slot));
-    return withItems(removeWhole(records, old), [{ ...edited, ...tick, exceptDays: undefined }]);
-  }
-  if (!isSeries(edited) || !old.done) return withItems(records, [edited]);
-  const at = old.doneAt ?? now.local;
-  const tick = { ownerId: old.id, slot: dayOf(edited.start), state: 'done' as const, at };
-  return withItems(replaceMarks(records, [], [tick]), [{ ...edited, ...tickOf() }]);
-}
-
-/** A snooze belongs to the old time, and to an item that still alerts. */
-function endsSnoozes(was: ItemFields, now: ItemFields): boolean {
-  const moved = was.start !== now.start || was.allDay !== now.allDay || was.zone !== now.zone;
-  return moved || now.alerts?.length === 0;
-}
-
-/** The form shows the whole series' "10 times"; left alone, it means those that remain. */
-function repeatInScope(draft: ItemDraft, whole: PlannerItem, part: PlannerItem): ItemDraft {
-  const rule = draft.recurrence;
-  if (!rule || !whole.recurrence) return draft;
-  if (!part.recurrence) return { ...draft, recurrence: null };
-  if (rule.count !== whole.recurrence.count) return draft;
-  return { ...draft, recurrence: { ...rule, count: part.recurrence.count } };
-}
-
 export function editItem(
-  before: Records,
+  records: Records,
   target: ItemTarget,
   draft: ItemDraft,
   context: ChangeContext,
 ): Records {
-  const whole = before.plannerItems.get(target.id);
-  if (!whole) return addItem(before, draft, context);
-  const { records, item } = isolate(before, whole, target, context);
-  const fields = itemFieldsOf(repeatInScope(draft, whole, item));
-  const after = rewrite(records, item, target.slot, fields, context.now);
-  if (!endsSnoozes(itemFieldsOf(toItemDraft(item, target.slot)), fields)) return after;
-  return withoutSnoozes(after, item.id);
+  const item = records.plannerItems.get(target.id);
+  if (!item) return addItem(records, draft, context);
+  const fields = itemFieldsOf(draft);
+  return changeItem(records, item, target, context, (change) => {
+    const { part, slot, place, scope, newId, now } = change;
+    const shown = itemFieldsOf(change.draft);
+    const hasSameRule = isSameRule(shown.recurrence, fields.recurrence, place);
+    if (hasSameRule && isSameData(shown, { ...fields, recurrence: shown.recurrence })) return;
+    const staysInSeries = part
+      ? fields.recurrence
+      : draft.dated && !fields.recurrence && change.rows.length > 1;
+    if (staysInSeries && scope !== 'one') {
+      const series = editSeries(change, draft);
+      if (!series.rows.some(hasDays)) throw new Refusal(NEVER_FALLS);
+      return series;
+    }
+    const own = isPart(item) ? singleOf(item, slot, newId(), markOf(records, item.id, slot)) : item;
+    const rest = withoutScope(change);
+    if (staysInSeries) {
+      const single = { ...own, ...fields, recurrence: null, seriesSlot: place };
+      return { ...rest, rows: [...rest.rows, single] };
+    }
+    const { rows, marks } = unlessEmpty(rest);
+    const label = rows.length > 0 ? { id: newId(), seriesId: undefined } : { id: item.id };
+    const alone = { ...own, ...fields, ...label, seriesSlot: undefined };
+    const mark = itemMark(records, own, slot);
+    if (!isPart(alone) || !mark) return { rows: [...rows, alone], marks };
+    const first = { ...mark, ownerId: alone.id, slot: slotOf(alone), at: mark.at ?? now.local };
+    return { rows: [...rows, { ...alone, ...markFields() }], marks: [...marks, first] };
+  });
 }
 
-function removeWhole(records: Records, { id, recurrence }: PlannerItem): Records {
-  // Only a series has marks and detached occurrences, and finding them means reading every row.
-  const ids = recurrence ? [id, ...detachedFrom(records, id).map((item) => item.id)] : [id];
-  return {
-    ...(recurrence ? forgetOwner(records, id) : records),
-    plannerItems: records.plannerItems.remove(ids),
-    snoozes: records.snoozes.removeWhere((snooze) => ids.includes(snooze.id)),
-  };
-}
-
-export function deleteItem(before: Records, target: ItemTarget, context: ChangeContext): Records {
-  const whole = before.plannerItems.get(target.id);
-  if (!whole) return before;
-  const { records, item } = isolate(before, whole, target, context);
-  return removeWhole(records, item);
+export function deleteItem(records: Records, target: ItemTarget, context: ChangeContext): Records {
+  const item = records.plannerItems.get(target.id);
+  if (!item) return records;
+  if (!item.start) return removeItems(records, [item.id]);
+  return changeItem(records, item, target, context, (change) => unlessEmpty(withoutScope(change)));
 }
 
 /** Gives a task with no date a day, and no time. */

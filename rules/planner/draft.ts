@@ -21,7 +21,8 @@ export const USUAL_LENGTH_MINUTES = 60;
 const USUAL_START = '09:00';
 const USUAL_END = '10:00';
 
-export const itemDraftSchema = v.pipe(
+/** A singly changed occurrence may lie beyond the end of its repeat. */
+export const singleDraftSchema = v.pipe(
   v.object({
     type: plannerItemSchema.entries.type,
     title: titleField,
@@ -44,6 +45,10 @@ export const itemDraftSchema = v.pipe(
     ),
     ['end'],
   ),
+);
+
+export const itemDraftSchema = v.pipe(
+  singleDraftSchema,
   v.forward(
     v.check(
       ({ dated, recurrence, start }) => !dated || everFalls(recurrence, dayOf(start)),

@@ -3,13 +3,11 @@ import type { AgendaEntry } from '@/rules/agenda/entry';
 import type { ChangeContext, Records } from '@/rules/records/records';
 import { editReminder } from '@/rules/reminders/changes';
 import { toReminderDraft } from '@/rules/reminders/draft';
-import { addDays, type Day, daysBetween, earlier, later, type Period } from '@/rules/time/days';
+import { addDays, daysBetween, earlier, later, type Period } from '@/rules/time/days';
 import { addMinutes, clockOf, dayOf, type LocalTime } from '@/rules/time/localTime';
 import { convertZone } from '@/rules/time/zones';
-import { type ItemDraft, toItemDraft } from './draft';
-import { zoneOf } from './occurrences';
-import type { PlannerItem } from './schema';
-import { withOccurrenceAt } from './scope';
+import type { ItemDraft } from './draft';
+import { movedDraft, type Opened } from './scope';
 import { minuteOfDay } from './timeline';
 
 const STEP_MINUTES = 15;
@@ -43,14 +41,9 @@ export function draggedEntry(
 }
 
 /** The draft of an occurrence that was dropped at a time on the phone's clock. */
-export function droppedDraft(
-  item: PlannerItem,
-  slot: Day,
-  start: LocalTime,
-  phoneZone: string,
-): ItemDraft {
-  const ownStart = convertZone(start, phoneZone, zoneOf(item, phoneZone));
-  return withOccurrenceAt(toItemDraft(item, slot), ownStart);
+export function droppedDraft(opened: Opened, start: LocalTime, phoneZone: string): ItemDraft {
+  const ownStart = convertZone(start, phoneZone, opened.draft.zone ?? phoneZone);
+  return movedDraft(opened, opened.draft, ownStart);
 }
 
 export function dropReminder(

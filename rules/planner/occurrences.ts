@@ -1,5 +1,6 @@
 import type { AgendaEntry } from '@/rules/agenda/entry';
 import { markOf } from '@/rules/agenda/marks';
+import type { OccurrenceMark } from '@/rules/agenda/schema';
 import type { Records } from '@/rules/records/records';
 import { occurrencesBetween } from '@/rules/recurrence/expand';
 import { addDays, type Day, daysBetween } from '@/rules/time/days';
@@ -21,6 +22,8 @@ export const ZONE_SLACK_DAYS = 2;
 export type DatedItem = PlannerItem & { start: LocalTime };
 
 type Times = Pick<AgendaEntry, 'start' | 'end'>;
+
+type Mark = Pick<OccurrenceMark, 'state'> & { at?: LocalTime };
 
 export function isDated(item: PlannerItem): item is DatedItem {
   return item.start !== null;
@@ -76,6 +79,18 @@ function timesOnPhone(
   };
 }
 
+export function itemMark(records: Records, item: PlannerItem, slot: Day): Mark | undefined {
+  if (item.recurrence) return markOf(records, item.id, slot);
+  if (!item.done && !item.skipped) return undefined;
+  return { state: item.done ? 'done' : 'skipped', at: item.doneAt };
+}
+
+/** A tick or a skip, as a row that does not repeat holds it. */
+export function markFields(mark?: Mark): Pick<PlannerItem, 'done' | 'skipped' | 'doneAt'> {
+  const { state, at } = mark ?? {};
+  return { done: state === 'done', skipped: state === 'skipped' || undefined, doneAt: at };
+}
+
 /** An occurrence's entry on its first day. */
 export function itemEntry(
   records: Records,
@@ -84,11 +99,7 @@ export function itemEntry(
   phoneZone: string,
 ): AgendaEntry {
   const { start, end, pinned } = timesOnPhone(item, slot, phoneZone);
-  const mark = item.recurrence
-    ? markOf(records, item.id, slot)
-    : item.done
-      ? { state: 'done' as const, at: item.doneAt }
-      : undefined;
+  const mark = itemMark(records, item, slot);
   return {
     occurrence: { source: 'item', id: item.id, slot },
     kind: item.type,
@@ -97,7 +108,7 @@ export function itemEntry(
     start,
     end,
     allDay: item.allDay,
-    repeats: item.recurrence !== null,
+    repeats: item.recurrence !== null || item.seriesSlot !== undefined,
     state: mark?.state ?? 'open',
     recordedAt: mark?.at,
     pinned,

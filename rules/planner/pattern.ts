@@ -1,94 +1,85 @@
+import { canonicalRule } from '@/rules/recurrence/compare';
 import { followStart } from '@/rules/recurrence/draft';
-import { countBefore, nextOccurrences, previousOccurrences } from '@/rules/recurrence/expand';
+import { countBefore, lastDayNumberOf, nextOccurrences } from '@/rules/recurrence/expand';
 import type { Recurrence } from '@/rules/recurrence/schema';
 import {
   addDays,
   addMonths,
   type Day,
   daysBetween,
-  earlier,
-  later,
+  fromDayNumber,
+  LAST_DAY,
   monthOf,
   startOfMonth,
+  startOfWeek,
+  weekdayOf,
 } from '@/rules/time/days';
 
-const SHORTEST_MONTH_DAYS = 28;
+const SHORTEST_PERIOD_DAYS = { daily: 1, everyNDays: 1, weekly: 7, monthly: 28 };
 
-/** A repeat begun on `start`, whose occurrence on `slot` was edited to fall on `day` by `next`. */
-export interface PatternEdit {
+/** A rule without its end, and one of its days. It runs from there in both directions. */
+export interface Pattern {
   rule: Recurrence;
-  start: Day;
-  slot: Day;
-  next: Recurrence;
   day: Day;
 }
 
-/**
- * - `kept`: the day is the same.
- * - `along`: it moved to another of the repeat's own days.
- * - `shifted`: it moved, and every other occurrence can move in the same way.
- * - `astray`: it moved to where the repeat cannot follow, as from "weekdays" to a Saturday.
- * - `replaced`: the user chose another repeat.
- */
-type PatternChange = 'kept' | 'along' | 'shifted' | 'astray' | 'replaced';
-
-function endless(rule: Recurrence): Recurrence {
-  return { ...rule, until: null, count: undefined };
+export function patternFrom(recurrence: Recurrence, start: Day): Pattern {
+  const rule = { ...canonicalRule(recurrence, start), until: null, count: undefined };
+  return { rule, day: nextOccurrences(rule, start, start, 1)[0] ?? start };
 }
 
-function firstFrom(rule: Recurrence, start: Day, from: Day): Day {
-  return nextOccurrences(endless(rule), start, from, 1)[0] ?? from;
+/** A start at least `days` earlier, from which the rule keeps its rhythm. */
+function rewind({ rule: { kind, interval }, day }: Pattern, days: number): Day {
+  const units = Math.ceil(Math.max(days, 0) / SHORTEST_PERIOD_DAYS[kind] / interval) * interval;
+  if (kind === 'monthly') return startOfMonth(addMonths(monthOf(day), -units));
+  return addDays(day, -units * SHORTEST_PERIOD_DAYS[kind]);
 }
 
-function patternText({ kind, interval, weekdays, monthDay, nthWeekday }: Recurrence): string {
-  if (kind === 'daily') return kind;
-  const inMonth = nthWeekday ? [nthWeekday.nth, nthWeekday.weekday] : [monthDay];
-  return [kind, interval, ...{ weekly: weekdays, monthly: inMonth, everyNDays: [] }[kind]].join();
+export function firstFrom(pattern: Pattern, from: Day): Day {
+  const start = rewind(pattern, daysBetween(from, pattern.day));
+  return nextOccurrences(pattern.rule, start, from, 1)[0] ?? from;
 }
 
-export function patternChangeOf({ rule, slot, next, day }: PatternEdit): PatternChange {
-  if (patternText(next) !== patternText(followStart(rule, slot, day))) return 'replaced';
-  if (day === slot) return 'kept';
-  if (firstFrom(next, day, day) !== day) return 'astray';
-  const last = later(slot, day);
-  const sameDays =
-    patternText(next) === patternText(rule) && firstFrom(rule, earlier(slot, day), last) === last;
-  return sameDays ? 'along' : 'shifted';
+export function isOnPattern(pattern: Pattern, day: Day): boolean {
+  return firstFrom(pattern, day) === day;
 }
 
-/** A start at least `days` before `day`, from which the rule still falls on `day`. */
-function rewind({ kind, interval }: Recurrence, day: Day, days: number): Day {
-  if (kind === 'monthly') {
-    const periods = Math.ceil(days / SHORTEST_MONTH_DAYS / interval);
-    return startOfMonth(addMonths(monthOf(day), -periods * interval));
-  }
-  const period = kind === 'weekly' ? interval * 7 : interval;
-  return addDays(day, -Math.ceil(days / period) * period);
+/** Occurrence `index` of a rule, counted from 0. */
+export function dayAt(rule: Recurrence, start: Day, index: number): Day {
+  return fromDayNumber(lastDayNumberOf({ ...rule, count: index + 1 }, start));
 }
 
-/** Where the whole repeat begins after the edit, in step with the edited occurrence. */
-export function startAfter(edit: PatternEdit): Day {
-  const { rule, start, slot, next, day } = edit;
-  const before = countBefore(rule, start, slot);
-  if (before === 0) return day;
-  if (patternChangeOf(edit) === 'shifted') {
-    const origin = rewind(next, day, daysBetween(start, slot) + 7);
-    return previousOccurrences(endless(next), origin, day, before).at(-1) ?? day;
-  }
-  const [from, first] = [earlier(start, day), firstFrom(next, day, day)];
-  return firstFrom(next, rewind(next, first, daysBetween(from, first)), from);
+/** The day that is as many occurrences along `to` as `day` is along `from`, if it is on it. */
+export function counterpart(from: Pattern, to: Pattern, day: Day): Day | undefined {
+  if (!isOnPattern(from, day)) return undefined;
+  if (day >= from.day) return dayAt(to.rule, to.day, countBefore(from.rule, from.day, day));
+  const start = rewind(to, daysBetween(day, from.day) + 7);
+  const index = countBefore(to.rule, start, to.day) - countBefore(from.rule, day, from.day);
+  return dayAt(to.rule, start, index);
 }
 
-/** What becomes of these days of the repeat: in a shift, the fifth stays the fifth. */
-export function slotsAfter(edit: PatternEdit, slots: Day[]): Day[] {
-  if (patternChangeOf(edit) !== 'shifted') return slots;
-  const rule = endless(edit.rule);
-  const start = startAfter(edit);
-  const needed = countBefore(rule, edit.start, slots.reduce(later, edit.start)) + 1;
-  const days = nextOccurrences(endless(edit.next), start, start, needed);
-  return slots.map((slot) => {
-    // A day left over from an earlier pattern is no occurrence, and must not become one.
-    const falls = nextOccurrences(rule, edit.start, slot, 1)[0] === slot;
-    return (falls && days[countBefore(rule, edit.start, slot)]) || slot;
-  });
+/** The pattern with its day moved. Chosen weekdays turn only if they must. */
+export function movedPattern({ rule, day }: Pattern, days: number): Pattern {
+  const to = addDays(day, days);
+  const followed = patternFrom(followStart(rule, day, to), to);
+  if (followed.day === to) return followed;
+  const turn = (weekday: number): number => (weekday + weekdayOf(to) - weekdayOf(day) + 7) % 7;
+  const weekStart = turn(rule.weekStart ?? 1);
+  return patternFrom({ ...rule, weekdays: rule.weekdays.map(turn), weekStart }, to);
+}
+
+export function movedEnd({ until }: Recurrence, days: number): Day | null {
+  return until && addDays(until, Math.min(days, daysBetween(until, LAST_DAY)));
+}
+
+export function isAsFrequent({ rule: a }: Pattern, { rule: b }: Pattern): boolean {
+  return a.kind === b.kind && a.interval === b.interval && a.weekdays.length === b.weekdays.length;
+}
+
+/** A rule as frequent, from the same day or else the one that takes its place in its week or month. */
+export function replacedPattern({ rule: old, day }: Pattern, rule: Recurrence): Pattern {
+  if (patternFrom(rule, day).day === day) return { rule, day };
+  const start =
+    rule.kind === 'weekly' ? startOfWeek(day, rule.weekStart ?? 1) : startOfMonth(monthOf(day));
+  return { rule, day: dayAt(rule, start, countBefore({ ...old, interval: 1 }, start, day)) };
 }

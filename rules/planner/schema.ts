@@ -32,6 +32,8 @@ export const plannerItemSchema = v.pipe(
     reminderId: v.nullable(v.string()),
     createdAt: timestampField,
     updatedAt: timestampField,
+    skipped: v.optional(v.boolean()),
+    /** When it was ticked or skipped. */
     doneAt: v.optional(localTimeField),
     /** Minutes before the start; for an all-day item, before 09:00. */
     alerts: v.optional(v.array(wholeNumber(0, MAX_ALERT_LEAD_MINUTES))),
@@ -41,8 +43,10 @@ export const plannerItemSchema = v.pipe(
     zone: v.optional(v.string()),
     /** Days on which the rule does not fall: deleted, or moved to an item of their own. */
     exceptDays: v.optional(v.array(dayField)),
-    /** The repeating item that this one was split from. */
+    /** A label that the rows of one repeat share. Without it, the row's id is its label. */
     seriesId: v.optional(idField),
+    /** For an occurrence that was changed by itself: the day of the repeat that it stands for. */
+    seriesSlot: v.optional(dayField),
   }),
   v.forward(
     v.check(

@@ -1,134 +1,196 @@
-import { forgetOwner, markOf } from '@/rules/agenda/marks';
-import { occurrenceKey, type OccurrenceMark, slotKey } from '@/rules/agenda/schema';
-import type { ChangeContext, Records } from '@/rules/records/records';
-import { countBefore } from '@/rules/recurrence/expand';
+import { forgetOwner } from '@/rules/agenda/marks';
+import { occurrenceKey, type OccurrenceMark } from '@/rules/agenda/schema';
+import type { Records } from '@/rules/records/records';
+import { countBefore, nextOccurrences } from '@/rules/recurrence/expand';
 import type { Recurrence } from '@/rules/recurrence/schema';
-import { addDays, type Day, FIRST_DAY, LAST_DAY } from '@/rules/time/days';
+import { addDays, compareText, type Day, FIRST_DAY, LAST_DAY } from '@/rules/time/days';
 import { dayOf } from '@/rules/time/localTime';
-import { timestampOf } from '@/rules/time/moment';
-import { type DatedItem, fallsOn, isDated, itemSlots, timesOnSlot } from './occurrences';
+import { type Moment, timestampOf } from '@/rules/time/moment';
+import {
+  type DatedItem,
+  fallsOn,
+  isDated,
+  itemSlots,
+  markFields,
+  timesOnSlot,
+} from './occurrences';
+import { dayAt, type Pattern, patternFrom } from './pattern';
 import type { PlannerItem } from './schema';
 
-export type Series = DatedItem & { recurrence: Recurrence };
+/** A row that repeats. "This and following" cuts one into two. */
+export type Part = DatedItem & { recurrence: Recurrence };
 
-/** The records after a part of a series became an item of its own, and that item. */
-export interface Separated {
-  records: Records;
-  item: PlannerItem;
+/** One repeat: its parts, its single occurrences, and the marks on the parts. */
+export interface Series<Row = DatedItem> {
+  rows: Row[];
+  marks: OccurrenceMark[];
 }
 
-export function isSeries(item: PlannerItem): item is Series {
+export function isPart(item: PlannerItem): item is Part {
   return isDated(item) && item.recurrence !== null;
 }
 
-export function hasNoDays(series: Series): boolean {
-  return itemSlots(series, FIRST_DAY, LAST_DAY, 1).length === 0;
+export function hasDays(row: DatedItem): boolean {
+  return itemSlots(row, FIRST_DAY, LAST_DAY, 1).length > 0;
 }
 
-/** The occurrences that were changed by themselves. */
-export function detachedFrom(records: Records, seriesId: string): DatedItem[] {
-  return records.plannerItems
-    .all()
-    .filter((item) => item.seriesId === seriesId && !item.recurrence)
-    .filter(isDated);
+export function seriesIdOf({ seriesId, id }: PlannerItem): string {
+  return seriesId ?? id;
 }
 
-export function marksOf(records: Records, id: string): OccurrenceMark[] {
-  return records.occurrenceMarks.all().filter(({ ownerId }) => ownerId === id);
+/** The first day of a part's rule from `from` on, whether or not it was deleted. */
+function ruleDayFrom({ recurrence, start }: Part, from: Day): Day | undefined {
+  return nextOccurrences(recurrence, dayOf(start), from, 1)[0];
 }
 
-export function replaceMarks(
-  records: Records,
-  old: OccurrenceMark[],
-  next: OccurrenceMark[],
-): Records {
-  const keys = old.map(({ slot, ownerId }) => slotKey(slot, ownerId));
-  return { ...records, occurrenceMarks: records.occurrenceMarks.remove(keys).put(next) };
+export function isOnRule(part: Part, day: Day): boolean {
+  return ruleDayFrom(part, day) === day;
 }
 
-/** An occurrence's tick, as a one-off item holds it. */
-export function tickOf(mark?: OccurrenceMark): Pick<PlannerItem, 'done' | 'doneAt'> {
-  const done = mark?.state === 'done';
-  return { done, doneAt: done ? mark.at : undefined };
+export function patternOf({ recurrence, start }: Part): Pattern {
+  return patternFrom(recurrence, dayOf(start));
 }
 
-/** Saves both parts, and hands the snoozes over. A series with no days left goes. */
-function separate(records: Records, rest: Series, item: DatedItem): Separated {
-  const snoozes = records.snoozes
-    .all()
-    .filter(({ id, slot }) => id === rest.id && fallsOn(item, slot));
-  const remaining = hasNoDays(rest)
-    ? { ...forgetOwner(records, rest.id), plannerItems: records.plannerItems.remove([rest.id]) }
-    : { ...records, plannerItems: records.plannerItems.put([rest]) };
+/** A row's place in its series: a part's first day, or the day that a single one stands for. */
+export function slotOf(row: DatedItem): Day {
+  const day = dayOf(row.start);
+  return (isPart(row) ? ruleDayFrom(row, day) : row.seriesSlot) ?? day;
+}
+
+/** How often these parts fall before `day`, deleted and singly changed occurrences included. */
+export function timesOf(parts: Part[], day = LAST_DAY): number {
+  return parts.reduce((sum, part) => sum + countBefore(part.recurrence, dayOf(part.start), day), 0);
+}
+
+export function lastSlotOf(part: Part, before?: Day): Day {
+  return dayAt(part.recurrence, dayOf(part.start), timesOf([part], before) - 1);
+}
+
+export function partsOf(rows: DatedItem[]): Part[] {
+  return rows.filter(isPart).sort((a, b) => compareText(slotOf(a), slotOf(b)));
+}
+
+/** The part that a row follows: itself, the one that it was taken from, or else the nearest. */
+export function partOf(parts: Part[], row: DatedItem): Part | undefined {
+  if (isPart(row)) return row;
+  const slot = slotOf(row);
+  const onDay = parts.filter((part) => isOnRule(part, slot));
+  const gaps = onDay.filter((part) => !fallsOn(part, slot));
+  const exact = gaps.find((part) => timesOnSlot(part, slot).start === row.start);
+  const begun = parts.filter((part) => slotOf(part) <= slot);
+  return exact ?? gaps[0] ?? onDay[0] ?? begun.at(-1) ?? parts[0];
+}
+
+export function rowsOf(records: Records, item: PlannerItem): DatedItem[] {
+  // An ordinary one-off is spared a look at every row.
+  const rows = item.recurrence || item.seriesId ? records.plannerItems.all() : [item];
+  return rows.filter((row) => seriesIdOf(row) === seriesIdOf(item)).filter(isDated);
+}
+
+export function seriesOf(records: Records, item: PlannerItem): Series {
+  const rows = rowsOf(records, item);
+  const ids = new Set(rows.filter(isPart).map(({ id }) => id));
+  const marks = ids.size > 0 ? records.occurrenceMarks.all() : [];
+  return { rows, marks: marks.filter(({ ownerId }) => ids.has(ownerId)) };
+}
+
+/** One occurrence as a row of its own. */
+export function singleOf(part: Part, slot: Day, id: string, mark?: OccurrenceMark): DatedItem {
   return {
-    item,
-    records: {
-      ...remaining,
-      plannerItems: remaining.plannerItems.add([item]),
-      snoozes: remaining.snoozes
-        .remove(snoozes.map(occurrenceKey))
-        .add(snoozes.map((snooze) => ({ ...snooze, id: item.id }))),
-    },
+    ...part,
+    ...timesOnSlot(part, slot),
+    ...markFields(mark),
+    id,
+    recurrence: null,
+    exceptDays: undefined,
+    seriesId: seriesIdOf(part),
+    seriesSlot: slot,
   };
 }
 
-/** Makes one occurrence a one-off item. The agenda shows what it did before. */
-export function detachOccurrence(
-  records: Records,
-  series: Series,
-  slot: Day,
-  { now, newId }: ChangeContext,
-): Separated {
-  const mark = markOf(records, series.id, slot);
-  const exceptDays = [...(series.exceptDays ?? []), slot].sort();
-  return separate(
-    replaceMarks(records, mark ? [mark] : [], []),
-    { ...series, exceptDays, updatedAt: timestampOf(now) },
-    {
-      ...series,
-      ...timesOnSlot(series, slot),
-      ...tickOf(mark),
-      id: newId(),
-      recurrence: null,
-      exceptDays: undefined,
-      seriesId: series.id,
-    },
-  );
+export function withoutDays(part: Part, days: Day[]): Part {
+  return { ...part, exceptDays: [...(part.exceptDays ?? []), ...days].sort() };
 }
 
-/** Makes the occurrences from `slot` on a series of their own. The agenda shows what it did before. */
-export function splitSeries(
+/** Cuts the parts that run across `day` in two. The agenda shows what it did before. */
+export function splitAt(series: Series, day: Day, newId: () => string): Series {
+  let { marks } = series;
+  const rows = series.rows.flatMap((row) => {
+    if (!isPart(row)) return row;
+    const { recurrence: rule, exceptDays } = row;
+    const before = countBefore(rule, dayOf(row.start), day);
+    const first = ruleDayFrom(row, day);
+    if (before === 0 || !first) return row;
+    const id = newId();
+    marks = marks.map((mark) =>
+      mark.ownerId === row.id && mark.slot >= day ? { ...mark, ownerId: id } : mark,
+    );
+    return [
+      {
+        ...row,
+        recurrence: { ...rule, until: addDays(day, -1), count: undefined },
+        exceptDays: exceptDays?.filter((each) => each < day),
+      },
+      {
+        ...row,
+        ...timesOnSlot(row, first),
+        id,
+        seriesId: seriesIdOf(row),
+        recurrence: { ...rule, count: rule.count && rule.count - before },
+        exceptDays: exceptDays?.filter((each) => each >= day),
+      },
+    ];
+  });
+  return { rows, marks };
+}
+
+export function removeItems(records: Records, ids: string[]): Records {
+  // Only a part has marks, and finding them means reading every one.
+  const parts = ids.filter((id) => records.plannerItems.get(id)?.recurrence);
+  return {
+    ...parts.reduce(forgetOwner, records),
+    plannerItems: records.plannerItems.remove(ids),
+    snoozes: records.snoozes.removeWhere(({ id }) => ids.includes(id)),
+  };
+}
+
+/** When a row's occurrence on `slot` starts, if it has one. */
+function startOn(row: PlannerItem, slot: Day): string | undefined {
+  if (!isDated(row) || !fallsOn(row, slot)) return undefined;
+  return [timesOnSlot(row, slot).start, row.allDay, row.zone].join();
+}
+
+/** Replaces a series. A snooze lasts while its occurrence keeps its time and still alerts. */
+export function saveSeries(
   records: Records,
-  series: Series,
-  slot: Day,
-  { now, newId }: ChangeContext,
-): Separated {
-  const { recurrence: rule, exceptDays } = series;
-  const before = countBefore(rule, dayOf(series.start), slot);
-  if (before === 0) return { records, item: series };
-  const id = newId();
-  const marks = marksOf(records, series.id).filter((mark) => mark.slot >= slot);
-  const detached = detachedFrom(records, series.id)
-    .filter(({ start }) => start >= slot)
-    .map((item) => ({ ...item, seriesId: id }));
-  return separate(
-    replaceMarks(
-      { ...records, plannerItems: records.plannerItems.put(detached) },
-      marks,
-      marks.map((mark) => ({ ...mark, ownerId: id })),
-    ),
+  old: Series,
+  { rows, marks }: Series<PlannerItem>,
+  now: Moment,
+): Records {
+  const was = new Map(old.rows.map((row) => [row.id, row]));
+  const ids = new Set(rows.map(({ id }) => id));
+  const changed = rows.filter((row) => row !== was.get(row.id));
+  const [oldMarks, newMarks] = [new Set(old.marks), new Set(marks)];
+  const snoozes = records.snoozes.all().filter(({ id }) => was.has(id));
+  const lasting = snoozes.flatMap((snooze) => {
+    const start = startOn(was.get(snooze.id)!, snooze.slot);
+    const heir = rows.find(
+      (row) => (row.id === snooze.id || !was.has(row.id)) && startOn(row, snooze.slot) === start,
+    );
+    return start && heir?.alerts?.length ? { ...snooze, id: heir.id } : [];
+  });
+  const { plannerItems, occurrenceMarks } = records;
+  return removeItems(
     {
-      ...series,
-      recurrence: { ...rule, until: addDays(slot, -1), count: undefined },
-      exceptDays: exceptDays?.filter((day) => day < slot),
-      updatedAt: timestampOf(now),
+      ...records,
+      plannerItems: plannerItems.put(
+        changed.map((row) => ({ ...row, updatedAt: timestampOf(now) })),
+      ),
+      occurrenceMarks: occurrenceMarks
+        .remove(old.marks.filter((mark) => !newMarks.has(mark)).map(occurrenceMarks.shape.keyOf))
+        .put(marks.filter((mark) => !oldMarks.has(mark) && ids.has(mark.ownerId))),
+      snoozes: records.snoozes.remove(snoozes.map(occurrenceKey)).put(lasting),
     },
-    {
-      ...series,
-      ...timesOnSlot(series, slot),
-      id,
-      recurrence: { ...rule, count: rule.count && rule.count - before },
-      exceptDays: exceptDays?.filter((day) => day >= slot),
-    },
+    [...was.keys()].filter((id) => !ids.has(id)),
   );
 }

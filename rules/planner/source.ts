@@ -5,7 +5,7 @@ import {
   type AlertTime,
   MORNING_ALERT,
 } from '@/rules/agenda/entry';
-import { markOf, setMark } from '@/rules/agenda/marks';
+import { setMark } from '@/rules/agenda/marks';
 import { describeWhen } from '@/rules/alerts/wording';
 import { memoize } from '@/rules/memoize';
 import { SHORT_ITEM_DAYS, STANDING_PART } from '@/rules/records/collections';
@@ -31,13 +31,15 @@ import {
   fallsOn,
   isDated,
   itemEntry,
+  itemMark,
   itemSlots,
   lastDayOf,
+  markFields,
   ZONE_SLACK_DAYS,
   zoneOf,
 } from './occurrences';
 import { MAX_ALERT_LEAD_MINUTES, type PlannerItem } from './schema';
-import { isSeries } from './series';
+import { isPart } from './series';
 
 function alertInstant(item: DatedItem, slot: Day, lead: number, phoneZone: string): number {
   // Whole days go back on the calendar, so "a day before" keeps its hour when the clocks change.
@@ -55,7 +57,7 @@ function alertTimesOf(
 ): AlertTime[] {
   const slots = itemSlots(item, from, to, limit);
   const upcoming: AlertTime[][] = slots
-    .filter((slot) => (item.recurrence ? !markOf(records, item.id, slot) : !item.done))
+    .filter((slot) => !itemMark(records, item, slot))
     .map((slot) =>
       (item.alerts ?? []).map((lead) => ({
         occurrence: { source: 'item' as const, id: item.id, slot },
@@ -110,16 +112,12 @@ export const itemSource: AgendaSource = {
 
   setState(records, occurrence, state, { now }) {
     const item = records.plannerItems.get(occurrence.id);
-    if (item && isSeries(item))
+    if (item && isPart(item))
       return fallsOn(item, occurrence.slot) ? setMark(records, occurrence, state, now) : records;
-    const done = state === 'done';
-    if (!item || item.done === done) return records;
-    const ticked = {
-      ...item,
-      done,
-      doneAt: done ? now.local : undefined,
-      updatedAt: timestampOf(now),
-    };
+    if (!item || (itemMark(records, item, occurrence.slot)?.state ?? 'open') === state)
+      return records;
+    const mark = state === 'open' ? undefined : { state, at: now.local };
+    const ticked = { ...item, ...markFields(mark), updatedAt: timestampOf(now) };
     return { ...records, plannerItems: records.plannerItems.put([ticked]) };
   },
 

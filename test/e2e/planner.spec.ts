@@ -183,6 +183,15 @@ test('a repeat is ticked, changed and deleted in part', async ({ app }) => {
   await app.tap('Delete');
   await app.tap('This one');
   await expect(app.button(/^Stand-up/)).toHaveCount(3);
+  await app.tap(/^Review.*Tuesday/);
+  await app.fill('Title', 'Demo');
+  await app.tap('Save');
+  await app.tap('This one');
+  await app.tap(/^Demo/);
+  await app.tap('Delete');
+  await app.tap('All');
+  await expect(app.text('Event deleted')).toBeVisible();
+  await expect(app.button(/^(Review|Demo|Stand-up)/)).toHaveCount(0);
 });
 
 test('a duplicate leaves the original as it was', async ({ app }) => {

@@ -1,13 +1,12 @@
 import fc from 'fast-check';
 import { agendaBetween, setOccurrenceState } from '@/rules/agenda/agenda';
 import { deleteItem, editItem } from '@/rules/planner/changes';
-import { toItemDraft } from '@/rules/planner/draft';
-import { withOccurrenceAt } from '@/rules/planner/scope';
+import { movedDraft, openOccurrence } from '@/rules/planner/scope';
 import { checkChange } from '@/rules/records/records';
 import { repeating } from '@/rules/recurrence/schema';
 import { addDays } from '@/rules/time/days';
 import { addMinutes } from '@/rules/time/localTime';
-import { anItem, at, contextAt, ZONE } from './builders';
+import { anItem, at, contextAt, recordsWith, ZONE } from './builders';
 
 export const ZONES = ['America/Los_Angeles', ZONE, 'Asia/Kolkata', 'Pacific/Kiritimati'];
 
@@ -21,13 +20,19 @@ export function listed(records, { from = '2026-01-01', to = '2028-12-31', zone =
     .map((line) => line.slice(5));
 }
 
-export function draftOf(item, slot, { start = undefined, ...changes } = {}) {
-  const draft = toItemDraft(item, slot);
-  return { ...(start ? withOccurrenceAt(draft, start) : draft), ...changes };
+export const open = (records, id, slot) =>
+  openOccurrence(records, records.plannerItems.get(id), slot);
+
+/** The form of an opened occurrence, after these changes. */
+export function filledIn(opened, { start = undefined, ...changes } = {}) {
+  return { ...(start ? movedDraft(opened, opened.draft, start) : opened.draft), ...changes };
 }
 
+export const draftOf = (item, slot, changes) =>
+  filledIn(open(recordsWith({ plannerItems: [item] }), item.id, slot), changes);
+
 export function edit(records, id, slot, scope, changes) {
-  const draft = draftOf(records.plannerItems.get(id), slot, changes);
+  const draft = filledIn(open(records, id, slot), changes);
   const after = editItem(records, { id, slot, scope }, draft, contextAt());
   checkChange(records, after);
   return after;
@@ -36,8 +41,8 @@ export function edit(records, id, slot, scope, changes) {
 export const remove = (records, id, slot, scope) =>
   deleteItem(records, { id, slot, scope }, contextAt());
 
-export const tick = (records, id, slot) =>
-  setOccurrenceState(records, { source: 'item', id, slot }, 'done', contextAt());
+export const tick = (records, id, slot, state = 'done') =>
+  setOccurrenceState(records, { source: 'item', id, slot }, state, contextAt());
 
 const upTo = (max, min = 0) => fc.integer({ min, max });
 

@@ -13,10 +13,16 @@ import { NextDates } from '@/components/ui/form/NextDates';
 import { RepeatField } from '@/components/ui/form/RepeatField';
 import { useForm } from '@/components/ui/form/useForm';
 import { Segmented } from '@/components/ui/Segmented';
-import { type ItemDraft, itemDraftSchema, toItemDraft } from '@/rules/planner/draft';
-import { type PlannerItem, plannerItemSchema } from '@/rules/planner/schema';
-import { deleteScopes, editScopes, slotToEdit } from '@/rules/planner/scope';
-import type { Day } from '@/rules/time/days';
+import { type ItemDraft, itemDraftSchema, singleDraftSchema } from '@/rules/planner/draft';
+import { plannerItemSchema } from '@/rules/planner/schema';
+import {
+  deleteScopes,
+  editScopes,
+  movedDraft,
+  type Opened,
+  openToEdit,
+  repeatDayOf,
+} from '@/rules/planner/scope';
 import { dayOf } from '@/rules/time/localTime';
 import { currentMoment } from '@/stores/clock';
 import { notify } from '@/stores/notices';
@@ -31,28 +37,36 @@ const TYPES = plannerItemSchema.entries.type.options.map((value) => ({
   label: KINDS[value].name,
 }));
 
-function ItemForm({ item, askedSlot }: { item: PlannerItem; askedSlot?: Day }): ReactNode {
+function ItemForm({ opened }: { opened: Opened }): ReactNode {
   const { largeText } = useTheme();
-  const [slot] = useState(() => slotToEdit(item, askedSlot, currentMoment().today));
+  const { item, slot } = opened;
   const [isCopy, setIsCopy] = useState(false);
-  const form = useForm(itemDraftSchema, () => toItemDraft(item, slot));
+  const isSingle = !isCopy && !item.recurrence && opened.draft.recurrence !== null;
+  const schema = isSingle ? singleDraftSchema : itemDraftSchema;
+  const form = useForm(schema, () => opened.draft);
   const { type, dated, allDay, start, end, recurrence, alerts } = form.values;
+  const repeatDay = isCopy ? dayOf(start) : repeatDayOf(opened, form.values);
 
   async function save(draft: ItemDraft): Promise<boolean> {
     if (isCopy) return createItem(draft, 'Copy added');
     if (!form.changed) return true;
-    const scope = await chooseScope('Change', item, editScopes(item, slot, draft));
-    const undoText = item.recurrence ? `${KINDS[type].name} changed` : undefined;
+    const scope = await chooseScope('Change', item, editScopes(opened, draft));
+    const undoText = item.recurrence || item.seriesId ? `${KINDS[type].name} changed` : undefined;
     return scope !== undefined && saveItem({ id: item.id, slot, scope }, draft, undoText);
   }
 
   async function remove(): Promise<boolean> {
-    const scope = await chooseScope('Delete', item, deleteScopes(item));
+    const scope = await chooseScope('Delete', item, deleteScopes(opened));
     const undoText = `${KINDS[item.type].name} deleted`;
     return scope !== undefined && removeItem({ id: item.id, slot, scope }, undoText);
   }
 
+  function setTimes(changes: Partial<ItemDraft>): void {
+    form.set(changes.start && isSingle ? movedDraft(opened, form.values, changes.start) : changes);
+  }
+
   function duplicate(): void {
+    if (isSingle) form.set({ recurrence: null });
     setIsCopy(true);
     notify({ text: 'This is now a copy. Save it to add it.' });
   }
@@ -86,12 +100,12 @@ function ItemForm({ item, askedSlot }: { item: PlannerItem; askedSlot?: Day }): 
       {dated && (
         <>
           <ToggleField label="All day" {...form.field('allDay')} />
-          <StartAndEnd draft={form.values} endError={form.errors.end} onChange={form.set} />
+          <StartAndEnd draft={form.values} endError={form.errors.end} onChange={setTimes} />
           {!allDay && <ZoneField start={start} end={end} {...form.field('zone')} />}
           <AlertsField allDay={allDay} {...form.field('alerts')} />
-          <RepeatField start={dayOf(start)} {...form.field('recurrence')} />
-          {(isCopy || recurrence !== item.recurrence) && (
-            <NextDates rule={recurrence} start={dayOf(start)} />
+          <RepeatField start={repeatDay} {...form.field('recurrence')} />
+          {(isCopy || recurrence !== opened.draft.recurrence) && (
+            <NextDates rule={recurrence} start={repeatDay} />
           )}
         </>
       )}
@@ -100,7 +114,7 @@ function ItemForm({ item, askedSlot }: { item: PlannerItem; askedSlot?: Day }): 
 }
 
 export function ItemEditor({ route: { params } }: RouteProps<'ItemEditor'>): ReactNode {
-  const [item] = useState(() => currentRecords().plannerItems.get(params.id));
-  useLeaveWhenGone(item);
-  return item && <ItemForm item={item} askedSlot={params.slot} />;
+  const [opened] = useState(() => openToEdit(currentRecords(), params, currentMoment().today));
+  useLeaveWhenGone(opened);
+  return opened && <ItemForm opened={opened} />;
 }

@@ -2,7 +2,7 @@ import { chooseScope } from '@/app/planner/chooseScope';
 import type { Format } from '@/components/common/format';
 import type { AgendaEntry } from '@/rules/agenda/entry';
 import { droppedDraft } from '@/rules/planner/drag';
-import { editScopes } from '@/rules/planner/scope';
+import { editScopes, openOccurrence } from '@/rules/planner/scope';
 import { clockOf, dayOf, type LocalTime } from '@/rules/time/localTime';
 import { currentRegion } from '@/stores/clock';
 import { moveReminder, saveItem } from '@/stores/planner';
@@ -23,7 +23,8 @@ export async function dropEntry(
   }
   const item = currentRecords().plannerItems.get(id);
   if (!item) return;
-  const draft = droppedDraft(item, slot, start, currentRegion().zone);
-  const scope = await chooseScope('Move', item, editScopes(item, slot, draft));
+  const opened = openOccurrence(currentRecords(), item, slot);
+  const draft = droppedDraft(opened, start, currentRegion().zone);
+  const scope = await chooseScope('Move', item, editScopes(opened, draft));
   if (scope) await saveItem({ id, slot, scope }, draft, undoText);
 }

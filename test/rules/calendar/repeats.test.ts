@@ -126,7 +126,17 @@ describe('changed occurrences', () => {
   test('a moved one belongs to its series, wherever it stands in the file', () => {
     const plan = importing(second(berlin('DTSTART', '23T1000'), 'SUMMARY:Concert'), weekly());
     expect(days(plan)).toBe('03-15T00:30 03-23T10:00 03-29T00:30');
-    expect(plan.items[1]).toMatchObject({ title: 'Concert', seriesId: plan.items[0].id });
+    const seriesId = plan.items[0].id;
+    expect(plan.items).toMatchObject([
+      { seriesId },
+      { title: 'Concert', seriesId, seriesSlot: '2027-03-22' },
+    ]);
+  });
+
+  test('dates that no rule of ours gives are one series', () => {
+    const rule = 'RRULE:FREQ=MONTHLY;BYDAY=MO,TU,WE,TH,FR;BYSETPOS=-1;COUNT=3';
+    const { items } = importing(event('UID:a', berlin('DTSTART', '31T1000'), rule));
+    expect(items.map(({ seriesId }) => seriesId)).toEqual(Array(3).fill(items[0].id));
   });
 
   test('a moved one comes in without its series', () => {

@@ -5,7 +5,7 @@ import { canDrag, draggedEntry, droppedDraft } from '@/rules/planner/drag';
 import { dayAfterPaging, headingOf, periodOf } from '@/rules/planner/periods';
 import { allDayEntries, habitsLast, layOutDay, openingMinute } from '@/rules/planner/timeline';
 import { addMinutes } from '@/rules/time/localTime';
-import { anyDay, anyItem, anyRule, holds, ZONES } from '@/test/support/planner';
+import { anyDay, anyItem, anyRule, holds, ZONES, open } from '@/test/support/planner';
 import { aBill, aHabit, anItem, aReminder, at, recordsWith, ZONE } from '../../support/builders';
 
 const DAY = '2027-01-08';
@@ -152,7 +152,8 @@ describe('dragging', () => {
 
   test('keeps a pinned item in its zone', () => {
     const item = anItem({ start: '2027-01-08T09:00', zone: 'America/New_York' });
-    expect(droppedDraft(item, DAY, '2027-01-08T05:00', ZONE)).toMatchObject({
+    const opened = open(recordsWith({ plannerItems: [item] }), item.id, DAY);
+    expect(droppedDraft(opened, '2027-01-08T05:00', ZONE)).toMatchObject({
       start: '2027-01-07T23:00',
       zone: 'America/New_York',
     });

@@ -1,0 +1,194 @@
+import { isSamePattern } from '@/rules/recurrence/compare';
+import type { Recurrence } from '@/rules/recurrence/schema';
+import { addDays, type Day, daysBetween, earlier, LAST_DAY, later } from '@/rules/time/days';
+import { dayOf } from '@/rules/time/localTime';
+import { type DatedItem, fallsOn, timesOnSlot } from './occurrences';
+import {
+  counterpart,
+  firstFrom,
+  isAsFrequent,
+  isOnPattern,
+  movedEnd,
+  movedPattern,
+  type Pattern,
+  patternFrom,
+  replacedPattern,
+} from './pattern';
+import {
+  isOnRule,
+  isPart,
+  lastSlotOf,
+  type Part,
+  partOf,
+  partsOf,
+  patternOf,
+  type Series,
+  singleOf,
+  slotOf,
+  timesOf,
+  withoutDays,
+} from './series';
+
+/** What a form asks of the days of a series. */
+interface Rescheduling {
+  /** The ids of the parts that share the edited one's count and end. */
+  chain: Set<string>;
+  part: Part;
+  /** The edited occurrence's day in the repeat, before and after. */
+  place: Day;
+  day: Day;
+  /** The form's repeat if Repeat had been left alone, and as it is. */
+  shown: Recurrence;
+  rule: Recurrence;
+  reaches(row: DatedItem): boolean;
+  newId(): string;
+}
+
+/** What a part becomes, and where each of its days goes if they move. */
+interface Revision {
+  part?: Part;
+  moveDay?(day: Day): Day;
+}
+
+/** `before` holds the earlier parts as they were revised. */
+type Reviser = (part: Part, before: Part[], next?: Part) => Revision;
+
+/** Marks and single occurrences go where their days go. A marked one without a day becomes single. */
+function reviseParts(series: Series, { chain, newId }: Rescheduling, revise: Reviser): Series {
+  const all = partsOf(series.rows);
+  const parts = all.filter(({ id }) => chain.has(id));
+  const revised: Part[] = [];
+  const revisions = new Map<string | undefined, Revision & { old: Part }>();
+  for (const [i, old] of parts.entries()) {
+    const revision = revise(old, revised, parts[i + 1]);
+    const part = revision.part && timesOf([revision.part]) > 0 ? revision.part : undefined;
+    revisions.set(old.id, { ...revision, part, old });
+    if (part) revised.push(part);
+  }
+  const rows = series.rows.flatMap((row) => {
+    const revision = revisions.get(partOf(all, row)?.id);
+    if (revision && isPart(row)) return revision.part ?? [];
+    const slot = revision?.moveDay?.(slotOf(row));
+    if (!slot) return row;
+    const times = slotOf(row) === dayOf(row.start) && timesOnSlot(row, slot);
+    return { ...row, ...times, seriesSlot: row.seriesSlot && slot };
+  });
+  const marks = series.marks.flatMap((mark) => {
+    const { old, part, moveDay } = revisions.get(mark.ownerId) ?? {};
+    if (!old || old === part) return mark;
+    if (!fallsOn(old, mark.slot)) return [];
+    if (moveDay) return { ...mark, slot: moveDay(mark.slot) };
+    if (part && fallsOn(part, mark.slot)) return mark;
+    rows.push(singleOf(old, mark.slot, newId(), mark));
+    return [];
+  });
+  return { rows, marks };
+}
+
+function withRule(part: Part, recurrence: Recurrence, first: Day): Part {
+  return { ...part, ...timesOnSlot(part, first), recurrence };
+}
+
+/** Where a part can begin from `day` on: only once the ones before it are over. */
+function firstFree(pattern: Pattern, day: Day, before: Part[]): Day {
+  const previous = before.at(-1);
+  return firstFrom(pattern, previous ? later(day, addDays(lastSlotOf(previous), 1)) : day);
+}
+
+/** The fifth occurrence stays the fifth, and a part that is in step with `edited` stays in step. */
+function shift(
+  old: Part,
+  before: Part[],
+  edited: Pattern,
+  days: number,
+  change: (pattern: Pattern) => Pattern,
+): Revision {
+  const [from, lead] = [patternOf(old), change(edited)];
+  const inStep =
+    isSamePattern(from.rule, edited.rule, from.day) && counterpart(edited, lead, from.day);
+  const wanted = inStep ? { ...lead, day: inStep } : change(from);
+  const to = { ...wanted, day: firstFree(wanted, wanted.day, before) };
+  const moveDay = (day: Day): Day => counterpart(from, to, day) ?? addDays(day, days);
+  // A day left over from an earlier pattern is no occurrence, and must not delete one.
+  const exceptDays = old.exceptDays
+    ?.filter((day) => isOnPattern(from, day) || !isOnPattern(to, moveDay(day)))
+    .map(moveDay);
+  const ending = (until: Day | null): Part =>
+    withRule({ ...old, exceptDays }, { ...to.rule, until, count: old.recurrence.count }, to.day);
+  const part = ending(movedEnd(old.recurrence, days));
+  const isWhole = !old.recurrence.until || timesOf([part]) === timesOf([old]);
+  return { part: isWhole ? part : ending(moveDay(lastSlotOf(old))), moveDay };
+}
+
+/** Lays the form's pattern over the dates that a part covers. */
+function overlay(part: Part, before: Part[], { rule, day }: Rescheduling, next?: Part): Revision {
+  const to = patternFrom(rule, day);
+  const until = next
+    ? earlier(part.recurrence.until ?? LAST_DAY, addDays(slotOf(next), -1))
+    : rule.until;
+  return { part: withRule(part, { ...to.rule, until }, firstFree(to, slotOf(part), before)) };
+}
+
+/** Shares out an end that is given for the whole series. */
+function endAt({ until, count: total }: Recurrence): Reviser {
+  return (part, before, next) => {
+    const count = total && total - timesOf(before);
+    if (count === 0) return {};
+    const goesOn = next && (!until || until >= slotOf(next)) && (!count || count > timesOf([part]));
+    return { part: goesOn ? part : { ...part, recurrence: { ...part.recurrence, until, count } } };
+  };
+}
+
+/** Drops the single occurrences that an earlier end has cut off, unless they were dealt with. */
+function withoutCutOff(before: Series, { rows, marks }: Series): Series {
+  const [old, parts] = [partsOf(before.rows), partsOf(rows)];
+  const isCutOff = (day: Day): boolean =>
+    old.some((part) => isOnRule(part, day)) && !parts.some((part) => isOnRule(part, day));
+  const stays = ({ seriesSlot, done, skipped }: DatedItem): boolean =>
+    done || skipped || !seriesSlot || !isCutOff(seriesSlot);
+  return { rows: rows.filter(stays), marks };
+}
+
+/** Where a rule has come to fall on a single occurrence's day, that one stands for it. */
+function withoutDoubles({ rows, marks }: Series): Series {
+  const parts = partsOf(rows);
+  const isOpen = (part: Part, day: Day): boolean =>
+    fallsOn(part, day) && !marks.some(({ ownerId, slot }) => ownerId === part.id && slot === day);
+  function tidy(part: Part): Part {
+    const days = rows
+      .filter((row) => row.seriesSlot && isOpen(part, slotOf(row)) && partOf(parts, row) === part)
+      .map(slotOf);
+    return days.length > 0 ? withoutDays(part, days) : part;
+  }
+  return { rows: rows.map((row) => (isPart(row) ? tidy(row) : row)), marks };
+}
+
+/** Moves the parts in scope, then gives them their new pattern, and then ends the series. */
+export function reschedule(old: Series, asked: Rescheduling): Series {
+  const { place, day, shown, rule, reaches } = asked;
+  const inScope = (series: Series, revise: Reviser): Series =>
+    reviseParts(series, asked, (part, ...rest) =>
+      reaches(part) ? revise(part, ...rest) : { part },
+    );
+  const days = daysBetween(place, day);
+  const pattern = patternOf(asked.part);
+  const from = { ...pattern, day: firstFrom(pattern, place) };
+  const [moved, to] = [movedPattern(from, days), patternFrom(rule, day)];
+  const hasNewPattern = !isSamePattern(rule, moved.rule, day);
+  const hasNewEnd = rule.until !== shown.until || rule.count !== shown.count;
+
+  let series = old;
+  if (days !== 0)
+    series = inScope(series, (part, before) =>
+      shift(part, before, from, days, (each) => movedPattern(each, days)),
+    );
+  if (hasNewPattern)
+    series = inScope(series, (part, before, next) =>
+      isAsFrequent(patternOf(part), to)
+        ? shift(part, before, moved, 0, (each) => replacedPattern(each, to.rule))
+        : overlay(part, before, asked, next),
+    );
+  if (!hasNewPattern && !hasNewEnd) return series;
+  const ended = hasNewEnd || rule.count ? reviseParts(series, asked, endAt(rule)) : series;
+  return withoutDoubles(hasNewEnd ? withoutCutOff(series, ended) : ended);
+}
