@@ -16,8 +16,6 @@ import { Navigation } from './navigation/Navigation';
 import { Notices } from './Notices';
 import { useSession } from './useSession';
 
-void SplashScreen.preventAutoHideAsync();
-
 /** The entry point calls `beginSession` before this is drawn. */
 export function App(): ReactNode {
   useSession();

@@ -1,5 +1,5 @@
 import { type ReactNode, useEffect } from 'react';
-import { showToast, Toasts } from '@/components/ui/Toasts';
+import { hideUndoToast, showToast, Toasts } from '@/components/ui/Toasts';
 import { useLock, useLocked } from '@/stores/lock';
 import { useNotices } from '@/stores/notices';
 
@@ -13,5 +13,9 @@ export function Notices(): ReactNode {
     showToast(notice);
     useNotices.setState(({ latest }) => ({ latest: latest === notice ? null : latest }));
   }, [notice, outOfSight]);
+  const offersUndo = useNotices((state) => state.undo !== undefined);
+  useEffect(() => {
+    if (!offersUndo) hideUndoToast();
+  }, [offersUndo]);
   return <Toasts />;
 }

@@ -6,9 +6,9 @@ function isPlain(value: unknown): value is Record<string, unknown> {
 export function isSameData(a: unknown, b: unknown): boolean {
   if (a === b) return true;
   if (!isPlain(a) || !isPlain(b) || a.constructor !== b.constructor) return false;
-  const keys = Object.keys(a);
+  // A field that is undefined equals one that is absent, as it will be once it is stored.
   return (
-    keys.length === Object.keys(b).length &&
-    keys.every((key) => key in b && isSameData(a[key], b[key]))
+    Object.keys(a).every((key) => isSameData(a[key], b[key])) &&
+    Object.keys(b).every((key) => Object.hasOwn(a, key) || b[key] === undefined)
   );
 }

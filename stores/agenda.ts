@@ -4,7 +4,9 @@ import { moveToToday } from '@/rules/agenda/today';
 import { type AlertAnswer, answerAlert } from '@/rules/alerts/answer';
 import { newMilestone } from '@/rules/habits/milestones';
 import type { Change } from '@/rules/records/records';
-import { describeSlip } from '@/rules/reminders/slips';
+import { type TickWarning, tickWarning } from '@/rules/reminders/tickWarning';
+import { clockOf, dayOf } from '@/rules/time/localTime';
+import { formatDay } from '@/rules/time/wording';
 import { alertWording } from './alerts/wording';
 import { currentMoment } from './clock';
 import { notify } from './notices';
@@ -24,6 +26,15 @@ export async function commitTick(change: Change, undoText?: string): Promise<boo
   return saved;
 }
 
+function describeWarning({ loses, title, time }: TickWarning): string {
+  const { today } = currentMoment();
+  const day = dayOf(time) === today ? '' : `on ${formatDay(dayOf(time), 'short', today)} `;
+  const when = `${day}at ${alertWording(currentRecords()).clock(clockOf(time))}`;
+  return loses === 'alert'
+    ? `Ticked early: ${title} will not ring ${when}`
+    : `Unticked ${title}, done ${when}`;
+}
+
 /** Ticks, skips or reopens an occurrence of anything. */
 export function markOccurrence(
   occurrence: Occurrence,
@@ -31,11 +42,10 @@ export function markOccurrence(
   undoText?: string,
 ): Promise<boolean> {
   if (state === 'done') ports().system.tap();
-  const before = currentRecords();
+  const warning = tickWarning(currentRecords(), occurrence, state, currentMoment());
   return commitTick(
     (records, context) => setOccurrenceState(records, occurrence, state, context),
-    undoText ??
-      describeSlip(before, occurrence, state, currentMoment(), alertWording(before).clock),
+    undoText ?? (warning && describeWarning(warning)),
   );
 }
 

@@ -1,7 +1,8 @@
-import { deleteBill, putBill, setBillActive } from '@/rules/bills/changes';
+import { putBill, setBillActive } from '@/rules/bills/changes';
 import type { BillDetails, PaymentDetails } from '@/rules/bills/draft';
 import { payAutomatically, payBill, unpayBill } from '@/rules/bills/payments';
 import type { Bill, BillPayment } from '@/rules/bills/schema';
+import { deleteRecords } from '@/rules/records/references';
 import { ports } from './ports';
 import { commit } from './records';
 
@@ -33,7 +34,7 @@ export function switchBill(id: string, active: boolean): Promise<boolean> {
 }
 
 export function removeBill({ id, name }: Bill): Promise<boolean> {
-  return commit((records) => deleteBill(records, id), `${name} deleted`);
+  return commit((records) => deleteRecords(records, 'bills', [id]), `${name} deleted`);
 }
 
 /** Writes nothing unless a due date has come. */

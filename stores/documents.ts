@@ -1,10 +1,11 @@
 import type { PickedFile } from '@/ports/fileExchange';
 import type { FilePath } from '@/ports/files';
-import { deleteDocument, nameDocument } from '@/rules/documents/changes';
+import { nameDocument } from '@/rules/documents/changes';
 import { documentKind, nameWithExtension } from '@/rules/documents/kind';
 import { localUriOf, MAX_DOCUMENT_BYTES, type StoredDocument } from '@/rules/documents/schema';
 import { readPassages, TEXT_PREVIEW_BYTES } from '@/rules/documents/textPreview';
 import { safeFileName } from '@/rules/fileName';
+import { deleteRecords } from '@/rules/records/references';
 import { messageOf, Refusal } from '@/rules/refusal';
 import { timestampOf } from '@/rules/time/moment';
 import { currentMoment } from './clock';
@@ -74,7 +75,7 @@ export function renameDocument(id: string, name: string): Promise<boolean> {
 
 /** The file stays for Undo, until the next launch sweeps it. */
 export function removeDocument(id: string): Promise<boolean> {
-  return commit((records) => deleteDocument(records, id), 'Document deleted');
+  return commit((records) => deleteRecords(records, 'documents', [id]), 'Document deleted');
 }
 
 export async function loadThumbnail(stored: StoredDocument): Promise<Preview> {

@@ -4,13 +4,14 @@ import type { ReportChoice } from '@/rules/health/report/contents';
 import { type Report, writeReport } from '@/rules/health/report/report';
 import type { ReportConventions } from '@/rules/health/report/style';
 import { settleView, viewShowing } from '@/rules/health/view';
-import { yieldToUi } from './yieldToUi';
+import { deleteRecords } from '@/rules/records/references';
 import { currentMoment } from './clock';
 import { outgoingPath } from './files/wholeFiles';
 import { notify } from './notices';
 import { ports } from './ports';
 import { commit, currentRecords } from './records';
 import { showVitals, useChosenVitals } from './viewState/health';
+import { yieldToUi } from './yieldToUi';
 
 /** Also turns the Vitals tab to the reading, so that a save never seems to have done nothing. */
 export async function saveVital(fields: VitalFields, id?: string): Promise<boolean> {
@@ -24,10 +25,7 @@ export async function saveVital(fields: VitalFields, id?: string): Promise<boole
 }
 
 export function removeVital(id: string): Promise<boolean> {
-  return commit(
-    (records) => ({ ...records, vitals: records.vitals.remove([id]) }),
-    'Reading deleted',
-  );
+  return commit((records) => deleteRecords(records, 'vitals', [id]), 'Reading deleted');
 }
 
 export function saveLabSummary(draft: LabDraft, id?: string): Promise<boolean> {
@@ -35,10 +33,7 @@ export function saveLabSummary(draft: LabDraft, id?: string): Promise<boolean> {
 }
 
 export function removeLabSummary(id: string): Promise<boolean> {
-  return commit(
-    (records) => ({ ...records, labSummaries: records.labSummaries.remove([id]) }),
-    'Lab summary deleted',
-  );
+  return commit((records) => deleteRecords(records, 'labSummaries', [id]), 'Lab summary deleted');
 }
 
 async function prepareReport(

@@ -3,7 +3,7 @@ import { MINUTE_MS } from '@/constants/durations';
 import type { Ports } from '@/ports/ports';
 import { notify } from './notices';
 import { ports } from './ports';
-import { changeSettings, currentRecords, useRecords, useRecordsStore } from './records';
+import { changeDevice, currentRecords, useRecords, useRecordsStore } from './records';
 
 /** How long a system screen may keep the user out of the app before it locks after all. */
 const SYSTEM_SCREEN_LIMIT_MS = 2 * MINUTE_MS;
@@ -38,7 +38,7 @@ export const useLock = create<LockState>(() => ({
 }));
 
 export function useLockIsOn(): boolean {
-  return useRecords(({ settings }) => settings.appLock === true);
+  return useRecords(({ device }) => device.appLock === true);
 }
 
 export function useLocked(): boolean {
@@ -47,7 +47,7 @@ export function useLocked(): boolean {
 }
 
 function lockIsOn(): boolean {
-  return currentRecords().settings.appLock === true;
+  return currentRecords().device.appLock === true;
 }
 
 /** A clock that was set back counts as too late. */
@@ -83,7 +83,7 @@ export async function setAppLock(appLock: boolean): Promise<void> {
   const answer = await askForOwner(`Turn ${appLock ? 'on' : 'off'} the app lock`);
   if (answer === 'refused' || (answer === 'noPasscode' && appLock)) return;
   useLock.setState({ admitted: true });
-  await changeSettings({ appLock });
+  await changeDevice({ appLock });
 }
 
 function promptIfDue(): void {
@@ -133,7 +133,7 @@ export function startLock(appState: string): () => void {
   followAppState(appState);
   applyLockSetting();
   return useRecordsStore.subscribe(({ records }, previous) => {
-    if (records.settings.appLock !== previous.records.settings.appLock) applyLockSetting();
+    if (records.device.appLock !== previous.records.device.appLock) applyLockSetting();
   });
 }
 

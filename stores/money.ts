@@ -4,7 +4,8 @@ import {
   moveCategory,
   putCategory,
 } from '@/rules/money/categories';
-import { deleteExpense, type ExpenseDetails, putExpense } from '@/rules/money/expenses';
+import { type ExpenseDetails, putExpense } from '@/rules/money/expenses';
+import { deleteRecords } from '@/rules/records/references';
 import { monthOf } from '@/rules/time/days';
 import { commit } from './records';
 import { showCategory, showMonth, useMoneyView } from './viewState/money';
@@ -23,7 +24,7 @@ export async function saveExpense(details: ExpenseDetails, id?: string): Promise
 }
 
 export function removeExpense(id: string): Promise<boolean> {
-  return commit((records) => deleteExpense(records, id), 'Expense deleted');
+  return commit((records) => deleteRecords(records, 'expenses', [id]), 'Expense deleted');
 }
 
 export function saveCategory(details: CategoryDetails, id?: string): Promise<boolean> {

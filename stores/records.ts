@@ -1,24 +1,34 @@
 import { createContext, useContext } from 'react';
 import { create, type StoreApi, useStore } from 'zustand';
+import { MINUTE_MS } from '@/constants/durations';
+import { isBlank } from '@/rules/backup/status';
 import {
   type Change,
   changedCollections,
   checkChange,
   firstRecords,
   type Records,
-  undoChange,
+  withDevice,
   withSettings,
 } from '@/rules/records/records';
+import { undoChange } from '@/rules/records/undo';
+import { confirmDate, followClock } from '@/rules/records/wrongClock';
 import { messageOf, Refusal } from '@/rules/refusal';
-import type { Settings } from '@/rules/settings/schema';
+import type { DeviceState, Settings } from '@/rules/settings/schema';
 import { currentMoment, currentRegion } from './clock';
-import { notify } from './notices';
+import { type Notice, notify, withdrawUndo } from './notices';
 import { ports } from './ports';
 import { RecordKeeper } from './saving/recordKeeper';
 import { createSerialQueue } from './serialQueue';
 
 const UNREADABLE = 'Daykeep could not read your records. Nothing has been changed or deleted.';
 const NOT_SAVED = 'Could not save, so nothing was changed. Free some space and try again.';
+
+/** A toast can outlast its seconds while the app is in the background. */
+const UNDO_LASTS_MS = 5 * MINUTE_MS;
+
+/** Gives null once a change can no longer be taken back. */
+type Revert = (current: Records) => Records | null;
 
 interface RecordsState {
   status: 'loading' | 'ready' | 'unreadable';
@@ -35,6 +45,9 @@ export const useRecordsStore = create<RecordsState>(() => ({
 
 const inTurn = createSerialQueue();
 let keeper: RecordKeeper | undefined;
+/** The Undo that was last shown. */
+let offer: { undo(): Promise<boolean>; revert: Revert } | undefined;
+let timesReplaced = 0;
 
 /** Where the hooks below read the records. The navigators give each screen its own. */
 export const ShownRecords =
@@ -76,49 +89,114 @@ export function loadRecords(vetEmpty?: () => Promise<void>): Promise<void> {
 }
 
 /** Saves first and publishes afterwards, so that memory never holds what the disk does not. */
-function saveInTurn(nextRecords: (state: RecordsState) => Records): Promise<boolean> {
+function saveInTurn(nextRecords: (state: RecordsState) => Records): Promise<void> {
   return inTurn(async () => {
+    const state = useRecordsStore.getState();
+    const records = nextRecords(state);
+    if (records === state.records) return;
+    if (!keeper) throw new Refusal(UNREADABLE);
+    await keeper.save(records);
+    useRecordsStore.setState({ status: 'ready', problem: null, records });
+  });
+}
+
+/** Gives false, after telling the user, when the save failed. */
+async function reported(saving: Promise<unknown>): Promise<boolean> {
+  try {
+    await saving;
+    return true;
+  } catch (error) {
+    notify({ text: messageOf(error, NOT_SAVED), tone: 'bad' });
+    return false;
+  }
+}
+
+/** Gives the way back, unless the change wrote no rows. */
+async function applyChange(change: Change): Promise<Revert | undefined> {
+  let revert: Revert | undefined;
+  await saveInTurn(({ status, records }) => {
+    if (status !== 'ready') throw new Refusal(UNREADABLE);
+    const now = currentMoment();
+    const before = followClock(records, now);
+    const after = change(before, { now, newId: ports().system.newId });
+    checkChange(records, after);
+    if (changedCollections(records, after).length === 0) {
+      const unchanged = after.settings === before.settings && after.device === before.device;
+      return unchanged ? records : after;
+    }
+    if (changedCollections(before, after).length > 0)
+      revert = (current) => undoChange(current, before, after);
+    return after.device.unbackedSince ? after : withDevice(after, { unbackedSince: now.today });
+  });
+  if (offer && revert && !offer.revert(currentRecords())) withdrawOffer();
+  return revert;
+}
+
+function withdrawOffer(): void {
+  if (offer) withdrawUndo(offer.undo);
+  offer = undefined;
+}
+
+function offerUndo(notice: Notice, revert: Revert): void {
+  const offeredAt = Date.now();
+  const isFresh = (): boolean => Math.abs(Date.now() - offeredAt) <= UNDO_LASTS_MS;
+  const replacements = timesReplaced;
+  function takeBack(current: Records): Records {
+    const undone = isFresh() && replacements === timesReplaced && revert(current);
+    if (!undone) throw new Refusal('This can no longer be undone.');
+    return undone;
+  }
+  async function undo(): Promise<boolean> {
     try {
-      const state = useRecordsStore.getState();
-      const records = nextRecords(state);
-      if (records === state.records) return true;
-      if (!keeper) throw new Refusal(UNREADABLE);
-      await keeper.save(records);
-      useRecordsStore.setState({ status: 'ready', problem: null, records });
+      await applyChange(takeBack);
       return true;
     } catch (error) {
-      notify({ text: messageOf(error, NOT_SAVED), tone: 'bad' });
+      const failure = { text: messageOf(error, NOT_SAVED), tone: 'bad' as const };
+      if (error instanceof Refusal) notify(failure);
+      else offerUndo(failure, revert);
       return false;
     }
-  });
+  }
+  offer = { undo, revert: (current) => (isFresh() ? revert(current) : null) };
+  notify({ ...notice, undo });
 }
 
 /**
  * The one way to change records. Gives false, after telling the user, when nothing was saved.
  * `undoText` is shown with an Undo button.
  */
-export async function commit(change: Change, undoText?: string): Promise<boolean> {
-  let undo: Change | undefined;
-  const saved = await saveInTurn(({ status, records: before }) => {
-    if (status !== 'ready') throw new Refusal(UNREADABLE);
-    const now = currentMoment();
-    const after = change(before, { now, newId: ports().system.newId });
-    checkChange(before, after);
-    if (changedCollections(before, after).length === 0)
-      return after.settings === before.settings ? before : after;
-    undo = (current) => undoChange(current, before, after);
-    return after.settings.unbackedSince ? after : withSettings(after, { unbackedSince: now.today });
-  });
-  const takeBack = undo;
-  if (saved && undoText && takeBack) notify({ text: undoText, undo: () => commit(takeBack) });
-  return saved;
+export function commit(change: Change, undoText?: string): Promise<boolean> {
+  return reported(
+    applyChange(change).then(
+      (revert) => revert && undoText && offerUndo({ text: undoText }, revert),
+    ),
+  );
+}
+
+/**
+ * Notes that the app is in use, which is how a wrong clock is told from a right one. This also
+ * stores freshly migrated records. It is tried again by the next change, so a failure needs no word.
+ */
+export async function noteTheTime(): Promise<void> {
+  if (isBlank(currentRecords())) return;
+  await applyChange((records) => withDevice(records, {})).catch(() => undefined);
 }
 
 /** Swaps in a whole, already validated state, even when the stored one is unreadable. */
 export function replaceRecords(records: Records): Promise<boolean> {
-  return saveInTurn(() => records);
+  timesReplaced++;
+  withdrawOffer();
+  return reported(saveInTurn(() => records));
 }
 
 export function changeSettings(changes: Partial<Settings>): Promise<boolean> {
   return commit((records) => withSettings(records, changes));
+}
+
+export function changeDevice(changes: DeviceState): Promise<boolean> {
+  return commit((records) => withDevice(records, changes));
+}
+
+export function confirmPhoneDate(): Promise<boolean> {
+  return commit((records, { now }) => confirmDate(records, now), 'Date confirmed');
 }

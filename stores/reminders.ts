@@ -1,9 +1,5 @@
-import {
-  addReminder,
-  deleteReminder,
-  editReminder,
-  setReminderActive,
-} from '@/rules/reminders/changes';
+import { deleteRecords } from '@/rules/records/references';
+import { addReminder, editReminder, setReminderActive } from '@/rules/reminders/changes';
 import type { ReminderDraft } from '@/rules/reminders/draft';
 import type { Reminder } from '@/rules/reminders/schema';
 import { keepPastTitle } from '@/rules/reminders/titles';
@@ -33,5 +29,5 @@ export function switchReminder(id: string, active: boolean): Promise<boolean> {
 }
 
 export function removeReminder(id: string): Promise<boolean> {
-  return commit((records) => deleteReminder(records, id), 'Reminder deleted');
+  return commit((records) => deleteRecords(records, 'reminders', [id]), 'Reminder deleted');
 }

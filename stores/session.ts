@@ -1,5 +1,6 @@
 import type { Ports } from '@/ports/ports';
 import type { AlertAnswer } from '@/rules/alerts/answer';
+import { COLLECTION_NAMES, COLLECTIONS } from '@/rules/records/collections';
 import type { Records } from '@/rules/records/records';
 import { applyAlertAnswer } from './agenda';
 import { beginAlertSession, rearmAllAlerts, resyncAlerts, syncAlerts } from './alerts/sync';
@@ -9,18 +10,12 @@ import { refreshClock } from './clock';
 import { sweepLeftovers } from './files/sweep';
 import { withLockExemptions } from './lock';
 import { connectPorts, ports } from './ports';
-import { areRecordsReady, useRecordsStore } from './records';
+import { areRecordsReady, noteTheTime, useRecordsStore } from './records';
 import { useTappedAlert } from './viewState/tappedAlert';
 
 const ALERT_INPUTS: (keyof Records)[] = [
-  'reminders',
-  'plannerItems',
-  'habits',
-  'habitChecks',
-  'bills',
-  'occurrenceMarks',
-  'snoozes',
   'settings',
+  ...COLLECTION_NAMES.filter((name) => COLLECTIONS[name].affectsAlerts),
 ];
 
 let loading: Promise<void> | undefined;
@@ -47,6 +42,7 @@ async function ensureLoaded(): Promise<boolean> {
 export async function catchUp(): Promise<void> {
   refreshClock();
   if (!(await ensureLoaded())) return;
+  await noteTheTime();
   await payAutomaticBills();
   await resyncAlerts();
   await keepDailySnapshot();

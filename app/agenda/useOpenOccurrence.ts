@@ -10,10 +10,13 @@ export function useOpenOccurrence(): (occurrence: Occurrence) => void {
   const navigation = useNavigation();
   return useCallback(
     ({ source, id, slot }) => {
-      if (source === 'item') navigation.navigate('ItemEditor', { id, slot }, OR_GO_BACK);
-      else if (source === 'reminder') navigation.navigate('ReminderEditor', { id }, OR_GO_BACK);
-      else if (source === 'habit') navigation.navigate('HabitDetail', { id }, OR_GO_BACK);
-      else navigation.navigate('BillDetail', { id }, OR_GO_BACK);
+      const open: Record<Occurrence['source'], () => void> = {
+        item: () => navigation.navigate('ItemEditor', { id, slot }, OR_GO_BACK),
+        reminder: () => navigation.navigate('ReminderEditor', { id }, OR_GO_BACK),
+        habit: () => navigation.navigate('HabitDetail', { id }, OR_GO_BACK),
+        bill: () => navigation.navigate('BillDetail', { id }, OR_GO_BACK),
+      };
+      open[source]();
     },
     [navigation],
   );

@@ -4,25 +4,25 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { Button } from '@/components/common/Button';
 import { Banner } from '@/components/ui/Banner';
-import { isBackupOverdue } from '@/rules/backup/standing';
+import { isBackupOverdue } from '@/rules/backup/status';
 import { describeLastBackup } from '@/rules/settings/lastBackup';
 import { useDayMoment } from '@/stores/clock';
-import { changeSettings, useRecords } from '@/stores/records';
+import { changeDevice, useRecords } from '@/stores/records';
 
 export function BackupNudge(): ReactNode {
   const navigation = useNavigation();
-  const settings = useRecords((records) => records.settings);
+  const device = useRecords((records) => records.device);
   const day = useDayMoment();
   return (
-    isBackupOverdue(settings, day.today) && (
-      <Banner icon={Archive} tone="muted" text={describeLastBackup(settings, day)}>
+    isBackupOverdue(device, day.today) && (
+      <Banner icon={Archive} tone="muted" text={describeLastBackup(device, day)}>
         <Button label="Back up" small onPress={() => navigation.navigate('Backup')} />
         <Button
           label="Dismiss the backup reminder"
           icon={X}
           iconOnly
           small
-          onPress={() => changeSettings({ backupNudgeDismissedOn: day.today })}
+          onPress={() => changeDevice({ backupNudgeDismissedOn: day.today })}
         />
       </Banner>
     )

@@ -95,7 +95,7 @@ export function BackupScreen(): ReactNode {
   const size = formatBytes(estimateBackupBytes(records, records.documents.all()), decimalMark);
   return (
     <Screen
-      eyebrow={describeLastBackup(records.settings, day)}
+      eyebrow={describeLastBackup(records.device, day)}
       title="Backup"
       dock={
         <>

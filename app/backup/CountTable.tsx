@@ -6,6 +6,7 @@ import { themedStyles } from '@/components/common/theme';
 import { RADIUS, SPACE } from '@/constants/sizes';
 import { REQUIRED_COLLECTIONS } from '@/rules/backup/format';
 import { groupThousands } from '@/rules/decimals';
+import { COLLECTIONS } from '@/rules/records/collections';
 import type { Records } from '@/rules/records/records';
 
 /** How many records of each kind one or two states hold, side by side. */
@@ -25,16 +26,16 @@ export function CountTable({
           </Text>
         ))}
       </View>
-      {[...REQUIRED_COLLECTIONS].map(([name, label], i) => (
+      {REQUIRED_COLLECTIONS.map((name, i) => (
         <View
           key={name}
           accessible
           role="group"
-          aria-label={`${label}: ${columns.map(({ title, records }) => `${title} ${records[name].size}`).join(', ')}`}
+          aria-label={`${COLLECTIONS[name].label}: ${columns.map(({ title, records }) => `${title} ${records[name].size}`).join(', ')}`}
           style={[styles.row, i % 2 === 0 && styles.shaded]}
         >
           <Text size="label" style={styles.label}>
-            {label}
+            {COLLECTIONS[name].label}
           </Text>
           {columns.map(({ title, records }) => (
             <Text key={title} size="label" style={styles.count}>

@@ -24,7 +24,7 @@ export function EraseScreen({ navigation }: RouteProps<'Erase'>): ReactNode {
   async function erase(): Promise<void> {
     const sure = await confirm({
       title: 'Erase everything?',
-      text: records.settings.unbackedSince
+      text: records.device.unbackedSince
         ? 'This cannot be undone, and you have changes that are in no backup.'
         : 'This cannot be undone. Only a backup file can bring anything back.',
       confirmLabel: 'Erase everything',
@@ -35,7 +35,7 @@ export function EraseScreen({ navigation }: RouteProps<'Erase'>): ReactNode {
 
   return (
     <Screen
-      eyebrow={describeLastBackup(records.settings, day)}
+      eyebrow={describeLastBackup(records.device, day)}
       title="Erase everything"
       // Above the dock, so that a double tap cannot also answer the question.
       footer={

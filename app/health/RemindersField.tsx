@@ -9,6 +9,7 @@ import { CancelOrDone } from '@/components/ui/sheets/CancelOrDone';
 import { openSheet } from '@/components/ui/sheets/openSheet';
 import { Sheet } from '@/components/ui/sheets/Sheet';
 import type { Reminder } from '@/rules/reminders/schema';
+import { useAllRecords } from '@/stores/records';
 import { Shortlist } from './Shortlist';
 
 interface RemindersSheetProps {
@@ -23,6 +24,7 @@ function titleOf({ title }: Reminder): string {
 
 function RemindersSheet({ offered, first, close }: RemindersSheetProps): ReactNode {
   const format = useFormat();
+  const records = useAllRecords();
   const [ids, setIds] = useState(first);
   return (
     <Sheet
@@ -37,7 +39,7 @@ function RemindersSheet({ offered, first, close }: RemindersSheetProps): ReactNo
           <Row
             key={reminder.id}
             title={reminder.title}
-            detail={describeSchedule(reminder, format)}
+            detail={describeSchedule(records, reminder, format)}
             actions={
               <Toggle
                 label={reminder.title}

@@ -148,7 +148,7 @@ export function ReportScreen(): ReactNode {
         <SelectField
           label="Tables"
           options={TABLE_OPTIONS}
-          value={tablesOf(entries, choice)}
+          value={tablesOf(records, entries, choice)}
           onChange={(tables) => change({ tables })}
         />
         {!ready && !backwards && (

@@ -17,9 +17,9 @@ export function MoneyScreen(): ReactNode {
   const navigation = useNavigation();
   const month = useShownMonth();
   const categoryId = useMoneyView((view) => view.categoryId);
-  const expenses = useRecords((records) => records.expenses.part(month));
+  const expenses = useRecords((records) => records.expenses.inMonth(month));
   const categories = useRecords((records) => records.categories);
-  const anyLogged = useRecords((records) => records.expenses.parts.size > 0);
+  const anyLogged = useRecords((records) => records.expenses.months().length > 0);
   const spending = useMemo(
     () => spendingByCategory([expenses], categories, categoryId),
     [expenses, categories, categoryId],

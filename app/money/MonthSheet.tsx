@@ -40,7 +40,7 @@ export function MonthSheet({ current, close }: MonthSheetProps): ReactNode {
           <View key={month} style={styles.month}>
             <OptionRow
               label={formatMonth(month, 'MMMM')}
-              detail={format.money(totalOf(expenses.part(month)))}
+              detail={format.money(totalOf(expenses.inMonth(month)))}
               chosen={month === current}
               onPress={() => close(month)}
             />

@@ -33,7 +33,7 @@ export function TrendScreen({ route, navigation }: RouteProps<'SpendingTrend'>):
   const thisMonth = monthOf(today);
   const months = trendMonths(lastMonth);
   const spending = spendingByCategory(
-    months.map((month) => records.expenses.part(month)),
+    months.map((month) => records.expenses.inMonth(month)),
     records.categories,
     categoryId,
   );

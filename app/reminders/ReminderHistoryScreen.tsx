@@ -84,7 +84,7 @@ export function ReminderHistoryScreen({
   const reminder = records.reminders.get(id);
   const rows = useMemo(() => {
     if (!reminder) return [];
-    const oldest = slotsUpTo(reminder, local, limit)[limit - 1];
+    const oldest = slotsUpTo(records, reminder, local, limit)[limit - 1];
     return reminderHistory(records, reminder, oldest ? dayOf(oldest) : FIRST_DAY, local);
   }, [records, reminder, local, limit]);
   useLeaveWhenGone(reminder);
@@ -92,14 +92,14 @@ export function ReminderHistoryScreen({
 
   const [next] = nextOpenSlots(records, reminder, addMinutes(local, 1), 1);
   const canSkipAhead = slot > local && nextOpenSlots(records, reminder, slot, 1)[0] === slot;
-  const standing = next
+  const status = next
     ? capitalize(describeNext(next, format))
     : reminder.active
       ? 'Finished'
       : 'Paused';
   return (
     <Screen
-      eyebrow={describeSchedule(reminder, format)}
+      eyebrow={describeSchedule(records, reminder, format)}
       title={reminder.title}
       dock={
         <>
@@ -123,7 +123,7 @@ export function ReminderHistoryScreen({
         <EmptyState
           icon={History}
           title="No history yet"
-          text={`${standing}. Each time it is due will show here, with what you recorded.`}
+          text={`${status}. Each time it is due will show here, with what you recorded.`}
         />
       ) : (
         <List
@@ -131,7 +131,7 @@ export function ReminderHistoryScreen({
           ListHeaderComponent={
             <View style={styles.header}>
               {reminder.note !== '' && <Hint>{reminder.note}</Hint>}
-              <SectionTitle title="History" note={standing} />
+              <SectionTitle title="History" note={status} />
             </View>
           }
           keyExtractor={(row) => row.slot}

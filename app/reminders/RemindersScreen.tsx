@@ -11,7 +11,7 @@ import { Screen } from '@/components/ui/Screen';
 import { SearchBox } from '@/components/ui/SearchBox';
 import { countedSection, type Section, SectionedList } from '@/components/ui/SectionedList';
 import { groupBy } from '@/rules/groupBy';
-import { reminderOverview, type ReminderStanding } from '@/rules/reminders/overview';
+import { reminderOverview, type ReminderStatus } from '@/rules/reminders/overview';
 import { filterByQuery } from '@/rules/search/filter';
 import { capitalize, countOf, joinDetails } from '@/rules/words';
 import { useNow } from '@/stores/clock';
@@ -21,24 +21,25 @@ import { describeNext, describeSchedule } from './describeSchedule';
 
 const STATUSES = ['active', 'paused', 'finished'] as const;
 
-function textOf({ reminder }: ReminderStanding): string {
+function textOf({ reminder }: ReminderStatus): string {
   return `${reminder.title} ${reminder.note}`;
 }
 
-function sectionsOf(standings: readonly ReminderStanding[]): Section<ReminderStanding>[] {
-  const byStatus = groupBy(standings, ({ status }) => status);
+function sectionsOf(rows: readonly ReminderStatus[]): Section<ReminderStatus>[] {
+  const byStatus = groupBy(rows, ({ status }) => status);
   return STATUSES.map((status) => countedSection(capitalize(status), byStatus.get(status) ?? []));
 }
 
-function ReminderRow({ reminder, status, next }: ReminderStanding): ReactNode {
+function ReminderRow({ reminder, status, next }: ReminderStatus): ReactNode {
   const navigation = useNavigation();
   const format = useFormat();
+  const records = useAllRecords();
   const { id, title, active, recurrence } = reminder;
   return (
     <Row
       title={title}
       detail={joinDetails(
-        describeSchedule(reminder, format),
+        describeSchedule(records, reminder, format),
         next && recurrence && describeNext(next, format),
       )}
       onPress={() => navigation.navigate('ReminderEditor', { id })}

@@ -1,4 +1,5 @@
 import type { Format } from '@/components/common/format';
+import type { Records } from '@/rules/records/records';
 import { describeRecurrence } from '@/rules/recurrence/describe';
 import type { Reminder } from '@/rules/reminders/schema';
 import { finalSlot, timesOf } from '@/rules/reminders/slots';
@@ -7,9 +8,9 @@ import { clockOf, dayOf, type LocalTime } from '@/rules/time/localTime';
 import { joinDetails } from '@/rules/words';
 
 /** "Daily · 08:00, 20:00". A count is given as the day on which it runs out. */
-export function describeSchedule(reminder: Reminder, format: Format): string {
+export function describeSchedule(records: Records, reminder: Reminder, format: Format): string {
   const start = dayOf(reminder.at);
-  const last = reminder.active && finalSlot(reminder);
+  const last = finalSlot(records, reminder);
   const end = last && { count: undefined, until: dayOf(last) };
   const days = reminder.recurrence
     ? describeRecurrence({ ...reminder.recurrence, ...end }, start, format.weekStart)

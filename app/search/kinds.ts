@@ -80,10 +80,10 @@ export const RESULT_KINDS: { [Kind in SearchKind]: ResultKind<RowOf<Kind>> } = {
   reminders: {
     name: 'Reminders',
     route: 'ReminderEditor',
-    describe: (reminder, { format }) => ({
+    describe: (reminder, { format, records }) => ({
       icon: KINDS.reminder.icon,
       title: reminder.title,
-      when: describeSchedule(reminder, format),
+      when: describeSchedule(records, reminder, format),
       body: reminder.note,
       badge: !reminder.active && 'Paused',
     }),

@@ -8,12 +8,12 @@ import { useRecords } from '@/stores/records';
 
 export function SettingsMenuRow(): ReactNode {
   const navigation = useNavigation();
-  const settings = useRecords((records) => records.settings);
+  const device = useRecords((records) => records.device);
   return (
     <MenuRow
       icon={Cog}
       title="Settings"
-      detail={describeLastBackup(settings, useDayMoment())}
+      detail={describeLastBackup(device, useDayMoment())}
       onPress={() => navigation.navigate('Settings')}
     />
   );

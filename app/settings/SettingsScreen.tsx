@@ -30,7 +30,8 @@ export function SettingsScreen({ navigation }: RouteProps<'Settings'>): ReactNod
   const settings = useRecords((records) => records.settings);
   const categoryCount = useRecords((records) => records.categories.size);
   const permission = useAlertStatus((status) => status.permission);
-  const backedUpOn = lastBackupDay(settings, useDayMoment().zone);
+  const device = useRecords((records) => records.device);
+  const backedUpOn = lastBackupDay(device, useDayMoment().zone);
   return (
     <Screen
       eyebrow="Daykeep"
@@ -53,7 +54,7 @@ export function SettingsScreen({ navigation }: RouteProps<'Settings'>): ReactNod
           icon={Archive}
           title="Backup"
           detail={backedUpOn ? `Last backup ${format.day(backedUpOn)}` : 'No backup yet'}
-          detailTone={!backedUpOn && settings.unbackedSince ? 'warning' : 'muted'}
+          detailTone={!backedUpOn && device.unbackedSince ? 'warning' : 'muted'}
           onPress={() => navigation.navigate('Backup')}
         />
         <Hint>The backup file is not encrypted. Keep it somewhere safe, off this phone.</Hint>

@@ -30,6 +30,7 @@ import { monthOf } from '@/rules/time/days';
 import { formatDayAs, formatMonth } from '@/rules/time/wording';
 import { useDayMoment, useNow } from '@/stores/clock';
 import { useAllRecords } from '@/stores/records';
+import { DateDoubtBanner } from './DateDoubtBanner';
 import { DayProgress } from './DayProgress';
 import { type TodayLine, todayLines } from './lines';
 import { MoveAllButton, OverdueRow, ScheduleRow, UndatedFold } from './rows';
@@ -84,6 +85,7 @@ export function TodayScreen(): ReactNode {
   const top = (
     <View style={[styles.top, lines.length === 0 && styles.alone]}>
       <PermissionBanner always={agenda.schedule.some(({ kind }) => kind === 'reminder')} />
+      <DateDoubtBanner />
       <ZoneChangeBanner />
       <BackupNudge />
       {lines[0]?.type !== 'title' && (

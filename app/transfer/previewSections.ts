@@ -73,7 +73,7 @@ export function previewSections(
     section('Planner', rows.plannerItems, (item) => describeItem(item, format)),
     section('Reminders', rows.reminders, (reminder) => ({
       title: reminder.title,
-      detail: describeSchedule(reminder, format),
+      detail: describeSchedule(records, reminder, format),
     })),
     habitSection(plan, records, format),
     section('Expenses', rows.expenses, ({ note, date, categoryId, amountMinor }) => {

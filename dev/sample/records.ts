@@ -12,7 +12,7 @@ import { firstRecords, type Records, recordsFrom } from '@/rules/records/records
 import { occurrencesBetween } from '@/rules/recurrence/expand';
 import { repeating } from '@/rules/recurrence/schema';
 import type { Reminder } from '@/rules/reminders/schema';
-import { slotsBetween } from '@/rules/reminders/slots';
+import { timetableOf, timetableSlots } from '@/rules/reminders/slots';
 import type { Settings } from '@/rules/settings/schema';
 import { addDays, type Day, eachDay } from '@/rules/time/days';
 import { addMinutes, atClock } from '@/rules/time/localTime';
@@ -129,7 +129,7 @@ export function reminderFrom(day: Day, index: number, make: Maker): Reminder {
 
 function marksOf(reminder: Reminder, { now, below }: Maker): OccurrenceMark[] {
   const lately = addDays(now.today, -4);
-  return slotsBetween(reminder, reminder.at, addMinutes(now.local, -15))
+  return timetableSlots(timetableOf(reminder), reminder.at, addMinutes(now.local, -15))
     .filter((slot) => slot > lately || below(25) > 0)
     .map((slot) => ({
       ownerId: reminder.id,

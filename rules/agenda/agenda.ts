@@ -7,7 +7,6 @@ import { reminderSource } from '@/rules/reminders/source';
 import { compareText, type Day } from '@/rules/time/days';
 import type { Moment } from '@/rules/time/moment';
 import type { AgendaEntry, AgendaSource } from './entry';
-import { unsnoozedIfChanged } from './marks';
 import type { Occurrence, OccurrenceState } from './schema';
 
 export const SOURCES: Record<Occurrence['source'], AgendaSource> = {
@@ -49,6 +48,5 @@ export function setOccurrenceState(
   state: OccurrenceState,
   context: ChangeContext,
 ): Records {
-  const next = SOURCES[occurrence.source].setState(records, occurrence, state, context);
-  return unsnoozedIfChanged(records, next, occurrence);
+  return SOURCES[occurrence.source].setState(records, occurrence, state, context);
 }

@@ -24,6 +24,8 @@ export interface AgendaEntry {
   recordedAt?: LocalTime;
   /** When it starts in the zone that it is pinned to, if the phone's clock reads otherwise. */
   pinned?: { zone: string; start: LocalTime };
+  /** For a missed dose: when the same one comes round today. */
+  dueAgainAt?: LocalTime;
   color?: string;
   amountMinor?: number;
 }

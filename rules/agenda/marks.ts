@@ -1,18 +1,28 @@
 import { groupBy } from '@/rules/groupBy';
 import { memoize } from '@/rules/memoize';
 import type { Records } from '@/rules/records/records';
+import { type Day, LAST_DAY } from '@/rules/time/days';
+import { atClock, END_OF_DAY } from '@/rules/time/localTime';
 import type { Moment } from '@/rules/time/moment';
-import {
-  type Occurrence,
-  occurrenceKey,
-  type OccurrenceMark,
-  type OccurrenceState,
-  slotKey,
-} from './schema';
+import { type Occurrence, type OccurrenceMark, type OccurrenceState, slotKey } from './schema';
 
 export const marksByOwner = memoize((marks: readonly OccurrenceMark[]) =>
   groupBy(marks, (mark) => mark.ownerId),
 );
+
+/** A record's marks from a day on, and up to another if that is given. */
+export function marksSince(
+  marks: Records['occurrenceMarks'],
+  ownerId: string,
+  from: Day,
+  to = LAST_DAY,
+): OccurrenceMark[] {
+  const last = atClock(to, END_OF_DAY);
+  return marks
+    .batchesBetween(from, to)
+    .flatMap((batch) => marksByOwner(batch).get(ownerId) ?? [])
+    .filter(({ slot }) => slot >= from && slot <= last);
+}
 
 export function markOf(
   records: Records,
@@ -36,25 +46,15 @@ export function setMark(
   return { ...records, occurrenceMarks };
 }
 
+export function replaceMarks(
+  records: Records,
+  old: OccurrenceMark[],
+  next: OccurrenceMark[],
+): Records {
+  return { ...records, occurrenceMarks: records.occurrenceMarks.removeRows(old).put(next) };
+}
+
+/** For a change of time. A snooze of what is done or paused is only silent, so that it can return. */
 export function withoutSnoozes(records: Records, ownerId: string): Records {
   return { ...records, snoozes: records.snoozes.removeWhere(({ id }) => id === ownerId) };
-}
-
-/** An occurrence that a change has dealt with no longer needs its snooze. */
-export function unsnoozedIfChanged(
-  before: Records,
-  after: Records,
-  occurrence: Occurrence,
-): Records {
-  return after === before
-    ? before
-    : { ...after, snoozes: after.snoozes.remove([occurrenceKey(occurrence)]) };
-}
-
-/** Removes the marks and snoozes of a deleted record. */
-export function forgetOwner(records: Records, id: string): Records {
-  return {
-    ...withoutSnoozes(records, id),
-    occurrenceMarks: records.occurrenceMarks.removeWhere((mark) => mark.ownerId === id),
-  };
 }

@@ -1,5 +1,11 @@
 import * as v from 'valibot';
-import { dayField, idField, localTimeField, timestampField } from '@/rules/records/fields';
+import {
+  dayField,
+  idField,
+  localTimeField,
+  quantityField,
+  timestampField,
+} from '@/rules/records/fields';
 
 const slotField = v.union([localTimeField, dayField]);
 
@@ -17,6 +23,8 @@ export const occurrenceMarkSchema = v.object({
   slot: slotField,
   state: v.picklist(['done', 'skipped']),
   at: localTimeField,
+  /** How much was taken or done, where that is measured. */
+  quantity: v.optional(quantityField),
 });
 
 export const snoozeSchema = v.object({ ...occurrenceSchema.entries, fireAt: timestampField });
@@ -26,7 +34,14 @@ export const answeredAlertSchema = v.object({ id: idField, at: timestampField })
 
 export type Occurrence = v.InferOutput<typeof occurrenceSchema>;
 export type OccurrenceMark = v.InferOutput<typeof occurrenceMarkSchema>;
+export type Snooze = v.InferOutput<typeof snoozeSchema>;
+export type AnsweredAlert = v.InferOutput<typeof answeredAlertSchema>;
 export type OccurrenceState = OccurrenceMark['state'] | 'open';
+
+/** Ids from another program's file can be the same in two collections, but an item's slot is a day. */
+export function isReminderMark({ slot }: OccurrenceMark): boolean {
+  return slot.length > 'YYYY-MM-DD'.length;
+}
 
 export function occurrenceKey({ source, id, slot }: Occurrence): string {
   return `${source}|${id}|${slot}`;

@@ -5,11 +5,11 @@ import { undatedTasks } from '@/rules/planner/undated';
 import type { Records } from '@/rules/records/records';
 import { missedReminders, moveReminderToToday } from '@/rules/reminders/missed';
 import { compareText } from '@/rules/time/days';
-import { clockOf, type LocalTime } from '@/rules/time/localTime';
+import { type LocalTime } from '@/rules/time/localTime';
 import type { Moment } from '@/rules/time/moment';
 import { agendaOn } from './agenda';
 import type { AgendaEntry } from './entry';
-import { unsnoozedIfChanged } from './marks';
+import { withoutSnoozes } from './marks';
 import type { Occurrence } from './schema';
 
 export interface TodayAgenda {
@@ -35,7 +35,7 @@ export function todayAgenda(records: Records, now: Moment): TodayAgenda {
 }
 
 /**
- * Drops a reminder's missed time once the same time has come round again. Side by side, the two
+ * Drops a reminder's missed time once the same dose has come round again. Side by side, the two
  * invite a double dose, or a tick on the wrong one.
  */
 export function withoutOvertaken(agenda: TodayAgenda, now: LocalTime): TodayAgenda {
@@ -43,11 +43,9 @@ export function withoutOvertaken(agenda: TodayAgenda, now: LocalTime): TodayAgen
     ({ kind, start, state }) => kind === 'reminder' && (start <= now || state !== 'open'),
   );
   const overdue = agenda.overdue.filter(
-    ({ occurrence, start, state }) =>
+    ({ occurrence, dueAgainAt, state }) =>
       state !== 'open' ||
-      !reached.some(
-        (again) => again.occurrence.id === occurrence.id && clockOf(again.start) === clockOf(start),
-      ),
+      !reached.some((again) => again.occurrence.id === occurrence.id && again.start === dueAgainAt),
   );
   return overdue.length === agenda.overdue.length ? agenda : { ...agenda, overdue };
 }
@@ -67,5 +65,5 @@ export function moveToToday(records: Records, occurrence: Occurrence, now: Momen
     source === 'reminder'
       ? moveReminderToToday(records, id, now)
       : moveItemToDay(records, id, now.today, now);
-  return unsnoozedIfChanged(records, moved, occurrence);
+  return moved === records ? records : withoutSnoozes(moved, id);
 }

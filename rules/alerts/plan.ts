@@ -64,7 +64,7 @@ function wantedUntil(records: Records, now: Moment, until: Day): Upcoming {
   );
   const times = upcoming.flatMap((record) => record.times);
   return {
-    times: withSnoozes(records, withoutRung(times, records.settings, now), now).filter(
+    times: withSnoozes(records, withoutRung(times, records.device, now), now).filter(
       ({ fireAt }) => fireAt > now.instant && fireAt <= end,
     ),
     firstLeftOut: upcoming.reduce((first, record) => Math.min(first, record.firstLeftOut), end),
@@ -171,7 +171,7 @@ export function passedOverAlerts(
   now: Moment,
   wording: Wording,
 ): { title: string; time: LocalTime }[] {
-  return (recentZoneChange(records.settings, now)?.alerts ?? [])
+  return (recentZoneChange(records.device, now)?.alerts ?? [])
     .flatMap(({ occurrence, time, fate }) => {
       const text = fate === 'passed' && alertTextOf(records, occurrence, now, wording);
       return text ? { title: text.title, time } : [];

@@ -3,7 +3,7 @@ import { SOURCES } from '@/rules/agenda/agenda';
 import type { AlertTime } from '@/rules/agenda/entry';
 import { occurrenceKey } from '@/rules/agenda/schema';
 import type { Records } from '@/rules/records/records';
-import type { Settings } from '@/rules/settings/schema';
+import type { DeviceState } from '@/rules/settings/schema';
 import { addDays } from '@/rules/time/days';
 import { clockOf } from '@/rules/time/localTime';
 import { type Moment, momentAt, timestampOf } from '@/rules/time/moment';
@@ -14,7 +14,7 @@ import { OCCURRENCES_AHEAD, soonestFirst, upcomingTimes } from './times';
 /** No two zones are as far apart as this. */
 const JUMP_DAYS = 2;
 
-type ZoneChange = NonNullable<Settings['zoneChange']>;
+type ZoneChange = NonNullable<DeviceState['zoneChange']>;
 type JumpedAlert = ZoneChange['alerts'][number];
 type ClockAlert = Omit<JumpedAlert, 'fate'>;
 
@@ -29,14 +29,14 @@ function keyOf({ occurrence, time }: ClockAlert): string {
 }
 
 /** A change counts for two days. One dated in the future was noted by a wrong clock. */
-export function recentZoneChange({ zoneChange }: Settings, now: Moment): ZoneChange | undefined {
+export function recentZoneChange({ zoneChange }: DeviceState, now: Moment): ZoneChange | undefined {
   const age = zoneChange ? now.instant - Date.parse(zoneChange.at) : -1;
   return age >= 0 && age < JUMP_DAYS * DAY_MS ? zoneChange : undefined;
 }
 
 /** Leaves out what already rang before a flight west. */
-export function withoutRung(times: AlertTime[], settings: Settings, now: Moment): AlertTime[] {
-  const change = recentZoneChange(settings, now);
+export function withoutRung(times: AlertTime[], device: DeviceState, now: Moment): AlertTime[] {
+  const change = recentZoneChange(device, now);
   if (!change) return times;
   const rung = new Set(change.alerts.filter(({ fate }) => fate === 'rung').map(keyOf));
   return times.filter((time) => !rung.has(keyOf(byTheClock(time, now.zone))));
@@ -101,7 +101,7 @@ export function noteZoneChange(
 ): ZoneChange | undefined {
   const old = momentAt(now.instant, oldZone);
   const rung = held ? alreadyRung(records, old, now, held) : [];
-  const earlier = recentZoneChange(records.settings, now)?.alerts ?? [];
+  const earlier = recentZoneChange(records.device, now)?.alerts ?? [];
   const alerts: JumpedAlert[] = [
     ...rung.map((alert) => ({ ...alert, fate: 'rung' as const })),
     ...passedOver(records, old, now).map((alert) => ({ ...alert, fate: 'passed' as const })),

@@ -5,9 +5,9 @@ import { type DatedItem, isDated, itemSlots } from '@/rules/planner/occurrences'
 import { MAX_ALERT_LEAD_MINUTES, type PlannerItem } from '@/rules/planner/schema';
 import type { Records } from '@/rules/records/records';
 import type { Reminder } from '@/rules/reminders/schema';
-import { LAST_TIME, slotsBetween } from '@/rules/reminders/slots';
+import { slotsBetween } from '@/rules/reminders/slots';
 import { LAST_DAY } from '@/rules/time/days';
-import { atClock, clockOf, dayOf, minutesBetween } from '@/rules/time/localTime';
+import { atClock, clockOf, dayOf, LAST_TIME, minutesBetween } from '@/rules/time/localTime';
 
 /** Enough to tell two rules apart: monthly ones that differ do so by the next leap year. */
 const OCCURRENCES_COMPARED = 50;
@@ -30,10 +30,10 @@ export function withOtherCategory(records: Records): Records {
 }
 
 /** The minutes by which a reminder precedes each occurrence of an item, if they are always the same. */
-function steadyLead(item: DatedItem, reminder: Reminder): number | undefined {
+function steadyLead(records: Records, item: DatedItem, reminder: Reminder): number | undefined {
   const clock = item.allDay ? MORNING_ALERT : clockOf(item.start);
   const days = itemSlots(item, dayOf(item.start), LAST_DAY, OCCURRENCES_COMPARED);
-  const rings = slotsBetween(reminder, reminder.at, LAST_TIME, OCCURRENCES_COMPARED);
+  const rings = slotsBetween(records, reminder, reminder.at, LAST_TIME, OCCURRENCES_COMPARED);
   const endTogether =
     days.length < OCCURRENCES_COMPARED || item.recurrence?.until === reminder.recurrence?.until;
   if (days.length !== rings.length || !endTogether) return undefined;
@@ -43,8 +43,12 @@ function steadyLead(item: DatedItem, reminder: Reminder): number | undefined {
   return others.length === 0 && lead >= 0 && lead <= MAX_ALERT_LEAD_MINUTES ? lead : undefined;
 }
 
-function withOwnAlert(item: PlannerItem, reminder: Reminder): PlannerItem | undefined {
-  const lead = isDated(item) && !item.alerts ? steadyLead(item, reminder) : undefined;
+function withOwnAlert(
+  records: Records,
+  item: PlannerItem,
+  reminder: Reminder,
+): PlannerItem | undefined {
+  const lead = isDated(item) && !item.alerts ? steadyLead(records, item, reminder) : undefined;
   if (lead === undefined) return undefined;
   const { title, note, sound, snoozeMinutes } = reminder;
   const texts = new Set([item.notes, title === item.title ? '' : title, note]);
@@ -59,7 +63,7 @@ export function foldLinkedReminders(records: Records): Records {
   for (const [id, items] of groupBy(records.plannerItems.all(), (item) => item.reminderId)) {
     const reminder = id !== null && records.reminders.get(id);
     if (!reminder) continue;
-    const alerting = items.flatMap((item) => withOwnAlert(item, reminder) ?? []);
+    const alerting = items.flatMap((item) => withOwnAlert(records, item, reminder) ?? []);
     if (alerting.length < items.length) continue;
     folded.push(...alerting);
     spent.push(reminder.id);

@@ -1,10 +1,10 @@
 import * as v from 'valibot';
 import { MINUTE_MS } from '@/constants/durations';
-import type { CollectionName } from '@/rules/records/collections';
+import type { CollectionName, CollectionWith } from '@/rules/records/collections';
+import { isLoose, type Loose } from '@/rules/records/parse';
 import { recurrenceSchema, repeating } from '@/rules/recurrence/schema';
 import { addDays } from '@/rules/time/days';
 import { addMinutes, atClock, clockOf, END_OF_DAY, START_OF_DAY } from '@/rules/time/localTime';
-import { isLoose, type Loose } from './format';
 import { type IsoTime, readIsoTime } from './isoTimes';
 
 /** Gives a value as Daykeep spells it. What it cannot read is left for validation to name. */
@@ -44,12 +44,17 @@ function schedule(rule: unknown, zone: string): unknown {
   return recurrence(rule ?? DAILY, zone);
 }
 
-const RESPELLINGS: Partial<Record<CollectionName, Record<string, Respell>>> = {
+type Respellings<Name extends CollectionName> = Record<Name, Record<string, Respell>>;
+
+/** Only the required collections can come from another program. */
+const RESPELLINGS: Respellings<CollectionWith<{ inBackups: 'required' }>> &
+  Partial<Respellings<CollectionName>> = {
   plannerItems: { recurrence, createdAt: timestamp, updatedAt: timestamp },
   reminders: { at: localTime, recurrence, lastFiredAt: timestamp },
   habits: { schedule, createdAt: day },
   habitChecks: { date: day },
   expenses: { date: day },
+  categories: {},
   bills: { nextDue: day },
   vitals: { at: localTime },
   labSummaries: { date: day },

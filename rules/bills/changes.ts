@@ -1,10 +1,13 @@
-import { withoutSnoozes } from '@/rules/agenda/marks';
 import type { ChangeContext, Records } from '@/rules/records/records';
-import type { Day } from '@/rules/time/days';
+import { endedBy, endSchedule, presentSince } from '@/rules/recurrence/pastSchedules';
+import { trustedNow } from '@/rules/time/clockLog';
+import { addDays, compareText, earlier, LAST_DAY } from '@/rules/time/days';
+import { atClock, START_OF_DAY } from '@/rules/time/localTime';
+import type { Moment } from '@/rules/time/moment';
 import type { BillDetails } from './draft';
-import { dueOn, unpaidDueAfter } from './dueDates';
+import { dueOn, isSettled, unpaidDueAfter } from './dueDates';
 import { withLateAlert } from './notice';
-import { payAutomatically } from './payments';
+import { payAutomatically, unpayBill } from './payments';
 import type { Bill } from './schema';
 
 /** The bill that a form makes. A due date chosen by hand starts the schedule afresh. */
@@ -12,7 +15,11 @@ export function billFrom(details: BillDetails, old: Bill | undefined, newId: () 
   if (!old) return { id: newId(), active: true, ...details };
   const edited = { ...old, ...details };
   if (details.nextDue === old.nextDue) return edited;
-  return { ...edited, anchorDay: undefined, autoPayAfter: undefined, pauses: undefined };
+  const pausedAt = !old.active && old.pastSchedules && presentSince(old.pastSchedules);
+  const pastSchedules = pausedAt
+    ? [{ schedule: { nextDue: details.nextDue }, endedAt: pausedAt }]
+    : undefined;
+  return { ...edited, anchorDay: undefined, autoPayAfter: undefined, pastSchedules };
 }
 
 function store(records: Records, bill: Bill, context: ChangeContext): Records {
@@ -33,13 +40,12 @@ export function putBill(
   return store(records, billFrom({ ...details, nextDue }, old, context.newId), context);
 }
 
-/** Dates that fell in the pause are not owed. One that was overdue before it still is. */
-function resumed(records: Records, paused: Bill, today: Day): Bill {
-  const { nextDue, pausedOn: from = nextDue, pauses = [] } = paused;
-  const bill = { ...paused, active: true, pausedOn: undefined };
-  if (from >= today || nextDue >= today) return bill;
-  bill.pauses = [...pauses, { from, resumedOn: today }];
-  return nextDue < from ? bill : dueOn(bill, unpaidDueAfter(records, bill, nextDue));
+/** Dates that fell in a pause are not owed. One that was overdue before it still is. */
+function owing(records: Records, bill: Bill): Bill {
+  const { nextDue } = bill;
+  return isSettled(records, bill, nextDue)
+    ? dueOn(bill, unpaidDueAfter(records, bill, nextDue))
+    : bill;
 }
 
 export function setBillActive(
@@ -50,16 +56,43 @@ export function setBillActive(
 ): Records {
   const old = records.bills.get(id);
   if (!old || old.active === active) return records;
-  const { today } = context.now;
-  const bill = active ? resumed(records, old, today) : { ...old, active, pausedOn: today };
-  return store(records, bill, context);
+  const running = { nextDue: old.nextDue };
+  const from = atClock(trustedNow(records.device.clock, context.now).today, START_OF_DAY);
+  const pastSchedules = endSchedule(
+    old.pastSchedules,
+    active ? null : running,
+    active ? running : null,
+    from,
+  );
+  return store(records, owing(records, { ...old, active, pastSchedules }), context);
 }
 
-/** Its expenses stay, since that money was spent. */
-export function deleteBill(records: Records, id: string): Records {
-  return {
-    ...withoutSnoozes(records, id),
-    bills: records.bills.remove([id]),
-    billPayments: records.billPayments.removeWhere(({ billId }) => billId === id),
-  };
+function rewindBill(records: Records, old: Bill, now: Moment): Bill {
+  const dayStart = atClock(now.today, START_OF_DAY);
+  let bill = old;
+  if (old.pastSchedules && presentSince(old.pastSchedules) > dayStart) {
+    const pastSchedules = endedBy(old.pastSchedules, dayStart);
+    const wasNext = pastSchedules?.findLast(({ schedule }) => schedule)?.schedule ?? old;
+    bill = owing(records, dueOn({ ...old, pastSchedules }, earlier(wasNext.nextDue, old.nextDue)));
+  }
+  if (bill.autoPayAfter && bill.autoPayAfter > now.today)
+    bill = { ...bill, autoPayAfter: now.today };
+  if (bill.lateAlert && bill.lateAlert.on > addDays(now.today, 1))
+    bill = withLateAlert(bill, undefined, now);
+  return bill;
+}
+
+/** After a clock that was ahead: dates that it paid automatically or passed over are due again. */
+export function rewindBills(records: Records, now: Moment): Records {
+  const unpaid = records.billPayments
+    .batchesBetween(now.today, LAST_DAY)
+    .flat()
+    .filter(({ automatic, due }) => automatic && due > now.today)
+    .sort((a, b) => compareText(b.due, a.due))
+    .reduce((next, { billId, due }) => unpayBill(next, billId, due, now.today), records);
+  const rewound = unpaid.bills.all().flatMap((old) => {
+    const bill = rewindBill(unpaid, old, now);
+    return bill === old ? [] : bill;
+  });
+  return { ...unpaid, bills: unpaid.bills.put(rewound) };
 }

@@ -4,6 +4,7 @@ import type { Records } from '@/rules/records/records';
 import { occurrencesBetween } from '@/rules/recurrence/expand';
 import { type Recurrence, repeating } from '@/rules/recurrence/schema';
 import { addDays, addMonths, dateOf, type Day, dayInMonth, monthOf } from '@/rules/time/days';
+import { dayOf } from '@/rules/time/localTime';
 import type { Bill, BillPayment } from './schema';
 
 const paymentsBySlot = memoize(
@@ -12,7 +13,7 @@ const paymentsBySlot = memoize(
 );
 
 export function paymentFor(records: Records, billId: string, due: Day): BillPayment | undefined {
-  return paymentsBySlot(records.billPayments.part(monthOf(due))).get(slotKey(due, billId));
+  return paymentsBySlot(records.billPayments.inMonth(monthOf(due))).get(slotKey(due, billId));
 }
 
 const ruleOf = memoize(({ cycle, interval = 1, anchorDay, nextDue }: Bill): Recurrence =>
@@ -38,10 +39,10 @@ export function dueOn(bill: Bill, nextDue: Day): Bill {
 }
 
 /** A later due date can be paid ahead of its turn, or have fallen in a pause. */
-function isSettled(records: Records, { id, pauses = [] }: Bill, due: Day): boolean {
+export function isSettled(records: Records, { id, pastSchedules }: Bill, due: Day): boolean {
   return (
     paymentFor(records, id, due) !== undefined ||
-    pauses.some(({ from, resumedOn }) => due >= from && due < resumedOn)
+    pastSchedules?.find(({ endedAt }) => due < dayOf(endedAt))?.schedule === null
   );
 }
 

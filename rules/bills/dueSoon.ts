@@ -2,7 +2,7 @@ import type { AgendaEntry } from '@/rules/agenda/entry';
 import { groupBy } from '@/rules/groupBy';
 import { memoize } from '@/rules/memoize';
 import type { Records } from '@/rules/records/records';
-import { addDays, type Day, eachMonth } from '@/rules/time/days';
+import { addDays, type Day } from '@/rules/time/days';
 import type { Moment } from '@/rules/time/moment';
 import { isOverdue, unpaidDues } from './dueDates';
 import type { Bill, BillPayment } from './schema';
@@ -22,12 +22,13 @@ function duesToShow(records: Records, bill: Bill, today: Day): Day[] {
 
 /** The bills that Today shows: those overdue or due within a week, and those just ticked or paid for today. */
 export function billsDueSoon(records: Records, { today }: Moment): AgendaEntry[] {
-  const paidToday = [...records.billPayments.parts.values()].flatMap(
-    (part) => paymentsByDayPaid(part).get(today) ?? [],
-  );
+  const paidToday = records.billPayments
+    .batches()
+    .flatMap((part) => paymentsByDayPaid(part).get(today) ?? []);
   const horizon = addDays(today, SOON_DAYS);
-  const tickedAhead = eachMonth(today, horizon)
-    .flatMap((month) => records.billPayments.part(month))
+  const tickedAhead = records.billPayments
+    .batchesBetween(today, horizon)
+    .flat()
     .filter(
       ({ due, paidOn }) => (due === today && paidOn < today) || (due <= horizon && paidOn > today),
     );

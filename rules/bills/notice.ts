@@ -1,6 +1,7 @@
 import { MORNING_ALERT } from '@/rules/agenda/entry';
-import { addDays, type Day, earlier, FIRST_DAY } from '@/rules/time/days';
-import { clockOf } from '@/rules/time/localTime';
+import { presentSince } from '@/rules/recurrence/pastSchedules';
+import { addDays, type Day, earlier } from '@/rules/time/days';
+import { clockOf, dayOf } from '@/rules/time/localTime';
 import type { Moment } from '@/rules/time/moment';
 import type { Bill } from './schema';
 
@@ -21,6 +22,7 @@ export function withLateAlert(bill: Bill, old: Bill | undefined, now: Moment): B
   const nextMorning = addDays(now.today, clockOf(now.local) < MORNING_ALERT ? 0 : 1);
   if (addDays(due, -remindDaysBefore) >= nextMorning) return { ...bill, lateAlert: undefined };
   const rangBefore =
-    sameDue && alertDayOf(old, due) < (old.active ? nextMorning : (old.pausedOn ?? FIRST_DAY));
+    sameDue &&
+    alertDayOf(old, due) < (old.active ? nextMorning : dayOf(presentSince(old.pastSchedules)));
   return { ...bill, lateAlert: { due, on: nextMorning, rangBefore } };
 }

@@ -11,7 +11,7 @@ import type { Bill, BillPayment } from './schema';
 function recordPayments(
   records: Records,
   bill: Bill,
-  paid: (PaymentDetails & { due: Day })[],
+  paid: (PaymentDetails & Pick<BillPayment, 'due' | 'automatic'>)[],
   { newId }: ChangeContext,
 ): Records {
   if (paid.length === 0) return records;
@@ -19,11 +19,12 @@ function recordPayments(
   const categoryId = categoryOf(records.categories, bill.categoryId).id;
   const expenses: Expense[] = [];
   const payments: BillPayment[] = [];
-  for (const { due, amountMinor, paidOn, logExpense } of paid) {
+  for (const { logExpense, ...payment } of paid) {
+    const { amountMinor, paidOn } = payment;
     const expenseId = logExpense && amountMinor > 0 ? newId() : null;
     if (expenseId)
       expenses.push({ id: expenseId, amountMinor, categoryId, date: paidOn, note, billId });
-    payments.push({ id: newId(), billId, due, paidOn, amountMinor, expenseId });
+    payments.push({ id: newId(), billId, ...payment, expenseId });
   }
   const next = {
     ...records,
@@ -83,6 +84,7 @@ export function payAutomatically(records: Records, context: ChangeContext): Reco
       paidOn: due,
       amountMinor: bill.amountMinor,
       logExpense: true,
+      automatic: true as const,
     }));
     return recordPayments(current, bill, paid, context);
   }, records);
@@ -94,7 +96,8 @@ const paymentsByBill = memoize((payments: readonly BillPayment[]) =>
 
 /** The latest payment first. */
 export function paymentHistory(payments: Records['billPayments'], billId: string): BillPayment[] {
-  return [...payments.parts.values()]
+  return payments
+    .batches()
     .flatMap((part) => paymentsByBill(part).get(billId) ?? [])
     .sort((a, b) => compareText(a.due, b.due))
     .reverse();

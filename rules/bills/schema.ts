@@ -6,6 +6,7 @@ import {
   requiredText,
   wholeNumber,
 } from '@/rules/records/fields';
+import { pastSchedulesField } from '@/rules/recurrence/pastSchedules';
 
 export const MAX_BILL_INTERVAL = 99;
 export const MAX_NOTICE_DAYS = 30;
@@ -32,9 +33,8 @@ export const billSchema = v.object({
   autoPayAfter: v.optional(dayField),
   /** The day on which a due date alerts, when it was set too late for its notice. */
   lateAlert: v.optional(v.object({ due: dayField, on: dayField, rangBefore: v.boolean() })),
-  pausedOn: v.optional(dayField),
-  /** Finished pauses, in which nothing fell due. */
-  pauses: v.optional(v.array(v.object({ from: dayField, resumedOn: dayField }))),
+  /** Nothing falls due in a pause. Each schedule holds the date that was next when it ended. */
+  pastSchedules: pastSchedulesField(v.object({ nextDue: dayField })),
 });
 
 export const billPaymentSchema = v.object({
@@ -44,6 +44,8 @@ export const billPaymentSchema = v.object({
   paidOn: dayField,
   amountMinor: billAmountField,
   expenseId: v.nullable(v.string()),
+  /** Logged by the app when its day came, and so taken back if the clock was wrong. */
+  automatic: v.optional(v.literal(true)),
 });
 
 export type Bill = v.InferOutput<typeof billSchema>;

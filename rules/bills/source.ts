@@ -6,7 +6,7 @@ import {
 } from '@/rules/agenda/entry';
 import { describeWhen } from '@/rules/alerts/wording';
 import type { Records } from '@/rules/records/records';
-import { addDays, compareText, type Day, eachMonth, isDay } from '@/rules/time/days';
+import { addDays, compareText, type Day, isDay } from '@/rules/time/days';
 import { atClock, START_OF_DAY } from '@/rules/time/localTime';
 import type { Moment } from '@/rules/time/moment';
 import { toInstant } from '@/rules/time/zones';
@@ -69,8 +69,9 @@ function alertTimesOf(
 
 export const billSource: AgendaSource = {
   entriesBetween(records, from, to) {
-    const payments = eachMonth(from, to)
-      .flatMap((month) => records.billPayments.part(month))
+    const payments = records.billPayments
+      .batchesBetween(from, to)
+      .flat()
       .filter(({ due }) => due >= from && due <= to);
     return records.bills
       .all()

@@ -1,8 +1,7 @@
 import { MINUTE_MS } from '@/constants/durations';
 import { Refusal } from '@/rules/refusal';
-import { LAST_TIME } from '@/rules/reminders/slots';
 import { daysBetween } from '@/rules/time/days';
-import { atClock, clockOf, minutesBetween, START_OF_DAY } from '@/rules/time/localTime';
+import { atClock, clockOf, LAST_TIME, minutesBetween, START_OF_DAY } from '@/rules/time/localTime';
 import { type CalendarClocks, type Stamp, timeIn } from './clocks';
 import { type Component, keywordOf, textOf } from './parse';
 import { type Duration, minutesIn, readDuration } from './values';

@@ -1,7 +1,7 @@
 import { marksByOwner } from '@/rules/agenda/marks';
 import type { OccurrenceMark } from '@/rules/agenda/schema';
 import type { Records } from '@/rules/records/records';
-import { slotsBetween } from '@/rules/reminders/slots';
+import { hasSlot } from '@/rules/reminders/slots';
 import type { Steps } from '@/rules/steps';
 import { yearOf } from '@/rules/time/days';
 import { isLocalTime } from '@/rules/time/localTime';
@@ -56,17 +56,22 @@ function writeComponent(record: OwnRecord, run: Run | undefined, properties: str
 }
 
 /** A recorded dose stays in the Planner after its time was taken off the reminder. */
-function isOffSchedule(record: OwnRecord, { slot }: OccurrenceMark): boolean {
-  if (isItem(record) || !record.recurrence || !isLocalTime(slot)) return false;
-  return slotsBetween(record, slot, slot).length === 0;
+function isOffSchedule(records: Records, record: OwnRecord, { slot }: OccurrenceMark): boolean {
+  if (isItem(record) || !isLocalTime(slot)) return false;
+  return !hasSlot(records, record, slot);
 }
 
-function* writeComponents(record: OwnRecord, marks: OccurrenceMark[], now: Moment): Work<string> {
-  const runs = runsOf(record);
+function* writeComponents(
+  records: Records,
+  record: OwnRecord,
+  marks: OccurrenceMark[],
+  now: Moment,
+): Work<string> {
+  const runs = runsOf(records, record);
   const own = [writeRecord(record)];
   for (const mark of marks) {
     own.push(writeMark(mark));
-    if (isOffSchedule(record, mark)) runs.push(once(mark.slot));
+    if (isOffSchedule(records, record, mark)) runs.push(once(mark.slot));
     yield;
   }
   const stamp = `DTSTAMP:${writeTime(toLocalTime(now.instant, 'UTC'))}Z`;
@@ -81,8 +86,8 @@ function* writeComponents(record: OwnRecord, marks: OccurrenceMark[], now: Momen
 
 function* gatherMarks(records: Records): Work<Map<string, OccurrenceMark[]>> {
   const marks = new Map<string, OccurrenceMark[]>();
-  for (const month of records.occurrenceMarks.partNames()) {
-    for (const [id, own] of marksByOwner(records.occurrenceMarks.part(month))) {
+  for (const batch of records.occurrenceMarks.batches()) {
+    for (const [id, own] of marksByOwner(batch)) {
       if (!marks.has(id)) marks.set(id, []);
       marks.get(id)!.push(...own);
     }
@@ -98,10 +103,10 @@ export function* exportCalendar(records: Records, now: Moment): Steps<string> {
   const firstYears = new Map<string, number>();
   const components: string[] = [];
   for (const [i, record] of all.entries()) {
-    const work = writeComponents(record, marks.get(record.id) ?? [], now);
+    const work = writeComponents(records, record, marks.get(record.id) ?? [], now);
     components.push(yield* reporting(i / all.length, work));
     const { zone } = frameOf(record);
-    const [first] = zone && zone !== 'UTC' ? runsOf(record) : [];
+    const [first] = zone && zone !== 'UTC' ? runsOf(records, record) : [];
     if (zone && first)
       firstYears.set(zone, Math.min(yearOf(first.start), firstYears.get(zone) ?? Infinity));
   }

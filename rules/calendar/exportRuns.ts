@@ -1,14 +1,27 @@
 import type { PlannerItem } from '@/rules/planner/schema';
+import type { Records } from '@/rules/records/records';
 import {
   nextOccurrences,
   occurrencesBetween,
   previousOccurrences,
 } from '@/rules/recurrence/expand';
 import type { Recurrence } from '@/rules/recurrence/schema';
-import type { Reminder, ReminderSchedule } from '@/rules/reminders/schema';
-import { LAST_TIME, scheduleSlots, schedulesOf, slotsUpTo, timesOf } from '@/rules/reminders/slots';
+import type { Reminder } from '@/rules/reminders/schema';
+import {
+  type Timetable,
+  timetableSlots,
+  timetableSlotsUpTo,
+  timetablesOf,
+} from '@/rules/reminders/slots';
 import { dateOf, type Day, LAST_DAY, yearOf } from '@/rules/time/days';
-import { atClock, clockOf, dayOf, type LocalTime } from '@/rules/time/localTime';
+import {
+  atClock,
+  clockOf,
+  dayOf,
+  FIRST_TIME,
+  LAST_TIME,
+  type LocalTime,
+} from '@/rules/time/localTime';
 import { stepsToReturn } from './patterns';
 import { everHappens, once, type Run, runBetween } from './runs';
 
@@ -62,25 +75,22 @@ export function itemRuns({ start, recurrence, exceptDays = [] }: PlannerItem): R
     .flatMap(splitAtFebruary);
 }
 
-function scheduleRuns(reminder: Reminder, schedule: ReminderSchedule): Run[] {
-  const { at, recurrence: rule, endedAt } = schedule;
-  if (!rule) return scheduleSlots(schedule, at, LAST_TIME).map(once);
-  const [first] = scheduleSlots(schedule, at, LAST_TIME, 1);
+function timetableRuns(timetable: Timetable): Run[] {
+  const { rule, start, times, overrides } = timetable;
+  const [first] = timetableSlots(timetable, FIRST_TIME, LAST_TIME, 1);
   if (!first) return [];
-  const pastSchedules = [{ ...schedule, endedAt: endedAt ?? LAST_TIME }];
+  if (rule.until === start) return timetableSlots(timetable, first, LAST_TIME).map(once);
   const [last = LAST_TIME] =
-    endedAt || rule.count
-      ? slotsUpTo({ ...reminder, active: false, pastSchedules }, LAST_TIME, 1)
-      : [];
-  const recurrence = { ...rule, count: undefined };
-  return timesOf(schedule).flatMap((time) =>
-    runBetween({ start: atClock(dayOf(at), time), recurrence, exceptDays: [] }, first, last),
-  );
+    timetable.last < LAST_TIME ? timetableSlotsUpTo(timetable, LAST_TIME, 1) : [];
+  const regular = times.flatMap((time) => {
+    const exceptDays = overrides.flatMap(({ slot }) => (clockOf(slot) === time ? dayOf(slot) : []));
+    return runBetween({ start: atClock(start, time), recurrence: rule, exceptDays }, first, last);
+  });
+  const overridden = overrides.map(({ at }) => at).filter((at) => at >= first && at <= last);
+  return regular.filter(everHappens).concat(overridden.map(once));
 }
 
 /** An event for each time of day of each schedule, since few calendars follow BYHOUR. */
-export function reminderRuns(reminder: Reminder): Run[] {
-  return schedulesOf(reminder)
-    .flatMap((schedule) => scheduleRuns(reminder, schedule))
-    .flatMap(splitAtFebruary);
+export function reminderRuns(records: Records, reminder: Reminder): Run[] {
+  return timetablesOf(records, reminder).flatMap(timetableRuns).flatMap(splitAtFebruary);
 }

@@ -31,6 +31,7 @@ const NOT_PLANNED: Partial<Record<string, string>> = {
 type Rows = Required<Pick<ImportPlan['rows'], 'plannerItems' | 'reminders' | 'occurrenceMarks'>>;
 
 interface Job {
+  records: Records;
   plan: ImportPlan & { rows: Rows };
   known: KnownRecords;
   context: ChangeContext;
@@ -105,17 +106,23 @@ function* groupEntries(calendars: Component[], job: Job): Work<Map<string, Entry
 }
 
 /** False when the entries are not, or are no longer, exactly what Daykeep exported. */
-function* planOwnRecord(entries: Entry[], { plan, known }: Job): Work<boolean> {
+function* planOwnRecord(entries: Entry[], { plan, known, records }: Job): Work<boolean> {
   const owner = ownerOf(uidOf(entries[0]!));
   if (owner && known.has(owner)) {
     plan.alreadyHere++;
     return true;
   }
-  const record = owner && readRecord(owner, entries);
+  if (!owner) return false;
+  const marks = yield* readMarks(entries[0]!, owner.id);
+  const record = readRecord(
+    { ...records, occurrenceMarks: records.occurrenceMarks.put(marks) },
+    owner,
+    entries,
+  );
   if (!record) return false;
   if (isItem(record)) plan.rows.plannerItems.push(record);
   else plan.rows.reminders.push(record);
-  for (const mark of yield* readMarks(entries[0]!, record.id)) plan.rows.occurrenceMarks.push(mark);
+  for (const mark of marks) plan.rows.occurrenceMarks.push(mark);
   return true;
 }
 
@@ -168,7 +175,7 @@ export function* planCalendarImport(
 ): Steps<ImportPlan> {
   const rows: Rows = { plannerItems: [], reminders: [], occurrenceMarks: [] };
   const plan: Job['plan'] = { rows, alreadyHere: 0, adjusted: [], leftOut: [] };
-  const job: Job = { plan, known: new KnownRecords(), context, movedToMorning: 0 };
+  const job: Job = { plan, records, known: new KnownRecords(), context, movedToMorning: 0 };
   yield* reporting(0, refuseTooMany(texts));
   const calendars = yield* parseAll(texts, job);
   const groups = yield* reporting(PARSING, groupEntries(calendars, job));

@@ -2,12 +2,12 @@ import { newItem } from '@/rules/planner/newItem';
 import type { PlannerItem } from '@/rules/planner/schema';
 import type { ChangeContext } from '@/rules/records/records';
 import { Refusal } from '@/rules/refusal';
-import { LAST_TIME } from '@/rules/reminders/slots';
 import { compareText, FIRST_DAY } from '@/rules/time/days';
 import {
   addMinutes,
   atClock,
   dayOf,
+  LAST_TIME,
   type LocalTime,
   minutesBetween,
   START_OF_DAY,

@@ -1,6 +1,5 @@
-import { LAST_TIME } from '@/rules/reminders/slots';
 import { type Day, earlier, later, yearOf } from '@/rules/time/days';
-import { atClock, type LocalTime, START_OF_DAY } from '@/rules/time/localTime';
+import { atClock, LAST_TIME, type LocalTime, START_OF_DAY } from '@/rules/time/localTime';
 import { expandRule } from './expandRule';
 import type { Rule } from './rule';
 import type { Work } from './work';

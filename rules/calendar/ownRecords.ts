@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 import { type OccurrenceMark, occurrenceMarkSchema } from '@/rules/agenda/schema';
 import { type PlannerItem, plannerItemSchema } from '@/rules/planner/schema';
+import type { Records } from '@/rules/records/records';
 import { type Reminder, reminderSchema } from '@/rules/reminders/schema';
 import { minutesBetween } from '@/rules/time/localTime';
 import type { Entry } from './entry';
@@ -28,8 +29,8 @@ export function isItem(record: OwnRecord): record is PlannerItem {
   return 'type' in record;
 }
 
-export function runsOf(record: OwnRecord): Run[] {
-  return isItem(record) ? itemRuns(record) : reminderRuns(record);
+export function runsOf(records: Records, record: OwnRecord): Run[] {
+  return isItem(record) ? itemRuns(record) : reminderRuns(records, record);
 }
 
 export function frameOf(record: OwnRecord): Frame {
@@ -82,12 +83,12 @@ function timesAsExported(run: Run, frame: Frame): string {
 }
 
 /** The record behind these entries; null if their times were changed after we exported them. */
-export function readRecord(owner: Owner, entries: Entry[]): OwnRecord | null {
+export function readRecord(records: Records, owner: Owner, entries: Entry[]): OwnRecord | null {
   const first = entries[0]!;
   const record = textOf(first.calendar, 'prodid') === PRODUCT_ID && parseRecord(first, owner);
   if (!record) return null;
   const frame = frameOf(record);
-  const untouched = runsOf(record).every(
+  const untouched = runsOf(records, record).every(
     (run, i) => entries[i] && timesAsWritten(entries[i]) === timesAsExported(run, frame),
   );
   return untouched ? record : null;

@@ -1,8 +1,7 @@
 import { NEVER_FALLS } from '@/rules/recurrence/draft';
 import { Refusal } from '@/rules/refusal';
-import { LAST_TIME } from '@/rules/reminders/slots';
 import { type Day, earlier, LAST_DAY, later, yearOf } from '@/rules/time/days';
-import { atClock, dayOf, END_OF_DAY, type LocalTime } from '@/rules/time/localTime';
+import { atClock, dayOf, END_OF_DAY, LAST_TIME, type LocalTime } from '@/rules/time/localTime';
 import { formatDay } from '@/rules/time/wording';
 import { countOf } from '@/rules/words';
 import { type Stamp, timeIn, UTC } from './clocks';

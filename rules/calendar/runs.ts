@@ -1,12 +1,12 @@
 import { countBefore, nextOccurrences, occurrencesBetween } from '@/rules/recurrence/expand';
 import { MAX_COUNT, type Recurrence } from '@/rules/recurrence/schema';
-import { LAST_TIME } from '@/rules/reminders/slots';
 import { addDays, dateOf, type Day, earlier, LAST_DAY, yearOf } from '@/rules/time/days';
 import {
   atClock,
   clockOf,
   dayOf,
   fromMinuteNumber,
+  LAST_TIME,
   type LocalTime,
   toMinuteNumber,
 } from '@/rules/time/localTime';

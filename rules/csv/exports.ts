@@ -18,15 +18,15 @@ interface Columns<Row> {
   cellsOf(row: Row): string[] | undefined;
 }
 
-/** Oldest first. The table's parts must be months. */
+/** Oldest first. The table must be held by month. */
 function* writeTable<Row>(
   table: Table<Row>,
   mark: DecimalMark,
   { headers, timeOf, cellsOf }: Columns<Row>,
 ): Steps<string> {
   const pieces = [BYTE_ORDER_MARK, writeRows([headers], mark)];
-  yield* mapInSteps(table.partNames(), function* (month) {
-    const rows = [...table.part(month)].sort((a, b) => compareText(timeOf(a), timeOf(b)));
+  yield* mapInSteps(table.batches(), function* (batch) {
+    const rows = [...batch].sort((a, b) => compareText(timeOf(a), timeOf(b)));
     for (let start = 0; start < rows.length; start += ROWS_PER_STEP) {
       yield start / rows.length;
       const lines = rows.slice(start, start + ROWS_PER_STEP).map(cellsOf);

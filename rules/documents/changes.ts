@@ -8,16 +8,3 @@ export function nameDocument(records: Records, id: string, name: string): Record
     ? records
     : { ...records, documents: records.documents.put([{ ...stored, name }]) };
 }
-
-/** Lab summaries that pointed to the document stay, without it. */
-export function deleteDocument(records: Records, id: string): Records {
-  const detached = records.labSummaries
-    .all()
-    .filter(({ documentId }) => documentId === id)
-    .map((summary) => ({ ...summary, documentId: null }));
-  return {
-    ...records,
-    documents: records.documents.remove([id]),
-    labSummaries: records.labSummaries.put(detached),
-  };
-}

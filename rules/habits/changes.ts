@@ -8,9 +8,8 @@ import { checkStateOn } from './checks';
 import type { HabitDraft } from './draft';
 import { storeMilestonesThrough } from './milestones';
 import { nextOrder } from './order';
-import { reschedule } from './reschedule';
+import { changedFrom, reschedule } from './reschedule';
 import type { Habit } from './schema';
-import { archivedSince } from './spans';
 
 export type NewHabit = Pick<Habit, 'name' | 'schedule' | 'reminderTime'> & Partial<Habit>;
 
@@ -52,25 +51,14 @@ export function editHabit(records: Records, id: string, draft: HabitDraft, today
 export function archiveHabit(records: Records, id: string, today: Day): Records {
   const habit = records.habits.get(id);
   if (!habit || habit.archived) return records;
-  const archivedFrom = checkStateOn(records, id, today) === 'done' ? addDays(today, 1) : today;
-  return withoutSnoozes(withHabit(records, { ...habit, archived: true, archivedFrom }), id);
+  const from = checkStateOn(records, id, today) === 'done' ? addDays(today, 1) : today;
+  return withHabit(records, changedFrom(habit, { archived: true }, from));
 }
 
 export function unarchiveHabit(records: Records, id: string, today: Day): Records {
   const habit = records.habits.get(id);
   if (!habit?.archived) return records;
-  const from = archivedSince(records, habit);
-  const pauses =
-    from < today ? [...(habit.pauses ?? []), { from, to: addDays(today, -1) }] : habit.pauses;
-  return withHabit(records, { ...habit, archived: false, archivedFrom: undefined, pauses });
-}
-
-export function deleteHabit(records: Records, id: string): Records {
-  return {
-    ...withoutSnoozes(records, id),
-    habits: records.habits.remove([id]),
-    habitChecks: records.habitChecks.removeWhere((check) => check.habitId === id),
-  };
+  return withHabit(records, changedFrom(habit, { archived: false }, today));
 }
 
 /** Checks, skips or clears a day, and stores any milestone that this reaches. */

@@ -37,10 +37,8 @@ const indexMonth = memoize((checks: readonly HabitCheck[]) => {
   return index;
 });
 
-const monthsWithChecks = memoize((checks: Checks) => checks.partNames());
-
 function marksIn(records: Records, habitId: string, month: Month): Uint8Array | undefined {
-  return indexMonth(records.habitChecks.part(month)).get(habitId);
+  return indexMonth(records.habitChecks.inMonth(month)).get(habitId);
 }
 
 export function checkStateOn(records: Records, habitId: string, day: Day): OccurrenceState {
@@ -68,7 +66,7 @@ export function marksBetween(
 
 const changedMonths = memoize((a: Checks) =>
   memoize((b: Checks) =>
-    [...a.parts.keys(), ...b.parts.keys()].filter((month) => a.part(month) !== b.part(month)),
+    [...a.months(), ...b.months()].filter((month) => a.inMonth(month) !== b.inMonth(month)),
   ),
 );
 
@@ -87,7 +85,7 @@ export function countMarks(marks: Uint8Array, mark: typeof DONE | typeof SKIPPED
 export function startOf(records: Records, { id, createdAt }: Habit): number {
   const created = toDayNumber(createdAt);
   const createdIn = monthOf(createdAt);
-  for (const month of monthsWithChecks(records.habitChecks)) {
+  for (const month of records.habitChecks.months()) {
     if (month > createdIn) break;
     const index = marksIn(records, id, month)?.indexOf(DONE) ?? -1;
     if (index >= 0) return Math.min(created, monthStart(toMonthNumber(month)) + index);
@@ -96,7 +94,7 @@ export function startOf(records: Records, { id, createdAt }: Habit): number {
 }
 
 export function lastDoneDay(records: Records, habitId: string): Day | undefined {
-  for (const month of [...monthsWithChecks(records.habitChecks)].reverse()) {
+  for (const month of records.habitChecks.months().toReversed()) {
     const index = marksIn(records, habitId, month)?.lastIndexOf(DONE) ?? -1;
     if (index >= 0) return dayInMonth(month, index + 1);
   }

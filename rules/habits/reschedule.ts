@@ -1,13 +1,15 @@
 import type { Records } from '@/rules/records/records';
+import { isSamePattern, isSameRule } from '@/rules/recurrence/compare';
+import { nextOccurrences } from '@/rules/recurrence/expand';
+import { endSchedule, presentSince } from '@/rules/recurrence/pastSchedules';
 import { addDays, type Day, later, toDayNumber } from '@/rules/time/days';
+import { atClock, dayOf, START_OF_DAY } from '@/rules/time/localTime';
 import { checkStateOn, startOf } from './checks';
 import type { Habit, HabitSchedule } from './schema';
-import { anchorOf, scheduledDays, schedulesOf } from './spans';
-import { describeHabitSchedule } from './wording';
+import { anchorOf, scheduledDays } from './spans';
 
-/** Compared as worded, since a schedule carries fields that its kind ignores. */
-function isSameSchedule(a: HabitSchedule, b: HabitSchedule, anchor: Day): boolean {
-  return describeHabitSchedule(a, anchor, 1) === describeHabitSchedule(b, anchor, 1);
+function isSameSchedule(a: HabitSchedule, b: HabitSchedule, habit: Habit): boolean {
+  return a.timesPerWeek === b.timesPerWeek && isSameRule(a, b, anchorOf(habit, b));
 }
 
 /** A new schedule counts its intervals from today, or from a start that is still to come. */
@@ -15,47 +17,51 @@ export function newAnchor(habit: Habit, today: Day): Day {
   return later(today, habit.createdAt);
 }
 
-/** The day from which `schedule` would count its intervals, if the habit were given it today. */
+/** The day from which `schedule` would count its intervals. Another end alone keeps the rhythm. */
 export function anchorFor(habit: Habit, schedule: HabitSchedule, today: Day): Day {
-  const present = anchorOf(habit);
-  return isSameSchedule(schedule, habit.schedule, present) ? present : newAnchor(habit, today);
+  const [present, start] = [anchorOf(habit), newAnchor(habit, today)];
+  if (!isSamePattern(schedule, habit.schedule, present)) return start;
+  if (!schedule.count || habit.schedule.count) return present;
+  // A count that is new begins with the next day that is due.
+  return nextOccurrences({ ...schedule, count: undefined }, present, start, 1)[0] ?? start;
+}
+
+/** Gives a habit another schedule, or moves it in or out of the archive, as a day begins. */
+export function changedFrom(
+  habit: Habit,
+  changes: Partial<Pick<Habit, 'schedule' | 'archived'>>,
+  day: Day,
+): Habit {
+  const next = { ...habit, ...changes };
+  const pastSchedules = endSchedule(
+    habit.pastSchedules,
+    habit.archived ? null : habit.schedule,
+    next.archived ? null : next.schedule,
+    atClock(day, START_OF_DAY),
+  );
+  return { ...next, pastSchedules };
 }
 
 /** Applies a schedule from today, and leaves earlier days to the schedules they had. */
 export function reschedule(
   records: Records,
   habit: Habit,
-  schedule: HabitSchedule,
+  chosen: HabitSchedule,
   today: Day,
 ): Habit {
-  if (isSameSchedule(schedule, habit.schedule, anchorOf(habit))) return habit;
+  if (isSameSchedule(chosen, habit.schedule, habit)) return habit;
   const day = toDayNumber(today);
-  const anchor = anchorFor(habit, schedule, today);
-  const yesterday = addDays(today, -1);
   // A schedule that has not yet ruled a past day leaves no trace.
-  const older = schedulesOf(habit).filter((_, index, all) =>
-    index === 0 ? startOf(records, habit) < day : all[index - 1]!.lastDay < yesterday,
-  );
-  const previous = older.pop();
-  if (!previous) return { ...habit, schedule, scheduleAnchor: undefined, pastSchedules: undefined };
-  if (isSameSchedule(schedule, previous.schedule, previous.anchor)) {
-    // Changed back on the same day, so it carries on as if never interrupted.
-    return {
-      ...habit,
-      schedule: previous.schedule,
-      scheduleAnchor: previous.anchor,
-      pastSchedules: older,
-    };
-  }
+  if (!habit.archived && startOf(records, habit) >= day)
+    return { ...habit, schedule: { ...chosen, anchor: undefined }, pastSchedules: undefined };
+  // A second change on one day starts again from the schedule that the day began with.
+  const changedToday = dayOf(presentSince(habit.pastSchedules)) >= today;
+  const before = (changedToday && habit.pastSchedules?.at(-1)?.schedule) || habit.schedule;
+  const anchor = anchorFor({ ...habit, schedule: before }, chosen, today);
+  const schedule = isSameSchedule(chosen, before, habit) ? before : { ...chosen, anchor };
   // A check already made today keeps counting, even if the new schedule leaves today out.
   const keepsToday =
     checkStateOn(records, habit.id, today) === 'done' &&
     scheduledDays({ schedule, anchor, first: day, last: day }).length === 0;
-  const lastDay = keepsToday ? today : yesterday;
-  return {
-    ...habit,
-    schedule,
-    scheduleAnchor: anchor,
-    pastSchedules: [...older, { ...previous, lastDay }],
-  };
+  return changedFrom(habit, { schedule }, keepsToday ? addDays(today, 1) : today);
 }

@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import { clockField, dayField, idField, requiredText, wholeNumber } from '@/rules/records/fields';
+import { pastSchedulesField } from '@/rules/recurrence/pastSchedules';
 import { recurrenceSchema } from '@/rules/recurrence/schema';
 
 export const MAX_HABIT_NAME_LENGTH = 60;
@@ -11,6 +12,8 @@ export const habitScheduleSchema = v.object({
   ...recurrenceSchema.entries,
   /** Any this many days of a week, in place of fixed days. */
   timesPerWeek: v.optional(wholeNumber(1, MAX_TIMES_PER_WEEK)),
+  /** The day from which it counts its intervals, where that is not the habit's `createdAt`. */
+  anchor: v.optional(dayField),
 });
 
 export const habitSchema = v.object({
@@ -24,16 +27,8 @@ export const habitSchema = v.object({
   order: v.optional(v.number()),
   /** Streak lengths already celebrated. */
   milestones: v.optional(v.array(v.number())),
-  /** The day from which `schedule` counts its intervals, where that is not `createdAt`. */
-  scheduleAnchor: v.optional(dayField),
-  /** Oldest first. Each ruled from the end of the one before it to its `lastDay`. */
-  pastSchedules: v.optional(
-    v.array(v.object({ schedule: habitScheduleSchema, anchor: dayField, lastDay: dayField })),
-  ),
-  /** While archived: the first day that no longer counts. */
-  archivedFrom: v.optional(dayField),
-  /** Earlier stretches in the archive, oldest first and inclusive. */
-  pauses: v.optional(v.array(v.object({ from: dayField, to: dayField }))),
+  /** Time in the archive is a pause. */
+  pastSchedules: pastSchedulesField(habitScheduleSchema),
 });
 
 export const habitCheckSchema = v.object({

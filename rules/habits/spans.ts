@@ -1,7 +1,8 @@
+import { memoize } from '@/rules/memoize';
 import type { Records } from '@/rules/records/records';
 import { dayNumbersBetween } from '@/rules/recurrence/expand';
+import { schedulePeriods } from '@/rules/recurrence/pastSchedules';
 import {
-  addDays,
   type Day,
   fromDayNumber,
   LAST_DAY,
@@ -9,7 +10,8 @@ import {
   monthStart,
   toDayNumber,
 } from '@/rules/time/days';
-import { lastDoneDay, startOf } from './checks';
+import { dayOf } from '@/rules/time/localTime';
+import { startOf } from './checks';
 import type { Habit, HabitSchedule } from './schema';
 
 /** Consecutive day numbers, none of them archived, that one schedule rules. */
@@ -20,39 +22,35 @@ export interface Span {
   last: number;
 }
 
-export function anchorOf(habit: Habit): Day {
-  return habit.scheduleAnchor ?? habit.createdAt;
+export function anchorOf(habit: Habit, schedule = habit.schedule): Day {
+  return schedule.anchor ?? habit.createdAt;
 }
 
-/** Every schedule that a habit has had, the present one last. */
-export function schedulesOf(habit: Habit): NonNullable<Habit['pastSchedules']> {
-  const present = { schedule: habit.schedule, anchor: anchorOf(habit), lastDay: LAST_DAY };
-  return [...(habit.pastSchedules ?? []), present];
-}
-
-/** A backup need not say when a habit was archived; it then rests from after its last check. */
-export function archivedSince(records: Records, { id, archivedFrom, createdAt }: Habit): Day {
-  return archivedFrom ?? addDays(lastDoneDay(records, id) ?? createdAt, 1);
-}
+const spansOf = memoize((habit: Habit): Span[] =>
+  schedulePeriods(habit.pastSchedules, habit.archived ? null : habit.schedule).flatMap(
+    ({ schedule, beganAt, endedAt }) => {
+      if (!schedule) return [];
+      const last = Math.min(
+        toDayNumber(dayOf(endedAt)) - 1,
+        toDayNumber(schedule.until ?? LAST_DAY),
+      );
+      return {
+        schedule,
+        anchor: anchorOf(habit, schedule),
+        first: toDayNumber(dayOf(beganAt)),
+        last,
+      };
+    },
+  ),
+);
 
 /** The spans of a habit within an inclusive range of day numbers, in order. */
 export function spansBetween(records: Records, habit: Habit, from: number, to: number): Span[] {
-  const spans: Span[] = [];
-  const end = habit.archived ? Math.min(to, toDayNumber(archivedSince(records, habit)) - 1) : to;
-  let first = from < toDayNumber(habit.createdAt) ? Math.max(from, startOf(records, habit)) : from;
-  for (const { schedule, anchor, lastDay } of schedulesOf(habit)) {
-    const replacedAfter = toDayNumber(lastDay);
-    const last = Math.min(end, replacedAfter, schedule.until ? toDayNumber(schedule.until) : end);
-    for (const pause of habit.pauses ?? []) {
-      const paused = toDayNumber(pause.from);
-      if (paused > last) break;
-      if (paused > first) spans.push({ schedule, anchor, first, last: paused - 1 });
-      first = Math.max(first, toDayNumber(pause.to) + 1);
-    }
-    if (first <= last) spans.push({ schedule, anchor, first, last });
-    first = Math.max(first, replacedAfter + 1);
-  }
-  return spans;
+  const start =
+    from < toDayNumber(habit.createdAt) ? Math.max(from, startOf(records, habit)) : from;
+  return spansOf(habit)
+    .map((span) => ({ ...span, first: Math.max(span.first, start), last: Math.min(span.last, to) }))
+    .filter(({ first, last }) => first <= last);
 }
 
 /** Moves an anchor back past `day` by whole intervals, so that the schedule keeps its rhythm. */

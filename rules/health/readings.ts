@@ -22,17 +22,17 @@ function readingsIn(month: readonly Vital[], type?: VitalType): Vital[] {
 /** Earliest first. */
 export function readingsBetween(vitals: Table<Vital>, type: VitalType, period: Period): Vital[] {
   const [first, last] = [monthOf(period.from), monthOf(period.to)];
-  return vitals.partNames().flatMap((month) => {
+  return vitals.months().flatMap((month) => {
     if (month < first || month > last) return [];
-    const readings = readingsIn(vitals.part(month), type);
+    const readings = readingsIn(vitals.inMonth(month), type);
     const whole = month > first && month < last;
     return whole ? readings : readings.filter(({ at }) => holds(period, dayOf(at)));
   });
 }
 
 export function firstReading(vitals: Table<Vital>, type: VitalType): Vital | undefined {
-  for (const month of vitals.partNames()) {
-    const [reading] = readingsIn(vitals.part(month), type);
+  for (const month of vitals.months()) {
+    const [reading] = readingsIn(vitals.inMonth(month), type);
     if (reading) return reading;
   }
   return undefined;
@@ -40,8 +40,8 @@ export function firstReading(vitals: Table<Vital>, type: VitalType): Vital | und
 
 /** Of one vital, or of any. */
 export function latestReading(vitals: Table<Vital>, type?: VitalType): Vital | undefined {
-  for (const month of vitals.partNames().reverse()) {
-    const reading = readingsIn(vitals.part(month), type).at(-1);
+  for (const month of vitals.months().toReversed()) {
+    const reading = readingsIn(vitals.inMonth(month), type).at(-1);
     if (reading) return reading;
   }
   return undefined;

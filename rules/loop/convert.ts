@@ -1,13 +1,14 @@
 import { SWATCHES } from '@/constants/palettes';
 import type { Habit } from '@/rules/habits/schema';
 import { MAX_INTERVAL, repeating } from '@/rules/recurrence/schema';
-import { type Day, earlier, later } from '@/rules/time/days';
+import { addDays, type Day, earlier, later } from '@/rules/time/days';
+import { atClock, START_OF_DAY } from '@/rules/time/localTime';
 import { countOf } from '@/rules/words';
 import type { LoopHabit } from './files';
 import { fitToWeeks, isMeasured, type Marks, measuredMarks, tickedMarks } from './history';
 
 interface Converted {
-  timing: Pick<Habit, 'createdAt' | 'schedule' | 'scheduleAnchor' | 'pastSchedules'>;
+  timing: Pick<Habit, 'createdAt' | 'schedule' | 'pastSchedules'>;
   marks: Marks;
   /** How the habit differs from what Loop had. */
   difference?: string;
@@ -67,9 +68,8 @@ export function convertHabit(
     const lastDay = done.reduce(later, createdAt);
     const timing = {
       createdAt,
-      schedule: repeating('everyNDays', { interval: days }),
-      scheduleAnchor: lastDay,
-      pastSchedules: [{ schedule: DAILY, anchor: createdAt, lastDay }],
+      schedule: { ...repeating('everyNDays', { interval: days }), anchor: lastDay },
+      pastSchedules: [{ schedule: DAILY, endedAt: atClock(addDays(lastDay, 1), START_OF_DAY) }],
     };
     return { timing, marks: between(marks, createdAt, lastDay) };
   }

@@ -2,11 +2,12 @@ import { slotKey } from '@/rules/agenda/schema';
 import { settleDateOrder } from '@/rules/csv/dateOrder';
 import { dayFrom, splitDate } from '@/rules/csv/dates';
 import { nextOrder } from '@/rules/habits/order';
+import { changedFrom } from '@/rules/habits/reschedule';
 import { type Habit, type HabitCheck, MAX_HABIT_NAME_LENGTH } from '@/rules/habits/schema';
 import { memoizeForGood } from '@/rules/memoize';
 import type { Records } from '@/rules/records/records';
 import { eachInSteps, mapInSteps, type Steps, within } from '@/rules/steps';
-import type { Day } from '@/rules/time/days';
+import { addDays, type Day, earlier, later } from '@/rules/time/days';
 import type { Moment } from '@/rules/time/moment';
 import type { ImportPlan } from '@/rules/transfer/importPlan';
 import type { Interview } from '@/rules/transfer/questions';
@@ -80,15 +81,21 @@ export function* planLoopImport(
     const { id, known } = recognise(name);
     if (known) plan.alreadyHere++;
     else {
-      habits.push({
+      const habit = {
         id,
         name,
         color: nearestSwatch(loop.color),
         reminderTime: null,
-        archived: loop.archived,
+        archived: false,
         order: nextOrder(records) + habits.length,
         ...timing,
-      });
+      };
+      // Loop does not say when a habit was archived, so it rests from after its last check.
+      const lastDone = [...marks.keys()]
+        .filter((day) => marks.get(day) === 'done')
+        .reduce(later, habit.createdAt);
+      const restsFrom = addDays(earlier(lastDone, today), 1);
+      habits.push(loop.archived ? changedFrom(habit, { archived: true }, restsFrom) : habit);
       if (difference) plan.adjusted.push({ about: name, reason: difference });
       if (loop.name.length > name.length)
         plan.adjusted.push({ about: name, reason: 'Its name is shortened.' });

@@ -1,5 +1,6 @@
 import { memoize } from '@/rules/memoize';
 import type { ChangeContext, Records } from '@/rules/records/records';
+import { deleteRecords } from '@/rules/records/references';
 import { Refusal } from '@/rules/refusal';
 import { type Category, OTHER_CATEGORY, OTHER_CATEGORY_ID } from './schema';
 
@@ -43,21 +44,9 @@ export function moveCategory(records: Records, id: string, step: -1 | 1): Record
   return { ...records, categories: records.categories.put(renumbered) };
 }
 
-/** Its expenses and bills move to Other. */
 export function deleteCategory(records: Records, id: string): Records {
-  const { categories, expenses, bills } = records;
+  const { categories } = records;
   if (id === OTHER_CATEGORY_ID)
     throw new Refusal(`${categoryOf(categories).name} cannot be deleted.`);
-  if (!categories.get(id)) return records;
-  function movedToOther<Row extends { categoryId?: string }>(rows: readonly Row[]): Row[] {
-    return rows
-      .filter((row) => row.categoryId === id)
-      .map((row) => ({ ...row, categoryId: OTHER_CATEGORY_ID }));
-  }
-  return {
-    ...records,
-    categories: withOther(categories).remove([id]),
-    expenses: expenses.put(movedToOther(expenses.all())),
-    bills: bills.put(movedToOther(bills.all())),
-  };
+  return deleteRecords({ ...records, categories: withOther(categories) }, 'categories', [id]);
 }

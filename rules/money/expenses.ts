@@ -28,11 +28,6 @@ export function putExpense(
   };
 }
 
-/** A bill that the expense came from stays paid. */
-export function deleteExpense(records: Records, id: string): Records {
-  return { ...records, expenses: records.expenses.remove([id]) };
-}
-
 /** What is left of a note or a name when case and spacing do not count. */
 export function plainWords(text: string): string {
   return text.trim().replace(/\s+/g, ' ').toLowerCase();
@@ -54,8 +49,8 @@ export function suggestCategory(
 ): string | undefined {
   const words = plainWords(note);
   if (!words) return undefined;
-  for (const month of expenses.partNames().reverse()) {
-    const earlier = latestByNote(expenses.part(month)).get(words);
+  for (const batch of expenses.batches().reverse()) {
+    const earlier = latestByNote(batch).get(words);
     if (earlier) return categoryOf(categories, earlier.categoryId).id;
   }
   return orderedCategories(categories).find(({ name }) => plainWords(name) === words)?.id;

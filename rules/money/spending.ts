@@ -108,7 +108,7 @@ export function spendingTrend(
   categoryId?: string,
 ): MonthSpending[] {
   return months.map((month) => {
-    const byCategory = categoryTotals([records.expenses.part(month)], records.categories).filter(
+    const byCategory = categoryTotals([records.expenses.inMonth(month)], records.categories).filter(
       ({ category, amountMinor }) => amountMinor > 0 && (!categoryId || category.id === categoryId),
     );
     return { month, amountMinor: totalOf(byCategory), byCategory };

@@ -1,4 +1,5 @@
 import type { ChangeContext, Records } from '@/rules/records/records';
+import { deleteRecords } from '@/rules/records/references';
 import { type Moment, timestampOf } from '@/rules/time/moment';
 import { blankItem, hasText } from './checklist';
 import type { Note } from './schema';
@@ -14,10 +15,6 @@ export function isBlank({ title, body, items }: Note): boolean {
 
 export function putNote(records: Records, note: Note): Records {
   return { ...records, notes: records.notes.put([note]) };
-}
-
-export function deleteNote(records: Records, id: string): Records {
-  return { ...records, notes: records.notes.remove([id]) };
 }
 
 function tidy(note: Note): Note {
@@ -37,7 +34,7 @@ function readsTheSame(a: Note, b: Note): boolean {
 
 /** Blank items and blank notes are not kept. Pinning alone does not count as an edit. */
 export function writeNote(records: Records, typed: Note, now: Moment): Records {
-  if (isBlank(typed)) return deleteNote(records, typed.id);
+  if (isBlank(typed)) return deleteRecords(records, 'notes', [typed.id]);
   const note = tidy(typed);
   const stored = records.notes.get(note.id);
   const unedited = stored && readsTheSame(tidy(stored), note);

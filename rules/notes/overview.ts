@@ -48,12 +48,12 @@ export const newestNotes = memoize((notes: Table<Note>): readonly Note[] =>
 );
 
 const listsIn = memoize(
-  (part: readonly Note[]) => part.filter(({ kind }) => kind === 'checklist').length,
+  (notes: readonly Note[]) => notes.filter(({ kind }) => kind === 'checklist').length,
 );
 
 /** "12 notes · 3 lists"; empty when there are none. */
 export function describeNotes(notes: Table<Note>): string {
-  const lists = [...notes.parts.values()].reduce((sum, part) => sum + listsIn(part), 0);
+  const lists = notes.batches().reduce((sum, batch) => sum + listsIn(batch), 0);
   const texts = notes.size - lists;
   return joinDetails(texts > 0 && countOf(texts, 'note'), lists > 0 && countOf(lists, 'list'));
 }

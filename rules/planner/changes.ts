@@ -1,6 +1,7 @@
 import { markOf } from '@/rules/agenda/marks';
 import type { Occurrence } from '@/rules/agenda/schema';
 import type { ChangeContext, Records } from '@/rules/records/records';
+import { deleteRecords } from '@/rules/records/references';
 import { isSameRule } from '@/rules/recurrence/compare';
 import { NEVER_FALLS } from '@/rules/recurrence/draft';
 import { Refusal } from '@/rules/refusal';
@@ -33,7 +34,6 @@ import {
   isPart,
   partOf,
   partsOf,
-  removeItems,
   saveSeries,
   type Series,
   seriesOf,
@@ -202,7 +202,7 @@ export function editItem(
 export function deleteItem(records: Records, target: ItemTarget, context: ChangeContext): Records {
   const item = records.plannerItems.get(target.id);
   if (!item) return records;
-  if (!item.start) return removeItems(records, [item.id]);
+  if (!item.start) return deleteRecords(records, 'plannerItems', [item.id]);
   return changeItem(records, item, target, context, (change) => unlessEmpty(withoutScope(change)));
 }
 

@@ -41,7 +41,8 @@ function lastEntryBefore(records: Records, task: DatedItem, now: Moment): Agenda
 /** Tasks that ended before today and were not dealt with by then; a repeat gives its last only. */
 export function missedTasks(records: Records, now: Moment): AgendaEntry[] {
   const latestStart = addDays(now.today, ZONE_SLACK_DAYS);
-  return [...records.plannerItems.parts.values()]
+  return records.plannerItems
+    .batches()
     .map(tasksIn)
     .flatMap(({ all, open, lastDoneAt }) => (lastDoneAt >= now.today ? all : open))
     .filter((task) => task.start < latestStart)

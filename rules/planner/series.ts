@@ -1,6 +1,6 @@
-import { forgetOwner } from '@/rules/agenda/marks';
 import { occurrenceKey, type OccurrenceMark } from '@/rules/agenda/schema';
 import type { Records } from '@/rules/records/records';
+import { deleteRecords } from '@/rules/records/references';
 import { countBefore, nextOccurrences } from '@/rules/recurrence/expand';
 import type { Recurrence } from '@/rules/recurrence/schema';
 import { addDays, compareText, type Day, FIRST_DAY, LAST_DAY } from '@/rules/time/days';
@@ -144,16 +144,6 @@ export function splitAt(series: Series, day: Day, newId: () => string): Series {
   return { rows, marks };
 }
 
-export function removeItems(records: Records, ids: string[]): Records {
-  // Only a part has marks, and finding them means reading every one.
-  const parts = ids.filter((id) => records.plannerItems.get(id)?.recurrence);
-  return {
-    ...parts.reduce(forgetOwner, records),
-    plannerItems: records.plannerItems.remove(ids),
-    snoozes: records.snoozes.removeWhere(({ id }) => ids.includes(id)),
-  };
-}
-
 /** When a row's occurrence on `slot` starts, if it has one. */
 function startOn(row: PlannerItem, slot: Day): string | undefined {
   if (!isDated(row) || !fallsOn(row, slot)) return undefined;
@@ -180,17 +170,18 @@ export function saveSeries(
     return start && heir?.alerts?.length ? { ...snooze, id: heir.id } : [];
   });
   const { plannerItems, occurrenceMarks } = records;
-  return removeItems(
+  return deleteRecords(
     {
       ...records,
       plannerItems: plannerItems.put(
         changed.map((row) => ({ ...row, updatedAt: timestampOf(now) })),
       ),
       occurrenceMarks: occurrenceMarks
-        .remove(old.marks.filter((mark) => !newMarks.has(mark)).map(occurrenceMarks.shape.keyOf))
+        .removeRows(old.marks.filter((mark) => !newMarks.has(mark)))
         .put(marks.filter((mark) => !oldMarks.has(mark) && ids.has(mark.ownerId))),
       snoozes: records.snoozes.remove(snoozes.map(occurrenceKey)).put(lasting),
     },
+    'plannerItems',
     [...was.keys()].filter((id) => !ids.has(id)),
   );
 }

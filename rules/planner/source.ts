@@ -8,7 +8,6 @@ import {
 import { setMark } from '@/rules/agenda/marks';
 import { describeWhen } from '@/rules/alerts/wording';
 import { memoize } from '@/rules/memoize';
-import { SHORT_ITEM_DAYS, STANDING_PART } from '@/rules/records/collections';
 import type { Records } from '@/rules/records/records';
 import { lastDayNumberOf } from '@/rules/recurrence/expand';
 import {
@@ -16,11 +15,9 @@ import {
   type Day,
   daysBetween,
   eachDay,
-  eachMonth,
   earlier,
+  LAST_DAY,
   later,
-  type Month,
-  monthOf,
   toDayNumber,
 } from '@/rules/time/days';
 import { atClock, clockOf, dayOf } from '@/rules/time/localTime';
@@ -80,11 +77,11 @@ const withLastDays = memoize((items: readonly PlannerItem[]) =>
   }),
 );
 
-/** The standing items, and those that start in these months, unless they are over before `day`. */
-function itemsLasting({ plannerItems }: Records, months: Month[], day: Day): DatedItem[] {
-  const dayNumber = toDayNumber(day);
-  return [STANDING_PART, ...months].flatMap((part) =>
-    withLastDays(plannerItems.part(part))
+/** The items that can fall within an inclusive range, unless they are over before it. */
+function itemsLasting({ plannerItems }: Records, from: Day, to: Day): DatedItem[] {
+  const dayNumber = toDayNumber(from);
+  return plannerItems.batchesBetween(from, to).flatMap((batch) =>
+    withLastDays(batch)
       .filter(({ lastDay }) => lastDay >= dayNumber)
       .map(({ item }) => item),
   );
@@ -94,8 +91,7 @@ export const itemSource: AgendaSource = {
   entriesBetween(records, from, to, { zone }) {
     const [first, last] = [addDays(from, -ZONE_SLACK_DAYS), addDays(to, ZONE_SLACK_DAYS)];
     const entries: AgendaEntry[] = [];
-    const months = eachMonth(addDays(first, -SHORT_ITEM_DAYS), last);
-    for (const item of itemsLasting(records, months, first)) {
+    for (const item of itemsLasting(records, first, last)) {
       const length = item.end ? daysBetween(item.start, item.end) : 0;
       const slack = item.zone ? ZONE_SLACK_DAYS : 0;
       for (const slot of itemSlots(item, addDays(from, -length - slack), addDays(to, slack))) {
@@ -124,10 +120,7 @@ export const itemSource: AgendaSource = {
   alertTimes(records, now, limit, until) {
     const from = addDays(now.today, -ZONE_SLACK_DAYS);
     const to = addDays(until, MAX_ALERT_LEAD_MINUTES / DAY_MINUTES + ZONE_SLACK_DAYS);
-    const months = [...records.plannerItems.parts.keys()].filter(
-      (part) => part >= monthOf(from) && part <= to,
-    );
-    return itemsLasting(records, months, from)
+    return itemsLasting(records, from, earlier(to, LAST_DAY))
       .filter((item) => item.alerts?.length)
       .map((item) => alertTimesOf(records, item, [from, to], now, limit));
   },

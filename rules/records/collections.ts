@@ -1,101 +1,288 @@
 import type * as v from 'valibot';
 import {
+  type AnsweredAlert,
   answeredAlertSchema,
+  isReminderMark,
+  type Occurrence,
   occurrenceKey,
+  type OccurrenceMark,
   occurrenceMarkSchema,
   slotKey,
+  type Snooze,
   snoozeSchema,
 } from '@/rules/agenda/schema';
-import { billPaymentSchema, billSchema } from '@/rules/bills/schema';
-import { documentSchema } from '@/rules/documents/schema';
-import { habitCheckSchema, habitSchema } from '@/rules/habits/schema';
-import { labSummarySchema, vitalSchema } from '@/rules/health/schema';
-import { categorySchema, expenseSchema } from '@/rules/money/schema';
-import { noteSchema } from '@/rules/notes/schema';
+import { type Bill, type BillPayment, billPaymentSchema, billSchema } from '@/rules/bills/schema';
+import { documentSchema, type StoredDocument } from '@/rules/documents/schema';
+import { type Habit, type HabitCheck, habitCheckSchema, habitSchema } from '@/rules/habits/schema';
+import { type LabSummary, labSummarySchema, type Vital, vitalSchema } from '@/rules/health/schema';
+import { bareAmount } from '@/rules/money/amount';
+import {
+  type Category,
+  categorySchema,
+  type Expense,
+  expenseSchema,
+  OTHER_CATEGORY_ID,
+} from '@/rules/money/schema';
+import { noteText } from '@/rules/notes/overview';
+import { type Note, noteSchema } from '@/rules/notes/schema';
 import { type PlannerItem, plannerItemSchema } from '@/rules/planner/schema';
-import { reminderSchema } from '@/rules/reminders/schema';
-import { daysBetween, monthOf } from '@/rules/time/days';
-import type { TableShape } from './table';
+import { type Reminder, reminderSchema } from '@/rules/reminders/schema';
+import { dayOf } from '@/rules/time/localTime';
+import { byDays, byMonth, byMonthInKey, inOnePart, scattered, type TableLayout } from './layouts';
+import type { Table } from './table';
 
-export interface Collection<Row> extends TableShape<Row> {
+interface Rows {
+  plannerItems: PlannerItem;
+  reminders: Reminder;
+  habits: Habit;
+  habitChecks: HabitCheck;
+  bills: Bill;
+  notes: Note;
+  documents: StoredDocument;
+  vitals: Vital;
+  labSummaries: LabSummary;
+  expenses: Expense;
+  categories: Category;
+  billPayments: BillPayment;
+  occurrenceMarks: OccurrenceMark;
+  snoozes: Snooze;
+  answeredAlerts: AnsweredAlert;
+}
+
+export type CollectionName = keyof Rows;
+export type RowOf<Name extends CollectionName> = Rows[Name];
+
+/** A field that holds another record's id. */
+export interface Reference<Row> {
+  field: keyof Row & string;
+  to: CollectionName;
+  /** For a field that names one of several collections: whether this row means `to`. */
+  when?(row: Row): boolean;
+  /** When that record is deleted, the row goes with it, or the field gets another value. */
+  onDelete: 'cascade' | { set: string | null };
+}
+
+export interface Collection<Row> {
+  /** What the user calls these records. */
+  label: string;
   schema: v.GenericSchema<unknown, Row>;
+  layout: TableLayout<Row>;
+  /** A file from another program need not hold an optional collection. */
+  inBackups: 'required' | 'optional';
+  affectsAlerts: boolean;
+  /** The words that find a row, and the date by which results are ordered. */
+  search: { text(row: Row, categories: Table<Category>): string; date(row: Row): string } | null;
+  references: Reference<Row>[];
+  /**
+   * For a record with a schedule. Its family is the rows that give the same value and whatever is
+   * deleted with them; they make sense only together, so Undo never mixes their versions.
+   */
+  familyOf?(row: Row): string;
 }
 
-/** The part for items and reminders that can show in any month. */
-export const STANDING_PART = 'standing';
-export const UNDATED_PART = 'undated';
-/** A one-off item no longer than this lives in the part of the month it starts in. */
-export const SHORT_ITEM_DAYS = 14;
-
-const SCATTERED_PARTS = 64;
-
-function itemPart({ start, end, recurrence }: PlannerItem): string {
-  if (start === null) return UNDATED_PART;
-  const long = end !== null && daysBetween(start, end) > SHORT_ITEM_DAYS;
-  return recurrence || long ? STANDING_PART : monthOf(start);
-}
-
-function onePart(): string {
-  return 'all';
-}
-
-/** Spreads records that have no lasting date evenly over parts. */
-function scatter(id: string): string {
-  let hash = 0;
-  for (let i = 0; i < id.length; i++) hash = (hash * 31 + id.charCodeAt(i)) % 65_521;
-  return String(hash % SCATTERED_PARTS);
-}
+export const COLLECTION_OF_SOURCE = {
+  item: 'plannerItems',
+  reminder: 'reminders',
+  habit: 'habits',
+  bill: 'bills',
+} as const satisfies Record<Occurrence['source'], CollectionName>;
 
 function idOf(row: { id: string }): string {
   return row.id;
 }
 
-function partedByRow<Row extends { id: string }>(
-  schema: v.GenericSchema<unknown, Row>,
-  partOf: (row: Row) => string,
-): Collection<Row> {
-  return { schema, keyOf: idOf, partOf };
-}
+/** In the order in which search shows its results. */
+const DECLARED = {
+  plannerItems: {
+    label: 'Planner items',
+    schema: plannerItemSchema,
+    layout: byDays<PlannerItem>(({ start, end, recurrence }) => {
+      if (!start) return 'undated';
+      return recurrence ? 'ongoing' : { from: dayOf(start), to: dayOf(end ?? start) };
+    }),
+    inBackups: 'required',
+    affectsAlerts: true,
+    search: {
+      text: ({ title, notes }) => `${title} ${notes}`,
+      date: ({ start, createdAt }) => start ?? createdAt,
+    },
+    references: [{ field: 'reminderId', to: 'reminders', onDelete: { set: null } }],
+    familyOf: ({ id, seriesId }) => seriesId ?? id,
+  },
+  reminders: {
+    label: 'Reminders',
+    schema: reminderSchema,
+    layout: byDays<Reminder>(({ at, recurrence, pastSchedules }) =>
+      recurrence || pastSchedules ? 'ongoing' : { from: dayOf(at), to: dayOf(at) },
+    ),
+    inBackups: 'required',
+    affectsAlerts: true,
+    search: { text: ({ title, note }) => `${title} ${note}`, date: ({ at }) => at },
+    references: [],
+    familyOf: idOf,
+  },
+  habits: {
+    label: 'Habits',
+    schema: habitSchema,
+    layout: inOnePart(idOf),
+    inBackups: 'required',
+    affectsAlerts: true,
+    search: { text: ({ name }) => name, date: ({ createdAt }) => createdAt },
+    references: [],
+    familyOf: idOf,
+  },
+  habitChecks: {
+    label: 'Habit checks',
+    schema: habitCheckSchema,
+    layout: byMonthInKey<HabitCheck>(({ date, habitId }) => slotKey(date, habitId)),
+    inBackups: 'required',
+    affectsAlerts: true,
+    search: null,
+    references: [{ field: 'habitId', to: 'habits', onDelete: 'cascade' }],
+  },
+  bills: {
+    label: 'Bills',
+    schema: billSchema,
+    layout: inOnePart(idOf),
+    inBackups: 'required',
+    affectsAlerts: true,
+    search: {
+      text: ({ name, amountMinor }) => `${name} ${bareAmount(amountMinor, '.')}`,
+      date: ({ nextDue }) => nextDue,
+    },
+    references: [{ field: 'categoryId', to: 'categories', onDelete: { set: OTHER_CATEGORY_ID } }],
+    familyOf: idOf,
+  },
+  notes: {
+    label: 'Notes',
+    schema: noteSchema,
+    layout: scattered(),
+    inBackups: 'required',
+    affectsAlerts: false,
+    search: { text: (note) => noteText(note), date: ({ updatedAt }) => updatedAt },
+    references: [],
+  },
+  documents: {
+    label: 'Documents',
+    schema: documentSchema,
+    layout: scattered(),
+    inBackups: 'required',
+    affectsAlerts: false,
+    search: { text: ({ name }) => name, date: ({ addedAt }) => addedAt },
+    references: [],
+  },
+  vitals: {
+    label: 'Vitals',
+    schema: vitalSchema,
+    layout: byMonth<Vital>(({ at }) => dayOf(at)),
+    inBackups: 'required',
+    affectsAlerts: false,
+    search: null,
+    references: [],
+  },
+  labSummaries: {
+    label: 'Lab summaries',
+    schema: labSummarySchema,
+    layout: scattered(),
+    inBackups: 'required',
+    affectsAlerts: false,
+    search: { text: ({ title, summary }) => `${title} ${summary}`, date: ({ date }) => date },
+    references: [{ field: 'documentId', to: 'documents', onDelete: { set: null } }],
+  },
+  expenses: {
+    label: 'Expenses',
+    schema: expenseSchema,
+    layout: byMonth<Expense>(({ date }) => date),
+    inBackups: 'required',
+    affectsAlerts: false,
+    search: {
+      text({ note, categoryId, amountMinor }, categories) {
+        const category = categories.get(categoryId) ?? categories.get(OTHER_CATEGORY_ID);
+        return `${note} ${category?.name ?? ''} ${bareAmount(amountMinor, '.')}`;
+      },
+      date: ({ date }) => date,
+    },
+    references: [
+      { field: 'categoryId', to: 'categories', onDelete: { set: OTHER_CATEGORY_ID } },
+      // The money was spent, whatever becomes of the bill.
+      { field: 'billId', to: 'bills', onDelete: { set: null } },
+    ],
+  },
+  categories: {
+    label: 'Categories',
+    schema: categorySchema,
+    layout: inOnePart(idOf),
+    inBackups: 'required',
+    affectsAlerts: false,
+    search: null,
+    references: [],
+  },
+  billPayments: {
+    label: 'Bill payments',
+    schema: billPaymentSchema,
+    layout: byMonth<BillPayment>(({ due }) => due),
+    inBackups: 'optional',
+    affectsAlerts: true,
+    search: null,
+    references: [
+      { field: 'billId', to: 'bills', onDelete: 'cascade' },
+      { field: 'expenseId', to: 'expenses', onDelete: { set: null } },
+    ],
+  },
+  occurrenceMarks: {
+    label: 'Ticks and skips',
+    schema: occurrenceMarkSchema,
+    layout: byMonthInKey<OccurrenceMark>(({ slot, ownerId }) => slotKey(slot, ownerId)),
+    inBackups: 'optional',
+    affectsAlerts: true,
+    search: null,
+    references: [
+      { field: 'ownerId', to: 'reminders', when: isReminderMark, onDelete: 'cascade' },
+      {
+        field: 'ownerId',
+        to: 'plannerItems',
+        when: (mark) => !isReminderMark(mark),
+        onDelete: 'cascade',
+      },
+    ],
+  },
+  snoozes: {
+    label: 'Snoozes',
+    schema: snoozeSchema,
+    layout: inOnePart<Snooze>(occurrenceKey),
+    inBackups: 'optional',
+    affectsAlerts: true,
+    search: null,
+    references: Object.entries(COLLECTION_OF_SOURCE).map(([source, to]): Reference<Snooze> => ({
+      field: 'id',
+      to,
+      when: (snooze) => snooze.source === source,
+      onDelete: 'cascade',
+    })),
+  },
+  answeredAlerts: {
+    label: 'Answered alerts',
+    schema: answeredAlertSchema,
+    layout: inOnePart(idOf),
+    inBackups: 'optional',
+    affectsAlerts: false,
+    search: null,
+    references: [],
+  },
+} satisfies { [Name in CollectionName]: Collection<Rows[Name]> };
 
-function partedByKey<Row>(
-  schema: v.GenericSchema<unknown, Row>,
-  keyOf: (row: NoInfer<Row>) => string,
-  partOfKey: (key: string) => string,
-): Collection<Row> {
-  return { schema, keyOf, partOfKey, partOf: (row) => partOfKey(keyOf(row)) };
-}
-
-export const COLLECTIONS = {
-  plannerItems: partedByRow(plannerItemSchema, itemPart),
-  reminders: partedByRow(reminderSchema, ({ at, recurrence, pastSchedules }) =>
-    recurrence || pastSchedules ? STANDING_PART : monthOf(at),
-  ),
-  habits: partedByKey(habitSchema, idOf, onePart),
-  habitChecks: partedByKey(
-    habitCheckSchema,
-    (check) => slotKey(check.date, check.habitId),
-    monthOf,
-  ),
-  expenses: partedByRow(expenseSchema, (expense) => monthOf(expense.date)),
-  categories: partedByKey(categorySchema, idOf, onePart),
-  bills: partedByKey(billSchema, idOf, onePart),
-  vitals: partedByRow(vitalSchema, (vital) => monthOf(vital.at)),
-  labSummaries: partedByKey(labSummarySchema, idOf, scatter),
-  notes: partedByKey(noteSchema, idOf, scatter),
-  documents: partedByKey(documentSchema, idOf, scatter),
-  billPayments: partedByRow(billPaymentSchema, (payment) => monthOf(payment.due)),
-  occurrenceMarks: partedByKey(
-    occurrenceMarkSchema,
-    (mark) => slotKey(mark.slot, mark.ownerId),
-    monthOf,
-  ),
-  snoozes: partedByKey(snoozeSchema, occurrenceKey, onePart),
-  answeredAlerts: partedByKey(answeredAlertSchema, idOf, onePart),
-};
-
-export type CollectionName = keyof typeof COLLECTIONS;
-export type RowOf<Name extends CollectionName> = v.InferOutput<
-  (typeof COLLECTIONS)[Name]['schema']
->;
+export const COLLECTIONS: { [Name in CollectionName]: Collection<Rows[Name]> } = DECLARED;
 
 export const COLLECTION_NAMES = Object.keys(COLLECTIONS) as CollectionName[];
+
+/** The names of the collections that are declared with these values. */
+export type CollectionWith<Values> = {
+  [Name in CollectionName]: (typeof DECLARED)[Name] extends Values ? Name : never;
+}[CollectionName];
+
+/** A row, for code that treats all collections alike. */
+export type AnyRow = Record<string, unknown>;
+
+export function collectionOf(name: CollectionName): Collection<AnyRow> {
+  return COLLECTIONS[name] as unknown as Collection<AnyRow>;
+}

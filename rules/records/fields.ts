@@ -53,3 +53,4 @@ export const localTimeField = v.pipe(
 export const timestampField = v.pipe(v.string(), v.isoTimestamp('This is not a date and time.'));
 export const soundField = v.fallback(v.picklist(SOUND_IDS), DEFAULT_SOUND);
 export const snoozeField = v.picklist(SNOOZE_CHOICES);
+export const quantityField = v.pipe(v.number(), v.finite(), v.minValue(0));

@@ -1,16 +1,29 @@
 import * as v from 'valibot';
 import { DEFAULT_SOUND } from '@/constants/sounds';
+import { SCHEMA_VERSION } from '@/rules/migrations/migrate';
 import { FIRST_CATEGORIES } from '@/rules/money/schema';
 import { Refusal } from '@/rules/refusal';
-import { SCHEMA_VERSION, type Settings, settingsSchema } from '@/rules/settings/schema';
+import {
+  type DeviceState,
+  deviceStateSchema,
+  type Settings,
+  settingsSchema,
+} from '@/rules/settings/schema';
 import type { Moment } from '@/rules/time/moment';
-import { COLLECTION_NAMES, type CollectionName, COLLECTIONS, type RowOf } from './collections';
+import {
+  type AnyRow,
+  COLLECTION_NAMES,
+  type CollectionName,
+  collectionOf,
+  COLLECTIONS,
+  type RowOf,
+} from './collections';
 import { Table } from './table';
 
 type Tables = { readonly [Name in CollectionName]: Table<RowOf<Name>> };
 
 /** Everything the user has recorded. */
-export type Records = Tables & { readonly settings: Settings };
+export type Records = Tables & { readonly settings: Settings; readonly device: DeviceState };
 
 /** What a rule needs from outside to make a change. */
 export interface ChangeContext {
@@ -21,16 +34,27 @@ export interface ChangeContext {
 export type Change = (records: Records, context: ChangeContext) => Records;
 
 /** A collection, for code that treats all of them alike. */
-export function tableOf(records: Records, name: CollectionName): Table<unknown> {
+export function tableOf(records: Records, name: CollectionName): Table<AnyRow> {
   return records[name];
 }
 
 export function buildRecords(
-  settings: Settings,
-  build: (name: CollectionName) => Table<unknown>,
+  { settings, device }: Pick<Records, 'settings' | 'device'>,
+  build: (name: CollectionName) => Table<AnyRow>,
 ): Records {
   const tables = Object.fromEntries(COLLECTION_NAMES.map((name) => [name, build(name)]));
-  return { ...(tables as Tables), settings };
+  return { ...(tables as Tables), settings, device };
+}
+
+export function mapTables(
+  records: Records,
+  change: (name: CollectionName, table: Table<AnyRow>) => Table<AnyRow>,
+): Records {
+  return buildRecords(records, (name) => change(name, tableOf(records, name)));
+}
+
+export function emptyTable(name: CollectionName): Table<AnyRow> {
+  return new Table(collectionOf(name).layout);
 }
 
 /** Rows must have distinct keys. */
@@ -38,9 +62,7 @@ export function recordsFrom(
   settings: Settings,
   rows: { [Name in CollectionName]?: readonly RowOf<Name>[] },
 ): Records {
-  return buildRecords(settings, (name) =>
-    new Table<unknown>(COLLECTIONS[name]).add(rows[name] ?? []),
-  );
+  return buildRecords({ settings, device: {} }, (name) => emptyTable(name).add(rows[name] ?? []));
 }
 
 /** The records of a new install. */
@@ -56,6 +78,10 @@ export function firstRecords({
 
 export function withSettings(records: Records, changes: Partial<Settings>): Records {
   return { ...records, settings: { ...records.settings, ...changes } };
+}
+
+export function withDevice(records: Records, changes: DeviceState): Records {
+  return { ...records, device: { ...records.device, ...changes } };
 }
 
 export function changedCollections(before: Records, after: Records): CollectionName[] {
@@ -78,22 +104,10 @@ export function checkAhead(name: CollectionName, row: unknown): void {
 /** Holds what a change wrote to the schemas of restore, so that every backup can be restored. */
 export function checkChange(before: Records, after: Records): void {
   if (after.settings !== before.settings) check(settingsSchema, after.settings);
+  if (after.device !== before.device) check(deviceStateSchema, after.device);
   for (const name of changedCollections(before, after)) {
     for (const row of tableOf(after, name).rowsNotIn(tableOf(before, name))) {
       if (!checkedAhead.has(row as object)) check(COLLECTIONS[name].schema, row);
     }
   }
-}
-
-/** Takes back the rows of one change, and leaves alone whatever else has changed since. */
-export function undoChange(current: Records, before: Records, after: Records): Records {
-  return buildRecords(current.settings, (name) => {
-    const [now, was, became] = [
-      tableOf(current, name),
-      tableOf(before, name),
-      tableOf(after, name),
-    ];
-    if (now === became) return was;
-    return now.remove(became.rowsNotIn(was).map(now.shape.keyOf)).put(was.rowsNotIn(became));
-  });
 }

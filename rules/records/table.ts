@@ -1,14 +1,11 @@
 import { groupBy } from '@/rules/groupBy';
+import { addDays, type Day, earlier, isMonth, type Month, monthOf } from '@/rules/time/days';
+import type { TableLayout } from './layouts';
 
-export interface TableShape<Row> {
-  keyOf(row: Row): string;
-  /** Names the part that a row lives in: usually its month. */
-  partOf(row: Row): string;
-  /** Given where a key alone tells the part, which spares a look through the others. */
-  partOfKey?(key: string): string;
-}
+/** Some of a table's rows. It stays the same array until one of them changes, so memoize on it. */
+export type Batch<Row> = readonly Row[];
 
-export type Parts<Row> = ReadonlyMap<string, readonly Row[]>;
+type Parts<Row> = ReadonlyMap<string, Batch<Row>>;
 
 /** For more keys than this, one look at every row is quicker than a search for each. */
 const FEW_KEYS = 50;
@@ -18,15 +15,16 @@ const keyIndexes = new WeakMap<object, Map<string, unknown>>();
 
 /**
  * An immutable collection, held in parts. A change copies only the parts it touches, so saving,
- * undoing and anything memoized on a part cost the same after ten years as after one.
+ * undoing and anything memoized on a batch cost the same after ten years as after one.
  */
 export class Table<Row> {
   private everyRow?: readonly Row[];
-  private latestFirst?: string[];
+  private sortedNames?: string[];
+  private sortedMonths?: Month[];
 
   constructor(
-    readonly shape: TableShape<Row>,
-    readonly parts: Parts<Row> = new Map(),
+    private readonly layout: TableLayout<Row>,
+    private readonly parts: Parts<Row> = new Map(),
   ) {}
 
   get size(): number {
@@ -35,24 +33,54 @@ export class Table<Row> {
     return size;
   }
 
-  /** In order, so months run from the earliest. */
-  partNames(): string[] {
-    return [...this.parts.keys()].sort();
+  get keyOf(): TableLayout<Row>['keyOf'] {
+    return this.layout.keyOf;
   }
 
-  /** Rows keep the order in which they were added. */
-  part(name: string): readonly Row[] {
-    return this.parts.get(name) ?? NO_ROWS;
+  /** Every row: month by month from the earliest, and then those of no one month. */
+  batches(): Batch<Row>[] {
+    return this.partNames().map((name) => this.part(name));
+  }
+
+  /** At least the rows that can fall within an inclusive range of days. */
+  batchesBetween(from: Day, to: Day): Batch<Row>[] {
+    const [first, last] = [
+      monthOf(earlier(from, addDays(from, -(this.layout.overhangDays ?? 0)))),
+      monthOf(to),
+    ];
+    const months = this.months().filter((month) => month >= first && month <= last);
+    return this.partNames()
+      .slice(this.months().length)
+      .concat(months)
+      .map((name) => this.part(name));
+  }
+
+  /** The months that have rows, from the earliest. */
+  months(): readonly Month[] {
+    return (this.sortedMonths ??= this.partNames().filter(isMonth));
+  }
+
+  /** In the order in which they were added. */
+  inMonth(month: Month): Batch<Row> {
+    return this.part(month);
   }
 
   all(): readonly Row[] {
-    return (this.everyRow ??= ([] as Row[]).concat(
-      ...this.partNames().map((name) => this.part(name)),
-    ));
+    return (this.everyRow ??= ([] as Row[]).concat(...this.batches()));
+  }
+
+  /** Looks at every row. */
+  filter(matches: (row: Row) => boolean): Row[] {
+    return this.batches().flatMap((rows) => rows.filter(matches));
+  }
+
+  /** Whether it holds this very version of a row. */
+  includes(row: Row): boolean {
+    return this.part(this.layout.partOf(row)).includes(row);
   }
 
   get(key: string): Row | undefined {
-    const name = this.shape.partOfKey?.(key) ?? this.partHolding(key);
+    const name = this.layout.partOfKey?.(key) ?? this.partHolding(key);
     return name === undefined ? undefined : this.indexOf(this.part(name)).get(key);
   }
 
@@ -60,15 +88,15 @@ export class Table<Row> {
   add(rows: readonly Row[]): Table<Row> {
     if (rows.length === 0) return this;
     const parts = new Map(this.parts);
-    for (const [name, added] of groupBy(rows, this.shape.partOf)) {
+    for (const [name, added] of groupBy(rows, this.layout.partOf)) {
       parts.set(name, this.part(name).concat(added));
     }
-    return new Table(this.shape, parts);
+    return new Table(this.layout, parts);
   }
 
   /** Adds rows, or replaces those with the same key. */
   put(rows: readonly Row[]): Table<Row> {
-    const { keyOf, partOf } = this.shape;
+    const { keyOf, partOf } = this.layout;
     const pending = new Map(rows.map((row) => [keyOf(row), row]));
     const replaced = this.rewrite(this.partsHolding([...pending.keys()]), (row, name) => {
       const replacement = pending.get(keyOf(row));
@@ -83,8 +111,12 @@ export class Table<Row> {
   remove(keys: readonly string[]): Table<Row> {
     const unwanted = new Set(keys);
     return this.rewrite(this.partsHolding(keys), (row) =>
-      unwanted.has(this.shape.keyOf(row)) ? undefined : row,
+      unwanted.has(this.layout.keyOf(row)) ? undefined : row,
     );
+  }
+
+  removeRows(rows: readonly Row[]): Table<Row> {
+    return this.remove(rows.map(this.keyOf));
   }
 
   /** Looks at every row. */
@@ -102,11 +134,24 @@ export class Table<Row> {
     });
   }
 
+  /** For saving, which rewrites only the parts that changed. */
+  toParts(): Parts<Row> {
+    return this.parts;
+  }
+
+  private partNames(): string[] {
+    return (this.sortedNames ??= [...this.parts.keys()].sort());
+  }
+
+  private part(name: string): Batch<Row> {
+    return this.parts.get(name) ?? NO_ROWS;
+  }
+
   private indexOf(rows: readonly Row[]): Map<string, Row> {
     let index = keyIndexes.get(rows);
     if (!index) {
       index = new Map();
-      for (const row of rows) index.set(this.shape.keyOf(row), row);
+      for (const row of rows) index.set(this.layout.keyOf(row), row);
       keyIndexes.set(rows, index);
     }
     return index as Map<string, Row>;
@@ -114,12 +159,11 @@ export class Table<Row> {
 
   /** Looks from the latest part back, since a row that is asked for is seldom years old. */
   private partHolding(key: string): string | undefined {
-    this.latestFirst ??= this.partNames().reverse();
-    return this.latestFirst.find((name) => this.indexOf(this.part(name)).has(key));
+    return this.partNames().findLast((name) => this.indexOf(this.part(name)).has(key));
   }
 
   private partsHolding(keys: readonly string[]): string[] {
-    const { keyOf, partOf, partOfKey } = this.shape;
+    const { keyOf, partOf, partOfKey } = this.layout;
     if (partOfKey || keys.length <= FEW_KEYS)
       return [...new Set(keys.flatMap((key) => this.get(key) ?? []).map(partOf))];
     const wanted = new Set(keys);
@@ -143,6 +187,6 @@ export class Table<Row> {
       if (rows.length > 0) parts.set(name, rows);
       else parts.delete(name);
     }
-    return new Table(this.shape, parts);
+    return new Table(this.layout, parts);
   }
 }

@@ -1,17 +1,17 @@
-import { markOf } from '@/rules/agenda/marks';
+import { markOf, marksSince } from '@/rules/agenda/marks';
 import type { OccurrenceMark } from '@/rules/agenda/schema';
 import type { Records } from '@/rules/records/records';
-import { type Day, monthOf } from '@/rules/time/days';
+import { type Day, FIRST_DAY } from '@/rules/time/days';
 import {
   addMinutes,
   atClock,
   dayOf,
-  END_OF_DAY,
+  LAST_TIME,
   type LocalTime,
   START_OF_DAY,
 } from '@/rules/time/localTime';
 import type { Reminder } from './schema';
-import { LAST_TIME, slotsBetween } from './slots';
+import { slotsBetween } from './slots';
 
 export interface HistoryRow {
   slot: LocalTime;
@@ -27,27 +27,21 @@ export function reminderHistory(
   to: LocalTime,
 ): HistoryRow[] {
   const rows = new Map<LocalTime, HistoryRow>();
-  for (const slot of slotsBetween(reminder, atClock(from, START_OF_DAY), to))
+  for (const slot of slotsBetween(records, reminder, atClock(from, START_OF_DAY), to))
     rows.set(slot, { slot });
-  const lastSlot = atClock(dayOf(to), END_OF_DAY);
-  for (const [month, marks] of records.occurrenceMarks.parts) {
-    if (month < monthOf(from) || month > monthOf(to)) continue;
-    for (const mark of marks) {
-      const { ownerId, slot } = mark;
-      if (ownerId === reminder.id && slot >= from && slot <= lastSlot)
-        rows.set(slot, { slot, mark });
-    }
-  }
+  for (const mark of marksSince(records.occurrenceMarks, reminder.id, from, dayOf(to)))
+    rows.set(mark.slot, { slot: mark.slot, mark });
   return [...rows.keys()]
     .sort()
     .reverse()
     .map((slot) => rows.get(slot)!);
 }
 
-/** Whether anything was ever recorded for a repeat. */
-export function hasHistory({ occurrenceMarks }: Records, { id, recurrence }: Reminder): boolean {
-  const months = [...occurrenceMarks.parts.values()];
-  return !!recurrence && months.some((marks) => marks.some(({ ownerId }) => ownerId === id));
+/** Whether anything was ever recorded for what is or was a repeat. */
+export function hasHistory(records: Records, { id, recurrence, pastSchedules }: Reminder): boolean {
+  return (
+    !!(recurrence ?? pastSchedules) && marksSince(records.occurrenceMarks, id, FIRST_DAY).length > 0
+  );
 }
 
 /** The next times from `from` on that are neither done nor skipped. */
@@ -58,7 +52,7 @@ export function nextOpenSlots(
   limit: number,
   to = LAST_TIME,
 ): LocalTime[] {
-  const slots = slotsBetween(reminder, from, to, limit);
+  const slots = slotsBetween(records, reminder, from, to, limit);
   const open = slots.filter((slot) => !markOf(records, reminder.id, slot));
   if (slots.length < limit || open.length === limit) return open;
   return open.concat(

@@ -2,21 +2,24 @@ import type { AgendaEntry } from '@/rules/agenda/entry';
 import { marksByOwner } from '@/rules/agenda/marks';
 import type { OccurrenceMark } from '@/rules/agenda/schema';
 import { memoize } from '@/rules/memoize';
-import { STANDING_PART } from '@/rules/records/collections';
 import type { Records } from '@/rules/records/records';
-import { addDays, type Day, earlier, later } from '@/rules/time/days';
+import { schedulePeriods } from '@/rules/recurrence/pastSchedules';
+import { addDays, type Day, earlier, later, monthOf } from '@/rules/time/days';
 import {
   atClock,
   clockOf,
   dayOf,
   END_OF_DAY,
+  LAST_TIME,
   type LocalTime,
   nextFullHour,
   START_OF_DAY,
 } from '@/rules/time/localTime';
 import type { Moment } from '@/rules/time/moment';
+import { reminderHistory } from './history';
+import { pairTimes } from './pairTimes';
 import type { Reminder } from './schema';
-import { LAST_TIME, slotsBetween, slotsUpTo, timesOf } from './slots';
+import { slotsBetween, slotsUpTo, timesOf, timetablesOf } from './slots';
 import { reminderEntry } from './source';
 
 /** When the last of a month's one-offs was dealt with. A month settled before today needs no look. */
@@ -34,30 +37,60 @@ const settledAt = memoize((oneOffs: readonly Reminder[]) =>
   ),
 );
 
+function wasPausedOvernight({ pastSchedules }: Reminder, since: LocalTime): boolean {
+  return schedulePeriods(pastSchedules, null)
+    .slice(0, -1)
+    .some(
+      ({ schedule, beganAt, endedAt }) =>
+        !schedule && beganAt > since && dayOf(endedAt) > dayOf(beganAt),
+    );
+}
+
+/** Today's time for the dose that was due at `missed`, even if the times have been changed since. */
+function dueAgainAt(
+  records: Records,
+  reminder: Reminder,
+  missed: LocalTime,
+  today: Day,
+): LocalTime | undefined {
+  const then = timetablesOf(records, reminder).find(({ last }) => last >= missed)?.times ?? [];
+  const rows = reminderHistory(records, reminder, today, atClock(today, END_OF_DAY));
+  const time = pairTimes(then, rows.map(({ slot }) => clockOf(slot)).reverse()).get(
+    clockOf(missed),
+  );
+  return time && atClock(today, time);
+}
+
 /** One of the times on the last day before today that it rang: an open one, or one settled today. */
 function missedEntry(records: Records, reminder: Reminder, today: Day): AgendaEntry | undefined {
   const yesterday = addDays(today, -1);
-  const [last] = slotsUpTo(reminder, atClock(yesterday, END_OF_DAY), 1);
-  // A time from before a pause or an edit is worth catching up on only if it was yesterday's.
-  if (!last || (last < (reminder.since ?? '') && last < yesterday)) return undefined;
-  const entries = slotsBetween(reminder, atClock(dayOf(last), START_OF_DAY), last).map((slot) =>
-    reminderEntry(records, reminder, slot),
+  const [last] = slotsUpTo(records, reminder, atClock(yesterday, END_OF_DAY), 1);
+  // A time from before a pause is worth catching up on only if it was yesterday's.
+  if (!last || (dayOf(last) < yesterday && wasPausedOvernight(reminder, last))) return undefined;
+  const entries = slotsBetween(records, reminder, atClock(dayOf(last), START_OF_DAY), last).map(
+    (slot) => reminderEntry(records, reminder, slot),
   );
-  return (
-    entries.findLast(({ state }) => state === 'open') ??
-    entries.find(({ recordedAt = '' }) => recordedAt >= today)
-  );
+  const open = entries.findLast(({ state }) => state === 'open');
+  return open
+    ? { ...open, dueAgainAt: dueAgainAt(records, reminder, open.start, today) }
+    : entries.find(({ recordedAt = '' }) => recordedAt >= today);
 }
 
 /** One row for a reminder at most, however long it was ignored. */
 export function missedReminders(records: Records, { today }: Moment): AgendaEntry[] {
-  return [...records.reminders.parts]
+  const { reminders, occurrenceMarks } = records;
+  const settled = reminders
+    .months()
     .filter(
-      ([part, reminders]) =>
-        part === STANDING_PART ||
-        (part < today && settledAt(reminders)(records.occurrenceMarks.part(part)) >= today),
-    )
-    .flatMap(([, reminders]) => reminders)
+      (month) =>
+        month > monthOf(today) ||
+        dayOf(settledAt(reminders.inMonth(month))(occurrenceMarks.inMonth(month))) < today,
+    );
+  const passedOver = new Set(settled.map((month) => reminders.inMonth(month)));
+  return reminders
+    .batches()
+    .filter((batch) => !passedOver.has(batch))
+    .flat()
     .flatMap((reminder) => (reminder.active && missedEntry(records, reminder, today)) || []);
 }
 
@@ -70,5 +103,8 @@ export function moveReminderToToday(records: Records, id: string, now: Moment): 
     sameTime > now.local
       ? sameTime
       : earlier(nextFullHour(now.local), atClock(now.today, END_OF_DAY));
-  return { ...records, reminders: records.reminders.put([{ ...reminder, at, times: undefined }]) };
+  return {
+    ...records,
+    reminders: records.reminders.put([{ ...reminder, at, times: undefined, overrides: undefined }]),
+  };
 }

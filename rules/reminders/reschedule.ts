@@ -1,126 +1,149 @@
-import { markOf } from '@/rules/agenda/marks';
-import { slotKey } from '@/rules/agenda/schema';
+import { DAY_MINUTES } from '@/constants/durations';
+import { markOf, marksSince, replaceMarks } from '@/rules/agenda/marks';
+import type { OccurrenceMark } from '@/rules/agenda/schema';
 import type { Records } from '@/rules/records/records';
-import { earlier } from '@/rules/time/days';
+import { endSchedule, presentSince } from '@/rules/recurrence/pastSchedules';
+import { addDays, later } from '@/rules/time/days';
 import {
+  addMinutes,
   atClock,
-  type Clock,
-  clockToMinutes,
+  clockOf,
   dayOf,
   END_OF_DAY,
   type LocalTime,
   START_OF_DAY,
 } from '@/rules/time/localTime';
 import type { Moment } from '@/rules/time/moment';
-import type { ReminderDraft } from './draft';
-import { reminderHistory } from './history';
-import type { Reminder, ReminderSchedule } from './schema';
-import { LAST_TIME, scheduleSlots, slotsBetween, timesOf } from './slots';
+import { pairTimes, shiftMinutes } from './pairTimes';
+import type { Reminder, ReminderSchedule, SlotOverride } from './schema';
+import { hasSlot, timetableOf, timetableSlots, timetablesOf } from './slots';
 
-export type Timing = Pick<ReminderDraft, 'day' | 'times' | 'recurrence'>;
+/** The first minute that a change can affect. After a flight west, the clock is behind the last change. */
+export function nextMinute({ pastSchedules }: Reminder, now: Moment): LocalTime {
+  return later(addMinutes(now.local, 1), presentSince(pastSchedules));
+}
 
-export function scheduleOf({ day, times, recurrence }: Timing): ReminderSchedule {
+/** Null while the reminder is paused. */
+function presentSchedule(reminder: Reminder): ReminderSchedule | null {
+  const { active, at, recurrence, times, overrides } = reminder;
+  return active ? { at, recurrence, times, overrides } : null;
+}
+
+/** Leaves everything before `from` to the schedule of `old`. */
+export function takeOver(
+  records: Records,
+  old: Reminder,
+  next: Reminder,
+  from: LocalTime,
+): Reminder {
+  const ending = presentSchedule(old);
+  const last = timetablesOf(records, old).at(-1)?.last;
+  if (ending && last && last < from) ending.lastSlot = last;
   return {
-    at: atClock(day, times.reduce(earlier)),
-    recurrence,
-    times: times.length > 1 ? times : undefined,
-    since: undefined,
-    counted: undefined,
+    ...next,
+    pastSchedules: endSchedule(old.pastSchedules, ending, presentSchedule(next), from),
   };
 }
 
-export function uncounted({ recurrence, ...schedule }: ReminderSchedule): ReminderSchedule {
-  return { ...schedule, recurrence: recurrence && { ...recurrence, count: undefined } };
+/** A dose that is due at `at`, and the `slot` that the new schedule has for it. */
+interface Dose extends SlotOverride {
+  mark?: OccurrenceMark;
 }
 
-/** The reminder's schedules cut off at `end`, leaving out those that never rang. */
-export function pastUntil(reminder: Reminder, end: LocalTime): Reminder['pastSchedules'] {
-  const { at, recurrence, times, since, active, pastSchedules = [] } = reminder;
-  const past = pastSchedules
-    .concat(active ? { at, recurrence, times, since, endedAt: end } : [])
-    .map((schedule) => ({ ...schedule, endedAt: earlier(schedule.endedAt, end) }))
-    .filter((schedule) => scheduleSlots(schedule, schedule.at, LAST_TIME, 1).length > 0);
-  return past.length > 0 ? past : undefined;
-}
-
-/** Carries a course's count over an edit or a pause, so that it rings as often as it says. */
-export function withCountCarried(records: Records, reminder: Reminder, old: Reminder): Reminder {
-  const count = reminder.recurrence?.count;
-  if (!count) return reminder;
-  const start = dayOf(reminder.at);
-  const [origin = old] = old.pastSchedules ?? [];
-  const beforeItWasAdded = dayOf(origin.at) === start ? (origin.counted ?? 0) : 0;
-  const rung = (reminder.pastSchedules ?? []).flatMap((schedule) =>
-    scheduleSlots(schedule, atClock(start, START_OF_DAY), LAST_TIME, count),
+/** The doses that both schedules have, from the day before `from` until the day after `to`. */
+function sharedDoses(
+  records: Records,
+  old: Reminder,
+  edited: Reminder,
+  [from, to]: [LocalTime, LocalTime],
+): Dose[] {
+  const [before, after] = [timetableOf(old), timetableOf(edited)];
+  const pairs = pairTimes(before.times, after.times);
+  const first = atClock(addDays(dayOf(from), -1), START_OF_DAY);
+  const last = atClock(addDays(dayOf(to), 1), END_OF_DAY);
+  const free = new Set(
+    timetableSlots(after, addMinutes(first, -DAY_MINUTES), addMinutes(last, DAY_MINUTES)),
   );
-  const endless = { ...reminder, ...uncounted(reminder) };
-  const recordedAtDroppedTimes = reminderHistory(
-    records,
-    endless,
-    start,
-    reminder.since ?? reminder.at,
-  ).filter(({ slot }) => slotsBetween(endless, slot, slot).length === 0);
-  return { ...reminder, counted: beforeItWasAdded + rung.length + recordedAtDroppedTimes.length };
+  const claim = (slot: LocalTime): LocalTime | undefined => (free.delete(slot) ? slot : undefined);
+  return timetableSlots({ ...before, overrides: [] }, first, last)
+    .flatMap((usual) => {
+      const time = pairs.get(clockOf(usual));
+      return time
+        ? { usual, time, shifted: claim(addMinutes(usual, shiftMinutes(clockOf(usual), time))) }
+        : [];
+    })
+    .flatMap(({ usual, time, shifted }) => {
+      // Over midnight, the next day may not be one of the repeat's.
+      const slot = shifted ?? claim(atClock(dayOf(usual), time));
+      const at = before.overrides.find((override) => override.slot === usual)?.at ?? usual;
+      const mark = markOf(records, old.id, at);
+      return slot && (mark || at >= from || hasSlot(records, old, at)) ? { at, slot, mark } : [];
+    });
 }
 
-/** What each old time of day became: in order if as many were added as taken off, else the nearest. */
-function pairTimes(before: Clock[], after: Clock[]): Map<Clock, Clock> {
-  const pairs = new Map(before.filter((time) => after.includes(time)).map((time) => [time, time]));
-  const removed = before.filter((time) => !pairs.has(time));
-  const added = after.filter((time) => !pairs.has(time));
-  const candidates = removed.flatMap((from, i) =>
-    added.map((to, j) => ({
-      from,
-      to,
-      distance: Math.abs(
-        removed.length === added.length ? i - j : clockToMinutes(from) - clockToMinutes(to),
-      ),
-    })),
-  );
-  const free = new Set(added);
-  for (const { from, to } of candidates.sort((a, b) => a.distance - b.distance)) {
-    if (!pairs.has(from) && free.delete(to)) pairs.set(from, to);
-  }
-  return pairs;
+/** Takes a dose that was already due out of the past schedule that holds it. */
+function postpone(past: Reminder['pastSchedules'], dose: Dose): Reminder['pastSchedules'] {
+  const holder = past?.find(({ endedAt }) => endedAt > dose.at);
+  return past?.map((period) => {
+    const { schedule } = period;
+    if (period !== holder || !schedule) return period;
+    const overrides = [...(schedule.overrides ?? []), { slot: dose.at, at: dose.at }].map(
+      ({ slot, at }) => ({ slot, at: at === dose.at ? dose.slot : at }),
+    );
+    return { ...period, schedule: { ...schedule, overrides } };
+  });
 }
 
 /**
- * A repeat's new schedule applies from today. What was recorded today follows its time, so a dose
- * taken at 08:00 does not come up again when the reminder moves to 09:00.
+ * Applies a repeat's new schedule from the next dose. A dose takes its new time if that is still to
+ * come, unless it is past and recorded. Any other stays where it was, and does not come up again.
  */
-function rescheduleRepeat(records: Records, old: Reminder, timing: Timing, now: Moment): Records {
-  const [dayStart, dayEnd] = [atClock(now.today, START_OF_DAY), atClock(now.today, END_OF_DAY)];
-  const pairs = pairTimes(timesOf(old), timing.times);
-  const schedule = scheduleOf(timing);
+export function rescheduleRepeat(
+  records: Records,
+  old: Reminder,
+  edited: Reminder,
+  now: Moment,
+): Records {
+  const from = nextMinute(old, now);
+  const ahead = marksSince(records.occurrenceMarks, old.id, dayOf(from)).filter(
+    ({ slot }) => slot >= from,
+  );
+  const lastMarked = ahead.map(({ slot }) => slot).reduce(later, from);
+  const doses = sharedDoses(records, old, edited, [from, lastMarked]);
+  const moving = doses.filter(({ at, slot, mark }) => slot >= from && (at >= from || !mark));
+  const overrides = doses
+    .filter((dose) => dose.at !== dose.slot && !moving.includes(dose))
+    .map(({ slot, at }) => ({ slot, at }));
+  const next = { ...edited, overrides: overrides.length > 0 ? overrides : undefined };
+  const reminder = takeOver(records, old, next, from);
+  const postponed = moving.filter(({ at }) => at < from);
+  reminder.pastSchedules = postponed.reduce(postpone, reminder.pastSchedules);
 
-  const [wasDue, isDue] = [
-    slotsBetween(old, dayStart, dayEnd),
-    scheduleSlots(uncounted(schedule), dayStart, dayEnd),
-  ];
-  const moves = [...pairs]
-    .map(([from, to]) => ({ from: atClock(now.today, from), to: atClock(now.today, to) }))
-    .map((move) => ({ ...move, mark: markOf(records, old.id, move.from) }))
-    .filter(({ from, to, mark }) => isDue.includes(to) && (mark || wasDue.includes(from)));
-  schedule.since = moves.map(({ to }) => to).reduce(earlier, now.local);
-  const next = {
-    ...records,
-    occurrenceMarks: records.occurrenceMarks
-      .remove(moves.map(({ from }) => slotKey(from, old.id)))
-      .put(moves.flatMap(({ to, mark }) => (mark ? [{ ...mark, slot: to }] : []))),
-  };
-  const reminder = { ...old, ...schedule, pastSchedules: pastUntil(old, dayStart) };
-  return { ...next, reminders: next.reminders.put([withCountCarried(next, reminder, old)]) };
+  const marks = ahead.flatMap((mark) => {
+    const dose = doses.find((each) => each.mark === mark);
+    // A skip of a dose that no longer comes means nothing, whereas a tick is what happened.
+    if (!dose) return mark.state === 'done' ? mark : [];
+    return moving.includes(dose) ? { ...mark, slot: dose.slot } : mark;
+  });
+  return replaceMarks({ ...records, reminders: records.reminders.put([reminder]) }, ahead, marks);
 }
 
-/** Gives a reminder new times, and drops the snoozes of times that it no longer has. */
-export function reschedule(records: Records, old: Reminder, timing: Timing, now: Moment): Records {
-  const next =
-    old.recurrence || timing.recurrence
-      ? rescheduleRepeat(records, old, timing, now)
-      : { ...records, reminders: records.reminders.put([{ ...old, ...scheduleOf(timing) }]) };
-  const reminder = next.reminders.get(old.id)!;
-  const snoozes = next.snoozes.removeWhere(
-    ({ id, slot }) => id === old.id && slotsBetween(reminder, slot, slot).length === 0,
+/** A one-off that was ticked rings again at a time still to come. At a past one, the tick follows. */
+export function rescheduleOneOff(
+  records: Records,
+  old: Reminder,
+  edited: Reminder,
+  now: Moment,
+): Records {
+  const [before, after] = [timetableOf(old), timetableOf(edited)];
+  const moves = [...pairTimes(before.times, after.times)].flatMap(([from, to]) => {
+    const mark = markOf(records, old.id, atClock(before.start, from));
+    const slot = atClock(after.start, to);
+    return mark && slot <= now.local && !markOf(records, old.id, slot) ? { mark, slot } : [];
+  });
+  return replaceMarks(
+    { ...records, reminders: records.reminders.put([edited]) },
+    moves.map(({ mark }) => mark),
+    moves.map(({ mark, slot }) => ({ ...mark, slot })),
   );
-  return { ...next, snoozes };
 }

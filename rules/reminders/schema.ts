@@ -7,8 +7,12 @@ import {
   soundField,
   timestampField,
   titleField,
+  wholeNumber,
 } from '@/rules/records/fields';
-import { recurrenceSchema } from '@/rules/recurrence/schema';
+import { pastSchedulesField } from '@/rules/recurrence/pastSchedules';
+import { MAX_COUNT, recurrenceSchema } from '@/rules/recurrence/schema';
+
+const slotOverrideSchema = v.object({ slot: localTimeField, at: localTimeField });
 
 const scheduleSchema = v.object({
   /** When it first rings. */
@@ -16,10 +20,14 @@ const scheduleSchema = v.object({
   recurrence: v.nullable(recurrenceSchema),
   /** Every time of day at which it rings, when there are several. */
   times: v.optional(v.array(clockField)),
-  /** The schedule holds from here on: its last edit or resumption. */
-  since: v.optional(localTimeField),
-  /** How much of the repeat's count was used up before `since`. */
-  counted: v.optional(v.pipe(v.number(), v.integer(), v.minValue(0))),
+  /** Doses around an edit that are due `at` another time than the `slot` that the rule gives. */
+  overrides: v.optional(v.array(slotOverrideSchema)),
+});
+
+const pastScheduleSchema = v.object({
+  ...scheduleSchema.entries,
+  /** Where its course ended, if that was before the schedule did. */
+  lastSlot: v.optional(localTimeField),
 });
 
 export const reminderSchema = v.object({
@@ -34,13 +42,13 @@ export const reminderSchema = v.object({
   notificationIds: v.array(v.string()),
   lastFiredAt: v.nullable(timestampField),
   repeatUntilDone: v.optional(v.boolean()),
-  /** What held before each edit or pause, oldest first, so that the history stays as it was. */
-  pastSchedules: v.optional(
-    v.array(v.object({ ...scheduleSchema.entries, endedAt: localTimeField })),
-  ),
+  pastSchedules: pastSchedulesField(pastScheduleSchema),
+  /** How much of the repeat's count had gone by before Daykeep followed it. */
+  countedBefore: v.optional(wholeNumber(-MAX_COUNT, MAX_COUNT)),
   /** What it was called up to each of these times, oldest first, such as before a change of dose. */
   pastTitles: v.optional(v.array(v.object({ title: titleField, lastSlot: localTimeField }))),
 });
 
 export type Reminder = v.InferOutput<typeof reminderSchema>;
-export type ReminderSchedule = v.InferOutput<typeof scheduleSchema> & { endedAt?: string };
+export type ReminderSchedule = v.InferOutput<typeof pastScheduleSchema>;
+export type SlotOverride = v.InferOutput<typeof slotOverrideSchema>;

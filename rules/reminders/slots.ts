@@ -1,115 +1,194 @@
+import { marksSince } from '@/rules/agenda/marks';
+import type { OccurrenceMark } from '@/rules/agenda/schema';
 import { memoize } from '@/rules/memoize';
-import {
-  nextOccurrences,
-  occurrencesBetween,
-  previousOccurrences,
-} from '@/rules/recurrence/expand';
+import type { Records } from '@/rules/records/records';
+import { occurrencesBetween, previousOccurrences } from '@/rules/recurrence/expand';
+import { schedulePeriods } from '@/rules/recurrence/pastSchedules';
 import { type Recurrence, repeating } from '@/rules/recurrence/schema';
-import { addDays, type Day, earlier, LAST_DAY, later } from '@/rules/time/days';
+import { isSameData } from '@/rules/sameData';
+import { addDays, type Day, earlier, later } from '@/rules/time/days';
 import {
   addMinutes,
   atClock,
   type Clock,
   clockOf,
   dayOf,
-  END_OF_DAY,
+  FIRST_TIME,
+  LAST_TIME,
   type LocalTime,
+  START_OF_DAY,
 } from '@/rules/time/localTime';
-import type { Reminder, ReminderSchedule } from './schema';
+import type { Reminder, ReminderSchedule, SlotOverride } from './schema';
 
-export const LAST_TIME = atClock(LAST_DAY, END_OF_DAY);
+type Marked = Pick<Records, 'occurrenceMarks'>;
 
 export function timesOf({ at, times }: ReminderSchedule): Clock[] {
   return times?.length ? [...new Set(times)].sort() : [clockOf(at)];
 }
 
-/** A schedule as a rule for its days, the times on each, and its inclusive bounds. */
-interface Pattern {
+/** One schedule as a rule for its days, the times on each, and its inclusive bounds. */
+export interface Timetable {
   rule: Recurrence;
   start: Day;
   times: Clock[];
+  overrides: SlotOverride[];
   first: LocalTime;
   last: LocalTime;
 }
 
-/** "After N times" counts each ring, so 21 tablets at three a day are 21 alerts. */
-function lastCountedSlot({ rule, start, times, first }: Pattern, left: number): LocalTime {
-  if (left < 1) return addMinutes(first, -1);
-  const ringsOnFirstDay = nextOccurrences(rule, start, dayOf(first), 1)[0] === dayOf(first);
-  const position =
-    left - 1 + (ringsOnFirstDay ? times.filter((time) => time < clockOf(first)).length : 0);
-  const dayIndex = Math.floor(position / times.length);
-  const day = nextOccurrences(rule, start, dayOf(first), dayIndex + 1)[dayIndex];
-  return day ? atClock(day, times[position % times.length]!) : LAST_TIME;
+/** Takes no account of a course's count. */
+export function timetableOf(
+  schedule: ReminderSchedule,
+  beganAt = FIRST_TIME,
+  endedAt = LAST_TIME,
+): Timetable {
+  const { at, recurrence, overrides = [], lastSlot = LAST_TIME } = schedule;
+  const start = dayOf(at);
+  return {
+    rule: recurrence ? { ...recurrence, count: undefined } : repeating('daily', { until: start }),
+    start,
+    times: timesOf(schedule),
+    overrides,
+    first: later(overrides.map((override) => override.at).reduce(earlier, at), beganAt),
+    last: endedAt === LAST_TIME ? lastSlot : earlier(lastSlot, addMinutes(endedAt, -1)),
+  };
 }
 
-const patternOf = memoize((schedule: ReminderSchedule): Pattern => {
-  const { at, recurrence, since = at, counted = 0, endedAt } = schedule;
-  const start = dayOf(at);
-  const { count, ...rule } = recurrence ?? repeating('daily', { until: start });
-  const last = endedAt ? addMinutes(endedAt, -1) : LAST_TIME;
-  const pattern = { rule, start, times: timesOf(schedule), first: later(at, since), last };
-  return count
-    ? { ...pattern, last: earlier(last, lastCountedSlot(pattern, count - counted)) }
-    : pattern;
-});
+function slotsOn({ times, overrides }: Timetable, days: Day[]): LocalTime[] {
+  const slots = days.flatMap((day) => times.map((time) => atClock(day, time)));
+  if (overrides.length === 0) return slots;
+  const usual = slots.filter((slot) => overrides.every((override) => override.slot !== slot));
+  return [...new Set(usual.concat(overrides.map(({ at }) => at)))].sort();
+}
 
-/** The times at which one schedule rings within an inclusive range, earliest first. */
-export function scheduleSlots(
-  schedule: ReminderSchedule,
+/** How many of its days are sure to hold `limit` slots. */
+function daysFor({ times, overrides }: Timetable, limit: number): number {
+  return Math.ceil((limit + overrides.length) / times.length) + 1;
+}
+
+/** The times at which one timetable rings within an inclusive range, earliest first. */
+export function timetableSlots(
+  timetable: Timetable,
   from: LocalTime,
   to: LocalTime,
   limit = Infinity,
 ): LocalTime[] {
-  const { rule, start, times, first, last } = patternOf(schedule);
+  const { rule, start, first, last } = timetable;
   const [low, high] = [later(from, first), earlier(to, last)];
   if (low > high) return [];
-  return occurrencesBetween(rule, start, low, high, Math.ceil(limit / times.length) + 1)
-    .flatMap((day) => times.map((time) => atClock(day, time)))
+  const days = occurrencesBetween(rule, start, dayOf(low), dayOf(high), daysFor(timetable, limit));
+  return slotsOn(timetable, days)
     .filter((slot) => slot >= low && slot <= high)
     .slice(0, limit);
 }
 
-function scheduleSlotsUpTo(schedule: ReminderSchedule, to: LocalTime, limit: number): LocalTime[] {
-  const { rule, start, times, first, last } = patternOf(schedule);
+/** Its latest times up to and including `to`, latest first. */
+export function timetableSlotsUpTo(
+  timetable: Timetable,
+  to: LocalTime,
+  limit: number,
+): LocalTime[] {
+  const { rule, start, first, last } = timetable;
   const high = earlier(to, last);
-  return previousOccurrences(rule, start, addDays(high, 1), Math.ceil(limit / times.length) + 1)
-    .flatMap((day) => times.map((time) => atClock(day, time)).reverse())
+  const days = previousOccurrences(rule, start, addDays(dayOf(high), 1), daysFor(timetable, limit));
+  return slotsOn(timetable, days.reverse())
     .filter((slot) => slot >= first && slot <= high)
+    .reverse()
     .slice(0, limit);
 }
 
-/** The last time of a repeat that has an end. */
-export function finalSlot(schedule: ReminderSchedule): LocalTime | undefined {
-  const ends = schedule.recurrence?.count ?? schedule.recurrence?.until;
-  return ends ? scheduleSlotsUpTo(schedule, LAST_TIME, 1)[0] : undefined;
+const uncountedTimetables = memoize((reminder: Reminder): Timetable[] =>
+  schedulePeriods<ReminderSchedule>(
+    reminder.pastSchedules,
+    reminder.active ? reminder : null,
+  ).flatMap(({ schedule, beganAt, endedAt }) =>
+    schedule ? timetableOf(schedule, beganAt, endedAt) : [],
+  ),
+);
+
+/**
+ * Ends the present timetable where the course is complete. Whatever was due or recorded since its
+ * first day counts, under any schedule, so no edit or pause can add a dose or take one away.
+ */
+function countedTimetables(
+  reminder: Reminder,
+  count: number,
+  marks: OccurrenceMark[],
+): Timetable[] {
+  const past = [...uncountedTimetables(reminder)];
+  const present = past.pop()!;
+  const [from, total] = [
+    atClock(present.start, START_OF_DAY),
+    count - (reminder.countedBefore ?? 0),
+  ];
+  const counted = new Set<string>([
+    ...marks.map(({ slot }) => slot),
+    ...past.flatMap((timetable) => timetableSlots(timetable, from, LAST_TIME, Math.max(total, 0))),
+  ]);
+  let last = addMinutes(present.first, -1);
+  for (const slot of timetableSlots(present, FIRST_TIME, LAST_TIME, Math.max(total, 0))) {
+    if (counted.add(slot).size > total) break;
+    last = slot;
+  }
+  return [...past, { ...present, last }];
 }
 
+const courses = new WeakMap<
+  Reminder,
+  { table: object; marks: OccurrenceMark[]; timetables: Timetable[] }
+>();
+
 /** Oldest first. A paused reminder has only its past ones. */
-export function schedulesOf(reminder: Reminder): ReminderSchedule[] {
-  const past = reminder.pastSchedules ?? [];
-  return reminder.active ? [...past, reminder] : past;
+export function timetablesOf({ occurrenceMarks: table }: Marked, reminder: Reminder): Timetable[] {
+  const count = reminder.active && reminder.recurrence?.count;
+  if (!count) return uncountedTimetables(reminder);
+  const known = courses.get(reminder);
+  if (known?.table === table) return known.timetables;
+  const marks = marksSince(table, reminder.id, dayOf(reminder.at));
+  const timetables =
+    known && isSameData(known.marks, marks)
+      ? known.timetables
+      : countedTimetables(reminder, count, marks);
+  courses.set(reminder, { table, marks, timetables });
+  return timetables;
 }
 
 /** The times at which a reminder rang or will ring within an inclusive range, earliest first. */
 export function slotsBetween(
+  records: Marked,
   reminder: Reminder,
   from: LocalTime,
   to: LocalTime,
   limit = Infinity,
 ): LocalTime[] {
-  return schedulesOf(reminder)
-    .flatMap((schedule) => scheduleSlots(schedule, from, to, limit))
+  return timetablesOf(records, reminder)
+    .flatMap((timetable) => timetableSlots(timetable, from, to, limit))
     .slice(0, limit);
 }
 
+export function hasSlot(records: Marked, reminder: Reminder, slot: LocalTime): boolean {
+  return slotsBetween(records, reminder, slot, slot).length > 0;
+}
+
 /** A reminder's latest times up to and including `to`, latest first. */
-export function slotsUpTo(reminder: Reminder, to: LocalTime, limit: number): LocalTime[] {
-  return schedulesOf(reminder).reduceRight<LocalTime[]>(
-    (slots, schedule) =>
+export function slotsUpTo(
+  records: Marked,
+  reminder: Reminder,
+  to: LocalTime,
+  limit: number,
+): LocalTime[] {
+  return timetablesOf(records, reminder).reduceRight<LocalTime[]>(
+    (slots, timetable) =>
       slots.length < limit
-        ? slots.concat(scheduleSlotsUpTo(schedule, to, limit - slots.length))
+        ? slots.concat(timetableSlotsUpTo(timetable, to, limit - slots.length))
         : slots,
     [],
   );
+}
+
+/** The last time of a repeat that has an end and is not paused. */
+export function finalSlot(records: Marked, reminder: Reminder): LocalTime | undefined {
+  const { active, recurrence } = reminder;
+  const ends = active && (recurrence?.count ?? recurrence?.until);
+  return ends ? slotsUpTo(records, reminder, LAST_TIME, 1)[0] : undefined;
 }

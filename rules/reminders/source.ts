@@ -1,10 +1,10 @@
 import { DAY_MINUTES, MINUTE_MS } from '@/constants/durations';
 import type { AgendaEntry, AgendaSource, AlertTime } from '@/rules/agenda/entry';
-import { markOf, marksByOwner, setMark } from '@/rules/agenda/marks';
+import { markOf, setMark } from '@/rules/agenda/marks';
+import { isReminderMark } from '@/rules/agenda/schema';
 import { describeWhen } from '@/rules/alerts/wording';
-import { STANDING_PART } from '@/rules/records/collections';
 import type { Records } from '@/rules/records/records';
-import { addDays, type Day, eachMonth, monthOf } from '@/rules/time/days';
+import { addDays, type Day } from '@/rules/time/days';
 import {
   addMinutes,
   atClock,
@@ -17,7 +17,7 @@ import type { Moment } from '@/rules/time/moment';
 import { toInstant } from '@/rules/time/zones';
 import { nextOpenSlots } from './history';
 import type { Reminder } from './schema';
-import { slotsBetween, timesOf } from './slots';
+import { hasSlot, slotsBetween, timesOf } from './slots';
 import { titleAt } from './titles';
 
 export const FOLLOW_UPS = [1, 2, 3];
@@ -67,35 +67,37 @@ function alertTimesOf(
 
 export const reminderSource: AgendaSource = {
   entriesBetween(records, from, to) {
-    const months = eachMonth(from, to);
     const [first, last] = [atClock(from, START_OF_DAY), atClock(to, END_OF_DAY)];
-    const marks = months.map((month) => marksByOwner(records.occurrenceMarks.part(month)));
-    return [STANDING_PART, ...months]
-      .flatMap((part) => records.reminders.part(part))
-      .flatMap((reminder) => {
-        const slots = new Set(slotsBetween(reminder, first, last));
-        // A recorded dose stays on show even if its time has since been taken off the reminder.
-        if (reminder.recurrence) {
-          for (const { slot } of marks.flatMap((byOwner) => byOwner.get(reminder.id) ?? [])) {
-            if (slot >= first && slot <= last) slots.add(slot);
-          }
-        }
-        return [...slots].map((slot) => reminderEntry(records, reminder, slot));
+    const due = new Map<string, { reminder: Reminder; slots: Set<LocalTime> }>();
+    for (const reminder of records.reminders.batchesBetween(from, to).flat())
+      due.set(reminder.id, {
+        reminder,
+        slots: new Set(slotsBetween(records, reminder, first, last)),
       });
+    // What was recorded stays on show, whatever has become of its time.
+    for (const mark of records.occurrenceMarks.batchesBetween(from, to).flat()) {
+      const { ownerId, slot } = mark;
+      if (slot < first || slot > last || !isReminderMark(mark)) continue;
+      if (due.get(ownerId)?.slots.add(slot)) continue;
+      const reminder = records.reminders.get(ownerId);
+      if (reminder) due.set(ownerId, { reminder, slots: new Set([slot]) });
+    }
+    return [...due.values()].flatMap(({ reminder, slots }) =>
+      [...slots].map((slot) => reminderEntry(records, reminder, slot)),
+    );
   },
 
   setState(records, occurrence, state, { now }) {
-    return records.reminders.get(occurrence.id)
-      ? setMark(records, occurrence, state, now)
-      : records;
+    const { id, slot } = occurrence;
+    const reminder = records.reminders.get(id);
+    const exists = reminder && (markOf(records, id, slot) ?? hasSlot(records, reminder, slot));
+    return exists ? setMark(records, occurrence, state, now) : records;
   },
 
   alertTimes(records, now, limit, until) {
-    const firstPart = monthOf(addDays(now.today, -1));
-    return [...records.reminders.parts]
-      .flatMap(([part, reminders]) =>
-        part === STANDING_PART || part >= firstPart ? reminders : [],
-      )
+    return records.reminders
+      .batchesBetween(addDays(now.today, -1), until)
+      .flat()
       .filter((reminder) => reminder.active)
       .map((reminder) => alertTimesOf(records, reminder, now, limit, until));
   },
@@ -103,7 +105,7 @@ export const reminderSource: AgendaSource = {
   alertText(records, { id, slot }, wording) {
     const reminder = records.reminders.get(id);
     if (!reminder?.active || markOf(records, id, slot)) return null;
-    if (slotsBetween(reminder, slot, slot).length === 0) return null;
+    if (!hasSlot(records, reminder, slot)) return null;
     const { title, sound, snoozeMinutes } = reminder;
     // The note stays out: Android shows alert text on the lock screen whatever the app asks.
     return { title, body: `Due ${describeWhen(slot, wording)}`, sound, snoozeMinutes };

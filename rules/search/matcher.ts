@@ -5,31 +5,34 @@ import { wordsNear } from './typos';
 const BETWEEN_ROWS = '\0';
 
 /** Some rows with their texts folded once, ready for any number of keystrokes. */
-export interface Shelf<Row> {
+export interface IndexSegment<Row> {
   rows: readonly Row[];
   /** Each has a space at both ends, so that every word lies between two. */
   texts: string[];
-  /** All the texts in one, by which a shelf with no match is passed over in a single call. */
+  /** All the texts in one, by which a segment with no match is passed over in a single call. */
   whole: string;
 }
 
-export function shelve<Row>(rows: readonly Row[], textOf: (row: Row) => string): Shelf<Row> {
+export function indexRows<Row>(
+  rows: readonly Row[],
+  textOf: (row: Row) => string,
+): IndexSegment<Row> {
   const whole = fold(
     rows.map((row) => ` ${textOf(row).replaceAll(BETWEEN_ROWS, ' ')} `).join(BETWEEN_ROWS),
   );
   return { rows, whole, texts: whole.split(BETWEEN_ROWS) };
 }
 
-export const wordsOn = memoize(({ whole }: Shelf<unknown>) => new Set(whole.split(' ')));
+export const wordsIn = memoize(({ whole }: IndexSegment<unknown>) => new Set(whole.split(' ')));
 
-export const vocabularyOf = memoize((shelves: readonly Shelf<unknown>[]): string[] => {
+export const vocabularyOf = memoize((segments: readonly IndexSegment<unknown>[]): string[] => {
   const words = new Set<string>();
-  for (const shelf of shelves) for (const word of wordsOn(shelf)) words.add(word);
+  for (const segment of segments) for (const word of wordsIn(segment)) words.add(word);
   return [...words];
 });
 
 export interface Matches<Row> {
-  /** In the order of their shelves. */
+  /** In the order of their segments. */
   rows: Row[];
   /** What to mark in them. */
   terms: string[];
@@ -41,10 +44,13 @@ function holdsAll(text: string, terms: string[]): boolean {
 }
 
 /** The rows that hold every term. These loops run over every record on each keystroke. */
-export function exactMatches<Row>(shelves: readonly Shelf<Row>[], terms: string[]): Matches<Row> {
+export function exactMatches<Row>(
+  segments: readonly IndexSegment<Row>[],
+  terms: string[],
+): Matches<Row> {
   const [first = '', ...others] = terms;
   const alone = others.length === 0;
-  const found = shelves.map(({ rows, texts, whole }) => {
+  const found = segments.map(({ rows, texts, whole }) => {
     const matches: Row[] = [];
     if (!holdsAll(whole, terms)) return matches;
     for (let i = 0, count = rows.length; i < count; i++) {
@@ -57,8 +63,11 @@ export function exactMatches<Row>(shelves: readonly Shelf<Row>[], terms: string[
 }
 
 /** The rows that hold every term but one, and a word that is one typo away from that one. */
-export function nearMatches<Row>(shelves: readonly Shelf<Row>[], terms: string[]): Matches<Row> {
-  const vocabulary = vocabularyOf(shelves);
+export function nearMatches<Row>(
+  segments: readonly IndexSegment<Row>[],
+  terms: string[],
+): Matches<Row> {
+  const vocabulary = vocabularyOf(segments);
   const occurs = (term: string): boolean =>
     term.includes(' ') || vocabulary.some((word) => word.includes(term));
   const guesses = terms.flatMap((term) => {
@@ -70,14 +79,14 @@ export function nearMatches<Row>(shelves: readonly Shelf<Row>[], terms: string[]
       terms: [word, ` ${word} `, ...others],
     }));
   });
-  const rows = (guesses.length > 0 ? shelves : []).flatMap((shelf) => {
-    const words = wordsOn(shelf);
+  const rows = (guesses.length > 0 ? segments : []).flatMap((segment) => {
+    const words = wordsIn(segment);
     const found = guesses
       .filter(({ word }) => words.has(word))
-      .map((guess) => exactMatches([shelf], guess.terms).rows);
+      .map((guess) => exactMatches([segment], guess.terms).rows);
     if (found.length < 2) return found[0] ?? [];
     const any = new Set(found.flat());
-    return shelf.rows.filter((row) => any.has(row));
+    return segment.rows.filter((row) => any.has(row));
   });
   return { rows, terms: [...terms, ...guesses.map(({ word }) => word)] };
 }

@@ -1,38 +1,34 @@
 import { inChunks } from '@/rules/chunks';
-import { memoize } from '@/rules/memoize';
-import { bareAmount } from '@/rules/money/amount';
-import { categoryOf } from '@/rules/money/categories';
-import type { Category, Expense } from '@/rules/money/schema';
-import { noteText } from '@/rules/notes/overview';
+import { memoize, memoizeForGood } from '@/rules/memoize';
+import type { Category } from '@/rules/money/schema';
 import type { PlannerItem } from '@/rules/planner/schema';
-import type { RowOf } from '@/rules/records/collections';
+import {
+  type AnyRow,
+  COLLECTION_NAMES,
+  collectionOf,
+  COLLECTIONS,
+  type CollectionWith,
+  type RowOf,
+} from '@/rules/records/collections';
 import type { Records } from '@/rules/records/records';
-import type { Table } from '@/rules/records/table';
+import type { Batch, Table } from '@/rules/records/table';
 import { compareText, type Day } from '@/rules/time/days';
 import { termsOf } from './fold';
 import {
   exactMatches,
+  indexRows,
+  type IndexSegment,
   type Matches,
   nearMatches,
-  type Shelf,
-  shelve,
   vocabularyOf,
-  wordsOn,
+  wordsIn,
 } from './matcher';
 
-/** In the order in which their results are shown. */
-const SEARCH_KINDS = [
-  'plannerItems',
-  'reminders',
-  'habits',
-  'bills',
-  'notes',
-  'documents',
-  'labSummaries',
-  'expenses',
-] as const;
+export type SearchKind = CollectionWith<{ search: object }>;
 
-export type SearchKind = (typeof SEARCH_KINDS)[number];
+const SEARCH_KINDS = COLLECTION_NAMES.filter(
+  (name): name is SearchKind => !!COLLECTIONS[name].search,
+);
 
 export interface SearchGroup<Kind extends SearchKind = SearchKind> extends Matches<RowOf<Kind>> {
   kind: Kind;
@@ -44,74 +40,35 @@ export interface SearchResult {
   near: boolean;
 }
 
-interface Shelver<Row> {
-  /** The rows in batches, each of which fills a shelf. */
-  batchesOf(table: Table<Row>): (readonly Row[])[];
-  shelfOf(rows: readonly Row[]): Shelf<Row>;
-  shelvesOf(table: Table<Row>): Shelf<Row>[];
+interface Indexer {
+  /** Newest first. */
+  batchesOf(table: Table<AnyRow>): Batch<AnyRow>[];
+  segmentOf(rows: Batch<AnyRow>): IndexSegment<AnyRow>;
+  indexOf(table: Table<AnyRow>): IndexSegment<AnyRow>[];
 }
 
 const BATCH_ROWS = 100;
 
-/** Newest first. A collection held by month has a shelf a month, so a change refolds only that one. */
-function shelver<Row>(textOf: (row: Row) => string, dateOf: (row: Row) => string): Shelver<Row> {
-  const oldestFirst = (rows: readonly Row[]): Row[] =>
-    [...rows].sort((a, b) => compareText(dateOf(a), dateOf(b)));
-  const batchesOf = memoize((table: Table<Row>) =>
-    (table.shape.partOfKey
-      ? inChunks(oldestFirst(table.all()), BATCH_ROWS)
-      : table.partNames().map((name) => table.part(name))
+/** A collection held by month has a segment a month, so a change refolds only that one. */
+function createIndexer(kind: SearchKind, categories: Table<Category>): Indexer {
+  const { text, date } = collectionOf(kind).search!;
+  const oldestFirst = (rows: Batch<AnyRow>): AnyRow[] =>
+    [...rows].sort((a, b) => compareText(date(a), date(b)));
+  const batchesOf = memoize((table: Table<AnyRow>) =>
+    (table.months().length > 0
+      ? table.batches()
+      : inChunks(oldestFirst(table.all()), BATCH_ROWS)
     ).reverse(),
   );
-  const shelfOf = memoize((rows: readonly Row[]) => shelve(oldestFirst(rows).reverse(), textOf));
-  return { batchesOf, shelfOf, shelvesOf: memoize((table) => batchesOf(table).map(shelfOf)) };
+  const segmentOf = memoize((rows: Batch<AnyRow>) =>
+    indexRows(oldestFirst(rows).reverse(), (row) => text(row, categories)),
+  );
+  return { batchesOf, segmentOf, indexOf: memoize((table) => batchesOf(table).map(segmentOf)) };
 }
 
-function figureOf(amountMinor: number): string {
-  return `${bareAmount(amountMinor, '.')}`;
-}
-
-const expenseShelver = memoize((categories: Table<Category>) =>
-  shelver<Expense>(
-    ({ note, categoryId, amountMinor }) =>
-      `${note} ${categoryOf(categories, categoryId).name} ${figureOf(amountMinor)}`,
-    ({ date }) => date,
-  ),
+const indexers = memoize((categories: Table<Category>) =>
+  memoizeForGood((kind: SearchKind) => createIndexer(kind, categories)),
 );
-
-type Shelvers = { [Kind in SearchKind]: Shelver<RowOf<Kind>> };
-
-const SHELVERS: Omit<Shelvers, 'expenses'> = {
-  plannerItems: shelver(
-    ({ title, notes }) => `${title} ${notes}`,
-    ({ start, createdAt }) => start ?? createdAt,
-  ),
-  reminders: shelver(
-    ({ title, note }) => `${title} ${note}`,
-    ({ at }) => at,
-  ),
-  habits: shelver(
-    ({ name }) => name,
-    ({ createdAt }) => createdAt,
-  ),
-  bills: shelver(
-    ({ name, amountMinor }) => `${name} ${figureOf(amountMinor)}`,
-    ({ nextDue }) => nextDue,
-  ),
-  notes: shelver(noteText, ({ updatedAt }) => updatedAt),
-  documents: shelver(
-    ({ name }) => name,
-    ({ addedAt }) => addedAt,
-  ),
-  labSummaries: shelver(
-    ({ title, summary }) => `${title} ${summary}`,
-    ({ date }) => date,
-  ),
-};
-
-function shelverOf(records: Records, kind: SearchKind): Shelver<RowOf<SearchKind>> {
-  return kind === 'expenses' ? expenseShelver(records.categories) : SHELVERS[kind];
-}
 
 /** Turns the items to come around, so that the next one leads and not the furthest. */
 function soonestFirst(newestFirst: PlannerItem[], today: Day): PlannerItem[] {
@@ -130,7 +87,8 @@ export function searchRecords(records: Records, query: string, today: Day): Sear
   if (terms.length === 0) return null;
   function groupsBy(match: typeof exactMatches): SearchGroup[] {
     return SEARCH_KINDS.map((kind): SearchGroup => {
-      const group = { kind, ...match(shelverOf(records, kind).shelvesOf(records[kind]), terms) };
+      const index = indexers(records.categories)(kind).indexOf(records[kind]);
+      const group = { kind, ...match(index, terms) } as SearchGroup;
       return kind === 'plannerItems'
         ? { ...group, rows: soonestFirst(group.rows as PlannerItem[], today) }
         : group;
@@ -145,10 +103,10 @@ export function searchRecords(records: Records, query: string, today: Day): Sear
 /** The work that the first keystroke would otherwise do, in steps small enough for idle moments. */
 export function searchPreparations(records: Records): (() => unknown)[] {
   return SEARCH_KINDS.flatMap((kind) => {
-    const { batchesOf, shelfOf, shelvesOf } = shelverOf(records, kind);
+    const { batchesOf, segmentOf, indexOf } = indexers(records.categories)(kind);
     return [
-      ...batchesOf(records[kind]).map((rows) => () => wordsOn(shelfOf(rows))),
-      () => vocabularyOf(shelvesOf(records[kind])),
+      ...batchesOf(records[kind]).map((rows) => () => wordsIn(segmentOf(rows))),
+      () => vocabularyOf(indexOf(records[kind])),
     ];
   });
 }

@@ -1,9 +1,9 @@
 import * as v from 'valibot';
 import { PALETTE_IDS } from '@/constants/palettes';
 import { snoozeSchema } from '@/rules/agenda/schema';
+import { SCHEMA_VERSION } from '@/rules/migrations/migrate';
 import { dayField, localTimeField, soundField, timestampField } from '@/rules/records/fields';
-
-export const SCHEMA_VERSION = 1;
+import { clockLogSchema } from '@/rules/time/clockLog';
 
 export const settingsSchema = v.object({
   currencySymbol: v.string(),
@@ -14,10 +14,15 @@ export const settingsSchema = v.object({
   /** Absent follows the phone, as does `clock24`. */
   scheme: v.optional(v.picklist(['light', 'dark'])),
   clock24: v.optional(v.boolean()),
-  appLock: v.optional(v.boolean()),
   hideAlertTitles: v.optional(v.boolean()),
   /** The unit last used for each type of vital. */
   lastUnits: v.optional(v.record(v.string(), v.string())),
+});
+
+/** What belongs to this phone. No backup carries it, and no restore replaces it. */
+export const deviceStateSchema = v.object({
+  appLock: v.optional(v.boolean()),
+  clock: v.optional(clockLogSchema),
   /** The zone in which the pending alerts were scheduled. */
   lastZone: v.optional(v.string()),
   /** The alerts that the last change of zone brought round again (`rung`) or jumped over. */
@@ -40,3 +45,4 @@ export const settingsSchema = v.object({
 });
 
 export type Settings = v.InferOutput<typeof settingsSchema>;
+export type DeviceState = v.InferOutput<typeof deviceStateSchema>;

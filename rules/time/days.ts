@@ -84,6 +84,10 @@ export function isDay(text: string): boolean {
   );
 }
 
+export function isMonth(text: string): text is Month {
+  return /^\d{4}-\d\d$/.test(text);
+}
+
 export function addDays(day: Day, days: number): Day {
   return fromDayNumber(toDayNumber(day) + days);
 }

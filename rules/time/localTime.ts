@@ -1,5 +1,13 @@
 import { DAY_MINUTES } from '@/constants/durations';
-import { type Day, fromDayNumber, isDay, toDayNumber, twoDigits } from './days';
+import {
+  type Day,
+  FIRST_DAY,
+  fromDayNumber,
+  isDay,
+  LAST_DAY,
+  toDayNumber,
+  twoDigits,
+} from './days';
 
 /** A time of day, `HH:mm`. */
 export type Clock = string;
@@ -12,6 +20,9 @@ export const END_OF_DAY: Clock = '23:59';
 export function atClock(day: Day, clock: Clock): LocalTime {
   return `${day}T${clock}`;
 }
+
+export const FIRST_TIME = atClock(FIRST_DAY, START_OF_DAY);
+export const LAST_TIME = atClock(LAST_DAY, END_OF_DAY);
 
 export function dayOf(time: LocalTime): Day {
   return time.slice(0, 10);

@@ -1,6 +1,7 @@
 import { storePastMilestones } from '@/rules/habits/milestones';
-import { COLLECTION_NAMES, type CollectionName } from '@/rules/records/collections';
-import { buildRecords, checkAhead, type Records, tableOf } from '@/rules/records/records';
+import { type AnyRow, COLLECTION_NAMES, type CollectionName } from '@/rules/records/collections';
+import { checkAhead, mapTables, type Records, tableOf } from '@/rules/records/records';
+import { deleteRecords } from '@/rules/records/references';
 import { eachInSteps, mapInSteps, type Steps } from '@/rules/steps';
 import type { Day } from '@/rules/time/days';
 import type { ImportPlan } from './importPlan';
@@ -9,7 +10,7 @@ type Rows = ImportPlan['rows'];
 
 const ROWS_TO_LOOK_FOR = 50;
 
-function rowsOf(rows: Rows, name: CollectionName): readonly unknown[] {
+function rowsOf(rows: Rows, name: CollectionName): readonly AnyRow[] {
   return rows[name] ?? [];
 }
 
@@ -22,35 +23,27 @@ export function* checkImported(rows: Rows): Steps<void> {
 
 /** `planned` is the state that the rows were worked out against. What was recorded since stays. */
 export function addImported(records: Records, rows: Rows, planned: Records, today: Day): Records {
-  const added = buildRecords(records.settings, (name) => {
-    const table = tableOf(records, name);
+  const added = mapTables(records, (name, table) => {
     const all = rowsOf(rows, name);
     if (all.length === 0) return table;
-    const { keyOf, partOfKey } = table.shape;
+    const { keyOf } = table;
     // A tick's key comes from its day and owner, so even an older row can hold it.
-    const rivals = partOfKey ? table.all() : table.rowsNotIn(tableOf(planned, name));
+    const rivals = 'id' in all[0]! ? table.rowsNotIn(tableOf(planned, name)) : table.all();
     const taken = new Set(rivals.map(keyOf));
     return table.add(taken.size === 0 ? all : all.filter((row) => !taken.has(keyOf(row))));
   });
   return rows.habitChecks?.length ? storePastMilestones(added, today) : added;
 }
 
-/** A habit takes its later checks with it. A category that the user has since used stays. */
-export function removeImported(records: Records, rows: Rows): Records {
-  const rest = buildRecords(records.settings, (name) => {
-    const [table, unwanted] = [tableOf(records, name), rowsOf(rows, name)];
-    return unwanted.length === 0 ? table : table.remove(unwanted.map(table.shape.keyOf));
-  });
-  const idsOf = (list: { id: string }[] = []): string[] => list.map(({ id }) => id);
-  const gone = new Set([rows.habits, rows.plannerItems, rows.reminders].flatMap(idsOf));
+/** What has since been recorded for an imported record goes with it. A category in use stays. */
+export function removeImported(records: Records, { categories = [], ...rows }: Rows): Records {
+  const rest = COLLECTION_NAMES.reduce(
+    (left, name) => deleteRecords(left, name, rowsOf(rows, name).map(tableOf(left, name).keyOf)),
+    records,
+  );
   const used = new Set([...rest.expenses.all(), ...rest.bills.all()].map((row) => row.categoryId));
-  return {
-    ...rest,
-    categories: records.categories.remove(idsOf(rows.categories).filter((id) => !used.has(id))),
-    habitChecks: rest.habitChecks.removeWhere(({ habitId }) => gone.has(habitId)),
-    occurrenceMarks: rest.occurrenceMarks.removeWhere(({ ownerId }) => gone.has(ownerId)),
-    snoozes: rest.snoozes.removeWhere(({ id }) => gone.has(id)),
-  };
+  const unused = categories.map(({ id }) => id).filter((id) => !used.has(id));
+  return deleteRecords(rest, 'categories', unused);
 }
 
 /** False once the import has been undone, or the records have been erased or restored. */
@@ -59,6 +52,6 @@ export function holdsImported(records: Records, rows: Rows): boolean {
     const table = tableOf(records, name);
     return rowsOf(rows, name)
       .slice(0, ROWS_TO_LOOK_FOR)
-      .some((row) => table.part(table.shape.partOf(row)).includes(row));
+      .some((row) => table.includes(row));
   });
 }

@@ -5,7 +5,7 @@ import { alertTextOf, planAlerts } from '@/rules/alerts/plan';
 import { currentMoment } from '@/stores/clock';
 import { runWithoutLocking } from '@/stores/lock';
 import { ports } from '@/stores/ports';
-import { areRecordsReady, changeSettings, currentRecords } from '@/stores/records';
+import { areRecordsReady, changeDevice, currentRecords } from '@/stores/records';
 import { createSerialQueue } from '@/stores/serialQueue';
 import { ArmedAlerts } from './armedAlerts';
 import { useAlertStatus } from './status';
@@ -91,8 +91,7 @@ async function reconcile(ask: boolean): Promise<void> {
     refused: !accepted,
     switchedOff: plan.some(({ sound }) => soundsOff.includes(sound)),
   });
-  if (!currentRecords().settings.lastZone && plan.length > 0)
-    await changeSettings({ lastZone: zone });
+  if (!currentRecords().device.lastZone && plan.length > 0) await changeDevice({ lastZone: zone });
 }
 
 /**

@@ -1,22 +1,22 @@
 import { passedOverAlerts } from '@/rules/alerts/plan';
 import { noteZoneChange, recentZoneChange, withPassedOverTold } from '@/rules/alerts/zoneChange';
-import { withSettings } from '@/rules/records/records';
+import { withDevice } from '@/rules/records/records';
 import { currentMoment } from '@/stores/clock';
 import { ports } from '@/stores/ports';
-import { changeSettings, commit, currentRecords, useAllRecords } from '@/stores/records';
+import { changeDevice, commit, currentRecords, useAllRecords } from '@/stores/records';
 import { alertWording } from './wording';
 
 /** Notes what a new zone does to the alerts, and forgets an old note. Gives true if the zone is new. */
 export async function followZone(mayAlert: boolean): Promise<boolean> {
   const [records, now] = [currentRecords(), currentMoment()];
-  const { lastZone, zoneChange } = records.settings;
+  const { lastZone, zoneChange } = records.device;
   if (lastZone === undefined || lastZone === now.zone) {
-    if (zoneChange && !recentZoneChange(records.settings, now))
-      await changeSettings({ zoneChange: undefined });
+    if (zoneChange && !recentZoneChange(records.device, now))
+      await changeDevice({ zoneChange: undefined });
     return false;
   }
   const held = mayAlert ? await ports().scheduler.listPending() : null;
-  await changeSettings({
+  await changeDevice({
     lastZone: now.zone,
     zoneChange: noteZoneChange(records, lastZone, now, held),
   });
@@ -30,7 +30,7 @@ export function usePassedOverAlerts(): ReturnType<typeof passedOverAlerts> {
 
 export function dismissPassedOverAlerts(): Promise<boolean> {
   return commit((records) => {
-    const { zoneChange } = records.settings;
-    return withSettings(records, { zoneChange: zoneChange && withPassedOverTold(zoneChange) });
+    const { zoneChange } = records.device;
+    return withDevice(records, { zoneChange: zoneChange && withPassedOverTold(zoneChange) });
   });
 }

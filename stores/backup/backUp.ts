@@ -1,5 +1,5 @@
 import type { FilePath } from '@/ports/files';
-import { markBackedUp } from '@/rules/backup/standing';
+import { markBackedUp } from '@/rules/backup/status';
 import type { StoredDocument } from '@/rules/documents/schema';
 import type { Records } from '@/rules/records/records';
 import { timestampOf } from '@/rules/time/moment';

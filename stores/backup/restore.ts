@@ -1,7 +1,7 @@
 import type { FilePath } from '@/ports/files';
 import { attachFiles } from '@/rules/backup/documents';
-import { markBackedUp, rolledBackTo, withPhoneSettings } from '@/rules/backup/standing';
-import { firstRecords, type Records } from '@/rules/records/records';
+import { markBackedUp, onThisPhone, rolledBackTo } from '@/rules/backup/status';
+import { firstRecords, type Records, withDevice } from '@/rules/records/records';
 import { type Moment, momentAt, timestampOf } from '@/rules/time/moment';
 import { currentMoment, currentRegion } from '@/stores/clock';
 import { notify } from '@/stores/notices';
@@ -76,11 +76,9 @@ function settleStorage(): Promise<boolean> {
 
 /** Recovery is shown without the app lock, and must not be a way round it. */
 async function replaceOnThisPhone(records: Records): Promise<boolean> {
-  const { settings } = currentRecords();
   const relock = !areRecordsReady() && (await wasLocked());
-  return replaceRecords(
-    withPhoneSettings(records, relock ? { ...settings, appLock: true } : settings),
-  );
+  const restored = onThisPhone(records, currentRecords());
+  return replaceRecords(relock ? withDevice(restored, { appLock: true }) : restored);
 }
 
 /** The files go in first under fresh names, so saving the records switches both at once. */

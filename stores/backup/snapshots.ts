@@ -1,16 +1,16 @@
 import type { FilePath } from '@/ports/files';
 import { type Moment, momentAt, timestampOf } from '@/rules/time/moment';
-import { yieldToUi } from '@/stores/yieldToUi';
 import { currentMoment, currentRegion } from '@/stores/clock';
 import { readFileStart } from '@/stores/files/wholeFiles';
 import { ports } from '@/stores/ports';
 import { currentRecords } from '@/stores/records';
+import { yieldToUi } from '@/stores/yieldToUi';
 import { writeBackup } from './writeBackup';
 
 export const SNAPSHOTS: FilePath = 'documents/snapshots';
 const UNFINISHED: FilePath = `${SNAPSHOTS}/unfinished`;
 const SNAPSHOTS_KEPT = 4;
-/** A snapshot begins with its settings, and they end well within this. */
+/** A snapshot begins with the phone's state, whose lock lies well within this. */
 const SETTINGS_BYTES = 4096;
 
 /** A backup without files, named after the instant at which it was taken. */
@@ -44,7 +44,13 @@ export async function takeSnapshot(): Promise<void> {
   const { files } = ports();
   const now = currentMoment();
   const path: FilePath = `${SNAPSHOTS}/${now.instant}.json`;
-  const contents = { records: currentRecords(), documents: [], exportedAt: timestampOf(now) };
+  const records = currentRecords();
+  const contents = {
+    records,
+    device: { appLock: records.device.appLock },
+    documents: [],
+    exportedAt: timestampOf(now),
+  };
   await writeBackup(UNFINISHED, contents, yieldToUi);
   await files.remove(path);
   const others = await listSnapshots();

@@ -1,4 +1,4 @@
-import { isBlank } from '@/rules/backup/standing';
+import { isBlank } from '@/rules/backup/status';
 import { Refusal } from '@/rules/refusal';
 import { currentMoment } from '@/stores/clock';
 import { areRecordsReady, currentRecords, loadRecords } from '@/stores/records';

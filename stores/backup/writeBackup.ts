@@ -1,6 +1,6 @@
 import type { FilePath } from '@/ports/files';
-import { backupStretches } from '@/rules/backup/format';
-import { countRows } from '@/rules/backup/standing';
+import { type BackupContents, backupStretches } from '@/rules/backup/format';
+import { countRows } from '@/rules/backup/status';
 import type { StoredDocument } from '@/rules/documents/schema';
 import type { Records } from '@/rules/records/records';
 import { documentPath } from '@/stores/documents';
@@ -19,21 +19,14 @@ export function estimateBackupBytes(
   return countRows(records) * USUAL_ROW_BYTES + Math.ceil((fileBytes * 4) / 3);
 }
 
-interface Contents {
-  records: Records;
-  /** Those whose files go in. */
-  documents: readonly StoredDocument[];
-  exportedAt: string;
-}
-
 /** Leaves no file behind when it fails or is cancelled. */
 export async function writeBackup(
   path: FilePath,
-  { records, documents, exportedAt }: Contents,
+  contents: BackupContents,
   pace: Pace,
 ): Promise<void> {
   const { files } = ports();
-  const total = estimateBackupBytes(records, documents);
+  const total = estimateBackupBytes(contents.records, contents.documents);
   const scratch: FilePath = `${path}.slice`;
   const writer = await files.openWriter(path);
   let [pending, done] = ['', 0];
@@ -61,7 +54,7 @@ export async function writeBackup(
   }
 
   try {
-    for (const stretch of backupStretches(records, documents, exportedAt)) {
+    for (const stretch of backupStretches(contents)) {
       if ('file' in stretch) await addFile(stretch.file);
       else await add(stretch.text, (stretch.rows ?? 0) * USUAL_ROW_BYTES);
     }

@@ -1,8 +1,9 @@
 import { createStore, type StoreApi } from 'zustand';
-import { blankNote, deleteNote, isBlank, putNote, writeNote } from '@/rules/notes/changes';
+import { blankNote, isBlank, putNote, writeNote } from '@/rules/notes/changes';
 import { type Excess, excessOf, withinLimits } from '@/rules/notes/limits';
 import type { Note } from '@/rules/notes/schema';
 import type { Change } from '@/rules/records/records';
+import { deleteRecords } from '@/rules/records/references';
 import { currentMoment } from '@/stores/clock';
 import { notify } from '@/stores/notices';
 import { ports } from '@/stores/ports';
@@ -96,7 +97,7 @@ export class NoteDraft {
     if (this.abandoned) return false;
     const { savable } = this;
     this.abandoned = true;
-    this.abandoned = await commit((records) => deleteNote(records, savable.id));
+    this.abandoned = await commit((records) => deleteRecords(records, 'notes', [savable.id]));
     if (this.abandoned) this.offerBack('Note deleted', isBlank(savable) ? this.opened : savable);
     else await this.save();
     return this.abandoned;

@@ -10,7 +10,7 @@ const PIECE_LENGTH = 200_000;
 /** Names the commit that last wrote each collection's key. */
 export interface Root {
   version: number;
-  heads: Partial<Record<CollectionName | 'settings', number>>;
+  heads: Partial<Record<CollectionName | 'settings' | 'device', number>>;
 }
 
 /** A collection's key: for each part, the commit that wrote it and how many keys it fills. */

@@ -1,7 +1,7 @@
 import type { KeyValueStorage } from '@/ports/keyValueStorage';
+import { SCHEMA_VERSION } from '@/rules/migrations/migrate';
 import { COLLECTION_NAMES } from '@/rules/records/collections';
 import { type Records, tableOf } from '@/rules/records/records';
-import { SCHEMA_VERSION } from '@/rules/settings/schema';
 import {
   commitOfKey,
   type Head,
@@ -34,6 +34,9 @@ export class RecordKeeper {
   /** Keys that the next successful switch leaves unused. */
   private leftovers = new Set<string>();
 
+  /** Stay untouched until a save has written the migrated records whole, and switched to them. */
+  private olderFormatKeys: string[] = [];
+
   constructor(private readonly storage: KeyValueStorage) {}
 
   /** Gives null only when nothing was ever saved. */
@@ -43,7 +46,8 @@ export class RecordKeeper {
     const { layout, records, liveKeys } = await readStored(this.storage);
     for (const key of liveKeys) this.leftovers.delete(key);
     this.layout = layout;
-    this.saved = records;
+    if (layout.root.version === SCHEMA_VERSION) this.saved = records;
+    else this.olderFormatKeys = [...liveKeys].filter((key) => key !== ROOT_KEY);
     this.rootState = 'known';
     return records;
   }
@@ -101,10 +105,11 @@ export class RecordKeeper {
     records: Records,
     commit: number,
   ): Promise<{ layout: Layout; written: string[]; replaced: string[] }> {
-    const root: Root = { version: SCHEMA_VERSION, heads: { ...this.layout.root.heads } };
-    const heads = { ...this.layout.heads };
+    const base = this.saved ? this.layout : EMPTY_LAYOUT;
+    const root: Root = { version: SCHEMA_VERSION, heads: { ...base.root.heads } };
+    const heads = { ...base.heads };
     const written: string[] = [];
-    const replaced: string[] = [];
+    const replaced = this.saved ? [] : [...this.olderFormatKeys];
     let batch: [string, string][] = [];
     let batchLength = 0;
     const add = (key: string, value: string): void => {
@@ -121,8 +126,8 @@ export class RecordKeeper {
     };
 
     for (const name of COLLECTION_NAMES) {
-      const { parts } = tableOf(records, name);
-      const savedParts = this.saved && tableOf(this.saved, name).parts;
+      const parts = tableOf(records, name).toParts();
+      const savedParts = this.saved && tableOf(this.saved, name).toParts();
       if (parts === savedParts || parts.size + (savedParts?.size ?? 0) === 0) continue;
       const head: Head = {};
       for (const [part, place] of Object.entries(heads[name] ?? {})) {
@@ -142,7 +147,8 @@ export class RecordKeeper {
       heads[name] = head;
       addHead(name, head);
     }
-    if (records.settings !== this.saved?.settings) addHead('settings', records.settings);
+    for (const name of ['settings', 'device'] as const)
+      if (records[name] !== this.saved?.[name]) addHead(name, records[name]);
     if (batch.length > 0) await this.storage.multiSet(batch);
     return { layout: { root, heads }, written, replaced };
   }

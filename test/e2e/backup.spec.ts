@@ -3,7 +3,7 @@ import { sampleRecords } from '@/dev/sample/records';
 import { anItem, at, recordsWith } from '../support/builders';
 import { expect, test } from './fixtures';
 
-const parcel = (settings = {}) => recordsWith({ plannerItems: [anItem()], settings });
+const parcel = (device = {}) => recordsWith({ plannerItems: [anItem()], device });
 
 async function chooseFile(page, button, name, content) {
   const chooser = page.waitForEvent('filechooser');
@@ -26,7 +26,7 @@ async function backUp(app, page) {
 
 function contentOf(text) {
   const { data, documents } = JSON.parse(text, (key, value) =>
-    ['localUri', 'lastBackupAt', 'unbackedSince'].includes(key) ? undefined : value,
+    key === 'localUri' ? undefined : value,
   );
   return { data, documents };
 }

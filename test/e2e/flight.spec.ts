@@ -3,7 +3,7 @@ import { expect, test } from './fixtures';
 
 test('after a flight east, Today says once which times did not ring', async ({ app, page }) => {
   const records = recordsWith({
-    settings: { lastZone: 'America/New_York' },
+    device: { lastZone: 'America/New_York' },
     reminders: [
       aReminder({ at: '2027-01-08T08:00' }),
       aReminder({ title: 'Drops', at: '2027-01-08T12:00' }),

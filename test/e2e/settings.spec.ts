@@ -53,8 +53,8 @@ test('a palette follows the phone until light or dark is chosen', async ({ app, 
 });
 
 test('the last backup is dated, with a warning about its file', async ({ app }) => {
-  const settings = { lastBackupAt: '2027-01-05T09:00:00.000Z' };
-  await app.open({ records: recordsWith({ settings }) });
+  const device = { lastBackupAt: '2027-01-05T09:00:00.000Z' };
+  await app.open({ records: recordsWith({ device }) });
   await app.more('Settings, Last backup 3 days ago');
   await expect(app.button('Backup, Last backup Tue 5 Jan')).toBeVisible();
   await expect(app.text(/not encrypted.*off this phone/)).toBeVisible();

@@ -56,7 +56,7 @@ export function demandingRecords() {
     ],
     documents: [aDocument()],
   };
-  return buildRecords({ ...sample.settings, unbackedSince: '2026-11-01' }, (name) =>
+  return buildRecords({ ...sample, device: { unbackedSince: '2026-11-01' } }, (name) =>
     sample[name].add(added[name] ?? []),
   );
 }

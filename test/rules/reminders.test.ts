@@ -1,17 +1,13 @@
 import fc from 'fast-check';
 import { setOccurrenceState } from '@/rules/agenda/agenda';
 import { moveToToday, todayAgenda, withoutOvertaken } from '@/rules/agenda/today';
+import { deleteRecords } from '@/rules/records/references';
 import { repeating } from '@/rules/recurrence/schema';
-import {
-  addReminder,
-  deleteReminder,
-  editReminder,
-  setReminderActive,
-} from '@/rules/reminders/changes';
+import { addReminder, editReminder, setReminderActive } from '@/rules/reminders/changes';
 import { blankReminderDraft, toReminderDraft } from '@/rules/reminders/draft';
 import { reminderHistory } from '@/rules/reminders/history';
-import { LAST_TIME, slotsBetween } from '@/rules/reminders/slots';
-import { addMinutes, minutesToClock } from '@/rules/time/localTime';
+import { slotsBetween } from '@/rules/reminders/slots';
+import { addMinutes, LAST_TIME, minutesToClock } from '@/rules/time/localTime';
 import { anItem, at, contextAt, NOW, recordsWith } from '../support/builders';
 
 /** One reminder, and what its owner does with it as time passes. */
@@ -39,10 +35,10 @@ function lifeOf(fields, createdAt = NOW) {
       )),
     setActive: (now, active) => (records = setReminderActive(records, id, active, at(now))),
     move: (now, slot) => (records = moveToToday(records, occurrence(slot), at(now))),
-    remove: () => deleteReminder(records, id),
+    remove: () => deleteRecords(records, 'reminders', [id]),
     schedule: (now) => rows(todayAgenda(records, at(now)).schedule),
     overdue: (now) => rows(withoutOvertaken(todayAgenda(records, at(now)), now).overdue),
-    slots: (limit = 500) => slotsBetween(reminder(), '2000-01-01T00:00', LAST_TIME, limit),
+    slots: (limit = 500) => slotsBetween(records, reminder(), '2000-01-01T00:00', LAST_TIME, limit),
     history: (now) =>
       reminderHistory(records, reminder(), '2000-01-01', now).map(
         ({ slot, mark }) => `${slot} ${mark?.state ?? 'not recorded'}`,
@@ -167,10 +163,10 @@ describe('editing', () => {
     life.mark('2027-01-09T08:00');
     life.mark('2027-01-11T08:00');
     life.edit('2027-01-11T08:30', { times: ['09:00'] });
-    expect(life.schedule('2027-01-11T08:30')).toEqual(['2027-01-11T09:00 done']);
+    expect(life.schedule('2027-01-11T08:30')).toEqual(['2027-01-11T08:00 done']);
     expect(life.history('2027-01-12T10:00')).toEqual([
       '2027-01-12T09:00 not recorded',
-      '2027-01-11T09:00 done',
+      '2027-01-11T08:00 done',
       '2027-01-10T08:00 not recorded',
       '2027-01-09T08:00 done',
     ]);
@@ -196,7 +192,10 @@ describe('editing', () => {
     const life = lifeOf({ times: ['14:00'], recurrence: null });
     life.mark('2027-01-08T14:00');
     life.edit('2027-01-08T15:00', { times: ['18:00'] });
-    expect(life.schedule('2027-01-08T15:00')).toEqual(['2027-01-08T18:00 open']);
+    expect(life.schedule('2027-01-08T15:00')).toEqual([
+      '2027-01-08T14:00 done',
+      '2027-01-08T18:00 open',
+    ]);
   });
 
   test('shifting the times of a course never changes how many doses it has', () => {
@@ -239,7 +238,7 @@ describe('editing', () => {
     life.setActive('2027-01-09T08:10', false);
     life.edit('2027-01-09T08:11', { times: ['09:00'] });
     life.setActive('2027-01-09T08:12', true);
-    expect(life.schedule('2027-01-09T08:12')).toEqual(['2027-01-09T09:00 done']);
+    expect(life.schedule('2027-01-09T08:12')).toEqual(['2027-01-09T08:00 done']);
   });
 });
 
@@ -277,7 +276,7 @@ describe('a course of 21 at three a day', () => {
     const life = lifeOf(COURSE);
     life.mark('2027-01-15T08:00');
     life.edit('2027-01-15T08:30', { times: ['09:00', '14:00', '20:00'] });
-    expect(life.schedule('2027-01-15T08:30')).toEqual(['2027-01-15T09:00 done']);
+    expect(life.schedule('2027-01-15T08:30')).toEqual(['2027-01-15T08:00 done']);
   });
 
   test('starts afresh from a new date', () => {

@@ -12,7 +12,7 @@ test('the lock keeps screen readers and the back button from the app', async () 
     return { remove: () => backHandlers.delete(handler) };
   });
   const backIsTaken = () => [...backHandlers].some((handler) => handler());
-  const phone = await launchPhone({ records: recordsWith({ settings: { appLock: true } }) });
+  const phone = await launchPhone({ records: recordsWith({ device: { appLock: true } }) });
   phone.screenLock.answer = () => false;
   render(
     <AppLock>

@@ -1,7 +1,7 @@
-import { yieldToUi } from '@/stores/yieldToUi';
 import { followAppState, setAppLock, startLock, unlock, useLock } from '@/stores/lock';
 import { ports } from '@/stores/ports';
 import { currentRecords, replaceRecords } from '@/stores/records';
+import { yieldToUi } from '@/stores/yieldToUi';
 import { recordsWith } from '../support/builders';
 import { launchPhone } from '../support/phone';
 
@@ -11,7 +11,7 @@ afterEach(() => stopLock());
 const isOpen = () => useLock.getState().admitted;
 
 async function open({ appLock = true, appState = 'active', ...lock } = {}) {
-  const phone = await launchPhone({ records: recordsWith({ settings: { appLock } }) });
+  const phone = await launchPhone({ records: recordsWith({ device: { appLock } }) });
   Object.assign(phone.screenLock, lock);
   stopLock = startLock(appState);
   await yieldToUi();
@@ -98,7 +98,7 @@ describe('a prompt that is lost as the user leaves', () => {
     await pass('background', 'active');
     screenLock.answer = () => true;
     await setAppLock(true);
-    expect(currentRecords().settings.appLock).toBe(true);
+    expect(currentRecords().device.appLock).toBe(true);
   });
 });
 
@@ -112,7 +112,7 @@ test('it opens once the passcode is removed, and locks again once there is one',
 
 test('recovered records that have the lock on ask for the owner', async () => {
   const { screenLock } = await open({ appLock: false, answer: () => false });
-  await replaceRecords(recordsWith({ settings: { appLock: true } }));
+  await replaceRecords(recordsWith({ device: { appLock: true } }));
   await yieldToUi();
   expect(screenLock).toMatchObject({ prompts: ['Unlock Daykeep'], hiddenInAppSwitcher: true });
   expect(isOpen()).toBe(false);
@@ -128,7 +128,7 @@ test.each([
 ])('turning it %s', async (_name, appLock, lock, endsOn) => {
   const { screenLock } = await open({ appLock, ...lock });
   await setAppLock(!appLock);
-  expect(currentRecords().settings.appLock).toBe(endsOn);
+  expect(currentRecords().device.appLock).toBe(endsOn);
   expect(screenLock.hiddenInAppSwitcher).toBe(endsOn);
 });
 

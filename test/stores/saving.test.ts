@@ -91,7 +91,7 @@ test('after any run of faults, a restart finds the last saved state or one whose
 
 test('records of a newer version are left alone', async () => {
   const phone = await launchPhone();
-  phone.storage.values.set('daykeep/root', '{"version":2}');
+  phone.storage.values.set('daykeep/root', '{"version":3}');
   await phone.launch();
   expect(useRecordsStore.getState()).toMatchObject({
     status: 'unreadable',

@@ -1,4 +1,4 @@
-import { COLLECTION_NAMES, COLLECTIONS } from '@/rules/records/collections';
+import { COLLECTION_NAMES } from '@/rules/records/collections';
 import { makeBackup } from '@/stores/backup/backUp';
 import { applyRestore, discardStaged, pickBackup } from '@/stores/backup/restore';
 import { addDocument, documentPath } from '@/stores/documents';
@@ -13,19 +13,18 @@ export const someBytes = (length, seed = 1) =>
 export function plainRecords(records) {
   const rows = COLLECTION_NAMES.map((name) => [
     name,
-    Object.fromEntries(records[name].all().map((row) => [COLLECTIONS[name].keyOf(row), row])),
+    Object.fromEntries(records[name].all().map((row) => [records[name].keyOf(row), row])),
   ]);
   return JSON.parse(JSON.stringify({ ...Object.fromEntries(rows), settings: records.settings }));
 }
 
-/** What the user has: each document's content in place of its path, and no bookkeeping. */
+/** What the user has: each document's content in place of its path. */
 export function everything(phone) {
   const plain = plainRecords(currentRecords());
   for (const stored of Object.values(plain.documents)) {
     const bytes = phone.files.contents.get(documentPath(stored));
     stored.localUri = bytes ? Buffer.from(bytes).toString('base64') : null;
   }
-  for (const name of ['lastZone', 'lastBackupAt', 'unbackedSince']) delete plain.settings[name];
   return plain;
 }
 

@@ -1,5 +1,5 @@
-import { newItem } from '@/rules/planner/newItem';
 import { FIRST_CATEGORIES } from '@/rules/money/schema';
+import { newItem } from '@/rules/planner/newItem';
 import { firstRecords, recordsFrom } from '@/rules/records/records';
 import { repeating } from '@/rules/recurrence/schema';
 import { momentAt } from '@/rules/time/moment';
@@ -17,9 +17,13 @@ export const at = (local = NOW, zone = ZONE) => momentAt(toInstant(local, zone),
 export const contextAt = (local = NOW, zone = ZONE) => ({ now: at(local, zone), newId });
 
 /** A new install's records with these rows added. */
-export function recordsWith({ settings = {}, ...rows } = {}) {
+export function recordsWith({ settings = {}, device = {}, ...rows } = {}) {
   const first = firstRecords({ currencySymbol: '$', weekStart: 1 });
-  return recordsFrom({ ...first.settings, ...settings }, { categories: FIRST_CATEGORIES, ...rows });
+  const records = recordsFrom(
+    { ...first.settings, ...settings },
+    { categories: FIRST_CATEGORIES, ...rows },
+  );
+  return { ...records, device };
 }
 
 export const anItem = (fields = {}) =>

@@ -55,7 +55,9 @@ function reminderFigures(records, { reminder, status, next }, from, now) {
   return {
     status,
     next,
-    last: ends ? slotsBetween(reminder, '2000-01-01T00:00', '2100-01-01T00:00').at(-1) : undefined,
+    last: ends
+      ? slotsBetween(records, reminder, '2000-01-01T00:00', '2100-01-01T00:00').at(-1)
+      : undefined,
     history: reminderHistory(records, reminder, from, now.local).map(({ slot, mark }) =>
       line(slot, mark?.state),
     ),

@@ -4,9 +4,15 @@ import type { LabSummary, Vital } from '@/rules/health/schema';
 import { VITAL_TYPES, type VitalType } from '@/rules/health/units';
 import type { Records } from '@/rules/records/records';
 import type { Reminder } from '@/rules/reminders/schema';
-import { LAST_TIME, slotsBetween, slotsUpTo } from '@/rules/reminders/slots';
+import { slotsBetween, slotsUpTo } from '@/rules/reminders/slots';
 import { compareText, type Day, daysBetween, earlier, type Period } from '@/rules/time/days';
-import { atClock, END_OF_DAY, type LocalTime, START_OF_DAY } from '@/rules/time/localTime';
+import {
+  atClock,
+  END_OF_DAY,
+  LAST_TIME,
+  type LocalTime,
+  START_OF_DAY,
+} from '@/rules/time/localTime';
 
 /** About ten pages of tables. */
 const MOST_ROWS_BY_DEFAULT = 400;
@@ -46,13 +52,13 @@ export function historyEnd(period: Period, now: LocalTime): LocalTime {
 }
 
 /** Repeating reminders first, then the newest. */
-function remindersDueIn({ reminders }: Records, period: Period, now: LocalTime): Reminder[] {
+function remindersDueIn(records: Records, period: Period, now: LocalTime): Reminder[] {
   const [from, to] = [atClock(period.from, START_OF_DAY), historyEnd(period, now)];
-  return reminders
+  return records.reminders
     .all()
     .filter((reminder) =>
       reminder.recurrence || reminder.pastSchedules
-        ? slotsBetween(reminder, from, to, 1).length > 0
+        ? slotsBetween(records, reminder, from, to, 1).length > 0
         : reminder.active && reminder.at >= from && reminder.at <= to,
     )
     .sort((a, b) => Number(!a.recurrence) - Number(!b.recurrence) || compareText(b.at, a.at));
@@ -86,14 +92,14 @@ export function hasContent(entries: Entries, choice: ReportChoice): boolean {
 }
 
 /** Unless the user says otherwise, a report that would run to many pages is summed up by month. */
-export function tablesOf(entries: Entries, choice: ReportChoice): Tables {
+export function tablesOf(records: Records, entries: Entries, choice: ReportChoice): Tables {
   if (choice.tables) return choice.tables;
   const chosen = chosenEntries(entries, choice);
   const readings = VITAL_TYPES.reduce((sum, type) => sum + chosen[type].length, 0);
   const { from, to } = choice.period;
   const longHistory = chosen.reminders.some((reminder) => {
-    const [first = to] = slotsBetween(reminder, atClock(from, START_OF_DAY), LAST_TIME, 1);
-    const [last = first] = slotsUpTo(reminder, atClock(to, END_OF_DAY), 1);
+    const [first = to] = slotsBetween(records, reminder, atClock(from, START_OF_DAY), LAST_TIME, 1);
+    const [last = first] = slotsUpTo(records, reminder, atClock(to, END_OF_DAY), 1);
     return daysBetween(first, last) > SPAN_DAYS.quarter;
   });
   return readings > MOST_ROWS_BY_DEFAULT || longHistory ? 'months' : 'entries';

@@ -44,7 +44,7 @@ export function writeReport(
 ): Report {
   const asked = choice.period;
   const entries = chosenEntries(entriesIn(records, asked, now.local), choice);
-  const tables = tablesOf(entries, choice);
+  const tables = tablesOf(records, entries, choice);
   const types = VITAL_TYPES.filter((type) => entries[type].length > 0);
   const histories = entries.reminders.flatMap((reminder) => {
     const history = reminderHistory(records, reminder, asked.from, historyEnd(asked, now.local));

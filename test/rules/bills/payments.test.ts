@@ -1,7 +1,7 @@
 import { addMonths } from 'date-fns/addMonths';
 import { format } from 'date-fns/format';
 import fc from 'fast-check';
-import { deleteBill, putBill, setBillActive } from '@/rules/bills/changes';
+import { putBill, setBillActive } from '@/rules/bills/changes';
 import { isOverdue } from '@/rules/bills/dueDates';
 import { billsDueSoon } from '@/rules/bills/dueSoon';
 import { describeArrears, runningCost, stillToPay } from '@/rules/bills/overview';
@@ -9,6 +9,7 @@ import { payAutomatically, payBill, unpayBill } from '@/rules/bills/payments';
 import { billSource } from '@/rules/bills/source';
 import { putExpense } from '@/rules/money/expenses';
 import { checkChange } from '@/rules/records/records';
+import { deleteRecords } from '@/rules/records/references';
 import { addDays } from '@/rules/time/days';
 import { aBill, at, contextAt, recordsWith } from '../../support/builders';
 
@@ -136,7 +137,7 @@ describe('after a payment', () => {
   });
 
   test('deleting the bill keeps the expense', () => {
-    const { bills, billPayments, expenses } = deleteBill(paid, 'bill');
+    const { bills, billPayments, expenses } = deleteRecords(paid, 'bills', ['bill']);
     expect([bills.size, billPayments.size, expenses.size]).toEqual([0, 0, 1]);
   });
 });

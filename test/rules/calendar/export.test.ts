@@ -58,12 +58,11 @@ const schedule = {
   at: time,
   recurrence: rule,
   times: optional(fc.uniqueArray(clock)),
-  since: optional(time),
 };
 const reminder = fc
-  .tuple(fc.record({ ...schedule, active: fc.boolean() }), fc.record(schedule))
-  .map(([now, past]) =>
-    aReminder({ ...now, pastSchedules: now.since && [{ ...past, endedAt: now.since }] }),
+  .tuple(fc.record({ ...schedule, active: fc.boolean() }), fc.record(schedule), optional(time))
+  .map(([now, past, endedAt]) =>
+    aReminder({ ...now, pastSchedules: endedAt && [{ schedule: past, endedAt }] }),
   );
 const anyRows = fc.record({
   plannerItems: fc.array(item, { maxLength: 2 }),
@@ -106,7 +105,7 @@ function expandElsewhere(event, phoneZone) {
 const parsed = (records) => new ICAL.Component(ICAL.parse(exported(records)));
 const values = ({ plannerItems, reminders, occurrenceMarks }) =>
   [plannerItems, reminders, occurrenceMarks].map((table) =>
-    Object.fromEntries(table.all().map((row) => [table.shape.keyOf(row), row])),
+    Object.fromEntries(table.all().map((row) => [table.keyOf(row), row])),
   );
 
 test('parsed by ical.js and expanded by rrule, the export gives what the Planner shows', () => {

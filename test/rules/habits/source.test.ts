@@ -1,7 +1,8 @@
 import { agendaBetween, agendaOn } from '@/rules/agenda/agenda';
-import { addHabit, archiveHabit, deleteHabit } from '@/rules/habits/changes';
+import { addHabit, archiveHabit } from '@/rules/habits/changes';
 import { moveHabit } from '@/rules/habits/order';
 import { habitSource } from '@/rules/habits/source';
+import { deleteRecords } from '@/rules/records/references';
 import { repeating } from '@/rules/recurrence/schema';
 import { aHabit, at, contextAt, recordsWith } from '../../support/builders';
 import { habitHistory, MON_WED_FRI, timesAWeek } from '../../support/habitHistory';
@@ -11,15 +12,17 @@ const datesShown = (records) =>
 
 test('the agenda shows each day under the schedule it had', () => {
   const records = habitHistory({
-    scheduleAnchor: '2027-01-08',
-    pastSchedules: [{ schedule: MON_WED_FRI, anchor: '2027-01-03', lastDay: '2027-01-07' }],
+    pastSchedules: [{ schedule: MON_WED_FRI, endedAt: '2027-01-08T00:00' }],
   });
   expect(datesShown(records)).toEqual([4, 6, 8, 9, 10, 11]);
 });
 
 test('the agenda leaves out archived stretches and days before the start', () => {
-  const pauses = [{ from: '2027-01-05', to: '2027-01-07' }];
-  expect(datesShown(habitHistory({ pauses }))).toEqual([4, 8, 9, 10, 11]);
+  const pastSchedules = [
+    { schedule: repeating('daily'), endedAt: '2027-01-05T00:00' },
+    { schedule: null, endedAt: '2027-01-08T00:00' },
+  ];
+  expect(datesShown(habitHistory({ pastSchedules }))).toEqual([4, 8, 9, 10, 11]);
   expect(datesShown(habitHistory({ createdAt: '2027-01-10' }))).toEqual([10, 11]);
 });
 
@@ -64,7 +67,7 @@ describe('order', () => {
   });
 
   test('a new habit comes last, after deletions too', () => {
-    const left = deleteHabit(deleteHabit(moveHabit(abc, 'a', 1), 'a'), 'b');
+    const left = deleteRecords(moveHabit(abc, 'a', 1), 'habits', ['a', 'b']);
     const fields = { name: 'd', schedule: repeating('daily'), reminderTime: null };
     expect(names(addHabit(left, fields, contextAt()))).toBe('cd');
   });

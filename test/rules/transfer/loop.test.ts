@@ -86,8 +86,7 @@ test('a weekly target keeps a streak that ran through a short calendar week', ()
 test('every third day goes on from the last check, and early checks cost nothing', () => {
   const { habit, streak } = loopHabit('YES_NO,1,3,,,,false', [2, 1, 2, 1, 1, 2, 1]);
   expect(habit).toMatchObject({
-    schedule: { kind: 'everyNDays', interval: 3 },
-    scheduleAnchor: '2027-01-06',
+    schedule: { kind: 'everyNDays', interval: 3, anchor: '2027-01-06' },
   });
   expect(streak).toBe(3);
 });

@@ -33,7 +33,7 @@ async function usedPhone() {
     records: recordsWith({
       expenses: [anExpense()],
       reminders: [aReminder()],
-      settings: { appLock: true },
+      device: { appLock: true },
     }),
   });
   await addFile(phone, 'Passport.pdf', '%PDF passport');
@@ -145,7 +145,7 @@ test('starting afresh keeps the files, the snapshots and the lock', async () => 
   await phone.launch();
   expect([status(), currentRecords().expenses.size]).toEqual(['ready', 0]);
   expect(documentNames()).toEqual(['Recovered file 1.pdf']);
-  expect(currentRecords().settings.appLock).toBe(true);
+  expect(currentRecords().device.appLock).toBe(true);
   expect(await snapshotDays()).toHaveLength(2);
 });
 

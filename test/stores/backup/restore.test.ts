@@ -1,12 +1,12 @@
 import { sampleRecords } from '@/dev/sample/records';
-import { isBackupOverdue } from '@/rules/backup/standing';
+import { isBackupOverdue } from '@/rules/backup/status';
 import { MAX_DOCUMENT_BYTES } from '@/rules/documents/schema';
 import { confirmBackupSaved, makeBackup, shareBackup } from '@/stores/backup/backUp';
 import { SLICE_BYTES } from '@/stores/backup/disk';
 import { pickBackup } from '@/stores/backup/restore';
 import { documentPath } from '@/stores/documents';
 import { createPace } from '@/stores/pace';
-import { changeSettings, commit, currentRecords } from '@/stores/records';
+import { changeDevice, changeSettings, commit, currentRecords } from '@/stores/records';
 import {
   addFile,
   atOnce,
@@ -59,7 +59,7 @@ describe('a backup', () => {
     const { data, ...rest } = JSON.parse(text);
     expect(rest).toMatchObject({
       format: 'daily-backup',
-      schemaVersion: 1,
+      schemaVersion: 2,
       exportedAt: '2027-01-08T12:50:00.000Z',
     });
     expect(Object.keys(data)).toEqual(expect.arrayContaining(Object.keys(plainBackup().data)));
@@ -117,7 +117,7 @@ describe('a refused file changes nothing', () => {
     ['another format', { ...plainBackup(), format: 'other' }, 'not a Daykeep backup'],
     ['Latin-1', Buffer.from(whole.replace('€', 'é'), 'latin1'), 'not UTF-8'],
     ['UTF-16', Buffer.from(`\ufeff${whole}`, 'utf16le'), 'not UTF-8'],
-    ['newer', { format: 'daily-backup', schemaVersion: 2, base64: '?' }, 'newer Daykeep'],
+    ['newer', { format: 'daily-backup', schemaVersion: 3, base64: '?' }, 'newer Daykeep'],
     ['without a version', { ...plainBackup(), schemaVersion: undefined }, 'version number'],
     ['without a date', { ...plainBackup(), exportedAt: 'lately' }, 'no valid date'],
     [
@@ -210,7 +210,8 @@ test('restoring rebuilds the alerts', async () => {
 
 test.each([true, undefined])('the phone keeps its own lock setting, %s', async (appLock) => {
   const phone = await launchPhone();
-  await changeSettings({ appLock, hideAlertTitles: appLock });
+  await changeDevice({ appLock });
+  await changeSettings({ hideAlertTitles: appLock });
   const settings = {
     ...plainBackup().data.settings,
     appLock: !appLock,
@@ -219,14 +220,19 @@ test.each([true, undefined])('the phone keeps its own lock setting, %s', async (
     unbackedSince: '2020-01-01',
   };
   await restoreFile(phone, plainBackup({ settings }));
-  expect(currentRecords().settings).toMatchObject({
+  const { settings: restored, device } = currentRecords();
+  expect(restored).toMatchObject({ hideAlertTitles: true, currencySymbol: '€' });
+  expect({ ...device, clock: undefined }).toEqual({
     appLock,
-    hideAlertTitles: true,
-    currencySymbol: '€',
-    lastZone: undefined,
     lastBackupAt: '2027-01-05T09:00:00.000Z',
-    unbackedSince: undefined,
   });
+});
+
+test('a backup carries nothing that belongs to the phone', async () => {
+  const phone = await launchPhone();
+  await changeDevice({ appLock: true, lastZone: 'Asia/Tokyo' });
+  await spend();
+  expect(await backupText(phone)).not.toMatch(/appLock|lastZone|unbackedSince|"device"/);
 });
 
 test('a backup counts only once the user says that it is saved, and only for what it holds', async () => {
@@ -235,15 +241,15 @@ test('a backup counts only once the user says that it is saved, and only for wha
   const backup = await makeBackup(atOnce);
   await shareBackup(backup);
   expect(phone.exchange.shared).toMatchObject([{ name: 'daykeep-backup-2027-01-08.json' }]);
-  expect(currentRecords().settings.lastBackupAt).toBeUndefined();
+  expect(currentRecords().device.lastBackupAt).toBeUndefined();
   await confirmBackupSaved(backup);
-  expect(currentRecords().settings).toMatchObject({
+  expect(currentRecords().device).toMatchObject({
     lastBackupAt: backup.exportedAt,
     unbackedSince: undefined,
   });
   await spend();
   await confirmBackupSaved(backup);
-  expect(currentRecords().settings.unbackedSince).toBe('2027-01-08');
+  expect(currentRecords().device.unbackedSince).toBe('2027-01-08');
 });
 
 test.each([

@@ -1,22 +1,42 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { COLLECTIONS } from '@/rules/records/collections';
+import { SCHEMA_VERSION } from '@/rules/migrations/migrate';
 import { toReminderDraft } from '@/rules/reminders/draft';
 import { applyRestore, stageSnapshot } from '@/stores/backup/restore';
 import { listSnapshots } from '@/stores/backup/snapshots';
 import { markBillPaid } from '@/stores/bills';
 import { currentMoment } from '@/stores/clock';
-import { markHabitDay } from '@/stores/habits';
+import { markHabitDay, takeFromArchive } from '@/stores/habits';
 import { startLock } from '@/stores/lock';
 import { areRecordsReady, changeSettings, currentRecords } from '@/stores/records';
 import { saveReminder } from '@/stores/reminders';
-import { atOnce, backupText, everything, restoreFile } from '../../support/backups';
+import {
+  atOnce,
+  backupText,
+  everything,
+  plainBackup,
+  plainRecords,
+  restoreFile,
+} from '../../support/backups';
+import { aHabit } from '../../support/builders';
+import { FAULTS, faultyPorts } from '../../support/faultyPhone';
 import { figuresOf } from '../../support/figures';
 import { createPhone, launchPhone } from '../../support/phone';
 
 // These stand for what is on users' phones and in their files: never regenerate them.
 const fixture = (name) => readFileSync(join(__dirname, '../../fixtures', name), 'utf8');
 const parsed = (name) => JSON.parse(fixture(name));
+
+/** What these fields meant is held by the figures below. */
+const RESHAPED = [
+  'since',
+  'counted',
+  'pastSchedules',
+  'scheduleAnchor',
+  'archivedFrom',
+  'pauses',
+  'pausedOn',
+];
 
 function expectVersion1Content(phone) {
   const { data, documents } = parsed('backup-v1.json');
@@ -26,7 +46,12 @@ function expectVersion1Content(phone) {
     stored.localUri = documents.find(({ id }) => id === stored.id).base64;
   for (const [name, rows] of Object.entries(collections)) {
     expect(Object.keys(found[name])).toHaveLength(rows.length);
-    for (const row of rows) expect(found[name][COLLECTIONS[name].keyOf(row)]).toMatchObject(row);
+    for (const row of rows) {
+      const kept = Object.entries(row).filter(([field]) => !RESHAPED.includes(field));
+      expect(found[name][currentRecords()[name].keyOf(row)]).toMatchObject(
+        Object.fromEntries(kept),
+      );
+    }
   }
   const { currencySymbol, weekStart, defaultSound, palette, scheme, clock24, lastUnits } = settings;
   expect(found.settings).toMatchObject({
@@ -70,6 +95,14 @@ describe('a life in version 1', () => {
   const named = (table, name) => table.all().find((row) => (row.title ?? row.name) === name);
   const openStore = () => launchStored(parsed('life-store-v1.json'));
 
+  function figuresOfVersion1(name) {
+    const shown = parsed(`${name}-figures-v1.json`);
+    // Version 1 had this tick in the reminder's history, but wrongly left it out of the agenda.
+    if (name === 'life')
+      shown.agenda['reminder Physio exercises'].push('2026-11-28 18:00 done 22:00');
+    return shown;
+  }
+
   async function recoverFromSnapshot() {
     const phone = await launchStored({ ...parsed('life-store-v1.json'), values: {} });
     expect(areRecordsReady()).toBe(false);
@@ -90,9 +123,9 @@ describe('a life in version 1', () => {
   ])('%s', (_, name, open) => {
     test('shows the same figures, also after a restart', async () => {
       const phone = await open();
-      expect(figures()).toEqual(parsed(`${name}-figures-v1.json`));
+      expect(figures()).toEqual(figuresOfVersion1(name));
       await phone.launch();
-      expect(figures()).toEqual(parsed(`${name}-figures-v1.json`));
+      expect(figures()).toEqual(figuresOfVersion1(name));
     });
 
     test('keeps its notes, readings, lab summaries and files', async () => {
@@ -124,7 +157,6 @@ describe('a life in version 1', () => {
 
       await phone.launch();
       expect({ records: everything(phone), figures: figures() }).toEqual(changed);
-      for (const own of ['appLock', 'backupNudgeDismissedOn']) delete changed.records.settings[own];
       const other = await launchRestored(await backupText(phone));
       expect({ records: everything(other), figures: figures() }).toEqual(changed);
     });
@@ -141,9 +173,38 @@ describe('a life in version 1', () => {
     expect(phone.screenLock.prompts).toHaveLength(1);
   });
 
+  test.each(FAULTS)('migrating its store loses nothing at any step that %s', async (fault) => {
+    const { values } = parsed('store-v1.json');
+    await launchStored({ values, files: {} });
+    const expected = plainRecords(currentRecords());
+    for (let step = 0, lastStep = 1; step <= lastStep; step++) {
+      const ports = faultyPorts();
+      const phone = await createPhone(ports);
+      for (const [key, value] of Object.entries(values))
+        ports.storage.disk.set(key, Buffer.from(value));
+      ports.steps.spoil(step, fault);
+      await phone.launch();
+      lastStep = ports.steps.count;
+      ports.endProcess();
+      await phone.launch();
+      expect(plainRecords(currentRecords())).toEqual(expected);
+      expect(JSON.parse(ports.storage.disk.get('daykeep/root')).version).toBe(SCHEMA_VERSION);
+    }
+  });
+
+  test('its store opens on a phone too full to migrate it', async () => {
+    const phone = await createPhone();
+    const values = Object.entries(parsed('life-store-v1.json').values);
+    phone.storage.values = new Map(values);
+    jest.spyOn(phone.storage, 'multiSet').mockRejectedValue(new Error('The disk is full.'));
+    await phone.launch();
+    expect(figures()).toEqual(figuresOfVersion1('life'));
+    expect([...phone.storage.values]).toEqual(values);
+  });
+
   test('the phone keeps its backup dates and its snoozes', async () => {
     const phone = await openStore();
-    expect(currentRecords().settings).toMatchObject({
+    expect(currentRecords().device).toMatchObject({
       lastBackupAt: '2026-12-06T11:00:00.000Z',
       unbackedSince: '2026-12-06',
       backupNudgeDismissedOn: '2027-01-08',
@@ -155,4 +216,17 @@ describe('a life in version 1', () => {
       ]),
     );
   });
+});
+
+test('an archived habit rests from after its last check when a backup does not say when', async () => {
+  const habit = aHabit({ archived: true });
+  const habitChecks = ['2027-01-04', '2027-01-05'].map((date) => ({
+    habitId: habit.id,
+    date,
+    done: true,
+  }));
+  await launchRestored(plainBackup({ habits: [habit], habitChecks }));
+  await takeFromArchive(habit.id);
+  const { habits } = figuresOf(currentRecords(), currentMoment());
+  expect(habits[habit.id]).toMatchObject({ currentStreak: 2, missed: 0 });
 });

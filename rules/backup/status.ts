@@ -1,6 +1,12 @@
 import { COLLECTION_NAMES } from '@/rules/records/collections';
-import { changedCollections, type Records, tableOf, withSettings } from '@/rules/records/records';
-import type { Settings } from '@/rules/settings/schema';
+import {
+  changedCollections,
+  type Records,
+  tableOf,
+  withDevice,
+  withSettings,
+} from '@/rules/records/records';
+import type { DeviceState } from '@/rules/settings/schema';
 import { type Day, daysBetween, later } from '@/rules/time/days';
 
 const NUDGE_AFTER_DAYS = 30;
@@ -15,8 +21,8 @@ export function isBlank(records: Records): boolean {
 }
 
 /** Dismissing the line keeps it away for as long again. */
-export function isBackupOverdue(settings: Settings, today: Day): boolean {
-  const { unbackedSince, backupNudgeDismissedOn = '' } = settings;
+export function isBackupOverdue(device: DeviceState, today: Day): boolean {
+  const { unbackedSince, backupNudgeDismissedOn = '' } = device;
   if (!unbackedSince) return false;
   return daysBetween(later(unbackedSince, backupNudgeDismissedOn), today) > NUDGE_AFTER_DAYS;
 }
@@ -27,31 +33,24 @@ export function markBackedUp(
   saved: { records: Records; exportedAt: string },
   today: Day,
 ): Records {
-  return withSettings(records, {
+  return withDevice(records, {
     lastBackupAt: saved.exportedAt,
     unbackedSince: changedCollections(saved.records, records).length > 0 ? today : undefined,
     backupNudgeDismissedOn: undefined,
   });
 }
 
-/**
- * Keeps what belongs to the phone: the zone in which its alerts are armed, and its lock, which a
- * file may neither lift nor impose. Titles stay out of alerts if either side hid them.
- */
-export function withPhoneSettings(restored: Records, phone: Settings): Records {
-  return withSettings(restored, {
-    lastZone: phone.lastZone,
-    appLock: phone.appLock,
-    hideAlertTitles: phone.hideAlertTitles || restored.settings.hideAlertTitles,
-  });
+/** Keeps what belongs to the phone. Titles stay out of alerts if either side hid them. */
+export function onThisPhone(restored: Records, { settings, device }: Records): Records {
+  const hideAlertTitles = settings.hideAlertTitles || restored.settings.hideAlertTitles;
+  return {
+    ...withSettings(restored, { hideAlertTitles }),
+    device: { ...device, ...restored.device },
+  };
 }
 
 /** A snapshot holds no files and is no backup, so the documents and the last backup's date stay. */
 export function rolledBackTo(snapshot: Records, current: Records, today: Day): Records {
-  const { lastBackupAt, unbackedSince = today } = current.settings;
-  const restored = {
-    ...withPhoneSettings(snapshot, current.settings),
-    documents: current.documents,
-  };
-  return withSettings(restored, { lastBackupAt, unbackedSince });
+  const { unbackedSince = today } = current.device;
+  return withDevice({ ...snapshot, documents: current.documents }, { unbackedSince });
 }

@@ -1,0 +1,36 @@
+import CalendarX from 'lucide-react-native/icons/calendar-x';
+import { type ReactNode, useMemo } from 'react';
+import { Button } from '@/components/common/Button';
+import { Banner } from '@/components/ui/Banner';
+import { confirm } from '@/components/ui/sheets/confirm';
+import { isDateInDoubt } from '@/rules/records/wrongClock';
+import { formatDay } from '@/rules/time/wording';
+import { useNow } from '@/stores/clock';
+import { confirmPhoneDate, useAllRecords } from '@/stores/records';
+
+/** Only the user knows whether the clock is wrong now, or was wrong before. */
+export function DateDoubtBanner(): ReactNode {
+  const [records, now] = [useAllRecords(), useNow()];
+  const inDoubt = useMemo(() => isDateInDoubt(records, now), [records, now]);
+  const date = formatDay(now.today, 'long');
+
+  async function ask(): Promise<void> {
+    const sure = await confirm({
+      title: `Is today ${date}?`,
+      text: 'Ticks and automatic payments on later days will be taken back. Pauses and schedule changes from those days will count from now.',
+      confirmLabel: 'Yes, it is',
+    });
+    if (sure) await confirmPhoneDate();
+  }
+
+  return (
+    inDoubt && (
+      <Banner
+        icon={CalendarX}
+        text="Daykeep was used on a later day than this phone shows. If the phone’s date is wrong, correct it, so that alerts ring on time."
+      >
+        <Button label="The date is right" small onPress={ask} />
+      </Banner>
+    )
+  );
+}

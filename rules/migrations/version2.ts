@@ -1,0 +1,128 @@
+import * as v from 'valibot';
+import { groupBy } from '@/rules/groupBy';
+import { dayField, localTimeField } from '@/rules/records/fields';
+import { isLoose, type Loose, parseRecord } from '@/rules/records/parse';
+import type { PastSchedule } from '@/rules/recurrence/pastSchedules';
+import { recurrenceSchema } from '@/rules/recurrence/schema';
+import { addDays, type Day, earlier, FIRST_DAY, LAST_DAY, later } from '@/rules/time/days';
+import { atClock, START_OF_DAY } from '@/rules/time/localTime';
+import type { StoredData } from './migrate';
+import { version2Items } from './version2Items';
+import { reminderSchemaV1, reminderToVersion2 } from './version2Reminders';
+
+const itemSchemaV1 = v.looseObject({
+  id: v.string(),
+  start: v.nullable(localTimeField),
+  recurrence: v.nullable(recurrenceSchema),
+  createdAt: v.string(),
+  updatedAt: v.string(),
+  exceptDays: v.optional(v.array(dayField)),
+  seriesId: v.optional(v.string()),
+});
+
+const habitSchemaV1 = v.looseObject({
+  id: v.string(),
+  schedule: v.looseObject({}),
+  archived: v.boolean(),
+  createdAt: dayField,
+  scheduleAnchor: v.optional(dayField),
+  pastSchedules: v.optional(
+    v.array(v.object({ schedule: v.looseObject({}), anchor: dayField, lastDay: dayField })),
+  ),
+  archivedFrom: v.optional(dayField),
+  pauses: v.optional(v.array(v.object({ from: dayField, to: dayField }))),
+});
+
+const markSchemaV1 = v.looseObject({ ownerId: v.string(), slot: v.string() });
+
+const billSchemaV1 = v.looseObject({
+  nextDue: dayField,
+  active: v.boolean(),
+  pausedOn: v.optional(dayField),
+  pauses: v.optional(v.array(v.object({ from: dayField, resumedOn: dayField }))),
+});
+
+/** The past of a schedule that can change only as one of `days` begins. */
+function pastFrom(
+  days: Day[],
+  scheduleOn: (day: Day) => Loose | null,
+): PastSchedule<Loose>[] | undefined {
+  const past = [...new Set(days.map((day) => earlier(day, LAST_DAY)))]
+    .filter((day) => day > FIRST_DAY)
+    .sort()
+    .flatMap((day) => {
+      const schedule = scheduleOn(addDays(day, -1));
+      return schedule === scheduleOn(day) ? [] : { schedule, endedAt: atClock(day, START_OF_DAY) };
+    });
+  return past.length > 0 ? past : undefined;
+}
+
+function habitToVersion2(habit: v.InferOutput<typeof habitSchemaV1>, checks: Loose[]): Loose {
+  const { scheduleAnchor, pastSchedules = [], archivedFrom, pauses = [], ...rest } = habit;
+  const present = { ...habit.schedule, anchor: scheduleAnchor };
+  const older = pastSchedules.map(({ schedule, anchor, lastDay }) => ({
+    schedule: { ...schedule, anchor },
+    lastDay,
+  }));
+  // A file need not say when a habit was archived; it then rests from after its last check.
+  function afterLastCheck(): Day {
+    const days = checks.flatMap(({ done, date }) => (done && v.is(dayField, date) ? date : []));
+    return addDays(days.length > 0 ? days.reduce(later) : habit.createdAt, 1);
+  }
+  const archivedOn = habit.archived ? [archivedFrom ?? afterLastCheck()] : [];
+  const changes = [
+    ...older.map(({ lastDay }) => addDays(lastDay, 1)),
+    ...pauses.flatMap(({ from, to }) => [from, addDays(to, 1)]),
+    ...archivedOn,
+  ];
+  const past = pastFrom(changes, (day) =>
+    archivedOn.some((from) => day >= from) ||
+    pauses.some(({ from, to }) => day >= from && day <= to)
+      ? null
+      : (older.find(({ lastDay }) => day <= lastDay)?.schedule ?? present),
+  );
+  return { ...rest, schedule: present, pastSchedules: past };
+}
+
+function billToVersion2(bill: v.InferOutput<typeof billSchemaV1>): Loose {
+  const { pausedOn, pauses = [], ...rest } = bill;
+  const running = { nextDue: bill.nextDue };
+  const pausedFrom = !bill.active && pausedOn ? [pausedOn] : [];
+  const changes = [...pauses.flatMap(({ from, resumedOn }) => [from, resumedOn]), ...pausedFrom];
+  const pastSchedules = pastFrom(changes, (day) =>
+    pausedFrom.some((from) => day >= from) ||
+    pauses.some(({ from, resumedOn }) => day >= from && day < resumedOn)
+      ? null
+      : running,
+  );
+  return { ...rest, pastSchedules };
+}
+
+/**
+ * Gives reminders, habits and bills one shape for their past, links the rows of each repeating item,
+ * and takes what belongs to the phone out of the settings.
+ */
+export function toVersion2(data: StoredData): StoredData {
+  const rowsOf = (name: string): unknown[] => (data[name] ?? []) as unknown[];
+  function read<Row>(name: string, label: string, schema: v.GenericSchema<unknown, Row>): Row[] {
+    return rowsOf(name).map((row, index) => parseRecord(schema, row, label, index));
+  }
+  const allMarks = read('occurrenceMarks', 'Ticks and skips', markSchemaV1);
+  const marks = groupBy(allMarks, ({ ownerId }) => ownerId);
+  const checks = groupBy(rowsOf('habitChecks').filter(isLoose), ({ habitId }) => habitId);
+  const { appLock, lastZone, lastBackupAt, unbackedSince, backupNudgeDismissedOn, ...settings } =
+    data.settings;
+  return {
+    ...data,
+    settings,
+    device: { appLock, lastZone, lastBackupAt, unbackedSince, backupNudgeDismissedOn },
+    ...version2Items(read('plannerItems', 'Planner items', itemSchemaV1), allMarks),
+    reminders: read('reminders', 'Reminders', reminderSchemaV1).map((reminder) =>
+      reminderToVersion2(reminder, marks.get(reminder.id)?.map(({ slot }) => slot) ?? []),
+    ),
+    habits: read('habits', 'Habits', habitSchemaV1).map((habit) =>
+      habitToVersion2(habit, checks.get(habit.id) ?? []),
+    ),
+    bills: read('bills', 'Bills', billSchemaV1).map(billToVersion2),
+  };
+}

@@ -1,0 +1,32 @@
+import { markOf } from '@/rules/agenda/marks';
+import type { Occurrence, OccurrenceState } from '@/rules/agenda/schema';
+import type { Records } from '@/rules/records/records';
+import { type LocalTime, minutesBetween } from '@/rules/time/localTime';
+import type { Moment } from '@/rules/time/moment';
+import { titleAt } from './titles';
+
+const EARLY_MINUTES = 60;
+
+/** An untick forgets when a dose was taken, and an early tick silences its alert. */
+export interface TickWarning {
+  loses: 'timeTaken' | 'alert';
+  title: string;
+  time: LocalTime;
+}
+
+/** What a tap on a dose costs if it was a mistake. Most taps cost nothing. */
+export function tickWarning(
+  records: Records,
+  { source, id, slot }: Occurrence,
+  state: OccurrenceState,
+  now: Moment,
+): TickWarning | undefined {
+  const reminder = source === 'reminder' && records.reminders.get(id);
+  if (!reminder || !reminder.recurrence) return undefined;
+  const title = titleAt(reminder, slot);
+  const mark = markOf(records, id, slot);
+  if (state === 'open' && mark?.state === 'done')
+    return { loses: 'timeTaken', title, time: mark.at };
+  const early = state === 'done' && minutesBetween(now.local, slot) > EARLY_MINUTES;
+  return early ? { loses: 'alert', title, time: slot } : undefined;
+}
