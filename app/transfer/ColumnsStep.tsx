@@ -11,8 +11,14 @@ import { ScrollArea } from '@/components/ui/ScrollArea';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { Segmented } from '@/components/ui/Segmented';
 import { chooseOption } from '@/components/ui/sheets/chooseOption';
-import { guessColumns, guessLayout, layoutProblem, ROLES, withRole } from '@/rules/csv/columns';
-import type { Sheet } from '@/rules/csv/sheet';
+import {
+  guessColumns,
+  guessLayout,
+  layoutProblem,
+  ROLES,
+  withRole,
+} from '@/rules/transfer/csv/columns';
+import type { Sheet } from '@/rules/transfer/csv/sheet';
 import type { Corrections } from '@/rules/transfer/review';
 import { shorten } from '@/rules/transfer/wording';
 import { joinDetails } from '@/rules/words';

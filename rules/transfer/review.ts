@@ -1,10 +1,10 @@
-import { planCalendarImport } from '@/rules/calendar/import';
-import { guessLayout, type Layout, layoutProblem } from '@/rules/csv/columns';
-import { planExpenses } from '@/rules/csv/expenses/plan';
-import { planVitals } from '@/rules/csv/vitals/plan';
-import { planLoopImport } from '@/rules/loop/plan';
 import type { ChangeContext, Records } from '@/rules/records/records';
 import type { Steps } from '@/rules/steps';
+import { guessLayout, type Layout, layoutProblem } from '@/rules/transfer/csv/columns';
+import { planExpenses } from '@/rules/transfer/csv/expenses/plan';
+import { planVitals } from '@/rules/transfer/csv/vitals/plan';
+import { planCalendarImport } from '@/rules/transfer/ics/import';
+import { planLoopImport } from '@/rules/transfer/loop/plan';
 import type { ImportPlan } from './importPlan';
 import { type Answers, Interview, OpenQuestion, type Question, type Settled } from './questions';
 import type { Source } from './source';

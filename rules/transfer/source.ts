@@ -1,7 +1,7 @@
-import { readSheet, type Sheet } from '@/rules/csv/sheet';
-import { isLoopExport, type LoopHabit, readLoopExport } from '@/rules/loop/files';
 import { Refusal } from '@/rules/refusal';
 import { type Steps, within } from '@/rules/steps';
+import { readSheet, type Sheet } from '@/rules/transfer/csv/sheet';
+import { isLoopExport, type LoopHabit, readLoopExport } from '@/rules/transfer/loop/files';
 import { isZip, readZip } from './zip';
 
 /** What a file holds, whatever its name says. */

@@ -1,7 +1,7 @@
-import { exportCalendar } from '@/rules/calendar/export';
-import { exportExpenses, exportHabitChecks, exportVitals } from '@/rules/csv/exports';
 import type { Records } from '@/rules/records/records';
 import type { Steps } from '@/rules/steps';
+import { exportExpenses, exportHabitChecks, exportVitals } from '@/rules/transfer/csv/exports';
+import { exportCalendar } from '@/rules/transfer/ics/export';
 import { currentMoment, currentRegion } from '@/stores/clock';
 import { outgoingPath, writeWholeFile } from '@/stores/files/wholeFiles';
 import { type Pace, runSteps } from '@/stores/pace';

@@ -1,7 +1,7 @@
 import { agendaBetween } from '@/rules/agenda/agenda';
-import { exportCalendar } from '@/rules/calendar/export';
-import { planCalendarImport } from '@/rules/calendar/import';
 import { checkChange } from '@/rules/records/records';
+import { exportCalendar } from '@/rules/transfer/ics/export';
+import { planCalendarImport } from '@/rules/transfer/ics/import';
 import { at, contextAt, NOW, recordsWith, ZONE } from './builders';
 import { calendar } from './calendarFiles';
 import { finish } from './transfer';

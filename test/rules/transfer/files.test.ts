@@ -1,10 +1,10 @@
 import fc from 'fast-check';
 import { zipSync } from 'fflate';
 import { unparse } from 'papaparse';
-import { exportExpenses, exportHabitChecks, exportVitals } from '@/rules/csv/exports';
-import { parseCsv } from '@/rules/csv/parse';
 import { Refusal } from '@/rules/refusal';
 import { addDays } from '@/rules/time/days';
+import { exportExpenses, exportHabitChecks, exportVitals } from '@/rules/transfer/csv/exports';
+import { parseCsv } from '@/rules/transfer/csv/parse';
 import { aHabit, anExpense, newId, recordsWith } from '../../support/builders';
 import { bytesOf, finish, imported, review, zipOf } from '../../support/transfer';
 

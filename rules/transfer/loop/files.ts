@@ -1,8 +1,8 @@
-import { splitNumber } from '@/rules/csv/numbers';
-import { type Line, parseCsv } from '@/rules/csv/parse';
 import { readNumber } from '@/rules/decimals';
 import { Refusal } from '@/rules/refusal';
 import { eachInSteps, mapInSteps, type Steps, within } from '@/rules/steps';
+import { splitNumber } from '@/rules/transfer/csv/numbers';
+import { type Line, parseCsv } from '@/rules/transfer/csv/parse';
 import { checkRowCount } from '@/rules/transfer/limits';
 import type { TextFile } from '@/rules/transfer/zip';
 

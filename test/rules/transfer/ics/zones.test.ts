@@ -1,7 +1,7 @@
 import WINDOWS_ZONES from '@/constants/windowsZones.json';
 import { isKnownZone } from '@/rules/time/zones';
+import { event, zone } from '@/test/support/calendarFiles';
 import { importing, reasons, shown, starts } from '@/test/support/calendarTransfer';
-import { event, zone } from '../../support/calendarFiles';
 
 const NEW_YORK = [
   ['-0500', '0200', 'BYMONTH=11;BYDAY=1SU'],

@@ -1,8 +1,8 @@
-import { readSmallNumber, splitNumber, type WrittenNumber } from '@/rules/csv/numbers';
-import type { Cell } from '@/rules/csv/reader';
 import { readNumber } from '@/rules/decimals';
 import { checkReading, type Reading } from '@/rules/health/ranges';
 import { readUnit, UNITS_OF, VITAL_NAMES } from '@/rules/health/units';
+import { readSmallNumber, splitNumber, type WrittenNumber } from '@/rules/transfer/csv/numbers';
+import type { Cell } from '@/rules/transfer/csv/reader';
 import type { Interview } from '@/rules/transfer/questions';
 import { quote } from '@/rules/transfer/wording';
 

@@ -1,6 +1,3 @@
-import type { Layout } from '@/rules/csv/columns';
-import { SheetReader } from '@/rules/csv/reader';
-import type { Sheet } from '@/rules/csv/sheet';
 import { type Decimal, readDecimal } from '@/rules/decimals';
 import { MAX_AMOUNT_MINOR } from '@/rules/money/amount';
 import { categoryOf } from '@/rules/money/categories';
@@ -8,6 +5,9 @@ import type { Expense } from '@/rules/money/schema';
 import type { Records } from '@/rules/records/records';
 import { eachInSteps, type Steps, within } from '@/rules/steps';
 import type { Moment } from '@/rules/time/moment';
+import type { Layout } from '@/rules/transfer/csv/columns';
+import { SheetReader } from '@/rules/transfer/csv/reader';
+import type { Sheet } from '@/rules/transfer/csv/sheet';
 import type { ImportPlan, Remark } from '@/rules/transfer/importPlan';
 import type { Interview } from '@/rules/transfer/questions';
 import { recogniserOf } from '@/rules/transfer/recognise';

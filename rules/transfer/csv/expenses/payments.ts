@@ -1,13 +1,13 @@
-import { timeFrom, withoutMidnight } from '@/rules/csv/dates';
-import { settleDecimalMark, splitNumber } from '@/rules/csv/numbers';
-import type { Line } from '@/rules/csv/parse';
-import type { Cell, SheetReader } from '@/rules/csv/reader';
 import type { DecimalMark } from '@/rules/decimals';
 import { memoizeForGood } from '@/rules/memoize';
 import { currencyName } from '@/rules/money/currency';
 import { type Steps, within } from '@/rules/steps';
 import type { Day } from '@/rules/time/days';
 import { dayOf } from '@/rules/time/localTime';
+import { timeFrom, withoutMidnight } from '@/rules/transfer/csv/dates';
+import { settleDecimalMark, splitNumber } from '@/rules/transfer/csv/numbers';
+import type { Line } from '@/rules/transfer/csv/parse';
+import type { Cell, SheetReader } from '@/rules/transfer/csv/reader';
 import type { Interview } from '@/rules/transfer/questions';
 import { quote } from '@/rules/transfer/wording';
 import { currencyInHeader, isCurrency } from './currencies';

@@ -1,7 +1,7 @@
-import type { Line } from '@/rules/csv/parse';
-import type { SheetReader } from '@/rules/csv/reader';
-import { headerWords } from '@/rules/csv/roles';
 import { memoizeForGood } from '@/rules/memoize';
+import type { Line } from '@/rules/transfer/csv/parse';
+import type { SheetReader } from '@/rules/transfer/csv/reader';
+import { headerWords } from '@/rules/transfer/csv/roles';
 
 /** What a row says that it is. Money `out` may still be a transfer; an `expense` is not. */
 export type Kind = 'void' | 'transfer' | 'income' | 'expense' | 'out';

@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 import { rrulestr } from 'rrule';
 import { addDays } from '@/rules/time/days';
+import { event } from '@/test/support/calendarFiles';
 import { importing, reasons, starts } from '@/test/support/calendarTransfer';
-import { event } from '../../support/calendarFiles';
 
 const allDay = (start, rule, ...lines) =>
   importing(event(`DTSTART;VALUE=DATE:${start}`, `RRULE:${rule}`, ...lines));

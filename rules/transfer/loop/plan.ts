@@ -1,6 +1,4 @@
 import { slotKey } from '@/rules/agenda/schema';
-import { settleDateOrder } from '@/rules/csv/dateOrder';
-import { dayFrom, splitDate } from '@/rules/csv/dates';
 import { nextOrder } from '@/rules/habits/order';
 import { changedFrom } from '@/rules/habits/reschedule';
 import { type Habit, type HabitCheck, MAX_HABIT_NAME_LENGTH } from '@/rules/habits/schema';
@@ -9,6 +7,8 @@ import type { Records } from '@/rules/records/records';
 import { eachInSteps, mapInSteps, type Steps, within } from '@/rules/steps';
 import { addDays, type Day, earlier, later } from '@/rules/time/days';
 import type { Moment } from '@/rules/time/moment';
+import { settleDateOrder } from '@/rules/transfer/csv/dateOrder';
+import { dayFrom, splitDate } from '@/rules/transfer/csv/dates';
 import type { ImportPlan } from '@/rules/transfer/importPlan';
 import type { Interview } from '@/rules/transfer/questions';
 import { recogniserOf } from '@/rules/transfer/recognise';

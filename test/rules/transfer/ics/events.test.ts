@@ -1,10 +1,10 @@
 import fc from 'fast-check';
 import { todayAgenda } from '@/rules/agenda/today';
-import { planCalendarImport } from '@/rules/calendar/import';
 import { Refusal } from '@/rules/refusal';
+import { planCalendarImport } from '@/rules/transfer/ics/import';
+import { at, contextAt, recordsWith } from '@/test/support/builders';
+import { alarm, calendar, event, todo, zone } from '@/test/support/calendarFiles';
 import { importFiles, importing, reasons, starts } from '@/test/support/calendarTransfer';
-import { at, contextAt, recordsWith } from '../../support/builders';
-import { alarm, calendar, event, todo, zone } from '../../support/calendarFiles';
 
 const START = 'DTSTART:20270310T190000';
 const ALL_DAY = 'DTSTART;VALUE=DATE:20270310';

@@ -1,7 +1,7 @@
-import type { Line } from '@/rules/csv/parse';
-import type { Cell, SheetReader } from '@/rules/csv/reader';
 import { readUnit, VITAL_NAMES, VITAL_TYPES, type VitalType } from '@/rules/health/units';
 import { memoizeForGood } from '@/rules/memoize';
+import type { Line } from '@/rules/transfer/csv/parse';
+import type { Cell, SheetReader } from '@/rules/transfer/csv/reader';
 import type { Interview, Question } from '@/rules/transfer/questions';
 import { quote } from '@/rules/transfer/wording';
 import {

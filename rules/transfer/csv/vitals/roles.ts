@@ -1,3 +1,4 @@
+import { readUnit, VITAL_NAMES, VITAL_TYPES, type VitalType } from '@/rules/health/units';
 import {
   dateRole,
   headerWords,
@@ -5,8 +6,7 @@ import {
   isTime,
   NOTE_HEADER,
   type RoleFacts,
-} from '@/rules/csv/roles';
-import { readUnit, VITAL_NAMES, VITAL_TYPES, type VitalType } from '@/rules/health/units';
+} from '@/rules/transfer/csv/roles';
 
 /** How a header or a cell names each vital. */
 const VITAL_WORDS: Record<VitalType, RegExp> = {

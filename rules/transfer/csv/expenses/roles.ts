@@ -1,5 +1,5 @@
-import { looksLikeDate } from '@/rules/csv/dates';
-import { dateRole, isNumeric, NOTE_HEADER, type RoleFacts } from '@/rules/csv/roles';
+import { looksLikeDate } from '@/rules/transfer/csv/dates';
+import { dateRole, isNumeric, NOTE_HEADER, type RoleFacts } from '@/rules/transfer/csv/roles';
 
 const AMOUNT =
   'amount|amt|(buchungs|brutto|gesamt|rechnungs)?betrag|umsatz|montant|importe?|importo|monto|valor|bedrag|belopp|belo[bp]|kwota|castka|osszege?|tutar|jumlah|сумма|金额|金額';

@@ -6,9 +6,9 @@ import { repeating } from '@/rules/recurrence/schema';
 import { addDays } from '@/rules/time/days';
 import { addMinutes } from '@/rules/time/localTime';
 import { convertZone, toInstant } from '@/rules/time/zones';
+import { anItem, aReminder, at, contextAt, recordsWith } from '@/test/support/builders';
 import { exported, importFiles, shown } from '@/test/support/calendarTransfer';
 import { imported } from '@/test/support/transfer';
-import { anItem, aReminder, at, contextAt, recordsWith } from '../../support/builders';
 
 const [FROM, TO] = ['2026-01-01', '2029-03-31'];
 
