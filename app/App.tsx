@@ -4,17 +4,42 @@ import { Oxanium_600SemiBold } from '@expo-google-fonts/oxanium/600SemiBold';
 import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { type ReactNode, useEffect } from 'react';
+import { AppState } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { SheetHost } from '@/components/ui/sheets/SheetHost';
+import { keepDailySnapshot } from '@/stores/backup/upkeep';
+import { runClock, useClock } from '@/stores/clock';
 import { useRecordsStore } from '@/stores/records';
+import { catchUp, openSession } from '@/stores/session';
 import { RecoveryScreen } from './backup/RecoveryScreen';
 import { ErrorBoundary } from './ErrorBoundary';
 import { KitProvider } from './KitProvider';
 import { AppLock } from './lock/AppLock';
 import { Navigation } from './navigation/Navigation';
 import { Notices } from './Notices';
-import { useSession } from './useSession';
+
+/** Keeps the stores in step with the phone for as long as the app is on screen. */
+function useSession(): void {
+  useEffect(() => {
+    const session = openSession();
+    const stopClock = runClock();
+    const stopWatchingDay = useClock.subscribe(({ day }, previous) => {
+      if (day !== previous.day) void catchUp();
+    });
+    const foreground = AppState.addEventListener('change', (state) => {
+      if (state === 'active') void catchUp();
+      // A first day's records would otherwise have no snapshot until the next visit.
+      if (state === 'background') void keepDailySnapshot();
+    });
+    return () => {
+      foreground.remove();
+      stopWatchingDay();
+      stopClock();
+      session.close();
+    };
+  }, []);
+}
 
 /** The entry point calls `beginSession` before this is drawn. */
 export function App(): ReactNode {

@@ -1,7 +1,7 @@
-import { setOccurrenceState } from '@/rules/agenda/agenda';
+import * as agenda from '@/rules/agenda/agenda';
 import type { Occurrence, OccurrenceState } from '@/rules/agenda/schema';
 import { moveToToday } from '@/rules/agenda/today';
-import { type AlertAnswer, answerAlert } from '@/rules/alerts/answer';
+import * as answers from '@/rules/alerts/answer';
 import { newMilestone } from '@/rules/habits/milestones';
 import type { Change } from '@/rules/records/records';
 import { type TickWarning, tickWarning } from '@/rules/reminders/tickWarning';
@@ -36,7 +36,7 @@ function describeWarning({ loses, title, time }: TickWarning): string {
 }
 
 /** Ticks, skips or reopens an occurrence of anything. */
-export function markOccurrence(
+export function setOccurrenceState(
   occurrence: Occurrence,
   state: OccurrenceState,
   undoText?: string,
@@ -44,14 +44,14 @@ export function markOccurrence(
   if (state === 'done') ports().system.tap();
   const warning = tickWarning(currentRecords(), occurrence, state, currentMoment());
   return commitTick(
-    (records, context) => setOccurrenceState(records, occurrence, state, context),
+    (records, context) => agenda.setOccurrenceState(records, occurrence, state, context),
     undoText ?? (warning && describeWarning(warning)),
   );
 }
 
-export function applyAlertAnswer(answer: AlertAnswer): Promise<boolean> {
+export function answerAlert(answer: answers.AlertAnswer): Promise<boolean> {
   return commitTick((records, context) =>
-    answerAlert(records, answer, context, alertWording(records)),
+    answers.answerAlert(records, answer, context, alertWording(records)),
   );
 }
 

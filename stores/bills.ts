@@ -1,43 +1,43 @@
-import { putBill, setBillActive } from '@/rules/bills/changes';
+import * as changes from '@/rules/bills/changes';
 import type { BillDetails, PaymentDetails } from '@/rules/bills/draft';
-import { payAutomatically, payBill, unpayBill } from '@/rules/bills/payments';
+import * as payments from '@/rules/bills/payments';
 import type { Bill, BillPayment } from '@/rules/bills/schema';
 import { deleteRecords } from '@/rules/records/references';
 import { ports } from './ports';
 import { commit } from './records';
 
 export function saveBill(details: BillDetails, opened?: Bill): Promise<boolean> {
-  return commit((records, context) => putBill(records, details, opened, context));
+  return commit((records, context) => changes.saveBill(records, details, opened, context));
 }
 
 /** Pays the due date that the user saw, so a second tap cannot pay the one after it. */
-export function markBillPaid(
+export function payBill(
   { id, name, nextDue }: Bill,
   details?: Partial<PaymentDetails>,
 ): Promise<boolean> {
   ports().system.tap();
   return commit(
-    (records, context) => payBill(records, id, nextDue, context, details),
+    (records, context) => payments.payBill(records, id, nextDue, context, details),
     `${name} marked paid`,
   );
 }
 
-export function undoPayment({ billId, due }: BillPayment): Promise<boolean> {
+export function unpayBill({ billId, due }: BillPayment): Promise<boolean> {
   return commit(
-    (records, { now }) => unpayBill(records, billId, due, now.today),
+    (records, { now }) => payments.unpayBill(records, billId, due, now.today),
     'Payment removed',
   );
 }
 
-export function switchBill(id: string, active: boolean): Promise<boolean> {
-  return commit((records, context) => setBillActive(records, id, active, context));
+export function setBillActive(id: string, active: boolean): Promise<boolean> {
+  return commit((records, context) => changes.setBillActive(records, id, active, context));
 }
 
-export function removeBill({ id, name }: Bill): Promise<boolean> {
+export function deleteBill({ id, name }: Bill): Promise<boolean> {
   return commit((records) => deleteRecords(records, 'bills', [id]), `${name} deleted`);
 }
 
 /** Writes nothing unless a due date has come. */
 export async function payAutomaticBills(): Promise<void> {
-  await commit(payAutomatically);
+  await commit(payments.payAutomaticBills);
 }

@@ -1,6 +1,6 @@
 import type { PickedFile } from '@/ports/fileExchange';
 import type { FilePath } from '@/ports/files';
-import { nameDocument } from '@/rules/documents/changes';
+import * as changes from '@/rules/documents/changes';
 import { documentKind, nameWithExtension } from '@/rules/documents/kind';
 import { localUriOf, MAX_DOCUMENT_BYTES, type StoredDocument } from '@/rules/documents/schema';
 import { readPassages, TEXT_PREVIEW_BYTES } from '@/rules/documents/textPreview';
@@ -70,11 +70,11 @@ export async function addDocument(): Promise<StoredDocument | undefined> {
 }
 
 export function renameDocument(id: string, name: string): Promise<boolean> {
-  return commit((records) => nameDocument(records, id, name));
+  return commit((records) => changes.renameDocument(records, id, name));
 }
 
 /** The file stays for Undo, until the next launch sweeps it. */
-export function removeDocument(id: string): Promise<boolean> {
+export function deleteDocument(id: string): Promise<boolean> {
   return commit((records) => deleteRecords(records, 'documents', [id]), 'Document deleted');
 }
 

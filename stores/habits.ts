@@ -1,13 +1,13 @@
 import type { OccurrenceState } from '@/rules/agenda/schema';
-import { addHabit, archiveHabit, editHabit, unarchiveHabit } from '@/rules/habits/changes';
+import * as changes from '@/rules/habits/changes';
 import type { HabitDraft } from '@/rules/habits/draft';
-import { skipGap } from '@/rules/habits/gap';
-import { moveHabit } from '@/rules/habits/order';
+import * as gap from '@/rules/habits/gap';
+import * as order from '@/rules/habits/order';
 import type { ChangeContext, Records } from '@/rules/records/records';
 import { deleteRecords } from '@/rules/records/references';
 import { trustedNow } from '@/rules/time/clockLog';
 import type { Day } from '@/rules/time/days';
-import { commitTick, markOccurrence } from './agenda';
+import { commitTick, setOccurrenceState } from './agenda';
 import { commit } from './records';
 
 function changeDay({ device }: Records, { now }: ChangeContext): Day {
@@ -17,37 +17,37 @@ function changeDay({ device }: Records, { now }: ChangeContext): Day {
 export function saveHabit(draft: HabitDraft, id?: string): Promise<boolean> {
   return commit((records, context) =>
     id
-      ? editHabit(records, id, draft, changeDay(records, context))
-      : addHabit(records, draft, context),
+      ? changes.editHabit(records, id, draft, changeDay(records, context))
+      : changes.addHabit(records, draft, context),
   );
 }
 
-export function markHabitDay(id: string, day: Day, state: OccurrenceState): Promise<boolean> {
-  return markOccurrence({ source: 'habit', id, slot: day }, state);
+export function setHabitDay(id: string, day: Day, state: OccurrenceState): Promise<boolean> {
+  return setOccurrenceState({ source: 'habit', id, slot: day }, state);
 }
 
-export function skipMissedDaysAround(id: string, day: Day): Promise<boolean> {
-  return commitTick((records, { now }) => skipGap(records, id, day, now.today), 'Days skipped');
+export function skipGap(id: string, day: Day): Promise<boolean> {
+  return commitTick((records, { now }) => gap.skipGap(records, id, day, now.today), 'Days skipped');
 }
 
-export function sendToArchive(id: string): Promise<boolean> {
+export function archiveHabit(id: string): Promise<boolean> {
   return commit(
-    (records, context) => archiveHabit(records, id, changeDay(records, context)),
+    (records, context) => changes.archiveHabit(records, id, changeDay(records, context)),
     'Habit archived',
   );
 }
 
-export function takeFromArchive(id: string): Promise<boolean> {
+export function unarchiveHabit(id: string): Promise<boolean> {
   return commit(
-    (records, context) => unarchiveHabit(records, id, changeDay(records, context)),
+    (records, context) => changes.unarchiveHabit(records, id, changeDay(records, context)),
     'Habit unarchived',
   );
 }
 
-export function shiftHabit(id: string, step: -1 | 1): Promise<boolean> {
-  return commit((records) => moveHabit(records, id, step));
+export function moveHabit(id: string, step: -1 | 1): Promise<boolean> {
+  return commit((records) => order.moveHabit(records, id, step));
 }
 
-export function removeHabit(id: string): Promise<boolean> {
+export function deleteHabit(id: string): Promise<boolean> {
   return commit((records) => deleteRecords(records, 'habits', [id]), 'Habit deleted');
 }

@@ -1,4 +1,4 @@
-import { addVital, editVital, putLabSummary } from '@/rules/health/changes';
+import * as changes from '@/rules/health/changes';
 import type { LabDraft, VitalFields } from '@/rules/health/draft';
 import type { ReportChoice } from '@/rules/health/report/contents';
 import { type Report, writeReport } from '@/rules/health/report/report';
@@ -18,21 +18,25 @@ export async function saveVital(fields: VitalFields, id?: string): Promise<boole
   const { today } = currentMoment();
   const view = settleView(currentRecords(), useChosenVitals.getState(), today);
   const saved = await commit((records, { newId }) =>
-    id ? editVital(records, { ...fields, id }) : addVital(records, { ...fields, id: newId() }),
+    id
+      ? changes.editVital(records, { ...fields, id })
+      : changes.addVital(records, { ...fields, id: newId() }),
   );
   if (saved) showVitals(viewShowing(view, fields, today));
   return saved;
 }
 
-export function removeVital(id: string): Promise<boolean> {
+export function deleteVital(id: string): Promise<boolean> {
   return commit((records) => deleteRecords(records, 'vitals', [id]), 'Reading deleted');
 }
 
 export function saveLabSummary(draft: LabDraft, id?: string): Promise<boolean> {
-  return commit((records, { newId }) => putLabSummary(records, { ...draft, id: id ?? newId() }));
+  return commit((records, { newId }) =>
+    changes.saveLabSummary(records, { ...draft, id: id ?? newId() }),
+  );
 }
 
-export function removeLabSummary(id: string): Promise<boolean> {
+export function deleteLabSummary(id: string): Promise<boolean> {
   return commit((records) => deleteRecords(records, 'labSummaries', [id]), 'Lab summary deleted');
 }
 

@@ -1,19 +1,14 @@
-import {
-  type CategoryDetails,
-  deleteCategory,
-  moveCategory,
-  putCategory,
-} from '@/rules/money/categories';
-import { type ExpenseDetails, putExpense } from '@/rules/money/expenses';
+import * as categories from '@/rules/money/categories';
+import * as expenses from '@/rules/money/expenses';
 import { deleteRecords } from '@/rules/records/references';
 import { monthOf } from '@/rules/time/days';
 import { commit } from './records';
 import { showCategory, showMonth, useMoneyView } from './viewState/money';
 
 /** Money then shows the expense, whichever month or category it was on. */
-export async function saveExpense(details: ExpenseDetails, id?: string): Promise<boolean> {
+export async function saveExpense(details: expenses.ExpenseDetails, id?: string): Promise<boolean> {
   const saved = await commit(
-    (records, context) => putExpense(records, details, id, context),
+    (records, context) => expenses.saveExpense(records, details, id, context),
     id && 'Expense changed',
   );
   if (saved) {
@@ -23,18 +18,18 @@ export async function saveExpense(details: ExpenseDetails, id?: string): Promise
   return saved;
 }
 
-export function removeExpense(id: string): Promise<boolean> {
+export function deleteExpense(id: string): Promise<boolean> {
   return commit((records) => deleteRecords(records, 'expenses', [id]), 'Expense deleted');
 }
 
-export function saveCategory(details: CategoryDetails, id?: string): Promise<boolean> {
-  return commit((records, context) => putCategory(records, details, id, context));
+export function saveCategory(details: categories.CategoryDetails, id?: string): Promise<boolean> {
+  return commit((records, context) => categories.saveCategory(records, details, id, context));
 }
 
-export function shiftCategory(id: string, step: -1 | 1): Promise<boolean> {
-  return commit((records) => moveCategory(records, id, step));
+export function moveCategory(id: string, step: -1 | 1): Promise<boolean> {
+  return commit((records) => categories.moveCategory(records, id, step));
 }
 
-export function removeCategory(id: string): Promise<boolean> {
-  return commit((records) => deleteCategory(records, id), 'Category deleted');
+export function deleteCategory(id: string): Promise<boolean> {
+  return commit((records) => categories.deleteCategory(records, id), 'Category deleted');
 }

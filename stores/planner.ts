@@ -1,30 +1,30 @@
-import { addItem, deleteItem, editItem, type ItemTarget, planTask } from '@/rules/planner/changes';
+import * as changes from '@/rules/planner/changes';
 import type { ItemDraft } from '@/rules/planner/draft';
-import { dropReminder } from '@/rules/planner/drag';
+import * as drag from '@/rules/planner/drag';
 import type { Day } from '@/rules/time/days';
 import type { LocalTime } from '@/rules/time/localTime';
 import { commit } from './records';
 
-export function createItem(draft: ItemDraft, undoText?: string): Promise<boolean> {
-  return commit((records, context) => addItem(records, draft, context), undoText);
+export function addItem(draft: ItemDraft, undoText?: string): Promise<boolean> {
+  return commit((records, context) => changes.addItem(records, draft, context), undoText);
 }
 
-export function saveItem(
-  target: ItemTarget,
+export function editItem(
+  target: changes.ItemTarget,
   draft: ItemDraft,
   undoText?: string,
 ): Promise<boolean> {
-  return commit((records, context) => editItem(records, target, draft, context), undoText);
+  return commit((records, context) => changes.editItem(records, target, draft, context), undoText);
 }
 
-export function removeItem(target: ItemTarget, undoText: string): Promise<boolean> {
-  return commit((records, context) => deleteItem(records, target, context), undoText);
+export function deleteItem(target: changes.ItemTarget, undoText: string): Promise<boolean> {
+  return commit((records, context) => changes.deleteItem(records, target, context), undoText);
 }
 
-export function planUndatedTask(id: string, day: Day, undoText: string): Promise<boolean> {
-  return commit((records, context) => planTask(records, id, day, context), undoText);
+export function planTask(id: string, day: Day, undoText: string): Promise<boolean> {
+  return commit((records, context) => changes.planTask(records, id, day, context), undoText);
 }
 
 export function moveReminder(id: string, at: LocalTime, undoText: string): Promise<boolean> {
-  return commit((records, context) => dropReminder(records, id, at, context), undoText);
+  return commit((records, context) => drag.moveReminder(records, id, at, context), undoText);
 }

@@ -12,7 +12,7 @@ import {
   withSettings,
 } from '@/rules/records/records';
 import { undoChange } from '@/rules/records/undo';
-import { confirmDate, followClock } from '@/rules/records/wrongClock';
+import * as wrongClock from '@/rules/records/wrongClock';
 import { messageOf, Refusal } from '@/rules/refusal';
 import type { DeviceState, Settings } from '@/rules/settings/schema';
 import { currentMoment, currentRegion } from './clock';
@@ -117,7 +117,7 @@ async function applyChange(change: Change): Promise<Revert | undefined> {
   await saveInTurn(({ status, records }) => {
     if (status !== 'ready') throw new Refusal(UNREADABLE);
     const now = currentMoment();
-    const before = followClock(records, now);
+    const before = wrongClock.followClock(records, now);
     const after = change(before, { now, newId: ports().system.newId });
     checkChange(records, after);
     if (changedCollections(records, after).length === 0) {
@@ -197,6 +197,6 @@ export function changeDevice(changes: DeviceState): Promise<boolean> {
   return commit((records) => withDevice(records, changes));
 }
 
-export function confirmPhoneDate(): Promise<boolean> {
-  return commit((records, { now }) => confirmDate(records, now), 'Date confirmed');
+export function confirmDate(): Promise<boolean> {
+  return commit((records, { now }) => wrongClock.confirmDate(records, now), 'Date confirmed');
 }

@@ -1,5 +1,5 @@
 import { deleteRecords } from '@/rules/records/references';
-import { addReminder, editReminder, setReminderActive } from '@/rules/reminders/changes';
+import * as changes from '@/rules/reminders/changes';
 import type { ReminderDraft } from '@/rules/reminders/draft';
 import type { Reminder } from '@/rules/reminders/schema';
 import { keepPastTitle } from '@/rules/reminders/titles';
@@ -7,7 +7,9 @@ import { commit } from './records';
 
 export function saveReminder(draft: ReminderDraft, id?: string): Promise<boolean> {
   return commit((records, context) =>
-    id ? editReminder(records, id, draft, context) : addReminder(records, draft, context),
+    id
+      ? changes.editReminder(records, id, draft, context)
+      : changes.addReminder(records, draft, context),
   );
 }
 
@@ -17,17 +19,17 @@ export function saveKeepingPastTitle(
   { id, title }: Reminder,
 ): Promise<boolean> {
   return commit((records, context) =>
-    keepPastTitle(editReminder(records, id, draft, context), id, title, context.now),
+    keepPastTitle(changes.editReminder(records, id, draft, context), id, title, context.now),
   );
 }
 
-export function switchReminder(id: string, active: boolean): Promise<boolean> {
+export function setReminderActive(id: string, active: boolean): Promise<boolean> {
   return commit(
-    (records, { now }) => setReminderActive(records, id, active, now),
+    (records, { now }) => changes.setReminderActive(records, id, active, now),
     active ? undefined : 'Reminder paused',
   );
 }
 
-export function removeReminder(id: string): Promise<boolean> {
+export function deleteReminder(id: string): Promise<boolean> {
   return commit((records) => deleteRecords(records, 'reminders', [id]), 'Reminder deleted');
 }

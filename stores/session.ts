@@ -2,7 +2,7 @@ import type { Ports } from '@/ports/ports';
 import type { AlertAnswer } from '@/rules/alerts/answer';
 import { COLLECTION_NAMES, COLLECTIONS } from '@/rules/records/collections';
 import type { Records } from '@/rules/records/records';
-import { applyAlertAnswer } from './agenda';
+import { answerAlert } from './agenda';
 import { beginAlertSession, rearmAllAlerts, resyncAlerts, syncAlerts } from './alerts/sync';
 import { keepDailySnapshot, openRecords } from './backup/upkeep';
 import { payAutomaticBills } from './bills';
@@ -53,7 +53,7 @@ export async function handleAlertAnswer(answer: AlertAnswer): Promise<void> {
   refreshClock();
   if (answer.action === 'open') return useTappedAlert.setState({ occurrence: answer.occurrence });
   await ensureLoaded();
-  if (!(await applyAlertAnswer(answer))) throw new Error('The answer to an alert was not saved.');
+  if (!(await answerAlert(answer))) throw new Error('The answer to an alert was not saved.');
   await resyncAlerts();
 }
 

@@ -7,7 +7,7 @@ import { Icon } from '@/components/icons/Icon';
 import { Row, type RowProps } from '@/components/ui/Row';
 import type { AgendaEntry } from '@/rules/agenda/entry';
 import { joinDetails } from '@/rules/words';
-import { markOccurrence } from '@/stores/agenda';
+import { setOccurrenceState } from '@/stores/agenda';
 import { describeOutcome, describeWhen } from './describeEntry';
 import { KINDS } from './kinds';
 import { useOpenOccurrence } from './useOpenOccurrence';
@@ -37,7 +37,7 @@ export function EntryRow({ entry, ...row }: { entry: AgendaEntry } & Partial<Row
           checked={state === 'done'}
           skipped={state === 'skipped'}
           disabled={entry.kind === 'habit' && entry.day > format.today}
-          onChange={(checked) => markOccurrence(occurrence, checked ? 'done' : 'open')}
+          onChange={(checked) => setOccurrenceState(occurrence, checked ? 'done' : 'open')}
         />
       }
       endIcon={!row.actions && <KindIcon entry={entry} />}

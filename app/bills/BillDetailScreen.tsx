@@ -13,7 +13,7 @@ import { Screen } from '@/components/ui/Screen';
 import { paymentHistory } from '@/rules/bills/payments';
 import type { BillPayment } from '@/rules/bills/schema';
 import { capitalize, joinDetails } from '@/rules/words';
-import { switchBill, undoPayment } from '@/stores/bills';
+import { setBillActive, unpayBill } from '@/stores/bills';
 import { useRecords } from '@/stores/records';
 import { BillSummary } from './BillSummary';
 import { askToMarkPaid } from './PaymentSheet';
@@ -34,7 +34,7 @@ function PaymentRow({ payment, latest }: { payment: BillPayment; latest: boolean
             label="Undo"
             spokenLabel="Undo the last payment"
             small
-            onPress={() => undoPayment(payment)}
+            onPress={() => unpayBill(payment)}
           />
         )
       }
@@ -61,7 +61,7 @@ export function BillDetailScreen({ route, navigation }: RouteProps<'BillDetail'>
             label={bill.active ? 'Mark paid' : 'Resume'}
             variant="solid"
             grow
-            onPress={() => (bill.active ? askToMarkPaid(bill) : switchBill(id, true))}
+            onPress={() => (bill.active ? askToMarkPaid(bill) : setBillActive(id, true))}
           />
         </>
       }

@@ -23,7 +23,7 @@ import { automaticDues } from '@/rules/bills/payments';
 import { type Bill, billSchema } from '@/rules/bills/schema';
 import { categoryOf, orderedCategories } from '@/rules/money/categories';
 import { capitalize, countOf } from '@/rules/words';
-import { removeBill, saveBill } from '@/stores/bills';
+import { deleteBill, saveBill } from '@/stores/bills';
 import { useAllRecords } from '@/stores/records';
 
 function toOption<Value extends string>(value: Value): { value: Value; label: string } {
@@ -65,7 +65,7 @@ export function BillForm({ route }: RouteProps<'BillForm'>): ReactNode {
       title={capitalize(kind)}
       form={form}
       onSave={(details) => saveBill(details, bill)}
-      onDelete={bill && (() => removeBill(bill))}
+      onDelete={bill && (() => deleteBill(bill))}
     >
       <PermissionBanner always />
       <Segmented label="Kind" options={KIND_OPTIONS} {...form.field('kind')} />

@@ -23,7 +23,7 @@ import { categoryOf } from '@/rules/money/categories';
 import { totalOf } from '@/rules/money/spending';
 import { formatDayDistance } from '@/rules/time/wording';
 import { capitalize, joinDetails } from '@/rules/words';
-import { switchBill } from '@/stores/bills';
+import { setBillActive } from '@/stores/bills';
 import { useRecords } from '@/stores/records';
 
 /** What stands above a bill's payments. */
@@ -69,7 +69,7 @@ export function BillSummary({ bill, history }: { bill: Bill; history: BillPaymen
           title={bill.autoPay ? 'Pays automatically' : 'You mark it paid'}
           detail="Active"
           startIcon={<Icon glyph={Repeat} />}
-          actions={<Button label="Pause" small onPress={() => switchBill(bill.id, false)} />}
+          actions={<Button label="Pause" small onPress={() => setBillActive(bill.id, false)} />}
         />
       )}
       <SectionTitle title="Payments" note={`${history.length}`} />

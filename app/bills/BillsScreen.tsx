@@ -26,7 +26,7 @@ import type { Bill } from '@/rules/bills/schema';
 import { filterByQuery } from '@/rules/search/filter';
 import type { Day } from '@/rules/time/days';
 import { joinDetails } from '@/rules/words';
-import { switchBill } from '@/stores/bills';
+import { setBillActive } from '@/stores/bills';
 import { useAllRecords, useRecords } from '@/stores/records';
 import { askToMarkPaid } from './PaymentSheet';
 
@@ -50,7 +50,7 @@ function actionFor(bill: Bill, today: Day): ReactNode {
         label="Resume"
         spokenLabel={`Resume ${name}`}
         small
-        onPress={() => switchBill(id, true)}
+        onPress={() => setBillActive(id, true)}
       />
     );
   if (autoPay && !isOverdue(bill, today)) return undefined;

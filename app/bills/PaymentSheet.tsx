@@ -12,7 +12,7 @@ import { unpaidDueAfter } from '@/rules/bills/dueDates';
 import type { Bill } from '@/rules/bills/schema';
 import { categoryOf } from '@/rules/money/categories';
 import { amountText } from '@/rules/money/drafts';
-import { markBillPaid } from '@/stores/bills';
+import { payBill } from '@/stores/bills';
 import { useAllRecords } from '@/stores/records';
 
 function PaymentSheet({ bill, close }: { bill: Bill; close(): void }): ReactNode {
@@ -28,7 +28,7 @@ function PaymentSheet({ bill, close }: { bill: Bill; close(): void }): ReactNode
 
   async function pay(): Promise<void> {
     const details = form.submit();
-    if (details && (await markBillPaid(bill, details))) close();
+    if (details && (await payBill(bill, details))) close();
   }
 
   return (

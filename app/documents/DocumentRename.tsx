@@ -3,7 +3,7 @@ import type { RouteProps } from '@/app/navigation/routes';
 import { TitleField } from '@/components/ui/form/fields';
 import { FormScreen } from '@/components/ui/form/FormScreen';
 import { useForm } from '@/components/ui/form/useForm';
-import { renameSchema } from '@/rules/documents/draft';
+import { renameSchema } from '@/rules/documents/changes';
 import { splitFileName } from '@/rules/fileName';
 import { renameDocument } from '@/stores/documents';
 import { currentRecords } from '@/stores/records';

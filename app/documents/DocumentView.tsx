@@ -18,7 +18,7 @@ import { Screen } from '@/components/ui/Screen';
 import { SPACE } from '@/constants/sizes';
 import { documentKind, typeLabel } from '@/rules/documents/kind';
 import type { StoredDocument } from '@/rules/documents/schema';
-import { handOverDocument, loadPreview, removeDocument } from '@/stores/documents';
+import { deleteDocument, handOverDocument, loadPreview } from '@/stores/documents';
 import { useRecords } from '@/stores/records';
 import { describeDocument } from './describeDocument';
 import { ImagePreview } from './ImagePreview';
@@ -34,7 +34,7 @@ function DocumentPage({ stored }: { stored: StoredDocument }): ReactNode {
   const [busy, whileBusy] = useBusy();
   const { id, name } = stored;
   const unavailable = preview?.shows === 'unavailable';
-  const remove = (): Promise<boolean> => removeDocument(id);
+  const remove = (): Promise<boolean> => deleteDocument(id);
   const sideBySide = { grow: true, iconOnly: largeText, disabled: busy };
 
   function handOver(way: 'share' | 'open'): Promise<void> {

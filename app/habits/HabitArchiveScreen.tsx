@@ -12,7 +12,7 @@ import { lastDoneDay } from '@/rules/habits/checks';
 import { archivedHabits } from '@/rules/habits/order';
 import type { Habit } from '@/rules/habits/schema';
 import { countOf } from '@/rules/words';
-import { takeFromArchive } from '@/stores/habits';
+import { unarchiveHabit } from '@/stores/habits';
 import { useAllRecords } from '@/stores/records';
 import { ColorMark } from './ColorMark';
 
@@ -31,7 +31,7 @@ function ArchivedRow({ habit: { id, name, color } }: { habit: Habit }): ReactNod
           label="Unarchive"
           spokenLabel={`Unarchive ${name}`}
           small
-          onPress={() => takeFromArchive(id)}
+          onPress={() => unarchiveHabit(id)}
         />
       }
     />

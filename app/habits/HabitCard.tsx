@@ -8,12 +8,12 @@ import { Text } from '@/components/common/Text';
 import { themedStyles, useTheme } from '@/components/common/theme';
 import { RADIUS, SPACE, TOUCH_TARGET } from '@/constants/sizes';
 import { type DayState, recordedAs } from '@/rules/habits/dayStates';
-import type { HabitStanding } from '@/rules/habits/overview';
+import type { HabitSummary } from '@/rules/habits/overview';
 import type { Habit } from '@/rules/habits/schema';
 import { DAY_WORDS, describeRhythm, describeStreak, describeWeek } from '@/rules/habits/wording';
 import type { Day } from '@/rules/time/days';
 import { joinDetails } from '@/rules/words';
-import { markHabitDay } from '@/stores/habits';
+import { setHabitDay } from '@/stores/habits';
 import { changeDay } from './changeDay';
 import { ColorMark } from './ColorMark';
 import { DaySign } from './DaySign';
@@ -38,7 +38,7 @@ const StripDay = memo(function StripDay({ habit, day, state }: StripDayProps): R
       role="checkbox"
       label={`${title}, ${DAY_WORDS[state]}`}
       aria-checked={done}
-      onPress={() => markHabitDay(habit.id, day, done ? 'open' : 'done')}
+      onPress={() => setHabitDay(habit.id, day, done ? 'open' : 'done')}
       onLongPress={() => changeDay(title, habit.id, day, state)}
       style={styles.day}
     >
@@ -55,7 +55,7 @@ export function HabitCard({
   week,
   strip,
   days,
-}: HabitStanding & { days: Day[] }): ReactNode {
+}: HabitSummary & { days: Day[] }): ReactNode {
   const navigation = useNavigation();
   const styles = useStyles();
   const { today, weekStart } = useFormat();
@@ -87,7 +87,7 @@ export function HabitCard({
           label={name}
           checked={recorded === 'done'}
           skipped={recorded === 'skipped'}
-          onChange={(checked) => markHabitDay(id, today, checked ? 'done' : 'open')}
+          onChange={(checked) => setHabitDay(id, today, checked ? 'done' : 'open')}
         />
       </View>
       <View style={styles.strip}>

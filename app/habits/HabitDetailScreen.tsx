@@ -20,7 +20,7 @@ import { describeRhythm } from '@/rules/habits/wording';
 import { weekdayName } from '@/rules/time/wording';
 import { countOf, joinDetails } from '@/rules/words';
 import { useToday } from '@/stores/clock';
-import { removeHabit, sendToArchive, takeFromArchive } from '@/stores/habits';
+import { archiveHabit, deleteHabit, unarchiveHabit } from '@/stores/habits';
 import { useAllRecords, useRecords } from '@/stores/records';
 import { Heatmap } from './Heatmap';
 import { Milestones } from './Milestones';
@@ -69,7 +69,7 @@ async function askToDelete({ id, name }: Habit): Promise<void> {
     confirmLabel: 'Delete habit',
     destructive: true,
   });
-  if (sure) await removeHabit(id);
+  if (sure) await deleteHabit(id);
 }
 
 export function HabitDetailScreen({ route, navigation }: RouteProps<'HabitDetail'>): ReactNode {
@@ -82,7 +82,7 @@ export function HabitDetailScreen({ route, navigation }: RouteProps<'HabitDetail
   const { archived, reminderTime } = habit;
 
   async function archive(): Promise<void> {
-    if ((await sendToArchive(id)) && navigation.isFocused()) navigation.goBack();
+    if ((await archiveHabit(id)) && navigation.isFocused()) navigation.goBack();
   }
 
   return (
@@ -108,7 +108,7 @@ export function HabitDetailScreen({ route, navigation }: RouteProps<'HabitDetail
             icon={largeText ? (archived ? ArchiveRestore : Archive) : undefined}
             iconOnly={largeText}
             grow
-            onPress={archived ? () => takeFromArchive(id) : archive}
+            onPress={archived ? () => unarchiveHabit(id) : archive}
           />
           <DeleteButton onPress={() => askToDelete(habit)} />
         </>

@@ -6,7 +6,7 @@ import { MoveButtons } from '@/components/ui/MoveButtons';
 import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
 import { activeHabits } from '@/rules/habits/order';
-import { shiftHabit } from '@/stores/habits';
+import { moveHabit } from '@/stores/habits';
 import { useAllRecords } from '@/stores/records';
 import { ColorMark } from './ColorMark';
 
@@ -17,7 +17,7 @@ export function HabitOrderScreen(): ReactNode {
   useAnnouncement(habits[place] && `${habits[place].name}, ${place + 1} of ${habits.length}`);
 
   function move(id: string, step: -1 | 1): void {
-    void shiftHabit(id, step).then(() => setMovedId(id));
+    void moveHabit(id, step).then(() => setMovedId(id));
   }
 
   return (

@@ -15,7 +15,7 @@ import { SPACE } from '@/constants/sizes';
 import {
   daysEnding,
   habitOverview,
-  type HabitStanding,
+  type HabitSummary,
   progressToday,
   STRIP_DAYS,
 } from '@/rules/habits/overview';
@@ -25,13 +25,13 @@ import { useAllRecords } from '@/stores/records';
 import { HabitCard, STRIP_INSET } from './HabitCard';
 import { WeekdayLetters } from './WeekdayLetters';
 
-function textOf({ habit }: HabitStanding): string {
+function textOf({ habit }: HabitSummary): string {
   return habit.name;
 }
 
-function describeProgress(standings: HabitStanding[]): string {
-  if (standings.length === 0) return 'A little, often';
-  const { done, total } = progressToday(standings);
+function describeProgress(summaries: HabitSummary[]): string {
+  if (summaries.length === 0) return 'A little, often';
+  const { done, total } = progressToday(summaries);
   return total > 0 ? `${done} of ${total} done today` : 'None due today';
 }
 

@@ -6,7 +6,7 @@ import { gapAround } from '@/rules/habits/gap';
 import type { Day } from '@/rules/time/days';
 import { formatDay } from '@/rules/time/wording';
 import { currentMoment } from '@/stores/clock';
-import { markHabitDay, skipMissedDaysAround } from '@/stores/habits';
+import { setHabitDay, skipGap } from '@/stores/habits';
 import { currentRecords } from '@/stores/records';
 import { DaySign } from './DaySign';
 
@@ -39,6 +39,6 @@ export async function changeDay(
 ): Promise<void> {
   const options = [...OPTIONS, ...gapOptions(habitId, day)];
   const chosen = await chooseOption<OccurrenceState | 'gap'>(title, options, recordedAs(state));
-  if (chosen === 'gap') await skipMissedDaysAround(habitId, day);
-  else if (chosen) await markHabitDay(habitId, day, chosen);
+  if (chosen === 'gap') await skipGap(habitId, day);
+  else if (chosen) await setHabitDay(habitId, day, chosen);
 }

@@ -6,7 +6,7 @@ import { FormScreen } from '@/components/ui/form/FormScreen';
 import { useForm } from '@/components/ui/form/useForm';
 import { type LabDraft, labDraftSchema } from '@/rules/health/draft';
 import { currentMoment } from '@/stores/clock';
-import { removeLabSummary, saveLabSummary } from '@/stores/health';
+import { deleteLabSummary, saveLabSummary } from '@/stores/health';
 import { currentRecords } from '@/stores/records';
 import { AttachmentField } from './AttachmentField';
 import { Disclaimer } from './Disclaimer';
@@ -25,7 +25,7 @@ export function LabForm({ route }: RouteProps<'LabForm'>): ReactNode {
       footer={<Disclaimer />}
       form={form}
       onSave={(draft) => saveLabSummary(draft, lab?.id)}
-      onDelete={lab && (() => removeLabSummary(lab.id))}
+      onDelete={lab && (() => deleteLabSummary(lab.id))}
     >
       <TitleField
         label="Title"

@@ -14,7 +14,7 @@ import { later } from '@/rules/time/days';
 import { dayOf } from '@/rules/time/localTime';
 import { capitalize } from '@/rules/words';
 import { currentMoment } from '@/stores/clock';
-import { removeVital, saveVital } from '@/stores/health';
+import { deleteVital, saveVital } from '@/stores/health';
 import { currentRecords } from '@/stores/records';
 import { Disclaimer } from './Disclaimer';
 import { FigureFields } from './FigureFields';
@@ -59,7 +59,7 @@ export function VitalForm({ route }: RouteProps<'VitalForm'>): ReactNode {
       footer={<Disclaimer />}
       form={form}
       onSave={(fields) => saveVital(fields, vital?.id)}
-      onDelete={vital && (() => removeVital(vital.id))}
+      onDelete={vital && (() => deleteVital(vital.id))}
     >
       <VitalPicker value={type} onChange={changeType} />
       <FigureFields key={type} form={form} autoFocus={first.systolic + first.value === ''} />

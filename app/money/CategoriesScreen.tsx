@@ -10,7 +10,7 @@ import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
 import { orderedCategories } from '@/rules/money/categories';
 import type { Category } from '@/rules/money/schema';
-import { shiftCategory } from '@/stores/money';
+import { moveCategory } from '@/stores/money';
 import { useRecords } from '@/stores/records';
 import { CategoryIcon } from './CategoryIcon';
 
@@ -35,7 +35,7 @@ function CategoryRow({ category, first, last }: CategoryRowProps): ReactNode {
           name={name}
           first={first}
           last={last}
-          onMove={(step) => shiftCategory(id, step)}
+          onMove={(step) => moveCategory(id, step)}
         />
       }
     />

@@ -1,10 +1,14 @@
 import { type ReactNode, useState } from 'react';
 import type { RouteProps } from '@/app/navigation/routes';
 import { useFormat } from '@/components/common/format';
+import { useTheme } from '@/components/common/theme';
+import { Icon } from '@/components/icons/Icon';
 import { AmountField } from '@/components/ui/form/AmountField';
 import { ColorField } from '@/components/ui/form/ColorField';
 import { TitleField } from '@/components/ui/form/fields';
 import { FormScreen } from '@/components/ui/form/FormScreen';
+import { GridField } from '@/components/ui/form/GridField';
+import type { FieldProps } from '@/components/ui/form/useForm';
 import { useForm } from '@/components/ui/form/useForm';
 import { Hint } from '@/components/ui/Hint';
 import { confirm } from '@/components/ui/sheets/confirm';
@@ -12,10 +16,28 @@ import { unusedColor } from '@/rules/colors';
 import { categoryOf, orderedCategories } from '@/rules/money/categories';
 import { amountText, categoryDraftSchema } from '@/rules/money/drafts';
 import { type Category, OTHER_CATEGORY_ID } from '@/rules/money/schema';
-import { removeCategory, saveCategory } from '@/stores/money';
+import { capitalize } from '@/rules/words';
+import { deleteCategory, saveCategory } from '@/stores/money';
 import { currentRecords } from '@/stores/records';
-import { iconOf, PLAIN_ICON } from './CategoryIcon';
-import { IconField } from './IconField';
+import { CATEGORY_ICONS, iconOf, PLAIN_ICON } from './CategoryIcon';
+
+function IconField({ value, onChange }: FieldProps<string>): ReactNode {
+  const { ink } = useTheme();
+  const options = CATEGORY_ICONS.map(({ id, glyph }) => ({
+    value: id,
+    label: capitalize(id),
+    picture: <Icon glyph={glyph} tone={id === value ? 'page' : 'text'} size={22} />,
+  }));
+  return (
+    <GridField
+      label="Icon"
+      options={options}
+      value={value}
+      onChange={onChange}
+      chosenStyle={{ backgroundColor: ink }}
+    />
+  );
+}
 
 async function askToDelete({ id, name }: Category): Promise<boolean> {
   const agreed = await confirm({
@@ -24,7 +46,7 @@ async function askToDelete({ id, name }: Category): Promise<boolean> {
     confirmLabel: 'Delete category',
     destructive: true,
   });
-  return agreed && removeCategory(id);
+  return agreed && deleteCategory(id);
 }
 
 export function CategoryForm({ route }: RouteProps<'CategoryForm'>): ReactNode {

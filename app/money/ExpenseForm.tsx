@@ -11,7 +11,7 @@ import { useForm } from '@/components/ui/form/useForm';
 import { categoryOf } from '@/rules/money/categories';
 import { amountText, expenseDraftSchema } from '@/rules/money/drafts';
 import { suggestCategory } from '@/rules/money/expenses';
-import { removeExpense, saveExpense } from '@/stores/money';
+import { deleteExpense, saveExpense } from '@/stores/money';
 import { currentRecords } from '@/stores/records';
 import { CategoryChips } from './CategoryChips';
 
@@ -52,7 +52,7 @@ export function ExpenseForm({ route, navigation }: RouteProps<'ExpenseForm'>): R
       }
       form={form}
       onSave={(details) => saveExpense(details, expense?.id)}
-      onDelete={expense && (() => removeExpense(expense.id))}
+      onDelete={expense && (() => deleteExpense(expense.id))}
     >
       <AmountField
         size={form.values.amountMinor.length > LONG_AMOUNT ? 'body' : 'figure'}

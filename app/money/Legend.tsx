@@ -34,11 +34,11 @@ function LegendRow({ spending, limit, chosen, onPress }: LegendRowProps): ReactN
   const { name } = category;
   const color = swatchColor(theme, category.color);
   const [share, amount] = [describeShare(spending), format.money(amountMinor)];
-  const standing = limit !== undefined && describeLimit(amountMinor, limit, format);
+  const limitText = limit !== undefined && describeLimit(amountMinor, limit, format);
   return (
     <Tappable
       role="checkbox"
-      label={[name, share, amount, standing].filter(Boolean).join(', ')}
+      label={[name, share, amount, limitText].filter(Boolean).join(', ')}
       accessibilityHint="Shows only this category"
       aria-checked={chosen}
       onPress={onPress}
@@ -68,7 +68,7 @@ function LegendRow({ spending, limit, chosen, onPress }: LegendRowProps): ReactN
             color={amountMinor > limit ? theme.bad : color}
           />
           <Text size="secondary" tone={amountMinor > limit ? 'bad' : 'muted'}>
-            {standing}
+            {limitText}
           </Text>
         </View>
       )}

@@ -1,12 +1,16 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { NavigatorScreenParams } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { useOpenTappedAlert } from '@/app/alerts/useOpenTappedAlert';
+import { useEffect } from 'react';
+import { OR_GO_BACK, useOpenOccurrence } from '@/app/agenda/useOpenOccurrence';
 import { HabitsScreen } from '@/app/habits/HabitsScreen';
 import { MoneyScreen } from '@/app/money/MoneyScreen';
 import { MoreScreen } from '@/app/more/MoreScreen';
 import { PlannerScreen } from '@/app/planner/PlannerScreen';
 import { TodayScreen } from '@/app/today/TodayScreen';
+import { currentRecords } from '@/stores/records';
+import { useTappedAlert } from '@/stores/viewState/tappedAlert';
 import { screenLayout } from './screenLayout';
 import { TabBar, type TabName } from './TabBar';
 
@@ -21,6 +25,28 @@ declare global {
 }
 
 const Tab = createBottomTabNavigator<TabRoutes>();
+
+const COLLECTION_OF = {
+  item: 'plannerItems',
+  reminder: 'reminders',
+  habit: 'habits',
+  bill: 'bills',
+} as const;
+
+function useOpenTappedAlert(): void {
+  const navigation = useNavigation();
+  const open = useOpenOccurrence();
+  const occurrence = useTappedAlert((state) => state.occurrence);
+  useEffect(() => {
+    if (!occurrence) return;
+    useTappedAlert.setState({ occurrence: null });
+    const { source, id } = occurrence;
+    if (!currentRecords()[COLLECTION_OF[source]].get(id)) return;
+    // Whoever taps a reminder wants to tick it off, which its history offers and its editor does not.
+    if (source === 'reminder') navigation.navigate('ReminderHistory', { id }, OR_GO_BACK);
+    else open(occurrence);
+  }, [occurrence, navigation, open]);
+}
 
 export function Tabs(): ReactNode {
   useOpenTappedAlert();

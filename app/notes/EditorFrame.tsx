@@ -1,9 +1,11 @@
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import Pin from 'lucide-react-native/icons/pin';
 import PinOff from 'lucide-react-native/icons/pin-off';
 import Trash from 'lucide-react-native/icons/trash';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
+import { useEffect, useRef } from 'react';
+import { AppState } from 'react-native';
 import { useStore } from 'zustand';
 import { Button } from '@/components/common/Button';
 import { useFormat } from '@/components/common/format';
@@ -12,10 +14,10 @@ import { Banner } from '@/components/ui/Banner';
 import { BackButton } from '@/components/ui/Dock';
 import { ErrorLine } from '@/components/ui/Hint';
 import { Screen } from '@/components/ui/Screen';
+import { confirm } from '@/components/ui/sheets/confirm';
 import { describeExcess } from '@/rules/notes/limits';
 import type { NoteDraft } from '@/stores/notes/noteDraft';
 import { useRecords } from '@/stores/records';
-import { useAutosave } from './useAutosave';
 
 export interface EditorProps {
   draft: NoteDraft;
@@ -28,6 +30,41 @@ interface EditorFrameProps {
   /** What follows the back button. */
   dock: ReactNode;
   children: ReactNode;
+}
+
+async function mayLeave(draft: NoteDraft): Promise<boolean> {
+  if (await draft.save()) return true;
+  const discard = await confirm({
+    title: 'Discard changes?',
+    text: 'Your latest changes could not be saved. What was saved before stays.',
+    confirmLabel: 'Discard',
+    cancelLabel: 'Keep editing',
+    destructive: true,
+  });
+  if (discard) draft.abandon();
+  return discard;
+}
+
+/** Saves when the app or the screen is left, and asks before leaving would lose anything. */
+function useAutosave(draft: NoteDraft, unsaved: boolean): void {
+  const navigation = useNavigation();
+  const leaving = useRef(false);
+
+  useEffect(() => {
+    const close = draft.open();
+    const listener = AppState.addEventListener('change', () => void draft.save());
+    return () => {
+      listener.remove();
+      void close();
+    };
+  }, [draft]);
+
+  usePreventRemove(unsaved, async ({ data }) => {
+    if (leaving.current) return;
+    leaving.current = true;
+    if (await mayLeave(draft)) navigation.dispatch(data.action);
+    leaving.current = false;
+  });
 }
 
 /** What notes and checklists share: saving and its problems, pinning and deleting. */

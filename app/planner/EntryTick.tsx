@@ -8,7 +8,7 @@ import { Hexagon } from '@/components/icons/Hexagon';
 import { Icon } from '@/components/icons/Icon';
 import { TOUCH_TARGET } from '@/constants/sizes';
 import type { AgendaEntry } from '@/rules/agenda/entry';
-import { markOccurrence } from '@/stores/agenda';
+import { setOccurrenceState } from '@/stores/agenda';
 
 interface EntryTickProps {
   entry: AgendaEntry;
@@ -29,7 +29,7 @@ export function EntryTick({
       label={title}
       aria-checked={done}
       disabled={kind === 'habit' && day > today}
-      onPress={() => markOccurrence(occurrence, done ? 'open' : 'done')}
+      onPress={() => setOccurrenceState(occurrence, done ? 'open' : 'done')}
       style={[styles.target, style]}
     >
       <Hexagon filled={done} color={done ? good : muted}>

@@ -9,8 +9,8 @@ import { usePickDate } from '@/components/ui/sheets/usePickDate';
 import type { Occurrence } from '@/rules/agenda/schema';
 import type { PlannerItem } from '@/rules/planner/schema';
 import type { Day } from '@/rules/time/days';
-import { markOccurrence } from '@/stores/agenda';
-import { planUndatedTask } from '@/stores/planner';
+import { setOccurrenceState } from '@/stores/agenda';
+import { planTask } from '@/stores/planner';
 
 export function UndatedTaskRow({ task: { id, title, done } }: { task: PlannerItem }): ReactNode {
   const format = useFormat();
@@ -20,11 +20,7 @@ export function UndatedTaskRow({ task: { id, title, done } }: { task: PlannerIte
 
   function planFor(day: Day | undefined): void {
     if (day)
-      void planUndatedTask(
-        id,
-        day,
-        `Planned for ${day === format.today ? 'today' : format.day(day)}`,
-      );
+      void planTask(id, day, `Planned for ${day === format.today ? 'today' : format.day(day)}`);
   }
 
   return (
@@ -36,7 +32,7 @@ export function UndatedTaskRow({ task: { id, title, done } }: { task: PlannerIte
         <Check
           label={title}
           checked={done}
-          onChange={(checked) => markOccurrence(occurrence, checked ? 'done' : 'open')}
+          onChange={(checked) => setOccurrenceState(occurrence, checked ? 'done' : 'open')}
         />
       }
       actions={

@@ -2,10 +2,12 @@ import { type ReactNode, useEffect, useRef, useState } from 'react';
 import type { TextInput } from 'react-native';
 import { KINDS } from '@/app/agenda/kinds';
 import type { RouteProps } from '@/app/navigation/routes';
+import { NextTimes } from '@/app/reminders/NextTimes';
 import { useFormat } from '@/components/common/format';
 import { useTheme } from '@/components/common/theme';
 import { SelectField } from '@/components/ui/form/fields';
 import { FormScreen } from '@/components/ui/form/FormScreen';
+import { NextDates } from '@/components/ui/form/NextDates';
 import { useForm } from '@/components/ui/form/useForm';
 import { Hint } from '@/components/ui/Hint';
 import { Segmented } from '@/components/ui/Segmented';
@@ -27,10 +29,12 @@ import type { Choices } from '@/rules/quickEntry/fill';
 import type { Offer } from '@/rules/typing/offers';
 import { currentMoment } from '@/stores/clock';
 import { notify } from '@/stores/notices';
-import { saveEntry } from '@/stores/quickEntry';
-import { EntryFields } from './EntryFields';
+import { addEntry } from '@/stores/quickEntry';
+import { AlertField } from './AlertField';
 import { OfferRow } from './OfferRow';
+import { RuleField } from './RuleField';
 import { TitleBox } from './TitleBox';
+import { DayField, EndField, type EntryFieldProps, StartField } from './WhenFields';
 
 const TYPE_OPTIONS = ENTRY_TYPES.map((value) => ({ value, label: KINDS[value].name }));
 
@@ -41,6 +45,34 @@ const EXAMPLES: Record<EntryType, string> = {
   habit: 'Try “run mon wed fri 7am”',
   reminder: 'Try “call home in 20 min”',
 };
+
+interface EntryFieldsProps extends Omit<EntryFieldProps, 'error'> {
+  errors: Partial<Record<keyof EntryDraft, string>>;
+}
+
+/** The rows under the title. */
+function EntryFields({ errors, ...field }: EntryFieldsProps): ReactNode {
+  const { draft } = field;
+  const { type, day, recurrence } = draft;
+  return (
+    <>
+      <DayField {...field} />
+      {draft.undated ? (
+        <Hint>Give it a date to set a time, a repeat or an alert.</Hint>
+      ) : (
+        <>
+          <StartField {...field} error={errors.times} />
+          <EndField {...field} error={errors.end} />
+          <RuleField {...field} error={errors.recurrence} />
+          <AlertField {...field} />
+          {type === 'reminder'
+            ? draft.alert && <NextTimes draft={draft} />
+            : !recurrence?.timesPerWeek && <NextDates rule={recurrence} start={day} />}
+        </>
+      )}
+    </>
+  );
+}
 
 export function QuickEntryScreen({ route, navigation }: RouteProps<'QuickEntry'>): ReactNode {
   const origin = route.params ?? {};
@@ -63,7 +95,7 @@ export function QuickEntryScreen({ route, navigation }: RouteProps<'QuickEntry'>
   }, [taken, navigation]);
 
   async function save(draft: EntryDraft): Promise<boolean> {
-    const saved = await saveEntry(draft);
+    const saved = await addEntry(draft);
     told.current = !!saved?.elsewhere;
     if (saved?.elsewhere) notify({ text: saved.elsewhere });
     return saved !== null;

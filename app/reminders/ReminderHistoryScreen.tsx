@@ -22,7 +22,7 @@ import { titleAt } from '@/rules/reminders/titles';
 import { FIRST_DAY } from '@/rules/time/days';
 import { addMinutes, clockOf, dayOf } from '@/rules/time/localTime';
 import { capitalize, joinDetails } from '@/rules/words';
-import { markOccurrence } from '@/stores/agenda';
+import { setOccurrenceState } from '@/stores/agenda';
 import { useNow } from '@/stores/clock';
 import { useAllRecords } from '@/stores/records';
 import { describeNext, describeSchedule } from './describeSchedule';
@@ -41,7 +41,7 @@ function DoseRow({ reminder, row }: { reminder: Reminder; row: HistoryRow }): Re
   const title = format.time(row.slot);
   const state = row.mark?.state ?? 'open';
   const mark = (next: OccurrenceState): Promise<boolean> =>
-    markOccurrence({ source: 'reminder', id: reminder.id, slot: row.slot }, next);
+    setOccurrenceState({ source: 'reminder', id: reminder.id, slot: row.slot }, next);
   const titleThen = titleAt(reminder, row.slot);
   const skipLabel = state === 'open' ? 'Skip' : 'Clear';
   return (
@@ -108,7 +108,7 @@ export function ReminderHistoryScreen({
             <Button
               label={`Skip ${format.clock(clockOf(slot))}`}
               grow
-              onPress={() => markOccurrence({ source: 'reminder', id, slot }, 'skipped')}
+              onPress={() => setOccurrenceState({ source: 'reminder', id, slot }, 'skipped')}
             />
           )}
           <Button

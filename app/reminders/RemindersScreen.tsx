@@ -16,7 +16,7 @@ import { filterByQuery } from '@/rules/search/filter';
 import { capitalize, countOf, joinDetails } from '@/rules/words';
 import { useNow } from '@/stores/clock';
 import { useAllRecords } from '@/stores/records';
-import { switchReminder } from '@/stores/reminders';
+import { setReminderActive } from '@/stores/reminders';
 import { describeNext, describeSchedule } from './describeSchedule';
 
 const STATUSES = ['active', 'paused', 'finished'] as const;
@@ -48,7 +48,7 @@ function ReminderRow({ reminder, status, next }: ReminderStatus): ReactNode {
           <Toggle
             label={`${title} is active`}
             value={active}
-            onChange={(value) => switchReminder(id, value)}
+            onChange={(value) => setReminderActive(id, value)}
           />
         )
       }
@@ -92,7 +92,7 @@ export function RemindersScreen(): ReactNode {
           sections={sections}
           ListHeaderComponent={<PermissionBanner always />}
           keyOf={({ reminder }) => reminder.id}
-          renderItem={(standing) => <ReminderRow {...standing} />}
+          renderItem={(row) => <ReminderRow {...row} />}
         />
       )}
     </Screen>

@@ -5,10 +5,10 @@ import type { Reminder } from '@/rules/reminders/schema';
 import { currentMoment } from '@/stores/clock';
 import { currentRecords } from '@/stores/records';
 import {
-  removeReminder,
+  deleteReminder,
   saveKeepingPastTitle,
   saveReminder,
-  switchReminder,
+  setReminderActive,
 } from '@/stores/reminders';
 
 const STOP = {
@@ -35,12 +35,12 @@ export async function saveAskingAboutHistory(
 
 export async function deleteAskingAboutHistory(reminder: Reminder): Promise<boolean> {
   const records = currentRecords();
-  if (!hasHistory(records, reminder)) return removeReminder(reminder.id);
+  if (!hasHistory(records, reminder)) return deleteReminder(reminder.id);
   const stillRings = nextOpenSlots(records, reminder, currentMoment().local, 1).length > 0;
   const choice = await chooseOption(
     'Delete its history too?',
     stillRings ? [STOP, DELETE] : [DELETE],
   );
   if (!choice) return false;
-  return choice === 'stop' ? switchReminder(reminder.id, false) : removeReminder(reminder.id);
+  return choice === 'stop' ? setReminderActive(reminder.id, false) : deleteReminder(reminder.id);
 }

@@ -1,9 +1,11 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { FlashListRef } from '@shopify/flash-list';
 import Search from 'lucide-react-native/icons/search';
 import {
   type ReactElement,
   type ReactNode,
   useDeferredValue,
+  useEffect,
   useMemo,
   useRef,
   useState,
@@ -16,14 +18,35 @@ import { List } from '@/components/ui/List';
 import { Screen } from '@/components/ui/Screen';
 import { SearchBox } from '@/components/ui/SearchBox';
 import { SectionTitle } from '@/components/ui/SectionTitle';
-import { searchRecords, type SearchResult } from '@/rules/search/search';
+import type { Records } from '@/rules/records/records';
+import { searchPreparations, searchRecords, type SearchResult } from '@/rules/search/search';
 import { countOf } from '@/rules/words';
 import { useToday } from '@/stores/clock';
 import { useAllRecords } from '@/stores/records';
 import { HitRow } from './HitRow';
 import { RESULT_KINDS } from './kinds';
 import { PAGE_ROWS, type SearchLine, searchLines, type Shown } from './lines';
-import { usePreparedSearch } from './usePreparedSearch';
+
+/** Lets the screen arrive before any work begins. */
+const FIRST_PAUSE_MS = 150;
+/** Half a frame. */
+const SLICE_MS = 8;
+
+/** Folds the records' texts while the keyboard rises, without holding up a frame. */
+function usePreparedSearch(records: Records): void {
+  const focused = useIsFocused();
+  useEffect(() => {
+    if (!focused) return;
+    let steps: (() => unknown)[] | undefined;
+    let timer = setTimeout(function work() {
+      steps ??= searchPreparations(records);
+      const deadline = performance.now() + SLICE_MS;
+      while (steps.length > 0 && performance.now() < deadline) steps.shift()!();
+      if (steps.length > 0) timer = setTimeout(work, 0);
+    }, FIRST_PAUSE_MS);
+    return () => clearTimeout(timer);
+  }, [records, focused]);
+}
 
 function summaryOf({ groups, near }: SearchResult): string {
   const count = groups.reduce((sum, { rows }) => sum + rows.length, 0);

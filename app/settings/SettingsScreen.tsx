@@ -11,6 +11,7 @@ import type { RouteProps } from '@/app/navigation/routes';
 import { Button } from '@/components/common/Button';
 import { useFormat } from '@/components/common/format';
 import { BackButton } from '@/components/ui/Dock';
+import { ToggleField } from '@/components/ui/form/fields';
 import { Hint } from '@/components/ui/Hint';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollArea } from '@/components/ui/ScrollArea';
@@ -19,11 +20,38 @@ import { lastBackupDay } from '@/rules/settings/lastBackup';
 import { countOf } from '@/rules/words';
 import { useAlertStatus } from '@/stores/alerts/status';
 import { useDayMoment } from '@/stores/clock';
-import { useRecords } from '@/stores/records';
+import { setAppLock, useLock, useLockIsOn } from '@/stores/lock';
+import { changeSettings, useRecords } from '@/stores/records';
 import { PreferenceFields } from './PreferenceFields';
-import { PrivacyFields } from './PrivacyFields';
 import { SettingsLink } from './SettingsLink';
 import { describeAppearance, describePermission } from './wording';
+
+const NO_PASSCODE = 'Daykeep cannot lock until this phone has a passcode. Set one in its settings.';
+
+function PrivacyFields(): ReactNode {
+  const titlesHidden = useRecords(({ settings }) => settings.hideAlertTitles === true);
+  const noPasscode = useLock((state) => state.noPasscode);
+  return (
+    <>
+      <ToggleField
+        label="App lock"
+        value={useLockIsOn()}
+        error={noPasscode ? NO_PASSCODE : undefined}
+        onChange={setAppLock}
+      />
+      <Hint>
+        Asks for your face, fingerprint or passcode whenever you open Daykeep, and hides it in the
+        app switcher.
+      </Hint>
+      <ToggleField
+        label="Hide titles in alerts"
+        value={titlesHidden}
+        onChange={(hideAlertTitles) => changeSettings({ hideAlertTitles })}
+      />
+      <Hint>Alerts then say only “Reminder” or “A bill is due”. Done and Snooze still work.</Hint>
+    </>
+  );
+}
 
 export function SettingsScreen({ navigation }: RouteProps<'Settings'>): ReactNode {
   const format = useFormat();

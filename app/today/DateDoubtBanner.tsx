@@ -6,7 +6,7 @@ import { confirm } from '@/components/ui/sheets/confirm';
 import { isDateInDoubt } from '@/rules/records/wrongClock';
 import { formatDay } from '@/rules/time/wording';
 import { useNow } from '@/stores/clock';
-import { confirmPhoneDate, useAllRecords } from '@/stores/records';
+import { confirmDate, useAllRecords } from '@/stores/records';
 
 /** Only the user knows whether the clock is wrong now, or was wrong before. */
 export function DateDoubtBanner(): ReactNode {
@@ -20,7 +20,7 @@ export function DateDoubtBanner(): ReactNode {
       text: 'Ticks and automatic payments on later days will be taken back. Pauses and schedule changes from those days will count from now.',
       confirmLabel: 'Yes, it is',
     });
-    if (sure) await confirmPhoneDate();
+    if (sure) await confirmDate();
   }
 
   return (

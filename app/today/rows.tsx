@@ -17,7 +17,7 @@ import { type Urgency, urgencyOf } from '@/rules/agenda/urgency';
 import { clockOf } from '@/rules/time/localTime';
 import { formatMinutes } from '@/rules/time/wording';
 import { joinDetails } from '@/rules/words';
-import { markOccurrence, moveOccurrencesToToday } from '@/stores/agenda';
+import { moveOccurrencesToToday, setOccurrenceState } from '@/stores/agenda';
 import { useNow } from '@/stores/clock';
 import { useRecords } from '@/stores/records';
 
@@ -66,7 +66,9 @@ export function OverdueRow({ entry }: { entry: AgendaEntry }): ReactNode {
       label="Skip"
       spokenLabel={`Skip ${title}`}
       small
-      onPress={() => markOccurrence(occurrence, 'skipped', joinDetails(`Skipped ${title}`, when))}
+      onPress={() =>
+        setOccurrenceState(occurrence, 'skipped', joinDetails(`Skipped ${title}`, when))
+      }
     />
   ) : (
     <Button

@@ -1,9 +1,10 @@
 import { billsDueSoon } from '@/rules/bills/dueSoon';
+import { memoize } from '@/rules/memoize';
 import { missedTasks, moveItemToDay } from '@/rules/planner/missed';
 import type { PlannerItem } from '@/rules/planner/schema';
-import { undatedTasks } from '@/rules/planner/undated';
 import type { Records } from '@/rules/records/records';
 import { missedReminders, moveReminderToToday } from '@/rules/reminders/missed';
+import type { Day } from '@/rules/time/days';
 import { compareText } from '@/rules/time/days';
 import { type LocalTime } from '@/rules/time/localTime';
 import type { Moment } from '@/rules/time/moment';
@@ -19,6 +20,16 @@ export interface TodayAgenda {
   habits: AgendaEntry[];
   bills: AgendaEntry[];
   undated: PlannerItem[];
+}
+
+const undatedIn = memoize((items: readonly PlannerItem[]) => items.filter(({ start }) => !start));
+
+/** Tasks with no date that are open, or were ticked today. */
+function undatedTasks(records: Records, today: Day): PlannerItem[] {
+  return records.plannerItems
+    .batches()
+    .flatMap(undatedIn)
+    .filter(({ done, doneAt = '' }) => !done || doneAt >= today);
 }
 
 export function todayAgenda(records: Records, now: Moment): TodayAgenda {

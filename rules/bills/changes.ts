@@ -7,7 +7,7 @@ import type { Moment } from '@/rules/time/moment';
 import type { BillDetails } from './draft';
 import { dueOn, isSettled, unpaidDueAfter } from './dueDates';
 import { withLateAlert } from './notice';
-import { payAutomatically, unpayBill } from './payments';
+import { payAutomaticBills, unpayBill } from './payments';
 import type { Bill } from './schema';
 
 /** The bill that a form makes. A due date chosen by hand starts the schedule afresh. */
@@ -24,11 +24,11 @@ export function billFrom(details: BillDetails, old: Bill | undefined, newId: () 
 
 function store(records: Records, bill: Bill, context: ChangeContext): Records {
   const alerting = withLateAlert(bill, records.bills.get(bill.id), context.now);
-  return payAutomatically({ ...records, bills: records.bills.put([alerting]) }, context);
+  return payAutomaticBills({ ...records, bills: records.bills.put([alerting]) }, context);
 }
 
 /** `opened` is the bill as its form found it. Without it, adds a bill. */
-export function putBill(
+export function saveBill(
   records: Records,
   details: BillDetails,
   opened: Bill | undefined,

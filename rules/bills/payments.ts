@@ -77,7 +77,7 @@ export function automaticDues(records: Records, bill: Bill, today: Day): Day[] {
 }
 
 /** Each expense is dated on its due date, however much later the app is opened. */
-export function payAutomatically(records: Records, context: ChangeContext): Records {
+export function payAutomaticBills(records: Records, context: ChangeContext): Records {
   return records.bills.all().reduce((current, bill) => {
     const paid = automaticDues(current, bill, context.now.today).map((due) => ({
       due,

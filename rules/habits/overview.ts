@@ -24,7 +24,7 @@ export const STRIP_DAYS = 7;
 export const HEATMAP_DAYS = 28;
 
 /** What a habit's card shows. */
-export interface HabitStanding {
+export interface HabitSummary {
   habit: Habit;
   streak: number;
   week: WeekProgress | null;
@@ -55,7 +55,7 @@ export function thisWeek(
   return target ? weekProgress(records, id, target, toDayNumber(today)) : null;
 }
 
-export function habitOverview(records: Records, today: Day): HabitStanding[] {
+export function habitOverview(records: Records, today: Day): HabitSummary[] {
   const from = addDays(today, 1 - STRIP_DAYS);
   return activeHabits(records).map((habit) => ({
     habit,
@@ -73,8 +73,8 @@ function countIn(states: DayState[], wanted: DayState): number {
   return states.filter((state) => state === wanted).length;
 }
 
-export function progressToday(standings: HabitStanding[]): { done: number; total: number } {
-  const states = standings.map(({ strip }) => strip.at(-1)!);
+export function progressToday(summaries: HabitSummary[]): { done: number; total: number } {
+  const states = summaries.map(({ strip }) => strip.at(-1)!);
   const done = countDone(states);
   return { done, total: done + countIn(states, 'open') };
 }

@@ -20,7 +20,7 @@ export function editVital(records: Records, vital: Vital): Records {
 }
 
 /** The document may have been deleted while the form was open. */
-export function putLabSummary(records: Records, lab: LabSummary): Records {
+export function saveLabSummary(records: Records, lab: LabSummary): Records {
   const documentId = records.documents.get(lab.documentId ?? '')?.id ?? null;
   return { ...records, labSummaries: records.labSummaries.put([{ ...lab, documentId }]) };
 }

@@ -23,7 +23,7 @@ export function categoryOf(categories: Categories, id = OTHER_CATEGORY_ID): Cate
 }
 
 /** Without an id, adds a category at the end. */
-export function putCategory(
+export function saveCategory(
   records: Records,
   details: CategoryDetails,
   id: string | undefined,

@@ -6,7 +6,7 @@ import type { Expense } from './schema';
 export type ExpenseDetails = Omit<Expense, 'id' | 'billId'>;
 
 /** Without an id, adds an expense. Correcting a bill's expense corrects its payment too. */
-export function putExpense(
+export function saveExpense(
   records: Records,
   given: ExpenseDetails,
   id: string | undefined,

@@ -46,7 +46,7 @@ export function droppedDraft(opened: Opened, start: LocalTime, phoneZone: string
   return movedDraft(opened, opened.draft, ownStart);
 }
 
-export function dropReminder(
+export function moveReminder(
   records: Records,
   id: string,
   at: LocalTime,

@@ -1,4 +1,5 @@
 import { DAY_MINUTES } from '@/constants/durations';
+import { isZonePlace } from '@/rules/planner/zoneChoices';
 import { addMinutes, type Clock, clockOf, dayOf, minutesToClock } from '@/rules/time/localTime';
 import {
   CLOCK,
@@ -21,12 +22,33 @@ import {
   type Setting,
 } from './phrase';
 import { AND, DAY_PART, NUMBER, numberOf, roughTimesIn, THROUGH } from './vocabulary';
-import { inOwnZoneOnly } from './zones';
 
 const LEAD =
   '(?:(?:at (?:about|around)|starting at|due at|due by|at|around|by|before|from|for) |@ ?)';
 const SURELY_A_TIME = /[\d ][ap]\.?m|clock|noon|midday|night|morning|evening|past|quarter/;
 const LONGEST_NIGHT_MINUTES = 18 * 60;
+
+const ZONE_NAME =
+  /^ (?:utc|gmt|bst|ces?t|[ecmp][sd]?t|ist|aest|(?:eastern|central|mountain|pacific|uk) time)\b/;
+const PLACE_TIME = /^ ([a-z]+(?: [a-z]+)?) time\b/;
+
+function opensWithZone(words: string): boolean {
+  const place = PLACE_TIME.exec(words)?.[1];
+  return ZONE_NAME.test(words) || (!!place && isZonePlace(place));
+}
+
+/** "3pm Berlin time" must not pass for 3pm where the phone is. */
+function inOwnZoneOnly({ pattern, read }: Phrase): Phrase {
+  return {
+    pattern,
+    read(groups, setting) {
+      const reading = read(groups, setting);
+      return reading && 'times' in reading && opensWithZone(setting.after)
+        ? { doubt: 'A time in another zone is not read. Give it in your own.' }
+        : reading;
+    },
+  };
+}
 
 function clocksOf(minutes: number[]): Clock[] {
   return [...new Set(minutes.map((minute) => minutesToClock(minute % DAY_MINUTES)))].sort();

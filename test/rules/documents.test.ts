@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import * as v from 'valibot';
-import { renameSchema } from '@/rules/documents/draft';
+import { renameSchema } from '@/rules/documents/changes';
 import { documentKind, nameWithExtension, typeLabel } from '@/rules/documents/kind';
 import { formatBytes } from '@/rules/documents/size';
 import { readPassages } from '@/rules/documents/textPreview';

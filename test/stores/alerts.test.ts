@@ -1,9 +1,9 @@
 import { repeating } from '@/rules/recurrence/schema';
 import { toReminderDraft } from '@/rules/reminders/draft';
-import { markOccurrence } from '@/stores/agenda';
+import { setOccurrenceState } from '@/stores/agenda';
 import { useAlertStatus } from '@/stores/alerts/status';
 import { changeSettings, commit, currentRecords } from '@/stores/records';
-import { removeReminder, saveReminder } from '@/stores/reminders';
+import { deleteReminder, saveReminder } from '@/stores/reminders';
 import { beginSession, catchUp, handleAlertAnswer } from '@/stores/session';
 import { anItem, aReminder, recordsWith } from '../support/builders';
 import { createPhone, launchPhone } from '../support/phone';
@@ -13,7 +13,7 @@ const OPEN_THE_APP = 'Open Daykeep to keep your alerts coming';
 async function withReminder(fields, options = {}) {
   const reminder = aReminder(fields);
   const phone = await launchPhone({ records: recordsWith({ reminders: [reminder] }), ...options });
-  const tick = (slot) => markOccurrence({ source: 'reminder', id: reminder.id, slot }, 'done');
+  const tick = (slot) => setOccurrenceState({ source: 'reminder', id: reminder.id, slot }, 'done');
   const nextAlerts = async (count) =>
     (await phone.pendingAlerts()).slice(0, count).map((alert) => alert.slice(0, 16));
   return { phone, reminder, tick, nextAlerts };
@@ -245,7 +245,7 @@ describe('Done and Snooze', () => {
   test.each(['done', 'snooze'])('%s for a deleted reminder does nothing', async (action) => {
     const { phone, reminder } = await withReminder();
     await phone.advanceTo('2027-01-08T17:00');
-    await removeReminder(reminder.id);
+    await deleteReminder(reminder.id);
     const before = currentRecords();
     await phone.scheduler.press(action);
     expect(currentRecords()).toBe(before);

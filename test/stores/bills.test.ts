@@ -1,5 +1,5 @@
-import { markOccurrence } from '@/stores/agenda';
-import { markBillPaid, payAutomaticBills, saveBill, switchBill } from '@/stores/bills';
+import { setOccurrenceState } from '@/stores/agenda';
+import { payAutomaticBills, payBill, saveBill, setBillActive } from '@/stores/bills';
 import { currentRecords } from '@/stores/records';
 import { aBill, recordsWith } from '../support/builders';
 import { launchPhone } from '../support/phone';
@@ -31,13 +31,16 @@ describe('added 3 days before it is due with 7 days of notice', () => {
     ['a restart', (phone) => phone.launch()],
     ['a new amount', () => saveBill({ ...INTERNET, amountMinor: 1 }, theBill())],
     ['a longer notice', () => saveBill({ ...INTERNET, remindDaysBefore: 9 }, theBill())],
-    ['a pause', () => switchBill(theBill().id, false).then(() => switchBill(theBill().id, true))],
+    [
+      'a pause',
+      () => setBillActive(theBill().id, false).then(() => setBillActive(theBill().id, true)),
+    ],
     [
       'a tick taken back',
       async () => {
         const occurrence = { source: 'bill', id: theBill().id, slot: '2027-01-11' };
-        await markOccurrence(occurrence, 'done');
-        await markOccurrence(occurrence, 'open');
+        await setOccurrenceState(occurrence, 'done');
+        await setOccurrenceState(occurrence, 'open');
       },
     ],
   ])('it does not ring again after %s', async (_name, act) => {
@@ -70,7 +73,7 @@ test('Done on the alert pays the bill', async () => {
 
 test('a double tap on Mark paid pays once, and Undo brings back the date and its alert', async () => {
   const phone = await launchPhone({ records: recordsWith({ bills: [aBill()] }) });
-  await Promise.all([markBillPaid(theBill()), markBillPaid(theBill())]);
+  await Promise.all([payBill(theBill()), payBill(theBill())]);
   expect([currentRecords().expenses.size, await nextAlert(phone)]).toEqual([
     1,
     '2027-02-10T09:00 Internet',

@@ -1,10 +1,10 @@
 import { MAX_DOCUMENT_BYTES } from '@/rules/documents/schema';
 import {
   addDocument,
+  deleteDocument,
   documentPath,
   handOverDocument,
   loadPreview,
-  removeDocument,
 } from '@/stores/documents';
 import { currentRecords } from '@/stores/records';
 import { recordsWith } from '../support/builders';
@@ -94,7 +94,7 @@ test('deleting keeps the lab summary, and Undo attaches the document again', asy
     records: recordsWith({ documents: [stored], labSummaries: [summary] }),
   });
   phone.files.contents.set(documentPath(stored), Uint8Array.of(1));
-  await removeDocument(stored.id);
+  await deleteDocument(stored.id);
   expect(currentRecords().labSummaries.all()).toEqual([{ ...summary, documentId: null }]);
   await phone.lastNotice().undo();
   expect(currentRecords().labSummaries.all()).toEqual([summary]);

@@ -1,9 +1,9 @@
 import { agendaBetween } from '@/rules/agenda/agenda';
 import { markOf } from '@/rules/agenda/marks';
 import { toReminderDraft } from '@/rules/reminders/draft';
-import { markOccurrence } from '@/stores/agenda';
+import { setOccurrenceState } from '@/stores/agenda';
 import { currentRecords } from '@/stores/records';
-import { saveKeepingPastTitle, switchReminder } from '@/stores/reminders';
+import { saveKeepingPastTitle, setReminderActive } from '@/stores/reminders';
 import { aReminder, at, recordsWith } from '../support/builders';
 import { launchPhone } from '../support/phone';
 
@@ -13,7 +13,8 @@ const taken = { ownerId: reminder.id, slot: MORNING, state: 'done', at: '2027-01
 
 const launch = (occurrenceMarks = [taken]) =>
   launchPhone({ records: recordsWith({ reminders: [reminder], occurrenceMarks }) });
-const mark = (slot, state) => markOccurrence({ source: 'reminder', id: reminder.id, slot }, state);
+const mark = (slot, state) =>
+  setOccurrenceState({ source: 'reminder', id: reminder.id, slot }, state);
 
 test('an untick says when the dose was done, and Undo brings that time back', async () => {
   const phone = await launch();
@@ -44,7 +45,7 @@ test('a tick within the hour needs no word', async () => {
 
 test('a pause can be undone', async () => {
   const phone = await launch();
-  await switchReminder(reminder.id, false);
+  await setReminderActive(reminder.id, false);
   expect(await phone.pendingAlerts()).toEqual([]);
   await phone.lastNotice().undo();
   expect(await phone.pendingAlerts()).toContain(`${EVENING} Tablets`);

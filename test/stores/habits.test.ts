@@ -5,12 +5,12 @@ import { gapAround } from '@/rules/habits/gap';
 import { storePastMilestones } from '@/rules/habits/milestones';
 import { habitStatistics } from '@/rules/habits/statistics';
 import {
-  markHabitDay,
-  removeHabit,
+  archiveHabit,
+  deleteHabit,
   saveHabit,
-  sendToArchive,
-  skipMissedDaysAround,
-  takeFromArchive,
+  setHabitDay,
+  skipGap,
+  unarchiveHabit,
 } from '@/stores/habits';
 import { useNotices } from '@/stores/notices';
 import { commit, currentRecords } from '@/stores/records';
@@ -35,29 +35,29 @@ afterEach(() => stopListening());
 describe('milestones', () => {
   test('one is celebrated once, across unticking and a restart', async () => {
     const phone = await launch({ done: [SIX_DAYS] });
-    await markHabitDay(HABIT, TODAY, 'done');
-    await markHabitDay(HABIT, TODAY, 'open');
+    await setHabitDay(HABIT, TODAY, 'done');
+    await setHabitDay(HABIT, TODAY, 'open');
     await phone.launch();
-    await markHabitDay(HABIT, TODAY, 'done');
+    await setHabitDay(HABIT, TODAY, 'done');
     expect(toasts).toEqual(['7-day milestone: Stretch']);
   });
 
   test('filling a gap from 6 to 22 stores 7 and 21, with one toast', async () => {
     await launch({ done: ['2026-12-18..2027-01-01', '2027-01-03..2027-01-08'] });
-    await markHabitDay(HABIT, '2027-01-02', 'done');
+    await setHabitDay(HABIT, '2027-01-02', 'done');
     expect(habit().milestones).toEqual([7, 21]);
     expect(toasts).toEqual(['21-day milestone: Stretch']);
   });
 
   test('skipping the day between two old runs reaches one too', async () => {
     await launch({ done: ['2026-03-01..2026-03-04', '2026-03-06..2026-03-08'] });
-    await markHabitDay(HABIT, '2026-03-05', 'skipped');
+    await setHabitDay(HABIT, '2026-03-05', 'skipped');
     expect(toasts).toEqual(['7-day milestone: Stretch']);
   });
 
   test('what a restored history had already reached is stored quietly', async () => {
     await launch({ done: ['2026-12-01..2027-01-07'] });
-    await markHabitDay(HABIT, TODAY, 'done');
+    await setHabitDay(HABIT, TODAY, 'done');
     expect(habit().milestones).toEqual([7, 21, 30]);
     expect(toasts).toEqual([]);
   });
@@ -72,8 +72,8 @@ describe('milestones', () => {
   test('a tick that could not be saved celebrates only when it is', async () => {
     const phone = await launch({ done: [SIX_DAYS] });
     jest.spyOn(phone.storage, 'multiSet').mockRejectedValueOnce(new Error('The disk is full.'));
-    await markHabitDay(HABIT, TODAY, 'done');
-    await markHabitDay(HABIT, TODAY, 'done');
+    await setHabitDay(HABIT, TODAY, 'done');
+    await setHabitDay(HABIT, TODAY, 'done');
     expect(toasts).toEqual([expect.stringMatching(/^Could not save/), '7-day milestone: Stretch']);
   });
 });
@@ -81,9 +81,9 @@ describe('milestones', () => {
 describe('alerts', () => {
   test('a check silences that day’s alert, and unticking brings it back', async () => {
     const phone = await launch({ reminderTime: '20:00' });
-    await markHabitDay(HABIT, TODAY, 'done');
+    await setHabitDay(HABIT, TODAY, 'done');
     expect((await phone.pendingAlerts())[0]).toBe('2027-01-09T20:00 Stretch');
-    await markHabitDay(HABIT, TODAY, 'open');
+    await setHabitDay(HABIT, TODAY, 'open');
     expect((await phone.pendingAlerts())[0]).toBe('2027-01-08T20:00 Stretch');
   });
 
@@ -105,7 +105,7 @@ describe('alerts', () => {
       schedule: timesAWeek(2),
       done: ['2027-01-04'],
     });
-    await markHabitDay(HABIT, TODAY, 'done');
+    await setHabitDay(HABIT, TODAY, 'done');
     expect((await phone.pendingAlerts())[0]).toBe('2027-01-11T20:00 Stretch');
   });
 
@@ -123,23 +123,23 @@ describe('alerts', () => {
     const phone = await launch({ reminderTime: '20:00' });
     const armed = await phone.pendingAlerts();
     expect(armed.filter((alert) => alert.endsWith('Stretch'))).toHaveLength(30);
-    await sendToArchive(HABIT);
+    await archiveHabit(HABIT);
     expect(await phone.pendingAlerts()).toEqual([]);
-    await takeFromArchive(HABIT);
+    await unarchiveHabit(HABIT);
     expect(await phone.pendingAlerts()).toEqual(armed);
   });
 });
 
 test('a day that has not come cannot be ticked', async () => {
   await launch();
-  expect(await markHabitDay(HABIT, '2027-01-09', 'done')).toBe(false);
+  expect(await setHabitDay(HABIT, '2027-01-09', 'done')).toBe(false);
   expect(toasts).toEqual(['A habit cannot be ticked before its day.']);
 });
 
 test('deleting a habit deletes its checks, and Undo brings both back', async () => {
   const phone = await launch({ done: ['2026-12-30..2027-01-02'] });
   const sizes = () => [currentRecords().habits.size, currentRecords().habitChecks.size];
-  await removeHabit(HABIT);
+  await deleteHabit(HABIT);
   expect(sizes()).toEqual([0, 0]);
   await phone.lastNotice().undo();
   expect(sizes()).toEqual([1, 4]);
@@ -153,7 +153,7 @@ describe('skipping a gap', () => {
       createdAt: '2026-12-10',
       done: ['2026-12-10', '2026-12-14..2026-12-17'],
     });
-    await skipMissedDaysAround(HABIT, '2026-12-30');
+    await skipGap(HABIT, '2026-12-30');
     expect(figures()).toMatchObject({ currentStreak: 4, missed: 3 });
     await phone.lastNotice().undo();
     expect(figures()).toMatchObject({ currentStreak: 0, missed: 24 });
@@ -164,7 +164,7 @@ describe('skipping a gap', () => {
       createdAt: '2026-12-10',
       done: ['2026-12-10..2026-12-14', '2027-01-06..2027-01-08'],
     });
-    await skipMissedDaysAround(HABIT, '2026-12-15');
+    await skipGap(HABIT, '2026-12-15');
     expect(toasts.at(-1)).toBe('7-day milestone: Stretch');
   });
 

@@ -1,6 +1,6 @@
 import { lastUnit } from '@/rules/health/readings';
 import { firstChoice } from '@/rules/health/report/contents';
-import { printReport, removeVital, saveLabSummary, saveVital, shareReport } from '@/stores/health';
+import { deleteVital, printReport, saveLabSummary, saveVital, shareReport } from '@/stores/health';
 import { currentRecords } from '@/stores/records';
 import { recordsWith } from '../support/builders';
 import { aLabSummary, aPressure, aReading } from '../support/healthBuilders';
@@ -34,7 +34,7 @@ test('a reading outside its range is never stored', async () => {
 test('a deleted reading comes back with Undo', async () => {
   const reading = aPressure();
   const phone = await launchWith(reading);
-  await removeVital(reading.id);
+  await deleteVital(reading.id);
   expect(currentRecords().vitals.size).toBe(0);
   await phone.lastNotice().undo();
   expect(currentRecords().vitals.all()).toEqual([reading]);

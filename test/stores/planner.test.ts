@@ -1,6 +1,6 @@
 import { repeating } from '@/rules/recurrence/schema';
-import { markOccurrence } from '@/stores/agenda';
-import { moveReminder, removeItem, saveItem } from '@/stores/planner';
+import { setOccurrenceState } from '@/stores/agenda';
+import { deleteItem, editItem, moveReminder } from '@/stores/planner';
 import { draftOf } from '@/test/support/planner';
 import { anItem, aReminder, recordsWith } from '../support/builders';
 import { launchPhone } from '../support/phone';
@@ -12,7 +12,7 @@ async function launchWith(fields, options = {}) {
   const item = anItem({ title: 'Call', alerts: [0], ...fields });
   const phone = await launchPhone({ records: recordsWith({ plannerItems: [item] }), ...options });
   const target = (scope) => ({ id: item.id, slot: SLOT, scope });
-  const save = (scope, changes) => saveItem(target(scope), draftOf(item, SLOT, changes), 'Saved');
+  const save = (scope, changes) => editItem(target(scope), draftOf(item, SLOT, changes), 'Saved');
   return { phone, item, target, save };
 }
 
@@ -44,7 +44,7 @@ test('a repeat has its next 30 open occurrences scheduled', async () => {
     recurrence: repeating('daily'),
     exceptDays: ['2027-01-09'],
   });
-  await markOccurrence({ source: 'item', id: item.id, slot: SLOT }, 'done');
+  await setOccurrenceState({ source: 'item', id: item.id, slot: SLOT }, 'done');
   const calls = (await phone.pendingAlerts()).filter((alert) => alert.endsWith('Call'));
   expect([calls.length, calls[0]]).toEqual([30, '2027-01-10T17:30 Call']);
 });
@@ -70,7 +70,7 @@ describe.each(['one', 'following', 'all'])('a snooze, after a change to %s,', (s
 
   test('goes with a deletion', async () => {
     const { phone, target } = await snoozed();
-    await removeItem(target(scope), 'Deleted');
+    await deleteItem(target(scope), 'Deleted');
     expect(await phone.pendingAlerts()).toEqual([]);
   });
 });

@@ -1,5 +1,5 @@
 import { withChoices } from '@/rules/quickEntry/entry';
-import { saveEntry } from '@/stores/quickEntry';
+import { addEntry } from '@/stores/quickEntry';
 import { currentRecords } from '@/stores/records';
 import { CONTEXT, typed } from '../rules/typing/outcome';
 import { launchPhone } from '../support/phone';
@@ -22,13 +22,13 @@ test.each([
   ['habit: run every mon 7am', {}, '2027-01-11T07:00', 'Saved in Habits for Mon 11 Jan'],
 ])('“%s” with %j first rings at %s', async (line, choices, firstAlert, elsewhere) => {
   const phone = await launchPhone();
-  expect(await saveEntry(withChoices(typed(line), choices, CONTEXT))).toEqual({ elsewhere });
+  expect(await addEntry(withChoices(typed(line), choices, CONTEXT))).toEqual({ elsewhere });
   expect((await phone.pendingAlerts())[0]?.slice(0, 16)).toBe(firstAlert);
 });
 
 test('a stretch of days is saved as one all-day event', async () => {
   await launchPhone();
-  await saveEntry(typed('Rome 12-15 march'));
+  await addEntry(typed('Rome 12-15 march'));
   expect(currentRecords().plannerItems.all()).toMatchObject([
     {
       type: 'event',

@@ -6,12 +6,12 @@ import { repeating } from '@/rules/recurrence/schema';
 import { blankReminderDraft, toReminderDraft } from '@/rules/reminders/draft';
 import { reminderHistory } from '@/rules/reminders/history';
 import { toInstant, toLocalTime } from '@/rules/time/zones';
-import { markOccurrence } from '@/stores/agenda';
-import { switchBill } from '@/stores/bills';
+import { setOccurrenceState } from '@/stores/agenda';
+import { setBillActive } from '@/stores/bills';
 import { currentMoment } from '@/stores/clock';
-import { saveHabit, sendToArchive, takeFromArchive } from '@/stores/habits';
-import { confirmPhoneDate, currentRecords } from '@/stores/records';
-import { saveReminder, switchReminder } from '@/stores/reminders';
+import { archiveHabit, saveHabit, unarchiveHabit } from '@/stores/habits';
+import { confirmDate, currentRecords } from '@/stores/records';
+import { saveReminder, setReminderActive } from '@/stores/reminders';
 import { aBill, aHabit, NOW, recordsWith, ZONE } from '../support/builders';
 import { launchPhone } from '../support/phone';
 
@@ -37,10 +37,10 @@ async function withReminder(fields, records = undefined) {
       await phone.launch();
     },
     edit: (changes) => saveReminder({ ...toReminderDraft(reminder()), ...changes }, id),
-    turn: (active) => switchReminder(id, active),
-    offAndOn: () => switchReminder(id, false).then(() => switchReminder(id, true)),
+    turn: (active) => setReminderActive(id, active),
+    offAndOn: () => setReminderActive(id, false).then(() => setReminderActive(id, true)),
     mark: (slot, state = 'done') =>
-      markOccurrence({ source: 'reminder', id, slot: full(slot) }, state),
+      setOccurrenceState({ source: 'reminder', id, slot: full(slot) }, state),
     history: (to = currentMoment().local) =>
       reminderHistory(currentRecords(), reminder(), '2000-01-01', full(to))
         .map(({ slot, mark }) => `${short(slot)} ${mark?.state ?? 'open'}`)
@@ -190,9 +190,9 @@ describe('a wrong clock', () => {
       recordsWith({ bills: [rent, gym], habits: [habit] }),
     );
     const alerts = await life.phone.pendingAlerts();
-    await Promise.all([life.turn(false), switchBill(gym.id, false), sendToArchive(habit.id)]);
+    await Promise.all([life.turn(false), setBillActive(gym.id, false), archiveHabit(habit.id)]);
     await life.openAt('2028-01-08T14:00');
-    await Promise.all([life.turn(true), switchBill(gym.id, true), takeFromArchive(habit.id)]);
+    await Promise.all([life.turn(true), setBillActive(gym.id, true), unarchiveHabit(habit.id)]);
     expect(currentRecords().billPayments.size).toBe(12);
 
     await life.openAt('01-08T14:05');
@@ -222,7 +222,7 @@ describe('a wrong clock', () => {
     await life.mark('01-18T20:00');
     await life.openAt('01-08T20:05');
     expect([currentRecords().occurrenceMarks.size, inDoubt()]).toEqual([1, true]);
-    await confirmPhoneDate();
+    await confirmDate();
     expect(inDoubt()).toBe(false);
     expect(await life.until('01-19T00:00')).toContain('01-18T20:00');
   });

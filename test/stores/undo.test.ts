@@ -1,11 +1,11 @@
 import { toReminderDraft } from '@/rules/reminders/draft';
-import { markOccurrence } from '@/stores/agenda';
-import { markBillPaid, undoPayment } from '@/stores/bills';
-import { removeDocument } from '@/stores/documents';
+import { setOccurrenceState } from '@/stores/agenda';
+import { payBill, unpayBill } from '@/stores/bills';
+import { deleteDocument } from '@/stores/documents';
 import { saveLabSummary } from '@/stores/health';
-import { removeCategory, removeExpense, saveExpense } from '@/stores/money';
+import { deleteCategory, deleteExpense, saveExpense } from '@/stores/money';
 import { currentRecords, replaceRecords } from '@/stores/records';
-import { saveReminder, switchReminder } from '@/stores/reminders';
+import { saveReminder, setReminderActive } from '@/stores/reminders';
 import { addFile } from '../support/backups';
 import { aBill, anExpense, aReminder, recordsWith } from '../support/builders';
 import { launchPhone } from '../support/phone';
@@ -18,7 +18,7 @@ const launch = () =>
 
 test('Undo keeps a record that was added since', async () => {
   const phone = await launch();
-  await removeExpense(expense.id);
+  await deleteExpense(expense.id);
   await saveExpense({ amountMinor: 300, categoryId: 'food', date: expense.date, note: 'Tea' });
   await phone.lastNotice().undo();
   expect(currentRecords().expenses.all()).toMatchObject([{ note: 'Tea' }, expense]);
@@ -29,7 +29,7 @@ test("undoing the deletion of a lab's document keeps the text that was saved sin
   await addFile(phone, 'Panel.pdf', 'scan');
   const documentId = currentRecords().documents.all()[0].id;
   await saveLabSummary({ title: 'Panel', date: '2027-01-02', summary: 'Old', documentId }, 'lab');
-  await removeDocument(documentId);
+  await deleteDocument(documentId);
   await saveLabSummary({ ...currentRecords().labSummaries.get('lab'), summary: 'New' }, 'lab');
   await phone.lastNotice().undo();
   expect(currentRecords().labSummaries.get('lab')).toMatchObject({ summary: 'New', documentId });
@@ -39,17 +39,17 @@ test("undoing the deletion of a lab's document keeps the text that was saved sin
 test.each([
   [
     'a payment was removed and the bill ticked again',
-    () => markBillPaid(bill).then(() => undoPayment(currentRecords().billPayments.all()[0])),
-    () => markOccurrence({ source: 'bill', id: bill.id, slot: bill.nextDue }, 'done'),
+    () => payBill(bill).then(() => unpayBill(currentRecords().billPayments.all()[0])),
+    () => setOccurrenceState({ source: 'bill', id: bill.id, slot: bill.nextDue }, 'done'),
   ],
   [
     'a reminder was paused and then given another time',
-    () => switchReminder(reminder.id, false),
+    () => setReminderActive(reminder.id, false),
     () => saveReminder({ ...toReminderDraft(reminder), times: ['18:00'] }, reminder.id),
   ],
   [
     'an expense was deleted and other records restored',
-    () => removeExpense(expense.id),
+    () => deleteExpense(expense.id),
     () => replaceRecords(recordsWith()),
   ],
 ])('Undo is withdrawn when %s', async (_, change, laterChange) => {
@@ -65,15 +65,15 @@ test.each([
 
 test('Undo brings back no record whose category has gone', async () => {
   const phone = await launch();
-  await removeExpense(expense.id);
+  await deleteExpense(expense.id);
   const { undo } = phone.lastNotice();
-  await removeCategory('food');
+  await deleteCategory('food');
   expect([await undo(), currentRecords().expenses.size]).toEqual([false, 0]);
 });
 
 test('Undo is offered again when its save fails', async () => {
   const phone = await launch();
-  await removeExpense(expense.id);
+  await deleteExpense(expense.id);
   jest.spyOn(phone.storage, 'multiSet').mockRejectedValueOnce(new Error('The disk is full.'));
   await phone.lastNotice().undo();
   expect([phone.lastNotice().tone, currentRecords().expenses.size]).toEqual(['bad', 0]);
@@ -83,7 +83,7 @@ test('Undo is offered again when its save fails', async () => {
 
 test('an Undo left on screen overnight cannot invent missed doses', async () => {
   const phone = await launch();
-  await switchReminder(reminder.id, false);
+  await setReminderActive(reminder.id, false);
   await phone.advanceTo('2027-01-09T08:00');
   expect(await phone.lastNotice().undo()).toBe(false);
   expect(currentRecords().reminders.get(reminder.id).active).toBe(false);

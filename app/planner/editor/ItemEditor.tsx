@@ -26,7 +26,7 @@ import {
 import { dayOf } from '@/rules/time/localTime';
 import { currentMoment } from '@/stores/clock';
 import { notify } from '@/stores/notices';
-import { createItem, removeItem, saveItem } from '@/stores/planner';
+import { addItem, deleteItem, editItem } from '@/stores/planner';
 import { currentRecords } from '@/stores/records';
 import { AlertsField } from './AlertsField';
 import { StartAndEnd } from './StartAndEnd';
@@ -48,17 +48,17 @@ function ItemForm({ opened }: { opened: Opened }): ReactNode {
   const repeatDay = isCopy ? dayOf(start) : repeatDayOf(opened, form.values);
 
   async function save(draft: ItemDraft): Promise<boolean> {
-    if (isCopy) return createItem(draft, 'Copy added');
+    if (isCopy) return addItem(draft, 'Copy added');
     if (!form.changed) return true;
     const scope = await chooseScope('Change', item, editScopes(opened, draft));
     const undoText = item.recurrence || item.seriesId ? `${KINDS[type].name} changed` : undefined;
-    return scope !== undefined && saveItem({ id: item.id, slot, scope }, draft, undoText);
+    return scope !== undefined && editItem({ id: item.id, slot, scope }, draft, undoText);
   }
 
   async function remove(): Promise<boolean> {
     const scope = await chooseScope('Delete', item, deleteScopes(opened));
     const undoText = `${KINDS[item.type].name} deleted`;
-    return scope !== undefined && removeItem({ id: item.id, slot, scope }, undoText);
+    return scope !== undefined && deleteItem({ id: item.id, slot, scope }, undoText);
   }
 
   function setTimes(changes: Partial<ItemDraft>): void {

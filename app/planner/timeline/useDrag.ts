@@ -1,11 +1,17 @@
 import { type RefObject, useEffect, useMemo, useRef, useState } from 'react';
 import type { ScrollView } from 'react-native';
+import { chooseScope } from '@/app/planner/chooseScope';
+import type { Format } from '@/components/common/format';
 import { useFormat } from '@/components/common/format';
 import type { AgendaEntry } from '@/rules/agenda/entry';
-import { draggedEntry } from '@/rules/planner/drag';
+import { draggedEntry, droppedDraft } from '@/rules/planner/drag';
+import { editScopes, openOccurrence } from '@/rules/planner/scope';
 import type { Period } from '@/rules/time/days';
+import { clockOf, dayOf, type LocalTime } from '@/rules/time/localTime';
+import { currentRegion } from '@/stores/clock';
+import { editItem, moveReminder } from '@/stores/planner';
 import { ports } from '@/stores/ports';
-import { dropEntry } from './dropEntry';
+import { currentRecords } from '@/stores/records';
 
 /** A finger held this near the top or the bottom scrolls the hours. */
 const EDGE = 56;
@@ -40,6 +46,23 @@ interface Drag {
   preview: AgendaEntry | null;
   dragging: Dragging;
   onScroll(y: number): void;
+}
+
+/** Saves a drag, asking first how much of a repeating item to move. */
+async function dropEntry(entry: AgendaEntry, start: LocalTime, format: Format): Promise<void> {
+  if (start === entry.start) return;
+  const { source, id, slot } = entry.occurrence;
+  const undoText = `Moved to ${format.day(dayOf(start))}, ${format.clock(clockOf(start))}`;
+  if (source === 'reminder') {
+    await moveReminder(id, start, undoText);
+    return;
+  }
+  const item = currentRecords().plannerItems.get(id);
+  if (!item) return;
+  const opened = openOccurrence(currentRecords(), item, slot);
+  const draft = droppedDraft(opened, start, currentRegion().zone);
+  const scope = await chooseScope('Move', item, editScopes(opened, draft));
+  if (scope) await editItem({ id, slot, scope }, draft, undoText);
 }
 
 export function useDrag({ scroller, period, dayWidth, perMinute, height }: DragArea): Drag {

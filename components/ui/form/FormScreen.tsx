@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { type ReactNode, useCallback, useEffect, useRef, useState } from 'react';
 import { type ScrollView, StyleSheet, View } from 'react-native';
 import { Button } from '@/components/common/Button';
@@ -6,11 +6,11 @@ import { useTheme } from '@/components/common/theme';
 import { DeleteButton } from '@/components/ui/Dock';
 import { Screen, type ScreenProps } from '@/components/ui/Screen';
 import { ScrollArea } from '@/components/ui/ScrollArea';
+import { confirm } from '@/components/ui/sheets/confirm';
 import { hideUndoToast } from '@/components/ui/Toasts';
 import { SPACE } from '@/constants/sizes';
 import { RefusalsContext } from './FieldError';
 import type { Form } from './useForm';
-import { useLeaveGuard } from './useLeaveGuard';
 
 /** Kept in view above an error, so that its field shows too. */
 const ROOM_FOR_FIELD = 120;
@@ -25,6 +25,28 @@ interface FormScreenProps<Output> extends Omit<ScreenProps, 'dock'> {
   onSavedForMore?(): void;
   /** Where to go once finished, if not back. */
   onFinished?(): void;
+}
+
+/** Asks before a changed form is left. The returned function leaves without asking. */
+function useLeaveGuard(changed: boolean): (leave?: () => void) => void {
+  const navigation = useNavigation();
+  const finished = useRef(false);
+  usePreventRemove(changed, async ({ data }) => {
+    const mayLeave =
+      finished.current ||
+      (await confirm({
+        title: 'Discard changes?',
+        text: 'What you entered here has not been saved.',
+        confirmLabel: 'Discard',
+        cancelLabel: 'Keep editing',
+        destructive: true,
+      }));
+    if (mayLeave) navigation.dispatch(data.action);
+  });
+  return (leave = () => navigation.goBack()) => {
+    finished.current = true;
+    leave();
+  };
 }
 
 /** A bottom-anchored form that asks before it loses changes and saves once however often it is tapped. */

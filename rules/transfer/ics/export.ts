@@ -1,5 +1,7 @@
 import { marksByOwner } from '@/rules/agenda/marks';
 import type { OccurrenceMark } from '@/rules/agenda/schema';
+import { isDated } from '@/rules/planner/occurrences';
+import { hasDays } from '@/rules/planner/series';
 import type { Records } from '@/rules/records/records';
 import { hasSlot } from '@/rules/reminders/slots';
 import type { Steps } from '@/rules/steps';
@@ -98,7 +100,10 @@ function* gatherMarks(records: Records): Work<Map<string, OccurrenceMark[]>> {
 
 /** The planner's items and the reminders, as the text of an `.ics` file. */
 export function* exportCalendar(records: Records, now: Moment): Steps<string> {
-  const all = [...records.plannerItems.all(), ...records.reminders.all()];
+  const all = [
+    ...records.plannerItems.filter((item) => !isDated(item) || hasDays(item)),
+    ...records.reminders.all(),
+  ];
   const marks = yield* reporting(0, gatherMarks(records));
   const firstYears = new Map<string, number>();
   const components: string[] = [];

@@ -135,10 +135,10 @@ function* planFamily(family: Family, job: Job): Work<void> {
       if (!v.is(plannerItemSchema, item)) throw new Refusal('Its dates are out of range.');
       yield;
     }
-    const standing = known.claim(items);
-    if (standing === 'different')
+    const match = known.claim(items);
+    if (match === 'different')
       throw new Refusal('It came in before and has changed since. Daykeep’s version is kept.');
-    if (standing === 'same') {
+    if (match === 'same') {
       plan.alreadyHere++;
       return;
     }

@@ -1,13 +1,13 @@
 import { addMonths } from 'date-fns/addMonths';
 import { format } from 'date-fns/format';
 import fc from 'fast-check';
-import { putBill, setBillActive } from '@/rules/bills/changes';
+import { saveBill, setBillActive } from '@/rules/bills/changes';
 import { isOverdue } from '@/rules/bills/dueDates';
 import { billsDueSoon } from '@/rules/bills/dueSoon';
 import { describeArrears, runningCost, stillToPay } from '@/rules/bills/overview';
-import { payAutomatically, payBill, unpayBill } from '@/rules/bills/payments';
+import { payAutomaticBills, payBill, unpayBill } from '@/rules/bills/payments';
 import { billSource } from '@/rules/bills/source';
-import { putExpense } from '@/rules/money/expenses';
+import { saveExpense } from '@/rules/money/expenses';
 import { checkChange } from '@/rules/records/records';
 import { deleteRecords } from '@/rules/records/references';
 import { addDays } from '@/rules/time/days';
@@ -100,7 +100,7 @@ describe('after a payment', () => {
   const before = withBill({ nextDue: '2027-01-31' });
   const paid = pay(before);
   const edit = (changes, opened = billIn(paid)) =>
-    putBill(paid, { nextDue: opened.nextDue, ...changes }, opened, on(TODAY));
+    saveBill(paid, { nextDue: opened.nextDue, ...changes }, opened, on(TODAY));
 
   test('undoing it restores the date and removes the expense', () => {
     const records = unpayBill(paid, 'bill', '2027-01-31', TODAY);
@@ -127,7 +127,7 @@ describe('after a payment', () => {
 
   test('correcting the expense corrects the payment', () => {
     const [expense] = paid.expenses.all();
-    const records = putExpense(
+    const records = saveExpense(
       paid,
       { ...expense, amountMinor: 1, date: '2026-12-30' },
       expense.id,
@@ -147,7 +147,7 @@ describe('a bill that pays automatically', () => {
     fc.assert(
       fc.property(fc.array(fc.nat(112)), (visits) => {
         const records = [...visits, 112].reduce(
-          (current, offset) => payAutomatically(current, on(addDays(TODAY, offset))),
+          (current, offset) => payAutomaticBills(current, on(addDays(TODAY, offset))),
           withBill({ nextDue: '2027-01-31', autoPay: true }),
         );
         expect(expenseDates(records)).toEqual([
@@ -163,8 +163,8 @@ describe('a bill that pays automatically', () => {
   });
 
   test('leaves a payment that was taken back to the user, and carries on', () => {
-    const paid = payAutomatically(withBill({ autoPay: true }), on('2027-01-11'));
-    const records = payAutomatically(
+    const paid = payAutomaticBills(withBill({ autoPay: true }), on('2027-01-11'));
+    const records = payAutomaticBills(
       unpayBill(paid, 'bill', '2027-01-11', '2027-01-11'),
       on('2027-02-11'),
     );
@@ -176,7 +176,7 @@ describe('a bill that pays automatically', () => {
 
   test('still pays a date that was ticked and unticked early', () => {
     const records = unpayBill(pay(withBill({ autoPay: true })), 'bill', '2027-01-11', TODAY);
-    expect(expenseDates(payAutomatically(records, on('2027-01-11')))).toEqual(['2027-01-11']);
+    expect(expenseDates(payAutomaticBills(records, on('2027-01-11')))).toEqual(['2027-01-11']);
   });
 });
 
@@ -187,7 +187,7 @@ describe('a pause', () => {
   test('takes the bill off Today and the Planner, and stops its payments', () => {
     const records = pause({ autoPay: true });
     expect([billsDueSoon(records, at()), planned(records, TODAY, '2027-12-31')]).toEqual([[], []]);
-    expect(payAutomatically(records, on('2027-06-01'))).toBe(records);
+    expect(payAutomaticBills(records, on('2027-06-01'))).toBe(records);
   });
 
   test('owes nothing for its own dates', () => {
@@ -237,7 +237,7 @@ test('a bill paid early shows as paid on its due date, on Today as in the Planne
 test('an automatic bill ticked ahead is still spent on its due date, once', () => {
   const records = pay(withBill({ nextDue: '2027-04-01', autoPay: true }), '2027-03-29');
   expect(states(billsDueSoon(records, at('2027-03-29T12:00')))).toEqual(['2027-04-01 done']);
-  expect(expenseDates(payAutomatically(records, on('2027-04-02')))).toEqual(['2027-04-01']);
+  expect(expenseDates(payAutomaticBills(records, on('2027-04-02')))).toEqual(['2027-04-01']);
 });
 
 test('the costs count every cycle, and no paused bill', () => {

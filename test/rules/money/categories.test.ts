@@ -3,7 +3,7 @@ import {
   deleteCategory,
   moveCategory,
   orderedCategories,
-  putCategory,
+  saveCategory,
 } from '@/rules/money/categories';
 import { categoryDraftSchema } from '@/rules/money/drafts';
 import { suggestCategory } from '@/rules/money/expenses';
@@ -32,7 +32,7 @@ test('deleting a category moves its expenses and bills to Other', () => {
 });
 
 test('Other cannot be deleted, even when renamed', () => {
-  const records = putCategory(
+  const records = saveCategory(
     recordsWith(),
     { name: 'Sundries', color: '#000000' },
     'other',
@@ -47,7 +47,7 @@ test('records that lack Other get it back', () => {
 });
 
 test('a new category goes last, and moves one place at a time', () => {
-  const records = putCategory(
+  const records = saveCategory(
     recordsWith(),
     { name: 'Pets', color: '#000000' },
     undefined,
@@ -69,7 +69,7 @@ test('the form refuses a name in use, and an emptied limit is removed', () => {
     'Another category has this name.',
   );
   const limited = recordsWith({ categories: [{ ...FIRST_CATEGORIES[0], monthlyLimitMinor: 100 }] });
-  const records = putCategory(limited, v.parse(schema, draft), 'food', contextAt());
+  const records = saveCategory(limited, v.parse(schema, draft), 'food', contextAt());
   expect(records.categories.get('food').monthlyLimitMinor).toBeUndefined();
 });
 

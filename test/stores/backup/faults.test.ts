@@ -1,7 +1,7 @@
 import { sampleRecords } from '@/dev/sample/records';
 import { eraseEverything } from '@/stores/backup/erase';
-import { markBillPaid } from '@/stores/bills';
-import { removeCategory } from '@/stores/money';
+import { payBill } from '@/stores/bills';
+import { deleteCategory } from '@/stores/money';
 import { areRecordsReady, commit, currentRecords } from '@/stores/records';
 import {
   addFile,
@@ -54,8 +54,8 @@ const restore = (phone) => restoreFile(phone, backup).catch(() => false);
 
 describe.each([
   ['an edit', true, moveExpenseToAnotherMonth],
-  ['Mark paid', true, () => markBillPaid(currentRecords().bills.get('internet'))],
-  ['a category delete', true, () => removeCategory('food')],
+  ['Mark paid', true, () => payBill(currentRecords().bills.get('internet'))],
+  ['a category delete', true, () => deleteCategory('food')],
   ['a restore', true, restore],
   ['a restore on a new install', false, restore],
   ['erasing', true, eraseEverything],

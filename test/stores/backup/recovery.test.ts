@@ -1,7 +1,7 @@
 import { eraseEverything } from '@/stores/backup/erase';
 import { applyRestore, stageSnapshot, startAfresh } from '@/stores/backup/restore';
 import { listSnapshots } from '@/stores/backup/snapshots';
-import { documentPath, removeDocument } from '@/stores/documents';
+import { deleteDocument, documentPath } from '@/stores/documents';
 import { changeSettings, commit, currentRecords, useRecordsStore } from '@/stores/records';
 import { catchUp } from '@/stores/session';
 import {
@@ -161,7 +161,7 @@ test('going back to a snapshot leaves the documents as they are', async () => {
 
 test('a deleted document’s file stays until the next launch', async () => {
   const phone = await usedPhone();
-  await removeDocument(currentRecords().documents.all()[0].id);
+  await deleteDocument(currentRecords().documents.all()[0].id);
   await catchUp();
   expect(pathsUnder(phone, 'documents/files')).toHaveLength(1);
   await phone.launch();

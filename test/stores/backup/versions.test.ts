@@ -4,9 +4,9 @@ import { SCHEMA_VERSION } from '@/rules/migrations/migrate';
 import { toReminderDraft } from '@/rules/reminders/draft';
 import { applyRestore, stageSnapshot } from '@/stores/backup/restore';
 import { listSnapshots } from '@/stores/backup/snapshots';
-import { markBillPaid } from '@/stores/bills';
+import { payBill } from '@/stores/bills';
 import { currentMoment } from '@/stores/clock';
-import { markHabitDay, takeFromArchive } from '@/stores/habits';
+import { setHabitDay, unarchiveHabit } from '@/stores/habits';
 import { startLock } from '@/stores/lock';
 import { areRecordsReady, changeSettings, currentRecords } from '@/stores/records';
 import { saveReminder } from '@/stores/reminders';
@@ -147,8 +147,8 @@ describe('a life in version 1', () => {
       expect([
         await changeSettings({ defaultSound: 'harp' }),
         await saveReminder({ ...toReminderDraft(bins), times: ['21:15'] }, bins.id),
-        await markHabitDay(piano.id, '2027-01-08', 'done'),
-        await markBillPaid(water),
+        await setHabitDay(piano.id, '2027-01-08', 'done'),
+        await payBill(water),
       ]).not.toContain(false);
       const changed = { records: everything(phone), figures: figures() };
       expect(changed.records.settings.defaultSound).toBe('harp');
@@ -226,7 +226,7 @@ test('an archived habit rests from after its last check when a backup does not s
     done: true,
   }));
   await launchRestored(plainBackup({ habits: [habit], habitChecks }));
-  await takeFromArchive(habit.id);
+  await unarchiveHabit(habit.id);
   const { habits } = figuresOf(currentRecords(), currentMoment());
   expect(habits[habit.id]).toMatchObject({ currentStreak: 2, missed: 0 });
 });
