@@ -1,7 +1,7 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { type ReactNode, useContext } from 'react';
-import { KeyboardAvoidingView, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Arrive } from '@/components/common/Arrive';
 import { Tappable } from '@/components/common/Tappable';
@@ -9,6 +9,7 @@ import { Text } from '@/components/common/Text';
 import { themedStyles } from '@/components/common/theme';
 import { Icon } from '@/components/icons/Icon';
 import { PAGE_MAX_WIDTH, SPACE, TOUCH_TARGET } from '@/constants/sizes';
+import { AboveKeyboard } from './AboveKeyboard';
 import { Dock } from './Dock';
 
 export interface ScreenProps {
@@ -67,11 +68,7 @@ export function Screen({ aside, footer, dock, children, ...heading }: ScreenProp
     paddingRight: insets.right + SPACE.page,
   };
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
-      keyboardVerticalOffset={-bottomInset}
-      style={styles.page}
-    >
+    <AboveKeyboard inset={bottomInset} style={styles.page}>
       <View style={[styles.column, padding]}>
         <Arrive from="above" style={styles.content}>
           <View style={styles.header}>
@@ -83,7 +80,7 @@ export function Screen({ aside, footer, dock, children, ...heading }: ScreenProp
         {footer}
         {dock && <Dock>{dock}</Dock>}
       </View>
-    </KeyboardAvoidingView>
+    </AboveKeyboard>
   );
 }
 

@@ -1,12 +1,22 @@
 // What the browser preview cannot show: the keyboard, fingers and the native stack.
 import { act, fireEvent, renderHook, screen } from '@testing-library/react-native';
-import { Animated, DeviceEventEmitter, Keyboard, Platform, TextInput } from 'react-native';
+import {
+  Animated,
+  DeviceEventEmitter,
+  Keyboard,
+  Platform,
+  StyleSheet,
+  TextInput,
+} from 'react-native';
 import Toast from 'react-native-toast-message';
+import { AboveKeyboard } from '@/components/ui/AboveKeyboard';
 import { showToast } from '@/components/ui/Toasts';
 import { useInputAboveKeyboard } from '@/components/ui/useInputAboveKeyboard';
 import { aReminder, recordsWith } from '../support/builders';
 import { aChecklist } from '../support/notesAndDocuments';
 import { press, renderApp, settle, type } from '../support/renderApp';
+
+const KEYBOARD = { endCoordinates: { screenY: 544, height: 300 } };
 
 test.each([
   ['below the area is scrolled up', { top: 500, bottom: 550 }, true, [[{ y: 188 }]]],
@@ -24,9 +34,23 @@ test.each([
     .spyOn(TextInput.State, 'currentlyFocusedInput')
     .mockReturnValueOnce({ getBoundingClientRect: () => box });
   renderHook(() => useInputAboveKeyboard(scroller));
-  DeviceEventEmitter.emit('keyboardDidShow', {});
+  DeviceEventEmitter.emit('keyboardDidShow', KEYBOARD);
   DeviceEventEmitter.emit('keyboardDidHide', {});
   expect(scroller.current.scrollTo.mock.calls).toEqual(scrolls);
+});
+
+test('Save lies above a keyboard that was up before its form opened', async () => {
+  await renderApp();
+  act(() => DeviceEventEmitter.emit('keyboardDidShow', KEYBOARD));
+  await press('Quick Entry');
+  let frame = screen.getByRole('button', { name: 'Save' });
+  while (frame.parent.type !== AboveKeyboard) frame = frame.parent;
+  fireEvent(frame, 'layout', { nativeEvent: { layout: { width: 390, height: 844 } } });
+  const lift = () => StyleSheet.flatten(frame.props.style).paddingBottom;
+  expect(lift()).toBe(300);
+
+  act(() => DeviceEventEmitter.emit('keyboardDidHide', {}));
+  expect(lift()).toBe(0);
 });
 
 test.each([

@@ -1,8 +1,9 @@
 import { type ReactNode, useEffect } from 'react';
-import { KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { themedStyles, tint } from '@/components/common/theme';
 import { useHardwareBack } from '@/components/common/useHardwareBack';
+import { AboveKeyboard } from '@/components/ui/AboveKeyboard';
 import { SPACE } from '@/constants/sizes';
 import { useOpenSheets } from './openSheet';
 
@@ -32,11 +33,7 @@ export function SheetHost({ children }: { children: ReactNode }): ReactNode {
           onAccessibilityEscape={sheet.dismiss}
           style={[StyleSheet.absoluteFill, styles.veil]}
         >
-          <KeyboardAvoidingView
-            behavior="padding"
-            keyboardVerticalOffset={-insets.bottom}
-            style={styles.app}
-          >
+          <AboveKeyboard inset={insets.bottom} style={styles.app}>
             <Pressable
               aria-hidden
               accessible={false}
@@ -45,7 +42,7 @@ export function SheetHost({ children }: { children: ReactNode }): ReactNode {
               style={[styles.app, { minHeight: insets.top + SPACE.wide }]}
             />
             {sheet.content}
-          </KeyboardAvoidingView>
+          </AboveKeyboard>
         </View>
       ))}
     </>
