@@ -1,10 +1,11 @@
 import { StatusBar } from 'expo-status-bar';
 import { type ReactNode, useMemo } from 'react';
-import { useColorScheme } from 'react-native';
+import { useColorScheme, useWindowDimensions } from 'react-native';
 import { createFormat, FormatContext } from '@/components/common/format';
 import { createTheme, ThemeContext } from '@/components/common/theme';
 import { DatePickerContext } from '@/components/ui/sheets/usePickDate';
 import { DEFAULT_PALETTE } from '@/constants/palettes';
+import { SIDE_BY_SIDE_WIDTH } from '@/constants/sizes';
 import { useClock, useToday } from '@/stores/clock';
 import { ports } from '@/stores/ports';
 import { useRecords } from '@/stores/records';
@@ -16,6 +17,7 @@ export function KitProvider({ children }: { children: ReactNode }): ReactNode {
   const today = useToday();
   const { useTextScale } = ports().system;
   const textScale = useTextScale();
+  const narrow = useWindowDimensions().width < SIDE_BY_SIDE_WIDTH * textScale;
   const phoneScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const {
     palette = DEFAULT_PALETTE,
@@ -27,8 +29,8 @@ export function KitProvider({ children }: { children: ReactNode }): ReactNode {
   const { decimalMark, symbolAfter } = region;
 
   const theme = useMemo(
-    () => createTheme(palette, scheme, textScale),
-    [palette, scheme, textScale],
+    () => createTheme(palette, scheme, textScale, narrow),
+    [palette, scheme, textScale, narrow],
   );
   const format = useMemo(
     () => createFormat({ today, clock24, weekStart, currencySymbol, decimalMark, symbolAfter }),

@@ -29,3 +29,5 @@ export const FONT_SIZE = {
 export const MAX_TEXT_SCALE = 2;
 /** From this text scale on, things that sit side by side are stacked. */
 export const LARGE_TEXT_SCALE = 1.35;
+/** They are stacked sooner in a window narrower than this times the text scale. */
+export const SIDE_BY_SIDE_WIDTH = 280;

@@ -44,5 +44,5 @@ export function Milestones({ reached, streak }: { reached: number[]; streak: num
 
 const useStyles = themedStyles((theme) => ({
   badges: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACE.tight },
-  badge: { flexGrow: 1, flexBasis: theme.largeText ? '30%' : '16%', alignItems: 'center' },
+  badge: { flexGrow: 1, width: theme.largeText ? '30%' : '16%', alignItems: 'center' },
 }));

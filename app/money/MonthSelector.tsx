@@ -9,6 +9,9 @@ import { addMonths, type Month } from '@/rules/time/days';
 import { formatMonth } from '@/rules/time/wording';
 import { MonthSheet } from './MonthSheet';
 
+/** Holds four digits at the usual text size. */
+const YEAR_WIDTH = 36;
+
 interface MonthSelectorProps {
   month: Month;
   onChange(month: Month): void;
@@ -17,7 +20,7 @@ interface MonthSelectorProps {
 /** Three controls of a dock: back a month, choose any, and on a month. */
 export function MonthSelector({ month, onChange }: MonthSelectorProps): ReactNode {
   const styles = useStyles();
-  const { largeText } = useTheme();
+  const { largeText, textScale } = useTheme();
   async function choose(): Promise<void> {
     const chosen = await openSheet<Month>((close) => <MonthSheet current={month} close={close} />);
     if (chosen) onChange(chosen);
@@ -27,7 +30,7 @@ export function MonthSelector({ month, onChange }: MonthSelectorProps): ReactNod
       <PreviousButton label="Previous month" onPress={() => onChange(addMonths(month, -1))} />
       <Tappable label={`Month: ${formatMonth(month)}`} onPress={choose} style={styles.month}>
         <Text size={largeText ? 'secondary' : 'body'} centered>
-          {largeText ? formatMonth(month, 'MMM yyyy') : formatMonth(month)}
+          {textScale > 1 ? formatMonth(month, 'MMM yyyy') : formatMonth(month)}
         </Text>
       </Tappable>
       <NextButton label="Next month" onPress={() => onChange(addMonths(month, 1))} />
@@ -38,6 +41,7 @@ export function MonthSelector({ month, onChange }: MonthSelectorProps): ReactNod
 const useStyles = themedStyles((theme) => ({
   month: {
     flex: 1,
+    minWidth: YEAR_WIDTH * theme.textScale,
     minHeight: CONTROL_HEIGHT,
     justifyContent: 'center',
     borderRadius: RADIUS,

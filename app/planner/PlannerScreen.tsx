@@ -42,7 +42,6 @@ export function PlannerScreen(): ReactNode {
   const period = useMemo(() => periodOf(view, day, weekStart), [view, day, weekStart]);
   const agenda = useAgenda(period);
   const isNarrowerThan = (least: number): boolean => width > 0 && width < least * textScale;
-  const cramped = isNarrowerThan(WIDTH_FOR_SEVEN_COLUMNS);
 
   async function jump(): Promise<void> {
     const picked = await pickDate('date', 'Go to date', day);
@@ -58,7 +57,7 @@ export function PlannerScreen(): ReactNode {
       );
       return <DaySections period={{ from: day, to: day }} agenda={agenda} header={grid} />;
     }
-    if (view === 'week' && cramped)
+    if (view === 'week' && isNarrowerThan(WIDTH_FOR_SEVEN_COLUMNS))
       return (
         <SwipeToPage fill>
           <DaySections key={`${day}${returns}`} period={period} agenda={agenda} opensOn={day} />
@@ -80,10 +79,9 @@ export function PlannerScreen(): ReactNode {
       {...headingOf(view, day, weekStart, isNarrowerThan(WIDTH_FOR_FULL_TITLE[view]))}
       headingAction={{ label: 'Go to date', onPress: jump }}
       aside={
-        <View style={[styles.paging, cramped && styles.wide]}>
+        <View style={styles.paging}>
           <PreviousButton label={`Previous ${view}`} small onPress={() => turnPage(-1)} />
-          {/* On a phone, a child that grows stretches its row to the full width. */}
-          <Button label="Today" small grow={cramped} onPress={showToday} />
+          <Button label="Today" small onPress={showToday} />
           <NextButton label={`Next ${view}`} small onPress={() => turnPage(1)} />
         </View>
       }
@@ -106,6 +104,5 @@ export function PlannerScreen(): ReactNode {
 
 const styles = StyleSheet.create({
   content: { flex: 1 },
-  wide: { flexGrow: 1 },
   paging: { flexDirection: 'row', gap: SPACE.tight },
 });

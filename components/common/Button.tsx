@@ -53,15 +53,18 @@ export function Button({
   const iconSize = (iconOnly && !small ? 22 : 18) + (largeText ? 6 : 0);
   // A large label needs the whole of a dock's button.
   const hasRoomForIcon = iconOnly || small || !largeText;
+  const paint = [styles.edges, styles[variant]];
   return (
     <Tappable
       label={spokenLabel ?? label}
       onPress={() => onPress()}
       disabled={disabled}
       cancelable={cancelable}
-      style={[styles.target, grow && styles.grow]}
+      // A full-size button is drawn on its target. Yoga would give a face that grew to fill the
+      // target all the height on the screen.
+      style={[styles.target, !small && paint, grow && styles.grow]}
     >
-      <View style={[styles.face, styles[variant], small ? styles.small : styles.grow]}>
+      <View style={[styles.face, small && [paint, styles.small]]}>
         {icon && hasRoomForIcon && <Icon glyph={icon} tone={tone} size={iconSize} />}
         {!iconOnly && (
           <Text size={small ? 'label' : 'body'} tone={tone} centered style={styles.label}>
@@ -87,13 +90,11 @@ const useStyles = themedStyles((theme) => ({
     justifyContent: 'center',
     gap: SPACE.small,
     minHeight: CONTROL_HEIGHT,
-    minWidth: DOCK_BUTTON_WIDTH,
+    minWidth: DOCK_BUTTON_WIDTH - 2 * BORDER,
     paddingHorizontal: SPACE.medium,
     paddingVertical: SPACE.tight,
-    borderRadius: RADIUS,
-    borderLeftWidth: BORDER,
-    borderRightWidth: BORDER,
   },
+  edges: { borderRadius: RADIUS, borderLeftWidth: BORDER, borderRightWidth: BORDER },
   solid: { backgroundColor: theme.ink, borderColor: theme.ink },
   bracket: { backgroundColor: theme.surface, borderColor: theme.ink },
   danger: { backgroundColor: tint(theme.bad, 0.08), borderColor: theme.bad },

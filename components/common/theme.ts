@@ -33,7 +33,12 @@ export function tint(color: string, opacity: number): string {
   );
 }
 
-export function createTheme(palette: PaletteId, scheme: Scheme, textScale: number): Theme {
+export function createTheme(
+  palette: PaletteId,
+  scheme: Scheme,
+  textScale: number,
+  narrow = false,
+): Theme {
   const colors = PALETTES[palette][scheme];
   return {
     ...colors,
@@ -42,7 +47,7 @@ export function createTheme(palette: PaletteId, scheme: Scheme, textScale: numbe
     well: tint(colors.ink, 0.13),
     rule: tint(colors.ink, 0.25),
     textScale: Math.min(Math.max(textScale, 1), MAX_TEXT_SCALE),
-    largeText: textScale >= LARGE_TEXT_SCALE,
+    largeText: narrow || textScale >= LARGE_TEXT_SCALE,
   };
 }
 

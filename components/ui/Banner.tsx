@@ -58,6 +58,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: SPACE.page,
   },
-  wholeLine: { flexBasis: '100%' },
+  wholeLine: { flexBasis: 'auto', width: '100%' },
   text: { flex: 1 },
 });

@@ -58,5 +58,6 @@ const useStyles = themedStyles((theme) => ({
     borderColor: theme.ink,
   },
   chosen: { backgroundColor: theme.well },
-  texts: { flex: 1 },
+  // Not `flex`, with which Yoga would give the row no width of its own to wrap by.
+  texts: { flexShrink: 1, marginRight: 'auto' },
 }));

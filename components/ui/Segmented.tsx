@@ -5,6 +5,8 @@ import { Text } from '@/components/common/Text';
 import { themedStyles } from '@/components/common/theme';
 import { BORDER, RADIUS, SPACE, TOUCH_TARGET } from '@/constants/sizes';
 
+const PADDING = SPACE.hair + 1;
+
 interface SegmentedProps<Value> {
   label: string;
   options: readonly { value: Value; label: string }[];
@@ -35,7 +37,7 @@ export function Segmented<Value>({
             onPress={() => onChange(option.value)}
             style={[styles.segment, chosen && styles.chosen]}
           >
-            <Text size="label" tone={chosen ? 'page' : 'text'} centered>
+            <Text size="label" tone={chosen ? 'page' : 'text'} centered style={styles.label}>
               {option.label}
             </Text>
           </Tappable>
@@ -58,14 +60,14 @@ const useStyles = themedStyles((theme) => ({
   grow: { flex: 1 },
   segment: {
     flexGrow: 1,
-    minWidth: TOUCH_TARGET,
     maxWidth: '100%',
     minHeight: TOUCH_TARGET,
     justifyContent: 'center',
-    paddingHorizontal: SPACE.hair + 1,
+    paddingHorizontal: PADDING,
     // Large labels fill their segments, and would read as one phrase.
     borderLeftWidth: theme.largeText ? BORDER : 0,
     borderColor: theme.rule,
   },
+  label: { minWidth: TOUCH_TARGET - 2 * PADDING },
   chosen: { backgroundColor: theme.ink },
 }));

@@ -8,6 +8,9 @@ import { Icon } from '@/components/icons/Icon';
 import { BORDER, CONTROL_HEIGHT, RADIUS, SPACE } from '@/constants/sizes';
 import { FieldError } from './FieldError';
 
+/** The width of "automatically" at the usual text size. */
+const LONGEST_LABEL_WORD = 91;
+
 export interface FieldRowProps {
   label: string;
   error?: string;
@@ -73,8 +76,7 @@ const useStyles = themedStyles((theme) => ({
   },
   label: {
     width: theme.largeText ? '100%' : '32%',
-    // Holds the longest word of any label on the smallest phone.
-    minWidth: 108,
+    minWidth: LONGEST_LABEL_WORD * theme.textScale + SPACE.medium + SPACE.tight,
     justifyContent: 'center',
     paddingLeft: SPACE.medium,
     paddingRight: SPACE.tight,
