@@ -2,6 +2,7 @@ import { faintTexts, keepCanvasesReadable } from './audit/contrast';
 import { layoutFaults, smallTargets } from './audit/layout';
 import { seriousAxeFindings, wordlessCharts } from './audit/speech';
 import { inspect } from './audit/survey';
+import { installYoga, yogaDifferences } from './audit/yoga/check';
 import { expect, test } from './fixtures';
 import { settle } from './tour';
 
@@ -69,3 +70,27 @@ test('the audit finds a button without a name', async ({ page }) => {
   await page.setContent('<div id="root"><button></button></div>');
   expect(await seriousAxeFindings(page)).toEqual([expect.stringContaining('button-name')]);
 });
+
+/** Styles for the face of an empty state's button, none of which does harm in a browser. */
+const PHONE_FAULTS = {
+  'a button that fills the screen': [
+    { flexGrow: 1 },
+    /^“Add” is 208×6\d\d on a phone, not 208×50$/,
+  ],
+  'a basis that goes stale': [{ flexBasis: '30%' }, /^“Add” has a flexBasis in %/],
+};
+
+for (const [name, [style, fault]] of Object.entries(PHONE_FAULTS)) {
+  test(`the audit finds ${name} on a phone`, async ({ app, page }) => {
+    await installYoga(page);
+    await app.open();
+    await settle(page);
+    expect(await inspect(page, yogaDifferences)).toEqual([]);
+
+    await app
+      .button('Add')
+      .evaluate((button, added) => void Object.assign(button.firstChild.style, added), style);
+    expect(await inspect(page, layoutFaults)).toEqual([]);
+    expect(await inspect(page, yogaDifferences)).toContainEqual(expect.stringMatching(fault));
+  });
+}

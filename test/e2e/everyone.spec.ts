@@ -1,10 +1,12 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { DEFAULT_PALETTE, PALETTE_IDS, PALETTES } from '@/constants/palettes';
+import { SIDE_BY_SIDE_WIDTH } from '@/constants/sizes';
 import { anItem, recordsWith } from '../support/builders';
 import { faintTexts, keepCanvasesReadable } from './audit/contrast';
 import { layoutFaults, smallTargets } from './audit/layout';
 import { seriousAxeFindings, wordlessCharts } from './audit/speech';
 import { inspect } from './audit/survey';
+import { installYoga, yogaDifferences } from './audit/yoga/check';
 import { expect, test } from './fixtures';
 import { settle, TOUR, walk } from './tour';
 
@@ -12,8 +14,14 @@ const PHONE = { width: 390, height: 844 };
 const SMALL_PHONE = { width: 320, height: 568 };
 const TABLET = { width: 820, height: 1180 };
 
+/** The largest text, on the narrowest phone, at which things still sit side by side. */
+const CROWDED_TEXT = 1.3;
+const CROWDED_PHONE = { width: Math.ceil(SIDE_BY_SIDE_WIDTH * CROWDED_TEXT), height: 740 };
+const LAYOUT_CHECKS = [layoutFaults, smallTargets, yogaDifferences];
+
 /** The tour itself is walked in the last and hardest of these. */
 const SIZES = [
+  [PHONE, 1],
   [PHONE, 2],
   [TABLET, 2],
   [TABLET, 1],
@@ -58,18 +66,23 @@ async function lastingFaults(page, ...checks) {
 
 test.use({ contextOptions: { reducedMotion: 'reduce' } });
 test.describe.configure({ timeout: 600_000 });
+test.beforeEach(({ page }) => installYoga(page));
 
 for (const leg of Object.keys(TOUR)) {
-  test(`${leg}: can be heard, and read in every palette`, async ({ app, page }) => {
+  test(`${leg}: can be heard, read in every palette, and fits text at 130%`, async ({
+    app,
+    page,
+  }) => {
     const faults = [];
     const note = (where, found) => faults.push(...found.map((fault) => `${where}: ${fault}`));
     const looks = PALETTE_IDS.flatMap((palette, index) =>
       (index % 2 ? ['dark', 'light'] : ['light', 'dark']).map((scheme) => [palette, scheme]),
     );
+    await page.setViewportSize(CROWDED_PHONE);
     await page.addInitScript(keepCanvasesReadable);
-    await walk(leg, { app, page }, async (stop) => {
+    await walk(leg, { app, page, textScale: CROWDED_TEXT }, async (stop) => {
       note(stop, await seriousAxeFindings(page));
-      note(stop, await lastingFaults(page, wordlessCharts, layoutFaults, smallTargets));
+      note(stop, await lastingFaults(page, wordlessCharts, ...LAYOUT_CHECKS));
       for (const [palette, scheme] of looks.reverse()) {
         // The chosen palette is among the records that Recovery could not open.
         if (stop === 'Recovery' && palette !== DEFAULT_PALETTE) continue;
@@ -91,7 +104,7 @@ for (const leg of Object.keys(TOUR)) {
     await walk(leg, { app, page, textScale: 2 }, async (stop) => {
       for (const [viewport, textScale] of SIZES) {
         await resize(page, viewport, textScale);
-        const found = await lastingFaults(page, layoutFaults, smallTargets);
+        const found = await lastingFaults(page, ...LAYOUT_CHECKS);
         faults.push(
           ...found.map((fault) => `${stop}, ${viewport.width} wide at ${textScale}00%: ${fault}`),
         );
@@ -101,7 +114,7 @@ for (const leg of Object.keys(TOUR)) {
   });
 }
 
-for (const [viewport, textScale] of SIZES.slice(1)) {
+for (const [viewport, textScale] of SIZES.slice(2)) {
   test(`the week and the month can be used ${viewport.width} wide at ${textScale}00%`, async ({
     app,
     page,
@@ -123,6 +136,48 @@ for (const [viewport, textScale] of SIZES.slice(1)) {
     await expect(app.check('Pick up parcel')).toBeChecked();
   });
 }
+
+test('a new install, laid out by Yoga, goes through add, ring, snooze, Done and reload', async ({
+  app,
+  page,
+}) => {
+  async function expectOnPhone(shown) {
+    await expect(shown).toBeVisible();
+    await settle(page);
+    expect(await lastingFaults(page, ...LAYOUT_CHECKS)).toEqual([]);
+  }
+  const alert = app.alert('Tablets');
+  async function answer(name) {
+    await expectOnPhone(alert);
+    await alert.getByRole('button', { name, exact: true }).click();
+    await expect(alert).toBeHidden();
+  }
+
+  await app.open();
+  await expectOnPhone(app.text('Nothing planned today'));
+  await app.more('Reminders');
+  await expectOnPhone(app.button('Add a reminder'));
+  await app.tap('Add a reminder');
+  await app.fill('Title', 'Tablets');
+  await app.pick('Time', '14:00');
+  await app.choose('Snooze', '5 minutes');
+  await expectOnPhone(app.button('Save'));
+  await app.tap('Save');
+  await expectOnPhone(app.button(/^Tablets/));
+  await app.tap('Back');
+  await app.tab('Today');
+
+  await app.advanceTo('2027-01-08T14:00');
+  await answer('Snooze');
+  await expectOnPhone(app.text(/snoozed/i));
+  await app.advanceTo('2027-01-08T14:07');
+  await answer('Done');
+  await expectOnPhone(app.text('14:00 · done 14:07'));
+
+  await app.reload();
+  await expect(app.check('Tablets')).toBeChecked();
+  await expectOnPhone(app.text('14:00 · done 14:07'));
+});
 
 test('the tour stops at every route', () => {
   const routes = readdirSync('app', { recursive: true })

@@ -1,4 +1,5 @@
 import { readFileSync } from 'node:fs';
+import { LARGE_TEXT_SCALE } from '@/constants/sizes';
 import { MAX_DOCUMENT_BYTES } from '@/rules/documents/schema';
 import { expect } from './fixtures';
 import { demandingRecords, long } from './tourRecords';
@@ -54,7 +55,8 @@ const chooseFile =
     app.chooseFile(button, name, content);
 
 /** Large text folds Money's links into a menu. */
-const moneyLink = (name) => (phone) => tap(...(phone.textScale > 1 ? ['Menu'] : []), name)(phone);
+const moneyLink = (name) => (phone) =>
+  tap(...(phone.textScale >= LARGE_TEXT_SCALE ? ['Menu'] : []), name)(phone);
 
 /** A toast stays for as long as a finger is on it. */
 const holdToast =
