@@ -12,6 +12,8 @@ import { type CategorySpending, describeShare } from '@/rules/money/spending';
 
 const KEY_SIZE = 16;
 const AMOUNT_WIDTH = 84;
+/** A large amount takes the next line rather than squeeze the name further. */
+const NAME_WIDTH = 110;
 
 interface LegendRowProps {
   spending: CategorySpending;
@@ -119,14 +121,14 @@ const useStyles = themedStyles((theme) => ({
   chosen: { backgroundColor: theme.surface },
   line: {
     flexDirection: 'row',
-    flexWrap: theme.largeText ? 'wrap' : 'nowrap',
+    flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
     columnGap: SPACE.page,
   },
   category: {
     // Not a basis of 100%, which phones ignore in a row's only flexible child.
-    ...(theme.largeText ? { width: '100%' } : { flex: 1 }),
+    ...(theme.largeText ? { width: '100%' } : { flex: 1, minWidth: NAME_WIDTH * theme.textScale }),
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACE.small,
@@ -138,6 +140,6 @@ const useStyles = themedStyles((theme) => ({
     borderRadius: RADIUS - 2,
   },
   name: { flex: 1 },
-  amount: { minWidth: AMOUNT_WIDTH, textAlign: 'right' },
+  amount: { minWidth: AMOUNT_WIDTH, marginLeft: 'auto', textAlign: 'right' },
   limit: { gap: SPACE.tight, paddingLeft: theme.largeText ? 0 : KEY_SIZE + SPACE.small },
 }));

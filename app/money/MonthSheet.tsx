@@ -53,5 +53,5 @@ export function MonthSheet({ current, close }: MonthSheetProps): ReactNode {
 
 const useStyles = themedStyles((theme) => ({
   months: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.tight },
-  month: { flexGrow: 1, minWidth: theme.largeText ? '100%' : '40%' },
+  month: { flexGrow: 1, minWidth: theme.largeText ? '100%' : '49%' },
 }));
