@@ -73,13 +73,18 @@ function reviseParts(series: Series, { chain, newId }: Rescheduling, revise: Rev
     const times = slotOf(row) === dayOf(row.start) && timesOnSlot(row, slot);
     return { ...row, ...times, seriesSlot: row.seriesSlot && slot };
   });
+  const marked = new Set<Day>();
   const marks = series.marks.flatMap((mark) => {
     const { old, part, moveDay } = revisions.get(mark.ownerId) ?? {};
     if (!old || old === part) return mark;
     if (!fallsOn(old, mark.slot)) return [];
-    if (moveDay) return { ...mark, slot: moveDay(mark.slot) };
-    if (part && fallsOn(part, mark.slot)) return mark;
-    rows.push(singleOf(old, mark.slot, newId(), mark));
+    const slot = moveDay?.(mark.slot) ?? mark.slot;
+    const owner = revised.find((each) => fallsOn(each, slot));
+    if (owner && !marked.has(slot)) {
+      marked.add(slot);
+      return { ...mark, ownerId: owner.id, slot };
+    }
+    rows.push(singleOf(old, slot, newId(), mark));
     return [];
   });
   return { rows, marks };
@@ -102,6 +107,7 @@ function shift(
   edited: Pattern,
   days: number,
   change: (pattern: Pattern) => Pattern,
+  staying?: Set<Day>,
 ): Revision {
   const [from, lead] = [patternOf(old), change(edited)];
   const inStep =
@@ -109,15 +115,16 @@ function shift(
   const wanted = inStep ? { ...lead, day: inStep } : change(from);
   const to = { ...wanted, day: firstFree(wanted, wanted.day, before) };
   const moveDay = (day: Day): Day => counterpart(from, to, day) ?? addDays(day, days);
+  const moveUnlessStaying = (day: Day): Day => (staying?.has(day) ? day : moveDay(day));
   // A day left over from an earlier pattern is no occurrence, and must not delete one.
   const exceptDays = old.exceptDays
     ?.filter((day) => isOnPattern(from, day) || !isOnPattern(to, moveDay(day)))
-    .map(moveDay);
+    .map(moveUnlessStaying);
   const ending = (until: Day | null): Part =>
     withRule({ ...old, exceptDays }, { ...to.rule, until, count: old.recurrence.count }, to.day);
   const part = ending(movedEnd(old.recurrence, days));
   const isWhole = !old.recurrence.until || timesOf([part]) === timesOf([old]);
-  return { part: isWhole ? part : ending(moveDay(lastSlotOf(old))), moveDay };
+  return { part: isWhole ? part : ending(moveDay(lastSlotOf(old))), moveDay: moveUnlessStaying };
 }
 
 /** Lays the form's pattern over the dates that a part covers. */
@@ -163,6 +170,14 @@ function withoutDoubles({ rows, marks }: Series): Series {
   return { rows: rows.map((row) => (isPart(row) ? tidy(row) : row)), marks };
 }
 
+function tickedDays({ rows, marks }: Series): Set<Day> {
+  const ticks = marks.filter(({ state }) => state === 'done');
+  return new Set([
+    ...rows.filter(({ done }) => done).map(slotOf),
+    ...ticks.map(({ slot }) => slot),
+  ]);
+}
+
 /** Moves the parts in scope, then gives them their new pattern, and then ends the series. */
 export function reschedule(old: Series, asked: Rescheduling): Series {
   const { place, day, shown, rule, reaches } = asked;
@@ -177,10 +192,13 @@ export function reschedule(old: Series, asked: Rescheduling): Series {
   const hasNewPattern = !isSamePattern(rule, moved.rule, day);
   const hasNewEnd = rule.until !== shown.until || rule.count !== shown.count;
 
+  // Moved along its own days, a repeat would otherwise tick days on which nothing was done.
+  const staying = isOnPattern(pattern, day) ? tickedDays(old) : undefined;
+
   let series = old;
   if (days !== 0)
     series = inScope(series, (part, before) =>
-      shift(part, before, from, days, (each) => movedPattern(each, days)),
+      shift(part, before, from, days, (each) => movedPattern(each, days), staying),
     );
   if (hasNewPattern)
     series = inScope(series, (part, before, next) =>

@@ -117,13 +117,14 @@ describe('this and following', () => {
     expect(open(after, 'yoga', '2027-01-04').draft.recurrence).toEqual(recurrence);
   });
 
-  test('keeps the ticks when moved a week on, over ticked days', () => {
+  test('leaves the ticks on their days when moved a week on, over ticked days', () => {
     const records = tick(tick(course(), 'yoga', '2027-01-11'), 'yoga', '2027-01-18');
     const after = edit(records, 'yoga', '2027-01-11', 'following', { start: '2027-01-18T18:00' });
     expect(listed(after)).toEqual([
       '01-04T18:00 Yoga',
+      '01-11T18:00 Yoga done',
       '01-18T18:00 Yoga done',
-      '01-25T18:00 Yoga done',
+      '01-25T18:00 Yoga',
       '02-01T18:00 Yoga',
     ]);
   });

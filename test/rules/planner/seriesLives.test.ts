@@ -1,7 +1,9 @@
 import fc from 'fast-check';
 import { setOccurrenceState } from '@/rules/agenda/agenda';
 import { fallsOn, itemEntry, itemSlots } from '@/rules/planner/occurrences';
+import { isOnPattern } from '@/rules/planner/pattern';
 import { deleteScopes, editScopes } from '@/rules/planner/scope';
+import { patternOf } from '@/rules/planner/series';
 import { NEVER_FALLS } from '@/rules/recurrence/draft';
 import { addDays, compareText, FIRST_DAY, LAST_DAY } from '@/rules/time/days';
 import { addMinutes } from '@/rules/time/localTime';
@@ -77,9 +79,23 @@ const ACTIONS = {
     return next;
   },
 
-  move({ before, chosen, number, save, isRegular }) {
+  move({ records, before, chosen, opened, number, save, isRegular }) {
     const start = `${addDays(chosen.slot, (number % 21) - 10)}T${number % 2 ? '07:15' : '18:00'}`;
     const { next, after } = save({ start });
+    const isTicked = ({ mark }) => mark?.startsWith('done');
+    const isAlong = opened.part && isOnPattern(patternOf(opened.part), start.slice(0, 10));
+    if (isAlong && !start.startsWith(chosen.slot) && before.some(isTicked)) {
+      const ticks = (list) =>
+        list
+          .filter(isTicked)
+          .map(({ place, mark }) => `${place} ${mark}`)
+          .sort();
+      expect(ticks(after)).toEqual(ticks(before));
+      expect(marksIn(after)).toEqual(marksIn(before));
+      expect(after.length).toBeGreaterThanOrEqual(before.length);
+      // The ticks that stayed behind lie outside the repeat's count.
+      return isRegular ? records : next;
+    }
     expect(identities(after).sort()).toEqual(identities(before).sort());
     if (isRegular) expect(identities(after)).toEqual(identities(before));
     expect(after.map((each) => each.start)).toContain(start);
