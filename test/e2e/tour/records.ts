@@ -2,9 +2,9 @@ import { sampleRecords } from '@/dev/sample/records';
 import { MAX_AMOUNT_MINOR } from '@/rules/money/amount';
 import { buildRecords } from '@/rules/records/records';
 import { repeating } from '@/rules/recurrence/schema';
-import { aBill, aHabit, anExpense, anItem, aReminder, at } from '../support/builders';
-import { aLabSummary, aPressure } from '../support/healthBuilders';
-import { aChecklist, aDocument, aNote } from '../support/notesAndDocuments';
+import { aBill, aHabit, anExpense, anItem, aReminder, at } from '../../support/builders';
+import { aLabSummary, aPressure } from '../../support/healthBuilders';
+import { aChecklist, aDocument, aNote } from '../../support/notesAndDocuments';
 
 /** As long as a title may be. */
 export const long = (start, length = 120) =>

@@ -1,0 +1,28 @@
+import { readdirSync } from 'node:fs';
+import { createRequire } from 'node:module';
+import { resolve } from 'node:path';
+import { settle } from './steps';
+
+export { settle };
+
+const LEGS = resolve('test/e2e/tour/legs');
+
+/**
+ * Every screen and every kind of sheet, in legs that each start with a launch. A stop is named after
+ * its route, and lists the steps that lead to it from the stop before.
+ */
+export const TOUR = Object.assign(
+  {},
+  ...readdirSync(LEGS).map((file) => createRequire(LEGS)(`${LEGS}/${file}`).legs),
+);
+
+/** Walks one leg, and calls `visit` with the name of each stop. */
+export async function walk(leg, { app, page, textScale = 1 }, visit) {
+  for (const [stop, steps] of Object.entries(TOUR[leg])) {
+    for (const step of steps) {
+      await step({ app, page, textScale });
+    }
+    await settle(page);
+    await visit(stop);
+  }
+}

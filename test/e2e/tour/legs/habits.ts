@@ -1,0 +1,14 @@
+import { launch, segment, tab, tap } from '../steps';
+
+export const legs = {
+  Habits: {
+    Habits: [launch(), tab('Habits')],
+    HabitOrder: [tap('Reorder')],
+    HabitArchive: [tap('Back', 'Archived habits')],
+    'HabitDetail, long name': [tap('Back', /^Walk/)],
+    'HabitDetail, delete sheet': [tap('Delete')],
+    HabitEditor: [tap('Cancel', 'Edit', /^Schedule: /), segment('Chosen weekdays')],
+    HabitDetail: [tap('Cancel', 'Discard', 'Back', /^Stretch, /)],
+    'HabitDetail, day sheet': [tap(/^Tuesday 5 January/)],
+  },
+};
