@@ -6,21 +6,18 @@ import { localUriOf, MAX_DOCUMENT_BYTES, type StoredDocument } from '@/rules/doc
 import { readPassages, TEXT_PREVIEW_BYTES } from '@/rules/documents/textPreview';
 import { safeFileName } from '@/rules/fileName';
 import { deleteRecords } from '@/rules/records/references';
-import { messageOf, Refusal } from '@/rules/refusal';
+import { Refusal } from '@/rules/refusal';
 import { timestampOf } from '@/rules/time/moment';
+import { discard } from './backup/disk';
 import { currentMoment } from './clock';
+import { notifyError } from './errors/report';
 import { outgoingPath, readFileStart } from './files/wholeFiles';
-import { notify } from './notices';
 import { ports } from './ports';
 import { commit } from './records';
 
-const NOT_COPIED = 'Could not copy that file, so it was not added. Free some space and try again.';
+const NOT_COPIED = 'Could not copy that file, so it was not added.';
 const TOO_LARGE = 'That file is over 25 MB, so it was not added. Choose a smaller one.';
-const NOT_PREPARED = 'Could not prepare the file. Free some space and try again.';
-const NOT_HANDED_OVER = {
-  share: 'Could not share the file. Try again.',
-  open: 'No app on this phone opens this kind of file. You can still share it.',
-};
+const NO_APP = 'No app on this phone opens this kind of file. You can still share it.';
 
 export type Preview =
   | { shows: 'unavailable' | 'icon' }
@@ -52,9 +49,7 @@ async function keep(picked: PickedFile): Promise<StoredDocument | undefined> {
     saved = await commit((records) => ({ ...records, documents: records.documents.add([added]) }));
     return saved ? added : undefined;
   } finally {
-    // A file that cannot be removed now is swept at a later launch.
-    if (!saved)
-      await Promise.allSettled([files.remove(picked.path), files.remove(documentPath(added))]);
+    if (!saved) await Promise.all([discard(picked.path), discard(documentPath(added))]);
   }
 }
 
@@ -64,7 +59,7 @@ export async function addDocument(): Promise<StoredDocument | undefined> {
     const picked = await ports().exchange.pick(checkDocumentSize);
     return picked ? await keep(picked) : undefined;
   } catch (error) {
-    notify({ text: messageOf(error, NOT_COPIED), tone: 'bad' });
+    notifyError('adding a document', error, NOT_COPIED);
     return undefined;
   }
 }
@@ -101,12 +96,12 @@ export async function handOverDocument(
 ): Promise<void> {
   const { files, exchange } = ports();
   const copy = outgoingPath(nameWithExtension(stored));
-  let problem = NOT_PREPARED;
+  let advice: string | undefined;
   try {
     await files.copy(documentPath(stored), copy);
-    problem = NOT_HANDED_OVER[way];
+    if (way === 'open') advice = NO_APP;
     await exchange[way](copy, stored.mimeType);
-  } catch {
-    notify({ text: problem, tone: 'bad' });
+  } catch (error) {
+    notifyError('sharing', error, `Could not ${way} the file.`, advice);
   }
 }

@@ -6,8 +6,8 @@ import type { ReportConventions } from '@/rules/health/report/style';
 import { settleView, viewShowing } from '@/rules/health/view';
 import { deleteRecords } from '@/rules/records/references';
 import { currentMoment } from './clock';
+import { notifyError } from './errors/report';
 import { outgoingPath } from './files/wholeFiles';
-import { notify } from './notices';
 import { ports } from './ports';
 import { commit, currentRecords } from './records';
 import { showVitals, useChosenVitals } from './viewState/health';
@@ -54,8 +54,13 @@ export async function printReport(
 ): Promise<void> {
   try {
     await ports().printer.print((await prepareReport(choice, conventions)).html);
-  } catch {
-    notify({ text: 'Could not print the report. Try again, or share it instead.', tone: 'bad' });
+  } catch (error) {
+    notifyError(
+      'printing',
+      error,
+      'Could not print the report.',
+      'Try again, or share it instead.',
+    );
   }
 }
 
@@ -69,7 +74,7 @@ export async function shareReport(
     const path = outgoingPath(`${name}.${printer.fileType.extension}`);
     await printer.printToFile(html, path);
     await exchange.share(path, printer.fileType.mimeType);
-  } catch {
-    notify({ text: 'Could not share the report. Free some space and try again.', tone: 'bad' });
+  } catch (error) {
+    notifyError('sharing', error, 'Could not share the report.');
   }
 }

@@ -1,6 +1,7 @@
 import { create } from 'zustand';
 import { MINUTE_MS } from '@/constants/durations';
 import type { Ports } from '@/ports/ports';
+import { logError } from './errors/report';
 import { notify } from './notices';
 import { ports } from './ports';
 import { changeDevice, currentRecords, useRecords, useRecordsStore } from './records';
@@ -66,7 +67,8 @@ async function askForOwner(reason: string): Promise<'recognised' | 'refused' | '
     useLock.setState({ noPasscode });
     if (noPasscode) return 'noPasscode';
     return (await ports().screenLock.authenticate(reason)) ? 'recognised' : 'refused';
-  } catch {
+  } catch (error) {
+    logError('locking', error);
     return 'refused';
   } finally {
     if (thisPrompt === latestPrompt) useLock.setState({ prompt: 'shown' });
@@ -121,7 +123,8 @@ export function followAppState(appState: string): void {
 function applyLockSetting(): void {
   ports()
     .screenLock.hideInAppSwitcher(lockIsOn())
-    .catch(() => {
+    .catch((error) => {
+      logError('locking', error);
       if (lockIsOn()) notify({ text: 'The app switcher may still show Daykeep.', tone: 'bad' });
     });
   promptIfDue();

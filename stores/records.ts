@@ -16,13 +16,15 @@ import * as wrongClock from '@/rules/records/wrongClock';
 import { messageOf, Refusal } from '@/rules/refusal';
 import type { DeviceState, Settings } from '@/rules/settings/schema';
 import { currentMoment, currentRegion } from './clock';
+import { Bug } from './errors/diagnose';
+import { explainError, logError, notifyError } from './errors/report';
 import { type Notice, notify, withdrawUndo } from './notices';
 import { ports } from './ports';
 import { RecordKeeper } from './saving/recordKeeper';
 import { createSerialQueue } from './serialQueue';
 
 const UNREADABLE = 'Daykeep could not read your records. Nothing has been changed or deleted.';
-const NOT_SAVED = 'Could not save, so nothing was changed. Free some space and try again.';
+const NOT_SAVED = 'Could not save, so nothing was changed.';
 
 /** A toast can outlast its seconds while the app is in the background. */
 const UNDO_LASTS_MS = 5 * MINUTE_MS;
@@ -83,6 +85,7 @@ export function loadRecords(vetEmpty?: () => Promise<void>): Promise<void> {
         records: stored ?? firstRecords(currentRegion()),
       });
     } catch (error) {
+      logError('loading', error);
       useRecordsStore.setState({ status: 'unreadable', problem: messageOf(error, UNREADABLE) });
     }
   });
@@ -92,7 +95,12 @@ export function loadRecords(vetEmpty?: () => Promise<void>): Promise<void> {
 function saveInTurn(nextRecords: (state: RecordsState) => Records): Promise<void> {
   return inTurn(async () => {
     const state = useRecordsStore.getState();
-    const records = nextRecords(state);
+    let records: Records;
+    try {
+      records = nextRecords(state);
+    } catch (error) {
+      throw error instanceof Refusal ? error : new Bug('A rule failed.', { cause: error });
+    }
     if (records === state.records) return;
     if (!keeper) throw new Refusal(UNREADABLE);
     await keeper.save(records);
@@ -106,7 +114,7 @@ async function reported(saving: Promise<unknown>): Promise<boolean> {
     await saving;
     return true;
   } catch (error) {
-    notify({ text: messageOf(error, NOT_SAVED), tone: 'bad' });
+    notifyError('saving', error, NOT_SAVED);
     return false;
   }
 }
@@ -151,7 +159,7 @@ function offerUndo(notice: Notice, revert: Revert): void {
       await applyChange(takeBack);
       return true;
     } catch (error) {
-      const failure = { text: messageOf(error, NOT_SAVED), tone: 'bad' as const };
+      const failure = { text: explainError('undoing', error, NOT_SAVED), tone: 'bad' as const };
       if (error instanceof Refusal) notify(failure);
       else offerUndo(failure, revert);
       return false;
@@ -179,7 +187,9 @@ export function commit(change: Change, undoText?: string): Promise<boolean> {
  */
 export async function noteTheTime(): Promise<void> {
   if (isBlank(currentRecords())) return;
-  await applyChange((records) => withDevice(records, {})).catch(() => undefined);
+  await applyChange((records) => withDevice(records, {})).catch((error) =>
+    logError('saving', error),
+  );
 }
 
 /** Swaps in a whole, already validated state, even when the stored one is unreadable. */

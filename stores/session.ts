@@ -7,6 +7,8 @@ import { beginAlertSession, rearmAllAlerts, resyncAlerts, syncAlerts } from './a
 import { keepDailySnapshot, openRecords } from './backup/upkeep';
 import { payAutomaticBills } from './bills';
 import { refreshClock } from './clock';
+import { beginErrorLog } from './errors/errorLog';
+import { logError } from './errors/report';
 import { sweepLeftovers } from './files/sweep';
 import { withLockExemptions } from './lock';
 import { connectPorts, ports } from './ports';
@@ -24,6 +26,7 @@ let loading: Promise<void> | undefined;
 export function beginSession(given: Ports): void {
   connectPorts(withLockExemptions(given));
   refreshClock();
+  beginErrorLog();
   beginAlertSession();
   useRecordsStore.setState(useRecordsStore.getInitialState());
   loading = undefined;
@@ -71,8 +74,11 @@ export function openSession(): { ready: Promise<void>; close(): void } {
     }
   });
   return {
-    // Leftovers that cannot be swept now are tried again at the next launch.
-    ready: Promise.all([catchUp(), sweepLeftovers().catch(() => undefined)]).then(() => undefined),
+    ready: Promise.all([
+      catchUp(),
+      // Leftovers that cannot be swept now are tried again at the next launch.
+      sweepLeftovers().catch((error) => logError('tidying up', error)),
+    ]).then(() => undefined),
     close() {
       stopListening();
       stopWatching();

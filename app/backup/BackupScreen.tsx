@@ -29,7 +29,7 @@ import { useDayMoment } from '@/stores/clock';
 import { useAllRecords } from '@/stores/records';
 import { CountTable } from './CountTable';
 
-const NOT_WRITTEN = 'Could not write the backup. Nothing was lost. Free some space and try again.';
+const NOT_WRITTEN = 'Could not write the backup. Nothing was lost.';
 
 function SavedQuestion({ backup }: { backup: MadeBackup }): ReactNode {
   const navigation = useNavigation();
@@ -71,7 +71,7 @@ export function BackupScreen(): ReactNode {
   const records = useAllRecords();
   const day = useDayMoment();
   const { decimalMark } = useFormat();
-  const { fraction, error, run, cancel } = useJob(NOT_WRITTEN);
+  const { fraction, error, run, cancel } = useJob('backing up', NOT_WRITTEN);
   const [made, setMade] = useState<MadeBackup>();
 
   async function backUp(): Promise<void> {

@@ -19,10 +19,11 @@ import {
   stageSnapshot,
 } from '@/stores/backup/restore';
 import { listSnapshots, type Snapshot } from '@/stores/backup/snapshots';
+import { logError } from '@/stores/errors/report';
 import type { Pace } from '@/stores/pace';
 import { RestorePreview } from './RestorePreview';
 
-const NOT_READ = 'The file could not be read or unpacked. Free some space and try again.';
+const NOT_READ = 'The file could not be read or unpacked.';
 
 interface RestoreFlowProps {
   title: string;
@@ -45,11 +46,14 @@ export function RestoreFlow({
   children,
 }: RestoreFlowProps): ReactNode {
   const format = useFormat();
-  const { fraction, error, run, cancel } = useJob(NOT_READ);
+  const { fraction, error, run, cancel } = useJob('restoring', NOT_READ);
   const [snapshots, setSnapshots] = useState<Snapshot[]>([]);
   const [staged, setStaged] = useState<StagedRestore>();
 
-  useEffect(() => void listSnapshots().then(setSnapshots, () => undefined), []);
+  useEffect(
+    () => void listSnapshots().then(setSnapshots, (error) => logError('restoring', error)),
+    [],
+  );
   useEffect(() => staged && (() => void discardStaged(staged)), [staged]);
 
   async function stage(task: (pace: Pace) => Promise<StagedRestore | undefined>): Promise<void> {

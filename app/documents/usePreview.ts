@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 import type { StoredDocument } from '@/rules/documents/schema';
 import type { Preview } from '@/stores/documents';
+import { logError } from '@/stores/errors/report';
 
 const ICON: Preview = { shows: 'icon' };
 
@@ -14,8 +15,8 @@ export function usePreview(
   useEffect(() => {
     let wanted = true;
     void load(stored)
-      .catch(() => ICON)
-      .then((preview) => wanted && setLoaded({ id: stored.id, preview }));
+      .catch((error) => logError('showing a document', error))
+      .then((preview = ICON) => wanted && setLoaded({ id: stored.id, preview }));
     return () => {
       wanted = false;
     };

@@ -1,5 +1,5 @@
 import { useEffect, useRef, useState } from 'react';
-import { messageOf } from '@/rules/refusal';
+import { type Activity, explainError } from '@/stores/errors/report';
 import { createPace, type Pace } from '@/stores/pace';
 
 interface Job {
@@ -12,7 +12,7 @@ interface Job {
 }
 
 /** One long task at a time, with progress. Leaving the screen cancels it. */
-export function useJob(failure: string): Job {
+export function useJob(activity: Activity, failure: string): Job {
   const [fraction, setFraction] = useState<number | null>(null);
   const [error, setError] = useState<string | null>(null);
   const running = useRef<AbortController | null>(null);
@@ -25,7 +25,7 @@ export function useJob(failure: string): Job {
     try {
       return await task(createPace(signal, setFraction));
     } catch (cause) {
-      if (!signal.aborted) setError(messageOf(cause, failure));
+      if (!signal.aborted) setError(explainError(activity, cause, failure));
       return undefined;
     } finally {
       running.current = null;

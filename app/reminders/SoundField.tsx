@@ -8,7 +8,7 @@ import { CancelOrDone } from '@/components/ui/sheets/CancelOrDone';
 import { openSheet } from '@/components/ui/sheets/openSheet';
 import { Sheet } from '@/components/ui/sheets/Sheet';
 import { SOUND_IDS, SOUND_NAMES, type SoundId } from '@/constants/sounds';
-import { notify } from '@/stores/notices';
+import { notifyError } from '@/stores/errors/report';
 import { ports } from '@/stores/ports';
 
 interface SoundSheetProps {
@@ -24,7 +24,7 @@ function SoundSheet({ title, current, close }: SoundSheetProps): ReactNode {
     setChosen(sound);
     ports()
       .sounds.play(sound)
-      .catch(() => notify({ text: 'The sound could not be played.', tone: 'bad' }));
+      .catch((error) => notifyError('playing a sound', error, 'The sound could not be played.'));
   }
   return (
     <Sheet title={title} dock={<CancelOrDone onCancel={close} onDone={() => close(chosen)} />}>

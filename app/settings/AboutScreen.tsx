@@ -1,9 +1,10 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import EyeOff from 'lucide-react-native/icons/eye-off';
+import FileText from 'lucide-react-native/icons/file-text';
 import Scale from 'lucide-react-native/icons/scale';
 import Share from 'lucide-react-native/icons/share';
 import Smartphone from 'lucide-react-native/icons/smartphone';
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import config from '@/app.json';
 import type { RouteProps } from '@/app/navigation/routes';
 import { BackButton } from '@/components/ui/Dock';
@@ -11,9 +12,18 @@ import { Screen } from '@/components/ui/Screen';
 import { ScrollArea } from '@/components/ui/ScrollArea';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { Statement } from '@/components/ui/Statement';
+import { readErrorLog } from '@/stores/errors/errorLog';
+import { logError, shareErrorLog } from '@/stores/errors/report';
 import { SettingsLink } from './SettingsLink';
 
 export function AboutScreen({ navigation }: RouteProps<'About'>): ReactNode {
+  const [hasErrors, setHasErrors] = useState(false);
+  useEffect(() => {
+    readErrorLog().then(
+      (entries) => setHasErrors(entries.length > 0),
+      (error) => logError('loading', error),
+    );
+  }, []);
   return (
     <Screen eyebrow={`Version ${config.expo.version}`} title="About Daykeep" dock={<BackButton />}>
       <ScrollArea>
@@ -45,6 +55,17 @@ export function AboutScreen({ navigation }: RouteProps<'About'>): ReactNode {
           detail="Open-source code and the Oxanium typeface"
           onPress={() => navigation.navigate('Licences')}
         />
+        {hasErrors && (
+          <>
+            <SectionTitle title="If something went wrong" />
+            <SettingsLink
+              icon={FileText}
+              title="Share the error log"
+              detail="It holds none of your text or file names"
+              onPress={shareErrorLog}
+            />
+          </>
+        )}
       </ScrollArea>
     </Screen>
   );

@@ -15,12 +15,11 @@ import { PreviewStep } from './PreviewStep';
 import { QuestionStep } from './QuestionStep';
 import { TransferMenu } from './TransferMenu';
 
-const FAILED =
-  'The file could not be read or written. Nothing was changed. Free some space and try again.';
+const FAILED = 'The file could not be read or written. Nothing was changed.';
 const READING = 'Reading the file';
 
 export function TransferScreen(): ReactNode {
-  const { fraction, error, run, cancel } = useJob(FAILED);
+  const { fraction, error, run, cancel } = useJob('importing or exporting', FAILED);
   const [activity, setActivity] = useState(READING);
   const [pending, setPending] = useState<PendingImport>();
   const [editingColumns, setEditingColumns] = useState(false);

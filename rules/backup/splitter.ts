@@ -63,8 +63,8 @@ export class BackupSplitter {
     const text = this.texts.splice(0).join('');
     try {
       return JSON.parse(text);
-    } catch {
-      throw new Refusal(endsEarly(text) ? CUT_SHORT : MALFORMED);
+    } catch (cause) {
+      throw new Refusal(endsEarly(text) ? CUT_SHORT : MALFORMED, { cause });
     }
   }
 
@@ -104,9 +104,9 @@ export class BackupSplitter {
     let text: string;
     try {
       text = this.decoder.decode(bytes, { stream: true });
-    } catch {
+    } catch (cause) {
       const beganAsJson = this.length > 0 || bytes.subarray(0, 4).includes(OPEN_BRACE);
-      throw new Refusal(beganAsJson ? NOT_UTF8 : NOT_A_BACKUP);
+      throw new Refusal(beganAsJson ? NOT_UTF8 : NOT_A_BACKUP, { cause });
     }
     if (this.length === 0) {
       text = text.trimStart();

@@ -92,7 +92,9 @@ const checkedAhead = new WeakSet<object>();
 
 function check(schema: v.GenericSchema, value: unknown): void {
   const result = v.safeParse(schema, value, { abortEarly: true });
-  if (!result.success) throw new Refusal(`Not saved. ${result.issues[0].message}`);
+  if (result.success) return;
+  const cause = new v.ValiError(result.issues);
+  throw new Refusal(`Not saved. ${cause.message}`, { cause });
 }
 
 /** Lets a very large change have its rows checked a few at a time, before it is made. */

@@ -1,5 +1,5 @@
 import { Unzip, UnzipInflate, unzipSync } from 'fflate';
-import { messageOf, Refusal } from '@/rules/refusal';
+import { Refusal } from '@/rules/refusal';
 import type { Steps } from '@/rules/steps';
 import { checkUnpackedSize } from './limits';
 
@@ -65,6 +65,6 @@ export function* readZip(
   try {
     return yield* unpack(bytes, listSizes(bytes, isWanted));
   } catch (error) {
-    throw new Refusal(messageOf(error, DAMAGED));
+    throw error instanceof Refusal ? error : new Refusal(DAMAGED, { cause: error });
   }
 }

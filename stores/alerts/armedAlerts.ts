@@ -2,6 +2,7 @@ import { MINUTE_MS } from '@/constants/durations';
 import type { NotificationScheduler } from '@/ports/notificationScheduler';
 import type { Occurrence } from '@/rules/agenda/schema';
 import { type HeldAlert, isWarning, type PlannedAlert } from '@/rules/alerts/alert';
+import { logError } from '@/stores/errors/report';
 
 /** Android can ring this late. One still pending after that only takes up a place. */
 const MAY_STILL_RING_MS = 60 * MINUTE_MS;
@@ -77,7 +78,8 @@ export class ArmedAlerts {
         );
         if (held === null) return accepted;
         this.armed.set(id, alert);
-      } catch {
+      } catch (error) {
+        logError('setting alerts', error);
         accepted = false;
       }
     }

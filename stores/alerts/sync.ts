@@ -3,6 +3,7 @@ import type { Occurrence } from '@/rules/agenda/schema';
 import { alertsToDismiss, isWarning, type PlannedAlert } from '@/rules/alerts/alert';
 import { alertTextOf, planAlerts } from '@/rules/alerts/plan';
 import { currentMoment } from '@/stores/clock';
+import { logError } from '@/stores/errors/report';
 import { runWithoutLocking } from '@/stores/lock';
 import { ports } from '@/stores/ports';
 import { areRecordsReady, changeDevice, currentRecords } from '@/stores/records';
@@ -78,7 +79,7 @@ async function reconcile(ask: boolean): Promise<void> {
   // First, so that Done clears its alert without waiting for a cold start to arm all the others.
   await ports()
     .scheduler.dismissShown((shown) => alertsToDismiss(shown, isSettled))
-    .catch(() => undefined);
+    .catch((error) => logError('setting alerts', error));
   const permission = await settlePermission(session, ask);
   const { zone } = currentMoment();
   if (await followZone(permission === 'granted')) await session.armed.cancelAll();
@@ -103,7 +104,10 @@ export function syncAlerts({ ask = false } = {}): Promise<void> {
   return (waiting ??= inTurn(async () => {
     const asking = shouldAsk;
     [waiting, shouldAsk] = [undefined, false];
-    await reconcile(asking).catch(() => useAlertStatus.setState({ refused: true }));
+    await reconcile(asking).catch((error) => {
+      logError('setting alerts', error);
+      useAlertStatus.setState({ refused: true });
+    });
   }));
 }
 

@@ -1,3 +1,4 @@
+import { notifyError } from '@/stores/errors/report';
 import { notify } from '@/stores/notices';
 import { ports } from '@/stores/ports';
 import { currentRecords } from '@/stores/records';
@@ -26,7 +27,7 @@ export async function sendTestAlert(): Promise<void> {
         ? { text: 'Notifications are off, so the test cannot ring.', tone: 'bad' }
         : { text: `A test alert will ring in ${TEST_ALERT_SECONDS} seconds.` },
     );
-  } catch {
-    notify({ text: 'The phone did not accept the test alert. Try again.', tone: 'bad' });
+  } catch (error) {
+    notifyError('setting alerts', error, 'Could not set the test alert.');
   }
 }

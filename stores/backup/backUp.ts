@@ -5,6 +5,7 @@ import type { Records } from '@/rules/records/records';
 import { timestampOf } from '@/rules/time/moment';
 import { currentMoment } from '@/stores/clock';
 import { documentPath } from '@/stores/documents';
+import { notifyError } from '@/stores/errors/report';
 import { notify } from '@/stores/notices';
 import type { Pace } from '@/stores/pace';
 import { ports } from '@/stores/ports';
@@ -51,8 +52,8 @@ export async function makeBackup(pace: Pace): Promise<MadeBackup> {
 export async function shareBackup({ path }: MadeBackup): Promise<void> {
   try {
     await ports().exchange.share(path, 'application/json');
-  } catch {
-    notify({ text: 'The share sheet did not open. Try again.', tone: 'bad' });
+  } catch (error) {
+    notifyError('sharing', error, 'The share sheet did not open.');
   }
 }
 

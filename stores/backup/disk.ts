@@ -1,5 +1,6 @@
 import type { FilePath } from '@/ports/files';
 import { Refusal } from '@/rules/refusal';
+import { logError } from '@/stores/errors/report';
 import { ports } from '@/stores/ports';
 import { createSerialQueue } from '@/stores/serialQueue';
 
@@ -16,7 +17,7 @@ export async function readInSlices(
   unreadable?: string,
 ): Promise<void> {
   function refuse(error: unknown): never {
-    throw unreadable ? new Refusal(unreadable) : error;
+    throw unreadable ? new Refusal(unreadable, { cause: error }) : error;
   }
   const reader = await ports().files.openReader(path).catch(refuse);
   try {
@@ -31,5 +32,5 @@ export async function readInSlices(
 export async function discard(path: FilePath): Promise<void> {
   await ports()
     .files.remove(path)
-    .catch(() => undefined);
+    .catch((error) => logError('tidying up', error));
 }

@@ -1,6 +1,8 @@
 import { firstRecords } from '@/rules/records/records';
 import { syncAlerts } from '@/stores/alerts/sync';
 import { currentRegion } from '@/stores/clock';
+import { removeErrorLog } from '@/stores/errors/errorLog';
+import { explainError } from '@/stores/errors/report';
 import { sweepLeftovers } from '@/stores/files/sweep';
 import { notify } from '@/stores/notices';
 import { ports } from '@/stores/ports';
@@ -17,16 +19,18 @@ export function eraseEverything(): Promise<boolean> {
   return exclusively(async () => {
     let erased = false;
     try {
-      // Snapshots go first: if the app is stopped half way, no launch would remove them.
+      // These go first: if the app is stopped half way, no launch would remove them.
       await ports().files.remove(SNAPSHOTS);
+      await removeErrorLog();
       erased = await replaceRecords(firstRecords(currentRegion()));
       if (!erased) return false;
       await syncAlerts();
       await ports().files.remove(DOCUMENT_FILES);
       await sweepLeftovers();
       notify({ text: 'Everything was erased' });
-    } catch {
-      notify({ text: erased ? FILES_REMAIN : NOT_ERASED, tone: 'bad' });
+    } catch (error) {
+      const failure = explainError('erasing', error, NOT_ERASED);
+      notify({ text: erased ? FILES_REMAIN : failure, tone: 'bad' });
     }
     return erased;
   });

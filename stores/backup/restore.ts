@@ -4,6 +4,7 @@ import { markBackedUp, onThisPhone, rolledBackTo } from '@/rules/backup/status';
 import { firstRecords, type Records, withDevice } from '@/rules/records/records';
 import { type Moment, momentAt, timestampOf } from '@/rules/time/moment';
 import { currentMoment, currentRegion } from '@/stores/clock';
+import { logError, notifyError } from '@/stores/errors/report';
 import { notify } from '@/stores/notices';
 import type { Pace } from '@/stores/pace';
 import { ports } from '@/stores/ports';
@@ -19,7 +20,7 @@ import { FileUnpacker } from './fileUnpacker';
 import { readBackup } from './readBackup';
 import { type Snapshot, takeSnapshot, wasLocked } from './snapshots';
 
-const NOT_RESTORED = 'Could not restore, so nothing was changed. Free some space and try again.';
+const NOT_RESTORED = 'Could not restore, so nothing was changed.';
 
 /** A validated backup or snapshot that waits for the user's word. Nothing has changed yet. */
 export interface StagedRestore {
@@ -48,7 +49,7 @@ export async function pickBackup(pace: Pace): Promise<StagedRestore | undefined>
       files: { folder, names: fileNames },
     };
   } catch (error) {
-    await unpacker.close().catch(() => undefined);
+    await unpacker.close().catch((failure) => logError('tidying up', failure));
     await discard(folder);
     throw error;
   } finally {
@@ -93,8 +94,8 @@ async function switchTo({ records, files }: StagedRestore): Promise<boolean> {
       await removeStrayFiles(oldNames);
       return true;
     }
-  } catch {
-    notify({ text: NOT_RESTORED, tone: 'bad' });
+  } catch (error) {
+    notifyError('restoring', error, NOT_RESTORED);
   }
   // A save that failed may yet have reached the disk, and would then need its files.
   if (files && readable && (await settleStorage())) await removeStrayFiles(files.names);
@@ -106,7 +107,7 @@ export function applyRestore(staged: StagedRestore): Promise<boolean> {
   return exclusively(async () => {
     if (!(await switchTo(staged))) return false;
     // The other snapshots name the files that have just been replaced.
-    if (staged.files) await takeSnapshot().catch(() => undefined);
+    if (staged.files) await takeSnapshot().catch((error) => logError('taking a snapshot', error));
     notify({ text: `Restored from the ${staged.kind}`, tone: 'good' });
     return true;
   });
@@ -117,5 +118,7 @@ export function startAfresh(): Promise<void> {
   return exclusively(async () => {
     if (!areRecordsReady())
       await replaceOnThisPhone(await adoptStrayFiles(firstRecords(currentRegion())));
-  }).catch(() => notify({ text: 'Could not start afresh. Nothing was changed.', tone: 'bad' }));
+  }).catch((error) =>
+    notifyError('restoring', error, 'Could not start afresh. Nothing was changed.'),
+  );
 }

@@ -1,6 +1,7 @@
 import type { FilePath } from '@/ports/files';
 import { type Moment, momentAt, timestampOf } from '@/rules/time/moment';
 import { currentMoment, currentRegion } from '@/stores/clock';
+import { logError } from '@/stores/errors/report';
 import { readFileStart } from '@/stores/files/wholeFiles';
 import { ports } from '@/stores/ports';
 import { currentRecords } from '@/stores/records';
@@ -33,7 +34,9 @@ export async function listSnapshots(): Promise<Snapshot[]> {
 /** Whether the app lock was last seen on, for when the settings themselves are unreadable. */
 export async function wasLocked(): Promise<boolean> {
   for (const { path } of await listSnapshots()) {
-    const start = await readFileStart(path, SETTINGS_BYTES).catch(() => undefined);
+    const start = await readFileStart(path, SETTINGS_BYTES).catch((error) =>
+      logError('restoring', error),
+    );
     if (start?.length) return new TextDecoder().decode(start).includes('"appLock":true');
   }
   return false;

@@ -4,6 +4,7 @@ import { countRows } from '@/rules/backup/status';
 import type { StoredDocument } from '@/rules/documents/schema';
 import type { Records } from '@/rules/records/records';
 import { documentPath } from '@/stores/documents';
+import { logError } from '@/stores/errors/report';
 import { writeWholeFile } from '@/stores/files/wholeFiles';
 import type { Pace } from '@/stores/pace';
 import { ports } from '@/stores/ports';
@@ -61,7 +62,7 @@ export async function writeBackup(
     await flush();
     await writer.close();
   } catch (error) {
-    await writer.close().catch(() => undefined);
+    await writer.close().catch((failure) => logError('tidying up', failure));
     await discard(path);
     throw error;
   } finally {

@@ -2,6 +2,7 @@ import type { KeyValueStorage } from '@/ports/keyValueStorage';
 import { SCHEMA_VERSION } from '@/rules/migrations/migrate';
 import { COLLECTION_NAMES } from '@/rules/records/collections';
 import { type Records, tableOf } from '@/rules/records/records';
+import { logError } from '@/stores/errors/report';
 import {
   commitOfKey,
   type Head,
@@ -92,7 +93,8 @@ export class RecordKeeper {
     try {
       await this.writeRoot(this.layout.root);
       this.rootState = 'known';
-    } catch {
+    } catch (error) {
+      logError('saving', error);
       this.rootState = 'unsure';
     }
   }
@@ -158,8 +160,9 @@ export class RecordKeeper {
     try {
       await this.storage.multiRemove([...this.leftovers]);
       this.leftovers.clear();
-    } catch {
+    } catch (error) {
       // The change is saved. The next one tries these keys again.
+      logError('tidying up', error);
     }
   }
 }

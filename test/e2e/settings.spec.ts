@@ -1,3 +1,4 @@
+import { readFileSync } from 'node:fs';
 import { aReminder, recordsWith } from '../support/builders';
 import { expect, test } from './fixtures';
 
@@ -123,4 +124,27 @@ test('About has the privacy promise and the typeface’s licence', async ({ app,
   await page.getByLabel('Search licences').fill('oxanium');
   await app.tap(/oxanium, MIT AND OFL/);
   await expect(page.getByRole('dialog')).toContainText('SIL OPEN FONT LICENSE Version 1.1');
+});
+
+test('About offers the error log only once something has failed', async ({ app, page }) => {
+  await app.open();
+  await app.more('Settings');
+  await app.tap(/^About/);
+  await expect(app.button(/^Licences/)).toBeVisible();
+  await expect(app.button(/^Share the error log/)).toHaveCount(0);
+  await app.tap('Back');
+  await page.evaluate(() => {
+    const { put } = IDBObjectStore.prototype;
+    IDBObjectStore.prototype.put = () => {
+      IDBObjectStore.prototype.put = put;
+      throw new TypeError('Private words');
+    };
+  });
+  await app.choose('First day of week', 'Monday');
+  await expect(page.getByText(/This is a fault in Daykeep/).first()).toBeVisible();
+  await app.tap(/^About/);
+  const [log] = await Promise.all([page.waitForEvent('download'), app.tap(/^Share the error log/)]);
+  const text = readFileSync(await log.path(), 'utf8');
+  expect(text).toMatch(/saving\nTypeError\n {2}at /);
+  expect(text).not.toContain('Private');
 });

@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import * as today from '@/rules/agenda/today';
+import { readErrorLog } from '@/stores/errors/errorLog';
 import { currentRecords } from '@/stores/records';
 import { aHabit, aReminder, recordsWith } from '../support/builders';
 import { press, renderApp, settle } from '../support/renderApp';
@@ -28,6 +29,7 @@ test('a screen that fails offers a retry and keeps the records', async () => {
   });
   await renderApp({ records: recordsWith({ reminders: [aReminder()] }) });
   expect(screen.getByText('Something went wrong')).toBeOnTheScreen();
+  expect(await readErrorLog()).toEqual([expect.stringContaining('drawing a screen')]);
   broken.mockRestore();
   quiet.mockRestore();
   await press('Try again');

@@ -38,7 +38,7 @@ describe('the test alert', () => {
 
   test.each([
     [{ permission: 'denied' }, 'Notifications are off'],
-    [{ systemLimit: 0 }, 'did not accept'],
+    [{ systemLimit: 0 }, 'Could not set the test alert'],
   ])('says why it cannot ring with %j', async (state, text) => {
     const phone = await launchPhone();
     Object.assign(phone.scheduler, state);

@@ -2,6 +2,7 @@ import { eraseEverything } from '@/stores/backup/erase';
 import { applyRestore, stageSnapshot, startAfresh } from '@/stores/backup/restore';
 import { listSnapshots } from '@/stores/backup/snapshots';
 import { deleteDocument, documentPath } from '@/stores/documents';
+import { readErrorLog } from '@/stores/errors/errorLog';
 import { changeSettings, commit, currentRecords, useRecordsStore } from '@/stores/records';
 import { catchUp } from '@/stores/session';
 import {
@@ -77,18 +78,19 @@ describe.each([
   ['without its settings', (values) => values.delete(keyOf(values, 'settings'))],
   ['garbled', (values) => values.set(keyOf(values, 'expenses/'), '[{"id"')],
 ])('when storage is %s', (_, damage) => {
-  test('nothing is written or deleted', async () => {
+  test('nothing is written or deleted, but for the error log', async () => {
     const phone = await usedPhone();
     damage(phone.storage.values);
     const state = () => [
       [...phone.storage.values],
-      [...phone.files.contents],
+      [...phone.files.contents].filter(([path]) => !path.startsWith('documents/errors/')),
       phone.scheduler.pending.length,
     ];
     const before = state();
     await phone.launch();
     expect(status()).toBe('unreadable');
     expect(await changeSettings({ weekStart: 0 })).toBe(false);
+    expect(await readErrorLog()).toEqual([expect.stringContaining('loading')]);
     expect(state()).toEqual(before);
   });
 
