@@ -2,7 +2,8 @@ import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/d
 import type { ReactNode } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import type { DateInputProps, DatePicker, DateRequest } from '@/ports/datePicker';
-import { dayOf, minutesToClock } from '@/rules/time/localTime';
+import { FIRST_DAY, isDay } from '@/rules/time/days';
+import { atClock, dayOf, makeClock, minutesToClock } from '@/rules/time/localTime';
 import { toInstant, toLocalTime } from '@/rules/time/zones';
 import { system } from './system';
 
@@ -11,9 +12,10 @@ import { system } from './system';
  * picked at noon in the phone's zone, so that the calendar marks the right one as today.
  */
 function pickerValue({ mode, value }: DateRequest): { value: Date; timeZoneName?: string } {
-  return mode === 'time'
-    ? { value: new Date(`2025-01-15T${value}:00Z`), timeZoneName: 'GMT' }
-    : { value: new Date(toInstant(`${value}T12:00`, system.readRegion().zone)) };
+  if (mode === 'time') return { value: new Date(`2025-01-15T${value}:00Z`), timeZoneName: 'GMT' };
+  // The calendar of iOS can be turned back beyond the first day that can be written.
+  const noon = atClock(isDay(value) ? value : FIRST_DAY, makeClock(12));
+  return { value: new Date(toInstant(noon, system.readRegion().zone)) };
 }
 
 function fromDate(date: Date, { mode }: DateRequest): string {

@@ -2,7 +2,8 @@ import { create } from 'zustand';
 import { shallow } from 'zustand/shallow';
 import { MINUTE_MS } from '@/constants/durations';
 import type { Region } from '@/ports/system';
-import type { Day } from '@/rules/time/days';
+import { type Day, fromDayNumber } from '@/rules/time/days';
+import { fromMinuteNumber } from '@/rules/time/localTime';
 import { type Moment, momentAt } from '@/rules/time/moment';
 import { ports } from './ports';
 
@@ -14,7 +15,12 @@ interface ClockState {
   region: Region;
 }
 
-const EPOCH: Moment = { instant: 0, zone: 'UTC', local: '1970-01-01T00:00', today: '1970-01-01' };
+const EPOCH: Moment = {
+  instant: 0,
+  zone: 'UTC',
+  local: fromMinuteNumber(0),
+  today: fromDayNumber(0),
+};
 
 export const useClock = create<ClockState>(() => ({
   now: EPOCH,

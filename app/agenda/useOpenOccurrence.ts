@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
 import type { Occurrence } from '@/rules/agenda/schema';
+import { dayOf } from '@/rules/time/localTime';
 
 /** A screen that is open further down is gone back to, since a native stack cannot be reordered. */
 export const OR_GO_BACK = { pop: true };
@@ -11,7 +12,7 @@ export function useOpenOccurrence(): (occurrence: Occurrence) => void {
   return useCallback(
     ({ source, id, slot }) => {
       const open: Record<Occurrence['source'], () => void> = {
-        item: () => navigation.navigate('ItemEditor', { id, slot }, OR_GO_BACK),
+        item: () => navigation.navigate('ItemEditor', { id, slot: dayOf(slot) }, OR_GO_BACK),
         reminder: () => navigation.navigate('ReminderEditor', { id }, OR_GO_BACK),
         habit: () => navigation.navigate('HabitDetail', { id }, OR_GO_BACK),
         bill: () => navigation.navigate('BillDetail', { id }, OR_GO_BACK),

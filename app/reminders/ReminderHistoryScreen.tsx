@@ -20,7 +20,7 @@ import type { Reminder } from '@/rules/reminders/schema';
 import { slotsUpTo } from '@/rules/reminders/slots';
 import { titleAt } from '@/rules/reminders/titles';
 import { FIRST_DAY } from '@/rules/time/days';
-import { addMinutes, clockOf, dayOf } from '@/rules/time/localTime';
+import { addMinutes, clockOf, dayOf, FIRST_TIME } from '@/rules/time/localTime';
 import { capitalize, joinDetails } from '@/rules/words';
 import { setOccurrenceState } from '@/stores/agenda';
 import { useNow } from '@/stores/clock';
@@ -76,7 +76,7 @@ export function ReminderHistoryScreen({
   route,
   navigation,
 }: RouteProps<'ReminderHistory'>): ReactNode {
-  const { id, slot = '' } = route.params;
+  const { id, slot = FIRST_TIME } = route.params;
   const format = useFormat();
   const records = useAllRecords();
   const { local } = useNow();

@@ -1,3 +1,4 @@
+import type { LocalTime } from '@/rules/time/localTime';
 import { ReminderEditor } from './ReminderEditor';
 import { ReminderHistoryScreen } from './ReminderHistoryScreen';
 import { RemindersScreen } from './RemindersScreen';
@@ -8,7 +9,7 @@ declare global {
       Reminders: undefined;
       ReminderEditor: { id?: string } | undefined;
       /** `slot` is the time that was tapped. */
-      ReminderHistory: { id: string; slot?: string };
+      ReminderHistory: { id: string; slot?: LocalTime };
     }
   }
 }

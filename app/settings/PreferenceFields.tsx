@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { SoundField } from '@/app/reminders/SoundField';
 import { SelectField } from '@/components/ui/form/fields';
 import type { Option } from '@/components/ui/OptionRow';
+import { makeClock } from '@/rules/time/localTime';
 import { formatClock, weekdayName } from '@/rules/time/wording';
 import { useClock } from '@/stores/clock';
 import { changeSettings, useRecords } from '@/stores/records';
@@ -10,7 +11,7 @@ import { CurrencyField } from './CurrencyField';
 type ClockChoice = boolean | 'phone';
 
 const WEEK_STARTS = ([1, 0] as const).map((value) => ({ value, label: weekdayName(value) }));
-const EXAMPLE_TIME = '17:30';
+const EXAMPLE_TIME = makeClock(17, 30);
 
 function clockOptions(phoneClock24: boolean): Option<ClockChoice>[] {
   return [

@@ -30,8 +30,9 @@ function describeUrgency(urgency: Urgency, format: Format): string {
 function TodayRow(row: ComponentProps<typeof EntryRow>): ReactNode {
   const navigation = useNavigation();
   const { kind, repeats } = row.entry;
-  const { id, slot } = row.entry.occurrence;
-  const openHistory = (): void => navigation.navigate('ReminderHistory', { id, slot });
+  const { occurrence, start } = row.entry;
+  const openHistory = (): void =>
+    navigation.navigate('ReminderHistory', { id: occurrence.id, slot: start });
   return <EntryRow {...row} {...(kind === 'reminder' && repeats && { onPress: openHistory })} />;
 }
 

@@ -3,7 +3,7 @@ import { type DatedItem, isDated } from '@/rules/planner/occurrences';
 import type { Records } from '@/rules/records/records';
 import { type Recurrence, repeating } from '@/rules/recurrence/schema';
 import { addDays, dateOf, type Day, weekdayOf } from '@/rules/time/days';
-import { addMinutes, atClock } from '@/rules/time/localTime';
+import { addMinutes, atClock, dayOf, makeClock } from '@/rules/time/localTime';
 import type { Moment } from '@/rules/time/moment';
 import { billsPaidSince } from './bills';
 import { createMaker, type Maker } from './maker';
@@ -18,7 +18,7 @@ type RuleMaker = (start: Day, make: Maker) => Recurrence;
 function series(count: number, ruleFrom: RuleMaker, make: Maker): DatedItem[] {
   return Array.from({ length: count }, () => {
     const day = addDays(make.now.today, -365 - make.below(9 * 365));
-    const start = addMinutes(atClock(day, '07:00'), make.below(28) * 30);
+    const start = addMinutes(atClock(day, makeClock(7)), make.below(28) * 30);
     const title = make.oneOf(ITEMS.event);
     const [end, recurrence] = [addMinutes(start, 30), ruleFrom(day, make)];
     return newItem({ type: 'event', title, start, end, recurrence, alerts: [10] }, make);
@@ -63,7 +63,7 @@ export function crowdedDecade(now: Moment): Records {
     recurrence: null,
   }));
   const ticks = oneOffs
-    .filter(({ at }) => at < now.today)
+    .filter(({ at }) => dayOf(at) < now.today)
     .map(({ id, at }) => ({ ownerId: id, slot: at, state: 'done' as const, at }));
   const more = billsPaidSince(addDays(now.today, -3650), 25 - BILLS.length, make);
   return {

@@ -15,7 +15,7 @@ import type { Reminder } from '@/rules/reminders/schema';
 import { timetableOf, timetableSlots } from '@/rules/reminders/slots';
 import type { Settings } from '@/rules/settings/schema';
 import { addDays, type Day, eachDay } from '@/rules/time/days';
-import { addMinutes, atClock } from '@/rules/time/localTime';
+import { addMinutes, atClock, dayOf, makeClock } from '@/rules/time/localTime';
 import type { Moment } from '@/rules/time/moment';
 import { billsPaidSince } from './bills';
 import { createMaker, type Maker } from './maker';
@@ -27,7 +27,7 @@ const CONVENTIONS: Conventions = { currencySymbol: '$', weekStart: 1 };
 
 function itemsOn(day: Day, make: Maker): PlannerItem[] {
   return (['event', 'appointment', 'task'] as const).map((type, i) => {
-    const start = addMinutes(atClock(day, '09:00'), i * 240 + make.below(5) * 30);
+    const start = addMinutes(atClock(day, makeClock(9)), i * 240 + make.below(5) * 30);
     const end = type === 'task' ? null : addMinutes(start, 45 + make.below(4) * 15);
     const done = type === 'task' && day < addDays(make.now.today, -1);
     const alerts = type === 'appointment' ? [30] : undefined;
@@ -77,9 +77,9 @@ function vitalsOn(day: Day, index: number, { below, newId }: Maker): Vital[] {
       systolic: 120 + drift + below(10),
       diastolic: 76 + drift + below(7),
       pulse: 60 + below(15),
-      at: atClock(day, '07:40'),
+      at: atClock(day, makeClock(7, 40)),
     },
-    { ...blank, id: newId(), ...second[index % 3]!, at: atClock(day, '07:45') },
+    { ...blank, id: newId(), ...second[index % 3]!, at: atClock(day, makeClock(7, 45)) },
   ];
 }
 
@@ -104,7 +104,7 @@ function habitFrom(createdAt: Day, order: number, make: Maker): Habit {
     name,
     color,
     schedule,
-    reminderTime: order === 0 ? '07:30' : null,
+    reminderTime: order === 0 ? makeClock(7, 30) : null,
     archived: false,
     createdAt,
     order,
@@ -130,11 +130,11 @@ export function reminderFrom(day: Day, index: number, make: Maker): Reminder {
 function marksOf(reminder: Reminder, { now, below }: Maker): OccurrenceMark[] {
   const lately = addDays(now.today, -4);
   return timetableSlots(timetableOf(reminder), reminder.at, addMinutes(now.local, -15))
-    .filter((slot) => slot > lately || below(25) > 0)
+    .filter((slot) => dayOf(slot) >= lately || below(25) > 0)
     .map((slot) => ({
       ownerId: reminder.id,
       slot,
-      state: slot > lately || below(40) > 0 ? 'done' : 'skipped',
+      state: dayOf(slot) >= lately || below(40) > 0 ? 'done' : 'skipped',
       at: addMinutes(slot, below(12)),
     }));
 }

@@ -1,3 +1,5 @@
+import { makeClock } from '@/rules/time/localTime';
+
 export const HABITS = [
   'Stretch',
   'Read 20 pages',
@@ -12,21 +14,21 @@ export const HABITS = [
 ];
 
 export const REMINDERS = [
-  ['Morning tablets', '08:00'],
-  ['Evening tablets', '20:00'],
-  ['Water the plants', '18:30'],
-  ['Vitamin D', '08:15'],
-  ['Eye drops', '12:00'],
-  ['Take the bins out', '21:00'],
-  ['Feed the cat', '07:00'],
-  ['Check blood pressure', '07:30'],
-  ['Charge the hearing aid', '22:00'],
-  ['Inhaler', '09:00'],
-  ['Stand up and move', '15:00'],
-  ['Change the filter', '10:00'],
-  ['Lock the back door', '22:30'],
-  ['Pack lunch', '07:15'],
-  ['Clean the coffee machine', '16:00'],
+  ['Morning tablets', makeClock(8)],
+  ['Evening tablets', makeClock(20)],
+  ['Water the plants', makeClock(18, 30)],
+  ['Vitamin D', makeClock(8, 15)],
+  ['Eye drops', makeClock(12)],
+  ['Take the bins out', makeClock(21)],
+  ['Feed the cat', makeClock(7)],
+  ['Check blood pressure', makeClock(7, 30)],
+  ['Charge the hearing aid', makeClock(22)],
+  ['Inhaler', makeClock(9)],
+  ['Stand up and move', makeClock(15)],
+  ['Change the filter', makeClock(10)],
+  ['Lock the back door', makeClock(22, 30)],
+  ['Pack lunch', makeClock(7, 15)],
+  ['Clean the coffee machine', makeClock(16)],
 ] as const;
 
 export const ITEMS = {

@@ -2,7 +2,7 @@ import type { SoundId } from '@/constants/sounds';
 import type { PlannerItem } from '@/rules/planner/schema';
 import type { ChangeContext, Records } from '@/rules/records/records';
 import type { Day } from '@/rules/time/days';
-import type { LocalTime } from '@/rules/time/localTime';
+import { type Clock, type LocalTime, makeClock } from '@/rules/time/localTime';
 import type { Moment } from '@/rules/time/moment';
 import type { Occurrence, OccurrenceState } from './schema';
 
@@ -47,17 +47,17 @@ export interface AlertText {
 export interface AlertWording {
   /** When the alert rings, so that "today" and "tomorrow" are right then. */
   at: Moment;
-  clock(clock: string): string;
+  clock(clock: Clock): string;
   money(minor: number): string;
 }
 
 /** What each kind of record contributes to the agenda and to the alerts. */
-export interface AgendaSource {
+export interface AgendaSource<Own extends Occurrence = Occurrence> {
   entriesBetween(records: Records, from: Day, to: Day, now: Moment): AgendaEntry[];
   /** Leaves the records as they are when the record is gone or already in that state. */
   setState(
     records: Records,
-    occurrence: Occurrence,
+    occurrence: Own,
     state: OccurrenceState,
     context: ChangeContext,
   ): Records;
@@ -67,8 +67,8 @@ export interface AgendaSource {
    */
   alertTimes(records: Records, now: Moment, limit: number, until: Day): AlertTime[][];
   /** Null when the occurrence is done, paused or gone, and so must stay silent. */
-  alertText(records: Records, occurrence: Occurrence, wording: AlertWording): AlertText | null;
+  alertText(records: Records, occurrence: Own, wording: AlertWording): AlertText | null;
 }
 
 /** When all-day items and bills alert. */
-export const MORNING_ALERT = '09:00';
+export const MORNING_ALERT = makeClock(9);

@@ -2,32 +2,40 @@ import { groupBy } from '@/rules/groupBy';
 import { memoize } from '@/rules/memoize';
 import type { Records } from '@/rules/records/records';
 import { type Day, LAST_DAY } from '@/rules/time/days';
-import { atClock, END_OF_DAY } from '@/rules/time/localTime';
+import { atClock, END_OF_DAY, type LocalTime, START_OF_DAY } from '@/rules/time/localTime';
 import type { Moment } from '@/rules/time/moment';
-import { type Occurrence, type OccurrenceMark, type OccurrenceState, slotKey } from './schema';
+import {
+  isReminderMark,
+  type Occurrence,
+  type OccurrenceMark,
+  type OccurrenceState,
+  type ReminderMark,
+  slotKey,
+} from './schema';
 
 export const marksByOwner = memoize((marks: readonly OccurrenceMark[]) =>
   groupBy(marks, (mark) => mark.ownerId),
 );
 
-/** A record's marks from a day on, and up to another if that is given. */
+/** A reminder's marks from a day on, and up to another if that is given. */
 export function marksSince(
   marks: Records['occurrenceMarks'],
   ownerId: string,
   from: Day,
   to = LAST_DAY,
-): OccurrenceMark[] {
-  const last = atClock(to, END_OF_DAY);
+): ReminderMark[] {
+  const [first, last] = [atClock(from, START_OF_DAY), atClock(to, END_OF_DAY)];
   return marks
     .batchesBetween(from, to)
     .flatMap((batch) => marksByOwner(batch).get(ownerId) ?? [])
-    .filter(({ slot }) => slot >= from && slot <= last);
+    .filter(isReminderMark)
+    .filter(({ slot }) => slot >= first && slot <= last);
 }
 
 export function markOf(
   records: Records,
   ownerId: string,
-  slot: string,
+  slot: Day | LocalTime,
 ): OccurrenceMark | undefined {
   return records.occurrenceMarks.get(slotKey(slot, ownerId));
 }

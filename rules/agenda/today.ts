@@ -6,7 +6,7 @@ import type { Records } from '@/rules/records/records';
 import { missedReminders, moveReminderToToday } from '@/rules/reminders/missed';
 import type { Day } from '@/rules/time/days';
 import { compareText } from '@/rules/time/days';
-import { type LocalTime } from '@/rules/time/localTime';
+import { dayOf, FIRST_TIME, type LocalTime } from '@/rules/time/localTime';
 import type { Moment } from '@/rules/time/moment';
 import { agendaOn } from './agenda';
 import type { AgendaEntry } from './entry';
@@ -29,7 +29,7 @@ function undatedTasks(records: Records, today: Day): PlannerItem[] {
   return records.plannerItems
     .batches()
     .flatMap(undatedIn)
-    .filter(({ done, doneAt = '' }) => !done || doneAt >= today);
+    .filter(({ done, doneAt = FIRST_TIME }) => !done || dayOf(doneAt) >= today);
 }
 
 export function todayAgenda(records: Records, now: Moment): TodayAgenda {

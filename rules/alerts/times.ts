@@ -2,7 +2,7 @@ import type { AgendaSource, AlertTime } from '@/rules/agenda/entry';
 import { groupBy } from '@/rules/groupBy';
 import type { Records } from '@/rules/records/records';
 import type { Day } from '@/rules/time/days';
-import { clockOf } from '@/rules/time/localTime';
+import { clockOf, hasClock } from '@/rules/time/localTime';
 import type { Moment } from '@/rules/time/moment';
 
 export const OCCURRENCES_AHEAD = 30;
@@ -34,7 +34,8 @@ export function upcomingTimes(
       upcoming.push({ times, firstLeftOut: Infinity });
       continue;
     }
-    const extra = new Set([...groupBy(slots, clockOf).values()].flatMap((at) => at.slice(count)));
+    const byClock = groupBy(slots, (slot) => hasClock(slot) && clockOf(slot));
+    const extra = new Set([...byClock.values()].flatMap((at) => at.slice(count)));
     // Several times a day used up the limit.
     if (extra.size === 0 && slots.size >= limit)
       return upcomingTimes(source, records, now, count, until, limit * 3);

@@ -1,7 +1,7 @@
 import type { AlertText, AlertWording } from '@/rules/agenda/entry';
 import type { Occurrence } from '@/rules/agenda/schema';
 import type { Day } from '@/rules/time/days';
-import { clockOf, dayOf, type LocalTime } from '@/rules/time/localTime';
+import { clockOf, dayOf, hasClock, type LocalTime } from '@/rules/time/localTime';
 import { formatDay } from '@/rules/time/wording';
 import { joinDetails } from '@/rules/words';
 
@@ -15,7 +15,7 @@ const PRIVATE_TITLES: Record<Occurrence['source'], string> = {
 /** "Fri 8 Jan at 20:00". Never "today": an alert may be read days after it rang. */
 export function describeWhen(when: Day | LocalTime, { at, clock }: AlertWording): string {
   const day = formatDay(dayOf(when), 'medium', at.today);
-  return clockOf(when) ? `${day} at ${clock(clockOf(when))}` : day;
+  return hasClock(when) ? `${day} at ${clock(clockOf(when))}` : day;
 }
 
 /** Says only what kind of thing is due, and when. */

@@ -5,7 +5,7 @@ import { occurrenceKey } from '@/rules/agenda/schema';
 import type { Records } from '@/rules/records/records';
 import type { DeviceState } from '@/rules/settings/schema';
 import { addDays } from '@/rules/time/days';
-import { clockOf } from '@/rules/time/localTime';
+import { dayOf, hasClock } from '@/rules/time/localTime';
 import { type Moment, momentAt, timestampOf } from '@/rules/time/moment';
 import { toLocalTime } from '@/rules/time/zones';
 import { type HeldAlert, isWarning, WARNING_ID } from './alert';
@@ -21,7 +21,7 @@ type ClockAlert = Omit<JumpedAlert, 'fate'>;
 /** Names an alert alike in every zone. A reminder's follow-ups count as its own time. */
 function byTheClock({ occurrence, fireAt }: AlertTime, zone: string): ClockAlert {
   const { slot } = occurrence;
-  return { occurrence, time: clockOf(slot) ? slot : toLocalTime(fireAt, zone) };
+  return { occurrence, time: hasClock(slot) ? slot : toLocalTime(fireAt, zone) };
 }
 
 function keyOf({ occurrence, time }: ClockAlert): string {
@@ -106,7 +106,7 @@ export function noteZoneChange(
     ...rung.map((alert) => ({ ...alert, fate: 'rung' as const })),
     ...passedOver(records, old, now).map((alert) => ({ ...alert, fate: 'passed' as const })),
     // Last, since an earlier leg of the journey knows better what became of an alert.
-    ...earlier.filter(({ time }) => time >= addDays(now.today, -JUMP_DAYS)),
+    ...earlier.filter(({ time }) => dayOf(time) >= addDays(now.today, -JUMP_DAYS)),
   ];
   const distinct = [...new Map(alerts.map((alert) => [keyOf(alert), alert])).values()]
     // One that was passed over and lies ahead again rings as usual.

@@ -7,7 +7,7 @@ import {
   withSettings,
 } from '@/rules/records/records';
 import type { DeviceState } from '@/rules/settings/schema';
-import { type Day, daysBetween, later } from '@/rules/time/days';
+import { type Day, daysBetween, FIRST_DAY, later } from '@/rules/time/days';
 
 const NUDGE_AFTER_DAYS = 30;
 
@@ -22,7 +22,7 @@ export function isBlank(records: Records): boolean {
 
 /** Dismissing the line keeps it away for as long again. */
 export function isBackupOverdue(device: DeviceState, today: Day): boolean {
-  const { unbackedSince, backupNudgeDismissedOn = '' } = device;
+  const { unbackedSince, backupNudgeDismissedOn = FIRST_DAY } = device;
   if (!unbackedSince) return false;
   return daysBetween(later(unbackedSince, backupNudgeDismissedOn), today) > NUDGE_AFTER_DAYS;
 }

@@ -4,6 +4,7 @@ import {
   type AlertTime,
   MORNING_ALERT,
 } from '@/rules/agenda/entry';
+import type { DayOccurrence } from '@/rules/agenda/schema';
 import { describeWhen } from '@/rules/alerts/wording';
 import type { Records } from '@/rules/records/records';
 import { addDays, compareText, type Day, isDay } from '@/rules/time/days';
@@ -67,7 +68,7 @@ function alertTimesOf(
   return times;
 }
 
-export const billSource: AgendaSource = {
+export const billSource: AgendaSource<DayOccurrence> = {
   entriesBetween(records, from, to) {
     const payments = records.billPayments
       .batchesBetween(from, to)

@@ -72,7 +72,7 @@ const changedMonths = memoize((a: Checks) =>
 
 /** Whether two versions of the checks share every month up to that of `day`. */
 export function sameChecksUpTo(a: Checks, b: Checks, day: Day): boolean {
-  return a === b || changedMonths(a)(b).every((month) => month > day);
+  return a === b || changedMonths(a)(b).every((month) => month > monthOf(day));
 }
 
 export function countMarks(marks: Uint8Array, mark: typeof DONE | typeof SKIPPED): number {

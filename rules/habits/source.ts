@@ -1,4 +1,5 @@
 import type { AgendaEntry, AgendaSource, AlertTime } from '@/rules/agenda/entry';
+import type { DayOccurrence } from '@/rules/agenda/schema';
 import { describeWhen } from '@/rules/alerts/wording';
 import type { Records } from '@/rules/records/records';
 import { type Day, eachDay, fromDayNumber, toDayNumber } from '@/rules/time/days';
@@ -45,7 +46,7 @@ function alertTimesOf(
   return times;
 }
 
-export const habitSource: AgendaSource = {
+export const habitSource: AgendaSource<DayOccurrence> = {
   entriesBetween(records, from, to, now) {
     const days = eachDay(from, to);
     const entries: AgendaEntry[] = [];

@@ -2,7 +2,14 @@ import { DAY_MINUTES } from '@/constants/durations';
 import { SWATCHES } from '@/constants/palettes';
 import type { Line, Marker } from '@/rules/charts/linePlot';
 import { groupBy } from '@/rules/groupBy';
-import { daysBetween, monthOf, type Period, startOfWeek, toDayNumber } from '@/rules/time/days';
+import {
+  type Day,
+  daysBetween,
+  monthOf,
+  type Period,
+  startOfWeek,
+  toDayNumber,
+} from '@/rules/time/days';
 import { dayOf, toMinuteNumber } from '@/rules/time/localTime';
 import { lengthOf } from './periods';
 import type { Figure, Reading } from './ranges';
@@ -118,16 +125,16 @@ function combine(spreads: Spread[]): Spread {
 
 function grainOf(readings: Vital[]): Grain {
   if (readings.length <= MOST_POINTS) return 'reading';
-  const days = daysBetween(readings[0]!.at, readings.at(-1)!.at);
+  const days = daysBetween(dayOf(readings[0]!.at), dayOf(readings.at(-1)!.at));
   return days <= MOST_POINTS ? 'day' : days <= MOST_POINTS * 7 ? 'week' : 'month';
 }
 
 function gather(readings: Vital[], grain: Grain, weekStart: number): Vital[][] {
   if (grain === 'reading') return readings.map((reading) => [reading]);
-  const keyOf = { day: dayOf, week: (at: string) => startOfWeek(at, weekStart), month: monthOf }[
+  const keyOf = { day: dayOf, week: (day: Day) => startOfWeek(day, weekStart), month: monthOf }[
     grain
   ];
-  return [...groupBy(readings, ({ at }) => keyOf(at)).values()];
+  return [...groupBy(readings, ({ at }) => keyOf(dayOf(at))).values()];
 }
 
 /** Places a period's readings on its time axis. Each counts once in the averages. */

@@ -65,5 +65,5 @@ export function viewedTrend(
     { type, unit: lastUnit(source, type), period, readings },
     source.settings.weekStart,
   );
-  return { ...trend, hasEarlier: first.at < period.from };
+  return { ...trend, hasEarlier: dayOf(first.at) < period.from };
 }

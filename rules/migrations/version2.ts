@@ -5,7 +5,7 @@ import { isLoose, type Loose, parseRecord } from '@/rules/records/parse';
 import type { PastSchedule } from '@/rules/recurrence/pastSchedules';
 import { recurrenceSchema } from '@/rules/recurrence/schema';
 import { addDays, type Day, earlier, FIRST_DAY, LAST_DAY, later } from '@/rules/time/days';
-import { atClock, START_OF_DAY } from '@/rules/time/localTime';
+import { atClock, isLocalTime, START_OF_DAY } from '@/rules/time/localTime';
 import type { StoredData } from './migrate';
 import { version2Items } from './version2Items';
 import { reminderSchemaV1, reminderToVersion2 } from './version2Reminders';
@@ -118,7 +118,10 @@ export function toVersion2(data: StoredData): StoredData {
     device: { appLock, lastZone, lastBackupAt, unbackedSince, backupNudgeDismissedOn },
     ...version2Items(read('plannerItems', 'Planner items', itemSchemaV1), allMarks),
     reminders: read('reminders', 'Reminders', reminderSchemaV1).map((reminder) =>
-      reminderToVersion2(reminder, marks.get(reminder.id)?.map(({ slot }) => slot) ?? []),
+      reminderToVersion2(
+        reminder,
+        (marks.get(reminder.id) ?? []).map(({ slot }) => slot).filter(isLocalTime),
+      ),
     ),
     habits: read('habits', 'Habits', habitSchemaV1).map((habit) =>
       habitToVersion2(habit, checks.get(habit.id) ?? []),

@@ -1,6 +1,6 @@
 import { occurrencesBetween } from '@/rules/recurrence/expand';
 import type { Recurrence } from '@/rules/recurrence/schema';
-import { type Day, daysBetween } from '@/rules/time/days';
+import { type Day, daysBetween, isDay } from '@/rules/time/days';
 import { dayOf, type LocalTime } from '@/rules/time/localTime';
 
 /** What this step reads of a version 1 planner item. Its other fields pass through. */
@@ -83,8 +83,9 @@ export function version2Items<Item extends Version1Item, Mark extends Version1Ma
       return { ...item, seriesId, ...(seriesSlot && { seriesSlot }) };
     }),
     occurrenceMarks: marks.filter(({ ownerId, slot }) => {
-      const [owner, day] = [byId.get(ownerId), slot as Day];
-      return !owner || (isOnRule(owner, day) && !owner.exceptDays?.includes(day));
+      const owner = byId.get(ownerId);
+      if (!owner || !isDay(slot)) return true;
+      return isOnRule(owner, slot) && !owner.exceptDays?.includes(slot);
     }),
   };
 }

@@ -59,7 +59,7 @@ function courseOf(schedule: ScheduleV1, end: LocalTime): LocalTime[] | undefined
 }
 
 /** Version 2 derives how much of a course is used up. The rest makes it end where it did. */
-function countedBefore(reminder: ReminderV1, marked: string[]): number | undefined {
+function countedBefore(reminder: ReminderV1, marked: LocalTime[]): number | undefined {
   const { at, recurrence, active, counted, pastSchedules } = reminder;
   const count = recurrence?.count;
   if (!count || !active) return pastSchedules ? undefined : counted;
@@ -75,7 +75,7 @@ function countedBefore(reminder: ReminderV1, marked: string[]): number | undefin
 }
 
 /** `marked` holds the times of the reminder that were ticked or skipped. */
-export function reminderToVersion2(reminder: ReminderV1, marked: string[]): Loose {
+export function reminderToVersion2(reminder: ReminderV1, marked: LocalTime[]): Loose {
   const { since, counted, pastSchedules = [], ...rest } = reminder;
   const past: PastSchedule<Loose & { overrides?: Loose[] }>[] = [];
   function add(schedule: Loose | null, endedAt: LocalTime): void {

@@ -1,5 +1,6 @@
 import { memoize } from '@/rules/memoize';
 import type { ChangeContext, Records } from '@/rules/records/records';
+import { FIRST_DAY } from '@/rules/time/days';
 import { categoryOf, orderedCategories } from './categories';
 import type { Expense } from './schema';
 
@@ -37,7 +38,7 @@ const latestByNote = memoize((expenses: readonly Expense[]) => {
   const latest = new Map<string, Expense>();
   for (const expense of expenses) {
     const note = plainWords(expense.note);
-    if (expense.date >= (latest.get(note)?.date ?? '')) latest.set(note, expense);
+    if (expense.date >= (latest.get(note)?.date ?? FIRST_DAY)) latest.set(note, expense);
   }
   return latest;
 });

@@ -1,5 +1,5 @@
 import { markOf } from '@/rules/agenda/marks';
-import type { Occurrence } from '@/rules/agenda/schema';
+import type { DayOccurrence } from '@/rules/agenda/schema';
 import type { ChangeContext, Records } from '@/rules/records/records';
 import { deleteRecords } from '@/rules/records/references';
 import { isSameRule } from '@/rules/recurrence/compare';
@@ -44,7 +44,7 @@ import {
 } from './series';
 
 /** The occurrence that the user chose, and how far the change reaches from it. */
-export interface ItemTarget extends Pick<Occurrence, 'id' | 'slot'> {
+export interface ItemTarget extends Pick<DayOccurrence, 'id' | 'slot'> {
   scope: Scope;
 }
 

@@ -10,6 +10,7 @@ import {
   dayOf,
   END_OF_DAY,
   type LocalTime,
+  makeClock,
   minutesBetween,
   START_OF_DAY,
 } from '@/rules/time/localTime';
@@ -18,8 +19,8 @@ import { END_NOT_AFTER_START, type PlannerItem, plannerItemSchema } from './sche
 
 export const USUAL_LENGTH_MINUTES = 60;
 /** What a form offers when an item that had no times is given some. */
-const USUAL_START = '09:00';
-const USUAL_END = '10:00';
+const USUAL_START = makeClock(9);
+const USUAL_END = makeClock(10);
 
 /** A singly changed occurrence may lie beyond the end of its repeat. */
 export const singleDraftSchema = v.pipe(

@@ -3,7 +3,7 @@ import { memoize } from '@/rules/memoize';
 import type { Records } from '@/rules/records/records';
 import { previousOccurrences } from '@/rules/recurrence/expand';
 import { addDays, type Day, daysBetween, later } from '@/rules/time/days';
-import { dayOf } from '@/rules/time/localTime';
+import { dayOf, FIRST_TIME } from '@/rules/time/localTime';
 import { type Moment, timestampOf } from '@/rules/time/moment';
 import { toLocalTime } from '@/rules/time/zones';
 import {
@@ -21,7 +21,7 @@ const tasksIn = memoize((items: readonly PlannerItem[]) => {
   return {
     all,
     open: all.filter((task) => task.recurrence !== null || !task.done),
-    lastDoneAt: all.map((task) => task.doneAt ?? '').reduce(later, ''),
+    lastDoneOn: dayOf(all.map((task) => task.doneAt ?? FIRST_TIME).reduce(later, FIRST_TIME)),
   };
 });
 
@@ -34,8 +34,8 @@ function lastEntryBefore(records: Records, task: DatedItem, now: Moment): Agenda
     .map((slot) => itemEntry(records, task, slot, now.zone))
     .filter((entry) => entry.day < now.today)
     .slice(0, 1)
-    .filter(({ occurrence }) => !task.exceptDays?.includes(occurrence.slot))
-    .filter((entry) => entry.start >= (entry.allDay ? dayOf(created) : created));
+    .filter(({ occurrence }) => !task.exceptDays?.includes(dayOf(occurrence.slot)))
+    .filter((entry) => (entry.allDay ? entry.day >= dayOf(created) : entry.start >= created));
 }
 
 /** Tasks that ended before today and were not dealt with by then; a repeat gives its last only. */
@@ -44,11 +44,13 @@ export function missedTasks(records: Records, now: Moment): AgendaEntry[] {
   return records.plannerItems
     .batches()
     .map(tasksIn)
-    .flatMap(({ all, open, lastDoneAt }) => (lastDoneAt >= now.today ? all : open))
-    .filter((task) => task.start < latestStart)
+    .flatMap(({ all, open, lastDoneOn }) => (lastDoneOn >= now.today ? all : open))
+    .filter((task) => dayOf(task.start) < latestStart)
     .flatMap((task) => lastEntryBefore(records, task, now))
     .filter((entry) => lastDayOf(entry) < now.today)
-    .filter(({ state, recordedAt = '' }) => state === 'open' || recordedAt >= now.today);
+    .filter(
+      ({ state, recordedAt = FIRST_TIME }) => state === 'open' || dayOf(recordedAt) >= now.today,
+    );
 }
 
 /** Moves a one-off item to another day, at the same time. */

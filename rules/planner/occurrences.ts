@@ -54,8 +54,8 @@ export function fallsOn(item: DatedItem, slot: Day): boolean {
 export function timesOnSlot(item: DatedItem, slot: Day): Times {
   const start = atClock(slot, clockOf(item.start));
   if (!item.end) return { start, end: null };
-  const sameDay = dayOf(item.end) === dayOf(item.start);
-  const endDay = sameDay ? slot : addDays(slot, daysBetween(item.start, item.end));
+  const [first, last] = [dayOf(item.start), dayOf(item.end)];
+  const endDay = first === last ? slot : addDays(slot, daysBetween(first, last));
   return { start, end: atClock(endDay, clockOf(item.end)) };
 }
 
@@ -118,5 +118,5 @@ export function itemEntry(
 /** Something that ends at midnight does not show on the day that begins then. */
 export function lastDayOf({ start, end }: Times): Day {
   if (!end || end <= start) return dayOf(start);
-  return clockOf(end) === START_OF_DAY ? addDays(end, -1) : dayOf(end);
+  return clockOf(end) === START_OF_DAY ? addDays(dayOf(end), -1) : dayOf(end);
 }

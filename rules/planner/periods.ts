@@ -9,6 +9,7 @@ import {
   earlier,
   endOfMonth,
   later,
+  makeDay,
   monthOf,
   type Period,
   startOfMonth,
@@ -19,8 +20,8 @@ import { formatDayAs } from '@/rules/time/wording';
 export type PlannerView = 'day' | 'week' | 'month';
 
 // A year inside the days that can be written, so that no page runs over their edge.
-const FIRST_SHOWN: Day = '1001-01-01';
-const LAST_SHOWN: Day = '9997-12-31';
+const FIRST_SHOWN = makeDay(1001, 1, 1);
+const LAST_SHOWN = makeDay(9997, 12, 31);
 
 export function nearestShownDay(day: Day): Day {
   return earlier(later(day, FIRST_SHOWN), LAST_SHOWN);

@@ -89,7 +89,7 @@ export function openToEdit(
 export function withOccurrenceAt(draft: ItemDraft, start: LocalTime): ItemDraft {
   const moved = withStart(draft, start);
   const rule = moved.recurrence;
-  const days = daysBetween(draft.start, start);
+  const days = daysBetween(dayOf(draft.start), dayOf(start));
   return { ...moved, recurrence: rule && { ...rule, until: movedEnd(rule, days) } };
 }
 

@@ -1,4 +1,9 @@
-import { occurrenceKey, type OccurrenceMark } from '@/rules/agenda/schema';
+import {
+  isItemMark,
+  type ItemMark,
+  occurrenceKey,
+  type OccurrenceMark,
+} from '@/rules/agenda/schema';
 import type { Records } from '@/rules/records/records';
 import { deleteRecords } from '@/rules/records/references';
 import { countBefore, nextOccurrences } from '@/rules/recurrence/expand';
@@ -23,7 +28,7 @@ export type Part = DatedItem & { recurrence: Recurrence };
 /** One repeat: its parts, its single occurrences, and the marks on the parts. */
 export interface Series<Row = DatedItem> {
   rows: Row[];
-  marks: OccurrenceMark[];
+  marks: ItemMark[];
 }
 
 export function isPart(item: PlannerItem): item is Part {
@@ -91,7 +96,7 @@ export function seriesOf(records: Records, item: PlannerItem): Series {
   const rows = rowsOf(records, item);
   const ids = new Set(rows.filter(isPart).map(({ id }) => id));
   const marks = ids.size > 0 ? records.occurrenceMarks.all() : [];
-  return { rows, marks: marks.filter(({ ownerId }) => ids.has(ownerId)) };
+  return { rows, marks: marks.filter(({ ownerId }) => ids.has(ownerId)).filter(isItemMark) };
 }
 
 /** One occurrence as a row of its own. */
@@ -161,7 +166,10 @@ export function saveSeries(
   const ids = new Set(rows.map(({ id }) => id));
   const changed = rows.filter((row) => row !== was.get(row.id));
   const [oldMarks, newMarks] = [new Set(old.marks), new Set(marks)];
-  const snoozes = records.snoozes.all().filter(({ id }) => was.has(id));
+  const snoozes = records.snoozes
+    .all()
+    .filter((snooze) => snooze.source !== 'reminder')
+    .filter(({ id }) => was.has(id));
   const lasting = snoozes.flatMap((snooze) => {
     const start = startOn(was.get(snooze.id)!, snooze.slot);
     const heir = rows.find(

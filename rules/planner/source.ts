@@ -6,6 +6,7 @@ import {
   MORNING_ALERT,
 } from '@/rules/agenda/entry';
 import { setMark } from '@/rules/agenda/marks';
+import type { DayOccurrence } from '@/rules/agenda/schema';
 import { describeWhen } from '@/rules/alerts/wording';
 import { memoize } from '@/rules/memoize';
 import type { Records } from '@/rules/records/records';
@@ -71,8 +72,8 @@ function alertTimesOf(
 const withLastDays = memoize((items: readonly PlannerItem[]) =>
   items.filter(isDated).map((item) => {
     const { start, end, recurrence } = item;
-    if (!recurrence) return { item, lastDay: toDayNumber(end ?? start) };
-    const length = end ? daysBetween(start, end) : 0;
+    if (!recurrence) return { item, lastDay: toDayNumber(dayOf(end ?? start)) };
+    const length = end ? daysBetween(dayOf(start), dayOf(end)) : 0;
     return { item, lastDay: lastDayNumberOf(recurrence, dayOf(start)) + length };
   }),
 );
@@ -87,12 +88,12 @@ function itemsLasting({ plannerItems }: Records, from: Day, to: Day): DatedItem[
   );
 }
 
-export const itemSource: AgendaSource = {
+export const itemSource: AgendaSource<DayOccurrence> = {
   entriesBetween(records, from, to, { zone }) {
     const [first, last] = [addDays(from, -ZONE_SLACK_DAYS), addDays(to, ZONE_SLACK_DAYS)];
     const entries: AgendaEntry[] = [];
     for (const item of itemsLasting(records, first, last)) {
-      const length = item.end ? daysBetween(item.start, item.end) : 0;
+      const length = item.end ? daysBetween(dayOf(item.start), dayOf(item.end)) : 0;
       const slack = item.zone ? ZONE_SLACK_DAYS : 0;
       for (const slot of itemSlots(item, addDays(from, -length - slack), addDays(to, slack))) {
         const entry = itemEntry(records, item, slot, zone);

@@ -79,7 +79,7 @@ function endFor(day: Day, time: Clock | undefined, chosen: Choices, meaning: Mea
   const clock = chosen.endClock ?? clockOf(usual);
   // An evening that ran past midnight comes back to its own day when its end is moved before it.
   const backBeforeMidnight =
-    daysBetween(lastDay, usual) === 1 && clockOf(usual) <= time && clock > time;
+    daysBetween(lastDay, dayOf(usual)) === 1 && clockOf(usual) <= time && clock > time;
   return atClock(chosen.endDay ?? (backBeforeMidnight ? lastDay : dayOf(usual)), clock);
 }
 

@@ -2,6 +2,7 @@ import type * as v from 'valibot';
 import {
   type AnsweredAlert,
   answeredAlertSchema,
+  isItemMark,
   isReminderMark,
   type Occurrence,
   occurrenceKey,
@@ -241,7 +242,7 @@ const DECLARED = {
       {
         field: 'ownerId',
         to: 'plannerItems',
-        when: (mark) => !isReminderMark(mark),
+        when: isItemMark,
         onDelete: 'cascade',
       },
     ],

@@ -41,14 +41,22 @@ export function requiredText(noun: string, maxLength: number): v.GenericSchema<s
   );
 }
 
+/** `v.guard` would need no cast, but its failure stops a form's checks across fields. */
+function textField<Text extends string>(
+  is: (text: string) => text is Text,
+  message: string,
+): v.GenericSchema<Text> {
+  return v.pipe(
+    v.string(),
+    v.check((text) => is(text), message),
+  ) as v.GenericSchema<string> as v.GenericSchema<Text>;
+}
+
 export const idField = v.pipe(v.string(), v.nonEmpty('The id is empty.'));
 export const titleField = requiredText('title', MAX_TITLE_LENGTH);
-export const dayField = v.pipe(v.string(), v.check(isDay, 'This is not a date.'));
-export const clockField = v.pipe(v.string(), v.check(isClock, 'This is not a time.'));
-export const localTimeField = v.pipe(
-  v.string(),
-  v.check(isLocalTime, 'This is not a date and time.'),
-);
+export const dayField = textField(isDay, 'This is not a date.');
+export const clockField = textField(isClock, 'This is not a time.');
+export const localTimeField = textField(isLocalTime, 'This is not a date and time.');
 /** An instant in UTC, as `toISOString` writes it. */
 export const timestampField = v.pipe(v.string(), v.isoTimestamp('This is not a date and time.'));
 export const soundField = v.fallback(v.picklist(SOUND_IDS), DEFAULT_SOUND);

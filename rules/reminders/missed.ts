@@ -10,6 +10,7 @@ import {
   clockOf,
   dayOf,
   END_OF_DAY,
+  FIRST_TIME,
   LAST_TIME,
   type LocalTime,
   nextFullHour,
@@ -73,7 +74,7 @@ function missedEntry(records: Records, reminder: Reminder, today: Day): AgendaEn
   const open = entries.findLast(({ state }) => state === 'open');
   return open
     ? { ...open, dueAgainAt: dueAgainAt(records, reminder, open.start, today) }
-    : entries.find(({ recordedAt = '' }) => recordedAt >= today);
+    : entries.find(({ recordedAt = FIRST_TIME }) => dayOf(recordedAt) >= today);
 }
 
 /** One row for a reminder at most, however long it was ignored. */

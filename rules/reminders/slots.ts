@@ -1,5 +1,5 @@
 import { marksSince } from '@/rules/agenda/marks';
-import type { OccurrenceMark } from '@/rules/agenda/schema';
+import type { ReminderMark } from '@/rules/agenda/schema';
 import { memoize } from '@/rules/memoize';
 import type { Records } from '@/rules/records/records';
 import { occurrencesBetween, previousOccurrences } from '@/rules/recurrence/expand';
@@ -110,18 +110,14 @@ const uncountedTimetables = memoize((reminder: Reminder): Timetable[] =>
  * Ends the present timetable where the course is complete. Whatever was due or recorded since its
  * first day counts, under any schedule, so no edit or pause can add a dose or take one away.
  */
-function countedTimetables(
-  reminder: Reminder,
-  count: number,
-  marks: OccurrenceMark[],
-): Timetable[] {
+function countedTimetables(reminder: Reminder, count: number, marks: ReminderMark[]): Timetable[] {
   const past = [...uncountedTimetables(reminder)];
   const present = past.pop()!;
   const [from, total] = [
     atClock(present.start, START_OF_DAY),
     count - (reminder.countedBefore ?? 0),
   ];
-  const counted = new Set<string>([
+  const counted = new Set([
     ...marks.map(({ slot }) => slot),
     ...past.flatMap((timetable) => timetableSlots(timetable, from, LAST_TIME, Math.max(total, 0))),
   ]);
@@ -135,7 +131,7 @@ function countedTimetables(
 
 const courses = new WeakMap<
   Reminder,
-  { table: object; marks: OccurrenceMark[]; timetables: Timetable[] }
+  { table: object; marks: ReminderMark[]; timetables: Timetable[] }
 >();
 
 /** Oldest first. A paused reminder has only its past ones. */

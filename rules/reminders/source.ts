@@ -1,7 +1,7 @@
 import { DAY_MINUTES, MINUTE_MS } from '@/constants/durations';
 import type { AgendaEntry, AgendaSource, AlertTime } from '@/rules/agenda/entry';
 import { markOf, setMark } from '@/rules/agenda/marks';
-import { isReminderMark } from '@/rules/agenda/schema';
+import { isReminderMark, type ReminderOccurrence } from '@/rules/agenda/schema';
 import { describeWhen } from '@/rules/alerts/wording';
 import type { Records } from '@/rules/records/records';
 import { addDays, type Day } from '@/rules/time/days';
@@ -65,7 +65,7 @@ function alertTimesOf(
   return times;
 }
 
-export const reminderSource: AgendaSource = {
+export const reminderSource: AgendaSource<ReminderOccurrence> = {
   entriesBetween(records, from, to) {
     const [first, last] = [atClock(from, START_OF_DAY), atClock(to, END_OF_DAY)];
     const due = new Map<string, { reminder: Reminder; slots: Set<LocalTime> }>();
@@ -76,8 +76,9 @@ export const reminderSource: AgendaSource = {
       });
     // What was recorded stays on show, whatever has become of its time.
     for (const mark of records.occurrenceMarks.batchesBetween(from, to).flat()) {
+      if (!isReminderMark(mark)) continue;
       const { ownerId, slot } = mark;
-      if (slot < first || slot > last || !isReminderMark(mark)) continue;
+      if (slot < first || slot > last) continue;
       if (due.get(ownerId)?.slots.add(slot)) continue;
       const reminder = records.reminders.get(ownerId);
       if (reminder) due.set(ownerId, { reminder, slots: new Set([slot]) });

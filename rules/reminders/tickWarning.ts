@@ -21,7 +21,8 @@ export function tickWarning(
   state: OccurrenceState,
   now: Moment,
 ): TickWarning | undefined {
-  const reminder = source === 'reminder' && records.reminders.get(id);
+  if (source !== 'reminder') return undefined;
+  const reminder = records.reminders.get(id);
   if (!reminder || !reminder.recurrence) return undefined;
   const title = titleAt(reminder, slot);
   const mark = markOf(records, id, slot);

@@ -13,6 +13,7 @@ import {
 import type { Records } from '@/rules/records/records';
 import type { Batch, Table } from '@/rules/records/table';
 import { compareText, type Day } from '@/rules/time/days';
+import { dayOf } from '@/rules/time/localTime';
 import { termsOf } from './fold';
 import {
   exactMatches,
@@ -75,7 +76,7 @@ function soonestFirst(newestFirst: PlannerItem[], today: Day): PlannerItem[] {
   const ahead: PlannerItem[] = [];
   const past: PlannerItem[] = [];
   for (const item of newestFirst) {
-    const isPast = !item.recurrence && (item.end ?? item.start ?? today) < today;
+    const isPast = !item.recurrence && dayOf(item.end ?? item.start ?? today) < today;
     (isPast ? past : ahead).push(item);
   }
   return ahead.sort((a, b) => compareText(a.start ?? today, b.start ?? today)).concat(past);

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { PALETTE_IDS } from '@/constants/palettes';
-import { snoozeSchema } from '@/rules/agenda/schema';
+import { occurrenceSchema } from '@/rules/agenda/schema';
 import { SCHEMA_VERSION } from '@/rules/migrations/migrate';
 import { dayField, localTimeField, soundField, timestampField } from '@/rules/records/fields';
 import { clockLogSchema } from '@/rules/time/clockLog';
@@ -31,7 +31,7 @@ export const deviceStateSchema = v.object({
       at: timestampField,
       alerts: v.array(
         v.object({
-          occurrence: v.omit(snoozeSchema, ['fireAt']),
+          occurrence: occurrenceSchema,
           time: localTimeField,
           fate: v.picklist(['rung', 'passed', 'told']),
         }),

@@ -1,9 +1,14 @@
 import { memoizeForGood } from '@/rules/memoize';
 
+declare const brand: unique symbol;
+
+/** Text of a known form, which the compiler keeps apart from other text. */
+export type Brand<Name extends string> = string & { readonly [brand]: Name };
+
 /** A calendar day, `YYYY-MM-DD`. It belongs to no zone, and sorts as text. */
-export type Day = string;
+export type Day = Brand<'Day'>;
 /** `YYYY-MM`. */
-export type Month = string;
+export type Month = Brand<'Month'>;
 
 /** Both days are included. */
 export interface Period {
@@ -11,8 +16,8 @@ export interface Period {
   to: Day;
 }
 
-export const FIRST_DAY: Day = '1000-01-01';
-export const LAST_DAY: Day = '9998-12-31';
+export const FIRST_DAY = '1000-01-01' as Day;
+export const LAST_DAY = '9998-12-31' as Day;
 
 const TWO_DIGITS = Array.from({ length: 60 }, (_, value) => String(value).padStart(2, '0'));
 const MONTH_LENGTHS = [31, 28, 31, 30, 31, 30, 31, 31, 30, 31, 30, 31];
@@ -34,7 +39,7 @@ export function toMonthNumber(dayOrMonth: Day | Month): number {
 }
 
 export function fromMonthNumber(monthNumber: number): Month {
-  return `${Math.floor(monthNumber / 12)}-${TWO_DIGITS[(monthNumber % 12) + 1]}`;
+  return `${Math.floor(monthNumber / 12)}-${TWO_DIGITS[(monthNumber % 12) + 1]}` as Month;
 }
 
 export function monthLength(monthNumber: number): number {
@@ -59,28 +64,24 @@ export function monthAt(dayNumber: number): number {
   return dayNumber >= start + monthLength(guess) ? guess + 1 : guess;
 }
 
-const numberOfDay = memoizeForGood(
+/** Days since 1 January 1970. */
+export const toDayNumber = memoizeForGood(
   (day: Day): number => monthStart(toMonthNumber(day)) + dateOf(day) - 1,
 );
 
-/** Days since 1 January 1970. Also reads the day of a local time. */
-export function toDayNumber(day: Day): number {
-  return numberOfDay(day.slice(0, 10));
-}
-
 export const fromDayNumber = memoizeForGood((dayNumber: number): Day => {
   const month = monthAt(dayNumber);
-  return `${fromMonthNumber(month)}-${TWO_DIGITS[dayNumber - monthStart(month) + 1]}`;
+  return `${fromMonthNumber(month)}-${TWO_DIGITS[dayNumber - monthStart(month) + 1]}` as Day;
 });
 
 export function makeDay(year: number, month: number, date: number): Day {
-  return `${year}-${twoDigits(month)}-${twoDigits(date)}`;
+  return `${year}-${twoDigits(month)}-${twoDigits(date)}` as Day;
 }
 
-export function isDay(text: string): boolean {
+export function isDay(text: string): text is Day {
   return (
     /^[1-9]\d{3}-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])$/.test(text) &&
-    dateOf(text) <= monthLength(toMonthNumber(text))
+    dateOf(text as Day) <= monthLength(toMonthNumber(text as Day))
   );
 }
 
@@ -128,12 +129,12 @@ export function dateOf(day: Day): number {
   return +day.slice(8, 10);
 }
 
-export function monthOf(day: Day): Month {
-  return day.slice(0, 7);
+export function monthOf(day: Day | Month): Month {
+  return day.slice(0, 7) as Month;
 }
 
-export function yearOf(dayOrMonth: Day | Month): number {
-  return +dayOrMonth.slice(0, 4);
+export function yearOf(when: Day | Month | Brand<'LocalTime'>): number {
+  return +when.slice(0, 4);
 }
 
 export function addMonths(month: Month, months: number): Month {
@@ -142,7 +143,7 @@ export function addMonths(month: Month, months: number): Month {
 
 /** The given date of a month, or its last day when the month is shorter. */
 export function dayInMonth(month: Month, date: number): Day {
-  return `${month}-${twoDigits(Math.min(date, monthLength(toMonthNumber(month))))}`;
+  return `${month}-${twoDigits(Math.min(date, monthLength(toMonthNumber(month))))}` as Day;
 }
 
 export function startOfMonth(dayOrMonth: Day | Month): Day {
@@ -154,15 +155,15 @@ export function endOfMonth(dayOrMonth: Day | Month): Day {
 }
 
 /** Orders days, local times and instants, which all sort as text. */
-export function compareText(a: string, b: string): number {
+export function compareText<Text extends string>(a: Text, b: NoInfer<Text>): number {
   return a < b ? -1 : a > b ? 1 : 0;
 }
 
-export function earlier(a: string, b: string): string {
+export function earlier<Time extends string>(a: Time, b: NoInfer<Time>): Time {
   return a < b ? a : b;
 }
 
-export function later(a: string, b: string): string {
+export function later<Time extends string>(a: Time, b: NoInfer<Time>): Time {
   return a > b ? a : b;
 }
 

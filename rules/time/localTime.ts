@@ -1,5 +1,6 @@
 import { DAY_MINUTES } from '@/constants/durations';
 import {
+  type Brand,
   type Day,
   FIRST_DAY,
   fromDayNumber,
@@ -10,34 +11,42 @@ import {
 } from './days';
 
 /** A time of day, `HH:mm`. */
-export type Clock = string;
+export type Clock = Brand<'Clock'>;
 /** What a wall clock and calendar show, `YYYY-MM-DDTHH:mm`, in whatever zone the phone is in. */
-export type LocalTime = string;
+export type LocalTime = Brand<'LocalTime'>;
 
-export const START_OF_DAY: Clock = '00:00';
-export const END_OF_DAY: Clock = '23:59';
+export function makeClock(hour: number, minute = 0): Clock {
+  return `${twoDigits(hour)}:${twoDigits(minute)}` as Clock;
+}
+
+export const START_OF_DAY = makeClock(0);
+export const END_OF_DAY = makeClock(23, 59);
 
 export function atClock(day: Day, clock: Clock): LocalTime {
-  return `${day}T${clock}`;
+  return `${day}T${clock}` as LocalTime;
 }
 
 export const FIRST_TIME = atClock(FIRST_DAY, START_OF_DAY);
 export const LAST_TIME = atClock(LAST_DAY, END_OF_DAY);
 
-export function dayOf(time: LocalTime): Day {
-  return time.slice(0, 10);
+export function dayOf(time: LocalTime | Day): Day {
+  return time.slice(0, 10) as Day;
 }
 
 export function clockOf(time: LocalTime): Clock {
-  return time.slice(11, 16);
+  return time.slice(11, 16) as Clock;
 }
 
-export function isClock(text: string): boolean {
+export function hasClock(when: Day | LocalTime): when is LocalTime {
+  return when.length > FIRST_DAY.length;
+}
+
+export function isClock(text: string): text is Clock {
   return /^([01]\d|2[0-3]):[0-5]\d$/.test(text);
 }
 
-export function isLocalTime(text: string): boolean {
-  return text[10] === 'T' && isDay(dayOf(text)) && isClock(text.slice(11));
+export function isLocalTime(text: string): text is LocalTime {
+  return text[10] === 'T' && isDay(text.slice(0, 10)) && isClock(text.slice(11));
 }
 
 export function clockToMinutes(clock: Clock): number {
@@ -45,12 +54,12 @@ export function clockToMinutes(clock: Clock): number {
 }
 
 export function minutesToClock(minutes: number): Clock {
-  return `${twoDigits(Math.floor(minutes / 60))}:${twoDigits(minutes % 60)}`;
+  return makeClock(Math.floor(minutes / 60), minutes % 60);
 }
 
 /** Wall-clock minutes since 1970, as if clocks never changed. */
 export function toMinuteNumber(time: LocalTime): number {
-  return toDayNumber(time) * DAY_MINUTES + clockToMinutes(clockOf(time));
+  return toDayNumber(dayOf(time)) * DAY_MINUTES + clockToMinutes(clockOf(time));
 }
 
 export function fromMinuteNumber(minutes: number): LocalTime {

@@ -1,6 +1,6 @@
 import { format } from 'date-fns/format';
 import { memoizeForGood } from '@/rules/memoize';
-import { dateOf, type Day, daysBetween, type Month } from './days';
+import { dateOf, type Day, daysBetween, type Month, startOfMonth } from './days';
 import type { Clock } from './localTime';
 
 const WEEKDAY_NAMES = [
@@ -61,7 +61,7 @@ export function formatDayDistance(day: Day, today: Day): string {
 
 /** "January 2027", unless another date-fns pattern is given. */
 export function formatMonth(month: Month, pattern = 'MMMM yyyy'): string {
-  return formatDayAs(`${month}-01`, pattern);
+  return formatDayAs(startOfMonth(month), pattern);
 }
 
 export function formatClock(clock: Clock, clock24: boolean): string {

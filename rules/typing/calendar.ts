@@ -32,5 +32,5 @@ export function dayNamed(words: string, today: Day, nearest = false): Day | null
 /** The next day, from today, that has this number in its month. */
 export function nextDayNumbered(date: number, today: Day): Day | null {
   const days = [0, 1, 2].map((ahead) => `${addMonths(monthOf(today), ahead)}-${twoDigits(date)}`);
-  return days.find((day) => isDay(day) && day >= today) ?? null;
+  return days.filter(isDay).find((day) => day >= today) ?? null;
 }

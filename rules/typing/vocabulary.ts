@@ -1,5 +1,5 @@
 import { MORNING_ALERT } from '@/rules/agenda/entry';
-import type { Clock } from '@/rules/time/localTime';
+import { type Clock, makeClock } from '@/rules/time/localTime';
 import type { Span } from './meaning';
 
 const NUMBER_WORDS =
@@ -22,10 +22,10 @@ const WEEKDAY_STEMS = ['sun', 'mon', 'tue', 'wed', 'thu', 'fri', 'sat'];
 const DAY_PARTS: Record<string, Clock> = {
   morning: MORNING_ALERT,
   'first thing': MORNING_ALERT,
-  lunchtime: '12:00',
-  afternoon: '15:00',
-  evening: '18:00',
-  night: '20:00',
+  lunchtime: makeClock(12),
+  afternoon: makeClock(15),
+  evening: makeClock(18),
+  night: makeClock(20),
 };
 
 // These are pieces of patterns. None of them captures.

@@ -24,8 +24,9 @@ function DayAndTime({ value, onChange, allDay, ...row }: DayAndTimeProps): React
   function part(mode: 'date' | 'time', text: string): ReactNode {
     const label = `${row.label} ${mode}`;
     async function pick(): Promise<void> {
-      const picked = await pickDate(mode, label, mode === 'date' ? day : clock);
-      if (picked) onChange(mode === 'date' ? atClock(picked, clock) : atClock(day, picked));
+      const newDay = mode === 'date' ? await pickDate(mode, label, day) : day;
+      const newClock = mode === 'time' ? await pickDate(mode, label, clock) : clock;
+      if (newDay && newClock) onChange(atClock(newDay, newClock));
     }
     return (
       <Tappable

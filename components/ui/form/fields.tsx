@@ -6,8 +6,10 @@ import { TextBox, type TextBoxProps } from '@/components/common/TextBox';
 import { Toggle } from '@/components/common/Toggle';
 import type { Option } from '@/components/ui/OptionRow';
 import { chooseOption } from '@/components/ui/sheets/chooseOption';
-import { usePickDate } from '@/components/ui/sheets/usePickDate';
+import { type Picked, usePickDate } from '@/components/ui/sheets/usePickDate';
 import { SPACE } from '@/constants/sizes';
+import type { Day } from '@/rules/time/days';
+import { type Clock, isClock } from '@/rules/time/localTime';
 import { FieldRow, type FieldRowProps, PressField } from './FieldRow';
 import type { FieldProps } from './useForm';
 
@@ -116,35 +118,31 @@ export function ToggleField({
 }
 
 /** `text` replaces the written value, as in "No date". */
-type MomentFieldProps = Labelled<string> & { text?: string };
+type MomentFieldProps<Value> = Labelled<Value> & { text?: string };
 
-function MomentField({
+function MomentField<Mode extends keyof Picked>({
   mode,
   value,
   onChange,
   text,
   ...row
-}: MomentFieldProps & { mode: 'date' | 'time' }): ReactNode {
+}: MomentFieldProps<Picked[Mode]> & { mode: Mode }): ReactNode {
   const format = useFormat();
   const pickDate = usePickDate();
+  const write = (when: Day | Clock): string =>
+    isClock(when) ? format.clock(when) : format.day(when);
   async function pick(): Promise<void> {
     const picked = await pickDate(mode, row.label, value);
     if (picked !== undefined) onChange(picked);
   }
-  return (
-    <PressField
-      {...row}
-      text={text ?? (mode === 'date' ? format.day(value) : format.clock(value))}
-      onPress={pick}
-    />
-  );
+  return <PressField {...row} text={text ?? write(value)} onPress={pick} />;
 }
 
-export function DateField(props: MomentFieldProps): ReactNode {
+export function DateField(props: MomentFieldProps<Day>): ReactNode {
   return <MomentField mode="date" {...props} />;
 }
 
-export function TimeField(props: MomentFieldProps): ReactNode {
+export function TimeField(props: MomentFieldProps<Clock>): ReactNode {
   return <MomentField mode="time" {...props} />;
 }
 

@@ -2,13 +2,24 @@ import { type ComponentType, createContext, type ReactNode, useContext, useState
 import { useFormat } from '@/components/common/format';
 import { useTheme } from '@/components/common/theme';
 import type { DateInputProps, DatePicker, DateRequest } from '@/ports/datePicker';
-import { isDay } from '@/rules/time/days';
-import { isClock } from '@/rules/time/localTime';
+import { type Day, isDay } from '@/rules/time/days';
+import { type Clock, isClock } from '@/rules/time/localTime';
 import { CancelOrDone } from './CancelOrDone';
 import { openSheet } from './openSheet';
 import { Sheet } from './Sheet';
 
 export const DatePickerContext = createContext<DatePicker | null>(null);
+
+/** What each mode of the picker gives. */
+export interface Picked {
+  date: Day;
+  time: Clock;
+}
+
+const IS_COMPLETE: { [Mode in keyof Picked]: (text: string) => text is Picked[Mode] } = {
+  date: isDay,
+  time: isClock,
+};
 
 interface DateSheetProps {
   Input: ComponentType<DateInputProps>;
@@ -19,7 +30,7 @@ interface DateSheetProps {
 function DateSheet({ Input, request, close }: DateSheetProps): ReactNode {
   const { scheme, ink } = useTheme();
   const [value, setValue] = useState(request.value);
-  const complete = request.mode === 'date' ? isDay(value) : isClock(value);
+  const complete = IS_COMPLETE[request.mode](value);
   return (
     <Sheet
       title={request.label}
@@ -30,22 +41,24 @@ function DateSheet({ Input, request, close }: DateSheetProps): ReactNode {
   );
 }
 
-type PickDate = (
-  mode: DateRequest['mode'],
+type PickDate = <Mode extends keyof Picked>(
+  mode: Mode,
   label: string,
-  value: string,
-) => Promise<string | undefined>;
+  value: Picked[Mode],
+) => Promise<Picked[Mode] | undefined>;
 
 /** Asks for a day or a time of day with the system's picker. */
 export function usePickDate(): PickDate {
   const picker = useContext(DatePickerContext);
   const { clock24, weekStart } = useFormat();
   if (!picker) throw new Error('usePickDate needs a DatePickerContext above it.');
-  return (mode, label, value) => {
+  return async (mode, label, value) => {
     const request = { mode, label, value, clock24, weekStart };
-    if ('openDialog' in picker) return picker.openDialog(request);
-    return openSheet<string>((close) => (
-      <DateSheet Input={picker.Input} request={request} close={close} />
-    ));
+    const picked = await ('openDialog' in picker
+      ? picker.openDialog(request)
+      : openSheet<string>((close) => (
+          <DateSheet Input={picker.Input} request={request} close={close} />
+        )));
+    return picked && IS_COMPLETE[mode](picked) ? picked : undefined;
   };
 }

@@ -8,6 +8,7 @@ import { slotsBetween, slotsUpTo } from '@/rules/reminders/slots';
 import { compareText, type Day, daysBetween, earlier, type Period } from '@/rules/time/days';
 import {
   atClock,
+  dayOf,
   END_OF_DAY,
   LAST_TIME,
   type LocalTime,
@@ -98,9 +99,16 @@ export function tablesOf(records: Records, entries: Entries, choice: ReportChoic
   const readings = VITAL_TYPES.reduce((sum, type) => sum + chosen[type].length, 0);
   const { from, to } = choice.period;
   const longHistory = chosen.reminders.some((reminder) => {
-    const [first = to] = slotsBetween(records, reminder, atClock(from, START_OF_DAY), LAST_TIME, 1);
-    const [last = first] = slotsUpTo(records, reminder, atClock(to, END_OF_DAY), 1);
-    return daysBetween(first, last) > SPAN_DAYS.quarter;
+    const end = atClock(to, END_OF_DAY);
+    const [first = end] = slotsBetween(
+      records,
+      reminder,
+      atClock(from, START_OF_DAY),
+      LAST_TIME,
+      1,
+    );
+    const [last = first] = slotsUpTo(records, reminder, end, 1);
+    return daysBetween(dayOf(first), dayOf(last)) > SPAN_DAYS.quarter;
   });
   return readings > MOST_ROWS_BY_DEFAULT || longHistory ? 'months' : 'entries';
 }

@@ -19,7 +19,8 @@ interface TitledHistory {
 function answerOf({ slot, mark }: HistoryRow, clock24: boolean): string {
   if (!mark) return 'not recorded';
   if (mark.state === 'skipped') return 'skipped';
-  const day = dayOf(mark.at) === dayOf(slot) ? '' : `${formatDay(dayOf(mark.at), 'short', slot)} `;
+  const [ticked, due] = [dayOf(mark.at), dayOf(slot)];
+  const day = ticked === due ? '' : `${formatDay(ticked, 'short', due)} `;
   return `done, ticked ${day}${formatClock(clockOf(mark.at), clock24)}`;
 }
 
@@ -41,7 +42,7 @@ function daysTable(title: string, history: HistoryRow[], clock24: boolean): Html
 }
 
 function monthsTable(title: string, history: HistoryRow[]): Html {
-  const rows = [...groupBy(history, ({ slot }) => monthOf(slot))].map(([month, due]) => [
+  const rows = [...groupBy(history, ({ slot }) => monthOf(dayOf(slot)))].map(([month, due]) => [
     formatMonth(month),
     due.length,
     ...tally(due),

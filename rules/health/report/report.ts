@@ -58,8 +58,9 @@ export function writeReport(
     entries.labs[0]?.date,
   ]
     .filter((time) => time !== undefined)
+    .map(dayOf)
     .reduce(earlier, asked.to);
-  const period = asked.from === FIRST_DAY ? { ...asked, from: dayOf(firstEntry) } : asked;
+  const period = asked.from === FIRST_DAY ? { ...asked, from: firstEntry } : asked;
   const trends = types.map((type) =>
     trendOf(
       { type, unit: lastUnit(records, type), period, readings: entries[type] },

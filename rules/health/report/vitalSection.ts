@@ -60,7 +60,7 @@ function spreadCell(readings: Vital[], measure: Measure, mark: DecimalMark): Con
 }
 
 function monthsTable({ readings, series }: Trend, mark: DecimalMark): Html {
-  const rows = [...groupBy(readings, ({ at }) => monthOf(at))].map(([month, group]) => [
+  const rows = [...groupBy(readings, ({ at }) => monthOf(dayOf(at)))].map(([month, group]) => [
     formatMonth(month),
     group.length,
     ...series.map((measure) => spreadCell(group, measure, mark)),

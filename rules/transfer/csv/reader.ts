@@ -1,5 +1,7 @@
 import { groupBy } from '@/rules/groupBy';
 import { eachInSteps, type Steps, within } from '@/rules/steps';
+import type { Day } from '@/rules/time/days';
+import type { LocalTime } from '@/rules/time/localTime';
 import type { Remark } from '@/rules/transfer/importPlan';
 import type { Interview } from '@/rules/transfer/questions';
 import { quote, shorten } from '@/rules/transfer/wording';
@@ -81,8 +83,8 @@ export class SheetReader {
   /** Visits the rows that have a date and fit the header, and leaves out the others. */
   *eachDated(
     interview: Interview,
-    resolve: (date: WrittenDate, order: DateOrder) => string | undefined,
-    visit: (line: Line, when: string) => void,
+    resolve: (date: WrittenDate, order: DateOrder) => Day | LocalTime | undefined,
+    visit: (line: Line, when: Day | LocalTime) => void,
   ): Steps<void> {
     const { lines, columns } = this.sheet;
     const dateOf = (line: Line): string => this.words(line, 'date');

@@ -91,7 +91,7 @@ export class CalendarClocks {
       .find(isEdgeOfDay);
     if (edge) return dayOf(edge);
     // Somebody's midnight, or the minute before it: the nearest is the one meant.
-    return addDays(time, Number(clockOf(time) > '12:00') - Number(time.endsWith('9')));
+    return addDays(dayOf(time), Number(clockOf(time) > '12:00') - Number(time.endsWith('9')));
   }
 
   /** A file's only zone, if no event names it, can only be meant for the times without one. */

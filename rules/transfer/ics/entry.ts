@@ -1,7 +1,14 @@
 import { MINUTE_MS } from '@/constants/durations';
 import { Refusal } from '@/rules/refusal';
 import { daysBetween } from '@/rules/time/days';
-import { atClock, clockOf, LAST_TIME, minutesBetween, START_OF_DAY } from '@/rules/time/localTime';
+import {
+  atClock,
+  clockOf,
+  dayOf,
+  LAST_TIME,
+  minutesBetween,
+  START_OF_DAY,
+} from '@/rules/time/localTime';
 import { type CalendarClocks, type Stamp, timeIn } from './clocks';
 import { type Component, keywordOf, textOf } from './parse';
 import { type Duration, minutesIn, readDuration } from './values';
@@ -58,7 +65,7 @@ export function startName({ component }: Entry): string | undefined {
 export function lengthBetween(start: Stamp, end: Stamp, clocks: CalendarClocks): Duration {
   if (start.isDate) {
     const endsWithinDay = end.isUtc ? end.time.endsWith('9') : clockOf(end.time) > START_OF_DAY;
-    const days = daysBetween(start.time, clocks.dayMeant(end)) + Number(endsWithinDay);
+    const days = daysBetween(dayOf(start.time), clocks.dayMeant(end)) + Number(endsWithinDay);
     return { days, minutes: 0 };
   }
   const minutes = start.zone

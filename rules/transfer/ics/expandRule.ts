@@ -7,7 +7,7 @@ import {
   weekdayAt,
   weekStartAt,
 } from '@/rules/time/days';
-import { fromMinuteNumber, type LocalTime, toMinuteNumber } from '@/rules/time/localTime';
+import { dayOf, fromMinuteNumber, type LocalTime, toMinuteNumber } from '@/rules/time/localTime';
 import { isWithinDay, type Rule } from './rule';
 
 /** The days, weeks, months or years that a rule steps through, numbered in order. */
@@ -114,9 +114,10 @@ export function* expandRule(
 ): Generator<LocalTime[], void, void> {
   const { at, firstDay } = periodsOf(rule);
   const [first, low, high] = [toMinuteNumber(start), toMinuteNumber(from), toMinuteNumber(to)];
-  const [origin, last] = [at(toDayNumber(start)), at(toDayNumber(to))];
+  const periodOf = (time: LocalTime): number => at(toDayNumber(dayOf(time)));
+  const [origin, last] = [periodOf(start), periodOf(to)];
   const step = isWithinDay(rule) ? 1 : rule.interval;
-  const skipped = rule.count ? 0 : Math.max(0, Math.floor((at(toDayNumber(from)) - origin) / step));
+  const skipped = rule.count ? 0 : Math.max(0, Math.floor((periodOf(from) - origin) / step));
   let left = rule.count ?? Infinity;
   for (let period = origin + skipped * step; period <= last && left > 0; period += step) {
     for (const times of minutesInPeriod(rule, firstDay(period), firstDay(period + 1), first)) {

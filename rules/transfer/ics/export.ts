@@ -1,12 +1,12 @@
 import { marksByOwner } from '@/rules/agenda/marks';
-import type { OccurrenceMark } from '@/rules/agenda/schema';
+import { isReminderMark, type OccurrenceMark } from '@/rules/agenda/schema';
 import { isDated } from '@/rules/planner/occurrences';
 import { hasDays } from '@/rules/planner/series';
 import type { Records } from '@/rules/records/records';
 import { hasSlot } from '@/rules/reminders/slots';
 import type { Steps } from '@/rules/steps';
 import { yearOf } from '@/rules/time/days';
-import { isLocalTime } from '@/rules/time/localTime';
+import type { LocalTime } from '@/rules/time/localTime';
 import type { Moment } from '@/rules/time/moment';
 import { toLocalTime } from '@/rules/time/zones';
 import { MORNING_MINUTES } from './alarms';
@@ -58,9 +58,8 @@ function writeComponent(record: OwnRecord, run: Run | undefined, properties: str
 }
 
 /** A recorded dose stays in the Planner after its time was taken off the reminder. */
-function isOffSchedule(records: Records, record: OwnRecord, { slot }: OccurrenceMark): boolean {
-  if (isItem(record) || !isLocalTime(slot)) return false;
-  return !hasSlot(records, record, slot);
+function isOffSchedule(records: Records, record: OwnRecord, slot: LocalTime): boolean {
+  return !isItem(record) && !hasSlot(records, record, slot);
 }
 
 function* writeComponents(
@@ -73,7 +72,8 @@ function* writeComponents(
   const own = [writeRecord(record)];
   for (const mark of marks) {
     own.push(writeMark(mark));
-    if (isOffSchedule(records, record, mark)) runs.push(once(mark.slot));
+    if (isReminderMark(mark) && isOffSchedule(records, record, mark.slot))
+      runs.push(once(mark.slot));
     yield;
   }
   const stamp = `DTSTAMP:${writeTime(toLocalTime(now.instant, 'UTC'))}Z`;

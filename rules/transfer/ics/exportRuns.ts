@@ -13,7 +13,7 @@ import {
   timetableSlotsUpTo,
   timetablesOf,
 } from '@/rules/reminders/slots';
-import { dateOf, type Day, LAST_DAY, yearOf } from '@/rules/time/days';
+import { dateOf, type Day, LAST_DAY, makeDay, yearOf } from '@/rules/time/days';
 import {
   atClock,
   clockOf,
@@ -46,7 +46,7 @@ function splitAtFebruary(run: Run): Run[] {
   if (rule?.kind !== 'monthly' || rule.nthWeekday || ![29, 30].includes(rule.monthDay))
     return [run];
   const cycle = stepsToReturn(rule.interval, 12);
-  const days = nextOccurrences(rule, dayOf(start), start, cycle);
+  const days = nextOccurrences(rule, dayOf(start), dayOf(start), cycle);
   const [february, other] = [days.find(inFebruary), days.find((day) => !inFebruary(day))];
   if (!february) return [run];
   const ended = { ...rule, count: undefined, until: finalDay(rule, start) };
@@ -57,7 +57,7 @@ function splitAtFebruary(run: Run): Run[] {
     exceptDays: run.exceptDays.filter(inFebruary),
   };
   if (!other) return [februaries];
-  const horizon = `${Math.min(yearOf(start) + LEAP_DAY_YEARS, yearOf(LAST_DAY))}-12-31`;
+  const horizon = makeDay(Math.min(yearOf(start) + LEAP_DAY_YEARS, yearOf(LAST_DAY)), 12, 31);
   // In a leap year both rules would give the 29th.
   const shared = occurrencesBetween(yearly, february, other, horizon).filter(
     (day) => dateOf(day) === rule.monthDay,

@@ -1,7 +1,14 @@
 import { lastDayOf } from '@/rules/planner/occurrences';
 import type { Recurrence } from '@/rules/recurrence/schema';
 import { addDays, weekdayOf } from '@/rules/time/days';
-import { addMinutes, atClock, clockOf, type LocalTime } from '@/rules/time/localTime';
+import {
+  addMinutes,
+  atClock,
+  clockOf,
+  dayOf,
+  type LocalTime,
+  START_OF_DAY,
+} from '@/rules/time/localTime';
 import { convertZone } from '@/rules/time/zones';
 import { finalDay } from './exportRuns';
 import { writeProperty } from './parse';
@@ -22,7 +29,7 @@ function every(frequency: string, interval: number): string {
 function writePattern(rule: Recurrence, start: LocalTime): string {
   const { kind, interval, monthDay, nthWeekday, weekStart = 1 } = rule;
   if (kind === 'weekly') {
-    const weekdays = rule.weekdays.length > 0 ? rule.weekdays : [weekdayOf(start)];
+    const weekdays = rule.weekdays.length > 0 ? rule.weekdays : [weekdayOf(dayOf(start))];
     const codes = WEEKDAY_CODES.filter((_, weekday) => weekdays.includes(weekday));
     return `${every('WEEKLY', interval)};BYDAY=${codes.join()};WKST=${WEEKDAY_CODES[weekStart]}`;
   }
@@ -52,7 +59,10 @@ function writeStamp(name: string, time: LocalTime, { allDay, zone }: Frame): str
 export function writeTimes({ start, recurrence, exceptDays }: Run, frame: Frame): string[] {
   const lines = [writeStamp('DTSTART', start, frame)];
   const end = addMinutes(start, frame.minutes);
-  if (frame.allDay) lines.push(writeStamp('DTEND', addDays(lastDayOf({ start, end }), 1), frame));
+  if (frame.allDay)
+    lines.push(
+      writeStamp('DTEND', atClock(addDays(lastDayOf({ start, end }), 1), START_OF_DAY), frame),
+    );
   else if (end > start) lines.push(writeStamp('DTEND', end, frame));
   if (!recurrence) return lines;
   const rule = writePattern(recurrence, start) + writeEnding(recurrence, start, frame);

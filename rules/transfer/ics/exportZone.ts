@@ -1,6 +1,14 @@
 import { DAY_MS, MINUTE_MS } from '@/constants/durations';
-import { dateOf, monthLength, toMonthNumber, weekdayOf, yearOf } from '@/rules/time/days';
-import { clockOf, fromMinuteNumber, type LocalTime, minutesToClock } from '@/rules/time/localTime';
+import { dateOf, makeDay, monthLength, toMonthNumber, weekdayOf, yearOf } from '@/rules/time/days';
+import {
+  atClock,
+  clockOf,
+  dayOf,
+  fromMinuteNumber,
+  type LocalTime,
+  minutesToClock,
+  START_OF_DAY,
+} from '@/rules/time/localTime';
 import { offsetAt } from '@/rules/time/zones';
 import { writeProperty } from './parse';
 import { WEEKDAY_CODES, writeTime } from './values';
@@ -34,9 +42,9 @@ function changeBetween(from: number, to: number, zone: string): number {
 }
 
 function weeksHolding(time: LocalTime): number[] {
-  const date = dateOf(time);
+  const date = dateOf(dayOf(time));
   const weeks = [0, 1, 2, 3, 4, 5, 6].map((back) => date - back).filter((day) => day >= 1);
-  return date + 7 > monthLength(toMonthNumber(time)) ? [LAST_WEEK, ...weeks] : weeks;
+  return date + 7 > monthLength(toMonthNumber(dayOf(time))) ? [LAST_WEEK, ...weeks] : weeks;
 }
 
 function* observancesOf(zone: string, start: number, end: number): Work<Observance[]> {
@@ -49,7 +57,7 @@ function* observancesOf(zone: string, start: number, end: number): Work<Observan
     const time = fromMinuteNumber(
       (changeBetween(probe, probe + PROBE_MS, zone) + from) / MINUTE_MS,
     );
-    const kind = [from, to, time.slice(5, 7), weekdayOf(time), clockOf(time)].join();
+    const kind = [from, to, time.slice(5, 7), weekdayOf(dayOf(time)), clockOf(time)].join();
     const known = latest.get(kind);
     const weeks = weeksHolding(time).filter((week) => known?.weeks.includes(week));
     if (known && weeks.length > 0 && yearOf(time) === yearOf(known.last) + 1) {
@@ -67,7 +75,7 @@ function writeOffset(offset: number): string {
 }
 
 function writeDays({ first, weeks }: Observance): string {
-  const code = WEEKDAY_CODES[weekdayOf(first)];
+  const code = WEEKDAY_CODES[weekdayOf(dayOf(first))];
   const week = weeks.find((day) => day === LAST_WEEK || day % 7 === 1);
   if (week) return `BYDAY=${week === LAST_WEEK ? -1 : Math.ceil(week / 7)}${code}`;
   const dates = [0, 1, 2, 3, 4, 5, 6].map((i) => weeks[0]! + i).filter((date) => date <= 31);
@@ -95,7 +103,8 @@ export function* writeZone(zone: string, firstYear: number, thisYear: number): W
   const lastYear = thisYear + YEARS_AHEAD;
   const start = Date.UTC(year, 0);
   const changes = yield* observancesOf(zone, start, Date.UTC(lastYear + 1, 0));
-  const [offset, first] = [offsetAt(start, zone), `${Math.min(year, firstYear)}-01-01T00:00`];
+  const offset = offsetAt(start, zone);
+  const first = atClock(makeDay(Math.min(year, firstYear), 1, 1), START_OF_DAY);
   const opening = { from: offset, to: offset, first, last: first, weeks: [1] };
   return [
     'BEGIN:VTIMEZONE',

@@ -1,5 +1,12 @@
-import { type Day, earlier, later, yearOf } from '@/rules/time/days';
-import { atClock, LAST_TIME, type LocalTime, START_OF_DAY } from '@/rules/time/localTime';
+import { type Day, earlier, later, makeDay, yearOf } from '@/rules/time/days';
+import {
+  atClock,
+  dayOf,
+  END_OF_DAY,
+  LAST_TIME,
+  type LocalTime,
+  START_OF_DAY,
+} from '@/rules/time/localTime';
 import { expandRule } from './expandRule';
 import type { Rule } from './rule';
 import type { Work } from './work';
@@ -34,14 +41,17 @@ export function* listDates(
   today: Day,
 ): Work<Listing> {
   const ends = rule.count !== null || until < LAST_TIME;
-  const year = yearOf(later(start, today)) + (ends ? YEARS_IF_ENDING : YEARS_IF_ENDLESS);
-  const last = earlier(until, `${Math.min(year, yearOf(LAST_TIME))}-12-31T23:59`);
+  const year = yearOf(later(dayOf(start), today)) + (ends ? YEARS_IF_ENDING : YEARS_IF_ENDLESS);
+  const last = earlier(
+    until,
+    atClock(makeDay(Math.min(year, yearOf(LAST_TIME)), 12, 31), END_OF_DAY),
+  );
   const ruled = yield* collect(expandRule(rule, start, start, last), MAX_LISTED_DATES);
   const times = ruled[0] === start ? ruled : [start, ...ruled];
   if (times.length <= MAX_LISTED_DATES)
     return { times, whole: last === until || ruled.length === rule.count };
   const coming = expandRule(rule, start, atClock(today, START_OF_DAY), last);
-  const upcoming = start < today ? yield* collect(coming, MAX_LISTED_DATES) : [];
+  const upcoming = dayOf(start) < today ? yield* collect(coming, MAX_LISTED_DATES) : [];
   const kept = upcoming.length > 0 ? upcoming : times;
   return { times: kept.slice(0, MAX_LISTED_DATES), whole: false };
 }

@@ -6,7 +6,7 @@ import {
   type Recurrence,
   repeating,
 } from '@/rules/recurrence/schema';
-import { addDays, type Day, fromMonthNumber, toMonthNumber } from '@/rules/time/days';
+import { addDays, type Day, fromMonthNumber, startOfMonth, toMonthNumber } from '@/rules/time/days';
 import {
   addMinutes,
   atClock,
@@ -108,7 +108,7 @@ function dayPatterns(rule: Rule, origin: Day): DayPattern[] | null {
   if (!months || !days) return null;
   return months.firsts.flatMap((month) =>
     days.map(({ skipsShortMonths, ...day }) => ({
-      origin: `${fromMonthNumber(month)}-01`,
+      origin: startOfMonth(fromMonthNumber(month)),
       recurrence: repeating('monthly', { interval: months.interval, ...day }),
       skipsShortMonths,
     })),
@@ -124,7 +124,7 @@ function patternsByDay(rule: Rule, start: LocalTime): Pattern[] | null {
   if (clocks.length > 1 && rule.positions.length > 0) return null;
   return days.flatMap(({ origin, ...pattern }) =>
     clocks.flatMap((clock) => {
-      const from = addDays(start, clock < clockOf(start) ? 1 : 0);
+      const from = addDays(dayOf(start), clock < clockOf(start) ? 1 : 0);
       const [first] = nextOccurrences(pattern.recurrence, origin, from, 1);
       return first ? { ...pattern, start: atClock(first, clock) } : [];
     }),

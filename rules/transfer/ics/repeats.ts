@@ -1,6 +1,6 @@
 import { NEVER_FALLS } from '@/rules/recurrence/draft';
 import { Refusal } from '@/rules/refusal';
-import { type Day, earlier, LAST_DAY, later, yearOf } from '@/rules/time/days';
+import { type Day, earlier, LAST_DAY, later, makeDay, yearOf } from '@/rules/time/days';
 import { atClock, dayOf, END_OF_DAY, LAST_TIME, type LocalTime } from '@/rules/time/localTime';
 import { formatDay } from '@/rules/time/wording';
 import { countOf } from '@/rules/words';
@@ -39,7 +39,7 @@ function rulesOf({ entry, start, changes }: Repeat, name: 'rrule' | 'exrule'): R
 }
 
 function untilOf({ until }: Rule, { entry: { clocks }, start }: Repeat): LocalTime {
-  if (!until || until.time >= LAST_DAY) return LAST_TIME;
+  if (!until || dayOf(until.time) >= LAST_DAY) return LAST_TIME;
   if (start.isDate || until.isDate) return atClock(clocks.dayMeant(until), END_OF_DAY);
   return timeIn(start.zone ?? clocks.phone, { ...until, zone: until.isUtc ? UTC : null });
 }
@@ -56,7 +56,7 @@ function* listed(rules: Rule[], repeat: Repeat, cause: string): Work<Schedule> {
   const times = [...found].sort();
   for (const rule of rulesOf(repeat, 'exrule'))
     yield* removeDates(found, rule, start.time, untilOf(rule, repeat));
-  const [first, last] = [times[0]!, times.at(-1)!].map((time) => formatDay(time, 'short'));
+  const [first, last] = [times[0]!, times.at(-1)!].map((time) => formatDay(dayOf(time), 'short'));
   changes.add(
     whole
       ? `${cause}, so each of its dates comes in as a separate item.`
@@ -73,7 +73,7 @@ function continuesAfter(runs: Run[], day: Day): boolean {
 function lastYearToCompare(runs: Run[], { start, today }: Repeat): number {
   let year = yearOf(start.time);
   if (continuesAfter(runs, today)) return Math.max(year, yearOf(today) + 1);
-  while (continuesAfter(runs, earlier(`${year}-12-31`, today))) year++;
+  while (continuesAfter(runs, earlier(makeDay(year, 12, 31), today))) year++;
   return year;
 }
 
@@ -84,7 +84,7 @@ export function* scheduleOf(repeat: Repeat, mayRepeat: boolean): Work<Schedule> 
   const [rule] = rules;
   if (rule && isDone(entry)) changes.add('It is completed, so it no longer repeats.');
   if (!rule || isDone(entry)) return { runs: [once(start.time)] };
-  if (rules.every((each) => untilOf(each, repeat) < dayOf(start.time)))
+  if (rules.every((each) => dayOf(untilOf(each, repeat)) < dayOf(start.time)))
     throw new Refusal(NEVER_FALLS);
 
   const isPlain = mayRepeat && rules.length === 1 && !entry.component.properties.has('exrule');

@@ -1,6 +1,6 @@
 import ICAL from 'ical.js';
 import { dateOf, toMonthNumber, weekdayOf } from '@/rules/time/days';
-import { clockOf, clockToMinutes } from '@/rules/time/localTime';
+import { clockOf, clockToMinutes, dayOf } from '@/rules/time/localTime';
 import { readTime, WEEKDAY_CODES, type WrittenTime } from './values';
 
 /** An RRULE, with whatever it leaves to the start filled in. An empty list sets no limit. */
@@ -46,11 +46,11 @@ function completedBy({ time, isDate }: WrittenTime, given: Rule): Rule {
   const { frequency, monthDays, weekNumbers } = rule;
   if (rule.weekdays.length + rule.yearDays.length === 0) {
     if (frequency === 'WEEKLY' || weekNumbers.length > 0) {
-      if (monthDays.length === 0) rule.weekdays = [{ nth: 0, weekday: weekdayOf(time) }];
+      if (monthDays.length === 0) rule.weekdays = [{ nth: 0, weekday: weekdayOf(dayOf(time)) }];
     } else if (frequency === 'MONTHLY' || frequency === 'YEARLY') {
-      if (monthDays.length === 0) rule.monthDays = [dateOf(time)];
+      if (monthDays.length === 0) rule.monthDays = [dateOf(dayOf(time))];
       if (frequency === 'YEARLY' && rule.months.length === 0 && monthDays.length < 2)
-        rule.months = [(toMonthNumber(time) % 12) + 1];
+        rule.months = [(toMonthNumber(dayOf(time)) % 12) + 1];
     }
   }
   const minute = clockToMinutes(clockOf(time));

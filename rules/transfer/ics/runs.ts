@@ -1,6 +1,6 @@
 import { countBefore, nextOccurrences, occurrencesBetween } from '@/rules/recurrence/expand';
 import { MAX_COUNT, type Recurrence } from '@/rules/recurrence/schema';
-import { addDays, dateOf, type Day, earlier, LAST_DAY, yearOf } from '@/rules/time/days';
+import { addDays, dateOf, type Day, earlier, LAST_DAY, makeDay, yearOf } from '@/rules/time/days';
 import {
   atClock,
   clockOf,
@@ -27,24 +27,24 @@ export function once(start: LocalTime): Run {
 }
 
 export function monthEndHorizon(today: Day): Day {
-  return `${yearOf(today) + MONTH_END_YEARS}-12-31`;
+  return makeDay(yearOf(today) + MONTH_END_YEARS, 12, 31);
 }
 
 /** The last day on which something at the time of day of `start` is not after `last`. */
 function lastDayBy(last: LocalTime, start: LocalTime): Day {
-  return addDays(last, clockOf(start) > clockOf(last) ? -1 : 0);
+  return addDays(dayOf(last), clockOf(start) > clockOf(last) ? -1 : 0);
 }
 
 /** Whether the run's rule falls at a time, excepted or not. */
 export function fallsAt({ start, recurrence }: Run, time: LocalTime): boolean {
   if (!recurrence || clockOf(start) !== clockOf(time)) return start === time;
-  return occurrencesBetween(recurrence, dayOf(start), time, time).length > 0;
+  return occurrencesBetween(recurrence, dayOf(start), dayOf(time), dayOf(time)).length > 0;
 }
 
 export function everHappens({ start, recurrence, exceptDays }: Run): boolean {
   if (!recurrence) return true;
   const excepted = new Set(exceptDays);
-  const days = nextOccurrences(recurrence, dayOf(start), start, excepted.size + 1);
+  const days = nextOccurrences(recurrence, dayOf(start), dayOf(start), excepted.size + 1);
   return days.some((day) => !excepted.has(day));
 }
 
@@ -53,7 +53,7 @@ export function runBetween(run: Run, from: LocalTime, to: LocalTime): Run[] {
   const { start, recurrence: rule } = run;
   if (!rule) return start >= from && start <= to ? [run] : [];
   const origin = dayOf(start);
-  const firstDay = addDays(from, clockOf(start) < clockOf(from) ? 1 : 0);
+  const firstDay = addDays(dayOf(from), clockOf(start) < clockOf(from) ? 1 : 0);
   const [first] = nextOccurrences(rule, origin, firstDay, 1);
   const last = lastDayBy(to, start);
   if (!first || first > last) return [];
@@ -85,7 +85,9 @@ function timeOfCount(runs: Run[], count: number): LocalTime {
 }
 
 function endlessRun({ start, recurrence, skipsShortMonths }: Pattern, horizon: Day): Run {
-  const days = skipsShortMonths ? occurrencesBetween(recurrence, dayOf(start), start, horizon) : [];
+  const days = skipsShortMonths
+    ? occurrencesBetween(recurrence, dayOf(start), dayOf(start), horizon)
+    : [];
   return { start, recurrence, exceptDays: days.filter((day) => dateOf(day) < recurrence.monthDay) };
 }
 
@@ -102,7 +104,7 @@ function endedAt(last: LocalTime, run: Run, byCount: boolean): Run {
 }
 
 function fallsAgain({ start, recurrence }: Run): boolean {
-  return nextOccurrences(recurrence!, dayOf(start), start, 2).length > 1;
+  return nextOccurrences(recurrence!, dayOf(start), dayOf(start), 2).length > 1;
 }
 
 /** Ends a rule's patterns where it ends. Its start is an occurrence even if none falls there. */
@@ -111,7 +113,7 @@ export function runsOfPatterns(
   { start, until, count }: { start: LocalTime; until: LocalTime; count: number | null },
   today: Day,
 ): Run[] {
-  const horizon = earlier(monthEndHorizon(today), until);
+  const horizon = earlier(monthEndHorizon(today), dayOf(until));
   const runs = patterns.map((pattern) => endlessRun(pattern, horizon));
   const inStep = runs.some((run) => run.start === start && run.exceptDays[0] !== dayOf(start));
   const extra = inStep ? [] : [once(start)];

@@ -1,6 +1,5 @@
 import ICAL from 'ical.js';
 import { DAY_MINUTES } from '@/constants/durations';
-import { isDay } from '@/rules/time/days';
 import { addMinutes, isLocalTime, type LocalTime } from '@/rules/time/localTime';
 
 export const WEEKDAY_CODES = ['SU', 'MO', 'TU', 'WE', 'TH', 'FR', 'SA'];
@@ -31,12 +30,12 @@ export function readOffset(text: string): number | null {
 export function readTime(text: string): WrittenTime | null {
   const [, year, month, date, hour, minute, suffix] = TIME.exec(text.trim()) ?? [];
   const day = `${year}-${month}-${date}`;
-  const time = `${day}T${hour ?? '00'}:${minute ?? '00'}`;
-  const endsDay = hour === '24' && isDay(day);
-  if (!endsDay && !isLocalTime(time)) return null;
+  const endsDay = hour === '24';
+  const time = `${day}T${hour && !endsDay ? hour : '00'}:${minute ?? '00'}`;
+  if (!isLocalTime(time)) return null;
   const offset = (suffix && readOffset(suffix)) || 0;
   return {
-    time: offset || endsDay ? addMinutes(time, -offset) : time,
+    time: offset || endsDay ? addMinutes(time, (endsDay ? DAY_MINUTES : 0) - offset) : time,
     isDate: !hour,
     isUtc: Boolean(suffix),
   };

@@ -1,9 +1,12 @@
 import { DAY_MINUTES, MINUTE_MS } from '@/constants/durations';
-import { compareText, earlier, yearOf } from '@/rules/time/days';
+import { compareText, earlier, makeDay, yearOf } from '@/rules/time/days';
 import {
   addMinutes,
+  atClock,
+  END_OF_DAY,
   fromMinuteNumber,
   type LocalTime,
+  START_OF_DAY,
   toMinuteNumber,
 } from '@/rules/time/localTime';
 import { isKnownZone, offsetAt } from '@/rules/time/zones';
@@ -57,9 +60,10 @@ function readObservance(component: Component): Observance | null {
 function changesOf({ from, to, start, dates, rule }: Observance, year: number): ClockChange[] {
   const times = dates.filter((time) => yearOf(time) === year);
   if (rule) {
-    const end = `${year}-12-31T23:59`;
+    const first = atClock(makeDay(year, 1, 1), START_OF_DAY);
+    const end = atClock(makeDay(year, 12, 31), END_OF_DAY);
     const until = rule.until ? addMinutes(earlier(rule.until.time, end), DAY_MINUTES) : end;
-    times.push(...[...expandRule(rule, start, `${year}-01-01T00:00`, earlier(end, until))].flat());
+    times.push(...[...expandRule(rule, start, first, earlier(end, until))].flat());
   }
   return times.map((time) => ({ at: toMinuteNumber(time) - from, from, to }));
 }
@@ -128,8 +132,8 @@ class DefinedZone implements FileZone {
   private agrees(zone: string, year: number): boolean {
     const key = `${year} ${zone}`;
     if (!this.agreements.has(key)) {
-      const agrees = ['01', '04', '07', '10']
-        .map((month) => toMinuteNumber(`${year}-${month}-15T00:00`))
+      const agrees = [1, 4, 7, 10]
+        .map((month) => toMinuteNumber(atClock(makeDay(year, month, 15), START_OF_DAY)))
         .concat(this.changesIn(year).flatMap(({ at }) => [at - 1, at]))
         .every((at) => offsetAt(at * MINUTE_MS, zone) === this.offsetAt(at) * MINUTE_MS);
       this.agreements.set(key, agrees);
@@ -147,6 +151,6 @@ export function definedZone(definition: Component, hints: ZoneHints): FileZone |
 }
 
 export function fixedZone(offset: number, hints: ZoneHints): FileZone {
-  const always = { from: offset, to: offset, start: '1970-01-01T00:00', dates: [], rule: null };
+  const always = { from: offset, to: offset, start: fromMinuteNumber(0), dates: [], rule: null };
   return new DefinedZone([always], hints);
 }

@@ -3,7 +3,7 @@ import { memoizeForGood } from '@/rules/memoize';
 import { currencyName } from '@/rules/money/currency';
 import { type Steps, within } from '@/rules/steps';
 import type { Day } from '@/rules/time/days';
-import { dayOf } from '@/rules/time/localTime';
+import { dayOf, type LocalTime } from '@/rules/time/localTime';
 import { timeFrom, withoutMidnight } from '@/rules/transfer/csv/dates';
 import { settleDecimalMark, splitNumber } from '@/rules/transfer/csv/numbers';
 import type { Line } from '@/rules/transfer/csv/parse';
@@ -73,7 +73,7 @@ export function* readPayments(
     return { sign, side: mark ? (/cr/i.test(mark) ? 'income' : 'out') : undefined };
   });
 
-  function read(line: Line, when: string): void {
+  function read(line: Line, when: Day | LocalTime): void {
     const { cell, side } = amountCell(reader, line);
     if (!cell) return reader.leaveOut(line, 'No amount.');
     const { text, header } = cell;

@@ -3,7 +3,17 @@ import type { Vital } from '@/rules/health/schema';
 import { unitOf } from '@/rules/health/units';
 import type { Records } from '@/rules/records/records';
 import { type Steps, within } from '@/rules/steps';
-import { atClock, clockOf, dayOf, START_OF_DAY } from '@/rules/time/localTime';
+import type { Day } from '@/rules/time/days';
+import {
+  atClock,
+  type Clock,
+  clockOf,
+  dayOf,
+  hasClock,
+  type LocalTime,
+  makeClock,
+  START_OF_DAY,
+} from '@/rules/time/localTime';
 import type { Moment } from '@/rules/time/moment';
 import type { Layout } from '@/rules/transfer/csv/columns';
 import { readClock, timeFrom } from '@/rules/transfer/csv/dates';
@@ -19,7 +29,7 @@ import { type FoundReading, readFigure } from './measures';
 import { createRowReader } from './readings';
 import { namesReading } from './roles';
 
-const NOON = '12:00';
+const NOON = makeClock(12);
 
 /** Two readings are the same if these are. A spreadsheet may have rounded the value. */
 function contentOf(vital: Omit<Vital, 'id'>): string {
@@ -62,14 +72,14 @@ export function* planVitals(
     return problem ? {} : { pulse };
   }
 
-  function add(line: Line, reading: FoundReading, day: string, clock: string): void {
+  function add(line: Line, reading: FoundReading, day: Day, clock: Clock | null): void {
     const problem = checkReading(reading);
     const { type, unit, systolic = null, diastolic = null, value = null } = reading;
     if (problem) {
       const figure = value === null ? `${systolic}/${diastolic}` : Number(value.toFixed(2));
       return reader.leaveOut(line, `${figure} is out of range. ${problem}`);
     }
-    const at = atClock(day, clock || NOON);
+    const at = atClock(day, clock ?? NOON);
     const context = joinDetails(reading.column, reader.words(line, 'note'));
     const fields = { type, unit, systolic, diastolic, value, at, context };
     const { id, known } = recognise(contentOf(fields));
@@ -78,10 +88,11 @@ export function* planVitals(
     vitals.push({ id, ...fields, ...pulseOf(line, reading) });
   }
 
-  function read(line: Line, when: string): void {
+  function read(line: Line, when: Day | LocalTime): void {
+    const written = hasClock(when) ? clockOf(when) : null;
     // A spreadsheet writes a plain day with midnight, so then the time column knows better.
-    const time = clockOf(when) <= START_OF_DAY && reader.cells(line, 'time')[0]?.text;
-    const clock = time ? readClock(time) : clockOf(when);
+    const time = (!written || written === START_OF_DAY) && reader.cells(line, 'time')[0]?.text;
+    const clock = time ? readClock(time) : written;
     if (clock === undefined) return reader.leaveOut(line, `${quote(time || '')} is not a time.`);
     const found = readRow(line);
     if (found.length === 0) reader.leaveOut(line, 'No blood pressure, sugar, weight or sleep.');

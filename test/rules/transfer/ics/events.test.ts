@@ -12,6 +12,7 @@ const ALL_DAY = 'DTSTART;VALUE=DATE:20270310';
 describe('times', () => {
   test.each([
     [[START, 'DTEND:20270310T203000'], '2027-03-10T20:30', false],
+    [[START, 'DTEND:20270310T240000'], '2027-03-11T00:00', false],
     [[START, 'DURATION:P1DT2H'], '2027-03-11T21:00', false],
     [[START, 'DTEND:20270310T190000'], null, false],
     [['DTSTART:2027-03-10T19:00:00'], null, false],
