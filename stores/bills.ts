@@ -2,7 +2,7 @@ import * as changes from '@/rules/bills/changes';
 import type { BillDetails, PaymentDetails } from '@/rules/bills/draft';
 import * as payments from '@/rules/bills/payments';
 import type { Bill, BillPayment } from '@/rules/bills/schema';
-import { deleteRecords } from '@/rules/records/references';
+import { deleteRecord } from './deleted';
 import { ports } from './ports';
 import { commit } from './records';
 
@@ -33,8 +33,8 @@ export function setBillActive(id: string, active: boolean): Promise<boolean> {
   return commit((records, context) => changes.setBillActive(records, id, active, context));
 }
 
-export function deleteBill({ id, name }: Bill): Promise<boolean> {
-  return commit((records) => deleteRecords(records, 'bills', [id]), `${name} deleted`);
+export function deleteBill({ id }: Bill): Promise<boolean> {
+  return deleteRecord('bills', id, ({ name }) => name);
 }
 
 /** Writes nothing unless a due date has come. */

@@ -5,11 +5,11 @@ import { documentKind, nameWithExtension } from '@/rules/documents/kind';
 import { localUriOf, MAX_DOCUMENT_BYTES, type StoredDocument } from '@/rules/documents/schema';
 import { readPassages, TEXT_PREVIEW_BYTES } from '@/rules/documents/textPreview';
 import { safeFileName } from '@/rules/fileName';
-import { deleteRecords } from '@/rules/records/references';
 import { Refusal } from '@/rules/refusal';
 import { timestampOf } from '@/rules/time/moment';
 import { discard } from './backup/disk';
 import { currentMoment } from './clock';
+import { deleteRecord } from './deleted';
 import { notifyError } from './errors/report';
 import { outgoingPath, readFileStart } from './files/wholeFiles';
 import { ports } from './ports';
@@ -68,9 +68,8 @@ export function renameDocument(id: string, name: string): Promise<boolean> {
   return commit((records) => changes.renameDocument(records, id, name));
 }
 
-/** The file stays for Undo, until the next launch sweeps it. */
 export function deleteDocument(id: string): Promise<boolean> {
-  return commit((records) => deleteRecords(records, 'documents', [id]), 'Document deleted');
+  return deleteRecord('documents', id, ({ name }) => name);
 }
 
 export async function loadThumbnail(stored: StoredDocument): Promise<Preview> {

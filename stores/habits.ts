@@ -4,10 +4,10 @@ import type { HabitDraft } from '@/rules/habits/draft';
 import * as gap from '@/rules/habits/gap';
 import * as order from '@/rules/habits/order';
 import type { ChangeContext, Records } from '@/rules/records/records';
-import { deleteRecords } from '@/rules/records/references';
 import { trustedNow } from '@/rules/time/clockLog';
 import type { Day } from '@/rules/time/days';
 import { commitTick, setOccurrenceState } from './agenda';
+import { deleteRecord } from './deleted';
 import { commit } from './records';
 
 function changeDay({ device }: Records, { now }: ChangeContext): Day {
@@ -49,5 +49,5 @@ export function moveHabit(id: string, step: -1 | 1): Promise<boolean> {
 }
 
 export function deleteHabit(id: string): Promise<boolean> {
-  return commit((records) => deleteRecords(records, 'habits', [id]), 'Habit deleted');
+  return deleteRecord('habits', id, ({ name }) => name);
 }

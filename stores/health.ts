@@ -3,9 +3,10 @@ import type { LabDraft, VitalFields } from '@/rules/health/draft';
 import type { ReportChoice } from '@/rules/health/report/contents';
 import { type Report, writeReport } from '@/rules/health/report/report';
 import type { ReportConventions } from '@/rules/health/report/style';
+import { VITAL_NAMES } from '@/rules/health/units';
 import { settleView, viewShowing } from '@/rules/health/view';
-import { deleteRecords } from '@/rules/records/references';
 import { currentMoment } from './clock';
+import { deleteRecord } from './deleted';
 import { notifyError } from './errors/report';
 import { outgoingPath } from './files/wholeFiles';
 import { ports } from './ports';
@@ -27,7 +28,7 @@ export async function saveVital(fields: VitalFields, id?: string): Promise<boole
 }
 
 export function deleteVital(id: string): Promise<boolean> {
-  return commit((records) => deleteRecords(records, 'vitals', [id]), 'Reading deleted');
+  return deleteRecord('vitals', id, ({ type }) => `${VITAL_NAMES[type]} reading`);
 }
 
 export function saveLabSummary(draft: LabDraft, id?: string): Promise<boolean> {
@@ -37,7 +38,7 @@ export function saveLabSummary(draft: LabDraft, id?: string): Promise<boolean> {
 }
 
 export function deleteLabSummary(id: string): Promise<boolean> {
-  return commit((records) => deleteRecords(records, 'labSummaries', [id]), 'Lab summary deleted');
+  return deleteRecord('labSummaries', id, ({ title }) => title);
 }
 
 async function prepareReport(

@@ -1,7 +1,7 @@
 import * as categories from '@/rules/money/categories';
 import * as expenses from '@/rules/money/expenses';
-import { deleteRecords } from '@/rules/records/references';
 import { monthOf } from '@/rules/time/days';
+import { deleteRecord } from './deleted';
 import { commit } from './records';
 import { showCategory, showMonth, useMoneyView } from './viewState/money';
 
@@ -19,7 +19,12 @@ export async function saveExpense(details: expenses.ExpenseDetails, id?: string)
 }
 
 export function deleteExpense(id: string): Promise<boolean> {
-  return commit((records) => deleteRecords(records, 'expenses', [id]), 'Expense deleted');
+  return deleteRecord(
+    'expenses',
+    id,
+    ({ note, categoryId }, records) =>
+      note.trim() || `${categories.categoryOf(records.categories, categoryId).name} expense`,
+  );
 }
 
 export function saveCategory(details: categories.CategoryDetails, id?: string): Promise<boolean> {
@@ -31,5 +36,10 @@ export function moveCategory(id: string, step: -1 | 1): Promise<boolean> {
 }
 
 export function deleteCategory(id: string): Promise<boolean> {
-  return commit((records) => categories.deleteCategory(records, id), 'Category deleted');
+  return deleteRecord(
+    'categories',
+    id,
+    ({ name }) => name,
+    (records) => categories.deleteCategory(records, id),
+  );
 }

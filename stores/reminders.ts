@@ -1,8 +1,8 @@
-import { deleteRecords } from '@/rules/records/references';
 import * as changes from '@/rules/reminders/changes';
 import type { ReminderDraft } from '@/rules/reminders/draft';
 import type { Reminder } from '@/rules/reminders/schema';
 import { keepPastTitle } from '@/rules/reminders/titles';
+import { deleteRecord } from './deleted';
 import { commit } from './records';
 
 export function saveReminder(draft: ReminderDraft, id?: string): Promise<boolean> {
@@ -31,5 +31,5 @@ export function setReminderActive(id: string, active: boolean): Promise<boolean>
 }
 
 export function deleteReminder(id: string): Promise<boolean> {
-  return commit((records) => deleteRecords(records, 'reminders', [id]), 'Reminder deleted');
+  return deleteRecord('reminders', id, ({ title }) => title);
 }

@@ -1,3 +1,4 @@
+import { deletedDocuments } from '@/rules/deleted/deletions';
 import { localUriOf, type StoredDocument } from '@/rules/documents/schema';
 import type { Records } from '@/rules/records/records';
 import { Refusal } from '@/rules/refusal';
@@ -53,7 +54,8 @@ export function attachFiles(
 
 /** The files, of those in the documents' folder, that no record names. */
 export function strayFiles(records: Records, fileNames: readonly string[]): string[] {
-  const named = new Set(records.documents.all().map(({ localUri }) => localUri));
+  const documents = [...records.documents.all(), ...deletedDocuments(records)];
+  const named = new Set(documents.map(({ localUri }) => localUri));
   return fileNames.filter((name) => !named.has(localUriOf(name)));
 }
 

@@ -1,6 +1,6 @@
 import type { StoredDocument } from '@/rules/documents/schema';
 import { SCHEMA_VERSION } from '@/rules/migrations/migrate';
-import { COLLECTION_NAMES, COLLECTIONS } from '@/rules/records/collections';
+import { BACKED_UP_COLLECTIONS, COLLECTION_NAMES, COLLECTIONS } from '@/rules/records/collections';
 import { type Records, tableOf } from '@/rules/records/records';
 import type { DeviceState } from '@/rules/settings/schema';
 
@@ -34,7 +34,7 @@ export function* backupStretches({
   yield {
     text: `${leftOpen(header)},\n"data":${leftOpen({ device, settings: records.settings })}`,
   };
-  for (const name of COLLECTION_NAMES) {
+  for (const name of BACKED_UP_COLLECTIONS) {
     yield { text: `,\n"${name}":[` };
     for (const [i, rows] of tableOf(records, name).batches().entries()) {
       yield { text: (i > 0 ? ',\n' : '') + JSON.stringify(rows).slice(1, -1), rows: rows.length };

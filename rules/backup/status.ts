@@ -41,11 +41,12 @@ export function markBackedUp(
 }
 
 /** Keeps what belongs to the phone. Titles stay out of alerts if either side hid them. */
-export function onThisPhone(restored: Records, { settings, device }: Records): Records {
+export function onThisPhone(restored: Records, { settings, device, deletions }: Records): Records {
   const hideAlertTitles = settings.hideAlertTitles || restored.settings.hideAlertTitles;
   return {
     ...withSettings(restored, { hideAlertTitles }),
     device: { ...device, ...restored.device },
+    deletions,
   };
 }
 

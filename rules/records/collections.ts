@@ -13,6 +13,7 @@ import {
   snoozeSchema,
 } from '@/rules/agenda/schema';
 import { type Bill, type BillPayment, billPaymentSchema, billSchema } from '@/rules/bills/schema';
+import { type Deletion, deletionSchema } from '@/rules/deleted/schema';
 import { documentSchema, type StoredDocument } from '@/rules/documents/schema';
 import { type Habit, type HabitCheck, habitCheckSchema, habitSchema } from '@/rules/habits/schema';
 import { type LabSummary, labSummarySchema, type Vital, vitalSchema } from '@/rules/health/schema';
@@ -48,6 +49,7 @@ interface Rows {
   occurrenceMarks: OccurrenceMark;
   snoozes: Snooze;
   answeredAlerts: AnsweredAlert;
+  deletions: Deletion;
 }
 
 export type CollectionName = keyof Rows;
@@ -69,7 +71,7 @@ export interface Collection<Row> {
   schema: v.GenericSchema<unknown, Row>;
   layout: TableLayout<Row>;
   /** A file from another program need not hold an optional collection. */
-  inBackups: 'required' | 'optional';
+  inBackups: 'required' | 'optional' | 'never';
   affectsAlerts: boolean;
   /** The words that find a row, and the date by which results are ordered. */
   search: { text(row: Row, categories: Table<Category>): string; date(row: Row): string } | null;
@@ -270,11 +272,24 @@ const DECLARED = {
     search: null,
     references: [],
   },
+  deletions: {
+    label: 'Recently deleted',
+    schema: deletionSchema,
+    layout: scattered(),
+    inBackups: 'never',
+    affectsAlerts: false,
+    search: null,
+    references: [],
+  },
 } satisfies { [Name in CollectionName]: Collection<Rows[Name]> };
 
 export const COLLECTIONS: { [Name in CollectionName]: Collection<Rows[Name]> } = DECLARED;
 
 export const COLLECTION_NAMES = Object.keys(COLLECTIONS) as CollectionName[];
+
+export const BACKED_UP_COLLECTIONS = COLLECTION_NAMES.filter(
+  (name) => COLLECTIONS[name].inBackups !== 'never',
+);
 
 /** The names of the collections that are declared with these values. */
 export type CollectionWith<Values> = {

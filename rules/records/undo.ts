@@ -4,14 +4,14 @@ import { changedCollections, mapTables, type Records, tableOf } from './records'
 import { referencesOf } from './references';
 
 /** One row before and after a change. It lacks the one if it was added, and the other if deleted. */
-interface RowChange {
+export interface RowChange {
   name: CollectionName;
   key: string;
   was?: AnyRow;
   became?: AnyRow;
 }
 
-function rowChanges(before: Records, after: Records): RowChange[] {
+export function rowChanges(before: Records, after: Records): RowChange[] {
   return changedCollections(before, after).flatMap((name) => {
     const [old, next] = [tableOf(before, name), tableOf(after, name)];
     const byKey = (rows: AnyRow[]): Map<string, AnyRow> =>
@@ -21,6 +21,12 @@ function rowChanges(before: Records, after: Records): RowChange[] {
       .map((key) => ({ name, key, was: was.get(key), became: became.get(key) }))
       .filter((change) => !isSameData(change.was, change.became));
   });
+}
+
+export function changedFields(was: AnyRow, became: AnyRow): string[] {
+  return Object.keys({ ...was, ...became }).filter(
+    (field) => !isSameData(was[field], became[field]),
+  );
 }
 
 /** The families of which a change wrote the scheduled record itself, and those it touched at all. */
@@ -55,9 +61,7 @@ function sharesSchedule(own: RowChange[], since: RowChange[], records: Records):
 function reverted({ was, became }: RowChange, now?: AnyRow): AnyRow | undefined | null {
   if (isSameData(now, became)) return was;
   if (!was || !became || !now) return null;
-  const fields = Object.keys({ ...was, ...became }).filter(
-    (field) => !isSameData(was[field], became[field]),
-  );
+  const fields = changedFields(was, became);
   if (fields.some((field) => !isSameData(now[field], became[field]))) return null;
   return { ...now, ...Object.fromEntries(fields.map((field) => [field, was[field]])) };
 }

@@ -1,4 +1,4 @@
-import { COLLECTION_NAMES } from '@/rules/records/collections';
+import { BACKED_UP_COLLECTIONS } from '@/rules/records/collections';
 import { makeBackup } from '@/stores/backup/backUp';
 import { applyRestore, discardStaged, pickBackup } from '@/stores/backup/restore';
 import { addDocument, documentPath } from '@/stores/documents';
@@ -11,7 +11,7 @@ export const someBytes = (length, seed = 1) =>
   new Uint8Array(length).map(() => (seed = (seed * 48_271) % 2_147_483_647) >> 8);
 
 export function plainRecords(records) {
-  const rows = COLLECTION_NAMES.map((name) => [
+  const rows = BACKED_UP_COLLECTIONS.map((name) => [
     name,
     Object.fromEntries(records[name].all().map((row) => [records[name].keyOf(row), row])),
   ]);

@@ -17,6 +17,6 @@ export const legs = {
     'BillDetail, payment sheet': [tap('Mark paid')],
     BillForm: [tap('Cancel', 'Edit')],
     ExpenseForm: [tap('Cancel', 'Back', 'Back', /^Roof/)],
-    'Money, toast with Undo': [tap('Delete'), holdToast('Expense deleted')],
+    'Money, toast with Undo': [tap('Delete'), holdToast(/^Roof.* deleted$/)],
   },
 };
