@@ -15,7 +15,7 @@ const PRODUCT = Object.keys(MAY_IMPORT);
 const FOLDERS = [...PRODUCT, 'dev', 'test', 'bench'];
 
 const PHONE_ONLY =
-  '^(expo-(audio|crypto|document-picker|file-system|haptics|intent-launcher|linking|local-authentication|localization|notifications|print|screen-capture|sharing|task-manager)|@react-native-(async-storage|community)/.*)$';
+  '^(expo-(audio|crypto|document-picker|file-system|haptics|intent-launcher|linking|local-authentication|localization|notifications|print|screen-capture|secure-store|sharing|task-manager)|@react-native-(async-storage|community)/.*)$';
 
 function forbiddenImports(folder) {
   const others = FOLDERS.filter((other) => other !== folder && !MAY_IMPORT[folder].includes(other));
