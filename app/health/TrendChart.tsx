@@ -10,6 +10,7 @@ import { daysAcross } from '@/rules/health/periods';
 import type { Trend } from '@/rules/health/trend';
 import { VITAL_NAMES } from '@/rules/health/units';
 import type { VitalsView } from '@/rules/health/view';
+import { isSameData } from '@/rules/sameData';
 import { countOf } from '@/rules/words';
 import { showVitals } from '@/stores/viewState/health';
 import { describePeriod, describeReadout, formatPeriodDay } from './describeTrend';
@@ -25,10 +26,10 @@ export function TrendChart({ trend, view: { span, back } }: TrendChartProps): Re
   const format = useFormat();
   const { largeText } = useTheme();
   // A touch belongs to the period it was made in, and lapses with it.
-  const [touch, setTouch] = useState<{ dates: string; x?: number }>();
+  const [touch, setTouch] = useState<{ period: Trend['period']; x?: number }>();
   const { type, period, readings, series, stops, hasEarlier } = trend;
   const dates = describePeriod(period, format.today);
-  const touched = touch?.dates === dates ? touch.x : undefined;
+  const touched = isSameData(touch?.period, period) ? touch?.x : undefined;
   const picked = stops.flatMap((stop) => (stop.x === touched ? stop.readings : []));
   const count = countOf(readings.length, 'reading');
   const readout = picked.length > 0 ? describeReadout(trend, picked, format) : undefined;
@@ -71,7 +72,7 @@ export function TrendChart({ trend, view: { span, back } }: TrendChartProps): Re
             formatPeriodDay(day, period, format.today),
           )}
           touched={readout && touched}
-          onTouch={(x) => x !== touched && setTouch({ dates, x })}
+          onTouch={(x) => x !== touched && setTouch({ period, x })}
         />
       ) : (
         <View style={styles.blank}>

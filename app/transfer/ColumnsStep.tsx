@@ -20,7 +20,7 @@ import {
 } from '@/rules/transfer/csv/columns';
 import type { Sheet } from '@/rules/transfer/csv/sheet';
 import type { Corrections } from '@/rules/transfer/review';
-import { shorten } from '@/rules/transfer/wording';
+import { shorten, TOPIC_NAMES } from '@/rules/transfer/wording';
 import { joinDetails } from '@/rules/words';
 import type { PendingImport } from '@/stores/transfer/importing';
 
@@ -81,7 +81,7 @@ export function ColumnsStep({ pending, sheet, onDone, onCancel }: ColumnsStepPro
         {review.settled.map(({ topic, options, answer }) => (
           <SelectField
             key={topic}
-            label={topic}
+            label={TOPIC_NAMES[topic]}
             options={options}
             value={answers[topic] ?? answer}
             onChange={(value) => setAnswers({ ...answers, [topic]: value })}

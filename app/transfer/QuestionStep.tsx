@@ -7,6 +7,7 @@ import { OptionRow } from '@/components/ui/OptionRow';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollArea } from '@/components/ui/ScrollArea';
 import type { Question } from '@/rules/transfer/questions';
+import { TOPIC_NAMES } from '@/rules/transfer/wording';
 
 interface QuestionStepProps {
   name: string;
@@ -27,7 +28,7 @@ export function QuestionStep({
   return (
     <Screen
       eyebrow={name}
-      title={question.topic}
+      title={TOPIC_NAMES[question.topic]}
       dock={
         <>
           <Button label="Cancel" grow onPress={onCancel} />

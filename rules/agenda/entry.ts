@@ -39,6 +39,8 @@ export interface AlertTime {
 export interface AlertText {
   title: string;
   body: string;
+  /** When the thing is due, on this phone's clock. */
+  when: Day | LocalTime;
   /** The default sound and snooze length apply unless these are given. */
   sound?: SoundId;
   snoozeMinutes?: number;

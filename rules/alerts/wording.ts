@@ -21,11 +21,9 @@ export function describeWhen(when: Day | LocalTime, { at, clock }: AlertWording)
 /** Says only what kind of thing is due, and when. */
 export function privateText(
   text: AlertText,
-  { source, slot }: Occurrence,
+  { source }: Occurrence,
   wording: AlertWording,
 ): AlertText {
-  // An item's slot is a day in its own zone, while its body is its time on this phone.
-  const when = source === 'item' ? text.body : describeWhen(slot, wording);
-  const body = joinDetails(when, 'Open Daykeep to see it');
+  const body = joinDetails(describeWhen(text.when, wording), 'Open Daykeep to see it');
   return { ...text, title: PRIVATE_TITLES[source], body };
 }

@@ -103,6 +103,6 @@ export const billSource: AgendaSource<DayOccurrence> = {
       wording.money(bill.amountMinor),
       bill.autoPay && 'pays automatically',
     );
-    return { title: bill.name, body };
+    return { title: bill.name, body, when: slot };
   },
 };

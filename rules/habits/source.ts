@@ -82,6 +82,6 @@ export const habitSource: AgendaSource<DayOccurrence> = {
   alertText(records, { id, slot }, wording) {
     const habit = records.habits.get(id);
     if (!habit || habit.archived || !isWaiting(records, habit, slot)) return null;
-    return { title: habit.name, body: `Your habit for ${describeWhen(slot, wording)}` };
+    return { title: habit.name, body: `Your habit for ${describeWhen(slot, wording)}`, when: slot };
   },
 };

@@ -25,8 +25,7 @@ export function describeHabitSchedule(
 ): string {
   const times = schedule.timesPerWeek;
   if (times) return `${['Once', 'Twice'][times - 1] ?? `${times} times`} a week`;
-  const text = describeRecurrence(schedule, anchor, weekStart);
-  return schedule.weekdays.length > 1 ? text.replace('Weekly on ', '') : text;
+  return describeRecurrence(schedule, anchor, weekStart, { brief: true });
 }
 
 /** A habit's present schedule, and its start if that is still to come. */

@@ -131,7 +131,8 @@ export const itemSource: AgendaSource<DayOccurrence> = {
     if (!item || !isDated(item) || !fallsOn(item, slot)) return null;
     const { state, day, start, allDay } = itemEntry(records, item, slot, wording.at.zone);
     if (state !== 'open') return null;
-    const body = describeWhen(allDay ? day : start, wording);
-    return { title: item.title, body, sound: item.sound, snoozeMinutes: item.snoozeMinutes };
+    const when = allDay ? day : start;
+    const body = describeWhen(when, wording);
+    return { title: item.title, body, when, sound: item.sound, snoozeMinutes: item.snoozeMinutes };
   },
 };

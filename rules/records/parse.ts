@@ -8,11 +8,29 @@ export function isLoose(value: unknown): value is Loose {
   return typeof value === 'object' && value !== null && !Array.isArray(value);
 }
 
-function describeIssue({ received }: v.BaseIssue<unknown>): string {
-  return received === 'undefined' ? 'It is missing.' : `It cannot be ${received.slice(0, 40)}.`;
+function describeValue({ input, received }: v.BaseIssue<unknown>): string {
+  return input === undefined ? 'It is missing.' : `It cannot be ${received.slice(0, 40)}.`;
 }
 
-const CHECKING = { abortEarly: true, message: describeIssue };
+/** The checks on numbers and empty text have messages for a form, which ask the user to type. */
+function describeIssue(issue: v.BaseIssue<unknown>): string {
+  switch (issue.type) {
+    case 'non_empty':
+      return 'It is empty.';
+    case 'min_value':
+      return `It cannot be less than ${issue.requirement}.`;
+    case 'max_value':
+      return `It cannot be more than ${issue.requirement}.`;
+    case 'integer':
+      return 'It needs a whole number.';
+    case 'number':
+      return describeValue(issue);
+    default:
+      return issue.message;
+  }
+}
+
+const CHECKING = { abortEarly: true, message: describeValue };
 
 /** Validates one record of a backup, and refuses with its place and the first thing that is wrong. */
 export function parseRecord<Row>(
@@ -26,8 +44,7 @@ export function parseRecord<Row>(
   const [issue] = result.issues;
   const field = v.getDotPath(issue);
   const place = [label, index !== undefined && `number ${index + 1}`, field && `“${field}”`];
-  // The schemas word their messages for forms.
-  const reason = issue.message.replace(/^Enter /, 'It needs ');
+  const reason = describeIssue(issue);
   throw new Refusal(
     `This backup has an invalid record (${place.filter(Boolean).join(', ')}). ${reason}`,
   );

@@ -1,6 +1,8 @@
-import { dateOf, type Day, weekdayOf, weekdaysFrom } from '@/rules/time/days';
+import { isSameData } from '@/rules/sameData';
+import { dateOf, type Day, weekdaysFrom } from '@/rules/time/days';
 import { formatDay, formatDayAs, weekdayName } from '@/rules/time/wording';
 import { countOf } from '@/rules/words';
+import { canonicalRule } from './compare';
 import type { NthWeekday, Recurrence } from './schema';
 
 const NTH_WORDS = { 1: 'first', 2: 'second', 3: 'third', 4: 'fourth', [-1]: 'last' };
@@ -13,13 +15,18 @@ function every(interval: number, single: string, unit: string): string {
   return interval === 1 ? single : `Every ${interval} ${unit}s`;
 }
 
-function describeWeekly(rule: Recurrence, start: Day, weekStart: number): string {
-  const chosen = rule.weekdays.length > 0 ? rule.weekdays : [weekdayOf(start)];
-  const weekdays = weekdaysFrom(weekStart).filter((weekday) => chosen.includes(weekday));
-  if (rule.interval === 1 && weekdays.length === 7) return 'Daily';
-  if (rule.interval === 1 && weekdays.join('') === '12345') return 'Every weekday';
-  const names = weekdays.map((weekday) => weekdayName(weekday, 3)).join(', ');
-  return `${every(rule.interval, 'Weekly', 'week')} on ${names}`;
+function describeWeekly(
+  { interval, weekdays }: Recurrence,
+  weekStart: number,
+  brief: boolean,
+): string {
+  if (interval === 1 && isSameData(weekdays, [1, 2, 3, 4, 5])) return 'Every weekday';
+  const names = weekdaysFrom(weekStart)
+    .filter((weekday) => weekdays.includes(weekday))
+    .map((weekday) => weekdayName(weekday, 3))
+    .join(', ');
+  if (brief && interval === 1 && weekdays.length > 1) return names;
+  return `${every(interval, 'Weekly', 'week')} on ${names}`;
 }
 
 function describeMonthly({ interval, monthDay, nthWeekday }: Recurrence, start: Day): string {
@@ -35,18 +42,24 @@ function describeMonthly({ interval, monthDay, nthWeekday }: Recurrence, start: 
   return `${every(interval, 'Monthly', 'month')} on ${nthWeekday ? describeNthWeekday(nthWeekday) : date}`;
 }
 
-function describePattern(rule: Recurrence, start: Day, weekStart: number): string {
-  if (rule.kind === 'weekly') return describeWeekly(rule, start, weekStart);
+function describePattern(rule: Recurrence, start: Day, weekStart: number, brief: boolean): string {
+  if (rule.kind === 'weekly') return describeWeekly(rule, weekStart, brief);
   if (rule.kind === 'monthly') return describeMonthly(rule, start);
-  return every(rule.kind === 'daily' ? 1 : rule.interval, 'Daily', 'day');
+  return every(rule.interval, 'Daily', 'day');
 }
 
-/** "Weekly on Mon, Wed, until 3 Mar 2027". */
-export function describeRecurrence(rule: Recurrence | null, start: Day, weekStart: number): string {
-  if (!rule) return 'Never';
+/** "Weekly on Mon, Wed, until 3 Mar 2027". In brief, several days of each week go by their names. */
+export function describeRecurrence(
+  given: Recurrence | null,
+  start: Day,
+  weekStart: number,
+  { brief = false } = {},
+): string {
+  if (!given) return 'Never';
+  const rule = canonicalRule(given, start);
   const until = rule.until && `until ${formatDay(rule.until, 'short')}`;
-  const pattern = describePattern(rule, start, weekStart);
   // "Daily, 3 times" would read as three times a day.
-  const count = rule.count && countOf(rule.count, 'time') + (pattern === 'Daily' ? ' in all' : '');
-  return [pattern, count, until].filter(Boolean).join(', ');
+  const count =
+    rule.count && countOf(rule.count, 'time') + (rule.kind === 'daily' ? ' in all' : '');
+  return [describePattern(rule, start, weekStart, brief), count, until].filter(Boolean).join(', ');
 }

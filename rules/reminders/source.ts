@@ -109,6 +109,6 @@ export const reminderSource: AgendaSource<ReminderOccurrence> = {
     if (!hasSlot(records, reminder, slot)) return null;
     const { title, sound, snoozeMinutes } = reminder;
     // The note stays out: Android shows alert text on the lock screen whatever the app asks.
-    return { title, body: `Due ${describeWhen(slot, wording)}`, sound, snoozeMinutes };
+    return { title, body: `Due ${describeWhen(slot, wording)}`, when: slot, sound, snoozeMinutes };
   },
 };

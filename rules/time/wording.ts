@@ -64,10 +64,14 @@ export function formatMonth(month: Month, pattern = 'MMMM yyyy'): string {
   return formatDayAs(startOfMonth(month), pattern);
 }
 
+export function onTwelveHourClock(hour: number): [hour: number, half: 'a' | 'p'] {
+  return [hour % 12 || 12, hour < 12 ? 'a' : 'p'];
+}
+
 export function formatClock(clock: Clock, clock24: boolean): string {
   if (clock24) return clock;
-  const hour = +clock.slice(0, 2);
-  return `${hour % 12 || 12}${clock.slice(2)}\u00A0${hour < 12 ? 'am' : 'pm'}`;
+  const [hour, half] = onTwelveHourClock(+clock.slice(0, 2));
+  return `${hour}${clock.slice(2)}\u00A0${half}m`;
 }
 
 /** "40 min", "2 h", "1 h 30 min". */

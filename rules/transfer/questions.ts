@@ -1,12 +1,16 @@
+import type { VitalType } from '@/rules/health/units';
+
+export type Topic = VitalType | 'values' | 'expenses' | 'currency' | 'dates' | 'numbers';
+
 /** Something about a file that can be read in more than one way. */
 export interface Question<Value extends string = string> {
-  /** A short name, by which its answer is kept. */
-  topic: string;
+  /** Its answer is kept under this. */
+  topic: Topic;
   text: string;
   options: { value: Value; label: string; detail?: string }[];
 }
 
-export type Answers = Record<string, string>;
+export type Answers = Partial<Record<Topic, string>>;
 
 export interface Settled extends Question {
   answer: string;
@@ -21,7 +25,7 @@ export class OpenQuestion extends Error {
 
 /** Answers an importer's questions, and notes each answer so that the user can change it. */
 export class Interview {
-  readonly settled = new Map<string, Settled>();
+  readonly settled = new Map<Topic, Settled>();
 
   constructor(private readonly answers: Answers) {}
 

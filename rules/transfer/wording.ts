@@ -1,4 +1,16 @@
+import { VITAL_NAMES } from '@/rules/health/units';
+import type { Topic } from './questions';
+
 const MAX_QUOTED = 40;
+
+export const TOPIC_NAMES: Record<Topic, string> = {
+  ...VITAL_NAMES,
+  values: 'Values',
+  expenses: 'Expenses',
+  currency: 'Currency',
+  dates: 'Dates',
+  numbers: 'Numbers',
+};
 
 /** Never divides an emoji. */
 export function shorten(text: string, maxLength: number): string {

@@ -1,3 +1,4 @@
+import { repeating } from '@/rules/recurrence/schema';
 import { aReminder, anItem, recordsWith } from '../support/builders';
 import { expect, test } from './fixtures';
 
@@ -144,4 +145,14 @@ test('the wait on Today allows for the hour that the clocks skip', async ({ app 
   const records = recordsWith({ reminders: [aReminder({ at: '2027-03-28T03:15' })] });
   await app.open({ now: '2027-03-28T01:30', records });
   await expect(app.text('03:15 · in 45 min')).toBeVisible();
+});
+
+test('a repeat that is spelled another way is offered once, and chosen', async ({ app }) => {
+  const recurrence = repeating('weekly', { weekdays: [0, 1, 2, 3, 4, 5, 6] });
+  await app.open({ records: recordsWith({ plannerItems: [anItem({ recurrence })] }) });
+  await app.tap(/^Pick up parcel/);
+  await app.tap('Repeat: Daily');
+  await expect(app.control('radio', 'Daily')).toBeChecked();
+  await app.segment('Never');
+  await expect(app.button('Repeat: Never')).toBeVisible();
 });

@@ -90,3 +90,11 @@ test('every alert names its day, in words that stay true, with titles shown or h
     { numRuns: 20 },
   );
 });
+
+test('with titles hidden, an item in another zone gives its time on this phone', () => {
+  const item = anItem({ start: '2027-01-15T10:00', zone: 'Asia/Tokyo', alerts: [0] });
+  const records = recordsWith({ plannerItems: [item], settings: { hideAlertTitles: true } });
+  expect(planAlerts(records, at(undefined, 'Europe/Berlin'), 60, WORDING)).toMatchObject([
+    { title: 'Something is planned', body: 'Fri 15 Jan at 02:00 · Open Daykeep to see it' },
+  ]);
+});

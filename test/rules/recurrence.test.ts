@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { RRule } from 'rrule';
+import { describeHabitSchedule } from '@/rules/habits/wording';
 import { describeRecurrence } from '@/rules/recurrence/describe';
 import { followStart, readRepeatDraft, toRepeatDraft } from '@/rules/recurrence/draft';
 import {
@@ -164,4 +165,14 @@ test('a rule taken from the start follows it, and a chosen one stays', () => {
   expect(moved(repeating('monthly', { monthDay: 8 })).monthDay).toBe(12);
   expect(moved(repeating('weekly', { weekdays: [1, 5] })).weekdays).toEqual([1, 5]);
   expect(moved(repeating('monthly', { monthDay: 1 })).monthDay).toBe(1);
+});
+
+test.each([
+  [{ weekdays: [5, 1, 3] }, 'Mon, Wed, Fri'],
+  [{ weekdays: [1] }, 'Weekly on Mon'],
+  [{ weekdays: [1, 3], interval: 2 }, 'Every 2 weeks on Mon, Wed'],
+  [{ weekdays: [5, 4, 3, 2, 1] }, 'Every weekday'],
+  [{ weekdays: [0, 1, 2, 3, 4, 5, 6], count: 3 }, 'Daily, 3 times in all'],
+])('a weekly habit with %j reads “%s”', (fields, text) => {
+  expect(describeHabitSchedule(repeating('weekly', fields), '2027-01-08', 1)).toBe(text);
 });

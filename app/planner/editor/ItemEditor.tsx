@@ -23,6 +23,7 @@ import {
   openToEdit,
   repeatDayOf,
 } from '@/rules/planner/scope';
+import { isSameRule } from '@/rules/recurrence/compare';
 import { dayOf } from '@/rules/time/localTime';
 import { currentMoment } from '@/stores/clock';
 import { notify } from '@/stores/notices';
@@ -104,7 +105,7 @@ function ItemForm({ opened }: { opened: Opened }): ReactNode {
           {!allDay && <ZoneField start={start} end={end} {...form.field('zone')} />}
           <AlertsField allDay={allDay} {...form.field('alerts')} />
           <RepeatField start={repeatDay} {...form.field('recurrence')} />
-          {(isCopy || recurrence !== opened.draft.recurrence) && (
+          {(isCopy || !isSameRule(recurrence, opened.draft.recurrence, repeatDay)) && (
             <NextDates rule={recurrence} start={repeatDay} />
           )}
         </>

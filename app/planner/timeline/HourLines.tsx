@@ -5,8 +5,7 @@ import { Text, typeStyle } from '@/components/common/Text';
 import { themedStyles, useTheme } from '@/components/common/theme';
 import { BORDER, SPACE } from '@/constants/sizes';
 import { twoDigits } from '@/rules/time/days';
-import { makeClock } from '@/rules/time/localTime';
-import { formatClock } from '@/rules/time/wording';
+import { onTwelveHourClock } from '@/rules/time/wording';
 import { gutterWidth, minuteHeight } from './measures';
 
 const HOURS = Array.from({ length: 24 }, (_, hour) => twoDigits(hour));
@@ -14,8 +13,8 @@ const HOURS = Array.from({ length: 24 }, (_, hour) => twoDigits(hour));
 /** "09:00" or "9 am"; in brief, "09" or "9a". */
 function hourLabel(hour: string, clock24: boolean, brief: boolean): string {
   if (clock24) return brief ? hour : `${hour}:00`;
-  const label = formatClock(makeClock(+hour), false).replace(':00', '');
-  return brief ? label.replace(/\s(.)m/, '$1') : label;
+  const [number, half] = onTwelveHourClock(+hour);
+  return brief ? `${number}${half}` : `${number}\u00A0${half}m`;
 }
 
 export const HourLines = memo(function HourLines({ brief }: { brief: boolean }): ReactNode {

@@ -1,7 +1,9 @@
 import type { ReactNode } from 'react';
 import { useFormat } from '@/components/common/format';
+import type { Option } from '@/components/ui/OptionRow';
 import { chooseOption } from '@/components/ui/sheets/chooseOption';
 import { openSheet } from '@/components/ui/sheets/openSheet';
+import { isSameRule } from '@/rules/recurrence/compare';
 import { describeRecurrence } from '@/rules/recurrence/describe';
 import { commonRules } from '@/rules/recurrence/draft';
 import { type Recurrence, repeating } from '@/rules/recurrence/schema';
@@ -9,8 +11,6 @@ import type { Day } from '@/rules/time/days';
 import { PressField } from './FieldRow';
 import { RepeatSheet } from './RepeatSheet';
 import type { FieldProps } from './useForm';
-
-const CUSTOM = 'Custom…';
 
 interface RepeatFieldProps extends FieldProps<Recurrence | null> {
   start: Day;
@@ -32,17 +32,19 @@ export function RepeatField({
   const text = describeRecurrence(value, start, weekStart);
 
   async function choose(): Promise<void> {
-    const offered = [...(required ? [] : [null]), ...commonRules(start), value];
-    const rules = new Map(
-      offered.map((rule) => [describeRecurrence(rule, start, weekStart), rule]),
+    const usual = [...(required ? [] : [null]), ...commonRules(start)].map((rule) =>
+      isSameRule(rule, value, start) ? value : rule,
     );
-    const options = [
-      ...[...rules.keys()].map((label) => ({ value: label, label })),
-      { value: CUSTOM, label: CUSTOM, detail: 'Chosen weekdays, every few days, an end' },
+    const options: Option<Recurrence | null | 'custom'>[] = [
+      ...[...new Set([...usual, value])].map((rule) => ({
+        value: rule,
+        label: describeRecurrence(rule, start, weekStart),
+      })),
+      { value: 'custom', label: 'Custom…', detail: 'Chosen weekdays, every few days, an end' },
     ];
-    const label = await chooseOption('Repeat', options, text);
+    const chosen = await chooseOption('Repeat', options, value);
     const rule =
-      label === CUSTOM
+      chosen === 'custom'
         ? await openSheet<Recurrence>((close) => (
             <RepeatSheet
               rule={value ?? repeating('daily')}
@@ -51,7 +53,7 @@ export function RepeatField({
               close={close}
             />
           ))
-        : rules.get(label ?? '');
+        : chosen;
     if (rule !== undefined) onChange(rule);
   }
 

@@ -13,6 +13,7 @@ import {
   toRepeatDraft,
 } from '@/rules/recurrence/draft';
 import type { NthWeekday, Recurrence } from '@/rules/recurrence/schema';
+import { isSameData } from '@/rules/sameData';
 import type { Day } from '@/rules/time/days';
 import { CountField, DateField, SelectField } from './fields';
 import { NextDates } from './NextDates';
@@ -33,13 +34,11 @@ const ENDINGS = [
 ] as const;
 
 function monthlyOptions(start: Day, current: NthWeekday | null): Option<NthWeekday | null>[] {
-  const byLabel = new Map(
-    [null, ...nthWeekdaysOf(start), current].map((value) => [
-      `On ${value ? describeNthWeekday(value) : 'a day of the month'}`,
-      value,
-    ]),
-  );
-  return [...byLabel].map(([label, value]) => ({ label, value }));
+  const usual = nthWeekdaysOf(start).map((value) => (isSameData(value, current) ? current : value));
+  return [...new Set([null, ...usual, current])].map((value) => ({
+    value,
+    label: `On ${value ? describeNthWeekday(value) : 'a day of the month'}`,
+  }));
 }
 
 interface RepeatSheetProps {

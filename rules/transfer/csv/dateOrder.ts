@@ -51,7 +51,7 @@ export function* settleDateOrder<Item>(
     return { value, label: ORDER_NAMES[value], detail };
   });
   return interview.settle(
-    { topic: 'Dates', text: `Which day is ${quote(example)}?`, options },
+    { topic: 'dates', text: `Which day is ${quote(example)}?`, options },
     possible.length === 1 ? possible[0] : undefined,
   );
 }

@@ -67,7 +67,7 @@ export function* settleDecimalMark(
   const [used, other] = example.includes(',') ? ([',', '.'] as const) : (['.', ','] as const);
   return interview.settle<DecimalMark>(
     {
-      topic: 'Numbers',
+      topic: 'numbers',
       text: `How much is ${quote(example)}?`,
       options: [
         { value: other, label: `${example} is ${whole}${fraction}` },

@@ -9,7 +9,6 @@ import { minutesIn, readDuration } from './values';
 
 /** A file counts an all-day alarm from midnight, and Daykeep from the morning. */
 export const MORNING_MINUTES = clockToMinutes(MORNING_ALERT);
-export const MOVED_TO_MORNING = `Alerts keep their day, and ring at ${MORNING_ALERT}.`;
 
 const MAX_ALERTS = 10;
 
@@ -43,7 +42,7 @@ function isAlarm(child: Component): boolean {
 /** All-day items alert in the morning, so only the day of the alarm is kept. */
 function allDayLead(ring: number, changes: Changes): number {
   const lead = -Math.floor(ring / DAY_MINUTES) * DAY_MINUTES;
-  if (ring + lead !== MORNING_MINUTES) changes.add(MOVED_TO_MORNING);
+  if (ring + lead !== MORNING_MINUTES) changes.movedToMorning = true;
   return lead;
 }
 

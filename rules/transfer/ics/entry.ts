@@ -21,7 +21,15 @@ export interface Entry {
 }
 
 /** Collects, in words for the user, the ways in which something comes in changed. */
-export type Changes = Set<string>;
+export class Changes {
+  readonly sentences = new Set<string>();
+  /** An all-day alert keeps only its day. This is counted for the whole file. */
+  movedToMorning = false;
+
+  add(sentence: string): void {
+    this.sentences.add(sentence);
+  }
+}
 
 export interface Timing {
   start: Stamp;

@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { MORNING_ALERT } from '@/rules/agenda/entry';
 import { groupBy } from '@/rules/groupBy';
 import { plannerItemSchema } from '@/rules/planner/schema';
 import type { ChangeContext, Records } from '@/rules/records/records';
@@ -6,9 +7,8 @@ import { Refusal } from '@/rules/refusal';
 import type { Steps } from '@/rules/steps';
 import type { ImportPlan } from '@/rules/transfer/importPlan';
 import { countOf } from '@/rules/words';
-import { MOVED_TO_MORNING } from './alarms';
 import { CalendarClocks } from './clocks';
-import type { Entry } from './entry';
+import { Changes, type Entry } from './entry';
 import { contentKey, familiesOf, type Family } from './families';
 import { itemsOf, type Reading } from './items';
 import { KnownRecords } from './known';
@@ -21,6 +21,7 @@ const MAX_CALENDAR_ITEMS = 100_000;
 
 const TOO_MANY = 'This calendar has more than 100,000 events. Export it in smaller parts.';
 const REPEATED = 'The file has it more than once, and only the newest comes in.';
+const MOVED_TO_MORNING = `Alerts keep their day, and ring at ${MORNING_ALERT}.`;
 /** The share of the progress that goes to reading the text. */
 const PARSING = 0.5;
 const NOT_PLANNED: Partial<Record<string, string>> = {
@@ -128,7 +129,7 @@ function* planOwnRecord(entries: Entry[], { plan, known, records }: Job): Work<b
 
 function* planFamily(family: Family, job: Job): Work<void> {
   const { plan, known, context } = job;
-  const reading: Reading = { ...context, changes: new Set(), leftOut: plan.leftOut };
+  const reading: Reading = { ...context, changes: new Changes(), leftOut: plan.leftOut };
   try {
     const items = yield* itemsOf(family, reading);
     for (const item of items) {
@@ -143,9 +144,9 @@ function* planFamily(family: Family, job: Job): Work<void> {
       return;
     }
     for (const item of items) plan.rows.plannerItems.push(item);
-    if (reading.changes.delete(MOVED_TO_MORNING)) job.movedToMorning++;
-    if (reading.changes.size > 0) {
-      const reason = [...reading.changes].join(' ');
+    if (reading.changes.movedToMorning) job.movedToMorning++;
+    if (reading.changes.sentences.size > 0) {
+      const reason = [...reading.changes.sentences].join(' ');
       plan.adjusted.push({ about: describeEntry(family.head), reason });
     }
   } catch (error) {

@@ -162,34 +162,34 @@ describe('amounts', () => {
   test('the whole column settles the decimal mark, and otherwise the user does', () => {
     expect(amountsOf(withAmounts('-1.234', '9,50'))).toEqual([1234_00]);
     expect(amountsOf(withAmounts('-1.234', '-9.50'))).toEqual([1_23, 9_50]);
-    expect(review(withAmounts('1.234', '5')).question.topic).toBe('Numbers');
-    expect(amountsOf(withAmounts('1.234'), { answers: { Numbers: ',' } })).toEqual([1234_00]);
+    expect(review(withAmounts('1.234', '5')).question.topic).toBe('numbers');
+    expect(amountsOf(withAmounts('1.234'), { answers: { numbers: ',' } })).toEqual([1234_00]);
   });
 
   test('mostly positive amounts are asked about', () => {
     const card = withAmounts('5', '6', '-300');
-    expect(review(card).question.topic).toBe('Expenses');
-    expect(amountsOf(card, { answers: { Expenses: 'plus' } })).toEqual([5_00, 6_00]);
+    expect(review(card).question.topic).toBe('expenses');
+    expect(amountsOf(card, { answers: { expenses: 'plus' } })).toEqual([5_00, 6_00]);
   });
 
   test('a salary is not taken for spending because the only negative amount is unreadable', () => {
     const file = 'Date,Amount\n2027-01-04,-5x0\n2027-01-05,900';
     expect(review(file).question.text).toMatch(/^The negative amounts could not be read/);
-    expect(amountsOf(file, { answers: { Expenses: 'income' } })).toEqual([]);
-    expect(amountsOf(file, { answers: { Expenses: 'plus' } })).toEqual([900_00]);
+    expect(amountsOf(file, { answers: { expenses: 'income' } })).toEqual([]);
+    expect(amountsOf(file, { answers: { expenses: 'plus' } })).toEqual([900_00]);
   });
 
   test('types in unknown words are asked about', () => {
     const file = 'Date,Type,Amount\n2027-01-04,Meno,5\n2027-01-04,Tulo,900';
-    expect(review(file).question.topic).toBe('Expenses');
-    expect(amountsOf(file, { answers: { Expenses: 'Meno' } })).toEqual([5_00]);
+    expect(review(file).question.topic).toBe('expenses');
+    expect(amountsOf(file, { answers: { expenses: 'Meno' } })).toEqual([5_00]);
   });
 
   test('rows marked as neither spending nor income are asked about', () => {
     const file = 'Date,Type,Amount\n2027-01-04,Expense,5\n2027-01-04,Neutral,900';
     expect(review(file).question.text).toContain('“Neutral”');
-    expect(amountsOf(file, { answers: { Expenses: 'stated' } })).toEqual([5_00]);
-    expect(amountsOf(file, { answers: { Expenses: 'all' } })).toEqual([5_00, 900_00]);
+    expect(amountsOf(file, { answers: { expenses: 'stated' } })).toEqual([5_00]);
+    expect(amountsOf(file, { answers: { expenses: 'all' } })).toEqual([5_00, 900_00]);
   });
 
   test('paying by credit is not income', () => {
@@ -201,7 +201,7 @@ describe('amounts', () => {
   test('the currency column is told by its cells', () => {
     const file = (header) =>
       `Date,Amount,Valuta,${header}\n2027-01-04,-5,05/01/2027,USD\n2027-01-04,-6,05/01/2027,HUF`;
-    expect(amountsOf(file('Pénznem'), { answers: { Currency: 'USD' } })).toEqual([5_00]);
+    expect(amountsOf(file('Pénznem'), { answers: { currency: 'USD' } })).toEqual([5_00]);
     expect(imported(file('Original currency'))).toMatchObject({ adjusted: [], reasons: [] });
   });
 
@@ -216,7 +216,7 @@ describe('amounts', () => {
       'Only €',
       'All of them',
     ]);
-    expect(imported(file, { answers: { Currency: 'USD' } })).toMatchObject({
+    expect(imported(file, { answers: { currency: 'USD' } })).toMatchObject({
       adjusted: [],
       reasons: ['In another currency (€).'],
     });

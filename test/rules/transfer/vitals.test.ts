@@ -94,7 +94,7 @@ test.each([
 test('a unit is asked for, and never guessed', () => {
   const file = 'Date,Weight\n2027-01-04,150';
   expect(review(file).question.options.map(({ label }) => label)).toEqual(['kg', 'lb']);
-  expect(readings(file, { answers: { Weight: 'lb' } })).toEqual(['01-04T12:00 150 lb']);
+  expect(readings(file, { answers: { weight: 'lb' } })).toEqual(['01-04T12:00 150 lb']);
   expect(imported('Date,Glucose (g/L)\n2027-01-04,1.1').reasons).toEqual([
     expect.stringContaining('“g/L”'),
   ]);

@@ -135,7 +135,17 @@ describe('a refused file changes nothing', () => {
     [
       'an invalid amount',
       plainBackup({ expenses: [expense, anExpense({ amountMinor: -5 })] }),
-      'invalid record (Expenses, number 2, “amountMinor”)',
+      'invalid record (Expenses, number 2, “amountMinor”). It cannot be less than 1.',
+    ],
+    [
+      'a fraction of a cent',
+      plainBackup({ expenses: [anExpense({ amountMinor: 1.5 })] }),
+      '“amountMinor”). It needs a whole number.',
+    ],
+    [
+      'a blank title',
+      plainBackup({ reminders: [aReminder({ title: ' ' })] }),
+      '“title”). It is empty.',
     ],
     [
       'a missing field',

@@ -54,7 +54,7 @@ export function settleCurrencies(
     },
   ];
   const text = 'This file has several currencies, and Daykeep keeps one. Which should come in?';
-  const chosen = sizes.size > 1 ? interview.settle({ topic: 'Currency', text, options }) : ALL;
+  const chosen = sizes.size > 1 ? interview.settle({ topic: 'currency', text, options }) : ALL;
   const isChosen = (group: string): boolean => chosen === ALL || group === chosen;
   const warnings = largest
     .filter(([group]) => isChosen(group) && !canBeSameCurrency(group, own))

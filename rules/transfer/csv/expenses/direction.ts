@@ -27,7 +27,7 @@ function settleSign(minus: Side, plus: Side, interview: Interview): Objection {
   const mostlyMinus = minus.outgoing > 0 || minus.payments.length >= plus.payments.length;
   const sign = interview.settle(
     {
-      topic: 'Expenses',
+      topic: 'expenses',
       text: 'Which amounts are your expenses?',
       options: [
         option('minus', 'The negative amounts', minus),
@@ -44,7 +44,7 @@ function settleSign(minus: Side, plus: Side, interview: Interview): Objection {
 function settleType(types: Set<string>, interview: Interview): Objection {
   if (types.size < 2 || types.size > MAX_TYPES) return () => undefined;
   const chosen = interview.settle({
-    topic: 'Expenses',
+    topic: 'expenses',
     text: 'Which rows are your expenses?',
     options: [
       ...[...types].map((value) => ({ value, label: `Those marked ${quote(value)}` })),
@@ -59,7 +59,7 @@ function settleType(types: Set<string>, interview: Interview): Objection {
 function settleOtherTypes(types: Set<string>, interview: Interview): Objection {
   const named = [...types].slice(0, MAX_TYPES).map(quote).join(', ');
   const answer = interview.settle({
-    topic: 'Expenses',
+    topic: 'expenses',
     text: `Are the rows marked ${named}${types.size > MAX_TYPES ? ' and so on' : ''} expenses too?`,
     options: [
       { value: 'stated', label: 'Only rows marked as spending' },
@@ -72,7 +72,7 @@ function settleOtherTypes(types: Set<string>, interview: Interview): Objection {
 
 function settlePositives(interview: Interview): Objection {
   const answer = interview.settle({
-    topic: 'Expenses',
+    topic: 'expenses',
     text: 'The negative amounts could not be read. Are the positive ones expenses?',
     options: [
       { value: 'income', label: 'They are income' },

@@ -69,7 +69,7 @@ export function readWithUnit(
   // No answer could save a figure that is impossible in every unit.
   if (readings.every((reading) => checkReading(reading))) return readings[0]!;
   const unit = interview.settle({
-    topic: VITAL_NAMES[type],
+    topic: type,
     text: `In which unit is the ${VITAL_NAMES[type].toLowerCase()} ${quote(text)}?`,
     options: UNITS_OF[type].map((option) => ({ value: option, label: option })),
   });
@@ -93,7 +93,7 @@ export function readSleep({ text, header }: Cell, units: string[], interview: In
     number.label ||
     [...units, header].find(unitIn) ||
     interview.settle({
-      topic: VITAL_NAMES.sleep,
+      topic: 'sleep',
       text: `In which unit is the sleep ${quote(text)}?`,
       options: SLEEP_UNITS.map(({ label }) => ({ value: label, label })),
     });

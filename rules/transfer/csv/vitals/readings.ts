@@ -15,7 +15,7 @@ import {
 import { readVitalType, typeOfUnit } from './roles';
 
 const WHAT_IS_MEASURED: Question<VitalType> = {
-  topic: 'Values',
+  topic: 'values',
   text: 'What do the values in this file measure?',
   options: VITAL_TYPES.map((value) => ({ value, label: VITAL_NAMES[value] })),
 };
