@@ -1,4 +1,5 @@
 export const FADE_MS = 125;
+export const TICK_MS = 180;
 export const TOAST_MS = 3500;
 export const LONG_TOAST_MS = 7000;
 

@@ -1,10 +1,11 @@
 import * as agenda from '@/rules/agenda/agenda';
+import { moveOccurrence } from '@/rules/agenda/move';
 import type { Occurrence, OccurrenceState } from '@/rules/agenda/schema';
-import { moveToToday } from '@/rules/agenda/today';
 import * as answers from '@/rules/alerts/answer';
 import { newMilestone } from '@/rules/habits/milestones';
 import type { Change } from '@/rules/records/records';
 import { type TickWarning, tickWarning } from '@/rules/reminders/tickWarning';
+import { type Day, daysBetween } from '@/rules/time/days';
 import { clockOf, dayOf } from '@/rules/time/localTime';
 import { formatDay } from '@/rules/time/wording';
 import { alertWording } from './alerts/wording';
@@ -55,10 +56,18 @@ export function answerAlert(answer: answers.AlertAnswer): Promise<boolean> {
   );
 }
 
-export function moveOccurrencesToToday(occurrences: Occurrence[]): Promise<boolean> {
+function describeMove(count: number, day: Day | null): string {
+  const { today } = currentMoment();
+  const what = count > 1 ? `Moved ${count}` : 'Moved';
+  if (!day) return `${what} to “No date”`;
+  return `${what} to ${['today', 'tomorrow'][daysBetween(today, day)] ?? formatDay(day, 'medium', today)}`;
+}
+
+/** Moves tasks and reminders to a day, or to no date, as one step with one Undo. */
+export function moveOccurrences(occurrences: Occurrence[], day: Day | null): Promise<boolean> {
   return commit(
-    (records, { now }) =>
-      occurrences.reduce((moved, occurrence) => moveToToday(moved, occurrence, now), records),
-    'Moved to today',
+    (records, context) =>
+      occurrences.reduce((moved, each) => moveOccurrence(moved, each, day, context), records),
+    describeMove(occurrences.length, day),
   );
 }

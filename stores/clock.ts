@@ -3,7 +3,7 @@ import { shallow } from 'zustand/shallow';
 import { MINUTE_MS } from '@/constants/durations';
 import type { Region } from '@/ports/system';
 import { type Day, fromDayNumber } from '@/rules/time/days';
-import { fromMinuteNumber } from '@/rules/time/localTime';
+import { fromMinuteNumber, START_OF_DAY } from '@/rules/time/localTime';
 import { type Moment, momentAt } from '@/rules/time/moment';
 import { ports } from './ports';
 
@@ -20,6 +20,8 @@ const EPOCH: Moment = {
   zone: 'UTC',
   local: fromMinuteNumber(0),
   today: fromDayNumber(0),
+  calendarDay: fromDayNumber(0),
+  dayEnd: START_OF_DAY,
 };
 
 export const useClock = create<ClockState>(() => ({

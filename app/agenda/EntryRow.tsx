@@ -1,25 +1,18 @@
 import type { ReactNode } from 'react';
 import { Check } from '@/components/common/Check';
 import { useFormat } from '@/components/common/format';
-import { useTheme } from '@/components/common/theme';
-import { Hexagon } from '@/components/icons/Hexagon';
-import { Icon } from '@/components/icons/Icon';
 import { Row, type RowProps } from '@/components/ui/Row';
 import type { AgendaEntry } from '@/rules/agenda/entry';
+import { canMove } from '@/rules/agenda/move';
+import { dayOf } from '@/rules/time/localTime';
 import { joinDetails } from '@/rules/words';
 import { setOccurrenceState } from '@/stores/agenda';
 import { describeOutcome, describeWhen } from './describeEntry';
 import { KINDS } from './kinds';
+import { MoveButton } from './MoveButton';
 import { useOpenOccurrence } from './useOpenOccurrence';
 
-function KindIcon({ entry: { kind, state } }: { entry: AgendaEntry }): ReactNode {
-  const { good, muted } = useTheme();
-  if (kind === 'habit')
-    return <Hexagon size={20} filled={state === 'done'} color={state === 'done' ? good : muted} />;
-  return kind !== 'bill' && <Icon glyph={KINDS[kind].icon} tone="muted" />;
-}
-
-/** An agenda entry with its check-off. Row props replace what it would show by itself. */
+/** An agenda entry with its check-off, and Move if it can. Row props replace what it would show by itself. */
 export function EntryRow({ entry, ...row }: { entry: AgendaEntry } & Partial<RowProps>): ReactNode {
   const format = useFormat();
   const open = useOpenOccurrence();
@@ -40,7 +33,17 @@ export function EntryRow({ entry, ...row }: { entry: AgendaEntry } & Partial<Row
           onChange={(checked) => setOccurrenceState(occurrence, checked ? 'done' : 'open')}
         />
       }
-      endIcon={!row.actions && <KindIcon entry={entry} />}
+      color={entry.color ?? KINDS[entry.kind].color}
+      hint={KINDS[entry.kind].name}
+      actions={
+        canMove(entry) && (
+          <MoveButton
+            occurrence={occurrence}
+            title={title}
+            from={entry.allDay ? dayOf(entry.start) : entry.start}
+          />
+        )
+      }
       onPress={() => open(occurrence)}
       {...row}
     />

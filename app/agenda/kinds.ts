@@ -1,15 +1,15 @@
 import Bell from 'lucide-react-native/icons/bell';
 import Calendar from 'lucide-react-native/icons/calendar';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import HexagonOutline from 'lucide-react-native/icons/hexagon';
 import Receipt from 'lucide-react-native/icons/receipt';
-import SquareCheck from 'lucide-react-native/icons/square-check';
 import type { Glyph } from '@/components/icons/Icon';
 import { SWATCHES } from '@/constants/palettes';
 import type { EntryKind } from '@/rules/agenda/entry';
 
 export const KINDS: Record<EntryKind, { name: string; icon: Glyph; color: string }> = {
-  task: { name: 'Task', icon: SquareCheck, color: SWATCHES.teal.light },
+  task: { name: 'Task', icon: ClipboardList, color: SWATCHES.teal.light },
   event: { name: 'Event', icon: Calendar, color: SWATCHES.violet.light },
   appointment: { name: 'Appointment', icon: CalendarClock, color: SWATCHES.pink.light },
   habit: { name: 'Habit', icon: HexagonOutline, color: SWATCHES.green.light },

@@ -1,12 +1,7 @@
-import Minus from 'lucide-react-native/icons/minus';
 import type { ReactNode } from 'react';
-import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+import type { StyleProp, ViewStyle } from 'react-native';
+import { Check } from '@/components/common/Check';
 import { useFormat } from '@/components/common/format';
-import { Tappable } from '@/components/common/Tappable';
-import { useTheme } from '@/components/common/theme';
-import { Hexagon } from '@/components/icons/Hexagon';
-import { Icon } from '@/components/icons/Icon';
-import { TOUCH_TARGET } from '@/constants/sizes';
 import type { AgendaEntry } from '@/rules/agenda/entry';
 import { setOccurrenceState } from '@/stores/agenda';
 
@@ -20,30 +15,16 @@ export function EntryTick({
   entry: { occurrence, kind, title, day, state },
   style,
 }: EntryTickProps): ReactNode {
-  const { good, muted } = useTheme();
   const { today } = useFormat();
-  const done = state === 'done';
   return (
-    <Tappable
-      role="checkbox"
+    <Check
+      small
       label={title}
-      aria-checked={done}
+      checked={state === 'done'}
+      skipped={state === 'skipped'}
       disabled={kind === 'habit' && day > today}
-      onPress={() => setOccurrenceState(occurrence, done ? 'open' : 'done')}
-      style={[styles.target, style]}
-    >
-      <Hexagon filled={done} color={done ? good : muted}>
-        {state === 'skipped' ? <Icon glyph={Minus} size={12} /> : undefined}
-      </Hexagon>
-    </Tappable>
+      onChange={(checked) => setOccurrenceState(occurrence, checked ? 'done' : 'open')}
+      style={style}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  target: {
-    width: TOUCH_TARGET,
-    minHeight: TOUCH_TARGET,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
-});

@@ -4,14 +4,9 @@ import { ProgressBar } from '@/components/common/ProgressBar';
 import { Text } from '@/components/common/Text';
 import { useTheme } from '@/components/common/theme';
 import { SPACE } from '@/constants/sizes';
-import { progressOf, type TodayAgenda } from '@/rules/agenda/today';
+import type { Progress } from '@/rules/agenda/today';
 
-export function DayProgress({
-  agenda: { overdue, schedule, habits },
-}: {
-  agenda: TodayAgenda;
-}): ReactNode {
-  const { done, total } = progressOf([...overdue, ...schedule, ...habits]);
+export function DayProgress({ done, total }: Progress): ReactNode {
   const { largeText } = useTheme();
   if (total === 0) return null;
   return (

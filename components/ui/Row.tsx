@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { Badge } from '@/components/common/Badge';
 import { Tappable } from '@/components/common/Tappable';
 import { Text, type Tone } from '@/components/common/Text';
-import { themedStyles, useTheme } from '@/components/common/theme';
+import { swatchColor, themedStyles, useTheme } from '@/components/common/theme';
 import { RADIUS, ROW_HEIGHT, SPACE } from '@/constants/sizes';
 
 export interface RowProps {
@@ -18,6 +18,12 @@ export interface RowProps {
   figure?: string;
   /** Done: dimmed and struck through. */
   struck?: boolean;
+  /** Over, though not ticked. */
+  dimmed?: boolean;
+  /** A stored colour, drawn as a bar at the start. */
+  color?: string;
+  /** Tells a screen reader what the colour tells the eye. */
+  hint?: string;
   /** Pictures inside the pressable part. */
   startIcon?: ReactNode;
   endIcon?: ReactNode;
@@ -40,7 +46,9 @@ export function Row(props: RowProps): ReactNode {
     onPress,
   } = props;
   const styles = useStyles();
-  const { largeText } = useTheme();
+  const theme = useTheme();
+  const { largeText } = theme;
+  const dimmed = struck || props.dimmed;
   const figureText = figure !== undefined && <Text>{figure}</Text>;
   const body = (
     <>
@@ -50,7 +58,7 @@ export function Row(props: RowProps): ReactNode {
           <Text
             numberOfLines={largeText ? 4 : 2}
             struck={struck}
-            tone={struck ? 'muted' : 'text'}
+            tone={dimmed ? 'muted' : 'text'}
             style={styles.title}
           >
             {props.titleContent ?? title}
@@ -73,9 +81,23 @@ export function Row(props: RowProps): ReactNode {
   return (
     <View style={styles.row}>
       <View style={styles.main}>
+        {props.color !== undefined && (
+          <View
+            style={[
+              styles.bar,
+              { backgroundColor: swatchColor(theme, props.color) },
+              dimmed && styles.faint,
+            ]}
+          />
+        )}
         {check}
         {onPress ? (
-          <Tappable label={label} onPress={onPress} style={bodyStyle}>
+          <Tappable
+            label={label}
+            accessibilityHint={props.hint}
+            onPress={onPress}
+            style={bodyStyle}
+          >
             {body}
           </Tappable>
         ) : (
@@ -104,6 +126,14 @@ const useStyles = themedStyles((theme) => ({
     paddingHorizontal: SPACE.medium,
     paddingVertical: SPACE.tight + 2,
   },
+  bar: {
+    width: 3,
+    marginLeft: SPACE.tight + 2,
+    marginRight: -SPACE.hair,
+    marginVertical: SPACE.page,
+    borderRadius: 2,
+  },
+  faint: { opacity: 0.4 },
   afterCheck: { paddingLeft: 0 },
   texts: { flex: 1, gap: SPACE.hair },
   titleLine: {

@@ -1,17 +1,19 @@
 import { billsDueSoon } from '@/rules/bills/dueSoon';
 import { memoize } from '@/rules/memoize';
-import { missedTasks, moveItemToDay } from '@/rules/planner/missed';
+import { missedTasks } from '@/rules/planner/missed';
+import { lastDayOf } from '@/rules/planner/occurrences';
 import type { PlannerItem } from '@/rules/planner/schema';
 import type { Records } from '@/rules/records/records';
-import { missedReminders, moveReminderToToday } from '@/rules/reminders/missed';
-import type { Day } from '@/rules/time/days';
-import { compareText } from '@/rules/time/days';
-import { dayOf, FIRST_TIME, type LocalTime } from '@/rules/time/localTime';
+import { missedReminders } from '@/rules/reminders/missed';
+import { addDays, compareText, type Day } from '@/rules/time/days';
+import { atClock, clockOf, FIRST_TIME, type LocalTime, makeClock } from '@/rules/time/localTime';
 import type { Moment } from '@/rules/time/moment';
-import { agendaOn } from './agenda';
+import { agendaBetween } from './agenda';
 import type { AgendaEntry } from './entry';
-import { withoutSnoozes } from './marks';
-import type { Occurrence } from './schema';
+
+const EVENING = makeClock(18);
+/** A weekly repeat on this many days, such as every working day, is as good as daily. */
+const ROUTINE_WEEKDAYS = 5;
 
 export interface TodayAgenda {
   /** A row dealt with today stays, ticked, until the day ends. */
@@ -19,29 +21,94 @@ export interface TodayAgenda {
   schedule: AgendaEntry[];
   habits: AgendaEntry[];
   bills: AgendaEntry[];
+  /** Without the daily routines, and without bills, which have their own section. */
+  tomorrow: AgendaEntry[];
   undated: PlannerItem[];
+}
+
+export function isEvening({ local, today }: Moment): boolean {
+  return local >= atClock(today, EVENING);
+}
+
+/** Whether it was over before one of the user's days began. */
+function endsBefore(entry: AgendaEntry, day: Day, { dayEnd }: Moment): boolean {
+  if (entry.allDay || entry.kind === 'habit') return lastDayOf(entry) < day;
+  const first = atClock(day, dayEnd);
+  return entry.end ? entry.end <= first : entry.start < first;
+}
+
+/** Whether it belongs to an earlier day, be it done or not. */
+export function isFromEarlier(entry: AgendaEntry, now: Moment): boolean {
+  return endsBefore(entry, now.today, now);
+}
+
+/** An event or an appointment that is over needs no tick. */
+export function hasPassed({ kind, allDay, start, end }: AgendaEntry, now: LocalTime): boolean {
+  if (allDay || (kind !== 'event' && kind !== 'appointment')) return false;
+  return end ? end <= now : start < now;
+}
+
+/** Habits, and whatever else comes round every day. */
+export function isRoutine(records: Records, { occurrence: { source, id } }: AgendaEntry): boolean {
+  if (source === 'habit' || source === 'bill') return source === 'habit';
+  const rule = (source === 'item' ? records.plannerItems : records.reminders).get(id)?.recurrence;
+  if (!rule || rule.kind === 'monthly') return false;
+  if (rule.kind === 'daily') return true;
+  return (
+    rule.interval === 1 && (rule.kind !== 'weekly' || rule.weekdays.length >= ROUTINE_WEEKDAYS)
+  );
 }
 
 const undatedIn = memoize((items: readonly PlannerItem[]) => items.filter(({ start }) => !start));
 
-/** Tasks with no date that are open, or were ticked today. */
-function undatedTasks(records: Records, today: Day): PlannerItem[] {
-  return records.plannerItems
-    .batches()
-    .flatMap(undatedIn)
-    .filter(({ done, doneAt = FIRST_TIME }) => !done || dayOf(doneAt) >= today);
+/** What was missed before today's date, and in its small hours while they were still yesterday. */
+function missedEntries(records: Records, onDate: AgendaEntry[], now: Moment): AgendaEntry[] {
+  const dayStart = atClock(now.today, now.dayEnd);
+  const lastNight = onDate
+    .filter((entry) => ['task', 'reminder'].includes(entry.kind) && isFromEarlier(entry, now))
+    .map((entry) => ({
+      ...entry,
+      dueAgainAt: atClock(addDays(now.today, 1), clockOf(entry.start)),
+    }));
+  const isReplaced = ({ occurrence, kind, start, dueAgainAt }: AgendaEntry): boolean =>
+    lastNight.some(
+      (next) =>
+        next.occurrence.id === occurrence.id &&
+        next.start > start &&
+        (next.state === 'open' || kind === 'task' || next.start === dueAgainAt),
+    );
+  return [...missedReminders(records, now), ...missedTasks(records, now), ...lastNight]
+    .filter((entry) =>
+      entry.state === 'open' ? !isReplaced(entry) : (entry.recordedAt ?? FIRST_TIME) >= dayStart,
+    )
+    .sort((a, b) => compareText(b.start, a.start));
 }
 
 export function todayAgenda(records: Records, now: Moment): TodayAgenda {
-  const entries = agendaOn(records, now.today, now);
+  const { today, dayEnd } = now;
+  const dates = agendaBetween(records, today, addDays(today, 2), now);
+  const on = (date: Day): AgendaEntry[] => dates.get(date) ?? [];
+
+  /** A user's day leaves its date's small hours to the day before, and takes those of the next. */
+  function scheduleOf(day: Day): AgendaEntry[] {
+    const next = addDays(day, 1);
+    const [midnight, end] = [atClock(next, makeClock(0)), atClock(next, dayEnd)];
+    return on(day)
+      .filter((entry) => !endsBefore(entry, day, now))
+      .concat(on(next).filter(({ allDay, start }) => !allDay && start >= midnight && start < end))
+      .filter(({ kind }) => kind !== 'habit' && kind !== 'bill');
+  }
+
   return {
-    overdue: [...missedReminders(records, now), ...missedTasks(records, now)].sort((a, b) =>
-      compareText(b.start, a.start),
-    ),
-    schedule: entries.filter(({ kind }) => kind !== 'habit' && kind !== 'bill'),
-    habits: entries.filter(({ kind }) => kind === 'habit'),
+    overdue: missedEntries(records, on(today), now),
+    schedule: scheduleOf(today),
+    habits: on(today).filter(({ kind }) => kind === 'habit'),
     bills: billsDueSoon(records, now),
-    undated: undatedTasks(records, now.today),
+    tomorrow: scheduleOf(addDays(today, 1)).filter((entry) => !isRoutine(records, entry)),
+    undated: records.plannerItems
+      .batches()
+      .flatMap(undatedIn)
+      .filter(({ done, doneAt = FIRST_TIME }) => !done || doneAt >= atClock(today, dayEnd)),
   };
 }
 
@@ -61,20 +128,16 @@ export function withoutOvertaken(agenda: TodayAgenda, now: LocalTime): TodayAgen
   return overdue.length === agenda.overdue.length ? agenda : { ...agenda, overdue };
 }
 
-/** Skipped entries count neither way. */
-export function progressOf(entries: AgendaEntry[]): { done: number; total: number } {
-  return {
-    done: entries.filter(({ state }) => state === 'done').length,
-    total: entries.filter(({ state }) => state !== 'skipped').length,
-  };
+export interface Progress {
+  done: number;
+  total: number;
 }
 
-/** Repeats never move, so yesterday's tablets cannot land beside today's. */
-export function moveToToday(records: Records, occurrence: Occurrence, now: Moment): Records {
-  const { source, id } = occurrence;
-  const moved =
-    source === 'reminder'
-      ? moveReminderToToday(records, id, now)
-      : moveItemToDay(records, id, now.today, now);
-  return moved === records ? records : withoutSnoozes(moved, id);
+/** Skipped entries count neither way. Given the time, events that are over count as done. */
+export function progressOf(entries: AgendaEntry[], now = FIRST_TIME): Progress {
+  const counted = entries.filter(({ state }) => state !== 'skipped');
+  return {
+    done: counted.filter((entry) => entry.state === 'done' || hasPassed(entry, now)).length,
+    total: counted.length,
+  };
 }

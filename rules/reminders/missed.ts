@@ -4,7 +4,7 @@ import type { OccurrenceMark } from '@/rules/agenda/schema';
 import { memoize } from '@/rules/memoize';
 import type { Records } from '@/rules/records/records';
 import { schedulePeriods } from '@/rules/recurrence/pastSchedules';
-import { addDays, type Day, earlier, later, monthOf } from '@/rules/time/days';
+import { addDays, type Day, later, monthOf } from '@/rules/time/days';
 import {
   atClock,
   clockOf,
@@ -13,7 +13,6 @@ import {
   FIRST_TIME,
   LAST_TIME,
   type LocalTime,
-  nextFullHour,
   START_OF_DAY,
 } from '@/rules/time/localTime';
 import type { Moment } from '@/rules/time/moment';
@@ -62,22 +61,23 @@ function dueAgainAt(
   return time && atClock(today, time);
 }
 
-/** One of the times on the last day before today that it rang: an open one, or one settled today. */
-function missedEntry(records: Records, reminder: Reminder, today: Day): AgendaEntry | undefined {
+/** Of the last day before today that it rang: the latest open time, and those settled today. */
+function missedEntries(records: Records, reminder: Reminder, today: Day): AgendaEntry[] {
   const yesterday = addDays(today, -1);
   const [last] = slotsUpTo(records, reminder, atClock(yesterday, END_OF_DAY), 1);
   // A time from before a pause is worth catching up on only if it was yesterday's.
-  if (!last || (dayOf(last) < yesterday && wasPausedOvernight(reminder, last))) return undefined;
+  if (!last || (dayOf(last) < yesterday && wasPausedOvernight(reminder, last))) return [];
   const entries = slotsBetween(records, reminder, atClock(dayOf(last), START_OF_DAY), last).map(
     (slot) => reminderEntry(records, reminder, slot),
   );
   const open = entries.findLast(({ state }) => state === 'open');
+  const settled = entries.filter(({ recordedAt = FIRST_TIME }) => dayOf(recordedAt) >= today);
   return open
-    ? { ...open, dueAgainAt: dueAgainAt(records, reminder, open.start, today) }
-    : entries.find(({ recordedAt = FIRST_TIME }) => dayOf(recordedAt) >= today);
+    ? [...settled, { ...open, dueAgainAt: dueAgainAt(records, reminder, open.start, today) }]
+    : settled;
 }
 
-/** One row for a reminder at most, however long it was ignored. */
+/** One open row for a reminder at most, however long it was ignored. */
 export function missedReminders(records: Records, { today }: Moment): AgendaEntry[] {
   const { reminders, occurrenceMarks } = records;
   const settled = reminders
@@ -92,20 +92,5 @@ export function missedReminders(records: Records, { today }: Moment): AgendaEntr
     .batches()
     .filter((batch) => !passedOver.has(batch))
     .flat()
-    .flatMap((reminder) => (reminder.active && missedEntry(records, reminder, today)) || []);
-}
-
-/** Keeps the time of day if that is still to come; otherwise it rings at the next full hour. */
-export function moveReminderToToday(records: Records, id: string, now: Moment): Records {
-  const reminder = records.reminders.get(id);
-  if (!reminder || reminder.recurrence) return records;
-  const sameTime = atClock(now.today, clockOf(reminder.at));
-  const at =
-    sameTime > now.local
-      ? sameTime
-      : earlier(nextFullHour(now.local), atClock(now.today, END_OF_DAY));
-  return {
-    ...records,
-    reminders: records.reminders.put([{ ...reminder, at, times: undefined, overrides: undefined }]),
-  };
+    .flatMap((reminder) => (reminder.active ? missedEntries(records, reminder, today) : []));
 }

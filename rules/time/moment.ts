@@ -1,18 +1,37 @@
-import type { Day } from './days';
-import { dayOf, type LocalTime } from './localTime';
+import { addDays, type Day } from './days';
+import { atClock, type Clock, clockOf, dayOf, type LocalTime, makeClock } from './localTime';
 import { toLocalTime } from './zones';
+
+/** The latest hour at which a user's day can end. */
+export const LATEST_DAY_END = 6;
 
 /** "Now", as the rules receive it. */
 export interface Moment {
   instant: number;
   zone: string;
   local: LocalTime;
+  /** The user's day, which lasts until `dayEnd`: what a tick counts for, and what is not yet overdue. */
   today: Day;
+  /** The date of `local`. For alerts, the planner, and whatever is paired with a time of day. */
+  calendarDay: Day;
+  dayEnd: Clock;
 }
 
-export function momentAt(instant: number, zone: string): Moment {
+/** The user's day in which a time falls. */
+export function userDayOf(time: LocalTime, { dayEnd }: Pick<Moment, 'dayEnd'>): Day {
+  return clockOf(time) < dayEnd ? addDays(dayOf(time), -1) : dayOf(time);
+}
+
+/** When the clock reads `clock` during one of the user's days. */
+export function timeInUserDay(day: Day, clock: Clock, { dayEnd }: Moment): LocalTime {
+  return atClock(clock < dayEnd ? addDays(day, 1) : day, clock);
+}
+
+export function momentAt(instant: number, zone: string, dayEndHour = 0): Moment {
   const local = toLocalTime(instant, zone);
-  return { instant, zone, local, today: dayOf(local) };
+  const dayEnd = makeClock(dayEndHour);
+  const today = userDayOf(local, { dayEnd });
+  return { instant, zone, local, today, calendarDay: dayOf(local), dayEnd };
 }
 
 /** The form in which records keep when they were created or changed. */

@@ -210,7 +210,8 @@ test('a task with no date waits on Today, one tap from being planned', async ({ 
   await app.control('switch', 'Has a date').click();
   await app.tap('Save');
   await app.tap('No date, 1');
-  await app.tap('Plan Pick up parcel for today');
+  await app.tap('Move Pick up parcel');
+  await app.tap('Today');
   await expect(app.button('Pick up parcel, All day')).toBeVisible();
 });
 

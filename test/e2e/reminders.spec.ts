@@ -112,7 +112,8 @@ test('an overdue task moves to today, and Today moves on at midnight', async ({ 
     records: recordsWith({ plannerItems: [anItem({ start: '2027-01-07T17:30' })] }),
   });
   await expect(app.text('Yesterday 17:30')).toBeVisible();
-  await app.tap('Move Pick up parcel to today');
+  await app.tap('Move Pick up parcel');
+  await app.tap('Today');
   await expect(app.text('Overdue')).toBeHidden();
   await app.check('Pick up parcel').click();
   await expect(app.text('1 of 1 done')).toBeVisible();

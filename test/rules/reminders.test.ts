@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { setOccurrenceState } from '@/rules/agenda/agenda';
-import { moveToToday, todayAgenda, withoutOvertaken } from '@/rules/agenda/today';
+import { moveOccurrence } from '@/rules/agenda/move';
+import { todayAgenda, withoutOvertaken } from '@/rules/agenda/today';
 import { deleteRecords } from '@/rules/records/references';
 import { repeating } from '@/rules/recurrence/schema';
 import { addReminder, editReminder, setReminderActive } from '@/rules/reminders/changes';
@@ -34,7 +35,8 @@ function lifeOf(fields, createdAt = NOW) {
         contextAt(now),
       )),
     setActive: (now, active) => (records = setReminderActive(records, id, active, at(now))),
-    move: (now, slot) => (records = moveToToday(records, occurrence(slot), at(now))),
+    move: (now, slot) =>
+      (records = moveOccurrence(records, occurrence(slot), at(now).today, contextAt(now))),
     remove: () => deleteRecords(records, 'reminders', [id]),
     schedule: (now) => rows(todayAgenda(records, at(now)).schedule),
     overdue: (now) => rows(withoutOvertaken(todayAgenda(records, at(now)), now).overdue),
@@ -116,7 +118,10 @@ describe('overdue', () => {
     life.mark('2027-01-09T20:00');
     expect(life.overdue('2027-01-10T07:00')).toEqual(['2027-01-09T14:00 open']);
     life.mark('2027-01-09T14:00', 'skipped', '2027-01-10T07:00');
-    expect(life.overdue('2027-01-10T07:00')).toEqual(['2027-01-09T08:00 open']);
+    expect(life.overdue('2027-01-10T07:00')).toEqual([
+      '2027-01-09T14:00 skipped',
+      '2027-01-09T08:00 open',
+    ]);
   });
 
   test("a missed dose gives way once today's is due or ticked, and stays in the history", () => {

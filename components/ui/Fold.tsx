@@ -1,0 +1,50 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import type { ReactNode } from 'react';
+import { Tappable } from '@/components/common/Tappable';
+import { Text } from '@/components/common/Text';
+import { themedStyles } from '@/components/common/theme';
+import { Icon } from '@/components/icons/Icon';
+import { BORDER, SPACE, TOUCH_TARGET } from '@/constants/sizes';
+
+interface FoldProps {
+  title: string;
+  count: number;
+  open: boolean;
+  /** Holds the rest of the section above it, so it has no hairline. */
+  continues?: boolean;
+  onChange(open: boolean): void;
+}
+
+/** The title of a section that opens and closes. The list draws the rows. */
+export function Fold({ title, count, open, continues, onChange }: FoldProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <Tappable
+      label={`${title}, ${count}`}
+      aria-expanded={open}
+      onPress={() => onChange(!open)}
+      style={[styles.fold, !continues && styles.apart]}
+    >
+      <Text size="secondary" tone="muted" style={styles.title}>
+        {title}
+      </Text>
+      <Text size="secondary" tone="muted">
+        {count}
+      </Text>
+      <Icon glyph={open ? ChevronUp : ChevronDown} tone="muted" size={18} />
+    </Tappable>
+  );
+}
+
+const useStyles = themedStyles((theme) => ({
+  fold: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.small,
+    minHeight: TOUCH_TARGET,
+    paddingHorizontal: SPACE.tight,
+  },
+  apart: { marginTop: SPACE.hair, borderTopWidth: BORDER, borderColor: theme.rule },
+  title: { flex: 1 },
+}));

@@ -1,0 +1,81 @@
+import { dayOf } from '@/rules/time/localTime';
+import type { Moment } from '@/rules/time/moment';
+import type { AgendaEntry } from './entry';
+import { canMove } from './move';
+import { occurrenceKey } from './schema';
+import { hasPassed, isEvening, isFromEarlier, type TodayAgenda } from './today';
+
+/** How many overdue tasks and one-off reminders show before the fold. */
+const OVERDUE_ROWS = 3;
+
+/** How the day stood when the user came to it. Rows are placed by this, so a tick moves nothing. */
+export interface Visit {
+  /** The keys of what was done, skipped or over. */
+  settled: ReadonlySet<string>;
+  /** Whether those gather in a fold. */
+  foldsDone: boolean;
+}
+
+export type SectionName =
+  'overdue' | 'moreOverdue' | 'schedule' | 'habits' | 'bills' | 'tomorrow' | 'done';
+
+export type TodaySections = Record<SectionName, AgendaEntry[]>;
+
+function entriesOf({ overdue, schedule, habits, bills }: TodayAgenda): AgendaEntry[] {
+  return [...overdue, ...schedule, ...habits, ...bills];
+}
+
+export function beginVisit(agenda: TodayAgenda, now: Moment, rowsOnScreen: number): Visit {
+  const entries = entriesOf(agenda);
+  const settled = entries.filter((entry) => entry.state !== 'open' || hasPassed(entry, now.local));
+  return {
+    settled: new Set(settled.map(({ occurrence }) => occurrenceKey(occurrence))),
+    foldsDone: entries.length + (isEvening(now) ? agenda.tomorrow.length : 0) > rowsOnScreen,
+  };
+}
+
+function isDose({ kind, repeats }: AgendaEntry): boolean {
+  return kind === 'reminder' && repeats;
+}
+
+export function todaySections(agenda: TodayAgenda, visit: Visit, now: Moment): TodaySections {
+  const wasSettled = (entry: AgendaEntry): boolean =>
+    visit.settled.has(occurrenceKey(entry.occurrence));
+  const isFolded = (entry: AgendaEntry): boolean => visit.foldsDone && wasSettled(entry);
+  const shown = (entries: AgendaEntry[]): AgendaEntry[] =>
+    entries.filter((entry) => !isFolded(entry));
+
+  const [missed, bills] = [shown(agenda.overdue), shown(agenda.bills)];
+  // The dose before one that was just ticked waits for the next visit: it would look like a tick that failed.
+  const justTicked = new Set(
+    missed
+      .filter((entry) => entry.state !== 'open' && !wasSettled(entry))
+      .map(({ occurrence }) => occurrence.id),
+  );
+  const doses = missed
+    .filter(isDose)
+    .filter(({ state, occurrence }) => state !== 'open' || !justTicked.has(occurrence.id));
+  const others = missed.filter((entry) => !isDose(entry));
+  // A fold takes the room of one row, so it never holds just one.
+  const unfolded = others.length > OVERDUE_ROWS + 1 ? OVERDUE_ROWS : others.length;
+  return {
+    overdue: [
+      ...doses,
+      ...bills.filter((bill) => isFromEarlier(bill, now)),
+      ...others.slice(0, unfolded),
+    ],
+    moreOverdue: others.slice(unfolded),
+    schedule: shown(agenda.schedule),
+    habits: shown(agenda.habits),
+    bills: bills.filter((bill) => !isFromEarlier(bill, now)),
+    tomorrow: agenda.tomorrow,
+    done: entriesOf(agenda).filter(isFolded),
+  };
+}
+
+/** What can be moved in one go: the overdue, and in the evening all whose time is not still to come. */
+export function leftOver({ overdue, schedule }: TodayAgenda, now: Moment): AgendaEntry[] {
+  const isLeft = ({ allDay, start, end }: AgendaEntry): boolean =>
+    isEvening(now) && (allDay ? dayOf(end ?? start) <= now.today : (end ?? start) <= now.local);
+  return [...overdue, ...schedule.filter(isLeft)].filter(canMove);
+}
