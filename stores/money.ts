@@ -1,30 +1,112 @@
+import type { Cycle } from '@/rules/bills/cycle';
+import { leftOfLimit, type LimitLeft } from '@/rules/money/budget';
 import * as categories from '@/rules/money/categories';
 import * as expenses from '@/rules/money/expenses';
-import { monthOf } from '@/rules/time/days';
+import * as income from '@/rules/money/income';
+import * as limits from '@/rules/money/limits';
+import type { Expense, Refund, RegularIncome } from '@/rules/money/schema';
+import type { Change, Records } from '@/rules/records/records';
+import { type Day, monthOf } from '@/rules/time/days';
+import { formatMonth } from '@/rules/time/wording';
+import { alertWording } from './alerts/wording';
+import { currentMoment } from './clock';
 import { deleteRecord } from './deleted';
-import { commit } from './records';
+import { notify } from './notices';
+import { commit, currentRecords } from './records';
 import { showCategory, showMonth, useMoneyView } from './viewState/money';
 
-/** Money then shows the expense, whichever month or category it was on. */
-export async function saveExpense(details: expenses.ExpenseDetails, id?: string): Promise<boolean> {
-  const saved = await commit(
-    (records, context) => expenses.saveExpense(records, details, id, context),
-    id && 'Expense changed',
-  );
+/** Money then shows what was saved, whichever month or category it was on. */
+async function saveAndShow(
+  change: Change,
+  { date, categoryId }: { date: Day; categoryId?: string },
+  undoText?: Parameters<typeof commit>[1],
+): Promise<boolean> {
+  const saved = await commit(change, undoText);
   if (saved) {
-    showMonth(monthOf(details.date));
-    if (!id && useMoneyView.getState().categoryId !== details.categoryId) showCategory(null);
+    showMonth(monthOf(date));
+    if (!undoText && useMoneyView.getState().categoryId !== categoryId) showCategory(null);
   }
   return saved;
 }
 
-export function deleteExpense(id: string): Promise<boolean> {
-  return deleteRecord(
-    'expenses',
-    id,
-    ({ note, categoryId }, records) =>
-      note.trim() || `${categories.categoryOf(records.categories, categoryId).name} expense`,
+function describeLimitLeft({ category, month, limitMinor, leftMinor }: LimitLeft): string {
+  const { money } = alertWording(currentRecords());
+  const when = month === monthOf(currentMoment().today) ? '' : ` in ${formatMonth(month, 'MMMM')}`;
+  return leftMinor < 0
+    ? `${category.name}${when}: ${money(-leftMinor)} over the ${money(limitMinor)} limit`
+    : `${category.name}${when}: ${money(leftMinor)} left of ${money(limitMinor)}`;
+}
+
+/** Says what is then left of its category's limit. */
+export async function saveExpense(details: expenses.ExpenseDetails, id?: string): Promise<boolean> {
+  function limitText(): string | undefined {
+    const left = leftOfLimit(currentRecords(), details.categoryId, monthOf(details.date));
+    return left && describeLimitLeft(left);
+  }
+  const saved = await saveAndShow(
+    (records, context) => expenses.saveExpense(records, details, id, context),
+    details,
+    id && (() => ['Expense changed', limitText()].filter(Boolean).join('. ')),
   );
+  const text = saved && !id && limitText();
+  if (text) notify({ text });
+  return saved;
+}
+
+export function saveRefund(details: expenses.RefundDetails, id?: string): Promise<boolean> {
+  return saveAndShow(
+    (records, context) => expenses.saveRefund(records, details, id, context),
+    details,
+    id && 'Refund changed',
+  );
+}
+
+export function saveIncome(details: income.IncomeDetails, id?: string): Promise<boolean> {
+  return saveAndShow(
+    (records, context) => income.saveIncome(records, details, id, context),
+    details,
+    id && 'Income changed',
+  );
+}
+
+export function changeRegularIncome(
+  details: income.IncomeDetails & { repeat: Cycle },
+  opened: RegularIncome,
+): Promise<boolean> {
+  return commit((records, context) =>
+    income.changeRegularIncome(records, details, opened, context),
+  );
+}
+
+/** Writes nothing unless a payday has come. */
+export async function logRegularIncome(): Promise<void> {
+  await commit(income.logRegularIncome);
+}
+
+function titleAs(kind: string): (row: Expense | Refund, records: Records) => string {
+  return ({ note, categoryId }, records) =>
+    note.trim() || `${categories.categoryOf(records.categories, categoryId).name} ${kind}`;
+}
+
+export function deleteExpense(id: string): Promise<boolean> {
+  return deleteRecord('expenses', id, titleAs('expense'));
+}
+
+export function deleteRefund(id: string): Promise<boolean> {
+  return deleteRecord('refunds', id, titleAs('refund'));
+}
+
+export function deleteIncome(id: string): Promise<boolean> {
+  return deleteRecord('incomes', id, ({ note }) => note.trim() || 'Income');
+}
+
+/** What it has logged stays. */
+export function deleteRegularIncome(id: string): Promise<boolean> {
+  return deleteRecord('regularIncomes', id, ({ note }) => note.trim() || 'Regular income');
+}
+
+export function setBudget(amountMinor: number | undefined): Promise<boolean> {
+  return commit((records, { now }) => limits.setBudget(records, amountMinor, now));
 }
 
 export function saveCategory(details: categories.CategoryDetails, id?: string): Promise<boolean> {

@@ -171,13 +171,14 @@ function offerUndo(notice: Notice, revert: Revert): void {
 
 /**
  * The one way to change records. Gives false, after telling the user, when nothing was saved.
- * `undoText` is shown with an Undo button.
+ * `undoText` is shown with an Undo button. A function gives it once the change is made.
  */
-export function commit(change: Change, undoText?: string): Promise<boolean> {
+export function commit(change: Change, undoText?: string | (() => string)): Promise<boolean> {
   return reported(
-    applyChange(change).then(
-      (revert) => revert && undoText && offerUndo({ text: undoText }, revert),
-    ),
+    applyChange(change).then((revert) => {
+      if (revert && undoText)
+        offerUndo({ text: typeof undoText === 'string' ? undoText : undoText() }, revert);
+    }),
   );
 }
 

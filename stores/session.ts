@@ -11,6 +11,7 @@ import { beginErrorLog } from './errors/errorLog';
 import { logError } from './errors/report';
 import { sweepLeftovers } from './files/sweep';
 import { withLockExemptions } from './lock';
+import { logRegularIncome } from './money';
 import { connectPorts, ports } from './ports';
 import { areRecordsReady, noteTheTime, useRecordsStore } from './records';
 import { useTappedAlert } from './viewState/tappedAlert';
@@ -47,6 +48,7 @@ export async function catchUp(): Promise<void> {
   if (!(await ensureLoaded())) return;
   await noteTheTime();
   await payAutomaticBills();
+  await logRegularIncome();
   await resyncAlerts();
   await keepDailySnapshot();
 }

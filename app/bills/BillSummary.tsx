@@ -11,16 +11,12 @@ import { SectionTitle } from '@/components/ui/SectionTitle';
 import { StatTile, StatTiles } from '@/components/ui/StatTile';
 import { SPACE } from '@/constants/sizes';
 import { MORNING_ALERT } from '@/rules/agenda/entry';
+import { describeCycle } from '@/rules/bills/cycle';
 import { isOverdue } from '@/rules/bills/dueDates';
-import {
-  describeArrears,
-  describeCycle,
-  describeNotice,
-  runningCost,
-} from '@/rules/bills/overview';
+import { describeArrears, describeNotice, runningCost } from '@/rules/bills/overview';
 import type { Bill, BillPayment } from '@/rules/bills/schema';
 import { categoryOf } from '@/rules/money/categories';
-import { totalOf } from '@/rules/money/spending';
+import { totalOf } from '@/rules/money/ledger';
 import { formatDayDistance } from '@/rules/time/wording';
 import { capitalize, joinDetails } from '@/rules/words';
 import { setBillActive } from '@/stores/bills';

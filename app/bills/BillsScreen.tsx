@@ -14,14 +14,9 @@ import { SearchBox } from '@/components/ui/SearchBox';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { StatTile, StatTiles } from '@/components/ui/StatTile';
 import { SPACE } from '@/constants/sizes';
+import { describeCycle } from '@/rules/bills/cycle';
 import { isOverdue } from '@/rules/bills/dueDates';
-import {
-  billsByDueDate,
-  describeArrears,
-  describeCycle,
-  runningCost,
-  stillToPay,
-} from '@/rules/bills/overview';
+import { billsByDueDate, describeArrears, runningCost, stillToPay } from '@/rules/bills/overview';
 import type { Bill } from '@/rules/bills/schema';
 import { filterByQuery } from '@/rules/search/filter';
 import type { Day } from '@/rules/time/days';

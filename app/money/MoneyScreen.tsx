@@ -11,10 +11,13 @@ import { AddButton } from '@/components/ui/Dock';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { chooseOption } from '@/components/ui/sheets/chooseOption';
-import { expensesIn, spendingByCategory } from '@/rules/money/spending';
+import { orderedCategories } from '@/rules/money/categories';
+import { inCategory, loggedMonths, monthLedger } from '@/rules/money/ledger';
+import { limitIn } from '@/rules/money/limits';
+import { spendingByCategory } from '@/rules/money/spending';
 import { formatMonth } from '@/rules/time/wording';
 import { countOf } from '@/rules/words';
-import { useRecords } from '@/stores/records';
+import { useAllRecords } from '@/stores/records';
 import { showMonth, useMoneyView, useShownMonth } from '@/stores/viewState/money';
 import { MonthExpenses } from './MonthExpenses';
 import { MonthSelector } from './MonthSelector';
@@ -52,23 +55,28 @@ export function MoneyScreen(): ReactNode {
   const navigation = useNavigation();
   const month = useShownMonth();
   const categoryId = useMoneyView((view) => view.categoryId);
-  const expenses = useRecords((records) => records.expenses.inMonth(month));
-  const categories = useRecords((records) => records.categories);
-  const anyLogged = useRecords((records) => records.expenses.months().length > 0);
-  const spending = useMemo(
-    () => spendingByCategory([expenses], categories, categoryId),
-    [expenses, categories, categoryId],
+  const records = useAllRecords();
+  const { expenses, refunds, incomes, categories } = records;
+  const ledger = useMemo(
+    () => monthLedger({ expenses, refunds, incomes }, month),
+    [expenses, refunds, incomes, month],
   );
-  const chosen = spending.find(({ category }) => category.id === categoryId)?.category;
+  const anyLogged = loggedMonths(records).length > 0;
+  const spending = spendingByCategory(
+    [ledger],
+    categories,
+    (category) => category.id === categoryId || limitIn(category, month) !== undefined,
+  );
+  const chosen = orderedCategories(categories).find(({ id }) => id === categoryId);
   const listed = useMemo(
-    () => (chosen ? expensesIn(chosen, expenses, categories) : expenses),
-    [expenses, categories, chosen],
+    () => (chosen ? inCategory(ledger, chosen.id, categories) : ledger),
+    [ledger, categories, chosen],
   );
   const add = (): void => navigation.navigate('ExpenseForm');
 
   return (
     <Screen
-      eyebrow={anyLogged ? countOf(listed.length, 'expense') : 'Spending'}
+      eyebrow={anyLogged ? countOf(listed.expenses.length, 'expense') : 'Spending'}
       title="Money"
       aside={<MoneyLinks trend={{ lastMonth: month, categoryId: chosen?.id }} />}
       dock={
@@ -79,7 +87,7 @@ export function MoneyScreen(): ReactNode {
       }
     >
       {spending.length > 0 ? (
-        <MonthExpenses month={month} spending={spending} chosenId={chosen?.id} expenses={listed} />
+        <MonthExpenses month={month} spending={spending} chosenId={chosen?.id} ledger={listed} />
       ) : (
         <EmptyState
           icon={Wallet}

@@ -5,8 +5,9 @@ import { Hint } from '@/components/ui/Hint';
 import { Row } from '@/components/ui/Row';
 import { SectionedList, type SectionedListRef } from '@/components/ui/SectionedList';
 import { categoryOf } from '@/rules/money/categories';
+import { type Ledger, transactionsByDay } from '@/rules/money/ledger';
 import type { Expense } from '@/rules/money/schema';
-import { type CategorySpending, spendingByDay } from '@/rules/money/spending';
+import type { CategorySpending } from '@/rules/money/spending';
 import type { Month } from '@/rules/time/days';
 import { joinDetails } from '@/rules/words';
 import { useRecords } from '@/stores/records';
@@ -35,7 +36,7 @@ interface MonthExpensesProps {
   spending: CategorySpending[];
   /** The category that `expenses` has been narrowed to. */
   chosenId?: string;
-  expenses: readonly Expense[];
+  ledger: Ledger;
 }
 
 /** The donut and its legend, which scroll away above the days' expenses. */
@@ -43,16 +44,16 @@ export function MonthExpenses({
   month,
   spending,
   chosenId,
-  expenses,
+  ledger,
 }: MonthExpensesProps): ReactNode {
   const format = useFormat();
   const sections = useMemo(
     () =>
-      spendingByDay(expenses).map((spent) => ({
-        heading: { title: format.nearDay(spent.day), note: format.money(spent.amountMinor) },
-        items: spent.expenses,
+      transactionsByDay(ledger).map((spent) => ({
+        heading: { title: format.nearDay(spent.day), note: format.money(spent.spentMinor) },
+        items: spent.transactions.filter((row) => row.kind === 'expense'),
       })),
-    [expenses, format],
+    [ledger, format],
   );
   const list = useRef<SectionedListRef<Expense>>(null);
   useEffect(() => {

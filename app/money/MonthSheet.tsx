@@ -7,10 +7,10 @@ import { OptionRow } from '@/components/ui/OptionRow';
 import { Sheet } from '@/components/ui/sheets/Sheet';
 import { NextButton, PreviousButton } from '@/components/ui/StepButtons';
 import { SPACE } from '@/constants/sizes';
-import { totalOf } from '@/rules/money/spending';
+import { monthLedger, totalSpent } from '@/rules/money/ledger';
 import { type Month, monthOf, monthsOfYear, yearOf } from '@/rules/time/days';
 import { formatMonth } from '@/rules/time/wording';
-import { useRecords } from '@/stores/records';
+import { useAllRecords } from '@/stores/records';
 
 interface MonthSheetProps {
   current: Month;
@@ -21,7 +21,7 @@ interface MonthSheetProps {
 export function MonthSheet({ current, close }: MonthSheetProps): ReactNode {
   const styles = useStyles();
   const format = useFormat();
-  const expenses = useRecords((records) => records.expenses);
+  const records = useAllRecords();
   const [year, setYear] = useState(yearOf(current));
   return (
     <Sheet
@@ -40,7 +40,7 @@ export function MonthSheet({ current, close }: MonthSheetProps): ReactNode {
           <View key={month} style={styles.month}>
             <OptionRow
               label={formatMonth(month, 'MMMM')}
-              detail={format.money(totalOf(expenses.inMonth(month)))}
+              detail={format.money(totalSpent(monthLedger(records, month)))}
               chosen={month === current}
               onPress={() => close(month)}
             />

@@ -5,7 +5,8 @@ import { useFormat } from '@/components/common/format';
 import { Text, typeStyle } from '@/components/common/Text';
 import { swatchColor, useTheme } from '@/components/common/theme';
 import { SPACE } from '@/constants/sizes';
-import { type CategorySpending, describeShare, totalOf } from '@/rules/money/spending';
+import { totalOf } from '@/rules/money/ledger';
+import { type CategorySpending, describeShare, drawnOf } from '@/rules/money/spending';
 
 /** The width of a digit, as a fraction of the font size. */
 const DIGIT_WIDTH = 0.58;
@@ -19,8 +20,8 @@ interface SpendingDonutProps {
 export function SpendingDonut({ spending, chosenId }: SpendingDonutProps): ReactNode {
   const theme = useTheme();
   const format = useFormat();
-  const spent = spending.filter(({ amountMinor }) => amountMinor > 0);
-  const amount = format.money(totalOf(spent));
+  const spent = drawnOf(spending);
+  const amount = format.money(totalOf(spending));
   const sizeInHole = TOTAL_SIZES.find(
     (size) =>
       !theme.largeText &&

@@ -4,17 +4,20 @@ import { useFormat } from '@/components/common/format';
 import { Text } from '@/components/common/Text';
 import { swatchColor, themedStyles, useTheme } from '@/components/common/theme';
 import { BORDER, RADIUS, SPACE } from '@/constants/sizes';
-import type { MonthSpending } from '@/rules/money/spending';
+import { drawnOf, type MonthSpending, TREND_MONTHS } from '@/rules/money/spending';
 import { formatMonth } from '@/rules/time/wording';
 
 const HEIGHT = 150;
+const WIDEST_BAR = 64;
 
-/** A bar for each month, stacked by category. At least one month must have spending. */
+/** A bar for each month, stacked by category. It is as high as the month's total. */
 export function TrendBars({ trend }: { trend: MonthSpending[] }): ReactNode {
   const theme = useTheme();
   const styles = useStyles();
   const { money } = useFormat();
   const highest = Math.max(...trend.map(({ amountMinor }) => amountMinor));
+  if (highest <= 0) return null;
+  const pattern = trend.length > TREND_MONTHS / 2 || theme.textScale > 1 ? 'MMMMM' : 'MMM';
   const inWords = trend.map(
     ({ month, amountMinor }) => `${formatMonth(month)} ${money(amountMinor)}`,
   );
@@ -29,13 +32,16 @@ export function TrendBars({ trend }: { trend: MonthSpending[] }): ReactNode {
         {money(highest)}
       </Text>
       <View style={styles.plot}>
-        {trend.map(({ month, byCategory }) => (
-          <View key={month} style={styles.bar}>
-            {byCategory.map(({ category, amountMinor }) => (
+        {trend.map(({ month, amountMinor: total, byCategory }) => (
+          <View
+            key={month}
+            style={[styles.bar, { height: (HEIGHT * Math.max(total, 0)) / highest }]}
+          >
+            {drawnOf(byCategory).map(({ category, amountMinor }) => (
               <View
                 key={category.id}
                 style={{
-                  height: (HEIGHT * amountMinor) / highest,
+                  flex: amountMinor,
                   backgroundColor: swatchColor(theme, category.color),
                 }}
               />
@@ -46,7 +52,7 @@ export function TrendBars({ trend }: { trend: MonthSpending[] }): ReactNode {
       <View style={styles.axis}>
         {trend.map(({ month }) => (
           <Text key={month} size="small" tone="muted" centered style={styles.initial}>
-            {formatMonth(month, 'MMMMM')}
+            {formatMonth(month, pattern)}
           </Text>
         ))}
       </View>
@@ -59,12 +65,14 @@ const useStyles = themedStyles((theme) => ({
   plot: {
     flexDirection: 'row',
     alignItems: 'flex-end',
+    justifyContent: 'space-around',
     borderTopWidth: BORDER,
     borderBottomWidth: BORDER,
     borderColor: theme.rule,
   },
   bar: {
     flex: 1,
+    maxWidth: WIDEST_BAR,
     flexDirection: 'column-reverse',
     marginHorizontal: '1%',
     borderTopLeftRadius: RADIUS,

@@ -10,16 +10,18 @@ import { Screen } from '@/components/ui/Screen';
 import { ScrollArea } from '@/components/ui/ScrollArea';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { StatTile, StatTiles } from '@/components/ui/StatTile';
+import { monthLedger, totalOf } from '@/rules/money/ledger';
 import {
+  firstSpendingMonth,
   monthlyAverage,
   spendingByCategory,
   spendingTrend,
-  totalOf,
   TREND_MONTHS,
   trendMonths,
 } from '@/rules/money/spending';
 import { addMonths, earlier, type Month, monthOf } from '@/rules/time/days';
 import { formatMonth } from '@/rules/time/wording';
+import { countOf } from '@/rules/words';
 import { useAllRecords } from '@/stores/records';
 import { showCategory, showMonth } from '@/stores/viewState/money';
 import { Legend } from './Legend';
@@ -31,11 +33,12 @@ export function TrendScreen({ route, navigation }: RouteProps<'SpendingTrend'>):
   const [lastMonth, setLastMonth] = useState(route.params.lastMonth);
   const [categoryId, setCategoryId] = useState(route.params.categoryId ?? null);
   const thisMonth = monthOf(today);
-  const months = trendMonths(lastMonth);
+  const months = trendMonths(records, lastMonth);
+  const [firstMonth = lastMonth] = months;
   const spending = spendingByCategory(
-    months.map((month) => records.expenses.inMonth(month)),
+    months.map((month) => monthLedger(records, month)),
     records.categories,
-    categoryId,
+    ({ id }) => id === categoryId,
   );
   const chosenId = spending.find(({ category }) => category.id === categoryId)?.category.id;
   const trend = spendingTrend(records, months, chosenId);
@@ -50,7 +53,9 @@ export function TrendScreen({ route, navigation }: RouteProps<'SpendingTrend'>):
 
   return (
     <Screen
-      eyebrow={[months[0]!, lastMonth].map((month) => formatMonth(month, 'MMM yyyy')).join(' – ')}
+      eyebrow={[...new Set([firstMonth, lastMonth])]
+        .map((month) => formatMonth(month, 'MMM yyyy'))
+        .join(' – ')}
       title="Trend"
       dock={
         <>
@@ -58,6 +63,7 @@ export function TrendScreen({ route, navigation }: RouteProps<'SpendingTrend'>):
           <Button
             label="Earlier"
             grow
+            disabled={firstMonth <= (firstSpendingMonth(records) ?? firstMonth)}
             onPress={() => setLastMonth(addMonths(lastMonth, -TREND_MONTHS))}
           />
           <Button
@@ -69,7 +75,7 @@ export function TrendScreen({ route, navigation }: RouteProps<'SpendingTrend'>):
         </>
       }
     >
-      {totalOf(spending) === 0 ? (
+      {[...spending, ...trend].every(({ amountMinor }) => amountMinor === 0) ? (
         <EmptyState
           icon={ChartColumn}
           title="Nothing spent in these months"
@@ -77,9 +83,9 @@ export function TrendScreen({ route, navigation }: RouteProps<'SpendingTrend'>):
         />
       ) : (
         <ScrollArea>
-          {total > 0 && <TrendBars trend={trend} />}
+          <TrendBars trend={trend} />
           <StatTiles>
-            <StatTile label={`In ${TREND_MONTHS} months`} value={money(total)} />
+            <StatTile label={`In ${countOf(months.length, 'month')}`} value={money(total)} />
             {average !== null && <StatTile label="Average month" value={money(average)} />}
           </StatTiles>
           <Legend spending={spending} chosenId={chosenId} onChoose={setCategoryId} />

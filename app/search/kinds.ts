@@ -1,7 +1,9 @@
+import Banknote from 'lucide-react-native/icons/banknote';
 import FileText from 'lucide-react-native/icons/file-text';
 import FlaskConical from 'lucide-react-native/icons/flask-conical';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import Undo2 from 'lucide-react-native/icons/undo-2';
 import Wallet from 'lucide-react-native/icons/wallet';
 import { KINDS } from '@/app/agenda/kinds';
 import { describeSchedule } from '@/app/reminders/describeSchedule';
@@ -10,6 +12,7 @@ import type { Glyph } from '@/components/icons/Icon';
 import { anchorOf } from '@/rules/habits/spans';
 import { describeHabitSchedule } from '@/rules/habits/wording';
 import { categoryOf } from '@/rules/money/categories';
+import type { Expense, Refund } from '@/rules/money/schema';
 import { noteHeading, noteText } from '@/rules/notes/overview';
 import { isDated, itemEntry } from '@/rules/planner/occurrences';
 import type { PlannerItem } from '@/rules/planner/schema';
@@ -63,6 +66,17 @@ function whenOfItem(item: PlannerItem, { format, records, zone }: Viewpoint): st
 
 function whenOfTimestamp(timestamp: string, { format, zone }: Viewpoint): string {
   return format.nearDay(dayOfTimestamp(timestamp, zone));
+}
+
+function describeSpending(row: Expense | Refund, { format, records }: Viewpoint): Description {
+  const category = categoryOf(records.categories, row.categoryId).name;
+  return {
+    icon: Wallet,
+    title: row.note || category,
+    when: format.nearDay(row.date),
+    body: category,
+    figure: format.money(row.amountMinor),
+  };
 }
 
 export const RESULT_KINDS: { [Kind in SearchKind]: ResultKind<RowOf<Kind>> } = {
@@ -140,15 +154,24 @@ export const RESULT_KINDS: { [Kind in SearchKind]: ResultKind<RowOf<Kind>> } = {
   expenses: {
     name: 'Expenses',
     route: 'ExpenseForm',
-    describe({ note, categoryId, date, amountMinor }, { format, records }) {
-      const category = categoryOf(records.categories, categoryId).name;
-      return {
-        icon: Wallet,
-        title: note || category,
-        when: format.nearDay(date),
-        body: category,
-        figure: format.money(amountMinor),
-      };
+    describe: describeSpending,
+  },
+  refunds: {
+    name: 'Refunds',
+    route: 'ExpenseForm',
+    describe(refund, viewpoint) {
+      const description = describeSpending(refund, viewpoint);
+      return { ...description, icon: Undo2, figure: `+${description.figure}` };
     },
+  },
+  incomes: {
+    name: 'Income',
+    route: 'ExpenseForm',
+    describe: ({ note, date, amountMinor }, { format }) => ({
+      icon: Banknote,
+      title: note || 'Income',
+      when: format.nearDay(date),
+      figure: `+${format.money(amountMinor)}`,
+    }),
   },
 };

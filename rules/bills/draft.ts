@@ -4,7 +4,8 @@ import { amountText, typedAmount } from '@/rules/money/drafts';
 import { OTHER_CATEGORY_ID } from '@/rules/money/schema';
 import { dayField, typedCount } from '@/rules/records/fields';
 import type { Day } from '@/rules/time/days';
-import { type Bill, billSchema, MAX_BILL_INTERVAL, MAX_NOTICE_DAYS } from './schema';
+import { MAX_CYCLE_INTERVAL } from './cycle';
+import { type Bill, billSchema, MAX_NOTICE_DAYS } from './schema';
 
 const USUAL_NOTICE_DAYS = 3;
 const CHOSEN = ['kind', 'name', 'cycle', 'nextDue', 'categoryId', 'autoPay'] as const;
@@ -22,7 +23,7 @@ export interface PaymentDetails {
   logExpense: boolean;
 }
 
-const typedInterval = typedCount(1, MAX_BILL_INTERVAL);
+const typedInterval = typedCount(1, MAX_CYCLE_INTERVAL);
 
 export function billDraftSchema(
   style: MoneyStyle,

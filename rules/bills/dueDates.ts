@@ -2,9 +2,9 @@ import { slotKey } from '@/rules/agenda/schema';
 import { memoize } from '@/rules/memoize';
 import type { Records } from '@/rules/records/records';
 import { occurrencesBetween } from '@/rules/recurrence/expand';
-import { type Recurrence, repeating } from '@/rules/recurrence/schema';
-import { addDays, addMonths, dateOf, type Day, dayInMonth, monthOf } from '@/rules/time/days';
+import { type Day, monthOf } from '@/rules/time/days';
 import { dayOf } from '@/rules/time/localTime';
+import { oneCycleAfter, ruleOf } from './cycle';
 import type { Bill, BillPayment } from './schema';
 
 const paymentsBySlot = memoize(
@@ -14,22 +14,6 @@ const paymentsBySlot = memoize(
 
 export function paymentFor(records: Records, billId: string, due: Day): BillPayment | undefined {
   return paymentsBySlot(records.billPayments.inMonth(monthOf(due))).get(slotKey(due, billId));
-}
-
-const ruleOf = memoize(({ cycle, interval = 1, anchorDay, nextDue }: Bill): Recurrence =>
-  cycle === 'weekly'
-    ? repeating('everyNDays', { interval: interval * 7 })
-    : repeating('monthly', {
-        interval: cycle === 'yearly' ? interval * 12 : interval,
-        monthDay: anchorDay ?? dateOf(nextDue),
-      }),
-);
-
-function oneCycleAfter(bill: Bill, due: Day): Day {
-  const { kind, interval, monthDay } = ruleOf(bill);
-  return kind === 'monthly'
-    ? dayInMonth(addMonths(monthOf(due), interval), monthDay)
-    : addDays(due, interval);
 }
 
 /** Moves a bill to another of its due dates, and keeps its day of the month. */

@@ -1,22 +1,19 @@
 import { memoize } from '@/rules/memoize';
 import type { Records } from '@/rules/records/records';
-import { addDays, compareText, type Day, endOfMonth } from '@/rules/time/days';
+import {
+  addDays,
+  compareText,
+  type Day,
+  endOfMonth,
+  FIRST_DAY,
+  type Month,
+  monthOf,
+  startOfMonth,
+} from '@/rules/time/days';
 import { countOf } from '@/rules/words';
+import { CYCLES } from './cycle';
 import { unpaidDues } from './dueDates';
 import type { Bill } from './schema';
-
-export const CYCLES = {
-  weekly: { unit: 'week', timesAYear: 52 },
-  monthly: { unit: 'month', timesAYear: 12 },
-  yearly: { unit: 'year', timesAYear: 1 },
-} as const;
-
-/** "monthly", "quarterly", "every 2 years". */
-export function describeCycle({ cycle, interval = 1 }: Pick<Bill, 'cycle' | 'interval'>): string {
-  if (interval === 1) return cycle;
-  if (cycle === 'monthly' && interval === 3) return 'quarterly';
-  return `every ${countOf(interval, CYCLES[cycle].unit)}`;
-}
 
 export function describeNotice({ remindDaysBefore: days }: Pick<Bill, 'remindDaysBefore'>): string {
   return days === 0 ? 'on the day' : `${countOf(days, 'day')} before`;
@@ -47,12 +44,19 @@ export function runningCost(bills: readonly Bill[]): { monthMinor: number; yearM
   return { monthMinor: Math.round(year / 12), yearMinor: Math.round(year) };
 }
 
-/** Every unpaid due date up to the end of this month, overdue ones included. */
-export function stillToPay(records: Records, today: Day): number {
-  const monthEnd = endOfMonth(today);
-  let total = 0;
-  for (const bill of records.bills.all()) {
-    total += bill.amountMinor * unpaidDues(records, bill, bill.nextDue, monthEnd).length;
-  }
-  return total;
+/** The one rule for what bills still cost: every unpaid due date in an inclusive range. */
+export function owedBetween(records: Records, from: Day, to: Day): number {
+  return records.bills
+    .all()
+    .reduce(
+      (total, bill) => total + bill.amountMinor * unpaidDues(records, bill, from, to).length,
+      0,
+    );
+}
+
+/** What is overdue is paid out of this month, so a month that is over has nothing to pay. */
+export function stillToPay(records: Records, today: Day, month: Month = monthOf(today)): number {
+  if (month < monthOf(today)) return 0;
+  const from = month === monthOf(today) ? FIRST_DAY : startOfMonth(month);
+  return owedBetween(records, from, endOfMonth(month));
 }

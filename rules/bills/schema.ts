@@ -7,8 +7,8 @@ import {
   wholeNumber,
 } from '@/rules/records/fields';
 import { pastSchedulesField } from '@/rules/recurrence/pastSchedules';
+import { cycleSchema } from './cycle';
 
-export const MAX_BILL_INTERVAL = 99;
 export const MAX_NOTICE_DAYS = 30;
 
 /** Wider than the form allows, since a restored bill may be a free membership. */
@@ -19,20 +19,25 @@ export const billSchema = v.object({
   kind: v.picklist(['bill', 'membership']),
   name: requiredText('name', MAX_TITLE_LENGTH),
   amountMinor: billAmountField,
-  cycle: v.picklist(['weekly', 'monthly', 'yearly']),
+  ...cycleSchema.entries,
   nextDue: dayField,
   remindDaysBefore: wholeNumber(0, MAX_NOTICE_DAYS),
   active: v.boolean(),
-  /** How many cycles lie between due dates: quarterly is 3 monthly ones. */
-  interval: v.optional(wholeNumber(1, MAX_BILL_INTERVAL)),
-  /** The day of the month to return to after a shorter month. */
-  anchorDay: v.optional(wholeNumber(1, 31)),
+  /** The late day of the month that it was moved off, which it takes again if moved back. */
+  formerAnchorDay: cycleSchema.entries.anchorDay,
   categoryId: v.optional(idField),
   autoPay: v.optional(v.boolean()),
   /** Due dates up to this one are left to the user, who took a payment back. */
   autoPayAfter: v.optional(dayField),
   /** The day on which a due date alerts, when it was set too late for its notice. */
   lateAlert: v.optional(v.object({ due: dayField, on: dayField, rangBefore: v.boolean() })),
+  amountVaries: v.optional(v.boolean()),
+  /** An unusual amount whose payment was taken back, to be offered when that date is paid again. */
+  takenBack: v.optional(v.object({ due: dayField, amountMinor: billAmountField })),
+  /** The last day to cancel a membership, until the user says whether they did. */
+  cancelBy: v.optional(v.object({ day: dayField, freeTrial: v.boolean() })),
+  /** Why it is not active. */
+  cancelled: v.optional(v.literal(true)),
   /** Nothing falls due in a pause. Each schedule holds the date that was next when it ended. */
   pastSchedules: pastSchedulesField(v.object({ nextDue: dayField })),
 });

@@ -3,6 +3,8 @@ import { twoDigits } from '@/rules/time/days';
 import { withoutCurrency } from './currency';
 
 export const MAX_AMOUNT_MINOR = 10_000_000_00;
+/** A hotel bill runs to many millions in some currencies. */
+export const MAX_FOREIGN_MINOR = 100_000_000_000_00;
 
 export interface MoneyStyle {
   currencySymbol: string;
@@ -14,15 +16,20 @@ export interface MoneyStyle {
 export type AmountReading = { minor: number; error?: undefined } | { error: string };
 
 /** A currency beside the number is ignored, if it is a common one or the user's `ownSymbol`. */
-export function readAmount(text: string, mark: DecimalMark, ownSymbol = ''): AmountReading {
+export function readAmount(
+  text: string,
+  mark: DecimalMark,
+  ownSymbol = '',
+  max = MAX_AMOUNT_MINOR,
+): AmountReading {
   if (!text.trim()) return { error: 'Enter an amount.' };
   const decimal = readDecimal(text, mark) ?? readDecimal(withoutCurrency(text, ownSymbol), mark);
   if (!decimal) return { error: `Enter a number, such as 12${mark}50.` };
   if (decimal.fraction.length > 2) return { error: 'Use at most two decimals.' };
   const minor = Number(decimal.whole + decimal.fraction.padEnd(2, '0'));
   if (decimal.negative || minor === 0) return { error: 'The amount must be more than 0.' };
-  if (minor > MAX_AMOUNT_MINOR) {
-    return { error: `The amount can be at most ${groupThousands(MAX_AMOUNT_MINOR / 100, mark)}.` };
+  if (minor > max) {
+    return { error: `The amount can be at most ${groupThousands(max / 100, mark)}.` };
   }
   return { minor };
 }

@@ -2,11 +2,12 @@ import { memoize } from '@/rules/memoize';
 import type { ChangeContext, Records } from '@/rules/records/records';
 import { deleteRecords } from '@/rules/records/references';
 import { Refusal } from '@/rules/refusal';
+import { changeLimit } from './limits';
 import { type Category, OTHER_CATEGORY, OTHER_CATEGORY_ID } from './schema';
 
 type Categories = Records['categories'];
 
-export type CategoryDetails = Omit<Category, 'id' | 'order'>;
+export type CategoryDetails = Omit<Category, 'id' | 'order' | 'pastLimits'>;
 
 /** Restored records may lack Other, which everything without a category relies on. */
 function withOther(categories: Categories): Categories {
@@ -27,11 +28,12 @@ export function saveCategory(
   records: Records,
   details: CategoryDetails,
   id: string | undefined,
-  { newId }: ChangeContext,
+  { newId, now }: ChangeContext,
 ): Records {
   const all = orderedCategories(records.categories);
   const old = all.find((category) => category.id === id);
-  const category = { id: newId(), order: all.at(-1)!.order + 1, ...old, ...details };
+  const limit = changeLimit(records, old, details.monthlyLimitMinor, now);
+  const category = { id: newId(), order: all.at(-1)!.order + 1, ...old, ...details, ...limit };
   return { ...records, categories: records.categories.put([category]) };
 }
 

@@ -1,10 +1,22 @@
 import { memoize } from '@/rules/memoize';
 import type { ChangeContext, Records } from '@/rules/records/records';
+import { deleteRecords } from '@/rules/records/references';
 import { FIRST_DAY } from '@/rules/time/days';
 import { categoryOf, orderedCategories } from './categories';
-import type { Expense } from './schema';
+import { COLLECTION_OF_KIND, totalOf, TRANSACTION_KINDS, type TransactionKind } from './ledger';
+import type { Expense, Refund } from './schema';
 
 export type ExpenseDetails = Omit<Expense, 'id' | 'billId'>;
+export type RefundDetails = ExpenseDetails & Partial<Pick<Refund, 'expenseId'>>;
+
+/** What is saved as one kind is no longer another. */
+export function withoutOtherKinds(records: Records, kind: TransactionKind, id?: string): Records {
+  if (!id) return records;
+  return TRANSACTION_KINDS.filter((other) => other !== kind).reduce(
+    (next, other) => deleteRecords(next, COLLECTION_OF_KIND[other], [id]),
+    records,
+  );
+}
 
 /** Without an id, adds an expense. Correcting a bill's expense corrects its payment too. */
 export function saveExpense(
@@ -18,7 +30,10 @@ export function saveExpense(
   const details = { ...given, categoryId: categoryOf(categories, given.categoryId).id };
   const old = id === undefined ? undefined : expenses.get(id);
   if (!old)
-    return { ...records, expenses: expenses.add([{ id: newId(), billId: null, ...details }]) };
+    return {
+      ...withoutOtherKinds(records, 'expense', id),
+      expenses: expenses.add([{ id: newId(), billId: null, ...details }]),
+    };
   const payment = old.billId && billPayments.all().find(({ expenseId }) => expenseId === id);
   return {
     ...records,
@@ -27,6 +42,31 @@ export function saveExpense(
       ? billPayments.put([{ ...payment, amountMinor: details.amountMinor, paidOn: details.date }])
       : billPayments,
   };
+}
+
+/** Without an id, adds a refund. */
+export function saveRefund(
+  records: Records,
+  { expenseId: startedFrom, ...details }: RefundDetails,
+  id: string | undefined,
+  { newId }: ChangeContext,
+): Records {
+  const next = withoutOtherKinds(records, 'refund', id);
+  const old = id === undefined ? undefined : next.refunds.get(id);
+  const expenseId = startedFrom ?? old?.expenseId;
+  const refund = {
+    id: newId(),
+    ...old,
+    ...details,
+    categoryId: categoryOf(next.categories, details.categoryId).id,
+    expenseId: (expenseId && next.expenses.get(expenseId)?.id) ?? null,
+  };
+  return { ...next, refunds: next.refunds.put([refund]) };
+}
+
+/** How much of an expense has come back. */
+export function refundedOf({ refunds }: Records, id: string): number {
+  return totalOf(refunds.filter(({ expenseId }) => expenseId === id));
 }
 
 /** What is left of a note or a name when case and spacing do not count. */

@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import { SWATCHES } from '@/constants/palettes';
+import { cycleSchema } from '@/rules/bills/cycle';
 import {
   dayField,
   idField,
@@ -7,17 +8,62 @@ import {
   requiredText,
   wholeNumber,
 } from '@/rules/records/fields';
-import { MAX_AMOUNT_MINOR } from './amount';
+import { pastSchedulesField } from '@/rules/recurrence/pastSchedules';
+import { MAX_AMOUNT_MINOR, MAX_FOREIGN_MINOR } from './amount';
 
 const amountField = wholeNumber(1, MAX_AMOUNT_MINOR);
 
-export const expenseSchema = v.object({
+/** What was paid in another currency. Totals use the home amount beside it. */
+export const foreignSchema = v.object({
+  currency: v.pipe(v.string(), v.regex(/^[A-Z]{3}$/, 'Enter three letters, such as EUR.')),
+  amountMinor: wholeNumber(1, MAX_FOREIGN_MINOR),
+  /** What one unit of it cost at home. It is text, so that it never passes through a float. */
+  rate: v.pipe(v.string(), v.regex(/^\d{1,9}(\.\d{1,10})?$/, 'This rate has too many digits.')),
+});
+
+const paymentFields = {
   id: idField,
   amountMinor: amountField,
+  note: v.string(),
+  foreign: v.optional(foreignSchema),
+};
+
+export const expenseSchema = v.object({
+  ...paymentFields,
   categoryId: idField,
   date: dayField,
-  note: v.string(),
   billId: v.nullable(v.string()),
+});
+
+export const refundSchema = v.object({
+  ...paymentFields,
+  categoryId: idField,
+  date: dayField,
+  /** The expense that it was started from. */
+  expenseId: v.nullable(v.string()),
+});
+
+export const incomeSchema = v.object({
+  ...paymentFields,
+  date: dayField,
+  regularIncomeId: v.nullable(v.string()),
+  /** The app logged it when this day came, and so takes it back if the clock was wrong. */
+  payday: v.optional(dayField),
+});
+
+/** A salary or the like, which logs itself as income on each payday. */
+export const regularIncomeSchema = v.object({
+  ...paymentFields,
+  ...cycleSchema.entries,
+  startsOn: dayField,
+  /** No payday up to this day is logged again. */
+  loggedUntil: v.optional(dayField),
+});
+
+/** A category's limit, or the budget. In `pastLimits`, no schedule means months without one. */
+export const limitSchema = v.object({
+  monthlyLimitMinor: v.optional(amountField),
+  pastLimits: pastSchedulesField(v.object({ monthlyLimitMinor: amountField })),
 });
 
 export const categorySchema = v.object({
@@ -26,10 +72,15 @@ export const categorySchema = v.object({
   color: v.string(),
   order: v.number(),
   icon: v.optional(v.string()),
-  monthlyLimitMinor: v.optional(amountField),
+  ...limitSchema.entries,
 });
 
+export type Foreign = v.InferOutput<typeof foreignSchema>;
 export type Expense = v.InferOutput<typeof expenseSchema>;
+export type Refund = v.InferOutput<typeof refundSchema>;
+export type Income = v.InferOutput<typeof incomeSchema>;
+export type RegularIncome = v.InferOutput<typeof regularIncomeSchema>;
+export type Limit = v.InferOutput<typeof limitSchema>;
 export type Category = v.InferOutput<typeof categorySchema>;
 
 export const OTHER_CATEGORY_ID = 'other';

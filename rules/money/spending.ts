@@ -1,32 +1,28 @@
 import { groupBy } from '@/rules/groupBy';
 import { memoize } from '@/rules/memoize';
 import type { Records } from '@/rules/records/records';
-import { addMonths, compareText, type Day, type Month } from '@/rules/time/days';
+import { addMonths, type Month } from '@/rules/time/days';
 import { categoryOf, orderedCategories } from './categories';
+import { type Ledger, monthLedger, totalOf, totalSpent } from './ledger';
 import type { Category, Expense } from './schema';
 
 export const TREND_MONTHS = 12;
 
-export interface CategorySpending {
+export interface CategoryTotal {
   category: Category;
+  /** Less its refunds, and so perhaps below zero. */
   amountMinor: number;
-  percent: number;
 }
 
-interface DaySpending {
-  day: Day;
-  amountMinor: number;
-  expenses: Expense[];
+export interface CategorySpending extends CategoryTotal {
+  /** Its share of the chart, in which a category below zero has none. */
+  percent: number;
 }
 
 export interface MonthSpending {
   month: Month;
   amountMinor: number;
-  byCategory: Omit<CategorySpending, 'percent'>[];
-}
-
-export function totalOf(rows: readonly { amountMinor: number }[]): number {
-  return rows.reduce((total, { amountMinor }) => total + amountMinor, 0);
+  byCategory: CategoryTotal[];
 }
 
 /** Whole percentages that add up to 100: the points left over go to the largest remainders. */
@@ -43,62 +39,61 @@ export function sharesOf(amounts: readonly number[]): number[] {
   return shares.map(({ percent }) => percent);
 }
 
-const totalsByCategoryId = memoize((expenses: readonly Expense[]) =>
+const expensesByCategoryId = memoize((expenses: readonly Expense[]) =>
   [...groupBy(expenses, ({ categoryId }) => categoryId)].map(([id, rows]) => ({
     id,
-    amountMinor: totalOf(rows),
+    amountMinor: totalSpent({ expenses: rows, refunds: [] }),
   })),
 );
 
-/** Every category, in the user's order. */
+/** The categories that have an expense or a refund, and those to `keep`, in the user's order. */
 function categoryTotals(
-  months: (readonly Expense[])[],
+  ledgers: Ledger[],
   categories: Records['categories'],
-): MonthSpending['byCategory'] {
-  const totals = groupBy(
-    months.flatMap(totalsByCategoryId),
-    ({ id }) => categoryOf(categories, id).id,
-  );
-  return orderedCategories(categories).map((category) => ({
-    category,
-    amountMinor: totalOf(totals.get(category.id) ?? []),
-  }));
+  keep?: (category: Category) => boolean,
+): CategoryTotal[] {
+  const parts = ledgers.flatMap(({ expenses, refunds }) => [
+    ...expensesByCategoryId(expenses),
+    ...refunds.map((refund) => ({
+      id: refund.categoryId,
+      amountMinor: totalSpent({ expenses: [], refunds: [refund] }),
+    })),
+  ]);
+  const totals = groupBy(parts, ({ id }) => categoryOf(categories, id).id);
+  return orderedCategories(categories)
+    .filter((category) => totals.has(category.id) || keep?.(category))
+    .map((category) => ({ category, amountMinor: totalOf(totals.get(category.id) ?? []) }));
 }
 
-/** The categories with expenses in these months or a limit, and the chosen one, largest first. */
+/** Largest first. `keep` names the categories to list even if nothing was spent on them. */
 export function spendingByCategory(
-  months: (readonly Expense[])[],
+  ledgers: Ledger[],
   categories: Records['categories'],
-  chosenId: string | null = null,
+  keep?: (category: Category) => boolean,
 ): CategorySpending[] {
-  const rows = categoryTotals(months, categories)
-    .filter(
-      ({ category, amountMinor }) =>
-        amountMinor > 0 || category.monthlyLimitMinor || category.id === chosenId,
-    )
-    .sort((a, b) => b.amountMinor - a.amountMinor);
-  const shares = sharesOf(rows.map(({ amountMinor }) => amountMinor));
+  const rows = categoryTotals(ledgers, categories, keep).sort(
+    (a, b) => b.amountMinor - a.amountMinor,
+  );
+  const shares = sharesOf(rows.map(({ amountMinor }) => Math.max(amountMinor, 0)));
   return rows.map((row, i) => ({ ...row, percent: shares[i]! }));
 }
 
-/** Other also holds the expenses whose category is gone. */
-export function expensesIn(
-  { id }: Category,
-  expenses: readonly Expense[],
-  categories: Records['categories'],
-): Expense[] {
-  return expenses.filter(({ categoryId }) => categoryOf(categories, categoryId).id === id);
+/** What a chart draws: a category never draws below zero. */
+export function drawnOf<Row extends CategoryTotal>(totals: readonly Row[]): Row[] {
+  return totals.filter(({ amountMinor }) => amountMinor > 0);
 }
 
-/** The latest day first, and within a day the latest entry. */
-export function spendingByDay(expenses: readonly Expense[]): DaySpending[] {
-  return [...groupBy(expenses, ({ date }) => date)]
-    .map(([day, rows]) => ({ day, amountMinor: totalOf(rows), expenses: rows.reverse() }))
-    .sort((a, b) => compareText(b.day, a.day));
+/** The month of the first expense or refund. */
+export function firstSpendingMonth({ expenses, refunds }: Records): Month | undefined {
+  return [...expenses.months().slice(0, 1), ...refunds.months().slice(0, 1)].sort()[0];
 }
 
-export function trendMonths(last: Month): Month[] {
-  return Array.from({ length: TREND_MONTHS }, (_, i) => addMonths(last, i + 1 - TREND_MONTHS));
+/** The twelve months up to `last`, less those from before anything was spent. */
+export function trendMonths(records: Records, last: Month): Month[] {
+  const first = firstSpendingMonth(records);
+  return Array.from({ length: TREND_MONTHS }, (_, i) =>
+    addMonths(last, i + 1 - TREND_MONTHS),
+  ).filter((month) => first && month >= first);
 }
 
 /** For one category, or for all. */
@@ -108,18 +103,17 @@ export function spendingTrend(
   categoryId?: string,
 ): MonthSpending[] {
   return months.map((month) => {
-    const byCategory = categoryTotals([records.expenses.inMonth(month)], records.categories).filter(
-      ({ category, amountMinor }) => amountMinor > 0 && (!categoryId || category.id === categoryId),
+    const byCategory = categoryTotals([monthLedger(records, month)], records.categories).filter(
+      ({ category }) => !categoryId || category.id === categoryId,
     );
     return { month, amountMinor: totalOf(byCategory), byCategory };
   });
 }
 
-/** Counts finished months from the first with spending, since the others would drag it down. */
+/** Of the finished months, empty ones included. */
 export function monthlyAverage(trend: readonly MonthSpending[], thisMonth: Month): number | null {
   const finished = trend.filter(({ month }) => month < thisMonth);
-  const first = finished.findIndex(({ amountMinor }) => amountMinor > 0);
-  return first < 0 ? null : Math.round(totalOf(finished) / (finished.length - first));
+  return finished.length > 0 ? Math.round(totalOf(finished) / finished.length) : null;
 }
 
 export function describeShare({ amountMinor, percent }: CategorySpending): string {

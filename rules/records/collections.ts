@@ -23,7 +23,13 @@ import {
   categorySchema,
   type Expense,
   expenseSchema,
+  type Income,
+  incomeSchema,
   OTHER_CATEGORY_ID,
+  type Refund,
+  refundSchema,
+  type RegularIncome,
+  regularIncomeSchema,
 } from '@/rules/money/schema';
 import { noteText } from '@/rules/notes/overview';
 import { type Note, noteSchema } from '@/rules/notes/schema';
@@ -44,6 +50,9 @@ interface Rows {
   vitals: Vital;
   labSummaries: LabSummary;
   expenses: Expense;
+  refunds: Refund;
+  incomes: Income;
+  regularIncomes: RegularIncome;
   categories: Category;
   billPayments: BillPayment;
   occurrenceMarks: OccurrenceMark;
@@ -92,6 +101,16 @@ export const COLLECTION_OF_SOURCE = {
 
 function idOf(row: { id: string }): string {
   return row.id;
+}
+
+function amountWords({ amountMinor, foreign }: Pick<Expense, 'amountMinor' | 'foreign'>): string {
+  const home = bareAmount(amountMinor, '.');
+  return foreign ? `${home} ${bareAmount(foreign.amountMinor, '.')} ${foreign.currency}` : home;
+}
+
+function spendingWords(row: Expense | Refund, categories: Table<Category>): string {
+  const category = categories.get(row.categoryId) ?? categories.get(OTHER_CATEGORY_ID);
+  return `${row.note} ${category?.name ?? ''} ${amountWords(row)}`;
 }
 
 /** In the order in which search shows its results. */
@@ -198,18 +217,48 @@ const DECLARED = {
     layout: byMonth<Expense>(({ date }) => date),
     inBackups: 'required',
     affectsAlerts: false,
-    search: {
-      text({ note, categoryId, amountMinor }, categories) {
-        const category = categories.get(categoryId) ?? categories.get(OTHER_CATEGORY_ID);
-        return `${note} ${category?.name ?? ''} ${bareAmount(amountMinor, '.')}`;
-      },
-      date: ({ date }) => date,
-    },
+    search: { text: spendingWords, date: ({ date }) => date },
     references: [
       { field: 'categoryId', to: 'categories', onDelete: { set: OTHER_CATEGORY_ID } },
       // The money was spent, whatever becomes of the bill.
       { field: 'billId', to: 'bills', onDelete: { set: null } },
     ],
+  },
+  refunds: {
+    label: 'Refunds',
+    schema: refundSchema,
+    layout: byMonth<Refund>(({ date }) => date),
+    inBackups: 'optional',
+    affectsAlerts: false,
+    search: {
+      text: (refund, categories) => `${spendingWords(refund, categories)} refund`,
+      date: ({ date }) => date,
+    },
+    references: [
+      { field: 'categoryId', to: 'categories', onDelete: { set: OTHER_CATEGORY_ID } },
+      { field: 'expenseId', to: 'expenses', onDelete: { set: null } },
+    ],
+  },
+  incomes: {
+    label: 'Income',
+    schema: incomeSchema,
+    layout: byMonth<Income>(({ date }) => date),
+    inBackups: 'optional',
+    affectsAlerts: false,
+    search: {
+      text: (income) => `${income.note} income ${amountWords(income)}`,
+      date: ({ date }) => date,
+    },
+    references: [{ field: 'regularIncomeId', to: 'regularIncomes', onDelete: { set: null } }],
+  },
+  regularIncomes: {
+    label: 'Regular income',
+    schema: regularIncomeSchema,
+    layout: inOnePart(idOf),
+    inBackups: 'optional',
+    affectsAlerts: false,
+    search: null,
+    references: [],
   },
   categories: {
     label: 'Categories',

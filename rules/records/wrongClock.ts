@@ -1,5 +1,7 @@
 import { DAY_MS } from '@/constants/durations';
 import { rewindBills } from '@/rules/bills/changes';
+import { rewindIncome } from '@/rules/money/income';
+import { rewindLimits } from '@/rules/money/limits';
 import { endedBy, presentSince } from '@/rules/recurrence/pastSchedules';
 import { hasGoneBack, logClock, wasAhead } from '@/rules/time/clockLog';
 import { addDays, earlier, LAST_DAY } from '@/rules/time/days';
@@ -38,8 +40,9 @@ function rewind(records: Records, now: Moment): Records {
       pastSchedules: endedBy(habit.pastSchedules, atClock(now.today, START_OF_DAY)),
     }));
   const { unbackedSince, backupNudgeDismissedOn: dismissedOn } = records.device;
+  const money = rewindLimits(rewindIncome(rewindBills(records, now), now), now);
   return {
-    ...withDevice(rewindBills(records, now), {
+    ...withDevice(money, {
       unbackedSince: unbackedSince && earlier(unbackedSince, now.today),
       backupNudgeDismissedOn: dismissedOn && earlier(dismissedOn, now.today),
     }),

@@ -2,6 +2,7 @@ import * as v from 'valibot';
 import { PALETTE_IDS } from '@/constants/palettes';
 import { occurrenceSchema } from '@/rules/agenda/schema';
 import { SCHEMA_VERSION } from '@/rules/migrations/migrate';
+import { limitSchema } from '@/rules/money/schema';
 import { dayField, localTimeField, soundField, timestampField } from '@/rules/records/fields';
 import { clockLogSchema } from '@/rules/time/clockLog';
 
@@ -15,6 +16,7 @@ export const settingsSchema = v.object({
   scheme: v.optional(v.picklist(['light', 'dark'])),
   clock24: v.optional(v.boolean()),
   hideAlertTitles: v.optional(v.boolean()),
+  budget: v.optional(limitSchema),
   /** The unit last used for each type of vital. */
   lastUnits: v.optional(v.record(v.string(), v.string())),
 });

@@ -2,14 +2,21 @@ import type { DecimalMark } from '@/rules/decimals';
 import { unitOf, VITAL_NAMES } from '@/rules/health/units';
 import { bareAmount } from '@/rules/money/amount';
 import { categoryOf } from '@/rules/money/categories';
+import { loggedMonths, monthLedger, transactionsOf } from '@/rules/money/ledger';
 import type { Records } from '@/rules/records/records';
-import type { Table } from '@/rules/records/table';
+import type { Batch } from '@/rules/records/table';
 import { mapInSteps, type Steps } from '@/rules/steps';
-import { compareText } from '@/rules/time/days';
+import { compareText, type Month } from '@/rules/time/days';
 import { clockOf, dayOf } from '@/rules/time/localTime';
+import { capitalize } from '@/rules/words';
 import { BYTE_ORDER_MARK, writeRows } from './write';
 
 const ROWS_PER_STEP = 300;
+
+interface ByMonth<Row> {
+  months(): readonly Month[];
+  inMonth(month: Month): Batch<Row>;
+}
 
 interface Columns<Row> {
   headers: string[];
@@ -18,15 +25,15 @@ interface Columns<Row> {
   cellsOf(row: Row): string[] | undefined;
 }
 
-/** Oldest first. The table must be held by month. */
+/** Oldest first. */
 function* writeTable<Row>(
-  table: Table<Row>,
+  table: ByMonth<Row>,
   mark: DecimalMark,
   { headers, timeOf, cellsOf }: Columns<Row>,
 ): Steps<string> {
   const pieces = [BYTE_ORDER_MARK, writeRows([headers], mark)];
-  yield* mapInSteps(table.batches(), function* (batch) {
-    const rows = [...batch].sort((a, b) => compareText(timeOf(a), timeOf(b)));
+  yield* mapInSteps(table.months(), function* (month) {
+    const rows = [...table.inMonth(month)].sort((a, b) => compareText(timeOf(a), timeOf(b)));
     for (let start = 0; start < rows.length; start += ROWS_PER_STEP) {
       yield start / rows.length;
       const lines = rows.slice(start, start + ROWS_PER_STEP).map(cellsOf);
@@ -37,18 +44,36 @@ function* writeTable<Row>(
   return pieces.join('');
 }
 
+/** With refunds and income, so that the file adds up to what Money shows. */
 export function exportExpenses(records: Records, mark: DecimalMark): Steps<string> {
-  return writeTable(records.expenses, mark, {
-    // The type tells an importer that these positive amounts are neither income nor transfers.
-    headers: ['Date', 'Amount', 'Currency', 'Category', 'Note', 'Type'],
+  const transactions = {
+    months: () => loggedMonths(records),
+    inMonth: (month: Month) => transactionsOf(monthLedger(records, month)),
+  };
+  return writeTable(transactions, mark, {
+    // Every amount is positive, and its type says which way the money went.
+    headers: [
+      'Date',
+      'Amount',
+      'Currency',
+      'Category',
+      'Note',
+      'Type',
+      'Foreign amount',
+      'Foreign currency',
+      'Rate',
+    ],
     timeOf: ({ date }) => date,
-    cellsOf: ({ date, amountMinor, categoryId, note }) => [
+    cellsOf: ({ kind, date, amountMinor, categoryId, note, foreign }) => [
       date,
       bareAmount(amountMinor, mark),
       records.settings.currencySymbol,
-      categoryOf(records.categories, categoryId).name,
+      categoryId ? categoryOf(records.categories, categoryId).name : '',
       note,
-      'Expense',
+      capitalize(kind),
+      foreign ? bareAmount(foreign.amountMinor, mark) : '',
+      foreign?.currency ?? '',
+      foreign?.rate.replace('.', mark) ?? '',
     ],
   });
 }

@@ -1,21 +1,25 @@
 import fc from 'fast-check';
 import { MAX_AMOUNT_MINOR } from '@/rules/money/amount';
+import { transactionsByDay } from '@/rules/money/ledger';
 import { FIRST_CATEGORIES } from '@/rules/money/schema';
 import {
   describeShare,
   monthlyAverage,
   sharesOf,
   spendingByCategory,
-  spendingByDay,
   spendingTrend,
   trendMonths,
 } from '@/rules/money/spending';
 import { anExpense, recordsWith } from '../../support/builders';
 
+const ledgerOf = (expenses) => ({ expenses, refunds: [], incomes: [] });
+
 function legend(expenses, categories = FIRST_CATEGORIES) {
-  return spendingByCategory([expenses.map(anExpense)], recordsWith({ categories }).categories).map(
-    (row) => `${row.category.name} ${row.amountMinor} ${describeShare(row)}`,
-  );
+  return spendingByCategory(
+    [ledgerOf(expenses.map(anExpense))],
+    recordsWith({ categories }).categories,
+    (category) => category.monthlyLimitMinor,
+  ).map((row) => `${row.category.name} ${row.amountMinor} ${describeShare(row)}`);
 }
 
 test('thirds show as 34, 33 and 33', () => {
@@ -56,9 +60,9 @@ test('a category with a limit shows before anything is spent', () => {
 
 test('days and their expenses run from the latest', () => {
   const [first, earlier, second] = [anExpense(), anExpense({ date: '2027-01-02' }), anExpense()];
-  expect(spendingByDay([first, earlier, second])).toEqual([
-    { day: '2027-01-08', amountMinor: 2500, expenses: [second, first] },
-    { day: '2027-01-02', amountMinor: 1250, expenses: [earlier] },
+  expect(transactionsByDay(ledgerOf([first, earlier, second]))).toMatchObject([
+    { day: '2027-01-08', spentMinor: 2500, transactions: [second, first] },
+    { day: '2027-01-02', spentMinor: 1250, transactions: [earlier] },
   ]);
 });
 
@@ -71,7 +75,7 @@ describe('the trend', () => {
       anExpense({ date: '2027-01-01', amountMinor: 7 }),
     ],
   });
-  const trend = (categoryId) => spendingTrend(records, trendMonths('2027-01'), categoryId);
+  const trend = (categoryId) => spendingTrend(records, trendMonths(records, '2027-01'), categoryId);
   const totals = (categoryId) => trend(categoryId).map(({ amountMinor }) => amountMinor);
 
   test('covers twelve months, for all categories or for one', () => {
@@ -79,8 +83,15 @@ describe('the trend', () => {
     expect(totals('food').slice(8)).toEqual([100, 0, 0, 7]);
   });
 
-  test('averages the finished months since spending began', () => {
-    expect(monthlyAverage(trend(), '2027-01')).toBe(200);
-    expect(monthlyAverage(trend(), '2026-10')).toBeNull();
+  test('averages every finished month once spending has begun, empty ones too', () => {
+    expect(monthlyAverage(trend(), '2027-01')).toBe(55);
+    expect(monthlyAverage(trend('health'), '2027-01')).toBe(45);
+    expect(monthlyAverage(trend(), '2026-02')).toBeNull();
+  });
+
+  test('lists no month from before the first expense', () => {
+    expect(trendMonths(records, '2026-03')).toEqual(['2026-01', '2026-02', '2026-03']);
+    expect(trendMonths(records, '2025-12')).toEqual([]);
+    expect(trendMonths(recordsWith({}), '2027-01')).toEqual([]);
   });
 });
