@@ -24,7 +24,8 @@ interface LockState {
   prompt: 'due' | 'showing' | 'shown';
   leftAt: number | null;
   openSystemScreens: number;
-  systemScreenOpenedAt: number | null;
+  /** When a print call last ended. */
+  printedAt: number | null;
 }
 
 export const useLock = create<LockState>(() => ({
@@ -35,7 +36,7 @@ export const useLock = create<LockState>(() => ({
   prompt: 'due',
   leftAt: null,
   openSystemScreens: 0,
-  systemScreenOpenedAt: null,
+  printedAt: null,
 }));
 
 export function useLockIsOn(): boolean {
@@ -103,10 +104,12 @@ function lock(): void {
 
 /** Takes each of React Native's app states. */
 export function followAppState(appState: string): void {
-  const { away, prompt, leftAt, openSystemScreens, systemScreenOpenedAt } = useLock.getState();
+  const { away, prompt, leftAt, openSystemScreens, printedAt } = useLock.getState();
   if (appState === 'background') {
     useLock.setState({ away: true, leftAt: leftAt ?? Date.now() });
-    if (openSystemScreens === 0 && !isWithin(HANDOVER_MS, systemScreenOpenedAt)) lock();
+    // Only iOS is inactive first. It shows system screens inside the app, so the user has left.
+    const wasInactive = away && leftAt === null;
+    if (wasInactive || (openSystemScreens === 0 && !isWithin(HANDOVER_MS, printedAt))) lock();
   } else if (appState === 'inactive') {
     // iOS is also inactive under its own prompt, when the user has gone nowhere.
     if (prompt !== 'showing') useLock.setState({ away: true });
@@ -115,7 +118,7 @@ export function followAppState(appState: string): void {
     // Android drops a prompt that starts as the user leaves, and never answers it. A passcode's
     // answer may still be on its way, so the next prompt waits for a tap.
     if (away && prompt === 'showing') useLock.setState({ prompt: 'shown' });
-    useLock.setState({ away: false, leftAt: null, systemScreenOpenedAt: null });
+    useLock.setState({ away: false, leftAt: null, printedAt: null });
     promptIfDue();
   }
 }
@@ -142,10 +145,7 @@ export function startLock(appState: string): () => void {
 
 /** Runs something that opens a screen of the system's, which Android reports as leaving the app. */
 export async function runWithoutLocking<Result>(open: () => Promise<Result>): Promise<Result> {
-  useLock.setState(({ openSystemScreens }) => ({
-    openSystemScreens: openSystemScreens + 1,
-    systemScreenOpenedAt: Date.now(),
-  }));
+  useLock.setState(({ openSystemScreens }) => ({ openSystemScreens: openSystemScreens + 1 }));
   try {
     return await open();
   } finally {
@@ -181,7 +181,11 @@ export function withLockExemptions(given: Ports): Ports {
       open: (...request) => runWhenUnlocked(() => exchange.open(...request)),
     },
     printer: {
-      print: (...request) => runWhenUnlocked(() => printer.print(...request)),
+      print: (...request) =>
+        runWhenUnlocked(async () => {
+          await printer.print(...request);
+          useLock.setState({ printedAt: Date.now() });
+        }),
       printToFile: (...request) => printer.printToFile(...request),
       fileType: printer.fileType,
     },

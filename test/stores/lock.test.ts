@@ -146,6 +146,28 @@ describe('the app’s own dialogs', () => {
     expect(isOpen()).toBe(staysOpen);
   });
 
+  test.each(['share', 'open', 'pick'])('leaving just after %s has closed locks', async (way) => {
+    const phone = await open();
+    phone.exchange[way] = async () => undefined;
+    await ports().exchange[way]();
+    await pass('background');
+    expect(isOpen()).toBe(false);
+  });
+
+  test('an iPhone that is left with the share sheet open locks', async () => {
+    const phone = await open();
+    phone.exchange.share = () => pass('inactive', 'background');
+    await ports().exchange.share();
+    expect(isOpen()).toBe(false);
+  });
+
+  test('an iPhone that is left just after printing locks', async () => {
+    await open();
+    await ports().printer.print('<p>Report</p>');
+    await pass('inactive', 'background');
+    expect(isOpen()).toBe(false);
+  });
+
   test('none opens over the lock', async () => {
     const phone = await open({ answer: () => false });
     const share = (phone.exchange.share = jest.fn());
