@@ -1,3 +1,4 @@
+import Bell from 'lucide-react-native/icons/bell';
 import Calendar from 'lucide-react-native/icons/calendar';
 import FileDown from 'lucide-react-native/icons/file-down';
 import FileX from 'lucide-react-native/icons/file-x';
@@ -44,29 +45,25 @@ const SOURCES = [
   },
 ];
 
+const ICS = '.ics, for any calendar';
 const CSV = 'CSV, for a spreadsheet';
 const EXPORTS: {
   kind: ExportKind;
   icon: Glyph;
   title: string;
   format: string;
-  from: CollectionName[];
+  from: CollectionName;
 }[] = [
-  {
-    kind: 'calendar',
-    icon: Calendar,
-    title: 'Planner and reminders',
-    format: '.ics, for any calendar',
-    from: ['plannerItems', 'reminders'],
-  },
-  { kind: 'expenses', icon: Wallet, title: 'Expenses', format: CSV, from: ['expenses'] },
-  { kind: 'vitals', icon: HeartPulse, title: 'Vitals', format: CSV, from: ['vitals'] },
+  { kind: 'calendar', icon: Calendar, title: 'Planner', format: ICS, from: 'plannerItems' },
+  { kind: 'reminders', icon: Bell, title: 'Reminders', format: ICS, from: 'reminders' },
+  { kind: 'expenses', icon: Wallet, title: 'Expenses', format: CSV, from: 'expenses' },
+  { kind: 'vitals', icon: HeartPulse, title: 'Vitals', format: CSV, from: 'vitals' },
   {
     kind: 'habits',
     icon: HexagonOutline,
     title: 'Habit checks',
     format: CSV,
-    from: ['habitChecks'],
+    from: 'habitChecks',
   },
 ];
 
@@ -102,7 +99,7 @@ export function TransferMenu({ error, onPick, onExport }: TransferMenuProps): Re
         <Hint>{LIMITS_TEXT}</Hint>
         <SectionTitle title="Export" note="Files are not encrypted" />
         {EXPORTS.map(({ kind, icon, title, format, from }) => {
-          const size = from.reduce((sum, name) => sum + records[name].size, 0);
+          const { size } = records[from];
           return (
             <Row
               key={kind}

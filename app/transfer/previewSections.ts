@@ -1,5 +1,4 @@
 import { KINDS } from '@/app/agenda/kinds';
-import { describeSchedule } from '@/app/reminders/describeSchedule';
 import type { Format } from '@/components/common/format';
 import type { RowProps } from '@/components/ui/Row';
 import { describeRhythm } from '@/rules/habits/wording';
@@ -71,10 +70,6 @@ export function previewSections(
   return [
     section('Changed on the way in', plan.adjusted, (remark) => remark),
     section('Planner', rows.plannerItems, (item) => describeItem(item, format)),
-    section('Reminders', rows.reminders, (reminder) => ({
-      title: reminder.title,
-      detail: describeSchedule(records, reminder, format),
-    })),
     habitSection(plan, records, format),
     section('Expenses', rows.expenses, ({ note, date, categoryId, amountMinor }) => {
       const { name } = categoryOf(categories, categoryId);

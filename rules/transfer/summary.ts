@@ -4,7 +4,6 @@ import type { ImportPlan } from './importPlan';
 
 const NOUNS: [CollectionName, one: string, many: string][] = [
   ['plannerItems', 'planner item', 'planner items'],
-  ['reminders', 'reminder', 'reminders'],
   ['habits', 'habit', 'habits'],
   ['habitChecks', 'day of history', 'days of history'],
   ['expenses', 'expense', 'expenses'],

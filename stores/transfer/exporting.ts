@@ -1,7 +1,7 @@
 import type { Records } from '@/rules/records/records';
 import type { Steps } from '@/rules/steps';
 import { exportExpenses, exportHabitChecks, exportVitals } from '@/rules/transfer/csv/exports';
-import { exportCalendar } from '@/rules/transfer/ics/export';
+import { exportPlanner, exportReminders } from '@/rules/transfer/ics/export';
 import { currentMoment, currentRegion } from '@/stores/clock';
 import { outgoingPath, writeWholeFile } from '@/stores/files/wholeFiles';
 import { type Pace, runSteps } from '@/stores/pace';
@@ -22,12 +22,17 @@ function asCsv(write: typeof exportExpenses): Exporter {
   };
 }
 
-const EXPORTERS = {
-  calendar: {
+function asCalendar(write: typeof exportPlanner): Exporter {
+  return {
     extension: 'ics',
     mimeType: 'text/calendar',
-    write: (records) => exportCalendar(records, currentMoment()),
-  },
+    write: (records) => write(records, currentMoment()),
+  };
+}
+
+const EXPORTERS = {
+  calendar: asCalendar(exportPlanner),
+  reminders: asCalendar(exportReminders),
   expenses: asCsv(exportExpenses),
   vitals: asCsv(exportVitals),
   habits: asCsv(exportHabitChecks),

@@ -1,6 +1,6 @@
 import { agendaBetween } from '@/rules/agenda/agenda';
 import { checkChange } from '@/rules/records/records';
-import { exportCalendar } from '@/rules/transfer/ics/export';
+import { exportPlanner, exportReminders } from '@/rules/transfer/ics/export';
 import { planCalendarImport } from '@/rules/transfer/ics/import';
 import { at, contextAt, NOW, recordsWith, ZONE } from './builders';
 import { calendar } from './calendarFiles';
@@ -16,7 +16,9 @@ export function importFiles(texts, into = recordsWith(), context = contextAt()) 
 
 export const importing = (...parts) => importFiles([calendar(...parts)]);
 
-export const exported = (records) => finish(exportCalendar(records, at()));
+export const exported = (records, write = exportPlanner) => finish(write(records, at()));
+
+export const bothExports = (records) => [exported(records), exported(records, exportReminders)];
 
 export const reasons = (remarks) => remarks.map(({ reason }) => reason).join('\n');
 

@@ -1,122 +1,129 @@
-import { marksByOwner } from '@/rules/agenda/marks';
-import { isReminderMark, type OccurrenceMark } from '@/rules/agenda/schema';
 import { isDated } from '@/rules/planner/occurrences';
+import type { PlannerItem } from '@/rules/planner/schema';
 import { hasDays } from '@/rules/planner/series';
 import type { Records } from '@/rules/records/records';
-import { hasSlot } from '@/rules/reminders/slots';
+import type { Reminder } from '@/rules/reminders/schema';
 import type { Steps } from '@/rules/steps';
 import { yearOf } from '@/rules/time/days';
-import type { LocalTime } from '@/rules/time/localTime';
+import { minutesBetween } from '@/rules/time/localTime';
 import type { Moment } from '@/rules/time/moment';
-import { toLocalTime } from '@/rules/time/zones';
+import { isKnownZone, toLocalTime } from '@/rules/time/zones';
 import { MORNING_MINUTES } from './alarms';
-import { writeTimes } from './exportTimes';
+import { itemRuns, reminderRuns } from './exportRuns';
+import { type Frame, writeTimes } from './exportTimes';
 import { writeZone } from './exportZone';
-import {
-  frameOf,
-  isItem,
-  type OwnRecord,
-  PRODUCT_ID,
-  runsOf,
-  writeMark,
-  writeRecord,
-  writeUid,
-} from './ownRecords';
+import { type Owner, uidOfPart } from './known';
 import { writeProperty } from './parse';
-import { once, type Run } from './runs';
+import type { Run } from './runs';
 import { writeDuration, writeTime } from './values';
 import { reporting, type Work } from './work';
 
 const LINE_END = '\r\n';
+const PRODUCT_ID = '-//Daykeep//Daykeep//EN';
 
-function writeAlarms(record: OwnRecord): string[] {
-  const leads = isItem(record) ? (record.alerts ?? []) : [0];
-  const origin = isItem(record) && record.allDay ? MORNING_MINUTES : 0;
-  return leads.flatMap((lead) => [
+/** All that leaves of a record. Whoever gets the file can read it, so a calendar must show it too. */
+interface Shown {
+  owner: Owner;
+  title: string;
+  notes: string;
+  /** Null for a task with no date. */
+  runs: Run[] | null;
+  frame: Frame;
+  /** Minutes after the start. */
+  alarms: number[];
+  done?: boolean;
+}
+
+function shownOfItem(item: PlannerItem): Shown {
+  const { id, title, notes, start, end, allDay, zone, done, recurrence, alerts = [] } = item;
+  return {
+    owner: { kind: 'item', id },
+    title,
+    notes,
+    runs: isDated(item) ? itemRuns(item) : null,
+    frame: {
+      allDay,
+      minutes: start && end ? minutesBetween(start, end) : 0,
+      // A restored zone can be any text. One that is unknown follows the phone, as no zone does.
+      zone: zone && !allDay && isKnownZone(zone) ? zone : undefined,
+    },
+    alarms: done && !recurrence ? [] : alerts.map((lead) => (allDay ? MORNING_MINUTES : 0) - lead),
+    done,
+  };
+}
+
+function shownOfReminder(records: Records, reminder: Reminder): Shown {
+  return {
+    owner: { kind: 'reminder', id: reminder.id },
+    title: reminder.title,
+    notes: reminder.note,
+    runs: reminderRuns(records, reminder),
+    frame: { allDay: false, minutes: 0 },
+    alarms: [0],
+  };
+}
+
+function writeAlarms({ title, alarms }: Shown): string[] {
+  return alarms.flatMap((minutes) => [
     'BEGIN:VALARM',
     'ACTION:DISPLAY',
-    writeProperty('description', record.title),
-    `TRIGGER:${writeDuration(origin - lead)}`,
+    writeProperty('description', title),
+    `TRIGGER:${writeDuration(minutes)}`,
     'END:VALARM',
   ]);
 }
 
 /** Whatever has a date is an event, since Google and Outlook drop to-dos without a word. */
-function writeComponent(record: OwnRecord, run: Run | undefined, properties: string[]): string {
+function writeComponent(shown: Shown, run: Run | null, part: number, now: Moment): string {
+  const { owner, title, notes, frame, done } = shown;
   const name = run ? 'VEVENT' : 'VTODO';
-  const notes = isItem(record) ? record.notes : record.note;
-  const done = isItem(record) && record.done;
   return [
     `BEGIN:${name}`,
-    writeProperty('summary', record.title),
+    writeProperty('summary', title),
     ...(notes ? [writeProperty('description', notes)] : []),
-    ...(run ? writeTimes(run, frameOf(record)) : [`STATUS:${done ? 'COMPLETED' : 'NEEDS-ACTION'}`]),
-    properties.join(LINE_END),
-    ...(run && (run.recurrence || !done) ? writeAlarms(record) : []),
+    ...(run ? writeTimes(run, frame) : [`STATUS:${done ? 'COMPLETED' : 'NEEDS-ACTION'}`]),
+    writeProperty('uid', uidOfPart(owner, part)),
+    `DTSTAMP:${writeTime(toLocalTime(now.instant, 'UTC'))}Z`,
+    ...(run ? writeAlarms(shown) : []),
     `END:${name}`,
   ].join(LINE_END);
 }
 
-/** A recorded dose stays in the Planner after its time was taken off the reminder. */
-function isOffSchedule(records: Records, record: OwnRecord, slot: LocalTime): boolean {
-  return !isItem(record) && !hasSlot(records, record, slot);
+function* writeComponents(shown: Shown, now: Moment, into: string[]): Work<void> {
+  for (const [part, run] of (shown.runs ?? [null]).entries()) {
+    into.push(writeComponent(shown, run, part, now));
+    yield;
+  }
 }
 
-function* writeComponents(
-  records: Records,
-  record: OwnRecord,
-  marks: OccurrenceMark[],
+/** The text of an `.ics` file. */
+function* writeCalendar<Row>(
+  name: string,
+  rows: readonly Row[],
+  show: (row: Row) => Shown,
   now: Moment,
-): Work<string> {
-  const runs = runsOf(records, record);
-  const own = [writeRecord(record)];
-  for (const mark of marks) {
-    own.push(writeMark(mark));
-    if (isReminderMark(mark) && isOffSchedule(records, record, mark.slot))
-      runs.push(once(mark.slot));
-    yield;
-  }
-  const stamp = `DTSTAMP:${writeTime(toLocalTime(now.instant, 'UTC'))}Z`;
-  const components: string[] = [];
-  for (let part = 0; part < Math.max(runs.length, 1); part++) {
-    const properties = [writeUid(record, part), stamp].concat(part === 0 ? own : []);
-    components.push(writeComponent(record, runs[part], properties));
-    yield;
-  }
-  return components.join(LINE_END);
-}
-
-function* gatherMarks(records: Records): Work<Map<string, OccurrenceMark[]>> {
-  const marks = new Map<string, OccurrenceMark[]>();
-  for (const batch of records.occurrenceMarks.batches()) {
-    for (const [id, own] of marksByOwner(batch)) {
-      if (!marks.has(id)) marks.set(id, []);
-      marks.get(id)!.push(...own);
-    }
-    yield;
-  }
-  return marks;
-}
-
-/** The planner's items and the reminders, as the text of an `.ics` file. */
-export function* exportCalendar(records: Records, now: Moment): Steps<string> {
-  const all = [
-    ...records.plannerItems.filter((item) => !isDated(item) || hasDays(item)),
-    ...records.reminders.all(),
-  ];
-  const marks = yield* reporting(0, gatherMarks(records));
+): Steps<string> {
   const firstYears = new Map<string, number>();
   const components: string[] = [];
-  for (const [i, record] of all.entries()) {
-    const work = writeComponents(records, record, marks.get(record.id) ?? [], now);
-    components.push(yield* reporting(i / all.length, work));
-    const { zone } = frameOf(record);
-    const [first] = zone && zone !== 'UTC' ? runsOf(records, record) : [];
-    if (zone && first)
+  for (const [i, row] of rows.entries()) {
+    const shown = show(row);
+    yield* reporting(i / rows.length, writeComponents(shown, now, components));
+    const [{ zone }, first] = [shown.frame, shown.runs?.[0]];
+    if (zone && zone !== 'UTC' && first)
       firstYears.set(zone, Math.min(yearOf(first.start), firstYears.get(zone) ?? Infinity));
   }
-  const lines = ['BEGIN:VCALENDAR', 'VERSION:2.0', `PRODID:${PRODUCT_ID}`, 'X-WR-CALNAME:Daykeep'];
+  const lines = ['BEGIN:VCALENDAR', 'VERSION:2.0', `PRODID:${PRODUCT_ID}`, `X-WR-CALNAME:${name}`];
   for (const [zone, year] of firstYears)
     lines.push(...(yield* reporting(1, writeZone(zone, year, yearOf(now.today)))));
   return lines.concat(components, 'END:VCALENDAR', '').join(LINE_END);
+}
+
+export function exportPlanner({ plannerItems }: Records, now: Moment): Steps<string> {
+  const items = plannerItems.filter((item) => !isDated(item) || hasDays(item));
+  return writeCalendar('Daykeep', items, shownOfItem, now);
+}
+
+export function exportReminders(records: Records, now: Moment): Steps<string> {
+  const show = (reminder: Reminder): Shown => shownOfReminder(records, reminder);
+  return writeCalendar('Daykeep reminders', records.reminders.all(), show, now);
 }

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import { MORNING_ALERT } from '@/rules/agenda/entry';
 import { groupBy } from '@/rules/groupBy';
-import { plannerItemSchema } from '@/rules/planner/schema';
+import { type PlannerItem, plannerItemSchema } from '@/rules/planner/schema';
 import type { ChangeContext, Records } from '@/rules/records/records';
 import { Refusal } from '@/rules/refusal';
 import type { Steps } from '@/rules/steps';
@@ -11,8 +11,7 @@ import { CalendarClocks } from './clocks';
 import { Changes, type Entry } from './entry';
 import { contentKey, familiesOf, type Family } from './families';
 import { itemsOf, type Reading } from './items';
-import { KnownRecords } from './known';
-import { isItem, ownerOf, readMarks, readRecord } from './ownRecords';
+import { KnownRecords, ownerOf } from './known';
 import { type Component, parseCalendars, textOf } from './parse';
 import { describeEntry } from './wording';
 import { reporting, type Work } from './work';
@@ -29,11 +28,8 @@ const NOT_PLANNED: Partial<Record<string, string>> = {
   vfreebusy: 'It lists busy times, not an event or a to-do.',
 };
 
-type Rows = Required<Pick<ImportPlan['rows'], 'plannerItems' | 'reminders' | 'occurrenceMarks'>>;
-
 interface Job {
-  records: Records;
-  plan: ImportPlan & { rows: Rows };
+  plan: ImportPlan & { rows: { plannerItems: PlannerItem[] } };
   known: KnownRecords;
   context: ChangeContext;
   /** Nearly every birthday is one of these, so they share a remark and bury no other. */
@@ -84,7 +80,7 @@ function* groupEntries(calendars: Component[], job: Job): Work<Map<string, Entry
   function keyOf(entry: Entry): string {
     const uid = uidOf(entry);
     const owner = ownerOf(uid);
-    if (uid) return owner ? `${owner.collection}\n${owner.id}` : uid;
+    if (uid) return owner ? `${owner.kind}\n${owner.id}` : uid;
     const content = contentKey(entry);
     copies.set(content, (copies.get(content) ?? 0) + 1);
     return `${content}\n${copies.get(content)}`;
@@ -104,27 +100,6 @@ function* groupEntries(calendars: Component[], job: Job): Work<Map<string, Entry
     }
   }
   return groups;
-}
-
-/** False when the entries are not, or are no longer, exactly what Daykeep exported. */
-function* planOwnRecord(entries: Entry[], { plan, known, records }: Job): Work<boolean> {
-  const owner = ownerOf(uidOf(entries[0]!));
-  if (owner && known.has(owner)) {
-    plan.alreadyHere++;
-    return true;
-  }
-  if (!owner) return false;
-  const marks = yield* readMarks(entries[0]!, owner.id);
-  const record = readRecord(
-    { ...records, occurrenceMarks: records.occurrenceMarks.put(marks) },
-    owner,
-    entries,
-  );
-  if (!record) return false;
-  if (isItem(record)) plan.rows.plannerItems.push(record);
-  else plan.rows.reminders.push(record);
-  for (const mark of marks) plan.rows.occurrenceMarks.push(mark);
-  return true;
 }
 
 function* planFamily(family: Family, job: Job): Work<void> {
@@ -157,7 +132,10 @@ function* planFamily(family: Family, job: Job): Work<void> {
 
 function* planGroup(key: string, group: Entry[], job: Job): Work<void> {
   yield;
-  if (yield* planOwnRecord(group, job)) return;
+  if (job.known.wasExported(uidOf(group[0]!))) {
+    job.plan.alreadyHere++;
+    return;
+  }
   for (const [uid, entries] of groupBy(group, uidOf)) {
     const { families, outdated } = yield* familiesOf(uid || key, entries);
     for (const entry of outdated) yield leaveOut(job, entry, REPEATED);
@@ -174,9 +152,13 @@ export function* planCalendarImport(
   records: Records,
   context: ChangeContext,
 ): Steps<ImportPlan> {
-  const rows: Rows = { plannerItems: [], reminders: [], occurrenceMarks: [] };
-  const plan: Job['plan'] = { rows, alreadyHere: 0, adjusted: [], leftOut: [] };
-  const job: Job = { plan, records, known: new KnownRecords(), context, movedToMorning: 0 };
+  const plan: Job['plan'] = {
+    rows: { plannerItems: [] },
+    alreadyHere: 0,
+    adjusted: [],
+    leftOut: [],
+  };
+  const job: Job = { plan, known: new KnownRecords(), context, movedToMorning: 0 };
   yield* reporting(0, refuseTooMany(texts));
   const calendars = yield* parseAll(texts, job);
   const groups = yield* reporting(PARSING, groupEntries(calendars, job));

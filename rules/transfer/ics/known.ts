@@ -3,8 +3,22 @@ import type { Records } from '@/rules/records/records';
 import { canonicalRule } from '@/rules/recurrence/compare';
 import { dayOf } from '@/rules/time/localTime';
 import { toInstant } from '@/rules/time/zones';
-import type { Owner } from './ownRecords';
 import type { Work } from './work';
+
+/** The record that an exported event stands for. Its UID names it, so it never comes in twice. */
+export interface Owner {
+  kind: 'item' | 'reminder';
+  id: string;
+}
+
+export function uidOfPart({ kind, id }: Owner, part: number): string {
+  return `${id}.${part}@${kind}.daykeep`;
+}
+
+export function ownerOf(uid: string): Owner | null {
+  const [, id, kind] = /^(.+)\.\d+@(item|reminder)\.daykeep$/.exec(uid) ?? [];
+  return id ? { kind: kind as Owner['kind'], id } : null;
+}
 
 function likenessOf(item: PlannerItem): string {
   const { type, title, notes, start, end, zone, allDay, recurrence, exceptDays } = item;
@@ -17,21 +31,23 @@ function likenessOf(item: PlannerItem): string {
 
 /** What the app holds already. */
 export class KnownRecords {
-  private readonly ids = { plannerItems: new Set<string>(), reminders: new Set<string>() };
+  private readonly ids = { item: new Set<string>(), reminder: new Set<string>() };
   private readonly unclaimed = new Map<string, number>();
 
   *learn(records: Records): Work<void> {
-    for (const { id } of records.reminders.all()) this.ids.reminders.add(id);
+    for (const { id } of records.reminders.all()) this.ids.reminder.add(id);
     for (const item of records.plannerItems.all()) {
-      this.ids.plannerItems.add(item.id);
+      this.ids.item.add(item.id);
       const likeness = likenessOf(item);
       this.unclaimed.set(likeness, (this.unclaimed.get(likeness) ?? 0) + 1);
       yield;
     }
   }
 
-  has({ collection, id }: Owner): boolean {
-    return this.ids[collection].has(id);
+  /** Whether this UID was exported from a record that is still here. */
+  wasExported(uid: string): boolean {
+    const owner = ownerOf(uid);
+    return owner !== null && this.ids[owner.kind].has(owner.id);
   }
 
   /**
@@ -46,6 +62,6 @@ export class KnownRecords {
         this.unclaimed.set(likeness, this.unclaimed.get(likeness)! - 1);
       return 'same';
     }
-    return items.some(({ id }) => this.ids.plannerItems.has(id)) ? 'different' : 'new';
+    return items.some(({ id }) => this.ids.item.has(id)) ? 'different' : 'new';
   }
 }

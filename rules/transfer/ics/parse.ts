@@ -17,9 +17,9 @@ export interface Component {
 
 const LINES_PER_STEP = 200;
 const TOP_LEVEL = new Set(['vevent', 'vtodo', 'vjournal', 'vfreebusy', 'vtimezone']);
-const TEXTS = ['summary', 'description', 'location', 'uid', 'tzid', 'x-daykeep-record'];
+const TEXTS = ['summary', 'description', 'location', 'uid', 'tzid'];
 const CONTROL_CODES = /[\0-\x08\x0b-\x1f]/g;
-const UNUSED = /^(attendee|organizer|dtstamp|created|transp|class|x-(?!daykeep|wr-t|.*-allday))/i;
+const UNUSED = /^(attendee|organizer|dtstamp|created|transp|class|x-(?!wr-t|.*-allday))/i;
 
 // Only text is decoded. ical.js cuts dates at fixed places, which garbles those of lax writers.
 const DESIGN = {
@@ -42,10 +42,10 @@ export function keywordOf(component: Component, name: string): string {
 
 /** One folded line of a file. */
 export function writeProperty(name: string, value: string, params = {}): string {
-  const property = TEXTS.includes(name)
-    ? [name, params, 'text', value.replace(CONTROL_CODES, '')]
-    : [name, params, 'unknown', value];
-  return ICAL.stringify.property(property, DESIGN, false);
+  const property = [name, params, TEXTS.includes(name) ? 'text' : 'unknown', value];
+  // ical.js escapes line feeds, but would let a carriage return start a new line.
+  const line = ICAL.stringify.property(property, DESIGN, true).replace(CONTROL_CODES, '');
+  return ICAL.helpers.foldline(line);
 }
 
 function addProperty(component: Component, line: string): void {
