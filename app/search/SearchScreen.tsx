@@ -11,6 +11,7 @@ import {
   useState,
 } from 'react';
 import { Button } from '@/components/common/Button';
+import { useFormat } from '@/components/common/format';
 import { useAnnouncement } from '@/components/common/useAnnouncement';
 import { BackButton } from '@/components/ui/Dock';
 import { EmptyState, NoMatches } from '@/components/ui/EmptyState';
@@ -20,8 +21,7 @@ import { SearchBox } from '@/components/ui/SearchBox';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import type { Records } from '@/rules/records/records';
 import { searchPreparations, searchRecords, type SearchResult } from '@/rules/search/search';
-import { countOf } from '@/rules/words';
-import { useToday } from '@/stores/clock';
+import { countOf, joinDetails } from '@/rules/words';
 import { useAllRecords } from '@/stores/records';
 import { HitRow } from './HitRow';
 import { RESULT_KINDS } from './kinds';
@@ -56,7 +56,8 @@ function summaryOf({ groups, near }: SearchResult): string {
 
 export function SearchScreen(): ReactNode {
   const records = useAllRecords();
-  const today = useToday();
+  const format = useFormat();
+  const { today } = format;
   const [query, setQuery] = useState('');
   const [shown, setShown] = useState<Shown>({});
   // The typed letter is drawn first, and the rows after it.
@@ -77,7 +78,11 @@ export function SearchScreen(): ReactNode {
   function renderLine({ item: line }: { item: SearchLine }): ReactElement {
     if (line.type === 'hit') return <HitRow {...line.hit} />;
     const { name } = RESULT_KINDS[line.kind];
-    if (line.type === 'title') return <SectionTitle title={name} note={`${line.count}`} />;
+    if (line.type === 'title') {
+      const { count, totalMinor } = line;
+      const total = totalMinor !== undefined && `${format.money(totalMinor)} in all`;
+      return <SectionTitle title={name} note={joinDetails(`${count}`, total)} />;
+    }
     return (
       <Button
         label="Show more"
@@ -103,7 +108,7 @@ export function SearchScreen(): ReactNode {
         <EmptyState
           icon={Search}
           title="Find anything"
-          text="Type a word from a plan, reminder, habit, bill, note, document, lab summary or expense."
+          text="Type a word or a figure from a plan, medicine, habit, bill, expense, reading, note or document."
         />
       ) : lines.length === 0 ? (
         <NoMatches query={sought} />

@@ -1,3 +1,5 @@
+import { totalOf } from '@/rules/money/ledger';
+import type { Expense } from '@/rules/money/schema';
 import type { RowOf } from '@/rules/records/collections';
 import type { SearchGroup, SearchKind } from '@/rules/search/search';
 
@@ -12,7 +14,7 @@ export interface Hit<Kind extends SearchKind = SearchKind> {
 }
 
 export type SearchLine = { key: string } & (
-  | { type: 'title'; kind: SearchKind; count: number }
+  | { type: 'title'; kind: SearchKind; count: number; totalMinor?: number }
   | { type: 'hit'; hit: Hit }
   | { type: 'more'; kind: SearchKind; shown: number }
 );
@@ -26,7 +28,13 @@ export function searchLines(groups: SearchGroup[], asked: Shown): SearchLine[] {
     // A button would take the room of the one row that it hides.
     const shown = rows.length === limit + 1 ? rows.length : limit;
     return [
-      { type: 'title', key: kind, kind, count: rows.length },
+      {
+        type: 'title',
+        key: kind,
+        kind,
+        count: rows.length,
+        totalMinor: kind === 'expenses' ? totalOf(rows as Expense[]) : undefined,
+      },
       ...rows.slice(0, shown).map((row): SearchLine => ({
         type: 'hit',
         key: `${kind}/${row.id}`,

@@ -29,6 +29,22 @@ export function fold(text: string): string {
     .replace(SPECIAL_LETTERS, (letter) => PLAIN_LETTERS[letter]!);
 }
 
+/** Any space inside a term, except one that stands for a decimal mark. */
+const JOINTS = /(?<=[^\d ]) (?=\S)|(?<=\d) (?=[^\d ]|\d{3}(?!\d))/g;
+const COMPOUND = /\S[-‐‑]\S|\d[.,]\d{3}/;
+
+/** A folded "Wi-Fi" or "1,200" as it is when written in one piece. */
+export function closeUp(term: string): string {
+  return term.replace(JOINTS, '');
+}
+
+/** Adds the one-piece spelling of each compound, so that either finds it. */
+export function withCompounds(text: string): string {
+  if (!COMPOUND.test(text)) return text;
+  const compounds = text.split(/\s/).filter((word) => COMPOUND.test(word));
+  return [text, ...compounds.map((word) => closeUp(fold(word)))].join(' ');
+}
+
 /** "12.50" stays one term, so that it finds that amount and not any 12 with any 50. */
 export function termsOf(query: string): string[] {
   const terms = query.split(/\s+/).map((word) => fold(word).trim());

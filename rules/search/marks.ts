@@ -1,5 +1,5 @@
 import type { TextRange } from '@/rules/textRanges';
-import { fold } from './fold';
+import { closeUp, fold } from './fold';
 
 const EXCERPT_LENGTH = 140;
 /** How much of an excerpt comes before its match, at most. */
@@ -16,12 +16,21 @@ function unfoldedIndex(text: string, position: number): number {
   return low;
 }
 
+/** Where a text has a term in another spelling, with more or fewer joints. */
+function compoundMatch(folded: string, term: string): TextRange {
+  const letters = [...closeUp(term)].map((letter) => letter.replace(/[+^]/, '\\$&'));
+  const match = new RegExp(letters.join(' ?')).exec(folded);
+  return match
+    ? { start: match.index, end: match.index + match[0].length }
+    : { start: -1, end: -1 };
+}
+
 function firstMatches(folded: string, terms: readonly string[]): TextRange[] {
   return terms
     .map((term) => {
       const atWordStart = ` ${folded}`.indexOf(` ${term}`);
       const start = atWordStart < 0 ? folded.indexOf(term) : atWordStart;
-      return { start, end: start + term.length };
+      return start < 0 ? compoundMatch(folded, term) : { start, end: start + term.length };
     })
     .filter(({ start }) => start >= 0)
     .sort((a, b) => a.start - b.start);
@@ -46,7 +55,7 @@ export function excerptOf(
   terms: readonly string[],
 ): string | undefined {
   const foldedTitle = fold(title);
-  const sought = terms.filter((term) => !foldedTitle.includes(term));
+  const sought = terms.filter((term) => firstMatches(foldedTitle, [term]).length === 0);
   for (const line of sought.length > 0 ? body.split('\n') : []) {
     const [match] = firstMatches(fold(line), sought);
     if (!match) continue;

@@ -1,5 +1,5 @@
 import { memoize } from '@/rules/memoize';
-import { fold } from './fold';
+import { closeUp, fold, withCompounds } from './fold';
 import { wordsNear } from './typos';
 
 const BETWEEN_ROWS = '\0';
@@ -18,7 +18,9 @@ export function indexRows<Row>(
   textOf: (row: Row) => string,
 ): IndexSegment<Row> {
   const whole = fold(
-    rows.map((row) => ` ${textOf(row).replaceAll(BETWEEN_ROWS, ' ')} `).join(BETWEEN_ROWS),
+    rows
+      .map((row) => ` ${withCompounds(textOf(row).replaceAll(BETWEEN_ROWS, ' '))} `)
+      .join(BETWEEN_ROWS),
   );
   return { rows, whole, texts: whole.split(BETWEEN_ROWS) };
 }
@@ -38,8 +40,12 @@ export interface Matches<Row> {
   terms: string[];
 }
 
-function holdsAll(text: string, terms: string[]): boolean {
-  for (let i = 0; i < terms.length; i++) if (!text.includes(terms[i]!)) return false;
+/** `closed` has each term's one-piece spelling, which does as well. */
+function holdsAll(text: string, terms: string[], closed: string[]): boolean {
+  for (let i = 0; i < terms.length; i++) {
+    if (!text.includes(terms[i]!) && (closed[i] === terms[i] || !text.includes(closed[i]!)))
+      return false;
+  }
   return true;
 }
 
@@ -48,14 +54,15 @@ export function exactMatches<Row>(
   segments: readonly IndexSegment<Row>[],
   terms: string[],
 ): Matches<Row> {
-  const [first = '', ...others] = terms;
-  const alone = others.length === 0;
+  const closed = terms.map(closeUp);
+  const [first = ''] = terms;
+  const alone = terms.length === 1 && closed[0] === first;
   const found = segments.map(({ rows, texts, whole }) => {
     const matches: Row[] = [];
-    if (!holdsAll(whole, terms)) return matches;
+    if (!holdsAll(whole, terms, closed)) return matches;
     for (let i = 0, count = rows.length; i < count; i++) {
       const text = texts[i]!;
-      if (text.includes(first) && (alone || holdsAll(text, others))) matches.push(rows[i]!);
+      if (alone ? text.includes(first) : holdsAll(text, terms, closed)) matches.push(rows[i]!);
     }
     return matches;
   });
