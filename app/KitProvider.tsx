@@ -6,7 +6,7 @@ import { createTheme, ThemeContext } from '@/components/common/theme';
 import { DatePickerContext } from '@/components/ui/sheets/usePickDate';
 import { DEFAULT_PALETTE } from '@/constants/palettes';
 import { SIDE_BY_SIDE_WIDTH } from '@/constants/sizes';
-import { useClock, useToday } from '@/stores/clock';
+import { useClock, useDayMoment } from '@/stores/clock';
 import { ports } from '@/stores/ports';
 import { useRecords } from '@/stores/records';
 
@@ -14,7 +14,7 @@ import { useRecords } from '@/stores/records';
 export function KitProvider({ children }: { children: ReactNode }): ReactNode {
   const settings = useRecords((records) => records.settings);
   const region = useClock((state) => state.region);
-  const today = useToday();
+  const { today, dayEnd } = useDayMoment();
   const { useTextScale } = ports().system;
   const textScale = useTextScale();
   const narrow = useWindowDimensions().width < SIDE_BY_SIDE_WIDTH * textScale;
@@ -33,8 +33,9 @@ export function KitProvider({ children }: { children: ReactNode }): ReactNode {
     [palette, scheme, textScale, narrow],
   );
   const format = useMemo(
-    () => createFormat({ today, clock24, weekStart, currencySymbol, decimalMark, symbolAfter }),
-    [today, clock24, weekStart, currencySymbol, decimalMark, symbolAfter],
+    () =>
+      createFormat({ today, dayEnd, clock24, weekStart, currencySymbol, decimalMark, symbolAfter }),
+    [today, dayEnd, clock24, weekStart, currencySymbol, decimalMark, symbolAfter],
   );
   return (
     <ThemeContext value={theme}>

@@ -10,7 +10,7 @@ import { ports } from './ports';
 interface ClockState {
   /** Moves on each minute. */
   now: Moment;
-  /** Moves on only with the day or the zone, for work that minutes do not affect. */
+  /** Moves on only with the date, the user's day or the zone, for work that minutes do not affect. */
   day: Moment;
   region: Region;
 }
@@ -45,8 +45,13 @@ export function useDayMoment(): Moment {
   return useClock((state) => state.day);
 }
 
+/** The user's day, which can outlast the date. */
 export function useToday(): Day {
   return useClock((state) => state.day.today);
+}
+
+export function useCalendarDay(): Day {
+  return useClock((state) => state.day.calendarDay);
 }
 
 export function currentRegion(): Region {
@@ -54,17 +59,24 @@ export function currentRegion(): Region {
 }
 
 export function currentMoment(): Moment {
-  return momentAt(Date.now(), currentRegion().zone);
+  const { region, now } = useClock.getState();
+  return momentAt(Date.now(), region.zone, now.dayEnd);
 }
 
-export function refreshClock(): void {
+const DAY_FIELDS = ['today', 'calendarDay', 'dayEnd', 'zone'] as const;
+
+export function refreshClock(dayEnd = useClock.getState().now.dayEnd): void {
   const region = ports().system.readRegion();
-  const now = momentAt(Date.now(), region.zone);
+  const now = momentAt(Date.now(), region.zone, dayEnd);
   useClock.setState((state) => ({
     now,
-    day: state.day.today === now.today && state.day.zone === now.zone ? state.day : now,
+    day: DAY_FIELDS.every((field) => state.day[field] === now[field]) ? state.day : now,
     region: shallow(state.region, region) ? state.region : region,
   }));
+}
+
+export function setDayEnd(dayEnd = START_OF_DAY): void {
+  if (dayEnd !== useClock.getState().now.dayEnd) refreshClock(dayEnd);
 }
 
 /** Keeps the clock moving until the returned function is called. */

@@ -3,10 +3,10 @@ import type { StoredDocument } from '@/rules/documents/schema';
 import { formatBytes } from '@/rules/documents/size';
 import { dayOfTimestamp } from '@/rules/time/moment';
 import { joinDetails } from '@/rules/words';
-import { currentRegion } from '@/stores/clock';
+import { currentMoment } from '@/stores/clock';
 
 /** "2.4 MB · 5 Jan". */
 export function describeDocument({ sizeBytes, addedAt }: StoredDocument, format: Format): string {
-  const added = dayOfTimestamp(addedAt, currentRegion().zone);
+  const added = dayOfTimestamp(addedAt, currentMoment());
   return joinDetails(formatBytes(sizeBytes, format.decimalMark), format.nearDay(added, 'short'));
 }

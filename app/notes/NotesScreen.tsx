@@ -50,7 +50,7 @@ function sectionsOf(notes: readonly Note[]): Section<Note>[] {
 function NoteRow({ note }: { note: Note }): ReactNode {
   const navigation = useNavigation();
   const format = useFormat();
-  const edited = dayOfTimestamp(note.updatedAt, useDayMoment().zone);
+  const edited = dayOfTimestamp(note.updatedAt, useDayMoment());
   return (
     <Row
       title={noteHeading(note)}

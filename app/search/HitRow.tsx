@@ -24,7 +24,7 @@ export function HitRow<Kind extends SearchKind>({ kind, row, terms }: Hit<Kind>)
     body = '',
     badge,
     ...rest
-  } = describe(row, { format: useFormat(), records: useAllRecords(), zone: useDayMoment().zone });
+  } = describe(row, { format: useFormat(), records: useAllRecords(), now: useDayMoment() });
   const excerpt = excerptOf(title, body, terms);
   const marked = (text: string): ReactNode => (
     <MarkedText text={text} ranges={matchRanges(text, terms)} />

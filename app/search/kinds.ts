@@ -22,13 +22,13 @@ import type { Records } from '@/rules/records/records';
 import { describeRecurrence } from '@/rules/recurrence/describe';
 import type { SearchKind } from '@/rules/search/search';
 import { dayOf } from '@/rules/time/localTime';
-import { dayOfTimestamp } from '@/rules/time/moment';
+import { dayOfTimestamp, type Moment } from '@/rules/time/moment';
 import { joinDetails } from '@/rules/words';
 
 interface Viewpoint {
   format: Format;
   records: Records;
-  zone: string;
+  now: Moment;
 }
 
 interface Description {
@@ -55,17 +55,22 @@ interface ResultKind<Row> {
   describe(row: Row, viewpoint: Viewpoint): Description;
 }
 
-function whenOfItem(item: PlannerItem, { format, records, zone }: Viewpoint): string {
+function whenOfItem(item: PlannerItem, { format, records, now }: Viewpoint): string {
   if (!isDated(item)) return 'No date';
-  const { day, start } = itemEntry(records, item, slotToEdit(item, undefined, format.today), zone);
+  const { day, start } = itemEntry(
+    records,
+    item,
+    slotToEdit(item, undefined, format.today),
+    now.zone,
+  );
   return joinDetails(
     item.allDay ? format.nearDay(day) : format.time(start),
     item.recurrence && describeRecurrence(item.recurrence, dayOf(item.start), format.weekStart),
   );
 }
 
-function whenOfTimestamp(timestamp: string, { format, zone }: Viewpoint): string {
-  return format.nearDay(dayOfTimestamp(timestamp, zone));
+function whenOfTimestamp(timestamp: string, { format, now }: Viewpoint): string {
+  return format.nearDay(dayOfTimestamp(timestamp, now));
 }
 
 function describeSpending(row: Expense | Refund, { format, records }: Viewpoint): Description {

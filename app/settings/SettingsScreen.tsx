@@ -59,7 +59,7 @@ export function SettingsScreen({ navigation }: RouteProps<'Settings'>): ReactNod
   const categoryCount = useRecords((records) => records.categories.size);
   const permission = useAlertStatus((status) => status.permission);
   const device = useRecords((records) => records.device);
-  const backedUpOn = lastBackupDay(device, useDayMoment().zone);
+  const backedUpOn = lastBackupDay(device, useDayMoment());
   return (
     <Screen
       eyebrow="Daykeep"

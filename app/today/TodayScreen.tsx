@@ -3,16 +3,18 @@ import Sun from 'lucide-react-native/icons/sun';
 import { type ReactNode, useMemo } from 'react';
 import { PermissionBanner } from '@/app/alerts/PermissionBanner';
 import { AddButton } from '@/components/ui/Dock';
-import { EmptyState } from '@/components/ui/EmptyState';
+import { EmptyMessage } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { SearchLink } from '@/components/ui/SearchBox';
 import { progressOf, todayAgenda, withoutOvertaken } from '@/rules/agenda/today';
+import { isBlank } from '@/rules/backup/status';
 import { monthOf } from '@/rules/time/days';
 import { formatDayAs, formatMonth } from '@/rules/time/wording';
 import { useDayMoment, useNow } from '@/stores/clock';
 import { useAllRecords } from '@/stores/records';
 import { DayList } from './DayList';
 import { DayProgress } from './DayProgress';
+import { FirstSteps } from './FirstSteps';
 import { BANNERS } from './rows';
 
 export function TodayScreen(): ReactNode {
@@ -52,14 +54,17 @@ export function TodayScreen(): ReactNode {
           </>
         }
         empty={
-          <EmptyState
-            icon={Sun}
-            title={planned.length > 0 ? 'All done for today' : 'Nothing planned today'}
-            text={
-              planned.length > 0 ? 'Nothing is left to tick.' : 'Everything stays on this phone.'
-            }
-            action={{ label: 'Add', onPress: add }}
-          />
+          <>
+            <EmptyMessage
+              icon={Sun}
+              title={planned.length > 0 ? 'All done for today' : 'Nothing planned today'}
+              text={
+                planned.length > 0 ? 'Nothing is left to tick.' : 'Everything stays on this phone.'
+              }
+              action={{ label: 'Add', onPress: add }}
+            />
+            {isBlank(records) && <FirstSteps />}
+          </>
         }
       />
     </Screen>

@@ -1,11 +1,12 @@
 import { createContext, useContext } from 'react';
 import { formatAmount, type MoneyStyle } from '@/rules/money/amount';
-import type { Day } from '@/rules/time/days';
+import { type Day, daysBetween } from '@/rules/time/days';
 import { type Clock, clockOf, dayOf, type LocalTime } from '@/rules/time/localTime';
 import { type DayStyle, formatClock, formatDay, formatNearDay } from '@/rules/time/wording';
 
 interface Conventions extends MoneyStyle {
   today: Day;
+  dayEnd: Clock;
   clock24: boolean;
   weekStart: 0 | 1;
 }
@@ -22,13 +23,19 @@ export interface Format extends Conventions {
 }
 
 export function createFormat(conventions: Conventions): Format {
-  const { today, clock24 } = conventions;
+  const { today, dayEnd, clock24 } = conventions;
+  /** Before the day has ended, "Tomorrow 00:30" would name a time that is minutes away. */
+  function nameDayOf(time: LocalTime): string {
+    const date = dayOf(time);
+    if (clockOf(time) >= dayEnd) return formatNearDay(date, today);
+    return ['Last night', 'Tonight'][daysBetween(today, date)] ?? formatDay(date, 'medium', today);
+  }
   return {
     ...conventions,
     clock: (clock) => formatClock(clock, clock24),
     day: (day, style = 'medium') => formatDay(day, style, today),
     nearDay: (day, style) => formatNearDay(day, today, style),
-    time: (time) => `${formatNearDay(dayOf(time), today)} ${formatClock(clockOf(time), clock24)}`,
+    time: (time) => `${nameDayOf(time)} ${formatClock(clockOf(time), clock24)}`,
     money: (minor) => formatAmount(minor, conventions),
   };
 }

@@ -16,16 +16,23 @@ interface EmptyStateProps {
   action?: Pick<ButtonProps, 'label' | 'onPress' | 'icon'>;
 }
 
-export function EmptyState({ action, ...headline }: EmptyStateProps): ReactNode {
+/** For a place that scrolls already. */
+export function EmptyMessage({ action, ...headline }: EmptyStateProps): ReactNode {
+  return (
+    <Headline {...headline}>
+      {action && (
+        <View style={styles.action}>
+          <Button variant="solid" icon={Plus} {...action} />
+        </View>
+      )}
+    </Headline>
+  );
+}
+
+export function EmptyState(props: EmptyStateProps): ReactNode {
   return (
     <ScrollArea>
-      <Headline {...headline}>
-        {action && (
-          <View style={styles.action}>
-            <Button variant="solid" icon={Plus} {...action} />
-          </View>
-        )}
-      </Headline>
+      <EmptyMessage {...props} />
     </ScrollArea>
   );
 }

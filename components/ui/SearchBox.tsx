@@ -1,13 +1,17 @@
+import Plus from 'lucide-react-native/icons/plus';
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { Button, type ButtonProps } from '@/components/common/Button';
 import { Tappable } from '@/components/common/Tappable';
 import { Text } from '@/components/common/Text';
 import { TextBox } from '@/components/common/TextBox';
 import { themedStyles, useTheme } from '@/components/common/theme';
 import { Icon } from '@/components/icons/Icon';
 import { BORDER, CONTROL_HEIGHT, RADIUS, SPACE, TOUCH_TARGET } from '@/constants/sizes';
+
+const LONG_LIST = 8;
 
 interface SearchBoxProps {
   label: string;
@@ -43,6 +47,35 @@ export function SearchBox({ label, value, onChange, autoFocus }: SearchBoxProps)
         </Tappable>
       )}
     </View>
+  );
+}
+
+/** A list that fits on the screen needs no search, but what was typed must stay within reach. */
+export function needsSearch(count: number, query = ''): boolean {
+  return count >= LONG_LIST || query !== '';
+}
+
+interface SearchAndAddProps extends SearchBoxProps {
+  /** How many rows the whole list has. */
+  count: number;
+  add: Pick<ButtonProps, 'label' | 'onPress' | 'disabled'>;
+}
+
+/** The end of a list's dock. Until the list is long, adding takes the room of the search box. */
+export function SearchAndAdd({ count, add, ...search }: SearchAndAddProps): ReactNode {
+  const { largeText } = useTheme();
+  const searches = needsSearch(count, search.value);
+  return (
+    <>
+      {searches && <SearchBox {...search} />}
+      <Button
+        variant="solid"
+        icon={Plus}
+        iconOnly={searches || largeText}
+        grow={!searches}
+        {...add}
+      />
+    </>
   );
 }
 

@@ -6,7 +6,14 @@ import type { PlannerItem } from '@/rules/planner/schema';
 import type { Records } from '@/rules/records/records';
 import { missedReminders } from '@/rules/reminders/missed';
 import { addDays, compareText, type Day } from '@/rules/time/days';
-import { atClock, clockOf, FIRST_TIME, type LocalTime, makeClock } from '@/rules/time/localTime';
+import {
+  atClock,
+  clockOf,
+  FIRST_TIME,
+  type LocalTime,
+  makeClock,
+  START_OF_DAY,
+} from '@/rules/time/localTime';
 import type { Moment } from '@/rules/time/moment';
 import { agendaBetween } from './agenda';
 import type { AgendaEntry } from './entry';
@@ -92,7 +99,7 @@ export function todayAgenda(records: Records, now: Moment): TodayAgenda {
   /** A user's day leaves its date's small hours to the day before, and takes those of the next. */
   function scheduleOf(day: Day): AgendaEntry[] {
     const next = addDays(day, 1);
-    const [midnight, end] = [atClock(next, makeClock(0)), atClock(next, dayEnd)];
+    const [midnight, end] = [atClock(next, START_OF_DAY), atClock(next, dayEnd)];
     return on(day)
       .filter((entry) => !endsBefore(entry, day, now))
       .concat(on(next).filter(({ allDay, start }) => !allDay && start >= midnight && start < end))

@@ -26,7 +26,7 @@ export function wasAhead({ latest, gaps }: ClockLog, { instant }: Moment): boole
 
 /** When a change to a schedule takes effect. A clock that is behind must not reach into the past. */
 export function trustedNow(log: ClockLog | undefined, now: Moment): Moment {
-  return hasGoneBack(log, now) ? momentAt(log.latest, now.zone) : now;
+  return hasGoneBack(log, now) ? momentAt(log.latest, now.zone, now.dayEnd) : now;
 }
 
 /** The log once the clock's present reading is believed. */

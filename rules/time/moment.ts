@@ -1,9 +1,17 @@
 import { addDays, type Day } from './days';
-import { atClock, type Clock, clockOf, dayOf, type LocalTime, makeClock } from './localTime';
+import {
+  atClock,
+  type Clock,
+  clockOf,
+  dayOf,
+  type LocalTime,
+  makeClock,
+  START_OF_DAY,
+} from './localTime';
 import { toLocalTime } from './zones';
 
-/** The latest hour at which a user's day can end. */
-export const LATEST_DAY_END = 6;
+/** The times at which a user's day can end. */
+export const DAY_ENDS = [0, 1, 2, 3, 4, 5, 6].map((hour) => makeClock(hour));
 
 /** "Now", as the rules receive it. */
 export interface Moment {
@@ -27,9 +35,8 @@ export function timeInUserDay(day: Day, clock: Clock, { dayEnd }: Moment): Local
   return atClock(clock < dayEnd ? addDays(day, 1) : day, clock);
 }
 
-export function momentAt(instant: number, zone: string, dayEndHour = 0): Moment {
+export function momentAt(instant: number, zone: string, dayEnd = START_OF_DAY): Moment {
   const local = toLocalTime(instant, zone);
-  const dayEnd = makeClock(dayEndHour);
   const today = userDayOf(local, { dayEnd });
   return { instant, zone, local, today, calendarDay: dayOf(local), dayEnd };
 }
@@ -39,6 +46,6 @@ export function timestampOf(now: Moment): string {
   return new Date(now.instant).toISOString();
 }
 
-export function dayOfTimestamp(timestamp: string, zone: string): Day {
-  return dayOf(toLocalTime(Date.parse(timestamp), zone));
+export function dayOfTimestamp(timestamp: string, now: Moment): Day {
+  return userDayOf(toLocalTime(Date.parse(timestamp), now.zone), now);
 }

@@ -9,7 +9,6 @@ import {
   weekdayOf,
   yearOf,
 } from '@/rules/time/days';
-import { dayOf } from '@/rules/time/localTime';
 import { formatDay, weekdayName } from '@/rules/time/wording';
 import {
   DATE_NUMBER,
@@ -56,7 +55,6 @@ const RESCHEDULING = /\b(?:move|change|reschedule|switch|swap|postpone|push)\b/;
 type DateReading = Meaning | Doubt | null;
 
 interface DateSetting extends Setting {
-  today: Day;
   /** A word such as "on", or a time beside it, shows that a date is meant. */
   signalled: boolean;
 }
@@ -77,13 +75,13 @@ function datePhrase(
     pattern: `(?:(${LEAD}) )?${core}(?: (?:in the |at )?(${DAY_PART}))?`,
     read([lead, ...groups], setting) {
       if (!lead && isTalkedAbout(setting)) return null;
-      const { before, after, now } = setting;
+      const { before, after } = setting;
       const signalled =
         (!!lead && lead !== 'for' && lead !== 'from') ||
         CLOCK_BEFORE.test(before) ||
         CLOCK_AFTER.test(after);
       if (!signalled && isInName(setting)) return null;
-      const reading = read(groups, { ...setting, today: dayOf(now), signalled });
+      const reading = read(groups, { ...setting, signalled });
       return reading && { roughTimes: roughTimesIn(groups.at(-1)), ...reading };
     },
   };

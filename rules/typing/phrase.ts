@@ -1,3 +1,4 @@
+import type { Day } from '@/rules/time/days';
 import type { LocalTime } from '@/rules/time/localTime';
 import type { Meaning } from './meaning';
 
@@ -19,6 +20,8 @@ export interface Setting {
   /** Whether the entry has its day already, from words or by hand. */
   dated: boolean;
   now: LocalTime;
+  /** The user's day, from which "tomorrow" and the like are counted. */
+  today: Day;
 }
 
 /** Tells the user why words that look like a date or a time were not read. */

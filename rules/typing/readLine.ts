@@ -1,6 +1,7 @@
 import { memoize } from '@/rules/memoize';
 import { ENTRY_TYPES } from '@/rules/quickEntry/draft';
-import type { LocalTime } from '@/rules/time/localTime';
+import type { Day } from '@/rules/time/days';
+import { dayOf, type LocalTime } from '@/rules/time/localTime';
 import { DATE_PHRASES } from './dates';
 import { COURSE_PHRASES, LIMIT_PHRASES } from './limits';
 import type { Meaning } from './meaning';
@@ -48,6 +49,8 @@ function wholeWords(pattern: string): RegExp {
 const matcherOf = memoize((phrase: Phrase) => wholeWords(phrase.pattern));
 
 interface LineOptions {
+  /** The user's day, if it has outlasted its date. */
+  today?: Day;
   /** Recognised words that the user has turned back into plain text. */
   plain?: readonly string[];
   /** The date has been set by hand. */
@@ -79,7 +82,7 @@ function cover(words: string): string {
 function findParts(
   text: string,
   now: LocalTime,
-  { plain = [], dated = false, accepts }: LineOptions,
+  { plain = [], dated = false, accepts, today = dayOf(now) }: LineOptions,
 ): Pick<LineReading, 'parts' | 'doubt'> {
   const line = simplify(text);
   let rest = line.replace(QUOTED, (quote) => '"'.repeat(quote.length));
@@ -105,6 +108,7 @@ function findParts(
         typedBefore: text.slice(0, start),
         known,
         now,
+        today,
         dated: dated || !!known.day || !!known.repeat,
       });
       if (!reading) continue;
