@@ -59,7 +59,9 @@ function isWithin(limit: number, since: number | null): boolean {
 
 let latestPrompt = 0;
 
-async function askForOwner(reason: string): Promise<'recognised' | 'refused' | 'noPasscode'> {
+export async function askForOwner(
+  reason: string,
+): Promise<'recognised' | 'refused' | 'noPasscode'> {
   if (useLock.getState().prompt === 'showing') return 'refused';
   useLock.setState({ prompt: 'showing' });
   const thisPrompt = ++latestPrompt;
