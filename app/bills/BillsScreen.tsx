@@ -5,12 +5,12 @@ import { StyleSheet, View } from 'react-native';
 import { PermissionBanner } from '@/app/alerts/PermissionBanner';
 import { Button } from '@/components/common/Button';
 import { useFormat } from '@/components/common/format';
-import { AddButton, BackButton } from '@/components/ui/Dock';
+import { BackButton } from '@/components/ui/Dock';
 import { EmptyState, NoMatches } from '@/components/ui/EmptyState';
 import { List } from '@/components/ui/List';
 import { Row, type RowProps } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
-import { SearchBox } from '@/components/ui/SearchBox';
+import { SearchAndAdd } from '@/components/ui/SearchBox';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { StatTile, StatTiles } from '@/components/ui/StatTile';
 import { SPACE } from '@/constants/sizes';
@@ -96,8 +96,13 @@ export function BillsScreen(): ReactNode {
       dock={
         <>
           <BackButton />
-          <SearchBox label="Search bills" value={query} onChange={setQuery} />
-          <AddButton label="New bill" onPress={add} />
+          <SearchAndAdd
+            label="Search bills"
+            value={query}
+            onChange={setQuery}
+            count={records.bills.size}
+            add={{ label: 'New bill', onPress: add }}
+          />
         </>
       }
     >

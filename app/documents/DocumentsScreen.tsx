@@ -4,11 +4,11 @@ import { StyleSheet, View } from 'react-native';
 import { useFormat } from '@/components/common/format';
 import { useTheme } from '@/components/common/theme';
 import { useSize } from '@/components/common/useSize';
-import { AddButton, BackButton } from '@/components/ui/Dock';
+import { BackButton } from '@/components/ui/Dock';
 import { EmptyState, NoMatches } from '@/components/ui/EmptyState';
 import { List } from '@/components/ui/List';
 import { Screen } from '@/components/ui/Screen';
-import { SearchBox } from '@/components/ui/SearchBox';
+import { SearchAndAdd } from '@/components/ui/SearchBox';
 import { SPACE } from '@/constants/sizes';
 import { describeDocuments, newestDocuments } from '@/rules/documents/overview';
 import type { StoredDocument } from '@/rules/documents/schema';
@@ -76,8 +76,13 @@ export function DocumentsScreen(): ReactNode {
       dock={
         <>
           <BackButton />
-          <SearchBox label="Search files" value={query} onChange={setQuery} />
-          <AddButton label="Add document" onPress={add} />
+          <SearchAndAdd
+            label="Search files"
+            value={query}
+            onChange={setQuery}
+            count={documents.size}
+            add={{ label: 'Add document', onPress: add }}
+          />
         </>
       }
     >
@@ -85,7 +90,7 @@ export function DocumentsScreen(): ReactNode {
         <EmptyState
           icon={Files}
           title="No documents yet"
-          text="Keep a copy of a prescription, a ticket or any other file of up to 25 MB."
+          text="Keep a copy of a prescription, a ticket or any other file."
           action={{ label: 'Add a document', onPress: add }}
         />
       ) : found.length === 0 ? (

@@ -10,7 +10,7 @@ import { Icon } from '@/components/icons/Icon';
 import { EmptyState, NoMatches } from '@/components/ui/EmptyState';
 import { List } from '@/components/ui/List';
 import { Row } from '@/components/ui/Row';
-import { SearchBox } from '@/components/ui/SearchBox';
+import { needsSearch, SearchBox } from '@/components/ui/SearchBox';
 import { SPACE } from '@/constants/sizes';
 import { labsNewestFirst } from '@/rules/health/readings';
 import type { LabSummary } from '@/rules/health/schema';
@@ -68,9 +68,11 @@ export function LabsTab({ onAdd }: { onAdd(): void }): ReactNode {
   const found = filterByQuery(labs, query, textOf);
   return (
     <>
-      <View style={styles.filter}>
-        <SearchBox label="Search lab summaries" value={query} onChange={setQuery} />
-      </View>
+      {needsSearch(labs.length, query) && (
+        <View style={styles.filter}>
+          <SearchBox label="Search lab summaries" value={query} onChange={setQuery} />
+        </View>
+      )}
       {found.length > 0 ? (
         <List
           data={found}

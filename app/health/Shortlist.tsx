@@ -1,11 +1,10 @@
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Hint } from '@/components/ui/Hint';
-import { SearchBox } from '@/components/ui/SearchBox';
+import { needsSearch, SearchBox } from '@/components/ui/SearchBox';
 import { filterByQuery } from '@/rules/search/filter';
 
 const MOST_ROWS = 20;
-const SEARCH_FROM = 8;
 
 interface ShortlistProps<Item> {
   searchLabel: string;
@@ -26,7 +25,7 @@ export function Shortlist<Item extends object>({
   const found = filterByQuery(items, query, textOf);
   return (
     <>
-      {items.length >= SEARCH_FROM && (
+      {needsSearch(items.length, query) && (
         <View style={styles.search}>
           <SearchBox label={searchLabel} value={query} onChange={setQuery} />
         </View>

@@ -5,12 +5,12 @@ import TextAlignStart from 'lucide-react-native/icons/text-align-start';
 import { type ReactNode, useMemo, useState } from 'react';
 import { useFormat } from '@/components/common/format';
 import { Icon } from '@/components/icons/Icon';
-import { AddButton, BackButton } from '@/components/ui/Dock';
+import { BackButton } from '@/components/ui/Dock';
 import { EmptyState, NoMatches } from '@/components/ui/EmptyState';
 import type { Option } from '@/components/ui/OptionRow';
 import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
-import { SearchBox } from '@/components/ui/SearchBox';
+import { SearchAndAdd } from '@/components/ui/SearchBox';
 import { countedSection, type Section, SectionedList } from '@/components/ui/SectionedList';
 import { chooseOption } from '@/components/ui/sheets/chooseOption';
 import {
@@ -82,8 +82,13 @@ export function NotesScreen(): ReactNode {
       dock={
         <>
           <BackButton />
-          <SearchBox label="Search notes" value={query} onChange={setQuery} />
-          <AddButton label="New note or list" onPress={add} />
+          <SearchAndAdd
+            label="Search notes"
+            value={query}
+            onChange={setQuery}
+            count={notes.size}
+            add={{ label: 'New note or list', onPress: add }}
+          />
         </>
       }
     >

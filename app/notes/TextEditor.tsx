@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import CheckMark from 'lucide-react-native/icons/check';
 import { type ReactNode, type Ref, useRef } from 'react';
-import type { TextInput } from 'react-native';
+import { type TextInput, View } from 'react-native';
 import { useStore } from 'zustand';
 import { Button } from '@/components/common/Button';
 import { useFormat } from '@/components/common/format';
@@ -14,11 +14,15 @@ import { MAX_NOTE_LENGTH, noteLength } from '@/rules/notes/limits';
 import { EditorFrame, type EditorProps } from './EditorFrame';
 import { TitleBox } from './TitleBox';
 
+/** The count appears only this near the limit. */
+const COUNTED_FROM = 0.9 * MAX_NOTE_LENGTH;
+
 function Length({ draft }: Pick<EditorProps, 'draft'>): ReactNode {
   const styles = useStyles();
   const { decimalMark } = useFormat();
   const { largeText } = useTheme();
   const length = useStore(draft.state, ({ note }) => noteLength(note));
+  if (length < COUNTED_FROM) return <View style={styles.length} />;
   const count = [length, MAX_NOTE_LENGTH].map((n) => groupThousands(n, decimalMark)).join(' of ');
   return (
     <Text

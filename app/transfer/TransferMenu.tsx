@@ -14,7 +14,6 @@ import { useTheme } from '@/components/common/theme';
 import { type Glyph, Icon } from '@/components/icons/Icon';
 import { Banner } from '@/components/ui/Banner';
 import { BackButton } from '@/components/ui/Dock';
-import { Hint } from '@/components/ui/Hint';
 import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollArea } from '@/components/ui/ScrollArea';
@@ -22,7 +21,6 @@ import { SectionTitle } from '@/components/ui/SectionTitle';
 import { Statement } from '@/components/ui/Statement';
 import { groupThousands } from '@/rules/decimals';
 import type { CollectionName } from '@/rules/records/collections';
-import { LIMITS_TEXT } from '@/rules/transfer/limits';
 import { useAllRecords } from '@/stores/records';
 import type { ExportKind } from '@/stores/transfer/exporting';
 import { LastImport } from './LastImport';
@@ -96,7 +94,6 @@ export function TransferMenu({ error, onPick, onExport }: TransferMenuProps): Re
         {SOURCES.map((source) => (
           <Statement key={source.title} {...source} />
         ))}
-        <Hint>{LIMITS_TEXT}</Hint>
         <SectionTitle title="Export" note="Files are not encrypted" />
         {EXPORTS.map(({ kind, icon, title, format, from }) => {
           const { size } = records[from];

@@ -7,8 +7,6 @@ const MAX_UNPACKED_MB = 100;
 const MAX_ROWS = 250_000;
 const MAX_ROWS_TEXT = `${groupThousands(MAX_ROWS, '.')} rows`;
 
-export const LIMITS_TEXT = `A file can have up to ${MAX_FILE_MB} MB and ${MAX_ROWS_TEXT}, and a ZIP can unpack to ${MAX_UNPACKED_MB} MB.`;
-
 function refuse(problem: string): never {
   throw new Refusal(`${problem}. Export a shorter period, and import the parts one by one.`);
 }

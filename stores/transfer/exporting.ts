@@ -43,7 +43,7 @@ export type ExportKind = keyof typeof EXPORTERS;
 export async function shareExport(kind: ExportKind, pace: Pace): Promise<void> {
   const { extension, mimeType, write } = EXPORTERS[kind];
   const text = await runSteps(write(currentRecords()), pace);
-  const path = outgoingPath(`daykeep-${kind}-${currentMoment().today}.${extension}`);
+  const path = outgoingPath(`daykeep-${kind}-${currentMoment().calendarDay}.${extension}`);
   await writeWholeFile(path, new TextEncoder().encode(text));
   await ports().exchange.share(path, mimeType);
 }

@@ -105,7 +105,11 @@ test('a quarterly membership pays by itself while the app is closed', async ({ a
 
 test('a bill says how far behind it is, and an automatic one asks for nothing', async ({ app }) => {
   await app.open(
-    withBills({ cycle: 'weekly', nextDue: '2026-12-18' }, { name: 'Music', autoPay: true }),
+    withBills(
+      { cycle: 'weekly', nextDue: '2026-12-18' },
+      { name: 'Music', autoPay: true },
+      ...Array(6).fill({ name: 'Old', active: false }),
+    ),
   );
   await expect(app.text('Fri 18 Dec 2026 · 3 payments behind')).toBeVisible();
   await expect(app.button('Internet, Fri 8 Jan · today, $39.99')).toBeVisible();

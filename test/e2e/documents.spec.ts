@@ -40,8 +40,7 @@ test('a real image and a real PDF come back byte for byte after a reload', async
   await app.tap(/^Lease/);
   expect(await handedOver(phone, 'Open')).toEqual(['Lease 2026_27.pdf', pdf]);
   await app.tap('Back');
-  await app.fill('Search files', 'ray');
-  await expect(app.button(/^Lease/)).toBeHidden();
+  await expect(app.control('textbox', 'Search files')).toBeHidden();
   await app.tap(/^X-ray/);
   await expect(app.control('img', 'X-ray 🦷.png')).toHaveJSProperty('naturalWidth', 1024);
   expect(await handedOver(phone, 'Share')).toEqual(['X-ray 🦷.png', image]);

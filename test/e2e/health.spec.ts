@@ -120,7 +120,10 @@ test('a lab summary attaches a new or a stored document', async ({ app, page }) 
 
 test('lab summaries are filtered by their words and their date', async ({ app }) => {
   const iron = aLabSummary({ title: 'Iron', summary: 'Ferritin 88', date: '2025-03-02' });
-  await app.open({ records: recordsWith({ labSummaries: [aLabSummary(), iron] }) });
+  const others = Array.from({ length: 6 }, () =>
+    aLabSummary({ title: 'Scan', date: '2020-01-01' }),
+  );
+  await app.open({ records: recordsWith({ labSummaries: [aLabSummary(), iron, ...others] }) });
   await app.more('Health');
   await app.segment('Lab Summaries');
   await app.fill('Search lab summaries', 'ferritin 2025');

@@ -70,6 +70,9 @@ test('pinned notes come first, and the filter reads items too', async ({ app }) 
     app,
     aNote(),
     aChecklist(['Crème fraîche'], { updatedAt: '2027-01-02T09:00:00.000Z' }),
+    ...Array.from({ length: 6 }, () =>
+      aNote({ title: 'Old', updatedAt: '2026-06-02T09:00:00.000Z' }),
+    ),
   );
   await expect.poll(rows).toEqual(['Boiler', 'Shopping']);
   await app.tap(/^Shopping/);

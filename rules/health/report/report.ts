@@ -81,7 +81,7 @@ export function writeReport(
       <body>
         <h1>Health report</h1>
         <p class="lead">${joinDetails(choice.name.trim(), dates)}</p>
-        <p class="quiet">Self-recorded in Daykeep. Made on ${formatDay(now.today, 'short')}. ${DISCLAIMER}</p>
+        <p class="quiet">Self-recorded in Daykeep. Made on ${formatDay(now.calendarDay, 'short')}. ${DISCLAIMER}</p>
         ${histories.length > 1 && remindersSummary(histories)}
         ${trends.map((trend) => vitalSection(trend, tables, conventions))}
         ${entries.labs.length > 0 && labSection(records, entries.labs)}
