@@ -1,8 +1,8 @@
 import type { ChangeContext, Records } from '@/rules/records/records';
-import { endedBy, endSchedule, presentSince } from '@/rules/recurrence/pastSchedules';
+import { endSchedule, presentSince, scheduleAt } from '@/rules/recurrence/pastSchedules';
 import { trustedNow } from '@/rules/time/clockLog';
 import { addDays, compareText, earlier, LAST_DAY } from '@/rules/time/days';
-import { atClock, START_OF_DAY } from '@/rules/time/localTime';
+import type { LocalTime } from '@/rules/time/localTime';
 import type { Moment } from '@/rules/time/moment';
 import type { BillDetails } from './draft';
 import { dueOn, isSettled, unpaidDueAfter } from './dueDates';
@@ -48,6 +48,17 @@ function owing(records: Records, bill: Bill): Bill {
     : bill;
 }
 
+function switched(records: Records, old: Bill, active: boolean, at: LocalTime): Bill {
+  const running = { nextDue: old.nextDue };
+  const pastSchedules = endSchedule(
+    old.pastSchedules,
+    old.active ? running : null,
+    active ? running : null,
+    at,
+  );
+  return owing(records, { ...old, active, pastSchedules });
+}
+
 export function setBillActive(
   records: Records,
   id: string,
@@ -56,24 +67,20 @@ export function setBillActive(
 ): Records {
   const old = records.bills.get(id);
   if (!old || old.active === active) return records;
-  const running = { nextDue: old.nextDue };
-  const from = atClock(trustedNow(records.device.clock, context.now).today, START_OF_DAY);
-  const pastSchedules = endSchedule(
-    old.pastSchedules,
-    active ? null : running,
-    active ? running : null,
-    from,
-  );
-  return store(records, owing(records, { ...old, active, pastSchedules }), context);
+  const { local } = trustedNow(records.device.clock, context.now);
+  return store(records, switched(records, old, active, local), context);
 }
 
 function rewindBill(records: Records, old: Bill, now: Moment): Bill {
-  const dayStart = atClock(now.today, START_OF_DAY);
   let bill = old;
-  if (old.pastSchedules && presentSince(old.pastSchedules) > dayStart) {
-    const pastSchedules = endedBy(old.pastSchedules, dayStart);
-    const wasNext = pastSchedules?.findLast(({ schedule }) => schedule)?.schedule ?? old;
-    bill = owing(records, dueOn({ ...old, pastSchedules }, earlier(wasNext.nextDue, old.nextDue)));
+  const then = scheduleAt(old.pastSchedules, now.local);
+  if (then) {
+    const { pastSchedules, isPaused, schedule = old } = then;
+    const before = dueOn(
+      { ...old, active: !isPaused, pastSchedules },
+      earlier(schedule.nextDue, old.nextDue),
+    );
+    bill = switched(records, before, old.active, now.local);
   }
   if (bill.autoPayAfter && bill.autoPayAfter > now.today)
     bill = { ...bill, autoPayAfter: now.today };

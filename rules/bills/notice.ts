@@ -1,7 +1,7 @@
 import { MORNING_ALERT } from '@/rules/agenda/entry';
 import { presentSince } from '@/rules/recurrence/pastSchedules';
 import { addDays, type Day, earlier } from '@/rules/time/days';
-import { clockOf, dayOf } from '@/rules/time/localTime';
+import { atClock, clockOf, dayOf, type LocalTime } from '@/rules/time/localTime';
 import type { Moment } from '@/rules/time/moment';
 import type { Bill } from './schema';
 
@@ -14,15 +14,19 @@ export function alertDayOf({ remindDaysBefore, lateAlert }: Bill, due: Day): Day
   return lateAlert.rangBefore ? withFullNotice : earlier(lateAlert.on, due);
 }
 
+function morningAfter(time: LocalTime): Day {
+  return addDays(dayOf(time), clockOf(time) < MORNING_ALERT ? 0 : 1);
+}
+
 /** When it is too late for a bill's notice, it alerts on the next morning, unless it already has. */
 export function withLateAlert(bill: Bill, old: Bill | undefined, now: Moment): Bill {
   const { nextDue: due, remindDaysBefore } = bill;
   const sameDue = old?.nextDue === due;
-  if (sameDue && old.active && old.remindDaysBefore === remindDaysBefore) return bill;
-  const nextMorning = addDays(now.today, clockOf(now.local) < MORNING_ALERT ? 0 : 1);
+  const silentSince = old?.active ? now.local : presentSince(old?.pastSchedules);
+  const nextMorning = morningAfter(now.local);
+  const missedNone = morningAfter(silentSince) >= nextMorning;
+  if (sameDue && missedNone && old.remindDaysBefore === remindDaysBefore) return bill;
   if (addDays(due, -remindDaysBefore) >= nextMorning) return { ...bill, lateAlert: undefined };
-  const rangBefore =
-    sameDue &&
-    alertDayOf(old, due) < (old.active ? nextMorning : dayOf(presentSince(old.pastSchedules)));
+  const rangBefore = sameDue && atClock(alertDayOf(old, due), MORNING_ALERT) <= silentSince;
   return { ...bill, lateAlert: { due, on: nextMorning, rangBefore } };
 }

@@ -280,6 +280,8 @@ const DECLARED = {
       { field: 'billId', to: 'bills', onDelete: 'cascade' },
       { field: 'expenseId', to: 'expenses', onDelete: { set: null } },
     ],
+    // A date is paid once, so Undo must not put a payment back beside a newer one.
+    familyOf: ({ due, billId }) => slotKey(due, billId),
   },
   occurrenceMarks: {
     label: 'Ticks and skips',

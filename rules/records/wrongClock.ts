@@ -1,44 +1,89 @@
-import { DAY_MS } from '@/constants/durations';
+import { DAY_MINUTES, DAY_MS } from '@/constants/durations';
 import { rewindBills } from '@/rules/bills/changes';
+import { archiveHabit, unarchiveHabit } from '@/rules/habits/changes';
+import { reschedule } from '@/rules/habits/reschedule';
+import type { Habit } from '@/rules/habits/schema';
 import { rewindIncome } from '@/rules/money/income';
 import { rewindLimits } from '@/rules/money/limits';
-import { endedBy, presentSince } from '@/rules/recurrence/pastSchedules';
+import { markFields } from '@/rules/planner/occurrences';
+import { scheduleAt } from '@/rules/recurrence/pastSchedules';
+import { nextMinute, rescheduleRepeat, takeOver } from '@/rules/reminders/reschedule';
+import type { Reminder } from '@/rules/reminders/schema';
+import { isSameData } from '@/rules/sameData';
 import { hasGoneBack, logClock, wasAhead } from '@/rules/time/clockLog';
-import { addDays, earlier, LAST_DAY } from '@/rules/time/days';
-import { addMinutes, atClock, dayOf, START_OF_DAY } from '@/rules/time/localTime';
+import { addDays, type Day, earlier, LAST_DAY, later } from '@/rules/time/days';
+import { addMinutes, atClock, dayOf, type LocalTime, START_OF_DAY } from '@/rules/time/localTime';
 import { type Moment, momentAt } from '@/rules/time/moment';
 import { changedCollections, type Records, withDevice } from './records';
+import type { Table } from './table';
 
 /** Travel, and a habit's change from tomorrow, date things up to this far ahead. */
 const USUAL_LEAD_MS = 2 * DAY_MS;
 
+/** Whatever is dated up to here may have been done before a flight west. */
+function latestByTravel(now: Moment): LocalTime {
+  return addMinutes(now.local, DAY_MINUTES);
+}
+
+/** Makes a reminder's later changes again, as of now. */
+function rewindReminder(records: Records, reminder: Reminder, now: Moment): Records {
+  const then = scheduleAt(reminder.pastSchedules, latestByTravel(now));
+  if (!then) return records;
+  const { pastSchedules, isPaused, schedule = reminder } = then;
+  const { lastSlot, overrides, ...rest } = { lastSlot: undefined, times: undefined, ...schedule };
+  const edited = { ...reminder, active: !isPaused, pastSchedules, overrides: undefined };
+  const recent = overrides?.filter(({ slot }) => dayOf(slot) <= addDays(now.today, 1));
+  const old = { ...edited, ...rest, overrides: recent?.length ? recent : undefined };
+  const next = isSameData({ ...old, overrides: undefined }, edited)
+    ? { ...records, reminders: records.reminders.put([old]) }
+    : rescheduleRepeat(records, old, edited, now);
+  const moved = next.reminders.get(reminder.id)!;
+  if (moved.active === reminder.active) return next;
+  const switched = takeOver(
+    next,
+    moved,
+    { ...moved, active: reminder.active },
+    nextMinute(moved, now),
+  );
+  return { ...next, reminders: next.reminders.put([switched]) };
+}
+
+function rewindHabit(records: Records, habit: Habit, { today }: Moment): Habit[] {
+  const then = scheduleAt(habit.pastSchedules, atClock(addDays(today, 1), START_OF_DAY));
+  const startsLater =
+    habit.schedule.anchor &&
+    habit.archived &&
+    !habit.schedule.count &&
+    habit.schedule.anchor > later(today, habit.createdAt);
+  if (!then)
+    return startsLater ? [{ ...habit, schedule: { ...habit.schedule, anchor: today } }] : [];
+  const { pastSchedules, isPaused, schedule = habit.schedule } = then;
+  const old = { ...habit, archived: isPaused, schedule, pastSchedules };
+  const moved = reschedule(records, old, habit.schedule, today);
+  const next = { ...records, habits: records.habits.put([moved]) };
+  return [
+    (habit.archived ? archiveHabit : unarchiveHabit)(next, habit.id, today).habits.get(habit.id)!,
+  ];
+}
+
 /** Brings back to `now` what the app itself dated later. Nothing that the user entered is removed. */
-function rewind(records: Records, now: Moment): Records {
-  const [nextMinute, tomorrow] = [addMinutes(now.local, 1), addDays(now.today, 1)];
-  const reminders = records.reminders
-    .batchesBetween(now.today, LAST_DAY)
-    .flat()
-    .filter(
-      ({ pastSchedules, pastTitles = [] }) =>
-        presentSince(pastSchedules) > nextMinute ||
-        pastTitles.some(({ lastSlot }) => dayOf(lastSlot) > now.today),
-    )
+function rewind(before: Records, now: Moment): Records {
+  const current = ({ reminders }: Records): Reminder[] =>
+    reminders.batchesBetween(now.today, LAST_DAY).flat();
+  const records = current(before).reduce(
+    (next, reminder) => rewindReminder(next, reminder, now),
+    before,
+  );
+  const reminders = current(records)
+    .filter(({ pastTitles }) => pastTitles?.some(({ lastSlot }) => dayOf(lastSlot) > now.today))
     .map((reminder) => ({
       ...reminder,
-      overrides: reminder.overrides?.filter(({ slot }) => dayOf(slot) <= tomorrow),
-      pastSchedules: endedBy(reminder.pastSchedules, nextMinute),
       pastTitles: reminder.pastTitles?.map(({ title, lastSlot }) => ({
         title,
         lastSlot: earlier(lastSlot, now.local),
       })),
     }));
-  const habits = records.habits
-    .all()
-    .filter(({ pastSchedules }) => dayOf(presentSince(pastSchedules)) > tomorrow)
-    .map((habit) => ({
-      ...habit,
-      pastSchedules: endedBy(habit.pastSchedules, atClock(now.today, START_OF_DAY)),
-    }));
+  const habits = records.habits.all().flatMap((habit) => rewindHabit(records, habit, now));
   const { unbackedSince, backupNudgeDismissedOn: dismissedOn } = records.device;
   const money = rewindLimits(rewindIncome(rewindBills(records, now), now), now);
   return {
@@ -55,18 +100,22 @@ function rewind(records: Records, now: Moment): Records {
 
 /** Such a tick would silence its dose when the day really comes. */
 function withoutFutureTicks(records: Records, now: Moment): Records {
-  const { occurrenceMarks: marks, habitChecks: checks } = records;
-  const [laterMarks, laterChecks] = [
-    marks.batchesBetween(now.today, LAST_DAY).flat(),
-    checks.batchesBetween(now.today, LAST_DAY).flat(),
-  ];
+  const { occurrenceMarks, habitChecks, plannerItems } = records;
+  const ahead = <Row>(table: Table<Row>): Row[] => table.batchesBetween(now.today, LAST_DAY).flat();
+  const latest = latestByTravel(now);
+  const isWrong = (day: Day, at: LocalTime): boolean => day > now.today && at > latest;
   return {
     ...records,
-    occurrenceMarks: marks.removeRows(
-      laterMarks.filter(({ slot, at }) => dayOf(slot) > now.today && dayOf(at) > now.today),
+    occurrenceMarks: occurrenceMarks.removeRows(
+      ahead(occurrenceMarks).filter(({ slot, at }) => isWrong(dayOf(slot), at)),
     ),
-    habitChecks: checks.removeRows(
-      laterChecks.filter(({ done, date }) => done && date > now.today),
+    habitChecks: habitChecks.removeRows(
+      ahead(habitChecks).filter(({ done, date }) => done && date > dayOf(latest)),
+    ),
+    plannerItems: plannerItems.put(
+      ahead(plannerItems)
+        .filter(({ start, doneAt }) => start && doneAt && isWrong(dayOf(start), doneAt))
+        .map((item) => ({ ...item, ...markFields() })),
     ),
   };
 }

@@ -67,6 +67,20 @@ export function endSchedule<Schedule>(
   return ended.length > 0 ? ended : undefined;
 }
 
+/** How a record stood at a time, if it has been changed since. `schedule` is the last that ruled. */
+export function scheduleAt<Schedule>(
+  past: PastSchedules<Schedule>,
+  at: LocalTime,
+): { pastSchedules: PastSchedules<Schedule>; isPaused: boolean; schedule?: Schedule } | undefined {
+  const index = past?.findIndex(({ endedAt }) => endedAt > at) ?? -1;
+  if (!past || index < 0) return undefined;
+  return {
+    pastSchedules: index > 0 ? past.slice(0, index) : undefined,
+    isPaused: !past[index]!.schedule,
+    schedule: past.slice(0, index + 1).findLast(({ schedule }) => schedule)?.schedule ?? undefined,
+  };
+}
+
 /** For a clock that was ahead: every change dated after `at` counts as made then. */
 export function endedBy<Schedule>(
   past: PastSchedules<Schedule>,

@@ -103,11 +103,11 @@ export function editReminder(
   }
   const now = trustedNow(records.device.clock, context.now);
   const edited = { ...old, ...details, ...scheduleOf(draft) };
-  if (!old.recurrence && !edited.recurrence) return rescheduleOneOff(records, old, edited, now);
   if (draft.day !== dayOf(old.at)) {
     const [firstDue = now.local] = slotsBetween(records, old, FIRST_TIME, now.local, 1);
     edited.countedBefore = countBefore(edited, firstDue);
   }
+  if (!old.recurrence && !edited.recurrence) return rescheduleOneOff(records, old, edited, now);
   return rescheduleRepeat(records, old, edited, now);
 }
 

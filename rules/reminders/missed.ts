@@ -53,10 +53,11 @@ function dueAgainAt(
   missed: LocalTime,
   today: Day,
 ): LocalTime | undefined {
-  const then = timetablesOf(records, reminder).find(({ last }) => last >= missed)?.times ?? [];
+  const then = timetablesOf(records, reminder).find(({ last }) => last >= missed);
+  const usual = then?.overrides.find(({ at }) => at === missed)?.slot ?? missed;
   const rows = reminderHistory(records, reminder, today, atClock(today, END_OF_DAY));
-  const time = pairTimes(then, rows.map(({ slot }) => clockOf(slot)).reverse()).get(
-    clockOf(missed),
+  const time = pairTimes(then?.times ?? [], rows.map(({ slot }) => clockOf(slot)).reverse()).get(
+    clockOf(usual),
   );
   return time && atClock(today, time);
 }

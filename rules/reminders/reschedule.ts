@@ -110,7 +110,9 @@ export function rescheduleRepeat(
   );
   const lastMarked = ahead.map(({ slot }) => slot).reduce(later, from);
   const doses = sharedDoses(records, old, edited, [from, lastMarked]);
-  const moving = doses.filter(({ at, slot, mark }) => slot >= from && (at >= from || !mark));
+  const moving = doses.filter(
+    ({ at, slot, mark }) => slot >= from && (at >= from || (!mark && old.active)),
+  );
   const overrides = doses
     .filter((dose) => dose.at !== dose.slot && !moving.includes(dose))
     .map(({ slot, at }) => ({ slot, at }));
@@ -122,7 +124,8 @@ export function rescheduleRepeat(
   const marks = ahead.flatMap((mark) => {
     const dose = doses.find((each) => each.mark === mark);
     // A skip of a dose that no longer comes means nothing, whereas a tick is what happened.
-    if (!dose) return mark.state === 'done' ? mark : [];
+    const stillComes = timetableSlots(timetableOf(next), mark.slot, mark.slot).length > 0;
+    if (!dose) return mark.state === 'done' || stillComes ? mark : [];
     return moving.includes(dose) ? { ...mark, slot: dose.slot } : mark;
   });
   return replaceMarks({ ...records, reminders: records.reminders.put([reminder]) }, ahead, marks);

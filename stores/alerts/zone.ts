@@ -1,17 +1,17 @@
 import { passedOverAlerts } from '@/rules/alerts/plan';
-import { noteZoneChange, recentZoneChange, withPassedOverTold } from '@/rules/alerts/zoneChange';
+import { noteZoneChange, withPassedOverTold } from '@/rules/alerts/zoneChange';
 import { withDevice } from '@/rules/records/records';
 import { currentMoment } from '@/stores/clock';
 import { ports } from '@/stores/ports';
 import { changeDevice, commit, currentRecords, useAllRecords } from '@/stores/records';
 import { alertWording } from './wording';
 
-/** Notes what a new zone does to the alerts, and forgets an old note. Gives true if the zone is new. */
+/** Notes what a new zone does to the alerts, and forgets a note by a wrong clock. Gives true if the zone is new. */
 export async function followZone(mayAlert: boolean): Promise<boolean> {
   const [records, now] = [currentRecords(), currentMoment()];
   const { lastZone, zoneChange } = records.device;
   if (lastZone === undefined || lastZone === now.zone) {
-    if (zoneChange && !recentZoneChange(records.device, now))
+    if (zoneChange && Date.parse(zoneChange.at) > now.instant)
       await changeDevice({ zoneChange: undefined });
     return false;
   }

@@ -15,7 +15,9 @@ export const actions = {
       planChange: anyChange((action) => action.reschedules),
     }),
     plan(life, { days, planChange }) {
-      const change = planChange(life) || { says: 'open the app', run: () => true };
+      const planned = planChange(life);
+      const change =
+        planned && !planned.needsRightClock ? planned : { says: 'open the app', run: () => true };
       const { instant } = life.view.now;
       let expected;
       return {

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { dayStates, recordedAs } from '@/rules/habits/dayStates';
 import { blankHabitDraft, SIMPLE_SCHEDULES, toHabitDraft } from '@/rules/habits/draft';
 import { addDays, eachDay } from '@/rules/time/days';
-import { deleteHabit, saveHabit, archiveHabit, unarchiveHabit } from '@/stores/habits';
+import { archiveHabit, deleteHabit, saveHabit, unarchiveHabit } from '@/stores/habits';
 import {
   adding,
   anyRepeat,

@@ -1,4 +1,4 @@
-import { documentPath, deleteDocument, renameDocument } from '@/stores/documents';
+import { deleteDocument, documentPath, renameDocument } from '@/stores/documents';
 import { deleteLabSummary, saveLabSummary } from '@/stores/health';
 import { addFile, someBytes } from '../../../support/backups';
 import { adding, between, changing, deleting } from '../actions';

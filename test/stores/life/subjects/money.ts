@@ -4,7 +4,7 @@ import { paymentHistory } from '@/rules/bills/payments';
 import { groupBy } from '@/rules/groupBy';
 import { categoryOf } from '@/rules/money/categories';
 import { addDays } from '@/rules/time/days';
-import { payBill, deleteBill, saveBill, setBillActive, unpayBill } from '@/stores/bills';
+import { deleteBill, payBill, saveBill, setBillActive, unpayBill } from '@/stores/bills';
 import { deleteCategory, deleteExpense, saveExpense } from '@/stores/money';
 import {
   adding,

@@ -115,6 +115,8 @@ export const actions = {
         {
           says: `move ${reminder.name} from ${from} to ${to}`,
           correctsPast: true,
+          // A one-off's tick follows it to a time that has passed, which only the clock can tell.
+          needsRightClock: !recurrence,
           ...(recurrence && movedDoses(reminder, from, to, life)),
         },
       );
@@ -135,7 +137,11 @@ export const actions = {
         edit(
           reminder,
           { times },
-          { says: `set the times of ${name} to ${times}`, remembers: { timesChangedAt: reached } },
+          {
+            says: `set the times of ${name} to ${times}`,
+            needsRightClock: !draft.recurrence,
+            remembers: { timesChangedAt: reached },
+          },
         )
       );
     },
