@@ -1,7 +1,7 @@
 import type { ChangeContext, Records } from '@/rules/records/records';
-import { deleteRecords } from '@/rules/records/references';
 import { type Moment, timestampOf } from '@/rules/time/moment';
 import { blankItem, hasText } from './checklist';
+import { noteText } from './overview';
 import type { Note } from './schema';
 
 export function blankNote(id: string, kind: Note['kind'], { now, newId }: ChangeContext): Note {
@@ -32,9 +32,18 @@ function readsTheSame(a: Note, b: Note): boolean {
   );
 }
 
-/** Blank items and blank notes are not kept. Pinning alone does not count as an edit. */
+/** Whether an edit did nothing but take out one stretch of text. */
+export function isErasure(before: Note, after: Note): boolean {
+  const [old, left] = [noteText(before), noteText(after)];
+  if (left.length >= old.length) return false;
+  let shared = 0;
+  while (shared < left.length && left[shared] === old[shared]) shared++;
+  return old.endsWith(left.slice(shared));
+}
+
+/** Blank items are dropped, and a blank note is not written. Pinning alone is not an edit. */
 export function writeNote(records: Records, typed: Note, now: Moment): Records {
-  if (isBlank(typed)) return deleteRecords(records, 'notes', [typed.id]);
+  if (isBlank(typed)) return records;
   const note = tidy(typed);
   const stored = records.notes.get(note.id);
   const unedited = stored && readsTheSame(tidy(stored), note);

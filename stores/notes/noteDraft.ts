@@ -1,10 +1,10 @@
 import { createStore, type StoreApi } from 'zustand';
-import { blankNote, isBlank, putNote, writeNote } from '@/rules/notes/changes';
+import { blankNote, isBlank, isErasure, putNote, writeNote } from '@/rules/notes/changes';
 import { type Excess, excessOf, withinLimits } from '@/rules/notes/limits';
+import { noteHeading } from '@/rules/notes/overview';
 import type { Note } from '@/rules/notes/schema';
-import type { Change } from '@/rules/records/records';
-import { deleteRecords } from '@/rules/records/references';
 import { currentMoment } from '@/stores/clock';
+import { deleteRecord } from '@/stores/deleted';
 import { notify } from '@/stores/notices';
 import { ports } from '@/stores/ports';
 import { commit, currentRecords } from '@/stores/records';
@@ -28,12 +28,15 @@ const openDrafts = new Map<string, NoteDraft>();
 export class NoteDraft {
   readonly state: StoreApi<DraftState>;
   private savable: Note;
+  /** As it was before the user began to erase. This is what an emptied note comes back as. */
+  private whole: Note;
   private pause?: ReturnType<typeof setTimeout>;
   private deadline?: ReturnType<typeof setTimeout>;
   private abandoned = false;
 
   constructor(private readonly opened: Note) {
     this.savable = opened;
+    this.whole = opened;
     this.state = createStore<DraftState>(() => ({
       note: opened,
       excess: { title: 0, content: 0 },
@@ -49,7 +52,9 @@ export class NoteDraft {
     const note = { ...this.note, ...changes };
     const excess = excessOf(note, this.opened);
     const failed = this.state.getState().saving === 'failed';
-    this.savable = withinLimits(note, excess, this.savable);
+    const savable = withinLimits(note, excess, this.savable);
+    if (!isBlank(savable) && !isErasure(this.savable, savable)) this.whole = savable;
+    this.savable = savable;
     this.state.setState({ note, excess, saving: failed ? 'failed' : 'due' });
     const save = (): void => void this.save();
     clearTimeout(this.pause);
@@ -95,11 +100,16 @@ export class NoteDraft {
 
   async remove(): Promise<boolean> {
     if (this.abandoned) return false;
-    const { savable } = this;
+    const kept = isBlank(this.savable) ? this.whole : this.savable;
     this.abandoned = true;
-    this.abandoned = await commit((records) => deleteRecords(records, 'notes', [savable.id]));
-    if (this.abandoned) this.offerBack('Note deleted', isBlank(savable) ? this.opened : savable);
-    else await this.save();
+    // An unedited note keeps its date, and so its place in the list.
+    const written = await commit((records, { now }) =>
+      kept === this.opened && records.notes.get(kept.id)
+        ? putNote(records, kept)
+        : writeNote(records, kept, now),
+    );
+    this.abandoned = written && (await deleteRecord('notes', kept.id, noteHeading));
+    if (!this.abandoned) await this.save();
     return this.abandoned;
   }
 
@@ -109,18 +119,9 @@ export class NoteDraft {
     openDrafts.set(id, this);
     return async () => {
       if (openDrafts.get(id) === this) openDrafts.delete(id);
-      if (!this.abandoned && (await this.save()) && isBlank(this.note)) {
-        this.offerBack('Empty note deleted', this.opened);
-      }
+      // Not sooner: a note that is cleared to be written anew must stay attached where it is.
+      if (!this.abandoned && (await this.save()) && isBlank(this.note)) await this.remove();
     };
-  }
-
-  private offerBack(text: string, note: Note): void {
-    if (isBlank(note)) return;
-    // An unedited note keeps its date, and so its place in the list.
-    const bringBack: Change = (records, { now }) =>
-      note === this.opened ? putNote(records, note) : writeNote(records, note, now);
-    notify({ text, undo: () => commit(bringBack) });
   }
 }
 

@@ -114,6 +114,21 @@ test('an emptied note goes, with Undo', async () => {
   expect(stored()).toEqual(note);
 });
 
+test.each([
+  ['at once', ['']],
+  ['bit by bit', ['First.\n\nSec', 'First.', 'F', '']],
+])('a note that is emptied %s comes back with all that was written', async (_, steps) => {
+  const { phone, draft, close, stored } = await edit(aNote({ title: '', body: 'First.' }));
+  for (const body of ['First.\n\nSecond.', ...steps]) {
+    draft.edit({ body });
+    await draft.save();
+  }
+  await close();
+  expect(stored()).toBeUndefined();
+  await phone.lastNotice().undo();
+  expect(stored().body).toBe('First.\n\nSecond.');
+});
+
 test('unchecking can be undone after the editor has closed', async () => {
   const { phone, draft, close, stored } = await edit(aChecklist(['+milk', 'eggs']));
   uncheckAll(draft);
