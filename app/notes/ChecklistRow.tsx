@@ -8,17 +8,16 @@ import { themedStyles, useTheme } from '@/components/common/theme';
 import { Icon } from '@/components/icons/Icon';
 import { RADIUS, TOUCH_TARGET } from '@/constants/sizes';
 import type { ChecklistItem } from '@/rules/notes/schema';
-import { dropItems, enterItemText, tickItem } from '@/stores/notes/checklist';
-import type { NoteDraft } from '@/stores/notes/noteDraft';
-import { MoveHandle } from './MoveHandle';
-import type { ItemFocus, ItemList } from './useItemFocus';
+import { type ChecklistDraft, dropItems, enterItemText, tickItem } from '@/stores/notes/checklist';
+import { MoveHandle, type RowLayouts } from './MoveHandle';
+import type { ItemFocus } from './useItemFocus';
 
 /** Android can report the Backspace that took an item's last letter after the item is empty. */
 const KEY_LAG_MS = Platform.OS === 'android' ? 200 : 0;
 
 interface ChecklistRowProps {
-  draft: NoteDraft;
-  list: ItemList;
+  draft: ChecklistDraft;
+  list: RowLayouts;
   item: ChecklistItem;
   index: number;
   focus?: ItemFocus['stage'];

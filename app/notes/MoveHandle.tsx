@@ -4,7 +4,7 @@ import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import ArrowUpToLine from 'lucide-react-native/icons/arrow-up-to-line';
 import GripVertical from 'lucide-react-native/icons/grip-vertical';
 import X from 'lucide-react-native/icons/x';
-import { type ReactNode, useMemo } from 'react';
+import { type ReactNode, type RefObject, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector, type PanGesture } from 'react-native-gesture-handler';
 import { Tappable } from '@/components/common/Tappable';
@@ -12,22 +12,26 @@ import { Icon } from '@/components/icons/Icon';
 import { chooseOption } from '@/components/ui/sheets/chooseOption';
 import { SPACE, TOUCH_TARGET } from '@/constants/sizes';
 import { indexAfterDrag } from '@/rules/notes/checklist';
-import { dropItems, placeItem } from '@/stores/notes/checklist';
-import type { NoteDraft } from '@/stores/notes/noteDraft';
-import type { ItemFocus, ItemList } from './useItemFocus';
+import { type ChecklistDraft, dropItems, placeItem } from '@/stores/notes/checklist';
+import type { ItemFocus } from './useItemFocus';
+
+/** Tells how high each row of a list is drawn. */
+export type RowLayouts = RefObject<{
+  getLayout(index: number): { height: number } | undefined;
+} | null>;
 
 interface MovableItem {
-  draft: NoteDraft;
-  list: ItemList;
+  draft: ChecklistDraft;
+  list: RowLayouts;
   id: string;
   setFocus(focus: ItemFocus): void;
 }
 
-function indexOf(draft: NoteDraft, id: string): number {
+function indexOf(draft: ChecklistDraft, id: string): number {
   return draft.note.items.findIndex((item) => item.id === id);
 }
 
-async function choosePlace(draft: NoteDraft, id: string): Promise<void> {
+async function choosePlace(draft: ChecklistDraft, id: string): Promise<void> {
   const [index, last] = [indexOf(draft, id), draft.note.items.length - 1];
   const places = [
     { value: 0, label: 'Move to top', picture: <Icon glyph={ArrowUpToLine} /> },

@@ -2,6 +2,9 @@ import { type ReactNode, useEffect, useRef, useState } from 'react';
 import type { TextInput } from 'react-native';
 import { KINDS } from '@/app/agenda/kinds';
 import type { RouteProps } from '@/app/navigation/routes';
+import { AlertField } from '@/app/planner/fields/AlertField';
+import { RuleField } from '@/app/planner/fields/RuleField';
+import { WhenFields } from '@/app/planner/fields/WhenFields';
 import { NextTimes } from '@/app/reminders/NextTimes';
 import { useFormat } from '@/components/common/format';
 import { useTheme } from '@/components/common/theme';
@@ -25,16 +28,13 @@ import {
   withLine,
   withPlainPart,
 } from '@/rules/quickEntry/entry';
-import type { Choices } from '@/rules/quickEntry/fill';
+import { alertChoice, type Choices } from '@/rules/quickEntry/fill';
 import type { Offer } from '@/rules/typing/offers';
 import { currentMoment } from '@/stores/clock';
 import { notify } from '@/stores/notices';
 import { addEntry } from '@/stores/quickEntry';
-import { AlertField } from './AlertField';
 import { OfferRow } from './OfferRow';
-import { RuleField } from './RuleField';
 import { TitleBox } from './TitleBox';
-import { DayField, EndField, type EntryFieldProps, StartField } from './WhenFields';
 
 const TYPE_OPTIONS = ENTRY_TYPES.map((value) => ({ value, label: KINDS[value].name }));
 
@@ -46,25 +46,31 @@ const EXAMPLES: Record<EntryType, string> = {
   reminder: 'Try “call home in 20 min”',
 };
 
-interface EntryFieldsProps extends Omit<EntryFieldProps, 'error'> {
+interface EntryFieldsProps {
+  draft: EntryDraft;
+  onChoose(choices: Choices): void;
   errors: Partial<Record<keyof EntryDraft, string>>;
 }
 
 /** The rows under the title. */
-function EntryFields({ errors, ...field }: EntryFieldsProps): ReactNode {
-  const { draft } = field;
+function EntryFields({ draft, errors, onChoose }: EntryFieldsProps): ReactNode {
   const { type, day, recurrence } = draft;
   return (
     <>
-      <DayField {...field} />
+      <WhenFields type={type} when={draft} errors={errors} onChoose={onChoose} />
       {draft.undated ? (
         <Hint>Give it a date to set a time, a repeat or an alert.</Hint>
       ) : (
         <>
-          <StartField {...field} error={errors.times} />
-          <EndField {...field} error={errors.end} />
-          <RuleField {...field} error={errors.recurrence} />
-          <AlertField {...field} />
+          <RuleField draft={draft} error={errors.recurrence} onChoose={onChoose} />
+          <AlertField
+            type={type}
+            allDay={draft.times.length === 0}
+            on={draft.alert}
+            leads={draft.leads}
+            onSwitch={(on) => onChoose(alertChoice(draft, on))}
+            onChoose={(leads) => onChoose({ alert: true, leads })}
+          />
           {type === 'reminder'
             ? draft.alert && <NextTimes draft={draft} />
             : !recurrence?.timesPerWeek && <NextDates rule={recurrence} start={day} />}

@@ -17,14 +17,23 @@ export interface Option<Value> {
 interface OptionRowProps extends Omit<Option<unknown>, 'value'> {
   /** Left out for an action, which is never the current one. */
   chosen?: boolean;
+  /** A checkbox is one of several that can be chosen together. */
+  role?: 'radio' | 'checkbox';
   onPress(): void;
 }
 
-export function OptionRow({ label, detail, picture, chosen, onPress }: OptionRowProps): ReactNode {
+export function OptionRow({
+  label,
+  detail,
+  picture,
+  chosen,
+  role = 'radio',
+  onPress,
+}: OptionRowProps): ReactNode {
   const styles = useStyles();
   return (
     <Tappable
-      role={chosen === undefined ? 'button' : 'radio'}
+      role={chosen === undefined ? 'button' : role}
       label={label}
       accessibilityHint={detail}
       aria-checked={chosen}

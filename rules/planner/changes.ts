@@ -17,6 +17,7 @@ import {
 } from '@/rules/time/localTime';
 import { type ItemDraft, itemFieldsOf, toItemDraft } from './draft';
 import { newItem } from './newItem';
+import { settleNextTask } from './nextTask';
 import { type DatedItem, fallsOn, itemMark, markFields } from './occurrences';
 import { reschedule } from './reschedule';
 import type { PlannerItem } from './schema';
@@ -42,6 +43,7 @@ import {
   splitAt,
   withoutDays,
 } from './series';
+import { hasTickedStep, withOpenSteps, withTicksOf } from './steps';
 
 /** The occurrence that the user chose, and how far the change reaches from it. */
 export interface ItemTarget extends Pick<DayOccurrence, 'id' | 'slot'> {
@@ -63,7 +65,12 @@ type Traits = Omit<ItemDraft, 'start' | 'end' | 'allDay' | 'zone'> & {
 
 function traitsOf({ start, end, allDay, zone, ...details }: ItemDraft): Traits {
   const length = end === null ? null : minutesBetween(start, end);
-  return { ...details, recurrence: null, time: { allDay, zone, clock: clockOf(start) }, length };
+  return {
+    ...withOpenSteps(details),
+    recurrence: null,
+    time: { allDay, zone, clock: clockOf(start) },
+    length,
+  };
 }
 
 function rowTraits(row: DatedItem): Traits {
@@ -77,7 +84,15 @@ function withTraits(
 ): DatedItem {
   const start = atClock(day, clock);
   const end = length === null ? null : addMinutes(start, length);
-  const fields = itemFieldsOf({ ...details, ...time, start, end, recurrence: row.recurrence });
+  const steps = withTicksOf(row.steps, details.steps);
+  const fields = itemFieldsOf({
+    ...details,
+    ...time,
+    start,
+    end,
+    steps,
+    recurrence: row.recurrence,
+  });
   return { ...row, ...fields, start: fields.start! };
 }
 
@@ -102,10 +117,14 @@ function withDetails(change: Change, draft: ItemDraft, chain: Set<string>): Seri
     const day = dayOf(
       row === item && !isPart(row) && !leadsRepeat(change) ? draft.start : row.start,
     );
-    if (taken.length === 0 && day === dayOf(row.start)) return row;
+    const ticked =
+      row === item && !isSameData(row.steps ?? [], draft.steps)
+        ? { ...row, steps: draft.steps }
+        : row;
+    if (taken.length === 0 && day === dayOf(row.start) && ticked === row) return row;
     const next = taken.reduce((traits, name) => ({ ...traits, [name]: wanted[name] }), own);
     const { length } = next.time.allDay === draft.allDay ? next : own;
-    return withTraits(row, day, { ...next, length });
+    return withTraits(ticked, day, { ...next, length });
   });
   return { ...series, rows };
 }
@@ -156,12 +175,20 @@ function changeItem(
   return next ? saveSeries(records, old, next, context.now) : records;
 }
 
-export function addItem(records: Records, draft: ItemDraft, context: ChangeContext): Records {
-  const item = newItem(itemFieldsOf(draft), context);
-  return { ...records, plannerItems: records.plannerItems.add([item]) };
+/** Steps that are ticked as a repeat begins belong to its first occurrence alone. */
+function withTicksOnFirst(item: PlannerItem, newId: () => string): PlannerItem[] {
+  if (!isPart(item) || !hasTickedStep(item)) return [item];
+  const { done, skipped, doneAt } = item;
+  const first = { ...singleOf(item, slotOf(item), newId()), done, skipped, doneAt };
+  return [{ ...withoutDays(withOpenSteps(item), [slotOf(item)]), ...markFields() }, first];
 }
 
-export function editItem(
+export function addItem(records: Records, draft: ItemDraft, context: ChangeContext): Records {
+  const rows = withTicksOnFirst(newItem(itemFieldsOf(draft), context), context.newId);
+  return { ...records, plannerItems: records.plannerItems.add(rows) };
+}
+
+function applyDraft(
   records: Records,
   target: ItemTarget,
   draft: ItemDraft,
@@ -193,10 +220,38 @@ export function editItem(
     const label = rows.length > 0 ? { id: newId(), seriesId: undefined } : { id: item.id };
     const alone = { ...own, ...fields, ...label, seriesSlot: undefined };
     const mark = itemMark(records, own, slot);
-    if (!isPart(alone) || !mark) return { rows: [...rows, alone], marks };
+    if (!isPart(alone) || !mark || hasTickedStep(alone))
+      return { rows: [...rows, ...withTicksOnFirst(alone, newId)], marks };
     const first = { ...mark, ownerId: alone.id, slot: slotOf(alone), at: mark.at ?? now.local };
     return { rows: [...rows, { ...alone, ...markFields() }], marks: [...marks, first] };
   });
+}
+
+export function editItem(
+  records: Records,
+  target: ItemTarget,
+  draft: ItemDraft,
+  context: ChangeContext,
+): Records {
+  const item = records.plannerItems.get(target.id);
+  if (item && isPart(item) && target.scope !== 'one' && hasTickedStep(draft)) {
+    // The ticks need a row of their own, from which the rest of the change then reaches the others.
+    const single = singleOf(
+      item,
+      target.slot,
+      context.newId(),
+      markOf(records, item.id, target.slot),
+    );
+    const apart = changeItem(records, item, { ...target, scope: 'one' }, context, (change) => {
+      const { rows, marks } = withoutScope(change);
+      return { rows: [...rows, single], marks };
+    });
+    return editItem(apart, { ...target, id: single.id }, draft, context);
+  }
+  const edited = applyDraft(records, target, draft, context);
+  // A task that is already done may just have been told to repeat from then.
+  const written = draft.repeatAfter ? edited.plannerItems.rowsNotIn(records.plannerItems) : [];
+  return written.reduce((next, { id }) => settleNextTask(next, id, context), edited);
 }
 
 export function deleteItem(records: Records, target: ItemTarget, context: ChangeContext): Records {

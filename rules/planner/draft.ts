@@ -1,7 +1,9 @@
 import * as v from 'valibot';
 import { DAY_MINUTES } from '@/constants/durations';
+import { hasText } from '@/rules/notes/checklist';
 import { localTimeField, titleField } from '@/rules/records/fields';
 import { everFalls, followStart, NEVER_FALLS } from '@/rules/recurrence/draft';
+import { repeatAfterSchema } from '@/rules/recurrence/repeatAfter';
 import { recurrenceSchema } from '@/rules/recurrence/schema';
 import type { Day } from '@/rules/time/days';
 import {
@@ -18,9 +20,9 @@ import { isDated, lastDayOf, timesOnSlot } from './occurrences';
 import { END_NOT_AFTER_START, type PlannerItem, plannerItemSchema } from './schema';
 
 export const USUAL_LENGTH_MINUTES = 60;
-/** What a form offers when an item that had no times is given some. */
-const USUAL_START = makeClock(9);
-const USUAL_END = makeClock(10);
+/** The unseen times of an all-day draft. */
+export const USUAL_START = makeClock(9);
+export const USUAL_END = makeClock(10);
 
 /** A singly changed occurrence may lie beyond the end of its repeat. */
 export const singleDraftSchema = v.pipe(
@@ -30,13 +32,17 @@ export const singleDraftSchema = v.pipe(
     notes: v.pipe(v.string(), v.trim()),
     /** False for a task with no date. */
     dated: v.boolean(),
-    /** The times stay in the draft, so that switching back restores them. */
     allDay: v.boolean(),
     start: localTimeField,
     end: v.nullable(localTimeField),
     recurrence: v.nullable(recurrenceSchema),
     alerts: v.unwrap(plannerItemSchema.entries.alerts),
     zone: v.nullable(v.string()),
+    repeatAfter: v.nullable(repeatAfterSchema),
+    place: v.pipe(v.string(), v.trim()),
+    color: v.nullable(v.string()),
+    steps: v.unwrap(plannerItemSchema.entries.steps),
+    pauses: v.unwrap(plannerItemSchema.entries.pauses),
   }),
   v.forward(
     v.check(
@@ -75,13 +81,20 @@ export function blankItemDraft(type: PlannerItem['type'], start: LocalTime): Ite
     recurrence: null,
     alerts: [],
     zone: null,
+    repeatAfter: null,
+    place: '',
+    color: null,
+    steps: [],
+    pauses: [],
   };
 }
 
 /** The draft of the occurrence on `slot`. A task with no date is offered that day. */
 export function toItemDraft(item: PlannerItem, slot: Day): ItemDraft {
   const { type, title, notes, allDay, recurrence, alerts = [], zone = null } = item;
-  const draft = { type, title, notes, dated: true, allDay, recurrence, alerts, zone };
+  const { repeatAfter = null, place = '', color = null, steps = [], pauses = [] } = item;
+  const extras = { repeatAfter, place, color, steps, pauses };
+  const draft = { type, title, notes, dated: true, allDay, recurrence, alerts, zone, ...extras };
   const start = atClock(slot, USUAL_START);
   if (!isDated(item)) return { ...draft, dated: false, allDay: true, start, end: null };
   const times = timesOnSlot(item, slot);
@@ -108,16 +121,35 @@ export function tidyAlerts(alerts: number[], allDay: boolean): number[] {
   return [...new Set(leads)].sort((a, b) => a - b);
 }
 
+/** Only a one-off event of several days is time away. */
+export function canPause(draft: Pick<ItemDraft, 'type' | 'start' | 'end' | 'recurrence'>): boolean {
+  return draft.type === 'event' && !draft.recurrence && lastDayOf(draft) > dayOf(draft.start);
+}
+
+function unlessEmpty<Item>(list: Item[]): Item[] | undefined {
+  return list.length > 0 ? list : undefined;
+}
+
 /** What a draft says of its record; whatever the form had hidden is left out. */
 export function itemFieldsOf({ dated, ...draft }: ItemDraft): ItemFields {
-  const { allDay, start, end } = draft;
-  const fields = { ...draft, alerts: tidyAlerts(draft.alerts, allDay), zone: undefined };
+  const { type, allDay, start, recurrence } = draft;
+  const fields = {
+    ...draft,
+    alerts: tidyAlerts(draft.alerts, allDay),
+    zone: undefined,
+    repeatAfter: (type === 'task' && !recurrence && draft.repeatAfter) || undefined,
+    place: draft.place || undefined,
+    color: draft.color ?? undefined,
+    steps: unlessEmpty(draft.steps.filter(hasText)),
+    pauses: unlessEmpty(canPause(draft) ? draft.pauses : []),
+  };
   if (!dated)
     return { ...fields, allDay: false, start: null, end: null, recurrence: null, alerts: [] };
   if (!allDay) return { ...fields, zone: draft.zone ?? undefined };
+  const lastDay = lastDayOf(draft);
   return {
     ...fields,
     start: atClock(dayOf(start), START_OF_DAY),
-    end: end && dayOf(end) > dayOf(start) ? atClock(dayOf(end), END_OF_DAY) : null,
+    end: lastDay > dayOf(start) ? atClock(lastDay, END_OF_DAY) : null,
   };
 }

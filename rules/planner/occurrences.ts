@@ -59,7 +59,7 @@ export function timesOnSlot(item: DatedItem, slot: Day): Times {
   return { start, end: atClock(endDay, clockOf(item.end)) };
 }
 
-function timesOnPhone(
+export function timesOnPhone(
   item: DatedItem,
   slot: Day,
   phoneZone: string,
@@ -112,6 +112,7 @@ export function itemEntry(
     state: mark?.state ?? 'open',
     recordedAt: mark?.at,
     pinned,
+    color: item.color,
   };
 }
 

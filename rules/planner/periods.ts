@@ -17,6 +17,7 @@ import {
 } from '@/rules/time/days';
 import { formatDayAs } from '@/rules/time/wording';
 
+export const PLANNER_VIEWS = ['day', 'week', 'month', 'list'] as const;
 export type PlannerView = 'day' | 'week' | 'month';
 
 // A year inside the days that can be written, so that no page runs over their edge.

@@ -1,6 +1,14 @@
 import { isSamePattern } from '@/rules/recurrence/compare';
 import type { Recurrence } from '@/rules/recurrence/schema';
-import { addDays, type Day, daysBetween, earlier, LAST_DAY, later } from '@/rules/time/days';
+import {
+  addDays,
+  dateOf,
+  type Day,
+  daysBetween,
+  earlier,
+  LAST_DAY,
+  later,
+} from '@/rules/time/days';
 import { dayOf } from '@/rules/time/localTime';
 import { type DatedItem, fallsOn, timesOnSlot } from './occurrences';
 import {
@@ -14,6 +22,7 @@ import {
   patternFrom,
   replacedPattern,
 } from './pattern';
+import { IMPORTED } from './schema';
 import {
   isOnRule,
   isPart,
@@ -23,8 +32,10 @@ import {
   partsOf,
   patternOf,
   type Series,
+  seriesIdOf,
   singleOf,
   slotOf,
+  tickedDays,
   timesOf,
   withoutDays,
 } from './series';
@@ -170,12 +181,22 @@ function withoutDoubles({ rows, marks }: Series): Series {
   return { rows: rows.map((row) => (isPart(row) ? tidy(row) : row)), marks };
 }
 
-function tickedDays({ rows, marks }: Series): Set<Day> {
-  const ticks = marks.filter(({ state }) => state === 'done');
-  return new Set([
-    ...rows.filter(({ done }) => done).map(slotOf),
-    ...ticks.map(({ slot }) => slot),
-  ]);
+/**
+ * A calendar file's "on the 31st" passes over shorter months, and so comes in with their last days
+ * deleted. Those gaps belong to that date, and must not follow the repeat to another.
+ */
+function withShortMonths({ rows, marks }: Series, { chain, reaches }: Rescheduling): Series {
+  const singleDays = new Set(rows.map(({ seriesSlot }) => seriesSlot));
+  function filled(part: Part): Part {
+    const { kind, monthDay, nthWeekday } = part.recurrence;
+    if (kind !== 'monthly' || nthWeekday || !seriesIdOf(part).startsWith(IMPORTED)) return part;
+    const exceptDays = part.exceptDays?.filter(
+      (day) => dateOf(day) >= monthDay || singleDays.has(day),
+    );
+    return { ...part, exceptDays };
+  }
+  const isReached = (row: DatedItem): row is Part => chain.has(row.id) && reaches(row);
+  return { rows: rows.map((row) => (isReached(row) ? filled(row) : row)), marks };
 }
 
 /** Moves the parts in scope, then gives them their new pattern, and then ends the series. */
@@ -195,7 +216,7 @@ export function reschedule(old: Series, asked: Rescheduling): Series {
   // Moved along its own days, a repeat would otherwise tick days on which nothing was done.
   const staying = isOnPattern(pattern, day) ? tickedDays(old) : undefined;
 
-  let series = old;
+  let series = days !== 0 || hasNewPattern ? withShortMonths(old, asked) : old;
   if (days !== 0)
     series = inScope(series, (part, before) =>
       shift(part, before, from, days, (each) => movedPattern(each, days), staying),

@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import { DAY_MINUTES } from '@/constants/durations';
+import { noteSchema } from '@/rules/notes/schema';
 import {
   dayField,
   idField,
@@ -10,10 +11,16 @@ import {
   titleField,
   wholeNumber,
 } from '@/rules/records/fields';
+import { repeatAfterSchema } from '@/rules/recurrence/repeatAfter';
 import { recurrenceSchema } from '@/rules/recurrence/schema';
 
 export const MAX_ALERT_LEAD_MINUTES = 28 * DAY_MINUTES;
+/** How the id of an item from a calendar file begins. */
+export const IMPORTED = 'ics-';
 export const END_NOT_AFTER_START = 'The end must be after the start.';
+
+/** A habit, or a repeating item by the label of its series. */
+const pausedSchema = v.object({ source: v.picklist(['habit', 'item']), id: idField });
 
 export const plannerItemSchema = v.pipe(
   v.object({
@@ -47,6 +54,16 @@ export const plannerItemSchema = v.pipe(
     seriesId: v.optional(idField),
     /** For an occurrence that was changed by itself: the day of the repeat that it stands for. */
     seriesSlot: v.optional(dayField),
+    place: v.optional(v.string()),
+    /** In place of the colour of its type. */
+    color: v.optional(v.string()),
+    /** A row that repeats has none ticked: ticking one gives that occurrence a row of its own. */
+    steps: v.optional(noteSchema.entries.items),
+    /** For a task without a rule. Dealing with it adds the next one, which is `nextId`. */
+    repeatAfter: v.optional(repeatAfterSchema),
+    nextId: v.optional(idField),
+    /** What an event of several days pauses while it lasts. An id that is gone pauses nothing. */
+    pauses: v.optional(v.array(pausedSchema)),
   }),
   v.forward(
     v.check(
@@ -58,3 +75,4 @@ export const plannerItemSchema = v.pipe(
 );
 
 export type PlannerItem = v.InferOutput<typeof plannerItemSchema>;
+export type Paused = v.InferOutput<typeof pausedSchema>;

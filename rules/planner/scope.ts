@@ -1,5 +1,6 @@
 import type { Records } from '@/rules/records/records';
 import { isSamePattern, isSameRule } from '@/rules/recurrence/compare';
+import { isSameData } from '@/rules/sameData';
 import { type Day, daysBetween, FIRST_DAY, LAST_DAY } from '@/rules/time/days';
 import { clockOf, dayOf, type LocalTime } from '@/rules/time/localTime';
 import { type ItemDraft, toItemDraft, withStart } from './draft';
@@ -15,9 +16,12 @@ import {
   partsOf,
   patternOf,
   rowsOf,
+  seriesOf,
   slotOf,
+  tickedDays,
   timesOf,
 } from './series';
+import { withOpenSteps } from './steps';
 
 /** Which occurrences of a repeating item a change applies to. */
 export type Scope = 'one' | 'following' | 'all';
@@ -113,6 +117,17 @@ export function deleteScopes({ part, rows }: Opened): Scope[] {
   return part || rows.length > 1 ? ['one', 'following', 'all'] : ['all'];
 }
 
+/** Whether a form takes its occurrence out of the repeat, which deletes the others in scope. */
+export function endsRepeat({ part, rows }: Opened, { dated, recurrence }: ItemDraft): boolean {
+  return part ? !dated || !recurrence : !dated && rows.length > 1;
+}
+
+/** How many ticked occurrences a scope reaches, besides the opened one. */
+export function otherTicks(records: Records, { item, place }: Opened, scope: Scope): number {
+  const days = scope === 'one' ? [] : [...tickedDays(seriesOf(records, item))];
+  return days.filter((day) => (scope === 'all' ? day !== place : day > place)).length;
+}
+
 /** The scopes in which an edit does what its form shows. */
 export function editScopes(opened: Opened, draft: ItemDraft): Scope[] {
   const { rows, part, slot, place } = opened;
@@ -120,6 +135,8 @@ export function editScopes(opened: Opened, draft: ItemDraft): Scope[] {
   const [rule, day] = [draft.recurrence, repeatDayOf(opened, draft)];
   const isMoved = dayOf(draft.start) !== slot;
   if (every.length === 1 || !draft.dated) return every;
+  // Ticking steps is no change to the repeat.
+  if (isSameData(withOpenSteps(draft), withOpenSteps(opened.draft))) return ['one'];
   if (!part) return rule || isMoved ? ['one'] : every;
   if (!rule) return ['following', 'all'];
   const before = chainOf(rows, part).filter((each) => slotOf(each) < place);

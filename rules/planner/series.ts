@@ -99,6 +99,14 @@ export function seriesOf(records: Records, item: PlannerItem): Series {
   return { rows, marks: marks.filter(({ ownerId }) => ids.has(ownerId)).filter(isItemMark) };
 }
 
+export function tickedDays({ rows, marks }: Series): Set<Day> {
+  const ticks = marks.filter(({ state }) => state === 'done');
+  return new Set([
+    ...rows.filter(({ done }) => done).map(slotOf),
+    ...ticks.map(({ slot }) => slot),
+  ]);
+}
+
 /** One occurrence as a row of its own. */
 export function singleOf(part: Part, slot: Day, id: string, mark?: OccurrenceMark): DatedItem {
   return {

@@ -24,6 +24,9 @@ import {
 import { atClock, clockOf, dayOf } from '@/rules/time/localTime';
 import { type Moment, timestampOf } from '@/rules/time/moment';
 import { toInstant } from '@/rules/time/zones';
+import { joinDetails } from '@/rules/words';
+import { isAway } from './away';
+import { settleNextTask } from './nextTask';
 import {
   type DatedItem,
   fallsOn,
@@ -55,7 +58,7 @@ function alertTimesOf(
 ): AlertTime[] {
   const slots = itemSlots(item, from, to, limit);
   const upcoming: AlertTime[][] = slots
-    .filter((slot) => !itemMark(records, item, slot))
+    .filter((slot) => !itemMark(records, item, slot) && !isAway(records, item, slot, now.zone))
     .map((slot) =>
       (item.alerts ?? []).map((lead) => ({
         occurrence: { source: 'item' as const, id: item.id, slot },
@@ -97,6 +100,7 @@ export const itemSource: AgendaSource<DayOccurrence> = {
       const slack = item.zone ? ZONE_SLACK_DAYS : 0;
       for (const slot of itemSlots(item, addDays(from, -length - slack), addDays(to, slack))) {
         const entry = itemEntry(records, item, slot, zone);
+        if (entry.state === 'open' && isAway(records, item, slot, zone)) continue;
         const lastDay = lastDayOf(entry);
         if (lastDay !== entry.day) {
           for (const day of eachDay(later(entry.day, from), earlier(lastDay, to)))
@@ -107,7 +111,8 @@ export const itemSource: AgendaSource<DayOccurrence> = {
     return entries;
   },
 
-  setState(records, occurrence, state, { now }) {
+  setState(records, occurrence, state, context) {
+    const { now } = context;
     const item = records.plannerItems.get(occurrence.id);
     if (item && isPart(item))
       return fallsOn(item, occurrence.slot) ? setMark(records, occurrence, state, now) : records;
@@ -115,7 +120,8 @@ export const itemSource: AgendaSource<DayOccurrence> = {
       return records;
     const mark = state === 'open' ? undefined : { state, at: now.local };
     const ticked = { ...item, ...markFields(mark), updatedAt: timestampOf(now) };
-    return { ...records, plannerItems: records.plannerItems.put([ticked]) };
+    const plannerItems = records.plannerItems.put([ticked]);
+    return settleNextTask({ ...records, plannerItems }, item.id, context);
   },
 
   alertTimes(records, now, limit, until) {
@@ -130,9 +136,9 @@ export const itemSource: AgendaSource<DayOccurrence> = {
     const item = records.plannerItems.get(id);
     if (!item || !isDated(item) || !fallsOn(item, slot)) return null;
     const { state, day, start, allDay } = itemEntry(records, item, slot, wording.at.zone);
-    if (state !== 'open') return null;
+    if (state !== 'open' || isAway(records, item, slot, wording.at.zone)) return null;
     const when = allDay ? day : start;
-    const body = describeWhen(when, wording);
+    const body = joinDetails(describeWhen(when, wording), item.place);
     return { title: item.title, body, when, sound: item.sound, snoozeMinutes: item.snoozeMinutes };
   },
 };

@@ -56,7 +56,8 @@ export function addEntry(records: Records, draft: EntryDraft, id: string, now: M
     allDay: times.length === 0,
     end,
     recurrence,
-    alerts: alert ? [draft.lead] : [],
+    repeatAfter: draft.repeatAfter,
+    alerts: alert ? draft.leads : [],
   };
   return addItem(records, item, context);
 }

@@ -3,6 +3,7 @@ import { habitNameField, habitScheduleSchema } from '@/rules/habits/schema';
 import { END_NOT_AFTER_START } from '@/rules/planner/schema';
 import { clockField, dayField, localTimeField, titleField } from '@/rules/records/fields';
 import { everFalls, NEVER_FALLS } from '@/rules/recurrence/draft';
+import { repeatAfterSchema } from '@/rules/recurrence/repeatAfter';
 import { reminderDraftSchema } from '@/rules/reminders/draft';
 import { atClock, START_OF_DAY } from '@/rules/time/localTime';
 
@@ -18,9 +19,10 @@ const fields = {
   times: v.array(clockField),
   end: v.nullable(localTimeField),
   recurrence: v.nullable(habitScheduleSchema),
+  repeatAfter: v.nullable(repeatAfterSchema),
   alert: v.boolean(),
-  /** Minutes of notice, for the alert of a task, an event or an appointment. */
-  lead: v.number(),
+  /** Minutes of notice, for the alerts of a task, an event or an appointment. */
+  leads: v.array(v.number()),
 };
 
 export const entryDraftSchema = v.pipe(

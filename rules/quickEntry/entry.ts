@@ -1,6 +1,6 @@
 import type { MoneyStyle } from '@/rules/money/amount';
 import { followStart } from '@/rules/recurrence/draft';
-import type { Day } from '@/rules/time/days';
+import { type Day, daysBetween } from '@/rules/time/days';
 import type { Clock, LocalTime } from '@/rules/time/localTime';
 import type { Meaning } from '@/rules/typing/meaning';
 import { type Offer, readOffer } from '@/rules/typing/offers';
@@ -113,6 +113,11 @@ export function withPlainPart(entry: Entry, part: Part, context: EntryContext): 
 export function withChoices(entry: Entry, choices: Choices, context: EntryContext): Entry {
   const chosen = { ...entry.chosen, ...choices };
   if (choices.type) chosen.undated &&= choices.type === 'task';
+  // An end that is too early stays on its date: the user is about to put the start right.
+  if (chosen.endDay && (choices.endDay || chosen.nights === undefined)) {
+    const nights = daysBetween(choices.day ?? entry.day, chosen.endDay);
+    chosen.nights = nights < 0 ? undefined : nights;
+  }
   if (choices.day && chosen.recurrence)
     chosen.recurrence = followStart(chosen.recurrence, entry.day, choices.day);
   if (!entry.parts.some(({ meaning }) => isOverruled(meaning, choices)))

@@ -1,7 +1,8 @@
 import { MORNING_ALERT } from '@/rules/agenda/entry';
 import type { HabitSchedule } from '@/rules/habits/schema';
-import { alertLeadChoices } from '@/rules/planner/alertLeads';
-import { USUAL_LENGTH_MINUTES } from '@/rules/planner/draft';
+import { usualLeads } from '@/rules/planner/alertLeads';
+import { tidyAlerts, USUAL_LENGTH_MINUTES } from '@/rules/planner/draft';
+import type { WhenChoice } from '@/rules/planner/when';
 import { nextOccurrences } from '@/rules/recurrence/expand';
 import { type Recurrence, repeating } from '@/rules/recurrence/schema';
 import { addDays, dateOf, type Day, daysBetween, earlier, weekdayOf } from '@/rules/time/days';
@@ -19,11 +20,14 @@ import {
 import { lastDayOfSpan, type Meaning } from '@/rules/typing/meaning';
 import { type EntryDraft, type EntryType, hasEnd } from './draft';
 
-const USUAL_LEAD = 10;
 const DAY_PART_MINUTES = 4 * 60;
 
 /** The fields set by hand, or by tapping a planner slot. */
-export type Choices = Partial<Omit<EntryDraft, 'title' | 'end'> & { endDay: Day; endClock: Clock }>;
+export type Choices = Partial<Omit<EntryDraft, 'title' | 'end'>> &
+  WhenChoice & {
+    /** An end date once it is held as a distance from the start, which it then follows. */
+    nights?: number;
+  };
 
 function timesFor(type: EntryType, given: Clock[] | undefined, soon: LocalTime): Clock[] {
   if (type === 'reminder') return given?.length ? given : [clockOf(soon)];
@@ -74,13 +78,14 @@ function firstDay(meaning: Meaning, now: LocalTime, otherwise: Day): Day {
 
 function endFor(day: Day, time: Clock | undefined, chosen: Choices, meaning: Meaning): LocalTime {
   const lastDay = meaning.span && !meaning.repeat ? lastDayOfSpan(day, meaning.span) : day;
-  if (!time) return atClock(chosen.endDay ?? lastDay, END_OF_DAY);
+  const endDay = chosen.nights === undefined ? chosen.endDay : addDays(day, chosen.nights);
+  if (!time) return atClock(endDay ?? lastDay, END_OF_DAY);
   const usual = addMinutes(atClock(lastDay, time), meaning.minutes ?? USUAL_LENGTH_MINUTES);
   const clock = chosen.endClock ?? clockOf(usual);
   // An evening that ran past midnight comes back to its own day when its end is moved before it.
   const backBeforeMidnight =
     daysBetween(lastDay, dayOf(usual)) === 1 && clockOf(usual) <= time && clock > time;
-  return atClock(chosen.endDay ?? (backBeforeMidnight ? lastDay : dayOf(usual)), clock);
+  return atClock(endDay ?? (backBeforeMidnight ? lastDay : dayOf(usual)), clock);
 }
 
 /** Fills each field from a choice, or else from the typed words, or else with its usual value. */
@@ -101,8 +106,9 @@ export function fillDraft(
       times: [],
       end: null,
       recurrence: null,
+      repeatAfter: null,
       alert: false,
-      lead: 0,
+      leads: [],
     };
   }
   const soon =
@@ -122,11 +128,12 @@ export function fillDraft(
     times,
     end: hasEnd(type) ? endFor(day, times[0], chosen, meaning) : null,
     recurrence: ruleFor(type, rule),
+    repeatAfter: (type === 'task' && chosen.repeatAfter) || null,
     // A habit has no time but that of its alert.
-    alert: type === 'habit' ? timed : (chosen.alert ?? timed),
-    lead:
-      alertLeadChoices(!timed).find((lead) => lead === chosen.lead) ??
-      (timed && hasEnd(type) ? USUAL_LEAD : 0),
+    alert: type === 'habit' ? timed : (chosen.alert ?? (timed || type === 'appointment')),
+    leads: chosen.leads
+      ? tidyAlerts(chosen.leads, !timed)
+      : usualLeads(type, !timed, minutesBetween(now, atClock(day, times[0] ?? END_OF_DAY))),
   };
 }
 

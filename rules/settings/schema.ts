@@ -3,6 +3,7 @@ import { PALETTE_IDS } from '@/constants/palettes';
 import { occurrenceSchema } from '@/rules/agenda/schema';
 import { SCHEMA_VERSION } from '@/rules/migrations/migrate';
 import { limitSchema } from '@/rules/money/schema';
+import { PLANNER_VIEWS } from '@/rules/planner/periods';
 import { dayField, localTimeField, soundField, timestampField } from '@/rules/records/fields';
 import { clockLogSchema } from '@/rules/time/clockLog';
 
@@ -25,6 +26,7 @@ export const settingsSchema = v.object({
 export const deviceStateSchema = v.object({
   appLock: v.optional(v.boolean()),
   clock: v.optional(clockLogSchema),
+  plannerView: v.optional(v.picklist(PLANNER_VIEWS)),
   /** The zone in which the pending alerts were scheduled. */
   lastZone: v.optional(v.string()),
   /** The alerts that the last change of zone brought round again (`rung`) or jumped over. */

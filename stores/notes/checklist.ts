@@ -7,19 +7,28 @@ import {
   setChecked,
   typeInItem,
 } from '@/rules/notes/checklist';
+import type { Note } from '@/rules/notes/schema';
 import { countOf } from '@/rules/words';
 import { ports } from '@/stores/ports';
-import type { NoteDraft } from './noteDraft';
+
+type Checklist = Pick<Note, 'items'>;
+
+/** A list being edited: a note's items, or a planner item's steps. */
+export interface ChecklistDraft {
+  readonly note: Checklist;
+  edit(changes: Checklist): void;
+  offerUndo(text: string, takeBack: (list: Checklist) => Checklist): void;
+}
 
 /** Gives the id of the item in which typing goes on. */
-export function enterItemText(draft: NoteDraft, id: string, text: string): string {
+export function enterItemText(draft: ChecklistDraft, id: string, text: string): string {
   const { items, lastId } = typeInItem(draft.note.items, id, text, ports().system.newId);
   draft.edit({ items });
   return lastId;
 }
 
 /** Gives the id of an empty item at the end of the list, adding one if there is none. */
-export function emptyLastItem(draft: NoteDraft): string {
+export function emptyLastItem(draft: ChecklistDraft): string {
   const { items } = draft.note;
   const last = items.at(-1);
   if (last && !hasText(last)) return last.id;
@@ -28,19 +37,19 @@ export function emptyLastItem(draft: NoteDraft): string {
   return added.id;
 }
 
-export function tickItem(draft: NoteDraft, id: string, checked: boolean): void {
+export function tickItem(draft: ChecklistDraft, id: string, checked: boolean): void {
   if (checked) ports().system.tap();
   draft.edit({ items: setChecked(draft.note.items, [id], checked) });
 }
 
-export function placeItem(draft: NoteDraft, id: string, index: number): void {
+export function placeItem(draft: ChecklistDraft, id: string, index: number): void {
   const { items } = draft.note;
   if (items[index]?.id === id) return;
   ports().system.tap();
   draft.edit({ items: moveItem(items, id, index) });
 }
 
-export function dropItems(draft: NoteDraft, ids: readonly string[]): void {
+export function dropItems(draft: ChecklistDraft, ids: readonly string[]): void {
   const before = draft.note.items;
   const after = removeItems(before, ids);
   draft.edit({ items: after });
@@ -51,15 +60,15 @@ export function dropItems(draft: NoteDraft, ids: readonly string[]): void {
   }));
 }
 
-function checkedIds({ note }: NoteDraft): string[] {
+function checkedIds({ note }: ChecklistDraft): string[] {
   return note.items.filter(({ checked }) => checked).map(({ id }) => id);
 }
 
-export function clearChecked(draft: NoteDraft): void {
+export function clearChecked(draft: ChecklistDraft): void {
   dropItems(draft, checkedIds(draft));
 }
 
-export function uncheckAll(draft: NoteDraft): void {
+export function uncheckAll(draft: ChecklistDraft): void {
   const ids = checkedIds(draft);
   draft.edit({ items: setChecked(draft.note.items, ids, false) });
   draft.offerUndo(`${countOf(ids.length, 'item')} unchecked`, ({ items }) => ({

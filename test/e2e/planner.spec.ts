@@ -137,17 +137,21 @@ test('the editor refuses an early end, and keeps what was typed', async ({ app }
   await openPlanner(app, { plannerItems: [anEvent()] });
   await app.tap(/^Review/);
   await app.fill('Title', 'Night shift');
-  await app.pick('End time', '06:00');
+  await app.field('When').click();
+  await app.pick('Ends', '06:00');
   await app.tap('Save');
   await expect(app.text('The end must be after the start.')).toBeVisible();
   await app.pick('End date', '2027-01-09');
-  await app.field('Time zone').click();
+  await app.tap('More');
+  await app.tap('Time zone');
   await app.fill('Search city or country', 'new york');
   await app.segment('New York');
   await expect(app.text('Where you are: Today 21:00 – Tomorrow 12:00')).toBeVisible();
-  await app.choose('Alert', '1 week before');
-  await app.tap('Add another alert');
-  await app.tap('1 hour before');
+  await app.field('Alert').click();
+  await app.check('4 weeks before').click();
+  await app.check('1 hour before').click();
+  await app.tap('Done');
+  await expect(app.field('Alert')).toHaveText('4 weeks and 1 hour before');
   await app.tap('Save');
   await app.segment('Week');
   await expect(app.button(/^Night shift/)).toHaveCount(2);
@@ -190,7 +194,7 @@ test('a repeat is ticked, changed and deleted in part', async ({ app }) => {
   await app.tap(/^Demo/);
   await app.tap('Delete');
   await app.tap('All');
-  await expect(app.text('Event deleted')).toBeVisible();
+  await expect(app.text('Demo deleted')).toBeVisible();
   await expect(app.button(/^(Review|Demo|Stand-up)/)).toHaveCount(0);
 });
 
@@ -198,7 +202,8 @@ test('a duplicate leaves the original as it was', async ({ app }) => {
   await openPlanner(app, { plannerItems: [anEvent()] });
   await app.tap(/^Review/);
   await app.tap('Duplicate');
-  await app.pick('Start time', '17:00');
+  await app.field('When').click();
+  await app.pick('Starts', '17:00');
   await app.tap('Save copy');
   await expect(app.button(/^Review, 15:00–16:00/)).toBeVisible();
   await expect(app.button(/^Review, 17:00–18:00/)).toBeVisible();
@@ -207,7 +212,8 @@ test('a duplicate leaves the original as it was', async ({ app }) => {
 test('a task with no date waits on Today, one tap from being planned', async ({ app }) => {
   await app.open({ records: recordsWith({ plannerItems: [anItem()] }) });
   await app.tap(/^Pick up parcel/);
-  await app.control('switch', 'Has a date').click();
+  await app.field('When').click();
+  await app.tap('No date');
   await app.tap('Save');
   await app.tap('No date, 1');
   await app.tap('Move Pick up parcel');

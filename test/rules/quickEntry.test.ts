@@ -26,6 +26,29 @@ describe('what is set by hand', () => {
     expect(shown(entry)).toBe('event | physio | 20 Jan 10:00-10:30 | Weekly on Wed');
   });
 
+  test('an end date that was picked follows the start, so a night stays one night', () => {
+    const night = [{ times: ['22:00'] }, { endClock: '06:00' }, { endDay: '2027-01-22' }];
+    const picked = choose(typed('Shift', { type: 'event' }), { day: '2027-01-21' }, ...night);
+    expect(choose(picked, { day: '2027-01-14' }).end).toBe('2027-01-15T06:00');
+    expect(choose(picked, { day: '2027-01-28' }).end).toBe('2027-01-29T06:00');
+    const written = choose(typed('Shift 21 jan', { type: 'event' }), ...night);
+    expect(withLine(written, 'Shift 14 jan', CONTEXT).end).toBe('2027-01-15T06:00');
+  });
+
+  test('an end date that is too early waits for the start to be put right', () => {
+    const entry = typed('Trip', { type: 'event', day: '2027-01-21', time: '10:00' });
+    expect(choose(entry, { endDay: '2027-01-16' }, { day: '2027-01-14' }).end).toBe(
+      '2027-01-16T11:00',
+    );
+  });
+
+  test.each([
+    ['dentist 3 march at 9', [60, 1440]],
+    ['dentist 14:30', [10, 1440]],
+  ])('the appointment “%s” alerts the day before, and in time to leave', (line, leads) => {
+    expect(typed(line, { type: 'appointment' })).toMatchObject({ alert: true, leads });
+  });
+
   test('a chosen type stays', () => {
     expect(typed('Yoga every tue 6-7pm', { type: 'appointment' }).type).toBe('appointment');
     expect(shown(typed('pills daily at 8am and 8pm', { type: 'habit' }))).toBe(

@@ -7,10 +7,8 @@ import { useLeaveWhenGone } from '@/app/navigation/useLeaveWhenGone';
 import { chooseScope } from '@/app/planner/chooseScope';
 import { Button } from '@/components/common/Button';
 import { useTheme } from '@/components/common/theme';
-import { TextField, TitleField, ToggleField } from '@/components/ui/form/fields';
+import { TitleField } from '@/components/ui/form/fields';
 import { FormScreen } from '@/components/ui/form/FormScreen';
-import { NextDates } from '@/components/ui/form/NextDates';
-import { RepeatField } from '@/components/ui/form/RepeatField';
 import { useForm } from '@/components/ui/form/useForm';
 import { Segmented } from '@/components/ui/Segmented';
 import { type ItemDraft, itemDraftSchema, singleDraftSchema } from '@/rules/planner/draft';
@@ -18,20 +16,23 @@ import { plannerItemSchema } from '@/rules/planner/schema';
 import {
   deleteScopes,
   editScopes,
+  endsRepeat,
   movedDraft,
   type Opened,
   openToEdit,
   repeatDayOf,
+  withOccurrenceAt,
 } from '@/rules/planner/scope';
+import { withOpenSteps } from '@/rules/planner/steps';
+import { whenOf, withWhen } from '@/rules/planner/when';
 import { isSameRule } from '@/rules/recurrence/compare';
-import { dayOf } from '@/rules/time/localTime';
+import { dayOf, type LocalTime } from '@/rules/time/localTime';
 import { currentMoment } from '@/stores/clock';
 import { notify } from '@/stores/notices';
 import { addItem, deleteItem, editItem } from '@/stores/planner';
 import { currentRecords } from '@/stores/records';
-import { AlertsField } from './AlertsField';
-import { StartAndEnd } from './StartAndEnd';
-import { ZoneField } from './ZoneField';
+import { ExtraFields } from './ExtraFields';
+import { WhenField } from './WhenField';
 
 const TYPES = plannerItemSchema.entries.type.options.map((value) => ({
   value,
@@ -45,29 +46,31 @@ function ItemForm({ opened }: { opened: Opened }): ReactNode {
   const isSingle = !isCopy && !item.recurrence && opened.draft.recurrence !== null;
   const schema = isSingle ? singleDraftSchema : itemDraftSchema;
   const form = useForm(schema, () => opened.draft);
-  const { type, dated, allDay, start, end, recurrence, alerts } = form.values;
+  const { type, dated, start, recurrence, alerts } = form.values;
   const repeatDay = isCopy ? dayOf(start) : repeatDayOf(opened, form.values);
 
   async function save(draft: ItemDraft): Promise<boolean> {
     if (isCopy) return addItem(draft, 'Copy added');
     if (!form.changed) return true;
-    const scope = await chooseScope('Change', item, editScopes(opened, draft));
-    const undoText = item.recurrence || item.seriesId ? `${KINDS[type].name} changed` : undefined;
+    const ends = endsRepeat(opened, draft);
+    const scope = await chooseScope(ends ? 'Stop' : 'Change', opened, editScopes(opened, draft));
+    const outcome = ends && !draft.repeatAfter ? 'no longer repeats' : 'changed';
+    const undoText = item.recurrence || item.seriesId ? `${draft.title} ${outcome}` : undefined;
     return scope !== undefined && editItem({ id: item.id, slot, scope }, draft, undoText);
   }
 
   async function remove(): Promise<boolean> {
-    const scope = await chooseScope('Delete', item, deleteScopes(opened));
-    const undoText = `${KINDS[item.type].name} deleted`;
+    const scope = await chooseScope('Delete', opened, deleteScopes(opened));
+    const undoText = `${item.title} deleted`;
     return scope !== undefined && deleteItem({ id: item.id, slot, scope }, undoText);
   }
 
-  function setTimes(changes: Partial<ItemDraft>): void {
-    form.set(changes.start && isSingle ? movedDraft(opened, form.values, changes.start) : changes);
+  function moveStart(draft: ItemDraft, to: LocalTime): ItemDraft {
+    return isSingle ? movedDraft(opened, draft, to) : withOccurrenceAt(draft, to);
   }
 
   function duplicate(): void {
-    if (isSingle) form.set({ recurrence: null });
+    form.set({ ...withOpenSteps(form.values), recurrence: isSingle ? null : recurrence });
     setIsCopy(true);
     notify({ text: 'This is now a copy. Save it to add it.' });
   }
@@ -94,22 +97,19 @@ function ItemForm({ opened }: { opened: Opened }): ReactNode {
         onChange={(chosen) => form.set({ type: chosen, dated: dated || chosen !== 'task' })}
       />
       <TitleField label="Title" {...form.field('title')} />
-      <TextField label="Notes" placeholder="Optional" multiline {...form.field('notes')} />
-      {type === 'task' && (
-        <ToggleField label="Has a date" text={dated ? 'Yes' : 'No date'} {...form.field('dated')} />
-      )}
-      {dated && (
-        <>
-          <ToggleField label="All day" {...form.field('allDay')} />
-          <StartAndEnd draft={form.values} endError={form.errors.end} onChange={setTimes} />
-          {!allDay && <ZoneField start={start} end={end} {...form.field('zone')} />}
-          <AlertsField allDay={allDay} {...form.field('alerts')} />
-          <RepeatField start={repeatDay} {...form.field('recurrence')} />
-          {(isCopy || !isSameRule(recurrence, opened.draft.recurrence, repeatDay)) && (
-            <NextDates rule={recurrence} start={repeatDay} />
-          )}
-        </>
-      )}
+      <WhenField
+        type={type}
+        when={whenOf(form.values)}
+        errors={form.errors}
+        onChoose={(choice) => form.set(withWhen(form.values, choice, moveStart))}
+        onRemoveEnd={() => form.set({ end: null })}
+      />
+      <ExtraFields
+        form={form}
+        isCopy={isCopy}
+        repeatDay={repeatDay}
+        showsNextDates={isCopy || !isSameRule(recurrence, opened.draft.recurrence, repeatDay)}
+      />
     </FormScreen>
   );
 }

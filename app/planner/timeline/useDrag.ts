@@ -61,7 +61,7 @@ async function dropEntry(entry: AgendaEntry, start: LocalTime, format: Format): 
   if (!item) return;
   const opened = openOccurrence(currentRecords(), item, slot);
   const draft = droppedDraft(opened, start, currentRegion().zone);
-  const scope = await chooseScope('Move', item, editScopes(opened, draft));
+  const scope = await chooseScope('Move', opened, editScopes(opened, draft));
   if (scope) await editItem({ id, slot, scope }, draft, undoText);
 }
 

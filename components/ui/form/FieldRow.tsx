@@ -7,6 +7,7 @@ import { themedStyles } from '@/components/common/theme';
 import { Icon } from '@/components/icons/Icon';
 import { BORDER, CONTROL_HEIGHT, RADIUS, SPACE } from '@/constants/sizes';
 import { FieldError } from './FieldError';
+import { useOnUnfold } from './FoldedFields';
 
 /** The width of "automatically" at the usual text size. */
 const LONGEST_LABEL_WORD = 91;
@@ -53,6 +54,7 @@ interface PressFieldProps extends FieldRowProps {
 /** A field whose value opens a picker. */
 export function PressField({ text, onPress, ...row }: PressFieldProps): ReactNode {
   const styles = useStyles();
+  useOnUnfold(onPress);
   const value = <Text style={styles.text}>{text}</Text>;
   return (
     <FieldRow {...row}>

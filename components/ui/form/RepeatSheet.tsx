@@ -20,7 +20,7 @@ import { NextDates } from './NextDates';
 import type { FieldProps } from './useForm';
 import { WeekdayPicker } from './WeekdayPicker';
 
-const UNITS = [
+export const UNITS = [
   { value: 'day', label: 'Days' },
   { value: 'week', label: 'Weeks' },
   { value: 'month', label: 'Months' },

@@ -11,6 +11,7 @@ import { SPACE } from '@/constants/sizes';
 import type { Day } from '@/rules/time/days';
 import { type Clock, isClock } from '@/rules/time/localTime';
 import { FieldRow, type FieldRowProps, PressField } from './FieldRow';
+import { useJustUnfolded } from './FoldedFields';
 import type { FieldProps } from './useForm';
 
 type Labelled<Value> = FieldProps<Value> & FieldRowProps;
@@ -43,6 +44,7 @@ export function TextField({
     >
       <TextBox
         label={label}
+        autoFocus={useJustUnfolded()}
         onChangeText={onChange}
         style={[styles.input, input.multiline && styles.multiline, style]}
         {...input}

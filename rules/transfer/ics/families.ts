@@ -1,3 +1,4 @@
+import { IMPORTED } from '@/rules/planner/schema';
 import { fingerprint } from '@/rules/transfer/fingerprint';
 import { type Entry, isOverride, startName } from './entry';
 import { textOf } from './parse';
@@ -16,7 +17,7 @@ const ROW_NUMBER = /^\d{1,6}$/;
 
 /** A UID can be hundreds of characters of any kind. */
 export function idOf({ key }: Family): string {
-  return `ics-${fingerprint(key)}`;
+  return IMPORTED + fingerprint(key);
 }
 
 export function sequenceOf({ component }: Entry): number {

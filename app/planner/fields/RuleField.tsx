@@ -5,19 +5,28 @@ import { SelectField } from '@/components/ui/form/fields';
 import { RepeatField } from '@/components/ui/form/RepeatField';
 import { type HabitSchedule, MAX_TIMES_PER_WEEK } from '@/rules/habits/schema';
 import { describeHabitSchedule } from '@/rules/habits/wording';
+import type { EntryDraft } from '@/rules/quickEntry/draft';
 import { repeating } from '@/rules/recurrence/schema';
-import type { EntryFieldProps } from './WhenFields';
 
 /** No number of times means every day. */
 function timesAWeek(times: number): HabitSchedule {
   return { ...repeating('daily'), timesPerWeek: times || undefined };
 }
 
+type Repeat = Pick<EntryDraft, 'recurrence' | 'repeatAfter'>;
+
+interface RuleFieldProps {
+  draft: Repeat & Pick<EntryDraft, 'type' | 'day' | 'times'>;
+  error?: string;
+  onChoose(repeat: Repeat): void;
+}
+
+/** The repeat row of Quick Entry and of the item editor. */
 export function RuleField({
-  draft: { type, day, times, recurrence },
+  draft: { type, day, times, recurrence, repeatAfter },
   error,
   onChoose,
-}: EntryFieldProps): ReactNode {
+}: RuleFieldProps): ReactNode {
   const { weekStart } = useFormat();
   if (recurrence?.timesPerWeek) {
     const options = Array.from({ length: MAX_TIMES_PER_WEEK + 1 }, (_, value) => ({
@@ -29,7 +38,7 @@ export function RuleField({
         label="Repeat"
         options={options}
         value={recurrence.timesPerWeek}
-        onChange={(times) => onChoose({ recurrence: timesAWeek(times) })}
+        onChange={(times) => onChoose({ recurrence: timesAWeek(times), repeatAfter: null })}
       />
     );
   }
@@ -44,7 +53,15 @@ export function RuleField({
           ? (rule) => <NextTimes draft={{ day, times, recurrence: rule }} />
           : undefined
       }
-      onChange={(rule) => onChoose({ recurrence: rule })}
+      after={
+        type === 'task'
+          ? {
+              value: repeatAfter,
+              onChange: (after) => onChoose({ recurrence: null, repeatAfter: after }),
+            }
+          : undefined
+      }
+      onChange={(rule) => onChoose({ recurrence: rule, repeatAfter: null })}
     />
   );
 }

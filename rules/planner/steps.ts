@@ -1,0 +1,15 @@
+import type { ChecklistItem } from '@/rules/notes/schema';
+
+export function hasTickedStep({ steps }: { steps?: ChecklistItem[] }): boolean {
+  return steps?.some(({ checked }) => checked) ?? false;
+}
+
+/** The steps, ticked as they are in `ticked`. A repeat shares their words, but not their ticks. */
+export function withTicksOf(ticked: ChecklistItem[] = [], steps: ChecklistItem[]): ChecklistItem[] {
+  const ids = new Set(ticked.filter(({ checked }) => checked).map(({ id }) => id));
+  return steps.map((step) => ({ ...step, checked: ids.has(step.id) }));
+}
+
+export function withOpenSteps<Item extends { steps?: ChecklistItem[] }>(item: Item): Item {
+  return hasTickedStep(item) ? { ...item, steps: withTicksOf([], item.steps!) } : item;
+}
