@@ -32,7 +32,7 @@ function rewindReminder(records: Records, reminder: Reminder, now: Moment): Reco
   const { pastSchedules, isPaused, schedule = reminder } = then;
   const { lastSlot, overrides, ...rest } = { lastSlot: undefined, times: undefined, ...schedule };
   const edited = { ...reminder, active: !isPaused, pastSchedules, overrides: undefined };
-  const recent = overrides?.filter(({ slot }) => dayOf(slot) <= addDays(now.today, 1));
+  const recent = overrides?.filter(({ slot }) => dayOf(slot) <= addDays(now.calendarDay, 1));
   const old = { ...edited, ...rest, overrides: recent?.length ? recent : undefined };
   const next = isSameData({ ...old, overrides: undefined }, edited)
     ? { ...records, reminders: records.reminders.put([old]) }
@@ -69,13 +69,13 @@ function rewindHabit(records: Records, habit: Habit, { today }: Moment): Habit[]
 /** Brings back to `now` what the app itself dated later. Nothing that the user entered is removed. */
 function rewind(before: Records, now: Moment): Records {
   const current = ({ reminders }: Records): Reminder[] =>
-    reminders.batchesBetween(now.today, LAST_DAY).flat();
+    reminders.batchesBetween(now.calendarDay, LAST_DAY).flat();
   const records = current(before).reduce(
     (next, reminder) => rewindReminder(next, reminder, now),
     before,
   );
   const reminders = current(records)
-    .filter(({ pastTitles }) => pastTitles?.some(({ lastSlot }) => dayOf(lastSlot) > now.today))
+    .filter(({ pastTitles }) => pastTitles?.some(({ lastSlot }) => dayOf(lastSlot) > now.calendarDay))
     .map((reminder) => ({
       ...reminder,
       pastTitles: reminder.pastTitles?.map(({ title, lastSlot }) => ({
@@ -88,8 +88,8 @@ function rewind(before: Records, now: Moment): Records {
   const money = rewindLimits(rewindIncome(rewindBills(records, now), now), now);
   return {
     ...withDevice(money, {
-      unbackedSince: unbackedSince && earlier(unbackedSince, now.today),
-      backupNudgeDismissedOn: dismissedOn && earlier(dismissedOn, now.today),
+      unbackedSince: unbackedSince && earlier(unbackedSince, now.calendarDay),
+      backupNudgeDismissedOn: dismissedOn && earlier(dismissedOn, now.calendarDay),
     }),
     reminders: records.reminders.put(reminders),
     habits: records.habits.put(habits),
@@ -101,9 +101,9 @@ function rewind(before: Records, now: Moment): Records {
 /** Such a tick would silence its dose when the day really comes. */
 function withoutFutureTicks(records: Records, now: Moment): Records {
   const { occurrenceMarks, habitChecks, plannerItems } = records;
-  const ahead = <Row>(table: Table<Row>): Row[] => table.batchesBetween(now.today, LAST_DAY).flat();
+  const ahead = <Row>(table: Table<Row>): Row[] => table.batchesBetween(now.calendarDay, LAST_DAY).flat();
   const latest = latestByTravel(now);
-  const isWrong = (day: Day, at: LocalTime): boolean => day > now.today && at > latest;
+  const isWrong = (day: Day, at: LocalTime): boolean => day > now.calendarDay && at > latest;
   return {
     ...records,
     occurrenceMarks: occurrenceMarks.removeRows(
