@@ -42,7 +42,7 @@ function IconField({ value, onChange }: FieldProps<string>): ReactNode {
 async function askToDelete({ id, name }: Category): Promise<boolean> {
   const agreed = await confirm({
     title: `Delete “${name}”?`,
-    text: `Its expenses and bills move to ${categoryOf(currentRecords().categories).name}.`,
+    text: `Its expenses, refunds and bills move to ${categoryOf(currentRecords().categories).name}.`,
     confirmLabel: 'Delete category',
     destructive: true,
   });

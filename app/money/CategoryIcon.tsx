@@ -48,6 +48,13 @@ export function iconOf({ id, icon = id }: Category): IconChoice {
   return CATEGORY_ICONS.find((choice) => choice.id === icon) ?? PLAIN_ICON;
 }
 
-export function CategoryIcon({ category }: { category: Category }): ReactNode {
-  return <Icon glyph={iconOf(category).glyph} color={swatchColor(useTheme(), category.color)} />;
+/** In the category's colour, even where `glyph` replaces its picture. */
+export function CategoryIcon({
+  category,
+  glyph = iconOf(category).glyph,
+}: {
+  category: Category;
+  glyph?: Glyph;
+}): ReactNode {
+  return <Icon glyph={glyph} color={swatchColor(useTheme(), category.color)} />;
 }

@@ -1,71 +1,130 @@
 import Tags from 'lucide-react-native/icons/tags';
 import { type ReactNode, useState } from 'react';
-import type { RouteProps } from '@/app/navigation/routes';
+import { toOption } from '@/app/bills/CycleFields';
+import type { RouteProps, Routes } from '@/app/navigation/routes';
 import { Button } from '@/components/common/Button';
-import { useFormat } from '@/components/common/format';
+import { type Format, useFormat } from '@/components/common/format';
 import { useTheme } from '@/components/common/theme';
-import { AmountField } from '@/components/ui/form/AmountField';
-import { DateField, TitleField } from '@/components/ui/form/fields';
+import { PressField } from '@/components/ui/form/FieldRow';
+import { DateField, TitleField, ToggleField } from '@/components/ui/form/fields';
 import { FormScreen } from '@/components/ui/form/FormScreen';
 import { useForm } from '@/components/ui/form/useForm';
+import { Segmented } from '@/components/ui/Segmented';
+import { describeCycle } from '@/rules/bills/cycle';
 import { categoryOf } from '@/rules/money/categories';
-import { amountText, expenseDraftSchema } from '@/rules/money/drafts';
-import { suggestCategory } from '@/rules/money/expenses';
-import { deleteExpense, saveExpense } from '@/stores/money';
-import { currentRecords } from '@/stores/records';
+import { refundedOf, refundFor, suggestCategory } from '@/rules/money/expenses';
+import { findTransaction, type Transaction, TRANSACTION_KINDS } from '@/rules/money/ledger';
+import {
+  toTransactionDraft,
+  type TransactionDetails,
+  type TransactionDraft,
+  transactionDraftSchema,
+} from '@/rules/money/transactionDraft';
+import { capitalize } from '@/rules/words';
+import {
+  deleteExpense,
+  deleteIncome,
+  deleteRefund,
+  saveExpense,
+  saveIncome,
+  saveRefund,
+} from '@/stores/money';
+import { currentRecords, useRecords } from '@/stores/records';
+import { AmountFields, withCurrency } from './AmountFields';
 import { CategoryChips } from './CategoryChips';
+import { PaydayFields } from './RegularIncomeForm';
 
-/** More characters than this would not fit a small phone in large figures. */
-const LONG_AMOUNT = 9;
+const KIND_OPTIONS = TRANSACTION_KINDS.map(toOption);
+const DELETE = { expense: deleteExpense, income: deleteIncome, refund: deleteRefund };
+
+type Params = NonNullable<Routes['ExpenseForm']>;
 
 function suggestionFor(note: string): string {
   return suggestCategory(currentRecords(), note) ?? '';
 }
 
+function firstDraft(
+  saved: Transaction | undefined,
+  { prefill = {}, refundOf }: Params,
+  format: Format,
+): TransactionDraft {
+  const records = currentRecords();
+  const from = saved ?? (refundOf && refundFor(records, refundOf, format.today));
+  if (from) {
+    const categoryId = from.categoryId && categoryOf(records.categories, from.categoryId).id;
+    return toTransactionDraft({ kind: 'refund', ...from, categoryId }, format);
+  }
+  const { currency, note = '', date = format.today, categoryId = suggestionFor(note) } = prefill;
+  return {
+    ...toTransactionDraft({ ...prefill, date, categoryId }, format),
+    ...(currency && withCurrency(currency, format)),
+  };
+}
+
+/** For an expense, income or a refund. */
 export function ExpenseForm({ route, navigation }: RouteProps<'ExpenseForm'>): ReactNode {
   const format = useFormat();
   const { largeText } = useTheme();
-  const { id, prefill } = route.params ?? {};
-  const [expense] = useState(() => (id ? currentRecords().expenses.get(id) : undefined));
-  const form = useForm(expenseDraftSchema(format), () => {
-    const { amountMinor, note = '', date = format.today } = expense ?? prefill ?? {};
-    const categoryId = expense
-      ? categoryOf(currentRecords().categories, expense.categoryId).id
-      : suggestionFor(note);
-    return { amountMinor: amountText(amountMinor, format), categoryId, date, note };
-  });
+  const params = route.params ?? {};
+  const [saved] = useState(() =>
+    params.id ? findTransaction(currentRecords(), params.id) : undefined,
+  );
+  const form = useForm(transactionDraftSchema(format), () => firstDraft(saved, params, format));
   // A suggestion never overrules the user's own choice.
-  const [categoryChosen, setCategoryChosen] = useState(expense !== undefined);
+  const [categoryChosen, setCategoryChosen] = useState(!!(saved?.categoryId ?? params.refundOf));
+  const refunded = useRecords((records) => (saved ? refundedOf(records, saved.id) : 0));
+  const regular = useRecords(({ regularIncomes }) =>
+    saved?.kind === 'income' ? regularIncomes.get(saved.regularIncomeId ?? '') : undefined,
+  );
+  const { kind, date, repeats } = form.values;
+  const isTied =
+    params.refundOf || regular || refunded > 0 || (saved?.kind === 'expense' && saved.billId);
+
+  function save({
+    kind: as,
+    categoryId,
+    repeat,
+    ...details
+  }: TransactionDetails): Promise<boolean> {
+    if (as === 'income') return saveIncome({ ...details, repeat }, saved?.id);
+    return as === 'refund'
+      ? saveRefund({ ...details, categoryId, expenseId: params.refundOf }, saved?.id)
+      : saveExpense({ ...details, categoryId }, saved?.id);
+  }
 
   return (
     <FormScreen
-      eyebrow={expense ? 'Edit' : 'New'}
-      title="Expense"
+      eyebrow={saved ? 'Edit' : 'New'}
+      title={capitalize(kind)}
       aside={
-        <Button
-          label="Categories"
-          icon={Tags}
-          iconOnly={largeText}
-          small
-          onPress={() => navigation.navigate('Categories')}
-        />
+        kind !== 'income' && (
+          <Button
+            label="Categories"
+            icon={Tags}
+            iconOnly={largeText}
+            small
+            onPress={() => navigation.navigate('Categories')}
+          />
+        )
       }
       form={form}
-      onSave={(details) => saveExpense(details, expense?.id)}
-      onDelete={expense && (() => deleteExpense(expense.id))}
+      onSave={save}
+      onDelete={saved && (() => DELETE[saved.kind](saved.id))}
     >
-      <AmountField
-        size={form.values.amountMinor.length > LONG_AMOUNT ? 'body' : 'figure'}
-        autoFocus={!expense && !prefill?.amountMinor}
-        {...form.field('amountMinor')}
+      {!isTied && <Segmented label="Kind" options={KIND_OPTIONS} {...form.field('kind')} />}
+      <AmountFields
+        form={form}
+        autoFocus={!saved && !params.refundOf && !params.prefill?.amountMinor}
       />
-      <CategoryChips
-        {...form.field('categoryId')}
-        onChange={(categoryId) => {
-          setCategoryChosen(true);
-          form.set({ categoryId });
-        }}
-      />
+      {kind !== 'income' && (
+        <CategoryChips
+          {...form.field('categoryId')}
+          onChange={(categoryId) => {
+            setCategoryChosen(true);
+            form.set({ categoryId });
+          }}
+        />
+      )}
       <TitleField
         label="Note"
         placeholder="Optional"
@@ -74,7 +133,31 @@ export function ExpenseForm({ route, navigation }: RouteProps<'ExpenseForm'>): R
           form.set(categoryChosen ? { note } : { note, categoryId: suggestionFor(note) })
         }
       />
-      <DateField label="Date" text={format.nearDay(form.values.date)} {...form.field('date')} />
+      <DateField label="Date" text={format.nearDay(date)} {...form.field('date')} />
+      {kind === 'income' && !regular && <ToggleField label="Repeats" {...form.field('repeats')} />}
+      {kind === 'income' && repeats && <PaydayFields form={form} loggedUntil={saved && date} />}
+      {regular && (
+        <PressField
+          label="Repeats"
+          text={capitalize(describeCycle(regular))}
+          onPress={() => navigation.navigate('RegularIncomeForm', { id: regular.id })}
+        />
+      )}
+      {saved?.kind === 'expense' && kind === 'expense' && (
+        <PressField
+          label="Refunded"
+          text={refunded > 0 ? format.money(refunded) : 'No'}
+          accessory={
+            refunded < saved.amountMinor && (
+              <Button
+                label="Refund"
+                small
+                onPress={() => navigation.replace('ExpenseForm', { refundOf: saved.id })}
+              />
+            )
+          }
+        />
+      )}
     </FormScreen>
   );
 }

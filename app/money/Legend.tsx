@@ -1,78 +1,135 @@
-import type { ReactNode } from 'react';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/common/Button';
 import { type Format, useFormat } from '@/components/common/format';
-import { ProgressBar } from '@/components/common/ProgressBar';
 import { Tappable } from '@/components/common/Tappable';
 import { Text } from '@/components/common/Text';
 import { swatchColor, themedStyles, useTheme } from '@/components/common/theme';
 import { Hexagon } from '@/components/icons/Hexagon';
+import { Icon } from '@/components/icons/Icon';
 import { RADIUS, SPACE, TOUCH_TARGET } from '@/constants/sizes';
+import type { LimitLeft } from '@/rules/money/budget';
+import { totalOf } from '@/rules/money/ledger';
 import { type CategorySpending, describeShare } from '@/rules/money/spending';
 
-const KEY_SIZE = 16;
-const AMOUNT_WIDTH = 84;
-/** A large amount takes the next line rather than squeeze the name further. */
-const NAME_WIDTH = 110;
+const KEY_SIZE = 14;
+const AMOUNT_WIDTH = 58;
+/** As many rows as stand beside the donut. */
+const FOLDED_ROWS = 4;
+
+export function describeLimitLeft({ leftMinor }: LimitLeft, { money }: Format): string {
+  return `${money(Math.abs(leftMinor))} ${leftMinor < 0 ? 'over' : 'left'}`;
+}
+
+/** Money that came back has a plus, so that no spending reads as below zero. */
+export function describeSpent(minor: number, { money }: Format): string {
+  return minor < 0 ? `+${money(-minor)}` : money(minor);
+}
+
+interface LegendLineProps extends Omit<CategorySpending, 'category'> {
+  mark: ReactNode;
+  name: string;
+}
+
+function LegendLine({ mark, name, ...figures }: LegendLineProps): ReactNode {
+  const styles = useStyles();
+  const { amountMinor } = figures;
+  return (
+    <View style={styles.line}>
+      <View style={styles.category}>
+        {mark}
+        <Text size="label" numberOfLines={2} style={styles.name}>
+          {name}
+        </Text>
+      </View>
+      <Text size="secondary" tone="muted">
+        {describeShare(figures)}
+      </Text>
+      <Text size="label" tone={amountMinor < 0 ? 'good' : 'text'} style={styles.amount}>
+        {describeSpent(amountMinor, useFormat())}
+      </Text>
+    </View>
+  );
+}
 
 interface LegendRowProps {
   spending: CategorySpending;
-  limit?: number;
+  limit?: LimitLeft;
   chosen: boolean;
   onPress(): void;
 }
 
-function describeLimit(spent: number, limit: number, { money }: Format): string {
-  return spent > limit
-    ? `${money(spent - limit)} over the ${money(limit)} limit`
-    : `${money(limit - spent)} left of ${money(limit)}`;
-}
-
 function LegendRow({ spending, limit, chosen, onPress }: LegendRowProps): ReactNode {
-  const theme = useTheme();
   const styles = useStyles();
   const format = useFormat();
-  const { category, amountMinor } = spending;
-  const { name } = category;
-  const color = swatchColor(theme, category.color);
-  const [share, amount] = [describeShare(spending), format.money(amountMinor)];
-  const limitText = limit !== undefined && describeLimit(amountMinor, limit, format);
+  const { category, ...figures } = spending;
+  const color = swatchColor(useTheme(), category.color);
+  const limitText =
+    limit &&
+    `${describeLimitLeft(limit, format)} ${limit.leftMinor < 0 ? 'its limit' : `of ${format.money(limit.limitMinor)}`}`;
+  const spoken = [
+    category.name,
+    describeShare(figures),
+    describeSpent(figures.amountMinor, format),
+    limitText,
+  ];
   return (
     <Tappable
       role="checkbox"
-      label={[name, share, amount, limitText].filter(Boolean).join(', ')}
+      label={spoken.filter(Boolean).join(', ')}
       accessibilityHint="Shows only this category"
       aria-checked={chosen}
       onPress={onPress}
       style={[styles.row, chosen && styles.chosen]}
     >
-      <View style={styles.line}>
-        <View style={styles.category}>
-          {chosen ? (
+      <LegendLine
+        {...figures}
+        name={category.name}
+        mark={
+          chosen ? (
             <Hexagon filled size={KEY_SIZE} color={color} />
           ) : (
             <View style={[styles.key, { backgroundColor: color }]} />
-          )}
-          <Text numberOfLines={2} style={styles.name}>
-            {name}
-          </Text>
-        </View>
-        <Text size="secondary" tone="muted">
-          {share}
+          )
+        }
+      />
+      {limit && (
+        <Text size="small" tone={limit.leftMinor < 0 ? 'bad' : 'muted'} style={styles.limit}>
+          {limitText}
         </Text>
-        <Text style={styles.amount}>{amount}</Text>
-      </View>
-      {limit !== undefined && (
-        <View aria-hidden style={styles.limit}>
-          <ProgressBar
-            label={`${name} limit`}
-            fraction={amountMinor / limit}
-            color={amountMinor > limit ? theme.bad : color}
-          />
-          <Text size="secondary" tone={amountMinor > limit ? 'bad' : 'muted'}>
-            {limitText}
-          </Text>
+      )}
+    </Tappable>
+  );
+}
+
+interface FoldRowProps {
+  /** None while the legend is unfolded. */
+  hidden: CategorySpending[];
+  onPress(): void;
+}
+
+function FoldRow({ hidden, onPress }: FoldRowProps): ReactNode {
+  const styles = useStyles();
+  const open = hidden.length === 0;
+  const name = open ? 'Fewer' : `${hidden.length} more`;
+  const mark = <Icon glyph={open ? ChevronUp : ChevronDown} size={KEY_SIZE} />;
+  const percent = hidden.reduce((sum, row) => sum + row.percent, 0);
+  return (
+    <Tappable
+      label={`${name} categories`}
+      aria-expanded={open}
+      onPress={onPress}
+      style={styles.row}
+    >
+      {open ? (
+        <View style={styles.fewer}>
+          {mark}
+          <Text size="label">{name}</Text>
         </View>
+      ) : (
+        <LegendLine mark={mark} name={name} amountMinor={totalOf(hidden)} percent={percent} />
       )}
     </Tappable>
   );
@@ -80,28 +137,39 @@ function LegendRow({ spending, limit, chosen, onPress }: LegendRowProps): ReactN
 
 interface LegendProps {
   spending: CategorySpending[];
-  withLimits?: boolean;
+  limitOf?(categoryId: string): LimitLeft | undefined;
+  /** Keeps the smaller categories behind one row until they are asked for. */
+  folding?: boolean;
   chosenId?: string;
   onChoose(categoryId: string | null): void;
 }
 
 /** Choosing a category folds the others away, which brings what it filters into view. */
-export function Legend({ spending, withLimits, chosenId, onChoose }: LegendProps): ReactNode {
+export function Legend({ spending, limitOf, folding, chosenId, onChoose }: LegendProps): ReactNode {
   const styles = useStyles();
+  const [unfolded, setUnfolded] = useState(false);
   const narrowed = chosenId !== undefined;
+  const rows = spending.filter(({ category }) => !narrowed || category.id === chosenId);
+  // A limit that has been passed is never out of sight.
+  const minor = rows
+    .slice(FOLDED_ROWS - 1)
+    .filter(({ category }) => (limitOf?.(category.id)?.leftMinor ?? 0) >= 0);
+  const folds = folding && minor.length > 1;
+  const hidden = folds && !unfolded ? minor : [];
   return (
     <View style={narrowed && styles.narrowed}>
-      {spending
-        .filter(({ category }) => !narrowed || category.id === chosenId)
+      {rows
+        .filter((row) => !hidden.includes(row))
         .map((row) => (
           <LegendRow
             key={row.category.id}
             spending={row}
-            limit={withLimits ? row.category.monthlyLimitMinor : undefined}
+            limit={limitOf?.(row.category.id)}
             chosen={narrowed}
             onPress={() => onChoose(narrowed ? null : row.category.id)}
           />
         ))}
+      {folds && <FoldRow hidden={hidden} onPress={() => setUnfolded(!unfolded)} />}
       {narrowed && <Button label="Show all categories" small onPress={() => onChoose(null)} />}
     </View>
   );
@@ -112,9 +180,7 @@ const useStyles = themedStyles((theme) => ({
   row: {
     minHeight: TOUCH_TARGET,
     justifyContent: 'center',
-    gap: SPACE.tight,
-    paddingHorizontal: SPACE.tight,
-    paddingVertical: SPACE.small,
+    padding: SPACE.tight,
     borderRadius: RADIUS,
     overflow: 'hidden',
   },
@@ -123,23 +189,24 @@ const useStyles = themedStyles((theme) => ({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: SPACE.page,
+    justifyContent: 'flex-end',
+    columnGap: SPACE.tight,
   },
   category: {
-    // Not a basis of 100%, which phones ignore in a row's only flexible child.
-    ...(theme.largeText ? { width: '100%' } : { flex: 1, minWidth: NAME_WIDTH * theme.textScale }),
+    flexGrow: 1,
+    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACE.small,
+    gap: SPACE.tight,
   },
+  fewer: { flexDirection: 'row', alignItems: 'center', gap: SPACE.tight },
   key: {
-    width: KEY_SIZE - 2 * SPACE.hair,
-    aspectRatio: 1,
-    margin: SPACE.hair,
+    width: KEY_SIZE - SPACE.hair,
+    height: KEY_SIZE - SPACE.hair,
+    margin: SPACE.hair / 2,
     borderRadius: RADIUS - 2,
   },
-  name: { flex: 1 },
-  amount: { minWidth: AMOUNT_WIDTH, marginLeft: 'auto', textAlign: 'right' },
-  limit: { gap: SPACE.tight, paddingLeft: theme.largeText ? 0 : KEY_SIZE + SPACE.small },
+  name: { flexShrink: 1 },
+  amount: { minWidth: AMOUNT_WIDTH * theme.textScale, textAlign: 'right' },
+  limit: { paddingLeft: KEY_SIZE + SPACE.tight },
 }));

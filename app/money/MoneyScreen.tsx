@@ -1,45 +1,38 @@
 import { useNavigation } from '@react-navigation/native';
-import ChartColumn from 'lucide-react-native/icons/chart-column';
-import Receipt from 'lucide-react-native/icons/receipt';
-import Tags from 'lucide-react-native/icons/tags';
 import Wallet from 'lucide-react-native/icons/wallet';
 import { type ReactNode, useMemo } from 'react';
 import type { Routes } from '@/app/navigation/routes';
 import { Button } from '@/components/common/Button';
+import { useFormat } from '@/components/common/format';
 import { useTheme } from '@/components/common/theme';
 import { AddButton } from '@/components/ui/Dock';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { chooseOption } from '@/components/ui/sheets/chooseOption';
+import { leftOfLimit, leftToSpend } from '@/rules/money/budget';
 import { orderedCategories } from '@/rules/money/categories';
 import { inCategory, loggedMonths, monthLedger } from '@/rules/money/ledger';
 import { limitIn } from '@/rules/money/limits';
 import { spendingByCategory } from '@/rules/money/spending';
+import { earlier, endOfMonth, later, startOfMonth } from '@/rules/time/days';
 import { formatMonth } from '@/rules/time/wording';
 import { countOf } from '@/rules/words';
 import { useAllRecords } from '@/stores/records';
-import { showMonth, useMoneyView, useShownMonth } from '@/stores/viewState/money';
+import { showCategory, showMonth, useMoneyView, useShownMonth } from '@/stores/viewState/money';
+import { LeftToSpendTile } from './LeftToSpendTile';
+import { Legend } from './Legend';
 import { MonthExpenses } from './MonthExpenses';
 import { MonthSelector } from './MonthSelector';
+import { SpendingDonut } from './SpendingDonut';
 
 /** The buttons beside Money's title. Large text folds them into a menu, where their names fit. */
 function MoneyLinks({ trend }: { trend: Routes['SpendingTrend'] }): ReactNode {
   const navigation = useNavigation();
   const { largeText } = useTheme();
   const links = [
-    {
-      label: 'Trend',
-      icon: ChartColumn,
-      iconOnly: true,
-      onPress: () => navigation.navigate('SpendingTrend', trend),
-    },
-    {
-      label: 'Categories and limits',
-      icon: Tags,
-      iconOnly: true,
-      onPress: () => navigation.navigate('Categories'),
-    },
-    { label: 'Bills', icon: Receipt, onPress: () => navigation.navigate('Bills') },
+    { label: 'Trend', onPress: () => navigation.navigate('SpendingTrend', trend) },
+    { label: 'Budget', onPress: () => navigation.navigate('Budget') },
+    { label: 'Bills', onPress: () => navigation.navigate('Bills') },
   ];
 
   async function openMenu(): Promise<void> {
@@ -53,6 +46,7 @@ function MoneyLinks({ trend }: { trend: Routes['SpendingTrend'] }): ReactNode {
 
 export function MoneyScreen(): ReactNode {
   const navigation = useNavigation();
+  const { today } = useFormat();
   const month = useShownMonth();
   const categoryId = useMoneyView((view) => view.categoryId);
   const records = useAllRecords();
@@ -72,7 +66,24 @@ export function MoneyScreen(): ReactNode {
     () => (chosen ? inCategory(ledger, chosen.id, categories) : ledger),
     [ledger, categories, chosen],
   );
-  const add = (): void => navigation.navigate('ExpenseForm');
+  const left = leftToSpend(records, month, today);
+  const nearestDay = earlier(later(today, startOfMonth(month)), endOfMonth(month));
+  const add = (): void => navigation.navigate('ExpenseForm', { prefill: { date: nearestDay } });
+
+  const summary = (
+    <>
+      <SpendingDonut spending={spending} chosenId={chosen?.id}>
+        <Legend
+          spending={spending}
+          limitOf={(id) => leftOfLimit(records, id, month)}
+          folding
+          chosenId={chosen?.id}
+          onChoose={showCategory}
+        />
+      </SpendingDonut>
+      {left && !chosen && <LeftToSpendTile left={left} />}
+    </>
+  );
 
   return (
     <Screen
@@ -86,8 +97,8 @@ export function MoneyScreen(): ReactNode {
         </>
       }
     >
-      {spending.length > 0 ? (
-        <MonthExpenses month={month} spending={spending} chosenId={chosen?.id} ledger={listed} />
+      {spending.length > 0 || left ? (
+        <MonthExpenses month={month} ledger={listed} summary={summary} />
       ) : (
         <EmptyState
           icon={Wallet}

@@ -1,31 +1,45 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactNode, useEffect, useMemo, useRef } from 'react';
+import Banknote from 'lucide-react-native/icons/banknote';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import { type ReactElement, type ReactNode, useEffect, useMemo, useRef } from 'react';
 import { useFormat } from '@/components/common/format';
+import { Icon } from '@/components/icons/Icon';
 import { Hint } from '@/components/ui/Hint';
 import { Row } from '@/components/ui/Row';
 import { SectionedList, type SectionedListRef } from '@/components/ui/SectionedList';
 import { categoryOf } from '@/rules/money/categories';
-import { type Ledger, transactionsByDay } from '@/rules/money/ledger';
-import type { Expense } from '@/rules/money/schema';
-import type { CategorySpending } from '@/rules/money/spending';
+import { formatForeign } from '@/rules/money/foreign';
+import { type Ledger, type Transaction, transactionsByDay } from '@/rules/money/ledger';
 import type { Month } from '@/rules/time/days';
 import { joinDetails } from '@/rules/words';
 import { useRecords } from '@/stores/records';
-import { showCategory } from '@/stores/viewState/money';
 import { CategoryIcon } from './CategoryIcon';
-import { Legend } from './Legend';
-import { SpendingDonut } from './SpendingDonut';
+import { describeSpent } from './Legend';
 
-function ExpenseRow({ id, amountMinor, categoryId, note, billId }: Expense): ReactNode {
+function TransactionRow({ transaction }: { transaction: Transaction }): ReactNode {
   const navigation = useNavigation();
   const format = useFormat();
+  const { id, kind, amountMinor, categoryId, note, foreign } = transaction;
   const category = useRecords((records) => categoryOf(records.categories, categoryId));
+  const group = kind === 'income' ? 'Income' : category.name;
   return (
     <Row
-      title={note || category.name}
-      detail={joinDetails(note && category.name, billId && 'bill payment')}
-      figure={format.money(amountMinor)}
-      startIcon={<CategoryIcon category={category} />}
+      title={note || group}
+      detail={joinDetails(
+        kind === 'refund' && 'Refund',
+        note && group,
+        kind === 'expense' && transaction.billId && 'bill payment',
+        foreign && formatForeign(foreign, format),
+      )}
+      figure={describeSpent(kind === 'expense' ? amountMinor : -amountMinor, format)}
+      figureTone={kind === 'expense' ? 'text' : 'good'}
+      startIcon={
+        kind === 'income' ? (
+          <Icon glyph={Banknote} tone="good" />
+        ) : (
+          <CategoryIcon category={category} glyph={kind === 'refund' ? Undo2 : undefined} />
+        )
+      }
       onPress={() => navigation.navigate('ExpenseForm', { id })}
     />
   );
@@ -33,29 +47,26 @@ function ExpenseRow({ id, amountMinor, categoryId, note, billId }: Expense): Rea
 
 interface MonthExpensesProps {
   month: Month;
-  spending: CategorySpending[];
-  /** The category that `expenses` has been narrowed to. */
-  chosenId?: string;
   ledger: Ledger;
+  /** Scrolls away above the days. */
+  summary: ReactElement;
 }
 
-/** The donut and its legend, which scroll away above the days' expenses. */
-export function MonthExpenses({
-  month,
-  spending,
-  chosenId,
-  ledger,
-}: MonthExpensesProps): ReactNode {
+/** A month's expenses, refunds and income, day by day. */
+export function MonthExpenses({ month, ledger, summary }: MonthExpensesProps): ReactNode {
   const format = useFormat();
   const sections = useMemo(
     () =>
-      transactionsByDay(ledger).map((spent) => ({
-        heading: { title: format.nearDay(spent.day), note: format.money(spent.spentMinor) },
-        items: spent.transactions.filter((row) => row.kind === 'expense'),
+      transactionsByDay(ledger).map(({ day, spentMinor, transactions }) => ({
+        heading: {
+          title: format.nearDay(day),
+          note: spentMinor === 0 ? undefined : describeSpent(spentMinor, format),
+        },
+        items: transactions,
       })),
     [ledger, format],
   );
-  const list = useRef<SectionedListRef<Expense>>(null);
+  const list = useRef<SectionedListRef<Transaction>>(null);
   useEffect(() => {
     list.current?.scrollToTop({ animated: false });
   }, [month]);
@@ -63,15 +74,10 @@ export function MonthExpenses({
     <SectionedList
       ref={list}
       sections={sections}
-      ListHeaderComponent={
-        <>
-          <SpendingDonut spending={spending} chosenId={chosenId} />
-          <Legend spending={spending} withLimits chosenId={chosenId} onChoose={showCategory} />
-        </>
-      }
+      ListHeaderComponent={summary}
       ListEmptyComponent={<Hint>Nothing spent here in this month. Tap + to add an expense.</Hint>}
       keyOf={({ id }) => id}
-      renderItem={(expense) => <ExpenseRow {...expense} />}
+      renderItem={(transaction) => <TransactionRow transaction={transaction} />}
     />
   );
 }

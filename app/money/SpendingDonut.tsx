@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Donut, DONUT_HOLE } from '@/components/charts/Donut';
 import { useFormat } from '@/components/common/format';
 import { Text, typeStyle } from '@/components/common/Text';
@@ -10,14 +10,17 @@ import { type CategorySpending, describeShare, drawnOf } from '@/rules/money/spe
 
 /** The width of a digit, as a fraction of the font size. */
 const DIGIT_WIDTH = 0.58;
+const BESIDE_FROM_WIDTH = 360;
 const TOTAL_SIZES = ['figure', 'large'] as const;
 
 interface SpendingDonutProps {
   spending: CategorySpending[];
   chosenId?: string;
+  /** The legend, which stands beside the ring where there is room. */
+  children: ReactNode;
 }
 
-export function SpendingDonut({ spending, chosenId }: SpendingDonutProps): ReactNode {
+export function SpendingDonut({ spending, chosenId, children }: SpendingDonutProps): ReactNode {
   const theme = useTheme();
   const format = useFormat();
   const spent = drawnOf(spending);
@@ -25,7 +28,7 @@ export function SpendingDonut({ spending, chosenId }: SpendingDonutProps): React
   const sizeInHole = TOTAL_SIZES.find(
     (size) =>
       !theme.largeText &&
-      amount.length * typeStyle(theme, size).fontSize * DIGIT_WIDTH < DONUT_HOLE - SPACE.tight,
+      amount.length * typeStyle(theme, size).fontSize * DIGIT_WIDTH < DONUT_HOLE - SPACE.medium,
   );
   const total = (
     <View accessible role="group" aria-label={`Total spent: ${amount}`}>
@@ -38,28 +41,33 @@ export function SpendingDonut({ spending, chosenId }: SpendingDonutProps): React
     </View>
   );
   const shares = spent.map((row) => `${row.category.name} ${describeShare(row)}`);
+  const beside = useWindowDimensions().width >= BESIDE_FROM_WIDTH * theme.textScale;
   return (
-    <View style={styles.chart}>
+    <View style={styles.summary}>
       {!sizeInHole && total}
-      <Donut
-        label={`Spending by category: ${shares.join(', ') || 'none'}`}
-        slices={spent.map(({ category, amountMinor }) => ({
-          value: amountMinor,
-          color: swatchColor(theme, category.color),
-          dimmed: chosenId !== undefined && category.id !== chosenId,
-        }))}
-      >
-        {sizeInHole && total}
-      </Donut>
+      <View style={beside ? styles.beside : styles.stacked}>
+        <View style={!beside && styles.centered}>
+          <Donut
+            label={`Spending by category: ${shares.join(', ') || 'none'}`}
+            slices={spent.map(({ category, amountMinor }) => ({
+              value: amountMinor,
+              color: swatchColor(theme, category.color),
+              dimmed: chosenId !== undefined && category.id !== chosenId,
+            }))}
+          >
+            {sizeInHole && total}
+          </Donut>
+        </View>
+        <View style={beside && styles.legend}>{children}</View>
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  chart: {
-    alignItems: 'center',
-    gap: SPACE.small,
-    paddingTop: SPACE.tight,
-    paddingBottom: SPACE.small,
-  },
+  summary: { gap: SPACE.small, paddingBottom: SPACE.small },
+  stacked: { gap: SPACE.small },
+  centered: { alignItems: 'center' },
+  beside: { flexDirection: 'row', alignItems: 'center', gap: SPACE.small },
+  legend: { flex: 1 },
 });

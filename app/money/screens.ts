@@ -1,17 +1,27 @@
-import type { Expense } from '@/rules/money/schema';
+import type { TransactionDetails } from '@/rules/money/transactionDraft';
 import type { Month } from '@/rules/time/days';
+import { BudgetScreen } from './BudgetScreen';
 import { CategoriesScreen } from './CategoriesScreen';
 import { CategoryForm } from './CategoryForm';
 import { ExpenseForm } from './ExpenseForm';
+import { RegularIncomeForm } from './RegularIncomeForm';
 import { TrendScreen } from './TrendScreen';
 
 declare global {
   namespace ReactNavigation {
     interface RootParamList {
-      /** `id` edits an expense; `prefill` starts a new one. */
       ExpenseForm:
-        | { id?: string; prefill?: Partial<Pick<Expense, 'amountMinor' | 'note' | 'date'>> }
+        | {
+            /** The expense, refund or income to edit. */
+            id?: string;
+            /** The expense to start a refund from. */
+            refundOf?: string;
+            /** Starts a new one. With a `currency`, the amount is in that. */
+            prefill?: Partial<TransactionDetails> & { currency?: string };
+          }
         | undefined;
+      RegularIncomeForm: { id: string };
+      Budget: undefined;
       Categories: undefined;
       CategoryForm: { id: string } | undefined;
       SpendingTrend: { lastMonth: Month; categoryId?: string };
@@ -21,6 +31,8 @@ declare global {
 
 export const moneyScreens = {
   ExpenseForm,
+  RegularIncomeForm,
+  Budget: BudgetScreen,
   Categories: CategoriesScreen,
   CategoryForm,
   SpendingTrend: TrendScreen,

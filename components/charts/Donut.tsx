@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '@/components/common/theme';
 
-const SIZE = 190;
-const THICKNESS = 18;
+const SIZE = 160;
+const THICKNESS = 15;
 const RADIUS = (SIZE - THICKNESS) / 2;
 /** Between two slices, as a fraction of the ring. */
 const GAP = 0.006;

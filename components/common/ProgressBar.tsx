@@ -7,12 +7,19 @@ interface ProgressBarProps {
   label: string;
   /** From 0 to 1. */
   fraction: number;
+  /** A further part that is already spoken for, drawn paler. */
+  pending?: number;
   color?: string;
 }
 
-export function ProgressBar({ label, fraction, color }: ProgressBarProps): ReactNode {
+function percentOf(fraction: number): number {
+  return Math.round(Math.min(Math.max(fraction, 0), 1) * 100);
+}
+
+export function ProgressBar({ label, fraction, pending, color }: ProgressBarProps): ReactNode {
   const styles = useStyles();
-  const percent = Math.round(Math.min(Math.max(fraction, 0), 1) * 100);
+  const percent = percentOf(fraction);
+  const fill = [styles.fill, color !== undefined && { backgroundColor: color }];
   return (
     <View
       accessible
@@ -23,13 +30,10 @@ export function ProgressBar({ label, fraction, color }: ProgressBarProps): React
       aria-valuenow={percent}
       style={styles.track}
     >
-      <View
-        style={[
-          styles.fill,
-          { width: `${percent}%` },
-          color !== undefined && { backgroundColor: color },
-        ]}
-      />
+      {!!pending && (
+        <View style={[fill, styles.pending, { width: `${percentOf(fraction + pending)}%` }]} />
+      )}
+      <View style={[fill, { width: `${percent}%` }]} />
     </View>
   );
 }
@@ -42,5 +46,6 @@ const useStyles = themedStyles((theme) => ({
     overflow: 'hidden',
     backgroundColor: theme.well,
   },
-  fill: { height: '100%', backgroundColor: theme.ink },
+  fill: { position: 'absolute', height: '100%', backgroundColor: theme.ink },
+  pending: { opacity: 0.45 },
 }));

@@ -16,6 +16,7 @@ export interface RowProps {
   badge?: { text: string; tone?: Tone };
   /** An amount or a reading, at the end of the row. */
   figure?: string;
+  figureTone?: Tone;
   /** Done: dimmed and struck through. */
   struck?: boolean;
   /** Over, though not ticked. */
@@ -49,7 +50,7 @@ export function Row(props: RowProps): ReactNode {
   const theme = useTheme();
   const { largeText } = theme;
   const dimmed = struck || props.dimmed;
-  const figureText = figure !== undefined && <Text>{figure}</Text>;
+  const figureText = figure !== undefined && <Text tone={props.figureTone}>{figure}</Text>;
   const body = (
     <>
       {props.startIcon}

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { type DimensionValue, View } from 'react-native';
 import { Text, type Tone } from '@/components/common/Text';
 import { themedStyles } from '@/components/common/theme';
 import { RADIUS, SPACE } from '@/constants/sizes';
@@ -8,13 +8,20 @@ export function StatTile({
   label,
   value,
   tone,
+  minWidth = '30%',
 }: {
   label: string;
   value: string;
   tone?: Tone;
+  minWidth?: DimensionValue;
 }): ReactNode {
   return (
-    <View accessible role="group" aria-label={`${label}: ${value}`} style={useStyles().tile}>
+    <View
+      accessible
+      role="group"
+      aria-label={`${label}: ${value}`}
+      style={[useStyles().tile, { minWidth }]}
+    >
       <Text size="figure" tone={tone}>
         {value}
       </Text>
@@ -34,7 +41,6 @@ const useStyles = themedStyles((theme) => ({
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.tight },
   tile: {
     flexGrow: 1,
-    minWidth: '30%',
     maxWidth: '100%',
     gap: SPACE.hair,
     padding: SPACE.medium,

@@ -1,11 +1,11 @@
 import * as v from 'valibot';
 import { memoize } from '@/rules/memoize';
-import { wholeNumber } from '@/rules/records/fields';
+import { typedCount, wholeNumber } from '@/rules/records/fields';
 import { type Recurrence, repeating } from '@/rules/recurrence/schema';
 import { addDays, addMonths, dateOf, type Day, dayInMonth, monthOf } from '@/rules/time/days';
 import { countOf } from '@/rules/words';
 
-export const MAX_CYCLE_INTERVAL = 99;
+const MAX_CYCLE_INTERVAL = 99;
 /** Every month has this many days. */
 export const SHORTEST_MONTH = 28;
 /** As a day of the month, this means the last one. */
@@ -28,6 +28,20 @@ export const cycleSchema = v.object({
 
 export type Cycle = v.InferOutput<typeof cycleSchema>;
 export type DatedCycle = Cycle & { nextDue: Day };
+
+/** A cycle as a form holds it. `anchorDay` outlasts a date that does not fall on it. */
+export interface CycleDraft {
+  cycle: Cycle['cycle'];
+  interval: string;
+  anchorDay: number;
+}
+
+export const typedInterval = typedCount(1, MAX_CYCLE_INTERVAL);
+
+export function toCycleDraft(given: Cycle | undefined, day: Day): CycleDraft {
+  const { cycle = 'monthly', interval = 1, anchorDay = dateOf(day) } = given ?? {};
+  return { cycle, interval: String(interval), anchorDay };
+}
 
 export const ruleOf = memoize(
   ({ cycle, interval = 1, anchorDay, nextDue }: DatedCycle): Recurrence =>

@@ -4,7 +4,7 @@ import { amountText, typedAmount } from '@/rules/money/drafts';
 import { OTHER_CATEGORY_ID } from '@/rules/money/schema';
 import { dayField, typedCount } from '@/rules/records/fields';
 import type { Day } from '@/rules/time/days';
-import { MAX_CYCLE_INTERVAL } from './cycle';
+import { typedInterval } from './cycle';
 import { type Bill, billSchema, MAX_NOTICE_DAYS } from './schema';
 
 const USUAL_NOTICE_DAYS = 3;
@@ -22,8 +22,6 @@ export interface PaymentDetails {
   paidOn: Day;
   logExpense: boolean;
 }
-
-const typedInterval = typedCount(1, MAX_CYCLE_INTERVAL);
 
 export function billDraftSchema(
   style: MoneyStyle,

@@ -1,16 +1,15 @@
 import * as v from 'valibot';
-import { dayField } from '@/rules/records/fields';
 import { formatAmount, type MoneyStyle, readAmount } from './amount';
 import type { CategoryDetails } from './categories';
-import { type ExpenseDetails, plainWords } from './expenses';
+import { plainWords } from './expenses';
 import { type Category, categorySchema } from './schema';
 
 /** A form's amount: typed as text, and checked into minor units. */
-export function typedAmount(style: MoneyStyle): v.GenericSchema<string, number> {
+export function typedAmount(style: MoneyStyle, max?: number): v.GenericSchema<string, number> {
   return v.pipe(
     v.string(),
     v.rawTransform(({ dataset, addIssue, NEVER }) => {
-      const reading = readAmount(dataset.value, style.decimalMark, style.currencySymbol);
+      const reading = readAmount(dataset.value, style.decimalMark, style.currencySymbol, max);
       if (reading.error === undefined) return reading.minor;
       addIssue({ message: reading.error });
       return NEVER;
@@ -23,13 +22,13 @@ export function amountText(minor: number | undefined, { decimalMark }: MoneyStyl
   return minor === undefined ? '' : formatAmount(minor, { currencySymbol: '', decimalMark });
 }
 
-export function expenseDraftSchema(style: MoneyStyle): v.GenericSchema<unknown, ExpenseDetails> {
-  return v.object({
-    amountMinor: typedAmount(style),
-    categoryId: v.pipe(v.string(), v.nonEmpty('Choose a category.')),
-    date: dayField,
-    note: v.pipe(v.string(), v.trim()),
-  });
+/** An amount that may be left empty. */
+export function typedLimit(style: MoneyStyle): v.GenericSchema<string, number | undefined> {
+  return v.pipe(
+    v.string(),
+    v.transform((text) => text.trim() || undefined),
+    v.optional(typedAmount(style)),
+  );
 }
 
 export function categoryDraftSchema(
@@ -44,10 +43,6 @@ export function categoryDraftSchema(
     ),
     color: v.string(),
     icon: v.string(),
-    monthlyLimitMinor: v.pipe(
-      v.string(),
-      v.transform((text) => text.trim() || undefined),
-      v.optional(typedAmount(style)),
-    ),
+    monthlyLimitMinor: typedLimit(style),
   });
 }

@@ -1,7 +1,7 @@
 import { memoize } from '@/rules/memoize';
 import type { ChangeContext, Records } from '@/rules/records/records';
 import { deleteRecords } from '@/rules/records/references';
-import { FIRST_DAY } from '@/rules/time/days';
+import { type Day, FIRST_DAY, later } from '@/rules/time/days';
 import { categoryOf, orderedCategories } from './categories';
 import { COLLECTION_OF_KIND, totalOf, TRANSACTION_KINDS, type TransactionKind } from './ledger';
 import type { Expense, Refund } from './schema';
@@ -67,6 +67,26 @@ export function saveRefund(
 /** How much of an expense has come back. */
 export function refundedOf({ refunds }: Records, id: string): number {
   return totalOf(refunds.filter(({ expenseId }) => expenseId === id));
+}
+
+/** A refund of all that is left of an expense, for a form to start with. */
+export function refundFor(
+  records: Records,
+  expenseId: string,
+  today: Day,
+): RefundDetails | undefined {
+  const expense = records.expenses.get(expenseId);
+  if (!expense) return undefined;
+  const { amountMinor, foreign, categoryId, date, note } = expense;
+  const refunded = refundedOf(records, expenseId);
+  return {
+    amountMinor: amountMinor - refunded,
+    foreign: refunded > 0 ? undefined : foreign,
+    categoryId,
+    date: later(today, date),
+    note,
+    expenseId,
+  };
 }
 
 /** What is left of a note or a name when case and spacing do not count. */

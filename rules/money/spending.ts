@@ -116,6 +116,9 @@ export function monthlyAverage(trend: readonly MonthSpending[], thisMonth: Month
   return finished.length > 0 ? Math.round(totalOf(finished) / finished.length) : null;
 }
 
-export function describeShare({ amountMinor, percent }: CategorySpending): string {
+export function describeShare({
+  amountMinor,
+  percent,
+}: Omit<CategorySpending, 'category'>): string {
   return percent === 0 && amountMinor > 0 ? '<1%' : `${percent}%`;
 }

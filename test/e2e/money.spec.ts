@@ -84,7 +84,7 @@ test('a category filters the list, and the trend leads to other months', async (
   await expect(app.button(/^Lunch/)).toBeHidden();
   await app.tap('Show all categories');
   await app.tap('Trend');
-  await expect(app.control('group', 'In 12 months: $100.00')).toBeVisible();
+  await expect(app.control('group', 'In 2 months: $100.00')).toBeVisible();
   await app.tap('December 2026, $80.00');
   await expect(app.button(/^Feast/)).toBeVisible();
   await app.tap('Previous month');
@@ -95,12 +95,10 @@ test('a category filters the list, and the trend leads to other months', async (
   await expect(total(app, '$20.00')).toBeVisible();
 });
 
-test('categories take a limit, a name and a place, and are deleted into Other', async ({
-  app,
-  page,
-}) => {
+test('categories take a limit, a name and a place, and are deleted into Other', async ({ app }) => {
   await openMoney(app, SPENT);
-  await app.tap('Categories and limits');
+  await app.tap('Budget');
+  await app.tap('Categories');
   await app.tap(/^Food/);
   await app.fill('Monthly limit', '10');
   await app.tap('Save');
@@ -114,11 +112,13 @@ test('categories take a limit, a name and a place, and are deleted into Other', 
   await app.tap('Delete category');
   await app.tap('Move Housing up');
   await app.tap('Back');
-  await expect(app.check('Food, 63%, $12.50, $2.50 over the $10.00 limit')).toBeVisible();
+  await expect(app.button(/^Monthly budget/)).toBeVisible();
+  await app.tap('Back');
+  await expect(app.check('Food, 63%, $12.50, $2.50 over its limit')).toBeVisible();
   await expect(app.check('Sundries, 37%, $7.50, $42.50 left of $50.00')).toBeVisible();
   await expect(app.button('Day ticket, Sundries, $7.50')).toBeVisible();
   await app.tap('New expense');
-  await expect(page.getByRole('radio')).toHaveText([
+  await expect(app.control('radiogroup', 'Category').getByRole('radio')).toHaveText([
     'Housing',
     'Food',
     'Health',
