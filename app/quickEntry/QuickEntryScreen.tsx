@@ -86,7 +86,12 @@ export function QuickEntryScreen({ route, navigation }: RouteProps<'QuickEntry'>
   const { largeText } = useTheme();
   // Five large segments would push the title behind the keyboard.
   const TypeSelector = largeText ? SelectField : Segmented;
-  const context = (): EntryContext => ({ now: currentMoment().local, currencySymbol, decimalMark });
+  const context = (): EntryContext => ({
+    now: currentMoment().local,
+    today: currentMoment().today,
+    currencySymbol,
+    decimalMark,
+  });
   const form = useForm(entryDraftSchema, () => blankEntry(origin, context()));
   const entry = form.values;
   const titleBox = useRef<TextInput>(null);

@@ -27,7 +27,7 @@ export function DateDoubtBanner(): ReactNode {
     inDoubt && (
       <Banner
         icon={CalendarX}
-        text="Daykeep was used on a later day than this phone shows. If the phone’s date is wrong, correct it, so that alerts ring on time."
+        text="Daykeep was used on a later day than this. Check the phone’s date, so that alerts ring on time."
       >
         <Button label="The date is right" small onPress={ask} />
       </Banner>

@@ -1,6 +1,7 @@
 import type { MoneyStyle } from '@/rules/money/amount';
 import { followStart } from '@/rules/recurrence/draft';
-import { type Day, daysBetween } from '@/rules/time/days';
+import type { Day } from '@/rules/time/days';
+import { daysBetween } from '@/rules/time/days';
 import type { Clock, LocalTime } from '@/rules/time/localTime';
 import type { Meaning } from '@/rules/typing/meaning';
 import { type Offer, readOffer } from '@/rules/typing/offers';
@@ -31,6 +32,8 @@ export type Entry = Input &
 
 export interface EntryContext extends MoneyStyle {
   now: LocalTime;
+  /** The user's day, if it has outlasted its date. */
+  today?: Day;
 }
 
 /** Where Quick Entry was opened from, such as a planner slot. */
@@ -66,9 +69,10 @@ function fitsType(meaning: Meaning, known: Meaning, { chosen, assumed }: Input):
 
 function entryOf(input: Input, context: EntryContext): Entry {
   const { line, plain, chosen, assumed } = input;
-  const offer = readOffer(line, context.now, context);
+  const offer = readOffer(line, context.now, context, context.today);
   let hint: string | undefined;
   const { title, parts, meaning, doubt } = readLine(offer ? '' : line, context.now, {
+    today: context.today,
     plain,
     dated: !!(chosen.day ?? assumed.day),
     accepts(phrase, known) {
@@ -79,7 +83,7 @@ function entryOf(input: Input, context: EntryContext): Entry {
     },
   });
   const said = { ...assumed, ...(meaning.roughTimes && { times: undefined }), ...meaning };
-  const draft = fillDraft(offer ? line : title, chosen, said, context.now);
+  const draft = fillDraft(offer ? line : title, chosen, said, context.now, context.today);
   return { line, plain, chosen, assumed, ...draft, parts, offer, hint: doubt ?? hint };
 }
 

@@ -65,11 +65,13 @@ function typedTimes(
 }
 
 /** The first day on which what was typed is still to come. */
-function firstDay(meaning: Meaning, now: LocalTime, otherwise: Day): Day {
+function firstDay(meaning: Meaning, now: LocalTime, today: Day, otherwise: Day): Day {
   const { day = otherwise, byWeekday, repeat, onlyOn } = meaning;
   const lastTime = typedTimes(meaning, now)?.at(-1);
   const passed = !!lastTime && atClock(day, lastTime) <= now;
-  const from = passed ? addDays(day, byWeekday ? 7 : meaning.day ? 0 : 1) : day;
+  // "Tonight at 1", typed after midnight, is on the next date.
+  const isLastDate = day === today && today < dayOf(now) && !byWeekday;
+  const from = passed ? addDays(day, isLastDate || !meaning.day ? 1 : byWeekday ? 7 : 0) : day;
   const rule = ruleFrom({ repeat, onlyOn }, day);
   if (!rule || (rule.kind === 'monthly' && rule.interval % 12 === 0)) return rule ? day : from;
   // "Every other Tuesday" begins on the next Tuesday, whichever week that is in.
@@ -94,9 +96,9 @@ export function fillDraft(
   chosen: Choices,
   meaning: Meaning,
   now: LocalTime,
+  today = dayOf(now),
 ): EntryDraft {
   const type = chosen.type ?? meaning.type ?? (typedTimes(meaning, now)?.[1] ? 'reminder' : 'task');
-  const today = dayOf(now);
   if (type === 'task' && chosen.undated) {
     return {
       type,
@@ -118,7 +120,8 @@ export function fillDraft(
   const times = timesFor(type, givenTimes, soon);
   const timed = times.length > 0;
   const day =
-    chosen.day ?? firstDay(meaning, now, timed && !givenTimes?.length ? dayOf(soon) : today);
+    chosen.day ??
+    firstDay(meaning, now, today, timed ? dayOf(givenTimes?.length ? now : soon) : today);
   const rule = chosen.recurrence === undefined ? ruleFrom(meaning, day) : chosen.recurrence;
   return {
     type,

@@ -28,9 +28,13 @@ function pastDay(words: string, today: Day): Day | null {
   return addDays(today, back === 0 && words.startsWith('last') ? -7 : -back);
 }
 
-export function readOffer(text: string, now: LocalTime, style: MoneyStyle): Offer | null {
+export function readOffer(
+  text: string,
+  now: LocalTime,
+  style: MoneyStyle,
+  today = dayOf(now),
+): Offer | null {
   if (text.length > LONGEST_LINE || !/\d|slept/i.test(text)) return null;
-  const today = dayOf(now);
   const whole = text.trim().replace(/\s+/g, ' ').replace(/[.!]$/, '');
   const when =
     PLAINLY_PAST.exec(whole) ?? (isPastSpending(whole) ? PAST_IF_SPENT.exec(whole) : null);

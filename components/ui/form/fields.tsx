@@ -53,13 +53,14 @@ export function TextField({
   );
 }
 
-/** One line of text, which wraps so that all of a long title stays in view. */
-export function TitleField({ onChange, ...field }: TextFieldProps): ReactNode {
+/** One line of text, which wraps so that all of a long title stays in view. Its placeholder is an example. */
+export function TitleField({ onChange, placeholder, ...field }: TextFieldProps): ReactNode {
   return (
     <TextField
       multiline
       enterKeyHint="done"
       submitBehavior="blurAndSubmit"
+      placeholder={placeholder && `e.g. ${placeholder}`}
       onChange={(text) => onChange(text.replaceAll('\n', ' '))}
       {...field}
     />

@@ -188,3 +188,15 @@ test.each([
     expect(offer).toMatchObject({ kind: 'expense', warning });
   },
 );
+
+test.each([
+  ['call Jo tomorrow 9am', '2027-01-09'],
+  ['call Jo tomorrow', '2027-01-09'],
+  ['call Jo at 9am', '2027-01-09'],
+  ['call Jo today at 1am', '2027-01-09'],
+  ['call Jo on saturday', '2027-01-09'],
+  ['call Jo', '2027-01-08'],
+])('at 00:40 in a Friday that has not ended, “%s” is for %s', (line, day) => {
+  const context = { ...CONTEXT, now: '2027-01-09T00:40', today: '2027-01-08' };
+  expect(typed(line, {}, context).draft.day).toBe(day);
+});
