@@ -4,6 +4,7 @@ import { Badge } from '@/components/common/Badge';
 import { Tappable } from '@/components/common/Tappable';
 import { Text, type Tone } from '@/components/common/Text';
 import { swatchColor, themedStyles, useTheme } from '@/components/common/theme';
+import { Paperclip, spokenAttachments } from '@/components/icons/Paperclip';
 import { RADIUS, ROW_HEIGHT, SPACE } from '@/constants/sizes';
 
 export interface RowProps {
@@ -13,6 +14,8 @@ export interface RowProps {
   detailContent?: ReactNode;
   detail?: string;
   detailTone?: Tone;
+  /** How many attachments it has. */
+  attached?: number;
   badge?: { text: string; tone?: Tone };
   /** An amount or a reading, at the end of the row. */
   figure?: string;
@@ -66,11 +69,18 @@ export function Row(props: RowProps): ReactNode {
           </Text>
           {badge && <Badge {...badge} />}
         </View>
-        {!!detail && (
-          <Text size="secondary" tone={detailTone} numberOfLines={largeText ? 4 : 2}>
-            {props.detailContent ?? detail}
-          </Text>
-        )}
+        <Paperclip count={props.attached}>
+          {!!detail && (
+            <Text
+              style={styles.detail}
+              size="secondary"
+              tone={detailTone}
+              numberOfLines={largeText ? 4 : 2}
+            >
+              {props.detailContent ?? detail}
+            </Text>
+          )}
+        </Paperclip>
         {largeText && figureText}
       </View>
       {!largeText && figureText}
@@ -78,7 +88,9 @@ export function Row(props: RowProps): ReactNode {
     </>
   );
   const bodyStyle = [styles.body, !!check && styles.afterCheck];
-  const label = [title, badge?.text, detail, figure].filter(Boolean).join(', ');
+  const label = [title, badge?.text, detail, spokenAttachments(props.attached), figure]
+    .filter(Boolean)
+    .join(', ');
   return (
     <View style={styles.row}>
       <View style={styles.main}>
@@ -144,6 +156,7 @@ const useStyles = themedStyles((theme) => ({
     columnGap: SPACE.small,
   },
   title: { flexShrink: 1, maxWidth: '100%' },
+  detail: { flexShrink: 1 },
   actions: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Tappable } from '@/components/common/Tappable';
 import { Text } from '@/components/common/Text';
 import { themedStyles } from '@/components/common/theme';
-import { Icon } from '@/components/icons/Icon';
+import { type Glyph, Icon } from '@/components/icons/Icon';
 import { BORDER, CONTROL_HEIGHT, RADIUS, SPACE } from '@/constants/sizes';
 import { FieldError } from './FieldError';
 import { useOnUnfold } from './FoldedFields';
@@ -47,12 +47,18 @@ export function FieldRow({
 
 interface PressFieldProps extends FieldRowProps {
   text: string;
+  icon?: Glyph;
   /** Without it the field only shows its text. */
   onPress?(): void;
 }
 
 /** A field whose value opens a picker. */
-export function PressField({ text, onPress, ...row }: PressFieldProps): ReactNode {
+export function PressField({
+  text,
+  icon = ChevronDown,
+  onPress,
+  ...row
+}: PressFieldProps): ReactNode {
   const styles = useStyles();
   useOnUnfold(onPress);
   const value = <Text style={styles.text}>{text}</Text>;
@@ -61,7 +67,7 @@ export function PressField({ text, onPress, ...row }: PressFieldProps): ReactNod
       {onPress ? (
         <Tappable label={`${row.label}: ${text}`} onPress={onPress} style={styles.press}>
           {value}
-          {!row.accessory && <Icon glyph={ChevronDown} size={18} />}
+          {!row.accessory && <Icon glyph={icon} size={18} />}
         </Tappable>
       ) : (
         <View style={styles.press}>{value}</View>
