@@ -14,7 +14,7 @@ import { useRecords } from '@/stores/records';
 export function KitProvider({ children }: { children: ReactNode }): ReactNode {
   const settings = useRecords((records) => records.settings);
   const region = useClock((state) => state.region);
-  const { today, dayEnd } = useDayMoment();
+  const { today, calendarDay, dayEnd } = useDayMoment();
   const { useTextScale } = ports().system;
   const textScale = useTextScale();
   const narrow = useWindowDimensions().width < SIDE_BY_SIDE_WIDTH * textScale;
@@ -34,8 +34,17 @@ export function KitProvider({ children }: { children: ReactNode }): ReactNode {
   );
   const format = useMemo(
     () =>
-      createFormat({ today, dayEnd, clock24, weekStart, currencySymbol, decimalMark, symbolAfter }),
-    [today, dayEnd, clock24, weekStart, currencySymbol, decimalMark, symbolAfter],
+      createFormat({
+        today,
+        calendarDay,
+        dayEnd,
+        clock24,
+        weekStart,
+        currencySymbol,
+        decimalMark,
+        symbolAfter,
+      }),
+    [today, calendarDay, dayEnd, clock24, weekStart, currencySymbol, decimalMark, symbolAfter],
   );
   return (
     <ThemeContext value={theme}>

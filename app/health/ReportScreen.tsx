@@ -51,7 +51,7 @@ export function ReportScreen(): ReactNode {
   const format = useFormat();
   const { largeText } = useTheme();
   const records = useAllRecords();
-  const { local, today } = useNow();
+  const { local, calendarDay: today } = useNow();
   const [span, setSpan] = useState<Span | 'dates'>('month');
   const [choice, setChoice] = useState(() => firstChoice(today));
   const [busy, whileBusy] = useBusy();

@@ -20,7 +20,7 @@ import { VITAL_NAMES } from '@/rules/health/units';
 import { viewedTrend, type VitalsView } from '@/rules/health/view';
 import { formatReading } from '@/rules/health/wording';
 import { joinDetails } from '@/rules/words';
-import { useToday } from '@/stores/clock';
+import { useCalendarDay } from '@/stores/clock';
 import { useAllRecords } from '@/stores/records';
 import { showVitals } from '@/stores/viewState/health';
 import { describePulse } from './describeTrend';
@@ -53,7 +53,7 @@ function ReadingRow({ vital }: { vital: Vital }): ReactNode {
 
 export function VitalsTab({ view, onAdd }: { view: VitalsView; onAdd(): void }): ReactNode {
   const records = useAllRecords();
-  const today = useToday();
+  const today = useCalendarDay();
   const { largeText } = useTheme();
   const trend = useMemo(() => viewedTrend(records, view, today), [records, view, today]);
   const newestFirst = useMemo(() => [...(trend?.readings ?? [])].reverse(), [trend]);

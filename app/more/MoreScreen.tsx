@@ -25,7 +25,7 @@ import { daysBetween } from '@/rules/time/days';
 import { dayOf } from '@/rules/time/localTime';
 import { formatDay, formatDayDistance } from '@/rules/time/wording';
 import { countOf, joinDetails } from '@/rules/words';
-import { useDayMoment, useNow, useToday } from '@/stores/clock';
+import { useCalendarDay, useDayMoment, useNow, useToday } from '@/stores/clock';
 import { useAllRecords, useRecords } from '@/stores/records';
 
 /** Beyond this, a date says more than a count of days. */
@@ -67,7 +67,7 @@ function HealthMenuRow(): ReactNode {
     <MenuRow
       icon={HeartPulse}
       title="Health"
-      detail={describeHealth(useAllRecords(), useToday())}
+      detail={describeHealth(useAllRecords(), useCalendarDay())}
       onPress={() => navigation.navigate('Health')}
     />
   );

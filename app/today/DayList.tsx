@@ -10,6 +10,7 @@ import { OrderedList } from '@/components/ui/List';
 import { SectionTitle, type SectionTitleProps } from '@/components/ui/SectionTitle';
 import { ROW_HEIGHT, SPACE } from '@/constants/sizes';
 import type { AgendaEntry } from '@/rules/agenda/entry';
+import { moveDays } from '@/rules/agenda/move';
 import { isEvening, progressOf, type TodayAgenda } from '@/rules/agenda/today';
 import {
   beginVisit,
@@ -19,10 +20,10 @@ import {
   type Visit,
 } from '@/rules/agenda/todaySections';
 import { SOON_DAYS } from '@/rules/bills/dueSoon';
+import { groupBy } from '@/rules/groupBy';
 import type { Records } from '@/rules/records/records';
-import { addDays } from '@/rules/time/days';
 import type { Moment } from '@/rules/time/moment';
-import { joinDetails } from '@/rules/words';
+import { countOf, joinDetails } from '@/rules/words';
 import { moveOccurrences } from '@/stores/agenda';
 import { useDayMoment } from '@/stores/clock';
 import { entryRows, EXTRA_ROWS, type Place } from './rows';
@@ -88,6 +89,28 @@ function headingsOf(
   };
 }
 
+/** Says what it moves, since it can stand right under a dose. */
+function MoveAllButton({
+  entries,
+  to,
+}: {
+  entries: AgendaEntry[];
+  to: 'today' | 'tomorrow';
+}): ReactNode {
+  const { today } = useFormat();
+  const what = [...groupBy(entries, ({ kind }) => kind)].map(([kind, { length }]) =>
+    countOf(length, kind),
+  );
+  const occurrences = entries.map(({ occurrence }) => occurrence);
+  return (
+    <Button
+      label={`Move ${what.join(' and ')} to ${to}`}
+      small
+      onPress={() => moveOccurrences(occurrences, moveDays(today)[to])}
+    />
+  );
+}
+
 interface DayListProps {
   records: Records;
   agenda: TodayAgenda;
@@ -142,19 +165,10 @@ export function DayList({ records, agenda, now, banners, empty }: DayListProps):
     ];
   }
 
-  const left = leftOver(agenda, now).map(({ occurrence }) => occurrence);
+  const left = leftOver(agenda, now);
   const moveAll =
     left.length > 1
-      ? [
-          <Button
-            key="moveAll"
-            label={
-              evening ? `Move the ${left.length} left to tomorrow` : `Move ${left.length} to today`
-            }
-            small
-            onPress={() => moveOccurrences(left, addDays(now.today, evening ? 1 : 0))}
-          />,
-        ]
+      ? [<MoveAllButton key="moveAll" entries={left} to={evening ? 'tomorrow' : 'today'} />]
       : [];
   const today = [
     ...section('overdue'),

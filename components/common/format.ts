@@ -6,6 +6,7 @@ import { type DayStyle, formatClock, formatDay, formatNearDay } from '@/rules/ti
 
 interface Conventions extends MoneyStyle {
   today: Day;
+  calendarDay: Day;
   dayEnd: Clock;
   clock24: boolean;
   weekStart: 0 | 1;

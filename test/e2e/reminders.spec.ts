@@ -1,5 +1,5 @@
 import { repeating } from '@/rules/recurrence/schema';
-import { aReminder, anItem, recordsWith } from '../support/builders';
+import { anItem, aReminder, recordsWith } from '../support/builders';
 import { expect, test } from './fixtures';
 
 test('acceptance check 2: recurring reminder', async ({ app, page }) => {
@@ -132,7 +132,7 @@ test('after weeks away, one tap moves every one-off and leaves the repeats', asy
       ],
     }),
   });
-  await app.tap('Move 2 to today');
+  await app.tap('Move 2 tasks to today');
   await expect(app.button('Pick up parcel, 17:30')).toBeVisible();
   await expect(app.button('Call home, 18:00')).toBeVisible();
   await expect(app.button('Tablets, Yesterday 17:00')).toBeVisible();

@@ -115,7 +115,9 @@ function ItemForm({ opened }: { opened: Opened }): ReactNode {
 }
 
 export function ItemEditor({ route: { params } }: RouteProps<'ItemEditor'>): ReactNode {
-  const [opened] = useState(() => openToEdit(currentRecords(), params, currentMoment().today));
+  const [opened] = useState(() =>
+    openToEdit(currentRecords(), params, currentMoment().calendarDay),
+  );
   useLeaveWhenGone(opened);
   return opened && <ItemForm opened={opened} />;
 }
