@@ -44,7 +44,7 @@ class MissedAlertsReceiver : NotificationsService() {
     saved
       .filter { dueAt(it) < now }
       .sortedByDescending { dueAt(it) }
-      .distinctBy { occurrence(it)?.optString("id") }
+      .distinctBy { recordIds(it) }
       .take(MAX_MISSED)
       .forEach { NotificationsService.receive(context, Notification(it)) }
   }
@@ -52,6 +52,10 @@ class MissedAlertsReceiver : NotificationsService() {
   /** A repeating trigger is never past: the library arms its next turn. */
   private fun dueAt(request: NotificationRequest): Long =
     (request.trigger as? DateTrigger)?.timestamp ?: Long.MAX_VALUE
+
+  /** An alert that medicines share stands in only for another that names the same ones. */
+  private fun recordIds(request: NotificationRequest): String? =
+    occurrence(request)?.let { it.optString("id") + it.optString("sharedWith") }
 
   /** Reads device/alerts/payload.ts. The "open the app" alerts have none, so count as one. */
   private fun occurrence(request: NotificationRequest): JSONObject? =

@@ -1,6 +1,5 @@
 import type { SoundId } from '@/constants/sounds';
-import type { Occurrence } from '@/rules/agenda/schema';
-import type { HeldAlert } from '@/rules/alerts/alert';
+import type { AlertSubject, HeldAlert } from '@/rules/alerts/alert';
 import type { AlertAnswer } from '@/rules/alerts/answer';
 
 /** `undetermined` means that the system would still show its prompt. */
@@ -10,7 +9,7 @@ export interface NotificationScheduler {
   /** How many alerts this phone holds safely. */
   readonly capacity: number;
   /**
-   * Replaces a pending alert with the same id. `actions` is the occurrence that Done and Snooze
+   * Replaces a pending alert with the same id. `actions` is what Done and Snooze
    * apply to, or null for an alert without buttons. Gives null when permission is missing, and
    * rejects when the system refuses. With `everyDays` it rings at that interval, counted from now.
    */
@@ -20,7 +19,7 @@ export interface NotificationScheduler {
     body: string,
     fireAt: number,
     sound: SoundId,
-    actions: Occurrence | null,
+    actions: AlertSubject | null,
     everyDays?: number,
   ): Promise<string | null>;
   cancel(id: string): Promise<void>;

@@ -27,7 +27,7 @@ export async function commitTick(change: Change, undoText?: string): Promise<boo
   return saved;
 }
 
-function describeWarning({ loses, title, time }: TickWarning): string {
+export function describeWarning({ loses, title, time }: TickWarning): string {
   const { today } = currentMoment();
   const day = dayOf(time) === today ? '' : `on ${formatDay(dayOf(time), 'short', today)} `;
   const when = `${day}at ${alertWording(currentRecords()).clock(clockOf(time))}`;

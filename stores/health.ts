@@ -1,3 +1,4 @@
+import type { ReminderOccurrence } from '@/rules/agenda/schema';
 import * as changes from '@/rules/health/changes';
 import type { LabDraft, VitalFields } from '@/rules/health/draft';
 import type { ReportChoice } from '@/rules/health/report/contents';
@@ -15,13 +16,17 @@ import { showVitals, useChosenVitals } from './viewState/health';
 import { yieldToUi } from './yieldToUi';
 
 /** Also turns the Vitals tab to the reading, so that a save never seems to have done nothing. */
-export async function saveVital(fields: VitalFields, id?: string): Promise<boolean> {
+export async function saveVital(
+  fields: VitalFields,
+  id?: string,
+  asked?: ReminderOccurrence,
+): Promise<boolean> {
   const { today } = currentMoment();
   const view = settleView(currentRecords(), useChosenVitals.getState(), today);
   const saved = await commit((records, { newId }) =>
     id
       ? changes.editVital(records, { ...fields, id })
-      : changes.addVital(records, { ...fields, id: newId() }),
+      : changes.addVital(records, { ...fields, id: newId() }, asked),
   );
   if (saved) showVitals(viewShowing(view, fields, today));
   return saved;

@@ -1,9 +1,12 @@
+import { snooze } from '@/rules/alerts/answer';
 import * as changes from '@/rules/reminders/changes';
 import type { ReminderDraft } from '@/rules/reminders/draft';
 import type { Reminder } from '@/rules/reminders/schema';
 import { keepPastTitle } from '@/rules/reminders/titles';
+import type { LocalTime } from '@/rules/time/localTime';
+import { alertWording } from './alerts/wording';
 import { deleteRecord } from './deleted';
-import { commit } from './records';
+import { commit, currentRecords } from './records';
 
 export function saveReminder(draft: ReminderDraft, id?: string): Promise<boolean> {
   return commit((records, context) =>
@@ -24,12 +27,25 @@ export function saveKeepingPastTitle(
 }
 
 export function setReminderActive(id: string, active: boolean): Promise<boolean> {
+  const stopped = currentRecords().reminders.get(id)?.dose ? 'Medicine stopped' : 'Reminder paused';
   return commit(
     (records, { now }) => changes.setReminderActive(records, id, active, now),
-    active ? undefined : 'Reminder paused',
+    active ? undefined : stopped,
   );
 }
 
 export function deleteReminder(id: string): Promise<boolean> {
   return deleteRecord('reminders', id, ({ title }) => title);
+}
+
+/** For one dose alone, since Snooze on an alert is for all that it names. */
+export function snoozeReminder(
+  { id, title, snoozeMinutes }: Reminder,
+  slot: LocalTime,
+): Promise<boolean> {
+  return commit(
+    (records, { now }) =>
+      snooze(records, { source: 'reminder', id, slot }, now, alertWording(records)),
+    `${title} rings again in ${snoozeMinutes} minutes`,
+  );
 }

@@ -14,6 +14,7 @@ export function useOpenOccurrence(): (occurrence: Occurrence) => void {
       const open: Record<Occurrence['source'], () => void> = {
         item: () => navigation.navigate('ItemEditor', { id, slot: dayOf(slot) }, OR_GO_BACK),
         reminder: () => navigation.navigate('ReminderEditor', { id }, OR_GO_BACK),
+        refill: () => navigation.navigate('ReminderHistory', { id }, OR_GO_BACK),
         habit: () => navigation.navigate('HabitDetail', { id }, OR_GO_BACK),
         bill: () => navigation.navigate('BillDetail', { id }, OR_GO_BACK),
       };

@@ -4,6 +4,7 @@ import { TextField } from '@/components/ui/form/fields';
 import type { Form } from '@/components/ui/form/useForm';
 import { Segmented } from '@/components/ui/Segmented';
 import type { VitalDraft, VitalFields } from '@/rules/health/draft';
+import { isFigureComplete } from '@/rules/health/ranges';
 import { UNITS_OF, VITAL_NAMES } from '@/rules/health/units';
 
 interface FigureFieldsProps {
@@ -14,6 +15,7 @@ interface FigureFieldsProps {
 /** The fields for the numbers of the chosen vital. */
 export function FigureFields({ form, autoFocus }: FigureFieldsProps): ReactNode {
   const second = useRef<TextInput>(null);
+  const third = useRef<TextInput>(null);
   const { type, unit } = form.values;
   const leadsOn = {
     autoFocus,
@@ -21,6 +23,13 @@ export function FigureFields({ form, autoFocus }: FigureFieldsProps): ReactNode 
     submitBehavior: 'submit',
     onSubmitEditing: () => second.current?.focus(),
   } as const;
+
+  // A phone's number keypad may have no Next key. Deleting a digit never moves on.
+  function changePressure(figure: 'systolic' | 'diastolic', text: string): void {
+    form.set({ [figure]: text });
+    if (!form.values[figure].startsWith(text) && isFigureComplete(figure, text))
+      (figure === 'systolic' ? second : third).current?.focus();
+  }
 
   if (type === 'bp')
     return (
@@ -31,6 +40,7 @@ export function FigureFields({ form, autoFocus }: FigureFieldsProps): ReactNode 
           unit={unit}
           {...leadsOn}
           {...form.field('systolic')}
+          onChange={(text) => changePressure('systolic', text)}
         />
         <TextField
           ref={second}
@@ -38,8 +48,10 @@ export function FigureFields({ form, autoFocus }: FigureFieldsProps): ReactNode 
           inputMode="numeric"
           unit={unit}
           {...form.field('diastolic')}
+          onChange={(text) => changePressure('diastolic', text)}
         />
         <TextField
+          ref={third}
           label="Pulse"
           inputMode="numeric"
           placeholder="Optional"

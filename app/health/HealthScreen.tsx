@@ -1,5 +1,6 @@
 import Share from 'lucide-react-native/icons/share';
 import { type ReactNode, useEffect, useMemo, useState } from 'react';
+import { MedicinesTab } from '@/app/medicines/MedicinesTab';
 import type { RouteProps } from '@/app/navigation/routes';
 import { Button } from '@/components/common/Button';
 import { useTheme } from '@/components/common/theme';
@@ -10,6 +11,8 @@ import { lastUnit } from '@/rules/health/readings';
 import { VITAL_NAMES } from '@/rules/health/units';
 import { settleView } from '@/rules/health/view';
 import { unitName } from '@/rules/health/wording';
+import { allMedicines } from '@/rules/medicines/dose';
+import { medicineStatus } from '@/rules/medicines/overview';
 import { countOf, joinDetails } from '@/rules/words';
 import { useToday } from '@/stores/clock';
 import { useAllRecords } from '@/stores/records';
@@ -24,7 +27,7 @@ export function HealthScreen({ navigation }: RouteProps<'Health'>): ReactNode {
   const today = useToday();
   const chosen = useChosenVitals();
   const view = useMemo(() => settleView(records, chosen, today), [records, chosen, today]);
-  const [showsLabs, setShowsLabs] = useState(false);
+  const [shown, setShown] = useState<'vitals' | 'labs' | 'medicines'>('vitals');
   const { type } = view;
   const labCount = records.labSummaries.size;
   const aboutLabs =
@@ -35,14 +38,30 @@ export function HealthScreen({ navigation }: RouteProps<'Health'>): ReactNode {
   // The next visit opens on the present again.
   useEffect(() => () => showVitals({ back: 0 }), []);
 
-  function add(): void {
-    if (showsLabs) navigation.navigate('LabForm');
-    else navigation.navigate('VitalForm', { prefill: { type } });
-  }
+  const medicineCount = allMedicines(records).filter(
+    (medicine) => medicineStatus(records, medicine, today) !== 'stopped',
+  ).length;
+  const tab = {
+    vitals: {
+      about: aboutVitals,
+      addLabel: 'New reading',
+      add: () => navigation.navigate('VitalForm', { prefill: { type } }),
+    },
+    labs: {
+      about: aboutLabs,
+      addLabel: 'New lab summary',
+      add: () => navigation.navigate('LabForm'),
+    },
+    medicines: {
+      about: medicineCount > 0 ? countOf(medicineCount, 'medicine') : 'Medicines',
+      addLabel: 'New medicine',
+      add: () => navigation.navigate('ReminderEditor', { medicine: true }),
+    },
+  }[shown];
 
   return (
     <Screen
-      eyebrow={showsLabs ? aboutLabs : aboutVitals}
+      eyebrow={tab.about}
       title="Health"
       aside={
         <Button
@@ -57,21 +76,24 @@ export function HealthScreen({ navigation }: RouteProps<'Health'>): ReactNode {
       dock={
         <>
           <BackButton />
-          <Segmented
+          <Segmented<typeof shown>
             label="Health notes"
             options={[
-              { value: false, label: 'Vitals' },
-              { value: true, label: largeText ? 'Labs' : 'Lab Summaries' },
+              { value: 'vitals', label: 'Vitals' },
+              { value: 'labs', label: largeText ? 'Labs' : 'Lab Summaries' },
+              { value: 'medicines', label: 'Medicines' },
             ]}
-            value={showsLabs}
-            onChange={setShowsLabs}
+            value={shown}
+            onChange={setShown}
             grow
           />
-          <AddButton label={showsLabs ? 'New lab summary' : 'New reading'} onPress={add} />
+          <AddButton label={tab.addLabel} onPress={tab.add} />
         </>
       }
     >
-      {showsLabs ? <LabsTab onAdd={add} /> : <VitalsTab view={view} onAdd={add} />}
+      {shown === 'vitals' && <VitalsTab view={view} onAdd={tab.add} />}
+      {shown === 'labs' && <LabsTab onAdd={tab.add} />}
+      {shown === 'medicines' && <MedicinesTab onAdd={tab.add} />}
     </Screen>
   );
 }

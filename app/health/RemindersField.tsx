@@ -1,5 +1,4 @@
 import { type ReactNode, useState } from 'react';
-import { describeSchedule } from '@/app/reminders/describeSchedule';
 import { useFormat } from '@/components/common/format';
 import { Toggle } from '@/components/common/Toggle';
 import { PressField } from '@/components/ui/form/FieldRow';
@@ -8,6 +7,7 @@ import { Row } from '@/components/ui/Row';
 import { CancelOrDone } from '@/components/ui/sheets/CancelOrDone';
 import { openSheet } from '@/components/ui/sheets/openSheet';
 import { Sheet } from '@/components/ui/sheets/Sheet';
+import { describeSchedule } from '@/rules/medicines/wording';
 import type { Reminder } from '@/rules/reminders/schema';
 import { useAllRecords } from '@/stores/records';
 import { Shortlist } from './Shortlist';

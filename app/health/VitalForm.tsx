@@ -1,8 +1,10 @@
+import History from 'lucide-react-native/icons/history';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { RouteProps } from '@/app/navigation/routes';
 import { Button } from '@/components/common/Button';
 import { useFormat } from '@/components/common/format';
+import { useTheme } from '@/components/common/theme';
 import { DateField, TimeField, TitleField } from '@/components/ui/form/fields';
 import { FormScreen } from '@/components/ui/form/FormScreen';
 import { useForm } from '@/components/ui/form/useForm';
@@ -27,9 +29,10 @@ const USUAL_CONTEXTS: Record<VitalType, string[]> = {
   sleep: ['night', 'nap', 'interrupted'],
 };
 
-export function VitalForm({ route }: RouteProps<'VitalForm'>): ReactNode {
-  const { id = '', prefill = {} } = route.params ?? {};
+export function VitalForm({ route, navigation }: RouteProps<'VitalForm'>): ReactNode {
+  const { id = '', prefill = {}, asked } = route.params ?? {};
   const { decimalMark, today } = useFormat();
+  const { largeText } = useTheme();
   const [vital] = useState(() => (id ? currentRecords().vitals.get(id) : undefined));
   const [first] = useState(() => {
     const { type = 'bp', unit, at = currentMoment().local } = prefill;
@@ -56,12 +59,25 @@ export function VitalForm({ route }: RouteProps<'VitalForm'>): ReactNode {
     <FormScreen
       eyebrow={vital ? 'Edit reading' : 'New reading'}
       title={VITAL_NAMES[type]}
+      aside={
+        asked && (
+          <Button
+            label="History"
+            icon={History}
+            iconOnly={largeText}
+            small
+            onPress={() =>
+              navigation.replace('ReminderHistory', { id: asked.id, slot: asked.slot })
+            }
+          />
+        )
+      }
       footer={<Disclaimer />}
       form={form}
-      onSave={(fields) => saveVital(fields, vital?.id)}
+      onSave={(fields) => saveVital(fields, vital?.id, asked)}
       onDelete={vital && (() => deleteVital(vital.id))}
     >
-      <VitalPicker value={type} onChange={changeType} />
+      {!asked && <VitalPicker value={type} onChange={changeType} />}
       <FigureFields key={type} form={form} autoFocus={first.systolic + first.value === ''} />
       <TitleField
         label="Context"

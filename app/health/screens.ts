@@ -1,3 +1,4 @@
+import type { ReminderOccurrence } from '@/rules/agenda/schema';
 import type { Vital } from '@/rules/health/schema';
 import { HealthScreen } from './HealthScreen';
 import { LabForm } from './LabForm';
@@ -8,8 +9,10 @@ declare global {
   namespace ReactNavigation {
     interface RootParamList {
       Health: undefined;
-      /** `id` edits a reading; `prefill` starts a new one. */
-      VitalForm: { id?: string; prefill?: Partial<Omit<Vital, 'id'>> } | undefined;
+      /** `id` edits a reading; `prefill` starts a new one, which ticks the reminder that `asked` for it. */
+      VitalForm:
+        | { id?: string; prefill?: Partial<Omit<Vital, 'id'>>; asked?: ReminderOccurrence }
+        | undefined;
       LabForm: { id?: string } | undefined;
       HealthReport: undefined;
     }

@@ -1,6 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { NavigatorScreenParams } from '@react-navigation/native';
-import { useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useEffect } from 'react';
 import { OR_GO_BACK, useOpenOccurrence } from '@/app/agenda/useOpenOccurrence';
@@ -9,6 +9,8 @@ import { MoneyScreen } from '@/app/money/MoneyScreen';
 import { MoreScreen } from '@/app/more/MoreScreen';
 import { PlannerScreen } from '@/app/planner/PlannerScreen';
 import { TodayScreen } from '@/app/today/TodayScreen';
+import { COLLECTION_OF_SOURCE } from '@/rules/records/collections';
+import { readingWanted } from '@/rules/reminders/readings';
 import { currentRecords } from '@/stores/records';
 import { useTappedAlert } from '@/stores/viewState/tappedAlert';
 import { screenLayout } from './screenLayout';
@@ -26,13 +28,6 @@ declare global {
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 
-const COLLECTION_OF = {
-  item: 'plannerItems',
-  reminder: 'reminders',
-  habit: 'habits',
-  bill: 'bills',
-} as const;
-
 function useOpenTappedAlert(): void {
   const navigation = useNavigation();
   const open = useOpenOccurrence();
@@ -40,11 +35,16 @@ function useOpenTappedAlert(): void {
   useEffect(() => {
     if (!occurrence) return;
     useTappedAlert.setState({ occurrence: null });
-    const { source, id } = occurrence;
-    if (!currentRecords()[COLLECTION_OF[source]].get(id)) return;
+    const { source, id, slot, sharedWith } = occurrence;
+    if (sharedWith) return navigation.navigate('Tabs', { screen: 'Today' }, OR_GO_BACK);
+    if (!currentRecords()[COLLECTION_OF_SOURCE[source]].get(id)) return;
+    if (source !== 'reminder') return open(occurrence);
+    const type = readingWanted(currentRecords(), id, slot);
+    // Pushed, since a form that is open already holds another reading.
+    if (type)
+      navigation.dispatch(StackActions.push('VitalForm', { prefill: { type }, asked: occurrence }));
     // Whoever taps a reminder wants to tick it off, which its history offers and its editor does not.
-    if (source === 'reminder') navigation.navigate('ReminderHistory', { id }, OR_GO_BACK);
-    else open(occurrence);
+    else navigation.navigate('ReminderHistory', { id }, OR_GO_BACK);
   }, [occurrence, navigation, open]);
 }
 

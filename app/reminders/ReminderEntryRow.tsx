@@ -1,21 +1,73 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { describeOutcome } from '@/app/agenda/describeEntry';
 import { DueRow } from '@/app/agenda/DueRow';
+import { Button } from '@/components/common/Button';
+import { useFormat } from '@/components/common/format';
 import type { AgendaEntry } from '@/rules/agenda/entry';
+import { isFromEarlier } from '@/rules/agenda/today';
+import { urgencyOf } from '@/rules/agenda/urgency';
+import { formatReading } from '@/rules/health/wording';
+import { amountAt } from '@/rules/medicines/dose';
+import { describeAmount } from '@/rules/medicines/wording';
+import { readingAt, readingWanted } from '@/rules/reminders/readings';
+import { joinDetails } from '@/rules/words';
+import { useNow } from '@/stores/clock';
 import { useRecords } from '@/stores/records';
 
+interface ReminderEntryRowProps {
+  entry: AgendaEntry;
+  /** Its group tells the time. */
+  grouped?: boolean;
+}
+
 /** A reminder's row on Today. A repeat opens on its history, which answers "did I take it?". */
-export function ReminderEntryRow({ entry }: { entry: AgendaEntry }): ReactNode {
+export function ReminderEntryRow({ entry, grouped }: ReminderEntryRowProps): ReactNode {
   const navigation = useNavigation();
-  const { occurrence, start, state, repeats } = entry;
-  const note = useRecords(({ reminders }) => reminders.get(occurrence.id)?.note.split('\n')[0]);
-  const openHistory = (): void =>
-    navigation.navigate('ReminderHistory', { id: occurrence.id, slot: start });
+  const format = useFormat();
+  const now = useNow();
+  const {
+    occurrence: { id },
+    title,
+    start: slot,
+    state,
+    repeats,
+  } = entry;
+  const note = useRecords(
+    ({ reminders }) => state === 'open' && reminders.get(id)?.note.split('\n')[0],
+  );
+  const dose = useRecords((records) => {
+    const reminder = records.reminders.get(id);
+    const amount = reminder && amountAt(records, reminder, slot);
+    return amount && describeAmount(amount, format.decimalMark);
+  });
+  const reading = useRecords((records) => readingAt(records, id, slot));
+  const type = useRecords((records) => readingWanted(records, id, slot));
+  const isSnoozed = useRecords(
+    ({ snoozes }) => state === 'open' && urgencyOf(entry, snoozes, now)?.is === 'snoozed',
+  );
+  const openHistory = (): void => navigation.navigate('ReminderHistory', { id, slot });
+  const enter = (): void =>
+    navigation.navigate('VitalForm', {
+      prefill: { type },
+      asked: { source: 'reminder', id, slot },
+    });
   return (
     <DueRow
       entry={entry}
-      note={state === 'open' && note}
-      {...(repeats && { onPress: openHistory })}
+      note={joinDetails(dose, note)}
+      figure={reading && formatReading(reading, format.decimalMark)}
+      {...(grouped &&
+        !isSnoozed && {
+          detail: joinDetails(dose, note, describeOutcome(entry, format)),
+          detailTone: 'muted',
+        })}
+      {...((repeats || !!dose) && { onPress: openHistory })}
+      {...(type && { onPress: enter })}
+      {...(type &&
+        !isFromEarlier(entry, now) && {
+          actions: <Button label="Enter" spokenLabel={`Enter ${title}`} small onPress={enter} />,
+        })}
     />
   );
 }

@@ -1,74 +1,38 @@
 import History from 'lucide-react-native/icons/history';
 import { type ReactNode, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { MedicineCard, TakeButton } from '@/app/medicines/MedicineCard';
 import type { RouteProps } from '@/app/navigation/routes';
 import { useLeaveWhenGone } from '@/app/navigation/useLeaveWhenGone';
 import { Button } from '@/components/common/Button';
-import { Check } from '@/components/common/Check';
-import { type Format, useFormat } from '@/components/common/format';
+import { useFormat } from '@/components/common/format';
 import { BackButton } from '@/components/ui/Dock';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Hint } from '@/components/ui/Hint';
 import { List } from '@/components/ui/List';
-import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { SPACE } from '@/constants/sizes';
-import type { OccurrenceState } from '@/rules/agenda/schema';
-import { type HistoryRow, nextOpenSlots, reminderHistory } from '@/rules/reminders/history';
+import { isMedicine } from '@/rules/medicines/dose';
+import { describeSchedule } from '@/rules/medicines/wording';
+import { nextOpenSlots, reminderHistory } from '@/rules/reminders/history';
 import type { Reminder } from '@/rules/reminders/schema';
 import { slotsUpTo } from '@/rules/reminders/slots';
-import { titleAt } from '@/rules/reminders/titles';
 import { FIRST_DAY } from '@/rules/time/days';
 import { addMinutes, clockOf, dayOf, FIRST_TIME } from '@/rules/time/localTime';
-import { capitalize, joinDetails } from '@/rules/words';
+import { capitalize } from '@/rules/words';
 import { setOccurrenceState } from '@/stores/agenda';
 import { useNow } from '@/stores/clock';
 import { useAllRecords } from '@/stores/records';
-import { describeNext, describeSchedule } from './describeSchedule';
+import { setReminderActive } from '@/stores/reminders';
+import { describeNext } from './describeSchedule';
+import { HistoryRow } from './HistoryRow';
 
 const PAGE_ROWS = 120;
 
-function describeMark({ slot, mark }: HistoryRow, format: Format): string {
-  if (!mark) return 'Not recorded';
-  if (mark.state === 'skipped') return 'Skipped';
-  const day = dayOf(mark.at) === dayOf(slot) ? '' : `${format.day(dayOf(mark.at))} `;
-  return `Done ${day}at ${format.clock(clockOf(mark.at))}`;
-}
-
-function DoseRow({ reminder, row }: { reminder: Reminder; row: HistoryRow }): ReactNode {
-  const format = useFormat();
-  const title = format.time(row.slot);
-  const state = row.mark?.state ?? 'open';
-  const mark = (next: OccurrenceState): Promise<boolean> =>
-    setOccurrenceState({ source: 'reminder', id: reminder.id, slot: row.slot }, next);
-  const titleThen = titleAt(reminder, row.slot);
-  const skipLabel = state === 'open' ? 'Skip' : 'Clear';
-  return (
-    <Row
-      title={title}
-      detail={joinDetails(describeMark(row, format), titleThen !== reminder.title && titleThen)}
-      detailTone={state === 'done' ? 'good' : 'muted'}
-      check={
-        <Check
-          label={title}
-          checked={state === 'done'}
-          skipped={state === 'skipped'}
-          onChange={(checked) => mark(checked ? 'done' : 'open')}
-        />
-      }
-      actions={
-        state !== 'done' && (
-          <Button
-            label={skipLabel}
-            spokenLabel={`${skipLabel} ${title}`}
-            small
-            onPress={() => mark(state === 'open' ? 'skipped' : 'open')}
-          />
-        )
-      }
-    />
-  );
+function restingStatus({ active, asNeeded, dose }: Reminder): string | undefined {
+  if (!active) return dose ? 'Stopped' : 'Paused';
+  return asNeeded ? undefined : 'Finished';
 }
 
 /** Answers "did I take it?". */
@@ -92,15 +56,33 @@ export function ReminderHistoryScreen({
 
   const [next] = nextOpenSlots(records, reminder, addMinutes(local, 1), 1);
   const canSkipAhead = slot > local && nextOpenSlots(records, reminder, slot, 1)[0] === slot;
-  const status = next
-    ? capitalize(describeNext(next, format))
-    : reminder.active
-      ? 'Finished'
-      : 'Paused';
+  const status = next ? capitalize(describeNext(next, format)) : restingStatus(reminder);
+  const medicine = isMedicine(reminder) && reminder;
+  const empty = (
+    <EmptyState
+      icon={History}
+      title="No history yet"
+      text={
+        reminder.asNeeded
+          ? 'Each dose that you record will show here.'
+          : `${status}. Each time it is due will show here, with what you recorded.`
+      }
+    />
+  );
   return (
     <Screen
       eyebrow={describeSchedule(records, reminder, format)}
       title={reminder.title}
+      aside={
+        medicine &&
+        status !== 'Finished' && (
+          <Button
+            label={medicine.active ? 'Stop' : 'Resume'}
+            small
+            onPress={() => setReminderActive(id, !medicine.active)}
+          />
+        )
+      }
       dock={
         <>
           <BackButton />
@@ -111,6 +93,9 @@ export function ReminderHistoryScreen({
               onPress={() => setOccurrenceState({ source: 'reminder', id, slot }, 'skipped')}
             />
           )}
+          {medicine && medicine.active && medicine.asNeeded && (
+            <TakeButton medicine={medicine} variant="solid" grow />
+          )}
           <Button
             label="Edit"
             grow
@@ -119,23 +104,21 @@ export function ReminderHistoryScreen({
         </>
       }
     >
-      {rows.length === 0 ? (
-        <EmptyState
-          icon={History}
-          title="No history yet"
-          text={`${status}. Each time it is due will show here, with what you recorded.`}
-        />
+      {rows.length === 0 && !medicine ? (
+        empty
       ) : (
         <List
           data={rows}
           ListHeaderComponent={
             <View style={styles.header}>
+              {medicine && <MedicineCard medicine={medicine} />}
               {reminder.note !== '' && <Hint>{reminder.note}</Hint>}
-              <SectionTitle title="History" note={status} />
+              {rows.length > 0 && <SectionTitle title="History" note={status} />}
             </View>
           }
+          ListEmptyComponent={empty}
           keyExtractor={(row) => row.slot}
-          renderItem={({ item }) => <DoseRow reminder={reminder} row={item} />}
+          renderItem={({ item }) => <HistoryRow reminder={reminder} row={item} />}
           onEndReached={() => rows.length >= limit && setLimit(limit * 2)}
         />
       )}

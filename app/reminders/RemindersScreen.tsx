@@ -11,13 +11,14 @@ import { Screen } from '@/components/ui/Screen';
 import { SearchBox } from '@/components/ui/SearchBox';
 import { countedSection, type Section, SectionedList } from '@/components/ui/SectionedList';
 import { groupBy } from '@/rules/groupBy';
+import { describeSchedule } from '@/rules/medicines/wording';
 import { reminderOverview, type ReminderStatus } from '@/rules/reminders/overview';
 import { filterByQuery } from '@/rules/search/filter';
 import { capitalize, countOf, joinDetails } from '@/rules/words';
 import { useNow } from '@/stores/clock';
 import { useAllRecords } from '@/stores/records';
 import { setReminderActive } from '@/stores/reminders';
-import { describeNext, describeSchedule } from './describeSchedule';
+import { describeNext } from './describeSchedule';
 
 const STATUSES = ['active', 'paused', 'finished'] as const;
 

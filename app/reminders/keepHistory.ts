@@ -21,10 +21,10 @@ const DELETE = { value: 'delete', label: 'Delete it and its history' };
 /** A new title may be a new dose, which must not be written over what was taken before. */
 export async function saveAskingAboutHistory(
   draft: ReminderDraft,
-  old?: Reminder,
+  old: Reminder,
 ): Promise<boolean> {
-  if (!old || old.title === draft.title || !hasHistory(currentRecords(), old))
-    return saveReminder(draft, old?.id);
+  if (old.title === draft.title || !hasHistory(currentRecords(), old))
+    return saveReminder(draft, old.id);
   const reach = await chooseOption('Use the new title', [
     { value: 'fromNow', label: 'From now on', detail: `The history keeps “${old.title}”` },
     { value: 'history', label: 'In the history too', detail: 'To correct a mistake' },
@@ -36,11 +36,10 @@ export async function saveAskingAboutHistory(
 export async function deleteAskingAboutHistory(reminder: Reminder): Promise<boolean> {
   const records = currentRecords();
   if (!hasHistory(records, reminder)) return deleteReminder(reminder.id);
-  const stillRings = nextOpenSlots(records, reminder, currentMoment().local, 1).length > 0;
-  const choice = await chooseOption(
-    'Delete its history too?',
-    stillRings ? [STOP, DELETE] : [DELETE],
-  );
+  const goesOn =
+    (reminder.active && reminder.asNeeded) ||
+    nextOpenSlots(records, reminder, currentMoment().local, 1).length > 0;
+  const choice = await chooseOption('Delete its history too?', goesOn ? [STOP, DELETE] : [DELETE]);
   if (!choice) return false;
   return choice === 'stop' ? setReminderActive(reminder.id, false) : deleteReminder(reminder.id);
 }

@@ -7,7 +7,8 @@ declare global {
   namespace ReactNavigation {
     interface RootParamList {
       Reminders: undefined;
-      ReminderEditor: { id?: string } | undefined;
+      /** `medicine` opens a new one as the medicine form. */
+      ReminderEditor: { id?: string; medicine?: boolean } | undefined;
       /** `slot` is the time that was tapped. */
       ReminderHistory: { id: string; slot?: LocalTime };
     }

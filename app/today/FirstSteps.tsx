@@ -34,7 +34,7 @@ export function FirstSteps(): ReactNode {
       icon: Pill,
       title: 'A medicine',
       detail: 'Alerts, history and refills',
-      onPress: () => navigation.navigate('ReminderEditor'),
+      onPress: () => navigation.navigate('ReminderEditor', { medicine: true }),
     },
     {
       icon: KINDS.habit.icon,

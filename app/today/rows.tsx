@@ -4,6 +4,7 @@ import { ZoneChangeBanner } from '@/app/alerts/ZoneChangeBanner';
 import { BackupNudge } from '@/app/backup/BackupNudge';
 import { BillEntryRow } from '@/app/bills/BillEntryRow';
 import { HabitEntryRow } from '@/app/habits/HabitEntryRow';
+import { DOSE_GROUPS, refillRows } from '@/app/medicines/todayRows';
 import { ReminderEntryRow } from '@/app/reminders/ReminderEntryRow';
 import type { AgendaEntry, EntryKind } from '@/rules/agenda/entry';
 import { occurrenceKey } from '@/rules/agenda/schema';
@@ -30,7 +31,7 @@ const ROWS: Record<EntryKind, KindRows> = {
   task: { Row: DueRow },
   event: { Row: DueRow },
   appointment: { Row: DueRow },
-  reminder: { Row: ReminderEntryRow },
+  reminder: { Row: ReminderEntryRow, group: DOSE_GROUPS },
   habit: { Row: HabitEntryRow },
   bill: { Row: BillEntryRow },
 };
@@ -41,7 +42,7 @@ export type Place = 'overdue' | 'schedule' | 'habits' | 'bills' | 'afterBills';
 /** Rows that are not entries, and so have no part in the day's progress. Each has a key. */
 export const EXTRA_ROWS: Record<Place, ((records: Records, day: Moment) => ReactElement[])[]> = {
   overdue: [],
-  schedule: [],
+  schedule: [refillRows],
   habits: [],
   bills: [],
   afterBills: [],

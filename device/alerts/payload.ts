@@ -1,8 +1,8 @@
 import type { NotificationContent } from 'expo-notifications';
-import type { Occurrence } from '@/rules/agenda/schema';
+import type { AlertSubject } from '@/rules/alerts/alert';
 
 /** Travels with each alert, since the systems report its time in different units. */
-export type AlertPayload = { fireAt: number; occurrence?: Occurrence };
+export type AlertPayload = { fireAt: number; occurrence?: AlertSubject };
 
 export function payloadOf(content: NotificationContent & { dataString?: string }): AlertPayload {
   // Android's background task gets the data as text.

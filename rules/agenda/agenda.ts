@@ -1,6 +1,7 @@
 import { billSource } from '@/rules/bills/source';
 import { groupBy } from '@/rules/groupBy';
 import { habitSource } from '@/rules/habits/source';
+import { refillSource } from '@/rules/medicines/refillSource';
 import { itemSource } from '@/rules/planner/source';
 import type { ChangeContext, Records } from '@/rules/records/records';
 import { reminderSource } from '@/rules/reminders/source';
@@ -14,6 +15,7 @@ export const SOURCES: Record<Occurrence['source'], AgendaSource> = {
   item: itemSource,
   habit: habitSource,
   bill: billSource,
+  refill: refillSource,
 };
 
 function inDayOrder(a: AgendaEntry, b: AgendaEntry): number {

@@ -1,4 +1,5 @@
 import type { SoundId } from '@/constants/sounds';
+import type { DecimalMark } from '@/rules/decimals';
 import type { PlannerItem } from '@/rules/planner/schema';
 import type { ChangeContext, Records } from '@/rules/records/records';
 import type { Day } from '@/rules/time/days';
@@ -41,6 +42,8 @@ export interface AlertText {
   body: string;
   /** When the thing is due, on this phone's clock. */
   when: Day | LocalTime;
+  /** How much of a medicine, for an alert that names several. */
+  dose?: string;
   /** The default sound and snooze length apply unless these are given. */
   sound?: SoundId;
   snoozeMinutes?: number;
@@ -49,6 +52,7 @@ export interface AlertText {
 export interface AlertWording {
   /** When the alert rings, so that "today" and "tomorrow" are right then. */
   at: Moment;
+  decimalMark: DecimalMark;
   clock(clock: Clock): string;
   money(minor: number): string;
 }

@@ -45,12 +45,13 @@ export function setMark(
   { id, slot }: Occurrence,
   state: OccurrenceState,
   now: Moment,
+  quantity?: number,
 ): Records {
   if ((markOf(records, id, slot)?.state ?? 'open') === state) return records;
   const occurrenceMarks =
     state === 'open'
       ? records.occurrenceMarks.remove([slotKey(slot, id)])
-      : records.occurrenceMarks.put([{ ownerId: id, slot, state, at: now.local }]);
+      : records.occurrenceMarks.put([{ ownerId: id, slot, state, at: now.local, quantity }]);
   return { ...records, occurrenceMarks };
 }
 

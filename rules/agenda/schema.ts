@@ -16,7 +16,7 @@ const reminderOccurrenceSchema = v.object({
 });
 
 const dayOccurrenceSchema = v.object({
-  source: v.picklist(['item', 'habit', 'bill']),
+  source: v.picklist(['item', 'habit', 'bill', 'refill']),
   id: idField,
   /** An item's day is in its own zone, and a bill's is the one on which it is due. */
   slot: dayField,
@@ -36,6 +36,8 @@ export const occurrenceMarkSchema = v.object({
   at: localTimeField,
   /** How much was taken or done, where that is measured. */
   quantity: v.optional(quantityField),
+  /** The reading that ticked it. */
+  vitalId: v.optional(idField),
 });
 
 export const snoozeSchema = v.variant('source', [

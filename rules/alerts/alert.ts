@@ -8,15 +8,22 @@ const MAX_SHOWN = 20;
 /** Of the first alert that asks the user to open the app. The later ones add to it. */
 export const WARNING_ID = 'open-the-app';
 
+/** What an alert is about. Doses that share one name the other medicines due in the same slot. */
+export type AlertSubject = Occurrence & { sharedWith?: string[] };
+
+export function occurrencesOf({ sharedWith = [], ...first }: AlertSubject): Occurrence[] {
+  return [first, ...sharedWith.map((id) => ({ ...first, id }))];
+}
+
 export interface PlannedAlert {
-  /** The same for the same occurrence and time, so that two plans can be compared. */
+  /** The same for the same occurrences and time, so that two plans can be compared. */
   id: string;
   title: string;
   body: string;
   fireAt: number;
   sound: SoundId;
   /** Null for an alert without buttons. */
-  occurrence: Occurrence | null;
+  occurrence: AlertSubject | null;
   /** It rings this many days after it is scheduled, and so on without end. */
   everyDays?: number;
 }
@@ -34,13 +41,17 @@ export function alertsToDismiss(
   isSettled: (occurrence: Occurrence) => boolean,
 ): HeldAlert[] {
   const kept = new Set<string>();
+  let places = MAX_SHOWN;
   const newestFirst = [...shown].sort(soonestFirst).reverse();
   return newestFirst.filter((alert) => {
     // Android also lists its own heading of the group, and would take the whole group with it.
     if (!alert.occurrence) return isWarning(alert);
-    const key = occurrenceKey(alert.occurrence);
-    if (kept.size === MAX_SHOWN || kept.has(key) || isSettled(alert.occurrence)) return true;
-    kept.add(key);
+    const news = occurrencesOf(alert.occurrence).filter(
+      (occurrence) => !kept.has(occurrenceKey(occurrence)) && !isSettled(occurrence),
+    );
+    if (places === 0 || news.length === 0) return true;
+    for (const occurrence of news) kept.add(occurrenceKey(occurrence));
+    places--;
     return false;
   });
 }

@@ -3,6 +3,7 @@ import { SOURCES } from '@/rules/agenda/agenda';
 import type { AlertText, AlertTime, AlertWording } from '@/rules/agenda/entry';
 import { type Occurrence, occurrenceKey } from '@/rules/agenda/schema';
 import { groupBy } from '@/rules/groupBy';
+import { allMedicines } from '@/rules/medicines/dose';
 import { SNOOZE_CHOICES } from '@/rules/records/fields';
 import type { Records } from '@/rules/records/records';
 import { addDays, compareText, type Day, LAST_DAY } from '@/rules/time/days';
@@ -11,7 +12,7 @@ import { type Moment, momentAt } from '@/rules/time/moment';
 import { toInstant } from '@/rules/time/zones';
 import { type PlannedAlert, WARNING_ID } from './alert';
 import { OCCURRENCES_AHEAD, soonestFirst, type Upcoming, upcomingTimes } from './times';
-import { describeWhen, privateText } from './wording';
+import { describeWhen, privateText, sharedText } from './wording';
 import { recentZoneChange, withoutRung } from './zoneChange';
 
 const SOON_MS = 2 * DAY_MS;
@@ -35,6 +36,50 @@ export function alertTextOf(
 
 function idOf({ occurrence, fireAt }: AlertTime): string {
   return `${occurrenceKey(occurrence)}|${fireAt}`;
+}
+
+/** Gives the same key to the times that share one place on the phone: doses that ring together. */
+function placeKey(records: Records): (time: AlertTime) => string {
+  const medicines = new Set(allMedicines(records).map(({ id }) => id));
+  return (time) => {
+    const { source, id, slot } = time.occurrence;
+    return source === 'reminder' && medicines.has(id) ? `${slot}|${time.fireAt}` : idOf(time);
+  };
+}
+
+/** One alert for those of a place's times that are still open. Its id changes with whom it names. */
+function alertFor(
+  records: Records,
+  times: AlertTime[],
+  zone: string,
+  given: Wording,
+): PlannedAlert | null {
+  const { fireAt } = times[0]!;
+  const wording = { ...given, at: momentAt(fireAt, zone) };
+  const named = [...new Map(times.map(({ occurrence }) => [occurrence.id, occurrence])).values()]
+    .flatMap((occurrence) => {
+      const text = alertTextOf(records, occurrence, wording.at, wording);
+      return text ? { ...text, occurrence } : [];
+    })
+    .sort((a, b) => compareText(a.title, b.title) || compareText(a.occurrence.id, b.occurrence.id));
+  const [first, ...others] = named;
+  if (!first) return null;
+  const { occurrence, sound = records.settings.defaultSound } = first;
+  const sharedWith = others.map((other) => other.occurrence.id);
+  const isShared = others.length > 0;
+  const text = isShared ? sharedText(named, occurrence, wording) : first;
+  const { title, body } = records.settings.hideAlertTitles
+    ? privateText(text, occurrence, wording, named.length)
+    : text;
+  const id = [idOf({ occurrence, fireAt }), ...sharedWith].join('|');
+  return {
+    id,
+    title,
+    body,
+    fireAt,
+    sound,
+    occurrence: isShared ? { ...occurrence, sharedWith } : occurrence,
+  };
 }
 
 /** Snoozing means "not before then", so a reminder's follow-ups wait until it has rung. */
@@ -75,7 +120,8 @@ function wantedUntil(records: Records, now: Moment, until: Day): Upcoming {
 function wantedTimes(records: Records, now: Moment, capacity: number): Upcoming {
   for (const days of [FAVOURED_REPEAT_DAYS + 1, 366]) {
     const wanted = wantedUntil(records, now, addDays(now.today, days));
-    if (wanted.times.length > capacity + records.snoozes.size) return wanted;
+    const places = new Set(wanted.times.map(placeKey(records)));
+    if (places.size > capacity + records.snoozes.size) return wanted;
   }
   return wantedUntil(records, now, LAST_DAY);
 }
@@ -140,29 +186,19 @@ export function planAlerts(
   wording: Wording,
   { nearestOnly = false } = {},
 ): PlannedAlert[] {
-  const { defaultSound, hideAlertTitles } = records.settings;
   const wanted = wantedTimes(records, now, capacity);
   let runsOutAt = wanted.firstLeftOut;
-  const alerts = new Map<string, PlannedAlert>();
+  const alerts: PlannedAlert[] = [];
   const times = wanted.times.sort(soonestFirst);
-  for (const time of nearestOnly ? times : inOrderOfClaim(records, times, now)) {
-    const { occurrence, fireAt } = time;
-    const isFull = alerts.size === capacity;
-    if (isFull && fireAt >= runsOutAt) continue;
-    const id = idOf(time);
-    if (alerts.has(id)) continue;
-    const at = momentAt(fireAt, now.zone);
-    const text = alertTextOf(records, occurrence, at, wording);
-    if (!text) continue;
-    if (isFull) {
-      runsOutAt = fireAt;
-      continue;
-    }
-    const shown = hideAlertTitles ? privateText(text, occurrence, { ...wording, at }) : text;
-    const { title, body, sound = defaultSound } = shown;
-    alerts.set(id, { id, title, body, fireAt, sound, occurrence });
+  const claims = nearestOnly ? times : inOrderOfClaim(records, times, now);
+  for (const sharing of groupBy(claims, placeKey(records)).values()) {
+    const isFull = alerts.length === capacity;
+    if (isFull && sharing[0]!.fireAt >= runsOutAt) continue;
+    const alert = alertFor(records, sharing, now.zone, wording);
+    if (alert && isFull) runsOutAt = alert.fireAt;
+    else if (alert) alerts.push(alert);
   }
-  return [...alerts.values()].sort(soonestFirst).concat(warnings(records, runsOutAt, now, wording));
+  return alerts.sort(soonestFirst).concat(warnings(records, runsOutAt, now, wording));
 }
 
 /** The alerts that a flight east jumped over, while they are open and the user has not been told. */

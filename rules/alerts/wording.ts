@@ -10,6 +10,7 @@ const PRIVATE_TITLES: Record<Occurrence['source'], string> = {
   item: 'Something is planned',
   habit: 'Habit reminder',
   bill: 'A bill is due',
+  refill: 'Reminder',
 };
 
 /** "Fri 8 Jan at 20:00". Never "today": an alert may be read days after it rang. */
@@ -18,12 +19,26 @@ export function describeWhen(when: Day | LocalTime, { at, clock }: AlertWording)
   return hasClock(when) ? `${day} at ${clock(clockOf(when))}` : day;
 }
 
+/** The names go in the body, which a phone shows whole. */
+export function sharedText(
+  doses: AlertText[],
+  { slot }: Occurrence,
+  wording: AlertWording,
+): AlertText {
+  return {
+    when: slot,
+    title: `${doses.length} medicines, ${describeWhen(slot, wording)}`,
+    body: joinDetails(...doses.map(({ title, dose }) => (dose ? `${title}: ${dose}` : title))),
+  };
+}
+
 /** Says only what kind of thing is due, and when. */
 export function privateText(
   text: AlertText,
   { source }: Occurrence,
   wording: AlertWording,
+  count: number,
 ): AlertText {
   const body = joinDetails(describeWhen(text.when, wording), 'Open Daykeep to see it');
-  return { ...text, title: PRIVATE_TITLES[source], body };
+  return { ...text, title: count > 1 ? `${count} reminders` : PRIVATE_TITLES[source], body };
 }

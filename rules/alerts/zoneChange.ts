@@ -8,7 +8,7 @@ import { addDays } from '@/rules/time/days';
 import { dayOf, hasClock } from '@/rules/time/localTime';
 import { type Moment, momentAt, timestampOf } from '@/rules/time/moment';
 import { toLocalTime } from '@/rules/time/zones';
-import { type HeldAlert, isWarning, WARNING_ID } from './alert';
+import { type HeldAlert, isWarning, occurrencesOf, WARNING_ID } from './alert';
 import { OCCURRENCES_AHEAD, soonestFirst, upcomingTimes } from './times';
 
 /** No two zones are as far apart as this. */
@@ -59,7 +59,7 @@ function lastTimes(times: AlertTime[]): Map<string, AlertTime> {
 /** What the old zone's clock had reached and the new one's has not. In doubt, it has not rung. */
 function alreadyRung(records: Records, old: Moment, now: Moment, held: HeldAlert[]): ClockAlert[] {
   const pending = held.flatMap(({ occurrence, fireAt }) =>
-    occurrence ? { occurrence, fireAt } : [],
+    occurrence ? occurrencesOf(occurrence).map((each) => ({ occurrence: each, fireAt })) : [],
   );
   const late = pending.filter(({ fireAt }) => fireAt <= now.instant);
   const neverRang = new Set(late.map((time) => keyOf(byTheClock(time, old.zone))));

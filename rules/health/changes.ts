@@ -1,4 +1,6 @@
+import type { ReminderOccurrence } from '@/rules/agenda/schema';
 import { type Records, withSettings } from '@/rules/records/records';
+import { followReading, tickForReading } from '@/rules/reminders/readings';
 import type { LabSummary, Vital } from './schema';
 import { unitOf } from './units';
 
@@ -8,14 +10,20 @@ function rememberUnit(records: Records, { type, unit }: Vital): Records {
   return withSettings(records, { lastUnits: { ...lastUnits, [type]: unit } });
 }
 
-export function addVital(records: Records, vital: Vital): Records {
-  return rememberUnit({ ...records, vitals: records.vitals.add([vital]) }, vital);
+/** `asked` is the reminder's time from which its form was opened. */
+export function addVital(records: Records, vital: Vital, asked?: ReminderOccurrence): Records {
+  const added = { ...records, vitals: records.vitals.add([vital]) };
+  return rememberUnit(tickForReading(added, vital, asked), vital);
 }
 
 /** Correcting an old reading does not bring back the unit that it was taken in. */
 export function editVital(records: Records, vital: Vital): Records {
   const old = records.vitals.get(vital.id);
-  const edited = { ...records, vitals: records.vitals.put([vital]) };
+  const edited = followReading(
+    { ...records, vitals: records.vitals.put([vital]) },
+    old ?? vital,
+    vital,
+  );
   return old && unitOf(old) === vital.unit ? edited : rememberUnit(edited, vital);
 }
 

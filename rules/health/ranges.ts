@@ -1,4 +1,4 @@
-import { type DecimalMark, formatNumber } from '@/rules/decimals';
+import { type DecimalMark, formatNumber, readNumber } from '@/rules/decimals';
 import { MAX_MMOL, type Unit, unitOf, type VitalType } from './units';
 
 export type Figure = 'systolic' | 'diastolic' | 'pulse' | 'value';
@@ -66,4 +66,11 @@ export function entryProblems(reading: Reading, mark?: DecimalMark): Problem[] {
 /** Why a typed or imported reading cannot be saved, or null when it can. */
 export function checkReading(reading: Reading, mark?: DecimalMark): string | null {
   return entryProblems(reading, mark)[0]?.message ?? null;
+}
+
+/** Whether one more digit could only take a pressure out of range: "95" and "124", but not "12". */
+export function isFigureComplete(figure: 'systolic' | 'diastolic', text: string): boolean {
+  const { min, max } = PRESSURE_RANGES[figure];
+  const value = readNumber(text, '.') ?? NaN;
+  return value >= min && value <= max;
 }

@@ -97,6 +97,7 @@ export const COLLECTION_OF_SOURCE = {
   reminder: 'reminders',
   habit: 'habits',
   bill: 'bills',
+  refill: 'reminders',
 } as const satisfies Record<Occurrence['source'], CollectionName>;
 
 function idOf(row: { id: string }): string {
@@ -298,6 +299,7 @@ const DECLARED = {
         when: isItemMark,
         onDelete: 'cascade',
       },
+      { field: 'vitalId', to: 'vitals', onDelete: 'cascade' },
     ],
   },
   snoozes: {

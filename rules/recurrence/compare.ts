@@ -3,14 +3,16 @@ import { type Day, weekdayOf } from '@/rules/time/days';
 import { type Recurrence, repeating } from './schema';
 
 function canonicalPattern(rule: Recurrence, start: Day): Recurrence {
-  const { kind, interval, monthDay, nthWeekday, weekStart = 1 } = rule;
+  const { kind, interval, monthDay, nthWeekday, daysOn, weekStart = 1 } = rule;
   if (kind === 'monthly') {
     if (!nthWeekday) return repeating(kind, { interval, monthDay });
     const { nth, weekday } = nthWeekday;
     return repeating(kind, { interval, nthWeekday: { nth, weekday } });
   }
   if (kind !== 'weekly')
-    return kind === 'daily' || interval === 1 ? repeating('daily') : repeating(kind, { interval });
+    return kind === 'daily' || interval === 1
+      ? repeating('daily')
+      : repeating(kind, { interval, daysOn });
   const weekdays = rule.weekdays.length ? [...new Set(rule.weekdays)].sort() : [weekdayOf(start)];
   if (interval > 1) return repeating(kind, { interval, weekdays, weekStart });
   return weekdays.length === 7 ? repeating('daily') : repeating(kind, { weekdays });

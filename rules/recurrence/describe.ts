@@ -45,6 +45,7 @@ function describeMonthly({ interval, monthDay, nthWeekday }: Recurrence, start: 
 function describePattern(rule: Recurrence, start: Day, weekStart: number, brief: boolean): string {
   if (rule.kind === 'weekly') return describeWeekly(rule, weekStart, brief);
   if (rule.kind === 'monthly') return describeMonthly(rule, start);
+  if (rule.daysOn) return `${countOf(rule.daysOn, 'day')} on, ${rule.interval - rule.daysOn} off`;
   return every(rule.interval, 'Daily', 'day');
 }
 

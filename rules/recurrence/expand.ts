@@ -37,6 +37,14 @@ function everyNDays(step: number, start: number): Sequence {
   };
 }
 
+function cycle(daysOn: number, length: number, start: number): Sequence {
+  return {
+    dayAt: (index) => start + Math.floor(index / daysOn) * length + (index % daysOn),
+    indexFrom: (day) =>
+      Math.floor((day - start) / length) * daysOn + Math.min((day - start) % length, daysOn),
+  };
+}
+
 function weekly({ interval, weekdays, weekStart = 1 }: Recurrence, start: number): Sequence {
   const origin = weekStartAt(start, weekStart);
   const period = interval * 7;
@@ -84,7 +92,8 @@ function monthly(rule: Recurrence, start: number): Sequence {
 function unboundedSequence(rule: Recurrence, start: number): Sequence {
   if (rule.kind === 'weekly') return weekly(rule, start);
   if (rule.kind === 'monthly') return monthly(rule, start);
-  return everyNDays(rule.kind === 'daily' ? 1 : rule.interval, start);
+  const step = rule.kind === 'daily' ? 1 : rule.interval;
+  return rule.daysOn ? cycle(Math.min(rule.daysOn, step), step, start) : everyNDays(step, start);
 }
 
 const sequences = new WeakMap<Recurrence, BoundedSequence>();

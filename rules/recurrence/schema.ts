@@ -22,7 +22,14 @@ export const recurrenceSchema = v.object({
   weekStart: v.optional(weekdayField),
 });
 
-export type Recurrence = v.InferOutput<typeof recurrenceSchema>;
+/** A reminder's rule, which can also be a cycle. */
+export const cyclingRecurrenceSchema = v.object({
+  ...recurrenceSchema.entries,
+  /** For `everyNDays`: it falls on this many days in a row, such as 21 of every 28. */
+  daysOn: v.optional(wholeNumber(1, MAX_INTERVAL)),
+});
+
+export type Recurrence = v.InferOutput<typeof cyclingRecurrenceSchema>;
 
 export type NthWeekday = NonNullable<Recurrence['nthWeekday']>;
 

@@ -1,13 +1,17 @@
 import { DEFAULT_SOUND } from '@/constants/sounds';
+import { readingsBetween } from '@/rules/health/readings';
+import type { Stock } from '@/rules/medicines/schema';
+import { changeStock, noteLowStock } from '@/rules/medicines/stock';
 import type { ChangeContext, Records } from '@/rules/records/records';
 import { isSameRule } from '@/rules/recurrence/compare';
-import { MAX_COUNT } from '@/rules/recurrence/schema';
+import { MAX_COUNT, repeating } from '@/rules/recurrence/schema';
 import { isSameData } from '@/rules/sameData';
 import { trustedNow } from '@/rules/time/clockLog';
-import { earlier } from '@/rules/time/days';
+import { addDays, type Day, daysBetween, earlier } from '@/rules/time/days';
 import {
   addMinutes,
   atClock,
+  clockOf,
   dayOf,
   FIRST_TIME,
   LAST_TIME,
@@ -15,15 +19,17 @@ import {
 } from '@/rules/time/localTime';
 import type { Moment } from '@/rules/time/moment';
 import { blankReminderDraft, type ReminderDraft, toReminderDraft } from './draft';
+import { tickForReading } from './readings';
 import { nextMinute, rescheduleOneOff, rescheduleRepeat, takeOver } from './reschedule';
 import type { Reminder, ReminderSchedule } from './schema';
 import { finalSlot, slotsBetween, timesOf, timetableOf, timetableSlots } from './slots';
+import { lastSettledSlot } from './titles';
 
 const PREVIEWED_TIMES = 3;
 
-export type Timing = Pick<ReminderDraft, 'day' | 'times' | 'recurrence'>;
+export type Timing = Pick<ReminderDraft, 'day' | 'times' | 'recurrence' | 'taper'>;
 
-function scheduleOf({ day, times, recurrence }: Timing): ReminderSchedule {
+export function scheduleOf({ day, times, recurrence }: Timing): ReminderSchedule {
   return {
     at: atClock(day, times.reduce(earlier)),
     recurrence,
@@ -55,20 +61,70 @@ function firstSchedule(
   };
 }
 
-function detailsOf({
-  day,
-  times,
-  recurrence,
-  ...details
-}: ReminderDraft): Omit<ReminderDraft, keyof Timing> {
-  return details;
+/** A taper is daily until its steps are over, and a new one begins on the day of its first dose. */
+function withTaperDays(draft: ReminderDraft, notBefore = FIRST_TIME): ReminderDraft {
+  if (!draft.taper) return draft;
+  const isOver =
+    draft.day === dayOf(notBefore) && draft.times.every((time) => time < clockOf(notBefore));
+  const day = addDays(draft.day, isOver ? 1 : 0);
+  const length = draft.taper.reduce((sum, { days = Infinity }) => sum + days, 0);
+  const until = length === Infinity ? null : addDays(day, length - 1);
+  return { ...draft, day, recurrence: repeating('daily', { until }) };
+}
+
+/** New lengths apply to the round that is under way, not to every round since the first. */
+function withCycleStart(
+  draft: ReminderDraft,
+  { at, recurrence }: Reminder,
+  today: Day,
+): ReminderDraft {
+  const { day, recurrence: next } = draft;
+  if (!recurrence?.daysOn || !next?.daysOn || next.interval === recurrence.interval) return draft;
+  if (day !== dayOf(at) || day > today) return draft;
+  return { ...draft, day: addDays(today, -(daysBetween(day, today) % recurrence.interval)) };
+}
+
+type Details = Pick<
+  Reminder,
+  | 'title'
+  | 'note'
+  | 'sound'
+  | 'snoozeMinutes'
+  | 'repeatUntilDone'
+  | 'asNeeded'
+  | 'reading'
+  | 'dose'
+  | 'stock'
+>;
+
+function detailsOf(draft: ReminderDraft, stock?: Stock): Details {
+  const { day, times, recurrence, dose, taper, noticeDays, count, ...details } = draft;
+  return {
+    ...details,
+    asNeeded: draft.asNeeded,
+    reading: draft.reading,
+    dose: dose && { ...dose, taper: taper && { from: day, steps: taper } },
+    stock: dose && noticeDays && { changes: [], ...stock, noticeDays },
+  };
+}
+
+export function withCount(
+  records: Records,
+  id: string,
+  { count }: ReminderDraft,
+  now: Moment,
+): Records {
+  return count === undefined
+    ? records
+    : changeStock(records, id, { kind: 'count', quantity: count }, now);
 }
 
 export function addReminder(
   records: Records,
-  draft: ReminderDraft,
+  given: ReminderDraft,
   { now, newId }: ChangeContext,
 ): Records {
+  const draft = withTaperDays(given, now.local);
   const reminder: Reminder = {
     id: newId(),
     ...detailsOf(draft),
@@ -77,15 +133,49 @@ export function addReminder(
     notificationIds: [],
     lastFiredAt: null,
   };
-  return { ...records, reminders: records.reminders.add([reminder]) };
+  return withCount(
+    { ...records, reminders: records.reminders.add([reminder]) },
+    reminder.id,
+    draft,
+    now,
+  );
 }
 
-function hasTiming(reminder: Reminder, { day, times, recurrence }: Timing): boolean {
+function hasTiming(
+  reminder: Reminder,
+  { day, times, recurrence, asNeeded }: ReminderDraft,
+): boolean {
   return (
+    !asNeeded === !reminder.asNeeded &&
     day === dayOf(reminder.at) &&
     isSameData(times, timesOf(reminder)) &&
     isSameRule(recurrence, reminder.recurrence, day)
   );
+}
+
+/** A dose that is replaced before it applied to anything leaves no trace. */
+function keepPastDose(records: Records, { id, dose, pastDoses = [] }: Reminder, now: Moment): Records {
+  const edited = records.reminders.get(id)!;
+  if (isSameData(dose, edited.dose)) return records;
+  const lastSlot = lastSettledSlot(records, edited, now);
+  if (pastDoses.some((past) => past.lastSlot >= lastSlot)) return records;
+  const reminder = { ...edited, pastDoses: [...pastDoses, { dose, lastSlot }] };
+  return { ...records, reminders: records.reminders.put([reminder]) };
+}
+
+function applyDraft(records: Records, old: Reminder, draft: ReminderDraft, now: Moment): Records {
+  const details = detailsOf(draft, old.stock);
+  if (hasTiming(old, draft)) {
+    if (isSameData(details, detailsOf(toReminderDraft(old), old.stock))) return records;
+    return { ...records, reminders: records.reminders.put([{ ...old, ...details }]) };
+  }
+  const edited = { ...old, ...details, ...scheduleOf(draft) };
+  if (draft.day !== dayOf(old.at)) {
+    const [firstDue = now.local] = slotsBetween(records, old, FIRST_TIME, now.local, 1);
+    edited.countedBefore = countBefore(edited, firstDue);
+  }
+  if (!old.recurrence && !edited.recurrence) return rescheduleOneOff(records, old, edited, now);
+  return rescheduleRepeat(records, old, edited, now);
 }
 
 export function editReminder(
@@ -96,29 +186,26 @@ export function editReminder(
 ): Records {
   const old = records.reminders.get(id);
   if (!old) return addReminder(records, draft, context);
-  const details = detailsOf(draft);
-  if (hasTiming(old, draft)) {
-    if (isSameData(details, detailsOf(toReminderDraft(old)))) return records;
-    return { ...records, reminders: records.reminders.put([{ ...old, ...details }]) };
-  }
   const now = trustedNow(records.device.clock, context.now);
-  const edited = { ...old, ...details, ...scheduleOf(draft) };
-  if (draft.day !== dayOf(old.at)) {
-    const [firstDue = now.local] = slotsBetween(records, old, FIRST_TIME, now.local, 1);
-    edited.countedBefore = countBefore(edited, firstDue);
+  const timed = withCycleStart(withTaperDays(draft), old, now.calendarDay);
+  let next = keepPastDose(applyDraft(records, old, timed, now), old, now);
+  if (draft.reading && draft.reading !== old.reading) {
+    const today = { from: now.today, to: now.calendarDay };
+    for (const vital of readingsBetween(next.vitals, draft.reading, today))
+      next = tickForReading(next, vital);
   }
-  if (!old.recurrence && !edited.recurrence) return rescheduleOneOff(records, old, edited, now);
-  return rescheduleRepeat(records, old, edited, now);
+  next = withCount(next, id, draft, context.now);
+  return next === records ? records : noteLowStock(next, id, context.now);
 }
 
 /** The next times and the last that saving would give, for a form to show beforehand. */
 export function previewReminder(
   records: Records,
-  { day, times, recurrence }: Timing,
+  { day, times, recurrence, taper }: Timing,
   now: Moment,
   id = 'preview',
 ): { next: LocalTime[]; last?: LocalTime } {
-  const draft = { ...blankReminderDraft(now.local, DEFAULT_SOUND), day, times, recurrence };
+  const draft = { ...blankReminderDraft(now.local, DEFAULT_SOUND), day, times, recurrence, taper };
   const saved = editReminder(records, id, draft, { now, newId: () => id });
   // A paused reminder shows the times that it would have if it were resumed.
   const resumed = setReminderActive(saved, id, true, now).reminders.get(id)!;
@@ -140,5 +227,5 @@ export function setReminderActive(
   const from = nextMinute(old, trustedNow(records.device.clock, now));
   const switched = { ...old, active };
   const reminder = old.recurrence ? takeOver(records, old, switched, from) : switched;
-  return { ...records, reminders: records.reminders.put([reminder]) };
+  return noteLowStock({ ...records, reminders: records.reminders.put([reminder]) }, id, now);
 }

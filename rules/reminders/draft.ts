@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 import { DAY_MINUTES } from '@/constants/durations';
 import type { SoundId } from '@/constants/sounds';
+import type { Amount, Stock, TaperStep } from '@/rules/medicines/schema';
 import {
   clockField,
   dayField,
@@ -10,7 +11,7 @@ import {
   titleField,
 } from '@/rules/records/fields';
 import { everFalls, NEVER_FALLS } from '@/rules/recurrence/draft';
-import { recurrenceSchema } from '@/rules/recurrence/schema';
+import { cyclingRecurrenceSchema } from '@/rules/recurrence/schema';
 import {
   type Clock,
   clockOf,
@@ -36,7 +37,7 @@ export const reminderDraftSchema = v.pipe(
       v.nonEmpty('Choose a time.'),
       v.maxLength(MAX_TIMES_A_DAY, `Choose at most ${MAX_TIMES_A_DAY} times a day.`),
     ),
-    recurrence: v.nullable(recurrenceSchema),
+    recurrence: v.nullable(cyclingRecurrenceSchema),
     sound: soundField,
     snoozeMinutes: snoozeField,
     repeatUntilDone: v.boolean(),
@@ -47,8 +48,17 @@ export const reminderDraftSchema = v.pipe(
   ),
 );
 
-/** A reminder as its forms hold it. */
-export type ReminderDraft = v.InferOutput<typeof reminderDraftSchema>;
+/** A reminder as its forms give it. */
+export interface ReminderDraft
+  extends v.InferOutput<typeof reminderDraftSchema>, Pick<Reminder, 'asNeeded' | 'reading'> {
+  dose?: Amount;
+  /** These begin on `day`, and decide when the repeat ends. */
+  taper?: TaperStep[];
+  /** Given when the stock is followed. */
+  noticeDays?: Stock['noticeDays'];
+  /** How much is there, if it has just been counted. */
+  count?: number;
+}
 
 export function blankReminderDraft(at: LocalTime, sound: SoundId): ReminderDraft {
   return {
@@ -65,6 +75,7 @@ export function blankReminderDraft(at: LocalTime, sound: SoundId): ReminderDraft
 
 export function toReminderDraft(reminder: Reminder): ReminderDraft {
   const { title, note, at, recurrence, sound, snoozeMinutes, repeatUntilDone = false } = reminder;
+  const { asNeeded, reading, dose, stock } = reminder;
   return {
     title,
     note,
@@ -74,6 +85,11 @@ export function toReminderDraft(reminder: Reminder): ReminderDraft {
     sound,
     snoozeMinutes,
     repeatUntilDone,
+    asNeeded,
+    reading,
+    dose: dose && { quantity: dose.quantity, unit: dose.unit },
+    taper: dose?.taper?.steps,
+    noticeDays: stock?.noticeDays,
   };
 }
 

@@ -26,7 +26,8 @@ export function reminderOverview(records: Records, now: LocalTime): ReminderStat
       const ranOut =
         !reminder.recurrence && !reminder.times && !reminder.overrides && reminder.at < from;
       const [next] = ranOut ? [] : nextOpenSlots(records, reminder, from, 1);
-      return { reminder, next, status: next ? 'active' : reminder.active ? 'finished' : 'paused' };
+      const status = next || reminder.asNeeded ? 'active' : 'finished';
+      return { reminder, next, status: reminder.active || next ? status : 'paused' };
     })
     .sort(inListOrder);
 }

@@ -16,17 +16,17 @@ import {
 import type { Moment } from '@/rules/time/moment';
 import { pairTimes, shiftMinutes } from './pairTimes';
 import type { Reminder, ReminderSchedule, SlotOverride } from './schema';
-import { hasSlot, timetableOf, timetableSlots, timetablesOf } from './slots';
+import { hasSlot, isScheduled, timetableOf, timetableSlots, timetablesOf } from './slots';
 
 /** The first minute that a change can affect. After a flight west, the clock is behind the last change. */
 export function nextMinute({ pastSchedules }: Reminder, now: Moment): LocalTime {
   return later(addMinutes(now.local, 1), presentSince(pastSchedules));
 }
 
-/** Null while the reminder is paused. */
+/** Null while the reminder is paused, or taken as needed. */
 function presentSchedule(reminder: Reminder): ReminderSchedule | null {
-  const { active, at, recurrence, times, overrides } = reminder;
-  return active ? { at, recurrence, times, overrides } : null;
+  const { at, recurrence, times, overrides } = reminder;
+  return isScheduled(reminder) ? { at, recurrence, times, overrides } : null;
 }
 
 /** Leaves everything before `from` to the schedule of `old`. */
@@ -105,6 +105,8 @@ export function rescheduleRepeat(
   now: Moment,
 ): Records {
   const from = nextMinute(old, now);
+  if (old.asNeeded || edited.asNeeded)
+    return { ...records, reminders: records.reminders.put([takeOver(records, old, edited, from)]) };
   const ahead = marksSince(records.occurrenceMarks, old.id, dayOf(from)).filter(
     ({ slot }) => slot >= from,
   );

@@ -97,10 +97,15 @@ export function timetableSlotsUpTo(
     .slice(0, limit);
 }
 
+/** Whether its own schedule rules now. */
+export function isScheduled({ active, asNeeded }: Reminder): boolean {
+  return active && !asNeeded;
+}
+
 const uncountedTimetables = memoize((reminder: Reminder): Timetable[] =>
   schedulePeriods<ReminderSchedule>(
     reminder.pastSchedules,
-    reminder.active ? reminder : null,
+    isScheduled(reminder) ? reminder : null,
   ).flatMap(({ schedule, beganAt, endedAt }) =>
     schedule ? timetableOf(schedule, beganAt, endedAt) : [],
   ),
@@ -136,7 +141,7 @@ const courses = new WeakMap<
 
 /** Oldest first. A paused reminder has only its past ones. */
 export function timetablesOf({ occurrenceMarks: table }: Marked, reminder: Reminder): Timetable[] {
-  const count = reminder.active && reminder.recurrence?.count;
+  const count = isScheduled(reminder) && reminder.recurrence?.count;
   if (!count) return uncountedTimetables(reminder);
   const known = courses.get(reminder);
   if (known?.table === table) return known.timetables;
@@ -184,7 +189,7 @@ export function slotsUpTo(
 
 /** The last time of a repeat that has an end and is not paused. */
 export function finalSlot(records: Marked, reminder: Reminder): LocalTime | undefined {
-  const { active, recurrence } = reminder;
-  const ends = active && (recurrence?.count ?? recurrence?.until);
+  const { recurrence } = reminder;
+  const ends = isScheduled(reminder) && (recurrence?.count ?? recurrence?.until);
   return ends ? slotsUpTo(records, reminder, LAST_TIME, 1)[0] : undefined;
 }

@@ -3,6 +3,9 @@ import type { AgendaEntry, AgendaSource, AlertTime } from '@/rules/agenda/entry'
 import { markOf, setMark } from '@/rules/agenda/marks';
 import { isReminderMark, type ReminderOccurrence } from '@/rules/agenda/schema';
 import { describeWhen } from '@/rules/alerts/wording';
+import { amountAt } from '@/rules/medicines/dose';
+import { noteLowStock } from '@/rules/medicines/stock';
+import { describeAmount } from '@/rules/medicines/wording';
 import type { Records } from '@/rules/records/records';
 import { addDays, type Day } from '@/rules/time/days';
 import {
@@ -15,6 +18,7 @@ import {
 } from '@/rules/time/localTime';
 import type { Moment } from '@/rules/time/moment';
 import { toInstant } from '@/rules/time/zones';
+import { joinDetails } from '@/rules/words';
 import { nextOpenSlots } from './history';
 import type { Reminder } from './schema';
 import { hasSlot, slotsBetween, timesOf } from './slots';
@@ -92,7 +96,10 @@ export const reminderSource: AgendaSource<ReminderOccurrence> = {
     const { id, slot } = occurrence;
     const reminder = records.reminders.get(id);
     const exists = reminder && (markOf(records, id, slot) ?? hasSlot(records, reminder, slot));
-    return exists ? setMark(records, occurrence, state, now) : records;
+    if (!exists) return records;
+    const taken = state === 'done' ? amountAt(records, reminder, slot) : undefined;
+    const marked = setMark(records, occurrence, state, now, taken?.quantity);
+    return marked === records ? records : noteLowStock(marked, id, now);
   },
 
   alertTimes(records, now, limit, until) {
@@ -108,7 +115,10 @@ export const reminderSource: AgendaSource<ReminderOccurrence> = {
     if (!reminder?.active || markOf(records, id, slot)) return null;
     if (!hasSlot(records, reminder, slot)) return null;
     const { title, sound, snoozeMinutes } = reminder;
+    const amount = amountAt(records, reminder, slot);
+    const dose = amount && describeAmount(amount, wording.decimalMark);
     // The note stays out: Android shows alert text on the lock screen whatever the app asks.
-    return { title, body: `Due ${describeWhen(slot, wording)}`, when: slot, sound, snoozeMinutes };
+    const body = joinDetails(dose, `Due ${describeWhen(slot, wording)}`);
+    return { title, body, when: slot, dose, sound, snoozeMinutes };
   },
 };

@@ -1,7 +1,7 @@
 import { MINUTE_MS } from '@/constants/durations';
 import type { NotificationScheduler } from '@/ports/notificationScheduler';
 import type { Occurrence } from '@/rules/agenda/schema';
-import { type HeldAlert, isWarning, type PlannedAlert } from '@/rules/alerts/alert';
+import { type HeldAlert, isWarning, occurrencesOf, type PlannedAlert } from '@/rules/alerts/alert';
 import { logError } from '@/stores/errors/report';
 
 /** Android can ring this late. One still pending after that only takes up a place. */
@@ -57,7 +57,11 @@ export class ArmedAlerts {
       const { id, fireAt, occurrence } = alert;
       if (wanted.has(id)) continue;
       const isJustDue = fireAt <= now && now - fireAt < MAY_STILL_RING_MS;
-      if (!isJustDue || isWarning(alert) || (occurrence && isSettled(occurrence)))
+      if (
+        !isJustDue ||
+        isWarning(alert) ||
+        (occurrence && occurrencesOf(occurrence).every(isSettled))
+      )
         await this.scheduler.cancel(id);
       this.armed.delete(id);
     }

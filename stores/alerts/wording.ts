@@ -7,6 +7,7 @@ import { currentRegion } from '@/stores/clock';
 export function alertWording({ settings }: Records): Wording {
   const region = currentRegion();
   return {
+    decimalMark: region.decimalMark,
     clock: (clock) => formatClock(clock, settings.clock24 ?? region.clock24),
     money: (minor) => formatAmount(minor, { ...region, currencySymbol: settings.currencySymbol }),
   };

@@ -1,7 +1,7 @@
 import { create } from 'zustand';
-import type { Occurrence } from '@/rules/agenda/schema';
+import type { AlertSubject } from '@/rules/alerts/alert';
 
 /** The occurrence whose alert was tapped, until navigation has opened it. */
-export const useTappedAlert = create<{ occurrence: Occurrence | null }>(() => ({
+export const useTappedAlert = create<{ occurrence: AlertSubject | null }>(() => ({
   occurrence: null,
 }));

@@ -1,3 +1,4 @@
+import { DAY_MINUTES } from '@/constants/durations';
 import type { PlannerItem } from '@/rules/planner/schema';
 import type { Records } from '@/rules/records/records';
 import {
@@ -15,6 +16,7 @@ import {
 } from '@/rules/reminders/slots';
 import { dateOf, type Day, LAST_DAY, makeDay, yearOf } from '@/rules/time/days';
 import {
+  addMinutes,
   atClock,
   clockOf,
   dayOf,
@@ -75,6 +77,17 @@ export function itemRuns({ start, recurrence, exceptDays = [] }: PlannerItem): R
     .flatMap(splitAtFebruary);
 }
 
+/** No calendar rule says "21 days of every 28", so each of those days repeats by itself. */
+function splitCycle(run: Run): Run[] {
+  if (!run.recurrence?.daysOn) return [run];
+  const { daysOn, ...recurrence } = run.recurrence;
+  return Array.from({ length: Math.min(daysOn, recurrence.interval) }, (_, day) => ({
+    ...run,
+    start: addMinutes(run.start, day * DAY_MINUTES),
+    recurrence,
+  }));
+}
+
 function timetableRuns(timetable: Timetable): Run[] {
   const { rule, start, times, overrides } = timetable;
   const [first] = timetableSlots(timetable, FIRST_TIME, LAST_TIME, 1);
@@ -84,7 +97,9 @@ function timetableRuns(timetable: Timetable): Run[] {
     timetable.last < LAST_TIME ? timetableSlotsUpTo(timetable, LAST_TIME, 1) : [];
   const regular = times.flatMap((time) => {
     const exceptDays = overrides.flatMap(({ slot }) => (clockOf(slot) === time ? dayOf(slot) : []));
-    return runBetween({ start: atClock(start, time), recurrence: rule, exceptDays }, first, last);
+    return splitCycle({ start: atClock(start, time), recurrence: rule, exceptDays }).flatMap(
+      (run) => runBetween(run, first, last),
+    );
   });
   const overridden = overrides.map(({ at }) => at).filter((at) => at >= first && at <= last);
   return regular.filter(everHappens).concat(overridden.map(once));

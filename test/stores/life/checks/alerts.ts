@@ -1,11 +1,21 @@
 import { DAY_MS, MINUTE_MS } from '@/constants/durations';
 import { occurrenceKey } from '@/rules/agenda/schema';
+import { occurrencesOf } from '@/rules/alerts/alert';
 import { addDays } from '@/rules/time/days';
 import { toInstant, toLocalTime } from '@/rules/time/zones';
 import { expectLines, isOpen } from '../view';
 
 const SNOOZE_MS = 10 * MINUTE_MS;
 const LOOK_AHEAD_MS = 8 * DAY_MS;
+
+/** One alert for each row that they name. A refill has no row. */
+function byRow(alerts) {
+  return alerts.flatMap(({ fireAt, payload: { occurrence: subject } }) =>
+    subject && subject.source !== 'refill'
+      ? occurrencesOf(subject).map((occurrence) => ({ fireAt, payload: { occurrence } }))
+      : [],
+  );
+}
 
 /** The snoozes pressed in these steps. One is `certain` unless a later step may have ended it. */
 function snoozesIn(steps) {
@@ -27,11 +37,9 @@ function hasRung(name, key, local, steps) {
   return steps
     .slice(steps.findLastIndex(({ about }) => about.includes(name)) + 1)
     .some(({ rung = [], before }) =>
-      rung.some(
+      byRow(rung).some(
         ({ payload: { occurrence }, fireAt }) =>
-          occurrence &&
-          occurrenceKey(occurrence) === key &&
-          toLocalTime(fireAt, before.now.zone) === local,
+          occurrenceKey(occurrence) === key && toLocalTime(fireAt, before.now.zone) === local,
       ),
     );
 }
@@ -41,7 +49,7 @@ function expectAlerts(alerts, { things, now }, limit, steps) {
   const runsOutAt = alerts.find(({ payload }) => !payload.occurrence)?.fireAt ?? Infinity;
   const isInRange = (instant) => instant > now.instant && instant <= limit && instant < runsOutAt;
   const [firstDay, lastDay] = [addDays(now.today, -1), addDays(toLocalTime(limit, now.zone), 2)];
-  const found = alerts.filter(({ payload, fireAt }) => payload.occurrence && isInRange(fireAt));
+  const found = byRow(alerts).filter(({ fireAt }) => isInRange(fireAt));
   const foundKeys = found.map(({ payload }) => occurrenceKey(payload.occurrence));
   const snoozes = snoozesIn(steps).filter(({ fireAt }) => isInRange(fireAt));
   const reached = steps

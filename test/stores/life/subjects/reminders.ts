@@ -26,21 +26,23 @@ import { expectLines, expectRows, isDone, nameOf } from '../view';
 export const lives = 14;
 
 export function look({ records, rows }) {
-  return records.reminders.all().map((record) => {
-    const [name, draft] = [nameOf(record.title), toReminderDraft(record)];
-    const { title, day, times, recurrence } = draft;
-    return {
-      kind: 'reminder',
-      name,
-      id: record.id,
-      record,
-      draft,
-      fields: { title, day, times, repeat: repeatText(recurrence), active: record.active },
-      rows: rows(name).map((row) => ({ ...row, detail: row.title, alertAt: row.at })),
-      // A one-off can be moved wherever the user likes.
-      pastOf: recurrence && (({ at }, now) => at <= now.local),
-    };
-  });
+  return records.reminders
+    .filter(({ dose }) => !dose)
+    .map((record) => {
+      const [name, draft] = [nameOf(record.title), toReminderDraft(record)];
+      const { title, day, times, recurrence } = draft;
+      return {
+        kind: 'reminder',
+        name,
+        id: record.id,
+        record,
+        draft,
+        fields: { title, day, times, repeat: repeatText(recurrence), active: record.active },
+        rows: rows(name).map((row) => ({ ...row, detail: row.title, alertAt: row.at })),
+        // A one-off can be moved wherever the user likes.
+        pastOf: recurrence && (({ at }, now) => at <= now.local),
+      };
+    });
 }
 
 const anyTime = oneOf(

@@ -1,0 +1,163 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { type ReactNode, useRef } from 'react';
+import { View } from 'react-native';
+import { Button, type ButtonProps } from '@/components/common/Button';
+import { useFormat } from '@/components/common/format';
+import { ProgressBar } from '@/components/common/ProgressBar';
+import { Tappable } from '@/components/common/Tappable';
+import { Text } from '@/components/common/Text';
+import { themedStyles, useTheme } from '@/components/common/theme';
+import { Icon } from '@/components/icons/Icon';
+import { RADIUS, ROW_HEIGHT, SPACE } from '@/constants/sizes';
+import type { Medicine } from '@/rules/medicines/dose';
+import { medicineStatus, shareTaken } from '@/rules/medicines/overview';
+import { supplyOf } from '@/rules/medicines/stock';
+import { describeAmount, describeDose, describeSchedule } from '@/rules/medicines/wording';
+import { addDays } from '@/rules/time/days';
+import { joinDetails } from '@/rules/words';
+import { currentMoment, useNow } from '@/stores/clock';
+import { takeAsNeeded } from '@/stores/medicines';
+import { useAllRecords } from '@/stores/records';
+import { describeRecentUse, describeSupply } from './describeMedicine';
+import { RefillButton } from './StockSheet';
+
+const SHARE_DAYS = 28;
+/** An unsteady hand presses twice, which must not record two doses. */
+const SAME_PRESS_MS = 2000;
+
+/** Records an as-needed dose. */
+export function TakeButton({
+  medicine,
+  ...look
+}: { medicine: Medicine } & Pick<ButtonProps, 'small' | 'grow' | 'variant'>): ReactNode {
+  const { decimalMark } = useFormat();
+  const pressedAt = useRef(0);
+  const { dose, title } = medicine;
+  const label = `Took ${dose.quantity === 1 ? 'one' : describeAmount(dose, decimalMark)}`;
+  function take(): void {
+    const { instant } = currentMoment();
+    if (Math.abs(instant - pressedAt.current) < SAME_PRESS_MS) return;
+    pressedAt.current = instant;
+    void takeAsNeeded(medicine);
+  }
+  return <Button label={label} spokenLabel={`${label}: ${title}`} onPress={take} {...look} />;
+}
+
+/** Without `onPress` it heads the medicine's own screen, which has its name and schedule already. */
+export function MedicineCard({
+  medicine,
+  onPress,
+}: {
+  medicine: Medicine;
+  onPress?(): void;
+}): ReactNode {
+  const styles = useStyles();
+  const { largeText, warning } = useTheme();
+  const format = useFormat();
+  const records = useAllRecords();
+  const now = useNow();
+  const { today, local } = now;
+  const status = medicineStatus(records, medicine, today);
+  const supply = status === 'stopped' ? undefined : supplyOf(records, medicine, today);
+  const { taken, due } = shareTaken(
+    records,
+    medicine,
+    { from: addDays(today, 1 - SHARE_DAYS), to: now.calendarDay },
+    local,
+  );
+  const share = !medicine.asNeeded && due > 0 && `${taken} of ${due} taken`;
+
+  const dose = describeDose(medicine.dose, today, format.decimalMark);
+  const use = status === 'asNeeded' && describeRecentUse(records, medicine, now, format);
+  const title = onPress ? medicine.title : dose;
+  const detail =
+    use ||
+    (onPress && joinDetails(dose, describeSchedule(records, medicine, format, { brief: true })));
+  const offersRefill = supply && (supply.isLow || !onPress);
+  const offersDose = status === 'asNeeded' && !!onPress;
+  const actions = (offersRefill || offersDose) && (
+    <View style={styles.actions}>
+      {offersDose ? <TakeButton medicine={medicine} small /> : <RefillButton medicine={medicine} />}
+    </View>
+  );
+  const words = (
+    <View style={styles.words}>
+      <Text size="large">{title}</Text>
+      {!!detail && (
+        <Text size="secondary" tone="muted">
+          {detail}
+        </Text>
+      )}
+    </View>
+  );
+
+  return (
+    <View style={styles.card}>
+      <View style={styles.top}>
+        {onPress ? (
+          <Tappable label={`${title}, ${detail}`} onPress={onPress} style={styles.heading}>
+            {words}
+            {(!actions || largeText) && <Icon glyph={ChevronRight} size={18} tone="muted" />}
+          </Tappable>
+        ) : (
+          <View style={styles.heading}>{words}</View>
+        )}
+        {!largeText && actions}
+      </View>
+      {(supply || share) && (
+        <View style={styles.standing}>
+          {supply && (
+            <ProgressBar
+              label={`Stock of ${medicine.title}`}
+              fraction={supply.left && supply.left / supply.full}
+              color={supply.isLow ? warning : undefined}
+            />
+          )}
+          <View style={styles.figures}>
+            {supply && (
+              <Text
+                size="secondary"
+                tone={supply.isLow ? 'warning' : 'muted'}
+                style={styles.figure}
+              >
+                {describeSupply(medicine, supply, format)}
+              </Text>
+            )}
+            {share && (
+              <Text size="secondary" tone="muted">
+                {share}
+              </Text>
+            )}
+          </View>
+        </View>
+      )}
+      {largeText && actions}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((theme) => ({
+  card: { borderRadius: RADIUS, backgroundColor: theme.surface, overflow: 'hidden' },
+  top: { flexDirection: 'row' },
+  heading: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.small,
+    minHeight: ROW_HEIGHT,
+    paddingHorizontal: SPACE.medium,
+    paddingVertical: SPACE.page,
+  },
+  words: { flex: 1, gap: SPACE.hair },
+  actions: theme.largeText
+    ? { paddingHorizontal: SPACE.medium, paddingBottom: SPACE.page }
+    : { justifyContent: 'center', paddingRight: SPACE.medium },
+  standing: { gap: SPACE.small, paddingHorizontal: SPACE.medium, paddingBottom: SPACE.page },
+  figures: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: SPACE.medium,
+  },
+  figure: { maxWidth: '100%' },
+}));

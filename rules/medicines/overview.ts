@@ -1,0 +1,81 @@
+import { DAY_MS } from '@/constants/durations';
+import { marksByOwner, marksSince } from '@/rules/agenda/marks';
+import type { OccurrenceMark } from '@/rules/agenda/schema';
+import type { Records } from '@/rules/records/records';
+import { nextOpenSlots, reminderHistory } from '@/rules/reminders/history';
+import type { Reminder } from '@/rules/reminders/schema';
+import { timesOf } from '@/rules/reminders/slots';
+import { addDays, compareText, type Day, earlier, later, type Period } from '@/rules/time/days';
+import { atClock, END_OF_DAY, type LocalTime, START_OF_DAY } from '@/rules/time/localTime';
+import type { Moment } from '@/rules/time/moment';
+import { toInstant } from '@/rules/time/zones';
+import { allMedicines, type Medicine } from './dose';
+import { supplyOf } from './stock';
+
+/** Of the doses that have come due in a period, how many were taken. A skipped one was due. */
+export function shareTaken(
+  records: Records,
+  reminder: Reminder,
+  { from, to }: Period,
+  now: LocalTime,
+): { taken: number; due: number } {
+  const rows = reminderHistory(records, reminder, from, earlier(now, atClock(to, END_OF_DAY)));
+  return { taken: rows.filter(({ mark }) => mark?.state === 'done').length, due: rows.length };
+}
+
+function timesTaken(marks: OccurrenceMark[] = []): LocalTime[] {
+  return marks.flatMap(({ state, at }) => (state === 'done' ? at : []));
+}
+
+/** When it was last taken, and how much of it in the past 24 hours. */
+export function recentUse(
+  { occurrenceMarks: marks }: Records,
+  { id, dose }: Medicine,
+  now: Moment,
+): { lastTaken?: LocalTime; quantity: number } {
+  const quantity = marksSince(marks, id, addDays(now.today, -2))
+    .filter(({ state, at }) => state === 'done' && toInstant(at, now.zone) > now.instant - DAY_MS)
+    .reduce((sum, mark) => sum + (mark.quantity ?? dose.quantity), 0);
+  for (const batch of marks.batches().reverse()) {
+    const times = timesTaken(marksByOwner(batch).get(id));
+    if (times.length > 0) return { lastTaken: times.reduce(later), quantity };
+  }
+  return { quantity };
+}
+
+export type MedicineStatus = 'scheduled' | 'asNeeded' | 'stopped';
+
+/** A course that has finished counts as stopped. */
+export function medicineStatus(records: Records, medicine: Medicine, today: Day): MedicineStatus {
+  if (!medicine.active) return 'stopped';
+  if (medicine.asNeeded) return 'asNeeded';
+  const [next] = nextOpenSlots(records, medicine, atClock(today, START_OF_DAY), 1);
+  return next ? 'scheduled' : 'stopped';
+}
+
+/** In an order that a tick does not change: by first time of day, then by name. */
+export function medicinesByStatus(
+  records: Records,
+  today: Day,
+): Record<MedicineStatus, Medicine[]> {
+  const lists: Record<MedicineStatus, Medicine[]> = { scheduled: [], asNeeded: [], stopped: [] };
+  const keyOf = (medicine: Medicine): string =>
+    `${medicine.asNeeded ? '' : timesOf(medicine)[0]}${medicine.title.toLowerCase()}`;
+  for (const medicine of allMedicines(records).sort((a, b) => compareText(keyOf(a), keyOf(b))))
+    lists[medicineStatus(records, medicine, today)].push(medicine);
+  return lists;
+}
+
+/** The medicines to refill by the day `until`, soonest first. Those that are low are due today. */
+export function refillsDue(
+  records: Records,
+  today: Day,
+  until = today,
+): { medicine: Medicine; day: Day }[] {
+  return allMedicines(records)
+    .flatMap((medicine) => {
+      const day = supplyOf(records, medicine, today)?.refillDay;
+      return day && day <= until ? { medicine, day } : [];
+    })
+    .sort((a, b) => compareText(a.day, b.day));
+}

@@ -1,0 +1,84 @@
+import { markOf, replaceMarks } from '@/rules/agenda/marks';
+import { isReminderMark, type ReminderOccurrence } from '@/rules/agenda/schema';
+import type { Vital } from '@/rules/health/schema';
+import type { Records } from '@/rules/records/records';
+import { addMinutes, dayOf, type LocalTime, minutesBetween } from '@/rules/time/localTime';
+import type { Reminder } from './schema';
+import { hasSlot, slotsBetween } from './slots';
+
+const NEAR_MINUTES = 120;
+
+/** The reading that ticked a reminder's time. */
+export function readingAt(records: Records, id: string, slot: LocalTime): Vital | undefined {
+  const vitalId = markOf(records, id, slot)?.vitalId;
+  return vitalId ? records.vitals.get(vitalId) : undefined;
+}
+
+/** The vital that one of a reminder's times still asks for. A tick by hand leaves it asking. */
+export function readingWanted(
+  records: Records,
+  id: string,
+  slot: LocalTime,
+): Vital['type'] | undefined {
+  const mark = markOf(records, id, slot);
+  return mark?.state === 'skipped' || mark?.vitalId
+    ? undefined
+    : records.reminders.get(id)?.reading;
+}
+
+function tick(
+  records: Records,
+  reminder: Reminder | undefined,
+  slot: LocalTime | undefined,
+  vital: Vital,
+): Records {
+  if (reminder?.reading !== vital.type || !slot || !hasSlot(records, reminder, slot))
+    return records;
+  if (markOf(records, reminder.id, slot)?.vitalId) return records;
+  const mark = {
+    ownerId: reminder.id,
+    slot,
+    state: 'done' as const,
+    at: vital.at,
+    vitalId: vital.id,
+  };
+  return replaceMarks(records, [], [mark]);
+}
+
+/** Ticks the time that `asked` for a reading, and the nearest time of any other reminder that asks for one. */
+export function tickForReading(
+  records: Records,
+  vital: Vital,
+  asked?: Omit<ReminderOccurrence, 'source'>,
+): Records {
+  const [from, to] = [addMinutes(vital.at, -NEAR_MINUTES), addMinutes(vital.at, NEAR_MINUTES)];
+  const distance = (slot: LocalTime): number => Math.abs(minutesBetween(slot, vital.at));
+  return records.reminders
+    .batchesBetween(dayOf(from), dayOf(to))
+    .flat()
+    .filter(({ id, reading }) => reading === vital.type && id !== asked?.id)
+    .reduce(
+      (ticked, reminder) => {
+        const near = slotsBetween(ticked, reminder, from, to);
+        return tick(ticked, reminder, near.sort((a, b) => distance(a) - distance(b))[0], vital);
+      },
+      asked ? tick(records, records.reminders.get(asked.id), asked.slot, vital) : records,
+    );
+}
+
+/** A reading that is moved takes its tick along, unless it has only come nearer to its time. */
+export function followReading(records: Records, old: Vital, vital: Vital): Records {
+  if (old.at === vital.at && old.type === vital.type) return records;
+  const marks = records.occurrenceMarks.filter(({ vitalId }) => vitalId === vital.id);
+  const kept = marks
+    .filter(isReminderMark)
+    .find(
+      ({ slot }) =>
+        Math.abs(minutesBetween(slot, vital.at)) <= Math.abs(minutesBetween(slot, old.at)),
+    );
+  return tickForReading(
+    replaceMarks(records, marks, []),
+    vital,
+    kept && { id: kept.ownerId, slot: kept.slot },
+  );
+}

@@ -1,0 +1,57 @@
+import { setOccurrenceState } from '@/rules/agenda/agenda';
+import { markOf } from '@/rules/agenda/marks';
+import type { Occurrence, ReminderOccurrence } from '@/rules/agenda/schema';
+import * as changes from '@/rules/medicines/changes';
+import type { Medicine } from '@/rules/medicines/dose';
+import type { StockChange } from '@/rules/medicines/schema';
+import * as stock from '@/rules/medicines/stock';
+import type { ReminderDraft } from '@/rules/reminders/draft';
+import { tickWarning } from '@/rules/reminders/tickWarning';
+import { countOf } from '@/rules/words';
+import { describeWarning } from './agenda';
+import { currentMoment } from './clock';
+import { ports } from './ports';
+import { commit, currentRecords } from './records';
+
+export function addStartedMedicine(
+  draft: ReminderDraft,
+  start: changes.EarlyStart,
+): Promise<boolean> {
+  return commit((records, context) => changes.addStartedMedicine(records, draft, start, context));
+}
+
+/** Ticks those of one minute's doses that are still open. */
+export function takeDoses(doses: Occurrence[]): Promise<boolean> {
+  ports().system.tap();
+  const title = countOf(doses.length, 'medicine');
+  const early = doses[0] && tickWarning(currentRecords(), doses[0], 'done', currentMoment());
+  return commit(
+    (records, context) =>
+      doses
+        .filter(({ id, slot }) => !markOf(records, id, slot))
+        .reduce((next, dose) => setOccurrenceState(next, dose, 'done', context), records),
+    early ? describeWarning({ ...early, title }) : `Took ${title}`,
+  );
+}
+
+export function takeAsNeeded({ id, title }: Medicine): Promise<boolean> {
+  ports().system.tap();
+  return commit((records, { now }) => changes.takeAsNeeded(records, id, now), `Took ${title}`);
+}
+
+export function correctMark(
+  occurrence: ReminderOccurrence,
+  correction: changes.Correction,
+): Promise<boolean> {
+  return commit(
+    (records, { now }) => changes.correctMark(records, occurrence, correction, now),
+    'Corrected',
+  );
+}
+
+export function changeStock(id: string, change: Omit<StockChange, 'day'>): Promise<boolean> {
+  return commit(
+    (records, { now }) => stock.changeStock(records, id, change, now),
+    change.kind === 'refill' ? 'Refill added' : 'Stock corrected',
+  );
+}

@@ -1,0 +1,199 @@
+import { markOf } from '@/rules/agenda/marks';
+import { passedDoses } from '@/rules/medicines/changes';
+import { amountAt } from '@/rules/medicines/dose';
+import { medicineStatus, recentUse, refillsDue, shareTaken } from '@/rules/medicines/overview';
+import { supplyOf } from '@/rules/medicines/stock';
+import { describeDose } from '@/rules/medicines/wording';
+import { repeating } from '@/rules/recurrence/schema';
+import { toReminderDraft } from '@/rules/reminders/draft';
+import { slotsBetween } from '@/rules/reminders/slots';
+import { FIRST_TIME } from '@/rules/time/localTime';
+import { setOccurrenceState } from '@/stores/agenda';
+import { currentMoment } from '@/stores/clock';
+import { addStartedMedicine, changeStock, correctMark, takeAsNeeded } from '@/stores/medicines';
+import { currentRecords } from '@/stores/records';
+import { saveReminder, setReminderActive } from '@/stores/reminders';
+import { aMedicineDraft } from '../support/medicines';
+import { launchPhone } from '../support/phone';
+
+const medicine = () => currentRecords().reminders.all()[0];
+const dose = (slot) => ({ source: 'reminder', id: medicine().id, slot: `2027-${slot}` });
+const mark = (slot, state = 'done') => setOccurrenceState(dose(slot), state);
+const edit = (changes) =>
+  saveReminder({ ...toReminderDraft(medicine()), ...changes }, medicine().id);
+const supply = () => supplyOf(currentRecords(), medicine(), currentMoment().today);
+const slots = (to) => slotsBetween(currentRecords(), medicine(), FIRST_TIME, `2027-${to}T23:59`);
+const quantities = (to) =>
+  slots(to)
+    .map((slot) => amountAt(currentRecords(), medicine(), slot)?.quantity ?? '-')
+    .join(' ');
+const tablets = (quantity) => ({ quantity, unit: 'tablet' });
+const refillAlerts = ({ scheduler }) =>
+  scheduler.fired.filter(({ payload }) => payload.title.startsWith('Refill'));
+
+async function begin(fields, now = '2027-01-08T07:00') {
+  const phone = await launchPhone({ now });
+  await saveReminder(aMedicineDraft(fields));
+  return phone;
+}
+
+describe('a dose', () => {
+  test('changes from now on, also for a dose that is ticked afterwards', async () => {
+    const phone = await begin({ count: 20 });
+    await phone.advanceTo('2027-01-09T12:00');
+    await mark('01-09T08:00');
+    await edit({ dose: tablets(3) });
+    await edit({ dose: tablets(0.5) });
+    expect(quantities('01-10')).toBe('1 1 1 0.5 0.5 0.5');
+    await mark('01-08T20:00');
+    const [evening] = await phone.advanceTo('2027-01-09T20:00', 'done');
+    expect(evening.payload.body).toBe('½ tablet · Due Sat 9 Jan at 20:00');
+    expect(supply().left).toBe(17.5);
+  });
+
+  test('is not claimed for the history of a reminder that becomes a medicine', async () => {
+    const phone = await begin({ dose: undefined });
+    await phone.advanceTo('2027-01-09T12:00', 'done');
+    await edit({ dose: tablets(2), noticeDays: 7, count: 60 });
+    expect(quantities('01-09')).toBe('- - - 2');
+    expect(supply().left).toBe(60);
+    const period = { from: '2027-01-01', to: '2027-01-31' };
+    expect(shareTaken(currentRecords(), medicine(), period, '2027-01-09T21:00')).toEqual({
+      taken: 3,
+      due: 4,
+    });
+  });
+
+  test('can have its time and quantity corrected, but not into the future', async () => {
+    const phone = await begin({ count: 30 });
+    await phone.advanceTo('2027-01-08T12:00');
+    await mark('01-08T08:00');
+    await correctMark(dose('01-08T08:00'), { at: '2027-01-08T08:10', quantity: 1.5 });
+    expect(await correctMark(dose('01-08T08:00'), { at: '2027-01-08T12:01' })).toBe(false);
+    expect(markOf(currentRecords(), medicine().id, '2027-01-08T08:00').at).toBe('2027-01-08T08:10');
+    expect(supply().left).toBe(28.5);
+  });
+
+  test('of 08:00 counts towards a course that is set up at 08:30', async () => {
+    await launchPhone({ now: '2027-01-08T08:30' });
+    const draft = aMedicineDraft({ recurrence: repeating('daily', { count: 14 }), count: 13 });
+    const taken = passedDoses(draft, currentMoment());
+    await addStartedMedicine(draft, { from: taken[0], taken });
+    expect(currentRecords().occurrenceMarks.all()).toMatchObject([
+      { slot: '2027-01-08T08:00', state: 'done' },
+    ]);
+    expect(slots('12-31').at(-1)).toBe('2027-01-14T20:00');
+    expect(supply()).toMatchObject({ left: 13, isLow: false, coversCourse: true });
+  });
+});
+
+describe('stock', () => {
+  test('with 14 left at two a day asks for a refill, and alerts once for each pack', async () => {
+    const phone = await begin({ count: 16 });
+    await phone.advanceTo('2027-01-08T12:00', 'done');
+    expect(supply()).toMatchObject({ left: 15, isLow: false, refillDay: '2027-01-09' });
+    expect(refillsDue(currentRecords(), '2027-01-08')).toEqual([]);
+    await phone.advanceTo('2027-01-08T21:00', 'done');
+    expect(refillsDue(currentRecords(), '2027-01-08')).toHaveLength(1);
+    await phone.advanceTo('2027-01-13T21:00', 'done');
+    expect(refillAlerts(phone).map(({ payload }) => payload.body)).toEqual([
+      'Lasts until Fri 15 Jan',
+    ]);
+
+    await changeStock(medicine().id, { kind: 'refill', quantity: 20 });
+    expect(supply()).toMatchObject({ left: 24, isLow: false });
+    await phone.advanceTo('2027-01-30T21:00', 'done');
+    expect(refillAlerts(phone)).toHaveLength(2);
+    expect(supply().left).toBe(0);
+    await changeStock(medicine().id, { kind: 'refill', quantity: 30 });
+    expect(supply().left).toBe(30);
+  });
+
+  test('gets an unticked dose back, and loses nothing to a skip', async () => {
+    const phone = await begin({ count: 15 });
+    await mark('01-08T08:00');
+    expect(await phone.pendingAlerts()).toContain('2027-01-08T09:00 Refill White tablets');
+    await mark('01-08T08:00', 'open');
+    await mark('01-08T08:00', 'skipped');
+    expect(supply().left).toBe(15);
+    expect(await phone.pendingAlerts()).not.toContain('2027-01-08T09:00 Refill White tablets');
+  });
+
+  test('is what was counted, whatever is filled in about earlier days', async () => {
+    const phone = await begin({ count: 50 });
+    await phone.advanceTo('2027-01-15T12:00');
+    await mark('01-15T08:00');
+    await changeStock(medicine().id, { kind: 'count', quantity: 35 });
+    await mark('01-10T08:00');
+    await edit({ note: 'With food' });
+    expect(supply().left).toBe(35);
+  });
+
+  test('of a stopped medicine needs no refill', async () => {
+    const phone = await begin({ count: 2 });
+    await setReminderActive(medicine().id, false);
+    expect(refillsDue(currentRecords(), '2027-01-08')).toEqual([]);
+    expect(await phone.pendingAlerts()).toEqual([]);
+  });
+});
+
+describe('as needed', () => {
+  test('never rings, and counts the past 24 hours', async () => {
+    const phone = await begin({ asNeeded: true, count: 20 });
+    await takeAsNeeded(medicine());
+    await phone.advanceTo('2027-01-09T06:00');
+    await takeAsNeeded(medicine());
+    await takeAsNeeded(medicine());
+    const use = () => recentUse(currentRecords(), medicine(), currentMoment());
+    expect(use()).toEqual({ lastTaken: '2027-01-09T06:00', quantity: 3 });
+    await phone.advanceTo('2027-01-09T07:00');
+    await correctMark(dose('01-09T06:00'), { at: '2027-01-08T06:30' });
+    expect(use().quantity).toBe(1);
+    expect(supply().left).toBe(17);
+    expect(await phone.advanceTo('2027-03-01T00:00')).toEqual([]);
+  });
+
+  test('leaves the scheduled days before and after it as they were', async () => {
+    const phone = await begin({ times: ['08:00'] });
+    await phone.advanceTo('2027-01-09T12:00');
+    await edit({ asNeeded: true });
+    await phone.advanceTo('2027-01-12T12:00');
+    await edit({ asNeeded: undefined });
+    expect(slots('01-13')).toEqual(['2027-01-08T08:00', '2027-01-09T08:00', '2027-01-13T08:00']);
+  });
+});
+
+describe('a taper', () => {
+  const steps = (...days) => days.map((length, i) => ({ quantity: 3 - i, days: length }));
+
+  test.each(['07:00', '12:00'])('set up at %s has every dose of every step', async (clock) => {
+    const phone = await begin(
+      { times: ['08:00'], taper: steps(5, 5, 5), count: 30 },
+      `2027-01-08T${clock}`,
+    );
+    const rang = await phone.advanceTo('2027-03-01T00:00', 'done');
+    expect(rang.map(({ payload }) => payload.body[0]).join('')).toBe('333332222211111');
+    expect(supply().left).toBe(0);
+    expect(medicineStatus(currentRecords(), medicine(), '2027-03-01')).toBe('stopped');
+  });
+
+  test('that is changed keeps its past, and can go on at its last dose', async () => {
+    const phone = await begin({ times: ['08:00'], taper: steps(3, 2, 2) });
+    await phone.advanceTo('2027-01-09T12:00', 'done');
+    expect(describeDose(medicine().dose, '2027-01-09', '.')).toBe(
+      '3 tablets until 10 Jan, then 2, then 1',
+    );
+    await edit({ taper: steps(1, 3, undefined) });
+    expect(quantities('01-16')).toBe('3 3 2 2 1 1 1 1 1');
+  });
+});
+
+test('a cycle rests on its days off, and new lengths apply from the round under way', async () => {
+  const cycle = (daysOn, off) => repeating('everyNDays', { interval: daysOn + off, daysOn });
+  const phone = await begin({ times: ['08:00'], recurrence: cycle(3, 2) });
+  const dates = () => slots('01-31').map((slot) => Number(slot.slice(8, 10)));
+  expect(dates()).toEqual([8, 9, 10, 13, 14, 15, 18, 19, 20, 23, 24, 25, 28, 29, 30]);
+  await phone.advanceTo('2027-01-19T12:00');
+  await edit({ recurrence: cycle(4, 3) });
+  expect(dates()).toEqual([8, 9, 10, 13, 14, 15, 18, 19, 20, 21, 25, 26, 27, 28]);
+});
