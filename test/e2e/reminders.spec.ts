@@ -132,7 +132,7 @@ test('after weeks away, one tap moves every one-off and leaves the repeats', asy
       ],
     }),
   });
-  await app.tap('Move 2 tasks to today');
+  await app.tap('Move 1 reminder and 1 task to today');
   await expect(app.button('Pick up parcel, 17:30')).toBeVisible();
   await expect(app.button('Call home, 18:00')).toBeVisible();
   await expect(app.button('Tablets, Yesterday 17:00')).toBeVisible();
