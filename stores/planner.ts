@@ -1,7 +1,6 @@
 import * as changes from '@/rules/planner/changes';
 import type { ItemDraft } from '@/rules/planner/draft';
 import * as drag from '@/rules/planner/drag';
-import type { Day } from '@/rules/time/days';
 import type { LocalTime } from '@/rules/time/localTime';
 import { commit } from './records';
 
@@ -19,10 +18,6 @@ export function editItem(
 
 export function deleteItem(target: changes.ItemTarget, undoText: string): Promise<boolean> {
   return commit((records, context) => changes.deleteItem(records, target, context), undoText);
-}
-
-export function planTask(id: string, day: Day, undoText: string): Promise<boolean> {
-  return commit((records, context) => changes.planTask(records, id, day, context), undoText);
 }
 
 export function moveReminder(id: string, at: LocalTime, undoText: string): Promise<boolean> {

@@ -1,11 +1,31 @@
+import { aReminder, recordsWith } from '../../../support/builders';
 import { expect } from '../../fixtures';
+import { long } from '../records';
 import { fill, launch, see, segment, tap } from '../steps';
 
+function afterFlightAndWrongDate() {
+  const dose = aReminder({ title: long('Dose'), at: '2027-01-08T08:00' });
+  const slot = '2027-01-20T08:00';
+  return recordsWith({
+    device: { lastZone: 'America/New_York' },
+    reminders: [dose],
+    occurrenceMarks: [{ ownerId: dose.id, slot, state: 'done', at: slot }],
+  });
+}
+
 export const legs = {
+  'Today’s banners': {
+    'Today, time zone and date': [
+      launch({ records: afterFlightAndWrongDate() }),
+      see(/^Your time zone/),
+    ],
+    'Today, date sheet': [tap('The date is right')],
+  },
   'Today and Quick Entry': {
     Today: [launch()],
+    'Today, move sheet': [tap(/^Move Errand/)],
     'Today, undated tasks': [
-      tap(/^No date/),
+      tap('Cancel', /^No date/),
       ({ app }) => expect(app.button(/^Chore/)).toBeInViewport({ ratio: 0.5 }),
     ],
     Search: [tap('Search everything')],
