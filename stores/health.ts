@@ -21,7 +21,7 @@ export async function saveVital(
   id?: string,
   asked?: ReminderOccurrence,
 ): Promise<boolean> {
-  const { today } = currentMoment();
+  const { calendarDay: today } = currentMoment();
   const view = settleView(currentRecords(), useChosenVitals.getState(), today);
   const saved = await commit((records, { newId }) =>
     id

@@ -31,7 +31,7 @@ const USUAL_CONTEXTS: Record<VitalType, string[]> = {
 
 export function VitalForm({ route, navigation }: RouteProps<'VitalForm'>): ReactNode {
   const { id = '', prefill = {}, asked } = route.params ?? {};
-  const { decimalMark, today } = useFormat();
+  const { decimalMark, calendarDay: today } = useFormat();
   const { largeText } = useTheme();
   const [vital] = useState(() => (id ? currentRecords().vitals.get(id) : undefined));
   const [first] = useState(() => {

@@ -4,11 +4,11 @@ import { type ReactNode, useMemo, useState } from 'react';
 import { PermissionBanner } from '@/app/alerts/PermissionBanner';
 import { useFormat } from '@/components/common/format';
 import { Toggle } from '@/components/common/Toggle';
-import { AddButton, BackButton } from '@/components/ui/Dock';
+import { BackButton } from '@/components/ui/Dock';
 import { EmptyState, NoMatches } from '@/components/ui/EmptyState';
 import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
-import { SearchBox } from '@/components/ui/SearchBox';
+import { SearchAndAdd } from '@/components/ui/SearchBox';
 import { countedSection, type Section, SectionedList } from '@/components/ui/SectionedList';
 import { groupBy } from '@/rules/groupBy';
 import { describeSchedule } from '@/rules/medicines/wording';
@@ -74,8 +74,13 @@ export function RemindersScreen(): ReactNode {
       dock={
         <>
           <BackButton />
-          <SearchBox label="Search reminders" value={query} onChange={setQuery} />
-          <AddButton label="New reminder" onPress={add} />
+          <SearchAndAdd
+            label="Search reminders"
+            value={query}
+            onChange={setQuery}
+            count={all.length}
+            add={{ label: 'New reminder', onPress: add }}
+          />
         </>
       }
     >

@@ -119,7 +119,7 @@ function wantedUntil(records: Records, now: Moment, until: Day): Upcoming {
 /** Looks no further than it takes to fill the phone, so that birthdays are not worked out for 30 years. */
 function wantedTimes(records: Records, now: Moment, capacity: number): Upcoming {
   for (const days of [FAVOURED_REPEAT_DAYS + 1, 366]) {
-    const wanted = wantedUntil(records, now, addDays(now.today, days));
+    const wanted = wantedUntil(records, now, addDays(now.calendarDay, days));
     const places = new Set(wanted.times.map(placeKey(records)));
     if (places.size > capacity + records.snoozes.size) return wanted;
   }

@@ -43,7 +43,7 @@ export function withoutRung(times: AlertTime[], device: DeviceState, now: Moment
 }
 
 function nextTimes(records: Records, now: Moment): AlertTime[] {
-  const until = addDays(now.today, JUMP_DAYS);
+  const until = addDays(now.calendarDay, JUMP_DAYS);
   return Object.values(SOURCES)
     .flatMap((source) => upcomingTimes(source, records, now, OCCURRENCES_AHEAD, until))
     .flatMap(({ times }) => times);
@@ -106,7 +106,7 @@ export function noteZoneChange(
     ...rung.map((alert) => ({ ...alert, fate: 'rung' as const })),
     ...passedOver(records, old, now).map((alert) => ({ ...alert, fate: 'passed' as const })),
     // Last, since an earlier leg of the journey knows better what became of an alert.
-    ...earlier.filter(({ time }) => dayOf(time) >= addDays(now.today, -JUMP_DAYS)),
+    ...earlier.filter(({ time }) => dayOf(time) >= addDays(now.calendarDay, -JUMP_DAYS)),
   ];
   const distinct = [...new Map(alerts.map((alert) => [keyOf(alert), alert])).values()]
     // One that was passed over and lies ahead again rings as usual.
