@@ -39,7 +39,12 @@ export function reminderEntry(records: Records, reminder: Reminder, slot: LocalT
     start: slot,
     end: null,
     allDay: false,
-    repeats: reminder.recurrence !== null || timesOf(reminder).length > 1 || slot !== reminder.at,
+    // Even a single dose is ticked or skipped, and never moved.
+    repeats:
+      reminder.recurrence !== null ||
+      !!reminder.dose ||
+      timesOf(reminder).length > 1 ||
+      slot !== reminder.at,
     state: mark?.state ?? 'open',
     recordedAt: mark?.at,
   };
