@@ -14,23 +14,35 @@ export function saveBill(details: BillDetails, opened?: Bill): Promise<boolean> 
 export function payBill(
   { id, name, nextDue }: Bill,
   details?: Partial<PaymentDetails>,
+  due = nextDue,
 ): Promise<boolean> {
   ports().system.tap();
   return commit(
-    (records, context) => payments.payBill(records, id, nextDue, context, details),
+    (records, context) => payments.payBill(records, id, due, context, details),
     `${name} marked paid`,
   );
 }
 
 export function unpayBill({ billId, due }: BillPayment): Promise<boolean> {
   return commit(
-    (records, { now }) => payments.unpayBill(records, billId, due, now.today),
+    (records, { now }) => payments.unpayBill(records, billId, due, now),
     'Payment removed',
   );
 }
 
 export function setBillActive(id: string, active: boolean): Promise<boolean> {
   return commit((records, context) => changes.setBillActive(records, id, active, context));
+}
+
+export function cancelMembership({ id, name }: Bill, inTime: boolean): Promise<boolean> {
+  return commit(
+    (records, { now }) => changes.cancelMembership(records, id, inTime, now),
+    `${name} marked cancelled`,
+  );
+}
+
+export function keepMembership({ id, name }: Bill): Promise<boolean> {
+  return commit((records) => changes.keepMembership(records, id), `Keeping ${name}`);
 }
 
 export function deleteBill({ id }: Bill): Promise<boolean> {

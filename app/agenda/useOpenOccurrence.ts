@@ -16,6 +16,7 @@ export function useOpenOccurrence(): (occurrence: Occurrence) => void {
         reminder: () => navigation.navigate('ReminderEditor', { id }, OR_GO_BACK),
         refill: () => navigation.navigate('ReminderHistory', { id }, OR_GO_BACK),
         habit: () => navigation.navigate('HabitDetail', { id }, OR_GO_BACK),
+        cancelBy: () => open.bill(),
         bill: () => navigation.navigate('BillDetail', { id }, OR_GO_BACK),
       };
       open[source]();

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { EntryRow } from '@/app/agenda/EntryRow';
 import { useFormat } from '@/components/common/format';
 import type { AgendaEntry } from '@/rules/agenda/entry';
+import { owedFor } from '@/rules/bills/dueSoon';
 import { describeArrears } from '@/rules/bills/overview';
 import { formatDayDistance } from '@/rules/time/wording';
 import { joinDetails } from '@/rules/words';
@@ -16,7 +17,8 @@ export function BillEntryRow({ entry }: { entry: AgendaEntry }): ReactNode {
   const overdue = !paid && day < format.today;
   const arrears = useRecords((records) => {
     const bill = overdue ? records.bills.get(occurrence.id) : undefined;
-    return bill && describeArrears(records, bill, format.today);
+    const behind = bill && describeArrears(records, bill, format.today);
+    return behind && `${behind}, ${format.money(owedFor(records, [entry], format.today))} in all`;
   });
   return (
     <EntryRow

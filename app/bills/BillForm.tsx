@@ -12,12 +12,11 @@ import {
   ToggleField,
 } from '@/components/ui/form/fields';
 import { FormScreen } from '@/components/ui/form/FormScreen';
-import { useForm } from '@/components/ui/form/useForm';
+import { type Form, useForm } from '@/components/ui/form/useForm';
 import { Hint } from '@/components/ui/Hint';
 import { Segmented } from '@/components/ui/Segmented';
-import { billFrom } from '@/rules/bills/changes';
-import { CYCLES } from '@/rules/bills/cycle';
-import { billDraftSchema, timingOf, toBillDraft } from '@/rules/bills/draft';
+import { billFrom, withAnchorDay } from '@/rules/bills/changes';
+import { type BillDraft, billDraftSchema, timingOf, toBillDraft } from '@/rules/bills/draft';
 import { nextDues, paymentFor } from '@/rules/bills/dueDates';
 import { automaticDues } from '@/rules/bills/payments';
 import { type Bill, billSchema } from '@/rules/bills/schema';
@@ -25,13 +24,41 @@ import { categoryOf, orderedCategories } from '@/rules/money/categories';
 import { capitalize, countOf } from '@/rules/words';
 import { deleteBill, saveBill } from '@/stores/bills';
 import { useAllRecords } from '@/stores/records';
-
-function toOption<Value extends string>(value: Value): { value: Value; label: string } {
-  return { value, label: capitalize(value) };
-}
+import { CycleFields, toOption } from './CycleFields';
 
 const KIND_OPTIONS = billSchema.entries.kind.options.map(toOption);
-const CYCLE_OPTIONS = billSchema.entries.cycle.options.map(toOption);
+const DEADLINE_OPTIONS = [
+  { value: 'none', label: 'None' },
+  { value: 'freeTrial', label: 'Free trial' },
+  { value: 'cancelBy', label: 'Cancel-by date' },
+] as const;
+
+/** The first payment follows the end of a free trial. */
+function DeadlineFields({ form }: { form: Form<BillDraft, unknown> }): ReactNode {
+  const { today } = useFormat();
+  const { deadline, deadlineDay, nextDue } = form.values;
+  function change(to: Pick<BillDraft, 'deadline' | 'deadlineDay'>): void {
+    form.set(to.deadline === 'freeTrial' ? { ...to, nextDue: to.deadlineDay } : to);
+  }
+  const suggestedDay = deadline === 'none' && nextDue > today ? nextDue : deadlineDay;
+  return (
+    <>
+      <SelectField
+        label="Trial or notice"
+        options={DEADLINE_OPTIONS}
+        value={deadline}
+        onChange={(chosen) => change({ deadline: chosen, deadlineDay: suggestedDay })}
+      />
+      {deadline !== 'none' && (
+        <DateField
+          label={deadline === 'freeTrial' ? 'Trial ends' : 'Cancel by'}
+          value={deadlineDay}
+          onChange={(day) => change({ deadline, deadlineDay: day })}
+        />
+      )}
+    </>
+  );
+}
 
 /** Shows what the schedule means before it is saved. */
 function DuePreview({ bill }: { bill: Bill }): ReactNode {
@@ -57,7 +84,7 @@ export function BillForm({ route }: RouteProps<'BillForm'>): ReactNode {
     (due) => !!bill && !!paymentFor(records, bill.id, due) && due !== bill.nextDue,
   );
   const form = useForm(schema, () => toBillDraft(bill, format.today, format));
-  const { kind, cycle, categoryId } = form.values;
+  const { kind, nextDue, autoPay, amountVaries, categoryId } = form.values;
   const timing = timingOf(form.values);
   return (
     <FormScreen
@@ -76,9 +103,9 @@ export function BillForm({ route }: RouteProps<'BillForm'>): ReactNode {
         {...form.field('name')}
       />
       <AmountField {...form.field('amountMinor')} />
+      {kind === 'membership' && <DeadlineFields form={form} />}
       <DateField label="Next due" {...form.field('nextDue')} />
-      <SelectField label="Cycle" options={CYCLE_OPTIONS} {...form.field('cycle')} />
-      <CountField label="Every" unit={CYCLES[cycle].unit} {...form.field('interval')} />
+      <CycleFields form={form} day={nextDue} onMove={form.field('nextDue').onChange} />
       <CountField label="Remind before" unit="day" {...form.field('remindDaysBefore')} />
       <SelectField
         label="Category"
@@ -91,7 +118,14 @@ export function BillForm({ route }: RouteProps<'BillForm'>): ReactNode {
         value={categoryOf(categories, categoryId).id}
       />
       <ToggleField label="Pays automatically" {...form.field('autoPay')} />
-      {timing && <DuePreview bill={billFrom(timing, bill, () => '')} />}
+      {!autoPay && (
+        <ToggleField
+          label="Amount varies"
+          text={amountVaries ? 'Ask each time' : 'Off'}
+          {...form.field('amountVaries')}
+        />
+      )}
+      {timing && <DuePreview bill={billFrom(withAnchorDay(timing), bill, () => '')} />}
     </FormScreen>
   );
 }

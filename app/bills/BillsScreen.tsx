@@ -14,24 +14,39 @@ import { SearchAndAdd } from '@/components/ui/SearchBox';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { StatTile, StatTiles } from '@/components/ui/StatTile';
 import { SPACE } from '@/constants/sizes';
+import { isUndecided } from '@/rules/bills/cancelBy';
 import { describeCycle } from '@/rules/bills/cycle';
 import { isOverdue } from '@/rules/bills/dueDates';
-import { billsByDueDate, describeArrears, runningCost, stillToPay } from '@/rules/bills/overview';
+import {
+  billsByDueDate,
+  describeArrears,
+  describeStop,
+  runningCost,
+  stillToPay,
+} from '@/rules/bills/overview';
 import type { Bill } from '@/rules/bills/schema';
 import { filterByQuery } from '@/rules/search/filter';
 import type { Day } from '@/rules/time/days';
 import { joinDetails } from '@/rules/words';
 import { setBillActive } from '@/stores/bills';
 import { useAllRecords, useRecords } from '@/stores/records';
+import { describeDeadline } from './CancelQuestion';
 import { askToMarkPaid } from './PaymentSheet';
 
 function textOf(bill: Bill): string {
   const { name, kind, autoPay, active } = bill;
-  return joinDetails(name, kind, describeCycle(bill), autoPay && 'automatic', !active && 'paused');
+  return joinDetails(
+    name,
+    kind,
+    describeCycle(bill),
+    autoPay && 'automatic',
+    !active && describeStop(bill),
+    bill.cancelBy?.freeTrial && 'free trial',
+  );
 }
 
 function badgeOf(bill: Bill, today: Day): RowProps['badge'] {
-  if (!bill.active) return { text: 'Paused' };
+  if (!bill.active) return { text: describeStop(bill) };
   if (isOverdue(bill, today)) return { text: 'Overdue', tone: 'bad' };
   return bill.autoPay ? { text: 'Automatic' } : undefined;
 }
@@ -72,6 +87,7 @@ function BillRow({ bill }: { bill: Bill }): ReactNode {
         `${format.money(amountMinor)} ${describeCycle(bill)}`,
         active && format.nearDay(nextDue, 'short'),
         arrears,
+        isUndecided(bill) && describeDeadline(bill, format),
       )}
       onPress={() => navigation.navigate('BillDetail', { id })}
       actions={actionFor(bill, format.today)}

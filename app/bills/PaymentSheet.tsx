@@ -8,27 +8,30 @@ import { CancelOrDone } from '@/components/ui/sheets/CancelOrDone';
 import { openSheet } from '@/components/ui/sheets/openSheet';
 import { Sheet } from '@/components/ui/sheets/Sheet';
 import { paymentDraftSchema } from '@/rules/bills/draft';
-import { unpaidDueAfter } from '@/rules/bills/dueDates';
+import { amountDue, unpaidDueAfter } from '@/rules/bills/dueDates';
+import { asksForAmount } from '@/rules/bills/payments';
 import type { Bill } from '@/rules/bills/schema';
 import { categoryOf } from '@/rules/money/categories';
 import { amountText } from '@/rules/money/drafts';
+import type { Day } from '@/rules/time/days';
+import { setOccurrenceState } from '@/stores/agenda';
 import { payBill } from '@/stores/bills';
-import { useAllRecords } from '@/stores/records';
+import { currentRecords, useAllRecords } from '@/stores/records';
 
-function PaymentSheet({ bill, close }: { bill: Bill; close(): void }): ReactNode {
+function PaymentSheet({ bill, due, close }: { bill: Bill; due: Day; close(): void }): ReactNode {
   const format = useFormat();
   const records = useAllRecords();
   const form = useForm(paymentDraftSchema(format), {
-    amountMinor: amountText(bill.amountMinor, format),
+    amountMinor: amountText(amountDue(bill, due), format),
     paidOn: format.today,
     logExpense: true,
   });
   const { paidOn, logExpense } = form.values;
-  const following = unpaidDueAfter(records, bill, bill.nextDue);
+  const following = unpaidDueAfter(records, bill, due);
 
   async function pay(): Promise<void> {
     const details = form.submit();
-    if (details && (await payBill(bill, details))) close();
+    if (details && (await payBill(bill, details, due))) close();
   }
 
   return (
@@ -36,7 +39,7 @@ function PaymentSheet({ bill, close }: { bill: Bill; close(): void }): ReactNode
       title={bill.name}
       dock={<CancelOrDone doneLabel="Mark paid" onCancel={close} onDone={pay} />}
     >
-      <AmountField {...form.field('amountMinor')} />
+      <AmountField autoFocus={bill.amountVaries} selectTextOnFocus {...form.field('amountMinor')} />
       <DateField label="Paid on" text={format.nearDay(paidOn)} {...form.field('paidOn')} />
       <ToggleField
         label="Log an expense"
@@ -44,12 +47,20 @@ function PaymentSheet({ bill, close }: { bill: Bill; close(): void }): ReactNode
         {...form.field('logExpense')}
       />
       <Hint>
-        Due {format.day(bill.nextDue)}. The next is due {format.day(following)}.
+        Due {format.day(due)}. The next is due {format.day(following)}.
       </Hint>
     </Sheet>
   );
 }
 
-export function askToMarkPaid(bill: Bill): Promise<void> {
-  return openSheet<void>((close) => <PaymentSheet bill={bill} close={close} />);
+export function askToMarkPaid(bill: Bill, due = bill.nextDue): Promise<void> {
+  return openSheet<void>((close) => <PaymentSheet bill={bill} due={due} close={close} />);
+}
+
+/** A tick pays at once, unless the amount is in doubt. */
+export function tickBill(id: string, due: Day): Promise<unknown> {
+  const bill = currentRecords().bills.get(id);
+  return bill && asksForAmount(currentRecords(), bill, due)
+    ? askToMarkPaid(bill, due)
+    : setOccurrenceState({ source: 'bill', id, slot: due }, 'done');
 }

@@ -1,11 +1,9 @@
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import * as v from 'valibot';
 import { Button } from '@/components/common/Button';
 import { useFormat } from '@/components/common/format';
 import { TextBox } from '@/components/common/TextBox';
-import { useTheme } from '@/components/common/theme';
 import { FieldRow, PressField } from '@/components/ui/form/FieldRow';
 import { TextField } from '@/components/ui/form/fields';
 import type { Form } from '@/components/ui/form/useForm';
@@ -15,11 +13,12 @@ import type { MoneyStyle } from '@/rules/money/amount';
 import { currencyIn, foreignCurrencyWarning } from '@/rules/money/currency';
 import { amountText } from '@/rules/money/drafts';
 import { currencyCode, latestRates } from '@/rules/money/foreign';
+import { foreignSchema } from '@/rules/money/schema';
 import { type AmountDraft, foreignAmountSchema, rateText } from '@/rules/money/transactionDraft';
 import { currentRecords } from '@/stores/records';
 
 /** More characters than this would not fit a small phone in large figures. */
-const LONG_AMOUNT = 7;
+const LONG_AMOUNT = 8;
 const COMMON_CURRENCIES = ['EUR', 'USD', 'GBP'];
 
 /** A currency brings the rate that it last had. */
@@ -65,7 +64,6 @@ export function AmountFields({
   autoFocus,
 }: AmountFieldsProps): ReactNode {
   const format = useFormat();
-  const { textScale } = useTheme();
   const { currencySymbol } = format;
   const { amountMinor, currency, rate } = values;
   const code = currencyCode(currency ?? '');
@@ -74,6 +72,9 @@ export function AmountFields({
   const warning = foreignCurrencyWarning(typedSign, currency === null ? currencySymbol : code);
   const converted = v.safeParse(foreignAmountSchema(format), values);
 
+  const [codeTyped, setCodeTyped] = useState(false);
+  const asksForCode = codeTyped || !v.is(foreignSchema.entries.currency, code);
+
   async function choose(): Promise<void> {
     const chosen = await chooseCurrency(currency && code, format);
     if (chosen === null) set({ currency: null });
@@ -81,6 +82,7 @@ export function AmountFields({
   }
 
   function retype(text: string): void {
+    setCodeTyped(true);
     set({ currency: text, rate: withCurrency(text, format).rate || rate });
   }
 
@@ -89,15 +91,7 @@ export function AmountFields({
       <FieldRow
         label="Amount"
         error={errors.amountMinor}
-        accessory={
-          <Button
-            label={unit}
-            spokenLabel={`Currency: ${unit}`}
-            icon={textScale > 1 ? undefined : ChevronDown}
-            small
-            onPress={choose}
-          />
-        }
+        accessory={<Button label={unit} spokenLabel={`Currency: ${unit}`} small onPress={choose} />}
       >
         <TextBox
           label="Amount"
@@ -121,17 +115,19 @@ export function AmountFields({
       )}
       {currency !== null && (
         <>
-          <TextField
-            label="Currency"
-            placeholder="Three letters"
-            autoCapitalize="characters"
-            autoCorrect={false}
-            autoFocus={currency === ''}
-            maxLength={3}
-            value={currency}
-            error={errors.currency}
-            onChange={retype}
-          />
+          {asksForCode && (
+            <TextField
+              label="Currency"
+              placeholder="Three letters"
+              autoCapitalize="characters"
+              autoCorrect={false}
+              autoFocus={currency === ''}
+              maxLength={3}
+              value={currency}
+              error={errors.currency}
+              onChange={retype}
+            />
+          )}
           <TextField
             label="Rate"
             inputMode="decimal"

@@ -15,7 +15,7 @@ import { totalOf } from '@/rules/money/ledger';
 import { type CategorySpending, describeShare } from '@/rules/money/spending';
 
 const KEY_SIZE = 14;
-const AMOUNT_WIDTH = 58;
+const AMOUNT_WIDTH = 66;
 /** As many rows as stand beside the donut. */
 const FOLDED_ROWS = 4;
 

@@ -19,7 +19,7 @@ import {
   todaySections,
   type Visit,
 } from '@/rules/agenda/todaySections';
-import { SOON_DAYS } from '@/rules/bills/dueSoon';
+import { owedFor, SOON_DAYS } from '@/rules/bills/dueSoon';
 import { groupBy } from '@/rules/groupBy';
 import type { Records } from '@/rules/records/records';
 import type { Moment } from '@/rules/time/moment';
@@ -54,6 +54,7 @@ function useVisit(agenda: TodayAgenda, now: Moment): Visit {
 }
 
 function headingsOf(
+  records: Records,
   agenda: TodayAgenda,
   sections: TodaySections,
   format: Format,
@@ -61,7 +62,7 @@ function headingsOf(
   const open = (entries: AgendaEntry[]): AgendaEntry[] =>
     entries.filter(({ state }) => state === 'open');
   function toPay(entries: AgendaEntry[]): string | undefined {
-    const minor = open(entries).reduce((sum, { amountMinor = 0 }) => sum + amountMinor, 0);
+    const minor = owedFor(records, entries, format.today);
     return minor > 0 ? format.money(minor) : undefined;
   }
   const overdue = open([...sections.overdue, ...sections.moreOverdue]);
@@ -129,7 +130,7 @@ export function DayList({ records, agenda, now, banners, empty }: DayListProps):
   const [folds, setFolds] = useState<Partial<Record<FoldName, boolean>>>({});
   const [opened, setOpened] = useState<FoldName>();
   const evening = isEvening(now);
-  const headings = headingsOf(agenda, sections, format);
+  const headings = headingsOf(records, agenda, sections, format);
 
   const extras = (place: Place): ReactElement[] =>
     EXTRA_ROWS[place].flatMap((rowsOf) => rowsOf(records, day));

@@ -3,6 +3,7 @@ import { DueRow } from '@/app/agenda/DueRow';
 import { ZoneChangeBanner } from '@/app/alerts/ZoneChangeBanner';
 import { BackupNudge } from '@/app/backup/BackupNudge';
 import { BillEntryRow } from '@/app/bills/BillEntryRow';
+import { cancelQuestionRows } from '@/app/bills/CancelQuestion';
 import { HabitEntryRow } from '@/app/habits/HabitEntryRow';
 import { DOSE_GROUPS, refillRows } from '@/app/medicines/todayRows';
 import { ReminderEntryRow } from '@/app/reminders/ReminderEntryRow';
@@ -45,7 +46,7 @@ export const EXTRA_ROWS: Record<Place, ((records: Records, day: Moment) => React
   schedule: [refillRows],
   habits: [],
   bills: [],
-  afterBills: [],
+  afterBills: [cancelQuestionRows],
 };
 
 export function entryRows(entries: AgendaEntry[], records: Records): ReactElement[] {

@@ -50,18 +50,24 @@ const EXPORTS: {
   icon: Glyph;
   title: string;
   format: string;
-  from: CollectionName;
+  from: CollectionName[];
 }[] = [
-  { kind: 'calendar', icon: Calendar, title: 'Planner', format: ICS, from: 'plannerItems' },
-  { kind: 'reminders', icon: Bell, title: 'Reminders', format: ICS, from: 'reminders' },
-  { kind: 'expenses', icon: Wallet, title: 'Expenses', format: CSV, from: 'expenses' },
-  { kind: 'vitals', icon: HeartPulse, title: 'Vitals', format: CSV, from: 'vitals' },
+  { kind: 'calendar', icon: Calendar, title: 'Planner', format: ICS, from: ['plannerItems'] },
+  { kind: 'reminders', icon: Bell, title: 'Reminders', format: ICS, from: ['reminders'] },
+  {
+    kind: 'expenses',
+    icon: Wallet,
+    title: 'Expenses',
+    format: CSV,
+    from: ['expenses', 'refunds', 'incomes'],
+  },
+  { kind: 'vitals', icon: HeartPulse, title: 'Vitals', format: CSV, from: ['vitals'] },
   {
     kind: 'habits',
     icon: HexagonOutline,
     title: 'Habit checks',
     format: CSV,
-    from: 'habitChecks',
+    from: ['habitChecks'],
   },
 ];
 
@@ -96,7 +102,7 @@ export function TransferMenu({ error, onPick, onExport }: TransferMenuProps): Re
         ))}
         <SectionTitle title="Export" note="Files are not encrypted" />
         {EXPORTS.map(({ kind, icon, title, format, from }) => {
-          const { size } = records[from];
+          const size = from.reduce((sum, name) => sum + records[name].size, 0);
           return (
             <Row
               key={kind}

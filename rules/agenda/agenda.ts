@@ -1,3 +1,4 @@
+import { cancelBySource } from '@/rules/bills/cancelBy';
 import { billSource } from '@/rules/bills/source';
 import { groupBy } from '@/rules/groupBy';
 import { habitSource } from '@/rules/habits/source';
@@ -15,6 +16,7 @@ export const SOURCES: Record<Occurrence['source'], AgendaSource> = {
   item: itemSource,
   habit: habitSource,
   bill: billSource,
+  cancelBy: cancelBySource,
   refill: refillSource,
 };
 

@@ -2,24 +2,35 @@ import type { ChangeContext, Records } from '@/rules/records/records';
 import { endSchedule, presentSince, scheduleAt } from '@/rules/recurrence/pastSchedules';
 import { trustedNow } from '@/rules/time/clockLog';
 import { addDays, compareText, earlier, LAST_DAY } from '@/rules/time/days';
-import type { LocalTime } from '@/rules/time/localTime';
+import { atClock, type LocalTime, START_OF_DAY } from '@/rules/time/localTime';
 import type { Moment } from '@/rules/time/moment';
+import { anchorDayOf, SHORTEST_MONTH } from './cycle';
 import type { BillDetails } from './draft';
 import { dueOn, isSettled, unpaidDueAfter } from './dueDates';
-import { withLateAlert } from './notice';
-import { payAutomaticBills, unpayBill } from './payments';
+import { morningAfter, withLateAlert } from './notice';
+import { chargesSinceDeadline, payAutomaticBills, removePayment } from './payments';
 import type { Bill } from './schema';
+
+/** The day of the month that a form's date stands for. A late one that it was moved off is kept in mind. */
+export function withAnchorDay(details: BillDetails, old?: Bill): BillDetails {
+  const { nextDue, cycle, anchorDay: wanted = old?.anchorDay ?? 0 } = details;
+  const anchorDay = cycle === 'weekly' ? undefined : anchorDayOf(nextDue, wanted);
+  const isMovedOff = anchorDay && anchorDay !== wanted && wanted > SHORTEST_MONTH;
+  return { ...details, anchorDay, formerAnchorDay: isMovedOff ? wanted : undefined };
+}
 
 /** The bill that a form makes. A due date chosen by hand starts the schedule afresh. */
 export function billFrom(details: BillDetails, old: Bill | undefined, newId: () => string): Bill {
   if (!old) return { id: newId(), active: true, ...details };
   const edited = { ...old, ...details };
+  if (edited.amountMinor !== old.amountMinor)
+    edited.takenBack = old.takenBack?.map((date) => ({ ...date, amountMinor: undefined }));
   if (details.nextDue === old.nextDue) return edited;
   const pausedAt = !old.active && old.pastSchedules && presentSince(old.pastSchedules);
   const pastSchedules = pausedAt
     ? [{ schedule: { nextDue: details.nextDue }, endedAt: pausedAt }]
     : undefined;
-  return { ...edited, anchorDay: undefined, autoPayAfter: undefined, pastSchedules };
+  return { ...edited, autoPayAfter: undefined, pastSchedules };
 }
 
 function store(records: Records, bill: Bill, context: ChangeContext): Records {
@@ -37,7 +48,11 @@ export function saveBill(
   const old = opened && records.bills.get(opened.id);
   // An alert's Done or an automatic payment can move the bill on while the form is open.
   const nextDue = old && details.nextDue === opened.nextDue ? old.nextDue : details.nextDue;
-  return store(records, billFrom({ ...details, nextDue }, old, context.newId), context);
+  return store(
+    records,
+    billFrom({ ...withAnchorDay(details, old), nextDue }, old, context.newId),
+    context,
+  );
 }
 
 /** Dates that fell in a pause are not owed. One that was overdue before it still is. */
@@ -56,7 +71,12 @@ function switched(records: Records, old: Bill, active: boolean, at: LocalTime): 
     active ? running : null,
     at,
   );
-  return owing(records, { ...old, active, pastSchedules });
+  return owing(records, {
+    ...old,
+    active,
+    pastSchedules,
+    cancelled: active ? undefined : old.cancelled,
+  });
 }
 
 export function setBillActive(
@@ -69,6 +89,31 @@ export function setBillActive(
   if (!old || old.active === active) return records;
   const { local } = trustedNow(records.device.clock, context.now);
   return store(records, switched(records, old, active, local), context);
+}
+
+/** Cancelled `inTime`, it has cost nothing since its last day to cancel. */
+export function cancelMembership(
+  records: Records,
+  id: string,
+  inTime: boolean,
+  now: Moment,
+): Records {
+  const asked = records.bills.get(id);
+  if (!asked?.cancelBy) return records;
+  const next = (inTime ? chargesSinceDeadline(records, asked) : []).reduce(
+    (current, { due }) => removePayment(current, id, due, now.today),
+    records,
+  );
+  const { local } = trustedNow(records.device.clock, now);
+  const since = inTime ? earlier(local, atClock(asked.cancelBy.day, START_OF_DAY)) : local;
+  const stopped = switched(next, next.bills.get(id)!, false, since);
+  return { ...next, bills: next.bills.put([{ ...stopped, cancelBy: undefined, cancelled: true }]) };
+}
+
+export function keepMembership(records: Records, id: string): Records {
+  const bill = records.bills.get(id);
+  if (!bill?.cancelBy) return records;
+  return { ...records, bills: records.bills.put([{ ...bill, cancelBy: undefined }]) };
 }
 
 function rewindBill(records: Records, old: Bill, now: Moment): Bill {
@@ -86,6 +131,14 @@ function rewindBill(records: Records, old: Bill, now: Moment): Bill {
     bill = { ...bill, autoPayAfter: now.today };
   if (bill.lateAlert && bill.lateAlert.on > addDays(now.today, 1))
     bill = withLateAlert(bill, undefined, now);
+  const morning = morningAfter(now.local);
+  if (bill.takenBack?.some(({ alertOn = morning }) => alertOn > morning)) {
+    const takenBack = bill.takenBack.map((date) => ({
+      ...date,
+      alertOn: date.alertOn && earlier(date.alertOn, morning),
+    }));
+    bill = { ...bill, takenBack };
+  }
   return bill;
 }
 
@@ -96,7 +149,7 @@ export function rewindBills(records: Records, now: Moment): Records {
     .flat()
     .filter(({ automatic, due }) => automatic && due > now.today)
     .sort((a, b) => compareText(b.due, a.due))
-    .reduce((next, { billId, due }) => unpayBill(next, billId, due, now.today), records);
+    .reduce((next, { billId, due }) => removePayment(next, billId, due, now.today), records);
   const rewound = unpaid.bills.all().flatMap((old) => {
     const bill = rewindBill(unpaid, old, now);
     return bill === old ? [] : bill;

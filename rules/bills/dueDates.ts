@@ -60,3 +60,17 @@ export function isUnpaid(records: Records, bill: Bill, due: Day): boolean {
 export function isOverdue({ active, nextDue }: Bill, today: Day): boolean {
   return active && nextDue < today;
 }
+
+export function takenBackOn({ takenBack }: Bill, due: Day): NonNullable<Bill['takenBack']>[number] {
+  return takenBack?.find((date) => date.due === due) ?? { due };
+}
+
+/** A date keeps the amount at which it was once paid. */
+export function amountDue(bill: Bill, due: Day): number {
+  return takenBackOn(bill, due).amountMinor ?? bill.amountMinor;
+}
+
+/** The one rule for what a bill still costs: every unpaid due date in an inclusive range. */
+export function owedBetween(records: Records, bill: Bill, from: Day, to: Day): number {
+  return unpaidDues(records, bill, from, to).reduce((sum, due) => sum + amountDue(bill, due), 0);
+}

@@ -2,9 +2,9 @@ import type { AgendaEntry } from '@/rules/agenda/entry';
 import { groupBy } from '@/rules/groupBy';
 import { memoize } from '@/rules/memoize';
 import type { Records } from '@/rules/records/records';
-import { addDays, type Day } from '@/rules/time/days';
+import { addDays, type Day, later } from '@/rules/time/days';
 import type { Moment } from '@/rules/time/moment';
-import { isOverdue, unpaidDues } from './dueDates';
+import { isOverdue, owedBetween, unpaidDues } from './dueDates';
 import type { Bill, BillPayment } from './schema';
 import { byDueDate, paidEntries, unpaidEntry } from './source';
 
@@ -37,4 +37,12 @@ export function billsDueSoon(records: Records, { today }: Moment): AgendaEntry[]
     .flatMap((bill) => duesToShow(records, bill, today).map((due) => unpaidEntry(bill, due)))
     .concat(paidEntries(records, [...paidToday, ...tickedAhead]))
     .sort(byDueDate);
+}
+
+/** What the bills among Today's entries still cost. An overdue row stands for all that is behind. */
+export function owedFor(records: Records, entries: readonly AgendaEntry[], today: Day): number {
+  return entries.reduce((sum, { kind, state, day, occurrence }) => {
+    const bill = kind === 'bill' && state === 'open' && records.bills.get(occurrence.id);
+    return bill ? sum + owedBetween(records, bill, day, later(day, addDays(today, -1))) : sum;
+  }, 0);
 }

@@ -1,12 +1,12 @@
 import { MORNING_ALERT } from '@/rules/agenda/entry';
 import { presentSince } from '@/rules/recurrence/pastSchedules';
-import { addDays, type Day, earlier } from '@/rules/time/days';
+import { addDays, type Day, earlier, FIRST_DAY, later } from '@/rules/time/days';
 import { atClock, clockOf, dayOf, type LocalTime } from '@/rules/time/localTime';
 import type { Moment } from '@/rules/time/moment';
+import { takenBackOn } from './dueDates';
 import type { Bill } from './schema';
 
-/** The one day on which a due date alerts. It does not depend on the clock, so it cannot repeat. */
-export function alertDayOf({ remindDaysBefore, lateAlert }: Bill, due: Day): Day {
+function noticeDayOf({ remindDaysBefore, lateAlert }: Bill, due: Day): Day {
   const withFullNotice = addDays(due, -remindDaysBefore);
   if (!lateAlert || withFullNotice >= lateAlert.on) return withFullNotice;
   // A notice longer than the cycle is too late for several dates, which should not ring together.
@@ -14,7 +14,12 @@ export function alertDayOf({ remindDaysBefore, lateAlert }: Bill, due: Day): Day
   return lateAlert.rangBefore ? withFullNotice : earlier(lateAlert.on, due);
 }
 
-function morningAfter(time: LocalTime): Day {
+/** The one day on which a due date alerts. It does not depend on the clock, so it cannot repeat. */
+export function alertDayOf(bill: Bill, due: Day): Day {
+  return later(noticeDayOf(bill, due), takenBackOn(bill, due).alertOn ?? FIRST_DAY);
+}
+
+export function morningAfter(time: LocalTime): Day {
   return addDays(dayOf(time), clockOf(time) < MORNING_ALERT ? 0 : 1);
 }
 

@@ -12,11 +12,16 @@ import {
 } from '@/rules/time/days';
 import { countOf } from '@/rules/words';
 import { CYCLES } from './cycle';
-import { unpaidDues } from './dueDates';
+import { owedBetween, unpaidDues } from './dueDates';
 import type { Bill } from './schema';
 
 export function describeNotice({ remindDaysBefore: days }: Pick<Bill, 'remindDaysBefore'>): string {
   return days === 0 ? 'on the day' : `${countOf(days, 'day')} before`;
+}
+
+/** Why a bill is not active. */
+export function describeStop({ cancelled }: Bill): string {
+  return cancelled ? 'Cancelled' : 'Paused';
 }
 
 /** "3 payments behind", once more than one due date has passed unpaid. */
@@ -44,19 +49,11 @@ export function runningCost(bills: readonly Bill[]): { monthMinor: number; yearM
   return { monthMinor: Math.round(year / 12), yearMinor: Math.round(year) };
 }
 
-/** The one rule for what bills still cost: every unpaid due date in an inclusive range. */
-export function owedBetween(records: Records, from: Day, to: Day): number {
-  return records.bills
-    .all()
-    .reduce(
-      (total, bill) => total + bill.amountMinor * unpaidDues(records, bill, from, to).length,
-      0,
-    );
-}
-
 /** What is overdue is paid out of this month, so a month that is over has nothing to pay. */
 export function stillToPay(records: Records, today: Day, month: Month = monthOf(today)): number {
   if (month < monthOf(today)) return 0;
   const from = month === monthOf(today) ? FIRST_DAY : startOfMonth(month);
-  return owedBetween(records, from, endOfMonth(month));
+  return records.bills
+    .all()
+    .reduce((sum, bill) => sum + owedBetween(records, bill, from, endOfMonth(month)), 0);
 }

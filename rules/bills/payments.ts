@@ -1,18 +1,31 @@
+import { MORNING_ALERT } from '@/rules/agenda/entry';
 import { groupBy } from '@/rules/groupBy';
 import { memoize } from '@/rules/memoize';
 import { categoryOf } from '@/rules/money/categories';
 import type { Expense } from '@/rules/money/schema';
 import type { ChangeContext, Records } from '@/rules/records/records';
+import { deleteRecords } from '@/rules/records/references';
 import { addDays, compareText, type Day, later } from '@/rules/time/days';
+import { atClock, START_OF_DAY } from '@/rules/time/localTime';
+import type { Moment } from '@/rules/time/moment';
 import type { PaymentDetails } from './draft';
-import { dueOn, isUnpaid, paymentFor, unpaidDueAfter, unpaidDues } from './dueDates';
+import {
+  amountDue,
+  dueOn,
+  isUnpaid,
+  paymentFor,
+  takenBackOn,
+  unpaidDueAfter,
+  unpaidDues,
+} from './dueDates';
+import { alertDayOf, morningAfter } from './notice';
 import type { Bill, BillPayment } from './schema';
 
 function recordPayments(
   records: Records,
   bill: Bill,
   paid: (PaymentDetails & Pick<BillPayment, 'due' | 'automatic'>)[],
-  { newId }: ChangeContext,
+  { newId, now }: ChangeContext,
 ): Records {
   if (paid.length === 0) return records;
   const { id: billId, name: note, nextDue } = bill;
@@ -24,7 +37,7 @@ function recordPayments(
     const expenseId = logExpense && amountMinor > 0 ? newId() : null;
     if (expenseId)
       expenses.push({ id: expenseId, amountMinor, categoryId, date: paidOn, note, billId });
-    payments.push({ id: newId(), billId, ...payment, expenseId });
+    payments.push({ id: newId(), billId, ...payment, recordedAt: now.local, expenseId });
   }
   const next = {
     ...records,
@@ -33,7 +46,8 @@ function recordPayments(
   };
   const movesOn = paid.some(({ due }) => due === nextDue);
   const moved = dueOn(bill, movesOn ? unpaidDueAfter(next, bill, nextDue) : nextDue);
-  return { ...next, bills: next.bills.put([moved]) };
+  const takenBack = bill.takenBack?.filter(({ due }) => due >= nextDue);
+  return { ...next, bills: next.bills.put([{ ...moved, takenBack }]) };
 }
 
 /** Pays one due date, once. Unless told otherwise: in full, today, and with an expense. */
@@ -49,24 +63,56 @@ export function payBill(
   const { today } = context.now;
   // Done on the advance notice of an automatic bill must not pull its expense into an earlier month.
   const paidOn = bill.autoPay ? later(due, today) : today;
-  const usual = { amountMinor: bill.amountMinor, paidOn, logExpense: true };
+  const usual = { amountMinor: amountDue(bill, due), paidOn, logExpense: true };
   return recordPayments(records, bill, [{ ...usual, ...details, due }], context);
 }
 
-/** Takes back a payment and its expense. The date falls due again, unless the bill has been rescheduled. */
-export function unpayBill(records: Records, id: string, due: Day, today: Day): Records {
+/** Removes a payment and its expense. The date falls due again, unless the bill has been rescheduled. */
+export function removePayment(records: Records, id: string, due: Day, today: Day): Records {
   const bill = records.bills.get(id);
   const payment = paymentFor(records, id, due);
   if (!bill || !payment) return records;
   const onSchedule = unpaidDueAfter(records, bill, due) === bill.nextDue;
   const reopened = dueOn(bill, onSchedule ? due : bill.nextDue);
   if (bill.autoPay && due <= today) reopened.autoPayAfter = later(due, bill.autoPayAfter ?? due);
-  return {
+  const unpaid = {
     ...records,
     bills: records.bills.put([reopened]),
     billPayments: records.billPayments.remove([payment.id]),
-    expenses: payment.expenseId ? records.expenses.remove([payment.expenseId]) : records.expenses,
   };
+  return deleteRecords(unpaid, 'expenses', payment.expenseId ? [payment.expenseId] : []);
+}
+
+/** The user takes a payment back. Its date keeps the amount, and makes up an alert that it missed. */
+export function unpayBill(records: Records, id: string, due: Day, now: Moment): Records {
+  const payment = paymentFor(records, id, due);
+  const next = removePayment(records, id, due, now.today);
+  const bill = next.bills.get(id);
+  if (!bill || !payment) return records;
+  const { amountMinor, paidOn, recordedAt = atClock(paidOn, START_OF_DAY) } = payment;
+  const alertAt = atClock(alertDayOf(bill, due), MORNING_ALERT);
+  const wasSilenced = recordedAt < alertAt && alertAt <= now.local;
+  const noted = {
+    due,
+    amountMinor: amountMinor === bill.amountMinor ? undefined : amountMinor,
+    alertOn: wasSilenced ? morningAfter(now.local) : takenBackOn(bill, due).alertOn,
+  };
+  const takenBack = [...(bill.takenBack ?? []).filter((date) => date.due !== due), noted];
+  return { ...next, bills: next.bills.put([{ ...bill, takenBack }]) };
+}
+
+/** Whether a tick should ask for the amount: it is said to vary, or was last paid at another. */
+export function asksForAmount(records: Records, bill: Bill, due: Day): boolean {
+  if (amountDue(bill, due) !== bill.amountMinor) return true;
+  const [latest = bill] = paymentHistory(records.billPayments, bill.id);
+  return !bill.autoPay && (!!bill.amountVaries || latest.amountMinor !== bill.amountMinor);
+}
+
+/** What the app has logged by itself since a membership could last be cancelled. The latest first. */
+export function chargesSinceDeadline(records: Records, { id, cancelBy }: Bill): BillPayment[] {
+  return paymentHistory(records.billPayments, id).filter(
+    ({ automatic, due }) => automatic && cancelBy && due >= cancelBy.day,
+  );
 }
 
 /** The due dates that a bill is about to pay by itself. */

@@ -2,6 +2,7 @@ import * as v from 'valibot';
 import {
   dayField,
   idField,
+  localTimeField,
   MAX_TITLE_LENGTH,
   requiredText,
   wholeNumber,
@@ -32,8 +33,16 @@ export const billSchema = v.object({
   /** The day on which a due date alerts, when it was set too late for its notice. */
   lateAlert: v.optional(v.object({ due: dayField, on: dayField, rangBefore: v.boolean() })),
   amountVaries: v.optional(v.boolean()),
-  /** An unusual amount whose payment was taken back, to be offered when that date is paid again. */
-  takenBack: v.optional(v.object({ due: dayField, amountMinor: billAmountField })),
+  /** Dates whose payment was taken back: its amount if unusual, and when to make up an alert that it silenced. */
+  takenBack: v.optional(
+    v.array(
+      v.object({
+        due: dayField,
+        amountMinor: v.optional(billAmountField),
+        alertOn: v.optional(dayField),
+      }),
+    ),
+  ),
   /** The last day to cancel a membership, until the user says whether they did. */
   cancelBy: v.optional(v.object({ day: dayField, freeTrial: v.boolean() })),
   /** Why it is not active. */
@@ -48,6 +57,8 @@ export const billPaymentSchema = v.object({
   due: dayField,
   paidOn: dayField,
   amountMinor: billAmountField,
+  /** When it was entered, and so from when its date stopped alerting. */
+  recordedAt: v.optional(localTimeField),
   expenseId: v.nullable(v.string()),
   /** Logged by the app when its day came, and so taken back if the clock was wrong. */
   automatic: v.optional(v.literal(true)),

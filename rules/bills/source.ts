@@ -12,23 +12,23 @@ import { atClock, START_OF_DAY } from '@/rules/time/localTime';
 import type { Moment } from '@/rules/time/moment';
 import { toInstant } from '@/rules/time/zones';
 import { joinDetails } from '@/rules/words';
-import { isUnpaid, paymentFor, unpaidDueAfter, unpaidDues } from './dueDates';
+import { amountDue, isUnpaid, paymentFor, unpaidDueAfter, unpaidDues } from './dueDates';
 import { alertDayOf } from './notice';
 import { payBill, unpayBill } from './payments';
 import type { Bill, BillPayment } from './schema';
 
-export function unpaidEntry({ id, name, amountMinor }: Bill, due: Day): AgendaEntry {
+export function unpaidEntry(bill: Bill, due: Day): AgendaEntry {
   return {
-    occurrence: { source: 'bill', id, slot: due },
+    occurrence: { source: 'bill', id: bill.id, slot: due },
     kind: 'bill',
-    title: name,
+    title: bill.name,
     day: due,
     start: atClock(due, START_OF_DAY),
     end: null,
     allDay: true,
     repeats: true,
     state: 'open',
-    amountMinor,
+    amountMinor: amountDue(bill, due),
   };
 }
 
@@ -59,7 +59,9 @@ function alertTimesOf(
   let due = bill.nextDue;
   while (times.length < limit && isDay(due) && due <= lastDue) {
     const time = atClock(alertDayOf(bill, due), MORNING_ALERT);
-    if (time > now.local) {
+    // The alert about cancelling rings at the same time, and names the amount.
+    const isCovered = due === bill.cancelBy?.day && due !== bill.lateAlert?.due;
+    if (time > now.local && !isCovered) {
       const occurrence = { source: 'bill' as const, id: bill.id, slot: due };
       times.push({ occurrence, fireAt: toInstant(time, now.zone) });
     }
@@ -83,7 +85,7 @@ export const billSource: AgendaSource<DayOccurrence> = {
 
   setState(records, { id, slot }, state, context) {
     if (state === 'done') return payBill(records, id, slot, context);
-    return state === 'open' ? unpayBill(records, id, slot, context.now.today) : records;
+    return state === 'open' ? unpayBill(records, id, slot, context.now) : records;
   },
 
   alertTimes(records, now, limit, until) {
@@ -100,7 +102,7 @@ export const billSource: AgendaSource<DayOccurrence> = {
       slot < wording.at.today ? 'Was due' : bill.kind === 'membership' ? 'Renews' : 'Due';
     const body = joinDetails(
       `${verb} ${describeWhen(slot, wording)}`,
-      wording.money(bill.amountMinor),
+      `${bill.amountVaries ? 'about ' : ''}${wording.money(amountDue(bill, slot))}`,
       bill.autoPay && 'pays automatically',
     );
     return { title: bill.name, body, when: slot };

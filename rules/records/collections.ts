@@ -97,6 +97,7 @@ export const COLLECTION_OF_SOURCE = {
   reminder: 'reminders',
   habit: 'habits',
   bill: 'bills',
+  cancelBy: 'bills',
   refill: 'reminders',
 } as const satisfies Record<Occurrence['source'], CollectionName>;
 

@@ -111,7 +111,7 @@ test('a bill says how far behind it is, and an automatic one asks for nothing', 
       ...Array(6).fill({ name: 'Old', active: false }),
     ),
   );
-  await expect(app.text('Fri 18 Dec 2026 · 3 payments behind')).toBeVisible();
+  await expect(app.text('Fri 18 Dec 2026 · 3 payments behind, $119.97 in all')).toBeVisible();
   await expect(app.button('Internet, Fri 8 Jan · today, $39.99')).toBeVisible();
   await app.more('Bills');
   await expect(app.button('Mark paid: Internet')).toBeVisible();
@@ -126,4 +126,57 @@ test('two bills alert on the same morning', async ({ app }) => {
   await app.tab('More');
   await app.advanceTo('2027-01-10T09:00');
   for (const name of ['Internet', 'Gym']) await expect(app.alert(name)).toBeVisible();
+});
+
+test('rent on the 31st can be entered in February', async ({ app }) => {
+  await app.open({ now: '2027-02-10T12:00' });
+  await app.more('Bills');
+  await app.tap('Add a bill');
+  await app.fill('Name', 'Rent');
+  await app.fill('Amount', '900');
+  await app.choose('On the', '31st, or the last day');
+  await app.pick('Next due', '2027-03-01');
+  await expect(app.button('On the: 1st')).toBeVisible();
+  await app.pick('Next due', '2027-02-28');
+  await expect(app.text('Due 28 Feb, 31 Mar, 30 Apr and so on.')).toBeVisible();
+  await app.tap('Save');
+  await app.tap('Mark paid: Rent');
+  await app.tap('Mark paid');
+  await expect(app.text('$900.00 monthly · 31 Mar')).toBeVisible();
+});
+
+test('Today totals every payment that is behind', async ({ app }) => {
+  await app.open(
+    withBills(
+      { name: 'Rent', amountMinor: 90000, nextDue: '2026-12-01' },
+      { name: 'Gym', kind: 'membership', amountMinor: 6500, nextDue: '2027-01-05' },
+    ),
+  );
+  await expect(app.text('2 · $1,865.00')).toBeVisible();
+  await app.check('Rent').click();
+  await expect(app.text('2 · $965.00')).toBeVisible();
+});
+
+test('a free trial alerts beforehand, and Today asks whether it was cancelled', async ({ app }) => {
+  await app.open();
+  await app.more('Bills');
+  await app.tap('New bill');
+  await app.segment('Membership');
+  await app.fill('Name', 'Films');
+  await app.fill('Amount', '9.99');
+  await app.choose('Trial or notice', 'Free trial');
+  await app.pick('Trial ends', '2027-01-14');
+  await expect(app.button('Next due: Thu 14 Jan')).toBeVisible();
+  await app.tap('Save');
+  await app.tap('Back');
+  await app.tab('Today');
+  await app.tap('Cancelled Films');
+  await expect(app.check('Films')).toBeHidden();
+  await app.tap('Undo');
+  await expect(app.check('Films')).toBeVisible();
+  await app.advanceTo('2027-01-11T09:00');
+  await app.alert('Films: cancel or keep?').getByRole('button', { name: 'Done' }).click();
+  await app.tap('Keep Films');
+  await expect(app.text('Cancelled, or keep?')).toBeHidden();
+  await expect(app.check('Films')).not.toBeChecked();
 });

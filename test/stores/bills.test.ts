@@ -1,5 +1,13 @@
+import { membershipsToDecide } from '@/rules/bills/cancelBy';
 import { setOccurrenceState } from '@/stores/agenda';
-import { payAutomaticBills, payBill, saveBill, setBillActive } from '@/stores/bills';
+import {
+  cancelMembership,
+  keepMembership,
+  payAutomaticBills,
+  payBill,
+  saveBill,
+  setBillActive,
+} from '@/stores/bills';
 import { currentRecords } from '@/stores/records';
 import { aBill, recordsWith } from '../support/builders';
 import { launchPhone } from '../support/phone';
@@ -94,4 +102,90 @@ test('automatic bills catch up at launch, and write nothing when nothing is due'
   await payAutomaticBills();
   expect(phone.storage.values).toEqual(stored);
   expect(currentRecords()).toBe(records);
+});
+
+describe('a payment that is taken back', () => {
+  const mark = (state, slot = '2027-01-11') =>
+    setOccurrenceState({ source: 'bill', id: theBill().id, slot }, state);
+  const launch = () =>
+    launchPhone({ records: recordsWith({ bills: [aBill({ remindDaysBefore: 2 })] }) });
+
+  test.each([
+    ['2027-01-09T08:00', '2027-01-09T09:00'],
+    ['2027-01-09T12:00', '2027-01-10T09:00'],
+    ['2027-01-11T12:00', '2027-01-12T09:00'],
+  ])('at %s alerts once, at %s', async (now, time) => {
+    const phone = await launch();
+    await mark('done');
+    expect(await phone.advanceTo(now)).toEqual([]);
+    for (const state of ['open', 'done', 'open']) await mark(state);
+    expect(await nextAlert(phone)).toBe(`${time} Internet`);
+    expect(await phone.advanceTo('2027-01-20T12:00')).toHaveLength(1);
+  });
+
+  test('keeps its amount for that date alone', async () => {
+    await launch();
+    await payBill(theBill(), { amountMinor: 8317 });
+    await mark('open');
+    await mark('done');
+    await mark('done', '2027-02-11');
+    expect(currentRecords().expenses.all()).toMatchObject([
+      { amountMinor: 8317 },
+      { amountMinor: 3999 },
+    ]);
+  });
+});
+
+describe('a free trial', () => {
+  const trial = aBill({
+    kind: 'membership',
+    name: 'Films',
+    nextDue: '2027-01-20',
+    remindDaysBefore: 3,
+    autoPay: true,
+    cancelBy: { day: '2027-01-20', freeTrial: true },
+  });
+  const launch = () => launchPhone({ records: recordsWith({ bills: [trial] }) });
+  const isAskedOn = (day) => membershipsToDecide(currentRecords(), day).length > 0;
+
+  test('alerts on its notice day and on the eve, and Done neither pays nor answers', async () => {
+    const phone = await launch();
+    expect((await phone.pendingAlerts()).slice(0, 3)).toEqual([
+      '2027-01-17T09:00 Films: cancel or keep?',
+      '2027-01-19T09:00 Films: cancel or keep?',
+      '2027-02-17T09:00 Films',
+    ]);
+    expect(phone.scheduler.pending[0].payload.body).toBe(
+      'Free trial ends Wed 20 Jan · then $39.99 monthly',
+    );
+    await phone.advanceTo('2027-01-17T09:00', 'done');
+    expect(currentRecords().expenses.size).toBe(0);
+    expect(['2027-01-12', '2027-01-13', '2027-03-01'].map(isAskedOn)).toEqual([false, true, true]);
+  });
+
+  test('that is kept becomes an ordinary membership', async () => {
+    const phone = await launch();
+    await keepMembership(trial);
+    expect([await nextAlert(phone), isAskedOn('2027-01-20')]).toEqual([
+      '2027-01-17T09:00 Films',
+      false,
+    ]);
+  });
+
+  test.each([
+    [true, 0],
+    [false, 1],
+  ])(
+    'answered late, as cancelled in time (%s), leaves %i expenses and no alert',
+    async (inTime, count) => {
+      const phone = await launch();
+      await phone.advanceTo('2027-01-25T12:00');
+      await phone.launch();
+      await cancelMembership(trial, inTime);
+      expect([currentRecords().expenses.size, await phone.pendingAlerts()]).toEqual([count, []]);
+      await setBillActive(trial.id, true);
+      expect(theBill()).toMatchObject({ nextDue: '2027-02-20', cancelled: undefined });
+      expect(currentRecords().expenses.size).toBe(count);
+    },
+  );
 });

@@ -8,7 +8,7 @@ import { TextField } from './fields';
 import type { FieldProps } from './useForm';
 
 type AmountFieldProps = FieldProps<string> &
-  Partial<Pick<TextBoxProps, 'label' | 'placeholder' | 'autoFocus' | 'size'>>;
+  Partial<Pick<TextBoxProps, 'label' | 'placeholder' | 'autoFocus' | 'selectTextOnFocus'>>;
 
 export function AmountField({ label = 'Amount', ...field }: AmountFieldProps): ReactNode {
   const format = useFormat();

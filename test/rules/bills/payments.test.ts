@@ -2,6 +2,7 @@ import { addMonths } from 'date-fns/addMonths';
 import { format } from 'date-fns/format';
 import fc from 'fast-check';
 import { saveBill, setBillActive } from '@/rules/bills/changes';
+import { toBillDraft } from '@/rules/bills/draft';
 import { isOverdue } from '@/rules/bills/dueDates';
 import { billsDueSoon } from '@/rules/bills/dueSoon';
 import { describeArrears, runningCost, stillToPay } from '@/rules/bills/overview';
@@ -103,7 +104,7 @@ describe('after a payment', () => {
     saveBill(paid, { nextDue: opened.nextDue, ...changes }, opened, on(TODAY));
 
   test('undoing it restores the date and removes the expense', () => {
-    const records = unpayBill(paid, 'bill', '2027-01-31', TODAY);
+    const records = unpayBill(paid, 'bill', '2027-01-31', at());
     expect([billIn(records).nextDue, records.expenses.size, records.billPayments.size]).toEqual([
       '2027-01-31',
       0,
@@ -112,13 +113,22 @@ describe('after a payment', () => {
   });
 
   test('undoing it keeps a date that has since been set by hand', () => {
-    const records = unpayBill(edit({ nextDue: '2027-09-01' }), 'bill', '2027-01-31', TODAY);
+    const records = unpayBill(edit({ nextDue: '2027-09-01' }), 'bill', '2027-01-31', at());
     expect([billIn(records).nextDue, records.expenses.size]).toEqual(['2027-09-01', 0]);
   });
 
   test('a new name keeps the day of the month, and a new date replaces it', () => {
     expect(duesAfterPaying(edit({ name: 'Fibre' }), 1)).toEqual(['2027-03-31']);
     expect(duesAfterPaying(edit({ nextDue: '2027-02-27' }), 1)).toEqual(['2027-03-27']);
+  });
+
+  test('moving 28 February to 1 March and back keeps the 31st, unless the 28th is chosen', () => {
+    const moved = edit({ nextDue: '2027-03-01', anchorDay: 31 });
+    expect(duesAfterPaying(moved, 1)).toEqual(['2027-04-01']);
+    const { anchorDay } = toBillDraft(billIn(moved), TODAY, { decimalMark: '.' });
+    const back = saveBill(moved, { nextDue: '2027-02-28', anchorDay }, billIn(moved), on(TODAY));
+    expect(duesAfterPaying(back, 1)).toEqual(['2027-03-31']);
+    expect(duesAfterPaying(edit({ anchorDay: 28 }), 1)).toEqual(['2027-03-28']);
   });
 
   test('a form opened before it does not set the date back', () => {
@@ -165,7 +175,7 @@ describe('a bill that pays automatically', () => {
   test('leaves a payment that was taken back to the user, and carries on', () => {
     const paid = payAutomaticBills(withBill({ autoPay: true }), on('2027-01-11'));
     const records = payAutomaticBills(
-      unpayBill(paid, 'bill', '2027-01-11', '2027-01-11'),
+      unpayBill(paid, 'bill', '2027-01-11', at('2027-01-11T12:00')),
       on('2027-02-11'),
     );
     expect([billIn(records).nextDue, ...expenseDates(records)]).toEqual([
@@ -175,7 +185,7 @@ describe('a bill that pays automatically', () => {
   });
 
   test('still pays a date that was ticked and unticked early', () => {
-    const records = unpayBill(pay(withBill({ autoPay: true })), 'bill', '2027-01-11', TODAY);
+    const records = unpayBill(pay(withBill({ autoPay: true })), 'bill', '2027-01-11', at());
     expect(expenseDates(payAutomaticBills(records, on('2027-01-11')))).toEqual(['2027-01-11']);
   });
 });

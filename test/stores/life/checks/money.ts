@@ -1,5 +1,13 @@
 import { spendingTrend } from '@/rules/money/spending';
-import { eachMonth } from '@/rules/time/days';
+import {
+  addDays,
+  dateOf,
+  dayInMonth,
+  daysBetween,
+  eachDay,
+  eachMonth,
+  monthOf,
+} from '@/rules/time/days';
 import { expectLines, isDone, isOpen } from '../view';
 
 const billsIn = ({ things }) => things.filter(({ kind }) => kind === 'bill');
@@ -38,9 +46,23 @@ export const checks = {
     }
   },
 
-  'the months add up to the expenses'({ after: { records, seen } }) {
+  'a salary is logged once for each payday that has come'({ after: { things, now } }) {
+    for (const { regular, fields } of things.filter(({ kind }) => kind === 'salary')) {
+      const { startsOn, cycle } = regular;
+      const isPayday = (day) =>
+        cycle === 'weekly'
+          ? daysBetween(startsOn, day) % 7 === 0
+          : day === dayInMonth(monthOf(day), dateOf(startsOn));
+      // Before a flight west, tomorrow may already have come.
+      expectLines(fields.paydays, eachDay(startsOn, now.today).filter(isPayday), [
+        addDays(now.today, 1),
+      ]);
+    }
+  },
+
+  'the months add up to the expenses less the refunds'({ after: { records, seen } }) {
     expect(sumOf(spendingTrend(records, eachMonth(seen.from, seen.to)))).toBe(
-      sumOf(records.expenses.all()),
+      sumOf(records.expenses.all()) - sumOf(records.refunds.all()),
     );
   },
 };
