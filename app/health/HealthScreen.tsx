@@ -11,8 +11,7 @@ import { lastUnit } from '@/rules/health/readings';
 import { VITAL_NAMES } from '@/rules/health/units';
 import { settleView } from '@/rules/health/view';
 import { unitName } from '@/rules/health/wording';
-import { allMedicines } from '@/rules/medicines/dose';
-import { medicineStatus } from '@/rules/medicines/overview';
+import { currentMedicines } from '@/rules/medicines/overview';
 import { countOf, joinDetails } from '@/rules/words';
 import { useToday } from '@/stores/clock';
 import { useAllRecords } from '@/stores/records';
@@ -27,7 +26,10 @@ export function HealthScreen({ navigation }: RouteProps<'Health'>): ReactNode {
   const today = useToday();
   const chosen = useChosenVitals();
   const view = useMemo(() => settleView(records, chosen, today), [records, chosen, today]);
-  const [shown, setShown] = useState<'vitals' | 'labs' | 'medicines'>('vitals');
+  const medicineCount = currentMedicines(records, today).length;
+  const [shown, setShown] = useState<'vitals' | 'labs' | 'medicines'>(
+    medicineCount > 0 && records.vitals.size === 0 ? 'medicines' : 'vitals',
+  );
   const { type } = view;
   const labCount = records.labSummaries.size;
   const aboutLabs =
@@ -38,9 +40,6 @@ export function HealthScreen({ navigation }: RouteProps<'Health'>): ReactNode {
   // The next visit opens on the present again.
   useEffect(() => () => showVitals({ back: 0 }), []);
 
-  const medicineCount = allMedicines(records).filter(
-    (medicine) => medicineStatus(records, medicine, today) !== 'stopped',
-  ).length;
   const tab = {
     vitals: {
       about: aboutVitals,

@@ -16,6 +16,7 @@ import { billsByDueDate } from '@/rules/bills/overview';
 import type { Bill } from '@/rules/bills/schema';
 import { describeDocuments } from '@/rules/documents/overview';
 import { latestReading } from '@/rules/health/readings';
+import { currentMedicines } from '@/rules/medicines/overview';
 import { describeNotes } from '@/rules/notes/overview';
 import type { Records } from '@/rules/records/records';
 import { reminderOverview } from '@/rules/reminders/overview';
@@ -63,11 +64,17 @@ function describeHealth({ vitals, labSummaries }: Records, today: Day): string {
 
 function HealthMenuRow(): ReactNode {
   const navigation = useNavigation();
+  const records = useAllRecords();
+  const today = useCalendarDay();
+  const medicines = currentMedicines(records, today).length;
   return (
     <MenuRow
       icon={HeartPulse}
       title="Health"
-      detail={describeHealth(useAllRecords(), useCalendarDay())}
+      detail={joinDetails(
+        medicines > 0 && countOf(medicines, 'medicine'),
+        describeHealth(records, today),
+      )}
       onPress={() => navigation.navigate('Health')}
     />
   );

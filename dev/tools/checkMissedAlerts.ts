@@ -43,7 +43,7 @@ const DECLARATIONS = {
 };
 
 const OCCURRENCE = 'occurrence' satisfies keyof AlertPayload;
-const RECORD_ID = 'id' satisfies keyof NonNullable<AlertPayload[typeof OCCURRENCE]>;
+const RECORD_IDS: (keyof NonNullable<AlertPayload[typeof OCCURRENCE]>)[] = ['id', 'sharedWith'];
 
 function checkDeclarations(): void {
   for (const [file, declarations] of Object.entries(DECLARATIONS)) {
@@ -70,7 +70,7 @@ export async function checkMissedAlerts(android: string): Promise<void> {
   const source = readFileSync(join(main, 'java/daykeep/alerts/MissedAlertsReceiver.kt'), 'utf8');
   assert.match(source, /^package daykeep\.alerts$[^]*^class MissedAlertsReceiver /m);
   assert(source.includes(`optJSONObject("${OCCURRENCE}")`));
-  assert(source.includes(`optString("${RECORD_ID}")`));
+  for (const field of RECORD_IDS) assert(source.includes(`optString("${field}")`));
 
   const [original, ...others] = await receiversIn(LIBRARY);
   assert.deepEqual(others, [], 'expo-notifications has another receiver.');

@@ -53,6 +53,12 @@ export function medicineStatus(records: Records, medicine: Medicine, today: Day)
   return next ? 'scheduled' : 'stopped';
 }
 
+/** Those that are neither stopped nor finished. */
+export function currentMedicines(records: Records, today: Day): Medicine[] {
+  const { scheduled, asNeeded } = medicinesByStatus(records, today);
+  return [...scheduled, ...asNeeded];
+}
+
 /** In an order that a tick does not change: by first time of day, then by name. */
 export function medicinesByStatus(
   records: Records,

@@ -19,7 +19,7 @@ import {
 } from '@/rules/time/localTime';
 import type { Moment } from '@/rules/time/moment';
 import { blankReminderDraft, type ReminderDraft, toReminderDraft } from './draft';
-import { tickForReading } from './readings';
+import { tickForReadings } from './readings';
 import { nextMinute, rescheduleOneOff, rescheduleRepeat, takeOver } from './reschedule';
 import type { Reminder, ReminderSchedule } from './schema';
 import { finalSlot, slotsBetween, timesOf, timetableOf, timetableSlots } from './slots';
@@ -154,7 +154,11 @@ function hasTiming(
 }
 
 /** A dose that is replaced before it applied to anything leaves no trace. */
-function keepPastDose(records: Records, { id, dose, pastDoses = [] }: Reminder, now: Moment): Records {
+function keepPastDose(
+  records: Records,
+  { id, dose, pastDoses = [] }: Reminder,
+  now: Moment,
+): Records {
   const edited = records.reminders.get(id)!;
   if (isSameData(dose, edited.dose)) return records;
   const lastSlot = lastSettledSlot(records, edited, now);
@@ -191,8 +195,7 @@ export function editReminder(
   let next = keepPastDose(applyDraft(records, old, timed, now), old, now);
   if (draft.reading && draft.reading !== old.reading) {
     const today = { from: now.today, to: now.calendarDay };
-    for (const vital of readingsBetween(next.vitals, draft.reading, today))
-      next = tickForReading(next, vital);
+    next = tickForReadings(next, readingsBetween(next.vitals, draft.reading, today));
   }
   next = withCount(next, id, draft, context.now);
   return next === records ? records : noteLowStock(next, id, context.now);

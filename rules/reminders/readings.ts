@@ -66,6 +66,14 @@ export function tickForReading(
     );
 }
 
+/** For readings that are already in the records, such as those of an import. */
+export function tickForReadings(records: Records, vitals: readonly Vital[]): Records {
+  const wanted = new Set(records.reminders.all().map(({ reading }) => reading));
+  return vitals
+    .filter(({ type }) => wanted.has(type))
+    .reduce((ticked, vital) => tickForReading(ticked, vital), records);
+}
+
 /** A reading that is moved takes its tick along, unless it has only come nearer to its time. */
 export function followReading(records: Records, old: Vital, vital: Vital): Records {
   if (old.at === vital.at && old.type === vital.type) return records;

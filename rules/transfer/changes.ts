@@ -2,6 +2,7 @@ import { storePastMilestones } from '@/rules/habits/milestones';
 import { type AnyRow, COLLECTION_NAMES, type CollectionName } from '@/rules/records/collections';
 import { checkAhead, mapTables, type Records, tableOf } from '@/rules/records/records';
 import { deleteRecords } from '@/rules/records/references';
+import { tickForReadings } from '@/rules/reminders/readings';
 import { eachInSteps, mapInSteps, type Steps } from '@/rules/steps';
 import type { Day } from '@/rules/time/days';
 import type { ImportPlan } from './importPlan';
@@ -32,7 +33,8 @@ export function addImported(records: Records, rows: Rows, planned: Records, toda
     const taken = new Set(rivals.map(keyOf));
     return table.add(taken.size === 0 ? all : all.filter((row) => !taken.has(keyOf(row))));
   });
-  return rows.habitChecks?.length ? storePastMilestones(added, today) : added;
+  const ticked = tickForReadings(added, rows.vitals ?? []);
+  return rows.habitChecks?.length ? storePastMilestones(ticked, today) : ticked;
 }
 
 /** What has since been recorded for an imported record goes with it. A category in use stays. */

@@ -1,6 +1,7 @@
 import { markOf } from '@/rules/agenda/marks';
 import { toReminderDraft } from '@/rules/reminders/draft';
 import { readingAt } from '@/rules/reminders/readings';
+import { addImported, removeImported } from '@/rules/transfer/changes';
 import { deleteVital, saveVital } from '@/stores/health';
 import { currentRecords } from '@/stores/records';
 import { saveReminder } from '@/stores/reminders';
@@ -71,4 +72,12 @@ test("a reminder that starts to ask is ticked by that day's readings", async () 
   await saveVital(pressure('08:05'));
   await saveReminder(toReminderDraft(reminder), reminder.id);
   expect(figures()).toEqual([124, undefined]);
+});
+
+test('imported readings tick too, and taking the import back unticks', () => {
+  const records = recordsWith({ reminders: [reminder] });
+  const rows = { vitals: [{ ...pressure('20:05'), id: 'imported' }] };
+  const imported = addImported(records, rows, records, '2027-01-09');
+  expect(markOf(imported, reminder.id, today('20:00')).at).toBe(today('20:05'));
+  expect(removeImported(imported, rows).occurrenceMarks.size).toBe(0);
 });
