@@ -1,5 +1,6 @@
-import type { ComponentType, ReactElement } from 'react';
+import type { ComponentType, ReactElement, ReactNode } from 'react';
 import { DueRow } from '@/app/agenda/DueRow';
+import { KINDS } from '@/app/agenda/kinds';
 import { ZoneChangeBanner } from '@/app/alerts/ZoneChangeBanner';
 import { BackupNudge } from '@/app/backup/BackupNudge';
 import { BillEntryRow } from '@/app/bills/BillEntryRow';
@@ -7,11 +8,15 @@ import { cancelQuestionRows } from '@/app/bills/CancelQuestion';
 import { HabitEntryRow } from '@/app/habits/HabitEntryRow';
 import { DOSE_GROUPS, refillRows } from '@/app/medicines/todayRows';
 import { ReminderEntryRow } from '@/app/reminders/ReminderEntryRow';
+import { useFormat } from '@/components/common/format';
+import { Row } from '@/components/ui/Row';
 import type { AgendaEntry, EntryKind } from '@/rules/agenda/entry';
 import { occurrenceKey } from '@/rules/agenda/schema';
+import type { TodayEntry } from '@/rules/agenda/todaySections';
 import { groupBy } from '@/rules/groupBy';
 import type { Records } from '@/rules/records/records';
 import type { Moment } from '@/rules/time/moment';
+import { joinDetails } from '@/rules/words';
 import { DateDoubtBanner } from './DateDoubtBanner';
 
 // What each feature puts on Today.
@@ -49,20 +54,27 @@ export const EXTRA_ROWS: Record<Place, ((records: Records, day: Moment) => React
   afterBills: [cancelQuestionRows],
 };
 
-export function entryRows(entries: AgendaEntry[], records: Records): ReactElement[] {
+function LapsedRow({ entry: { title, start } }: { entry: AgendaEntry }): ReactNode {
+  const detail = joinDetails(useFormat().time(start), 'not recorded');
+  return <Row title={title} detail={detail} color={KINDS.reminder.color} dimmed />;
+}
+
+export function entryRows(entries: TodayEntry[], records: Records): ReactElement[] {
   // An item of several days is on both today and tomorrow.
   const keyOf = (entry: AgendaEntry): string => entry.day + occurrenceKey(entry.occurrence);
+  const rowsFor = ({ kind, lapsed }: TodayEntry): KindRows =>
+    lapsed ? { Row: LapsedRow } : ROWS[kind];
   const groups = groupBy(
     entries,
-    (entry) => ROWS[entry.kind].group?.keyOf(entry, records) ?? keyOf(entry),
+    (entry) => rowsFor(entry).group?.keyOf(entry, records) ?? keyOf(entry),
   );
   return [...groups.values()].map((members) => {
     const first = members[0]!;
-    const { Row, group } = ROWS[first.kind];
+    const { Row: Single, group } = rowsFor(first);
     return group && members.length > 1 ? (
       <group.Group key={keyOf(first)} entries={members} />
     ) : (
-      <Row key={keyOf(first)} entry={first} />
+      <Single key={keyOf(first)} entry={first} />
     );
   });
 }

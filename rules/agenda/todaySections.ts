@@ -1,3 +1,4 @@
+import { compareText } from '@/rules/time/days';
 import { dayOf } from '@/rules/time/localTime';
 import type { Moment } from '@/rules/time/moment';
 import type { AgendaEntry } from './entry';
@@ -14,12 +15,18 @@ export interface Visit {
   settled: ReadonlySet<string>;
   /** Whether those gather in a fold. */
   foldsDone: boolean;
+  missedDoses: AgendaEntry[];
 }
 
 export type SectionName =
   'overdue' | 'moreOverdue' | 'schedule' | 'habits' | 'bills' | 'tomorrow' | 'done';
 
-export type TodaySections = Record<SectionName, AgendaEntry[]>;
+export interface TodayEntry extends AgendaEntry {
+  /** A missed dose that was overtaken during the visit. It only holds its place. */
+  lapsed?: boolean;
+}
+
+export type TodaySections = Record<SectionName, TodayEntry[]>;
 
 function entriesOf({ overdue, schedule, habits, bills }: TodayAgenda): AgendaEntry[] {
   return [...overdue, ...schedule, ...habits, ...bills];
@@ -30,6 +37,7 @@ export function beginVisit(agenda: TodayAgenda, now: Moment, rowsOnScreen: numbe
   const settled = entries.filter((entry) => entry.state !== 'open' || hasPassed(entry, now.local));
   return {
     settled: new Set(settled.map(({ occurrence }) => occurrenceKey(occurrence))),
+    missedDoses: agenda.overdue.filter((entry) => isDose(entry) && entry.state === 'open'),
     foldsDone: entries.length + (isEvening(now) ? agenda.tomorrow.length : 0) > rowsOnScreen,
   };
 }
@@ -52,9 +60,15 @@ export function todaySections(agenda: TodayAgenda, visit: Visit, now: Moment): T
       .filter((entry) => entry.state !== 'open' && !wasSettled(entry))
       .map(({ occurrence }) => occurrence.id),
   );
+  const present = new Set(agenda.overdue.map(({ occurrence }) => occurrenceKey(occurrence)));
+  const lapsed = visit.missedDoses
+    .filter(({ occurrence }) => !present.has(occurrenceKey(occurrence)))
+    .map((dose) => ({ ...dose, lapsed: true }));
   const doses = missed
     .filter(isDose)
-    .filter(({ state, occurrence }) => state !== 'open' || !justTicked.has(occurrence.id));
+    .filter(({ state, occurrence }) => state !== 'open' || !justTicked.has(occurrence.id))
+    .concat(lapsed)
+    .sort((a, b) => compareText(b.start, a.start) || compareText(a.title, b.title));
   const others = missed.filter((entry) => !isDose(entry));
   // A fold takes the room of one row, so it never holds just one.
   const unfolded = others.length > OVERDUE_ROWS + 1 ? OVERDUE_ROWS : others.length;

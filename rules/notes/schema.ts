@@ -9,6 +9,8 @@ export const noteSchema = v.object({
   items: v.array(v.object({ id: idField, text: v.string(), checked: v.boolean() })),
   pinned: v.boolean(),
   updatedAt: timestampField,
+  /** For a checklist. */
+  onToday: v.optional(v.boolean()),
 });
 
 export type Note = v.InferOutput<typeof noteSchema>;

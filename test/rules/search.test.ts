@@ -36,6 +36,11 @@ test.each([
   ['दवा लेना', 'दवा', '[दवा] लेना'],
   ['🎂 Mum’s cake', "mum's 🎂", '[🎂] [Mum’s] cake'],
   ['Learn C++ (again)', 'c++ (again', 'Learn [C++] ([again])'],
+  ['Wi-Fi code', 'wifi', '[Wi-Fi] code'],
+  ['WiFi code', 'wi-fi', '[WiFi] code'],
+  ['Follow up', 'follow-up', '[Follow up]'],
+  ['Vitamin B-12', 'b12', 'Vitamin [B-12]'],
+  ['Deposit $1,200.00', '1200', 'Deposit $[1,200].00'],
   ['Current rent', 'rent', 'Current [rent]'],
 ])('“%s” is found by “%s”', (text, query, marks) => {
   expect(filter([text, 'Something else'], query)).toEqual([text]);
@@ -145,6 +150,15 @@ test('a bill is found by the amount on a bank statement', () => {
   const records = recordsWith({ bills: [aBill(), aBill({ name: 'Gym', amountMinor: 2450 })] });
   expect(rowsFound(records, '24,50')).toMatchObject([{ name: 'Gym' }]);
 });
+
+test.each(['1,200', '$1,200.00', '1.200,00', '1200'])(
+  '“%s” finds a bill of 1,200.00 alone',
+  (query) => {
+    const bills = [aBill({ amountMinor: 120000 }), aBill({ amountMinor: 1200 })];
+    expect(rowsFound(recordsWith({ bills }), query)).toEqual([bills[0]]);
+    expect(rowsFound(recordsWith({ bills }), '12.00')).toEqual([bills[1]]);
+  },
+);
 
 test('an excerpt shows the passage that the title does not', () => {
   const body = `First line\n${'filler '.repeat(50)}the cumin goes in last`;
