@@ -46,6 +46,20 @@ export const deviceStateSchema = v.object({
   /** The day of the oldest change that no backup holds. */
   unbackedSince: v.optional(dayField),
   backupNudgeDismissedOn: v.optional(dayField),
+  /** Present while backups are protected. The recovery key itself is in the key store. */
+  backupKeyChecksum: v.optional(v.string()),
+  dailyCopy: v.optional(
+    v.object({
+      folder: v.object({ address: v.string(), name: v.string() }),
+      /** The addresses of the files that Daykeep put there, newest first. It removes no others. */
+      copies: v.array(v.string()),
+      madeOn: v.optional(dayField),
+      /** The first attempt since then. */
+      begunOn: v.optional(dayField),
+    }),
+  ),
+  /** An Erase has been saved, and has still to remove the snapshots, the log and the key. */
+  erasing: v.optional(v.boolean()),
 });
 
 export type Settings = v.InferOutput<typeof settingsSchema>;
