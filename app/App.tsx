@@ -7,6 +7,7 @@ import { type ReactNode, useEffect } from 'react';
 import { AppState } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { TapShield } from '@/components/common/TapShield';
 import { SheetHost } from '@/components/ui/sheets/SheetHost';
 import { keepDailySnapshot } from '@/stores/backup/upkeep';
 import { runClock, useClock } from '@/stores/clock';
@@ -62,11 +63,13 @@ export function App(): ReactNode {
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <KitProvider>
           <AppLock>
-            <ErrorBoundary>
-              <SheetHost>{status === 'ready' ? <Navigation /> : <RecoveryScreen />}</SheetHost>
-            </ErrorBoundary>
-            <Notices />
+            <Notices>
+              <ErrorBoundary>
+                <SheetHost>{status === 'ready' ? <Navigation /> : <RecoveryScreen />}</SheetHost>
+              </ErrorBoundary>
+            </Notices>
           </AppLock>
+          <TapShield />
         </KitProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>

@@ -1,10 +1,10 @@
 import { type ReactNode, useEffect } from 'react';
-import { hideUndoToast, showToast, Toasts } from '@/components/ui/Toasts';
+import { hideUndoToast, showToast, TakesToasts } from '@/components/ui/Toasts';
 import { useLock, useLocked } from '@/stores/lock';
 import { useNotices } from '@/stores/notices';
 
 /** Shows the stores' notices as toasts. One raised while the app is out of sight waits for it. */
-export function Notices(): ReactNode {
+export function Notices({ children }: { children: ReactNode }): ReactNode {
   const notice = useNotices((state) => state.latest);
   const away = useLock((state) => state.away);
   const outOfSight = useLocked() || away;
@@ -17,5 +17,5 @@ export function Notices(): ReactNode {
   useEffect(() => {
     if (!offersUndo) hideUndoToast();
   }, [offersUndo]);
-  return <Toasts />;
+  return <TakesToasts value>{children}</TakesToasts>;
 }

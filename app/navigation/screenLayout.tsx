@@ -4,10 +4,12 @@ import {
   type PropsWithChildren,
   type ReactElement,
   type ReactNode,
+  useContext,
   useLayoutEffect,
   useState,
 } from 'react';
 import { createStore } from 'zustand';
+import { TakesToasts } from '@/components/ui/Toasts';
 import { currentRecords, ShownRecords, useRecordsStore } from '@/stores/records';
 import type { Routes } from './routes';
 
@@ -16,6 +18,7 @@ type StackNavigation = NativeStackNavigationProp<Routes>;
 function RecordsWhileInFront({ children }: PropsWithChildren): ReactNode {
   const navigation = useNavigation<StackNavigation>();
   const inFront = useIsFocused();
+  const takesToasts = useContext(TakesToasts) && inFront;
   const [shown] = useState(() => createStore(() => ({ records: currentRecords() })));
 
   // A layout effect, so that a screen that returns to the front is never painted out of date.
@@ -30,7 +33,11 @@ function RecordsWhileInFront({ children }: PropsWithChildren): ReactNode {
     return stack.addListener('transitionStart', catchUp);
   }, [inFront, navigation, shown]);
 
-  return <ShownRecords value={shown}>{children}</ShownRecords>;
+  return (
+    <ShownRecords value={shown}>
+      <TakesToasts value={takesToasts}>{children}</TakesToasts>
+    </ShownRecords>
+  );
 }
 
 /** For every navigator: a screen out of sight keeps its records, so a change redraws one screen. */

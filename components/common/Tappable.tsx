@@ -6,6 +6,7 @@ import {
   StyleSheet,
   type ViewStyle,
 } from 'react-native';
+import { useShieldedPress } from './TapShield';
 import { useTheme } from './theme';
 
 export interface TappableProps extends Omit<PressableProps, 'style' | 'children'> {
@@ -21,9 +22,12 @@ export function Tappable({
   role = 'button',
   style,
   disabled,
+  onPress,
+  onPressIn,
   ...props
 }: TappableProps): ReactNode {
   const theme = useTheme();
+  const press = useShieldedPress(label, { onPress: disabled ? null : onPress, onPressIn });
   return (
     <Pressable
       role={role}
@@ -31,6 +35,7 @@ export function Tappable({
       disabled={disabled}
       android_ripple={{ color: theme.rule, foreground: true }}
       style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
+      {...press}
       {...props}
     />
   );

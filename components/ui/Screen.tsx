@@ -11,6 +11,7 @@ import { Icon } from '@/components/icons/Icon';
 import { PAGE_MAX_WIDTH, SPACE, TOUCH_TARGET } from '@/constants/sizes';
 import { AboveKeyboard } from './AboveKeyboard';
 import { Dock } from './Dock';
+import { RoomLeftByToast, useToastSlot } from './Toasts';
 
 export interface ScreenProps {
   title: string;
@@ -60,6 +61,7 @@ export function Screen({ aside, footer, dock, children, ...heading }: ScreenProp
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const aboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
+  const { slot, roomLeft } = useToastSlot();
   const bottomInset = aboveTabBar ? 0 : insets.bottom;
   const padding = {
     paddingTop: Math.max(insets.top, SPACE.medium) + SPACE.medium,
@@ -75,8 +77,9 @@ export function Screen({ aside, footer, dock, children, ...heading }: ScreenProp
             <Heading {...heading} />
             {aside && <View style={styles.aside}>{aside}</View>}
           </View>
-          {children}
+          <RoomLeftByToast value={roomLeft}>{children}</RoomLeftByToast>
         </Arrive>
+        {slot}
         {footer}
         {dock && <Dock>{dock}</Dock>}
       </View>

@@ -1,6 +1,7 @@
-import { type ReactNode, type RefObject, useRef } from 'react';
+import { type ReactNode, type RefObject, useContext, useRef } from 'react';
 import { ScrollView, type ScrollViewProps, StyleSheet } from 'react-native';
 import { SPACE } from '@/constants/sizes';
+import { RoomLeftByToast } from './Toasts';
 import { useInputAboveKeyboard } from './useInputAboveKeyboard';
 
 interface ScrollAreaProps extends ScrollViewProps {
@@ -18,11 +19,18 @@ export function ScrollArea({
   const ownRef = useRef<ScrollView>(null);
   const scroller = ref ?? ownRef;
   useInputAboveKeyboard(scroller);
+  // Rows that sit at the bottom would otherwise drop from under a finger when a toast goes.
+  const paddingBottom = SPACE.small + useContext(RoomLeftByToast);
   return (
     <ScrollView
       ref={scroller}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[styles.content, styles[anchor], contentContainerStyle]}
+      contentContainerStyle={[
+        styles.content,
+        styles[anchor],
+        anchor === 'bottom' && { paddingBottom },
+        contentContainerStyle,
+      ]}
       {...props}
     />
   );

@@ -1,8 +1,8 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { type ReactNode, useState } from 'react';
-import { AccessibilityInfo, Keyboard, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { createContext, type ReactNode, useContext, useEffect, useState } from 'react';
+import { AccessibilityInfo, View, type ViewProps } from 'react-native';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
+import { create } from 'zustand';
 import { Arrive } from '@/components/common/Arrive';
 import { Button } from '@/components/common/Button';
 import { Text } from '@/components/common/Text';
@@ -10,10 +10,10 @@ import { themedStyles, useTheme } from '@/components/common/theme';
 import { Hexagon } from '@/components/icons/Hexagon';
 import { Icon } from '@/components/icons/Icon';
 import { LONG_TOAST_MS, TOAST_MS } from '@/constants/durations';
-import { BORDER, PAGE_MAX_WIDTH, RADIUS, ROW_HEIGHT, SPACE } from '@/constants/sizes';
+import { BORDER, RADIUS, ROW_HEIGHT, SPACE } from '@/constants/sizes';
 
-/** The height of a dock and the tab bar. */
-const CONTROLS_HEIGHT = 132;
+/** Beyond this length a toast loses its middle, which is the end of a long title. */
+const OVERLONG = /^([^]{32})[^]{16,}?\s([^]{1,36})$/u;
 
 // Sliding in across the dock, a toast would take taps that were meant for it.
 const NO_SLIDE = { type: 'timing', duration: 0 } as const;
@@ -24,79 +24,95 @@ interface ToastContent {
   undo?(): unknown;
 }
 
-let offersUndo = false;
+type ShownToast = ToastContent & { until: number };
 
-/** Clears the bottom of the screen for a sheet or a form that opens there. */
+const useShownToast = create<{ toast?: ShownToast }>(() => ({}));
+
+/** True for the screen or the sheet in front, and never for the lock. */
+export const TakesToasts = createContext(false);
+
+/** The height of a toast that has come and gone since the screen came to the front. */
+export const RoomLeftByToast = createContext(0);
+
+function hideToast(): void {
+  useShownToast.setState({ toast: undefined });
+}
+
 export function hideUndoToast(): void {
-  if (offersUndo) Toast.hide();
-  offersUndo = false;
+  if (useShownToast.getState().toast?.undo) hideToast();
 }
 
 export function showToast(content: ToastContent): void {
   const { text, tone, undo } = content;
-  offersUndo = undo !== undefined;
   AccessibilityInfo.announceForAccessibility(undo ? `${text}. Undo is available.` : text);
-  Toast.show({
-    type: 'notice',
-    props: content,
-    // Undo belongs by the thumb, unless the keyboard would cover it. The rest stays clear of forms.
-    position: undo && !Keyboard.isVisible() ? 'bottom' : 'top',
-    visibilityTime: undo || tone === 'bad' ? LONG_TOAST_MS : TOAST_MS,
-  });
+  const until = performance.now() + (undo || tone === 'bad' ? LONG_TOAST_MS : TOAST_MS);
+  useShownToast.setState({ toast: { ...content, until } });
 }
 
-function ToastCard({ text, tone = 'plain', undo }: ToastContent): ReactNode {
+type ToastCardProps = ToastContent & Pick<ViewProps, 'onLayout'>;
+
+function ToastCard({ text, tone = 'plain', undo, onLayout }: ToastCardProps): ReactNode {
   const theme = useTheme();
   const styles = useStyles();
   const color = tone === 'plain' ? theme.ink : theme[tone];
-  const [used] = useState(() => new WeakSet<object>());
-  function undoOnce(): void {
-    if (!undo || used.has(undo)) return;
-    used.add(undo);
-    Toast.hide();
-    undo();
+  const isError = tone === 'bad';
+  function takeBack(): void {
+    hideToast();
+    undo?.();
   }
   return (
-    <Arrive from={undo ? 'below' : 'above'} style={styles.frame}>
-      <View
-        role={tone === 'bad' ? 'alert' : 'status'}
-        style={[styles.card, { borderColor: color }]}
-      >
-        {tone === 'bad' ? (
-          <Icon glyph={TriangleAlert} tone="bad" />
-        ) : (
-          <Hexagon filled color={color} />
-        )}
-        <Text size="label" style={styles.text}>
-          {text}
+    <Arrive from="below" onLayout={onLayout} style={styles.frame}>
+      <View role={isError ? 'alert' : 'status'} style={[styles.card, { borderColor: color }]}>
+        {isError && <Icon glyph={TriangleAlert} tone="bad" />}
+        {!isError && !theme.largeText && <Hexagon filled color={color} />}
+        <Text size="label" numberOfLines={isError ? undefined : 3} style={styles.text}>
+          {isError ? text : text.replace(OVERLONG, '$1… $2')}
         </Text>
         {/* The toast takes a finger that slips by two points for a swipe. */}
-        {undo && <Button label="Undo" small cancelable={false} onPress={undoOnce} />}
+        {undo && <Button label="Undo" small cancelable={false} onPress={takeBack} />}
       </View>
     </Arrive>
   );
 }
 
 const CONFIG: ToastConfig = {
-  // A hidden toast is only moved off screen, where a screen reader would still find its Undo.
-  notice: ({ isVisible, props }) => isVisible && <ToastCard {...(props as ToastContent)} />,
+  notice: ({ isVisible, props }) => isVisible && <ToastCard {...(props as ToastCardProps)} />,
 };
 
-export function Toasts(): ReactNode {
-  const { largeText } = useTheme();
-  const insets = useSafeAreaInsets();
-  return (
-    <Toast
-      config={CONFIG}
-      animationConfig={NO_SLIDE}
-      topOffset={Math.max(insets.top, SPACE.medium) + SPACE.medium}
-      bottomOffset={insets.bottom + CONTROLS_HEIGHT + (largeText ? SPACE.wide : 0)}
-    />
+/** A toast has room of its own, so it covers nothing. It follows the user from screen to screen. */
+export function useToastSlot(): { slot: ReactNode; roomLeft: number } {
+  const inFront = useContext(TakesToasts);
+  const toast = useShownToast((state) => (inFront ? state.toast : undefined));
+  const [height, setHeight] = useState(0);
+  if (!inFront && height > 0) setHeight(0);
+
+  useEffect(() => {
+    if (!toast) return;
+    const props: ToastCardProps = {
+      ...toast,
+      onLayout: ({ nativeEvent }) => setHeight(nativeEvent.layout.height),
+    };
+    Toast.show({ props, visibilityTime: Math.max(toast.until - performance.now(), 0) });
+  }, [toast]);
+
+  const slot = toast && (
+    <View style={{ height }}>
+      <Toast
+        type="notice"
+        config={CONFIG}
+        position="bottom"
+        bottomOffset={0}
+        avoidKeyboard={false}
+        animationConfig={NO_SLIDE}
+        onHide={hideToast}
+      />
+    </View>
   );
+  return { slot, roomLeft: toast ? 0 : height };
 }
 
 const useStyles = themedStyles((theme) => ({
-  frame: { width: '100%', maxWidth: PAGE_MAX_WIDTH, paddingHorizontal: SPACE.page },
+  frame: { width: '100%', paddingTop: SPACE.tight, paddingBottom: SPACE.small },
   card: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactNode, useRef, useState } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { useFormat } from '@/components/common/format';
+import { useShieldedPress } from '@/components/common/TapShield';
 import { themedStyles, useTheme } from '@/components/common/theme';
 import { RADIUS, SPACE } from '@/constants/sizes';
 import type { AgendaEntry } from '@/rules/agenda/entry';
@@ -42,13 +43,17 @@ function FreeTime({ day }: { day: Day }): ReactNode {
     navigation.navigate('QuickEntry', { day, time });
   }
 
+  const label = `Add on ${useFormat().day(day, 'long')}`;
+  const press = useShieldedPress(label, {
+    onPress: add,
+    onPressIn: ({ nativeEvent }) => touch(nativeEvent.locationY),
+  });
   return (
     <Pressable
       role="button"
-      aria-label={`Add on ${useFormat().day(day, 'long')}`}
-      onPressIn={({ nativeEvent }) => touch(nativeEvent.locationY)}
+      aria-label={label}
+      {...press}
       onPressOut={() => setMarked(undefined)}
-      onPress={add}
       style={StyleSheet.absoluteFill}
     >
       {marked !== undefined && <View style={[styles.slot, { top: marked * perMinute }]} />}

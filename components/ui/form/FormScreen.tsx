@@ -1,5 +1,5 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { type ReactNode, useCallback, useEffect, useRef, useState } from 'react';
+import { type ReactNode, useCallback, useRef, useState } from 'react';
 import { type ScrollView, StyleSheet, View } from 'react-native';
 import { Button } from '@/components/common/Button';
 import { useTheme } from '@/components/common/theme';
@@ -7,7 +7,6 @@ import { DeleteButton } from '@/components/ui/Dock';
 import { Screen, type ScreenProps } from '@/components/ui/Screen';
 import { ScrollArea } from '@/components/ui/ScrollArea';
 import { confirm } from '@/components/ui/sheets/confirm';
-import { hideUndoToast } from '@/components/ui/Toasts';
 import { SPACE } from '@/constants/sizes';
 import { RefusalsContext } from './FieldError';
 import type { Form } from './useForm';
@@ -68,8 +67,6 @@ export function FormScreen<Output>({
   const fields = useRef<View>(null);
   const [refusals, setRefusals] = useState(0);
   const revealed = useRef(0);
-
-  useEffect(hideUndoToast, []);
 
   // Each refused save scrolls once, to the first field with an error.
   const reveal = useCallback(

@@ -1,14 +1,35 @@
 import { type ReactNode, useEffect } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useShieldedPress } from '@/components/common/TapShield';
 import { themedStyles, tint } from '@/components/common/theme';
 import { useHardwareBack } from '@/components/common/useHardwareBack';
 import { AboveKeyboard } from '@/components/ui/AboveKeyboard';
-import { SPACE } from '@/constants/sizes';
+import { TakesToasts, useToastSlot } from '@/components/ui/Toasts';
+import { PAGE_MAX_WIDTH, SPACE } from '@/constants/sizes';
 import { useOpenSheets } from './openSheet';
 
 function dismissAll(): void {
   for (const sheet of useOpenSheets.getState().sheets) sheet.dismiss();
+}
+
+function AboveSheet({ onPress }: { onPress(): void }): ReactNode {
+  const styles = useStyles();
+  const minHeight = useSafeAreaInsets().top + SPACE.wide;
+  const press = useShieldedPress('Close', { onPress });
+  const { slot } = useToastSlot();
+  return (
+    <>
+      <Pressable
+        aria-hidden
+        accessible={false}
+        tabIndex={-1}
+        {...press}
+        style={[styles.app, { minHeight }]}
+      />
+      <View style={styles.toast}>{slot}</View>
+    </>
+  );
 }
 
 /** Sheets are plain views and not native modals, which would hide toasts and escape the app lock. */
@@ -24,7 +45,7 @@ export function SheetHost({ children }: { children: ReactNode }): ReactNode {
   return (
     <>
       <View aria-hidden={top !== undefined} collapsable={false} style={styles.app}>
-        {children}
+        <TakesToasts value={!top}>{children}</TakesToasts>
       </View>
       {sheets.map((sheet) => (
         <View
@@ -34,13 +55,9 @@ export function SheetHost({ children }: { children: ReactNode }): ReactNode {
           style={[StyleSheet.absoluteFill, styles.veil]}
         >
           <AboveKeyboard inset={insets.bottom} style={styles.app}>
-            <Pressable
-              aria-hidden
-              accessible={false}
-              tabIndex={-1}
-              onPress={sheet.dismiss}
-              style={[styles.app, { minHeight: insets.top + SPACE.wide }]}
-            />
+            <TakesToasts value={sheet === top}>
+              <AboveSheet onPress={sheet.dismiss} />
+            </TakesToasts>
             {sheet.content}
           </AboveKeyboard>
         </View>
@@ -51,5 +68,11 @@ export function SheetHost({ children }: { children: ReactNode }): ReactNode {
 
 const useStyles = themedStyles((theme) => ({
   app: { flex: 1 },
+  toast: {
+    width: '100%',
+    maxWidth: PAGE_MAX_WIDTH,
+    alignSelf: 'center',
+    paddingHorizontal: SPACE.page,
+  },
   veil: { backgroundColor: tint(theme.page, 0.82) },
 }));

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 import { create } from 'zustand';
-import { hideUndoToast } from '@/components/ui/Toasts';
 
 interface OpenSheet {
   id: number;
@@ -18,7 +17,6 @@ export function openSheet<Result>(
   render: (close: (result?: Result) => void) => ReactNode,
 ): Promise<Result | undefined> {
   Keyboard.dismiss();
-  hideUndoToast();
   return new Promise((resolve) => {
     const id = ++lastId;
     function close(result?: Result): void {

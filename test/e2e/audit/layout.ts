@@ -86,23 +86,22 @@ export function layoutFaults({
     const scroller = scrollerOf(mark.element);
     return { ...mark, scroller, inView: shared(mark.box, boxOf(scroller)) };
   });
-  // A toast is the one opaque message, and is meant to cover what lies under it.
+  marks.forEach((a, index) => {
+    for (const b of marks.slice(index + 1)) {
+      const common = a.scroller === b.scroller ? shared(a.box, b.box) : shared(a.inView, b.inView);
+      if (a.element !== b.element && hasArea(common)) faults.add(`${a.name} overlaps ${b.name}`);
+    }
+  });
+
+  // A toast is the one opaque message, and borrows its room for only a moment.
   const toast = elements.find(
     (element) =>
       ['status', 'alert'].includes(element.role) && rgba(styleOf(element).backgroundColor)[3] === 1,
   );
-  const inToast = ({ element }) => toast?.contains(element);
-  marks.forEach((a, index) => {
-    for (const b of marks.slice(index + 1)) {
-      const common = a.scroller === b.scroller ? shared(a.box, b.box) : shared(a.inView, b.inView);
-      if (a.element !== b.element && hasArea(common) && inToast(a) === inToast(b))
-        faults.add(`${a.name} overlaps ${b.name}`);
-    }
-  });
-
+  const borrowed = toast?.parentElement.offsetHeight ?? 0;
   for (const scroller of new Set(marks.map((mark) => mark.scroller))) {
     const { clientHeight, scrollHeight } = scroller;
-    if (scrollHeight > clientHeight + SLACK && clientHeight < LEAST_SCROLLING_HEIGHT)
+    if (scrollHeight > clientHeight + SLACK && clientHeight + borrowed < LEAST_SCROLLING_HEIGHT)
       faults.add(`${quote(scroller)} scrolls in a height of only ${clientHeight}`);
   }
   return [...faults];
