@@ -17,10 +17,10 @@ export const TOUR = Object.assign(
 );
 
 /** Walks one leg, and calls `visit` with the name of each stop. */
-export async function walk(leg, { app, page, textScale = 1 }, visit) {
+export async function walk(leg, phone, visit) {
   for (const [stop, steps] of Object.entries(TOUR[leg])) {
     for (const step of steps) {
-      await step({ app, page, textScale });
+      await step({ textScale: 1, ...phone });
     }
     await settle(page);
     await visit(stop);

@@ -37,8 +37,8 @@ async function reach(page, control) {
 const press =
   (role) =>
   (...names) =>
-  async ({ app, page }) => {
-    for (const name of names) await (await reach(page, app.control(role, name).first())).click();
+  async ({ app, page, click = (control) => control.click() }) => {
+    for (const name of names) await click(await reach(page, app.control(role, name).first()));
   };
 export const [tap, tab, segment, toggle] = ['button', 'tab', 'radio', 'switch'].map(press);
 export const more =
