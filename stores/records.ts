@@ -2,6 +2,7 @@ import { createContext, useContext } from 'react';
 import { create, type StoreApi, useStore } from 'zustand';
 import { MINUTE_MS } from '@/constants/durations';
 import { isBlank } from '@/rules/backup/status';
+import { BACKED_UP_COLLECTIONS } from '@/rules/records/collections';
 import {
   type Change,
   changedCollections,
@@ -134,7 +135,10 @@ async function applyChange(change: Change): Promise<Revert | undefined> {
     }
     if (changedCollections(before, after).length > 0)
       revert = (current) => undoChange(current, before, after);
-    return after.device.unbackedSince ? after : withDevice(after, { unbackedSince: now.today });
+    const outdatesBackup =
+      !after.device.unbackedSince &&
+      BACKED_UP_COLLECTIONS.some((name) => after[name] !== records[name]);
+    return outdatesBackup ? withDevice(after, { unbackedSince: now.today }) : after;
   });
   if (offer && revert && !offer.revert(currentRecords())) withdrawOffer();
   return revert;

@@ -6,6 +6,7 @@ import Info from 'lucide-react-native/icons/info';
 import Palette from 'lucide-react-native/icons/palette';
 import Tags from 'lucide-react-native/icons/tags';
 import Trash from 'lucide-react-native/icons/trash';
+import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
 import type { RouteProps } from '@/app/navigation/routes';
 import { Button } from '@/components/common/Button';
@@ -16,6 +17,7 @@ import { Hint } from '@/components/ui/Hint';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollArea } from '@/components/ui/ScrollArea';
 import { SectionTitle } from '@/components/ui/SectionTitle';
+import { DAYS_KEPT } from '@/rules/deleted/deletions';
 import { lastBackupDay } from '@/rules/settings/lastBackup';
 import { countOf } from '@/rules/words';
 import { useAlertStatus } from '@/stores/alerts/status';
@@ -57,6 +59,7 @@ export function SettingsScreen({ navigation }: RouteProps<'Settings'>): ReactNod
   const format = useFormat();
   const settings = useRecords((records) => records.settings);
   const categoryCount = useRecords((records) => records.categories.size);
+  const deletedCount = useRecords((records) => records.deletions.size);
   const permission = useAlertStatus((status) => status.permission);
   const device = useRecords((records) => records.device);
   const backedUpOn = lastBackupDay(device, useDayMoment());
@@ -91,6 +94,16 @@ export function SettingsScreen({ navigation }: RouteProps<'Settings'>): ReactNod
           title="Restore"
           detail="Replace everything with a backup"
           onPress={() => navigation.navigate('Restore')}
+        />
+        <SettingsLink
+          icon={Undo2}
+          title="Recently deleted"
+          detail={
+            deletedCount > 0
+              ? `${countOf(deletedCount, 'record')} can be put back`
+              : `Keeps what you delete for ${DAYS_KEPT} days`
+          }
+          onPress={() => navigation.navigate('RecentlyDeleted')}
         />
         <SettingsLink
           icon={ArrowDownUp}

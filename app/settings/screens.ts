@@ -2,12 +2,14 @@ import { AboutScreen } from './AboutScreen';
 import { AlertsScreen } from './AlertsScreen';
 import { AppearanceScreen } from './AppearanceScreen';
 import { LicencesScreen } from './LicencesScreen';
+import { RecentlyDeletedScreen } from './RecentlyDeletedScreen';
 import { SettingsScreen } from './SettingsScreen';
 
 declare global {
   namespace ReactNavigation {
     interface RootParamList {
       Settings: undefined;
+      RecentlyDeleted: undefined;
       Appearance: undefined;
       Alerts: undefined;
       About: undefined;
@@ -18,6 +20,7 @@ declare global {
 
 export const settingsScreens = {
   Settings: SettingsScreen,
+  RecentlyDeleted: RecentlyDeletedScreen,
   Appearance: AppearanceScreen,
   Alerts: AlertsScreen,
   About: AboutScreen,

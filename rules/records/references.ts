@@ -25,9 +25,17 @@ export function deleteRecords(
   keys: readonly string[],
 ): Records {
   const table = records[name].remove(keys);
-  if (table === records[name]) return records;
+  return table === records[name] ? records : followGone({ ...records, [name]: table }, name, keys);
+}
+
+/** Deletes or unlinks whatever still refers to these records. */
+export function followGone(
+  records: Records,
+  name: CollectionName,
+  keys: readonly string[],
+): Records {
   const gone = new Set<unknown>(keys);
-  let next = { ...records, [name]: table };
+  let next = records;
   for (const other of COLLECTION_NAMES) {
     for (const { field, to, when, onDelete } of collectionOf(other).references) {
       if (to !== name) continue;

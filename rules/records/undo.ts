@@ -58,7 +58,7 @@ function sharesSchedule(own: RowChange[], since: RowChange[], records: Records):
 }
 
 /** The row with only this change's fields put back: undefined to delete it, null if they moved on. */
-function reverted({ was, became }: RowChange, now?: AnyRow): AnyRow | undefined | null {
+export function reverted({ was, became }: RowChange, now?: AnyRow): AnyRow | undefined | null {
   if (isSameData(now, became)) return was;
   if (!was || !became || !now) return null;
   const fields = changedFields(was, became);
