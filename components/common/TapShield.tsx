@@ -73,9 +73,11 @@ export function useShieldedPress(
     },
     onPress(event) {
       const { tap, recent } = useLastTap.getState();
+      const frame = touched.current;
       // On a busy phone, the second tap can land before the shield has been drawn.
-      if (recent && tap?.control === control) tap.repeat(event);
-      else act(event, touched.current);
+      if (recent && frame && tap?.control === control && holdsMiddleOf(tap.frame, frame))
+        tap.repeat(event);
+      else act(event, frame);
     },
   };
 }

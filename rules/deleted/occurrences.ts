@@ -15,7 +15,7 @@ import type { RowChange } from '@/rules/records/undo';
 import { isSameData } from '@/rules/sameData';
 import { addDays } from '@/rules/time/days';
 
-type ItemChange = { key: string; was: PlannerItem; became?: PlannerItem };
+type ItemChange = RowChange & { was: PlannerItem; became?: PlannerItem };
 
 function itemChanges(changes: RowChange[]): ItemChange[] {
   return changes.filter(({ name, was }) => name === 'plannerItems' && was) as ItemChange[];

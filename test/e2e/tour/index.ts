@@ -22,7 +22,7 @@ export async function walk(leg, phone, visit) {
     for (const step of steps) {
       await step({ textScale: 1, ...phone });
     }
-    await settle(page);
+    await settle(phone.page);
     await visit(stop);
   }
 }

@@ -1,3 +1,4 @@
+import { expect } from '../fixtures';
 import { demandingRecords } from './records';
 
 /** Waits until nothing has moved or changed for two frames. */
