@@ -2,6 +2,7 @@ import * as changes from '@/rules/planner/changes';
 import type { ItemDraft } from '@/rules/planner/draft';
 import * as drag from '@/rules/planner/drag';
 import type { LocalTime } from '@/rules/time/localTime';
+import { deleteRecord } from './deleted';
 import { commit } from './records';
 
 export function addItem(draft: ItemDraft, undoText?: string): Promise<boolean> {
@@ -16,8 +17,13 @@ export function editItem(
   return commit((records, context) => changes.editItem(records, target, draft, context), undoText);
 }
 
-export function deleteItem(target: changes.ItemTarget, undoText: string): Promise<boolean> {
-  return commit((records, context) => changes.deleteItem(records, target, context), undoText);
+export function deleteItem(target: changes.ItemTarget): Promise<boolean> {
+  return deleteRecord(
+    'plannerItems',
+    target.id,
+    ({ title }) => title,
+    (records, context) => changes.deleteItem(records, target, context),
+  );
 }
 
 export function moveReminder(id: string, at: LocalTime, undoText: string): Promise<boolean> {

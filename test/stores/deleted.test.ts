@@ -7,7 +7,7 @@ import { setOccurrenceState } from '@/stores/agenda';
 import { eraseEverything } from '@/stores/backup/erase';
 import { deleteBill, payBill } from '@/stores/bills';
 import { currentMoment } from '@/stores/clock';
-import { deleteForGood, deleteRecord, putBack } from '@/stores/deleted';
+import { deleteExpired, deleteForGood, deleteRecord, putBack } from '@/stores/deleted';
 import { deleteDocument } from '@/stores/documents';
 import { deleteHabit } from '@/stores/habits';
 import { deleteCategory, deleteExpense, saveExpense } from '@/stores/money';
@@ -35,6 +35,7 @@ const agenda = (from, to) =>
 async function openOn(phone, day) {
   await phone.advanceTo(`${day}T12:00`);
   await catchUp();
+  await deleteExpired();
 }
 
 test('linked records come back whole, in whatever order they go and return', async () => {

@@ -61,8 +61,7 @@ function ItemForm({ opened }: { opened: Opened }): ReactNode {
 
   async function remove(): Promise<boolean> {
     const scope = await chooseScope('Delete', opened, deleteScopes(opened));
-    const undoText = `${item.title} deleted`;
-    return scope !== undefined && deleteItem({ id: item.id, slot, scope }, undoText);
+    return scope !== undefined && deleteItem({ id: item.id, slot, scope });
   }
 
   function moveStart(draft: ItemDraft, to: LocalTime): ItemDraft {
