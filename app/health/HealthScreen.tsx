@@ -13,7 +13,7 @@ import { settleView } from '@/rules/health/view';
 import { unitName } from '@/rules/health/wording';
 import { currentMedicines } from '@/rules/medicines/overview';
 import { countOf, joinDetails } from '@/rules/words';
-import { useToday } from '@/stores/clock';
+import { useCalendarDay } from '@/stores/clock';
 import { useAllRecords } from '@/stores/records';
 import { showVitals, useChosenVitals } from '@/stores/viewState/health';
 import { Disclaimer } from './Disclaimer';
@@ -23,7 +23,7 @@ import { VitalsTab } from './VitalsTab';
 export function HealthScreen({ navigation }: RouteProps<'Health'>): ReactNode {
   const { largeText } = useTheme();
   const records = useAllRecords();
-  const today = useToday();
+  const today = useCalendarDay();
   const chosen = useChosenVitals();
   const view = useMemo(() => settleView(records, chosen, today), [records, chosen, today]);
   const medicineCount = currentMedicines(records, today).length;

@@ -35,11 +35,14 @@ const RECENT_DAYS = 30;
 function RemindersMenuRow(): ReactNode {
   const navigation = useNavigation();
   const format = useFormat();
-  const all = reminderOverview(useAllRecords(), useNow().local);
-  const active = all.filter(({ status }) => status === 'active');
+  const all = reminderOverview(useAllRecords(), useNow());
+  const active = all.filter(({ status }) => status !== 'paused' && status !== 'finished');
   const next = active[0]?.next;
   const idle = all.length > 0 ? 'None active' : 'No reminders yet';
-  const detail = next ? joinDetails(`${active.length} active`, describeNext(next, format)) : idle;
+  const detail =
+    active.length > 0
+      ? joinDetails(`${active.length} active`, next && describeNext(next, format))
+      : idle;
   return (
     <MenuRow
       icon={Bell}

@@ -20,7 +20,7 @@ import { useAllRecords } from '@/stores/records';
 import { setReminderActive } from '@/stores/reminders';
 import { describeNext } from './describeSchedule';
 
-const STATUSES = ['active', 'paused', 'finished'] as const;
+const STATUSES = ['overdue', 'snoozed', 'active', 'paused', 'finished'] as const;
 
 function textOf({ reminder }: ReminderStatus): string {
   return `${reminder.title} ${reminder.note}`;
@@ -41,7 +41,7 @@ function ReminderRow({ reminder, status, next }: ReminderStatus): ReactNode {
       title={title}
       detail={joinDetails(
         describeSchedule(records, reminder, format),
-        next && recurrence && describeNext(next, format),
+        next && (recurrence !== null || status === 'snoozed') && describeNext(next, format),
       )}
       onPress={() => navigation.navigate('ReminderEditor', { id })}
       actions={
@@ -60,9 +60,9 @@ function ReminderRow({ reminder, status, next }: ReminderStatus): ReactNode {
 export function RemindersScreen(): ReactNode {
   const navigation = useNavigation();
   const records = useAllRecords();
-  const { local } = useNow();
+  const now = useNow();
   const [query, setQuery] = useState('');
-  const all = useMemo(() => reminderOverview(records, local), [records, local]);
+  const all = useMemo(() => reminderOverview(records, now), [records, now]);
   const found = useMemo(() => filterByQuery(all, query, textOf), [all, query]);
   const sections = useMemo(() => sectionsOf(found), [found]);
   const add = (): void => navigation.navigate('ReminderEditor');

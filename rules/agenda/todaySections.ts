@@ -1,3 +1,4 @@
+import { isSameData } from '@/rules/sameData';
 import { compareText } from '@/rules/time/days';
 import { dayOf } from '@/rules/time/localTime';
 import type { Moment } from '@/rules/time/moment';
@@ -15,7 +16,7 @@ export interface Visit {
   settled: ReadonlySet<string>;
   /** Whether those gather in a fold. */
   foldsDone: boolean;
-  missedDoses: AgendaEntry[];
+  doses: AgendaEntry[];
 }
 
 export type SectionName =
@@ -37,13 +38,31 @@ export function beginVisit(agenda: TodayAgenda, now: Moment, rowsOnScreen: numbe
   const settled = entries.filter((entry) => entry.state !== 'open' || hasPassed(entry, now.local));
   return {
     settled: new Set(settled.map(({ occurrence }) => occurrenceKey(occurrence))),
-    missedDoses: agenda.overdue.filter((entry) => isDose(entry) && entry.state === 'open'),
+    doses: entries.filter(isDose),
     foldsDone: entries.length + (isEvening(now) ? agenda.tomorrow.length : 0) > rowsOnScreen,
   };
 }
 
 function isDose({ kind, repeats }: AgendaEntry): boolean {
   return kind === 'reminder' && repeats;
+}
+
+/**
+ * Ticking one dose can uncover a missed one, or overtake it. The first waits for the next visit,
+ * since it would look like a tick that failed, and the second holds its place.
+ */
+function steadyDoses(missed: AgendaEntry[], { doses }: Visit, now: Moment): TodayEntry[] {
+  const isAmong = (others: AgendaEntry[], { occurrence }: AgendaEntry): boolean =>
+    others.some((other) => isSameData(other.occurrence, occurrence));
+  const isOfNewRecord = ({ occurrence: { id } }: AgendaEntry): boolean =>
+    doses.every(({ occurrence }) => occurrence.id !== id);
+  const lapsed = doses
+    .filter((dose) => isFromEarlier(dose, now) && !isAmong(missed, dose))
+    .map((dose) => ({ ...dose, lapsed: true }));
+  return missed
+    .filter((dose) => isAmong(doses, dose) || isOfNewRecord(dose))
+    .concat(lapsed)
+    .sort((a, b) => compareText(b.start, a.start) || compareText(a.title, b.title));
 }
 
 export function todaySections(agenda: TodayAgenda, visit: Visit, now: Moment): TodaySections {
@@ -53,28 +72,14 @@ export function todaySections(agenda: TodayAgenda, visit: Visit, now: Moment): T
   const shown = (entries: AgendaEntry[]): AgendaEntry[] =>
     entries.filter((entry) => !isFolded(entry));
 
-  const [missed, bills] = [shown(agenda.overdue), shown(agenda.bills)];
-  // The dose before one that was just ticked waits for the next visit: it would look like a tick that failed.
-  const justTicked = new Set(
-    missed
-      .filter((entry) => entry.state !== 'open' && !wasSettled(entry))
-      .map(({ occurrence }) => occurrence.id),
-  );
-  const present = new Set(agenda.overdue.map(({ occurrence }) => occurrenceKey(occurrence)));
-  const lapsed = visit.missedDoses
-    .filter(({ occurrence }) => !present.has(occurrenceKey(occurrence)))
-    .map((dose) => ({ ...dose, lapsed: true }));
-  const doses = missed
-    .filter(isDose)
-    .filter(({ state, occurrence }) => state !== 'open' || !justTicked.has(occurrence.id))
-    .concat(lapsed)
-    .sort((a, b) => compareText(b.start, a.start) || compareText(a.title, b.title));
-  const others = missed.filter((entry) => !isDose(entry));
+  const doses = steadyDoses(agenda.overdue.filter(isDose), visit, now);
+  const missed = agenda.overdue.filter((entry) => !isDose(entry));
+  const [others, bills] = [shown(missed), shown(agenda.bills)];
   // A fold takes the room of one row, so it never holds just one.
   const unfolded = others.length > OVERDUE_ROWS + 1 ? OVERDUE_ROWS : others.length;
   return {
     overdue: [
-      ...doses,
+      ...shown(doses),
       ...bills.filter((bill) => isFromEarlier(bill, now)),
       ...others.slice(0, unfolded),
     ],
@@ -83,7 +88,7 @@ export function todaySections(agenda: TodayAgenda, visit: Visit, now: Moment): T
     habits: shown(agenda.habits),
     bills: bills.filter((bill) => !isFromEarlier(bill, now)),
     tomorrow: agenda.tomorrow,
-    done: entriesOf(agenda).filter(isFolded),
+    done: entriesOf({ ...agenda, overdue: [...doses, ...missed] }).filter(isFolded),
   };
 }
 

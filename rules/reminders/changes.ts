@@ -53,7 +53,7 @@ function firstSchedule(
   const schedule = scheduleOf(timing);
   if (!schedule.recurrence) return schedule;
   const [at] = timetableSlots(timetableOf(schedule), now.local, LAST_TIME, 1);
-  if (at && timing.day >= now.today) return { ...schedule, at };
+  if (at && timing.day >= now.calendarDay) return { ...schedule, at };
   return {
     ...schedule,
     pastSchedules: [{ schedule: null, endedAt: now.local }],
@@ -194,7 +194,7 @@ export function editReminder(
   const timed = withCycleStart(withTaperDays(draft), old, now.calendarDay);
   let next = keepPastDose(applyDraft(records, old, timed, now), old, now);
   if (draft.reading && draft.reading !== old.reading) {
-    const today = { from: now.today, to: now.calendarDay };
+    const today = { from: now.calendarDay, to: now.calendarDay };
     next = tickForReadings(next, readingsBetween(next.vitals, draft.reading, today));
   }
   next = withCount(next, id, draft, context.now);

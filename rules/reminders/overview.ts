@@ -1,12 +1,17 @@
+import { markOf } from '@/rules/agenda/marks';
+import { urgencyOf } from '@/rules/agenda/urgency';
 import type { Records } from '@/rules/records/records';
 import { compareText } from '@/rules/time/days';
 import { addMinutes, type LocalTime } from '@/rules/time/localTime';
+import type { Moment } from '@/rules/time/moment';
 import { nextOpenSlots } from './history';
 import type { Reminder } from './schema';
+import { slotsUpTo } from './slots';
+import { reminderEntry } from './source';
 
 export interface ReminderStatus {
   reminder: Reminder;
-  status: 'active' | 'paused' | 'finished';
+  status: 'overdue' | 'snoozed' | 'active' | 'paused' | 'finished';
   next?: LocalTime;
 }
 
@@ -17,17 +22,31 @@ function inListOrder(a: ReminderStatus, b: ReminderStatus): number {
   return compareText(b.reminder.at, a.reminder.at);
 }
 
+function ringsOnce({ recurrence, times, overrides }: Reminder): boolean {
+  return !recurrence && !times && !overrides;
+}
+
+/** A reminder with no time to come is finished only once its last has been dealt with. */
+function afterLastTime(records: Records, reminder: Reminder, now: Moment): ReminderStatus {
+  const [slot] = ringsOnce(reminder) ? [reminder.at] : slotsUpTo(records, reminder, now.local, 1);
+  if (!slot || markOf(records, reminder.id, slot)) return { reminder, status: 'finished' };
+  const urgency = urgencyOf(reminderEntry(records, reminder, slot), records.snoozes, now);
+  return urgency?.is === 'snoozed'
+    ? { reminder, status: 'snoozed', next: urgency.until }
+    : { reminder, status: 'overdue' };
+}
+
 /** Every reminder with its next time. */
-export function reminderOverview(records: Records, now: LocalTime): ReminderStatus[] {
-  const from = addMinutes(now, 1);
+export function reminderOverview(records: Records, now: Moment): ReminderStatus[] {
+  const from = addMinutes(now.local, 1);
   return records.reminders
     .all()
     .map((reminder): ReminderStatus => {
-      const ranOut =
-        !reminder.recurrence && !reminder.times && !reminder.overrides && reminder.at < from;
+      const ranOut = ringsOnce(reminder) && reminder.at < from;
       const [next] = ranOut ? [] : nextOpenSlots(records, reminder, from, 1);
-      const status = next || reminder.asNeeded ? 'active' : 'finished';
-      return { reminder, next, status: reminder.active || next ? status : 'paused' };
+      if (!next && !reminder.active) return { reminder, status: 'paused' };
+      if (next || reminder.asNeeded) return { reminder, next, status: 'active' };
+      return afterLastTime(records, reminder, now);
     })
     .sort(inListOrder);
 }

@@ -4,6 +4,7 @@ import { moveDays, moveOccurrence } from '@/rules/agenda/move';
 import { progressOf, todayAgenda, withoutOvertaken } from '@/rules/agenda/today';
 import { beginVisit, leftOver, todaySections } from '@/rules/agenda/todaySections';
 import { repeating } from '@/rules/recurrence/schema';
+import { reminderOverview } from '@/rules/reminders/overview';
 import { addMinutes } from '@/rules/time/localTime';
 import { DAY_ENDS, momentAt } from '@/rules/time/moment';
 import {
@@ -250,4 +251,17 @@ describe('a day that ends at 03:00', () => {
       { seed: 8, numRuns: 300 },
     );
   });
+});
+
+test('a reminder that has rung is snoozed or overdue, and finished only once it is ticked', () => {
+  const call = aReminder({ at: '2027-01-08T13:45', recurrence: null });
+  const occurrence = { source: 'reminder', id: call.id, slot: call.at };
+  const snoozes = [{ ...occurrence, fireAt: '2027-01-08T12:55:00.000Z' }];
+  const records = recordsWith({ reminders: [call], snoozes });
+  const ticked = setOccurrenceState(records, occurrence, 'done', { now: at(), newId });
+  expect(reminderOverview(records, at())).toMatchObject([
+    { status: 'snoozed', next: '2027-01-08T13:55' },
+  ]);
+  expect(reminderOverview(records, at('2027-01-08T13:55'))).toMatchObject([{ status: 'overdue' }]);
+  expect(reminderOverview(ticked, at())).toMatchObject([{ status: 'finished' }]);
 });

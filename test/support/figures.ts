@@ -53,7 +53,8 @@ function agendaRow({ day, start, end, allDay, state, recordedAt, amountMinor }) 
 function reminderFigures(records, { reminder, status, next }, from, now) {
   const ends = reminder.recurrence?.count || reminder.recurrence?.until;
   return {
-    status,
+    // Version 1 wrongly called a reminder finished before its last time was dealt with.
+    status: status === 'overdue' || status === 'snoozed' ? 'finished' : status,
     next,
     last: ends
       ? slotsBetween(records, reminder, '2000-01-01T00:00', '2100-01-01T00:00').at(-1)
@@ -99,7 +100,7 @@ export function figuresOf(records, now) {
         .map((entry) => [`${entry.kind} ${entry.title}`, agendaRow(entry)]),
     ),
     reminders: Object.fromEntries(
-      reminderOverview(records, now.local).map((row) => [
+      reminderOverview(records, now).map((row) => [
         row.reminder.id,
         reminderFigures(records, row, from, now),
       ]),
