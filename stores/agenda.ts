@@ -2,7 +2,7 @@ import * as agenda from '@/rules/agenda/agenda';
 import { moveOccurrence } from '@/rules/agenda/move';
 import type { Occurrence, OccurrenceState } from '@/rules/agenda/schema';
 import * as answers from '@/rules/alerts/answer';
-import { newMilestone } from '@/rules/habits/milestones';
+import { newMilestones } from '@/rules/habits/milestones';
 import type { Change } from '@/rules/records/records';
 import { type TickWarning, tickWarning } from '@/rules/reminders/tickWarning';
 import { type Day, daysBetween } from '@/rules/time/days';
@@ -19,8 +19,9 @@ export async function commitTick(change: Change, undoText?: string): Promise<boo
   let celebration: string | undefined;
   const saved = await commit((before, context) => {
     const after = change(before, context);
-    const reached = newMilestone(before, after, context.now.today);
-    celebration = reached && `${reached.days}-day milestone: ${reached.habit.name}`;
+    celebration = newMilestones(before, after, context.now.today)
+      .map(({ days, habit }) => `${days}-day milestone: ${habit.name}`)
+      .join('\n');
     return after;
   }, undoText);
   if (saved && celebration) notify({ text: celebration, tone: 'good' });

@@ -1,12 +1,16 @@
-import type { OccurrenceState } from '@/rules/agenda/schema';
 import * as changes from '@/rules/habits/changes';
-import type { HabitDraft } from '@/rules/habits/draft';
+import type { DayDraft, HabitDraft } from '@/rules/habits/draft';
 import * as gap from '@/rules/habits/gap';
+import * as milestones from '@/rules/habits/milestones';
 import * as order from '@/rules/habits/order';
+import * as days from '@/rules/habits/recordDay';
+import type { Habit } from '@/rules/habits/schema';
+import { describeAmount } from '@/rules/habits/wording';
 import type { ChangeContext, Records } from '@/rules/records/records';
 import { trustedNow } from '@/rules/time/clockLog';
 import type { Day } from '@/rules/time/days';
 import { commitTick, setOccurrenceState } from './agenda';
+import { currentRegion } from './clock';
 import { deleteRecord } from './deleted';
 import { commit } from './records';
 
@@ -22,8 +26,27 @@ export function saveHabit(draft: HabitDraft, id?: string): Promise<boolean> {
   );
 }
 
-export function setHabitDay(id: string, day: Day, state: OccurrenceState): Promise<boolean> {
-  return setOccurrenceState({ source: 'habit', id, slot: day }, state);
+export function setHabitDay(id: string, day: Day, mark: days.DayMark): Promise<boolean> {
+  return mark === 'slipped'
+    ? commitTick(
+        (records, { now }) => days.setHabitDay(records, id, day, mark, now.today),
+        'Slip recorded',
+      )
+    : setOccurrenceState({ source: 'habit', id, slot: day }, mark);
+}
+
+/** A second tap adds again, so Undo is the way back. */
+export function addHabitStep({ id, name, step = 1 }: Habit, day: Day): Promise<boolean> {
+  const text = `Added ${describeAmount(step, currentRegion().decimalMark)} to ${name}`;
+  return setOccurrenceState({ source: 'habit', id, slot: day }, 'done', text);
+}
+
+export function saveHabitDay(id: string, day: Day, draft: DayDraft): Promise<boolean> {
+  return commitTick((records, { now }) => days.saveHabitDay(records, id, day, draft, now.today));
+}
+
+export function storeArrivedMilestones(): Promise<boolean> {
+  return commitTick((records, { now }) => milestones.storeArrivedMilestones(records, now.today));
 }
 
 export function skipGap(id: string, day: Day): Promise<boolean> {

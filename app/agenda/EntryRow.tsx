@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { StepButton } from '@/app/habits/StepButton';
 import { Check } from '@/components/common/Check';
 import { useFormat } from '@/components/common/format';
 import { Row, type RowProps } from '@/components/ui/Row';
@@ -24,14 +25,18 @@ export function EntryRow({ entry, ...row }: { entry: AgendaEntry } & Partial<Row
       figure={amountMinor === undefined ? undefined : format.money(amountMinor)}
       struck={state === 'done'}
       check={
-        <Check
-          label={title}
-          hint={row.detail ?? describeWhen(entry, format)}
-          checked={state === 'done'}
-          skipped={state === 'skipped'}
-          disabled={entry.kind === 'habit' && entry.day > format.today}
-          onChange={(checked) => setOccurrenceState(occurrence, checked ? 'done' : 'open')}
-        />
+        entry.counted ? (
+          <StepButton id={occurrence.id} day={entry.day} />
+        ) : (
+          <Check
+            label={title}
+            hint={row.detail ?? describeWhen(entry, format)}
+            checked={state === 'done'}
+            skipped={state === 'skipped'}
+            disabled={entry.kind === 'habit' && entry.day > format.today}
+            onChange={(checked) => setOccurrenceState(occurrence, checked ? 'done' : 'open')}
+          />
+        )
       }
       color={entry.color ?? KINDS[entry.kind].color}
       hint={KINDS[entry.kind].name}

@@ -8,22 +8,26 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { List } from '@/components/ui/List';
 import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
-import { lastDoneDay } from '@/rules/habits/checks';
+import { DONE, lastDayWith } from '@/rules/habits/checks';
+import { keepsItself } from '@/rules/habits/kinds';
 import { archivedHabits } from '@/rules/habits/order';
 import type { Habit } from '@/rules/habits/schema';
+import { describeRhythm } from '@/rules/habits/wording';
 import { countOf } from '@/rules/words';
 import { unarchiveHabit } from '@/stores/habits';
 import { useAllRecords } from '@/stores/records';
 import { ColorMark } from './ColorMark';
 
-function ArchivedRow({ habit: { id, name, color } }: { habit: Habit }): ReactNode {
+function ArchivedRow({ habit }: { habit: Habit }): ReactNode {
+  const { id, name, color, schedule } = habit;
   const navigation = useNavigation();
   const format = useFormat();
-  const lastDone = lastDoneDay(useAllRecords(), id);
+  const lastDone = lastDayWith(useAllRecords(), id, DONE);
+  const history = lastDone ? `Last done ${format.day(lastDone, 'short')}` : 'Never done';
   return (
     <Row
       title={name}
-      detail={lastDone ? `Last done ${format.day(lastDone, 'short')}` : 'Never done'}
+      detail={keepsItself(schedule) ? describeRhythm(habit, format) : history}
       startIcon={<ColorMark color={color} />}
       onPress={() => navigation.navigate('HabitDetail', { id })}
       actions={

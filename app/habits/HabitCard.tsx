@@ -1,77 +1,52 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { Button } from '@/components/common/Button';
 import { Check } from '@/components/common/Check';
 import { useFormat } from '@/components/common/format';
 import { Tappable } from '@/components/common/Tappable';
 import { Text } from '@/components/common/Text';
 import { themedStyles, useTheme } from '@/components/common/theme';
-import { RADIUS, SPACE, TOUCH_TARGET } from '@/constants/sizes';
-import { type DayState, recordedAs } from '@/rules/habits/dayStates';
-import type { HabitSummary } from '@/rules/habits/overview';
-import type { Habit } from '@/rules/habits/schema';
-import { DAY_WORDS, describeRhythm, describeStreak, describeWeek } from '@/rules/habits/wording';
-import type { Day } from '@/rules/time/days';
+import { RADIUS, SPACE } from '@/constants/sizes';
+import { recordedAs } from '@/rules/habits/dayStates';
+import { kindOf } from '@/rules/habits/kinds';
+import type { HabitDay, HabitOverview } from '@/rules/habits/overview';
+import { describeRhythm, describeSummary } from '@/rules/habits/wording';
 import { joinDetails } from '@/rules/words';
 import { setHabitDay } from '@/stores/habits';
-import { changeDay } from './changeDay';
 import { ColorMark } from './ColorMark';
-import { DaySign } from './DaySign';
-import { SHADE_OF, tileColor } from './shades';
+import { DayStrip, STRIP_INSET } from './DayStrip';
+import { StepButton } from './StepButton';
+import { useDayActions } from './useDayActions';
 
-/** How far a card's strip stands in from its edges. */
-export const STRIP_INSET = SPACE.page;
-
-interface StripDayProps {
-  habit: Habit;
-  day: Day;
-  state: DayState;
-}
-
-const StripDay = memo(function StripDay({ habit, day, state }: StripDayProps): ReactNode {
-  const theme = useTheme();
-  const styles = useStyles();
-  const title = `${habit.name}, ${useFormat().day(day, 'long')}`;
-  const done = recordedAs(state) === 'done';
-  return (
-    <Tappable
-      role="checkbox"
-      label={`${title}, ${DAY_WORDS[state]}`}
-      aria-checked={done}
-      onPress={() => setHabitDay(habit.id, day, done ? 'open' : 'done')}
-      onLongPress={() => changeDay(title, habit.id, day, state)}
-      style={styles.day}
-    >
-      <View style={[styles.tile, { backgroundColor: tileColor(theme, SHADE_OF[state]) }]}>
-        <DaySign shade={SHADE_OF[state]} />
-      </View>
-    </Tappable>
-  );
-});
-
-export function HabitCard({
-  habit,
-  streak,
-  week,
-  strip,
-  days,
-}: HabitSummary & { days: Day[] }): ReactNode {
+export function HabitCard({ habit, summary, strip }: HabitOverview): ReactNode {
   const navigation = useNavigation();
   const styles = useStyles();
-  const { today, weekStart } = useFormat();
+  const format = useFormat();
   const { id, name } = habit;
-  const recorded = recordedAs(strip.at(-1)!);
+  const { write, ask } = useDayActions(id, name);
+  const { day: today, state, week, slipped } = summary;
+  const [kind, recorded] = [kindOf(summary.schedule), recordedAs(state)];
+  const stacked = useTheme().largeText && kind === 'avoid';
+  const standing = describeSummary(summary, format.decimalMark);
   const detail = joinDetails(
-    describeStreak(streak),
-    week ? describeWeek(week) : describeRhythm(habit, today, weekStart),
+    standing,
+    (!standing || (kind === 'do' && !week)) && describeRhythm(habit, format),
   );
+
+  function change(day: HabitDay): unknown {
+    if (day.schedule.goal) return write(day);
+    if (day.schedule.avoid) return ask(day);
+    return setHabitDay(id, day.day, recordedAs(day.state) === 'done' ? 'open' : 'done');
+  }
+
   return (
     <View style={styles.card}>
-      <View style={styles.top}>
+      <View style={!stacked && styles.top}>
         <Tappable
           label={`${name}, ${detail}`}
           onPress={() => navigation.navigate('HabitDetail', { id })}
-          style={styles.heading}
+          style={[styles.heading, !stacked && styles.beside]}
         >
           <ColorMark color={habit.color} />
           <View style={styles.texts}>
@@ -83,17 +58,28 @@ export function HabitCard({
             </Text>
           </View>
         </Tappable>
-        <Check
-          label={name}
-          checked={recorded === 'done'}
-          skipped={recorded === 'skipped'}
-          onChange={(checked) => setHabitDay(id, today, checked ? 'done' : 'open')}
-        />
+        {kind === 'do' && (
+          <Check
+            label={name}
+            checked={recorded === 'done'}
+            skipped={recorded === 'skipped'}
+            onChange={(checked) => setHabitDay(id, today, checked ? 'done' : 'open')}
+          />
+        )}
+        {kind === 'count' && <StepButton id={id} day={today} />}
+        {kind === 'avoid' && !slipped && state !== 'unscheduled' && (
+          <View style={styles.slip}>
+            <Button
+              label="I slipped"
+              spokenLabel={`I slipped: ${name}`}
+              small
+              onPress={() => setHabitDay(id, today, 'slipped')}
+            />
+          </View>
+        )}
       </View>
       <View style={styles.strip}>
-        {days.map((day, index) => (
-          <StripDay key={day} habit={habit} day={day} state={strip[index]!} />
-        ))}
+        <DayStrip name={name} days={strip} onPress={change} onLongPress={ask} />
       </View>
     </View>
   );
@@ -102,8 +88,8 @@ export function HabitCard({
 const useStyles = themedStyles((theme) => ({
   card: { borderRadius: RADIUS, backgroundColor: theme.surface, overflow: 'hidden' },
   top: { flexDirection: 'row' },
+  beside: { flex: 1 },
   heading: {
-    flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACE.page,
@@ -112,12 +98,6 @@ const useStyles = themedStyles((theme) => ({
     paddingBottom: SPACE.tight,
   },
   texts: { flex: 1, gap: SPACE.hair },
-  strip: { flexDirection: 'row', paddingHorizontal: STRIP_INSET, paddingBottom: SPACE.tight },
-  day: {
-    flex: 1,
-    height: TOUCH_TARGET,
-    paddingHorizontal: SPACE.hair,
-    paddingVertical: SPACE.tight,
-  },
-  tile: { flex: 1, alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS },
+  slip: { justifyContent: 'center', paddingHorizontal: STRIP_INSET + SPACE.hair },
+  strip: { paddingHorizontal: STRIP_INSET, paddingBottom: SPACE.tight },
 }));

@@ -12,26 +12,26 @@ import { List } from '@/components/ui/List';
 import { Screen } from '@/components/ui/Screen';
 import { SearchBox } from '@/components/ui/SearchBox';
 import { SPACE } from '@/constants/sizes';
-import {
-  daysEnding,
-  habitOverview,
-  type HabitSummary,
-  progressToday,
-  STRIP_DAYS,
-} from '@/rules/habits/overview';
+import { progressOf } from '@/rules/agenda/today';
+import { daysEnding, habitOverview, type HabitOverview, STRIP_DAYS } from '@/rules/habits/overview';
+import { habitSource } from '@/rules/habits/source';
+import type { Records } from '@/rules/records/records';
 import { filterByQuery } from '@/rules/search/filter';
-import { useToday } from '@/stores/clock';
+import type { Moment } from '@/rules/time/moment';
+import { useDayMoment } from '@/stores/clock';
 import { useAllRecords } from '@/stores/records';
-import { HabitCard, STRIP_INSET } from './HabitCard';
+import { STRIP_INSET } from './DayStrip';
+import { HabitCard } from './HabitCard';
 import { WeekdayLetters } from './WeekdayLetters';
 
-function textOf({ habit }: HabitSummary): string {
+function textOf({ habit }: HabitOverview): string {
   return habit.name;
 }
 
-function describeProgress(summaries: HabitSummary[]): string {
-  if (summaries.length === 0) return 'A little, often';
-  const { done, total } = progressToday(summaries);
+function describeProgress(records: Records, now: Moment): string {
+  const { done, total } = progressOf(
+    habitSource.entriesBetween(records, now.today, now.today, now),
+  );
   return total > 0 ? `${done} of ${total} done today` : 'None due today';
 }
 
@@ -39,7 +39,8 @@ export function HabitsScreen(): ReactNode {
   const navigation = useNavigation();
   const { largeText } = useTheme();
   const records = useAllRecords();
-  const today = useToday();
+  const now = useDayMoment();
+  const { today } = now;
   const [query, setQuery] = useState('');
   const days = useMemo(() => daysEnding(today, STRIP_DAYS), [today]);
   const all = useMemo(() => habitOverview(records, today), [records, today]);
@@ -48,7 +49,7 @@ export function HabitsScreen(): ReactNode {
 
   return (
     <Screen
-      eyebrow={describeProgress(all)}
+      eyebrow={all.length > 0 ? describeProgress(records, now) : 'A little, often'}
       title="Habits"
       aside={
         all.length > 1 && (
@@ -91,7 +92,7 @@ export function HabitsScreen(): ReactNode {
           <List
             data={found}
             keyExtractor={({ habit }) => habit.id}
-            renderItem={({ item }) => <HabitCard {...item} days={days} />}
+            renderItem={({ item }) => <HabitCard {...item} />}
           />
         </>
       )}

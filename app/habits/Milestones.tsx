@@ -5,18 +5,29 @@ import { themedStyles, useTheme } from '@/components/common/theme';
 import { Hexagon } from '@/components/icons/Hexagon';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { SPACE } from '@/constants/sizes';
+import { isWeekly } from '@/rules/habits/kinds';
 import { daysToNextMilestone, MILESTONES } from '@/rules/habits/milestones';
+import type { HabitSchedule } from '@/rules/habits/schema';
 import { countOf } from '@/rules/words';
 
-export function Milestones({ reached, streak }: { reached: number[]; streak: number }): ReactNode {
+interface MilestonesProps {
+  reached: number[];
+  streak: number;
+  schedule: HabitSchedule;
+}
+
+export function Milestones({ reached, streak, schedule }: MilestonesProps): ReactNode {
   const { largeText } = useTheme();
   const styles = useStyles();
   const toGo = daysToNextMilestone(reached, streak);
+  const [length, unit] = isWeekly(schedule) ? [7, 'week'] : [1, 'day'];
   return (
     <>
       <SectionTitle
         title="Milestones"
-        note={toGo === null ? 'All reached' : `${countOf(toGo, 'day')} to the next`}
+        note={
+          toGo === null ? 'All reached' : `${countOf(Math.ceil(toGo / length), unit)} to the next`
+        }
       />
       <View style={styles.badges}>
         {MILESTONES.map((days) => {

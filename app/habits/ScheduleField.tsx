@@ -12,6 +12,7 @@ import { openSheet } from '@/components/ui/sheets/openSheet';
 import { type ScheduleStyle, SIMPLE_SCHEDULES, styleOf } from '@/rules/habits/draft';
 import { anchorFor, newAnchor } from '@/rules/habits/reschedule';
 import { type Habit, type HabitSchedule, MAX_TIMES_PER_WEEK } from '@/rules/habits/schema';
+import { withTimesMadeUp } from '@/rules/habits/spans';
 import { describeHabitSchedule } from '@/rules/habits/wording';
 
 const CHOSEN_WEEKDAYS = 'Chosen weekdays';
@@ -28,19 +29,21 @@ const TIMES = Array.from({ length: MAX_TIMES_PER_WEEK }, (_, i) => ({
   label: `${i + 1}`,
 }));
 
-/** `habit` is the one being edited, if it exists yet. */
+/** `habit` is the one being edited, if it exists yet. `fixedDays` offers no weekly target. */
 export function ScheduleField({
   habit,
+  fixedDays,
   value,
   onChange,
   error,
-}: FieldProps<HabitSchedule> & { habit?: Habit }): ReactNode {
+}: FieldProps<HabitSchedule> & { habit?: Habit; fixedDays?: boolean }): ReactNode {
   const { today, weekStart } = useFormat();
   const style = styleOf(value);
   const anchor = habit ? anchorFor(habit, value, today) : today;
 
   async function choose(): Promise<void> {
-    const chosen = await chooseOption('Schedule', STYLES, style);
+    const options = STYLES.filter((option) => !fixedDays || option.value !== 'timesPerWeek');
+    const chosen = await chooseOption('Schedule', options, style);
     if (chosen === 'custom') {
       const start = habit ? newAnchor(habit, today) : today;
       const rule = await openSheet<HabitSchedule>((close) => (
@@ -74,7 +77,12 @@ export function ScheduleField({
           onChange={(timesPerWeek) => onChange({ ...value, timesPerWeek })}
         />
       )}
-      {style === 'custom' && <NextDates rule={value} start={anchor} />}
+      {style === 'custom' && (
+        <NextDates
+          rule={habit ? withTimesMadeUp(habit, { ...value, anchor }, today) : value}
+          start={anchor}
+        />
+      )}
     </>
   );
 }

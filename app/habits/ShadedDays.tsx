@@ -1,12 +1,12 @@
 import { Canvas, Path, RoundedRect } from '@shopify/react-native-skia';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useTheme } from '@/components/common/theme';
+import { tint, useTheme } from '@/components/common/theme';
 import { useSize } from '@/components/common/useSize';
 import { RADIUS } from '@/constants/sizes';
 import { groupBy } from '@/rules/groupBy';
-import type { DayState } from '@/rules/habits/dayStates';
-import { SHADE_OF, SIGN_STROKE, signColor, signPath, tileColor } from './shades';
+import type { DayState } from '@/rules/habits/kinds';
+import { LEVEL_OPACITY, SHADE_OF, SIGN_STROKE, signColor, signPath, tileColor } from './shades';
 
 const MAX_SIGN_RADIUS = 8.5;
 const UNSCHEDULED_OPACITY = 0.55;
@@ -17,10 +17,21 @@ interface ShadedDaysProps {
   rowHeight: number;
   /** Puts each sign on a tile, with this much room between tiles. */
   tileGap?: number;
+  /** How far each tile is filled from the bottom, from 0 to 1, row after row. */
+  levels?: number[];
+  /** Room left above each sign, for a date. */
+  headroom?: number;
 }
 
 /** Draws a grid of days on one canvas that fills its parent, which supplies the words. */
-export function ShadedDays({ rows, columns, rowHeight, tileGap }: ShadedDaysProps): ReactNode {
+export function ShadedDays({
+  rows,
+  columns,
+  rowHeight,
+  tileGap,
+  levels = [],
+  headroom = 0,
+}: ShadedDaysProps): ReactNode {
   const theme = useTheme();
   const [{ width }, onLayout] = useSize();
   const columnWidth = width / columns;
@@ -37,21 +48,30 @@ export function ShadedDays({ rows, columns, rowHeight, tileGap }: ShadedDaysProp
       {width > 0 && (
         <Canvas style={{ width, height: rows.length * rowHeight }}>
           {tileGap !== undefined &&
-            cells.map(({ shade, x, y }, index) => (
-              <RoundedRect
-                key={index}
-                x={x - (columnWidth - tileGap) / 2}
-                y={y - (rowHeight - tileGap) / 2}
-                width={columnWidth - tileGap}
-                height={rowHeight - tileGap}
-                r={RADIUS}
-                color={tileColor(theme, shade)}
-              />
-            ))}
+            cells.flatMap(({ shade, x, y }, index) => {
+              const tile = (share: number, color: string): ReactNode => (
+                <RoundedRect
+                  key={`${index} ${color}`}
+                  x={x - (columnWidth - tileGap) / 2}
+                  y={y + (rowHeight - tileGap) * (0.5 - share)}
+                  width={columnWidth - tileGap}
+                  height={(rowHeight - tileGap) * share}
+                  r={RADIUS}
+                  color={color}
+                />
+              );
+              const level = levels[index];
+              return level
+                ? [
+                    tile(1, tileColor(theme, 'future')),
+                    tile(level, tint(theme.good, LEVEL_OPACITY)),
+                  ]
+                : tile(1, tileColor(theme, shade));
+            })}
           {[...groupBy(cells, (cell) => cell.shade)].map(([shade, shaded]) => (
             <Path
               key={shade}
-              path={shaded.map(({ x, y }) => signPath(shade, x, y, radius)).join('')}
+              path={shaded.map(({ x, y }) => signPath(shade, x, y + headroom / 2, radius)).join('')}
               color={signColor(theme, shade)}
               opacity={shade === 'unscheduled' ? UNSCHEDULED_OPACITY : 1}
               style={shade === 'done' ? 'fill' : 'stroke'}

@@ -1,4 +1,5 @@
 import { HabitArchiveScreen } from './HabitArchiveScreen';
+import { HabitDayScreen } from './HabitDayScreen';
 import { HabitDetailScreen } from './HabitDetailScreen';
 import { HabitEditor } from './HabitEditor';
 import { HabitOrderScreen } from './HabitOrderScreen';
@@ -7,6 +8,7 @@ declare global {
   namespace ReactNavigation {
     interface RootParamList {
       HabitDetail: { id: string };
+      HabitDay: { id: string };
       HabitEditor: { id?: string } | undefined;
       HabitArchive: undefined;
       HabitOrder: undefined;
@@ -16,6 +18,7 @@ declare global {
 
 export const habitsScreens = {
   HabitDetail: HabitDetailScreen,
+  HabitDay: HabitDayScreen,
   HabitEditor,
   HabitArchive: HabitArchiveScreen,
   HabitOrder: HabitOrderScreen,

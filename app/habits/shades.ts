@@ -1,6 +1,7 @@
 import { type Theme, tint } from '@/components/common/theme';
 import { hexagonPath } from '@/components/icons/Hexagon';
-import type { DayState } from '@/rules/habits/dayStates';
+import type { DayState } from '@/rules/habits/kinds';
+import type { HabitDay } from '@/rules/habits/overview';
 
 /** The five ways in which a day is drawn. Each has a shape of its own as well as a colour. */
 export const SHADES = ['done', 'missed', 'skipped', 'unscheduled', 'future'] as const;
@@ -18,6 +19,13 @@ export const SHADE_OF: Record<DayState, Shade> = {
 };
 
 export const SIGN_STROKE = 1.2;
+
+export const LEVEL_OPACITY = 0.16;
+
+/** Whether a day has some of its target, but not all. */
+export function isPartial({ amount, state, schedule: { goal } }: HabitDay): boolean {
+  return amount > 0 && !!goal && !goal.atMost && state !== 'skipped' && SHADE_OF[state] !== 'done';
+}
 
 export function signColor(theme: Theme, shade: Shade): string {
   const { good, bad, warning, muted } = theme;

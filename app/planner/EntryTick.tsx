@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
+import { StepButton } from '@/app/habits/StepButton';
 import { Check } from '@/components/common/Check';
 import { useFormat } from '@/components/common/format';
 import type { AgendaEntry } from '@/rules/agenda/entry';
@@ -12,10 +13,11 @@ interface EntryTickProps {
 
 /** A check-off small enough for a chip or a half-hour block. */
 export function EntryTick({
-  entry: { occurrence, kind, title, day, state },
+  entry: { occurrence, kind, title, day, state, counted },
   style,
 }: EntryTickProps): ReactNode {
   const { today } = useFormat();
+  if (counted) return <StepButton small id={occurrence.id} day={day} />;
   return (
     <Check
       small

@@ -6,6 +6,7 @@ import { MarkedText } from '@/components/common/MarkedText';
 import { Text } from '@/components/common/Text';
 import { Icon } from '@/components/icons/Icon';
 import { Row } from '@/components/ui/Row';
+import { COLLECTIONS } from '@/rules/records/collections';
 import { excerptOf, matchRanges } from '@/rules/search/marks';
 import type { SearchKind } from '@/rules/search/search';
 import { joinDetails } from '@/rules/words';
@@ -32,7 +33,7 @@ export function HitRow<Kind extends SearchKind>({ kind, row, terms }: Hit<Kind>)
 
   function open(): void {
     Keyboard.dismiss();
-    navigation.navigate(route, { id: row.id });
+    navigation.navigate(route, { id: COLLECTIONS[kind].layout.keyOf(row) });
   }
 
   return (

@@ -8,8 +8,7 @@ import Wallet from 'lucide-react-native/icons/wallet';
 import { KINDS } from '@/app/agenda/kinds';
 import type { Format } from '@/components/common/format';
 import type { Glyph } from '@/components/icons/Icon';
-import { anchorOf } from '@/rules/habits/spans';
-import { describeHabitSchedule } from '@/rules/habits/wording';
+import { describeRhythm } from '@/rules/habits/wording';
 import { describeSchedule } from '@/rules/medicines/wording';
 import { categoryOf } from '@/rules/money/categories';
 import type { Expense, Refund } from '@/rules/money/schema';
@@ -47,6 +46,7 @@ interface ResultKind<Row> {
     | 'ItemEditor'
     | 'ReminderEditor'
     | 'HabitDetail'
+    | 'HabitDay'
     | 'BillDetail'
     | 'NoteEditor'
     | 'DocumentView'
@@ -113,8 +113,18 @@ export const RESULT_KINDS: { [Kind in SearchKind]: ResultKind<RowOf<Kind>> } = {
     describe: (habit, { format }) => ({
       icon: KINDS.habit.icon,
       title: habit.name,
-      when: describeHabitSchedule(habit.schedule, anchorOf(habit), format.weekStart),
+      when: describeRhythm(habit, format),
       badge: habit.archived && 'Archived',
+    }),
+  },
+  habitChecks: {
+    name: 'Habit notes',
+    route: 'HabitDay',
+    describe: ({ habitId, date, note }, { format, records }) => ({
+      icon: KINDS.habit.icon,
+      title: records.habits.get(habitId)?.name ?? KINDS.habit.name,
+      when: format.nearDay(date),
+      body: note,
     }),
   },
   bills: {

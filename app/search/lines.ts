@@ -1,6 +1,6 @@
 import { totalOf } from '@/rules/money/ledger';
 import type { Expense } from '@/rules/money/schema';
-import type { RowOf } from '@/rules/records/collections';
+import { collectionOf, type RowOf } from '@/rules/records/collections';
 import type { SearchGroup, SearchKind } from '@/rules/search/search';
 
 /** Few enough that the next kind is in sight. */
@@ -37,7 +37,7 @@ export function searchLines(groups: SearchGroup[], asked: Shown): SearchLine[] {
       },
       ...rows.slice(0, shown).map((row): SearchLine => ({
         type: 'hit',
-        key: `${kind}/${row.id}`,
+        key: `${kind}/${collectionOf(kind).layout.keyOf(row)}`,
         hit: { kind, row, terms },
       })),
       ...(rows.length > shown ? [{ type: 'more', key: `more ${kind}`, kind, shown } as const] : []),

@@ -46,15 +46,15 @@ function describeItem(item: PlannerItem, format: Format): Addition {
 /** New habits, and those already here that gain days. */
 function habitSection({ rows }: ImportPlan, records: Records, format: Format): PreviewSection {
   const daysDone = new Map<string, number>();
-  rows.habitChecks?.forEach(({ habitId, done }) =>
-    daysDone.set(habitId, (daysDone.get(habitId) ?? 0) + Number(done)),
+  rows.habitChecks?.forEach(({ habitId, done, amount }) =>
+    daysDone.set(habitId, (daysDone.get(habitId) ?? 0) + Number(done || !!amount)),
   );
   const extended = records.habits.all().filter(({ id }) => daysDone.has(id));
   return section('Habits', [...(rows.habits ?? []), ...extended], (habit) => ({
     title: habit.name,
     detail: joinDetails(
-      describeRhythm(habit, format.today, format.weekStart),
-      `${countOf(daysDone.get(habit.id) ?? 0, extended.includes(habit) ? 'more day' : 'day')} done`,
+      describeRhythm(habit, format),
+      `${countOf(daysDone.get(habit.id) ?? 0, extended.includes(habit) ? 'more day' : 'day')} ${habit.schedule.goal ? 'counted' : 'done'}`,
       habit.archived && 'Archived',
     ),
   }));

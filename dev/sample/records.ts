@@ -18,6 +18,7 @@ import { addDays, type Day, eachDay } from '@/rules/time/days';
 import { addMinutes, atClock, dayOf, makeClock } from '@/rules/time/localTime';
 import type { Moment } from '@/rules/time/moment';
 import { billsPaidSince } from './bills';
+import { withOtherHabitKinds } from './habits';
 import { createMaker, type Maker } from './maker';
 import { withBudgetAndIncome } from './money';
 import { BILLS, HABITS, ITEMS, LISTS, NOTES, PURCHASES, REMINDERS } from './words';
@@ -186,7 +187,7 @@ export function recordsOf(life: Life, now: Moment, conventions = CONVENTIONS): R
 /** A few months of a light user, for looking around. */
 export function sampleRecords(now: Moment, conventions = CONVENTIONS): Records {
   const records = recordsOf({ days: 90, habits: 4, reminders: 3, notes: 5 }, now, conventions);
-  return withBudgetAndIncome(records, now);
+  return withBudgetAndIncome(withOtherHabitKinds(records, now.today), now);
 }
 
 /** A usual year has 10 habits, 15 repeating reminders, 100 notes, and each day 3 expenses, 3 items and 2 readings. */

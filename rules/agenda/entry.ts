@@ -27,6 +27,10 @@ export interface AgendaEntry {
   pinned?: { zone: string; start: LocalTime };
   /** For a missed dose: when the same one comes round today. */
   dueAgainAt?: LocalTime;
+  /** It adds up an amount, so each `done` is one more step. */
+  counted?: boolean;
+  /** It asks for nothing on this day, and so has no part in the day's progress. */
+  optional?: boolean;
   color?: string;
   amountMinor?: number;
 }
@@ -60,7 +64,7 @@ export interface AlertWording {
 /** What each kind of record contributes to the agenda and to the alerts. */
 export interface AgendaSource<Own extends Occurrence = Occurrence> {
   entriesBetween(records: Records, from: Day, to: Day, now: Moment): AgendaEntry[];
-  /** Leaves the records as they are when the record is gone or already in that state. */
+  /** Leaves the records as they are when the record is gone or already in that state, unless it is `counted`. */
   setState(
     records: Records,
     occurrence: Own,

@@ -140,9 +140,9 @@ export interface Progress {
   total: number;
 }
 
-/** Skipped entries count neither way. Given the time, events that are over count as done. */
+/** Skipped and optional entries count neither way. Given the time, events that are over count as done. */
 export function progressOf(entries: AgendaEntry[], now = FIRST_TIME): Progress {
-  const counted = entries.filter(({ state }) => state !== 'skipped');
+  const counted = entries.filter(({ state, optional }) => state !== 'skipped' && !optional);
   return {
     done: counted.filter((entry) => entry.state === 'done' || hasPassed(entry, now)).length,
     total: counted.length,

@@ -1,13 +1,13 @@
 import { withoutSnoozes } from '@/rules/agenda/marks';
-import { type OccurrenceState, slotKey } from '@/rules/agenda/schema';
 import { unusedColor } from '@/rules/colors';
 import type { ChangeContext, Records } from '@/rules/records/records';
 import { Refusal } from '@/rules/refusal';
 import { addDays, type Day } from '@/rules/time/days';
-import { checkStateOn } from './checks';
+import { checkOn, hasHappened } from './checks';
 import type { HabitDraft } from './draft';
-import { storeMilestonesThrough } from './milestones';
+import { isWeekly } from './kinds';
 import { nextOrder } from './order';
+import { setHabitAmount } from './recordDay';
 import { changedFrom, reschedule } from './reschedule';
 import type { Habit } from './schema';
 
@@ -19,6 +19,13 @@ export function nextHabitColor({ habits }: Records): string {
 
 function withHabit(records: Records, habit: Habit): Records {
   return { ...records, habits: records.habits.put([habit]) };
+}
+
+/** A habit keeps the weeks of its first weekly target, whatever becomes of the setting. */
+function withOwnWeeks(habit: Habit, { settings }: Records): Habit {
+  return isWeekly(habit.schedule)
+    ? { ...habit, weekStart: habit.weekStart ?? settings.weekStart }
+    : habit;
 }
 
 /** `createdAt` is the day its schedule starts: today unless given. */
@@ -35,7 +42,7 @@ export function addHabit(
     order: nextOrder(records),
     ...fields,
   };
-  return { ...records, habits: records.habits.add([habit]) };
+  return { ...records, habits: records.habits.add([withOwnWeeks(habit, records)]) };
 }
 
 export function editHabit(records: Records, id: string, draft: HabitDraft, today: Day): Records {
@@ -43,7 +50,10 @@ export function editHabit(records: Records, id: string, draft: HabitDraft, today
   if (!habit) throw new Refusal('This habit has been deleted.');
   const { schedule, ...details } = draft;
   const rescheduled = reschedule(records, habit, schedule, today);
-  const next = withHabit(records, { ...rescheduled, ...details });
+  const edited = withHabit(records, withOwnWeeks({ ...rescheduled, ...details }, records));
+  // Today's amount is measured against the new target.
+  const { amount, skipped } = checkOn(records, id, today) ?? {};
+  const next = amount && !skipped ? setHabitAmount(edited, id, today, amount, today) : edited;
   const sameAlerts = rescheduled === habit && details.reminderTime === habit.reminderTime;
   return sameAlerts ? next : withoutSnoozes(next, id);
 }
@@ -51,7 +61,7 @@ export function editHabit(records: Records, id: string, draft: HabitDraft, today
 export function archiveHabit(records: Records, id: string, today: Day): Records {
   const habit = records.habits.get(id);
   if (!habit || habit.archived) return records;
-  const from = checkStateOn(records, id, today) === 'done' ? addDays(today, 1) : today;
+  const from = hasHappened(checkOn(records, id, today)) ? addDays(today, 1) : today;
   return withHabit(records, changedFrom(habit, { archived: true }, from));
 }
 
@@ -59,23 +69,4 @@ export function unarchiveHabit(records: Records, id: string, today: Day): Record
   const habit = records.habits.get(id);
   if (!habit?.archived) return records;
   return withHabit(records, changedFrom(habit, { archived: false }, today));
-}
-
-/** Checks, skips or clears a day, and stores any milestone that this reaches. */
-export function setHabitDay(
-  records: Records,
-  id: string,
-  day: Day,
-  state: OccurrenceState,
-  today: Day,
-): Records {
-  const habit = records.habits.get(id);
-  if (!habit || checkStateOn(records, id, day) === state) return records;
-  if (state === 'open')
-    return { ...records, habitChecks: records.habitChecks.remove([slotKey(day, id)]) };
-  const done = state === 'done';
-  if (done && day > today) throw new Refusal('A habit cannot be ticked before its day.');
-  const check = { habitId: id, date: day, done, ...(!done && { skipped: true }) };
-  const habitChecks = records.habitChecks.put([check]);
-  return storeMilestonesThrough({ ...records, habitChecks }, habit, day, today);
 }

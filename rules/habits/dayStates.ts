@@ -1,53 +1,36 @@
 import type { OccurrenceState } from '@/rules/agenda/schema';
 import type { Records } from '@/rules/records/records';
-import { type Day, toDayNumber, weekStartAt } from '@/rules/time/days';
-import { countMarks, DONE, marksBetween, SKIPPED } from './checks';
-import type { Habit } from './schema';
+import { type Day, toDayNumber } from '@/rules/time/days';
+import { DONE, type Log, logBetween, SKIPPED, SLIPPED } from './checks';
+import { type DayState, isWeekly, keepsItself } from './kinds';
+import type { Habit, HabitSchedule } from './schema';
 import { scheduledDays, spansBetween } from './spans';
+import { judgeWeek, weekAt } from './weeks';
 
-export type DayState =
-  | 'done'
-  /** Done on a day that was not scheduled. */
-  | 'extra'
-  | 'skipped'
-  | 'missed'
-  /** Due today or later. */
-  | 'open'
-  /** The day of creation, passed without a check. */
-  | 'spared'
-  /** A day that a weekly target can do without. */
-  | 'rest'
-  | 'unscheduled';
-
-export interface WeekProgress {
-  done: number;
-  /** The weekly target, less one for each skipped day. */
-  needed: number;
-}
-
-/** How the week that holds a day number stands against a weekly target. */
-export function weekProgress(
-  records: Records,
-  habitId: string,
-  target: number,
-  day: number,
-): WeekProgress {
-  const first = weekStartAt(day, records.settings.weekStart);
-  const marks = marksBetween(records, habitId, first, first + 6);
-  return {
-    done: countMarks(marks, DONE),
-    needed: Math.max(0, target - countMarks(marks, SKIPPED)),
-  };
-}
-
-export function isMet({ done, needed }: WeekProgress): boolean {
-  return done >= needed;
-}
-
-/** What the user recorded on a day in this state. */
+/** A day in this state as the agenda has it. */
 export function recordedAs(state: DayState): OccurrenceState {
   if (state === 'done' || state === 'extra') return 'done';
   return state === 'skipped' ? 'skipped' : 'open';
+}
+
+/** Judges a day number that is due by itself, and not as part of a week. */
+export function judgeDay(
+  log: Log,
+  schedule: HabitSchedule,
+  day: number,
+  created: number,
+  today: number,
+): DayState {
+  const { goal } = schedule;
+  const mark = log.marks[day - log.from];
+  const amount = log.amounts?.[day - log.from] ?? 0;
+  if (mark === SKIPPED) return 'skipped';
+  if (keepsItself(schedule)) {
+    if (goal ? amount > goal.amount : mark === SLIPPED) return 'missed';
+    if (mark || (day <= today && day !== created)) return 'done';
+  } else if (goal && amount > 0 ? amount >= goal.amount : mark === DONE) return 'done';
+  if (day >= today) return 'open';
+  return day === created ? 'spared' : 'missed';
 }
 
 /** The state of each day of an inclusive range. */
@@ -60,23 +43,23 @@ export function dayStates(
 ): DayState[] {
   const [first, last, present] = [toDayNumber(from), toDayNumber(to), toDayNumber(today)];
   const created = toDayNumber(habit.createdAt);
-
-  function unmarkedState(day: number, target: number | undefined): DayState {
-    if (target)
-      return day < present || isMet(weekProgress(records, habit.id, target, day)) ? 'rest' : 'open';
-    if (day >= present) return 'open';
-    return day === created ? 'spared' : 'missed';
-  }
-
-  const states = Array.from(marksBetween(records, habit.id, first, last), (mark): DayState =>
+  const log = logBetween(records, habit.id, first, last);
+  const states = Array.from(log.marks, (mark): DayState =>
     mark === DONE ? 'extra' : mark === SKIPPED ? 'skipped' : 'unscheduled',
   );
-  for (const span of spansBetween(records, habit, first, last)) {
-    for (const day of scheduledDays(span)) {
-      const index = day - first;
-      if (states[index] === 'extra') states[index] = 'done';
-      else if (states[index] === 'unscheduled')
-        states[index] = unmarkedState(day, span.schedule.timesPerWeek);
+  // A week is judged as a whole, however little of it is asked for.
+  for (const span of spansBetween(records, habit, weekAt(habit, first), weekAt(habit, last) + 6)) {
+    const asked = { ...span, first: Math.max(span.first, first), last: Math.min(span.last, last) };
+    if (asked.first > asked.last) continue;
+    if (!isWeekly(span.schedule)) {
+      for (const day of scheduledDays(asked))
+        states[day - first] = judgeDay(log, span.schedule, day, created, present);
+      continue;
+    }
+    for (let week = weekAt(habit, asked.first); week <= asked.last; week += 7) {
+      const { states: judged, short } = judgeWeek(records, habit, span, week, present);
+      for (let day = Math.max(week, asked.first); day <= Math.min(week + 6, asked.last); day++)
+        states[day - first] = short.includes(day - week) ? 'missed' : judged[day - week]!;
     }
   }
   return states;

@@ -1,5 +1,6 @@
 import type { Records } from '@/rules/records/records';
 import type { Day } from '@/rules/time/days';
+import { keepsItself } from './kinds';
 import type { Habit } from './schema';
 import { habitStatistics } from './statistics';
 import { bestStreakFrom } from './streak';
@@ -17,10 +18,24 @@ export function daysToNextMilestone(reached: number[], streak: number): number |
   return next === undefined ? null : next - streak;
 }
 
-function storeMilestones(records: Records, habit: Habit, streak: number): Records {
+function storeMilestones(records: Records, habit: Habit, streak: number, today: Day): Records {
   const milestones = milestonesReached(habit, streak);
-  if (milestones.every((days) => habit.milestones?.includes(days))) return records;
-  return { ...records, habits: records.habits.put([{ ...habit, milestones }]) };
+  const fresh = milestones.filter((days) => !habit.milestones?.includes(days));
+  if (fresh.length === 0) return records;
+  const arrivals = [
+    ...(habit.arrivals ?? []),
+    ...fresh.map((milestone) => ({ milestone, on: today })),
+  ];
+  const stored = { ...habit, milestones, ...(keepsItself(habit.schedule) && { arrivals }) };
+  return { ...records, habits: records.habits.put([stored]) };
+}
+
+function storeBestStreaks(records: Records, habits: readonly Habit[], today: Day): Records {
+  return habits.reduce(
+    (next, habit) =>
+      storeMilestones(next, habit, habitStatistics(next, habit, today).bestStreak, today),
+    records,
+  );
 }
 
 /** Stores what the streak through a day that was just marked has reached. */
@@ -30,31 +45,51 @@ export function storeMilestonesThrough(
   day: Day,
   today: Day,
 ): Records {
-  return storeMilestones(records, habit, bestStreakFrom(records, habit, day, today));
+  return storeMilestones(records, habit, bestStreakFrom(records, habit, day, today), today);
 }
 
 /** For imported histories: stores what every habit has already reached. */
 export function storePastMilestones(records: Records, today: Day): Records {
-  return records.habits
-    .all()
-    .reduce(
-      (next, habit) => storeMilestones(next, habit, habitStatistics(next, habit, today).bestStreak),
-      records,
-    );
+  return storeBestStreaks(records, records.habits.all(), today);
 }
 
-/** The highest milestone that a change reached for the first time. */
-export function newMilestone(
+/** Stores those that the passing of time has brought to habits that need no tick. */
+export function storeArrivedMilestones(records: Records, today: Day): Records {
+  const habits = records.habits.filter(
+    ({ archived, schedule }) => !archived && keepsItself(schedule),
+  );
+  return storeBestStreaks(records, habits, today);
+}
+
+/** For a clock that was ahead: takes back those that arrived on a day still to come. */
+export function rewindMilestones(records: Records, today: Day): Records {
+  const rewound = records.habits.all().flatMap((habit) => {
+    const { arrivals = [], milestones = [] } = habit;
+    const early = arrivals.flatMap(({ milestone, on }) => (on > today ? milestone : []));
+    if (early.length === 0) return [];
+    const { bestStreak } = habitStatistics(records, habit, today);
+    return {
+      ...habit,
+      milestones: milestones.filter((days) => days <= bestStreak || !early.includes(days)),
+      arrivals: arrivals.filter(({ on }) => on <= today),
+    };
+  });
+  return { ...records, habits: records.habits.put(rewound) };
+}
+
+/** For each habit, the highest milestone that a change reached for the first time. */
+export function newMilestones(
   before: Records,
   after: Records,
   today: Day,
-): { habit: Habit; days: number } | undefined {
-  for (const habit of after.habits.rowsNotIn(before.habits)) {
+): { habit: Habit; days: number }[] {
+  return after.habits.rowsNotIn(before.habits).flatMap((habit) => {
     const was = before.habits.get(habit.id);
-    if (!was) continue;
-    const known = milestonesReached(was, habitStatistics(before, was, today).bestStreak);
+    if (!was) return [];
+    // What time alone has reached is new until it is stored.
+    const best = keepsItself(was.schedule) ? 0 : habitStatistics(before, was, today).bestStreak;
+    const known = milestonesReached(was, best);
     const days = habit.milestones?.filter((stored) => !known.includes(stored)).at(-1);
-    if (days) return { habit, days };
-  }
-  return undefined;
+    return days ? { habit, days } : [];
+  });
 }

@@ -1,4 +1,3 @@
-import { inChunks } from '@/rules/chunks';
 import type { Records } from '@/rules/records/records';
 import {
   addDays,
@@ -9,32 +8,65 @@ import {
   endOfMonth,
   fromDayNumber,
   type Month,
+  monthOf,
   monthsOfYear,
   startOfMonth,
   toDayNumber,
   yearOf,
 } from '@/rules/time/days';
-import { startOf } from './checks';
-import { type DayState, dayStates, recordedAs, type WeekProgress, weekProgress } from './dayStates';
+import { checkOn, lastDayWith, SLIPPED, startOf } from './checks';
+import { dayStates, recordedAs } from './dayStates';
+import { type DayState, isWeekly } from './kinds';
 import { activeHabits } from './order';
-import type { Habit } from './schema';
+import { amountOf } from './recordDay';
+import type { Habit, HabitSchedule } from './schema';
+import { scheduleOn } from './spans';
 import { currentStreak } from './streak';
+import { weekAt, type WeekProgress, weekProgress } from './weeks';
 
 export const STRIP_DAYS = 7;
 export const HEATMAP_DAYS = 28;
+const CHART_WEEKS = 12;
 
-/** What a habit's card shows. */
-export interface HabitSummary {
-  habit: Habit;
-  streak: number;
+/** One day of a habit, with the schedule that judges it. */
+export interface HabitDay {
+  day: Day;
+  state: DayState;
+  schedule: HabitSchedule;
+  amount: number;
+  slipped?: boolean;
+  note?: string;
+}
+
+/** How a habit stands on a day. */
+export interface Standing extends HabitDay {
+  /** Null for a habit on fixed days. */
   week: WeekProgress | null;
+}
+
+/** What a habit's card and its row on Today say. */
+export interface HabitSummary extends Standing {
+  streak: number;
+  daysSinceSlip?: number;
+}
+
+export interface HabitOverview {
+  habit: Habit;
+  summary: HabitSummary;
   /** The last seven days, today last. */
-  strip: DayState[];
+  strip: HabitDay[];
+}
+
+/** A bar of the chart: a day, or the week that begins on it. */
+export interface AmountBar {
+  day: Day;
+  amount: number;
+  target: number;
 }
 
 export interface MonthHistory {
   month: Month;
-  /** One for each date. Days after today are left unscheduled. */
+  /** One for each date, up to today. */
   states: DayState[];
   done: number;
   missed: number;
@@ -45,24 +77,88 @@ export function daysEnding(last: Day, count: number): Day[] {
   return eachDay(addDays(last, 1 - count), last);
 }
 
-/** Null for a habit on fixed days. */
-export function thisWeek(
+/** Each day of an inclusive range. */
+export function habitDays(
   records: Records,
-  { id, schedule }: Habit,
+  habit: Habit,
+  from: Day,
+  to: Day,
   today: Day,
-): WeekProgress | null {
-  const target = schedule.timesPerWeek;
-  return target ? weekProgress(records, id, target, toDayNumber(today)) : null;
+): HabitDay[] {
+  return dayStates(records, habit, from, to, today).map((state, index) => {
+    const day = addDays(from, index);
+    const [check, schedule] = [checkOn(records, habit.id, day), scheduleOn(habit, day)];
+    const slipped = schedule.avoid && check?.slipped;
+    return {
+      day,
+      state,
+      schedule,
+      amount: amountOf(check, schedule.goal),
+      slipped,
+      note: check?.note,
+    };
+  });
 }
 
-export function habitOverview(records: Records, today: Day): HabitSummary[] {
-  const from = addDays(today, 1 - STRIP_DAYS);
+export function standingOn(records: Records, habit: Habit, day: Day, today: Day): Standing {
+  const found = habitDays(records, habit, day, day, today)[0]!;
+  const { schedule } = found;
+  return {
+    ...found,
+    week: isWeekly(schedule) ? weekProgress(records, habit, schedule, toDayNumber(day)) : null,
+  };
+}
+
+export function habitSummary(records: Records, habit: Habit, today: Day): HabitSummary {
+  const standing = standingOn(records, habit, today, today);
+  const slip = standing.schedule.avoid ? lastDayWith(records, habit.id, SLIPPED, today) : undefined;
+  return {
+    ...standing,
+    streak: currentStreak(records, habit, today),
+    daysSinceSlip: slip && daysBetween(slip, today),
+  };
+}
+
+export function habitOverview(records: Records, today: Day): HabitOverview[] {
   return activeHabits(records).map((habit) => ({
     habit,
-    streak: currentStreak(records, habit, today),
-    week: thisWeek(records, habit, today),
-    strip: dayStates(records, habit, from, today, today),
+    summary: habitSummary(records, habit, today),
+    strip: habitDays(records, habit, addDays(today, 1 - STRIP_DAYS), today, today),
   }));
+}
+
+/** How much of a counted habit's target or limit is used, from 0 to 1. */
+export function shareOfGoal({
+  amount,
+  schedule: { goal },
+  week,
+}: HabitDay & Partial<Standing>): number {
+  const { done, needed } = week ?? { done: amount, needed: goal?.amount ?? Infinity };
+  return done > 0 ? Math.min(1, done / needed) : 0;
+}
+
+/** The amounts up to `last`, by day or by week as its target is, back to a change of unit at most. */
+export function amountBars(records: Records, habit: Habit, last: Day): AmountBar[] {
+  const { per, unit } = scheduleOn(habit, last).goal ?? {};
+  const [count, length] = per === 'week' ? [CHART_WEEKS, 7] : [HEATMAP_DAYS, 1];
+  const [start, end] = [startOf(records, habit), toDayNumber(last)];
+  const bars: AmountBar[] = [];
+  for (
+    let first = per === 'week' ? weekAt(habit, end) : end;
+    bars.length < count;
+    first -= length
+  ) {
+    const [day, judgedOn] = [fromDayNumber(first), Math.min(first + length - 1, end)];
+    const schedule = scheduleOn(habit, fromDayNumber(judgedOn));
+    const { goal } = schedule;
+    if (judgedOn < start || !goal || goal.per !== per || goal.unit !== unit) break;
+    const amount =
+      per === 'week'
+        ? weekProgress(records, habit, schedule, first).done
+        : amountOf(checkOn(records, habit.id, day), goal);
+    bars.unshift({ day, amount, target: goal.amount });
+  }
+  return bars;
 }
 
 function countDone(states: DayState[]): number {
@@ -73,41 +169,30 @@ function countIn(states: DayState[], wanted: DayState): number {
   return states.filter((state) => state === wanted).length;
 }
 
-export function progressToday(summaries: HabitSummary[]): { done: number; total: number } {
-  const states = summaries.map(({ strip }) => strip.at(-1)!);
-  const done = countDone(states);
-  return { done, total: done + countIn(states, 'open') };
-}
-
-/** The heatmap's days up to `last`, seven to a row. */
-export function heatmapWeeks(
-  records: Records,
-  habit: Habit,
-  last: Day,
-  today: Day,
-): { days: Day[]; states: DayState[] }[] {
-  const days = daysEnding(last, HEATMAP_DAYS);
-  const states = inChunks(dayStates(records, habit, days[0]!, last, today), 7);
-  return inChunks(days, 7).map((week, row) => ({ days: week, states: states[row]! }));
+/** The first day of a habit's history, or today for one that starts later. */
+export function firstDayOf(records: Records, habit: Habit, today: Day): Day {
+  return earlier(fromDayNumber(startOf(records, habit)), today);
 }
 
 /** The calendar years from this one back to a habit's start. */
 export function yearsOf(records: Records, habit: Habit, today: Day): number[] {
-  const first = yearOf(earlier(fromDayNumber(startOf(records, habit)), today));
+  const first = yearOf(firstDayOf(records, habit, today));
   const last = yearOf(today);
   return Array.from({ length: last - first + 1 }, (_, i) => last - i);
 }
 
+/** The months of a year that the habit has lived through. */
 export function yearHistory(
   records: Records,
   habit: Habit,
   year: number,
   today: Day,
 ): MonthHistory[] {
-  return monthsOfYear(year).map((month) => {
+  const since = monthOf(firstDayOf(records, habit, today));
+  const lived = monthsOfYear(year).filter((month) => month >= since && month <= monthOf(today));
+  return lived.map((month) => {
     const first = startOfMonth(month);
-    const states = dayStates(records, habit, first, endOfMonth(month), today);
-    states.fill('unscheduled', Math.max(0, daysBetween(first, today) + 1));
+    const states = dayStates(records, habit, first, earlier(endOfMonth(month), today), today);
     return {
       month,
       states,

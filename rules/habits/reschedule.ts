@@ -2,14 +2,20 @@ import type { Records } from '@/rules/records/records';
 import { isSamePattern, isSameRule } from '@/rules/recurrence/compare';
 import { nextOccurrences } from '@/rules/recurrence/expand';
 import { endSchedule, presentSince } from '@/rules/recurrence/pastSchedules';
+import { isSameData } from '@/rules/sameData';
 import { addDays, type Day, later, toDayNumber } from '@/rules/time/days';
 import { atClock, dayOf, START_OF_DAY } from '@/rules/time/localTime';
-import { checkStateOn, startOf } from './checks';
+import { checkOn, hasHappened, startOf } from './checks';
 import type { Habit, HabitSchedule } from './schema';
 import { anchorOf, scheduledDays } from './spans';
 
 function isSameSchedule(a: HabitSchedule, b: HabitSchedule, habit: Habit): boolean {
-  return a.timesPerWeek === b.timesPerWeek && isSameRule(a, b, anchorOf(habit, b));
+  return (
+    a.timesPerWeek === b.timesPerWeek &&
+    !a.avoid === !b.avoid &&
+    isSameData(a.goal, b.goal) &&
+    isSameRule(a, b, anchorOf(habit, b))
+  );
 }
 
 /** A new schedule counts its intervals from today, or from a start that is still to come. */
@@ -61,7 +67,7 @@ export function reschedule(
   const schedule = isSameSchedule(chosen, before, habit) ? before : { ...chosen, anchor };
   // A check already made today keeps counting, even if the new schedule leaves today out.
   const keepsToday =
-    checkStateOn(records, habit.id, today) === 'done' &&
+    hasHappened(checkOn(records, habit.id, today)) &&
     scheduledDays({ schedule, anchor, first: day, last: day }).length === 0;
   return changedFrom(habit, { schedule }, keepsToday ? addDays(today, 1) : today);
 }

@@ -1,20 +1,63 @@
 import * as v from 'valibot';
-import { clockField, dayField, idField, requiredText, wholeNumber } from '@/rules/records/fields';
+import {
+  clockField,
+  dayField,
+  idField,
+  quantityField,
+  requiredText,
+  wholeNumber,
+} from '@/rules/records/fields';
 import { pastSchedulesField } from '@/rules/recurrence/pastSchedules';
 import { recurrenceSchema } from '@/rules/recurrence/schema';
+import { countCharacters } from '@/rules/words';
 
 export const MAX_HABIT_NAME_LENGTH = 60;
 export const MAX_TIMES_PER_WEEK = 6;
+export const MAX_HABIT_AMOUNT = 10_000_000;
+export const MAX_UNIT_LENGTH = 20;
+export const MAX_DAY_NOTE_LENGTH = 500;
+export const GOAL_PERIODS = ['day', 'week'] as const;
 
 export const habitNameField = requiredText('name', MAX_HABIT_NAME_LENGTH);
 
-export const habitScheduleSchema = v.object({
-  ...recurrenceSchema.entries,
-  /** Any this many days of a week, in place of fixed days. */
-  timesPerWeek: v.optional(wholeNumber(1, MAX_TIMES_PER_WEEK)),
-  /** The day from which it counts its intervals, where that is not the habit's `createdAt`. */
-  anchor: v.optional(dayField),
+function shortText(noun: string, maxLength: number): v.GenericSchema<string> {
+  const message = `Keep the ${noun} to ${maxLength} characters or fewer.`;
+  return v.pipe(
+    v.string(),
+    v.trim(),
+    v.check((text) => countCharacters(text) <= maxLength, message),
+  );
+}
+
+export const dayNoteField = shortText('note', MAX_DAY_NOTE_LENGTH);
+const amountField = v.pipe(quantityField, v.maxValue(MAX_HABIT_AMOUNT));
+
+const goalSchema = v.object({
+  amount: amountField,
+  unit: shortText('unit', MAX_UNIT_LENGTH),
+  per: v.picklist(GOAL_PERIODS),
+  /** A limit to stay within, and not a target to reach. */
+  atMost: v.boolean(),
 });
+
+/** All that decides how a day is judged, so that a change of it leaves the past alone. */
+export const habitScheduleSchema = v.pipe(
+  v.object({
+    ...recurrenceSchema.entries,
+    /** Any this many days of a week, in place of fixed days. */
+    timesPerWeek: v.optional(wholeNumber(1, MAX_TIMES_PER_WEEK)),
+    /** For a habit that is counted. */
+    goal: v.optional(goalSchema),
+    /** A day is kept unless it has a slip. */
+    avoid: v.optional(v.boolean()),
+    /** The day from which it counts its intervals, where that is not the habit's `createdAt`. */
+    anchor: v.optional(dayField),
+  }),
+  v.check(
+    ({ timesPerWeek, goal, avoid }) => [timesPerWeek, goal, avoid].filter(Boolean).length < 2,
+    'A habit is of one kind at a time.',
+  ),
+);
 
 export const habitSchema = v.object({
   id: idField,
@@ -27,6 +70,12 @@ export const habitSchema = v.object({
   order: v.optional(v.number()),
   /** Streak lengths already celebrated. */
   milestones: v.optional(v.array(v.number())),
+  /** When each of those came that needed no tick, so that a wrong clock's can be taken back. */
+  arrivals: v.optional(v.array(v.object({ milestone: v.number(), on: dayField }))),
+  /** What one tap adds to a counted habit; 1 unless given. */
+  step: v.optional(v.pipe(amountField, v.gtValue(0))),
+  /** Where its weeks begin, fixed when it first gets a weekly target; Monday unless given. */
+  weekStart: v.optional(wholeNumber(0, 6)),
   /** Time in the archive is a pause. */
   pastSchedules: pastSchedulesField(habitScheduleSchema),
 });
@@ -37,8 +86,12 @@ export const habitCheckSchema = v.object({
   done: v.boolean(),
   /** Neither done nor missed. */
   skipped: v.optional(v.boolean()),
+  slipped: v.optional(v.boolean()),
+  amount: v.optional(amountField),
+  note: v.optional(dayNoteField),
 });
 
+export type Goal = v.InferOutput<typeof goalSchema>;
 export type Habit = v.InferOutput<typeof habitSchema>;
 export type HabitCheck = v.InferOutput<typeof habitCheckSchema>;
 export type HabitSchedule = v.InferOutput<typeof habitScheduleSchema>;

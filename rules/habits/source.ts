@@ -6,20 +6,41 @@ import { type Day, eachDay, fromDayNumber, toDayNumber } from '@/rules/time/days
 import { atClock, START_OF_DAY } from '@/rules/time/localTime';
 import type { Moment } from '@/rules/time/moment';
 import { toInstant } from '@/rules/time/zones';
-import { setHabitDay } from './changes';
-import { checkStateOn } from './checks';
-import { dayStates, isMet, recordedAs, weekProgress } from './dayStates';
+import { joinDetails } from '@/rules/words';
+import { checkOn } from './checks';
+import { dayStates, recordedAs } from './dayStates';
+import { type DayState, isWeekly } from './kinds';
 import { activeHabits } from './order';
+import { standingOn } from './overview';
+import { setHabitDay } from './recordDay';
 import type { Habit } from './schema';
-import { scheduledDays, spansBetween } from './spans';
+import { scheduledDays, scheduleOn, spansBetween } from './spans';
+import { weekProgress } from './weeks';
+import { describeAmount, describeProgress } from './wording';
 
-/** Whether a scheduled day still wants doing. A weekly target falls silent once it is met. */
-function isWaiting(records: Records, { id, schedule }: Habit, day: Day): boolean {
-  const target = schedule.timesPerWeek;
-  return (
-    checkStateOn(records, id, day) === 'open' &&
-    !(target && isMet(weekProgress(records, id, target, toDayNumber(day))))
-  );
+/** Whether a scheduled day still wants an alert. A target falls silent once it is met. */
+function isWaiting(records: Records, habit: Habit, day: Day): boolean {
+  const [schedule, check] = [scheduleOn(habit, day), checkOn(records, habit.id, day)];
+  if (schedule.avoid || check?.skipped) return false;
+  if (!schedule.goal && !isWeekly(schedule)) return !check?.done;
+  return schedule.goal?.atMost || dayStates(records, habit, day, day, day)[0] === 'open';
+}
+
+/** A limit, and a weekly amount until it is reached, stay open for more without being due today. */
+function countedState(
+  records: Records,
+  habit: Habit,
+  day: Day,
+  state: DayState,
+  today: Day,
+): Pick<AgendaEntry, 'state' | 'optional'> {
+  const schedule = scheduleOn(habit, day);
+  const week =
+    isWeekly(schedule) && day >= today && weekProgress(records, habit, schedule, toDayNumber(day));
+  const takesMore = schedule.goal?.atMost || (week && week.done < week.needed);
+  return takesMore && state !== 'skipped'
+    ? { state: 'open', optional: true }
+    : { state: recordedAs(state) };
 }
 
 function alertTimesOf(
@@ -30,7 +51,7 @@ function alertTimesOf(
   until: Day,
 ): AlertTime[] {
   const { id, reminderTime } = habit;
-  if (!reminderTime) return [];
+  if (!reminderTime || habit.schedule.avoid) return [];
   const times: AlertTime[] = [];
   for (const span of spansBetween(records, habit, toDayNumber(now.today), toDayNumber(until))) {
     let days = scheduledDays(span, limit - times.length);
@@ -54,6 +75,8 @@ export const habitSource: AgendaSource<DayOccurrence> = {
       dayStates(records, habit, from, to, now.today).forEach((state, index) => {
         if (state === 'rest' || state === 'unscheduled') return;
         const day = days[index]!;
+        const { avoid, goal } = scheduleOn(habit, day);
+        if (avoid) return;
         entries.push({
           occurrence: { source: 'habit', id: habit.id, slot: day },
           kind: 'habit',
@@ -65,6 +88,7 @@ export const habitSource: AgendaSource<DayOccurrence> = {
           repeats: true,
           state: recordedAs(state),
           color: habit.color,
+          ...(goal && { counted: true, ...countedState(records, habit, day, state, now.today) }),
         });
       });
     }
@@ -82,6 +106,15 @@ export const habitSource: AgendaSource<DayOccurrence> = {
   alertText(records, { id, slot }, wording) {
     const habit = records.habits.get(id);
     if (!habit || habit.archived || !isWaiting(records, habit, slot)) return null;
-    return { title: habit.name, body: `Your habit for ${describeWhen(slot, wording)}`, when: slot };
+    const { name: title, step = 1 } = habit;
+    const [day, mark] = [describeWhen(slot, wording), wording.decimalMark];
+    const body = scheduleOn(habit, slot).goal
+      ? joinDetails(
+          describeProgress(standingOn(records, habit, slot, slot), mark),
+          `Done adds ${describeAmount(step, mark)}`,
+          day,
+        )
+      : `Your habit for ${day}`;
+    return { title, body, when: slot };
   },
 };

@@ -1,17 +1,19 @@
 import { memoize } from '@/rules/memoize';
 import type { Records } from '@/rules/records/records';
-import { dayNumbersBetween } from '@/rules/recurrence/expand';
+import { countBefore, dayNumbersBetween } from '@/rules/recurrence/expand';
 import { schedulePeriods } from '@/rules/recurrence/pastSchedules';
 import {
   type Day,
+  earlier,
   fromDayNumber,
   LAST_DAY,
   monthAt,
   monthStart,
   toDayNumber,
 } from '@/rules/time/days';
-import { dayOf } from '@/rules/time/localTime';
+import { dayOf, type LocalTime } from '@/rules/time/localTime';
 import { startOf } from './checks';
+import { isWeekly } from './kinds';
 import type { Habit, HabitSchedule } from './schema';
 
 /** Consecutive day numbers, none of them archived, that one schedule rules. */
@@ -26,6 +28,25 @@ export function anchorOf(habit: Habit, schedule = habit.schedule): Day {
   return schedule.anchor ?? habit.createdAt;
 }
 
+/** The schedule that judges a day. In the archive, that is the one which the habit went back to. */
+export function scheduleOn({ pastSchedules, schedule }: Habit, day: Day): HabitSchedule {
+  return (
+    pastSchedules?.find((past) => past.schedule && dayOf(past.endedAt) > day)?.schedule ?? schedule
+  );
+}
+
+/** Lengthens "10 times" by those that fell in the archive before a day. */
+export function withTimesMadeUp(habit: Habit, schedule: HabitSchedule, before: Day): HabitSchedule {
+  if (!schedule.count) return schedule;
+  const endless = { ...schedule, count: undefined };
+  const timesBefore = (time: LocalTime): number =>
+    countBefore(endless, anchorOf(habit, schedule), earlier(dayOf(time), before));
+  const lost = schedulePeriods(habit.pastSchedules, habit.archived ? null : habit.schedule)
+    .filter((period) => !period.schedule)
+    .reduce((sum, { beganAt, endedAt }) => sum + timesBefore(endedAt) - timesBefore(beganAt), 0);
+  return { ...schedule, count: schedule.count + lost };
+}
+
 const spansOf = memoize((habit: Habit): Span[] =>
   schedulePeriods(habit.pastSchedules, habit.archived ? null : habit.schedule).flatMap(
     ({ schedule, beganAt, endedAt }) => {
@@ -35,7 +56,7 @@ const spansOf = memoize((habit: Habit): Span[] =>
         toDayNumber(schedule.until ?? LAST_DAY),
       );
       return {
-        schedule,
+        schedule: withTimesMadeUp(habit, schedule, dayOf(beganAt)),
         anchor: anchorOf(habit, schedule),
         first: toDayNumber(dayOf(beganAt)),
         last,
@@ -69,7 +90,7 @@ function everyDay(first: number, last: number): number[] {
 
 /** The days of a span on which the habit can fall due: all of them under a weekly target. */
 export function scheduledDays({ schedule, anchor, first, last }: Span, limit = Infinity): number[] {
-  if (schedule.timesPerWeek || (schedule.kind === 'daily' && !schedule.count))
+  if (isWeekly(schedule) || (schedule.kind === 'daily' && !schedule.count))
     return everyDay(first, Math.min(last, first + limit - 1));
   const days = dayNumbersBetween(schedule, anchor, first, last, limit);
   const anchorDay = toDayNumber(anchor);

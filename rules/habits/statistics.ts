@@ -11,6 +11,7 @@ interface WeekdayRecord {
 }
 
 export interface HabitStatistics {
+  /** These two are in days, with seven for each week that met a weekly target. */
   currentStreak: number;
   bestStreak: number;
   /** A whole percent. */

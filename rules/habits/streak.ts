@@ -1,8 +1,9 @@
 import type { Records } from '@/rules/records/records';
-import { type Day, fromDayNumber, toDayNumber, weekStartAt } from '@/rules/time/days';
+import { type Day, fromDayNumber, toDayNumber } from '@/rules/time/days';
 import { sameChecksUpTo, startOf } from './checks';
 import type { Habit } from './schema';
 import { type Tally, tallyDays } from './tally';
+import { weekAt } from './weeks';
 
 /** Whole weeks, and more than a month, so that a tick never changes a month before them. */
 const RECENT_DAYS = 35;
@@ -34,7 +35,7 @@ function streakUpTo(records: Records, habit: Habit, to: number, today: number): 
 
 /** Counts up to today from just far enough back to hold the whole streak that runs through `day`. */
 function tallyThrough(records: Records, habit: Habit, day: number, today: number): Tally {
-  const from = weekStartAt(Math.min(day, today) - RECENT_DAYS, records.settings.weekStart);
+  const from = weekAt(habit, Math.min(day, today) - RECENT_DAYS);
   const range = { from, to: today, today };
   const recent = tallyDays(records, habit, range);
   if (recent.firstBreak < day) return recent;

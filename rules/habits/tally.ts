@@ -1,11 +1,15 @@
 import type { Records } from '@/rules/records/records';
-import { toDayNumber, weekdayAt, weekStartAt } from '@/rules/time/days';
-import { DONE, marksBetween, SKIPPED } from './checks';
+import { toDayNumber, weekdayAt } from '@/rules/time/days';
+import { logBetween } from './checks';
+import { judgeDay } from './dayStates';
+import { isWeekly } from './kinds';
 import type { Habit } from './schema';
 import { scheduledDays, type Span, spansBetween } from './spans';
+import { judgeWeek, weekAt } from './weeks';
 
 /** What a walk through a habit's days has counted. */
 export interface Tally {
+  /** In days, of which a week that met its target gives seven. */
   streak: number;
   bestStreak: number;
   /** Days done that the schedule asked for. */
@@ -14,65 +18,61 @@ export interface Tally {
   openToday: boolean;
   /** The day number on which a streak was first broken. */
   firstBreak: number;
+  /** A week in which the target changed is met only once. */
+  lastWeekMet?: number;
   /** These two are by weekday. */
   doneOn: number[];
   undoneOn: number[];
 }
 
-interface Walk {
-  /** The day number of the first mark. */
-  from: number;
-  marks: Uint8Array;
-  created: number;
-  today: number;
-  weekStart: number;
-}
-
-function breakStreak(tally: Tally, day: number, missed: number): void {
+function breakStreak(tally: Tally, day: number): void {
   if (tally.streak > tally.bestStreak) tally.bestStreak = tally.streak;
   if (day < tally.firstBreak) tally.firstBreak = day;
   tally.streak = 0;
-  tally.missed += missed;
+  tally.missed++;
 }
 
-function countFixedDays(tally: Tally, span: Span, { from, marks, created, today }: Walk): void {
+function countFixedDays(
+  tally: Tally,
+  records: Records,
+  habit: Habit,
+  span: Span,
+  today: number,
+): void {
   const { doneOn, undoneOn } = tally;
+  const created = toDayNumber(habit.createdAt);
+  const log = logBetween(records, habit.id, span.first, span.last);
   const days = scheduledDays(span);
   for (let i = 0; i < days.length; i++) {
     const day = days[i]!;
-    const mark = marks[day - from];
-    if (mark === DONE) {
+    const state = judgeDay(log, span.schedule, day, created, today);
+    if (state === 'done') {
       doneOn[weekdayAt(day)]!++;
       tally.kept++;
       tally.streak++;
-    } else if (mark !== SKIPPED && day !== created) {
+    } else if (state === 'missed') {
       undoneOn[weekdayAt(day)]!++;
-      if (day === today) tally.openToday = true;
-      else breakStreak(tally, day, 1);
-    }
+      breakStreak(tally, day);
+    } else if (state === 'open') tally.openToday = true;
   }
 }
 
-function countWeeks(tally: Tally, span: Span, target: number, walk: Walk): void {
-  const { from, marks, created, today, weekStart } = walk;
-  for (let week = weekStartAt(span.first, weekStart); week <= span.last; week += 7) {
-    const first = Math.max(week, span.first);
-    const last = Math.min(week + 6, span.last);
-    let done = 0;
-    let skipped = 0;
-    for (let day = first; day <= last; day++) {
-      const mark = marks[day - from];
-      if (mark === DONE) {
-        done++;
-        tally.doneOn[weekdayAt(day)]!++;
-      } else if (mark === SKIPPED) skipped++;
-      else if (day !== created) tally.undoneOn[weekdayAt(day)]!++;
+function countWeeks(tally: Tally, records: Records, habit: Habit, span: Span, today: number): void {
+  const created = toDayNumber(habit.createdAt);
+  for (let week = weekAt(habit, span.first); week <= span.last; week += 7) {
+    const { states, short, met, kept } = judgeWeek(records, habit, span, week, today);
+    for (let day = Math.max(week, span.first); day <= Math.min(week + 6, span.last); day++) {
+      const state = states[day - week];
+      if (state === 'missed') breakStreak(tally, day);
+      if (state === 'done') tally.doneOn[weekdayAt(day)]!++;
+      else if (state === 'missed' || (state === 'rest' && day !== created && day !== today))
+        tally.undoneOn[weekdayAt(day)]!++;
     }
-    const shortfall = target - skipped - done;
-    const fullAndEnded = last - first === 6 && last < today;
-    tally.kept += Math.min(done, target);
-    if (fullAndEnded && shortfall > 0) breakStreak(tally, last, shortfall);
-    else tally.streak += done;
+    for (const place of short) breakStreak(tally, week + place);
+    tally.kept += kept;
+    if (!met || week === tally.lastWeekMet) continue;
+    tally.streak += 7;
+    tally.lastWeekMet = week;
   }
 }
 
@@ -93,18 +93,8 @@ export function tallyDays(
     doneOn: [0, 0, 0, 0, 0, 0, 0],
     undoneOn: [0, 0, 0, 0, 0, 0, 0],
   };
-  const walk = {
-    from,
-    marks: marksBetween(records, habit.id, from, to),
-    created: toDayNumber(habit.createdAt),
-    today,
-    weekStart: records.settings.weekStart,
-  };
-  for (const span of spansBetween(records, habit, from, to)) {
-    const target = span.schedule.timesPerWeek;
-    if (target) countWeeks(tally, span, target, walk);
-    else countFixedDays(tally, span, walk);
-  }
+  for (const span of spansBetween(records, habit, from, to))
+    (isWeekly(span.schedule) ? countWeeks : countFixedDays)(tally, records, habit, span, today);
   tally.bestStreak = Math.max(tally.bestStreak, tally.streak);
   return tally;
 }

@@ -1,12 +1,20 @@
+import { type DecimalMark, groupThousands } from '@/rules/decimals';
 import { describeRecurrence } from '@/rules/recurrence/describe';
 import type { Day } from '@/rules/time/days';
 import { formatDay, formatMonth } from '@/rules/time/wording';
-import type { DayState, WeekProgress } from './dayStates';
-import type { MonthHistory } from './overview';
-import type { Habit, HabitSchedule } from './schema';
+import { capitalize, countOf, joinDetails } from '@/rules/words';
+import { type DayState, isWeekly, keepsItself, roundAmount } from './kinds';
+import type { HabitDay, HabitSummary, MonthHistory, Standing } from './overview';
+import type { Goal, Habit, HabitSchedule } from './schema';
 import { anchorOf } from './spans';
 
-export const DAY_WORDS: Record<DayState, string> = {
+interface Conventions {
+  today: Day;
+  weekStart: number;
+  decimalMark: DecimalMark;
+}
+
+const DAY_WORDS: Record<DayState, string> = {
   done: 'done',
   extra: 'done, not scheduled',
   skipped: 'skipped',
@@ -28,15 +36,63 @@ export function describeHabitSchedule(
   return describeRecurrence(schedule, anchor, weekStart, { brief: true });
 }
 
-/** A habit's present schedule, and its start if that is still to come. */
-export function describeRhythm(habit: Habit, today: Day, weekStart: number): string {
+/** "2.5 km", "10,000 steps". */
+export function describeAmount(amount: number, mark: DecimalMark, unit = ''): string {
+  const [whole, fraction] = String(roundAmount(amount)).split('.');
+  return `${groupThousands(Number(whole), mark)}${fraction ? mark + fraction : ''} ${unit}`.trim();
+}
+
+/** "8 glasses a day", "At most 5 drinks a week". */
+export function describeGoal({ amount, unit, per, atMost }: Goal, mark: DecimalMark): string {
+  return `${atMost ? 'At most ' : ''}${describeAmount(amount, mark, unit)} a ${per}`;
+}
+
+/** A habit's present target and schedule, and its start if that is still to come. */
+export function describeRhythm(
+  habit: Habit,
+  { today, weekStart, decimalMark }: Conventions,
+): string {
   const { schedule, createdAt } = habit;
-  const text = describeHabitSchedule(schedule, anchorOf(habit), weekStart);
+  const days = describeHabitSchedule(schedule, anchorOf(habit), weekStart);
+  const aim = schedule.goal ? describeGoal(schedule.goal, decimalMark) : schedule.avoid && 'Avoid';
+  const text = joinDetails(aim, !(aim && days === 'Daily') && days);
   return createdAt > today ? `${text}, from ${formatDay(createdAt, 'short', today)}` : text;
 }
 
-export function describeWeek({ done, needed }: WeekProgress): string {
-  return `${done} of ${needed} this week`;
+/** "3 of 8 glasses", "2 of 3 this week"; empty where nothing is counted. */
+export function describeProgress(
+  { schedule: { goal }, amount, week }: HabitDay & Partial<Standing>,
+  mark: DecimalMark,
+): string {
+  const progress = week ?? (goal && { done: amount, needed: goal.amount });
+  if (!progress) return '';
+  const [done, needed] = [
+    describeAmount(progress.done, mark),
+    describeAmount(progress.needed, mark, goal?.unit),
+  ];
+  return `${done} of ${goal?.atMost ? 'at most ' : ''}${needed}${week ? ' this week' : ''}`;
+}
+
+function describeState({ state, schedule, slipped }: HabitDay): string {
+  if (slipped) return 'slipped';
+  if (state === 'missed' && schedule.goal?.atMost) return 'over the limit';
+  if (state === 'missed' && isWeekly(schedule)) return 'short week, missed';
+  if (state === 'done' && keepsItself(schedule)) return 'kept';
+  return state === 'open' && keepsItself(schedule) ? 'not counted yet' : DAY_WORDS[state];
+}
+
+/** "done", "5 of 8 glasses, missed". */
+export function describeDay(day: HabitDay, mark: DecimalMark): string {
+  const {
+    amount,
+    schedule: { goal },
+  } = day;
+  if (amount === 0) return describeState(day);
+  const counted =
+    goal?.per === 'day'
+      ? describeProgress({ ...day, week: null }, mark)
+      : describeAmount(amount, mark, goal?.unit);
+  return `${counted}, ${describeState(day)}`;
 }
 
 export function describeMonth({ month, done, missed, skipped }: MonthHistory): string {
@@ -44,6 +100,32 @@ export function describeMonth({ month, done, missed, skipped }: MonthHistory): s
   return `${formatMonth(month)}: ${counts.filter(Boolean).join(', ')}`;
 }
 
-export function describeStreak(days: number): string {
-  return days > 0 ? `${days}-day streak` : 'No streak';
+/** A streak under a weekly target is told in whole weeks. */
+export function describeLength(days: number, schedule: HabitSchedule): string {
+  const weeks = Math.floor(days / 7);
+  return isWeekly(schedule) && (weeks > 0 || days === 0)
+    ? countOf(weeks, 'week')
+    : countOf(days, 'day');
+}
+
+function describeStreak({ streak, schedule, daysSinceSlip, state }: HabitSummary): string {
+  if (daysSinceSlip === 0) return 'Slipped today';
+  if (daysSinceSlip) return `${countOf(daysSinceSlip, 'day')} since the last slip`;
+  if (streak === 0) return schedule.avoid && state === 'open' ? 'Started today' : '';
+  if (schedule.avoid) return `${countOf(streak, 'day')} without a slip`;
+  if (!isWeekly(schedule) || streak < 7) return `${streak}-day streak`;
+  return `${describeLength(streak, schedule)} ${streak < 14 ? 'met' : 'in a row'}`;
+}
+
+/** "3 of 8 glasses · 2-day streak"; empty for a plain habit that has no streak yet. */
+export function describeSummary(summary: HabitSummary, mark: DecimalMark): string {
+  const { state, amount } = summary;
+  const isDue = state !== 'unscheduled' || amount > 0;
+  return capitalize(
+    joinDetails(
+      isDue && describeProgress(summary, mark),
+      describeStreak(summary),
+      state === 'skipped' && 'skipped',
+    ),
+  );
 }

@@ -2,9 +2,18 @@ import * as v from 'valibot';
 import { groupBy } from '@/rules/groupBy';
 import { dayField, localTimeField } from '@/rules/records/fields';
 import { isLoose, type Loose, parseRecord } from '@/rules/records/parse';
+import { lastDayNumberOf } from '@/rules/recurrence/expand';
 import type { PastSchedule } from '@/rules/recurrence/pastSchedules';
 import { recurrenceSchema } from '@/rules/recurrence/schema';
-import { addDays, type Day, earlier, FIRST_DAY, LAST_DAY, later } from '@/rules/time/days';
+import {
+  addDays,
+  type Day,
+  earlier,
+  FIRST_DAY,
+  fromDayNumber,
+  LAST_DAY,
+  later,
+} from '@/rules/time/days';
 import { atClock, isLocalTime, START_OF_DAY } from '@/rules/time/localTime';
 import type { StoredData } from './migrate';
 import { version2Items } from './version2Items';
@@ -57,11 +66,23 @@ function pastFrom(
   return past.length > 0 ? past : undefined;
 }
 
-function habitToVersion2(habit: v.InferOutput<typeof habitSchemaV1>, checks: Loose[]): Loose {
+function habitToVersion2(
+  habit: v.InferOutput<typeof habitSchemaV1>,
+  checks: Loose[],
+  weekStart: unknown,
+): Loose {
   const { scheduleAnchor, pastSchedules = [], archivedFrom, pauses = [], ...rest } = habit;
-  const present = { ...habit.schedule, anchor: scheduleAnchor };
+  // The times that a finished rest used up stay used, or they would now come back as missed days.
+  function withOldEnd(schedule: Loose, anchor = habit.createdAt): Loose {
+    if (!v.is(recurrenceSchema, schedule) || !schedule.count) return schedule;
+    const until = fromDayNumber(lastDayNumberOf(schedule, anchor));
+    return pauses.some(({ from, to }) => from <= until && to >= anchor)
+      ? { ...schedule, until }
+      : schedule;
+  }
+  const present = { ...withOldEnd(habit.schedule, scheduleAnchor), anchor: scheduleAnchor };
   const older = pastSchedules.map(({ schedule, anchor, lastDay }) => ({
-    schedule: { ...schedule, anchor },
+    schedule: { ...withOldEnd(schedule, anchor), anchor },
     lastDay,
   }));
   // A file need not say when a habit was archived; it then rests from after its last check.
@@ -81,7 +102,8 @@ function habitToVersion2(habit: v.InferOutput<typeof habitSchemaV1>, checks: Loo
       ? null
       : (older.find(({ lastDay }) => day <= lastDay)?.schedule ?? present),
   );
-  return { ...rest, schedule: present, pastSchedules: past };
+  const isWeekly = [habit, ...pastSchedules].some(({ schedule }) => schedule.timesPerWeek);
+  return { ...rest, schedule: present, pastSchedules: past, ...(isWeekly && { weekStart }) };
 }
 
 function billToVersion2(bill: v.InferOutput<typeof billSchemaV1>): Loose {
@@ -124,7 +146,7 @@ export function toVersion2(data: StoredData): StoredData {
       ),
     ),
     habits: read('habits', 'Habits', habitSchemaV1).map((habit) =>
-      habitToVersion2(habit, checks.get(habit.id) ?? []),
+      habitToVersion2(habit, checks.get(habit.id) ?? [], settings.weekStart),
     ),
     bills: read('bills', 'Bills', billSchemaV1).map(billToVersion2),
   };

@@ -161,7 +161,7 @@ const DECLARED = {
     layout: byMonthInKey<HabitCheck>(({ date, habitId }) => slotKey(date, habitId)),
     inBackups: 'required',
     affectsAlerts: true,
-    search: null,
+    search: { text: ({ note = '' }) => note, date: ({ date }) => date },
     references: [{ field: 'habitId', to: 'habits', onDelete: 'cascade' }],
   },
   bills: {

@@ -1,6 +1,8 @@
 import { DAY_MINUTES, DAY_MS } from '@/constants/durations';
 import { rewindBills } from '@/rules/bills/changes';
 import { archiveHabit, unarchiveHabit } from '@/rules/habits/changes';
+import { rewindMilestones } from '@/rules/habits/milestones';
+import { withoutFutureChecks } from '@/rules/habits/recordDay';
 import { reschedule } from '@/rules/habits/reschedule';
 import type { Habit } from '@/rules/habits/schema';
 import { rewindIncome } from '@/rules/money/income';
@@ -75,7 +77,9 @@ function rewind(before: Records, now: Moment): Records {
     before,
   );
   const reminders = current(records)
-    .filter(({ pastTitles }) => pastTitles?.some(({ lastSlot }) => dayOf(lastSlot) > now.calendarDay))
+    .filter(({ pastTitles }) =>
+      pastTitles?.some(({ lastSlot }) => dayOf(lastSlot) > now.calendarDay),
+    )
     .map((reminder) => ({
       ...reminder,
       pastTitles: reminder.pastTitles?.map(({ title, lastSlot }) => ({
@@ -92,7 +96,7 @@ function rewind(before: Records, now: Moment): Records {
       backupNudgeDismissedOn: dismissedOn && earlier(dismissedOn, now.calendarDay),
     }),
     reminders: records.reminders.put(reminders),
-    habits: records.habits.put(habits),
+    habits: rewindMilestones({ ...records, habits: records.habits.put(habits) }, now.today).habits,
     snoozes: records.snoozes.removeWhere(({ fireAt }) => Date.parse(fireAt) > now.instant + DAY_MS),
     answeredAlerts: records.answeredAlerts.removeWhere(({ at }) => Date.parse(at) > now.instant),
   };
@@ -100,8 +104,9 @@ function rewind(before: Records, now: Moment): Records {
 
 /** Such a tick would silence its dose when the day really comes. */
 function withoutFutureTicks(records: Records, now: Moment): Records {
-  const { occurrenceMarks, habitChecks, plannerItems } = records;
-  const ahead = <Row>(table: Table<Row>): Row[] => table.batchesBetween(now.calendarDay, LAST_DAY).flat();
+  const { occurrenceMarks, plannerItems } = records;
+  const ahead = <Row>(table: Table<Row>): Row[] =>
+    table.batchesBetween(now.calendarDay, LAST_DAY).flat();
   const latest = latestByTravel(now);
   const isWrong = (day: Day, at: LocalTime): boolean => day > now.calendarDay && at > latest;
   return {
@@ -109,9 +114,7 @@ function withoutFutureTicks(records: Records, now: Moment): Records {
     occurrenceMarks: occurrenceMarks.removeRows(
       ahead(occurrenceMarks).filter(({ slot, at }) => isWrong(dayOf(slot), at)),
     ),
-    habitChecks: habitChecks.removeRows(
-      ahead(habitChecks).filter(({ done, date }) => done && date > dayOf(latest)),
-    ),
+    habitChecks: withoutFutureChecks(records, dayOf(latest)),
     plannerItems: plannerItems.put(
       ahead(plannerItems)
         .filter(({ start, doneAt }) => start && doneAt && isWrong(dayOf(start), doneAt))

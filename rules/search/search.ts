@@ -61,9 +61,15 @@ function createIndexer(kind: SearchKind, categories: Table<Category>): Indexer {
       : inChunks(oldestFirst(table.all()), BATCH_ROWS)
     ).reverse(),
   );
-  const segmentOf = memoize((rows: Batch<AnyRow>) =>
-    indexRows(oldestFirst(rows).reverse(), (row) => text(row, categories)),
-  );
+  const segmentOf = memoize((rows: Batch<AnyRow>) => {
+    // Most of a habit's days have no note, and so nothing to sort or fold.
+    const texts = new Map<AnyRow, string>();
+    for (const row of rows) {
+      const words = text(row, categories);
+      if (words) texts.set(row, words);
+    }
+    return indexRows(oldestFirst([...texts.keys()]).reverse(), (row) => texts.get(row)!);
+  });
   return { batchesOf, segmentOf, indexOf: memoize((table) => batchesOf(table).map(segmentOf)) };
 }
 

@@ -1,5 +1,5 @@
 import { aHabit, recordsWith } from '../support/builders';
-import { habitHistory, MON_WED_FRI } from '../support/habitHistory';
+import { counted, habitHistory, MON_WED_FRI } from '../support/habitHistory';
 import { expect, test } from './fixtures';
 
 const SIX_DAYS = { createdAt: '2027-01-02', done: ['2027-01-02..2027-01-07'] };
@@ -144,4 +144,60 @@ test('weeks away are skipped at once', async ({ app }) => {
     .click();
   await app.segment(/^Skip all 21 missed days/);
   await expectFigures(app, 'Current streak: 4 days', 'Missed days: 0');
+});
+
+test('a counted habit takes steps and a typed amount, and search finds its note', async ({
+  app,
+}) => {
+  await app.open();
+  await app.tab('Habits');
+  await app.tap('Add a habit');
+  await app.fill('Name', 'Water');
+  await app.choose('Kind', 'Count');
+  await app.tap('Save');
+  await expect(app.text('Enter a number, such as 8 or 2.5.')).toBeVisible();
+  await app.fill('Target', '8');
+  await app.fill('Unit', 'glasses');
+  await app.tap('Save');
+  await app.tap('Add 1 to Water');
+  await app.tab('Today');
+  await app.button('Add 1 to Water').dblclick();
+  await app.tap('Water, 3 of 8 glasses');
+  await app.tap(/Type today’s amount/);
+  await app.fill('Amount', '8,5');
+  await app.fill('Note', 'Heatwave');
+  await app.tap('Save');
+  await expectFigures(app, 'Current streak: 1 day');
+  await app.tap('Back');
+  await app.tap('Search everything');
+  await app.control('searchbox', 'Search everything').fill('heatw');
+  await app.tap(/^Water, Today · Heatwave/);
+  await expect(app.control('textbox', 'Amount')).toHaveValue('8.5');
+});
+
+test('a new target holds from today', async ({ app }) => {
+  await openDetail(app, { schedule: counted(8), amounts: { '2027-01-04..2027-01-08': 8 } });
+  await app.tap('Edit');
+  await app.fill('Target', '10');
+  await app.tap('Save');
+  await expect(app.button('Thursday 7 January, 8 of 8 glasses, done')).toBeVisible();
+  await expect(app.button('Friday 8 January, 8 of 10 glasses, not done yet')).toBeVisible();
+  await expect(app.control('img', /^Amounts from 3 Jan/).locator('canvas')).toBeVisible();
+});
+
+test('an avoided habit is kept without a tick until a slip', async ({ app }) => {
+  await app.open();
+  await app.tab('Habits');
+  await app.tap('Add a habit');
+  await app.fill('Name', 'No smoking');
+  await app.choose('Kind', 'Avoid');
+  await app.tap('Save');
+  await expect(app.text('Started today')).toBeVisible();
+  await app.advanceTo('2027-01-15T09:00');
+  await expect(app.text('7 days without a slip')).toBeVisible();
+  await app.tap('I slipped: No smoking');
+  await expect(app.text('Slipped today')).toBeVisible();
+  await app.advanceTo('2027-01-19T09:00');
+  await app.tap('No smoking, 4 days since the last slip');
+  await expectFigures(app, 'Current streak: 4 days', 'Missed days: 1');
 });

@@ -1,4 +1,4 @@
-import { setHabitDay } from '@/rules/habits/changes';
+import { setHabitDay } from '@/rules/habits/recordDay';
 import { saveExpense } from '@/stores/money';
 import { createPace } from '@/stores/pace';
 import { commit, currentRecords } from '@/stores/records';

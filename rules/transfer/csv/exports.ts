@@ -1,4 +1,6 @@
 import type { DecimalMark } from '@/rules/decimals';
+import { amountText } from '@/rules/habits/kindDraft';
+import { scheduleOn } from '@/rules/habits/spans';
 import { unitOf, VITAL_NAMES } from '@/rules/health/units';
 import { bareAmount } from '@/rules/money/amount';
 import { categoryOf } from '@/rules/money/categories';
@@ -93,11 +95,14 @@ export function exportVitals({ vitals }: Records, mark: DecimalMark): Steps<stri
 
 export function exportHabitChecks(records: Records, mark: DecimalMark): Steps<string> {
   return writeTable(records.habitChecks, mark, {
-    headers: ['Date', 'Habit', 'State'],
+    headers: ['Date', 'Habit', 'State', 'Amount', 'Unit', 'Note'],
     timeOf: ({ date }) => date,
-    cellsOf({ date, habitId, done, skipped }) {
+    cellsOf({ date, habitId, done, skipped, slipped, amount, note = '' }) {
       const habit = records.habits.get(habitId);
-      return habit && (done || skipped) ? [date, habit.name, done ? 'Done' : 'Skipped'] : undefined;
+      const state = done ? 'Done' : skipped ? 'Skipped' : slipped ? 'Slipped' : '';
+      if (!habit || !(state || amount || note)) return undefined;
+      const unit = (amount && scheduleOn(habit, date).goal?.unit) || '';
+      return [date, habit.name, state, amountText(amount, mark), unit, note];
     },
   });
 }

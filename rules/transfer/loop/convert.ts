@@ -1,15 +1,26 @@
 import { SWATCHES } from '@/constants/palettes';
-import type { Habit } from '@/rules/habits/schema';
+import { roundAmount } from '@/rules/habits/kinds';
+import { type Goal, type Habit, MAX_HABIT_AMOUNT, MAX_UNIT_LENGTH } from '@/rules/habits/schema';
 import { MAX_INTERVAL, repeating } from '@/rules/recurrence/schema';
 import { addDays, type Day, earlier, later } from '@/rules/time/days';
 import { atClock, START_OF_DAY } from '@/rules/time/localTime';
+import { shorten } from '@/rules/transfer/wording';
 import { countOf } from '@/rules/words';
 import type { LoopHabit } from './files';
-import { fitToWeeks, isMeasured, type Marks, measuredMarks, tickedMarks } from './history';
+import {
+  amountsOf,
+  fitToWeeks,
+  isMeasured,
+  type Marks,
+  measuredMarks,
+  monthlyMarks,
+  tickedMarks,
+} from './history';
 
 interface Converted {
-  timing: Pick<Habit, 'createdAt' | 'schedule' | 'pastSchedules'>;
+  timing: Pick<Habit, 'createdAt' | 'schedule' | 'pastSchedules' | 'weekStart'>;
   marks: Marks;
+  amounts?: Map<Day, number>;
   /** How the habit differs from what Loop had. */
   difference?: string;
 }
@@ -30,14 +41,52 @@ export function nearestSwatch(color: string): string {
   return swatches[distances.indexOf(Math.min(...distances))]!.light;
 }
 
-function describeMeasured({ target, days }: LoopHabit): string {
-  if (!target) return 'Its amounts are not kept. The file has no target, so any amount is done.';
-  if (days <= 1) return 'Its amounts are not kept. A day that met the target is done.';
-  return `Its amounts are not kept, and it comes in as daily. In a ${days <= 7 ? 'week' : 'month'} that met the target, days with an amount are done and the others skipped.`;
-}
-
-function between(marks: Marks, first: Day, last: Day): Marks {
-  return new Map([...marks].filter(([day]) => day >= first && day <= last));
+function convertMeasured(
+  { target, days }: LoopHabit,
+  values: Map<Day, number>,
+  today: Day,
+  weekStart: number,
+): Converted {
+  const amounts = amountsOf(values);
+  const { unit = '', atMost = false } = target ?? {};
+  const amount = roundAmount(target?.amount ?? NaN);
+  const hasTarget = amount <= MAX_HABIT_AMOUNT && (atMost ? amount >= 0 : amount > 0);
+  const easiest = [...amounts.values()].sort((a, b) => a - b).at(atMost ? -1 : 0) ?? 1;
+  const goal: Goal = {
+    amount: hasTarget ? amount : easiest,
+    unit: shorten(unit, MAX_UNIT_LENGTH),
+    per: days <= 1 ? 'day' : 'week',
+    atMost,
+  };
+  // Under a limit, a recorded zero is a day kept.
+  const createdAt = [...values.keys()]
+    .filter((day) => amounts.has(day) || (atMost && values.get(day) === 0))
+    .reduce(earlier, today);
+  const timing = { createdAt, schedule: { ...DAILY, goal }, ...(days > 1 && { weekStart }) };
+  const marks = measuredMarks(goal, values);
+  if (!hasTarget)
+    return {
+      timing,
+      marks,
+      amounts,
+      difference: 'The file has no target for it, so it gets one that all of its amounts meet.',
+    };
+  if (days <= 7) {
+    const difference = atMost ? 'A day without an amount counts as within the limit.' : undefined;
+    return { timing, marks, amounts, difference };
+  }
+  const weekly = roundAmount(Number(((goal.amount * 7) / days).toPrecision(2)));
+  const byMonth = [...monthlyMarks(goal, amounts, today)].filter(([day]) => day >= createdAt);
+  return {
+    timing: {
+      ...timing,
+      schedule: { ...DAILY, goal: { ...goal, amount: weekly } },
+      pastSchedules: [{ schedule: DAILY, endedAt: atClock(today, START_OF_DAY) }],
+    },
+    marks: new Map([...marks].filter(([, mark]) => mark === 'skipped').concat(byMonth)),
+    amounts,
+    difference: 'Daykeep has no monthly target, so from today it has a week’s share of it.',
+  };
 }
 
 /** A schedule and a history that give the streaks that Loop showed. */
@@ -48,20 +97,19 @@ export function convertHabit(
   weekStart: number,
 ): Converted {
   const { times, days } = habit;
-  const measured = isMeasured(habit, values);
-  const marks = measured ? measuredMarks(habit, values, weekStart) : tickedMarks(values);
+  if (isMeasured(habit, values)) return convertMeasured(habit, values, today, weekStart);
+  const marks = tickedMarks(values);
   const done = [...marks.keys()].filter((day) => marks.get(day) === 'done');
   const createdAt = done.reduce(earlier, today);
   const daily = { createdAt, schedule: DAILY };
 
-  if (measured) {
-    const difference = describeMeasured(habit);
-    return { timing: daily, marks: between(marks, createdAt, today), difference };
-  }
   if (times >= days || times < 1) return { timing: daily, marks };
   if (days === 7) {
     const schedule = { ...DAILY, timesPerWeek: times };
-    return { timing: { createdAt, schedule }, marks: fitToWeeks(marks, times, weekStart) };
+    return {
+      timing: { createdAt, schedule, weekStart },
+      marks: fitToWeeks(marks, times, weekStart),
+    };
   }
   if (times === 1 && days <= MAX_INTERVAL) {
     // Loop counts the interval afresh from each check, so a fixed rhythm fits only after the last.
@@ -71,7 +119,10 @@ export function convertHabit(
       schedule: { ...repeating('everyNDays', { interval: days }), anchor: lastDay },
       pastSchedules: [{ schedule: DAILY, endedAt: atClock(addDays(lastDay, 1), START_OF_DAY) }],
     };
-    return { timing, marks: between(marks, createdAt, lastDay) };
+    const kept = [...marks].filter(
+      ([day, mark]) => day >= createdAt && (day <= lastDay || mark === 'skipped'),
+    );
+    return { timing, marks: new Map(kept) };
   }
   const difference = `Daykeep has no “${countOf(times, 'time')} in ${days} days”. It comes in as daily, with its free days skipped.`;
   return { timing: daily, marks, difference };

@@ -9,7 +9,7 @@ import type { TextFile } from '@/rules/transfer/zip';
 export interface LoopEntry {
   date: string;
   value: string;
-  hasNote: boolean;
+  note: string;
 }
 
 /** A habit as Loop's export has it: due `times` in every `days`. */
@@ -21,7 +21,7 @@ export interface LoopHabit {
   times: number;
   days: number;
   /** Only a measured habit has one, and only in newer exports. */
-  target?: { amount: number; atMost: boolean };
+  target?: { amount: number | null; unit: string; atMost: boolean };
   entries: LoopEntry[];
 }
 
@@ -59,7 +59,8 @@ function readHabitList(lines: Line[]): Omit<LoopHabit, 'entries'>[] {
     const cell = (...names: string[]): string =>
       cells[headers.findIndex((header) => names.includes(header))] ?? '';
     const number = (...names: string[]): number | null => readLoopNumber(cell(...names));
-    const amount = /^(numerical|1)$/i.test(cell('type')) ? number('targetvalue') : null;
+    const measured = /^(numerical|1)$/i.test(cell('type'));
+    const atMost = /most|1/i.test(cell('targettype'));
     return {
       position: Number(cell('position')),
       name: cell('name'),
@@ -67,7 +68,7 @@ function readHabitList(lines: Line[]): Omit<LoopHabit, 'entries'>[] {
       archived: /^(true|1)$/i.test(cell('archived')),
       times: Math.round(number('frequencynumerator', 'numrepetitions') ?? 1),
       days: Math.round(number('frequencydenominator', 'interval') ?? 1),
-      target: amount === null ? undefined : { amount, atMost: /most|1/i.test(cell('targettype')) },
+      target: measured ? { amount: number('targetvalue'), unit: cell('unit'), atMost } : undefined,
     };
   });
 }
@@ -86,8 +87,8 @@ function* entriesIn(lines: Line[], valueColumn?: number): Steps<LoopEntry[]> {
   const entries: LoopEntry[] = [];
   yield* eachInSteps(rows, ({ cells }) => {
     const [date = '', value] = [cells[dates!], cells[valueColumn ?? values!]];
-    const hasNote = valueColumn === undefined && !!cells[notes!];
-    if (value && /\d/.test(date)) entries.push({ date, value, hasNote });
+    const note = (valueColumn === undefined && cells[notes!]) || '';
+    if (value && /\d/.test(date)) entries.push({ date, value, note });
   });
   return entries;
 }

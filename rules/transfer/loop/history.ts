@@ -1,12 +1,7 @@
 import { groupBy } from '@/rules/groupBy';
-import {
-  addDays,
-  type Day,
-  eachDay,
-  endOfMonth,
-  startOfMonth,
-  startOfWeek,
-} from '@/rules/time/days';
+import { earnsTick, roundAmount } from '@/rules/habits/kinds';
+import { type Goal, MAX_HABIT_AMOUNT } from '@/rules/habits/schema';
+import { type Day, eachDay, endOfMonth, startOfMonth, startOfWeek } from '@/rules/time/days';
 import { type LoopHabit, readLoopNumber } from './files';
 
 /** A `free` day is one on which the habit's frequency asked for nothing. */
@@ -25,7 +20,9 @@ export function readLoopValue(text: string): number | undefined {
   if (word === 'UNKNOWN') return UNKNOWN;
   if (CODES.includes(word)) return CODES.indexOf(word);
   const value = readLoopNumber(text);
-  return value !== null && Number.isInteger(value) ? value : undefined;
+  return value !== null && Number.isInteger(value) && value <= MAX_HABIT_AMOUNT * SCALE
+    ? value
+    : undefined;
 }
 
 /** Older exports do not say which habits are measured, but their values show it. */
@@ -42,28 +39,40 @@ export function tickedMarks(values: Map<Day, number>): Marks {
   return marks;
 }
 
-/** Loop sets a target for a day, a week or a month. In one that met it, days with nothing are free. */
-export function measuredMarks(
-  { target = { amount: 0, atMost: false }, days }: LoopHabit,
-  values: Map<Day, number>,
-  weekStart: number,
-): Marks {
+export function amountsOf(values: Map<Day, number>): Map<Day, number> {
+  return new Map(
+    [...values].flatMap(([day, value]) =>
+      value > 0 && value !== SKIP ? [[day, value / SCALE]] : [],
+    ),
+  );
+}
+
+export function measuredMarks(goal: Goal, values: Map<Day, number>): Marks {
   const marks: Marks = new Map();
-  const recorded: Day[] = [];
   values.forEach((value, day) => {
     if (value === SKIP) marks.set(day, 'skipped');
-    else if (value > 0 || (value === 0 && target.atMost)) recorded.push(day);
+    else if (earnsTick(goal, value / SCALE)) marks.set(day, 'done');
   });
-  const firstOf = (day: Day): Day =>
-    days <= 1 ? day : days <= 7 ? startOfWeek(day, weekStart) : startOfMonth(day);
-  const goal = Math.round(target.amount * SCALE);
-  for (const [first, period] of groupBy(recorded, firstOf)) {
-    const total = period.reduce((sum, day) => sum + values.get(day)!, 0);
-    if (target.atMost ? total > goal : total < goal) continue;
-    for (const day of period) marks.set(day, 'done');
-    if (days <= 1) continue;
-    const last = days <= 7 ? addDays(first, 6) : endOfMonth(first);
-    for (const day of eachDay(first, last)) if (!marks.has(day)) marks.set(day, 'free');
+  return marks;
+}
+
+/** In a month that met a monthly target, or still can, days with an amount are done and the rest free. */
+export function monthlyMarks(
+  { amount, atMost }: Goal,
+  amounts: Map<Day, number>,
+  today: Day,
+): Marks {
+  const marks: Marks = new Map();
+  const months = groupBy([...amounts.keys()], startOfMonth);
+  for (const first of new Set([...months.keys(), startOfMonth(today)])) {
+    const total = roundAmount(
+      (months.get(first) ?? []).reduce((sum, day) => sum + amounts.get(day)!, 0),
+    );
+    if (atMost ? total > amount : total < amount && endOfMonth(first) < today) continue;
+    for (const day of eachDay(first, endOfMonth(first))) {
+      if (amounts.has(day)) marks.set(day, 'done');
+      else if (day < today) marks.set(day, 'free');
+    }
   }
   return marks;
 }

@@ -1,7 +1,14 @@
 import { slotKey } from '@/rules/agenda/schema';
+import { hasHappened } from '@/rules/habits/checks';
 import { nextOrder } from '@/rules/habits/order';
+import { tidyCheck } from '@/rules/habits/recordDay';
 import { changedFrom } from '@/rules/habits/reschedule';
-import { type Habit, type HabitCheck, MAX_HABIT_NAME_LENGTH } from '@/rules/habits/schema';
+import {
+  type Habit,
+  type HabitCheck,
+  MAX_DAY_NOTE_LENGTH,
+  MAX_HABIT_NAME_LENGTH,
+} from '@/rules/habits/schema';
 import { memoizeForGood } from '@/rules/memoize';
 import type { Records } from '@/rules/records/records';
 import { eachInSteps, mapInSteps, type Steps, within } from '@/rules/steps';
@@ -13,7 +20,7 @@ import type { ImportPlan } from '@/rules/transfer/importPlan';
 import type { Interview } from '@/rules/transfer/questions';
 import { recogniserOf } from '@/rules/transfer/recognise';
 import { quote, shorten } from '@/rules/transfer/wording';
-import { countOf, joinDetails } from '@/rules/words';
+import { countCharacters, joinDetails } from '@/rules/words';
 import { convertHabit, nearestSwatch } from './convert';
 import type { LoopEntry, LoopHabit } from './files';
 import { readLoopValue } from './history';
@@ -53,26 +60,27 @@ export function* planLoopImport(
     plan.leftOut.push({ about: joinDetails(name, what), reason });
   }
 
-  function* readValues(loop: LoopHabit, name: string): Steps<Map<Day, number>> {
+  function* readValues(
+    loop: LoopHabit,
+    name: string,
+  ): Steps<{ values: Map<Day, number>; notes: Map<Day, string> }> {
     const values = new Map<Day, number>();
-    let notes = 0;
+    const notes = new Map<Day, string>();
     yield* eachInSteps(loop.entries, (entry) => {
       const [day, value] = [readDay(entry.date), readLoopValue(entry.value)];
-      if (entry.hasNote) notes++;
+      if (day && entry.note) notes.set(day, entry.note);
       if (!day) leaveOut(name, '', `${quote(entry.date)} is not a date.`);
       else if (value === undefined) leaveOut(name, day, `${quote(entry.value)} is not a check.`);
       else values.set(day, value);
     });
-    if (notes > 0)
-      leaveOut(name, countOf(notes, 'note'), 'Daykeep keeps no notes on a habit’s days.');
-    return values;
+    return { values, notes };
   }
 
   function* add(loop: LoopHabit): Steps<void> {
     const name = shorten(loop.name, MAX_HABIT_NAME_LENGTH) || 'Unnamed habit';
     if (!loop.position) return leaveOut(name, '', 'Its row in Habits.csv has no number.');
-    const values = yield* within(0, 0.5, readValues(loop, name));
-    const { timing, marks, difference } = convertHabit(
+    const { values, notes } = yield* within(0, 0.5, readValues(loop, name));
+    const { timing, marks, amounts, difference } = convertHabit(
       loop,
       values,
       today,
@@ -101,12 +109,27 @@ export function* planLoopImport(
         plan.adjusted.push({ about: name, reason: 'Its name is shortened.' });
     }
     function addCheck(date: Day): void {
-      const done = marks.get(date) === 'done';
-      if (done && date > today) leaveOut(name, date, 'This day is still to come.');
+      const [mark, note = ''] = [marks.get(date), notes.get(date)];
+      const done = mark === 'done';
+      const check = tidyCheck({
+        habitId: id,
+        date,
+        done,
+        skipped: mark && !done,
+        amount: amounts?.get(date),
+        note: note && shorten(note, MAX_DAY_NOTE_LENGTH),
+      });
+      if (!check) return;
+      if (hasHappened(check) && date > today) leaveOut(name, date, 'This day is still to come.');
       else if (known && records.habitChecks.get(slotKey(date, id))) plan.alreadyHere++;
-      else habitChecks.push({ habitId: id, date, done, ...(!done && { skipped: true }) });
+      else {
+        habitChecks.push(check);
+        if (countCharacters(note) > MAX_DAY_NOTE_LENGTH)
+          plan.adjusted.push({ about: joinDetails(name, date), reason: 'Its note is shortened.' });
+      }
     }
-    yield* within(0.5, 1, eachInSteps([...marks.keys()], addCheck));
+    const dates = new Set([...marks.keys(), ...(amounts?.keys() ?? []), ...notes.keys()]);
+    yield* within(0.5, 1, eachInSteps([...dates], addCheck));
   }
 
   yield* within(0.1, 1, mapInSteps(loopHabits, add));

@@ -1,10 +1,12 @@
-import { archiveHabit, editHabit, setHabitDay, unarchiveHabit } from '@/rules/habits/changes';
+import { archiveHabit, editHabit, unarchiveHabit } from '@/rules/habits/changes';
+import { dayStates } from '@/rules/habits/dayStates';
 import { toHabitDraft } from '@/rules/habits/draft';
-import { heatmapWeeks, yearHistory, yearsOf } from '@/rules/habits/overview';
+import { yearHistory, yearsOf } from '@/rules/habits/overview';
+import { setHabitDay } from '@/rules/habits/recordDay';
 import { habitStatistics } from '@/rules/habits/statistics';
 import { currentStreak } from '@/rules/habits/streak';
 import { repeating } from '@/rules/recurrence/schema';
-import { eachDay, weekdayOf } from '@/rules/time/days';
+import { addDays, eachDay, weekdayOf } from '@/rules/time/days';
 import { HABIT, habitHistory, MON_WED_FRI, timesAWeek } from '../../support/habitHistory';
 
 /** A Friday. */
@@ -13,7 +15,7 @@ const TODAY = '2027-01-08';
 const habitOf = (records) => records.habits.get(HABIT);
 const statistics = (records, today = TODAY) => habitStatistics(records, habitOf(records), today);
 const heatmap = (records, today = TODAY) =>
-  heatmapWeeks(records, habitOf(records), today, today).flatMap(({ states }) => states);
+  dayStates(records, habitOf(records), addDays(today, -27), today, today);
 const withSchedule = (records, schedule, today = TODAY) =>
   editHabit(records, HABIT, { ...toHabitDraft(habitOf(records)), schedule }, today);
 
@@ -80,6 +82,11 @@ describe('fixed days', () => {
     expect(streak(setHabitDay(records, HABIT, '2023-12-31', 'done', TODAY))).toBe(1105);
   });
 
+  test('Monday is still the best day on a Monday morning', () => {
+    const records = habitHistory({ createdAt: '2027-01-04', done: ['2027-01-04..2027-01-05'] });
+    expect(statistics(records, '2027-01-11').bestWeekday).toBe(1);
+  });
+
   test('there is no best day without checks', () => {
     expect(statistics(habitHistory()).bestWeekday).toBeNull();
   });
@@ -98,14 +105,14 @@ describe('times a week', () => {
 
   test('the first, partial week and the current one cannot break the streak', () => {
     const records = thrice(['2026-12-19', '2026-12-21..2026-12-24', '2027-01-01..2027-01-04']);
-    expect(statistics(records)).toMatchObject({ currentStreak: 9, missed: 0, completion: 100 });
+    expect(statistics(records)).toMatchObject({ currentStreak: 14, missed: 0, completion: 100 });
   });
 
   test('an ended week that falls short breaks it, and its shortfall is missed', () => {
     const records = thrice(['2026-12-21..2026-12-23', '2026-12-30', '2027-01-05']);
     expect(statistics(records)).toMatchObject({
-      currentStreak: 1,
-      bestStreak: 3,
+      currentStreak: 0,
+      bestStreak: 7,
       missed: 2,
       completion: 71,
     });
@@ -113,7 +120,26 @@ describe('times a week', () => {
 
   test('each skipped day lowers its week’s target', () => {
     const records = thrice(['2026-12-21..2026-12-23', '2026-12-30'], ['2027-01-01..2027-01-02']);
-    expect(statistics(records)).toMatchObject({ currentStreak: 4, missed: 0 });
+    expect(statistics(records)).toMatchObject({ currentStreak: 14, missed: 0 });
+  });
+
+  test('weeks of 3, 3 and 2 have a best streak of two weeks, before and after the third ends', () => {
+    const records = thrice([
+      '2026-12-21..2026-12-23',
+      '2026-12-28..2026-12-30',
+      '2027-01-04..2027-01-05',
+    ]);
+    expect(statistics(records, '2027-01-10')).toMatchObject({
+      currentStreak: 14,
+      bestStreak: 14,
+      missed: 0,
+    });
+    expect(statistics(records, '2027-01-11')).toMatchObject({
+      currentStreak: 0,
+      bestStreak: 14,
+      missed: 1,
+    });
+    expect(heatmap(records, '2027-01-11').slice(-3)).toEqual(['rest', 'missed', 'open']);
   });
 });
 
@@ -154,6 +180,15 @@ describe('a new schedule', () => {
 });
 
 describe('the archive', () => {
+  test.each([1, 2])('takes none of ten times, every %i days', (interval) => {
+    let records = habitHistory({ schedule: repeating('everyNDays', { interval, count: 10 }) });
+    // The last rest begins after the end, and so brings nothing back.
+    for (const from of ['2027-01-06', '2027-01-13', '2027-02-10'])
+      records = unarchiveHabit(archiveHabit(records, HABIT, from), HABIT, addDays(from, 5));
+    const states = dayStates(records, habitOf(records), '2027-01-01', '2027-06-01', TODAY);
+    expect(states.filter((state) => state !== 'unscheduled')).toHaveLength(10);
+  });
+
   test('holds a streak for as long as the habit rests', () => {
     const archived = archiveHabit(habitHistory({ done: ['2027-01-04..2027-01-08'] }), HABIT, TODAY);
     expect(statistics(archived, '2027-02-01')).toMatchObject({ currentStreak: 5, missed: 0 });
@@ -171,6 +206,7 @@ test('every year of a habit has its months, up to today', () => {
   });
   const year = (number) => yearHistory(records, habitOf(records), number, TODAY);
   expect(yearsOf(records, habitOf(records), TODAY)).toEqual([2027, 2026, 2025, 2024]);
-  expect(year(2024)[1]).toMatchObject({ month: '2024-02', done: 7, missed: 2, skipped: 1 });
-  expect(year(2027)[0].states.slice(6, 9)).toEqual(['missed', 'open', 'unscheduled']);
+  expect(year(2024)[0]).toMatchObject({ month: '2024-02', done: 7, missed: 2, skipped: 1 });
+  expect([year(2024).length, year(2027).length]).toEqual([11, 1]);
+  expect(year(2027)[0].states.slice(6, 9)).toEqual(['missed', 'open']);
 });

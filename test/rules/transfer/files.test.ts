@@ -70,10 +70,10 @@ describe('exports', () => {
     const habit = aHabit({ name: '=1+1' });
     const habitChecks = [
       { habitId: habit.id, date: '2027-01-05', done: false, skipped: true },
-      { habitId: habit.id, date: '2027-01-04', done: true },
+      { habitId: habit.id, date: '2027-01-04', done: true, amount: 2.5, note: '@home' },
     ];
     expect(finish(exportHabitChecks(recordsWith({ habits: [habit], habitChecks }), ','))).toBe(
-      `\uFEFFDate;Habit;State\r\n2027-01-04;"'=1+1";Done\r\n2027-01-05;"'=1+1";Skipped\r\n`,
+      `\uFEFFDate;Habit;State;Amount;Unit;Note\r\n2027-01-04;"'=1+1";Done;2,5;;"'@home"\r\n2027-01-05;"'=1+1";Skipped;;;\r\n`,
     );
   });
 });

@@ -100,6 +100,13 @@ describe('a life in version 1', () => {
     // Version 1 had this tick in the reminder's history, but wrongly left it out of the agenda.
     if (name === 'life')
       shown.agenda['reminder Physio exercises'].push('2026-11-28 18:00 done 22:00');
+    // An open today, a Friday, is no longer held against its weekday, and a weekly target's streak
+    // is now seven days for each week met.
+    if (name === 'life') {
+      for (const id of ['v1-11', 'v1-12', 'v1-13']) shown.habits[id].weekdays[4].scheduled--;
+      shown.habits['v1-13'].bestWeekday = 5;
+      Object.assign(shown.habits['v1-12'], { currentStreak: 98, bestStreak: 98 });
+    }
     return shown;
   }
 
@@ -229,4 +236,22 @@ test('an archived habit rests from after its last check when a backup does not s
   await unarchiveHabit(habit.id);
   const { habits } = figuresOf(currentRecords(), currentMoment());
   expect(habits[habit.id]).toMatchObject({ currentStreak: 2, missed: 0 });
+});
+
+test('a version 1 habit keeps its first weekday, and the end that its count had', async () => {
+  const { schedule } = aHabit();
+  const habits = [
+    aHabit({ schedule: { ...schedule, timesPerWeek: 3 } }),
+    aHabit({
+      schedule: { ...schedule, count: 3 },
+      pauses: [{ from: '2027-01-05', to: '2027-01-05' }],
+    }),
+  ];
+  const backup = plainBackup({ habits });
+  backup.data.settings.weekStart = 0;
+  await launchRestored(backup);
+  expect(currentRecords().habits.all()).toMatchObject([
+    { weekStart: 0 },
+    { schedule: { until: '2027-01-05' } },
+  ]);
 });

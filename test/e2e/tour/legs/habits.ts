@@ -11,4 +11,9 @@ export const legs = {
     HabitDetail: [tap('Cancel', 'Discard', 'Back', /^Stretch, /)],
     'HabitDetail, day sheet': [tap(/^Tuesday 5 January/)],
   },
+  'Counted habits': {
+    'HabitDetail, counted': [launch(), tab('Habits'), tap(/^Water, 3 of 8/)],
+    HabitDay: [tap(/^On the train/)],
+    'HabitEditor, counted': [tap('Cancel', 'Edit')],
+  },
 };

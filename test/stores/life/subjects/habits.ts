@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { dayStates, recordedAs } from '@/rules/habits/dayStates';
 import { blankHabitDraft, SIMPLE_SCHEDULES, toHabitDraft } from '@/rules/habits/draft';
+import { kindOf } from '@/rules/habits/kinds';
 import { addDays, eachDay } from '@/rules/time/days';
 import { archiveHabit, deleteHabit, saveHabit, unarchiveHabit } from '@/stores/habits';
 import {
@@ -17,7 +18,8 @@ import { expectRows } from '../view';
 
 export function look({ records, now, seen }) {
   const days = eachDay(seen.from, seen.to);
-  return records.habits.all().map((habit) => {
+  const ticked = records.habits.filter(({ schedule }) => kindOf(schedule) === 'do');
+  return ticked.map((habit) => {
     const { id, name, archived } = habit;
     const draft = toHabitDraft(habit);
     const rows = dayStates(records, habit, seen.from, seen.to, now.today).map((shade, i) => ({

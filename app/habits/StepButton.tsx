@@ -1,0 +1,59 @@
+import { useNavigation } from '@react-navigation/native';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { TickBox } from '@/components/common/Check';
+import { useFormat } from '@/components/common/format';
+import { Tappable } from '@/components/common/Tappable';
+import { Icon } from '@/components/icons/Icon';
+import { TOUCH_TARGET } from '@/constants/sizes';
+import { slotKey } from '@/rules/agenda/schema';
+import { standingOn } from '@/rules/habits/overview';
+import { describeAmount, describeProgress } from '@/rules/habits/wording';
+import type { Day } from '@/rules/time/days';
+import { addHabitStep } from '@/stores/habits';
+import { useAllRecords } from '@/stores/records';
+import { Level } from './DaySign';
+
+/** Stands where a counted habit's tick would. It fills as the amount grows, and always adds. */
+export function StepButton({
+  id,
+  day,
+  small,
+}: {
+  id: string;
+  day: Day;
+  small?: boolean;
+}): ReactNode {
+  const navigation = useNavigation();
+  const { today, decimalMark } = useFormat();
+  const records = useAllRecords();
+  const habit = records.habits.get(id);
+  if (!habit) return null;
+  const standing = standingOn(records, habit, day, today);
+  return (
+    <Tappable
+      label={`Add ${describeAmount(habit.step ?? 1, decimalMark)} to ${habit.name}`}
+      accessibilityHint={describeProgress(standing, decimalMark)}
+      disabled={day > today}
+      onPress={() => addHabitStep(habit, day)}
+      onLongPress={() => navigation.navigate('HabitDay', { id: slotKey(day, id) })}
+      style={[styles.target, !small && styles.inRow]}
+    >
+      <TickBox checked={false} skipped={standing.state === 'skipped'} small={small}>
+        <Level day={standing} opacity={0.4} />
+        <Icon glyph={Plus} tone="text" size={small ? 12 : 16} />
+      </TickBox>
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  target: {
+    width: TOUCH_TARGET,
+    minHeight: TOUCH_TARGET,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  inRow: { width: TOUCH_TARGET + 4, alignSelf: 'stretch' },
+});
