@@ -12,6 +12,13 @@ import {
   type Snooze,
   snoozeSchema,
 } from '@/rules/agenda/schema';
+import {
+  type Attachment,
+  attachmentKey,
+  attachmentSchema,
+  OWNER_KINDS,
+  TARGET_KINDS,
+} from '@/rules/attachments/schema';
 import { type Bill, type BillPayment, billPaymentSchema, billSchema } from '@/rules/bills/schema';
 import { type Deletion, deletionSchema } from '@/rules/deleted/schema';
 import { documentSchema, type StoredDocument } from '@/rules/documents/schema';
@@ -36,7 +43,15 @@ import { type Note, noteSchema } from '@/rules/notes/schema';
 import { type PlannerItem, plannerItemSchema } from '@/rules/planner/schema';
 import { type Reminder, reminderSchema } from '@/rules/reminders/schema';
 import { dayOf } from '@/rules/time/localTime';
-import { byDays, byMonth, byMonthInKey, inOnePart, scattered, type TableLayout } from './layouts';
+import {
+  byDays,
+  byMonth,
+  byMonthInKey,
+  byOwner,
+  inOnePart,
+  scattered,
+  type TableLayout,
+} from './layouts';
 import type { Table } from './table';
 
 interface Rows {
@@ -47,6 +62,7 @@ interface Rows {
   bills: Bill;
   notes: Note;
   documents: StoredDocument;
+  attachments: Attachment;
   vitals: Vital;
   labSummaries: LabSummary;
   expenses: Expense;
@@ -113,6 +129,10 @@ function amountWords({ amountMinor, foreign }: Pick<Expense, 'amountMinor' | 'fo
 function spendingWords(row: Expense | Refund, categories: Table<Category>): string {
   const category = categories.get(row.categoryId) ?? categories.get(OTHER_CATEGORY_ID);
   return `${row.note} ${category?.name ?? ''} ${amountWords(row)}`;
+}
+
+function linkEnd(end: 'owner' | 'target', to: CollectionName): Reference<Attachment> {
+  return { field: `${end}Id`, to, when: (link) => link[`${end}Kind`] === to, onDelete: 'cascade' };
 }
 
 /** In the order in which search shows its results. */
@@ -194,6 +214,18 @@ const DECLARED = {
     affectsAlerts: false,
     search: { text: ({ name }) => name, date: ({ addedAt }) => addedAt },
     references: [],
+  },
+  attachments: {
+    label: 'Attachments',
+    schema: attachmentSchema,
+    layout: byOwner(attachmentKey),
+    inBackups: 'optional',
+    affectsAlerts: false,
+    search: null,
+    references: [
+      ...OWNER_KINDS.map((to) => linkEnd('owner', to)),
+      ...TARGET_KINDS.map((to) => linkEnd('target', to)),
+    ],
   },
   vitals: {
     label: 'Vitals',

@@ -39,6 +39,14 @@ export function scattered(): TableLayout<WithId> {
   );
 }
 
+/** Keeps the rows of one owner together, and so in the order in which they were added. */
+export function byOwner<Row extends { ownerId: string }>(
+  keyOf: (row: Row) => string,
+): TableLayout<Row> {
+  const { partOf } = scattered();
+  return { keyOf, partOf: ({ ownerId }) => partOf({ id: ownerId }) };
+}
+
 /** For keys that begin with a day. */
 export function byMonthInKey<Row>(keyOf: (row: Row) => string): TableLayout<Row> {
   return byKey(keyOf, (key) => key.slice(0, 'YYYY-MM'.length));
