@@ -1,3 +1,4 @@
+import { Oxanium_300Light } from '@expo-google-fonts/oxanium/300Light';
 import { Oxanium_400Regular } from '@expo-google-fonts/oxanium/400Regular';
 import { Oxanium_500Medium } from '@expo-google-fonts/oxanium/500Medium';
 import { Oxanium_600SemiBold } from '@expo-google-fonts/oxanium/600SemiBold';
@@ -47,6 +48,7 @@ export function App(): ReactNode {
   useSession();
   const status = useRecordsStore((state) => state.status);
   const [fontsLoaded, fontError] = useFonts({
+    Oxanium_300Light,
     Oxanium_400Regular,
     Oxanium_500Medium,
     Oxanium_600SemiBold,

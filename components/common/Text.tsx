@@ -9,6 +9,7 @@ import { FONT_SIZE } from '@/constants/sizes';
 import { type Theme, themedStyles } from './theme';
 
 export const FONTS = {
+  light: 'Oxanium_300Light',
   regular: 'Oxanium_400Regular',
   medium: 'Oxanium_500Medium',
   strong: 'Oxanium_600SemiBold',

@@ -1,7 +1,7 @@
 import type { ReactNode, Ref } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 import { CONTROL_HEIGHT, SPACE } from '@/constants/sizes';
-import { type TextSize, typeStyle } from './Text';
+import { FONTS, type TextSize, typeStyle } from './Text';
 import { themedStyles, tint, useTheme } from './theme';
 
 export interface TextBoxProps extends TextInputProps {
@@ -24,7 +24,13 @@ export function TextBox({ label, size = 'body', style, ...props }: TextBoxProps)
       selectionColor={tint(theme.ink, 0.5)}
       cursorColor={theme.ink}
       keyboardAppearance={theme.scheme}
-      style={[styles.input, font, props.multiline && [styles.multiline, { lineHeight }], style]}
+      style={[
+        styles.input,
+        font,
+        props.value === '' && styles.empty,
+        props.multiline && [styles.multiline, { lineHeight }],
+        style,
+      ]}
       {...props}
     />
   );
@@ -42,5 +48,7 @@ const useStyles = themedStyles((theme) => ({
     outlineWidth: 0,
     outlineStyle: 'solid',
   },
+  // A placeholder must keep its contrast, so it is told from a value by its weight.
+  empty: { fontFamily: FONTS.light },
   multiline: { paddingVertical: 14, textAlignVertical: 'top' },
 }));

@@ -38,7 +38,7 @@ export function Sheet({ title, dock, children }: SheetProps): ReactNode {
 const useStyles = themedStyles((theme) => ({
   sheet: {
     flexShrink: 1,
-    borderTopWidth: BORDER,
+    borderTopWidth: 2 * BORDER,
     borderColor: theme.ink,
     backgroundColor: theme.page,
   },

@@ -9,6 +9,8 @@ import { TakesToasts, useToastSlot } from '@/components/ui/Toasts';
 import { PAGE_MAX_WIDTH, SPACE } from '@/constants/sizes';
 import { useOpenSheets } from './openSheet';
 
+const MIST = '#2C2C36';
+
 function dismissAll(): void {
   for (const sheet of useOpenSheets.getState().sheets) sheet.dismiss();
 }
@@ -74,5 +76,6 @@ const useStyles = themedStyles((theme) => ({
     alignSelf: 'center',
     paddingHorizontal: SPACE.page,
   },
-  veil: { backgroundColor: tint(theme.page, 0.82) },
+  // A dark page cannot be darkened enough to set a sheet off, so it is misted over instead.
+  veil: { backgroundColor: theme.scheme === 'dark' ? tint(MIST, 0.86) : tint(theme.ink, 0.55) },
 }));
