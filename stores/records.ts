@@ -16,7 +16,7 @@ import { undoChange } from '@/rules/records/undo';
 import * as wrongClock from '@/rules/records/wrongClock';
 import { messageOf, Refusal } from '@/rules/refusal';
 import type { DeviceState, Settings } from '@/rules/settings/schema';
-import { currentMoment, currentRegion } from './clock';
+import { currentMoment, currentRegion, setDayEnd } from './clock';
 import { Bug } from './errors/diagnose';
 import { explainError, logError, notifyError } from './errors/report';
 import { type Notice, notify, withdrawUndo } from './notices';
@@ -45,6 +45,8 @@ export const useRecordsStore = create<RecordsState>(() => ({
   problem: null,
   records: firstRecords(currentRegion()),
 }));
+
+useRecordsStore.subscribe(({ records }) => setDayEnd(records.settings.dayEndsAt));
 
 const inTurn = createSerialQueue();
 let keeper: RecordKeeper | undefined;

@@ -6,11 +6,10 @@ import { type ReactNode, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/common/Button';
 import { useTheme } from '@/components/common/theme';
-import { AddButton } from '@/components/ui/Dock';
 import { EmptyState, NoMatches } from '@/components/ui/EmptyState';
 import { List } from '@/components/ui/List';
 import { Screen } from '@/components/ui/Screen';
-import { SearchBox } from '@/components/ui/SearchBox';
+import { SearchAndAdd } from '@/components/ui/SearchBox';
 import { SPACE } from '@/constants/sizes';
 import { progressOf } from '@/rules/agenda/today';
 import { daysEnding, habitOverview, type HabitOverview, STRIP_DAYS } from '@/rules/habits/overview';
@@ -70,8 +69,13 @@ export function HabitsScreen(): ReactNode {
             iconOnly
             onPress={() => navigation.navigate('HabitArchive')}
           />
-          <SearchBox label="Search habits" value={query} onChange={setQuery} />
-          <AddButton label="New habit" onPress={add} />
+          <SearchAndAdd
+            label="Search habits"
+            value={query}
+            onChange={setQuery}
+            count={all.length}
+            add={{ label: 'New habit', onPress: add }}
+          />
         </>
       }
     >

@@ -9,6 +9,7 @@ import { Button } from '@/components/common/Button';
 import { useTheme } from '@/components/common/theme';
 import { Icon } from '@/components/icons/Icon';
 import { AddButton } from '@/components/ui/Dock';
+import { ToggleField } from '@/components/ui/form/fields';
 import { Hint } from '@/components/ui/Hint';
 import { List } from '@/components/ui/List';
 import { SectionTitle } from '@/components/ui/SectionTitle';
@@ -40,6 +41,7 @@ const CHECKED_ACTIONS = [
 export function ChecklistEditor({ draft, isNew }: EditorProps): ReactNode {
   const { largeText } = useTheme();
   const items = useStore(draft.state, ({ note }) => note.items);
+  const onToday = useStore(draft.state, ({ note }) => note.onToday ?? false);
   const list = useRef<FlashListRef<ChecklistItem>>(null);
   const [focus, setFocus] = useItemFocus({ draft, isNew }, list);
   const progress = describeProgress(items);
@@ -74,6 +76,11 @@ export function ChecklistEditor({ draft, isNew }: EditorProps): ReactNode {
         ListHeaderComponent={
           <View style={styles.header}>
             <TitleBox draft={draft} onFocus={() => setFocus(undefined)} onNext={addItem} />
+            <ToggleField
+              label="Show on Today"
+              value={onToday}
+              onChange={(shown) => draft.edit({ onToday: shown || undefined })}
+            />
             <SectionTitle title="Items" note={progress} />
           </View>
         }
@@ -95,4 +102,4 @@ export function ChecklistEditor({ draft, isNew }: EditorProps): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ header: { paddingBottom: SPACE.tight } });
+const styles = StyleSheet.create({ header: { gap: SPACE.tight, paddingBottom: SPACE.tight } });

@@ -1,6 +1,7 @@
 import Banknote from 'lucide-react-native/icons/banknote';
 import FileText from 'lucide-react-native/icons/file-text';
 import FlaskConical from 'lucide-react-native/icons/flask-conical';
+import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Undo2 from 'lucide-react-native/icons/undo-2';
@@ -9,6 +10,8 @@ import { KINDS } from '@/app/agenda/kinds';
 import type { Format } from '@/components/common/format';
 import type { Glyph } from '@/components/icons/Icon';
 import { describeRhythm } from '@/rules/habits/wording';
+import { VITAL_NAMES } from '@/rules/health/units';
+import { formatReading } from '@/rules/health/wording';
 import { describeSchedule } from '@/rules/medicines/wording';
 import { categoryOf } from '@/rules/money/categories';
 import type { Expense, Refund } from '@/rules/money/schema';
@@ -50,6 +53,7 @@ interface ResultKind<Row> {
     | 'BillDetail'
     | 'NoteEditor'
     | 'DocumentView'
+    | 'VitalForm'
     | 'LabForm'
     | 'ExpenseForm';
   describe(row: Row, viewpoint: Viewpoint): Description;
@@ -103,7 +107,10 @@ export const RESULT_KINDS: { [Kind in SearchKind]: ResultKind<RowOf<Kind>> } = {
       icon: KINDS.reminder.icon,
       title: reminder.title,
       when: describeSchedule(records, reminder, format),
-      body: reminder.note,
+      body: [
+        reminder.note,
+        ...(reminder.pastTitles ?? []).map(({ title }) => `Formerly ${title}`),
+      ].join('\n'),
       badge: !reminder.active && 'Paused',
     }),
   },
@@ -154,6 +161,17 @@ export const RESULT_KINDS: { [Kind in SearchKind]: ResultKind<RowOf<Kind>> } = {
       icon: FileText,
       title: name,
       when: whenOfTimestamp(addedAt, viewpoint),
+    }),
+  },
+  vitals: {
+    name: 'Readings',
+    route: 'VitalForm',
+    describe: (vital, { format }) => ({
+      icon: HeartPulse,
+      title: VITAL_NAMES[vital.type],
+      when: format.time(vital.at),
+      body: joinDetails(vital.context, vital.pulse !== undefined && `pulse ${vital.pulse}`),
+      figure: formatReading(vital, format.decimalMark),
     }),
   },
   labSummaries: {

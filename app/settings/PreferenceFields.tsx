@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
 import { SoundField } from '@/app/reminders/SoundField';
+import { useFormat } from '@/components/common/format';
 import { SelectField } from '@/components/ui/form/fields';
 import type { Option } from '@/components/ui/OptionRow';
-import { makeClock } from '@/rules/time/localTime';
+import { makeClock, START_OF_DAY } from '@/rules/time/localTime';
+import { DAY_ENDS } from '@/rules/time/moment';
 import { formatClock, weekdayName } from '@/rules/time/wording';
 import { useClock } from '@/stores/clock';
 import { changeSettings, useRecords } from '@/stores/records';
@@ -22,6 +24,7 @@ function clockOptions(phoneClock24: boolean): Option<ClockChoice>[] {
 }
 
 export function PreferenceFields(): ReactNode {
+  const format = useFormat();
   const settings = useRecords((records) => records.settings);
   const phoneClock24 = useClock((state) => state.region.clock24);
   return (
@@ -41,6 +44,15 @@ export function PreferenceFields(): ReactNode {
         options={clockOptions(phoneClock24)}
         value={settings.clock24 ?? 'phone'}
         onChange={(choice) => changeSettings({ clock24: choice === 'phone' ? undefined : choice })}
+      />
+      <SelectField
+        label="My day ends at"
+        options={DAY_ENDS.map((value) => ({
+          value,
+          label: value === START_OF_DAY ? 'Midnight' : format.clock(value),
+        }))}
+        value={settings.dayEndsAt ?? START_OF_DAY}
+        onChange={(dayEndsAt) => changeSettings({ dayEndsAt })}
       />
       <SoundField
         label="Default sound"

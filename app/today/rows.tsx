@@ -7,6 +7,7 @@ import { BillEntryRow } from '@/app/bills/BillEntryRow';
 import { cancelQuestionRows } from '@/app/bills/CancelQuestion';
 import { HabitEntryRow } from '@/app/habits/HabitEntryRow';
 import { DOSE_GROUPS, refillRows } from '@/app/medicines/todayRows';
+import { checklistRows } from '@/app/notes/checklistRows';
 import { ReminderEntryRow } from '@/app/reminders/ReminderEntryRow';
 import { useFormat } from '@/components/common/format';
 import { Row } from '@/components/ui/Row';
@@ -51,7 +52,7 @@ export const EXTRA_ROWS: Record<Place, ((records: Records, day: Moment) => React
   schedule: [refillRows],
   habits: [],
   bills: [],
-  afterBills: [cancelQuestionRows],
+  afterBills: [checklistRows, cancelQuestionRows],
 };
 
 function LapsedRow({ entry: { title, start } }: { entry: AgendaEntry }): ReactNode {

@@ -47,7 +47,7 @@ export function writeNote(records: Records, typed: Note, now: Moment): Records {
   const note = tidy(typed);
   const stored = records.notes.get(note.id);
   const unedited = stored && readsTheSame(tidy(stored), note);
-  if (unedited && stored.pinned === note.pinned) return records;
+  if (unedited && stored.pinned === note.pinned && stored.onToday === note.onToday) return records;
   const updatedAt = unedited ? stored.updatedAt : timestampOf(now);
   return putNote(records, { ...note, updatedAt });
 }

@@ -1,4 +1,6 @@
-import type { ChecklistItem } from './schema';
+import { memoize } from '@/rules/memoize';
+import type { Table } from '@/rules/records/table';
+import type { ChecklistItem, Note } from './schema';
 
 const LINE_BREAK = /[\n\r\u2028\u2029]+/;
 /** The bullet and the box that other apps put before an item. */
@@ -87,4 +89,12 @@ export function restoreItems(
     if (chosen.has(item.id)) restored.splice(index, 0, item);
   });
   return restored;
+}
+
+const onTodayIn = memoize((notes: readonly Note[]) =>
+  notes.filter(({ kind, onToday }) => onToday && kind === 'checklist'),
+);
+
+export function checklistsOnToday(notes: Table<Note>): Note[] {
+  return notes.batches().flatMap(onTodayIn);
 }

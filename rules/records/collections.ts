@@ -24,6 +24,8 @@ import { type Deletion, deletionSchema } from '@/rules/deleted/schema';
 import { documentSchema, type StoredDocument } from '@/rules/documents/schema';
 import { type Habit, type HabitCheck, habitCheckSchema, habitSchema } from '@/rules/habits/schema';
 import { type LabSummary, labSummarySchema, type Vital, vitalSchema } from '@/rules/health/schema';
+import { VITAL_NAMES } from '@/rules/health/units';
+import { formatReading } from '@/rules/health/wording';
 import { bareAmount } from '@/rules/money/amount';
 import {
   type Category,
@@ -126,6 +128,12 @@ function amountWords({ amountMinor, foreign }: Pick<Expense, 'amountMinor' | 'fo
   return foreign ? `${home} ${bareAmount(foreign.amountMinor, '.')} ${foreign.currency}` : home;
 }
 
+function readingWords(vital: Vital): string {
+  const { type, pulse = '', context } = vital;
+  const figure = formatReading(vital, '.').replace(' / ', '/');
+  return `${VITAL_NAMES[type]} ${type} ${figure} ${pulse} ${context}`;
+}
+
 function spendingWords(row: Expense | Refund, categories: Table<Category>): string {
   const category = categories.get(row.categoryId) ?? categories.get(OTHER_CATEGORY_ID);
   return `${row.note} ${category?.name ?? ''} ${amountWords(row)}`;
@@ -161,7 +169,14 @@ const DECLARED = {
     ),
     inBackups: 'required',
     affectsAlerts: true,
-    search: { text: ({ title, note }) => `${title} ${note}`, date: ({ at }) => at },
+    search: {
+      text: (reminder) =>
+        [reminder, ...(reminder.pastTitles ?? [])]
+          .map(({ title }) => title)
+          .concat(reminder.note)
+          .join(' '),
+      date: ({ at }) => at,
+    },
     references: [],
     familyOf: idOf,
   },
@@ -233,7 +248,7 @@ const DECLARED = {
     layout: byMonth<Vital>(({ at }) => dayOf(at)),
     inBackups: 'required',
     affectsAlerts: false,
-    search: null,
+    search: { text: readingWords, date: ({ at }) => at },
     references: [],
   },
   labSummaries: {

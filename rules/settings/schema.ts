@@ -6,6 +6,7 @@ import { limitSchema } from '@/rules/money/schema';
 import { PLANNER_VIEWS } from '@/rules/planner/periods';
 import { dayField, localTimeField, soundField, timestampField } from '@/rules/records/fields';
 import { clockLogSchema } from '@/rules/time/clockLog';
+import { DAY_ENDS } from '@/rules/time/moment';
 
 export const settingsSchema = v.object({
   currencySymbol: v.string(),
@@ -16,6 +17,8 @@ export const settingsSchema = v.object({
   /** Absent follows the phone, as does `clock24`. */
   scheme: v.optional(v.picklist(['light', 'dark'])),
   clock24: v.optional(v.boolean()),
+  /** Absent is midnight. */
+  dayEndsAt: v.optional(v.picklist(DAY_ENDS)),
   hideAlertTitles: v.optional(v.boolean()),
   budget: v.optional(limitSchema),
   /** The unit last used for each type of vital. */

@@ -4,7 +4,8 @@ import { termsOf } from '@/rules/search/fold';
 import { excerptOf, matchRanges } from '@/rules/search/marks';
 import { searchRecords } from '@/rules/search/search';
 import { cutAt } from '@/rules/textRanges';
-import { aBill, anExpense, anItem, recordsWith } from '../support/builders';
+import { aBill, anExpense, anItem, aReminder, recordsWith } from '../support/builders';
+import { aPressure, aReading } from '../support/healthBuilders';
 import { oneOfEachKind } from '../support/searchable';
 
 const TODAY = '2027-01-08';
@@ -159,6 +160,21 @@ test.each(['1,200', '$1,200.00', '1.200,00', '1200'])(
     expect(rowsFound(recordsWith({ bills }), '12.00')).toEqual([bills[1]]);
   },
 );
+
+test('a reading is found by its name, its figure and its context', () => {
+  const vitals = [aPressure(140, 90, { context: 'Felt dizzy' }), aReading('weight', 72.5, 'kg')];
+  const found = (query) => rowsFound(recordsWith({ vitals }), query);
+  for (const query of ['pressure', 'bp', '140/90', '140 / 90', 'dizzy'])
+    expect(found(query)).toEqual([vitals[0]]);
+  for (const query of ['weight', '72.5', '72,5 kg']) expect(found(query)).toEqual([vitals[1]]);
+});
+
+test('a medicine is found by its former title', () => {
+  const reminders = [
+    aReminder({ pastTitles: [{ title: 'Zestril', lastSlot: '2027-01-08T17:00' }] }),
+  ];
+  expect(rowsFound(recordsWith({ reminders }), 'zestril')).toEqual(reminders);
+});
 
 test('an excerpt shows the passage that the title does not', () => {
   const body = `First line\n${'filler '.repeat(50)}the cumin goes in last`;
