@@ -99,7 +99,7 @@ export function noteZoneChange(
   now: Moment,
   held: HeldAlert[] | null,
 ): ZoneChange | undefined {
-  const old = momentAt(now.instant, oldZone);
+  const old = momentAt(now.instant, oldZone, now.dayEnd);
   const rung = held ? alreadyRung(records, old, now, held) : [];
   const earlier = recentZoneChange(records.device, now)?.alerts ?? [];
   const alerts: JumpedAlert[] = [

@@ -4,7 +4,7 @@ import { describeWhen } from '@/rules/alerts/wording';
 import type { Records } from '@/rules/records/records';
 import { type Day, eachDay, fromDayNumber, toDayNumber } from '@/rules/time/days';
 import { atClock, START_OF_DAY } from '@/rules/time/localTime';
-import type { Moment } from '@/rules/time/moment';
+import { type Moment, timeInUserDay } from '@/rules/time/moment';
 import { toInstant } from '@/rules/time/zones';
 import { joinDetails } from '@/rules/words';
 import { checkOn } from './checks';
@@ -57,7 +57,8 @@ function alertTimesOf(
     let days = scheduledDays(span, limit - times.length);
     while (days.length > 0) {
       for (const slot of days.map(fromDayNumber)) {
-        const fireAt = toInstant(atClock(slot, reminderTime), now.zone);
+        // An alert in the small hours is for the day that a tick then counts for.
+        const fireAt = toInstant(timeInUserDay(slot, reminderTime, now), now.zone);
         if (fireAt > now.instant && isWaiting(records, habit, slot))
           times.push({ occurrence: { source: 'habit', id, slot }, fireAt });
       }

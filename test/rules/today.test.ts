@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { setOccurrenceState } from '@/rules/agenda/agenda';
+import { setOccurrenceState, SOURCES } from '@/rules/agenda/agenda';
 import { moveDays, moveOccurrence } from '@/rules/agenda/move';
 import { progressOf, todayAgenda, withoutOvertaken } from '@/rules/agenda/today';
 import { beginVisit, leftOver, todaySections } from '@/rules/agenda/todaySections';
@@ -219,6 +219,20 @@ describe('a day that ends at 03:00', () => {
     ]);
     const ticked = setOccurrenceState(records, habits[0].occurrence, 'done', { now, newId });
     expect(ticked.habitChecks.all()).toMatchObject([{ date: '2027-01-08' }]);
+  });
+
+  test('a habit’s alert at 00:30 rings at 00:30, for the evening before', () => {
+    const late = recordsWith({ habits: [aHabit({ reminderTime: '00:30' })] });
+    const [[alert]] = SOURCES.habit.alertTimes(
+      late,
+      endingAt('03:00', '2027-01-08T22:00'),
+      1,
+      '2027-01-20',
+    );
+    expect(alert).toMatchObject({
+      occurrence: { slot: '2027-01-08' },
+      fireAt: at('2027-01-09T00:30').instant,
+    });
   });
 
   test('leaves what was not done overdue at 03:00, once', () => {
