@@ -1,10 +1,9 @@
-import History from 'lucide-react-native/icons/history';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { RouteProps } from '@/app/navigation/routes';
+import { HistoryButton } from '@/app/reminders/HistoryButton';
 import { Button } from '@/components/common/Button';
 import { useFormat } from '@/components/common/format';
-import { useTheme } from '@/components/common/theme';
 import { DateField, TimeField, TitleField } from '@/components/ui/form/fields';
 import { FormScreen } from '@/components/ui/form/FormScreen';
 import { useForm } from '@/components/ui/form/useForm';
@@ -32,7 +31,6 @@ const USUAL_CONTEXTS: Record<VitalType, string[]> = {
 export function VitalForm({ route, navigation }: RouteProps<'VitalForm'>): ReactNode {
   const { id = '', prefill = {}, asked } = route.params ?? {};
   const { decimalMark, calendarDay: today } = useFormat();
-  const { largeText } = useTheme();
   const [vital] = useState(() => (id ? currentRecords().vitals.get(id) : undefined));
   const [first] = useState(() => {
     const { type = 'bp', unit, at = currentMoment().local } = prefill;
@@ -61,11 +59,7 @@ export function VitalForm({ route, navigation }: RouteProps<'VitalForm'>): React
       title={VITAL_NAMES[type]}
       aside={
         asked && (
-          <Button
-            label="History"
-            icon={History}
-            iconOnly={largeText}
-            small
+          <HistoryButton
             onPress={() =>
               navigation.replace('ReminderHistory', { id: asked.id, slot: asked.slot })
             }

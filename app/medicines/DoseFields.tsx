@@ -48,8 +48,19 @@ export function QuantityField({ unit, ...field }: QuantityFieldProps): ReactNode
 /** Each step reads as it does on the label: "3 for 5 days". */
 function TaperFields({ value: steps, onChange, error }: FieldProps<TypedStep[]>): ReactNode {
   const { decimalMark } = useFormat();
-  const change = (index: number, changes: Partial<TypedStep>): void =>
-    onChange(steps.map((step, i) => (i === index ? { ...step, ...changes } : step)));
+  const box = (index: number, field: keyof TypedStep): ReactNode => (
+    <TextBox
+      label={`Step ${index + 1} ${field === 'days' ? 'days' : 'dose'}`}
+      placeholder="…"
+      inputMode={field === 'days' ? 'numeric' : 'decimal'}
+      selectTextOnFocus
+      value={steps[index]![field]}
+      onChangeText={(text) =>
+        onChange(steps.map((step, i) => (i === index ? { ...step, [field]: text } : step)))
+      }
+      style={styles.number}
+    />
+  );
   return (
     <>
       {steps.map((step, i) => (
@@ -59,27 +70,11 @@ function TaperFields({ value: steps, onChange, error }: FieldProps<TypedStep[]>)
           error={error && stepProblem(steps, i, decimalMark)}
         >
           <View style={styles.step}>
-            <TextBox
-              label={`Step ${i + 1} dose`}
-              placeholder="0"
-              inputMode="decimal"
-              selectTextOnFocus
-              value={step.quantity}
-              onChangeText={(quantity) => change(i, { quantity })}
-              style={styles.number}
-            />
+            {box(i, 'quantity')}
             <Text size="label" tone="muted">
               for
             </Text>
-            <TextBox
-              label={`Step ${i + 1} days`}
-              placeholder="0"
-              inputMode="numeric"
-              selectTextOnFocus
-              value={step.days}
-              onChangeText={(days) => change(i, { days })}
-              style={styles.number}
-            />
+            {box(i, 'days')}
             <Text size="label" tone="muted">
               {step.days === '1' ? 'day' : 'days'}
             </Text>

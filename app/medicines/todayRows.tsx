@@ -39,7 +39,7 @@ function DoseGroup({ entries }: { entries: AgendaEntry[] }): ReactNode {
   const which =
     open.length < entries.length ? 'the rest' : open.length === 2 ? 'both' : `all ${open.length}`;
   // Whether to take last night's doses now is not for Daykeep to say.
-  const label = `${isMissed ? 'Took' : 'Take'} ${which}`;
+  const label = open.length === 0 ? 'Recorded' : `${isMissed ? 'Took' : 'Take'} ${which}`;
   return (
     <View style={styles.group}>
       <View style={styles.heading}>
@@ -51,8 +51,8 @@ function DoseGroup({ entries }: { entries: AgendaEntry[] }): ReactNode {
           {joinDetails(when, countOf(entries.length, 'medicine'), isDue && !isMissed && 'due')}
         </Text>
         <Button
-          label={open.length > 0 ? label : 'Done'}
-          spokenLabel={`${open.length > 0 ? label : 'Done'}, ${when}`}
+          label={label}
+          spokenLabel={`${label}, ${when}`}
           small
           disabled={open.length === 0}
           onPress={() => takeDoses(open.map(({ occurrence }) => occurrence))}

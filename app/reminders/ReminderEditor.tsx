@@ -1,12 +1,9 @@
-import History from 'lucide-react-native/icons/history';
 import { type ReactNode, useState } from 'react';
 import { PermissionBanner } from '@/app/alerts/PermissionBanner';
 import { addAskingAboutToday } from '@/app/medicines/askAboutToday';
 import { DoseFields, StockFields } from '@/app/medicines/DoseFields';
 import type { RouteProps } from '@/app/navigation/routes';
-import { Button } from '@/components/common/Button';
 import { useFormat } from '@/components/common/format';
-import { useTheme } from '@/components/common/theme';
 import {
   CountField,
   DateField,
@@ -47,6 +44,7 @@ import {
 } from '@/rules/time/localTime';
 import { currentMoment } from '@/stores/clock';
 import { currentRecords } from '@/stores/records';
+import { HistoryButton } from './HistoryButton';
 import { deleteAskingAboutHistory, saveAskingAboutHistory } from './keepHistory';
 import { NextTimes } from './NextTimes';
 import { SoundField } from './SoundField';
@@ -87,7 +85,6 @@ function firstValues(
 }
 
 export function ReminderEditor({ route, navigation }: RouteProps<'ReminderEditor'>): ReactNode {
-  const { largeText } = useTheme();
   const [reminder] = useState(() => currentRecords().reminders.get(route.params?.id ?? ''));
   const format = useFormat();
   const isNewMedicine = !reminder && !!route.params?.medicine;
@@ -119,11 +116,7 @@ export function ReminderEditor({ route, navigation }: RouteProps<'ReminderEditor
       title={isMedicine ? 'Medicine' : 'Reminder'}
       aside={
         reminder && (
-          <Button
-            label="History"
-            icon={History}
-            iconOnly={largeText}
-            small
+          <HistoryButton
             onPress={() =>
               navigation.navigate('ReminderHistory', { id: reminder.id }, { pop: true })
             }
