@@ -1,10 +1,9 @@
-import { type AgendaSource, MORNING_ALERT } from '@/rules/agenda/entry';
+import type { AgendaSource } from '@/rules/agenda/entry';
 import type { DayOccurrence } from '@/rules/agenda/schema';
-import { addDays } from '@/rules/time/days';
-import { atClock, clockOf, dayOf } from '@/rules/time/localTime';
+import { dayOf } from '@/rules/time/localTime';
 import { toInstant } from '@/rules/time/zones';
 import { allMedicines } from './dose';
-import { supplyOf } from './stock';
+import { refillAlertTime, supplyOf } from './stock';
 import { describeRunningOut } from './wording';
 
 /** Alerts once, on the first morning after a stock has run low. */
@@ -18,8 +17,8 @@ export const refillSource: AgendaSource<DayOccurrence> = {
   alertTimes(records, now) {
     return allMedicines(records).map(({ id, stock }) => {
       if (!stock?.lowSince) return [];
-      const slot = addDays(dayOf(stock.lowSince), clockOf(stock.lowSince) < MORNING_ALERT ? 0 : 1);
-      const fireAt = toInstant(atClock(slot, MORNING_ALERT), now.zone);
+      const time = refillAlertTime(stock.lowSince);
+      const [slot, fireAt] = [dayOf(time), toInstant(time, now.zone)];
       return [{ occurrence: { source: 'refill', id, slot }, fireAt }];
     });
   },
@@ -29,7 +28,11 @@ export const refillSource: AgendaSource<DayOccurrence> = {
     const lowSince = medicine?.stock?.lowSince;
     // Not from the day on which it rings, which would leave out the dose of the evening before.
     const supply = lowSince && supplyOf(records, medicine, dayOf(lowSince));
-    if (!medicine || !supply) return null;
-    return { title: `Refill ${medicine.title}`, body: describeRunningOut(supply, at.today), when: slot };
+    if (!medicine?.active || !supply) return null;
+    return {
+      title: `Refill ${medicine.title}`,
+      body: describeRunningOut(supply, at.today),
+      when: slot,
+    };
   },
 };

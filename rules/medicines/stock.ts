@@ -1,4 +1,5 @@
 import { DAY_MINUTES } from '@/constants/durations';
+import { MORNING_ALERT } from '@/rules/agenda/entry';
 import { marksByOwner, marksSince } from '@/rules/agenda/marks';
 import type { OccurrenceMark } from '@/rules/agenda/schema';
 import { memoize } from '@/rules/memoize';
@@ -19,6 +20,7 @@ import {
 import {
   addMinutes,
   atClock,
+  clockOf,
   dayOf,
   LAST_TIME,
   type LocalTime,
@@ -136,12 +138,30 @@ function withStock(records: Records, reminder: Reminder, stock: Stock): Records 
   return { ...records, reminders: records.reminders.put([{ ...reminder, stock }]) };
 }
 
-/** Follows whatever can change how long a stock lasts, so that running low alerts exactly once. */
-export function noteLowStock(records: Records, id: string, now: Moment): Records {
+/** The first morning after a stock has run low. */
+export function refillAlertTime(lowSince: LocalTime): LocalTime {
+  return atClock(
+    addDays(dayOf(lowSince), clockOf(lowSince) < MORNING_ALERT ? 0 : 1),
+    MORNING_ALERT,
+  );
+}
+
+/**
+ * Follows whatever can change how long a stock lasts. Once it has alerted, only a change that
+ * `renews` the stock or the dose lets it alert again, and an untick or a pause does not.
+ */
+export function noteLowStock(
+  records: Records,
+  id: string,
+  now: Moment,
+  { renews = false } = {},
+): Records {
   const medicine = records.reminders.get(id);
   if (!medicine?.stock) return records;
+  const { lowSince } = medicine.stock;
+  if (lowSince && refillAlertTime(lowSince) <= now.local && !renews) return records;
   const isLow = !!supplyOf(records, medicine, now.today)?.isLow;
-  if (isLow === !!medicine.stock.lowSince) return records;
+  if (isLow === !!lowSince) return records;
   return withStock(records, medicine, {
     ...medicine.stock,
     lowSince: isLow ? now.local : undefined,
@@ -165,7 +185,9 @@ export function changeStock(
       ? { kind, day: now.today, quantity }
       : { kind: 'count', day, quantity: rounded(quantity + takenSince(records, id, day)) };
   const changes = [...stock.changes, change];
-  return noteLowStock(withStock(records, medicine, { ...stock, changes }), id, now);
+  return noteLowStock(withStock(records, medicine, { ...stock, changes }), id, now, {
+    renews: true,
+  });
 }
 
 /** For a clock that was ahead: brings back the doses and stock that were dated after `now`. */

@@ -5,12 +5,14 @@ import { rewindMilestones } from '@/rules/habits/milestones';
 import { withoutFutureChecks } from '@/rules/habits/recordDay';
 import { reschedule } from '@/rules/habits/reschedule';
 import type { Habit } from '@/rules/habits/schema';
+import { rewindMedicines } from '@/rules/medicines/stock';
 import { rewindIncome } from '@/rules/money/income';
 import { rewindLimits } from '@/rules/money/limits';
 import { markFields } from '@/rules/planner/occurrences';
 import { scheduleAt } from '@/rules/recurrence/pastSchedules';
 import { nextMinute, rescheduleRepeat, takeOver } from '@/rules/reminders/reschedule';
 import type { Reminder } from '@/rules/reminders/schema';
+import { isScheduled } from '@/rules/reminders/slots';
 import { isSameData } from '@/rules/sameData';
 import { hasGoneBack, logClock, wasAhead } from '@/rules/time/clockLog';
 import { addDays, type Day, earlier, LAST_DAY, later } from '@/rules/time/days';
@@ -33,20 +35,24 @@ function rewindReminder(records: Records, reminder: Reminder, now: Moment): Reco
   if (!then) return records;
   const { pastSchedules, isPaused, schedule = reminder } = then;
   const { lastSlot, overrides, ...rest } = { lastSlot: undefined, times: undefined, ...schedule };
-  const edited = { ...reminder, active: !isPaused, pastSchedules, overrides: undefined };
+  const edited = {
+    ...reminder,
+    active: !isPaused,
+    asNeeded: undefined,
+    pastSchedules,
+    overrides: undefined,
+  };
   const recent = overrides?.filter(({ slot }) => dayOf(slot) <= addDays(now.calendarDay, 1));
   const old = { ...edited, ...rest, overrides: recent?.length ? recent : undefined };
   const next = isSameData({ ...old, overrides: undefined }, edited)
     ? { ...records, reminders: records.reminders.put([old]) }
     : rescheduleRepeat(records, old, edited, now);
   const moved = next.reminders.get(reminder.id)!;
-  if (moved.active === reminder.active) return next;
-  const switched = takeOver(
-    next,
-    moved,
-    { ...moved, active: reminder.active },
-    nextMinute(moved, now),
-  );
+  const wanted = { ...moved, active: reminder.active, asNeeded: reminder.asNeeded };
+  const switched =
+    isScheduled(moved) === isScheduled(wanted)
+      ? wanted
+      : takeOver(next, moved, wanted, nextMinute(moved, now));
   return { ...next, reminders: next.reminders.put([switched]) };
 }
 
@@ -72,10 +78,11 @@ function rewindHabit(records: Records, habit: Habit, { today }: Moment): Habit[]
 function rewind(before: Records, now: Moment): Records {
   const current = ({ reminders }: Records): Reminder[] =>
     reminders.batchesBetween(now.calendarDay, LAST_DAY).flat();
-  const records = current(before).reduce(
+  const rescheduled = current(before).reduce(
     (next, reminder) => rewindReminder(next, reminder, now),
     before,
   );
+  const records = rewindMedicines(rescheduled, now);
   const reminders = current(records)
     .filter(({ pastTitles }) =>
       pastTitles?.some(({ lastSlot }) => dayOf(lastSlot) > now.calendarDay),

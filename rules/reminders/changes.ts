@@ -198,7 +198,7 @@ export function editReminder(
     next = tickForReadings(next, readingsBetween(next.vitals, draft.reading, today));
   }
   next = withCount(next, id, draft, context.now);
-  return next === records ? records : noteLowStock(next, id, context.now);
+  return next === records ? records : noteLowStock(next, id, context.now, { renews: true });
 }
 
 /** The next times and the last that saving would give, for a form to show beforehand. */

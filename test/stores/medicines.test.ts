@@ -13,6 +13,7 @@ import { currentMoment } from '@/stores/clock';
 import { addStartedMedicine, changeStock, correctMark, takeAsNeeded } from '@/stores/medicines';
 import { currentRecords } from '@/stores/records';
 import { saveReminder, setReminderActive } from '@/stores/reminders';
+import { catchUp } from '@/stores/session';
 import { aMedicineDraft } from '../support/medicines';
 import { launchPhone } from '../support/phone';
 
@@ -119,6 +120,17 @@ describe('stock', () => {
     expect(await phone.pendingAlerts()).not.toContain('2027-01-08T09:00 Refill White tablets');
   });
 
+  test('does not alert again for an untick or a pause', async () => {
+    const phone = await begin({ count: 15 });
+    await phone.advanceTo('2027-01-08T12:00', 'done');
+    await mark('01-08T08:00', 'open');
+    await mark('01-08T08:00');
+    await setReminderActive(medicine().id, false);
+    await setReminderActive(medicine().id, true);
+    await phone.advanceTo('2027-01-11T12:00', 'done');
+    expect(refillAlerts(phone)).toHaveLength(1);
+  });
+
   test('is what was counted, whatever is filled in about earlier days', async () => {
     const phone = await begin({ count: 50 });
     await phone.advanceTo('2027-01-15T12:00');
@@ -196,4 +208,17 @@ test('a cycle rests on its days off, and new lengths apply from the round under 
   await phone.advanceTo('2027-01-19T12:00');
   await edit({ recurrence: cycle(4, 3) });
   expect(dates()).toEqual([8, 9, 10, 13, 14, 15, 18, 19, 20, 21, 25, 26, 27, 28]);
+});
+
+test('what was changed while the clock was ahead holds from when it is put right', async () => {
+  const phone = await begin({ times: ['08:00'], count: 30 });
+  const openAt = (time) => phone.advanceTo(time).then(catchUp);
+  await openAt('2027-01-09T12:00');
+  await mark('01-09T08:00');
+  await openAt('2028-01-09T12:00');
+  await edit({ dose: tablets(2), asNeeded: true, count: 20 });
+  await openAt('2027-01-09T12:05');
+  expect(quantities('12-31')).toBe('1 1');
+  await takeAsNeeded(medicine());
+  expect(supply().left).toBe(18);
 });

@@ -97,6 +97,8 @@ export const checks = {
   'what amounts to nothing moves no alert'({ before, after, changesNothing, snoozes }) {
     const soon = ({ pending, now }) =>
       pending
+        // Any change may be the first to notice that a stock has run low.
+        .filter(({ payload }) => payload.occurrence?.source !== 'refill')
         .filter(({ payload, fireAt }) => payload.occurrence && fireAt < now.instant + 2 * DAY_MS)
         .map(
           ({ payload, fireAt }) => `${toLocalTime(fireAt, now.zone)} rings for ${payload.title}`,
