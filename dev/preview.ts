@@ -1,15 +1,16 @@
 import type { ComponentType } from 'react';
 import { App } from '@/app/App';
+import { cryptography } from '@/device/cryptography';
 import { soundPlayer } from '@/device/soundPlayer';
 import { beginSession } from '@/stores/session';
 import { connectControls } from './controls';
 import { datePicker } from './standIns/datePicker';
-import { fileExchange } from './standIns/fileExchange';
+import { fileExchange, folders } from './standIns/fileExchange';
 import { files } from './standIns/files';
 import { printer } from './standIns/printer';
 import { createScheduler } from './standIns/scheduler';
 import { screenLock } from './standIns/screenLock';
-import { storage } from './standIns/storage';
+import { keyStore, storage } from './standIns/storage';
 import { system } from './standIns/system';
 
 export function startPreview(): ComponentType {
@@ -18,6 +19,9 @@ export function startPreview(): ComponentType {
     scheduler: createScheduler(soundPlayer),
     files,
     exchange: fileExchange,
+    folders,
+    cryptography,
+    keyStore,
     printer,
     datePicker,
     sounds: soundPlayer,

@@ -23,3 +23,20 @@ export interface FileExchange {
   /** Shows a file in whichever app the system has for it. */
   open(path: FilePath, mimeType: string): Promise<void>;
 }
+
+/** A folder outside the app, which stays usable after a restart. */
+export interface Folder {
+  address: string;
+  name: string;
+}
+
+export interface Folders {
+  /** Null when the user cancels. */
+  pick(): Promise<Folder | null>;
+  /** False once it is gone, or the app may no longer use it. */
+  canReach(folder: Folder): Promise<boolean>;
+  /** Keeps the path's last name, which must be new there. Gives the file's address. */
+  moveInto(folder: Folder, path: FilePath): Promise<string>;
+  /** Removes the file at an address that `moveInto` gave, if it is still there. */
+  remove(address: string): Promise<void>;
+}

@@ -1,5 +1,6 @@
+import type { Cryptography, KeyStore } from './cryptography';
 import type { DatePicker } from './datePicker';
-import type { FileExchange } from './fileExchange';
+import type { FileExchange, Folders } from './fileExchange';
 import type { Files } from './files';
 import type { KeyValueStorage } from './keyValueStorage';
 import type { NotificationScheduler } from './notificationScheduler';
@@ -14,6 +15,10 @@ export interface Ports {
   scheduler: NotificationScheduler;
   files: Files;
   exchange: FileExchange;
+  /** Only where a picked folder stays usable. */
+  folders?: Folders;
+  cryptography: Cryptography;
+  keyStore: KeyStore;
   printer: Printer;
   datePicker: DatePicker;
   sounds: SoundPlayer;

@@ -4,6 +4,7 @@ import { COLLECTION_NAMES, COLLECTIONS } from '@/rules/records/collections';
 import type { Records } from '@/rules/records/records';
 import { answerAlert } from './agenda';
 import { beginAlertSession, rearmAllAlerts, resyncAlerts, syncAlerts } from './alerts/sync';
+import { keepDailyCopy } from './backup/folderCopies';
 import { keepDailySnapshot, openRecords } from './backup/upkeep';
 import { payAutomaticBills } from './bills';
 import { refreshClock } from './clock';
@@ -51,6 +52,7 @@ export async function catchUp(): Promise<void> {
   await logRegularIncome();
   await resyncAlerts();
   await keepDailySnapshot();
+  await keepDailyCopy();
 }
 
 /** Resolves once the press is saved and the alerts follow, since Android may then end the process. */
@@ -60,6 +62,7 @@ export async function handleAlertAnswer(answer: AlertAnswer): Promise<void> {
   await ensureLoaded();
   if (!(await answerAlert(answer))) throw new Error('The answer to an alert was not saved.');
   await resyncAlerts();
+  await keepDailySnapshot({ briefly: true });
 }
 
 /** Starts what runs while the app is on screen. `ready` resolves when the launch's work is done. */

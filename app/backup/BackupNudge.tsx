@@ -1,22 +1,39 @@
 import { useNavigation } from '@react-navigation/native';
 import Archive from 'lucide-react-native/icons/archive';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { Button } from '@/components/common/Button';
 import { Banner } from '@/components/ui/Banner';
 import { isBackupOverdue } from '@/rules/backup/status';
 import { describeLastBackup } from '@/rules/settings/lastBackup';
+import { useDailyCopy } from '@/stores/backup/folderCopies';
+import { useSnapshotStatus } from '@/stores/backup/upkeep';
 import { useDayMoment } from '@/stores/clock';
 import { changeDevice, useRecords } from '@/stores/records';
 
+/** One line at most: what has stopped working, or else that a backup is overdue. */
 export function BackupNudge(): ReactNode {
   const navigation = useNavigation();
   const device = useRecords((records) => records.device);
   const day = useDayMoment();
+  const snapshotProblem = useSnapshotStatus((status) => status.problem);
+  const copyProblem = useDailyCopy((status) => status.problem);
+  const backUp = <Button label="Back up" small onPress={() => navigation.navigate('Backup')} />;
+  const problem =
+    snapshotProblem ??
+    (device.dailyCopy && copyProblem && `The daily copy has stopped. ${copyProblem}`);
+  if (problem) {
+    return (
+      <Banner icon={TriangleAlert} text={problem}>
+        {backUp}
+      </Banner>
+    );
+  }
   return (
     isBackupOverdue(device, day.today) && (
       <Banner icon={Archive} tone="muted" text={describeLastBackup(device, day)}>
-        <Button label="Back up" small onPress={() => navigation.navigate('Backup')} />
+        {backUp}
         <Button
           label="Dismiss the backup reminder"
           icon={X}

@@ -1,7 +1,7 @@
+import KeyRound from 'lucide-react-native/icons/key-round';
 import Trash from 'lucide-react-native/icons/trash';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 import type { RouteProps } from '@/app/navigation/routes';
 import { Button } from '@/components/common/Button';
 import { Banner } from '@/components/ui/Banner';
@@ -10,12 +10,12 @@ import { Hint } from '@/components/ui/Hint';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollArea } from '@/components/ui/ScrollArea';
 import { confirm } from '@/components/ui/sheets/confirm';
-import { SPACE } from '@/constants/sizes';
 import { describeLastBackup } from '@/rules/settings/lastBackup';
 import { eraseEverything } from '@/stores/backup/erase';
 import { useDayMoment } from '@/stores/clock';
 import { useAllRecords } from '@/stores/records';
 import { CountTable } from './CountTable';
+import { FooterButton } from './FooterButton';
 
 export function EraseScreen({ navigation }: RouteProps<'Erase'>): ReactNode {
   const records = useAllRecords();
@@ -38,11 +38,7 @@ export function EraseScreen({ navigation }: RouteProps<'Erase'>): ReactNode {
       eyebrow={describeLastBackup(records.device, day)}
       title="Erase everything"
       // Above the dock, so that a double tap cannot also answer the question.
-      footer={
-        <View style={styles.erase}>
-          <Button label="Erase" icon={Trash} variant="danger" onPress={erase} />
-        </View>
-      }
+      footer={<FooterButton label="Erase" icon={Trash} variant="danger" onPress={erase} />}
       dock={
         <>
           <BackButton />
@@ -58,13 +54,17 @@ export function EraseScreen({ navigation }: RouteProps<'Erase'>): ReactNode {
       <ScrollArea tabIndex={0}>
         <Banner
           icon={TriangleAlert}
-          text="Every record, document, setting, alert and daily snapshot will be removed from this phone."
+          text="Every record, document, setting, alert and snapshot will be removed from this phone."
         />
+        {records.device.backupKeyChecksum !== undefined && (
+          <Banner
+            icon={KeyRound}
+            text="The recovery key goes too. Only your own copy of it will open your protected backups."
+          />
+        )}
         <CountTable columns={[{ title: 'To erase', records }]} />
         <Hint>Backup files that you have saved elsewhere are not touched.</Hint>
       </ScrollArea>
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ erase: { paddingVertical: SPACE.small } });

@@ -6,6 +6,8 @@ import { Icon } from '@/components/icons/Icon';
 import { Row } from '@/components/ui/Row';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { confirm } from '@/components/ui/sheets/confirm';
+import { describeGaps } from '@/rules/backup/gaps';
+import { useRecovery } from '@/stores/backup/repair';
 import { startAfresh } from '@/stores/backup/restore';
 import { notify } from '@/stores/notices';
 import { areRecordsReady, useRecordsStore } from '@/stores/records';
@@ -20,7 +22,7 @@ async function tryAgain(): Promise<void> {
 async function askToStartAfresh(): Promise<void> {
   const sure = await confirm({
     title: 'Start with no records?',
-    text: 'The records that did not open will be deleted for good. Restarting the phone sometimes brings them back, so try that first.',
+    text: 'What cannot be read will be deleted for good. Restarting the phone sometimes brings it back, so try that first.',
     confirmLabel: 'Start afresh',
     destructive: true,
   });
@@ -29,6 +31,13 @@ async function askToStartAfresh(): Promise<void> {
 
 export function RecoveryScreen(): ReactNode {
   const problem = useRecordsStore((state) => state.problem);
+  const repair = useRecovery((state) => state.repair);
+  // Until the storage has been examined, it is not known whether the lock should cover this.
+  if (repair === undefined) return null;
+  const affected = describeGaps(repair?.patches.flatMap(({ gaps }) => gaps) ?? []);
+  const advice = repair
+    ? 'Repair keeps all that can be read, and fills in the rest from a snapshot.'
+    : 'A snapshot or a backup file can bring them back.';
   return (
     <RestoreFlow
       eyebrow="Daykeep"
@@ -36,9 +45,10 @@ export function RecoveryScreen(): ReactNode {
       headline={{
         icon: TriangleAlert,
         title: 'Your records did not open',
-        text: `${problem ?? ''} A daily snapshot or a backup file can bring them back.`,
+        text: [problem, affected && `Affected: ${affected}.`, advice].filter(Boolean).join(' '),
         alarming: true,
       }}
+      repair={repair}
       leave={<Button label="Try again" grow onPress={tryAgain} />}
     >
       <SectionTitle title="If nothing else works" />

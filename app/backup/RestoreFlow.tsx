@@ -1,36 +1,45 @@
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import FileX from 'lucide-react-native/icons/file-x';
-import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import Wrench from 'lucide-react-native/icons/wrench';
 import { type ReactNode, useEffect, useState } from 'react';
 import { ProgressScreen } from '@/app/jobs/ProgressScreen';
 import { useJob } from '@/app/jobs/useJob';
 import { Button } from '@/components/common/Button';
-import { useFormat } from '@/components/common/format';
-import { Icon } from '@/components/icons/Icon';
 import { Headline, type HeadlineProps } from '@/components/ui/Headline';
-import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollArea } from '@/components/ui/ScrollArea';
-import { SectionTitle } from '@/components/ui/SectionTitle';
+import type { KeyTest } from '@/stores/backup/protectedFile';
+import type { Repair } from '@/stores/backup/repair';
 import {
+  type AskForKey,
   discardStaged,
   pickBackup,
   type StagedRestore,
+  stageRepair,
   stageSnapshot,
 } from '@/stores/backup/restore';
-import { listSnapshots, type Snapshot } from '@/stores/backup/snapshots';
-import { logError } from '@/stores/errors/report';
 import type { Pace } from '@/stores/pace';
+import { FooterButton } from './FooterButton';
+import { TypeKey } from './KeyScreens';
 import { RestorePreview } from './RestorePreview';
+import { SnapshotList } from './SnapshotList';
 
 const NOT_READ = 'The file could not be read or unpacked.';
 
+const INVITATION: HeadlineProps = {
+  icon: ArchiveRestore,
+  title: 'Bring back a backup',
+  text: 'Choose a Daykeep backup file. You will see what it holds before anything is replaced.',
+};
+
 interface RestoreFlowProps {
-  title: string;
-  eyebrow: string;
-  headline: HeadlineProps;
+  title?: string;
+  eyebrow?: string;
+  headline?: HeadlineProps;
   /** The dock's first control. */
   leave: ReactNode;
+  /** Offered before all else. */
+  repair?: Repair | null;
   onRestored?(): void;
   /** Further choices, under the snapshots. */
   children?: ReactNode;
@@ -38,24 +47,25 @@ interface RestoreFlowProps {
 
 /** From choosing a backup or a snapshot to restoring it. It needs no navigator, as recovery has none. */
 export function RestoreFlow({
-  title,
-  eyebrow,
-  headline,
+  title = 'Restore',
+  eyebrow = 'From any phone',
+  headline = INVITATION,
   leave,
+  repair,
   onRestored,
   children,
 }: RestoreFlowProps): ReactNode {
-  const format = useFormat();
   const { fraction, error, run, cancel } = useJob('restoring', NOT_READ);
-  const [snapshots, setSnapshots] = useState<Snapshot[]>([]);
   const [staged, setStaged] = useState<StagedRestore>();
+  const [question, setQuestion] = useState<{ fits: KeyTest; answer(key?: string): void }>();
 
-  useEffect(
-    () => void listSnapshots().then(setSnapshots, (error) => logError('restoring', error)),
-    [],
-  );
   useEffect(() => staged && (() => void discardStaged(staged)), [staged]);
+  useEffect(() => question && (() => question.answer()), [question]);
 
+  const askForKey: AskForKey = (fits) =>
+    new Promise<string | undefined>((answer) => setQuestion({ fits, answer })).finally(() =>
+      setQuestion(undefined),
+    );
   async function stage(task: (pace: Pace) => Promise<StagedRestore | undefined>): Promise<void> {
     const result = await run(task);
     if (result) setStaged(result);
@@ -66,6 +76,20 @@ export function RestoreFlow({
   }
 
   if (staged) return <RestorePreview staged={staged} onEnd={end} />;
+  if (question) {
+    return (
+      <TypeKey
+        eyebrow={title}
+        title="This backup is protected"
+        text="Type the recovery key that you kept when you turned protection on."
+        fits={question.fits}
+        misfit="This is not the key of this backup. Check each character."
+        confirmLabel="Open"
+        onKey={question.answer}
+        onLeave={() => question.answer()}
+      />
+    );
+  }
   if (fraction !== null) {
     return (
       <ProgressScreen
@@ -80,10 +104,25 @@ export function RestoreFlow({
     <Screen
       eyebrow={eyebrow}
       title={title}
+      footer={
+        repair && (
+          <FooterButton
+            label="Repair"
+            icon={Wrench}
+            variant="solid"
+            onPress={() => stage(() => stageRepair(repair))}
+          />
+        )
+      }
       dock={
         <>
           {leave}
-          <Button label="Choose a file" variant="solid" grow onPress={() => stage(pickBackup)} />
+          <Button
+            label="Choose a file"
+            variant={repair ? 'bracket' : 'solid'}
+            grow
+            onPress={() => stage((pace) => pickBackup(pace, askForKey))}
+          />
         </>
       }
     >
@@ -94,17 +133,7 @@ export function RestoreFlow({
         ) : (
           <Headline icon={FileX} title="Nothing was changed" text={error} alarming />
         )}
-        {snapshots.length > 0 && <SectionTitle title="Daily snapshots" note="Records only" />}
-        {snapshots.map((snapshot, i) => (
-          <Row
-            key={snapshot.path}
-            title={format.time(snapshot.taken.local)}
-            badge={i === 0 ? { text: 'Newest' } : undefined}
-            startIcon={<Icon glyph={RotateCcw} />}
-            endIcon={<Icon glyph={ChevronRight} size={18} />}
-            onPress={() => stage((pace) => stageSnapshot(snapshot, pace))}
-          />
-        ))}
+        <SnapshotList onChoose={(snapshot) => stage((pace) => stageSnapshot(snapshot, pace))} />
         {children}
       </ScrollArea>
     </Screen>

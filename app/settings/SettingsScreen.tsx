@@ -88,7 +88,10 @@ export function SettingsScreen({ navigation }: RouteProps<'Settings'>): ReactNod
           detailTone={!backedUpOn && device.unbackedSince ? 'warning' : 'muted'}
           onPress={() => navigation.navigate('Backup')}
         />
-        <Hint>The backup file is not encrypted. Keep it somewhere safe, off this phone.</Hint>
+        <Hint>
+          The backup file is {device.backupKeyChecksum ? 'protected' : 'not encrypted'}. Keep it
+          somewhere safe, off this phone.
+        </Hint>
         <SettingsLink
           icon={ArchiveRestore}
           title="Restore"

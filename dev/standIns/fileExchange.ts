@@ -1,6 +1,6 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import type { FileExchange } from '@/ports/fileExchange';
-import { blobAt, putBlob } from './files';
+import type { FileExchange, Folders } from '@/ports/fileExchange';
+import { blobAt, files, putBlob } from './files';
 
 export const fileExchange: FileExchange = {
   async pick(checkSize) {
@@ -23,4 +23,16 @@ export const fileExchange: FileExchange = {
     link.click();
   },
   open: (path, type) => fileExchange.share(path, type),
+};
+
+/** The browser's downloads take the place of a picked folder. A page cannot remove any of them. */
+export const folders: Folders = {
+  pick: async () => ({ address: 'downloads', name: 'Downloads' }),
+  canReach: async ({ address }) => address === 'downloads',
+  async moveInto(_folder, path) {
+    await fileExchange.share(path, 'application/octet-stream');
+    await files.remove(path);
+    return path;
+  },
+  remove: async () => undefined,
 };

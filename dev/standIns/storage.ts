@@ -1,4 +1,5 @@
 import { clear, createStore, delMany, getMany, keys, setMany } from 'idb-keyval';
+import type { KeyStore } from '@/ports/cryptography';
 import type { KeyValueStorage } from '@/ports/keyValueStorage';
 
 // The browser's AsyncStorage is localStorage, which is too small for years of records.
@@ -17,3 +18,9 @@ export const storage: KeyValueStorage = {
 export function clearStorage(): Promise<void> {
   return clear(store);
 }
+
+export const keyStore: KeyStore = {
+  read: async () => localStorage.getItem('recovery-key'),
+  write: async (key) => localStorage.setItem('recovery-key', key),
+  remove: async () => localStorage.removeItem('recovery-key'),
+};

@@ -23,6 +23,9 @@ import { foldLinkedReminders, withOtherCategory } from './links';
 import { normaliseRow } from './normalise';
 import { NOT_A_BACKUP } from './splitter';
 
+export const MADE_BY_NEWER =
+  'This backup was made by a newer Daykeep. Update the app to restore it.';
+
 const ROWS_PER_STEP = 2000;
 const NORMALISING_SHARE = 0.2;
 
@@ -37,6 +40,8 @@ const fileEntrySchema = v.object({
 export interface CheckedBackup {
   exportedAt: number;
   records: Records;
+  /** Whether the app lock was on, which only version 1 put in its files. */
+  wasLocked: boolean;
   fileEntries: v.InferOutput<typeof fileEntrySchema>[];
 }
 
@@ -58,10 +63,11 @@ function rowChecker<Row>(
   };
 }
 
-function checkVersion(version: unknown): asserts version is number {
-  if (typeof version === 'number' && version > SCHEMA_VERSION) {
-    throw new Refusal('This backup was made by a newer Daykeep. Update the app to restore it.');
-  }
+/** Refuses what is no backup, or one of a version that this app does not know. */
+export function checkFormat(file: unknown): asserts file is Loose & { schemaVersion: number } {
+  if (!isLoose(file) || file.format !== BACKUP_FORMAT) throw new Refusal(NOT_A_BACKUP);
+  const version = file.schemaVersion;
+  if (typeof version === 'number' && version > SCHEMA_VERSION) throw new Refusal(MADE_BY_NEWER);
   if (!isKnownVersion(version)) throw new Refusal('This backup has no valid version number.');
 }
 
@@ -102,8 +108,7 @@ function* normalised(data: StoredData, zone: string): Steps<StoredData> {
 
 /** Validates a parsed backup, and refuses with the first thing that is wrong. */
 export function* checkBackup(file: unknown, zone: string): Steps<CheckedBackup> {
-  if (!isLoose(file) || file.format !== BACKUP_FORMAT) throw new Refusal(NOT_A_BACKUP);
-  checkVersion(file.schemaVersion);
+  checkFormat(file);
   const data = isLoose(file.data) ? file.data : {};
   checkComplete(data, file.documents);
   const exportedAt = readIsoTime(file.exportedAt, zone)?.instant;
@@ -132,5 +137,11 @@ export function* checkBackup(file: unknown, zone: string): Steps<CheckedBackup> 
   );
   // In Daykeep's own files a reminder has a history, which folding would orphan.
   const own = 'occurrenceMarks' in data;
-  return { exportedAt, fileEntries, records: own ? records : foldLinkedReminders(records) };
+  const wasLocked = current.device?.appLock === true;
+  return {
+    exportedAt,
+    fileEntries,
+    wasLocked,
+    records: own ? records : foldLinkedReminders(records),
+  };
 }

@@ -9,10 +9,16 @@ import type { CheckedBackup } from './check';
 export interface UnpackedFile {
   name: string;
   sizeBytes: number;
+  checksum?: string;
   fault?: 'broken' | 'too large';
 }
 
-const FAULTS = { broken: 'is damaged: it is not valid base64', 'too large': 'is over 25 MB' };
+/** What a backup says of one document's file. */
+export interface FileChecksum {
+  id: string;
+  size: number;
+  checksum: string;
+}
 
 export const SIGNATURE_LENGTH = 12;
 
@@ -25,31 +31,47 @@ const SIGNATURES = [
 
 /**
  * Points each document at its unpacked file, since a backup's own `localUri` could name any path.
- * A document that came without a file gets a name that nothing has.
+ * A document whose file is absent or damaged gets a name that nothing has.
  */
 export function attachFiles(
-  { records, fileEntries, exportedAt }: CheckedBackup,
+  {
+    records,
+    fileEntries,
+    exportedAt,
+    fileChecksums,
+  }: CheckedBackup & { fileChecksums?: FileChecksum[] },
   unpacked: readonly UnpackedFile[],
   newId: () => string,
-): { records: Records; fileNames: string[] } {
+): { records: Records; fileNames: string[]; damagedFiles: string[] } {
   const fileNames: string[] = [];
-  const attached = fileEntries.map(({ id, name, mimeType, base64 }): StoredDocument => {
+  const damagedFiles: string[] = [];
+  const entries = new Map(fileEntries.map((entry) => [entry.id, entry]));
+  const expected: (Partial<FileChecksum> & { id: string })[] = fileChecksums ?? fileEntries;
+  const attached = expected.map(({ id, checksum }): StoredDocument => {
+    const { name, mimeType = '', base64 } = entries.get(id) ?? {};
     const file = unpacked[Number(base64)];
-    if (!file || file.fault) {
-      throw new Refusal(
-        `The document “${name}” in this backup ${FAULTS[file?.fault ?? 'broken']}.`,
-      );
+    const addedAt = new Date(exportedAt).toISOString();
+    const known = records.documents.get(id) ?? {
+      id,
+      name: name || 'Document',
+      mimeType,
+      addedAt,
+      sizeBytes: 0,
+    };
+    if (file?.fault === 'too large' && !checksum)
+      throw new Refusal(`The document “${known.name}” in this backup is over 25 MB.`);
+    if (!file || file.fault || (checksum && checksum !== file.checksum)) {
+      damagedFiles.push(known.name);
+      return { ...known, localUri: localUriOf(newId()) };
     }
     fileNames.push(file.name);
-    const addedAt = new Date(exportedAt).toISOString();
-    const known = records.documents.get(id) ?? { id, name: name || 'Document', mimeType, addedAt };
     return { ...known, sizeBytes: file.sizeBytes, localUri: localUriOf(file.name) };
   });
   const detached = records.documents
     .all()
     .map((row) => ({ ...row, localUri: localUriOf(newId()) }));
   const documents = records.documents.put([...detached, ...attached]);
-  return { records: { ...records, documents }, fileNames };
+  return { records: { ...records, documents }, fileNames, damagedFiles };
 }
 
 /** The files, of those in the documents' folder, that no record names. */

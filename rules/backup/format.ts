@@ -1,8 +1,8 @@
 import type { StoredDocument } from '@/rules/documents/schema';
 import { SCHEMA_VERSION } from '@/rules/migrations/migrate';
 import { BACKED_UP_COLLECTIONS, COLLECTION_NAMES, COLLECTIONS } from '@/rules/records/collections';
+import { isLoose, type Loose } from '@/rules/records/parse';
 import { type Records, tableOf } from '@/rules/records/records';
-import type { DeviceState } from '@/rules/settings/schema';
 
 export const BACKUP_FORMAT = 'daily-backup';
 
@@ -16,24 +16,25 @@ export interface BackupContents {
   /** Those whose files go in. */
   documents: readonly StoredDocument[];
   exportedAt: string;
-  /** Only for a snapshot, which never leaves the phone. */
-  device?: DeviceState;
+  /** Rows that no restore would take. They are only carried along. */
+  invalid: readonly unknown[];
 }
 
 /** A stretch of a backup: text that holds so many rows, or the place of a document's base64. */
 type Stretch = { text: string; rows?: number } | { file: StoredDocument };
 
-/** A backup in order, one batch of rows at a time, since the whole may not fit in a string. */
+/**
+ * A backup in order, one batch of rows at a time, since the whole may not fit in a string. It is
+ * left open for its checksums.
+ */
 export function* backupStretches({
   records,
   documents,
   exportedAt,
-  device,
+  invalid,
 }: BackupContents): Generator<Stretch> {
   const header = { format: BACKUP_FORMAT, schemaVersion: SCHEMA_VERSION, exportedAt };
-  yield {
-    text: `${leftOpen(header)},\n"data":${leftOpen({ device, settings: records.settings })}`,
-  };
+  yield { text: `${leftOpen(header)},\n"data":${leftOpen({ settings: records.settings })}` };
   for (const name of BACKED_UP_COLLECTIONS) {
     yield { text: `,\n"${name}":[` };
     for (const [i, rows] of tableOf(records, name).batches().entries()) {
@@ -48,9 +49,25 @@ export function* backupStretches({
     yield { file };
     yield { text: '"}' };
   }
-  yield { text: ']}\n' };
+  yield { text: invalid.length > 0 ? `],\n"invalid":${JSON.stringify(invalid)}` : ']' };
 }
 
 function leftOpen(object: object): string {
   return JSON.stringify(object).slice(0, -1);
+}
+
+function withSortedKeys(value: unknown): unknown {
+  if (Array.isArray(value)) return value.map(withSortedKeys);
+  if (!isLoose(value)) return value;
+  const sorted: Loose = {};
+  for (const key of Object.keys(value).sort()) {
+    const inner = value[key];
+    sorted[key] = typeof inner === 'object' ? withSortedKeys(inner) : inner;
+  }
+  return sorted;
+}
+
+/** The same text for the same data, however a file was indented, ordered or escaped. */
+export function canonicalJson(value: unknown): string {
+  return JSON.stringify(withSortedKeys(value));
 }

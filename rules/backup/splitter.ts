@@ -9,11 +9,19 @@ const TOO_LARGE = 'This file holds more records than a phone can open.';
 /** A little under the longest string that Hermes can hold. */
 const MAX_TEXT_LENGTH = 250_000_000;
 
+/** Roughly the memory that each mark stands for. Records have six characters or more for each unit. */
+const WEIGHTS: Record<string, number> = { '{': 3, '[': 3, ',': 1 };
+const CHARACTERS_PER_WEIGHT = 4;
+const FREE_WEIGHT = 100_000;
+
 const QUOTE = 0x22;
 const COLON = 0x3a;
 const BACKSLASH = 0x5c;
 const OPEN_BRACE = 0x7b;
 const WHITE_SPACE = [0x20, 0x09, 0x0a, 0x0d];
+const COMMA = 0x2c;
+const CLOSE_BRACE = 0x7d;
+const AFTER_VALUE = [COMMA, CLOSE_BRACE, ...WHITE_SPACE];
 const KEY = new TextEncoder().encode('"base64"');
 /** The byte of the key to search for: `indexOf` is native, where a loop would be interpreted. */
 const ANCHOR = 1;
@@ -42,7 +50,7 @@ export class BackupSplitter {
     const runs: Base64Run[] = [];
     for (let at = 0; at < slice.length;) {
       if (this.awaiting === 'end of value') {
-        const quote = slice.indexOf(QUOTE, at);
+        const quote = closingQuote(slice, at);
         const end = quote < 0 ? slice.length : quote;
         runs.push({ file: this.files - 1, bytes: slice.subarray(at, end), last: quote >= 0 });
         if (quote >= 0) this.awaiting = 'key';
@@ -61,6 +69,7 @@ export class BackupSplitter {
   finish(): unknown {
     if (this.length === 0) throw new Refusal('This file is empty.');
     const text = this.texts.splice(0).join('');
+    if (isTooDense(text)) throw new Refusal(NOT_A_BACKUP);
     try {
       return JSON.parse(text);
     } catch (cause) {
@@ -118,14 +127,44 @@ export class BackupSplitter {
   }
 }
 
-/** Whether text that is not valid JSON stops with brackets still open. */
-function endsEarly(text: string): boolean {
-  const marks = /\\.|["{}[\]]/g;
-  let [depth, quoted] = [0, false];
+/** Where a base64 value ends. A quote that no JSON can follow is damage inside the value. */
+function closingQuote(slice: Uint8Array, from: number): number {
+  let quote = slice.indexOf(QUOTE, from);
+  while (quote >= 0 && !AFTER_VALUE.includes(slice[quote + 1] ?? COMMA))
+    quote = slice.indexOf(QUOTE, quote + 1);
+  return quote;
+}
+
+/** Visits the brackets and commas outside strings, until `visit` gives true. */
+function someMark(text: string, visit: (mark: string, at: number) => boolean): boolean {
+  const marks = /\\.|["{}[\],]/g;
+  let quoted = false;
   for (let match = marks.exec(text); match; match = marks.exec(text)) {
-    const mark = match[0];
-    if (mark === '"') quoted = !quoted;
-    else if (!quoted) depth += mark === '{' || mark === '[' ? 1 : -1;
+    if (match[0] === '"') quoted = !quoted;
+    else if (!quoted && visit(match[0], match.index)) return true;
   }
-  return depth > 0;
+  return false;
+}
+
+/** Whether the text holds far more values for its length than records do. Parsing it would fill the memory. */
+function isTooDense(text: string): boolean {
+  const isOver = (weight: number, length: number): boolean =>
+    weight > FREE_WEIGHT + length / CHARACTERS_PER_WEIGHT;
+  // A native count clears every usual file. It includes what users typed, so it cannot condemn one.
+  let atMost = 0;
+  for (const [mark, weight] of Object.entries(WEIGHTS)) {
+    for (let at = text.indexOf(mark); at >= 0; at = text.indexOf(mark, at + 1))
+      if (isOver((atMost += weight), text.length)) break;
+  }
+  let exact = 0;
+  return (
+    isOver(atMost, text.length) &&
+    someMark(text, (mark, at) => isOver((exact += WEIGHTS[mark] ?? 0), at))
+  );
+}
+
+/** Whether text that is not valid JSON stops with its first bracket still open. */
+function endsEarly(text: string): boolean {
+  let depth = 0;
+  return !someMark(text, (mark) => mark !== ',' && (depth += '{['.includes(mark) ? 1 : -1) === 0);
 }

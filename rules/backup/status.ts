@@ -53,5 +53,11 @@ export function onThisPhone(restored: Records, { settings, device, deletions }: 
 /** A snapshot holds no files and is no backup, so the documents and the last backup's date stay. */
 export function rolledBackTo(snapshot: Records, current: Records, today: Day): Records {
   const { unbackedSince = today } = current.device;
-  return withDevice({ ...snapshot, documents: current.documents }, { unbackedSince });
+  return { ...snapshot, documents: current.documents, device: { unbackedSince } };
+}
+
+/** Of the phone's state, going back to before a restore brings back only what that restore set. */
+export function withBackupDates(before: Records): Records {
+  const { lastBackupAt, unbackedSince, backupNudgeDismissedOn } = before.device;
+  return { ...before, device: { lastBackupAt, unbackedSince, backupNudgeDismissedOn } };
 }

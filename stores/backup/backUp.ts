@@ -1,65 +1,110 @@
 import type { FilePath } from '@/ports/files';
+import { attachFiles } from '@/rules/backup/documents';
+import { type InvalidRow, setAsideInvalidRows } from '@/rules/backup/invalidRows';
 import { markBackedUp } from '@/rules/backup/status';
 import type { StoredDocument } from '@/rules/documents/schema';
-import type { Records } from '@/rules/records/records';
+import { firstRecords, type Records } from '@/rules/records/records';
+import { Refusal } from '@/rules/refusal';
 import { timestampOf } from '@/rules/time/moment';
-import { currentMoment } from '@/stores/clock';
+import { currentMoment, currentRegion } from '@/stores/clock';
 import { documentPath } from '@/stores/documents';
 import { notifyError } from '@/stores/errors/report';
 import { notify } from '@/stores/notices';
-import type { Pace } from '@/stores/pace';
+import { type Pace, runSteps } from '@/stores/pace';
 import { ports } from '@/stores/ports';
 import { commit, currentRecords } from '@/stores/records';
-import { discard } from './disk';
+import { discard, paceWithin } from './disk';
+import { FileUnpacker } from './fileUnpacker';
+import { keyForBackups } from './protection';
+import { readBackup } from './readBackup';
 import { writeBackup } from './writeBackup';
 
 /** Swept at launch. Only the latest is kept until then, as each may take hundreds of megabytes. */
 const BACKUPS: FilePath = 'cache/outgoing/backups';
 
+const WOULD_NOT_RESTORE =
+  'No backup was made, because the file did not read back as it was written. Try again.';
+
+/** Where on the progress bar validating ends, and then writing. The rest is reading back. */
+const [VALIDATED, WRITTEN] = [0.05, 0.45];
+
 export interface MadeBackup {
   path: FilePath;
   name: string;
   sizeBytes: number;
+  isProtected: boolean;
   exportedAt: string;
   records: Records;
   /** Documents whose files were gone, so that only their records went in. */
   missingFiles: number;
+  /** Rows that will not come back, since with them nothing would. */
+  invalid: InvalidRow[];
+  /** The name of the folder to which it has gone, unless it waits to be shared. */
+  savedTo?: string;
 }
 
-export async function makeBackup(pace: Pace): Promise<MadeBackup> {
-  const { files, system } = ports();
-  const [records, now] = [currentRecords(), currentMoment()];
-  const documents: StoredDocument[] = [];
-  for (const stored of records.documents.all()) {
-    if ((await files.size(documentPath(stored))) !== null) documents.push(stored);
-  }
-  const name = `daykeep-backup-${now.today}.json`;
-  const path: FilePath = `${BACKUPS}/${system.newId()}/${name}`;
-  const exportedAt = timestampOf(now);
-  await discard(BACKUPS);
-  await writeBackup(path, { records, documents, exportedAt }, pace);
-  const missingFiles = records.documents.size - documents.length;
-  return {
-    path,
-    name,
-    sizeBytes: (await files.size(path)) ?? 0,
-    exportedAt,
-    records,
-    missingFiles,
-  };
-}
-
-export async function shareBackup({ path }: MadeBackup): Promise<void> {
+/** Does all that a restore does before it asks, but keeps none of the documents. */
+async function readBack(file: { path: FilePath; key?: string }, pace: Pace): Promise<void> {
+  const unpacker = new FileUnpacker(`${file.path}-check`, { keepsFiles: false });
   try {
-    await ports().exchange.share(path, 'application/json');
+    const backup = await readBackup(file, pace, unpacker);
+    const { damagedFiles } = attachFiles(backup, unpacker.files, ports().system.newId);
+    if (!backup.fileChecksums || damagedFiles.length > 0) throw new Refusal(WOULD_NOT_RESTORE);
+  } catch (cause) {
+    throw cause instanceof Refusal ? new Refusal(WOULD_NOT_RESTORE, { cause }) : cause;
+  } finally {
+    await unpacker.discard();
+  }
+}
+
+/** Gives a backup only if it would restore. `folder` is emptied first, and `stem` begins its name. */
+export async function makeBackup(
+  pace: Pace,
+  { folder = BACKUPS, stem = `daykeep-backup-${currentMoment().today}` } = {},
+): Promise<MadeBackup> {
+  const { files, system } = ports();
+  const [stored, exportedAt] = [currentRecords(), timestampOf(currentMoment())];
+  const key = await keyForBackups();
+  const validating = setAsideInvalidRows(stored, firstRecords(currentRegion()).settings);
+  const { records, invalid } = await runSteps(validating, paceWithin(0, VALIDATED, pace));
+  const documents: StoredDocument[] = [];
+  for (const one of records.documents.all()) {
+    if ((await files.size(documentPath(one))) !== null) documents.push(one);
+  }
+  const name = `${stem}.${key ? 'daykeep' : 'json'}`;
+  const path: FilePath = `${folder}/${system.newId()}/${name}`;
+  await discard(folder);
+  try {
+    const contents = { records, documents, exportedAt, invalid };
+    await writeBackup({ path, key }, contents, paceWithin(VALIDATED, WRITTEN, pace));
+    await readBack({ path, key }, paceWithin(WRITTEN, 1, pace));
+    return {
+      path,
+      name,
+      sizeBytes: (await files.size(path)) ?? 0,
+      isProtected: key !== undefined,
+      exportedAt,
+      records: stored,
+      missingFiles: records.documents.size - documents.length,
+      invalid,
+    };
+  } catch (error) {
+    await discard(folder);
+    throw error;
+  }
+}
+
+export async function shareBackup({ path, isProtected }: MadeBackup): Promise<void> {
+  try {
+    await ports().exchange.share(path, `application/${isProtected ? 'octet-stream' : 'json'}`);
   } catch (error) {
     notifyError('sharing', error, 'The share sheet did not open.');
   }
 }
 
-/** Only the user can say so: a cancelled share sheet looks like a completed one. */
+/** After sharing, only the user can say so: a cancelled share sheet looks like a completed one. */
 export async function confirmBackupSaved(backup: MadeBackup): Promise<boolean> {
   const saved = await commit((records, { now }) => markBackedUp(records, backup, now.today));
-  if (saved) notify({ text: 'Backup recorded', tone: 'good' });
+  if (saved && !backup.savedTo) notify({ text: 'Backup recorded', tone: 'good' });
   return saved;
 }

@@ -3,8 +3,11 @@ import { decodedLength, isBase64, takeGroups } from '@/rules/backup/base64';
 import type { UnpackedFile } from '@/rules/backup/documents';
 import type { Base64Run } from '@/rules/backup/splitter';
 import { MAX_DOCUMENT_BYTES } from '@/rules/documents/schema';
+import { logError } from '@/stores/errors/report';
 import { readWholeFile } from '@/stores/files/wholeFiles';
 import { ports } from '@/stores/ports';
+import { fileMeter } from './backupChecksums';
+import { discard } from './disk';
 
 /**
  * Decodes runs of base64 into files in a folder. Each run goes through a scratch file, because the
@@ -15,15 +18,21 @@ export class FileUnpacker {
   readonly files: UnpackedFile[] = [];
   private readonly scratch: FilePath;
   private writer?: SliceWriter;
+  private readonly meter = fileMeter();
   private rest = '';
 
-  constructor(private readonly folder: FilePath) {
+  /** Without `keepsFiles` it only measures them. */
+  constructor(
+    private readonly folder: FilePath,
+    private readonly options: { keepsFiles: boolean },
+  ) {
     this.scratch = `${folder}/slice`;
   }
 
   async take({ file: index, bytes, last }: Base64Run): Promise<void> {
     const file = (this.files[index] ??= { name: ports().system.newId(), sizeBytes: 0 });
-    this.writer ??= await ports().files.openWriter(`${this.folder}/${file.name}`);
+    if (this.options.keepsFiles)
+      this.writer ??= await ports().files.openWriter(`${this.folder}/${file.name}`);
     if (!file.fault) {
       const taken = takeGroups(await this.textWithRest(bytes), last);
       const decoded = taken && (await this.decode(taken.groups));
@@ -31,12 +40,20 @@ export class FileUnpacker {
       file.sizeBytes += decoded?.length ?? 0;
       if (!decoded) file.fault = 'broken';
       else if (file.sizeBytes > MAX_DOCUMENT_BYTES) file.fault = 'too large';
-      else await this.writer.write(decoded);
+      else await Promise.all([this.meter.write(decoded), this.writer?.write(decoded)]);
     }
-    if (last) await this.close();
+    if (!last) return;
+    file.checksum = (await this.meter.finish()).checksum;
+    await this.close();
   }
 
-  async close(): Promise<void> {
+  /** Removes all that it has written. */
+  async discard(): Promise<void> {
+    await this.close().catch((error) => logError('tidying up', error));
+    await discard(this.folder);
+  }
+
+  private async close(): Promise<void> {
     const { writer } = this;
     this.writer = undefined;
     this.rest = '';

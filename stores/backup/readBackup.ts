@@ -1,29 +1,36 @@
 import type { FilePath } from '@/ports/files';
-import { checkBackup, type CheckedBackup } from '@/rules/backup/check';
-import { BackupSplitter, type Base64Run } from '@/rules/backup/splitter';
-import { within } from '@/rules/steps';
+import { checkBackup, type CheckedBackup, checkFormat } from '@/rules/backup/check';
+import type { FileChecksum } from '@/rules/backup/documents';
+import { BackupSplitter } from '@/rules/backup/splitter';
 import { currentRegion } from '@/stores/clock';
 import { type Pace, runSteps } from '@/stores/pace';
 import { ports } from '@/stores/ports';
-import { readInSlices } from './disk';
+import { verifyChecksums } from './backupChecksums';
+import { paceWithin, readInSlices } from './disk';
+import type { FileUnpacker } from './fileUnpacker';
+import { decryptInSlices } from './protectedFile';
 
-/** How much of the progress bar is reading; the rest is checking. */
-const READING_SHARE = 0.7;
+/** Where on the progress bar reading ends, and then comparing checksums. The rest is validating. */
+const [READ, COMPARED] = [0.65, 0.75];
 
-/** Reads and validates a backup or a snapshot, handing its files' base64 to `takeRun`. */
+/** Reads and validates a backup's records, and hands its documents' files to `unpacker`. */
 export async function readBackup(
-  path: FilePath,
+  { path, key }: { path: FilePath; key?: string },
   pace: Pace,
-  takeRun?: (run: Base64Run) => Promise<void>,
-): Promise<CheckedBackup> {
+  unpacker?: FileUnpacker,
+): Promise<CheckedBackup & { fileChecksums?: FileChecksum[] }> {
   const size = (await ports().files.size(path)) ?? 0;
   const splitter = new BackupSplitter();
   let read = 0;
-  await readInSlices(path, async (slice) => {
-    for (const run of splitter.push(slice)) await takeRun?.(run);
+  async function take(slice: Uint8Array): Promise<void> {
+    for (const run of splitter.push(slice)) await unpacker?.take(run);
     read += slice.length;
-    await pace((READING_SHARE * read) / size);
-  });
-  const checking = checkBackup(splitter.finish(), currentRegion().zone);
-  return runSteps(within(READING_SHARE, 1, checking), pace);
+    await pace((READ * read) / size);
+  }
+  await (key ? decryptInSlices(path, key, take) : readInSlices(path, take));
+  const file = splitter.finish();
+  checkFormat(file);
+  const fileChecksums = await verifyChecksums(file, paceWithin(READ, COMPARED, pace));
+  const checking = checkBackup(file, currentRegion().zone);
+  return { ...(await runSteps(checking, paceWithin(COMPARED, 1, pace))), fileChecksums };
 }

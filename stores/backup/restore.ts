@@ -1,15 +1,22 @@
 import type { FilePath } from '@/ports/files';
 import { attachFiles } from '@/rules/backup/documents';
-import { markBackedUp, onThisPhone, rolledBackTo } from '@/rules/backup/status';
-import { firstRecords, type Records, withDevice } from '@/rules/records/records';
+import { type InvalidRow, setAsideInvalidRows } from '@/rules/backup/invalidRows';
+import {
+  isBlank,
+  markBackedUp,
+  onThisPhone,
+  rolledBackTo,
+  withBackupDates,
+} from '@/rules/backup/status';
+import { firstRecords, type Records } from '@/rules/records/records';
 import { type Moment, momentAt, timestampOf } from '@/rules/time/moment';
 import { currentMoment, currentRegion } from '@/stores/clock';
-import { logError, notifyError } from '@/stores/errors/report';
+import { notifyError } from '@/stores/errors/report';
 import { notify } from '@/stores/notices';
-import type { Pace } from '@/stores/pace';
+import { type Pace, runSteps } from '@/stores/pace';
 import { ports } from '@/stores/ports';
 import { areRecordsReady, changeSettings, currentRecords, replaceRecords } from '@/stores/records';
-import { discard, exclusively } from './disk';
+import { discard, exclusively, paceWithin } from './disk';
 import {
   adoptStrayFiles,
   listDocumentFiles,
@@ -17,52 +24,111 @@ import {
   removeStrayFiles,
 } from './documentFiles';
 import { FileUnpacker } from './fileUnpacker';
+import { type KeyTest, keyTestFor } from './protectedFile';
+import { isOwnKey, protectBackups, storedKey } from './protection';
 import { readBackup } from './readBackup';
-import { type Snapshot, takeSnapshot, wasLocked } from './snapshots';
+import { type Patch, type Repair, repairFrom } from './repair';
+import { isDaily, listSnapshots, readSnapshot, type Snapshot } from './snapshots';
+import { keepDailySnapshot } from './upkeep';
+import { keepWayBack, noteRestored } from './wayBack';
 
 const NOT_RESTORED = 'Could not restore, so nothing was changed.';
 
-/** A validated backup or snapshot that waits for the user's word. Nothing has changed yet. */
+const DONE = {
+  backup: 'Restored from the backup',
+  snapshot: 'Restored from the snapshot',
+  wayBack: 'Went back to before the restore',
+  repair: 'Your records are repaired',
+  afresh: 'Started afresh',
+};
+
+/** Validated records that wait for the user's word. Nothing has changed yet. */
 export interface StagedRestore {
-  kind: 'backup' | 'snapshot';
-  made: Moment;
+  kind: Exclude<keyof typeof DONE, 'afresh'>;
+  made?: Moment;
   records: Records;
   /** The unpacked documents, in a folder that the next launch sweeps. */
   files?: { folder: FilePath; names: string[] };
+  /** The names of the documents that would come back without their files. */
+  damagedFiles?: string[];
+  patches?: Patch[];
+  invalid?: InvalidRow[];
+  /** The recovery key that opened it. */
+  key?: string;
+  /** The way back that it uses up. */
+  spent?: FilePath;
+}
+
+/** Has the user type a key that passes the test. Gives nothing if they give up. */
+export type AskForKey = (fits: KeyTest) => Promise<string | undefined>;
+
+async function findKey(fits: KeyTest, ask?: AskForKey): Promise<string | undefined> {
+  const own = await storedKey();
+  return own && (await fits(own)) ? own : ask?.(fits);
 }
 
 /** Has the user pick a backup, validates it and unpacks its documents. Gives nothing if they cancel. */
-export async function pickBackup(pace: Pace): Promise<StagedRestore | undefined> {
+export async function pickBackup(pace: Pace, ask?: AskForKey): Promise<StagedRestore | undefined> {
   const picked = await ports().exchange.pick();
   if (!picked) return undefined;
   const { path } = picked;
   const folder: FilePath = `${path}-unpacked`;
-  const unpacker = new FileUnpacker(folder);
+  const unpacker = new FileUnpacker(folder, { keepsFiles: true });
   try {
-    const backup = await readBackup(path, pace, (run) => unpacker.take(run));
-    const { records, fileNames } = attachFiles(backup, unpacker.files, ports().system.newId);
+    const fits = await keyTestFor(path);
+    const key = fits && (await findKey(fits, ask));
+    if (fits && !key) return undefined;
+    const backup = await readBackup({ path, key }, pace, unpacker);
+    const { records, fileNames, damagedFiles } = attachFiles(
+      backup,
+      unpacker.files,
+      ports().system.newId,
+    );
     const made = momentAt(backup.exportedAt, currentRegion().zone);
     return {
       kind: 'backup',
       made,
       records: markBackedUp(records, { records, exportedAt: timestampOf(made) }, made.today),
       files: { folder, names: fileNames },
+      damagedFiles,
+      key,
     };
   } catch (error) {
-    await unpacker.close().catch((failure) => logError('tidying up', failure));
-    await discard(folder);
+    await unpacker.discard();
     throw error;
   } finally {
     await discard(path);
   }
 }
 
-export async function stageSnapshot({ path, taken }: Snapshot, pace: Pace): Promise<StagedRestore> {
-  const snapshot = (await readBackup(path, pace)).records;
-  const records = areRecordsReady()
-    ? rolledBackTo(snapshot, currentRecords(), currentMoment().today)
-    : await adoptStrayFiles(snapshot);
-  return { kind: 'snapshot', made: taken, records };
+export async function stageSnapshot(snapshot: Snapshot, pace: Pace): Promise<StagedRestore> {
+  const older = (await listSnapshots()).filter(
+    (other) => isDaily(other) && other.serial < snapshot.serial,
+  );
+  const reading = paceWithin(0, 0.5, pace);
+  const { records: found, patches } = await repairFrom(
+    older,
+    await readSnapshot(snapshot, reading),
+    reading,
+  );
+  const made = snapshot.taken;
+  if (!isDaily(snapshot)) {
+    const spent = patches.length === 0 ? snapshot.path : undefined;
+    return { kind: 'wayBack', made, records: withBackupDates(found), patches, spent };
+  }
+  const validating = setAsideInvalidRows(found, firstRecords(currentRegion()).settings);
+  const { records, invalid } = await runSteps(validating, paceWithin(0.5, 1, pace));
+  const rolledBack = rolledBackTo(records, await presentRecords(), currentMoment().today);
+  return { kind: 'snapshot', made, records: rolledBack, patches, invalid };
+}
+
+export async function stageRepair({ records, patches }: Repair): Promise<StagedRestore> {
+  return { kind: 'repair', records: await adoptStrayFiles(records), patches };
+}
+
+/** In Recovery, a document's file may have outlived its record. */
+async function presentRecords(): Promise<Records> {
+  return areRecordsReady() ? currentRecords() : adoptStrayFiles(currentRecords());
 }
 
 /** Waits its turn, so that it never takes files from under a restore that has begun. */
@@ -75,50 +141,67 @@ function settleStorage(): Promise<boolean> {
   return changeSettings({});
 }
 
-/** Recovery is shown without the app lock, and must not be a way round it. */
-async function replaceOnThisPhone(records: Records): Promise<boolean> {
-  const relock = !areRecordsReady() && (await wasLocked());
-  const restored = onThisPhone(records, currentRecords());
-  return replaceRecords(relock ? withDevice(restored, { appLock: true }) : restored);
-}
+type Replacement = Omit<StagedRestore, 'kind'> & { kind: keyof typeof DONE };
 
-/** The files go in first under fresh names, so saving the records switches both at once. */
-async function switchTo({ records, files }: StagedRestore): Promise<boolean> {
+/** The way back and the new files go in first, so saving the records switches everything at once. */
+async function switchTo({ kind, records, files, spent }: Replacement): Promise<boolean> {
   const readable = areRecordsReady();
   // On a new install, files beside an empty storage would look like lost records.
   if (readable && !(await settleStorage())) return false;
+  let wayBack: FilePath | undefined;
   try {
     const oldNames = await listDocumentFiles();
+    if (kind !== 'repair') wayBack = await keepWayBack(await presentRecords(), oldNames);
     if (files) await moveIntoDocuments(files.folder, files.names);
-    if (await replaceOnThisPhone(records)) {
+    if (await replaceRecords(onThisPhone(records, currentRecords()))) {
+      if (kind === 'backup' || kind === 'snapshot') noteRestored(currentRecords());
+      if (spent) await discard(spent);
       await removeStrayFiles(oldNames);
       return true;
     }
   } catch (error) {
     notifyError('restoring', error, NOT_RESTORED);
   }
-  // A save that failed may yet have reached the disk, and would then need its files.
-  if (files && readable && (await settleStorage())) await removeStrayFiles(files.names);
+  // A save that failed may yet have reached the disk, and would then need all of these.
+  if (readable && (await settleStorage())) {
+    if (wayBack) await discard(wayBack);
+    await removeStrayFiles(files?.names ?? []);
+  }
   return false;
 }
 
-/** Replaces everything or nothing. Gives false, after telling the user, when nothing changed. */
-export function applyRestore(staged: StagedRestore): Promise<boolean> {
-  return exclusively(async () => {
-    if (!(await switchTo(staged))) return false;
-    // The other snapshots name the files that have just been replaced.
-    if (staged.files) await takeSnapshot().catch((error) => logError('taking a snapshot', error));
-    notify({ text: `Restored from the ${staged.kind}`, tone: 'good' });
-    return true;
-  });
+/** On a new phone, backups go on being protected, with the key that the user already keeps. */
+async function adoptKey(key: string, isNewInstall: boolean): Promise<void> {
+  const own = await storedKey();
+  // An iPhone's keychain outlasts the app.
+  const isWanted = own ? own === key && isNewInstall : isNewInstall || (await isOwnKey(key));
+  if (isWanted) await protectBackups(key);
 }
 
-/** Gives up on unreadable records. The documents' files and the snapshots are kept. */
-export function startAfresh(): Promise<void> {
-  return exclusively(async () => {
-    if (!areRecordsReady())
-      await replaceOnThisPhone(await adoptStrayFiles(firstRecords(currentRegion())));
-  }).catch((error) =>
-    notifyError('restoring', error, 'Could not start afresh. Nothing was changed.'),
+/** Replaces everything or nothing. Gives false, after telling the user, when nothing changed. */
+export async function applyRestore(staged: Replacement): Promise<boolean> {
+  const isForRecovery = staged.kind === 'repair' || staged.kind === 'afresh';
+  const isNewInstall = isBlank(currentRecords());
+  // Storage may have opened after all, while the question was showing.
+  const switching = exclusively(
+    async () => !(isForRecovery && areRecordsReady()) && switchTo(staged),
   );
+  if (!(await switching)) return false;
+  notify({ text: DONE[staged.kind], tone: 'good' });
+  if (staged.key) await adoptKey(staged.key, isNewInstall);
+  await keepDailySnapshot();
+  return true;
+}
+
+/** Gives up on unreadable records. The documents, the snapshots and the lock are kept. */
+export async function startAfresh(): Promise<void> {
+  try {
+    const { documents } = await presentRecords();
+    await applyRestore({
+      kind: 'afresh',
+      records: { ...firstRecords(currentRegion()), documents },
+    });
+  } catch (error) {
+    notifyError('restoring', error, 'Could not start afresh. Nothing was changed.');
+  }
 }

@@ -1,3 +1,4 @@
+import type { StoredName } from '@/rules/backup/gaps';
 import type { CollectionName } from '@/rules/records/collections';
 
 export const KEY_PREFIX = 'daykeep/';
@@ -8,13 +9,10 @@ export const ROOT_KEY = `${KEY_PREFIX}root`;
 const PIECE_LENGTH = 200_000;
 
 /** Names the commit that last wrote each collection's key. */
-export interface Root {
-  version: number;
-  heads: Partial<Record<CollectionName | 'settings' | 'device', number>>;
-}
+export type Root = Partial<Record<StoredName, number>>;
 
 /** A collection's key: for each part, the commit that wrote it and how many keys it fills. */
-export type Head = Record<string, [commit: number, pieces: number]>;
+export type Head = Record<string, [commit: number, pieces: number, checksum?: string]>;
 
 export interface Layout {
   root: Root;
@@ -31,6 +29,32 @@ export function pieceKeys(name: string, part: string, [commit, pieces]: Head[str
 
 export function commitOfKey(key: string): number {
   return parseInt(key.slice(KEY_PREFIX.length), 10) || 0;
+}
+
+/** Oldest first, so that the latest of several versions wins. */
+function placesOf(
+  keys: string[],
+): { commit: number; name: string; part?: string; piece: number }[] {
+  return keys
+    .map((key) => {
+      const [, , name = '', part, piece] = key.split('/');
+      return { commit: commitOfKey(key), name, part, piece: Number(piece) || 0 };
+    })
+    .sort((a, b) => a.commit - b.commit || a.piece - b.piece);
+}
+
+/** Stands in for a damaged root. */
+export function rootFromKeys(keys: string[]): Root {
+  const heads = placesOf(keys).filter(({ part }) => part === undefined);
+  return Object.fromEntries(heads.map(({ name, commit }) => [name, commit]));
+}
+
+/** Stands in for a damaged head. */
+export function headFromKeys(collection: string, keys: string[]): Head {
+  const head: Head = {};
+  for (const { name, part, commit, piece } of placesOf(keys))
+    if (name === collection && part !== undefined) head[part] = [commit, piece + 1];
+  return head;
 }
 
 export function splitIntoPieces(text: string): string[] {

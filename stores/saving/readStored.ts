@@ -1,76 +1,129 @@
+import * as v from 'valibot';
 import type { KeyValueStorage } from '@/ports/keyValueStorage';
-import { isKnownVersion, migrate, SCHEMA_VERSION } from '@/rules/migrations/migrate';
-import { type AnyRow, collectionOf } from '@/rules/records/collections';
-import { buildRecords, emptyTable, type Records } from '@/rules/records/records';
-import { Table } from '@/rules/records/table';
-import { Refusal } from '@/rules/refusal';
-import type { DeviceState, Settings } from '@/rules/settings/schema';
-import { type Head, headKey, type Layout, pieceKeys, type Root, ROOT_KEY } from './layout';
+import { type Gap, isSingle, type Readable, STORED_NAMES } from '@/rules/backup/gaps';
+import { assemble, checkStoredVersion, type StoredParts } from '@/rules/backup/storedParts';
+import type { AnyRow } from '@/rules/records/collections';
+import type { Loose } from '@/rules/records/parse';
+import { logError } from '@/stores/errors/report';
+import { looksSealed, unseal, type Unsealed } from './checksums';
+import {
+  type Head,
+  headFromKeys,
+  headKey,
+  KEY_PREFIX,
+  type Layout,
+  pieceKeys,
+  type Root,
+  ROOT_KEY,
+  rootFromKeys,
+} from './layout';
 
-export interface Stored {
+export interface Stored extends Readable {
+  version: number;
   layout: Layout;
-  /** Null until the first change is saved. */
-  records: Records | null;
   /** Every key that the root leads to. */
   liveKeys: Set<string>;
 }
 
-/** Reads all that the root names, in the present format. Throws if any of it is missing or damaged. */
-export async function readStored(storage: KeyValueStorage): Promise<Stored> {
-  const values = new Map<string, string | null>();
-  async function load(keys: string[]): Promise<void> {
-    if (keys.length === 0) return;
-    for (const [key, value] of await storage.multiGet(keys)) values.set(key, value);
-  }
-  function parse<Value>(keys: string[]): Value {
-    const pieces = keys.map((key) => values.get(key));
-    if (pieces.some((piece) => !piece)) throw new Error(`Part of ${keys[0]} is missing.`);
-    return JSON.parse(pieces.join('')) as Value;
-  }
+const rootSchemaV1 = v.object({
+  version: v.literal(1),
+  heads: v.record(v.string(), v.number()),
+});
+const headSchemaV1 = v.record(v.string(), v.tuple([v.number(), v.pipe(v.number(), v.minValue(1))]));
 
-  await load([ROOT_KEY]);
-  const root = parse<Root>([ROOT_KEY]);
-  if (root.version > SCHEMA_VERSION) {
-    throw new Refusal('These records were saved by a newer Daykeep. Update the app to open them.');
-  }
-  if (!isKnownVersion(root.version)) throw new Error('The root names no version.');
-  const layout: Layout = { root, heads: {} };
-  if (root.heads.settings === undefined)
-    return { layout, records: null, liveKeys: new Set([ROOT_KEY]) };
+export async function listOwnKeys(storage: KeyValueStorage): Promise<string[]> {
+  return (await storage.getAllKeys()).filter((key) => key.startsWith(KEY_PREFIX));
+}
 
-  await load(Object.entries(root.heads).map(([name, commit]) => headKey(name, commit)));
-  const { settings, device, ...collections } = root.heads;
-  const heads = Object.entries(collections).map(
-    ([name, commit]) => [name, parse<Head>([headKey(name, commit)])] as const,
-  );
-  layout.heads = Object.fromEntries(heads);
-  await load(
-    heads.flatMap(([name, head]) =>
-      Object.entries(head).flatMap(([part, place]) => pieceKeys(name, part, place)),
-    ),
-  );
-  function partsOf(name: string, head: Head = {}): [string, AnyRow[]][] {
-    return Object.entries(head).map(([part, place]) => [part, parse(pieceKeys(name, part, place))]);
+/** On Android one unreadable value fails the whole read, so the others are then read singly. */
+async function readValues(storage: KeyValueStorage, keys: string[]): Promise<[string, string][]> {
+  try {
+    return (await storage.multiGet(keys)).map(([key, value]) => [key, value ?? '']);
+  } catch (error) {
+    logError('loading', error);
+    if (keys.length === 1) return [[keys[0]!, '']];
+    return (await Promise.all(keys.map((key) => readValues(storage, [key])))).flat();
   }
-  const singles = {
-    settings: parse<Settings>([headKey('settings', settings)]),
-    device: device === undefined ? {} : parse<DeviceState>([headKey('device', device)]),
-  };
-  const liveKeys = new Set(values.keys());
-  if (root.version === SCHEMA_VERSION) {
-    const records = buildRecords(
-      singles,
-      (name) => new Table(collectionOf(name).layout, new Map(partsOf(name, layout.heads[name]))),
+}
+
+/** Version 1 has no checksums, so only its shape can be checked. */
+function parseUnsealed(text: string): Loose | undefined {
+  try {
+    const value: unknown = JSON.parse(text);
+    return typeof value === 'object' && value ? (value as Loose) : undefined;
+  } catch (error) {
+    return logError('loading', error);
+  }
+}
+
+async function readRoot(
+  values: Map<string, string>,
+): Promise<Omit<Unsealed<Root>, 'checksum'> | undefined> {
+  const text = values.get(ROOT_KEY) ?? '';
+  if (looksSealed(text)) return unseal<Root>(text);
+  const root = parseUnsealed(text);
+  checkStoredVersion(Number(root?.version));
+  const isWhole =
+    v.is(rootSchemaV1, root) &&
+    Object.entries(root.heads).every(([name, commit]) => values.has(headKey(name, commit)));
+  return isWhole ? { version: 1, value: root.heads } : undefined;
+}
+
+/** Reads all that can be read, in the present format. A lost list is made good from the keys' names. */
+export async function readStored(storage: KeyValueStorage, keys: string[]): Promise<Stored> {
+  const values = new Map(keys.length > 0 ? await readValues(storage, keys) : []);
+  const root = await readRoot(values);
+  const isSealed = root ? root.version > 1 : [...values.values()].some(looksSealed);
+  const stored: StoredParts = { version: root?.version ?? 1, settings: {}, device: {}, tables: {} };
+  checkStoredVersion(stored.version);
+  const layout: Layout = { root: root?.value ?? rootFromKeys(keys), heads: {} };
+  const liveKeys = new Set([ROOT_KEY]);
+
+  async function open(pieces: string[], checksum?: string): Promise<object | undefined> {
+    for (const key of pieces) liveKeys.add(key);
+    const text = pieces.map((key) => values.get(key)).join('');
+    if (!isSealed) return parseUnsealed(text);
+    const found = await unseal(text);
+    if (!found || (checksum && found.checksum !== checksum)) return undefined;
+    stored.version = found.version;
+    return found.value;
+  }
+  function isWholeHead(name: string, head: unknown): head is Head {
+    if (isSealed) return head !== undefined;
+    return (
+      v.is(headSchemaV1, head) &&
+      Object.entries(head).every((part) => pieceKeys(name, ...part).every((key) => values.has(key)))
     );
-    return { layout, records, liveKeys };
   }
-  const lists = heads.map(([name, head]) => [
-    name,
-    partsOf(name, head).flatMap(([, rows]) => rows),
-  ]);
-  const data = migrate({ ...Object.fromEntries(lists), ...singles }, root.version);
-  const records = buildRecords(data as typeof singles, (name) =>
-    emptyTable(name).add((data[name] ?? []) as AnyRow[]),
-  );
-  return { layout, records, liveKeys };
+
+  async function read(name: Gap['name']): Promise<Gap[]> {
+    const commit = layout.root[name];
+    if (commit === undefined && root) return [];
+    const value = commit === undefined ? undefined : await open([headKey(name, commit)]);
+    if (isSingle(name)) {
+      if (value) stored[name] = value as Loose;
+      return value ? [] : [{ name }];
+    }
+    const head = (layout.heads[name] = isWholeHead(name, value) ? value : headFromKeys(name, keys));
+    const places = Object.entries(head);
+    const found = await Promise.all(
+      places.map(([part, place]) => open(pieceKeys(name, part, place), place[2])),
+    );
+    const parts = (stored.tables[name] = new Map<string, AnyRow[]>());
+    const gaps: Gap[] = head === value ? [] : [{ name }];
+    for (const [i, [part, place]] of places.entries()) {
+      const rows = found[i];
+      if (Array.isArray(rows)) parts.set(part, rows as AnyRow[]);
+      else gaps.push({ name, part, checksum: place[2] });
+    }
+    return gaps;
+  }
+
+  let gaps = (await Promise.all(STORED_NAMES.map(read))).flat();
+  if (!isSealed) {
+    // Version 1 keeps the phone's own state among the settings.
+    gaps = gaps.filter(({ name }) => name !== 'device');
+    if (gaps.some(({ name }) => name === 'settings')) gaps.push({ name: 'device' });
+  }
+  return { ...assemble(stored, gaps), version: stored.version, layout, liveKeys };
 }

@@ -3,23 +3,23 @@ import { SCHEMA_VERSION } from '@/rules/migrations/migrate';
 import { COLLECTION_NAMES } from '@/rules/records/collections';
 import { type Records, tableOf } from '@/rules/records/records';
 import { logError } from '@/stores/errors/report';
+import { seal } from './checksums';
 import {
   commitOfKey,
   type Head,
   headKey,
-  KEY_PREFIX,
   type Layout,
   pieceKeys,
   type Root,
   ROOT_KEY,
   splitIntoPieces,
 } from './layout';
-import { readStored } from './readStored';
+import { listOwnKeys, readStored } from './readStored';
 
 /** A large change goes out in batches of about this many characters, so the screen keeps moving. */
 const BATCH_LENGTH = 1_000_000;
 
-const EMPTY_LAYOUT: Layout = { root: { version: SCHEMA_VERSION, heads: {} }, heads: {} };
+const EMPTY_LAYOUT: Layout = { root: {}, heads: {} };
 
 /**
  * Saves all or nothing: it writes what changed under fresh keys, switches the root, and only then
@@ -40,14 +40,16 @@ export class RecordKeeper {
 
   constructor(private readonly storage: KeyValueStorage) {}
 
-  /** Gives null only when nothing was ever saved. */
+  /** Gives null only when nothing was ever saved. Throws if anything is missing or damaged. */
   async load(): Promise<Records | null> {
-    await this.listKeys();
+    const keys = await this.listKeys();
     if (this.rootState === 'absent') return null;
-    const { layout, records, liveKeys } = await readStored(this.storage);
+    const { version, layout, gaps, liveKeys, ...stored } = await readStored(this.storage, keys);
+    if (gaps.length > 0) throw new Error('Some of the storage is damaged.');
+    const records = layout.root.settings === undefined ? null : stored.records;
     for (const key of liveKeys) this.leftovers.delete(key);
     this.layout = layout;
-    if (layout.root.version === SCHEMA_VERSION) this.saved = records;
+    if (version === SCHEMA_VERSION) this.saved = records;
     else this.olderFormatKeys = [...liveKeys].filter((key) => key !== ROOT_KEY);
     this.rootState = 'known';
     return records;
@@ -56,8 +58,8 @@ export class RecordKeeper {
   /** Without a successful `load` first, this replaces whatever is stored. */
   async save(records: Records): Promise<void> {
     // A number is never used twice: after a failed switch, the disk may still name its keys.
-    const commit = (this.lastCommit ?? (await this.listKeys())) + 1;
-    this.lastCommit = commit;
+    if (this.lastCommit === undefined) await this.listKeys();
+    const commit = ++this.lastCommit!;
     if (this.rootState === 'absent') {
       // With the root written first, keys without a root always mean damage.
       await this.writeRoot(this.layout.root);
@@ -81,11 +83,12 @@ export class RecordKeeper {
     await this.removeLeftovers();
   }
 
-  private async listKeys(): Promise<number> {
-    const keys = (await this.storage.getAllKeys()).filter((key) => key.startsWith(KEY_PREFIX));
+  private async listKeys(): Promise<string[]> {
+    const keys = await listOwnKeys(this.storage);
     if (keys.length === 0) this.rootState = 'absent';
     this.leftovers = new Set(keys.filter((key) => key !== ROOT_KEY));
-    return (this.lastCommit = keys.reduce((last, key) => Math.max(last, commitOfKey(key)), 0));
+    this.lastCommit = keys.reduce((last, key) => Math.max(last, commitOfKey(key)), 0);
+    return keys;
   }
 
   /** iOS keeps a failed write in its cache, and would save it along with the next one. */
@@ -99,8 +102,8 @@ export class RecordKeeper {
     }
   }
 
-  private writeRoot(root: Root): Promise<void> {
-    return this.storage.multiSet([[ROOT_KEY, JSON.stringify(root)]]);
+  private async writeRoot(root: Root): Promise<void> {
+    await this.storage.multiSet([[ROOT_KEY, (await seal(root)).text]]);
   }
 
   private async writeChanges(
@@ -108,7 +111,7 @@ export class RecordKeeper {
     commit: number,
   ): Promise<{ layout: Layout; written: string[]; replaced: string[] }> {
     const base = this.saved ? this.layout : EMPTY_LAYOUT;
-    const root: Root = { version: SCHEMA_VERSION, heads: { ...base.root.heads } };
+    const root: Root = { ...base.root };
     const heads = { ...base.heads };
     const written: string[] = [];
     const replaced = this.saved ? [] : [...this.olderFormatKeys];
@@ -120,11 +123,11 @@ export class RecordKeeper {
       written.push(key);
       this.leftovers.add(key);
     };
-    const addHead = (name: keyof Root['heads'], value: unknown): void => {
-      const old = root.heads[name];
+    const addHead = async (name: keyof Root, value: object): Promise<void> => {
+      const old = root[name];
       if (old !== undefined) replaced.push(headKey(name, old));
-      root.heads[name] = commit;
-      add(headKey(name, commit), JSON.stringify(value));
+      root[name] = commit;
+      add(headKey(name, commit), (await seal(value)).text);
     };
 
     for (const name of COLLECTION_NAMES) {
@@ -138,8 +141,9 @@ export class RecordKeeper {
       }
       for (const [part, rows] of parts) {
         if (head[part]) continue;
-        const pieces = splitIntoPieces(JSON.stringify(rows));
-        head[part] = [commit, pieces.length];
+        const { text, checksum } = await seal(rows);
+        const pieces = splitIntoPieces(text);
+        head[part] = [commit, pieces.length, checksum];
         pieceKeys(name, part, head[part]).forEach((key, i) => add(key, pieces[i]!));
         if (batchLength > BATCH_LENGTH) {
           await this.storage.multiSet(batch);
@@ -147,10 +151,10 @@ export class RecordKeeper {
         }
       }
       heads[name] = head;
-      addHead(name, head);
+      await addHead(name, head);
     }
     for (const name of ['settings', 'device'] as const)
-      if (records[name] !== this.saved?.[name]) addHead(name, records[name]);
+      if (records[name] !== this.saved?.[name]) await addHead(name, records[name]);
     if (batch.length > 0) await this.storage.multiSet(batch);
     return { layout: { root, heads }, written, replaced };
   }

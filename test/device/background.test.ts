@@ -2,7 +2,7 @@ import { system } from '@/device/system';
 import { makeBackup } from '@/stores/backup/backUp';
 import { SLICE_BYTES } from '@/stores/backup/disk';
 import { applyRestore, pickBackup } from '@/stores/backup/restore';
-import { listSnapshots } from '@/stores/backup/snapshots';
+import { isDaily, listSnapshots, readSnapshot } from '@/stores/backup/snapshots';
 import { createPace } from '@/stores/pace';
 import { addFile, offerFile, someBytes } from '../support/backups';
 import { aReminder, recordsWith } from '../support/builders';
@@ -33,7 +33,7 @@ test('a backup, a restore and a snapshot finish with the app in the background',
   const backup = await makeBackup(newPace());
   offerFile(phone, phone.files.bytesAt(backup.path));
   expect(await applyRestore(await pickBackup(newPace()))).toBe(true);
-  const [snapshot] = await listSnapshots();
+  const snapshot = (await listSnapshots()).find(isDaily);
   expect(snapshot.taken.local).toBe('2027-01-08T14:00');
-  expect(await phone.files.size(snapshot.path)).toBeGreaterThan(SLICE_BYTES);
+  expect((await readSnapshot(snapshot, newPace())).records.reminders.size).toBe(2000);
 });

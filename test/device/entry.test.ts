@@ -23,6 +23,9 @@ jest.mock('expo-localization', () => ({
 jest.mock('@react-native-community/datetimepicker', () => ({}));
 jest.mock('@/app/App', () => mockLoadApp());
 jest.mock('expo-intent-launcher', () => ({}));
+jest.mock('@/device/cryptography', () => ({
+  cryptography: jest.requireActual('../support/memoryKeys').nodeCryptography,
+}));
 jest.mock('expo-audio', () => ({}));
 jest.mock('expo/src/launch/withDevTools', () => ({ withDevTools: (Root) => Root }));
 
@@ -39,10 +42,10 @@ const evaluated = () =>
 test('the entry evaluates no screen, even for Done, until the app is drawn', async () => {
   jest.spyOn(Date, 'now').mockReturnValue(at(NOW).instant);
   const register = jest.spyOn(AppRegistry, 'registerComponent');
-  await new RecordKeeper(AsyncStorage).save(recordsWith({ reminders: [aReminder()] }));
   centre.granted = true;
 
   jest.requireActual('@/index');
+  await new RecordKeeper(AsyncStorage).save(recordsWith({ reminders: [aReminder()] }));
   if (Platform.OS === 'android') {
     await catchUp();
     await centre.ringUntil(at('2027-01-08T17:00').instant);

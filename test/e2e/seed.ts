@@ -1,7 +1,10 @@
 import type { Page } from '@playwright/test';
 import type { PhoneSettings } from '@/dev/phoneSettings';
+import type { Ports } from '@/ports/ports';
 import type { Records } from '@/rules/records/records';
+import { connectPorts } from '@/stores/ports';
 import { RecordKeeper } from '@/stores/saving/recordKeeper';
+import { nodeCryptography } from '../support/memoryKeys';
 import { MemoryStorage } from '../support/memoryStorage';
 
 /** Puts records and the phone's settings where the preview will find them when it opens. */
@@ -11,6 +14,7 @@ export async function seed(
   phoneSettings: PhoneSettings,
 ): Promise<void> {
   const storage = new MemoryStorage();
+  connectPorts({ cryptography: nodeCryptography } as Ports);
   if (records) await new RecordKeeper(storage).save(records);
   await page.route(
     '/blank',

@@ -1,8 +1,10 @@
 import { act, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
+import * as navigation from '@/app/navigation/Navigation';
 import * as today from '@/rules/agenda/today';
 import { readErrorLog } from '@/stores/errors/errorLog';
 import { currentRecords } from '@/stores/records';
+import { offerFile, plainBackup } from '../support/backups';
 import { aHabit, aReminder, recordsWith } from '../support/builders';
 import { press, renderApp, settle } from '../support/renderApp';
 
@@ -34,4 +36,26 @@ test('a screen that fails offers a retry and keeps the records', async () => {
   quiet.mockRestore();
   await press('Try again');
   expect(screen.getByRole('checkbox', { name: 'Tablets' })).toBeOnTheScreen();
+});
+
+test('a screen that keeps failing still allows a backup, and a restore that mends it', async () => {
+  const quiet = jest.spyOn(console, 'error').mockImplementation(() => undefined);
+  const broken = jest.spyOn(navigation, 'Navigation').mockImplementation(() => {
+    if (currentRecords().reminders.size > 0) throw new Error('A record that no screen can show');
+    return null;
+  });
+  const phone = await renderApp({ records: recordsWith({ reminders: [aReminder()] }) });
+  await press('Back up');
+  await press('Back up');
+  await screen.findByText('Did you save the file?');
+  expect(Buffer.from(phone.exchange.shared[0].bytes).toString()).toContain('Tablets');
+  await press('I saved it');
+  await press('Restore');
+  offerFile(phone, plainBackup());
+  await press('Choose a file');
+  await screen.findByText('Replace all');
+  await press('Replace all');
+  expect([currentRecords().reminders.size, screen.queryByRole('button')]).toEqual([0, null]);
+  broken.mockRestore();
+  quiet.mockRestore();
 });

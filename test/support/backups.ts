@@ -1,8 +1,16 @@
 import { BACKED_UP_COLLECTIONS } from '@/rules/records/collections';
 import { makeBackup } from '@/stores/backup/backUp';
-import { applyRestore, discardStaged, pickBackup } from '@/stores/backup/restore';
+import { useRecovery } from '@/stores/backup/repair';
+import {
+  applyRestore,
+  discardStaged,
+  pickBackup,
+  stageRepair,
+  stageSnapshot,
+} from '@/stores/backup/restore';
 import { addDocument, documentPath } from '@/stores/documents';
-import { currentRecords } from '@/stores/records';
+import { commit, currentRecords } from '@/stores/records';
+import { anExpense, at } from './builders';
 
 export const atOnce = async () => undefined;
 
@@ -43,13 +51,42 @@ export function addFile(phone, name, bytes) {
   return addDocument();
 }
 
-export async function backupText(phone) {
-  return Buffer.from(phone.files.bytesAt((await makeBackup(atOnce)).path)).toString();
+export const spend = (fields = {}) =>
+  commit((records) => ({ ...records, expenses: records.expenses.add([anExpense(fields)]) }));
+
+/** Starts the app on the morning of each day, as the phone's clock has it. */
+export async function visit(phone, ...days) {
+  for (const day of days) {
+    jest.spyOn(Date, 'now').mockReturnValue(at(`${day}T08:00`).instant);
+    await phone.launch();
+  }
 }
 
-export async function restoreFile(phone, content) {
+export async function backupBytes(phone) {
+  return Buffer.from(phone.files.bytesAt((await makeBackup(atOnce)).path));
+}
+
+export async function backupText(phone) {
+  return (await backupBytes(phone)).toString();
+}
+
+export const RECOVERY_KEY = '0123456789abcdef00112233445566ff';
+
+/** A user who types this key, and gives up if it does not fit. */
+export const typing = (key) => async (fits) => ((await fits(key)) ? key : undefined);
+
+export const goBackTo = async (snapshot) => applyRestore(await stageSnapshot(snapshot, atOnce));
+
+export const repair = async () => applyRestore(await stageRepair(useRecovery.getState().repair));
+
+/** Does not go ahead if a document is damaged. */
+export async function restoreFile(phone, content, key = undefined) {
   offerFile(phone, content);
-  const staged = await pickBackup(atOnce);
+  const staged = await pickBackup(atOnce, typing(key));
+  if (staged.damagedFiles.length > 0) {
+    await discardStaged(staged);
+    throw new Error(`Damaged: ${staged.damagedFiles}`);
+  }
   const restored = await applyRestore(staged);
   await discardStaged(staged);
   return restored;

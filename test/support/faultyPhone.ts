@@ -1,5 +1,6 @@
-import { MemoryExchange } from './memoryExchange';
+import { MemoryExchange, MemoryFolders } from './memoryExchange';
 import { MemoryFiles } from './memoryFiles';
+import { MemoryKeyStore } from './memoryKeys';
 
 /** Android writes a larger value, and then cannot read it. */
 const MAX_VALUE_BYTES = 2 * 1024 * 1024;
@@ -112,6 +113,8 @@ export function faultyPorts() {
     storage,
     files: inSteps(files, steps),
     exchange: new MemoryExchange(files),
+    folders: inSteps(new MemoryFolders(files), steps),
+    keyStore: inSteps(new MemoryKeyStore(), steps),
     /** Ends the process: the fault is over, and whatever was only cached is gone. */
     endProcess() {
       steps.plan = undefined;

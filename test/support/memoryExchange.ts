@@ -1,4 +1,4 @@
-import type { FileExchange, SizeCheck } from '@/ports/fileExchange';
+import type { FileExchange, Folder, Folders, SizeCheck } from '@/ports/fileExchange';
 import type { FilePath } from '@/ports/files';
 import type { MemoryFiles } from './memoryFiles';
 
@@ -39,5 +39,37 @@ export class MemoryExchange implements FileExchange {
 
   async open(path: FilePath, mimeType: string) {
     this.opened.push(this.passed(path, mimeType));
+  }
+}
+
+export class MemoryFolders implements Folders {
+  /** What the user will pick; with nothing here, they cancel. */
+  toPick: Folder | null = { address: 'card/Backups', name: 'Backups' };
+  reachable = true;
+  contents = new Map<string, Uint8Array>();
+  private files: MemoryFiles;
+
+  constructor(files: MemoryFiles) {
+    this.files = files;
+  }
+
+  async pick() {
+    return this.toPick;
+  }
+
+  async canReach() {
+    return this.reachable;
+  }
+
+  async moveInto(folder: Folder, path: FilePath) {
+    const address = `${folder.address}/${path.split('/').at(-1)}`;
+    if (this.contents.has(address)) throw new Error(`${address} exists.`);
+    this.contents.set(address, this.files.bytesAt(path));
+    this.files.contents.delete(path);
+    return address;
+  }
+
+  async remove(address: string) {
+    this.contents.delete(address);
   }
 }

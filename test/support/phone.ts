@@ -1,11 +1,13 @@
 import { toInstant, toLocalTime } from '@/rules/time/zones';
 import { syncAlerts } from '@/stores/alerts/sync';
 import { useNotices } from '@/stores/notices';
+import { connectPorts } from '@/stores/ports';
 import { RecordKeeper } from '@/stores/saving/recordKeeper';
 import { beginSession, openSession } from '@/stores/session';
 import { newId, NOW, ZONE } from './builders';
-import { MemoryExchange } from './memoryExchange';
+import { MemoryExchange, MemoryFolders } from './memoryExchange';
 import { MemoryFiles } from './memoryFiles';
+import { MemoryKeyStore, nodeCryptography } from './memoryKeys';
 import { MemoryLock } from './memoryLock';
 import { MemoryPrinter } from './memoryPrinter';
 import { MemoryScheduler } from './memoryScheduler';
@@ -42,6 +44,9 @@ export async function createPhone({
     scheduler: new MemoryScheduler(setClock),
     files,
     exchange: new MemoryExchange(files),
+    folders: new MemoryFolders(files),
+    cryptography: { ...nodeCryptography },
+    keyStore: new MemoryKeyStore(),
     printer: new MemoryPrinter(files),
     screenLock: new MemoryLock(),
     datePicker: { openDialog: jest.fn() },
@@ -80,6 +85,7 @@ export async function createPhone({
   };
   setClock(toInstant(now, zone));
   useNotices.setState({ latest: null });
+  connectPorts(phone);
   if (records) await new RecordKeeper(phone.storage).save(records);
   return phone;
 }

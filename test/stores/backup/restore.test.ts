@@ -3,10 +3,11 @@ import { isBackupOverdue } from '@/rules/backup/status';
 import { MAX_DOCUMENT_BYTES } from '@/rules/documents/schema';
 import { confirmBackupSaved, makeBackup, shareBackup } from '@/stores/backup/backUp';
 import { SLICE_BYTES } from '@/stores/backup/disk';
-import { pickBackup } from '@/stores/backup/restore';
+import { applyRestore, pickBackup, stageSnapshot } from '@/stores/backup/restore';
+import { listSnapshots } from '@/stores/backup/snapshots';
 import { documentPath } from '@/stores/documents';
 import { createPace } from '@/stores/pace';
-import { changeDevice, changeSettings, commit, currentRecords } from '@/stores/records';
+import { changeDevice, changeSettings, currentRecords } from '@/stores/records';
 import {
   addFile,
   atOnce,
@@ -17,12 +18,10 @@ import {
   plainBackup,
   restoreFile,
   someBytes,
+  spend,
 } from '../../support/backups';
 import { anExpense, aReminder, at, recordsWith } from '../../support/builders';
 import { launchPhone } from '../../support/phone';
-
-const spend = (fields = {}) =>
-  commit((records) => ({ ...records, expenses: records.expenses.add([anExpense(fields)]) }));
 
 const aFile = (fields = {}) => ({
   id: 'd',
@@ -80,10 +79,62 @@ describe('a backup', () => {
     const phone = await launchPhone({ zone: 'America/New_York' });
     await addFile(phone, 'Old.pdf', someBytes(9));
     expect(await restoreFile(phone, rewrite(text))).toBe(true);
-    expect(pathsUnder(phone, 'documents/files')).toHaveLength(2);
+    // The old document's file stays, for undoing this.
+    expect(pathsUnder(phone, 'documents/files')).toHaveLength(3);
     expect(pathsUnder(phone, 'cache')).toEqual([]);
     await phone.launch();
     expect(everything(phone)).toEqual(before);
+  });
+
+  const edited = (change) => (own) => {
+    const file = JSON.parse(own);
+    change(file);
+    return JSON.stringify(file);
+  };
+
+  test.each([
+    [
+      'an amount changed',
+      edited(({ data }) => (data.expenses[5].amountMinor += 8000)),
+      'damaged in Expenses.',
+    ],
+    ['a tick missing', edited(({ data }) => data.occurrenceMarks.pop()), 'in Ticks and skips.'],
+    [
+      'an optional list missing',
+      edited(({ data }) => delete data.billPayments),
+      'in Bill payments.',
+    ],
+    [
+      'a setting changed',
+      edited(({ data }) => (data.settings.currencySymbol = '#')),
+      'in Settings.',
+    ],
+    ['another date', (own) => own.replace('2027', '2026'), 'in its date'],
+    [
+      'a document missing',
+      edited((file) => (file.documents = file.documents.filter(({ name }) => name !== 'Empty'))),
+      'Damaged: Empty',
+    ],
+  ])('is refused with %s', async (_, damage, message) => {
+    const phone = await launchPhone();
+    await expect(restoreFile(phone, damage(text))).rejects.toThrow(message);
+    expect([phone.storage.values.size, pathsUnder(phone, '')]).toEqual([0, []]);
+  });
+
+  test.each([
+    ['a stretch cut out', 400_000, ''],
+    ['a letter changed', 4, 'AAAA'],
+    ['a stray quote', 1, '"'],
+  ])('names a document with %s, and can restore all the rest', async (_, length, inItsPlace) => {
+    const phone = await launchPhone();
+    const from = text.indexOf(Buffer.from(scan.subarray(0, 30)).toString('base64')) + 1000;
+    offerFile(phone, text.slice(0, from) + inItsPlace + text.slice(from + length));
+    const staged = await pickBackup(atOnce);
+    expect([staged.damagedFiles, phone.storage.values.size]).toEqual([['Scan "1".pdf'], 0]);
+    await applyRestore(staged);
+    const lost = Object.values(before.documents).find(({ name }) => name === 'Scan "1".pdf');
+    const documents = { ...before.documents, [lost.id]: { ...lost, localUri: null } };
+    expect(everything(phone)).toEqual({ ...before, documents });
   });
 
   test('can be cancelled while it is written or read, and leaves nothing behind', async () => {
@@ -156,7 +207,7 @@ describe('a refused file changes nothing', () => {
     ...['QU!D', 'QUJDR', 'QQ==QUJD', 'QU\\D', 'QU  ', '===='].map((base64) => [
       `the base64 ${base64}`,
       withBase64(base64),
-      '“Scan.pdf” in this backup is damaged',
+      'Damaged: Scan.pdf',
     ]),
   ])('%s', async (_, content, message) => {
     const phone = await launchPhone();
@@ -207,6 +258,56 @@ test('a backup’s ids and paths never become paths on the phone', async () => {
     'no file': { localUri: null },
     'no record': { localUri: base64, name: 'Scan.pdf' },
   });
+});
+
+test.each([
+  ['alone', (filling) => filling],
+  [
+    'as its notes',
+    (filling) => JSON.stringify(plainBackup()).replace('"notes":[', `"notes":[${filling}{}`),
+  ],
+])('30 MB of “{},” %s is refused without being parsed', async (_, around) => {
+  const phone = await launchPhone();
+  offerFile(phone, around('{},'.repeat(10_000_000)));
+  const parse = jest.spyOn(JSON, 'parse');
+  const error = await pickBackup(atOnce).catch((refusal) => refusal);
+  const parses = parse.mock.calls.length;
+  parse.mockRestore();
+  expect([error.message, parses]).toEqual(['This file is not a Daykeep backup.', 0]);
+});
+
+test('the same brackets in what a user wrote restore', async () => {
+  const phone = await launchPhone();
+  await spend({ note: '"{},'.repeat(200_000) });
+  expect(await restoreFile(phone, await backupText(phone))).toBe(true);
+});
+
+test('an invalid stored row is named, and spoils neither a backup nor a snapshot', async () => {
+  const [good, bad] = [anExpense(), anExpense({ amountMinor: -1 })];
+  const phone = await launchPhone({ records: recordsWith({ expenses: [good, bad] }) });
+  const backup = await makeBackup(atOnce);
+  const snapshot = await stageSnapshot((await listSnapshots())[0], atOnce);
+  const file = JSON.parse(await phone.files.readText(backup.path));
+  for (const { invalid } of [backup, snapshot, file])
+    expect(invalid).toEqual([{ name: 'expenses', row: bad }]);
+  await restoreFile(phone, file);
+  for (const { expenses } of [currentRecords(), snapshot.records])
+    expect(expenses.all()).toEqual([good]);
+});
+
+test('a backup that the disk spoils as it is written is not called made', async () => {
+  const phone = await launchPhone();
+  await spend({ note: 'Lunch' });
+  const openWriter = phone.files.openWriter.bind(phone.files);
+  phone.files.openWriter = async (path) => {
+    const { write, close } = await openWriter(path);
+    return {
+      close,
+      write: (bytes) => write(Buffer.from(`${Buffer.from(bytes)}`.replace('Lunch', 'Munch'))),
+    };
+  };
+  await expect(makeBackup(atOnce)).rejects.toThrow('No backup was made');
+  expect(pathsUnder(phone, 'cache')).toEqual([]);
 });
 
 test('restoring rebuilds the alerts', async () => {

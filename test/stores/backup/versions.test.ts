@@ -16,6 +16,7 @@ import {
   everything,
   plainBackup,
   plainRecords,
+  repair,
   restoreFile,
 } from '../../support/backups';
 import { aHabit } from '../../support/builders';
@@ -197,6 +198,23 @@ describe('a life in version 1', () => {
       expect(plainRecords(currentRecords())).toEqual(expected);
       expect(JSON.parse(ports.storage.disk.get('daykeep/root')).version).toBe(SCHEMA_VERSION);
     }
+  });
+
+  test.each([
+    ['its root', /root/, () => '{'],
+    ['its settings', /settings/, () => '{'],
+    ['a list of parts', /expenses$/, (text) => text.replace('2026-12', '2026-02')],
+    ['a part', /snoozes\//, (text) => text.slice(1)],
+    ['a row', /habits\//, (text) => text.replace('"archived"', '"archivee"')],
+  ])('damage to %s is repaired from its snapshot', async (_, place, damage) => {
+    const store = parsed('life-store-v1.json');
+    const key = Object.keys(store.values).find((name) => place.test(name));
+    store.values[key] = damage(store.values[key]);
+    const phone = await launchStored(store);
+    expect([areRecordsReady(), currentRecords().device.appLock]).toEqual([false, true]);
+    await repair();
+    await phone.launch();
+    expect(figures()).toEqual(figuresOfVersion1('life'));
   });
 
   test('its store opens on a phone too full to migrate it', async () => {

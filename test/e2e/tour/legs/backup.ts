@@ -33,5 +33,6 @@ export const legs = {
     'Restore, error': [chooseFile('Choose a file', 'backup.json', '{'), see('Nothing was changed')],
     'Restore, preview': [tap(/Newest$/), see('Restore records')],
     Recovery: [loseStorage],
+    'Recovery, repair': [tap('Repair'), see('Repair records')],
   },
 };

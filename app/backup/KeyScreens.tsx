@@ -1,0 +1,132 @@
+import KeyRound from 'lucide-react-native/icons/key-round';
+import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
+import { Button } from '@/components/common/Button';
+import { Text } from '@/components/common/Text';
+import { themedStyles, useTheme } from '@/components/common/theme';
+import { useHardwareBack } from '@/components/common/useHardwareBack';
+import { TitleField } from '@/components/ui/form/fields';
+import { useForm } from '@/components/ui/form/useForm';
+import { Headline } from '@/components/ui/Headline';
+import { Hint } from '@/components/ui/Hint';
+import { Screen } from '@/components/ui/Screen';
+import { ScrollArea } from '@/components/ui/ScrollArea';
+import { BORDER, RADIUS, SPACE } from '@/constants/sizes';
+import { keyGroups, typedKeySchema } from '@/rules/backup/recoveryKey';
+import { inChunks } from '@/rules/chunks';
+import type { KeyTest } from '@/stores/backup/protectedFile';
+
+interface ShowKeyProps {
+  recoveryKey: string;
+  onLeave(): void;
+  /** Given for a new key, which counts only once the user has kept it. */
+  onKept?(): void;
+}
+
+export function ShowKey({ recoveryKey, onLeave, onKept }: ShowKeyProps): ReactNode {
+  const styles = useStyles();
+  useHardwareBack(onLeave);
+  const lines = inChunks(keyGroups(recoveryKey), useTheme().largeText ? 2 : 4);
+  return (
+    <Screen
+      eyebrow={onKept ? 'Step 1 of 2' : 'Protected backups'}
+      title="Recovery key"
+      dock={
+        <>
+          <Button label={onKept ? 'Cancel' : 'Done'} grow={!onKept} onPress={onLeave} />
+          {onKept && <Button label="I have kept it" variant="solid" grow onPress={onKept} />}
+        </>
+      }
+    >
+      <ScrollArea tabIndex={0}>
+        <Headline
+          icon={KeyRound}
+          title="Keep it off this phone"
+          text="Write it down, or put it in a password manager. If you lose both this phone and the key, nobody can open your backups."
+        />
+        <View style={styles.key}>
+          <Text size="figure" centered selectable>
+            {lines.map((groups) => groups.join('  ')).join('\n')}
+          </Text>
+        </View>
+        <Hint>Only digits and the letters a to f. Hold it to copy.</Hint>
+      </ScrollArea>
+    </Screen>
+  );
+}
+
+interface TypeKeyProps {
+  eyebrow: string;
+  title: string;
+  text: string;
+  fits: KeyTest;
+  /** What to say of a well-formed key that does not fit. */
+  misfit: string;
+  confirmLabel: string;
+  leaveLabel?: string;
+  onKey(key: string): void;
+  onLeave(): void;
+}
+
+export function TypeKey({
+  eyebrow,
+  title,
+  text,
+  leaveLabel = 'Cancel',
+  onLeave,
+  ...props
+}: TypeKeyProps): ReactNode {
+  const form = useForm(typedKeySchema, { key: '' });
+  const [refused, setRefused] = useState<string>();
+  useHardwareBack(onLeave);
+
+  async function submit(): Promise<void> {
+    const typed = form.submit();
+    if (!typed) return;
+    if (await props.fits(typed.key)) props.onKey(typed.key);
+    else setRefused(form.values.key);
+  }
+
+  return (
+    <Screen
+      eyebrow={eyebrow}
+      title="Recovery key"
+      // Here the field and its error stay in view above the keyboard.
+      footer={
+        <View style={useStyles().field}>
+          <TitleField
+            label="Key"
+            autoCapitalize="none"
+            autoComplete="off"
+            autoCorrect={false}
+            spellCheck={false}
+            onSubmitEditing={submit}
+            {...form.field('key')}
+            error={refused === form.values.key ? props.misfit : form.errors.key}
+          />
+        </View>
+      }
+      dock={
+        <>
+          <Button label={leaveLabel} onPress={onLeave} />
+          <Button label={props.confirmLabel} variant="solid" grow onPress={submit} />
+        </>
+      }
+    >
+      <ScrollArea tabIndex={0}>
+        <Headline icon={KeyRound} title={title} text={text} />
+      </ScrollArea>
+    </Screen>
+  );
+}
+
+const useStyles = themedStyles((theme) => ({
+  key: {
+    paddingVertical: SPACE.large,
+    borderRadius: RADIUS,
+    borderWidth: BORDER,
+    borderColor: theme.ink,
+    backgroundColor: theme.surface,
+  },
+  field: { paddingVertical: SPACE.small },
+}));

@@ -1,0 +1,64 @@
+import { migrate, SCHEMA_VERSION, type StoredData } from '@/rules/migrations/migrate';
+import { type AnyRow, type CollectionName, collectionOf } from '@/rules/records/collections';
+import type { Loose } from '@/rules/records/parse';
+import { buildRecords, emptyTable, type Records } from '@/rules/records/records';
+import { Table } from '@/rules/records/table';
+import { Refusal } from '@/rules/refusal';
+import type { Gap, Readable } from './gaps';
+
+type Singles = Pick<Records, 'settings' | 'device'>;
+
+/** Records as storage and snapshots hold them, in the format of `version`. */
+export interface StoredParts {
+  version: number;
+  settings: Loose;
+  device: Loose;
+  tables: Partial<Record<CollectionName, Map<string, AnyRow[]>>>;
+}
+
+export function checkStoredVersion(version: number): void {
+  if (version > SCHEMA_VERSION)
+    throw new Refusal('These records were saved by a newer Daykeep. Update the app to open them.');
+}
+
+function migrated(older: StoredData, version: number): Records {
+  const data = migrate(older, version);
+  return buildRecords(data as Singles, (name) =>
+    emptyTable(name).add((data[name] ?? []) as AnyRow[]),
+  );
+}
+
+/** Gives records in the present format. A row that cannot be migrated leaves a gap in its part. */
+export function assemble({ version, tables, ...singles }: StoredParts, found: Gap[]): Readable {
+  checkStoredVersion(version);
+  const gaps = [...found];
+  if (version === SCHEMA_VERSION) {
+    const tableFor = (name: CollectionName): Table<AnyRow> =>
+      new Table(collectionOf(name).layout, tables[name]);
+    return { records: buildRecords(singles as Singles, tableFor), gaps };
+  }
+  function migrateWith(keep: (gap: Gap, rows: AnyRow[]) => AnyRow[]): Readable {
+    const lists = Object.entries(tables).map(([name, parts]) => [
+      name,
+      [...parts].flatMap(([part, rows]) => keep({ name: name as CollectionName, part }, rows)),
+    ]);
+    return { records: migrated({ ...Object.fromEntries(lists), ...singles }, version), gaps };
+  }
+  function canMigrate(name: string, rows: AnyRow[]): boolean {
+    try {
+      return Boolean(migrated({ settings: {}, [name]: rows }, version));
+    } catch {
+      return false;
+    }
+  }
+  try {
+    return migrateWith((_, rows) => rows);
+  } catch {
+    // The gaps report the rows at fault. Any other fault is thrown again from here.
+    return migrateWith((gap, rows) => {
+      if (canMigrate(gap.name, rows)) return rows;
+      gaps.push(gap);
+      return rows.filter((row) => canMigrate(gap.name, [row]));
+    });
+  }
+}
