@@ -46,11 +46,17 @@ function withoutInternetInRelease(config) {
   });
 }
 
-/** From Android 12, `allowBackup: false` no longer stops a transfer to another phone. */
-function withoutDataExtraction(config) {
-  const nothing = { exclude: STORAGE_DOMAINS.map((domain) => ({ $: { domain, path: '.' } })) };
+/**
+ * From Android 12 these rules decide, and `allowBackup: false` stops only the cloud's copy. A direct
+ * transfer takes the records and the files. The recovery key would not work on another phone.
+ */
+function withTransferButNoCloud(config) {
+  const whole = (domain) => ({ $: { domain, path: '.' } });
   const withRules = withSourceFile(config, 'main/res/xml/data_extraction_rules.xml', {
-    'data-extraction-rules': { 'cloud-backup': nothing, 'device-transfer': nothing },
+    'data-extraction-rules': {
+      'cloud-backup': { exclude: STORAGE_DOMAINS.map(whole) },
+      'device-transfer': { include: ['database', 'file'].map(whole) },
+    },
   });
   return withAndroidManifest(withRules, (mod) => {
     const application = AndroidConfig.Manifest.getMainApplicationOrThrow(mod.modResults);
@@ -70,7 +76,7 @@ function withoutLauncherBadges(config) {
 module.exports = function withPrivateAndroid(config) {
   return withPlugins(config, [
     withoutInternetInRelease,
-    withoutDataExtraction,
+    withTransferButNoCloud,
     withoutLauncherBadges,
   ]);
 };

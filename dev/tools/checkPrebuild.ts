@@ -85,16 +85,15 @@ function checkAndroidStorage(android: string): void {
   assert.match(manifest, /android:allowBackup="false"/);
   assert.match(manifest, /android:dataExtractionRules="@xml\/data_extraction_rules"/);
   const rules = read(android, 'app/src/main/res/xml/data_extraction_rules.xml');
-  assert.doesNotMatch(rules, /<include/);
-  for (const route of ['cloud-backup', 'device-transfer']) {
-    const [, exclusions = ''] = rules.split(route);
-    for (const domain of ['root', 'file', 'database', 'sharedpref', 'external']) {
-      assert(
-        exclusions.includes(`<exclude domain="${domain}" path="."`),
-        `${route} has ${domain}.`,
-      );
-    }
-  }
+  const [, cloud = ''] = rules.split('cloud-backup');
+  assert.doesNotMatch(cloud, /<include/);
+  for (const domain of ['root', 'file', 'database', 'sharedpref', 'external'])
+    assert(cloud.includes(`<exclude domain="${domain}" path="."`), `The cloud gets ${domain}.`);
+  const [, transfer = ''] = rules.split('device-transfer');
+  assert.deepEqual(transfer.match(/<\w+ domain="\w+" path="."/g), [
+    '<include domain="database" path="."',
+    '<include domain="file" path="."',
+  ]);
   assert.match(manifest, /expo\.modules\.updates\.ENABLED" android:value="false"/);
   assert(!existsSync(join(android, 'app/google-services.json')), 'Firebase is configured.');
   assert.match(read(android, 'gradle.properties'), /^AsyncStorage_db_size_in_MB=512$/m);
