@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { tickOrAsk } from '@/app/bills/PaymentSheet';
 import { StepButton } from '@/app/habits/StepButton';
 import { Check } from '@/components/common/Check';
 import { useFormat } from '@/components/common/format';
@@ -7,7 +8,6 @@ import type { AgendaEntry } from '@/rules/agenda/entry';
 import { canMove } from '@/rules/agenda/move';
 import { dayOf } from '@/rules/time/localTime';
 import { joinDetails } from '@/rules/words';
-import { setOccurrenceState } from '@/stores/agenda';
 import { describeOutcome, describeWhen } from './describeEntry';
 import { KINDS } from './kinds';
 import { MoveButton } from './MoveButton';
@@ -34,7 +34,7 @@ export function EntryRow({ entry, ...row }: { entry: AgendaEntry } & Partial<Row
             checked={state === 'done'}
             skipped={state === 'skipped'}
             disabled={entry.kind === 'habit' && entry.day > format.today}
-            onChange={(checked) => setOccurrenceState(occurrence, checked ? 'done' : 'open')}
+            onChange={(checked) => tickOrAsk(occurrence, checked)}
           />
         )
       }

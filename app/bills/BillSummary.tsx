@@ -35,7 +35,7 @@ export function BillSummary({ bill, history }: { bill: Bill; history: BillPaymen
   const arrears = useRecords((records) => describeArrears(records, bill, format.today));
   const [{ width }, onLayout] = useSize();
   // Two even columns, in which a figure that is too long for one takes the whole line.
-  const half = Math.max(0, Math.floor((width - SPACE.tight) / 2));
+  const half = Math.max(0, (Math.floor(width) - SPACE.tight) / 2);
   return (
     <View style={styles.summary} onLayout={onLayout}>
       <StatTiles>

@@ -6,7 +6,6 @@ import { Row } from '@/components/ui/Row';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { chooseOption } from '@/components/ui/sheets/chooseOption';
 import { membershipsToDecide, type Undecided } from '@/rules/bills/cancelBy';
-import { describeCycle } from '@/rules/bills/cycle';
 import { chargesSinceDeadline } from '@/rules/bills/payments';
 import { totalOf } from '@/rules/money/ledger';
 import type { Records } from '@/rules/records/records';
@@ -64,10 +63,7 @@ function QuestionRow({ bill }: { bill: Undecided }): ReactNode {
   return (
     <Row
       title={bill.name}
-      detail={joinDetails(
-        describeDeadline(bill, format),
-        `${format.money(bill.amountMinor)} ${describeCycle(bill)}`,
-      )}
+      detail={joinDetails(describeDeadline(bill, format), format.money(bill.amountMinor))}
       detailTone="warning"
       onPress={() => open({ source: 'cancelBy', id: bill.id, slot: bill.cancelBy.day })}
       actions={<CancelOrKeep bill={bill} />}

@@ -54,7 +54,7 @@ export function CycleFields({ form, day, onMove }: CycleFieldsProps): ReactNode 
       />
       {values.cycle === 'monthly' && (
         <SelectField
-          label="On the"
+          label="Day of month"
           options={[...new Set([dateOf(day), ...LATE_DAYS])].sort((a, b) => a - b).map(dayOption)}
           value={anchorDayOf(day, values.anchorDay)}
           onChange={(anchorDay) => {

@@ -7,6 +7,7 @@ import { Hint } from '@/components/ui/Hint';
 import { CancelOrDone } from '@/components/ui/sheets/CancelOrDone';
 import { openSheet } from '@/components/ui/sheets/openSheet';
 import { Sheet } from '@/components/ui/sheets/Sheet';
+import type { Occurrence } from '@/rules/agenda/schema';
 import { paymentDraftSchema } from '@/rules/bills/draft';
 import { amountDue, unpaidDueAfter } from '@/rules/bills/dueDates';
 import { asksForAmount } from '@/rules/bills/payments';
@@ -57,10 +58,11 @@ export function askToMarkPaid(bill: Bill, due = bill.nextDue): Promise<void> {
   return openSheet<void>((close) => <PaymentSheet bill={bill} due={due} close={close} />);
 }
 
-/** A tick pays at once, unless the amount is in doubt. */
-export function tickBill(id: string, due: Day): Promise<unknown> {
-  const bill = currentRecords().bills.get(id);
-  return bill && asksForAmount(currentRecords(), bill, due)
-    ? askToMarkPaid(bill, due)
-    : setOccurrenceState({ source: 'bill', id, slot: due }, 'done');
+/** What a row's tick does. A bill whose amount is in doubt asks for it first. */
+export function tickOrAsk(occurrence: Occurrence, checked: boolean): Promise<unknown> {
+  const { source, id, slot } = occurrence;
+  const bill = checked && source === 'bill' && currentRecords().bills.get(id);
+  return bill && asksForAmount(currentRecords(), bill, slot)
+    ? askToMarkPaid(bill, slot)
+    : setOccurrenceState(occurrence, checked ? 'done' : 'open');
 }

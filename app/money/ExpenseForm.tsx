@@ -127,7 +127,7 @@ export function ExpenseForm({ route, navigation }: RouteProps<'ExpenseForm'>): R
       )}
       <TitleField
         label="Note"
-        placeholder="Optional"
+        placeholder={kind === 'income' ? 'Salary' : 'Groceries'}
         value={form.values.note}
         onChange={(note) =>
           form.set(categoryChosen ? { note } : { note, categoryId: suggestionFor(note) })

@@ -67,7 +67,7 @@ function OpenForm({ regular }: { regular: RegularIncome }): ReactNode {
     >
       <Hint>Changing or deleting it leaves what is already logged.</Hint>
       <AmountFields form={form} />
-      <TitleField label="Note" placeholder="Optional" {...form.field('note')} />
+      <TitleField label="Note" placeholder="Salary" {...form.field('note')} />
       <DateField label="Next payday" {...form.field('date')} />
       <PaydayFields form={form} loggedUntil={regular.loggedUntil} />
     </FormScreen>

@@ -41,7 +41,8 @@ export function SpendingDonut({ spending, chosenId, children }: SpendingDonutPro
     </View>
   );
   const shares = spent.map((row) => `${row.category.name} ${describeShare(row)}`);
-  const beside = useWindowDimensions().width >= BESIDE_FROM_WIDTH * theme.textScale;
+  const { width } = useWindowDimensions();
+  const beside = spending.length > 0 && width >= BESIDE_FROM_WIDTH * theme.textScale;
   return (
     <View style={styles.summary}>
       {!sizeInHole && total}

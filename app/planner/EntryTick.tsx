@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
+import { tickOrAsk } from '@/app/bills/PaymentSheet';
 import { StepButton } from '@/app/habits/StepButton';
 import { Check } from '@/components/common/Check';
 import { useFormat } from '@/components/common/format';
 import type { AgendaEntry } from '@/rules/agenda/entry';
-import { setOccurrenceState } from '@/stores/agenda';
 
 interface EntryTickProps {
   entry: AgendaEntry;
@@ -25,7 +25,7 @@ export function EntryTick({
       checked={state === 'done'}
       skipped={state === 'skipped'}
       disabled={kind === 'habit' && day > today}
-      onChange={(checked) => setOccurrenceState(occurrence, checked ? 'done' : 'open')}
+      onChange={(checked) => tickOrAsk(occurrence, checked)}
       style={style}
     />
   );

@@ -79,8 +79,10 @@ export function SearchScreen(): ReactNode {
     if (line.type === 'hit') return <HitRow {...line.hit} />;
     const { name } = RESULT_KINDS[line.kind];
     if (line.type === 'title') {
-      const { count, totalMinor } = line;
-      const total = totalMinor !== undefined && `${format.money(totalMinor)} in all`;
+      const { count, totalMinor, lessRefunds } = line;
+      const total =
+        totalMinor !== undefined &&
+        `${format.money(totalMinor)} ${lessRefunds ? 'after refunds' : 'in all'}`;
       return <SectionTitle title={name} note={joinDetails(`${count}`, total)} />;
     }
     return (

@@ -1,5 +1,4 @@
-import { totalOf } from '@/rules/money/ledger';
-import type { Expense } from '@/rules/money/schema';
+import { type Ledger, totalOf, totalSpent } from '@/rules/money/ledger';
 import { collectionOf, type RowOf } from '@/rules/records/collections';
 import type { SearchGroup, SearchKind } from '@/rules/search/search';
 
@@ -13,8 +12,13 @@ export interface Hit<Kind extends SearchKind = SearchKind> {
   terms: string[];
 }
 
+interface Total {
+  totalMinor?: number;
+  lessRefunds?: boolean;
+}
+
 export type SearchLine = { key: string } & (
-  | { type: 'title'; kind: SearchKind; count: number; totalMinor?: number }
+  | ({ type: 'title'; kind: SearchKind; count: number } & Total)
   | { type: 'hit'; hit: Hit }
   | { type: 'more'; kind: SearchKind; shown: number }
 );
@@ -22,7 +26,19 @@ export type SearchLine = { key: string } & (
 /** How many rows of a kind the user has asked to see. */
 export type Shown = Partial<Record<SearchKind, number>>;
 
+/** As on Money, what was spent is less the refunds that match. */
+function totalsOf(groups: SearchGroup[]): Partial<Record<SearchKind, Total>> {
+  const found: Partial<Ledger> = Object.fromEntries(groups.map(({ kind, rows }) => [kind, rows]));
+  const { expenses = [], refunds = [], incomes = [] } = found;
+  return {
+    expenses: { totalMinor: totalSpent({ expenses, refunds }), lessRefunds: refunds.length > 0 },
+    refunds: { totalMinor: totalOf(refunds) },
+    incomes: { totalMinor: totalOf(incomes) },
+  };
+}
+
 export function searchLines(groups: SearchGroup[], asked: Shown): SearchLine[] {
+  const totals = totalsOf(groups);
   return groups.flatMap(({ kind, rows, terms }): SearchLine[] => {
     const limit = asked[kind] ?? (groups.length > 1 ? FIRST_ROWS : PAGE_ROWS);
     // A button would take the room of the one row that it hides.
@@ -33,7 +49,7 @@ export function searchLines(groups: SearchGroup[], asked: Shown): SearchLine[] {
         key: kind,
         kind,
         count: rows.length,
-        totalMinor: kind === 'expenses' ? totalOf(rows as Expense[]) : undefined,
+        ...totals[kind],
       },
       ...rows.slice(0, shown).map((row): SearchLine => ({
         type: 'hit',

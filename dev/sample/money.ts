@@ -1,10 +1,11 @@
+import { saveBill } from '@/rules/bills/changes';
 import { saveExpense, saveRefund } from '@/rules/money/expenses';
 import { saveIncome } from '@/rules/money/income';
 import { type ChangeContext, type Records, withSettings } from '@/rules/records/records';
 import { addDays, addMonths, monthOf, startOfMonth } from '@/rules/time/days';
 import type { Moment } from '@/rules/time/moment';
 
-/** Adds a budget, a salary, a refund and a ticket bought abroad. */
+/** Adds a budget, a salary, a refund, a ticket bought abroad and a free trial. */
 export function withBudgetAndIncome(records: Records, now: Moment): Records {
   let count = 0;
   const context: ChangeContext = { now, newId: () => `money-${++count}` };
@@ -27,6 +28,17 @@ export function withBudgetAndIncome(records: Records, now: Moment): Records {
     date: now.today,
     note: 'Tram in Basel',
   };
+  const trialEnd = addDays(now.today, 6);
+  const trial = {
+    kind: 'membership',
+    name: 'Film club',
+    amountMinor: 9_99,
+    cycle: 'monthly',
+    nextDue: trialEnd,
+    remindDaysBefore: 3,
+    autoPay: true,
+    cancelBy: { day: trialEnd, freeTrial: true },
+  } as const;
   const earning = saveIncome(records, salary, undefined, context);
   const spent = saveExpense(
     saveRefund(earning, refund, undefined, context),
@@ -34,5 +46,7 @@ export function withBudgetAndIncome(records: Records, now: Moment): Records {
     undefined,
     context,
   );
-  return withSettings(spent, { budget: { monthlyLimitMinor: 2400_00 } });
+  return withSettings(saveBill(spent, trial, undefined, context), {
+    budget: { monthlyLimitMinor: 2400_00 },
+  });
 }

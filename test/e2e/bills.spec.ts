@@ -134,9 +134,9 @@ test('rent on the 31st can be entered in February', async ({ app }) => {
   await app.tap('Add a bill');
   await app.fill('Name', 'Rent');
   await app.fill('Amount', '900');
-  await app.choose('On the', '31st, or the last day');
+  await app.choose('Day of month', '31st, or the last day');
   await app.pick('Next due', '2027-03-01');
-  await expect(app.button('On the: 1st')).toBeVisible();
+  await expect(app.button('Day of month: 1st')).toBeVisible();
   await app.pick('Next due', '2027-02-28');
   await expect(app.text('Due 28 Feb, 31 Mar, 30 Apr and so on.')).toBeVisible();
   await app.tap('Save');
@@ -155,6 +155,18 @@ test('Today totals every payment that is behind', async ({ app }) => {
   await expect(app.text('2 · $1,865.00')).toBeVisible();
   await app.check('Rent').click();
   await expect(app.text('2 · $965.00')).toBeVisible();
+});
+
+test('a bill whose amount varies asks for it, and remembers it when unticked', async ({ app }) => {
+  await app.open(withBills({ name: 'Power', amountMinor: 7000, amountVaries: true }));
+  await app.check('Power').click();
+  await app.fill('Amount', '83.17');
+  await app.tap('Mark paid');
+  await expect(app.check('Power')).toBeChecked();
+  await app.check('Power').click();
+  await expect(app.button(/^Power.*in 3 days, \$83.17$/)).toBeVisible();
+  await app.check('Power').click();
+  await expect(app.control('textbox', 'Amount')).toHaveValue('83.17');
 });
 
 test('a free trial alerts beforehand, and Today asks whether it was cancelled', async ({ app }) => {

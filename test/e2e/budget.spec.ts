@@ -67,6 +67,11 @@ test('a refund starts from its expense, and counts in its own month', async ({ a
   await app.tap(/^Coat/);
   await app.tap('Refund');
   await expect(app.control('textbox', 'Amount')).toHaveValue('50.00');
+  await app.tap('Cancel');
+  await app.tab('Today');
+  await app.tap('Search everything');
+  await app.fill('Search everything', 'coat');
+  await expect(app.text('1 · $50.00 after refunds')).toBeVisible();
 });
 
 test('a salary logs itself, is no bill, and stands in for a budget', async ({ app, page }) => {
@@ -88,7 +93,7 @@ test('a salary logs itself, is no bill, and stands in for a budget', async ({ ap
   await app.tap('Budget');
   await app.tap('Salary, Monthly · next 8 Mar, +$2,650.00');
   await app.fill('Amount', '2800');
-  await app.choose('On the', '31st, or the last day');
+  await app.choose('Day of month', '31st, or the last day');
   await app.tap('Save');
   await expect(app.button('Salary, Monthly · next 31 Mar, +$2,800.00')).toBeVisible();
   await app.tap('Back');

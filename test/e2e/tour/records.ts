@@ -43,7 +43,14 @@ export function demandingRecords() {
     categories: [
       { id: 'works', name: long('Works', 40), color: '#1559C2', order: -1, monthlyLimitMinor: 100 },
     ],
-    expenses: [anExpense({ note: long('Roof'), categoryId: 'works', amountMinor })],
+    expenses: [
+      anExpense({
+        note: long('Roof'),
+        categoryId: 'works',
+        amountMinor,
+        foreign: { currency: 'CHF', amountMinor: amountMinor / 1.25, rate: '1.25' },
+      }),
+    ],
     bills: [
       aBill({ name: long('Loan'), amountMinor, nextDue: '2027-01-05', categoryId: 'works' }),
       aBill({ name: 'Newspaper', active: false }),

@@ -1,5 +1,5 @@
 import { LARGE_TEXT_SCALE } from '@/constants/sizes';
-import { holdToast, launch, tab, tap } from '../steps';
+import { holdToast, launch, segment, tab, tap } from '../steps';
 
 /** Large text folds Money's links into a menu. */
 const moneyLink = (name) => (phone) =>
@@ -10,7 +10,12 @@ export const legs = {
     Money: [launch(), tab('Money')],
     'Money, month sheet': [tap(/^Month: /)],
     SpendingTrend: [tap('Cancel'), moneyLink('Trend')],
-    Budget: [tap('Back'), moneyLink('Budget')],
+    ExpenseForm: [tap('Back', /^Roof/)],
+    'ExpenseForm, currency sheet': [tap(/^Currency: /)],
+    'Money, toast with Undo': [segment('CHF'), tap('Delete'), holdToast(/^Roof.* deleted$/)],
+  },
+  'Budget and bills': {
+    Budget: [launch(), tab('Money'), moneyLink('Budget')],
     'Budget, limit sheet': [tap(/^Monthly budget/)],
     RegularIncomeForm: [tap('Cancel', /^Salary/)],
     Categories: [tap('Cancel', 'Categories')],
@@ -19,7 +24,5 @@ export const legs = {
     BillDetail: [tap(/^Loan/)],
     'BillDetail, payment sheet': [tap('Mark paid')],
     BillForm: [tap('Cancel', 'Edit')],
-    ExpenseForm: [tap('Cancel', 'Back', 'Back', /^Roof/)],
-    'Money, toast with Undo': [tap('Delete'), holdToast(/^Roof.* deleted$/)],
   },
 };
