@@ -4,6 +4,7 @@ import { persist } from 'zustand/middleware';
 export interface PhoneSettings {
   notifications: boolean;
   textScale: number;
+  cameraDenied?: boolean;
 }
 
 /** What would be in the phone's own Settings app. */

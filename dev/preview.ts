@@ -7,6 +7,7 @@ import { connectControls } from './controls';
 import { datePicker } from './standIns/datePicker';
 import { fileExchange, folders } from './standIns/fileExchange';
 import { files } from './standIns/files';
+import { pickers } from './standIns/pickers';
 import { printer } from './standIns/printer';
 import { createScheduler } from './standIns/scheduler';
 import { screenLock } from './standIns/screenLock';
@@ -22,6 +23,7 @@ export function startPreview(): ComponentType {
     folders,
     cryptography,
     keyStore,
+    pickers,
     printer,
     datePicker,
     sounds: soundPlayer,

@@ -8,6 +8,7 @@ import { fileExchange } from './fileExchange';
 import { files } from './files';
 import { folders } from './folders';
 import { keyStore } from './keyStore';
+import { pickers } from './pickers';
 import { printer } from './printer';
 import { screenLock } from './screenLock';
 import { soundPlayer } from './soundPlayer';
@@ -21,6 +22,7 @@ export const devicePorts: Ports = {
   folders: Platform.OS === 'android' ? folders : undefined,
   cryptography,
   keyStore,
+  pickers,
   printer,
   datePicker,
   sounds: soundPlayer,

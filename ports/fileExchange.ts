@@ -20,6 +20,7 @@ export interface FileExchange {
   pick(checkSize?: SizeCheck): Promise<PickedFile | null>;
   /** Shares under the path's last name. Also resolves when the user cancels. */
   share(path: FilePath, mimeType: string): Promise<void>;
+  shareText(text: string): Promise<void>;
   /** Shows a file in whichever app the system has for it. */
   open(path: FilePath, mimeType: string): Promise<void>;
 }

@@ -4,6 +4,7 @@ import type { FileExchange, Folders } from './fileExchange';
 import type { Files } from './files';
 import type { KeyValueStorage } from './keyValueStorage';
 import type { NotificationScheduler } from './notificationScheduler';
+import type { Pickers } from './pickers';
 import type { Printer } from './printer';
 import type { ScreenLock } from './screenLock';
 import type { SoundPlayer } from './soundPlayer';
@@ -19,6 +20,7 @@ export interface Ports {
   folders?: Folders;
   cryptography: Cryptography;
   keyStore: KeyStore;
+  pickers: Pickers;
   printer: Printer;
   datePicker: DatePicker;
   sounds: SoundPlayer;

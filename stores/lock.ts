@@ -174,13 +174,19 @@ async function runWhenUnlocked<Result>(open: () => Promise<Result>): Promise<Res
 
 /** Keeps pickers, share sheets and print dialogs from locking the app. */
 export function withLockExemptions(given: Ports): Ports {
-  const { exchange, printer } = given;
+  const { exchange, pickers, printer } = given;
   return {
     ...given,
     exchange: {
       pick: (...request) => runWhenUnlocked(() => exchange.pick(...request)),
       share: (...request) => runWhenUnlocked(() => exchange.share(...request)),
+      shareText: (text) => runWhenUnlocked(() => exchange.shareText(text)),
       open: (...request) => runWhenUnlocked(() => exchange.open(...request)),
+    },
+    pickers: {
+      hasCamera: pickers.hasCamera,
+      askForCamera: () => runWhenUnlocked(() => pickers.askForCamera()),
+      pickFrom: (...request) => runWhenUnlocked(() => pickers.pickFrom(...request)),
     },
     printer: {
       print: (...request) =>

@@ -1,3 +1,4 @@
+import Camera from 'lucide-react-native/icons/camera';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import FileText from 'lucide-react-native/icons/file-text';
@@ -36,7 +37,12 @@ export function AboutScreen({ navigation }: RouteProps<'About'>): ReactNode {
         <Statement
           icon={EyeOff}
           title="Nobody is watching"
-          text="There are no adverts, analytics or crash reports, and no access to your location, contacts, camera or microphone."
+          text="There are no adverts, analytics or crash reports, and no access to your location, contacts or microphone."
+        />
+        <Statement
+          icon={Camera}
+          title="Only the photos that you hand over"
+          text="The camera opens only when you take a photo, which is not put in your gallery. Daykeep cannot look through your photos."
         />
         <Statement
           icon={Share}

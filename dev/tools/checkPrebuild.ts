@@ -12,6 +12,7 @@ import { linkedPackages } from './linkedPackages';
 
 const RELEASE_PERMISSIONS = [
   'android.permission.ACCESS_NETWORK_STATE',
+  'android.permission.CAMERA',
   'android.permission.DETECT_SCREEN_CAPTURE',
   'android.permission.MODIFY_AUDIO_SETTINGS',
   'android.permission.POST_NOTIFICATIONS',
@@ -124,8 +125,9 @@ function checkIos(ios: string): void {
   const info = read(ios, 'Info.plist');
   assert.deepEqual(
     keysOf(info).filter((key) => key.endsWith('UsageDescription')),
-    ['NSFaceIDUsageDescription'],
+    ['NSCameraUsageDescription', 'NSFaceIDUsageDescription'],
   );
+  assert.match(info, /NSCameraUsageDescription<\/key>\s*<string>Daykeep uses the camera/);
   assert.match(info, /NSFaceIDUsageDescription<\/key>\s*<string>Daykeep uses Face ID/);
   assert.match(info, /UIUserInterfaceStyle<\/key>\s*<string>Automatic/);
   assert.match(info, /NSAllowsLocalNetworking<\/key>\s*<true/, 'Debug cannot reach Metro.');

@@ -4,6 +4,8 @@ import { ports } from '@/stores/ports';
 const LEFTOVERS: FilePath[] = [
   'cache/picked',
   'cache/outgoing',
+  // A photo stays here if Android ends the app while the camera is open.
+  'cache/ImagePicker',
   // expo-print writes here on both systems, and never clears up.
   'cache/Print',
 ];

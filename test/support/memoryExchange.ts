@@ -12,6 +12,7 @@ export class MemoryExchange implements FileExchange {
   /** What the user will pick next; with nothing here, they cancel. */
   toPick: Passed[] = [];
   shared: Passed[] = [];
+  sharedTexts: string[] = [];
   opened: Passed[] = [];
   private picks = 0;
   private files: MemoryFiles;
@@ -35,6 +36,10 @@ export class MemoryExchange implements FileExchange {
 
   async share(path: FilePath, mimeType: string) {
     this.shared.push(this.passed(path, mimeType));
+  }
+
+  async shareText(text: string) {
+    this.sharedTexts.push(text);
   }
 
   async open(path: FilePath, mimeType: string) {

@@ -9,6 +9,7 @@ import { MemoryExchange, MemoryFolders } from './memoryExchange';
 import { MemoryFiles } from './memoryFiles';
 import { MemoryKeyStore, nodeCryptography } from './memoryKeys';
 import { MemoryLock } from './memoryLock';
+import { MemoryPickers } from './memoryPickers';
 import { MemoryPrinter } from './memoryPrinter';
 import { MemoryScheduler } from './memoryScheduler';
 import { MemoryStorage } from './memoryStorage';
@@ -30,6 +31,7 @@ export async function createPhone({
 } = {}) {
   const setClock = (instant) => jest.spyOn(Date, 'now').mockReturnValue(instant);
   const files = ports.files ?? new MemoryFiles();
+  const exchange = ports.exchange ?? new MemoryExchange(files);
   const phone = {
     region: {
       zone,
@@ -43,7 +45,8 @@ export async function createPhone({
     storage: new MemoryStorage(),
     scheduler: new MemoryScheduler(setClock),
     files,
-    exchange: new MemoryExchange(files),
+    exchange,
+    pickers: new MemoryPickers(exchange),
     folders: new MemoryFolders(files),
     cryptography: { ...nodeCryptography },
     keyStore: new MemoryKeyStore(),
