@@ -21,6 +21,9 @@ import { AppLock } from './lock/AppLock';
 import { Navigation } from './navigation/Navigation';
 import { Notices } from './Notices';
 
+/** The snapshot follows once the changes pause for this long, so that no tap waits for it. */
+const SNAPSHOT_DELAY_MS = 3000;
+
 /** Keeps the stores in step with the phone for as long as the app is on screen. */
 function useSession(): void {
   useEffect(() => {
@@ -29,6 +32,11 @@ function useSession(): void {
     const stopWatchingDay = useClock.subscribe(({ day }, previous) => {
       if (day !== previous.day) void catchUp();
     });
+    let snapshotTimer: ReturnType<typeof setTimeout> | undefined;
+    const stopWatchingRecords = useRecordsStore.subscribe(() => {
+      clearTimeout(snapshotTimer);
+      snapshotTimer = setTimeout(() => keepDailySnapshot(), SNAPSHOT_DELAY_MS);
+    });
     const foreground = AppState.addEventListener('change', (state) => {
       if (state === 'active') void catchUp();
       // A first day's records would otherwise have no snapshot until the next visit.
@@ -36,6 +44,8 @@ function useSession(): void {
     });
     return () => {
       foreground.remove();
+      stopWatchingRecords();
+      clearTimeout(snapshotTimer);
       stopWatchingDay();
       stopClock();
       session.close();
