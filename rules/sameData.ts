@@ -12,3 +12,15 @@ export function isSameData(a: unknown, b: unknown): boolean {
     Object.keys(b).every((key) => Object.hasOwn(a, key) || b[key] === undefined)
   );
 }
+
+/** `next`, with every part that has not changed being the very part that `previous` has. */
+export function shareUnchanged<Data>(previous: unknown, next: Data): Data {
+  if (isSameData(previous, next)) return previous as Data;
+  if (!isPlain(previous) || !isPlain(next)) return next;
+  if (Array.isArray(next)) return next.map((part, i) => shareUnchanged(previous[i], part)) as Data;
+  const parts = Object.entries(next).map(([key, part]) => [
+    key,
+    shareUnchanged(previous[key], part),
+  ]);
+  return Object.fromEntries(parts) as Data;
+}

@@ -10,7 +10,7 @@ import { joinDetails } from '@/rules/words';
 import { setOccurrenceState } from '@/stores/agenda';
 import { useNow } from '@/stores/clock';
 import { useRecords } from '@/stores/records';
-import { describeOutcome, describeWhen } from './describeEntry';
+import { describeEntry, describeOutcome, describeSteps } from './describeEntry';
 import { EntryRow } from './EntryRow';
 
 function describeUrgency(urgency: Urgency, format: Format): string {
@@ -46,7 +46,7 @@ export function DueRow({ note, ...row }: DueRowProps): ReactNode {
     );
     return (
       <EntryRow
-        detail={joinDetails(when, note)}
+        detail={joinDetails(when, describeSteps(entry.item), note)}
         detailTone="bad"
         {...(!canMove(entry) && { actions: skip })}
         {...row}
@@ -59,7 +59,7 @@ export function DueRow({ note, ...row }: DueRowProps): ReactNode {
   const over = state === 'open' && hasPassed(entry, now.local);
   return (
     <EntryRow
-      detail={joinDetails(describeWhen(entry, format), over ? 'over' : status, note)}
+      detail={joinDetails(describeEntry(entry, format, over ? 'over' : status), note)}
       detailTone={urgency?.is === 'due' ? 'warning' : 'muted'}
       dimmed={over}
       {...row}

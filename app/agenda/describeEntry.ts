@@ -1,8 +1,10 @@
 import type { Format } from '@/components/common/format';
 import type { AgendaEntry } from '@/rules/agenda/entry';
+import type { PlannerItem } from '@/rules/planner/schema';
 import { cityOf } from '@/rules/planner/zoneChoices';
+import { describeRepeatAfter } from '@/rules/recurrence/repeatAfter';
 import { clockOf, dayOf, type LocalTime } from '@/rules/time/localTime';
-import { joinDetails } from '@/rules/words';
+import { countOf, joinDetails } from '@/rules/words';
 import { KINDS } from './kinds';
 
 function dateAndClock(time: LocalTime, format: Format): string {
@@ -29,11 +31,35 @@ export function describeWhen(entry: AgendaEntry, format: Format): string {
   if (allDay)
     return end && dayOf(end) > day
       ? `All day, until ${format.day(dayOf(end), 'short')}`
-      : 'All day';
+      : kind === 'task'
+        ? 'Any time'
+        : 'All day';
   return joinDetails(
     describeTimes(entry, format),
     pinned && `${format.clock(clockOf(pinned.start))} in ${cityOf(pinned.zone)}`,
   );
+}
+
+/** "2 of 5 steps". */
+export function describeSteps(item: PlannerItem | undefined): string | undefined {
+  if (!item?.steps?.length) return undefined;
+  return `${item.steps.filter(({ checked }) => checked).length} of ${countOf(item.steps.length, 'step')}`;
+}
+
+/** What a row says of a task, an event or an appointment besides its time. */
+export function describeItem(item: PlannerItem | undefined): string {
+  return joinDetails(
+    item?.place,
+    describeSteps(item),
+    item?.repeatAfter && describeRepeatAfter(item.repeatAfter),
+  );
+}
+
+/** The time and the rest. A task for any time of its day needs no word on that if it has others. */
+export function describeEntry(entry: AgendaEntry, format: Format, status?: string): string {
+  const about = describeItem(entry.item);
+  const isAnyTime = entry.kind === 'task' && entry.allDay && !entry.end;
+  return joinDetails(!(about && isAnyTime) && describeWhen(entry, format), status, about);
 }
 
 /** "done 08:04" or "skipped". */

@@ -9,16 +9,18 @@ import { List } from '@/components/ui/List';
 import { Screen } from '@/components/ui/Screen';
 import { occurrenceKey } from '@/rules/agenda/schema';
 import { allDayEntries, entriesDuring } from '@/rules/planner/timeline';
+import { minutesToClock } from '@/rules/time/localTime';
 import { countOf, joinDetails } from '@/rules/words';
 import { describeSpan } from './entryLook';
 import { NothingPlanned } from './NothingPlanned';
-import { useAgenda } from './useAgenda';
+import { usePlannerDays } from './usePlannerDays';
 
 /** What a timeline has no room to draw, as a list. */
 export function DayListScreen({ route, navigation }: RouteProps<'DayList'>): ReactNode {
   const { day, span } = route.params;
   const format = useFormat();
-  const wholeDay = useAgenda({ from: day, to: day }).get(day) ?? [];
+  const wholeDay = usePlannerDays({ from: day, to: day }, !!span)[0]!.entries;
+  const time = span && minutesToClock(span.from);
   const entries = span ? entriesDuring(wholeDay, span) : allDayEntries(wholeDay);
   return (
     <Screen
@@ -35,7 +37,7 @@ export function DayListScreen({ route, navigation }: RouteProps<'DayList'>): Rea
             icon={Plus}
             variant="solid"
             grow
-            onPress={() => navigation.navigate('QuickEntry', { day })}
+            onPress={() => navigation.navigate('QuickEntry', { day, time })}
           />
         </>
       }

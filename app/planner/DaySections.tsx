@@ -5,10 +5,10 @@ import { List } from '@/components/ui/List';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import type { AgendaEntry } from '@/rules/agenda/entry';
 import { occurrenceKey } from '@/rules/agenda/schema';
+import type { PlannerDay } from '@/rules/planner/plannerDays';
 import { habitsLast } from '@/rules/planner/timeline';
-import { type Day, eachDay, type Period } from '@/rules/time/days';
+import type { Day } from '@/rules/time/days';
 import { NothingPlanned } from './NothingPlanned';
-import type { Agenda } from './useAgenda';
 
 type Line = { day: Day } & (
   { type: 'title'; count: number } | { type: 'empty' } | { type: 'entry'; entry: AgendaEntry }
@@ -37,18 +37,15 @@ function DayLine({ line }: { line: Line }): ReactNode {
 }
 
 interface DaySectionsProps {
-  period: Period;
-  agenda: Agenda;
+  days: PlannerDay[];
   /** Scrolls with the list, so that a small screen has room for both. */
   header?: ReactElement;
   opensOn?: Day;
 }
 
-/** Each day of a period as rows with check-offs. */
-export function DaySections({ period, agenda, header, opensOn }: DaySectionsProps): ReactNode {
-  const lines = eachDay(period.from, period.to).flatMap((day) =>
-    linesOf(day, habitsLast(agenda.get(day))),
-  );
+/** Each day as rows with check-offs. */
+export function DaySections({ days, header, opensOn }: DaySectionsProps): ReactNode {
+  const lines = days.flatMap(({ day, entries }) => linesOf(day, habitsLast(entries)));
   return (
     <List
       data={lines}

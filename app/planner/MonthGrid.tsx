@@ -1,89 +1,163 @@
-import { memo, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { memo, type ReactNode, useMemo } from 'react';
+import { type TextStyle, View } from 'react-native';
 import { useFormat } from '@/components/common/format';
 import { Tappable } from '@/components/common/Tappable';
 import { Text, typeStyle } from '@/components/common/Text';
-import { themedStyles, useTheme } from '@/components/common/theme';
+import { type Theme, themedStyles, useTheme } from '@/components/common/theme';
+import { useSteady } from '@/components/common/useSteady';
 import { BORDER, LARGE_TEXT_SCALE, RADIUS, SPACE } from '@/constants/sizes';
-import type { AgendaEntry } from '@/rules/agenda/entry';
-import { weeksOf } from '@/rules/planner/periods';
-import { dateOf, type Day, monthOf, type Period, weekdaysFrom } from '@/rules/time/days';
+import { type Bar, LANES, layOutMonth, type MonthCell } from '@/rules/planner/month';
+import type { PlannerDay } from '@/rules/planner/plannerDays';
+import { dateOf, type Day, monthOf, weekdaysFrom } from '@/rules/time/days';
 import { weekdayName } from '@/rules/time/wording';
+import { useCalendarDay } from '@/stores/clock';
 import { showDay } from '@/stores/viewState/planner';
-import { spokenDay } from './entryLook';
-import type { Agenda } from './useAgenda';
+import { entryColors, spokenDay } from './entryLook';
+
+const GAP = SPACE.hair;
+/** With large text there is no room for titles, and a bar is a stroke of its colour. */
+const STROKE = 3;
+
+function measuresOf(theme: Theme): {
+  count: TextStyle;
+  dot: number;
+  head: number;
+  lane: number;
+  stacked: boolean;
+} {
+  // Any larger, and a count could be taken for a date.
+  const count = typeStyle(
+    { ...theme, textScale: Math.min(theme.textScale, LARGE_TEXT_SCALE) },
+    'small',
+  );
+  const dot = count.lineHeight + BORDER;
+  const date = typeStyle(theme, 'label').lineHeight;
+  const stacked = theme.largeText || theme.textScale > 1.15;
+  return {
+    count,
+    dot,
+    stacked,
+    head: date + (stacked ? dot : 0) + SPACE.tight,
+    lane: (theme.largeText ? STROKE : count.lineHeight) + BORDER,
+  };
+}
+
+function Title({ bar: { entry, lane }, place }: { bar: Bar; place: TextStyle }): ReactNode {
+  const theme = useTheme();
+  const styles = useStyles();
+  const { borderColor, backgroundColor } = entryColors(theme, entry);
+  const measures = measuresOf(theme);
+  const top = measures.head + lane * measures.lane;
+  return (
+    <Text
+      aria-hidden
+      size="small"
+      numberOfLines={1}
+      tone={entry.state === 'open' ? 'text' : 'muted'}
+      style={[
+        styles.bar,
+        place,
+        { top, backgroundColor: theme.largeText ? borderColor : backgroundColor },
+      ]}
+    >
+      {!theme.largeText && entry.title}
+    </Text>
+  );
+}
 
 interface DateCellProps {
-  day: Day;
-  entries?: AgendaEntry[];
+  cell: MonthCell;
   chosen: boolean;
+  isToday: boolean;
   inMonth: boolean;
 }
 
 const DateCell = memo(function DateCell({
-  day,
-  entries,
+  cell,
   chosen,
+  isToday,
   inMonth,
 }: DateCellProps): ReactNode {
-  const format = useFormat();
-  const { largeText } = useTheme();
   const styles = useStyles();
-  const tone = inMonth ? 'text' : 'muted';
+  const { largeText } = useTheme();
+  const { day, count, titles, bars, hidden } = cell;
   return (
     <Tappable
       role="radio"
-      label={spokenDay(day, entries, format)}
+      label={spokenDay(day, count, isToday, useFormat())}
+      accessibilityHint={titles.join(', ')}
       aria-checked={chosen}
       onPress={() => showDay(day)}
-      style={[
-        styles.cell,
-        inMonth && styles.inMonth,
-        day === format.today && styles.today,
-        chosen && styles.chosen,
-      ]}
+      style={[styles.cell, inMonth && styles.inMonth]}
     >
-      <Text size={largeText ? 'secondary' : 'body'} tone={chosen ? 'page' : tone}>
+      {chosen && <View style={styles.chosen} />}
+      <Text
+        size="label"
+        strong={isToday}
+        tone={isToday ? 'page' : inMonth ? 'text' : 'muted'}
+        style={[styles.date, isToday && styles.today]}
+      >
         {dateOf(day)}
       </Text>
-      <View style={[styles.count, entries && (chosen ? styles.chosenDot : styles.dot)]}>
-        {entries && (
-          <Text tone={tone} numberOfLines={1} style={styles.countType}>
-            {entries.length}
-          </Text>
-        )}
-      </View>
+      {count > 0 && (
+        <Text tone="muted" numberOfLines={1} centered style={styles.count}>
+          {count}
+        </Text>
+      )}
+      {bars.map((bar) => (
+        <Title key={bar.lane} bar={bar} place={styles.inCell} />
+      ))}
+      {hidden > 0 && !largeText && (
+        <Text size="small" tone="muted" style={styles.hidden}>{`+${hidden}`}</Text>
+      )}
     </Tappable>
   );
 });
 
 interface MonthGridProps {
-  period: Period;
-  agenda: Agenda;
+  days: PlannerDay[];
   chosenDay: Day;
+  width: number;
 }
 
-export function MonthGrid({ period, agenda, chosenDay }: MonthGridProps): ReactNode {
+const Weekdays = memo(function Weekdays(): ReactNode {
   const styles = useStyles();
   return (
+    <View aria-hidden style={styles.week}>
+      {weekdaysFrom(useFormat().weekStart).map((weekday) => (
+        <Text key={weekday} size="small" tone="muted" centered style={styles.weekday}>
+          {weekdayName(weekday, 1)}
+        </Text>
+      ))}
+    </View>
+  );
+});
+
+export function MonthGrid({ days, chosenDay, width }: MonthGridProps): ReactNode {
+  const styles = useStyles();
+  const today = useCalendarDay();
+  const weeks = useSteady(useMemo(() => layOutMonth(days), [days]));
+  const columnWidth = (width + GAP) / 7;
+  const across = ({ column, length }: Bar): TextStyle => ({
+    left: column * columnWidth + BORDER,
+    width: length * columnWidth - GAP - 2 * BORDER,
+  });
+  return (
     <View role="radiogroup" aria-label="Days of the month" style={styles.grid}>
-      <View aria-hidden style={styles.week}>
-        {weekdaysFrom(useFormat().weekStart).map((weekday) => (
-          <Text key={weekday} size="small" tone="muted" centered style={styles.weekday}>
-            {weekdayName(weekday, 1)}
-          </Text>
-        ))}
-      </View>
-      {weeksOf(period).map((days) => (
-        <View key={days[0]} style={styles.week}>
-          {days.map((day) => (
+      <Weekdays />
+      {weeks.map(({ cells, bars }, row) => (
+        <View key={row} style={styles.week}>
+          {cells.map((cell, column) => (
             <DateCell
-              key={day}
-              day={day}
-              entries={agenda.get(day)}
-              chosen={day === chosenDay}
-              inMonth={monthOf(day) === monthOf(chosenDay)}
+              key={column}
+              cell={cell}
+              chosen={cell.day === chosenDay}
+              isToday={cell.day === today}
+              inMonth={monthOf(cell.day) === monthOf(chosenDay)}
             />
+          ))}
+          {bars.map((bar) => (
+            <Title key={`${bar.lane}${bar.column}`} bar={bar} place={across(bar)} />
           ))}
         </View>
       ))}
@@ -92,39 +166,62 @@ export function MonthGrid({ period, agenda, chosenDay }: MonthGridProps): ReactN
 }
 
 const useStyles = themedStyles((theme) => {
-  const gap = theme.largeText ? SPACE.hair : SPACE.tight - 1;
-  // Any larger, and a count could be taken for a date.
-  const countType = typeStyle(
-    { ...theme, textScale: Math.min(theme.textScale, LARGE_TEXT_SCALE) },
-    'small',
-  );
-  const dotSize = countType.lineHeight + SPACE.tight;
+  const { count, dot, head, lane, stacked } = measuresOf(theme);
   return {
-    grid: { gap, paddingBottom: SPACE.tight },
-    week: { flexDirection: 'row', gap },
+    grid: { gap: GAP, paddingBottom: SPACE.tight },
+    week: { flexDirection: 'row', gap: GAP },
     weekday: { flex: 1 },
     cell: {
       flex: 1,
-      alignItems: 'center',
-      gap: SPACE.hair,
-      paddingVertical: gap,
+      flexDirection: stacked ? 'column' : 'row',
+      alignItems: stacked ? 'center' : 'flex-start',
+      justifyContent: stacked ? 'flex-start' : 'space-between',
+      height: head + LANES * lane + GAP,
+      padding: stacked ? 0 : GAP,
+      paddingTop: GAP + BORDER,
       borderRadius: RADIUS,
-      borderWidth: BORDER,
-      borderColor: 'transparent',
     },
     inMonth: { backgroundColor: theme.surface },
-    today: { borderColor: theme.ink },
-    chosen: { backgroundColor: theme.ink, borderColor: theme.ink },
-    count: {
-      minWidth: dotSize,
-      height: dotSize,
-      alignItems: 'center',
-      justifyContent: 'center',
-      paddingHorizontal: gap,
-      borderRadius: dotSize / 2,
+    chosen: {
+      position: 'absolute',
+      top: 0,
+      right: 0,
+      bottom: 0,
+      left: 0,
+      zIndex: 1,
+      borderRadius: RADIUS,
+      borderWidth: 1.5,
+      borderColor: theme.ink,
     },
-    countType,
-    dot: { backgroundColor: theme.well },
-    chosenDot: { backgroundColor: theme.page },
+    date: { paddingHorizontal: GAP, flexShrink: 0 },
+    today: {
+      minWidth: dot + GAP,
+      marginLeft: stacked ? 0 : BORDER,
+      textAlign: 'center',
+      borderRadius: STROKE,
+      backgroundColor: theme.ink,
+      overflow: 'hidden',
+    },
+    count: {
+      ...count,
+      lineHeight: dot,
+      minWidth: dot,
+      flexShrink: stacked ? 0 : 1,
+      marginTop: BORDER,
+      paddingHorizontal: BORDER,
+      borderRadius: dot / 2,
+      backgroundColor: theme.well,
+      overflow: 'hidden',
+    },
+    bar: {
+      position: 'absolute',
+      height: lane - BORDER,
+      paddingLeft: GAP,
+      borderRadius: STROKE,
+      overflow: 'hidden',
+      pointerEvents: 'none',
+    },
+    inCell: { left: BORDER, right: BORDER },
+    hidden: { position: 'absolute', left: GAP + BORDER, top: head + (LANES - 1) * lane },
   };
 });

@@ -1,102 +1,121 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactNode, useMemo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type ReactNode, useRef, useState } from 'react';
+import { type LayoutChangeEvent, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '@/components/common/Button';
 import { useFormat } from '@/components/common/format';
 import { useTheme } from '@/components/common/theme';
-import { useSize } from '@/components/common/useSize';
 import { AddButton } from '@/components/ui/Dock';
-import { Screen } from '@/components/ui/Screen';
+import { Screen, type ScreenProps } from '@/components/ui/Screen';
 import { Segmented } from '@/components/ui/Segmented';
 import { usePickDate } from '@/components/ui/sheets/usePickDate';
 import { NextButton, PreviousButton } from '@/components/ui/StepButtons';
-import { SPACE } from '@/constants/sizes';
-import { headingOf, periodOf } from '@/rules/planner/periods';
-import { showDay, showToday, showView, turnPage, usePlannerPage } from '@/stores/viewState/planner';
-import { AllDayStrip } from './AllDayStrip';
-import { DaySections } from './DaySections';
-import { MonthGrid } from './MonthGrid';
-import { SwipeToPage } from './SwipeToPage';
-import { Timeline } from './timeline/Timeline';
-import { useAgenda } from './useAgenda';
-import { WeekHeader } from './WeekHeader';
+import { PAGE_MAX_WIDTH, SPACE, TOUCH_TARGET } from '@/constants/sizes';
+import { type CalendarView, headingOf, PLANNER_VIEWS } from '@/rules/planner/periods';
+import { capitalize } from '@/rules/words';
+import { useCalendarDay } from '@/stores/clock';
+import {
+  showDay,
+  showTasksOnly,
+  showToday,
+  showView,
+  turnPage,
+  usePlannerPage,
+  usePlannerView,
+} from '@/stores/viewState/planner';
+import { Calendar, type Room } from './Calendar';
+import { ComingUpList } from './ComingUpList';
 
-const VIEWS = [
-  { value: 'day', label: 'Day' },
-  { value: 'week', label: 'Week' },
-  { value: 'month', label: 'Month' },
-] as const;
+const VIEWS = PLANNER_VIEWS.map((value) => ({ value, label: capitalize(value) }));
 
 /** The least widths at the usual text size. */
 const WIDTH_FOR_FULL_TITLE = { day: 368, week: 368, month: 325 };
-const WIDTH_FOR_SEVEN_COLUMNS = 270;
+/** About what the heading, the dock and the tabs take of the window. */
+const FRAME_HEIGHT = 220;
+
+/** The room for a view, reckoned from the window so that it is drawn once. Layout only corrects it. */
+function useRoom(): [Room, (event: LayoutChangeEvent) => void] {
+  const window = useWindowDimensions();
+  const { top, bottom, left, right } = useSafeAreaInsets();
+  const [corrected, correct] = useState<Room>();
+  const room = corrected ?? {
+    width: Math.min(window.width, PAGE_MAX_WIDTH) - left - right - 2 * SPACE.page,
+    height: window.height - top - bottom - FRAME_HEIGHT,
+  };
+  // A toast or the keyboard takes some height for a moment, which must not rearrange the hours.
+  const checkedAtWidth = useRef(0);
+  function check({ nativeEvent }: LayoutChangeEvent): void {
+    const { width, height } = nativeEvent.layout;
+    if (width === 0 || width === checkedAtWidth.current) return;
+    checkedAtWidth.current = width;
+    if (Math.abs(width - room.width) >= 1 || Math.abs(height - room.height) > TOUCH_TARGET / 2)
+      correct({ width, height });
+  }
+  return [room, check];
+}
 
 export function PlannerScreen(): ReactNode {
   const navigation = useNavigation();
-  const { today, weekStart } = useFormat();
+  const format = useFormat();
+  const today = useCalendarDay();
   const { textScale } = useTheme();
   const pickDate = usePickDate();
-  const { view, day: chosenDay, returns } = usePlannerPage();
-  const [{ width }, onLayout] = useSize();
+  const view = usePlannerView();
+  const { day: chosenDay, returns, tasksOnly } = usePlannerPage();
+  const [room, onLayout] = useRoom();
   const day = chosenDay ?? today;
-  const period = useMemo(() => periodOf(view, day, weekStart), [view, day, weekStart]);
-  const agenda = useAgenda(period);
-  const isNarrowerThan = (least: number): boolean => width > 0 && width < least * textScale;
 
   async function jump(): Promise<void> {
     const picked = await pickDate('date', 'Go to date', day);
     if (picked) showDay(picked);
   }
 
-  function content(): ReactNode {
-    if (view === 'month') {
-      const grid = (
-        <SwipeToPage>
-          <MonthGrid key={period.from} period={period} agenda={agenda} chosenDay={day} />
-        </SwipeToPage>
-      );
-      return <DaySections period={{ from: day, to: day }} agenda={agenda} header={grid} />;
-    }
-    if (view === 'week' && isNarrowerThan(WIDTH_FOR_SEVEN_COLUMNS))
-      return (
-        <SwipeToPage fill>
-          <DaySections key={`${day}${returns}`} period={period} agenda={agenda} opensOn={day} />
-        </SwipeToPage>
-      );
-    return (
-      <>
-        {view === 'day' && <AllDayStrip key={day} day={day} entries={agenda.get(day)} />}
-        <SwipeToPage fill>
-          {view === 'week' && <WeekHeader period={period} agenda={agenda} chosenDay={day} />}
-          <Timeline key={`${view}${returns}`} period={period} agenda={agenda} />
-        </SwipeToPage>
-      </>
-    );
+  function pageHeading(paged: CalendarView): ScreenProps {
+    const brief = room.width < WIDTH_FOR_FULL_TITLE[paged] * textScale;
+    return {
+      ...headingOf(paged, day, format.weekStart, brief),
+      headingAction: { label: 'Go to date', onPress: jump },
+      aside: (
+        <View style={styles.paging}>
+          <PreviousButton label={`Previous ${paged}`} small onPress={() => turnPage(paged, -1)} />
+          <Button label="Today" small onPress={showToday} />
+          <NextButton label={`Next ${paged}`} small onPress={() => turnPage(paged, 1)} />
+        </View>
+      ),
+    };
   }
+
+  const listHeading: ScreenProps = {
+    eyebrow: `From ${format.day(format.today, 'long')}`,
+    title: 'Coming up',
+    aside: (
+      <Button label="Tasks only" small on={tasksOnly} onPress={() => showTasksOnly(!tasksOnly)} />
+    ),
+  };
 
   return (
     <Screen
-      {...headingOf(view, day, weekStart, isNarrowerThan(WIDTH_FOR_FULL_TITLE[view]))}
-      headingAction={{ label: 'Go to date', onPress: jump }}
-      aside={
-        <View style={styles.paging}>
-          <PreviousButton label={`Previous ${view}`} small onPress={() => turnPage(-1)} />
-          <Button label="Today" small onPress={showToday} />
-          <NextButton label={`Next ${view}`} small onPress={() => turnPage(1)} />
-        </View>
-      }
+      {...(view === 'list' ? listHeading : pageHeading(view))}
       dock={
         <>
           <Segmented label="View" options={VIEWS} value={view} onChange={showView} grow />
           <AddButton
             label="Quick Entry"
-            onPress={() => navigation.navigate('QuickEntry', { day: chosenDay ?? undefined })}
+            onPress={() =>
+              navigation.navigate('QuickEntry', {
+                day: (view !== 'list' && chosenDay) || undefined,
+              })
+            }
           />
         </>
       }
     >
       <View style={styles.content} onLayout={onLayout}>
-        {content()}
+        {view === 'list' ? (
+          <ComingUpList tasksOnly={tasksOnly} />
+        ) : (
+          <Calendar key={`${view}${returns}`} view={view} day={day} {...room} />
+        )}
       </View>
     </Screen>
   );

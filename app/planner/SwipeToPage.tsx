@@ -4,6 +4,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { FADE_MS } from '@/constants/durations';
+import type { CalendarView } from '@/rules/planner/periods';
 import { turnPage } from '@/stores/viewState/planner';
 
 const SWIPE_DISTANCE = 28;
@@ -12,9 +13,11 @@ const SCROLL_DISTANCE = 20;
 const GIVE = 0.3;
 
 export function SwipeToPage({
+  view,
   fill,
   children,
 }: {
+  view: CalendarView;
   fill?: boolean;
   children: ReactNode;
 }): ReactNode {
@@ -29,9 +32,9 @@ export function SwipeToPage({
         .onEnd(({ translationX }, finished) => {
           pull.set(withTiming(0, { duration: FADE_MS }));
           if (finished && Math.abs(translationX) > SWIPE_DISTANCE / 2)
-            scheduleOnRN(turnPage, translationX < 0 ? 1 : -1);
+            scheduleOnRN(turnPage, view, translationX < 0 ? 1 : -1);
         }),
-    [pull],
+    [pull, view],
   );
   return (
     <GestureDetector gesture={swipe} touchAction="pan-y">

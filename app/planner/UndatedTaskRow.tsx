@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { describeItem } from '@/app/agenda/describeEntry';
 import { KINDS } from '@/app/agenda/kinds';
 import { MoveButton } from '@/app/agenda/MoveButton';
 import { useOpenOccurrence } from '@/app/agenda/useOpenOccurrence';
@@ -7,9 +8,12 @@ import { useFormat } from '@/components/common/format';
 import { Row } from '@/components/ui/Row';
 import type { Occurrence } from '@/rules/agenda/schema';
 import type { PlannerItem } from '@/rules/planner/schema';
+import { joinDetails } from '@/rules/words';
 import { setOccurrenceState } from '@/stores/agenda';
 
-export function UndatedTaskRow({ task: { id, title, done } }: { task: PlannerItem }): ReactNode {
+/** A task shown without its date: one that has none, or one that is done. */
+export function UndatedTaskRow({ task, note }: { task: PlannerItem; note?: string }): ReactNode {
+  const { id, title, done, color = KINDS.task.color } = task;
   const format = useFormat();
   const open = useOpenOccurrence();
   const occurrence: Occurrence = { source: 'item', id, slot: format.today };
@@ -17,6 +21,7 @@ export function UndatedTaskRow({ task: { id, title, done } }: { task: PlannerIte
   return (
     <Row
       title={title}
+      detail={joinDetails(note, describeItem(task))}
       struck={done}
       onPress={() => open(occurrence)}
       check={
@@ -26,7 +31,7 @@ export function UndatedTaskRow({ task: { id, title, done } }: { task: PlannerIte
           onChange={(checked) => setOccurrenceState(occurrence, checked ? 'done' : 'open')}
         />
       }
-      color={KINDS.task.color}
+      color={color}
       actions={!done && <MoveButton occurrence={occurrence} title={title} from={null} />}
     />
   );

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useOpenOccurrence } from '@/app/agenda/useOpenOccurrence';
 import { useFormat } from '@/components/common/format';
@@ -8,21 +8,24 @@ import { Text } from '@/components/common/Text';
 import { themedStyles, useTheme } from '@/components/common/theme';
 import { Hexagon } from '@/components/icons/Hexagon';
 import { BORDER, RADIUS, SPACE, TOUCH_TARGET } from '@/constants/sizes';
-import type { AgendaEntry } from '@/rules/agenda/entry';
 import { occurrenceKey } from '@/rules/agenda/schema';
 import { progressOf } from '@/rules/agenda/today';
+import type { PlannerDay } from '@/rules/planner/plannerDays';
 import { allDayEntries } from '@/rules/planner/timeline';
-import { dateOf, type Day, eachDay, type Period, weekdayOf } from '@/rules/time/days';
+import { dateOf, type Day, weekdayOf } from '@/rules/time/days';
 import { weekdayName } from '@/rules/time/wording';
+import { useCalendarDay } from '@/stores/clock';
 import { showDay, showView } from '@/stores/viewState/planner';
-import { entryColors, spokenDay } from './entryLook';
+import { entryColors, spokenDay, wrapWords } from './entryLook';
 import { NothingPlanned } from './NothingPlanned';
 import { gutterWidth } from './timeline/measures';
-import type { Agenda } from './useAgenda';
 
 const TITLES_IN_A_CELL = 2;
+const LETTERS_IN_A_CELL = 7;
 
-function AllDayCell({ day, entries }: { day: Day; entries: AgendaEntry[] }): ReactNode {
+const AllDayCell = memo(function AllDayCell({ planned }: { planned: PlannerDay }): ReactNode {
+  const { day } = planned;
+  const entries = allDayEntries(planned.entries);
   const navigation = useNavigation();
   const open = useOpenOccurrence();
   const format = useFormat();
@@ -52,9 +55,13 @@ function AllDayCell({ day, entries }: { day: Day; entries: AgendaEntry[] }): Rea
             key={occurrenceKey(entry.occurrence)}
             style={[styles.title, entryColors(theme, entry)]}
           >
-            <Text size="small" numberOfLines={1} struck={entry.state === 'done'}>
-              {entry.title}
-            </Text>
+            {wrapWords(entry.title, LETTERS_IN_A_CELL)
+              .slice(0, others.length > 1 ? 1 : TITLES_IN_A_CELL)
+              .map((line, index) => (
+                <Text key={index} size="small" numberOfLines={1} struck={entry.state === 'done'}>
+                  {line}
+                </Text>
+              ))}
           </View>
         ))}
         {shown.length < others.length && (
@@ -69,18 +76,17 @@ function AllDayCell({ day, entries }: { day: Day; entries: AgendaEntry[] }): Rea
       </Tappable>
     </View>
   );
-}
+});
 
 interface WeekHeaderProps {
-  period: Period;
-  agenda: Agenda;
+  days: PlannerDay[];
   chosenDay: Day;
 }
 
-export function WeekHeader({ period, agenda, chosenDay }: WeekHeaderProps): ReactNode {
+export function WeekHeader({ days, chosenDay }: WeekHeaderProps): ReactNode {
   const format = useFormat();
   const styles = useStyles();
-  const days = eachDay(period.from, period.to);
+  const today = useCalendarDay();
 
   function openDay(day: Day): void {
     showDay(day);
@@ -90,16 +96,16 @@ export function WeekHeader({ period, agenda, chosenDay }: WeekHeaderProps): Reac
   return (
     <View style={styles.header}>
       <View style={styles.row}>
-        {days.map((day) => {
+        {days.map(({ day, entries }) => {
           const tone = day === chosenDay ? 'page' : 'text';
           return (
             <View key={day} style={styles.column}>
               <Tappable
-                label={spokenDay(day, agenda.get(day), format)}
+                label={spokenDay(day, entries.length, day === today, format)}
                 onPress={() => openDay(day)}
                 style={[
                   styles.date,
-                  day === format.today && styles.today,
+                  day === today && styles.today,
                   day === chosenDay && styles.chosen,
                 ]}
               >
@@ -112,12 +118,12 @@ export function WeekHeader({ period, agenda, chosenDay }: WeekHeaderProps): Reac
           );
         })}
       </View>
-      {agenda.size === 0 ? (
+      {days.every(({ entries }) => entries.length === 0) ? (
         <NothingPlanned day={chosenDay} />
       ) : (
         <View style={styles.row}>
-          {days.map((day) => (
-            <AllDayCell key={day} day={day} entries={allDayEntries(agenda.get(day))} />
+          {days.map((planned) => (
+            <AllDayCell key={planned.day} planned={planned} />
           ))}
         </View>
       )}
@@ -151,8 +157,7 @@ const useStyles = themedStyles((theme) => ({
   title: {
     flexGrow: 1,
     justifyContent: 'center',
-    paddingLeft: SPACE.hair,
-    borderLeftWidth: SPACE.hair,
+    paddingLeft: BORDER,
   },
   habits: {
     flexGrow: 1,

@@ -9,7 +9,7 @@ import type { AgendaEntry } from '@/rules/agenda/entry';
 import { memoize, memoizeForGood } from '@/rules/memoize';
 import type { Span } from '@/rules/planner/timeline';
 import type { Day } from '@/rules/time/days';
-import { minutesToClock } from '@/rules/time/localTime';
+import { clockOf, minutesToClock } from '@/rules/time/localTime';
 import { countOf } from '@/rules/words';
 
 /** A tint that is opaque, so that an hour's line cannot seem to strike out a title. */
@@ -35,15 +35,30 @@ export function entryColors(theme: Theme, { kind, color, state }: AgendaEntry): 
 /** Says what a block shows only by its place and colour. */
 export function spokenEntry(entry: AgendaEntry, format: Format): string {
   const { title, kind, day, state } = entry;
-  const details = [describeWhen(entry, format), KINDS[kind].name, format.day(day, 'long')];
+  const when =
+    kind === 'habit' && !entry.allDay
+      ? format.clock(clockOf(entry.start))
+      : describeWhen(entry, format);
+  const details = [when, KINDS[kind].name, format.day(day, 'long')];
   return [title, ...new Set(details), ...(state === 'open' ? [] : [state])].join(', ');
 }
 
-export function spokenDay(day: Day, entries: AgendaEntry[] | undefined, format: Format): string {
-  const count = entries ? countOf(entries.length, 'item') : 'nothing planned';
-  return `${format.day(day, 'long')}, ${day === format.today ? 'today, ' : ''}${count}`;
+export function spokenDay(day: Day, items: number, isToday: boolean, format: Format): string {
+  const count = items > 0 ? countOf(items, 'item') : 'nothing planned';
+  return `${format.day(day, 'long')}, ${isToday ? 'today, ' : ''}${count}`;
 }
 
 export function describeSpan({ from, to }: Span, format: Format): string {
   return [from, to].map((minute) => format.clock(minutesToClock(minute % DAY_MINUTES))).join('–');
+}
+
+/** Wraps by hand, since the system would break a word that is wider than a narrow block. */
+export function wrapWords(title: string, letters: number): string[] {
+  const lines: string[] = [];
+  for (const word of title.split(/\s+/)) {
+    const last = lines.at(-1);
+    if (last && last.length + word.length < letters) lines[lines.length - 1] = `${last} ${word}`;
+    else lines.push(word);
+  }
+  return lines;
 }

@@ -31,6 +31,8 @@ export interface ButtonProps {
   /** Takes a share of the free width in its row. */
   grow?: boolean;
   disabled?: boolean;
+  /** Makes it a switch, which is solid while it is on. */
+  on?: boolean;
   /** False keeps a press from being taken over by a swipe of its parent's. */
   cancelable?: boolean;
 }
@@ -39,7 +41,8 @@ export function Button({
   label,
   spokenLabel,
   onPress,
-  variant = 'bracket',
+  on,
+  variant = on ? 'solid' : 'bracket',
   icon,
   iconOnly,
   small,
@@ -56,6 +59,8 @@ export function Button({
   const paint = [styles.edges, styles[variant]];
   return (
     <Tappable
+      role={on === undefined ? 'button' : 'switch'}
+      aria-checked={on}
       label={spokenLabel ?? label}
       onPress={() => onPress()}
       disabled={disabled}

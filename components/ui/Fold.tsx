@@ -9,7 +9,8 @@ import { BORDER, SPACE, TOUCH_TARGET } from '@/constants/sizes';
 
 interface FoldProps {
   title: string;
-  count: number;
+  /** How many rows it hides: 4, or "4 routines". */
+  count: number | string;
   open: boolean;
   /** Holds the rest of the section above it, so it has no hairline. */
   continues?: boolean;

@@ -21,6 +21,7 @@ import { billsPaidSince } from './bills';
 import { withOtherHabitKinds } from './habits';
 import { createMaker, type Maker } from './maker';
 import { withBudgetAndIncome } from './money';
+import { withPlans } from './plans';
 import { BILLS, HABITS, ITEMS, LISTS, NOTES, PURCHASES, REMINDERS } from './words';
 
 type Conventions = Pick<Settings, 'currencySymbol' | 'weekStart'>;
@@ -187,7 +188,7 @@ export function recordsOf(life: Life, now: Moment, conventions = CONVENTIONS): R
 /** A few months of a light user, for looking around. */
 export function sampleRecords(now: Moment, conventions = CONVENTIONS): Records {
   const records = recordsOf({ days: 90, habits: 4, reminders: 3, notes: 5 }, now, conventions);
-  return withBudgetAndIncome(withOtherHabitKinds(records, now.today), now);
+  return withBudgetAndIncome(withOtherHabitKinds(withPlans(records, now), now.today), now);
 }
 
 /** A usual year has 10 habits, 15 repeating reminders, 100 notes, and each day 3 expenses, 3 items and 2 readings. */

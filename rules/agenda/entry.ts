@@ -32,6 +32,8 @@ export interface AgendaEntry {
   /** It asks for nothing on this day, and so has no part in the day's progress. */
   optional?: boolean;
   color?: string;
+  /** The row behind a task, an event or an appointment. */
+  item?: PlannerItem;
   amountMinor?: number;
 }
 

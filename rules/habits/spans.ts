@@ -1,4 +1,5 @@
 import { memoize } from '@/rules/memoize';
+import { withoutDaysAway } from '@/rules/planner/away';
 import type { Records } from '@/rules/records/records';
 import { countBefore, dayNumbersBetween } from '@/rules/recurrence/expand';
 import { schedulePeriods } from '@/rules/recurrence/pastSchedules';
@@ -16,7 +17,7 @@ import { startOf } from './checks';
 import { isWeekly } from './kinds';
 import type { Habit, HabitSchedule } from './schema';
 
-/** Consecutive day numbers, none of them archived, that one schedule rules. */
+/** Consecutive day numbers, none of them archived or away, that one schedule rules. */
 export interface Span {
   schedule: HabitSchedule;
   anchor: Day;
@@ -69,7 +70,7 @@ const spansOf = memoize((habit: Habit): Span[] =>
 export function spansBetween(records: Records, habit: Habit, from: number, to: number): Span[] {
   const start =
     from < toDayNumber(habit.createdAt) ? Math.max(from, startOf(records, habit)) : from;
-  return spansOf(habit)
+  return withoutDaysAway(records, habit.id, spansOf(habit))
     .map((span) => ({ ...span, first: Math.max(span.first, start), last: Math.min(span.last, to) }))
     .filter(({ first, last }) => first <= last);
 }

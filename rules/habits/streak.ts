@@ -1,4 +1,6 @@
+import { daysAway } from '@/rules/planner/away';
 import type { Records } from '@/rules/records/records';
+import { isSameData } from '@/rules/sameData';
 import { type Day, fromDayNumber, toDayNumber } from '@/rules/time/days';
 import { sameChecksUpTo, startOf } from './checks';
 import type { Habit } from './schema';
@@ -10,7 +12,7 @@ const RECENT_DAYS = 35;
 
 const carriedStreaks = new WeakMap<
   Habit,
-  { checks: Records['habitChecks']; to: number; streak: number }
+  { checks: Records['habitChecks']; away: unknown; to: number; streak: number }
 >();
 
 /** Looks further and further back from the end of a week, until the streak's beginning is in view. */
@@ -27,9 +29,13 @@ function walkBack(records: Records, habit: Habit, to: number, today: number): nu
 function streakUpTo(records: Records, habit: Habit, to: number, today: number): number {
   const checks = records.habitChecks;
   const known = carriedStreaks.get(habit);
-  const holds = known?.to === to && sameChecksUpTo(known.checks, checks, fromDayNumber(to));
+  const away = daysAway(records, habit.id);
+  const holds =
+    known?.to === to &&
+    isSameData(known.away, away) &&
+    sameChecksUpTo(known.checks, checks, fromDayNumber(to));
   const streak = holds ? known.streak : walkBack(records, habit, to, today);
-  carriedStreaks.set(habit, { checks, to, streak });
+  carriedStreaks.set(habit, { checks, away, to, streak });
   return streak;
 }
 

@@ -6,6 +6,7 @@ import { addDays, type Day, daysBetween, later } from '@/rules/time/days';
 import { dayOf, FIRST_TIME } from '@/rules/time/localTime';
 import { type Moment, timestampOf } from '@/rules/time/moment';
 import { toLocalTime } from '@/rules/time/zones';
+import { isAway } from './away';
 import {
   type DatedItem,
   isDated,
@@ -15,6 +16,8 @@ import {
   ZONE_SLACK_DAYS,
 } from './occurrences';
 import type { PlannerItem } from './schema';
+import { isPart, type Part, seriesIdOf, timesOf } from './series';
+import { hasTickedStep } from './steps';
 
 const tasksIn = memoize((items: readonly PlannerItem[]) => {
   const all = items.filter(isDated).filter((item) => item.type === 'task');
@@ -38,15 +41,30 @@ function lastEntryBefore(records: Records, task: DatedItem, now: Moment): Agenda
     .filter((entry) => (entry.allDay ? entry.day >= dayOf(created) : entry.start >= created));
 }
 
+/** An occurrence with some steps ticked has a row of its own, but gives way to the next like any other. */
+function isOvertaken(task: DatedItem, parts: Part[], today: Day): boolean {
+  const day = dayOf(task.start);
+  if (task.seriesSlot !== day || !hasTickedStep(task)) return false;
+  const since = parts.filter((part) => seriesIdOf(part) === task.seriesId);
+  return timesOf(since, today) > timesOf(since, addDays(day, 1));
+}
+
 /** Tasks that ended before today and were not dealt with by then; a repeat gives its last only. */
 export function missedTasks(records: Records, now: Moment): AgendaEntry[] {
   const latestStart = addDays(now.today, ZONE_SLACK_DAYS);
-  return records.plannerItems
+  const tasks = records.plannerItems
     .batches()
     .map(tasksIn)
     .flatMap(({ all, open, lastDoneOn }) => (lastDoneOn >= now.today ? all : open))
-    .filter((task) => dayOf(task.start) < latestStart)
-    .flatMap((task) => lastEntryBefore(records, task, now))
+    .filter((task) => dayOf(task.start) < latestStart);
+  const parts = tasks.filter(isPart);
+  return tasks
+    .filter((task) => !isOvertaken(task, parts, now.today))
+    .flatMap((task) =>
+      lastEntryBefore(records, task, now).filter(
+        ({ occurrence }) => !isAway(records, task, dayOf(occurrence.slot), now.zone),
+      ),
+    )
     .filter((entry) => lastDayOf(entry) < now.today)
     .filter(
       ({ state, recordedAt = FIRST_TIME }) => state === 'open' || dayOf(recordedAt) >= now.today,

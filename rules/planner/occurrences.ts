@@ -113,6 +113,7 @@ export function itemEntry(
     recordedAt: mark?.at,
     pinned,
     color: item.color,
+    item,
   };
 }
 

@@ -1,11 +1,9 @@
-import { inChunks } from '@/rules/chunks';
 import {
   addDays,
   addMonths,
   dateOf,
   type Day,
   dayInMonth,
-  eachDay,
   earlier,
   endOfMonth,
   later,
@@ -18,7 +16,9 @@ import {
 import { formatDayAs } from '@/rules/time/wording';
 
 export const PLANNER_VIEWS = ['day', 'week', 'month', 'list'] as const;
-export type PlannerView = 'day' | 'week' | 'month';
+export type PlannerView = (typeof PLANNER_VIEWS)[number];
+/** The views that turn pages. */
+export type CalendarView = Exclude<PlannerView, 'list'>;
 
 // A year inside the days that can be written, so that no page runs over their edge.
 const FIRST_SHOWN = makeDay(1001, 1, 1);
@@ -29,18 +29,14 @@ export function nearestShownDay(day: Day): Day {
 }
 
 /** The days that a view shows around `day`. A month is filled out to whole weeks. */
-export function periodOf(view: PlannerView, day: Day, weekStart: number): Period {
+export function periodOf(view: CalendarView, day: Day, weekStart: number): Period {
   if (view === 'day') return { from: day, to: day };
 
   const [first, last] = view === 'week' ? [day, day] : [startOfMonth(day), endOfMonth(day)];
   return { from: startOfWeek(first, weekStart), to: addDays(startOfWeek(last, weekStart), 6) };
 }
 
-export function weeksOf({ from, to }: Period): Day[][] {
-  return inChunks(eachDay(from, to), 7);
-}
-
-export function dayAfterPaging(view: PlannerView, day: Day, pages: number): Day {
+export function dayAfterPaging(view: CalendarView, day: Day, pages: number): Day {
   if (view === 'month') return dayInMonth(addMonths(monthOf(day), pages), dateOf(day));
   return addDays(day, view === 'week' ? pages * 7 : pages);
 }
@@ -66,7 +62,12 @@ function weekHeading({ from, to }: Period, brief: boolean): Heading {
 }
 
 /** `brief` is for narrow screens, where a long title would push the arrows about. */
-export function headingOf(view: PlannerView, day: Day, weekStart: number, brief: boolean): Heading {
+export function headingOf(
+  view: CalendarView,
+  day: Day,
+  weekStart: number,
+  brief: boolean,
+): Heading {
   if (view === 'week') return weekHeading(periodOf(view, day, weekStart), brief);
   const [weekday, month] = brief ? ['EEE', 'MMM'] : ['EEEE', 'MMMM'];
   const [eyebrow, title] = view === 'day' ? [`${month} yyyy`, `${weekday} d`] : ['yyyy', month];

@@ -10,7 +10,7 @@ import {
   later,
 } from '@/rules/time/days';
 import { dayOf } from '@/rules/time/localTime';
-import { type DatedItem, fallsOn, timesOnSlot } from './occurrences';
+import { type DatedItem, fallsOn, itemSlots, timesOnSlot } from './occurrences';
 import {
   counterpart,
   firstFrom,
@@ -190,6 +190,9 @@ function withShortMonths({ rows, marks }: Series, { chain, reaches }: Rescheduli
   function filled(part: Part): Part {
     const { kind, monthDay, nthWeekday } = part.recurrence;
     if (kind !== 'monthly' || nthWeekday || !seriesIdOf(part).startsWith(IMPORTED)) return part;
+    // "The last day" does fall in shorter months, so any gap in it was made on purpose.
+    if (itemSlots(part, slotOf(part), LAST_DAY, 12).some((day) => dateOf(day) < monthDay))
+      return part;
     const exceptDays = part.exceptDays?.filter(
       (day) => dateOf(day) >= monthDay || singleDays.has(day),
     );

@@ -3,7 +3,7 @@ import { isSamePattern, isSameRule } from '@/rules/recurrence/compare';
 import { isSameData } from '@/rules/sameData';
 import { type Day, daysBetween, FIRST_DAY, LAST_DAY } from '@/rules/time/days';
 import { clockOf, dayOf, type LocalTime } from '@/rules/time/localTime';
-import { type ItemDraft, toItemDraft, withStart } from './draft';
+import { type ItemDraft, itemFieldsOf, toItemDraft, withStart } from './draft';
 import { type DatedItem, fallsOn, isDated, itemSlots } from './occurrences';
 import { isOnPattern, movedEnd, patternFrom } from './pattern';
 import type { PlannerItem } from './schema';
@@ -136,7 +136,8 @@ export function editScopes(opened: Opened, draft: ItemDraft): Scope[] {
   const isMoved = dayOf(draft.start) !== slot;
   if (every.length === 1 || !draft.dated) return every;
   // Ticking steps is no change to the repeat.
-  if (isSameData(withOpenSteps(draft), withOpenSteps(opened.draft))) return ['one'];
+  const [was, is] = [opened.draft, draft].map(itemFieldsOf).map(withOpenSteps);
+  if (isSameData(was, is)) return ['one'];
   if (!part) return rule || isMoved ? ['one'] : every;
   if (!rule) return ['following', 'all'];
   const before = chainOf(rows, part).filter((each) => slotOf(each) < place);

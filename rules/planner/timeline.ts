@@ -4,7 +4,7 @@ import { clockOf, clockToMinutes, dayOf, type LocalTime } from '@/rules/time/loc
 
 /** Anything shorter is drawn this long, so that its title fits. */
 export const SLOT_MINUTES = 30;
-const USUAL_FIRST_MINUTE = 8 * 60;
+const INDENT = 0.06;
 
 /** Minutes from the start of a day. */
 export interface Span {
@@ -18,6 +18,8 @@ export interface Block extends Span {
   /** As fractions of the day's width. */
   left: number;
   width: number;
+  /** The minute from which another block lies over it. */
+  coveredFrom?: number;
 }
 
 interface Placed extends Span {
@@ -109,27 +111,39 @@ function layOutRun(members: Placed[], mostColumns: number): Block[] {
   return [...alone, ...gathered].sort((a, b) => a.from - b.from);
 }
 
-/** A day's timed entries side by side. What overlaps in the last column becomes one block. */
-export function layOutDay(entries: AgendaEntry[], mostColumns: number): Block[] {
-  const spans = entries
+function timedSpans(entries: AgendaEntry[]): Placed[] {
+  return entries
     .filter((entry) => !fillsItsDay(entry))
     .map((entry) => ({ ...spanOf(entry), entry, column: 0 }))
     .sort((a, b) => a.from - b.from || b.to - a.to);
-  return runsOf(spans).flatMap(({ members }) => layOutRun(members, mostColumns));
 }
 
-/** The minute at the top when a timeline opens: its first entry, but with `now` well in view. */
-export function openingMinute(
-  entries: AgendaEntry[],
-  minutesInView: number,
-  now?: LocalTime,
-): number {
-  const starts = entries
-    .filter(({ allDay, day, start }) => !allDay && dayOf(start) === day)
-    .map(({ start }) => minuteOfDay(start));
-  const first = starts.length > 0 ? Math.min(...starts) : USUAL_FIRST_MINUTE;
-  const hour = first - (first % 60);
-  if (!now) return hour;
-  const minute = minuteOfDay(now);
-  return Math.max(0, minute - minutesInView * (2 / 3), Math.min(hour, minute - minutesInView / 6));
+/** A day's timed entries side by side. What overlaps in the last column becomes one block. */
+export function layOutDay(entries: AgendaEntry[], mostColumns: number): Block[] {
+  return runsOf(timedSpans(entries)).flatMap(({ members }) => layOutRun(members, mostColumns));
+}
+
+/**
+ * For a column too narrow to share. What starts during something else lies on top of it, a little
+ * indented, and what starts together becomes one block.
+ */
+export function stackDay(entries: AgendaEntry[]): Block[] {
+  const blocks: Block[] = [];
+  for (const { entry, from, to } of timedSpans(entries)) {
+    const last = blocks.at(-1);
+    if (last && from < last.from + SLOT_MINUTES) {
+      last.entries.push(entry);
+      last.to = Math.max(last.to, to);
+      continue;
+    }
+    if (last && from < last.to) last.coveredFrom = from;
+    const left = blocks.some((under) => under.to > from) ? INDENT : 0;
+    blocks.push({ from, to, entries: [entry], left, width: 1 - left });
+  }
+  return blocks;
+}
+
+/** The top of a block, which nothing lies over. */
+export function headOf({ from, to, coveredFrom = to }: Block): Span {
+  return { from, to: coveredFrom };
 }

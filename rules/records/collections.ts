@@ -155,7 +155,8 @@ const DECLARED = {
     inBackups: 'required',
     affectsAlerts: true,
     search: {
-      text: ({ title, notes }) => `${title} ${notes}`,
+      text: ({ title, notes, place, steps = [] }) =>
+        [title, notes, place, ...steps.map(({ text }) => text)].filter(Boolean).join(' '),
       date: ({ start, createdAt }) => start ?? createdAt,
     },
     references: [{ field: 'reminderId', to: 'reminders', onDelete: { set: null } }],

@@ -1,4 +1,3 @@
-import { fireEvent, screen } from '@testing-library/react-native';
 import { currentRecords } from '@/stores/records';
 import { anItem, recordsWith } from '../support/builders';
 import { press, renderApp, type } from '../support/renderApp';
@@ -6,9 +5,6 @@ import { press, renderApp, type } from '../support/renderApp';
 test('an item opens from the timeline, and the month shows the change', async () => {
   await renderApp({ records: recordsWith({ plannerItems: [anItem()] }) });
   await press('Planner', 'tab');
-  fireEvent(screen.getByText('09:00', { includeHiddenElements: true }), 'layout', {
-    nativeEvent: { layout: { width: 370, height: 560 } },
-  });
   await press('Pick up parcel, 17:30, Task, Friday 8 January');
   type('Title', 'Post\nparcel');
   await press('Save');

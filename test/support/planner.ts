@@ -44,6 +44,25 @@ export const remove = (records, id, slot, scope) =>
 export const tick = (records, id, slot, state = 'done') =>
   setOccurrenceState(records, { source: 'item', id, slot }, state, contextAt());
 
+/** Thursday 21 to Sunday 24 January. */
+export const aTrip = (fields = {}) =>
+  anItem({
+    type: 'event',
+    title: 'Lisbon',
+    allDay: true,
+    start: '2027-01-21T00:00',
+    end: '2027-01-24T23:59',
+    ...fields,
+  });
+
+/** A text that begins with "+" is a ticked step. */
+export const stepsOf = (...texts) =>
+  texts.map((text) => ({
+    id: text.replace('+', ''),
+    text: text.replace('+', ''),
+    checked: text[0] === '+',
+  }));
+
 const upTo = (max, min = 0) => fc.integer({ min, max });
 
 export const anyDay = upTo(120).map((days) => addDays('2027-01-01', days));

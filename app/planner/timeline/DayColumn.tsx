@@ -3,37 +3,32 @@ import { memo, type ReactNode, useRef, useState } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { useFormat } from '@/components/common/format';
 import { useShieldedPress } from '@/components/common/TapShield';
-import { themedStyles, useTheme } from '@/components/common/theme';
+import { themedStyles } from '@/components/common/theme';
 import { RADIUS, SPACE } from '@/constants/sizes';
-import type { AgendaEntry } from '@/rules/agenda/entry';
 import { occurrenceKey } from '@/rules/agenda/schema';
-import { layOutDay, minuteOfDay, SLOT_MINUTES, slotAt } from '@/rules/planner/timeline';
+import { type HourScale, minuteAt, yAt } from '@/rules/planner/hourScale';
+import { minuteOfDay, SLOT_MINUTES, slotAt } from '@/rules/planner/timeline';
 import type { Day } from '@/rules/time/days';
 import { minutesToClock } from '@/rules/time/localTime';
-import { useNow } from '@/stores/clock';
-import { CrowdBlock, EntryBlock } from './blocks';
-import { minuteHeight } from './measures';
-import type { Dragging } from './useDrag';
+import { useCalendarDay, useNow } from '@/stores/clock';
+import type { PlacedBlock } from './measures';
+import { TimelineBlock } from './TimelineBlock';
 
-/** At the usual text size, the least width in which a title can be read. */
-const READABLE_WIDTH = 76;
-
-function NowLine(): ReactNode {
-  const top = minuteOfDay(useNow().local) * minuteHeight(useTheme());
+function NowLine({ scale }: { scale: HourScale }): ReactNode {
+  const top = yAt(scale, minuteOfDay(useNow().local));
   return <View style={[useStyles().now, { top }]} />;
 }
 
 /** One control for the whole day, and not 48 for a screen reader to step through. */
-function FreeTime({ day }: { day: Day }): ReactNode {
+function FreeTime({ day, scale }: { day: Day; scale: HourScale }): ReactNode {
   const navigation = useNavigation();
   const styles = useStyles();
-  const perMinute = minuteHeight(useTheme());
   // A quick tap ends before the state below has been drawn.
   const touched = useRef<number>(undefined);
   const [marked, setMarked] = useState<number>();
 
   function touch(y: number | undefined): void {
-    touched.current = y === undefined ? undefined : slotAt(y / perMinute);
+    touched.current = y === undefined ? undefined : slotAt(minuteAt(scale, y));
     setMarked(touched.current);
   }
 
@@ -56,47 +51,42 @@ function FreeTime({ day }: { day: Day }): ReactNode {
       onPressOut={() => setMarked(undefined)}
       style={StyleSheet.absoluteFill}
     >
-      {marked !== undefined && <View style={[styles.slot, { top: marked * perMinute }]} />}
+      {marked !== undefined && (
+        <View
+          style={[
+            styles.slot,
+            {
+              top: yAt(scale, marked),
+              height: yAt(scale, marked + SLOT_MINUTES) - yAt(scale, marked),
+            },
+          ]}
+        />
+      )}
     </Pressable>
   );
 }
 
 interface DayColumnProps {
   day: Day;
-  entries?: AgendaEntry[];
+  blocks: PlacedBlock[];
+  scale: HourScale;
   width: number;
-  dragging: Dragging;
 }
 
 export const DayColumn = memo(function DayColumn({
   day,
-  entries = [],
+  blocks,
+  scale,
   width,
-  dragging,
 }: DayColumnProps): ReactNode {
-  const theme = useTheme();
-  const { today } = useFormat();
-  const perMinute = minuteHeight(theme);
-  const mostColumns = Math.max(2, Math.floor(width / (READABLE_WIDTH * theme.textScale)));
+  const today = useCalendarDay();
   return (
     <View style={{ width }}>
-      <FreeTime day={day} />
-      {layOutDay(entries, mostColumns).map((block) => {
-        const [entry] = block.entries;
-        const key = occurrenceKey(entry.occurrence);
-        const frame = {
-          top: block.from * perMinute,
-          height: (block.to - block.from) * perMinute - SPACE.hair,
-          left: block.left * width,
-          width: block.width * width - SPACE.hair,
-        };
-        return block.entries.length > 1 ? (
-          <CrowdBlock key={key} block={block} frame={frame} />
-        ) : (
-          <EntryBlock key={key} entry={entry} frame={frame} dragging={dragging} />
-        );
-      })}
-      {day === today && <NowLine />}
+      <FreeTime day={day} scale={scale} />
+      {blocks.map((block) => (
+        <TimelineBlock key={occurrenceKey(block.entries[0].occurrence)} block={block} />
+      ))}
+      {day === today && <NowLine scale={scale} />}
     </View>
   );
 });
@@ -111,7 +101,6 @@ const useStyles = themedStyles((theme) => ({
     pointerEvents: 'none',
   },
   slot: {
-    height: SLOT_MINUTES * minuteHeight(theme),
     borderRadius: RADIUS,
     backgroundColor: theme.well,
     pointerEvents: 'none',

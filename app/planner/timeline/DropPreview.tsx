@@ -1,28 +1,29 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useStore } from 'zustand';
 import { describeWhen } from '@/app/agenda/describeEntry';
 import { useFormat } from '@/components/common/format';
 import { Text } from '@/components/common/Text';
-import { themedStyles, useTheme } from '@/components/common/theme';
+import { themedStyles } from '@/components/common/theme';
 import { BORDER, RADIUS, SPACE } from '@/constants/sizes';
-import type { AgendaEntry } from '@/rules/agenda/entry';
+import { yAt } from '@/rules/planner/hourScale';
 import { SLOT_MINUTES, spanOf } from '@/rules/planner/timeline';
-import { minuteHeight } from './measures';
-
-interface DropPreviewProps {
-  entry: AgendaEntry;
-  column: number;
-  columns: number;
-}
+import type { TimelineLayout } from './measures';
+import type { Held } from './useDrag';
 
 /** A held entry where it would land, with its new time clear of the finger. */
-export function DropPreview({ entry, column, columns }: DropPreviewProps): ReactNode {
+export function DropPreview({ held, layout }: { held: Held; layout: TimelineLayout }): ReactNode {
   const styles = useStyles();
-  const perMinute = minuteHeight(useTheme());
+  const format = useFormat();
+  const entry = useStore(held, ({ landing }) => landing);
+  if (!entry) return null;
   const { from, to } = spanOf(entry);
+  const top = yAt(layout.scale, from);
+  const column = layout.columns.findIndex(({ day }) => day === entry.day);
+  const columns = layout.columns.length;
   const share = (count: number): `${number}%` => `${(100 * count) / columns}%`;
   return (
-    <View style={[styles.band, { top: from * perMinute, height: (to - from) * perMinute }]}>
+    <View style={[styles.band, { top, height: yAt(layout.scale, to) - top }]}>
       <View style={[styles.block, { left: share(column), width: share(1) }]}>
         <Text size={columns > 1 ? 'small' : 'label'} tone="page" numberOfLines={1}>
           {entry.title}
@@ -36,7 +37,7 @@ export function DropPreview({ entry, column, columns }: DropPreviewProps): React
         ]}
       >
         <Text size="secondary" strong>
-          {describeWhen(entry, useFormat())}
+          {describeWhen(entry, format)}
         </Text>
       </View>
     </View>

@@ -4,9 +4,10 @@ import { useFormat } from '@/components/common/format';
 import { Text, typeStyle } from '@/components/common/Text';
 import { themedStyles, useTheme } from '@/components/common/theme';
 import { BORDER, SPACE } from '@/constants/sizes';
+import { type HourScale, yAt } from '@/rules/planner/hourScale';
 import { twoDigits } from '@/rules/time/days';
 import { onTwelveHourClock } from '@/rules/time/wording';
-import { gutterWidth, minuteHeight } from './measures';
+import { gutterWidth } from './measures';
 
 const HOURS = Array.from({ length: 24 }, (_, hour) => twoDigits(hour));
 
@@ -17,18 +18,29 @@ function hourLabel(hour: string, clock24: boolean, brief: boolean): string {
   return brief ? `${number}${half}` : `${number}\u00A0${half}m`;
 }
 
-export const HourLines = memo(function HourLines({ brief }: { brief: boolean }): ReactNode {
+export const HourLines = memo(function HourLines({
+  scale,
+  brief,
+}: {
+  scale: HourScale;
+  brief: boolean;
+}): ReactNode {
   const { clock24 } = useFormat();
   const styles = useStyles();
   const width = gutterWidth(useTheme(), brief);
   return (
     <View aria-hidden>
       {HOURS.map((hour) => (
-        <View key={hour} style={styles.hour}>
-          <Text size="small" tone="muted" style={[styles.label, { width }]}>
+        <View
+          key={hour}
+          style={[
+            styles.hour,
+            { marginLeft: width, height: yAt(scale, (+hour + 1) * 60) - yAt(scale, +hour * 60) },
+          ]}
+        >
+          <Text size="small" tone="muted" style={[styles.label, { width, left: -width }]}>
             {hourLabel(hour, clock24, brief)}
           </Text>
-          <View style={styles.line} />
         </View>
       ))}
     </View>
@@ -36,7 +48,10 @@ export const HourLines = memo(function HourLines({ brief }: { brief: boolean }):
 });
 
 const useStyles = themedStyles((theme) => ({
-  hour: { flexDirection: 'row', height: 60 * minuteHeight(theme) },
-  label: { marginTop: -typeStyle(theme, 'small').lineHeight / 2, paddingLeft: SPACE.tight },
-  line: { flex: 1, height: BORDER, backgroundColor: theme.well },
+  hour: { borderTopWidth: BORDER, borderColor: theme.well },
+  label: {
+    position: 'absolute',
+    top: -typeStyle(theme, 'small').lineHeight / 2,
+    paddingLeft: SPACE.hair,
+  },
 }));

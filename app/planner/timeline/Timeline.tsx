@@ -1,90 +1,92 @@
-import { type ReactNode, useEffectEvent, useLayoutEffect, useRef } from 'react';
+import { type ReactNode, useLayoutEffect, useMemo, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import type { Agenda } from '@/app/planner/useAgenda';
+import { GestureDetector } from 'react-native-gesture-handler';
+import { createStore } from 'zustand';
 import { useTheme } from '@/components/common/theme';
-import { useSize } from '@/components/common/useSize';
-import { SPACE } from '@/constants/sizes';
-import { openingMinute } from '@/rules/planner/timeline';
-import { type Day, eachDay, type Period } from '@/rules/time/days';
+import { useSteady } from '@/components/common/useSteady';
+import { openingY } from '@/rules/planner/hourScale';
+import type { PlannerDay } from '@/rules/planner/plannerDays';
+import { minuteOfDay } from '@/rules/planner/timeline';
+import type { Day } from '@/rules/time/days';
+import { dayOf } from '@/rules/time/localTime';
 import { currentMoment } from '@/stores/clock';
 import { DayColumn } from './DayColumn';
 import { DropPreview } from './DropPreview';
 import { HourLines } from './HourLines';
-import { gutterWidth, minuteHeight } from './measures';
+import { gutterWidth, layOutTimeline, MARGIN, type TimelineLayout } from './measures';
+import { OutOfView, type Viewport } from './OutOfView';
 import { useDrag } from './useDrag';
 
+/** Today opens near the present hour. A week has six other days, so it opens on its plans. */
+function openingOf({ scale, columns }: TimelineLayout, height: number): number {
+  const { calendarDay, local } = currentMoment();
+  const starts = columns.flatMap(({ day, blocks }) =>
+    blocks.filter(({ entries }) => dayOf(entries[0].start) === day).map(({ from }) => from),
+  );
+  const isToday = columns.every(({ day }) => day === calendarDay);
+  const y = openingY(scale, starts, height, isToday ? minuteOfDay(local) : undefined);
+  return Math.max(0, Math.min(y, scale.at(-1)! + 2 * MARGIN - height));
+}
+
 interface TimelineProps {
-  period: Period;
-  agenda: Agenda;
+  days: PlannerDay[];
+  width: number;
+  /** Roughly. */
+  height: number;
 }
 
 /** The hours of one day, or of seven side by side. */
-export function Timeline({ period, agenda }: TimelineProps): ReactNode {
+export function Timeline({ days, width, height }: TimelineProps): ReactNode {
   const theme = useTheme();
   const scroller = useRef<ScrollView>(null);
-  const [{ width, height }, onLayout] = useSize();
-  const days = eachDay(period.from, period.to);
-  const isWeek = days.length > 1;
-  const gutter = gutterWidth(theme, isWeek);
-  const dayWidth = (width - gutter) / days.length;
-  const perMinute = minuteHeight(theme);
-  const { preview, dragging, onScroll } = useDrag({
-    scroller,
-    period,
-    dayWidth,
-    perMinute,
-    height,
-  });
+  const layout = useSteady(
+    useMemo(() => layOutTimeline(days, width, height, theme), [days, width, height, theme]),
+  );
+  const { scale, columns, dayWidth } = layout;
+  const gutter = gutterWidth(theme, days.length > 1);
+  const [offset] = useState(() => ({ x: 0, y: openingOf(layout, height) }));
+  // Scrolling changes only this, so that it redraws no hours.
+  const [viewport] = useState<Viewport>(() => createStore(() => ({ top: offset.y, height })));
+  const { gesture, held } = useDrag(layout, scroller, viewport);
 
-  const scrollToOpening = useEffectEvent(() => {
-    const { today, local } = currentMoment();
-    const now = days.includes(today) ? local : undefined;
-    const minute = openingMinute([...agenda.values()].flat(), height / perMinute, now);
-    scroller.current?.scrollTo({ y: minute * perMinute, animated: false });
-  });
-  const isMeasured = height > 0;
   const opened = useRef<Day>(undefined);
   useLayoutEffect(() => {
-    // A phone runs a hidden tab's layout effects again when it returns.
-    if (!isMeasured || opened.current === period.from) return;
-    opened.current = period.from;
-    scrollToOpening();
-  }, [isMeasured, period.from]);
+    const { day } = layout.columns[0]!;
+    if (opened.current === day) return;
+    opened.current = day;
+    scroller.current?.scrollTo({ y: openingOf(layout, height), animated: false });
+  }, [layout, height]);
 
   return (
-    <ScrollView
-      ref={scroller}
-      onLayout={onLayout}
-      onScroll={({ nativeEvent }) => onScroll(nativeEvent.contentOffset.y)}
-      scrollEventThrottle={16}
-      style={[styles.scroller, !isMeasured && styles.unplaced]}
-      contentContainerStyle={styles.content}
-    >
-      <View>
-        <HourLines brief={isWeek} />
-        <View style={[styles.days, { left: gutter }]}>
-          {isMeasured &&
-            days.map((day) => (
-              <DayColumn
-                key={day}
-                day={day}
-                entries={agenda.get(day)}
-                width={dayWidth}
-                dragging={dragging}
-              />
-            ))}
-          {preview && (
-            <DropPreview entry={preview} column={days.indexOf(preview.day)} columns={days.length} />
-          )}
+    <View style={styles.frame}>
+      <OutOfView side="above" columns={columns} gutter={gutter} viewport={viewport} />
+      <ScrollView
+        ref={scroller}
+        contentOffset={offset}
+        onLayout={({ nativeEvent }) => viewport.setState({ height: nativeEvent.layout.height })}
+        onScroll={({ nativeEvent }) => viewport.setState({ top: nativeEvent.contentOffset.y })}
+        scrollEventThrottle={16}
+        contentContainerStyle={styles.content}
+      >
+        <View>
+          <HourLines scale={scale} brief={days.length > 1} />
+          <GestureDetector gesture={gesture} touchAction="pan-y">
+            <View collapsable={false} style={[styles.days, { left: gutter }]}>
+              {columns.map(({ day, blocks }, index) => (
+                <DayColumn key={index} day={day} blocks={blocks} scale={scale} width={dayWidth} />
+              ))}
+              <DropPreview held={held} layout={layout} />
+            </View>
+          </GestureDetector>
         </View>
-      </View>
-    </ScrollView>
+      </ScrollView>
+      <OutOfView side="below" columns={columns} gutter={gutter} viewport={viewport} />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  scroller: { marginTop: SPACE.tight },
-  unplaced: { opacity: 0 },
-  content: { paddingVertical: SPACE.large },
+  frame: { flex: 1 },
+  content: { paddingVertical: MARGIN },
   days: { position: 'absolute', top: 0, right: 0, bottom: 0, flexDirection: 'row' },
 });

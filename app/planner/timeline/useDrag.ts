@@ -1,58 +1,76 @@
-import { type RefObject, useEffect, useMemo, useRef, useState } from 'react';
+import { type RefObject, useEffect, useLayoutEffect, useState } from 'react';
 import type { ScrollView } from 'react-native';
+import { Gesture } from 'react-native-gesture-handler';
+import { createStore, type StoreApi } from 'zustand';
+import { describeWhen } from '@/app/agenda/describeEntry';
 import { chooseScope } from '@/app/planner/chooseScope';
-import type { Format } from '@/components/common/format';
-import { useFormat } from '@/components/common/format';
+import { type Format, useFormat } from '@/components/common/format';
 import type { AgendaEntry } from '@/rules/agenda/entry';
-import { draggedEntry, droppedDraft } from '@/rules/planner/drag';
+import {
+  canDrag,
+  canResize,
+  draggedEntry,
+  droppedDraft,
+  type Edge,
+  resizedDraft,
+  resizedEntry,
+} from '@/rules/planner/drag';
+import { minuteAt, yAt } from '@/rules/planner/hourScale';
 import { editScopes, openOccurrence } from '@/rules/planner/scope';
-import type { Period } from '@/rules/time/days';
-import { clockOf, dayOf, type LocalTime } from '@/rules/time/localTime';
+import { clockOf, dayOf } from '@/rules/time/localTime';
 import { currentRegion } from '@/stores/clock';
+import { notify } from '@/stores/notices';
 import { editItem, moveReminder } from '@/stores/planner';
 import { ports } from '@/stores/ports';
 import { currentRecords } from '@/stores/records';
+import type { PlacedBlock, TimelineLayout } from './measures';
+import type { Viewport } from './OutOfView';
 
+export const HOLD_MS = 400;
+/** A block held this near its top or its bottom is resized, as long as half of it is left to move by. */
+const GRIP = 14;
 /** A finger held this near the top or the bottom scrolls the hours. */
-const EDGE = 56;
+const SCROLL_ZONE = 56;
 const SCROLL_STEP = 10;
 const SCROLL_EVERY_MS = 32;
 
-export interface Dragging {
-  /** `y` is where the finger is, from the top of the day. */
-  lift(entry: AgendaEntry, y: number): void;
-  move(dx: number, dy: number): void;
-  release(dropped: boolean): void;
-}
+/** The held entry, where it would land. */
+export type Held = StoreApi<{ landing?: AgendaEntry }>;
 
 interface Hold {
-  entry: AgendaEntry;
+  block: PlacedBlock;
+  /** Without one, the whole block moves. */
+  edge?: Edge;
+  /** Where the finger came down, from the top of the day. */
   y: number;
   scrolledAtLift: number;
   dx: number;
   dy: number;
 }
 
-interface DragArea {
-  scroller: RefObject<ScrollView | null>;
-  period: Period;
-  dayWidth: number;
-  perMinute: number;
-  height: number;
+function edgeAt(
+  { entries: [entry], frame: { top, height } }: PlacedBlock,
+  y: number,
+): Edge | undefined {
+  const edge = y < top + height / 2 ? 'start' : 'end';
+  const distance = edge === 'start' ? y - top : top + height - y;
+  return distance <= Math.min(GRIP, height / 4) && canResize(entry, edge) ? edge : undefined;
 }
 
-interface Drag {
-  /** The held entry, where it would land. */
-  preview: AgendaEntry | null;
-  dragging: Dragging;
-  onScroll(y: number): void;
+function hasSameTimes(a: AgendaEntry, b?: AgendaEntry): boolean {
+  return a.start === b?.start && a.end === b.end;
 }
 
-/** Saves a drag, asking first how much of a repeating item to move. */
-async function dropEntry(entry: AgendaEntry, start: LocalTime, format: Format): Promise<void> {
-  if (start === entry.start) return;
-  const { source, id, slot } = entry.occurrence;
-  const undoText = `Moved to ${format.day(dayOf(start))}, ${format.clock(clockOf(start))}`;
+/** Saves a drag, asking first how much of a repeating item it is meant for. */
+async function drop(landing: AgendaEntry, resized: boolean, format: Format): Promise<void> {
+  const {
+    occurrence: { source, id, slot },
+    title,
+    start,
+  } = landing;
+  const undoText = resized
+    ? `${title} is now ${describeWhen(landing, format)}`
+    : `${title} moved to ${format.day(dayOf(start))}, ${format.clock(clockOf(start))}`;
   if (source === 'reminder') {
     await moveReminder(id, start, undoText);
     return;
@@ -60,69 +78,119 @@ async function dropEntry(entry: AgendaEntry, start: LocalTime, format: Format): 
   const item = currentRecords().plannerItems.get(id);
   if (!item) return;
   const opened = openOccurrence(currentRecords(), item, slot);
-  const draft = droppedDraft(opened, start, currentRegion().zone);
-  const scope = await chooseScope('Move', opened, editScopes(opened, draft));
+  const { zone } = currentRegion();
+  const draft = resized ? resizedDraft(opened, landing, zone) : droppedDraft(opened, start, zone);
+  const scope = await chooseScope(resized ? 'Change' : 'Move', opened, editScopes(opened, draft));
   if (scope) await editItem({ id, slot, scope }, draft, undoText);
 }
 
-export function useDrag({ scroller, period, dayWidth, perMinute, height }: DragArea): Drag {
-  const format = useFormat();
-  const [preview, setPreview] = useState<AgendaEntry | null>(null);
-  const hold = useRef<Hold | null>(null);
-  const scrolled = useRef(0);
+/** The one gesture of a timeline. It finds the held block by where the finger is. */
+class Drag {
+  readonly held: Held = createStore(() => ({}));
+  readonly gesture = Gesture.Pan()
+    .runOnJS(true)
+    .activateAfterLongPress(HOLD_MS)
+    .onStart(this.lift.bind(this))
+    .onUpdate(this.move.bind(this))
+    .onEnd(this.release.bind(this));
+  private hold?: Hold;
+  private timer?: ReturnType<typeof setInterval>;
 
-  const handlers = useMemo((): Omit<Drag, 'preview'> => {
-    function landing({ entry, dx, dy, scrolledAtLift }: Hold): AgendaEntry {
-      const minutes = (dy + scrolled.current - scrolledAtLift) / perMinute;
-      return draggedEntry(entry, { days: dx / dayWidth, minutes }, period);
-    }
-    function follow(): void {
-      if (!hold.current) return;
-      const next = landing(hold.current);
-      setPreview((shown) => (shown?.start === next.start ? shown : next));
-    }
-    return {
-      onScroll(y) {
-        scrolled.current = y;
-        follow();
-      },
-      dragging: {
-        lift(entry, y) {
-          hold.current = { entry, y, scrolledAtLift: scrolled.current, dx: 0, dy: 0 };
-          ports().system.tap();
-          follow();
-        },
-        move(dx, dy) {
-          hold.current &&= { ...hold.current, dx, dy };
-          follow();
-        },
-        async release(dropped) {
-          const held = hold.current;
-          hold.current = null;
-          if (held && dropped) await dropEntry(held.entry, landing(held).start, format);
-          setPreview(null);
-        },
-      },
+  constructor(
+    private layout: TimelineLayout,
+    private format: Format,
+    private readonly scroller: RefObject<ScrollView | null>,
+    private readonly viewport: Viewport,
+  ) {}
+
+  update(layout: TimelineLayout, format: Format): void {
+    this.layout = layout;
+    this.format = format;
+  }
+
+  stop(): void {
+    clearInterval(this.timer);
+    this.hold = undefined;
+  }
+
+  private lift({ x, y }: { x: number; y: number }): void {
+    const { columns, dayWidth } = this.layout;
+    const block = columns[Math.floor(x / dayWidth)]?.blocks.findLast(
+      ({ frame: { top, left, width, height } }) =>
+        y >= top && y <= top + height && x % dayWidth >= left && x % dayWidth <= left + width,
+    );
+    if (!block) return;
+    if (block.entries.length > 1 || !canDrag(block.entries[0]))
+      return notify({ text: 'This cannot be dragged. Tap it to change its time.' });
+    this.hold = {
+      block,
+      edge: edgeAt(block, y),
+      y,
+      scrolledAtLift: this.viewport.getState().top,
+      dx: 0,
+      dy: 0,
     };
-  }, [period, dayWidth, perMinute, format]);
+    this.timer = setInterval(() => this.scrollAtEdge(), SCROLL_EVERY_MS);
+    ports().system.tap();
+    this.follow();
+  }
 
-  const isDragging = preview !== null;
-  useEffect(() => {
-    if (!isDragging) return;
-    const timer = setInterval(() => {
-      if (!hold.current) return;
-      const { y, dy, scrolledAtLift } = hold.current;
-      const finger = y + dy - scrolledAtLift;
-      const atEdge = dy < 0 ? finger < EDGE / 2 : finger > height - EDGE;
-      // A press that begins at an edge is not yet a wish to scroll.
-      if (atEdge && Math.abs(dy) > SCROLL_STEP)
-        scroller.current?.scrollTo({
-          y: scrolled.current + Math.sign(dy) * SCROLL_STEP,
-          animated: false,
-        });
-    }, SCROLL_EVERY_MS);
-    return () => clearInterval(timer);
-  }, [isDragging, height, scroller]);
+  private move({
+    translationX,
+    translationY,
+  }: {
+    translationX: number;
+    translationY: number;
+  }): void {
+    this.hold &&= { ...this.hold, dx: translationX, dy: translationY };
+    this.follow();
+  }
 
-  return { preview, ...handlers };
+  private async release(_: unknown, dropped: boolean): Promise<void> {
+    this.follow();
+    const [hold, { landing }] = [this.hold, this.held.getState()];
+    this.stop();
+    if (dropped && hold && landing && !hasSameTimes(landing, hold.block.entries[0]))
+      await drop(landing, !!hold.edge, this.format);
+    this.held.setState({ landing: undefined });
+  }
+
+  private follow(): void {
+    if (!this.hold) return;
+    const { block, edge, dx, dy, scrolledAtLift } = this.hold;
+    const { scale, columns, dayWidth } = this.layout;
+    const from = edge === 'end' ? block.to : block.from;
+    const distance = dy + this.viewport.getState().top - scrolledAtLift;
+    const minutes = minuteAt(scale, yAt(scale, from) + distance) - from;
+    const period = { from: columns[0]!.day, to: columns.at(-1)!.day };
+    const landing = edge
+      ? resizedEntry(block.entries[0], edge, minutes)
+      : draggedEntry(block.entries[0], { days: dx / dayWidth, minutes }, period);
+    if (!hasSameTimes(landing, this.held.getState().landing)) this.held.setState({ landing });
+  }
+
+  private scrollAtEdge(): void {
+    if (!this.hold) return;
+    const { y, dy, scrolledAtLift } = this.hold;
+    const { top, height } = this.viewport.getState();
+    const finger = y + dy - scrolledAtLift;
+    const atEdge = dy < 0 ? finger < SCROLL_ZONE / 2 : finger > height - SCROLL_ZONE;
+    // A press that begins at an edge is not yet a wish to scroll.
+    if (atEdge && Math.abs(dy) > SCROLL_STEP)
+      this.scroller.current?.scrollTo({ y: top + Math.sign(dy) * SCROLL_STEP, animated: false });
+    this.follow();
+  }
+}
+
+/** Moves and resizes a timeline's blocks, and redraws nothing but the preview while it does. */
+export function useDrag(
+  layout: TimelineLayout,
+  scroller: RefObject<ScrollView | null>,
+  viewport: Viewport,
+): Pick<Drag, 'gesture' | 'held'> {
+  const format = useFormat();
+  const [drag] = useState(() => new Drag(layout, format, scroller, viewport));
+  useLayoutEffect(() => drag.update(layout, format), [drag, layout, format]);
+  useEffect(() => () => drag.stop(), [drag]);
+  return drag;
 }

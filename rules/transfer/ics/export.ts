@@ -26,6 +26,7 @@ interface Shown {
   owner: Owner;
   title: string;
   notes: string;
+  place?: string;
   /** Null for a task with no date. */
   runs: Run[] | null;
   frame: Frame;
@@ -40,6 +41,7 @@ function shownOfItem(item: PlannerItem): Shown {
     owner: { kind: 'item', id },
     title,
     notes,
+    place: item.place,
     runs: isDated(item) ? itemRuns(item) : null,
     frame: {
       allDay,
@@ -75,12 +77,13 @@ function writeAlarms({ title, alarms }: Shown): string[] {
 
 /** Whatever has a date is an event, since Google and Outlook drop to-dos without a word. */
 function writeComponent(shown: Shown, run: Run | null, part: number, now: Moment): string {
-  const { owner, title, notes, frame, done } = shown;
+  const { owner, title, notes, place, frame, done } = shown;
   const name = run ? 'VEVENT' : 'VTODO';
   return [
     `BEGIN:${name}`,
     writeProperty('summary', title),
     ...(notes ? [writeProperty('description', notes)] : []),
+    ...(place ? [writeProperty('location', place)] : []),
     ...(run ? writeTimes(run, frame) : [`STATUS:${done ? 'COMPLETED' : 'NEEDS-ACTION'}`]),
     writeProperty('uid', uidOfPart(owner, part)),
     `DTSTAMP:${writeTime(toLocalTime(now.instant, 'UTC'))}Z`,

@@ -26,7 +26,9 @@ function likenessOf(item: PlannerItem): string {
   // The zone of a single time depends on where the phone was when it came in.
   const times =
     zone && !rule ? [start, end].map((time) => time && toInstant(time, zone)) : [start, end, zone];
-  return [type, title, times, allDay, rule, exceptDays, notes].join('\n');
+  // Format version 1 held an imported place in the notes, in these words.
+  const words = [item.place && `Location: ${item.place}`, notes].filter(Boolean).join('\n\n');
+  return [type, title, times, allDay, rule, exceptDays, words].join('\n');
 }
 
 /** What the app holds already. */

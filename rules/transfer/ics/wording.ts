@@ -37,7 +37,7 @@ export function wordsOf(
   entry: Entry,
   series: Entry,
   changes: Changes,
-): Pick<PlannerItem, 'title' | 'notes'> {
+): Pick<PlannerItem, 'title' | 'notes' | 'place'> {
   const { component } = entry;
   const summary = summaryOf(entry) || summaryOf(series);
   const title = shorten(summary, MAX_TITLE_LENGTH);
@@ -46,15 +46,20 @@ export function wordsOf(
   const attachments = propertiesOf(component, 'attach').map(({ value }) => value);
   const links = attachments.filter((value) => WEB_ADDRESS.test(value));
   if (links.length < attachments.length) changes.add('Its attached file is left out.');
-  const location = textOf(component, 'location');
+  // Apple puts a place's name and its address on separate lines.
+  const place =
+    textOf(component, 'location')
+      .split('\n')
+      .map((line) => line.trim())
+      .filter(Boolean)
+      .join(', ') || undefined;
   const notes = [
     title !== summary && summary,
-    location && `Location: ${location}`,
     withoutMarkup(textOf(component, 'description')),
     textOf(component, 'url'),
     ...links,
   ];
-  return { title: title || UNTITLED, notes: notes.filter(Boolean).join('\n\n') };
+  return { title: title || UNTITLED, notes: notes.filter(Boolean).join('\n\n'), place };
 }
 
 /** How the preview names an entry: "Dentist · 8 Jan 2027". */

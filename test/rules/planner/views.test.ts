@@ -1,11 +1,19 @@
 import fc from 'fast-check';
 import { agendaBetween, agendaOn } from '@/rules/agenda/agenda';
 import { todayAgenda } from '@/rules/agenda/today';
-import { canDrag, draggedEntry, droppedDraft } from '@/rules/planner/drag';
+import {
+  canDrag,
+  canResize,
+  draggedEntry,
+  droppedDraft,
+  resizedDraft,
+  resizedEntry,
+} from '@/rules/planner/drag';
+import { fitHours, minuteAt, openingY, yAt } from '@/rules/planner/hourScale';
 import { dayAfterPaging, headingOf, periodOf } from '@/rules/planner/periods';
-import { allDayEntries, habitsLast, layOutDay, openingMinute } from '@/rules/planner/timeline';
+import { allDayEntries, habitsLast, headOf, layOutDay, stackDay } from '@/rules/planner/timeline';
 import { addMinutes } from '@/rules/time/localTime';
-import { anyDay, anyItem, anyRule, holds, ZONES, open } from '@/test/support/planner';
+import { anyDay, anyItem, anyRule, holds, open, ZONES } from '@/test/support/planner';
 import { aBill, aHabit, anItem, aReminder, at, recordsWith, ZONE } from '../../support/builders';
 
 const DAY = '2027-01-08';
@@ -46,14 +54,14 @@ test('Today, Day, Week and Month agree on every day’s items', () => {
           const { from, to } = periodOf(view, day, weekStart);
           return agendaBetween(records, from, to, now).get(day) ?? [];
         }
-        const drawn = (entries, columns) =>
+        const drawn = (entries, layOut) =>
           asSet([
             ...allDayEntries(entries),
-            ...layOutDay(entries, columns).flatMap((block) => block.entries),
+            ...layOut(entries, 4).flatMap((block) => block.entries),
           ]);
         const month = habitsLast(entriesIn('month'));
-        expect(drawn(entriesIn('day'), 4)).toEqual(asSet(month));
-        expect(drawn(entriesIn('week'), 2)).toEqual(asSet(month));
+        expect(drawn(entriesIn('day'), layOutDay)).toEqual(asSet(month));
+        expect(drawn(entriesIn('week'), stackDay)).toEqual(asSet(month));
         const { schedule, habits, bills } = todayAgenda(records, now);
         const dueToday = bills.filter((bill) => bill.day === day);
         expect(asSet([...schedule, ...habits, ...dueToday])).toEqual(asSet(month));
@@ -122,11 +130,46 @@ describe('the timeline', () => {
     );
   });
 
-  test('opens at the first item, but keeps the current time in view', () => {
-    expect(openingMinute([], 540)).toBe(8 * 60);
-    expect(openingMinute(entriesOf(['19:30']), 540)).toBe(19 * 60);
-    expect(openingMinute(entriesOf(['06:00']), 540, `${DAY}T21:00`)).toBe(15 * 60);
-    expect(openingMinute(entriesOf(['19:30']), 540, `${DAY}T06:30`)).toBe(5 * 60);
+  const HEIGHTS = { block: 46, least: 11, most: 30, room: 480 };
+
+  test('gives every block a full target of its own, so that a tap beside it is not on it', () => {
+    const anyTimes = fc.tuple(
+      fc.nat(1439).map((minute) => addMinutes(`${DAY}T00:00`, minute)),
+      fc.nat(300),
+    );
+    holds(
+      fc.property(fc.array(anyTimes, { minLength: 1 }), (items) => {
+        const heads = stackDay(entriesOf(...items)).map(headOf);
+        const scale = fitHours(heads, HEIGHTS);
+        for (const [i, { from, to }] of heads.entries()) {
+          expect(yAt(scale, to) - yAt(scale, from)).toBeGreaterThan(45.99);
+          expect(minuteAt(scale, yAt(scale, to))).toBeCloseTo(to);
+          expect(to).toBeLessThanOrEqual(heads[i + 1]?.from ?? 1440);
+        }
+      }),
+    );
+  });
+
+  test('fits a day from 08:00 to 20:30 into a phone', () => {
+    const scale = fitHours(stackDay(entriesOf(['08:00'], ['14:30', 45], ['20:00'])), HEIGHTS);
+    const height = yAt(scale, 20.5 * 60) - yAt(scale, 8 * 60);
+    expect(height).toBeLessThanOrEqual(480);
+    expect(height).toBeGreaterThan(450);
+  });
+
+  test('opens at the first item or near now, and never below all that is planned', () => {
+    const opening = (hours, now) =>
+      openingY(
+        fitHours([], HEIGHTS),
+        hours.map((hour) => hour * 60),
+        540,
+        now && now * 60,
+      ) / 60;
+    expect(opening([])).toBe(8);
+    expect(opening([19.5])).toBe(19);
+    expect(opening([6, 20], 21)).toBe(17);
+    expect(opening([19.5], 6.5)).toBe(5);
+    expect(opening([6], 23)).toBe(6);
   });
 });
 
@@ -156,6 +199,34 @@ describe('dragging', () => {
     expect(droppedDraft(opened, '2027-01-08T05:00', ZONE)).toMatchObject({
       start: '2027-01-07T23:00',
       zone: 'America/New_York',
+    });
+  });
+
+  test('by an edge keeps the other edge, a quarter of an hour between them, and the day', () => {
+    const [entry] = entriesOf(['10:00', 60]);
+    const times = (edge, minutes) => {
+      const { start, end } = resizedEntry(entry, edge, minutes);
+      return `${start.slice(8)} ${end.slice(8)}`;
+    };
+    expect(times('end', 38)).toBe('08T10:00 08T11:45');
+    expect(times('end', -500)).toBe('08T10:00 08T10:15');
+    expect(times('end', 2000)).toBe('08T10:00 09T00:00');
+    expect(times('start', 500)).toBe('08T10:45 08T11:00');
+    expect(times('start', -2000)).toBe('08T00:00 08T11:00');
+  });
+
+  test('midnight is no edge of an overnight item', () => {
+    const [morning] = entriesOf(['2027-01-07T22:00', 480]);
+    expect([canResize(morning, 'start'), canResize(morning, 'end')]).toEqual([false, true]);
+  });
+
+  test('a pinned item is resized in its own zone', () => {
+    const item = anItem({ start: `${DAY}T09:00`, end: `${DAY}T10:00`, zone: 'America/New_York' });
+    const records = recordsWith({ plannerItems: [item] });
+    const longer = resizedEntry(agendaOn(records, DAY, at())[0], 'end', 30);
+    expect(resizedDraft(open(records, item.id, DAY), longer, ZONE)).toMatchObject({
+      start: `${DAY}T09:00`,
+      end: `${DAY}T10:30`,
     });
   });
 

@@ -3,11 +3,19 @@ import { launch, segment, tab, tap } from '../steps';
 export const legs = {
   Planner: {
     'Planner, day': [launch(), tab('Planner')],
-    DayList: [tap(/^All day, /)],
-    ItemEditor: [tap('Back', /^\d more, /, /^Meeting/)],
-    'ItemEditor, zone sheet': [tap('More', 'Time zone')],
+    DayList: [tap(/^\d+ items, .*–16:/)],
+    ItemEditor: [tap(/^Meeting/, /^When: /, '+ Step')],
+    'ItemEditor, alerts sheet': [tap(/^Alert: /)],
+    'ItemEditor, zone sheet': [tap('Cancel', 'More', 'Time zone')],
+    'ItemEditor, repeat after sheet': [
+      tap('Cancel'),
+      segment('Task'),
+      tap(/^Repeat: /),
+      segment('After it is done…'),
+    ],
     'ItemEditor, scope sheet': [tap('Cancel', 'Delete')],
-    'Planner, week': [tap('Cancel', 'Cancel', 'Back'), segment('Week')],
+    'Planner, week': [tap('Cancel', 'Cancel', 'Discard', 'Back'), segment('Week')],
     'Planner, month': [segment('Month')],
+    'Planner, list': [segment('List')],
   },
 };

@@ -64,7 +64,7 @@ describe('words', () => {
     expect(adjusted).toHaveLength(2);
   });
 
-  test('place, description and link become plain notes', () => {
+  test('the place is kept, and description and link become plain notes', () => {
     const { items } = importing(
       event(
         START,
@@ -74,9 +74,10 @@ describe('words', () => {
         'URL:https://example.org',
       ),
     );
+    expect(items[0].place).toBe('Town hall');
     expect(items[0].title).toBe('Répétition, salle 2');
     expect(items[0].notes).toBe(
-      'Location: Town hall\n\nBring tea & score (https://example.org/a)\n1 < 2\n\nhttps://example.org',
+      'Bring tea & score (https://example.org/a)\n1 < 2\n\nhttps://example.org',
     );
   });
 });

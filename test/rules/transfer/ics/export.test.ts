@@ -131,7 +131,7 @@ test('the export comes in elsewhere at the same times, and adds nothing where it
 
 test('the export holds only properties that any calendar knows', () => {
   const known =
-    /^( |BEGIN|END|VERSION|PRODID|X-WR-CALNAME|TZ|UID|DTSTAMP|SUMMARY|DESCRIPTION|DTSTART|DTEND|RRULE|EXDATE|STATUS|ACTION|TRIGGER|$)/;
+    /^( |BEGIN|END|VERSION|PRODID|X-WR-CALNAME|TZ|UID|DTSTAMP|SUMMARY|DESCRIPTION|LOCATION|DTSTART|DTEND|RRULE|EXDATE|STATUS|ACTION|TRIGGER|$)/;
   const lines = bothExports(sampleRecords(at())).join('').split('\r\n');
   expect(lines.filter((line) => !known.test(line))).toEqual([]);
 });

@@ -23,6 +23,7 @@ import {
   wasMovedAlone,
 } from '../movedOccurrences';
 import { expectLines, expectRows, isDone, nameOf, WEEKDAYS, when } from '../view';
+import { PLANS } from './plans';
 
 export const lives = 8;
 
@@ -32,16 +33,25 @@ const SCOPES = { one: 'this one', following: 'this and following', all: 'all' };
 
 export function look({ records, rows }) {
   const names = new Set(records.plannerItems.all().map(({ title }) => nameOf(title)));
-  return [...names].map((name) => ({
-    kind: 'item',
-    name,
-    rows: rows(name).map((row) => {
-      const item = records.plannerItems.get(row.occurrence.id);
-      const opened = openOccurrence(records, item, row.occurrence.slot);
-      const { draft } = opened;
-      return { ...row, opened, draft, detail: draft.notes, alertAt: row.at, alertLead: ALERT_LEAD };
-    }),
-  }));
+  return [...names]
+    .filter((name) => !PLANS.includes(name))
+    .map((name) => ({
+      kind: 'item',
+      name,
+      rows: rows(name).map((row) => {
+        const item = records.plannerItems.get(row.occurrence.id);
+        const opened = openOccurrence(records, item, row.occurrence.slot);
+        const { draft } = opened;
+        return {
+          ...row,
+          opened,
+          draft,
+          detail: draft.notes,
+          alertAt: row.at,
+          alertLead: ALERT_LEAD,
+        };
+      }),
+    }));
 }
 
 const anyScope = oneOf('all', 'following', 'one');

@@ -1,0 +1,67 @@
+import type { ReactNode } from 'react';
+import { useFormat } from '@/components/common/format';
+import { useTheme } from '@/components/common/theme';
+import { type CalendarView, periodOf } from '@/rules/planner/periods';
+import type { Day } from '@/rules/time/days';
+import { DaySections } from './DaySections';
+import { MonthGrid } from './MonthGrid';
+import { NothingPlanned } from './NothingPlanned';
+import { SwipeToPage } from './SwipeToPage';
+import { Timeline } from './timeline/Timeline';
+import { stackUntimed, UntimedStack } from './UntimedStack';
+import { usePlannerDays } from './usePlannerDays';
+import { WeekHeader } from './WeekHeader';
+
+/** At the usual text size. */
+const WIDTH_FOR_SEVEN_COLUMNS = 270;
+const WEEK_HEADER_HEIGHT = 96;
+
+export interface Room {
+  width: number;
+  height: number;
+}
+
+/** The page of Day, Week or Month that holds `day`. */
+export function Calendar({
+  view,
+  day,
+  width,
+  height,
+}: Room & { view: CalendarView; day: Day }): ReactNode {
+  const theme = useTheme();
+  const days = usePlannerDays(periodOf(view, day, useFormat().weekStart), view === 'day');
+  const chosen = days.find((each) => each.day === day)!;
+
+  if (view === 'month') {
+    const grid = (
+      <SwipeToPage view={view}>
+        <MonthGrid key={days[0]!.day} days={days} chosenDay={day} width={width} />
+      </SwipeToPage>
+    );
+    return <DaySections days={[chosen]} header={grid} />;
+  }
+  if (view === 'week')
+    return (
+      <SwipeToPage view={view} fill>
+        {width < WIDTH_FOR_SEVEN_COLUMNS * theme.textScale ? (
+          <DaySections key={day} days={days} opensOn={day} />
+        ) : (
+          <>
+            <WeekHeader days={days} chosenDay={day} />
+            <Timeline days={days} width={width} height={height - WEEK_HEADER_HEIGHT} />
+          </>
+        )}
+      </SwipeToPage>
+    );
+  const stack = stackUntimed(chosen.entries, height, theme);
+  return (
+    <SwipeToPage view={view} fill>
+      {chosen.entries.length > 0 ? (
+        <UntimedStack day={day} {...stack} />
+      ) : (
+        <NothingPlanned day={day} />
+      )}
+      <Timeline days={days} width={width} height={height - stack.height} />
+    </SwipeToPage>
+  );
+}

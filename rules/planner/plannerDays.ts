@@ -1,0 +1,42 @@
+import { agendaBetween } from '@/rules/agenda/agenda';
+import type { AgendaEntry } from '@/rules/agenda/entry';
+import { isRoutine } from '@/rules/agenda/today';
+import type { Records } from '@/rules/records/records';
+import { type Day, eachDay, type Period } from '@/rules/time/days';
+import { atClock } from '@/rules/time/localTime';
+import type { Moment } from '@/rules/time/moment';
+import { hasTickedStep } from './steps';
+
+export interface PlannerDay {
+  day: Day;
+  entries: AgendaEntry[];
+  /** The entries that set this day apart from others: all but the routines. */
+  notable: AgendaEntry[];
+}
+
+function isNotable(records: Records, entry: AgendaEntry): boolean {
+  if (!entry.repeats) return true;
+  // Ticking a step gives an occurrence a row of its own, but it is as routine as its repeat.
+  const id = (entry.item && hasTickedStep(entry.item) && entry.item.seriesId) || undefined;
+  return !isRoutine(records, id ? { ...entry, occurrence: { ...entry.occurrence, id } } : entry);
+}
+
+function atItsTime(records: Records, entry: AgendaEntry): AgendaEntry {
+  const clock = entry.kind === 'habit' && records.habits.get(entry.occurrence.id)?.reminderTime;
+  return clock ? { ...entry, allDay: false, start: atClock(entry.day, clock) } : entry;
+}
+
+/** Every day of a period. With `timesHabits`, a habit that has a time sits at that time. */
+export function plannerDays(
+  records: Records,
+  { from, to }: Period,
+  now: Moment,
+  timesHabits = false,
+): PlannerDay[] {
+  const agenda = agendaBetween(records, from, to, now);
+  return eachDay(from, to).map((day) => {
+    const found = agenda.get(day) ?? [];
+    const entries = timesHabits ? found.map((entry) => atItsTime(records, entry)) : found;
+    return { day, entries, notable: entries.filter((entry) => isNotable(records, entry)) };
+  });
+}

@@ -1,0 +1,104 @@
+import fc from 'fast-check';
+import { comingUp } from '@/rules/planner/comingUp';
+import { layOutMonth } from '@/rules/planner/month';
+import { periodOf } from '@/rules/planner/periods';
+import { plannerDays } from '@/rules/planner/plannerDays';
+import { repeating } from '@/rules/recurrence/schema';
+import { shareUnchanged } from '@/rules/sameData';
+import { aHabit, anItem, aReminder, at, recordsWith } from '../../support/builders';
+import { anyItem, aTrip, holds, tick } from '../../support/planner';
+
+const january = (records) => plannerDays(records, periodOf('month', '2027-01-08', 1), at());
+const titles = (entries) => entries.map(({ title }) => title);
+const routines = { habits: [aHabit()], reminders: [aReminder()] };
+const standUp = anItem({ type: 'event', title: 'Stand-up', recurrence: repeating('daily') });
+
+describe('the month', () => {
+  test('counts routines but names only the rest, with one bar a week for several days', () => {
+    const shift = anItem({ title: 'Shift', start: '2027-01-19T22:00', end: '2027-01-20T06:00' });
+    const plannerItems = [standUp, shift, aTrip({ end: '2027-01-26T23:59' })];
+    const weeks = layOutMonth(january(recordsWith({ plannerItems, ...routines })));
+    expect(weeks[3].cells.map(({ count, titles }) => `${count} ${titles}`.trim())).toEqual([
+      '3',
+      '4 Shift',
+      '4',
+      '4 Lisbon',
+      '4 Lisbon',
+      '4 Lisbon',
+      '4 Lisbon',
+    ]);
+    expect(weeks.flatMap(({ bars }) => bars)).toMatchObject([
+      { column: 3, length: 4 },
+      { column: 0, length: 2 },
+    ]);
+  });
+
+  test('draws or counts every title, and never two in one place', () => {
+    holds(
+      fc.property(fc.array(anyItem, { minLength: 30, maxLength: 60 }), (plannerItems) => {
+        for (const { cells, bars } of layOutMonth(january(recordsWith({ plannerItems }))))
+          for (const [at, cell] of cells.entries()) {
+            const across = bars.filter(
+              ({ column, length }) => at >= column && at < column + length,
+            );
+            const lanes = new Set([...across, ...cell.bars].map(({ lane }) => lane));
+            expect(lanes.size + cell.hidden).toBe(cell.titles.length);
+            expect(Math.max(...lanes)).toBeLessThan(cell.hidden > 0 ? 2 : 3);
+          }
+      }),
+      30,
+    );
+  });
+
+  test('a tick leaves every other day the same object', () => {
+    const records = recordsWith({ plannerItems: [standUp], ...routines });
+    const before = january(records);
+    const ticked = january(tick(records, standUp.id, '2027-01-12'));
+    const after = shareUnchanged(before, ticked);
+    expect(after).toEqual(ticked);
+    expect(after.filter((day, i) => day !== before[i])).toMatchObject([{ day: '2027-01-12' }]);
+  });
+});
+
+describe('the list', () => {
+  const plannerItems = [
+    standUp,
+    aTrip(),
+    anItem({ title: 'Late', start: '2027-01-05T10:00' }),
+    anItem({ title: 'Tax', start: '2027-01-14T10:00' }),
+    anItem({ title: 'Passport', start: '2029-06-01T10:00' }),
+    anItem({
+      type: 'event',
+      title: 'Birthday',
+      start: '2020-05-01T10:00',
+      recurrence: repeating('monthly', { interval: 12 }),
+    }),
+    anItem({ title: 'Someday', start: null }),
+    anItem({ title: 'Posted', start: '2026-01-05T10:00', done: true, doneAt: '2027-01-06T09:00' }),
+  ];
+  function listed(tasksOnly) {
+    const { days, ...rest } = comingUp(recordsWith({ plannerItems, ...routines }), at(), tasksOnly);
+    return {
+      ...Object.fromEntries(Object.entries(rest).map(([name, rows]) => [name, titles(rows)])),
+      days: days.map(({ day, entries, notable }) => [day, entries.length, ...titles(notable)]),
+    };
+  }
+
+  test('has a place for everything, and no day that holds only routines but today', () => {
+    expect(listed(false)).toEqual({
+      overdue: ['Late'],
+      days: [
+        ['2027-01-08', 3],
+        ['2027-01-14', 4, 'Tax'],
+        ['2027-01-21', 4, 'Lisbon'],
+      ],
+      later: ['Birthday', 'Passport'],
+      undated: ['Someday'],
+      done: ['Posted'],
+    });
+  });
+
+  test('can show tasks only', () => {
+    expect(listed(true)).toMatchObject({ days: [['2027-01-14', 1, 'Tax']], later: ['Passport'] });
+  });
+});
