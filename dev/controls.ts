@@ -4,6 +4,7 @@ import { changeSettings, replaceRecords } from '@/stores/records';
 import { catchUp } from '@/stores/session';
 import { element } from './page';
 import { usePhoneSettings } from './phoneSettings';
+import { withDocuments } from './sample/documents';
 import { sampleRecords, usualYears } from './sample/records';
 import { clearFiles } from './standIns/files';
 import { clearStorage } from './standIns/storage';
@@ -16,8 +17,10 @@ async function reset(): Promise<void> {
 
 /** Wires up the panel beside the phone frame. */
 export function connectControls(): void {
-  element('load-sample').onclick = () =>
-    replaceRecords(sampleRecords(currentMoment(), currentRegion()));
+  element('load-sample').onclick = async () => {
+    const now = currentMoment();
+    await replaceRecords(await withDocuments(sampleRecords(now, currentRegion()), now));
+  };
   element('load-decade').onclick = () =>
     replaceRecords(usualYears(10, currentMoment(), currentRegion()));
   element('reset').onclick = reset;
@@ -38,6 +41,10 @@ export function connectControls(): void {
     usePhoneSettings.setState({ notifications: !deny.checked });
     void catchUp();
   };
+
+  const denyCamera = element<HTMLInputElement>('deny-camera');
+  denyCamera.checked = !!usePhoneSettings.getState().cameraDenied;
+  denyCamera.onchange = () => usePhoneSettings.setState({ cameraDenied: denyCamera.checked });
 
   const largeText = element<HTMLInputElement>('large-text');
   largeText.checked = usePhoneSettings.getState().textScale > 1;

@@ -1,22 +1,18 @@
 import type { PickedFile } from '@/ports/fileExchange';
 import type { FilePath } from '@/ports/files';
 import * as changes from '@/rules/documents/changes';
+import type { DocumentDetails } from '@/rules/documents/draft';
 import { documentKind, nameWithExtension } from '@/rules/documents/kind';
-import { localUriOf, MAX_DOCUMENT_BYTES, type StoredDocument } from '@/rules/documents/schema';
+import type { StoredDocument } from '@/rules/documents/schema';
 import { readPassages, TEXT_PREVIEW_BYTES } from '@/rules/documents/textPreview';
 import { safeFileName } from '@/rules/fileName';
-import { Refusal } from '@/rules/refusal';
-import { timestampOf } from '@/rules/time/moment';
-import { discard } from './backup/disk';
-import { currentMoment } from './clock';
 import { deleteRecord } from './deleted';
 import { notifyError } from './errors/report';
+import { keepFiles } from './files/newFiles';
 import { outgoingPath, readFileStart } from './files/wholeFiles';
 import { ports } from './ports';
 import { commit } from './records';
 
-const NOT_COPIED = 'Could not copy that file, so it was not added.';
-const TOO_LARGE = 'That file is over 25 MB, so it was not added. Choose a smaller one.';
 const NO_APP = 'No app on this phone opens this kind of file. You can still share it.';
 
 export type Preview =
@@ -29,62 +25,45 @@ export function documentPath({ localUri }: Pick<StoredDocument, 'localUri'>): Fi
   return `documents/${localUri.split('/').map(safeFileName).join('/')}`;
 }
 
-function checkDocumentSize(bytes: number): void {
-  if (bytes > MAX_DOCUMENT_BYTES) throw new Refusal(TOO_LARGE);
+/** A document, or a file that is about to become one. */
+export type AnyFile = StoredDocument | PickedFile;
+
+export function pathOf(file: AnyFile): FilePath {
+  return 'path' in file ? file.path : documentPath(file);
 }
 
-async function keep(picked: PickedFile): Promise<StoredDocument | undefined> {
-  const { files, system } = ports();
-  const added: StoredDocument = {
-    id: system.newId(),
-    name: picked.name.trim() || 'Untitled',
-    mimeType: picked.mimeType,
-    sizeBytes: picked.sizeBytes,
-    localUri: localUriOf(system.newId()),
-    addedAt: timestampOf(currentMoment()),
-  };
-  let saved = false;
-  try {
-    await files.move(picked.path, documentPath(added));
-    saved = await commit((records) => ({ ...records, documents: records.documents.add([added]) }));
-    return saved ? added : undefined;
-  } finally {
-    if (!saved) await Promise.all([discard(picked.path), discard(documentPath(added))]);
-  }
+/** Of several pages, only the first is given the expiry, so that it alerts once. */
+export function addDocuments(
+  picked: PickedFile[],
+  { name, expiry }: DocumentDetails,
+): Promise<boolean> {
+  return keepFiles(picked, (files) => {
+    const pages = files.map((file, index) => (expiry && index === 0 ? { ...file, expiry } : file));
+    return commit((records) => changes.addDocuments(records, pages, name));
+  });
 }
 
-/** Has the user pick a file and keeps a copy. Gives nothing if they cancel, or after telling them why not. */
-export async function addDocument(): Promise<StoredDocument | undefined> {
-  try {
-    const picked = await ports().exchange.pick(checkDocumentSize);
-    return picked ? await keep(picked) : undefined;
-  } catch (error) {
-    notifyError('adding a document', error, NOT_COPIED);
-    return undefined;
-  }
-}
-
-export function renameDocument(id: string, name: string): Promise<boolean> {
-  return commit((records) => changes.renameDocument(records, id, name));
+export function editDocument(id: string, details: DocumentDetails): Promise<boolean> {
+  return commit((records) => changes.editDocument(records, id, details));
 }
 
 export function deleteDocument(id: string): Promise<boolean> {
   return deleteRecord('documents', id, ({ name }) => name);
 }
 
-export async function loadThumbnail(stored: StoredDocument): Promise<Preview> {
+export async function loadThumbnail(file: AnyFile): Promise<Preview> {
   const { files } = ports();
-  const path = documentPath(stored);
+  const path = pathOf(file);
   if ((await files.size(path)) === null) return { shows: 'unavailable' };
-  return documentKind(stored) === 'image'
+  return documentKind(file) === 'image'
     ? { shows: 'image', uri: await files.displayUri(path) }
     : { shows: 'icon' };
 }
 
-export async function loadPreview(stored: StoredDocument): Promise<Preview> {
-  const thumbnail = await loadThumbnail(stored);
-  if (thumbnail.shows !== 'icon' || documentKind(stored) !== 'text') return thumbnail;
-  const passages = readPassages(await readFileStart(documentPath(stored), TEXT_PREVIEW_BYTES));
+export async function loadPreview(file: AnyFile): Promise<Preview> {
+  const thumbnail = await loadThumbnail(file);
+  if (thumbnail.shows !== 'icon' || documentKind(file) !== 'text') return thumbnail;
+  const passages = readPassages(await readFileStart(pathOf(file), TEXT_PREVIEW_BYTES));
   return passages ? { shows: 'text', passages } : thumbnail;
 }
 

@@ -6,6 +6,7 @@ import { type Report, writeReport } from '@/rules/health/report/report';
 import type { ReportConventions } from '@/rules/health/report/style';
 import { VITAL_NAMES } from '@/rules/health/units';
 import { settleView, viewShowing } from '@/rules/health/view';
+import { type Attached, commitAttaching } from './attachments';
 import { currentMoment } from './clock';
 import { deleteRecord } from './deleted';
 import { notifyError } from './errors/report';
@@ -36,8 +37,12 @@ export function deleteVital(id: string): Promise<boolean> {
   return deleteRecord('vitals', id, ({ type }) => `${VITAL_NAMES[type]} reading`);
 }
 
-export function saveLabSummary(draft: LabDraft, id?: string): Promise<boolean> {
-  return commit((records, { newId }) =>
+export function saveLabSummary(
+  draft: LabDraft,
+  id?: string,
+  attached?: Attached,
+): Promise<boolean> {
+  return commitAttaching({ kind: 'labSummaries', id }, attached, (records, { newId }) =>
     changes.saveLabSummary(records, { ...draft, id: id ?? newId() }),
   );
 }

@@ -2,19 +2,35 @@ import * as changes from '@/rules/planner/changes';
 import type { ItemDraft } from '@/rules/planner/draft';
 import * as drag from '@/rules/planner/drag';
 import type { LocalTime } from '@/rules/time/localTime';
+import { type Attached, commitAttaching } from './attachments';
 import { deleteRecord } from './deleted';
 import { commit } from './records';
 
-export function addItem(draft: ItemDraft, undoText?: string): Promise<boolean> {
-  return commit((records, context) => changes.addItem(records, draft, context), undoText);
+export function addItem(
+  draft: ItemDraft,
+  undoText?: string,
+  attached?: Attached,
+): Promise<boolean> {
+  return commitAttaching(
+    { kind: 'plannerItems' },
+    attached,
+    (records, context) => changes.addItem(records, draft, context),
+    undoText,
+  );
 }
 
 export function editItem(
   target: changes.ItemTarget,
   draft: ItemDraft,
   undoText?: string,
+  attached?: Attached,
 ): Promise<boolean> {
-  return commit((records, context) => changes.editItem(records, target, draft, context), undoText);
+  return commitAttaching(
+    { kind: 'plannerItems', id: target.id },
+    attached,
+    (records, context) => changes.editItem(records, target, draft, context),
+    undoText,
+  );
 }
 
 export function deleteItem(target: changes.ItemTarget): Promise<boolean> {

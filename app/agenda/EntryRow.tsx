@@ -6,8 +6,10 @@ import { useFormat } from '@/components/common/format';
 import { Row, type RowProps } from '@/components/ui/Row';
 import type { AgendaEntry } from '@/rules/agenda/entry';
 import { canMove } from '@/rules/agenda/move';
+import { COLLECTION_OF_SOURCE } from '@/rules/records/collections';
 import { dayOf } from '@/rules/time/localTime';
 import { joinDetails } from '@/rules/words';
+import { useAttachmentCount } from '@/stores/attachments';
 import { describeOutcome, describeWhen } from './describeEntry';
 import { KINDS } from './kinds';
 import { MoveButton } from './MoveButton';
@@ -18,11 +20,16 @@ export function EntryRow({ entry, ...row }: { entry: AgendaEntry } & Partial<Row
   const format = useFormat();
   const open = useOpenOccurrence();
   const { occurrence, title, state, amountMinor } = entry;
+  const attached = useAttachmentCount({
+    kind: COLLECTION_OF_SOURCE[occurrence.source],
+    id: occurrence.id,
+  });
   return (
     <Row
       title={title}
       detail={joinDetails(describeWhen(entry, format), describeOutcome(entry, format))}
       figure={amountMinor === undefined ? undefined : format.money(amountMinor)}
+      attached={attached}
       struck={state === 'done'}
       check={
         entry.counted ? (

@@ -2,6 +2,7 @@ import Bell from 'lucide-react-native/icons/bell';
 import Calendar from 'lucide-react-native/icons/calendar';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import FileClock from 'lucide-react-native/icons/file-clock';
 import HexagonOutline from 'lucide-react-native/icons/hexagon';
 import Receipt from 'lucide-react-native/icons/receipt';
 import type { Glyph } from '@/components/icons/Icon';
@@ -15,4 +16,5 @@ export const KINDS: Record<EntryKind, { name: string; icon: Glyph; color: string
   habit: { name: 'Habit', icon: HexagonOutline, color: SWATCHES.green.light },
   reminder: { name: 'Reminder', icon: Bell, color: SWATCHES.orange.light },
   bill: { name: 'Bill', icon: Receipt, color: SWATCHES.gold.light },
+  expiry: { name: 'Document', icon: FileClock, color: SWATCHES.gold.light },
 };

@@ -17,6 +17,7 @@ export function useOpenOccurrence(): (occurrence: Occurrence) => void {
         refill: () => navigation.navigate('ReminderHistory', { id }, OR_GO_BACK),
         habit: () => navigation.navigate('HabitDetail', { id }, OR_GO_BACK),
         cancelBy: () => open.bill(),
+        expiry: () => navigation.navigate('DocumentView', { id }, OR_GO_BACK),
         bill: () => navigation.navigate('BillDetail', { id }, OR_GO_BACK),
       };
       open[source]();

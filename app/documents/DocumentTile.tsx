@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import FileX from 'lucide-react-native/icons/file-x';
 import type { ReactNode } from 'react';
-import { Image, StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Badge } from '@/components/common/Badge';
 import { useFormat } from '@/components/common/format';
 import { Tappable } from '@/components/common/Tappable';
@@ -12,8 +12,9 @@ import { RADIUS, SPACE } from '@/constants/sizes';
 import { documentKind, typeLabel } from '@/rules/documents/kind';
 import type { StoredDocument } from '@/rules/documents/schema';
 import { loadThumbnail } from '@/stores/documents';
-import { describeDocument } from './describeDocument';
+import { describeDocument, describeExpiry } from './describeDocument';
 import { KIND_ICONS } from './kindIcons';
+import { PageTop } from './PageTop';
 import { usePreview } from './usePreview';
 
 export function DocumentTile({ stored }: { stored: StoredDocument }): ReactNode {
@@ -23,22 +24,15 @@ export function DocumentTile({ stored }: { stored: StoredDocument }): ReactNode 
   const { preview, showIcon } = usePreview(stored, loadThumbnail);
   const unavailable = preview?.shows === 'unavailable';
   const detail = unavailable ? 'File unavailable' : describeDocument(stored, format);
+  const expiry = stored.expiry && describeExpiry(stored.expiry, format);
   return (
     <Tappable
-      label={`${stored.name}, ${detail}`}
+      label={[stored.name, detail, expiry?.text].filter(Boolean).join(', ')}
       onPress={() => navigation.navigate('DocumentView', { id: stored.id })}
       style={styles.tile}
     >
       <View aria-hidden style={styles.picture}>
-        {preview?.shows === 'image' && (
-          <Image
-            source={{ uri: preview.uri }}
-            // Android then decodes a photograph at the tile's size.
-            resizeMethod="resize"
-            onError={showIcon}
-            style={StyleSheet.absoluteFill}
-          />
-        )}
+        {preview?.shows === 'image' && <PageTop uri={preview.uri} onError={showIcon} />}
         {preview?.shows === 'icon' && (
           <>
             <Icon glyph={KIND_ICONS[documentKind(stored)]} tone="ink" size={40} />
@@ -54,6 +48,11 @@ export function DocumentTile({ stored }: { stored: StoredDocument }): ReactNode 
         <Text size="small" tone={unavailable ? 'bad' : 'muted'}>
           {detail}
         </Text>
+        {expiry && (
+          <Text size="small" tone={expiry.tone}>
+            {expiry.text}
+          </Text>
+        )}
       </View>
     </Tappable>
   );

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import CalendarX from 'lucide-react-native/icons/calendar-x';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import FileX from 'lucide-react-native/icons/file-x';
 import Pencil from 'lucide-react-native/icons/pencil';
@@ -18,11 +19,13 @@ import { Screen } from '@/components/ui/Screen';
 import { SPACE } from '@/constants/sizes';
 import { documentKind, typeLabel } from '@/rules/documents/kind';
 import type { StoredDocument } from '@/rules/documents/schema';
+import { joinDetails } from '@/rules/words';
 import { deleteDocument, handOverDocument, loadPreview } from '@/stores/documents';
 import { useRecords } from '@/stores/records';
-import { describeDocument } from './describeDocument';
+import { describeDocument, describeExpiry } from './describeDocument';
 import { ImagePreview } from './ImagePreview';
 import { KIND_ICONS } from './kindIcons';
+import { mayDeleteFrom, OwnersRow, useOwners } from './owners';
 import { TextPreview } from './TextPreview';
 import { usePreview } from './usePreview';
 
@@ -34,8 +37,13 @@ function DocumentPage({ stored }: { stored: StoredDocument }): ReactNode {
   const [busy, whileBusy] = useBusy();
   const { id, name } = stored;
   const unavailable = preview?.shows === 'unavailable';
-  const remove = (): Promise<boolean> => deleteDocument(id);
+  const owners = useOwners(id);
+  const expiry = stored.expiry && describeExpiry(stored.expiry, format);
   const sideBySide = { grow: true, iconOnly: largeText, disabled: busy };
+
+  async function remove(): Promise<void> {
+    if (await mayDeleteFrom(owners)) await deleteDocument(id);
+  }
 
   function handOver(way: 'share' | 'open'): Promise<void> {
     return whileBusy(() => handOverDocument(stored, way));
@@ -43,28 +51,38 @@ function DocumentPage({ stored }: { stored: StoredDocument }): ReactNode {
 
   return (
     <Screen
-      eyebrow={describeDocument(stored, format)}
+      eyebrow={joinDetails(describeDocument(stored, format), expiry?.text)}
       title={name}
       footer={
-        !unavailable && (
-          <View style={styles.changes}>
-            <Button
-              label="Rename"
-              icon={Pencil}
-              small
-              {...sideBySide}
-              onPress={() => navigation.navigate('DocumentRename', { id })}
-            />
-            <Button
-              label="Delete"
-              variant="danger"
-              icon={Trash}
-              small
-              {...sideBySide}
-              onPress={remove}
-            />
-          </View>
-        )
+        <View style={styles.footer}>
+          <OwnersRow owners={owners} />
+          {!unavailable && (
+            <View style={styles.changes}>
+              <Button
+                label="Rename"
+                icon={Pencil}
+                small
+                {...sideBySide}
+                onPress={() => navigation.navigate('DocumentForm', { id, renames: true })}
+              />
+              <Button
+                label="Expiry"
+                icon={CalendarX}
+                small
+                {...sideBySide}
+                onPress={() => navigation.navigate('DocumentForm', { id })}
+              />
+              <Button
+                label="Delete"
+                variant="danger"
+                icon={Trash}
+                small
+                {...sideBySide}
+                onPress={remove}
+              />
+            </View>
+          )}
+        </View>
       }
       dock={
         <>
@@ -122,5 +140,6 @@ export function DocumentView({ route }: RouteProps<'DocumentView'>): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  changes: { flexDirection: 'row', gap: SPACE.small, paddingBottom: SPACE.small },
+  footer: { gap: SPACE.tight, paddingBottom: SPACE.tight },
+  changes: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.small },
 });

@@ -1,4 +1,5 @@
-import { DocumentRename } from './DocumentRename';
+import type { PickedFile } from '@/ports/fileExchange';
+import { DocumentForm, NewDocument } from './DocumentForm';
 import { DocumentsScreen } from './DocumentsScreen';
 import { DocumentView } from './DocumentView';
 
@@ -7,9 +8,16 @@ declare global {
     interface RootParamList {
       Documents: undefined;
       DocumentView: { id: string };
-      DocumentRename: { id: string };
+      DocumentForm: { id: string; renames?: boolean };
+      /** The id only tells one pick's form from another's. */
+      NewDocument: { id: string; files: PickedFile[] };
     }
   }
 }
 
-export const documentsScreens = { Documents: DocumentsScreen, DocumentView, DocumentRename };
+export const documentsScreens = {
+  Documents: DocumentsScreen,
+  DocumentView,
+  DocumentForm,
+  NewDocument,
+};

@@ -1,5 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { AttachField } from '@/app/attachments/AttachField';
+import { useAttachments } from '@/app/attachments/useAttachments';
 import type { RouteProps } from '@/app/navigation/routes';
 import { DateField, TextField, TitleField } from '@/components/ui/form/fields';
 import { FormScreen } from '@/components/ui/form/FormScreen';
@@ -8,7 +10,6 @@ import { type LabDraft, labDraftSchema } from '@/rules/health/draft';
 import { currentMoment } from '@/stores/clock';
 import { deleteLabSummary, saveLabSummary } from '@/stores/health';
 import { currentRecords } from '@/stores/records';
-import { AttachmentField } from './AttachmentField';
 import { Disclaimer } from './Disclaimer';
 
 export function LabForm({ route }: RouteProps<'LabForm'>): ReactNode {
@@ -18,13 +19,14 @@ export function LabForm({ route }: RouteProps<'LabForm'>): ReactNode {
     (): LabDraft =>
       lab ?? { title: '', date: currentMoment().today, summary: '', documentId: null },
   );
+  const attachments = useAttachments('labSummaries', lab?.id);
   return (
     <FormScreen
       eyebrow={lab ? 'Edit' : 'New'}
       title="Lab summary"
       footer={<Disclaimer />}
-      form={form}
-      onSave={(draft) => saveLabSummary(draft, lab?.id)}
+      form={attachments.guard(form)}
+      onSave={(draft) => saveLabSummary(draft, lab?.id, attachments)}
       onDelete={lab && (() => deleteLabSummary(lab.id))}
     >
       <TitleField
@@ -41,7 +43,7 @@ export function LabForm({ route }: RouteProps<'LabForm'>): ReactNode {
         style={styles.summary}
         {...form.field('summary')}
       />
-      <AttachmentField {...form.field('documentId')} />
+      <AttachField attachments={attachments} />
     </FormScreen>
   );
 }

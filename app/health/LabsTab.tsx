@@ -12,11 +12,13 @@ import { List } from '@/components/ui/List';
 import { Row } from '@/components/ui/Row';
 import { needsSearch, SearchBox } from '@/components/ui/SearchBox';
 import { SPACE } from '@/constants/sizes';
+import { documentsOf } from '@/rules/attachments/links';
 import { labsNewestFirst } from '@/rules/health/readings';
 import type { LabSummary } from '@/rules/health/schema';
 import { filterByQuery } from '@/rules/search/filter';
 import { formatDay } from '@/rules/time/wording';
 import { joinDetails } from '@/rules/words';
+import { useAttachmentCount } from '@/stores/attachments';
 import { useRecords } from '@/stores/records';
 
 /** More than a row can show, even on a tablet. */
@@ -29,12 +31,15 @@ function textOf({ title, summary, date }: LabSummary): string {
 function LabRow({ lab }: { lab: LabSummary }): ReactNode {
   const navigation = useNavigation();
   const format = useFormat();
-  const attached = useRecords(({ documents }) => documents.get(lab.documentId ?? ''));
+  const owner = { kind: 'labSummaries', id: lab.id } as const;
+  const count = useAttachmentCount(owner);
+  const attached = useRecords((records) => count === 1 && documentsOf(records, owner)[0]);
   const excerpt = lab.summary.slice(0, EXCERPT_LENGTH).split(/\s*\n\s*/);
   return (
     <Row
       title={lab.title}
       detail={joinDetails(format.nearDay(lab.date, 'short'), ...excerpt)}
+      attached={attached ? 0 : count}
       onPress={() => navigation.navigate('LabForm', { id: lab.id })}
       endIcon={!attached && <Icon glyph={ChevronRight} size={18} tone="muted" />}
       actions={

@@ -1,6 +1,7 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import Pin from 'lucide-react-native/icons/pin';
 import PinOff from 'lucide-react-native/icons/pin-off';
+import Share from 'lucide-react-native/icons/share';
 import Trash from 'lucide-react-native/icons/trash';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
@@ -15,6 +16,7 @@ import { BackButton } from '@/components/ui/Dock';
 import { ErrorLine } from '@/components/ui/Hint';
 import { Screen } from '@/components/ui/Screen';
 import { confirm } from '@/components/ui/sheets/confirm';
+import { isBlank } from '@/rules/notes/changes';
 import { describeExcess } from '@/rules/notes/limits';
 import type { NoteDraft } from '@/stores/notes/noteDraft';
 import { useRecords } from '@/stores/records';
@@ -73,6 +75,7 @@ export function EditorFrame({ draft, title, dock, children }: EditorFrameProps):
   const { decimalMark } = useFormat();
   const { largeText } = useTheme();
   const pinned = useStore(draft.state, ({ note }) => note.pinned);
+  const blank = useStore(draft.state, ({ note }) => isBlank(note));
   const saving = useStore(draft.state, (state) => state.saving);
   const over = useStore(draft.state, ({ excess }) => excess.content);
   const longTitle = useStore(draft.state, ({ excess }) => excess.title > 0);
@@ -97,6 +100,14 @@ export function EditorFrame({ draft, title, dock, children }: EditorFrameProps):
             iconOnly={largeText}
             small
             onPress={() => draft.edit({ pinned: !pinned })}
+          />
+          <Button
+            label="Share"
+            icon={Share}
+            iconOnly
+            small
+            disabled={blank}
+            onPress={() => draft.share()}
           />
           <Button label="Delete" variant="danger" icon={Trash} iconOnly small onPress={remove} />
         </>

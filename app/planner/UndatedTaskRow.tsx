@@ -10,6 +10,7 @@ import type { Occurrence } from '@/rules/agenda/schema';
 import type { PlannerItem } from '@/rules/planner/schema';
 import { joinDetails } from '@/rules/words';
 import { setOccurrenceState } from '@/stores/agenda';
+import { useAttachmentCount } from '@/stores/attachments';
 
 /** A task shown without its date: one that has none, or one that is done. */
 export function UndatedTaskRow({ task, note }: { task: PlannerItem; note?: string }): ReactNode {
@@ -18,10 +19,12 @@ export function UndatedTaskRow({ task, note }: { task: PlannerItem; note?: strin
   const open = useOpenOccurrence();
   const occurrence: Occurrence = { source: 'item', id, slot: format.today };
 
+  const attached = useAttachmentCount({ kind: 'plannerItems', id: occurrence.id });
   return (
     <Row
       title={title}
       detail={joinDetails(note, describeItem(task))}
+      attached={attached}
       struck={done}
       onPress={() => open(occurrence)}
       check={

@@ -5,6 +5,7 @@ import { ZoneChangeBanner } from '@/app/alerts/ZoneChangeBanner';
 import { BackupNudge } from '@/app/backup/BackupNudge';
 import { BillEntryRow } from '@/app/bills/BillEntryRow';
 import { cancelQuestionRows } from '@/app/bills/CancelQuestion';
+import { ExpiryRow, expiryRows } from '@/app/documents/expiryRows';
 import { HabitEntryRow } from '@/app/habits/HabitEntryRow';
 import { DOSE_GROUPS, refillRows } from '@/app/medicines/todayRows';
 import { checklistRows } from '@/app/notes/checklistRows';
@@ -40,6 +41,7 @@ const ROWS: Record<EntryKind, KindRows> = {
   appointment: { Row: DueRow },
   reminder: { Row: ReminderEntryRow, group: DOSE_GROUPS },
   habit: { Row: HabitEntryRow },
+  expiry: { Row: ExpiryRow },
   bill: { Row: BillEntryRow },
 };
 
@@ -52,7 +54,7 @@ export const EXTRA_ROWS: Record<Place, ((records: Records, day: Moment) => React
   schedule: [refillRows],
   habits: [],
   bills: [],
-  afterBills: [checklistRows, cancelQuestionRows],
+  afterBills: [expiryRows, checklistRows, cancelQuestionRows],
 };
 
 function LapsedRow({ entry: { title, start } }: { entry: AgendaEntry }): ReactNode {

@@ -26,6 +26,7 @@
       <div id="palettes"></div>
       <h3>Phone settings</h3>
       <label><input id="deny-permission" type="checkbox" /> Deny notification permission</label>
+      <label><input id="deny-camera" type="checkbox" /> Deny the camera</label>
       <label><input id="large-text" type="checkbox" /> Text at 200%</label>
       <button id="close-controls">Back to Daykeep</button>
     </aside>

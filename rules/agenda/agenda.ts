@@ -1,5 +1,6 @@
 import { cancelBySource } from '@/rules/bills/cancelBy';
 import { billSource } from '@/rules/bills/source';
+import { expirySource } from '@/rules/documents/expiry';
 import { groupBy } from '@/rules/groupBy';
 import { habitSource } from '@/rules/habits/source';
 import { refillSource } from '@/rules/medicines/refillSource';
@@ -16,6 +17,7 @@ export const SOURCES: Record<Occurrence['source'], AgendaSource> = {
   item: itemSource,
   habit: habitSource,
   bill: billSource,
+  expiry: expirySource,
   cancelBy: cancelBySource,
   refill: refillSource,
 };

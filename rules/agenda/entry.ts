@@ -7,7 +7,7 @@ import { type Clock, type LocalTime, makeClock } from '@/rules/time/localTime';
 import type { Moment } from '@/rules/time/moment';
 import type { Occurrence, OccurrenceState } from './schema';
 
-export type EntryKind = PlannerItem['type'] | 'reminder' | 'habit' | 'bill';
+export type EntryKind = PlannerItem['type'] | 'reminder' | 'habit' | 'bill' | 'expiry';
 
 /** One occurrence as it shows on one day. An item of several days has an entry on each. */
 export interface AgendaEntry {

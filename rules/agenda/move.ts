@@ -1,3 +1,4 @@
+import { inheritAttachments } from '@/rules/attachments/links';
 import { editItem, planTask } from '@/rules/planner/changes';
 import { toItemDraft } from '@/rules/planner/draft';
 import { moveItemToDay } from '@/rules/planner/missed';
@@ -58,7 +59,8 @@ function moveReminder(
     // A reminder is a time, so without one it is a task.
     const { title, note: notes } = reminder;
     const task = newItem({ type: 'task', title, notes, start: null }, context);
-    const rest = deleteRecords(records, 'reminders', [id]);
+    const handedOn = inheritAttachments(records, { kind: 'reminders', id }, [task.id]);
+    const rest = deleteRecords(handedOn, 'reminders', [id]);
     return { ...rest, plannerItems: rest.plannerItems.add([task]) };
   }
   const sameTime = timeOn(day, clockOf(reminder.at), now);

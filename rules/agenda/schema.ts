@@ -16,7 +16,7 @@ const reminderOccurrenceSchema = v.object({
 });
 
 const dayOccurrenceSchema = v.object({
-  source: v.picklist(['item', 'habit', 'bill', 'cancelBy', 'refill']),
+  source: v.picklist(['item', 'habit', 'bill', 'cancelBy', 'refill', 'expiry']),
   id: idField,
   /** An item's day is in its own zone, and a bill's is the one on which it is due. */
   slot: dayField,

@@ -103,7 +103,7 @@ export function todayAgenda(records: Records, now: Moment): TodayAgenda {
     return on(day)
       .filter((entry) => !endsBefore(entry, day, now))
       .concat(on(next).filter(({ allDay, start }) => !allDay && start >= midnight && start < end))
-      .filter(({ kind }) => kind !== 'habit' && kind !== 'bill');
+      .filter(({ kind }) => kind !== 'habit' && kind !== 'bill' && kind !== 'expiry');
   }
 
   return {

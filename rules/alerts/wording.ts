@@ -10,6 +10,7 @@ const PRIVATE_TITLES: Record<Occurrence['source'], string> = {
   item: 'Something is planned',
   habit: 'Habit reminder',
   bill: 'A bill is due',
+  expiry: 'A document expires',
   cancelBy: 'A membership needs an answer',
   refill: 'Reminder',
 };

@@ -30,12 +30,16 @@ export function documentKind({ name, mimeType }: Typed): DocumentKind {
 
 const USUAL_EXTENSIONS = new Map([
   ['application/pdf', '.pdf'],
+  ['image/gif', '.gif'],
+  ['image/heic', '.heic'],
+  ['image/heif', '.heif'],
   ['image/jpeg', '.jpg'],
   ['image/png', '.png'],
+  ['image/webp', '.webp'],
   ['text/plain', '.txt'],
 ]);
 
-/** Some pickers give a name without an extension, which other apps need to tell the type. */
+/** A photo's name has no extension, which other apps need to tell the type. */
 export function nameWithExtension({ name, mimeType }: Typed): string {
   return splitFileName(name).extension ? name : name + (USUAL_EXTENSIONS.get(mimeType) ?? '');
 }

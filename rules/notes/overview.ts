@@ -27,6 +27,10 @@ export function describeProgress(items: readonly ChecklistItem[]): string | unde
   return `${written.filter(({ checked }) => checked).length} of ${written.length} checked`;
 }
 
+export function describeNote({ kind, items }: Note): string {
+  return kind === 'text' ? 'Note' : joinDetails('List', describeProgress(items));
+}
+
 /** One line of what follows the heading: the text, or the items still to do. */
 export function noteGist(note: Note): string {
   const titled = note.title.trim() !== '';
@@ -41,6 +45,12 @@ export function noteGist(note: Note): string {
 
 export function noteText({ title, body, items }: Note): string {
   return [title, body, ...items.map(({ text }) => text)].join('\n');
+}
+
+/** For another app. Pasted into a list, the items come back with their ticks. */
+export function noteAsText({ title, body, items }: Note): string {
+  const lines = items.filter(hasText).map(({ text, checked }) => `${checked ? '☑' : '☐'} ${text}`);
+  return [title.trim(), body.trimEnd(), lines.join('\n')].filter(Boolean).join('\n\n');
 }
 
 export const newestNotes = memoize((notes: Table<Note>): readonly Note[] =>

@@ -1,3 +1,4 @@
+import { inheritAttachments } from '@/rules/attachments/links';
 import type { ChangeContext, Records } from '@/rules/records/records';
 import { deleteRecords } from '@/rules/records/references';
 import { dueAgainOn, type RepeatAfter } from '@/rules/recurrence/repeatAfter';
@@ -22,7 +23,8 @@ function addNext(
     context,
   );
   const plannerItems = records.plannerItems.put([{ ...task, nextId: next.id }]).add([next]);
-  return { ...records, plannerItems };
+  const from = { kind: 'plannerItems', id: task.id } as const;
+  return inheritAttachments({ ...records, plannerItems }, from, [next.id]);
 }
 
 /** A next task that has been worked on stays, and ticking this one again adds no second. */

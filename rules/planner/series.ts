@@ -4,6 +4,7 @@ import {
   occurrenceKey,
   type OccurrenceMark,
 } from '@/rules/agenda/schema';
+import { inheritAttachments } from '@/rules/attachments/links';
 import type { Records } from '@/rules/records/records';
 import { deleteRecords } from '@/rules/records/references';
 import { countBefore, nextOccurrences } from '@/rules/recurrence/expand';
@@ -186,9 +187,13 @@ export function saveSeries(
     return start && heir?.alerts?.length ? { ...snooze, id: heir.id } : [];
   });
   const { plannerItems, occurrenceMarks } = records;
+  const [first] = old.rows;
+  const added = [...ids].filter((id) => !was.has(id));
   return deleteRecords(
     {
-      ...records,
+      ...(first
+        ? inheritAttachments(records, { kind: 'plannerItems', id: first.id }, added)
+        : records),
       plannerItems: plannerItems.put(
         changed.map((row) => ({ ...row, updatedAt: timestampOf(now) })),
       ),

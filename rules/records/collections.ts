@@ -115,6 +115,7 @@ export const COLLECTION_OF_SOURCE = {
   reminder: 'reminders',
   habit: 'habits',
   bill: 'bills',
+  expiry: 'documents',
   cancelBy: 'bills',
   refill: 'reminders',
 } as const satisfies Record<Occurrence['source'], CollectionName>;
@@ -227,7 +228,7 @@ const DECLARED = {
     schema: documentSchema,
     layout: scattered(),
     inBackups: 'required',
-    affectsAlerts: false,
+    affectsAlerts: true,
     search: { text: ({ name }) => name, date: ({ addedAt }) => addedAt },
     references: [],
   },

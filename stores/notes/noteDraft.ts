@@ -1,10 +1,11 @@
 import { createStore, type StoreApi } from 'zustand';
 import { blankNote, isBlank, isErasure, putNote, writeNote } from '@/rules/notes/changes';
 import { type Excess, excessOf, withinLimits } from '@/rules/notes/limits';
-import { noteHeading } from '@/rules/notes/overview';
+import { noteAsText, noteHeading } from '@/rules/notes/overview';
 import type { Note } from '@/rules/notes/schema';
 import { currentMoment } from '@/stores/clock';
 import { deleteRecord } from '@/stores/deleted';
+import { notifyError } from '@/stores/errors/report';
 import { notify } from '@/stores/notices';
 import { ports } from '@/stores/ports';
 import { commit, currentRecords } from '@/stores/records';
@@ -91,6 +92,12 @@ export class NoteDraft {
     // What was typed during a retry should not wait for the next one.
     else if (saving === 'failed') return this.save();
     return saved && excess.title + excess.content === 0;
+  }
+
+  async share(): Promise<void> {
+    await ports()
+      .exchange.shareText(noteAsText(this.note))
+      .catch((error) => notifyError('sharing', error, 'Could not share the note.'));
   }
 
   /** Gives up whatever is unsaved. */

@@ -5,6 +5,7 @@ import { pickers } from '@/device/pickers';
 import { mockNativeFiles } from '../support/nativeFiles';
 
 jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
+jest.mock('expo-intent-launcher', () => ({}));
 // Asking for the library or the microphone would throw, since this has no way to.
 jest.mock('expo-image-picker', () => ({
   launchCameraAsync: jest.fn(),

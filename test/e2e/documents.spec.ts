@@ -24,8 +24,10 @@ test('a real image and a real PDF come back byte for byte after a reload', async
   await app.more('Documents');
   await expect(app.text('No documents yet')).toBeVisible();
   await app.chooseFile('Add document', 'X-ray 🦷.png', image);
+  await app.tap('Save');
   await expect(app.button(/^X-ray/).locator('img')).toHaveJSProperty('naturalWidth', 1024);
   await app.chooseFile('Add document', 'scan.pdf', pdf);
+  await app.tap('Save');
   await app.tap(/^scan\.pdf/);
   await app.tap('Rename');
   await app.fill('Name', ' ');
@@ -50,6 +52,7 @@ test('text is previewed, and a deleted document returns with its file', async ({
   await app.open();
   await app.more('Documents');
   await app.chooseFile('Add document', 'codes.txt', Buffer.from('Gate: <b>4711</b> €'));
+  await app.tap('Save');
   await app.tap(/^codes/);
   await app.tap('Delete');
   await expect(app.text('No documents yet')).toBeVisible();
@@ -62,6 +65,7 @@ test('an image that cannot be drawn can still be opened', async ({ app, page }) 
   await app.open();
   await app.more('Documents');
   await app.chooseFile('Add document', 'scan.tiff', Buffer.from('II*'));
+  await app.tap('Save');
   await app.tap(/^scan/);
   await expect(app.text(/^Tap Open to see/)).toBeVisible();
 });
@@ -81,4 +85,42 @@ test('a missing file says so and can be removed', async ({ app }) => {
   await expect(app.text('File unavailable')).toBeVisible();
   await app.tap('Remove');
   await expect(app.text('No documents yet')).toBeVisible();
+});
+
+test('Documents is busy while a file comes in, and asks what to call it', async ({ app, page }) => {
+  await app.open();
+  await app.more('Documents');
+  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), app.tap('Add document')]);
+  await expect(app.text('Copying to Daykeep…')).toBeVisible();
+  await chooser.setFiles({ name: 'scan01.txt', mimeType: 'text/plain', buffer: Buffer.from('A') });
+  await expect(app.control('textbox', 'Name')).toHaveValue('scan01');
+  await app.fill('Name', 'Warranty');
+  await app.tap('Save');
+  await expect(app.button(/^Warranty\.txt/)).toBeVisible();
+  await expect(app.text('Copying to Daykeep…')).toBeHidden();
+});
+
+test('an expiry alerts, waits on Today and shows in the planner', async ({ app }) => {
+  await app.open();
+  await app.more('Documents');
+  await app.tap('Add a photo');
+  await app.chooseFile('Take a photo', 'a.png', await readFile('assets/images/icon.png'));
+  await app.fill('Name', 'Passport');
+  await app.pick('Expires', '2027-01-16');
+  await app.choose('Remind me', '1 week before');
+  await app.tap('Save');
+  await expect(app.text('Expires 16 Jan')).toBeVisible();
+  await app.tap('Back');
+  await app.tab('Today');
+  await expect(app.text('Documents to renew')).toBeHidden();
+
+  await app.advanceTo('2027-01-09T09:00');
+  await expect(app.alert('Passport')).toContainText('Expires Sat 16 Jan');
+  await app.reload();
+  await app.tap('Passport expires, Sat 16 Jan · in 7 days');
+  await expect(app.control('heading', 'Passport')).toBeVisible();
+  await app.advanceTo('2027-01-16T08:00');
+  await app.reload();
+  await app.tab('Planner');
+  await expect(app.button(/^Passport expires, /)).toBeVisible();
 });

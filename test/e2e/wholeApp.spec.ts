@@ -105,6 +105,7 @@ test('acceptance check 12: offline', async ({ app, page, context, baseURL }) => 
 
   await goOnTo('Documents');
   await app.chooseFile('Add document', 'gate.txt', 'Code 4711');
+  await app.tap('Save');
   await app.tap(/^gate/);
   await expect(app.text('Code 4711')).toBeVisible();
   await app.tap('Back');

@@ -1,10 +1,15 @@
 import fc from 'fast-check';
 import * as v from 'valibot';
-import { renameSchema } from '@/rules/documents/changes';
+import { editDocument } from '@/rules/documents/changes';
+import { documentDraftSchema } from '@/rules/documents/draft';
 import { documentKind, nameWithExtension, typeLabel } from '@/rules/documents/kind';
 import { formatBytes } from '@/rules/documents/size';
 import { readPassages } from '@/rules/documents/textPreview';
 import { safeFileName } from '@/rules/fileName';
+import { recordsWith } from '../support/builders';
+import { aDocument } from '../support/notesAndDocuments';
+
+const named = (name) => ({ name, expiresOn: null, noticeDays: 30 });
 
 describe('file names', () => {
   test.each([
@@ -62,11 +67,13 @@ describe('renaming', () => {
     ['Flat v1.2', '.pdf', 'Flat v1.2.pdf'],
     ['Flat', '', 'Flat'],
   ])('%j with %j gives %j', (stem, extension, name) => {
-    expect(v.parse(renameSchema(extension), { stem })).toBe(name);
+    const records = recordsWith({ documents: [aDocument({ id: 'a', name: `Old${extension}` })] });
+    const details = v.parse(documentDraftSchema(extension), named(stem));
+    expect(editDocument(records, 'a', details).documents.get('a').name).toBe(name);
   });
 
   test.each(['  ', '.pdf', 'x'.repeat(121)])('%j is refused', (stem) => {
-    expect(v.safeParse(renameSchema('.pdf'), { stem }).success).toBe(false);
+    expect(v.safeParse(documentDraftSchema('.pdf'), named(stem)).success).toBe(false);
   });
 });
 

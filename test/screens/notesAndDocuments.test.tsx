@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { addDocument } from '@/stores/documents';
 import { currentRecords } from '@/stores/records';
+import { addDocument } from '../support/attachments';
 import { recordsWith } from '../support/builders';
 import { aChecklist, textsOf } from '../support/notesAndDocuments';
 import { press, renderApp, settle, type } from '../support/renderApp';

@@ -1,12 +1,7 @@
 import { MAX_DOCUMENT_BYTES } from '@/rules/documents/schema';
-import {
-  addDocument,
-  deleteDocument,
-  documentPath,
-  handOverDocument,
-  loadPreview,
-} from '@/stores/documents';
+import { deleteDocument, documentPath, handOverDocument, loadPreview } from '@/stores/documents';
 import { currentRecords } from '@/stores/records';
+import { addDocument } from '../support/attachments';
 import { recordsWith } from '../support/builders';
 import { aDocument } from '../support/notesAndDocuments';
 import { createPhone, launchPhone } from '../support/phone';
@@ -115,7 +110,7 @@ test('the user hears when no app opens a file', async () => {
 
 test('a launch sweeps what picking, sharing and printing left, and nothing else', async () => {
   const phone = await createPhone();
-  for (const folder of ['picked', 'outgoing/1', 'Print', 'fonts']) {
+  for (const folder of ['picked', 'ImagePicker', 'outgoing/1', 'Print', 'fonts']) {
     phone.files.contents.set(`cache/${folder}/a`, Uint8Array.of(1));
   }
   await phone.launch();

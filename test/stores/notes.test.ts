@@ -149,3 +149,10 @@ test('Undo reaches a list that was opened again, and keeps what was typed there'
   expect(textsOf(again.note.items)).toEqual(['+milk', 'six eggs']);
   expect(stored().items).toEqual(again.note.items);
 });
+
+test('a list is shared as text, with what was just typed', async () => {
+  const { phone, draft } = await edit(aChecklist(['+milk', 'eggs']));
+  enterItemText(draft, 'eggs', 'six eggs\n');
+  await draft.share();
+  expect(phone.exchange.sharedTexts).toEqual(['Shopping\n\n☑ milk\n☐ six eggs']);
+});

@@ -8,8 +8,9 @@ import {
   stageRepair,
   stageSnapshot,
 } from '@/stores/backup/restore';
-import { addDocument, documentPath } from '@/stores/documents';
+import { documentPath } from '@/stores/documents';
 import { commit, currentRecords } from '@/stores/records';
+import { addDocument } from './attachments';
 import { anExpense, at } from './builders';
 
 export const atOnce = async () => undefined;

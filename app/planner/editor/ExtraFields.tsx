@@ -1,5 +1,7 @@
 import type { ReactNode } from 'react';
 import { KINDS } from '@/app/agenda/kinds';
+import { foldedAttachments } from '@/app/attachments/AttachField';
+import type { Attachments } from '@/app/attachments/useAttachments';
 import { AlertField } from '@/app/planner/fields/AlertField';
 import { RuleField } from '@/app/planner/fields/RuleField';
 import { ColorField } from '@/components/ui/form/ColorField';
@@ -19,6 +21,7 @@ import { ZoneField } from './ZoneField';
 
 interface ExtraFieldsProps {
   form: Form<ItemDraft, ItemDraft>;
+  attachments: Attachments;
   isCopy: boolean;
   /** The day that the repeat is reckoned from. */
   repeatDay: Day;
@@ -28,6 +31,7 @@ interface ExtraFieldsProps {
 /** Everything that an item can do without, folded away until it is used. */
 export function ExtraFields({
   form,
+  attachments,
   isCopy,
   repeatDay,
   showsNextDates,
@@ -97,6 +101,10 @@ export function ExtraFields({
         { name: 'Colour', used: !!values.color, row: color, more: 'To spot it in the planner' },
         { name: 'Notes', used: !!values.notes, row: notes },
         { name: 'Step', used: values.steps.length > 0, row: steps, many: true },
+        foldedAttachments(
+          attachments,
+          !!recurrence && 'Attachments are the same for the whole repeat.',
+        ),
       ]}
     />
   );

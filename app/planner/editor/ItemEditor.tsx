@@ -2,6 +2,7 @@ import Copy from 'lucide-react-native/icons/copy';
 import { type ReactNode, useState } from 'react';
 import { KINDS } from '@/app/agenda/kinds';
 import { PermissionBanner } from '@/app/alerts/PermissionBanner';
+import { useAttachments } from '@/app/attachments/useAttachments';
 import type { RouteProps } from '@/app/navigation/routes';
 import { useLeaveWhenGone } from '@/app/navigation/useLeaveWhenGone';
 import { chooseScope } from '@/app/planner/chooseScope';
@@ -27,6 +28,7 @@ import { withOpenSteps } from '@/rules/planner/steps';
 import { whenOf, withWhen } from '@/rules/planner/when';
 import { isSameRule } from '@/rules/recurrence/compare';
 import { dayOf, type LocalTime } from '@/rules/time/localTime';
+import { commitAttaching } from '@/stores/attachments';
 import { currentMoment } from '@/stores/clock';
 import { notify } from '@/stores/notices';
 import { addItem, deleteItem, editItem } from '@/stores/planner';
@@ -46,17 +48,25 @@ function ItemForm({ opened }: { opened: Opened }): ReactNode {
   const isSingle = !isCopy && !item.recurrence && opened.draft.recurrence !== null;
   const schema = isSingle ? singleDraftSchema : itemDraftSchema;
   const form = useForm(schema, () => opened.draft);
+  const attachments = useAttachments('plannerItems', item.id);
   const { type, dated, start, recurrence, alerts } = form.values;
   const repeatDay = isCopy ? dayOf(start) : repeatDayOf(opened, form.values);
 
   async function save(draft: ItemDraft): Promise<boolean> {
-    if (isCopy) return addItem(draft, 'Copy added');
-    if (!form.changed) return true;
+    if (isCopy) return addItem(draft, 'Copy added', attachments);
+    // Attachments belong to the whole repeat, so by themselves they raise no question.
+    if (!form.changed)
+      return (
+        !attachments.changed ||
+        commitAttaching({ kind: 'plannerItems', id: item.id }, attachments, (records) => records)
+      );
     const ends = endsRepeat(opened, draft);
     const scope = await chooseScope(ends ? 'Stop' : 'Change', opened, editScopes(opened, draft));
     const outcome = ends && !draft.repeatAfter ? 'no longer repeats' : 'changed';
     const undoText = item.recurrence || item.seriesId ? `${draft.title} ${outcome}` : undefined;
-    return scope !== undefined && editItem({ id: item.id, slot, scope }, draft, undoText);
+    return (
+      scope !== undefined && editItem({ id: item.id, slot, scope }, draft, undoText, attachments)
+    );
   }
 
   async function remove(): Promise<boolean> {
@@ -83,7 +93,7 @@ function ItemForm({ opened }: { opened: Opened }): ReactNode {
           <Button label="Duplicate" icon={Copy} iconOnly={largeText} small onPress={duplicate} />
         )
       }
-      form={form}
+      form={attachments.guard(form)}
       saveLabel={isCopy ? 'Save copy' : 'Save'}
       onSave={save}
       onDelete={isCopy ? undefined : remove}
@@ -105,6 +115,7 @@ function ItemForm({ opened }: { opened: Opened }): ReactNode {
       />
       <ExtraFields
         form={form}
+        attachments={attachments}
         isCopy={isCopy}
         repeatDay={repeatDay}
         showsNextDates={isCopy || !isSameRule(recurrence, opened.draft.recurrence, repeatDay)}

@@ -1,3 +1,4 @@
+import { documentsOf } from '@/rules/attachments/links';
 import { groupBy } from '@/rules/groupBy';
 import { lastUnit } from '@/rules/health/readings';
 import type { LabSummary } from '@/rules/health/schema';
@@ -24,13 +25,13 @@ export interface Report {
   html: string;
 }
 
-function labSection({ documents }: Records, labs: LabSummary[]): Html {
-  const articles = labs.map(({ title, date, summary, documentId }) => {
-    const attached = documents.get(documentId ?? '');
+function labSection(records: Records, labs: LabSummary[]): Html {
+  const articles = labs.map(({ id, title, date, summary }) => {
+    const attached = documentsOf(records, { kind: 'labSummaries', id });
     return markup`
       <h3>${title} <small>${formatDay(date, 'short')}</small></h3>
       <p class="written">${summary}</p>
-      ${attached && markup`<p class="quiet">Document, not included here: ${attached.name}</p>`}`;
+      ${attached.map(({ name }) => markup`<p class="quiet">Document, not included here: ${name}</p>`)}`;
   });
   return markup`<section><h2>Lab summaries</h2>${articles}</section>`;
 }

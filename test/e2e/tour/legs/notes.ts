@@ -9,18 +9,23 @@ export const legs = {
     'Notes, actions sheet': [tap('New note or list')],
     NoteEditor: [tap('Cancel', /^Letter/)],
     'NoteEditor, checklist': [tap('Back', /^List/)],
-    Documents: [
+    NewDocument: [
       tap('Back', 'Back'),
       more('Documents'),
       chooseFile('Add document', `${long('Deed', 80)}.txt`, long('Contract')),
+      tap('Save'),
       waitOutToast,
       chooseFile('Add document', 'Badge.png', readFileSync('assets/images/icon.png')),
-      waitOutToast,
+      see('Never'),
     ],
+    Documents: [tap('Save'), waitOutToast],
     'DocumentView, picture': [tap(/^Badge/)],
     'DocumentView, text': [tap('Back', /^Deed/), see(/^Contract/)],
-    DocumentRename: [tap('Rename')],
-    'DocumentView, unavailable': [tap('Cancel', 'Back', /^Lease/), see('File unavailable')],
+    DocumentForm: [tap('Expiry', 'Expires: Never', 'Done')],
+    'DocumentView, unavailable': [
+      tap('Cancel', 'Discard', 'Back', /^Lease/),
+      see('File unavailable'),
+    ],
     'Documents, error toast': [
       tap('Back'),
       chooseFile('Add document', 'Film.mp4', Buffer.alloc(MAX_DOCUMENT_BYTES + 1)),

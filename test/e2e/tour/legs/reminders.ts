@@ -22,7 +22,7 @@ export const legs = {
     VitalForm: [tap('New reading'), segment('Sugar'), tap('Save')],
     'Health, lab summaries': [tap('Cancel', 'Discard'), segment(/^Lab/)],
     LabForm: [tap(/^Test/)],
-    'LabForm, document sheet': [tap(/^Document: /)],
+    'LabForm, document sheet': [tap(/^Attachments: /, 'Link a document')],
     HealthReport: [tap('Cancel', 'Cancel', 'Report')],
     'HealthReport, reminders sheet': [tap(/^Reminders: /)],
   },
