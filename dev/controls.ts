@@ -5,6 +5,7 @@ import { catchUp } from '@/stores/session';
 import { element } from './page';
 import { usePhoneSettings } from './phoneSettings';
 import { withDocuments } from './sample/documents';
+import { withMedicines } from './sample/medicines';
 import { sampleRecords, usualYears } from './sample/records';
 import { clearFiles } from './standIns/files';
 import { clearStorage } from './standIns/storage';
@@ -19,7 +20,8 @@ async function reset(): Promise<void> {
 export function connectControls(): void {
   element('load-sample').onclick = async () => {
     const now = currentMoment();
-    await replaceRecords(await withDocuments(sampleRecords(now, currentRegion()), now));
+    const records = withMedicines(sampleRecords(now, currentRegion()), now);
+    await replaceRecords(await withDocuments(records, now));
   };
   element('load-decade').onclick = () =>
     replaceRecords(usualYears(10, currentMoment(), currentRegion()));
