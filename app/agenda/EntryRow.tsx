@@ -8,9 +8,8 @@ import type { AgendaEntry } from '@/rules/agenda/entry';
 import { canMove } from '@/rules/agenda/move';
 import { COLLECTION_OF_SOURCE } from '@/rules/records/collections';
 import { dayOf } from '@/rules/time/localTime';
-import { joinDetails } from '@/rules/words';
 import { useAttachmentCount } from '@/stores/attachments';
-import { describeOutcome, describeWhen } from './describeEntry';
+import { describeEntry, describeOutcome, describeWhen } from './describeEntry';
 import { KINDS } from './kinds';
 import { MoveButton } from './MoveButton';
 import { useOpenOccurrence } from './useOpenOccurrence';
@@ -27,7 +26,7 @@ export function EntryRow({ entry, ...row }: { entry: AgendaEntry } & Partial<Row
   return (
     <Row
       title={title}
-      detail={joinDetails(describeWhen(entry, format), describeOutcome(entry, format))}
+      detail={describeEntry(entry, format, describeOutcome(entry, format))}
       figure={amountMinor === undefined ? undefined : format.money(amountMinor)}
       attached={attached}
       struck={state === 'done'}

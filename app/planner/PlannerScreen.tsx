@@ -36,6 +36,7 @@ const FRAME_HEIGHT = 220;
 /** The room for a view, reckoned from the window so that it is drawn once. Layout only corrects it. */
 function useRoom(): [Room, (event: LayoutChangeEvent) => void] {
   const window = useWindowDimensions();
+  const { textScale } = useTheme();
   const { top, bottom, left, right } = useSafeAreaInsets();
   const [corrected, correct] = useState<Room>();
   const room = corrected ?? {
@@ -43,11 +44,12 @@ function useRoom(): [Room, (event: LayoutChangeEvent) => void] {
     height: window.height - top - bottom - FRAME_HEIGHT,
   };
   // A toast or the keyboard takes some height for a moment, which must not rearrange the hours.
-  const checkedAtWidth = useRef(0);
+  const checkedFor = useRef('');
   function check({ nativeEvent }: LayoutChangeEvent): void {
     const { width, height } = nativeEvent.layout;
-    if (width === 0 || width === checkedAtWidth.current) return;
-    checkedAtWidth.current = width;
+    const conditions = [width, window.height, textScale].join();
+    if (width === 0 || conditions === checkedFor.current) return;
+    checkedFor.current = conditions;
     if (Math.abs(width - room.width) >= 1 || Math.abs(height - room.height) > TOUCH_TARGET / 2)
       correct({ width, height });
   }

@@ -19,6 +19,7 @@ import { noteHeading, noteText } from '@/rules/notes/overview';
 import { isDated, itemEntry } from '@/rules/planner/occurrences';
 import type { PlannerItem } from '@/rules/planner/schema';
 import { slotToEdit } from '@/rules/planner/scope';
+import { itemDetails } from '@/rules/planner/steps';
 import type { RowOf } from '@/rules/records/collections';
 import type { Records } from '@/rules/records/records';
 import { describeRecurrence } from '@/rules/recurrence/describe';
@@ -96,7 +97,7 @@ export const RESULT_KINDS: { [Kind in SearchKind]: ResultKind<RowOf<Kind>> } = {
       icon: KINDS[item.type].icon,
       title: item.title,
       when: whenOfItem(item, viewpoint),
-      body: item.notes,
+      body: itemDetails(item),
       badge: item.done && 'Done',
     }),
   },

@@ -1,4 +1,5 @@
 import type { ChecklistItem } from '@/rules/notes/schema';
+import type { PlannerItem } from './schema';
 
 export function hasTickedStep({ steps }: { steps?: ChecklistItem[] }): boolean {
   return steps?.some(({ checked }) => checked) ?? false;
@@ -12,4 +13,9 @@ export function withTicksOf(ticked: ChecklistItem[] = [], steps: ChecklistItem[]
 
 export function withOpenSteps<Item extends { steps?: ChecklistItem[] }>(item: Item): Item {
   return hasTickedStep(item) ? { ...item, steps: withTicksOf([], item.steps!) } : item;
+}
+
+/** All of an item's words but its title, a line each. */
+export function itemDetails({ place, notes, steps = [] }: PlannerItem): string {
+  return [place, notes, ...steps.map(({ text }) => text)].filter(Boolean).join('\n');
 }

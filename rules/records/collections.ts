@@ -43,6 +43,7 @@ import {
 import { noteText } from '@/rules/notes/overview';
 import { type Note, noteSchema } from '@/rules/notes/schema';
 import { type PlannerItem, plannerItemSchema } from '@/rules/planner/schema';
+import { itemDetails } from '@/rules/planner/steps';
 import { type Reminder, reminderSchema } from '@/rules/reminders/schema';
 import { dayOf } from '@/rules/time/localTime';
 import {
@@ -156,8 +157,7 @@ const DECLARED = {
     inBackups: 'required',
     affectsAlerts: true,
     search: {
-      text: ({ title, notes, place, steps = [] }) =>
-        [title, notes, place, ...steps.map(({ text }) => text)].filter(Boolean).join(' '),
+      text: (item) => `${item.title} ${itemDetails(item)}`,
       date: ({ start, createdAt }) => start ?? createdAt,
     },
     references: [{ field: 'reminderId', to: 'reminders', onDelete: { set: null } }],

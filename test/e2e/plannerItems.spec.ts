@@ -67,6 +67,11 @@ test('an appointment alerts the day before, with its place, and takes a colour',
   await app.tap('Save');
   await app.tap('Clinic, 10:00–11:00 · Mill Road');
   await expect(app.control('radio', 'Green')).toBeChecked();
+  await app.tap('Cancel');
+  await app.tab('Today');
+  await app.tap('Search everything');
+  await app.fill('Search everything', 'mill road');
+  await expect(app.button(/^Clinic/)).toBeVisible();
   await app.advanceTo('2027-01-09T10:00');
   await expect(app.alert('Clinic')).toContainText('Mill Road');
 });

@@ -87,6 +87,7 @@ export function ExtraFields({
           name: 'Repeat',
           used: !!(recurrence ?? repeatAfter),
           row: repeat,
+          more: type === 'appointment' && 'For a regular visit',
         },
         dated &&
           !allDay && {
@@ -100,7 +101,13 @@ export function ExtraFields({
         canPause(values) && { name: 'Away', used: values.pauses.length > 0, row: away },
         { name: 'Colour', used: !!values.color, row: color, more: 'To spot it in the planner' },
         { name: 'Notes', used: !!values.notes, row: notes },
-        { name: 'Step', used: values.steps.length > 0, row: steps, many: true },
+        {
+          name: 'Step',
+          used: values.steps.length > 0,
+          row: steps,
+          many: true,
+          more: type === 'event' && 'A checklist, such as what to pack',
+        },
         foldedAttachments(
           attachments,
           !!recurrence && 'Attachments are the same for the whole repeat.',

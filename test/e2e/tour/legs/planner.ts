@@ -4,7 +4,7 @@ export const legs = {
   Planner: {
     'Planner, day': [launch(), tab('Planner')],
     DayList: [tap(/^\d+ items, .*–16:/)],
-    ItemEditor: [tap(/^Meeting/, /^When: /, '+ Step')],
+    ItemEditor: [tap(/^Meeting/, /^When: /, 'More', 'Step')],
     'ItemEditor, alerts sheet': [tap(/^Alert: /)],
     'ItemEditor, zone sheet': [tap('Cancel', 'More', 'Time zone')],
     'ItemEditor, repeat after sheet': [
