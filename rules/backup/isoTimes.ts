@@ -12,7 +12,7 @@ import {
 import { toInstant, toLocalTime } from '@/rules/time/zones';
 
 const ISO_TIME =
-  /^([1-9]\d{3}-?(?:\d\d-?\d\d|\d{3}|W\d\d-?\d))(?:[T ]([\d:.,]+))?(Z|[+-](?:[01]\d|2[0-3])(?::?\d\d)?)?$/;
+  /^([1-9]\d{3}-?(?:\d\d-?\d\d|\d{3}|W\d\d-?\d))(?:[T ]([\d:.,]+))? ?(Z|[+-](?:[01]\d|2[0-3])(?::?\d\d)?)?$/;
 
 export interface IsoTime {
   instant: number;

@@ -53,6 +53,11 @@ export const ruleOf = memoize(
         }),
 );
 
+/** Nothing older is logged by itself: a year mistyped as 1027 would bury the records. */
+export function oldestToLog(today: Day): Day {
+  return addDays(today, -10 * 365);
+}
+
 export function oneCycleAfter(cycle: DatedCycle, day: Day): Day {
   const { kind, interval, monthDay } = ruleOf(cycle);
   return kind === 'monthly'

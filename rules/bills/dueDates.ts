@@ -1,8 +1,8 @@
 import { slotKey } from '@/rules/agenda/schema';
 import { memoize } from '@/rules/memoize';
 import type { Records } from '@/rules/records/records';
-import { occurrencesBetween } from '@/rules/recurrence/expand';
-import { type Day, monthOf } from '@/rules/time/days';
+import { nextOccurrences, occurrencesBetween } from '@/rules/recurrence/expand';
+import { type Day, LAST_DAY, later, monthOf } from '@/rules/time/days';
 import { dayOf } from '@/rules/time/localTime';
 import { oneCycleAfter, ruleOf } from './cycle';
 import type { Bill, BillPayment } from './schema';
@@ -22,17 +22,24 @@ export function dueOn(bill: Bill, nextDue: Day): Bill {
   return { ...bill, nextDue, anchorDay: kind === 'monthly' ? monthDay : undefined };
 }
 
-/** A later due date can be paid ahead of its turn, or have fallen in a pause. */
-export function isSettled(records: Records, { id, pastSchedules }: Bill, due: Day): boolean {
-  return (
-    paymentFor(records, id, due) !== undefined ||
-    pastSchedules?.find(({ endedAt }) => due < dayOf(endedAt))?.schedule === null
-  );
+/** When the pause ends in which a day falls, if it falls in one. */
+function endOfPause({ pastSchedules }: Bill, day: Day): Day | undefined {
+  const period = pastSchedules?.find(({ endedAt }) => day < dayOf(endedAt));
+  return period?.schedule === null ? dayOf(period.endedAt) : undefined;
 }
 
-export function unpaidDueAfter(records: Records, bill: Bill, due: Day): Day {
-  let next = oneCycleAfter(bill, due);
-  while (isSettled(records, bill, next)) next = oneCycleAfter(bill, next);
+/** A later due date can be paid ahead of its turn, or have fallen in a pause. */
+export function isSettled(records: Records, bill: Bill, due: Day): boolean {
+  return paymentFor(records, bill.id, due) !== undefined || endOfPause(bill, due) !== undefined;
+}
+
+/** Leaps to `from` and over pauses, however long. Gives `LAST_DAY` when the calendar runs out. */
+export function unpaidDueAfter(records: Records, bill: Bill, due: Day, from = due): Day {
+  let next = due;
+  do {
+    const resumed = later(from, endOfPause(bill, next) ?? from);
+    next = nextOccurrences(ruleOf(bill), oneCycleAfter(bill, next), resumed, 1)[0] ?? LAST_DAY;
+  } while (next < LAST_DAY && isSettled(records, bill, next));
   return next;
 }
 

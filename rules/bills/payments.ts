@@ -8,6 +8,7 @@ import { deleteRecords } from '@/rules/records/references';
 import { addDays, compareText, type Day, later } from '@/rules/time/days';
 import { atClock, START_OF_DAY } from '@/rules/time/localTime';
 import type { Moment } from '@/rules/time/moment';
+import { oldestToLog } from './cycle';
 import type { PaymentDetails } from './draft';
 import {
   amountDue,
@@ -119,7 +120,8 @@ export function chargesSinceDeadline(records: Records, { id, cancelBy }: Bill): 
 export function automaticDues(records: Records, bill: Bill, today: Day): Day[] {
   const { autoPay, autoPayAfter, nextDue } = bill;
   if (!autoPay) return [];
-  return unpaidDues(records, bill, autoPayAfter ? addDays(autoPayAfter, 1) : nextDue, today);
+  const from = autoPayAfter ? addDays(autoPayAfter, 1) : nextDue;
+  return unpaidDues(records, bill, later(from, oldestToLog(today)), today);
 }
 
 /** Each expense is dated on its due date, however much later the app is opened. */

@@ -7,7 +7,7 @@ import {
 import type { DayOccurrence } from '@/rules/agenda/schema';
 import { describeWhen } from '@/rules/alerts/wording';
 import type { Records } from '@/rules/records/records';
-import { addDays, compareText, type Day, isDay } from '@/rules/time/days';
+import { addDays, compareText, type Day, LAST_DAY } from '@/rules/time/days';
 import { atClock, START_OF_DAY } from '@/rules/time/localTime';
 import type { Moment } from '@/rules/time/moment';
 import { toInstant } from '@/rules/time/zones';
@@ -57,7 +57,7 @@ function alertTimesOf(
   const times: AlertTime[] = [];
   const lastDue = addDays(until, bill.remindDaysBefore);
   let due = bill.nextDue;
-  while (times.length < limit && isDay(due) && due <= lastDue) {
+  while (times.length < limit && due < LAST_DAY && due <= lastDue) {
     const time = atClock(alertDayOf(bill, due), MORNING_ALERT);
     // The alert about cancelling rings at the same time, and names the amount.
     const isCovered = due === bill.cancelBy?.day && due !== bill.lateAlert?.due;
@@ -65,7 +65,7 @@ function alertTimesOf(
       const occurrence = { source: 'bill' as const, id: bill.id, slot: due };
       times.push({ occurrence, fireAt: toInstant(time, now.zone) });
     }
-    due = unpaidDueAfter(records, bill, due);
+    due = unpaidDueAfter(records, bill, due, now.calendarDay);
   }
   return times;
 }

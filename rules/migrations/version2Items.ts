@@ -1,3 +1,4 @@
+import { readIsoTime } from '@/rules/backup/isoTimes';
 import { occurrencesBetween } from '@/rules/recurrence/expand';
 import type { Recurrence } from '@/rules/recurrence/schema';
 import { type Day, daysBetween, isDay } from '@/rules/time/days';
@@ -59,6 +60,13 @@ function guessSlots(
   return slots;
 }
 
+/** Version 1 restored spellings that Date cannot read, and then failed on them at every launch. */
+function withReadableCreation<Item extends Version1Item>(item: Item): Item {
+  const readable = (text: string): string =>
+    Number.isNaN(Date.parse(text)) ? new Date(readIsoTime(text, 'UTC')?.instant ?? 0).toISOString() : text;
+  return { ...item, createdAt: readable(item.createdAt), updatedAt: readable(item.updatedAt) };
+}
+
 /**
  * Turns `seriesId` from a reference into a label, gives changed occurrences their `seriesSlot`,
  * and drops the marks that version 1 left on days where their item no longer falls.
@@ -77,7 +85,7 @@ export function version2Items<Item extends Version1Item, Mark extends Version1Ma
   const shared = new Set(items.filter((item) => labelOf(item) !== item.id).map(labelOf));
   const slots = guessSlots(items, byId);
   return {
-    plannerItems: items.map((item) => {
+    plannerItems: items.map(withReadableCreation).map((item) => {
       const [seriesId, seriesSlot] = [labelOf(item), slots.get(item.id)];
       if (!item.seriesId && !(item.start && shared.has(seriesId))) return item;
       return { ...item, seriesId, ...(seriesSlot && { seriesSlot }) };

@@ -10,7 +10,7 @@ import type { DayOccurrence } from '@/rules/agenda/schema';
 import { describeWhen } from '@/rules/alerts/wording';
 import { memoize } from '@/rules/memoize';
 import type { Records } from '@/rules/records/records';
-import { lastDayNumberOf } from '@/rules/recurrence/expand';
+import { lastDayNumberOf, previousOccurrences } from '@/rules/recurrence/expand';
 import {
   addDays,
   type Day,
@@ -42,6 +42,11 @@ import {
 import { MAX_ALERT_LEAD_MINUTES, type PlannerItem } from './schema';
 import { isPart } from './series';
 
+/** A daily repeat that lasts for centuries shows only its latest occurrences. */
+const MOST_AT_ONCE = 31;
+/** Time away can be endless, so the search for an alert gives up after this many occurrences. */
+const MOST_SEARCHED = 1000;
+
 function alertInstant(item: DatedItem, slot: Day, lead: number, phoneZone: string): number {
   // Whole days go back on the calendar, so "a day before" keeps its hour when the clocks change.
   const day = addDays(slot, -Math.floor(lead / DAY_MINUTES));
@@ -55,6 +60,7 @@ function alertTimesOf(
   [from, to]: [Day, Day],
   now: Moment,
   limit: number,
+  searched = 0,
 ): AlertTime[] {
   const slots = itemSlots(item, from, to, limit);
   const upcoming: AlertTime[][] = slots
@@ -66,9 +72,9 @@ function alertTimesOf(
       })),
     )
     .filter((times) => times.some(({ fireAt }) => fireAt > now.instant));
-  if (slots.length < limit || upcoming.length === limit) return upcoming.flat();
+  if (slots.length < limit || upcoming.length === limit || searched > MOST_SEARCHED) return upcoming.flat();
   const rest: [Day, Day] = [addDays(slots.at(-1)!, 1), to];
-  return upcoming.flat().concat(alertTimesOf(records, item, rest, now, limit - upcoming.length));
+  return upcoming.flat().concat(alertTimesOf(records, item, rest, now, limit - upcoming.length, searched + limit));
 }
 
 /** With the day number by which each is over. Most series of an imported calendar ended long ago. */
@@ -91,14 +97,21 @@ function itemsLasting({ plannerItems }: Records, from: Day, to: Day): DatedItem[
   );
 }
 
+/** The first day on which an occurrence can have begun that still lasts on `day`. */
+function earliestLasting({ start, end, recurrence }: DatedItem, day: Day): Day {
+  const length = end ? daysBetween(dayOf(start), dayOf(end)) : 0;
+  const earliest = addDays(day, -length);
+  if (!recurrence || length <= MOST_AT_ONCE) return earliest;
+  return later(earliest, previousOccurrences(recurrence, dayOf(start), day, MOST_AT_ONCE).at(-1) ?? day);
+}
+
 export const itemSource: AgendaSource<DayOccurrence> = {
   entriesBetween(records, from, to, { zone }) {
     const [first, last] = [addDays(from, -ZONE_SLACK_DAYS), addDays(to, ZONE_SLACK_DAYS)];
     const entries: AgendaEntry[] = [];
     for (const item of itemsLasting(records, first, last)) {
-      const length = item.end ? daysBetween(dayOf(item.start), dayOf(item.end)) : 0;
       const slack = item.zone ? ZONE_SLACK_DAYS : 0;
-      for (const slot of itemSlots(item, addDays(from, -length - slack), addDays(to, slack))) {
+      for (const slot of itemSlots(item, earliestLasting(item, addDays(from, -slack)), addDays(to, slack))) {
         const entry = itemEntry(records, item, slot, zone);
         if (entry.state === 'open' && isAway(records, item, slot, zone)) continue;
         const lastDay = lastDayOf(entry);

@@ -24,6 +24,7 @@ const MONTH_LENGTHS = [31, 28, 31, 30, 31, 30, 31, 31, 30, 31, 30, 31];
 const DAYS_BEFORE_MONTH = [0, 31, 59, 90, 120, 151, 181, 212, 243, 273, 304, 334];
 const DAYS_FROM_YEAR_1_TO_1970 = 719_162;
 const AVERAGE_MONTH_DAYS = 30.436875;
+const LAST_WRITABLE_MONTH = 9999 * 12 + 11;
 
 export function twoDigits(value: number): string {
   return TWO_DIGITS[value] ?? String(value);
@@ -38,8 +39,10 @@ export function toMonthNumber(dayOrMonth: Day | Month): number {
   return +dayOrMonth.slice(0, 4) * 12 + +dayOrMonth.slice(5, 7) - 1;
 }
 
+/** A year of three or five digits would sort out of place, so it is padded, and stops at 9999. */
 export function fromMonthNumber(monthNumber: number): Month {
-  return `${Math.floor(monthNumber / 12)}-${TWO_DIGITS[(monthNumber % 12) + 1]}` as Month;
+  const month = Math.max(0, Math.min(monthNumber, LAST_WRITABLE_MONTH));
+  return `${String(Math.floor(month / 12)).padStart(4, '0')}-${TWO_DIGITS[(month % 12) + 1]}` as Month;
 }
 
 export function monthLength(monthNumber: number): number {
@@ -70,8 +73,9 @@ export const toDayNumber = memoizeForGood(
 );
 
 export const fromDayNumber = memoizeForGood((dayNumber: number): Day => {
-  const month = monthAt(dayNumber);
-  return `${fromMonthNumber(month)}-${TWO_DIGITS[dayNumber - monthStart(month) + 1]}` as Day;
+  const day = Math.max(monthStart(0), Math.min(dayNumber, monthStart(LAST_WRITABLE_MONTH + 1) - 1));
+  const month = monthAt(day);
+  return `${fromMonthNumber(month)}-${TWO_DIGITS[day - monthStart(month) + 1]}` as Day;
 });
 
 export function makeDay(year: number, month: number, date: number): Day {

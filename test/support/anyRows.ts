@@ -29,6 +29,8 @@ const TEXTS = [
       ENDINGS.map((ending) => time + ending),
     ),
     'EUR',
+    '0',
+    '999999999.9999999999',
   ],
 ];
 const NUMBERS = [0, 1, 2, 7, 70, 120, -1, 0.5, 1e-9, 1e9, 2 ** 53 - 1, 1e308, -1e308];
