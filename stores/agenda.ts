@@ -57,9 +57,13 @@ export function answerAlert(answer: answers.AlertAnswer): Promise<boolean> {
   );
 }
 
-function describeMove(count: number, day: Day | null): string {
+function describeMove(occurrences: Occurrence[], day: Day | null): string {
   const { today } = currentMoment();
-  const what = count > 1 ? `Moved ${count}` : 'Moved';
+  const { plannerItems, reminders } = currentRecords();
+  const titles = occurrences.map(
+    ({ source, id }) => (source === 'item' ? plannerItems : reminders).get(id)?.title,
+  );
+  const what = `Moved ${titles[0]}${titles.length > 1 ? ` and ${titles.length - 1} more` : ''}`;
   if (!day) return `${what} to “No date”`;
   return `${what} to ${['today', 'tomorrow'][daysBetween(today, day)] ?? formatDay(day, 'medium', today)}`;
 }
@@ -69,6 +73,6 @@ export function moveOccurrences(occurrences: Occurrence[], day: Day | null): Pro
   return commit(
     (records, context) =>
       occurrences.reduce((moved, each) => moveOccurrence(moved, each, day, context), records),
-    describeMove(occurrences.length, day),
+    describeMove(occurrences, day),
   );
 }

@@ -4,7 +4,7 @@ import * as payments from '@/rules/bills/payments';
 import type { Bill, BillPayment } from '@/rules/bills/schema';
 import { deleteRecord } from './deleted';
 import { ports } from './ports';
-import { commit } from './records';
+import { commit, currentRecords } from './records';
 
 export function saveBill(details: BillDetails, opened?: Bill): Promise<boolean> {
   return commit((records, context) => changes.saveBill(records, details, opened, context));
@@ -26,7 +26,7 @@ export function payBill(
 export function unpayBill({ billId, due }: BillPayment): Promise<boolean> {
   return commit(
     (records, { now }) => payments.unpayBill(records, billId, due, now),
-    'Payment removed',
+    `Payment of ${currentRecords().bills.get(billId)?.name} removed`,
   );
 }
 

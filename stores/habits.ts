@@ -12,10 +12,14 @@ import type { Day } from '@/rules/time/days';
 import { commitTick, setOccurrenceState } from './agenda';
 import { currentRegion } from './clock';
 import { deleteRecord } from './deleted';
-import { commit } from './records';
+import { commit, currentRecords } from './records';
 
 function changeDay({ device }: Records, { now }: ChangeContext): Day {
   return trustedNow(device.clock, now).today;
+}
+
+function nameOf(id: string): string | undefined {
+  return currentRecords().habits.get(id)?.name;
 }
 
 export function saveHabit(draft: HabitDraft, id?: string): Promise<boolean> {
@@ -50,20 +54,23 @@ export function storeArrivedMilestones(): Promise<boolean> {
 }
 
 export function skipGap(id: string, day: Day): Promise<boolean> {
-  return commitTick((records, { now }) => gap.skipGap(records, id, day, now.today), 'Days skipped');
+  return commitTick(
+    (records, { now }) => gap.skipGap(records, id, day, now.today),
+    `Days of ${nameOf(id)} skipped`,
+  );
 }
 
 export function archiveHabit(id: string): Promise<boolean> {
   return commit(
     (records, context) => changes.archiveHabit(records, id, changeDay(records, context)),
-    'Habit archived',
+    `${nameOf(id)} archived`,
   );
 }
 
 export function unarchiveHabit(id: string): Promise<boolean> {
   return commit(
     (records, context) => changes.unarchiveHabit(records, id, changeDay(records, context)),
-    'Habit unarchived',
+    `${nameOf(id)} unarchived`,
   );
 }
 

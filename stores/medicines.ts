@@ -39,19 +39,23 @@ export function takeAsNeeded({ id, title }: Medicine): Promise<boolean> {
   return commit((records, { now }) => changes.takeAsNeeded(records, id, now), `Took ${title}`);
 }
 
+function titleOf(id: string): string | undefined {
+  return currentRecords().reminders.get(id)?.title;
+}
+
 export function correctMark(
   occurrence: ReminderOccurrence,
   correction: changes.Correction,
 ): Promise<boolean> {
   return commit(
     (records, { now }) => changes.correctMark(records, occurrence, correction, now),
-    'Corrected',
+    `${titleOf(occurrence.id)} corrected`,
   );
 }
 
 export function changeStock(id: string, change: Omit<StockChange, 'day'>): Promise<boolean> {
   return commit(
     (records, { now }) => stock.changeStock(records, id, change, now),
-    change.kind === 'refill' ? 'Refill added' : 'Stock corrected',
+    change.kind === 'refill' ? `${titleOf(id)} refilled` : `Stock of ${titleOf(id)} corrected`,
   );
 }

@@ -4,7 +4,7 @@ import * as categories from '@/rules/money/categories';
 import * as expenses from '@/rules/money/expenses';
 import * as income from '@/rules/money/income';
 import * as limits from '@/rules/money/limits';
-import type { Expense, Refund, RegularIncome } from '@/rules/money/schema';
+import type { Expense, RegularIncome } from '@/rules/money/schema';
 import type { Change, Records } from '@/rules/records/records';
 import { type Day, monthOf } from '@/rules/time/days';
 import { formatMonth } from '@/rules/time/wording';
@@ -46,7 +46,11 @@ export async function saveExpense(details: expenses.ExpenseDetails, id?: string)
   const saved = await saveAndShow(
     (records, context) => expenses.saveExpense(records, details, id, context),
     details,
-    id && (() => ['Expense changed', limitText()].filter(Boolean).join('. ')),
+    id &&
+      (() =>
+        [`${titleAs('expense')(details, currentRecords())} changed`, limitText()]
+          .filter(Boolean)
+          .join('. ')),
   );
   const text = saved && !id && limitText();
   if (text) notify({ text });
@@ -57,7 +61,7 @@ export function saveRefund(details: expenses.RefundDetails, id?: string): Promis
   return saveAndShow(
     (records, context) => expenses.saveRefund(records, details, id, context),
     details,
-    id && 'Refund changed',
+    id && `${titleAs('refund')(details, currentRecords())} changed`,
   );
 }
 
@@ -65,7 +69,7 @@ export function saveIncome(details: income.IncomeDetails, id?: string): Promise<
   return saveAndShow(
     (records, context) => income.saveIncome(records, details, id, context),
     details,
-    id && 'Income changed',
+    id && `${details.note.trim() || 'Income'} changed`,
   );
 }
 
@@ -83,7 +87,9 @@ export async function logRegularIncome(): Promise<void> {
   await commit(income.logRegularIncome);
 }
 
-function titleAs(kind: string): (row: Expense | Refund, records: Records) => string {
+function titleAs(
+  kind: string,
+): (row: Pick<Expense, 'note' | 'categoryId'>, records: Records) => string {
   return ({ note, categoryId }, records) =>
     note.trim() || `${categories.categoryOf(records.categories, categoryId).name} ${kind}`;
 }

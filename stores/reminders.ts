@@ -27,10 +27,10 @@ export function saveKeepingPastTitle(
 }
 
 export function setReminderActive(id: string, active: boolean): Promise<boolean> {
-  const stopped = currentRecords().reminders.get(id)?.dose ? 'Medicine stopped' : 'Reminder paused';
+  const { title, dose } = currentRecords().reminders.get(id) ?? {};
   return commit(
     (records, { now }) => changes.setReminderActive(records, id, active, now),
-    active ? undefined : stopped,
+    active ? undefined : `${title} ${dose ? 'stopped' : 'paused'}`,
   );
 }
 

@@ -95,7 +95,7 @@ export function QuickEntryScreen({ route, navigation }: RouteProps<'QuickEntry'>
   const form = useForm(entryDraftSchema, () => blankEntry(origin, context()));
   const entry = form.values;
   const titleBox = useRef<TextInput>(null);
-  const told = useRef(false);
+  const untold = useRef<string>(undefined);
   const choose = (choices: Choices): void => form.set(withChoices(entry, choices, context()));
 
   // The other form takes this one's place a render later, once there is nothing left to discard.
@@ -107,13 +107,13 @@ export function QuickEntryScreen({ route, navigation }: RouteProps<'QuickEntry'>
 
   async function save(draft: EntryDraft): Promise<boolean> {
     const saved = await addEntry(draft);
-    told.current = !!saved?.elsewhere;
-    if (saved?.elsewhere) notify({ text: saved.elsewhere });
+    untold.current = saved?.elsewhere ? undefined : draft.title;
+    if (saved?.elsewhere) notify({ text: `${draft.title} · ${saved.elsewhere}` });
     return saved !== null;
   }
 
   function startNext(): void {
-    if (!told.current) notify({ text: 'Saved on Today' });
+    if (untold.current) notify({ text: `${untold.current} · Saved on Today` });
     form.reset(nextEntry(entry, origin, context()));
     titleBox.current?.focus();
   }

@@ -63,7 +63,9 @@ function guessSlots(
 /** Version 1 restored spellings that Date cannot read, and then failed on them at every launch. */
 function withReadableCreation<Item extends Version1Item>(item: Item): Item {
   const readable = (text: string): string =>
-    Number.isNaN(Date.parse(text)) ? new Date(readIsoTime(text, 'UTC')?.instant ?? 0).toISOString() : text;
+    Number.isNaN(Date.parse(text))
+      ? new Date(readIsoTime(text, 'UTC')?.instant ?? 0).toISOString()
+      : text;
   return { ...item, createdAt: readable(item.createdAt), updatedAt: readable(item.updatedAt) };
 }
 

@@ -1,4 +1,4 @@
-import { anchorDayOf, type Cycle, ruleOf, oldestToLog } from '@/rules/bills/cycle';
+import { anchorDayOf, type Cycle, oldestToLog, ruleOf } from '@/rules/bills/cycle';
 import type { ChangeContext, Records } from '@/rules/records/records';
 import { deleteRecords } from '@/rules/records/references';
 import { occurrencesBetween } from '@/rules/recurrence/expand';
@@ -43,8 +43,10 @@ export function incomeToCome({ regularIncomes }: Records, month: Month): number 
 export function logRegularIncome(records: Records, { now, newId }: ChangeContext): Records {
   return records.regularIncomes.all().reduce((current, regular) => {
     const { id: regularIncomeId, amountMinor, foreign, note } = regular;
-    const paydays = comingPaydays(regular, now.today).filter((day) => day >= oldestToLog(now.today));
-const paid = paydays.map((date) => ({
+    const paydays = comingPaydays(regular, now.today).filter(
+      (day) => day >= oldestToLog(now.today),
+    );
+    const paid = paydays.map((date) => ({
       id: newId(),
       amountMinor,
       foreign,

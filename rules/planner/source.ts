@@ -72,9 +72,12 @@ function alertTimesOf(
       })),
     )
     .filter((times) => times.some(({ fireAt }) => fireAt > now.instant));
-  if (slots.length < limit || upcoming.length === limit || searched > MOST_SEARCHED) return upcoming.flat();
+  if (slots.length < limit || upcoming.length === limit || searched > MOST_SEARCHED)
+    return upcoming.flat();
   const rest: [Day, Day] = [addDays(slots.at(-1)!, 1), to];
-  return upcoming.flat().concat(alertTimesOf(records, item, rest, now, limit - upcoming.length, searched + limit));
+  return upcoming
+    .flat()
+    .concat(alertTimesOf(records, item, rest, now, limit - upcoming.length, searched + limit));
 }
 
 /** With the day number by which each is over. Most series of an imported calendar ended long ago. */
@@ -102,7 +105,10 @@ function earliestLasting({ start, end, recurrence }: DatedItem, day: Day): Day {
   const length = end ? daysBetween(dayOf(start), dayOf(end)) : 0;
   const earliest = addDays(day, -length);
   if (!recurrence || length <= MOST_AT_ONCE) return earliest;
-  return later(earliest, previousOccurrences(recurrence, dayOf(start), day, MOST_AT_ONCE).at(-1) ?? day);
+  return later(
+    earliest,
+    previousOccurrences(recurrence, dayOf(start), day, MOST_AT_ONCE).at(-1) ?? day,
+  );
 }
 
 export const itemSource: AgendaSource<DayOccurrence> = {
@@ -111,7 +117,11 @@ export const itemSource: AgendaSource<DayOccurrence> = {
     const entries: AgendaEntry[] = [];
     for (const item of itemsLasting(records, first, last)) {
       const slack = item.zone ? ZONE_SLACK_DAYS : 0;
-      for (const slot of itemSlots(item, earliestLasting(item, addDays(from, -slack)), addDays(to, slack))) {
+      for (const slot of itemSlots(
+        item,
+        earliestLasting(item, addDays(from, -slack)),
+        addDays(to, slack),
+      )) {
         const entry = itemEntry(records, item, slot, zone);
         if (entry.state === 'open' && isAway(records, item, slot, zone)) continue;
         const lastDay = lastDayOf(entry);

@@ -58,9 +58,12 @@ export const dayField = textField(isDay, 'This is not a date.');
 export const clockField = textField(isClock, 'This is not a time.');
 export const localTimeField = textField(isLocalTime, 'This is not a date and time.');
 /** An instant in UTC, as `toISOString` writes it. */
-export const timestampField = v.pipe(v.string(), v.isoTimestamp('This is not a date and time.'),
-// The check above allows offsets that Date cannot read.
-v.check((text) => !Number.isNaN(Date.parse(text)), 'This is not a date and time.'));
+export const timestampField = v.pipe(
+  v.string(),
+  v.isoTimestamp('This is not a date and time.'),
+  // The check above allows offsets that Date cannot read.
+  v.check((text) => !Number.isNaN(Date.parse(text)), 'This is not a date and time.'),
+);
 export const soundField = v.fallback(v.picklist(SOUND_IDS), DEFAULT_SOUND);
 export const snoozeField = v.picklist(SNOOZE_CHOICES);
 export const quantityField = v.pipe(v.number(), v.finite(), v.minValue(0));

@@ -53,9 +53,11 @@ export function dropItems(draft: ChecklistDraft, ids: readonly string[]): void {
   const before = draft.note.items;
   const after = removeItems(before, ids);
   draft.edit({ items: after });
-  const lost = before.filter(hasText).length - after.filter(hasText).length;
-  if (lost === 0) return;
-  draft.offerUndo(`${countOf(lost, 'item')} removed`, ({ items }) => ({
+  const kept = new Set(after.map(({ id }) => id));
+  const lost = before.filter((item) => hasText(item) && !kept.has(item.id));
+  if (lost.length === 0) return;
+  const what = lost.length === 1 ? lost[0]!.text.trim() : countOf(lost.length, 'item');
+  draft.offerUndo(`${what} removed`, ({ items }) => ({
     items: restoreItems(items, ids, before),
   }));
 }

@@ -28,7 +28,7 @@ test('an end before the start is refused, unless it is on a later day', async ({
   await app.fill('Title', 'Night train');
   await app.pick('End date', '2027-01-10');
   await app.tap('Save');
-  await expect(app.text('Saved in Planner for tomorrow')).toBeInViewport();
+  await expect(app.text('Night train · Saved in Planner for tomorrow')).toBeInViewport();
 });
 
 test('an event, an expense and a reading are typed, and the first two found by search', async ({

@@ -1,8 +1,8 @@
 import { runInNewContext } from 'node:vm';
 import fc from 'fast-check';
-import { urgencyOf } from '@/rules/agenda/urgency';
 import { todayAgenda } from '@/rules/agenda/today';
 import { beginVisit, todaySections } from '@/rules/agenda/todaySections';
+import { urgencyOf } from '@/rules/agenda/urgency';
 import { planAlerts } from '@/rules/alerts/plan';
 import { checkBackup } from '@/rules/backup/check';
 import { describeArrears } from '@/rules/bills/overview';
@@ -43,37 +43,55 @@ function launch(stored) {
     isDateInDoubt(records, now),
     alerts,
   ];
-  expect(JSON.stringify(shown, (_, value) => (typeof value === 'number' ? `${value}` : value))).not.toMatch(/NaN|undefined|Invalid/);
+  expect(
+    JSON.stringify(shown, (_, value) => (typeof value === 'number' ? `${value}` : value)),
+  ).not.toMatch(/NaN|undefined|Invalid/);
   expect(agenda.schedule.map(({ occurrence }) => occurrence.id)).toContain(DOSE.id);
   expect(alerts.map(({ occurrence }) => occurrence?.id)).toContain(DOSE.id);
   expect(alerts.filter(({ fireAt }) => !(new Date(fireAt) > now.instant))).toEqual([]);
   return { agenda, alerts };
 }
 
-const launchOrFail = (records) => runInNewContext('run()', { run: () => launch(records) }, { timeout: HANG_MS });
+const launchOrFail = (records) =>
+  runInNewContext('run()', { run: () => launch(records) }, { timeout: HANG_MS });
 
 /** A record of each kind, with whatever can refer to it and whatever it can refer to. */
 test.each(BACKED_UP_COLLECTIONS)('no valid %s can take Today or the alerts down', (name) => {
   const refersTo = (from, target) => COLLECTIONS[from].references.some(({ to }) => to === target);
-  const related = BACKED_UP_COLLECTIONS.filter((other) => refersTo(other, name) || refersTo(name, other));
-  const rowsOf = (other, minLength) => [other, fc.array(anyValid(COLLECTIONS[other].schema), { minLength, maxLength: 1 })];
+  const related = BACKED_UP_COLLECTIONS.filter(
+    (other) => refersTo(other, name) || refersTo(name, other),
+  );
+  const rowsOf = (other, minLength) => [
+    other,
+    fc.array(anyValid(COLLECTIONS[other].schema), { minLength, maxLength: 1 }),
+  ];
   const anyRows = fc.record({
     settings: anyValid(settingsSchema),
     ...Object.fromEntries([...related.map((other) => rowsOf(other, 0)), rowsOf(name, 1)]),
   });
   fc.assert(
     fc.property(anyRows, (rows) => void launchOrFail(recordsWith(rows))),
-    { numRuns: (COLLECTIONS[name].affectsAlerts ? 200 : 30) * Number(process.env.MORE ?? 1), endOnFailure: true },
+    {
+      numRuns: (COLLECTIONS[name].affectsAlerts ? 200 : 30) * Number(process.env.MORE ?? 1),
+      endOnFailure: true,
+    },
   );
 });
 
 describe('a restored', () => {
   const restored = (data) => launchOrFail(finish(checkBackup(plainBackup(data), ZONE)).records);
-  const billAlerts = ({ alerts }) => alerts.flatMap(({ occurrence }) => (occurrence?.source === 'bill' ? occurrence.slot : []));
-  const task = anItem({ start: '2027-01-01T09:00', recurrence: repeating('daily'), createdAt: '2027-01-01T00:00:00 +01:00' });
+  const billAlerts = ({ alerts }) =>
+    alerts.flatMap(({ occurrence }) => (occurrence?.source === 'bill' ? occurrence.slot : []));
+  const task = anItem({
+    start: '2027-01-01T09:00',
+    recurrence: repeating('daily'),
+    createdAt: '2027-01-01T00:00:00 +01:00',
+  });
 
   test('repeating task with a space before its offset shows on Today', () => {
-    expect(restored({ plannerItems: [task] }).agenda.overdue).toMatchObject([{ start: '2027-01-07T09:00' }]);
+    expect(restored({ plannerItems: [task] }).agenda.overdue).toMatchObject([
+      { start: '2027-01-07T09:00' },
+    ]);
   });
 
   test('task of that kind, which version 1 has stored, is mended', () => {
@@ -83,18 +101,28 @@ describe('a restored', () => {
   });
 
   test('bill whose pause ends on 9999-12-31 alerts only before the pause', () => {
-    const bill = aBill({ nextDue: '2027-01-15', pauses: [{ from: '2027-02-01', resumedOn: '9999-12-31' }] });
+    const bill = aBill({
+      nextDue: '2027-01-15',
+      pauses: [{ from: '2027-02-01', resumedOn: '9999-12-31' }],
+    });
     expect(billAlerts(restored({ bills: [bill] }))).toEqual(['2027-01-15']);
   });
 
   test('trip without an end silences only what it pauses', () => {
     const gym = anItem({ recurrence: repeating('daily'), alerts: [0] });
-    const trip = anItem({ start: '2027-01-01T00:00', end: '9999-12-31T00:00', pauses: [{ source: 'item', id: gym.id }] });
+    const trip = anItem({
+      start: '2027-01-01T00:00',
+      end: '9999-12-31T00:00',
+      pauses: [{ source: 'item', id: gym.id }],
+    });
     expect(restored({ plannerItems: [gym, trip] }).alerts).toMatchObject([{ title: DOSE.title }]);
   });
 
   test('bill due on 1000-01-01 alerts for its coming dates', () => {
     const bill = aBill({ nextDue: '1000-01-01', remindDaysBefore: 3 });
-    expect(billAlerts(restored({ bills: [bill] })).slice(0, 2)).toEqual(['2027-02-01', '2027-03-01']);
+    expect(billAlerts(restored({ bills: [bill] })).slice(0, 2)).toEqual([
+      '2027-02-01',
+      '2027-03-01',
+    ]);
   });
 });

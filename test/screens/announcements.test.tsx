@@ -13,6 +13,6 @@ test('a screen reader hears each refused save, and toasts', async () => {
   expect(announce.mock.calls.flat()).toEqual([
     'Enter a title.',
     'Enter a title.',
-    'Saved on Today',
+    'Buy stamps · Saved on Today',
   ]);
 });

@@ -30,7 +30,7 @@ test('saving an expense says what is left of its limit, refunds included', async
   await saveExpense(LUNCH);
   expect(phone.lastNotice().text).toBe('Food: $8.50 left of $20.00');
   await saveExpense({ ...LUNCH, amountMinor: 2500 }, first('expenses').id);
-  expect(phone.lastNotice().text).toBe('Expense changed. Food: $4.00 over the $20.00 limit');
+  expect(phone.lastNotice().text).toBe('Lunch changed. Food: $4.00 over the $20.00 limit');
 });
 
 test('in a backup, expenses hold only expenses', async () => {

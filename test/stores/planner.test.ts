@@ -70,7 +70,7 @@ describe.each(['one', 'following', 'all'])('a snooze, after a change to %s,', (s
 
   test('goes with a deletion', async () => {
     const { phone, target } = await snoozed();
-    await deleteItem(target(scope), 'Deleted');
+    await deleteItem(target(scope));
     expect(await phone.pendingAlerts()).toEqual([]);
   });
 });
