@@ -6,6 +6,8 @@ import { clockOf, hasClock } from '@/rules/time/localTime';
 import type { Moment } from '@/rules/time/moment';
 
 export const OCCURRENCES_AHEAD = 30;
+/** A record may never want an alert again, so the search gives up after this many occurrences. */
+export const MOST_SEARCHED = 1000;
 
 export interface Upcoming {
   times: AlertTime[];

@@ -1,6 +1,7 @@
 import { MORNING_ALERT } from '@/rules/agenda/entry';
 import { groupBy } from '@/rules/groupBy';
 import { memoize } from '@/rules/memoize';
+import { MAX_AMOUNT_MINOR } from '@/rules/money/amount';
 import { categoryOf } from '@/rules/money/categories';
 import type { Expense } from '@/rules/money/schema';
 import type { ChangeContext, Records } from '@/rules/records/records';
@@ -35,7 +36,9 @@ function recordPayments(
   const payments: BillPayment[] = [];
   for (const { logExpense, ...payment } of paid) {
     const { amountMinor, paidOn } = payment;
-    const expenseId = logExpense && amountMinor > 0 ? newId() : null;
+    // A restored bill can be free, or dearer than any expense may be.
+    const expenseId =
+      logExpense && amountMinor > 0 && amountMinor <= MAX_AMOUNT_MINOR ? newId() : null;
     if (expenseId)
       expenses.push({ id: expenseId, amountMinor, categoryId, date: paidOn, note, billId });
     payments.push({ id: newId(), billId, ...payment, recordedAt: now.local, expenseId });

@@ -1,5 +1,6 @@
 import type { AgendaEntry, AgendaSource, AlertTime } from '@/rules/agenda/entry';
 import type { DayOccurrence } from '@/rules/agenda/schema';
+import { MOST_SEARCHED } from '@/rules/alerts/times';
 import { describeWhen } from '@/rules/alerts/wording';
 import type { Records } from '@/rules/records/records';
 import { type Day, eachDay, fromDayNumber, toDayNumber } from '@/rules/time/days';
@@ -55,7 +56,7 @@ function alertTimesOf(
   const times: AlertTime[] = [];
   for (const span of spansBetween(records, habit, toDayNumber(now.today), toDayNumber(until))) {
     let days = scheduledDays(span, limit - times.length);
-    while (days.length > 0) {
+    for (let searched = 0; days.length > 0 && searched <= MOST_SEARCHED; searched += days.length) {
       for (const slot of days.map(fromDayNumber)) {
         // An alert in the small hours is for the day that a tick then counts for.
         const fireAt = toInstant(timeInUserDay(slot, reminderTime, now), now.zone);

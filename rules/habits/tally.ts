@@ -93,7 +93,8 @@ export function tallyDays(
     doneOn: [0, 0, 0, 0, 0, 0, 0],
     undoneOn: [0, 0, 0, 0, 0, 0, 0],
   };
-  for (const span of spansBetween(records, habit, from, to))
+  // A restored habit can claim to be a thousand years old. Nothing before 1970 is walked.
+  for (const span of spansBetween(records, habit, Math.max(from, 0), to))
     (isWeekly(span.schedule) ? countWeeks : countFixedDays)(tally, records, habit, span, today);
   tally.bestStreak = Math.max(tally.bestStreak, tally.streak);
   return tally;

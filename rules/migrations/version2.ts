@@ -113,7 +113,7 @@ function billToVersion2(bill: v.InferOutput<typeof billSchemaV1>): Loose {
   const changes = [...pauses.flatMap(({ from, resumedOn }) => [from, resumedOn]), ...pausedFrom];
   const pastSchedules = pastFrom(changes, (day) =>
     pausedFrom.some((from) => day >= from) ||
-    pauses.some(({ from, resumedOn }) => day >= from && day < resumedOn)
+    pauses.some(({ from, resumedOn }) => day >= from && day < earlier(resumedOn, LAST_DAY))
       ? null
       : running,
   );

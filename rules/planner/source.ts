@@ -7,6 +7,7 @@ import {
 } from '@/rules/agenda/entry';
 import { setMark } from '@/rules/agenda/marks';
 import type { DayOccurrence } from '@/rules/agenda/schema';
+import { MOST_SEARCHED } from '@/rules/alerts/times';
 import { describeWhen } from '@/rules/alerts/wording';
 import { memoize } from '@/rules/memoize';
 import type { Records } from '@/rules/records/records';
@@ -44,8 +45,6 @@ import { isPart } from './series';
 
 /** A daily repeat that lasts for centuries shows only its latest occurrences. */
 const MOST_AT_ONCE = 31;
-/** Time away can be endless, so the search for an alert gives up after this many occurrences. */
-const MOST_SEARCHED = 1000;
 
 function alertInstant(item: DatedItem, slot: Day, lead: number, phoneZone: string): number {
   // Whole days go back on the calendar, so "a day before" keeps its hour when the clocks change.
