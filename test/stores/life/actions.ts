@@ -155,6 +155,7 @@ export function pausingActions(kind, setActive) {
 
 export function deleting(kind, remove) {
   return changing(kind, {
+    deletes: true,
     choices: { which: oneOf(1, 1, 0) },
     plan: (thing) => ({
       says: `delete ${thing.name}`,
