@@ -22,19 +22,19 @@ import { aBill, anItem, aReminder, at, newId, recordsWith, ZONE } from '../suppo
 import { finish } from '../support/transfer';
 
 /** Only so that a loop without an end fails the test, and does not hang it. */
-const HANG_MS = Number(process.env.HANG ?? 30_000);
+const HANG_MS = 30_000;
 const DOSE = aReminder({ id: 'dose', at: '2027-01-08T13:51', recurrence: null });
 
 /** What every launch works out. Whatever else the records hold, the next dose must show and ring. */
 function launch(stored) {
-  const now = momentAt(at().instant, ZONE, stored.settings.dayEnd);
+  const now = momentAt(at().instant, ZONE, stored.settings.dayEndsAt);
   const withDose = { ...stored, reminders: stored.reminders.add([DOSE]) };
   const records = logRegularIncome(payAutomaticBills(withDose, { now, newId }), { now, newId });
   checkChange(withDose, records);
   expect(records.expenses.size + records.incomes.size).toBeLessThan(2000);
 
   const agenda = todayAgenda(records, now);
-  const alerts = planAlerts(records, now, 60, { clock: String, money: String });
+  const alerts = planAlerts(records, now, 60, { clock: String, money: String, decimalMark: '.' });
   const shown = [
     todaySections(agenda, beginVisit(agenda, now, 10), now),
     [...agenda.overdue, ...agenda.schedule].map((entry) => urgencyOf(entry, records.snoozes, now)),
@@ -72,7 +72,7 @@ test.each(BACKED_UP_COLLECTIONS)('no valid %s can take Today or the alerts down'
   fc.assert(
     fc.property(anyRows, (rows) => void launchOrFail(recordsWith(rows))),
     {
-      numRuns: (COLLECTIONS[name].affectsAlerts ? 200 : 30) * Number(process.env.MORE ?? 1),
+      numRuns: COLLECTIONS[name].affectsAlerts ? 200 : 30,
       endOnFailure: true,
     },
   );
