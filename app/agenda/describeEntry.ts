@@ -27,7 +27,7 @@ function describeTimes(entry: AgendaEntry, format: Format): string {
 /** "14:30–15:15", "All day", or the kind for what has no time. */
 export function describeWhen(entry: AgendaEntry, format: Format): string {
   const { kind, allDay, end, day, pinned } = entry;
-  if (kind === 'habit' || kind === 'bill') return KINDS[kind].name;
+  if (kind === 'habit' || kind === 'bill' || kind === 'expiry') return KINDS[kind].name;
   if (allDay)
     return end && dayOf(end) > day
       ? `All day, until ${format.day(dayOf(end), 'short')}`

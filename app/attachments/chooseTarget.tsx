@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { describeDocument } from '@/app/documents/describeDocument';
-import { Shortlist } from '@/app/health/Shortlist';
 import { Button } from '@/components/common/Button';
 import { useFormat } from '@/components/common/format';
 import { OptionRow } from '@/components/ui/OptionRow';
 import { openSheet } from '@/components/ui/sheets/openSheet';
 import { Sheet } from '@/components/ui/sheets/Sheet';
+import { Shortlist } from '@/components/ui/Shortlist';
 import type { Target } from '@/rules/attachments/schema';
 import { newestDocuments } from '@/rules/documents/overview';
 import type { StoredDocument } from '@/rules/documents/schema';

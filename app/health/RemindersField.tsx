@@ -7,10 +7,10 @@ import { Row } from '@/components/ui/Row';
 import { CancelOrDone } from '@/components/ui/sheets/CancelOrDone';
 import { openSheet } from '@/components/ui/sheets/openSheet';
 import { Sheet } from '@/components/ui/sheets/Sheet';
+import { Shortlist } from '@/components/ui/Shortlist';
 import { describeSchedule } from '@/rules/medicines/wording';
 import type { Reminder } from '@/rules/reminders/schema';
 import { useAllRecords } from '@/stores/records';
-import { Shortlist } from './Shortlist';
 
 interface RemindersSheetProps {
   offered: Reminder[];

@@ -92,3 +92,16 @@ export function attachToSaved(
     .filter(({ kind, id }) => next[kind].get(id));
   return owners.reduce((records, owner) => setTargets(records, owner, wanted), next);
 }
+
+/** Gives the rows that return to a series whatever is attached to it by now. */
+export function attachToReturned(before: Records, after: Records): Records {
+  const [returned] = after.plannerItems.rowsNotIn(before.plannerItems);
+  const [stayed] = returned ? rowsOf(before, returned) : [];
+  if (!stayed || !before.plannerItems.get(stayed.id)) return after;
+  const owner = { kind: 'plannerItems', id: stayed.id } as const;
+  const targets = targetsOf(before, owner);
+  return savedRows(before, after, owner).reduce(
+    (next, row) => setTargets(next, row, targets),
+    after,
+  );
+}

@@ -1,3 +1,4 @@
+import { attachToReturned } from '@/rules/attachments/changes';
 import { payAutomaticBills } from '@/rules/bills/payments';
 import { groupBy } from '@/rules/groupBy';
 import { archiveHabit, unarchiveHabit } from '@/rules/habits/changes';
@@ -122,7 +123,8 @@ export function putBack(records: Records, id: string, context: ChangeContext): R
   const references = changes.flatMap(({ name, was }) => (was ? referencesOf(name, was) : []));
   const distinct = new Map(references.map((each) => [`${each.to}|${each.id}`, each]));
   const gone = [...distinct.values()].filter((each) => !returned[each.to].get(each.id));
-  const next = gone.reduce(withoutLinksTo, returned);
+  const linked = gone.reduce(withoutLinksTo, returned);
+  const next = collection === 'plannerItems' ? attachToReturned(records, linked) : linked;
   if (!wentWhole) return next;
 
   if (!next[collection].get(key)) {

@@ -10,7 +10,7 @@ import type { PlannerDay } from './plannerDays';
 export const LANES = 3;
 
 /** What is shown first where not everything fits. */
-const PRECEDENCE: EntryKind[] = ['appointment', 'event', 'task', 'bill', 'reminder'];
+const PRECEDENCE: EntryKind[] = ['appointment', 'event', 'task', 'expiry', 'bill', 'reminder'];
 
 /** A title in a week of the month, from one of its seven columns over `length` of them. */
 export interface Bar {
