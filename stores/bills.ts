@@ -2,12 +2,19 @@ import * as changes from '@/rules/bills/changes';
 import type { BillDetails, PaymentDetails } from '@/rules/bills/draft';
 import * as payments from '@/rules/bills/payments';
 import type { Bill, BillPayment } from '@/rules/bills/schema';
+import { type Attached, commitAttaching } from './attachments';
 import { deleteRecord } from './deleted';
 import { ports } from './ports';
 import { commit, currentRecords } from './records';
 
-export function saveBill(details: BillDetails, opened?: Bill): Promise<boolean> {
-  return commit((records, context) => changes.saveBill(records, details, opened, context));
+export function saveBill(
+  details: BillDetails,
+  opened?: Bill,
+  attached?: Attached,
+): Promise<boolean> {
+  return commitAttaching({ kind: 'bills', id: opened?.id }, attached, (records, context) =>
+    changes.saveBill(records, details, opened, context),
+  );
 }
 
 /** Pays the due date that the user saw, so a second tap cannot pay the one after it. */

@@ -9,6 +9,7 @@ import type { ReminderDraft } from '@/rules/reminders/draft';
 import { tickWarning } from '@/rules/reminders/tickWarning';
 import { countOf } from '@/rules/words';
 import { describeWarning } from './agenda';
+import { type Attached, commitAttaching } from './attachments';
 import { currentMoment } from './clock';
 import { ports } from './ports';
 import { commit, currentRecords } from './records';
@@ -16,8 +17,11 @@ import { commit, currentRecords } from './records';
 export function addStartedMedicine(
   draft: ReminderDraft,
   start: changes.EarlyStart,
+  attached?: Attached,
 ): Promise<boolean> {
-  return commit((records, context) => changes.addStartedMedicine(records, draft, start, context));
+  return commitAttaching({ kind: 'reminders' }, attached, (records, context) =>
+    changes.addStartedMedicine(records, draft, start, context),
+  );
 }
 
 /** Ticks those of one minute's doses that are still open. */

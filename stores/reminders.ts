@@ -5,11 +5,16 @@ import type { Reminder } from '@/rules/reminders/schema';
 import { keepPastTitle } from '@/rules/reminders/titles';
 import type { LocalTime } from '@/rules/time/localTime';
 import { alertWording } from './alerts/wording';
+import { type Attached, commitAttaching } from './attachments';
 import { deleteRecord } from './deleted';
 import { commit, currentRecords } from './records';
 
-export function saveReminder(draft: ReminderDraft, id?: string): Promise<boolean> {
-  return commit((records, context) =>
+export function saveReminder(
+  draft: ReminderDraft,
+  id?: string,
+  attached?: Attached,
+): Promise<boolean> {
+  return commitAttaching({ kind: 'reminders', id }, attached, (records, context) =>
     id
       ? changes.editReminder(records, id, draft, context)
       : changes.addReminder(records, draft, context),
@@ -20,8 +25,9 @@ export function saveReminder(draft: ReminderDraft, id?: string): Promise<boolean
 export function saveKeepingPastTitle(
   draft: ReminderDraft,
   { id, title }: Reminder,
+  attached?: Attached,
 ): Promise<boolean> {
-  return commit((records, context) =>
+  return commitAttaching({ kind: 'reminders', id }, attached, (records, context) =>
     keepPastTitle(changes.editReminder(records, id, draft, context), id, title, context.now),
   );
 }

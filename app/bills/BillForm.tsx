@@ -1,5 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { PermissionBanner } from '@/app/alerts/PermissionBanner';
+import { AttachField } from '@/app/attachments/AttachField';
+import { useAttachments } from '@/app/attachments/useAttachments';
 import { CategoryIcon } from '@/app/money/CategoryIcon';
 import type { RouteProps } from '@/app/navigation/routes';
 import { useFormat } from '@/components/common/format';
@@ -85,13 +87,14 @@ export function BillForm({ route }: RouteProps<'BillForm'>): ReactNode {
   );
   const form = useForm(schema, () => toBillDraft(bill, format.today, format));
   const { kind, nextDue, autoPay, amountVaries, categoryId } = form.values;
+  const attachments = useAttachments('bills', bill?.id);
   const timing = timingOf(form.values);
   return (
     <FormScreen
       eyebrow={bill ? 'Edit' : 'New'}
       title={capitalize(kind)}
-      form={form}
-      onSave={(details) => saveBill(details, bill)}
+      form={attachments.guard(form)}
+      onSave={(details) => saveBill(details, bill, attachments)}
       onDelete={bill && (() => deleteBill(bill))}
     >
       <PermissionBanner always />
@@ -125,6 +128,7 @@ export function BillForm({ route }: RouteProps<'BillForm'>): ReactNode {
           {...form.field('amountVaries')}
         />
       )}
+      <AttachField attachments={attachments} />
       {timing && <DuePreview bill={billFrom(withAnchorDay(timing), bill, () => '')} />}
     </FormScreen>
   );

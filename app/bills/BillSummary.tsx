@@ -2,6 +2,7 @@ import Bell from 'lucide-react-native/icons/bell';
 import Repeat from 'lucide-react-native/icons/repeat';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { AttachmentsOf } from '@/app/attachments/AttachedRows';
 import { CategoryIcon } from '@/app/money/CategoryIcon';
 import { Button } from '@/components/common/Button';
 import { useFormat } from '@/components/common/format';
@@ -86,6 +87,7 @@ export function BillSummary({ bill, history }: { bill: Bill; history: BillPaymen
           actions={<Button label="Pause" small onPress={() => setBillActive(bill.id, false)} />}
         />
       )}
+      <AttachmentsOf kind="bills" id={bill.id} />
       <SectionTitle title="Payments" note={`${history.length}`} />
     </View>
   );

@@ -28,6 +28,7 @@ import type { Bill } from '@/rules/bills/schema';
 import { filterByQuery } from '@/rules/search/filter';
 import type { Day } from '@/rules/time/days';
 import { joinDetails } from '@/rules/words';
+import { useAttachmentCount } from '@/stores/attachments';
 import { setBillActive } from '@/stores/bills';
 import { useAllRecords, useRecords } from '@/stores/records';
 import { describeDeadline } from './CancelQuestion';
@@ -78,10 +79,12 @@ function BillRow({ bill }: { bill: Bill }): ReactNode {
   const navigation = useNavigation();
   const format = useFormat();
   const { id, name, amountMinor, nextDue, active } = bill;
+  const attached = useAttachmentCount({ kind: 'bills', id: bill.id });
   const arrears = useRecords((records) => describeArrears(records, bill, format.today));
   return (
     <Row
       title={name}
+      attached={attached}
       badge={badgeOf(bill, format.today)}
       detail={joinDetails(
         `${format.money(amountMinor)} ${describeCycle(bill)}`,

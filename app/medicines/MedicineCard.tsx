@@ -8,6 +8,7 @@ import { Tappable } from '@/components/common/Tappable';
 import { Text } from '@/components/common/Text';
 import { themedStyles, useTheme } from '@/components/common/theme';
 import { Icon } from '@/components/icons/Icon';
+import { Paperclip, spokenAttachments } from '@/components/icons/Paperclip';
 import { RADIUS, ROW_HEIGHT, SPACE } from '@/constants/sizes';
 import type { Medicine } from '@/rules/medicines/dose';
 import { medicineStatus, shareTaken } from '@/rules/medicines/overview';
@@ -15,6 +16,7 @@ import { supplyOf } from '@/rules/medicines/stock';
 import { describeAmount, describeDose, describeSchedule } from '@/rules/medicines/wording';
 import { addDays } from '@/rules/time/days';
 import { joinDetails } from '@/rules/words';
+import { useAttachmentCount } from '@/stores/attachments';
 import { currentMoment, useNow } from '@/stores/clock';
 import { takeAsNeeded } from '@/stores/medicines';
 import { useAllRecords } from '@/stores/records';
@@ -55,6 +57,7 @@ export function MedicineCard({
   const { largeText, warning } = useTheme();
   const format = useFormat();
   const records = useAllRecords();
+  const attached = useAttachmentCount({ kind: 'reminders', id: medicine.id });
   const now = useNow();
   const { today, local } = now;
   const status = medicineStatus(records, medicine, today);
@@ -83,11 +86,13 @@ export function MedicineCard({
   const words = (
     <View style={styles.words}>
       <Text size="large">{title}</Text>
-      {!!detail && (
-        <Text size="secondary" tone="muted">
-          {detail}
-        </Text>
-      )}
+      <Paperclip count={onPress && attached}>
+        {!!detail && (
+          <Text style={styles.detail} size="secondary" tone="muted">
+            {detail}
+          </Text>
+        )}
+      </Paperclip>
     </View>
   );
 
@@ -95,7 +100,11 @@ export function MedicineCard({
     <View style={styles.card}>
       <View style={styles.top}>
         {onPress ? (
-          <Tappable label={`${title}, ${detail}`} onPress={onPress} style={styles.heading}>
+          <Tappable
+            label={[title, detail, spokenAttachments(attached)].filter(Boolean).join(', ')}
+            onPress={onPress}
+            style={styles.heading}
+          >
             {words}
             {(!actions || largeText) && <Icon glyph={ChevronRight} size={18} tone="muted" />}
           </Tappable>
@@ -148,6 +157,7 @@ const useStyles = themedStyles((theme) => ({
     paddingHorizontal: SPACE.medium,
     paddingVertical: SPACE.page,
   },
+  detail: { flexShrink: 1 },
   words: { flex: 1, gap: SPACE.hair },
   actions: theme.largeText
     ? { paddingHorizontal: SPACE.medium, paddingBottom: SPACE.page }

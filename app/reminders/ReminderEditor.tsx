@@ -1,5 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { PermissionBanner } from '@/app/alerts/PermissionBanner';
+import { AttachField } from '@/app/attachments/AttachField';
+import { useAttachments } from '@/app/attachments/useAttachments';
 import { addAskingAboutToday } from '@/app/medicines/askAboutToday';
 import { DoseFields, StockFields } from '@/app/medicines/DoseFields';
 import type { RouteProps } from '@/app/navigation/routes';
@@ -91,6 +93,7 @@ export function ReminderEditor({ route, navigation }: RouteProps<'ReminderEditor
   const [first] = useState(() => firstValues(reminder, isNewMedicine, format.decimalMark));
   const form = useForm(reminderFormSchema(format.decimalMark, first.left), first);
   const { day, times, recurrence, repeatUntilDone, snoozeMinutes, isMedicine } = form.values;
+  const attachments = useAttachments('reminders', reminder?.id);
   const plan = planOf(form.values);
   const draft = draftOf(form.values, format.decimalMark);
 
@@ -123,9 +126,11 @@ export function ReminderEditor({ route, navigation }: RouteProps<'ReminderEditor
           />
         )
       }
-      form={form}
+      form={attachments.guard(form)}
       onSave={(checked) =>
-        reminder ? saveAskingAboutHistory(checked, reminder) : addAskingAboutToday(checked, format)
+        reminder
+          ? saveAskingAboutHistory(checked, reminder, attachments)
+          : addAskingAboutToday(checked, format, attachments)
       }
       onDelete={reminder && (() => deleteAskingAboutHistory(reminder))}
     >
@@ -189,6 +194,7 @@ export function ReminderEditor({ route, navigation }: RouteProps<'ReminderEditor
           }
         />
       )}
+      {(isMedicine || attachments.count > 0) && <AttachField attachments={attachments} />}
       {plan !== 'asNeeded' && (
         <>
           <SoundField label="Sound" {...form.field('sound')} />

@@ -1,6 +1,7 @@
 import History from 'lucide-react-native/icons/history';
 import { type ReactNode, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { AttachmentsOf } from '@/app/attachments/AttachedRows';
 import { MedicineCard, TakeButton } from '@/app/medicines/MedicineCard';
 import type { RouteProps } from '@/app/navigation/routes';
 import { useLeaveWhenGone } from '@/app/navigation/useLeaveWhenGone';
@@ -113,6 +114,7 @@ export function ReminderHistoryScreen({
             <View style={styles.header}>
               {medicine && <MedicineCard medicine={medicine} />}
               {reminder.note !== '' && <Hint>{reminder.note}</Hint>}
+              <AttachmentsOf kind="reminders" id={reminder.id} />
               {rows.length > 0 && <SectionTitle title="History" note={status} />}
             </View>
           }

@@ -2,6 +2,7 @@ import { chooseOption } from '@/components/ui/sheets/chooseOption';
 import type { ReminderDraft } from '@/rules/reminders/draft';
 import { hasHistory, nextOpenSlots } from '@/rules/reminders/history';
 import type { Reminder } from '@/rules/reminders/schema';
+import type { Attached } from '@/stores/attachments';
 import { currentMoment } from '@/stores/clock';
 import { currentRecords } from '@/stores/records';
 import {
@@ -22,15 +23,18 @@ const DELETE = { value: 'delete', label: 'Delete it and its history' };
 export async function saveAskingAboutHistory(
   draft: ReminderDraft,
   old: Reminder,
+  attached?: Attached,
 ): Promise<boolean> {
   if (old.title === draft.title || !hasHistory(currentRecords(), old))
-    return saveReminder(draft, old.id);
+    return saveReminder(draft, old.id, attached);
   const reach = await chooseOption('Use the new title', [
     { value: 'fromNow', label: 'From now on', detail: `The history keeps “${old.title}”` },
     { value: 'history', label: 'In the history too', detail: 'To correct a mistake' },
   ]);
   if (!reach) return false;
-  return reach === 'fromNow' ? saveKeepingPastTitle(draft, old) : saveReminder(draft, old.id);
+  return reach === 'fromNow'
+    ? saveKeepingPastTitle(draft, old, attached)
+    : saveReminder(draft, old.id, attached);
 }
 
 export async function deleteAskingAboutHistory(reminder: Reminder): Promise<boolean> {
