@@ -89,8 +89,9 @@ export function HabitReport({ habit }: { habit: Habit }): ReactNode {
       {noted.map((day) => (
         <Row
           key={day.day}
-          title={day.note!}
-          detail={format.nearDay(day.day)}
+          title={format.nearDay(day.day)}
+          detail={day.note}
+          detailTone="text"
           onPress={() => write(day)}
         />
       ))}

@@ -11,7 +11,10 @@ async function expectFigures(app, ...figures) {
 async function openDetail(app, fields) {
   await app.open({ records: habitHistory(fields) });
   await app.tab('Habits');
-  await app.tap(/^Stretch, /);
+  await app
+    .button(/^Stretch, /)
+    .first()
+    .click();
 }
 
 test('acceptance check 5: streak', async ({ app }) => {
@@ -170,7 +173,7 @@ test('a counted habit takes steps and a typed amount, and search finds its note'
   await expectFigures(app, 'Current streak: 1 day');
   await app.tap('Back');
   await app.tap('Search everything');
-  await app.control('searchbox', 'Search everything').fill('heatw');
+  await app.fill('Search everything', 'heatw');
   await app.tap(/^Water, Today · Heatwave/);
   await expect(app.control('textbox', 'Amount')).toHaveValue('8.5');
 });

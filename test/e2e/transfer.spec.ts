@@ -98,7 +98,7 @@ test('a streak from Loop carries on without old milestones', async ({ app, page 
 test('exports are recognised when they come back', async ({ app, page }) => {
   await app.open({ records: sampleRecords(at()) });
   await openTransfer(app);
-  expect(await exportFile(app, page, 'Habit checks')).toMatch(/Date,Habit,State\r\n.*,Done/);
+  expect(await exportFile(app, page, 'Habit checks')).toMatch(/Date,Habit,State,.*\r\n.*,Done/);
   for (const title of ['Expenses', 'Vitals']) {
     await pickFile(app, page, 'export.csv', await exportFile(app, page, title));
     await expect(app.control('group', /^Already here/)).toBeVisible();

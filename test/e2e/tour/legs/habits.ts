@@ -13,7 +13,7 @@ export const legs = {
   },
   'Counted habits': {
     'HabitDetail, counted': [launch(), tab('Habits'), tap(/^Water, 3 of 8/)],
-    HabitDay: [tap(/^On the train/)],
+    HabitDay: [tap(/On the train/)],
     'HabitEditor, counted': [tap('Cancel', 'Edit')],
   },
 };
