@@ -11,6 +11,7 @@ import { refreshClock } from './clock';
 import { beginErrorLog } from './errors/errorLog';
 import { logError } from './errors/report';
 import { sweepLeftovers } from './files/sweep';
+import { storeArrivedMilestones } from './habits';
 import { withLockExemptions } from './lock';
 import { logRegularIncome } from './money';
 import { connectPorts, ports } from './ports';
@@ -49,6 +50,7 @@ export async function catchUp(): Promise<void> {
   if (!(await ensureLoaded())) return;
   await noteTheTime();
   await payAutomaticBills();
+  await storeArrivedMilestones();
   await logRegularIncome();
   await resyncAlerts();
   await keepDailySnapshot();

@@ -1,12 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import { TickBox } from '@/components/common/Check';
+import { TickBox, useTickTarget } from '@/components/common/Check';
 import { useFormat } from '@/components/common/format';
 import { Tappable } from '@/components/common/Tappable';
 import { Icon } from '@/components/icons/Icon';
-import { TOUCH_TARGET } from '@/constants/sizes';
 import { slotKey } from '@/rules/agenda/schema';
 import { standingOn } from '@/rules/habits/overview';
 import { describeAmount, describeProgress } from '@/rules/habits/wording';
@@ -27,6 +25,7 @@ export function StepButton({
 }): ReactNode {
   const navigation = useNavigation();
   const { today, decimalMark } = useFormat();
+  const target = useTickTarget(small);
   const records = useAllRecords();
   const habit = records.habits.get(id);
   if (!habit) return null;
@@ -38,7 +37,7 @@ export function StepButton({
       disabled={day > today}
       onPress={() => addHabitStep(habit, day)}
       onLongPress={() => navigation.navigate('HabitDay', { id: slotKey(day, id) })}
-      style={[styles.target, !small && styles.inRow]}
+      style={target}
     >
       <TickBox checked={false} skipped={standing.state === 'skipped'} small={small}>
         <Level day={standing} opacity={0.4} />
@@ -47,13 +46,3 @@ export function StepButton({
     </Tappable>
   );
 }
-
-const styles = StyleSheet.create({
-  target: {
-    width: TOUCH_TARGET,
-    minHeight: TOUCH_TARGET,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
-  inRow: { width: TOUCH_TARGET + 4, alignSelf: 'stretch' },
-});

@@ -36,7 +36,7 @@ const AllDayCell = memo(function AllDayCell({ planned }: { planned: PlannerDay }
   const others = entries.filter(({ kind }) => kind !== 'habit');
   const shown = others.length > TITLES_IN_A_CELL ? others.slice(0, TITLES_IN_A_CELL - 1) : others;
   const { done, total } = progressOf(entries.filter(({ kind }) => kind === 'habit'));
-  const hasHabits = others.length < entries.length;
+  const hasHabits = total > 0;
   const spoken = others
     .map(({ title }) => title)
     .concat(hasHabits ? `habits ${done} of ${total} done` : []);

@@ -55,6 +55,12 @@ export function TickBox({ checked, skipped, small, children }: TickBoxProps): Re
   );
 }
 
+/** The style of the target around a `TickBox`. */
+export function useTickTarget(small?: boolean): StyleProp<ViewStyle> {
+  const styles = useStyles();
+  return [styles.target, !small && styles.inRow];
+}
+
 interface CheckProps extends TickBoxProps {
   label: string;
   /** Tells a screen reader which it is, where several share a name. */
@@ -65,7 +71,7 @@ interface CheckProps extends TickBoxProps {
 }
 
 export function Check({ label, hint, disabled, style, onChange, ...box }: CheckProps): ReactNode {
-  const styles = useStyles();
+  const target = useTickTarget(box.small);
   return (
     <Tappable
       role="checkbox"
@@ -74,7 +80,7 @@ export function Check({ label, hint, disabled, style, onChange, ...box }: CheckP
       aria-checked={box.checked}
       disabled={disabled}
       onPress={() => onChange(!box.checked)}
-      style={[styles.target, !box.small && styles.inRow, style]}
+      style={[target, style]}
     >
       <TickBox {...box} />
     </Tappable>

@@ -197,6 +197,7 @@ test('an avoided habit is kept without a tick until a slip', async ({ app }) => 
   await app.tap('Save');
   await expect(app.text('Started today')).toBeVisible();
   await app.advanceTo('2027-01-15T09:00');
+  await expect(app.text('7-day milestone: No smoking')).toBeVisible();
   await expect(app.text('7 days without a slip')).toBeVisible();
   await app.tap('I slipped: No smoking');
   await expect(app.text('Slipped today')).toBeVisible();

@@ -117,6 +117,33 @@ describe('a counted habit', () => {
 });
 
 describe('an avoided habit', () => {
+  test('is kept through days away, and each milestone arrives once', async () => {
+    await launch({ schedule: AVOIDED });
+    expect(await openOn('2027-01-10')).toBeUndefined();
+    expect(await openOn('2027-01-12')).toBe('7-day milestone: Stretch');
+    expect(await openOn('2027-01-12')).toBeUndefined();
+    expect([row(), progress().total]).toEqual(['8 days without a slip', 0]);
+    await setHabitDay(HABIT, '2027-01-12', 'slipped');
+    expect(await openOn('2027-01-20')).toBeUndefined();
+    expect(row()).toBe('8 days since the last slip');
+  });
+
+  test('shares a toast with another that was begun on the same day', async () => {
+    const habits = ['No smoking', 'No beer'].map((name) => aHabit({ name, schedule: AVOIDED }));
+    await launchPhone({ records: recordsWith({ habits }) });
+    expect(await openOn('2027-01-11')).toBe(
+      '7-day milestone: No smoking\n7-day milestone: No beer',
+    );
+  });
+
+  test('gives back the milestones of a clock that was ahead', async () => {
+    await launch({ schedule: AVOIDED, createdAt: '2026-12-30' });
+    expect(await openOn('2028-01-08')).toBe('365-day milestone: Stretch');
+    expect(await openOn(TODAY)).toBeUndefined();
+    expect(habit().milestones).toEqual([7]);
+    expect(await openOn('2027-01-20')).toBe('21-day milestone: Stretch');
+  });
+
   test('counts from a slip before it was added', async () => {
     await launch({ schedule: AVOIDED, createdAt: TODAY });
     await setHabitDay(HABIT, '2026-12-29', 'slipped');
