@@ -1,5 +1,5 @@
 import { readdirSync, readFileSync } from 'node:fs';
-import { DEFAULT_PALETTE, PALETTE_IDS, PALETTES } from '@/constants/palettes';
+import { PALETTE_IDS, PALETTES } from '@/constants/palettes';
 import { SIDE_BY_SIDE_WIDTH } from '@/constants/sizes';
 import { anItem, recordsWith } from '../support/builders';
 import { faintTexts, keepCanvasesReadable } from './audit/contrast';
@@ -83,10 +83,11 @@ for (const leg of Object.keys(TOUR)) {
     await walk(leg, { app, page, textScale: CROWDED_TEXT }, async (stop) => {
       note(stop, await seriousAxeFindings(page));
       note(stop, await lastingFaults(page, wordlessCharts, ...LAYOUT_CHECKS));
-      for (const [palette, scheme] of looks.reverse()) {
-        // The chosen palette is among the records that Recovery could not open.
-        if (stop === 'Recovery' && palette !== DEFAULT_PALETTE) continue;
-        await recolour(page, palette, scheme);
+      // Recovery has the palette of the last snapshot, and cannot save another.
+      const isInRecovery = /^Recovery(,|$)/.test(stop);
+      for (const [palette, scheme] of looks.reverse().slice(0, isInRecovery ? 2 : undefined)) {
+        if (isInRecovery) await page.emulateMedia({ colorScheme: scheme }).then(() => settle(page));
+        else await recolour(page, palette, scheme);
         note(`${stop} in ${scheme} ${palette}`, await lastingFaults(page, faintTexts));
       }
       if (/error|toast/.test(stop))

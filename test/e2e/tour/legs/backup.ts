@@ -10,7 +10,7 @@ async function loseStorage({ app, page }) {
 }
 
 export const legs = {
-  'Backup and transfer': {
+  'Import and export': {
     Transfer: [launch(), more('Settings'), tap(/^Import and export/)],
     'Transfer, columns': [
       chooseFile('Import a file', `${long('Statement', 60)}.csv`, STATEMENT),
@@ -26,7 +26,9 @@ export const legs = {
     ],
     'Transfer, preview': [tap('Day first'), see('Import this file?')],
     'Transfer, imported': [tap('Import'), see('Imported')],
-    Erase: [tap('Back', /^Erase everything/)],
+  },
+  'Backup and recovery': {
+    Erase: [launch(), more('Settings'), tap(/^Erase everything/)],
     Backup: [tap('Back', 'Back up')],
     'Backup, made': [tap('Back up'), see('Did you save the file?')],
     Restore: [tap('Back', /^Restore/), see('Newest')],
