@@ -1,5 +1,5 @@
-/** Long work that pauses often, each time giving how far along it is, from 0 to 1. */
-export type Steps<Result> = Generator<number, Result, void>;
+/** Long work that pauses often, giving how far along it is, from 0 to 1, whenever it knows. */
+export type Steps<Result> = Generator<number | void, Result, void>;
 
 const ITEMS_PER_STEP = 200;
 
@@ -18,7 +18,7 @@ export function* within<Result>(from: number, to: number, steps: Steps<Result>):
   for (;;) {
     const step = steps.next();
     if (step.done) return step.value;
-    yield from + step.value * (to - from);
+    yield typeof step.value === 'number' ? from + step.value * (to - from) : undefined;
   }
 }
 

@@ -20,9 +20,10 @@ export function createPace(signal: AbortSignal, onProgress: (fraction: number) =
 }
 
 export async function runSteps<Result>(steps: Steps<Result>, pace: Pace): Promise<Result> {
-  for (;;) {
+  for (let fraction = 0; ;) {
     const step = steps.next();
     if (step.done) return step.value;
-    await pace(step.value);
+    fraction = step.value ?? fraction;
+    await pace(fraction);
   }
 }

@@ -54,6 +54,8 @@ export const plannerItemSchema = v.pipe(
     seriesId: v.optional(idField),
     /** For an occurrence that was changed by itself: the day of the repeat that it stands for. */
     seriesSlot: v.optional(dayField),
+    /** The version of the event in the calendar file that it came from. */
+    fileRevision: v.optional(v.string()),
     place: v.optional(v.string()),
     /** In place of the colour of its type. */
     color: v.optional(v.string()),

@@ -1,10 +1,12 @@
 import { storePastMilestones } from '@/rules/habits/milestones';
+import type { PlannerItem } from '@/rules/planner/schema';
 import { type AnyRow, COLLECTION_NAMES, type CollectionName } from '@/rules/records/collections';
 import { checkAhead, mapTables, type Records, tableOf } from '@/rules/records/records';
 import { deleteRecords } from '@/rules/records/references';
 import { tickForReadings } from '@/rules/reminders/readings';
 import { eachInSteps, mapInSteps, type Steps } from '@/rules/steps';
 import type { Day } from '@/rules/time/days';
+import { heldVersions, replaceItems } from '@/rules/transfer/ics/replace';
 import type { ImportPlan } from './importPlan';
 
 type Rows = ImportPlan['rows'];
@@ -24,9 +26,12 @@ export function* checkImported(rows: Rows): Steps<void> {
 
 /** `planned` is the state that the rows were worked out against. What was recorded since stays. */
 export function addImported(records: Records, rows: Rows, planned: Records, today: Day): Records {
-  const added = mapTables(records, (name, table) => {
+  const replaced = heldVersions(records, rows.plannerItems);
+  const updated =
+    replaced.length > 0 ? replaceItems(records, replaced, rows.plannerItems!) : records;
+  const added = mapTables(updated, (name, table) => {
     const all = rowsOf(rows, name);
-    if (all.length === 0) return table;
+    if (all.length === 0 || table !== records[name]) return table;
     const { keyOf } = table;
     // A tick's key comes from its day and owner, so even an older row can hold it.
     const rivals = 'id' in all[0]! ? table.rowsNotIn(tableOf(planned, name)) : table.all();
@@ -37,11 +42,18 @@ export function addImported(records: Records, rows: Rows, planned: Records, toda
   return rows.habitChecks?.length ? storePastMilestones(ticked, today) : ticked;
 }
 
-/** What has since been recorded for an imported record goes with it. A category in use stays. */
-export function removeImported(records: Records, { categories = [], ...rows }: Rows): Records {
+/**
+ * What has since been recorded for an imported record goes with it, and the items that it
+ * `replaced` return. A category in use stays.
+ */
+export function removeImported(
+  records: Records,
+  { categories = [], plannerItems, ...rows }: Rows,
+  replaced: PlannerItem[] = [],
+): Records {
   const rest = COLLECTION_NAMES.reduce(
     (left, name) => deleteRecords(left, name, rowsOf(rows, name).map(tableOf(left, name).keyOf)),
-    records,
+    replaceItems(records, heldVersions(records, plannerItems), replaced),
   );
   const used = new Set([...rest.expenses.all(), ...rest.bills.all()].map((row) => row.categoryId));
   const unused = categories.map(({ id }) => id).filter((id) => !used.has(id));
@@ -54,6 +66,10 @@ export function holdsImported(records: Records, rows: Rows): boolean {
     const table = tableOf(records, name);
     return rowsOf(rows, name)
       .slice(0, ROWS_TO_LOOK_FOR)
-      .some((row) => table.includes(row));
+      .some(
+        (row) =>
+          table.includes(row) ||
+          (row.createdAt && table.get(table.keyOf(row))?.createdAt === row.createdAt),
+      );
   });
 }

@@ -1,4 +1,5 @@
 import { create } from 'zustand';
+import type { PlannerItem } from '@/rules/planner/schema';
 import type { Records } from '@/rules/records/records';
 import {
   addImported,
@@ -6,6 +7,7 @@ import {
   holdsImported,
   removeImported,
 } from '@/rules/transfer/changes';
+import { heldVersions } from '@/rules/transfer/ics/replace';
 import type { ImportPlan } from '@/rules/transfer/importPlan';
 import { checkFileSize } from '@/rules/transfer/limits';
 import { type Corrections, type Review, reviewSource } from '@/rules/transfer/review';
@@ -30,13 +32,15 @@ export interface PendingImport {
 export interface FinishedImport {
   name: string;
   rows: ImportPlan['rows'];
+  /** The earlier versions of the events that it updated. */
+  replaced: PlannerItem[];
 }
 
 /** Opening a file is about this much of the work up to its preview. */
 const OPENING_SHARE = 0.3;
 
 /** Kept until the app is closed, so that the user can look around before deciding to undo it. */
-const useImports = create<{ last?: FinishedImport }>(() => ({}));
+export const useImports = create<{ last?: FinishedImport }>(() => ({}));
 
 export function useUndoableImport(): FinishedImport | undefined {
   const { last } = useImports();
@@ -76,13 +80,14 @@ export async function confirmImport(
   pace: Pace,
 ): Promise<boolean> {
   await runSteps(checkImported(rows), pace);
+  const replaced = heldVersions(currentRecords(), rows.plannerItems);
   const saved = await commit((records, { now }) => addImported(records, rows, planned, now.today));
-  if (saved) useImports.setState({ last: { name, rows } });
+  if (saved) useImports.setState({ last: { name, rows, replaced } });
   return saved;
 }
 
-export async function undoImport({ rows }: FinishedImport): Promise<void> {
-  if (!(await commit((records) => removeImported(records, rows)))) return;
+export async function undoImport({ rows, replaced }: FinishedImport): Promise<void> {
+  if (!(await commit((records) => removeImported(records, rows, replaced)))) return;
   useImports.setState({ last: undefined });
   notify({ text: 'Import undone' });
 }

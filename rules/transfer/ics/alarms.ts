@@ -13,14 +13,19 @@ export const MORNING_MINUTES = clockToMinutes(MORNING_ALERT);
 const MAX_ALERTS = 10;
 
 /** Minutes after the start at which an alarm first rings. */
-function triggerOf(alarm: Component, { clocks }: Entry, { start, length }: Timing): number | null {
+function triggerOf(alarm: Component, { clocks }: Entry, timing: Timing): number | null {
+  const { start, written = timing } = timing;
   const fixed = clocks.stamp(alarm, 'trigger');
   if (fixed) return minutesBetween(start.time, timeIn(start.zone ?? clocks.phone, fixed));
   const [trigger] = propertiesOf(alarm, 'trigger');
   const offset = trigger && readDuration(trigger.value);
   if (!offset) return null;
   const fromEnd = trigger.params.related?.toUpperCase() === 'END';
-  return minutesIn(offset) + (fromEnd ? minutesIn(length) : 0);
+  return (
+    minutesBetween(start.time, written.start.time) +
+    minutesIn(offset) +
+    (fromEnd ? minutesIn(written.length) : 0)
+  );
 }
 
 function ringsOf(alarm: Component, first: number): number[] {

@@ -1,7 +1,8 @@
 import { MINUTE_MS } from '@/constants/durations';
 import { Refusal } from '@/rules/refusal';
-import { daysBetween } from '@/rules/time/days';
+import { daysBetween, LAST_DAY, yearOf } from '@/rules/time/days';
 import {
+  addMinutes,
   atClock,
   clockOf,
   dayOf,
@@ -34,9 +35,13 @@ export class Changes {
 export interface Timing {
   start: Stamp;
   length: Duration;
+  /** Where a to-do differs from the file, whose alarms count from what is written there. */
+  written?: Timing;
 }
 
 const NO_LENGTH: Duration = { days: 0, minutes: 0 };
+/** These write a repeat's start in UTC, but its weekdays as the phone shows them. */
+const LOCAL_RULE_WRITERS = /Fossify|Simple Mobile Tools/i;
 const ALL_DAY_FLAGS = ['x-microsoft-cdo-alldayevent', 'x-microsoft-msncalendar-alldayevent'];
 
 export function isTask({ component }: Entry): boolean {
@@ -111,5 +116,21 @@ export function timingOf(entry: Entry, changes: Changes): Timing | null {
     start = { time, isDate: true, isUtc: false, zone: null };
   }
   if (start.doubt) changes.add(start.doubt);
-  return { start, length: lengthOf(entry, start, changes) };
+  if (dayOf(start.time) >= LAST_DAY)
+    throw new Refusal(`Its year, ${yearOf(start.time)}, is out of range.`);
+  const repeats = component.properties.has('rrule');
+  if (repeats && start.isUtc && LOCAL_RULE_WRITERS.test(textOf(entry.calendar, 'prodid')))
+    start = { ...start, time: timeIn(clocks.phone, start), isUtc: false, zone: clocks.phone };
+  const length = lengthOf(entry, start, changes);
+  const due = addMinutes(start.time, minutesIn(length));
+  if (!isTask(entry) || dayOf(due) === dayOf(start.time)) return { start, length };
+  // A rule counts from the start, so a repeating to-do lasts from there through its due day.
+  if (repeats)
+    return {
+      start,
+      length: { ...length, days: length.days + Number(start.isDate) },
+      written: { start, length },
+    };
+  changes.add('It comes in on the day that it is due, and not on the day that it starts.');
+  return { start: { ...start, time: due }, length: NO_LENGTH, written: { start, length } };
 }

@@ -1,3 +1,4 @@
+import type { Steps } from '@/rules/steps';
 import { compareText } from '@/rules/time/days';
 import { atClock, type Clock, clockOf, dayOf, type LocalTime } from '@/rules/time/localTime';
 import { type Stamp, timeIn } from './clocks';
@@ -6,7 +7,6 @@ import { propertiesOf } from './parse';
 import type { Repeat } from './repeats';
 import { everHappens, fallsAt, once, type Run } from './runs';
 import { type Duration, readDuration, readTime } from './values';
-import type { Work } from './work';
 
 /** The occurrences of one entry, as dates are added to its rule's and taken from them. */
 export class OccurrenceSet {
@@ -27,7 +27,7 @@ export class OccurrenceSet {
   }
 
   /** Applies the entry's RDATE and EXDATE. */
-  *applyListedDates(): Work<void> {
+  *applyListedDates(): Steps<void> {
     for (const stamp of this.stampsOf('rdate')) yield this.add(stamp);
     for (const stamp of this.stampsOf('exdate')) yield this.exclude(stamp);
   }

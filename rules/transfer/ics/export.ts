@@ -16,7 +16,6 @@ import { type Owner, uidOfPart } from './known';
 import { writeProperty } from './parse';
 import type { Run } from './runs';
 import { writeDuration, writeTime } from './values';
-import { reporting, type Work } from './work';
 
 const LINE_END = '\r\n';
 const PRODUCT_ID = '-//Daykeep//Daykeep//EN';
@@ -92,7 +91,7 @@ function writeComponent(shown: Shown, run: Run | null, part: number, now: Moment
   ].join(LINE_END);
 }
 
-function* writeComponents(shown: Shown, now: Moment, into: string[]): Work<void> {
+function* writeComponents(shown: Shown, now: Moment, into: string[]): Steps<void> {
   for (const [part, run] of (shown.runs ?? [null]).entries()) {
     into.push(writeComponent(shown, run, part, now));
     yield;
@@ -110,14 +109,15 @@ function* writeCalendar<Row>(
   const components: string[] = [];
   for (const [i, row] of rows.entries()) {
     const shown = show(row);
-    yield* reporting(i / rows.length, writeComponents(shown, now, components));
+    yield i / rows.length;
+    yield* writeComponents(shown, now, components);
     const [{ zone }, first] = [shown.frame, shown.runs?.[0]];
     if (zone && zone !== 'UTC' && first)
       firstYears.set(zone, Math.min(yearOf(first.start), firstYears.get(zone) ?? Infinity));
   }
   const lines = ['BEGIN:VCALENDAR', 'VERSION:2.0', `PRODID:${PRODUCT_ID}`, `X-WR-CALNAME:${name}`];
   for (const [zone, year] of firstYears)
-    lines.push(...(yield* reporting(1, writeZone(zone, year, yearOf(now.today)))));
+    lines.push(...(yield* writeZone(zone, year, yearOf(now.today))));
   return lines.concat(components, 'END:VCALENDAR', '').join(LINE_END);
 }
 

@@ -1,4 +1,5 @@
 import { DAY_MS, MINUTE_MS } from '@/constants/durations';
+import type { Steps } from '@/rules/steps';
 import { dateOf, makeDay, monthLength, toMonthNumber, weekdayOf, yearOf } from '@/rules/time/days';
 import {
   atClock,
@@ -12,7 +13,6 @@ import {
 import { offsetAt } from '@/rules/time/zones';
 import { writeProperty } from './parse';
 import { WEEKDAY_CODES, writeTime } from './values';
-import type { Work } from './work';
 
 /** In this many years a date falls on every weekday, which shows the rule behind a change. */
 const YEARS_AHEAD = 12;
@@ -47,7 +47,7 @@ function weeksHolding(time: LocalTime): number[] {
   return date + 7 > monthLength(toMonthNumber(dayOf(time))) ? [LAST_WEEK, ...weeks] : weeks;
 }
 
-function* observancesOf(zone: string, start: number, end: number): Work<Observance[]> {
+function* observancesOf(zone: string, start: number, end: number): Steps<Observance[]> {
   const all: Observance[] = [];
   const latest = new Map<string, Observance>();
   for (let probe = start; probe < end; probe += PROBE_MS) {
@@ -98,7 +98,7 @@ function writeObservance(observance: Observance, lastYear: number): string[] {
 }
 
 /** The lines of a VTIMEZONE that holds from `firstYear` on, worked out from the phone's clocks. */
-export function* writeZone(zone: string, firstYear: number, thisYear: number): Work<string[]> {
+export function* writeZone(zone: string, firstYear: number, thisYear: number): Steps<string[]> {
   const year = Math.max(EARLIEST_YEAR, Math.min(firstYear, thisYear) - 1);
   const lastYear = thisYear + YEARS_AHEAD;
   const start = Date.UTC(year, 0);

@@ -1,8 +1,8 @@
 import { IMPORTED } from '@/rules/planner/schema';
+import type { Steps } from '@/rules/steps';
 import { fingerprint } from '@/rules/transfer/fingerprint';
 import { type Entry, isOverride, startName } from './entry';
 import { textOf } from './parse';
-import type { Work } from './work';
 
 /** An event or to-do with the occurrences of it that were changed by themselves. */
 export interface Family {
@@ -24,12 +24,20 @@ export function sequenceOf({ component }: Entry): number {
   return Number(textOf(component, 'sequence')) || 0;
 }
 
+/** Sorts as text, later versions last. */
+export function revisionOf({ head, overrides }: Family): string {
+  const changed = [head, ...overrides].map(
+    ({ component }) => textOf(component, 'last-modified') || textOf(component, 'dtstamp'),
+  );
+  return `${String(sequenceOf(head)).padStart(10, '0')} ${changed.sort().at(-1)!.slice(0, 16)}`;
+}
+
 function newer(a: Entry, b: Entry): Entry {
   if (sequenceOf(a) !== sequenceOf(b)) return sequenceOf(a) > sequenceOf(b) ? a : b;
   return textOf(a.component, 'last-modified') > textOf(b.component, 'last-modified') ? a : b;
 }
 
-function* newestOfEach(entries: Entry[], keyOf: (entry: Entry) => string): Work<Entry[]> {
+function* newestOfEach(entries: Entry[], keyOf: (entry: Entry) => string): Steps<Entry[]> {
   if (entries.length < 2) return entries;
   const newest = new Map<string, Entry>();
   for (const entry of entries) {
@@ -58,7 +66,7 @@ function occurrenceKey({ component, clocks }: Entry): string {
 export function* familiesOf(
   uid: string,
   entries: Entry[],
-): Work<{ families: Family[]; outdated: Entry[] }> {
+): Steps<{ families: Family[]; outdated: Entry[] }> {
   const overrides = yield* newestOfEach(entries.filter(isOverride), occurrenceKey);
   const copies = entries.filter((entry) => !isOverride(entry));
   const heads = yield* newestOfEach(copies, contentKey);

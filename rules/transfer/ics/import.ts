@@ -4,7 +4,7 @@ import { groupBy } from '@/rules/groupBy';
 import { type PlannerItem, plannerItemSchema } from '@/rules/planner/schema';
 import type { ChangeContext, Records } from '@/rules/records/records';
 import { Refusal } from '@/rules/refusal';
-import type { Steps } from '@/rules/steps';
+import { type Steps, within } from '@/rules/steps';
 import type { ImportPlan } from '@/rules/transfer/importPlan';
 import { countOf } from '@/rules/words';
 import { CalendarClocks } from './clocks';
@@ -14,7 +14,6 @@ import { itemsOf, type Reading } from './items';
 import { KnownRecords, ownerOf } from './known';
 import { type Component, parseCalendars, textOf } from './parse';
 import { describeEntry } from './wording';
-import { reporting, type Work } from './work';
 
 const MAX_CALENDAR_ITEMS = 100_000;
 
@@ -44,7 +43,7 @@ function uidOf({ component }: Entry): string {
   return textOf(component, 'uid');
 }
 
-function* refuseTooMany(texts: string[]): Work<void> {
+function* refuseTooMany(texts: string[]): Steps<void> {
   let count = 0;
   for (const text of texts) {
     const beginnings = /^BEGIN:V(EVENT|TODO)/gim;
@@ -60,7 +59,7 @@ function* parseAll(texts: string[], { plan }: Job): Steps<Component[]> {
   const files: Component[][] = [];
   let done = 0;
   for (const text of texts) {
-    const calendars = yield* parseCalendars(text, (at) => (PARSING * (done + at)) / size);
+    const calendars = yield* within(done / size, (done + text.length) / size, parseCalendars(text));
     const about = texts.length > 1 ? `File ${files.length + 1}` : 'The file';
     if (calendars.length === 0) plan.leftOut.push({ about, reason: 'It is not a calendar.' });
     if (calendars.at(-1)?.whole === false)
@@ -74,7 +73,7 @@ function* parseAll(texts: string[], { plan }: Job): Steps<Component[]> {
 }
 
 /** The events and to-dos that belong together: those of one UID, or of one record of ours. */
-function* groupEntries(calendars: Component[], job: Job): Work<Map<string, Entry[]>> {
+function* groupEntries(calendars: Component[], job: Job): Steps<Map<string, Entry[]>> {
   const groups = new Map<string, Entry[]>();
   const copies = new Map<string, number>();
   function keyOf(entry: Entry): string {
@@ -102,7 +101,7 @@ function* groupEntries(calendars: Component[], job: Job): Work<Map<string, Entry
   return groups;
 }
 
-function* planFamily(family: Family, job: Job): Work<void> {
+function* planFamily(family: Family, job: Job): Steps<void> {
   const { plan, known, context } = job;
   const reading: Reading = { ...context, changes: new Changes(), leftOut: plan.leftOut };
   try {
@@ -112,8 +111,10 @@ function* planFamily(family: Family, job: Job): Work<void> {
       yield;
     }
     const match = known.claim(items);
-    if (match === 'different')
-      throw new Refusal('It came in before and has changed since. Daykeep’s version is kept.');
+    if (match === 'edited')
+      throw new Refusal('It came in before, and you have changed it here. Your version is kept.');
+    if (match === 'outdated') throw new Refusal('A newer version of it came in before.');
+    if (match === 'updated') reading.changes.add('It replaces the version that came in before.');
     if (match === 'same') {
       plan.alreadyHere++;
       return;
@@ -130,7 +131,7 @@ function* planFamily(family: Family, job: Job): Work<void> {
   }
 }
 
-function* planGroup(key: string, group: Entry[], job: Job): Work<void> {
+function* planGroup(key: string, group: Entry[], job: Job): Steps<void> {
   yield;
   if (job.known.wasExported(uidOf(group[0]!))) {
     job.plan.alreadyHere++;
@@ -159,14 +160,14 @@ export function* planCalendarImport(
     leftOut: [],
   };
   const job: Job = { plan, known: new KnownRecords(), context, movedToMorning: 0 };
-  yield* reporting(0, refuseTooMany(texts));
-  const calendars = yield* parseAll(texts, job);
-  const groups = yield* reporting(PARSING, groupEntries(calendars, job));
-  yield* reporting(PARSING, job.known.learn(records));
+  yield* refuseTooMany(texts);
+  const calendars = yield* within(0, PARSING, parseAll(texts, job));
+  const groups = yield* groupEntries(calendars, job);
+  yield* job.known.learn(records);
   let done = 0;
   for (const [key, group] of groups) {
-    const progress = PARSING + ((1 - PARSING) * done++) / groups.size;
-    yield* reporting(progress, planGroup(key, group, job));
+    yield PARSING + ((1 - PARSING) * done++) / groups.size;
+    yield* planGroup(key, group, job);
   }
   if (job.movedToMorning > 0) {
     const about = countOf(job.movedToMorning, 'all-day item');

@@ -2,6 +2,7 @@ import { newItem } from '@/rules/planner/newItem';
 import type { PlannerItem } from '@/rules/planner/schema';
 import type { ChangeContext } from '@/rules/records/records';
 import { Refusal } from '@/rules/refusal';
+import type { Steps } from '@/rules/steps';
 import { compareText, FIRST_DAY } from '@/rules/time/days';
 import {
   addMinutes,
@@ -26,13 +27,12 @@ import {
   timingOf,
 } from './entry';
 import { OccurrenceSet } from './exceptions';
-import { type Family, idOf, sequenceOf } from './families';
+import { type Family, idOf, revisionOf, sequenceOf } from './families';
 import { propertiesOf } from './parse';
 import { placeRun } from './placing';
 import { scheduleOf } from './repeats';
 import { everHappens, once, type Run, runBetween } from './runs';
 import { describeEntry, wordsOf } from './wording';
-import type { Work } from './work';
 
 /** What is noted for the preview while a family is read. */
 export interface Reading extends ChangeContext {
@@ -103,7 +103,7 @@ function changesDay({ start, recurrence }: Run, { shift }: Stretch): boolean {
 }
 
 /** Takes the changed occurrences out of the set, and gives those that still happen. */
-function* detach(family: Family, occurrences: OccurrenceSet, reading: Reading): Work<Fields[]> {
+function* detach(family: Family, occurrences: OccurrenceSet, reading: Reading): Steps<Fields[]> {
   const items: Fields[] = [];
   for (const entry of family.overrides) {
     const id = entry.clocks.stamp(entry.component, 'recurrence-id');
@@ -126,7 +126,7 @@ function* detach(family: Family, occurrences: OccurrenceSet, reading: Reading): 
   return items;
 }
 
-function* seriesItems(family: Family, timing: Timing, reading: Reading): Work<Fields[]> {
+function* seriesItems(family: Family, timing: Timing, reading: Reading): Steps<Fields[]> {
   const { now, changes } = reading;
   const repeat = { entry: family.head, start: timing.start, today: now.today, changes };
   const { runs: ruled, zone } = yield* scheduleOf(repeat, true);
@@ -154,7 +154,7 @@ function* seriesItems(family: Family, timing: Timing, reading: Reading): Work<Fi
   return items.concat(detached);
 }
 
-function* fieldsOf(family: Family, reading: Reading): Work<Fields[]> {
+function* fieldsOf(family: Family, reading: Reading): Steps<Fields[]> {
   const { head, overrides } = family;
   const { properties } = head.component;
   if (isCancelled(head)) throw new Refusal('It is cancelled.');
@@ -166,10 +166,12 @@ function* fieldsOf(family: Family, reading: Reading): Work<Fields[]> {
 }
 
 /** The planner items of a family. Refuses one that gives none. */
-export function* itemsOf(family: Family, reading: Reading): Work<PlannerItem[]> {
+export function* itemsOf(family: Family, reading: Reading): Steps<PlannerItem[]> {
   const all = yield* fieldsOf(family, reading);
   if (all.length === 0) throw new Refusal('Every one of its dates is deleted or cancelled.');
-  const id = idOf(family);
+  const [id, fileRevision] = [idOf(family), revisionOf(family)];
   const label = all.length > 1 && { seriesId: `${id}-0` };
-  return all.map((fields, i) => newItem({ ...fields, ...label, id: `${id}-${i}` }, reading));
+  return all.map((fields, i) =>
+    newItem({ ...fields, ...label, fileRevision, id: `${id}-${i}` }, reading),
+  );
 }

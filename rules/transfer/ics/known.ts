@@ -1,9 +1,11 @@
+import { groupBy } from '@/rules/groupBy';
 import type { PlannerItem } from '@/rules/planner/schema';
+import { seriesIdOf } from '@/rules/planner/series';
 import type { Records } from '@/rules/records/records';
 import { canonicalRule } from '@/rules/recurrence/compare';
+import type { Steps } from '@/rules/steps';
 import { dayOf } from '@/rules/time/localTime';
 import { toInstant } from '@/rules/time/zones';
-import type { Work } from './work';
 
 /** The record that an exported event stands for. Its UID names it, so it never comes in twice. */
 export interface Owner {
@@ -35,8 +37,10 @@ function likenessOf(item: PlannerItem): string {
 export class KnownRecords {
   private readonly ids = { item: new Set<string>(), reminder: new Set<string>() };
   private readonly unclaimed = new Map<string, number>();
+  private series = new Map<string, PlannerItem[]>();
 
-  *learn(records: Records): Work<void> {
+  *learn(records: Records): Steps<void> {
+    this.series = groupBy(records.plannerItems.all(), seriesIdOf);
     for (const { id } of records.reminders.all()) this.ids.reminder.add(id);
     for (const item of records.plannerItems.all()) {
       this.ids.item.add(item.id);
@@ -56,14 +60,20 @@ export class KnownRecords {
    * Whether the items of one event are here: by id or, as some sites make up new UIDs for each
    * download, by being alike in every way. An item here answers for only one in the file.
    */
-  claim(items: PlannerItem[]): 'new' | 'same' | 'different' {
+  claim(items: PlannerItem[]): 'new' | 'same' | 'updated' | 'outdated' | 'edited' {
     if (this.unclaimed.size === 0) return 'new';
     const likenesses = items.map(likenessOf);
-    if (likenesses.every((likeness) => (this.unclaimed.get(likeness) ?? 0) > 0)) {
+    const held = this.series.get(seriesIdOf(items[0]!)) ?? [];
+    const isEdited = held.some(({ createdAt, updatedAt }) => updatedAt !== createdAt);
+    const hasLostDates = !isEdited && held.filter(({ doneAt }) => !doneAt).length > items.length;
+    if (!hasLostDates && likenesses.every((likeness) => (this.unclaimed.get(likeness) ?? 0) > 0)) {
       for (const likeness of likenesses)
         this.unclaimed.set(likeness, this.unclaimed.get(likeness)! - 1);
       return 'same';
     }
-    return items.some(({ id }) => this.ids.item.has(id)) ? 'different' : 'new';
+    if (held.length === 0) return 'new';
+    if (isEdited) return 'edited';
+    const { fileRevision = '' } = items[0]!;
+    return held.some((item) => (item.fileRevision ?? '') > fileRevision) ? 'outdated' : 'updated';
   }
 }

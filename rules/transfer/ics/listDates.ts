@@ -1,3 +1,4 @@
+import type { Steps } from '@/rules/steps';
 import { type Day, earlier, later, makeDay, yearOf } from '@/rules/time/days';
 import {
   atClock,
@@ -9,7 +10,6 @@ import {
 } from '@/rules/time/localTime';
 import { expandRule } from './expandRule';
 import type { Rule } from './rule';
-import type { Work } from './work';
 
 const MAX_LISTED_DATES = 1000;
 /** How many years ahead a rule is followed. */
@@ -23,7 +23,7 @@ export interface Listing {
 }
 
 /** Stops once it has more than `limit`. */
-function* collect(periods: Iterable<LocalTime[]>, limit: number): Work<LocalTime[]> {
+function* collect(periods: Iterable<LocalTime[]>, limit: number): Steps<LocalTime[]> {
   const times: LocalTime[] = [];
   for (const period of periods) {
     times.push(...period.slice(0, limit + 1));
@@ -39,7 +39,7 @@ export function* listDates(
   start: LocalTime,
   until: LocalTime,
   today: Day,
-): Work<Listing> {
+): Steps<Listing> {
   const ends = rule.count !== null || until < LAST_TIME;
   const year = yearOf(later(dayOf(start), today)) + (ends ? YEARS_IF_ENDING : YEARS_IF_ENDLESS);
   const last = earlier(
@@ -62,7 +62,7 @@ export function* removeDates(
   rule: Rule,
   start: LocalTime,
   until: LocalTime,
-): Work<void> {
+): Steps<void> {
   const [from, to] = [[...times].reduce(earlier, LAST_TIME), [...times].reduce(later, start)];
   for (const period of expandRule(rule, start, from, earlier(to, until))) {
     for (const time of period) times.delete(time);

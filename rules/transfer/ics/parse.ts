@@ -89,10 +89,7 @@ function readLine(line: string, open: Component[], calendars: Component[]): void
 }
 
 /** Gives ical.js a line at a time, so that the work can pause and a bad line spoils no other. */
-export function* parseCalendars(
-  text: string,
-  progressAt: (position: number) => number,
-): Steps<Component[]> {
+export function* parseCalendars(text: string): Steps<Component[]> {
   const calendars: Component[] = [];
   const open: Component[] = [];
   const rows = /[^\r\n]+/g;
@@ -104,7 +101,7 @@ export function* parseCalendars(
       readLine(line, open, calendars);
       line = row[0];
     }
-    if (count % LINES_PER_STEP === 0) yield progressAt(row.index);
+    if (count % LINES_PER_STEP === 0) yield row.index / text.length;
   }
   readLine(line, open, calendars);
   for (const component of open) component.whole = false;

@@ -1,5 +1,6 @@
 import { NEVER_FALLS } from '@/rules/recurrence/draft';
 import { Refusal } from '@/rules/refusal';
+import type { Steps } from '@/rules/steps';
 import { type Day, earlier, LAST_DAY, later, makeDay, yearOf } from '@/rules/time/days';
 import { atClock, dayOf, END_OF_DAY, LAST_TIME, type LocalTime } from '@/rules/time/localTime';
 import { formatDay } from '@/rules/time/wording';
@@ -11,7 +12,6 @@ import { propertiesOf } from './parse';
 import { patternsOf } from './patterns';
 import { readRule, type Rule } from './rule';
 import { monthEndHorizon, once, type Run, runBetween, runsOfPatterns } from './runs';
-import type { Work } from './work';
 
 /** An entry whose rules are being read. */
 export interface Repeat {
@@ -44,7 +44,7 @@ function untilOf({ until }: Rule, { entry: { clocks }, start }: Repeat): LocalTi
   return timeIn(start.zone ?? clocks.phone, { ...until, zone: until.isUtc ? UTC : null });
 }
 
-function* listed(rules: Rule[], repeat: Repeat, cause: string): Work<Schedule> {
+function* listed(rules: Rule[], repeat: Repeat, cause: string): Steps<Schedule> {
   const { start, today, changes } = repeat;
   const found = new Set<LocalTime>();
   let whole = true;
@@ -78,7 +78,7 @@ function lastYearToCompare(runs: Run[], { start, today }: Repeat): number {
 }
 
 /** What an entry's rules give: repeats where those are exact and `mayRepeat`, else single dates. */
-export function* scheduleOf(repeat: Repeat, mayRepeat: boolean): Work<Schedule> {
+export function* scheduleOf(repeat: Repeat, mayRepeat: boolean): Steps<Schedule> {
   const { entry, start, today, changes } = repeat;
   const rules = rulesOf(repeat, 'rrule');
   const [rule] = rules;

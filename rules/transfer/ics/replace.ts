@@ -1,0 +1,64 @@
+import type { OccurrenceMark } from '@/rules/agenda/schema';
+import { fallsOn, isDated, itemMark, markFields } from '@/rules/planner/occurrences';
+import type { PlannerItem } from '@/rules/planner/schema';
+import { isPart, seriesIdOf, singleOf } from '@/rules/planner/series';
+import type { Records } from '@/rules/records/records';
+import { deleteRecords } from '@/rules/records/references';
+import { dayOf } from '@/rules/time/localTime';
+
+/** The rows that the app holds of the same events, those that were split off here included. */
+export function heldVersions(records: Records, items: readonly PlannerItem[] = []): PlannerItem[] {
+  const labels = new Set(items.map(seriesIdOf));
+  return labels.size > 0 ? records.plannerItems.filter((item) => labels.has(seriesIdOf(item))) : [];
+}
+
+/** Each ticked or skipped occurrence of these items, as an item of its own. */
+function settledOccurrences(records: Records, items: PlannerItem[]): PlannerItem[] {
+  const parts = new Map(items.filter(isPart).map((part) => [part.id, part]));
+  const marks =
+    parts.size > 0 ? records.occurrenceMarks.filter(({ ownerId }) => parts.has(ownerId)) : [];
+  return [
+    ...items.filter(({ doneAt }) => doneAt),
+    ...marks.map((mark) =>
+      singleOf(parts.get(mark.ownerId)!, dayOf(mark.slot), `${mark.ownerId}-${mark.slot}`, mark),
+    ),
+  ];
+}
+
+/** Puts `items` in place of other versions of their events. Ticks stay on their days. */
+export function replaceItems(
+  records: Records,
+  old: PlannerItem[],
+  items: readonly PlannerItem[],
+): Records {
+  const next = new Map(items.map((item) => [item.id, item]));
+  const marks: OccurrenceMark[] = [];
+  for (const settled of settledOccurrences(records, old).filter(isDated)) {
+    const [slot, isOwn] = [
+      dayOf(settled.start),
+      (item: PlannerItem) => seriesIdOf(item) === seriesIdOf(settled),
+    ];
+    const { state, at = settled.start } = itemMark(records, settled, slot)!;
+    // The later part of a repeat that was split comes as another event with the same title.
+    const related = items.filter((item) => isOwn(item) || item.title === settled.title);
+    const heir = related.filter(isDated).find((item) => fallsOn(item, slot));
+    if (heir?.recurrence) marks.push({ ownerId: heir.id, slot, state, at });
+    else if (heir) next.set(heir.id, { ...heir, ...markFields({ state, at }) });
+    else if (settled.seriesSlot && related.length > 0) {
+      const id = `${seriesIdOf(settled)}-${settled.start}`;
+      next.set(id, { ...settled, id });
+    }
+  }
+  const ids = new Set(old.map(({ id }) => id));
+  return deleteRecords(
+    {
+      ...records,
+      plannerItems: records.plannerItems.put([...next.values()]),
+      occurrenceMarks: records.occurrenceMarks
+        .removeWhere(({ ownerId }) => ids.has(ownerId))
+        .put(marks),
+    },
+    'plannerItems',
+    [...ids].filter((id) => !next.has(id)),
+  );
+}
