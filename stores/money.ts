@@ -68,7 +68,7 @@ export function saveRefund(details: expenses.RefundDetails, id?: string): Promis
 export function saveIncome(details: income.IncomeDetails, id?: string): Promise<boolean> {
   return saveAndShow(
     (records, context) => income.saveIncome(records, details, id, context),
-    details,
+    details.repeat && !id ? { date: currentMoment().today } : details,
     id && `${details.note.trim() || 'Income'} changed`,
   );
 }

@@ -15,7 +15,7 @@ import { totalOf } from '@/rules/money/ledger';
 import { type CategorySpending, describeShare } from '@/rules/money/spending';
 
 const KEY_SIZE = 14;
-const AMOUNT_WIDTH = 66;
+const AMOUNT_WIDTH = 60;
 /** As many rows as stand beside the donut. */
 const FOLDED_ROWS = 4;
 
@@ -44,12 +44,14 @@ function LegendLine({ mark, name, ...figures }: LegendLineProps): ReactNode {
           {name}
         </Text>
       </View>
-      <Text size="secondary" tone="muted">
-        {describeShare(figures)}
-      </Text>
-      <Text size="label" tone={amountMinor < 0 ? 'good' : 'text'} style={styles.amount}>
-        {describeSpent(amountMinor, useFormat())}
-      </Text>
+      <View style={styles.pair}>
+        <Text size="secondary" tone="muted">
+          {describeShare(figures)}
+        </Text>
+        <Text size="label" tone={amountMinor < 0 ? 'good' : 'text'} style={styles.amount}>
+          {describeSpent(amountMinor, useFormat())}
+        </Text>
+      </View>
     </View>
   );
 }
@@ -124,7 +126,7 @@ function FoldRow({ hidden, onPress }: FoldRowProps): ReactNode {
       style={styles.row}
     >
       {open ? (
-        <View style={styles.fewer}>
+        <View style={styles.pair}>
           {mark}
           <Text size="label">{name}</Text>
         </View>
@@ -199,7 +201,7 @@ const useStyles = themedStyles((theme) => ({
     alignItems: 'center',
     gap: SPACE.tight,
   },
-  fewer: { flexDirection: 'row', alignItems: 'center', gap: SPACE.tight },
+  pair: { flexDirection: 'row', alignItems: 'center', gap: SPACE.tight },
   key: {
     width: KEY_SIZE - SPACE.hair,
     height: KEY_SIZE - SPACE.hair,

@@ -3,16 +3,21 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '@/components/common/theme';
 
-const SIZE = 160;
-const THICKNESS = 15;
-const RADIUS = (SIZE - THICKNESS) / 2;
+const THICKNESS = 14;
 /** Between two slices, as a fraction of the ring. */
 const GAP = 0.006;
 const DIMMED = 0.25;
-/** Runs clockwise from the top, so that a slice is a trimmed stretch of it. */
-const RING = `M${SIZE / 2} ${THICKNESS / 2} a${RADIUS} ${RADIUS} 0 1 1 0 ${2 * RADIUS} a${RADIUS} ${RADIUS} 0 1 1 0 ${-2 * RADIUS}Z`;
 
-export const DONUT_HOLE = SIZE - 2 * THICKNESS;
+/** Runs clockwise from the top, so that a slice is a trimmed stretch of it. */
+function ringOf(size: number): string {
+  const radius = (size - THICKNESS) / 2;
+  const half = `a${radius} ${radius} 0 1 1 0`;
+  return `M${size / 2} ${THICKNESS / 2} ${half} ${2 * radius} ${half} ${-2 * radius}Z`;
+}
+
+export function holeOf(size: number): number {
+  return size - 2 * THICKNESS;
+}
 
 interface Slice {
   /** More than 0. */
@@ -25,6 +30,7 @@ interface DonutProps {
   /** The chart in words. */
   label: string;
   slices: Slice[];
+  size: number;
   /** Drawn in the hole. */
   children?: ReactNode;
 }
@@ -42,17 +48,18 @@ function arcsOf(slices: Slice[]): (Slice & { start: number; end: number })[] {
   });
 }
 
-export function Donut({ label, slices, children }: DonutProps): ReactNode {
+export function Donut({ label, slices, size, children }: DonutProps): ReactNode {
   const { well } = useTheme();
   const arcs = arcsOf(slices.length > 0 ? slices : [{ value: 1, color: well }]);
+  const square = { width: size, height: size };
   return (
-    <View style={styles.square}>
+    <View style={square}>
       <View accessible role="img" aria-label={label}>
-        <Canvas style={styles.square}>
+        <Canvas style={square}>
           {arcs.map(({ start, end, color, dimmed }, index) => (
             <Path
               key={index}
-              path={RING}
+              path={ringOf(size)}
               start={start}
               end={end}
               color={color}
@@ -69,6 +76,5 @@ export function Donut({ label, slices, children }: DonutProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  square: { width: SIZE, height: SIZE },
   hole: { alignItems: 'center', justifyContent: 'center' },
 });

@@ -10,6 +10,7 @@ import {
   setBudget,
 } from '@/stores/money';
 import { currentRecords } from '@/stores/records';
+import { useMoneyView } from '@/stores/viewState/money';
 import { backupText } from '../support/backups';
 import { at } from '../support/builders';
 import { launchPhone } from '../support/phone';
@@ -55,6 +56,12 @@ test('what was logged as the wrong kind can be changed, and changed back by Undo
   expect(sizes()).toEqual([1, 0, 0]);
   await phone.lastNotice().undo();
   expect(sizes()).toEqual([0, 0, 1]);
+});
+
+test('a salary that begins in another month leaves Money on this one', async () => {
+  await launchPhone();
+  await saveIncome({ ...SALARY, date: '2027-02-01', repeat: { cycle: 'monthly' } });
+  expect(useMoneyView.getState().month).toBeNull();
 });
 
 test('a refund outlasts its expense and its category', async () => {
