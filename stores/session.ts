@@ -8,6 +8,7 @@ import { keepDailyCopy } from './backup/folderCopies';
 import { keepDailySnapshot, openRecords } from './backup/upkeep';
 import { payAutomaticBills } from './bills';
 import { refreshClock } from './clock';
+import { deleteExpired } from './deleted';
 import { beginErrorLog } from './errors/errorLog';
 import { logError } from './errors/report';
 import { sweepLeftovers } from './files/sweep';
@@ -53,6 +54,7 @@ export async function catchUp(): Promise<void> {
   await storeArrivedMilestones();
   await logRegularIncome();
   await resyncAlerts();
+  await deleteExpired();
   await keepDailySnapshot();
   await keepDailyCopy();
 }

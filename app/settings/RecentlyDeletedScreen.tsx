@@ -1,7 +1,7 @@
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import Tags from 'lucide-react-native/icons/tags';
 import Trash from 'lucide-react-native/icons/trash';
-import { type ReactNode, useMemo } from 'react';
+import type { ReactNode } from 'react';
 import { RESULT_KINDS } from '@/app/search/kinds';
 import { Button } from '@/components/common/Button';
 import { useFormat } from '@/components/common/format';
@@ -97,7 +97,7 @@ function DeletedRow({ deletion }: { deletion: Deletion }): ReactNode {
 
 export function RecentlyDeletedScreen(): ReactNode {
   const [format, records, now] = [useFormat(), useAllRecords(), useDayMoment()];
-  const all = useMemo(() => newestDeletions(records), [records]);
+  const all = newestDeletions(records);
   const byDay = groupBy(all, ({ deletedAt }) => dayOfTimestamp(deletedAt, now));
   const sections = [...byDay].map(([day, items]) => {
     const left = daysLeft(items[0]!, now);

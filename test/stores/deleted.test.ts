@@ -7,7 +7,7 @@ import { setOccurrenceState } from '@/stores/agenda';
 import { eraseEverything } from '@/stores/backup/erase';
 import { deleteBill, payBill } from '@/stores/bills';
 import { currentMoment } from '@/stores/clock';
-import { deleteExpired, deleteForGood, deleteRecord, putBack } from '@/stores/deleted';
+import { deleteForGood, deleteRecord, putBack } from '@/stores/deleted';
 import { deleteDocument } from '@/stores/documents';
 import { deleteHabit } from '@/stores/habits';
 import { deleteCategory, deleteExpense, saveExpense } from '@/stores/money';
@@ -35,7 +35,6 @@ const agenda = (from, to) =>
 async function openOn(phone, day) {
   await phone.advanceTo(`${day}T12:00`);
   await catchUp();
-  await deleteExpired();
 }
 
 test('linked records come back whole, in whatever order they go and return', async () => {
@@ -270,6 +269,19 @@ describe('a deleted document', () => {
     const backup = await backupText(phone);
     expect(backup).not.toContain('Biopsy');
     await restoreFile(phone, backup);
+    await putBack(entry('Biopsy.pdf'));
+    expect(everything(phone)).toEqual(before);
+  });
+
+  test('outlasts a repair of other records', async () => {
+    const { phone, before } = await withDeletedScan();
+    const { values } = phone.storage;
+    values.set(
+      [...values.keys()].find((key) => key.includes('/expenses/')),
+      '[',
+    );
+    await phone.launch();
+    expect(phone.lastNotice().text).toMatch(/^Repaired/);
     await putBack(entry('Biopsy.pdf'));
     expect(everything(phone)).toEqual(before);
   });

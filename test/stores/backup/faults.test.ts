@@ -7,6 +7,8 @@ import { listSnapshots, readSnapshot } from '@/stores/backup/snapshots';
 import { keepDailySnapshot } from '@/stores/backup/upkeep';
 import { listWaysBack } from '@/stores/backup/wayBack';
 import { payBill } from '@/stores/bills';
+import { deleteForGood, putBack } from '@/stores/deleted';
+import { deleteDocument } from '@/stores/documents';
 import { deleteCategory } from '@/stores/money';
 import { areRecordsReady, commit, currentRecords } from '@/stores/records';
 import {
@@ -133,6 +135,25 @@ describe.each(FAULTS)('when any one step %s', (fault) => {
       if (!result || ![restore, undoRestore].includes(act)) return;
       await goBackTo(waysBack.findLast(({ kind }) => kind === 'tried') ?? waysBack[0]);
       expect(everything(phone)).toEqual(before);
+    }),
+  );
+
+  const deleteOld = () => deleteDocument(currentRecords().documents.all()[0].id);
+  const entries = () => currentRecords().deletions.all();
+
+  test.each([
+    ['deleting it', after(), deleteOld],
+    ['putting it back', after(deleteOld), () => putBack(entries()[0])],
+    ['emptying Recently deleted', after(deleteOld), () => deleteForGood(entries())],
+  ])('a document has its file for just as long as it is kept, after %s', (name, makePhone, act) =>
+    sweep(makePhone, act, fault, async (phone, { result }) => {
+      await phone.launch();
+      for (const entry of entries()) expect(await putBack(entry)).toBe(true);
+      const isGone = result && name.startsWith('emptying');
+      const contents = isGone ? [] : [Buffer.from(someBytes(70, 3)).toString('base64')];
+      const documents = Object.values(everything(phone).documents);
+      expect(documents.map(({ localUri }) => localUri)).toEqual(contents);
+      expect(pathsUnder(phone, 'documents/files')).toHaveLength(contents.length);
     }),
   );
 
