@@ -26,6 +26,7 @@ import type { Moment } from '@/rules/time/moment';
 import { countOf, joinDetails } from '@/rules/words';
 import { moveOccurrences } from '@/stores/agenda';
 import { useDayMoment } from '@/stores/clock';
+import { currentRecords } from '@/stores/records';
 import { entryRows, EXTRA_ROWS, type Place } from './rows';
 
 /** About what the heading, the section titles, the dock and the tabs take of the window. */
@@ -34,7 +35,7 @@ const FRAME_HEIGHT = 360;
 type FoldName = 'More overdue' | 'Tomorrow' | 'No date' | 'Done';
 
 /** A visit begins when Today comes into view, from another screen or from another app. */
-function useVisit(agenda: TodayAgenda, now: Moment): Visit {
+function useVisit(records: Records, agenda: TodayAgenda, now: Moment): Visit {
   const room = useWindowDimensions().height - FRAME_HEIGHT;
   const rowsOnScreen = room / (ROW_HEIGHT * useTheme().textScale + SPACE.tight);
   const [visit, setVisit] = useState<Visit>();
@@ -49,7 +50,8 @@ function useVisit(agenda: TodayAgenda, now: Moment): Visit {
   );
   if (visit) return visit;
   const begun = beginVisit(agenda, now, rowsOnScreen);
-  setVisit(begun);
+  // A screen that comes to the front may not yet have caught up with the records.
+  if (records === currentRecords()) setVisit(begun);
   return begun;
 }
 
@@ -127,7 +129,7 @@ interface DayListProps {
 export function DayList({ records, agenda, now, banners, empty }: DayListProps): ReactNode {
   const format = useFormat();
   const day = useDayMoment();
-  const visit = useVisit(agenda, now);
+  const visit = useVisit(records, agenda, now);
   const sections = useMemo(() => todaySections(agenda, visit, day), [agenda, visit, day]);
   const [folds, setFolds] = useState<Partial<Record<FoldName, boolean>>>({});
   const [opened, setOpened] = useState<FoldName>();

@@ -94,7 +94,14 @@ function noteOn(day: Day, index: number, make: Maker): Note {
   }
   const [title, texts] = LISTS[((index - 1) / 2) % LISTS.length]!;
   const items = texts.map((text, i) => ({ id: make.newId(), text, checked: i < 2 }));
-  return { ...note, kind: 'checklist', title, body: '', items };
+  return {
+    ...note,
+    kind: 'checklist',
+    title,
+    body: '',
+    items,
+    ...(index === 1 && { onToday: true }),
+  };
 }
 
 function habitFrom(createdAt: Day, order: number, make: Maker): Habit {
