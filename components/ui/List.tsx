@@ -26,7 +26,6 @@ const FIRST_DRAW = { initialDrawBatchSize: 8 };
 const FOLLOW_THE_TOP = { disabled: true };
 
 const FIRST_SCREEN_ROWS = 16;
-const DRAWN_SCREENS = 5;
 
 function Gap(): ReactNode {
   return <View style={styles.gap} />;
@@ -107,7 +106,6 @@ export function OrderedList({ header, headerFills, rows, scrollTo }: OrderedList
       data={rows}
       renderItem={renderSteady}
       initialNumToRender={FIRST_SCREEN_ROWS}
-      windowSize={DRAWN_SCREENS}
       ListHeaderComponent={header}
       ListHeaderComponentStyle={[styles.header, headerFills && styles.fills]}
       ItemSeparatorComponent={Gap}
