@@ -1,3 +1,4 @@
+import type { SavedOwner } from '@/rules/attachments/changes';
 import type { Cycle } from '@/rules/bills/cycle';
 import { leftOfLimit, type LimitLeft } from '@/rules/money/budget';
 import * as categories from '@/rules/money/categories';
@@ -9,6 +10,7 @@ import type { Change, Records } from '@/rules/records/records';
 import { type Day, monthOf } from '@/rules/time/days';
 import { formatMonth } from '@/rules/time/wording';
 import { alertWording } from './alerts/wording';
+import { type Attached, commitAttaching } from './attachments';
 import { currentMoment } from './clock';
 import { deleteRecord } from './deleted';
 import { notify } from './notices';
@@ -17,11 +19,13 @@ import { showCategory, showMonth, useMoneyView } from './viewState/money';
 
 /** Money then shows what was saved, whichever month or category it was on. */
 async function saveAndShow(
+  owner: SavedOwner,
+  attached: Attached | undefined,
   change: Change,
   { date, categoryId }: { date: Day; categoryId?: string },
   undoText?: Parameters<typeof commit>[1],
 ): Promise<boolean> {
-  const saved = await commit(change, undoText);
+  const saved = await commitAttaching(owner, attached, change, undoText);
   if (saved) {
     showMonth(monthOf(date));
     if (!undoText && useMoneyView.getState().categoryId !== categoryId) showCategory(null);
@@ -38,12 +42,18 @@ function describeLimitLeft({ category, month, limitMinor, leftMinor }: LimitLeft
 }
 
 /** Says what is then left of its category's limit. */
-export async function saveExpense(details: expenses.ExpenseDetails, id?: string): Promise<boolean> {
+export async function saveExpense(
+  details: expenses.ExpenseDetails,
+  id?: string,
+  attached?: Attached,
+): Promise<boolean> {
   function limitText(): string | undefined {
     const left = leftOfLimit(currentRecords(), details.categoryId, monthOf(details.date));
     return left && describeLimitLeft(left);
   }
   const saved = await saveAndShow(
+    { kind: 'expenses', id },
+    attached,
     (records, context) => expenses.saveExpense(records, details, id, context),
     details,
     id &&
@@ -57,16 +67,28 @@ export async function saveExpense(details: expenses.ExpenseDetails, id?: string)
   return saved;
 }
 
-export function saveRefund(details: expenses.RefundDetails, id?: string): Promise<boolean> {
+export function saveRefund(
+  details: expenses.RefundDetails,
+  id?: string,
+  attached?: Attached,
+): Promise<boolean> {
   return saveAndShow(
+    { kind: 'refunds', id },
+    attached,
     (records, context) => expenses.saveRefund(records, details, id, context),
     details,
     id && `${titleAs('refund')(details, currentRecords())} changed`,
   );
 }
 
-export function saveIncome(details: income.IncomeDetails, id?: string): Promise<boolean> {
+export function saveIncome(
+  details: income.IncomeDetails,
+  id?: string,
+  attached?: Attached,
+): Promise<boolean> {
   return saveAndShow(
+    { kind: 'incomes', id },
+    attached,
     (records, context) => income.saveIncome(records, details, id, context),
     details.repeat && !id ? { date: currentMoment().today } : details,
     id && `${details.note.trim() || 'Income'} changed`,

@@ -1,5 +1,7 @@
 import Tags from 'lucide-react-native/icons/tags';
 import { type ReactNode, useState } from 'react';
+import { AttachField } from '@/app/attachments/AttachField';
+import { useAttachments } from '@/app/attachments/useAttachments';
 import { toOption } from '@/app/bills/CycleFields';
 import type { RouteProps, Routes } from '@/app/navigation/routes';
 import { Button } from '@/components/common/Button';
@@ -13,7 +15,12 @@ import { Segmented } from '@/components/ui/Segmented';
 import { describeCycle } from '@/rules/bills/cycle';
 import { categoryOf } from '@/rules/money/categories';
 import { refundedOf, refundFor, suggestCategory } from '@/rules/money/expenses';
-import { findTransaction, type Transaction, TRANSACTION_KINDS } from '@/rules/money/ledger';
+import {
+  COLLECTION_OF_KIND,
+  findTransaction,
+  type Transaction,
+  TRANSACTION_KINDS,
+} from '@/rules/money/ledger';
 import {
   toTransactionDraft,
   type TransactionDetails,
@@ -70,6 +77,7 @@ export function ExpenseForm({ route, navigation }: RouteProps<'ExpenseForm'>): R
     params.id ? findTransaction(currentRecords(), params.id) : undefined,
   );
   const form = useForm(transactionDraftSchema(format), () => firstDraft(saved, params, format));
+  const attachments = useAttachments(COLLECTION_OF_KIND[saved?.kind ?? 'expense'], saved?.id);
   // A suggestion never overrules the user's own choice.
   const [categoryChosen, setCategoryChosen] = useState(!!(saved?.categoryId ?? params.refundOf));
   const refunded = useRecords((records) => (saved ? refundedOf(records, saved.id) : 0));
@@ -86,10 +94,10 @@ export function ExpenseForm({ route, navigation }: RouteProps<'ExpenseForm'>): R
     repeat,
     ...details
   }: TransactionDetails): Promise<boolean> {
-    if (as === 'income') return saveIncome({ ...details, repeat }, saved?.id);
+    if (as === 'income') return saveIncome({ ...details, repeat }, saved?.id, attachments);
     return as === 'refund'
-      ? saveRefund({ ...details, categoryId, expenseId: params.refundOf }, saved?.id)
-      : saveExpense({ ...details, categoryId }, saved?.id);
+      ? saveRefund({ ...details, categoryId, expenseId: params.refundOf }, saved?.id, attachments)
+      : saveExpense({ ...details, categoryId }, saved?.id, attachments);
   }
 
   return (
@@ -107,7 +115,7 @@ export function ExpenseForm({ route, navigation }: RouteProps<'ExpenseForm'>): R
           />
         )
       }
-      form={form}
+      form={attachments.guard(form)}
       onSave={save}
       onDelete={saved && (() => DELETE[saved.kind](saved.id))}
     >
@@ -158,6 +166,7 @@ export function ExpenseForm({ route, navigation }: RouteProps<'ExpenseForm'>): R
           }
         />
       )}
+      <AttachField label={kind === 'income' ? undefined : 'Receipt'} attachments={attachments} />
     </FormScreen>
   );
 }

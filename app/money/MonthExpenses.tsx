@@ -9,9 +9,15 @@ import { Row } from '@/components/ui/Row';
 import { SectionedList, type SectionedListRef } from '@/components/ui/SectionedList';
 import { categoryOf } from '@/rules/money/categories';
 import { formatForeign } from '@/rules/money/foreign';
-import { type Ledger, type Transaction, transactionsByDay } from '@/rules/money/ledger';
+import {
+  COLLECTION_OF_KIND,
+  type Ledger,
+  type Transaction,
+  transactionsByDay,
+} from '@/rules/money/ledger';
 import type { Month } from '@/rules/time/days';
 import { joinDetails } from '@/rules/words';
+import { useAttachmentCount } from '@/stores/attachments';
 import { useRecords } from '@/stores/records';
 import { CategoryIcon } from './CategoryIcon';
 import { describeSpent } from './Legend';
@@ -21,6 +27,7 @@ function TransactionRow({ transaction }: { transaction: Transaction }): ReactNod
   const format = useFormat();
   const { id, kind, amountMinor, categoryId, note, foreign } = transaction;
   const category = useRecords((records) => categoryOf(records.categories, categoryId));
+  const attached = useAttachmentCount({ kind: COLLECTION_OF_KIND[kind], id });
   const group = kind === 'income' ? 'Income' : category.name;
   return (
     <Row
@@ -31,6 +38,7 @@ function TransactionRow({ transaction }: { transaction: Transaction }): ReactNod
         kind === 'expense' && transaction.billId && 'bill payment',
         foreign && formatForeign(foreign, format),
       )}
+      attached={attached}
       figure={describeSpent(kind === 'expense' ? amountMinor : -amountMinor, format)}
       figureTone={kind === 'expense' ? 'text' : 'good'}
       startIcon={
