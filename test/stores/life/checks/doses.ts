@@ -1,6 +1,7 @@
 import { todayAgenda, withoutOvertaken } from '@/rules/agenda/today';
 import { reminderHistory } from '@/rules/reminders/history';
 import { addDays, eachDay } from '@/rules/time/days';
+import { userDayOf } from '@/rules/time/moment';
 import { fallsOn } from '../actions';
 import { expectLines, isOpen, lineOf } from '../view';
 
@@ -55,7 +56,7 @@ export const checks = {
     const { records, now } = after;
     const { overdue } = withoutOvertaken(todayAgenda(records, now), now.local);
     for (const { id, name, rows, draft } of repeatsIn(after)) {
-      const on = (day) => rows.filter(({ at }) => at.startsWith(day));
+      const on = (day) => rows.filter(({ at }) => userDayOf(at, now) === day);
       const today = on(now.today);
       const reached = today.filter((row) => !isOpen(row) || row.at <= now.local);
       if (reached.length < Math.max(today.length, draft.times.length)) continue;
@@ -66,7 +67,7 @@ export const checks = {
           entry.occurrence.id === id &&
           entry.day > timesChangedAt &&
           isOpen(entry) &&
-          on(entry.day).length === today.length,
+          on(userDayOf(entry.start, now)).length === today.length,
       );
       expectLines(
         beside.map(({ start }) => start),

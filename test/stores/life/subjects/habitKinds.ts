@@ -64,7 +64,7 @@ function onADay(kind, weight, plan) {
       const row = rowNear(thing, now, offset);
       const rowIn = (view) => view.of(thing.name).rows.find(({ at }) => at === row.at);
       return (
-        row?.at <= now.local && {
+        row?.at.slice(0, 10) <= now.today && {
           correctsPast: true,
           ...plan(thing, row.occurrence.slot, rowIn, amount),
         }

@@ -103,7 +103,7 @@ export const actions = {
   ...markingActions(
     'habit',
     ['done', 'done', 'skipped'],
-    ({ at }, state, now) => state !== 'done' || at <= now.local,
+    ({ at }, state, now) => state !== 'done' || at.slice(0, 10) <= now.today,
   ),
   ...pausingActions('habit', (id, active) => (active ? unarchiveHabit(id) : archiveHabit(id))),
   delete: deleting('habit', ({ id }) => deleteHabit(id)),
