@@ -60,7 +60,7 @@ async function readBack(file: { path: FilePath; key?: string }, pace: Pace): Pro
 /** Gives a backup only if it would restore. `folder` is emptied first, and `stem` begins its name. */
 export async function makeBackup(
   pace: Pace,
-  { folder = BACKUPS, stem = `daykeep-backup-${currentMoment().today}` } = {},
+  { folder = BACKUPS, stem = `daykeep-backup-${currentMoment().calendarDay}` } = {},
 ): Promise<MadeBackup> {
   const { files, system } = ports();
   const [stored, exportedAt] = [currentRecords(), timestampOf(currentMoment())];

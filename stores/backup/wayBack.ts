@@ -30,7 +30,7 @@ export async function keepWayBack(
     lastRestored !== undefined &&
     changedCollections(lastRestored, records).length === 0 &&
     (await listSnapshots()).some(
-      ({ kind, taken }) => kind === 'before' && taken.today === now.today,
+      ({ kind, taken }) => kind === 'before' && taken.calendarDay === now.calendarDay,
     );
   const stray = new Set(strayFiles(records, fileNames));
   const counted = REQUIRED_COLLECTIONS.filter((name) => name !== 'categories');
