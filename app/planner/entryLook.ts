@@ -57,7 +57,8 @@ export function wrapWords(title: string, letters: number): string[] {
   const lines: string[] = [];
   for (const word of title.split(/\s+/)) {
     const last = lines.at(-1);
-    if (last && last.length + word.length < letters) lines[lines.length - 1] = `${last} ${word}`;
+    if (last && last.length + 1 + word.length <= letters)
+      lines[lines.length - 1] = `${last} ${word}`;
     else lines.push(word);
   }
   return lines;
