@@ -65,6 +65,7 @@ function survey() {
 
 /** Gives the faults that these checks find on the screen in front. */
 export async function inspect(page, ...checks) {
-  const screen = await page.evaluateHandle(survey);
-  return (await Promise.all(checks.map((check) => screen.evaluate(check)))).flat();
+  // In one turn of the page, or a list could drop a surveyed row before a check gets to it.
+  const run = `(screen) => Promise.all([${checks}].map((check) => check(screen)))`;
+  return (await page.evaluate(`(${run})((${survey})())`)).flat();
 }
