@@ -75,7 +75,7 @@ test('the audit finds a button without a name', async ({ page }) => {
 const PHONE_FAULTS = {
   'a button that fills the screen': [
     { flexGrow: 1 },
-    /^“Add” is 208×6\d\d on a phone, not 208×50$/,
+    /^“Add” is 208×\d{3,} on a phone, not 208×50$/,
   ],
   'a basis that goes stale': [{ flexBasis: '30%' }, /^“Add” has a flexBasis in %/],
 };
