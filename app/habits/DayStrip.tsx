@@ -12,7 +12,7 @@ import { kindOf } from '@/rules/habits/kinds';
 import type { HabitDay } from '@/rules/habits/overview';
 import { describeDay } from '@/rules/habits/wording';
 import { Level, Signs } from './DaySign';
-import { isPartial, SHADE_OF, signPath, tileColor } from './shades';
+import { isPartial, type Shade, SHADE_OF, signPath, tileColor } from './shades';
 
 /** How far a strip stands in from the edges of its card. */
 export const STRIP_INSET = SPACE.page;
@@ -40,6 +40,50 @@ function figureOf({ amount, state, schedule: { goal } }: HabitDay, mark: Decimal
   return choices.find((text) => text.length <= MAX_CHARACTERS) ?? '';
 }
 
+/** Signs that stand side by side share one drawing, since a list has many strips. */
+function SignRun({
+  first,
+  shades,
+  columns,
+}: {
+  first: number;
+  shades: Shade[];
+  columns: number;
+}): ReactNode {
+  // The drawing stretches to its days, so a card's usual width spares measuring and drawing twice.
+  const page = Math.min(useWindowDimensions().width, PAGE_MAX_WIDTH);
+  const column = (page - 2 * (SPACE.page + STRIP_INSET)) / columns;
+  const places = groupBy(shades.keys(), (place) => shades[place]!);
+  return (
+    <View
+      aria-hidden
+      style={[
+        styles.drawing,
+        { left: `${(first * 100) / columns}%`, width: `${(shades.length * 100) / columns}%` },
+      ]}
+    >
+      <Svg
+        width="100%"
+        height={TOUCH_TARGET}
+        viewBox={`0 0 ${column * shades.length} ${TOUCH_TARGET}`}
+        preserveAspectRatio="none"
+      >
+        {[...places].map(([shade, shaded]) => (
+          <Signs
+            key={shade}
+            shade={shade}
+            path={shaded
+              .map((place) =>
+                signPath(shade, (place + 0.5) * column, TOUCH_TARGET / 2, SIGN_RADIUS),
+              )
+              .join('')}
+          />
+        ))}
+      </Svg>
+    </View>
+  );
+}
+
 interface DayStripProps {
   /** The habit's. */
   name: string;
@@ -49,25 +93,23 @@ interface DayStripProps {
   onLongPress?(day: HabitDay): void;
 }
 
-/** A row of a habit's days. One drawing holds all of their signs, since a list has many strips. */
+/** A row of a habit's days. Each shows its amount or its sign. */
 export function DayStrip({ name, days, onPress, onLongPress }: DayStripProps): ReactNode {
   const theme = useTheme();
   const format = useFormat();
-  // The drawing stretches to the strip, so a card's usual width spares measuring and drawing twice.
-  const width =
-    Math.min(useWindowDimensions().width, PAGE_MAX_WIDTH) - 2 * (SPACE.page + STRIP_INSET);
-  const cells = days.map((day, index) => ({
+  const cells = days.map((day) => ({
     day,
     shade: SHADE_OF[day.state],
     figure: theme.largeText ? '' : figureOf(day, format.decimalMark),
-    x: ((index + 0.5) * width) / days.length,
   }));
   // On a light page, green on its own tint is too faint to read.
   const doneTone = theme.scheme === 'dark' ? 'good' : 'text';
-  const signs = groupBy(
-    cells.filter(({ figure }) => !figure),
-    ({ shade }) => shade,
-  );
+  const runs: { first: number; shades: Shade[] }[] = [];
+  cells.forEach(({ shade, figure }, index) => {
+    if (figure) return;
+    if (index === 0 || cells[index - 1]!.figure) runs.push({ first: index, shades: [] });
+    runs.at(-1)!.shades.push(shade);
+  });
   return (
     <View style={styles.strip}>
       {cells.map(({ day, shade, figure }) => {
@@ -106,24 +148,9 @@ export function DayStrip({ name, days, onPress, onLongPress }: DayStripProps): R
           </View>
         );
       })}
-      <View aria-hidden style={[StyleSheet.absoluteFill, styles.drawing]}>
-        <Svg
-          width="100%"
-          height={TOUCH_TARGET}
-          viewBox={`0 0 ${width} ${TOUCH_TARGET}`}
-          preserveAspectRatio="none"
-        >
-          {[...signs].map(([shade, shaded]) => (
-            <Signs
-              key={shade}
-              shade={shade}
-              path={shaded
-                .map(({ x }) => signPath(shade, x, TOUCH_TARGET / 2, SIGN_RADIUS))
-                .join('')}
-            />
-          ))}
-        </Svg>
-      </View>
+      {runs.map((run) => (
+        <SignRun key={run.first} {...run} columns={days.length} />
+      ))}
     </View>
   );
 }
@@ -143,5 +170,5 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS,
     overflow: 'hidden',
   },
-  drawing: { pointerEvents: 'none' },
+  drawing: { position: 'absolute', top: 0, height: TOUCH_TARGET, pointerEvents: 'none' },
 });
