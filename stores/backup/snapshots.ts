@@ -157,7 +157,7 @@ export async function readSnapshot(snapshot: Snapshot, pace: Pace): Promise<Read
   const gaps: Gap[] = [];
   const total = partsNamedBy(manifest).length;
   let done = 0;
-  for (const name of COLLECTION_NAMES) {
+  for (const name of Object.keys(parts) as CollectionName[]) {
     for (const [part, checksum] of Object.entries(parts[name] ?? {})) {
       const found = await unseal<AnyRow[]>(await readText(`${PARTS}/${checksum}`));
       if (found?.checksum === checksum) (stored.tables[name] ??= new Map()).set(part, found.value);

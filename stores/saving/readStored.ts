@@ -1,6 +1,12 @@
 import * as v from 'valibot';
 import type { KeyValueStorage } from '@/ports/keyValueStorage';
-import { type Gap, isSingle, type Readable, STORED_NAMES } from '@/rules/backup/gaps';
+import {
+  type Gap,
+  isSingle,
+  type Readable,
+  STORED_NAMES,
+  type StoredName,
+} from '@/rules/backup/gaps';
 import { assemble, checkStoredVersion, type StoredParts } from '@/rules/backup/storedParts';
 import type { AnyRow } from '@/rules/records/collections';
 import type { Loose } from '@/rules/records/parse';
@@ -96,7 +102,7 @@ export async function readStored(storage: KeyValueStorage, keys: string[]): Prom
     );
   }
 
-  async function read(name: Gap['name']): Promise<Gap[]> {
+  async function read(name: StoredName): Promise<Gap[]> {
     const commit = layout.root[name];
     if (commit === undefined && root) return [];
     const value = commit === undefined ? undefined : await open([headKey(name, commit)]);
@@ -119,7 +125,9 @@ export async function readStored(storage: KeyValueStorage, keys: string[]): Prom
     return gaps;
   }
 
-  let gaps = (await Promise.all(STORED_NAMES.map(read))).flat();
+  // An older version may hold a collection that only its migration knows.
+  const names = new Set([...STORED_NAMES, ...(Object.keys(root?.value ?? {}) as StoredName[])]);
+  let gaps = (await Promise.all([...names].map(read))).flat();
   if (!isSealed) {
     // Version 1 keeps the phone's own state among the settings.
     gaps = gaps.filter(({ name }) => name !== 'device');
