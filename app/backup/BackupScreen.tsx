@@ -87,7 +87,7 @@ function MadeScreen({
         {invalid.length > 0 && (
           <Banner
             icon={TriangleAlert}
-            text={`Everything will restore but for ${describeInvalidRows(invalid)}.`}
+            text={`Everything will restore except ${describeInvalidRows(invalid)}.`}
           />
         )}
         <Row

@@ -1,6 +1,6 @@
 import KeyRound from 'lucide-react-native/icons/key-round';
-import { type ReactNode, useState } from 'react';
-import { View } from 'react-native';
+import { type ReactNode, useRef, useState } from 'react';
+import { type ScrollView, View } from 'react-native';
 import { Button } from '@/components/common/Button';
 import { Text } from '@/components/common/Text';
 import { themedStyles, useTheme } from '@/components/common/theme';
@@ -64,8 +64,10 @@ interface TypeKeyProps {
   misfit: string;
   confirmLabel: string;
   leaveLabel?: string;
+  /** What had been typed when this was last left. */
+  typed?: string;
   onKey(key: string): void;
-  onLeave(): void;
+  onLeave(typed: string): void;
 }
 
 export function TypeKey({
@@ -76,9 +78,12 @@ export function TypeKey({
   onLeave,
   ...props
 }: TypeKeyProps): ReactNode {
-  const form = useForm(typedKeySchema, { key: '' });
+  const form = useForm(typedKeySchema, { key: props.typed ?? '' });
   const [refused, setRefused] = useState<string>();
-  useHardwareBack(onLeave);
+  const error = refused === form.values.key ? props.misfit : form.errors.key;
+  const scroller = useRef<ScrollView>(null);
+  const leave = (): void => onLeave(form.values.key);
+  useHardwareBack(leave);
 
   async function submit(): Promise<void> {
     const typed = form.submit();
@@ -91,30 +96,28 @@ export function TypeKey({
     <Screen
       eyebrow={eyebrow}
       title="Recovery key"
-      // Here the field and its error stay in view above the keyboard.
-      footer={
-        <View style={useStyles().field}>
-          <TitleField
-            label="Key"
-            autoCapitalize="none"
-            autoComplete="off"
-            autoCorrect={false}
-            spellCheck={false}
-            onSubmitEditing={submit}
-            {...form.field('key')}
-            error={refused === form.values.key ? props.misfit : form.errors.key}
-          />
-        </View>
-      }
       dock={
         <>
-          <Button label={leaveLabel} onPress={onLeave} />
+          <Button label={leaveLabel} onPress={leave} />
           <Button label={props.confirmLabel} variant="solid" grow onPress={submit} />
         </>
       }
     >
-      <ScrollArea tabIndex={0}>
+      <ScrollArea
+        ref={scroller}
+        onContentSizeChange={() => error && scroller.current?.scrollToEnd()}
+      >
         <Headline icon={KeyRound} title={title} text={text} />
+        <TitleField
+          label="Key"
+          autoCapitalize="none"
+          autoComplete="off"
+          autoCorrect={false}
+          spellCheck={false}
+          onSubmitEditing={submit}
+          {...form.field('key')}
+          error={error}
+        />
       </ScrollArea>
     </Screen>
   );
@@ -128,5 +131,4 @@ const useStyles = themedStyles((theme) => ({
     borderColor: theme.ink,
     backgroundColor: theme.surface,
   },
-  field: { paddingVertical: SPACE.small },
 }));

@@ -37,6 +37,7 @@ interface StepProps {
 }
 
 export function KeySteps({ at, onStep }: StepProps & { at: KeyStep }): ReactNode {
+  const [copied, setCopied] = useState('');
   async function protect(key: string): Promise<void> {
     if (await protectBackups(key)) onStep();
   }
@@ -70,7 +71,11 @@ export function KeySteps({ at, onStep }: StepProps & { at: KeyStep }): ReactNode
       confirmLabel="Protect"
       leaveLabel="See it again"
       onKey={protect}
-      onLeave={() => onStep({ step: 'keep', key })}
+      typed={copied}
+      onLeave={(typed) => {
+        setCopied(typed);
+        onStep({ step: 'keep', key });
+      }}
     />
   );
 }

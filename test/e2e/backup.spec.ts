@@ -114,6 +114,21 @@ test('records come back from a snapshot after the phone empties its storage', as
   await expect(app.check('Pick up parcel')).toBeVisible();
 });
 
+test('a tick is in the snapshot within seconds, without leaving the app', async ({ app, page }) => {
+  await app.open({ records: parcel() });
+  // The first jump uses up the snapshot that the launch has asked for.
+  await app.advanceTo('2027-01-08T14:00');
+  await app.advanceTo('2027-01-08T14:30');
+  await app.check('Pick up parcel').click();
+  await openSetting(app, 'Restore');
+  await expect(app.button(/^Today 14:3\d, Newest$/)).toBeVisible();
+  await page.evaluate(() => void indexedDB.deleteDatabase('daykeep-records'));
+  await app.reload();
+  await app.tap('Repair');
+  await app.tap('Repair records');
+  await expect(app.check('Pick up parcel')).toBeChecked();
+});
+
 test('the lock covers Recovery', async ({ app, page }) => {
   await app.open({ records: parcel({ appLock: true }) });
   await app.tap('Recognise me');
@@ -151,6 +166,9 @@ test('a protected backup opens on a new phone with the key that was kept', async
   await app.fill('Key', '0'.repeat(32));
   await app.tap('Protect');
   await expect(app.text(/^This differs from the key/)).toBeVisible();
+  await app.tap('See it again');
+  await app.tap('I have kept it');
+  await expect(app.control('textbox', 'Key')).toHaveValue('0'.repeat(32));
   await app.fill('Key', key);
   await app.tap('Protect');
   await app.tap('Show the recovery key');
