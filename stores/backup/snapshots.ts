@@ -113,7 +113,7 @@ export async function takeSnapshot(
       (manifest.parts[name] ??= {})[part] = isKept ? known : await writePart(rows);
     }
   }
-  const serial = (latest?.serial ?? 0) + (latest?.taken.today === now.today ? 0 : 1);
+  const serial = (latest?.serial ?? 0) + (latest?.taken.calendarDay === now.calendarDay ? 0 : 1);
   const sameDay = others.filter((other) => other.serial === serial && other.kind === kind);
   const instant = Math.max(now.instant, ...sameDay.map(({ taken }) => taken.instant + 1));
   const path: FilePath = `${SNAPSHOTS}/${kind}-${serial}-${instant}.json`;
