@@ -6,10 +6,16 @@ import { devicePorts } from '@/device/ports';
 import { beginSession, handleAlertAnswer } from '@/stores/session';
 
 /** Android also runs this file for Done with the app closed, when it has no time for the screens. */
+function loadApp(): () => ReactNode {
+  /* eslint-disable @typescript-eslint/no-require-imports */
+  // Expo's own decoder reads only UTF-8, and other apps' files come in many character sets.
+  globalThis.TextDecoder = require('@exodus/bytes/encoding-lite.js').TextDecoder;
+  return (require('@/app/App') as typeof import('@/app/App')).App;
+  /* eslint-enable @typescript-eslint/no-require-imports */
+}
+
 function Root(): ReactNode {
-  // eslint-disable-next-line @typescript-eslint/no-require-imports
-  const { App } = require('@/app/App') as typeof import('@/app/App');
-  return createElement(App);
+  return createElement(loadApp());
 }
 
 void preventAutoHideAsync();

@@ -1,5 +1,5 @@
 const UNBUILT_PACKAGES =
-  '(react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|@shopify|lucide-react-native)';
+  '(react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|@shopify|lucide-react-native|ensure-string|@exodus/bytes)';
 
 const shared = {
   roots: ['<rootDir>/test'],

@@ -18,27 +18,50 @@ import {
   ROLES,
   withRole,
 } from '@/rules/transfer/csv/columns';
-import type { Sheet } from '@/rules/transfer/csv/sheet';
 import type { Corrections } from '@/rules/transfer/review';
-import { shorten, TOPIC_NAMES } from '@/rules/transfer/wording';
-import { joinDetails } from '@/rules/words';
+import type { TableSource } from '@/rules/transfer/source';
+import { TOPIC_NAMES } from '@/rules/transfer/wording';
 import type { PendingImport } from '@/stores/transfer/importing';
+import { describeColumn } from './previewSections';
 
 const KINDS = [
   { value: 'expenses', label: 'Expenses' },
   { value: 'vitals', label: 'Vitals' },
 ] as const;
 const UNUSED = { value: null, label: 'Not used' };
-const MAX_SHOWN = 48;
+const CHARACTER_SETS = [
+  { value: '', label: 'Automatic' },
+  { value: 'utf-8', label: 'Unicode (UTF-8)' },
+  { value: 'windows-1252', label: 'Western (Windows)' },
+  { value: 'macintosh', label: 'Western (Mac)' },
+  { value: 'windows-1250', label: 'Central European (Windows)' },
+  { value: 'iso-8859-2', label: 'Central European (ISO)' },
+  { value: 'windows-1257', label: 'Baltic' },
+  { value: 'windows-1251', label: 'Cyrillic' },
+  { value: 'windows-1253', label: 'Greek' },
+  { value: 'windows-1254', label: 'Turkish' },
+  { value: 'windows-1255', label: 'Hebrew' },
+  { value: 'windows-1256', label: 'Arabic' },
+  { value: 'windows-874', label: 'Thai' },
+  { value: 'windows-1258', label: 'Vietnamese' },
+];
 
 interface ColumnsStepProps {
   pending: PendingImport;
-  sheet: Sheet;
+  source: TableSource;
+  onEncoding(encoding: string): void;
   onDone(corrections: Corrections): void;
   onCancel(): void;
 }
 
-export function ColumnsStep({ pending, sheet, onDone, onCancel }: ColumnsStepProps): ReactNode {
+export function ColumnsStep({
+  pending,
+  source,
+  onEncoding,
+  onDone,
+  onCancel,
+}: ColumnsStepProps): ReactNode {
+  const { sheet, encoding = '' } = source;
   const { name, corrections, review } = pending;
   const [layout, setLayout] = useState(() => corrections.layout ?? guessLayout(sheet));
   const [answers, setAnswers] = useState(corrections.answers);
@@ -87,15 +110,21 @@ export function ColumnsStep({ pending, sheet, onDone, onCancel }: ColumnsStepPro
             onChange={(value) => setAnswers({ ...answers, [topic]: value })}
           />
         ))}
+        <SelectField
+          label="Character set"
+          options={CHARACTER_SETS}
+          value={encoding}
+          onChange={onEncoding}
+        />
         <SectionTitle title="In the file" note="Read as" />
-        {sheet.columns.map(({ header, samples }, column) => {
-          const title = shorten(header, MAX_SHOWN) || `Column ${column + 1}`;
+        {layout.roles.map((role, column) => {
+          const { title, detail } = describeColumn(sheet, column);
           return (
             <Row
               key={column}
               title={title}
-              detail={shorten(joinDetails(...samples.slice(0, 2)), MAX_SHOWN) || 'Empty'}
-              figure={roles.find(({ value }) => value === layout.roles[column])?.label}
+              detail={detail}
+              figure={roles.find(({ value }) => value === role)?.label}
               endIcon={<Icon glyph={ChevronDown} size={18} />}
               onPress={() => chooseRole(column, title)}
             />

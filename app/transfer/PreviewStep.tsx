@@ -7,17 +7,18 @@ import { Screen } from '@/components/ui/Screen';
 import { StatTile, StatTiles } from '@/components/ui/StatTile';
 import { SPACE } from '@/constants/sizes';
 import { groupThousands } from '@/rules/decimals';
-import type { Records } from '@/rules/records/records';
+import { totalOf } from '@/rules/money/ledger';
+import { formatDayAs } from '@/rules/time/wording';
 import type { ImportPlan } from '@/rules/transfer/importPlan';
-import { countAdded } from '@/rules/transfer/summary';
+import { countAdded, daysCovered } from '@/rules/transfer/summary';
 import { capitalize } from '@/rules/words';
+import type { PendingImport } from '@/stores/transfer/importing';
 import { PreviewList } from './PreviewList';
-import { previewSections } from './previewSections';
+import { previewSections, UNUSED_COLUMNS } from './previewSections';
 
 interface PreviewStepProps {
-  name: string;
+  pending: PendingImport;
   plan: ImportPlan;
-  records: Records;
   onConfirm(): void;
   onColumns?(): void;
   onCancel(): void;
@@ -30,15 +31,18 @@ function whyNothing({ alreadyHere }: ImportPlan): string {
 }
 
 export function PreviewStep({
-  name,
+  pending,
   plan,
-  records,
   onConfirm,
   onColumns,
   onCancel,
 }: PreviewStepProps): ReactNode {
   const format = useFormat();
-  const sections = useMemo(() => previewSections(plan, records, format), [plan, records, format]);
+  const sections = useMemo(() => previewSections(plan, pending, format), [plan, pending, format]);
+  const days = useMemo(() => daysCovered(plan.rows), [plan]);
+  const unused = sections.find(({ title }) => title === UNUSED_COLUMNS);
+  const { expenses = [], refunds = [], incomes = [] } = plan.rows;
+  const [moneyOut, moneyIn] = [totalOf(expenses), totalOf(refunds) + totalOf(incomes)];
   const added = countAdded(plan.rows, format.decimalMark);
   const addsAny = added.length > 0;
   const written = (count: number): string => groupThousands(count, format.decimalMark);
@@ -54,13 +58,29 @@ export function PreviewStep({
         {plan.leftOut.length > 0 && (
           <StatTile label="Left out" value={written(plan.leftOut.length)} tone="warning" />
         )}
+        {unused && (
+          <StatTile
+            label={unused.size === 1 ? 'Column not used' : unused.title}
+            value={written(unused.size)}
+            tone="muted"
+          />
+        )}
       </StatTiles>
+      {moneyOut + moneyIn > 0 && (
+        <StatTiles>
+          <StatTile label="Money out" value={format.money(moneyOut)} />
+          <StatTile label="Money in" value={format.money(moneyIn)} />
+        </StatTiles>
+      )}
+      {days && (
+        <Hint>{[...new Set(days)].map((day) => formatDayAs(day, 'd MMMM yyyy')).join(' to ')}</Hint>
+      )}
       {!addsAny && <Hint>{whyNothing(plan)}</Hint>}
     </View>
   );
   return (
     <Screen
-      eyebrow={name}
+      eyebrow={pending.name}
       title={addsAny ? 'Import this file?' : 'Nothing to add'}
       dock={
         <>

@@ -1,6 +1,7 @@
 import FileQuestion from 'lucide-react-native/icons/file-question-mark';
 import type { ReactNode } from 'react';
 import { Button } from '@/components/common/Button';
+import { useFormat } from '@/components/common/format';
 import { useAnnouncement } from '@/components/common/useAnnouncement';
 import { Headline } from '@/components/ui/Headline';
 import { OptionRow } from '@/components/ui/OptionRow';
@@ -8,6 +9,7 @@ import { Screen } from '@/components/ui/Screen';
 import { ScrollArea } from '@/components/ui/ScrollArea';
 import type { Question } from '@/rules/transfer/questions';
 import { TOPIC_NAMES } from '@/rules/transfer/wording';
+import { joinDetails } from '@/rules/words';
 
 interface QuestionStepProps {
   name: string;
@@ -24,6 +26,7 @@ export function QuestionStep({
   onColumns,
   onCancel,
 }: QuestionStepProps): ReactNode {
+  const { money } = useFormat();
   useAnnouncement(question.text);
   return (
     <Screen
@@ -42,8 +45,13 @@ export function QuestionStep({
           title={question.text}
           text="Your answer holds for the whole file."
         />
-        {question.options.map(({ value, ...option }) => (
-          <OptionRow key={value} {...option} onPress={() => onAnswer(value)} />
+        {question.options.map(({ value, label, detail, spentMinor }) => (
+          <OptionRow
+            key={value}
+            label={label}
+            detail={joinDetails(!!spentMinor && `${money(spentMinor)} spent`, detail) || undefined}
+            onPress={() => onAnswer(value)}
+          />
         ))}
       </ScrollArea>
     </Screen>

@@ -6,6 +6,7 @@ import type { Pace } from '@/stores/pace';
 import { shareExport } from '@/stores/transfer/exporting';
 import {
   confirmImport,
+  openImport,
   type PendingImport,
   pickImport,
   reviewImport,
@@ -28,6 +29,7 @@ export function TransferScreen(): ReactNode {
   async function work(
     name: string,
     task: (pace: Pace) => Promise<PendingImport | void>,
+    staysOnColumns = false,
   ): Promise<void> {
     await run(async (pace) => {
       setActivity(name);
@@ -36,7 +38,7 @@ export function TransferScreen(): ReactNode {
         next = (await task(pace)) ?? undefined;
       } finally {
         setPending(next);
-        setEditingColumns(false);
+        setEditingColumns(staysOnColumns && !!next);
       }
     });
   }
@@ -72,8 +74,12 @@ export function TransferScreen(): ReactNode {
       source.format === 'table' && (
         <ColumnsStep
           pending={pending}
-          sheet={source.sheet}
-          onCancel={editingColumns ? () => setEditingColumns(false) : giveUp}
+          key={source.encoding}
+          source={source}
+          onEncoding={(encoding) =>
+            work(READING, (pace) => openImport(name, source.bytes, pace, encoding), true)
+          }
+          onCancel={review.next === 'columns' ? giveUp : () => setEditingColumns(false)}
           onDone={correct}
         />
       )
@@ -94,9 +100,8 @@ export function TransferScreen(): ReactNode {
   }
   return (
     <PreviewStep
-      name={name}
+      pending={pending}
       plan={review.plan}
-      records={pending.records}
       onCancel={giveUp}
       onColumns={onColumns}
       onConfirm={() =>

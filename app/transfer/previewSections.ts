@@ -5,12 +5,17 @@ import { describeRhythm } from '@/rules/habits/wording';
 import { VITAL_NAMES } from '@/rules/health/units';
 import { formatReading } from '@/rules/health/wording';
 import { categoryOf } from '@/rules/money/categories';
+import type { Expense, Income, Refund } from '@/rules/money/schema';
 import type { PlannerItem } from '@/rules/planner/schema';
 import type { Records } from '@/rules/records/records';
 import { describeRecurrence } from '@/rules/recurrence/describe';
 import { dayOf } from '@/rules/time/localTime';
+import { guessLayout, ROLES } from '@/rules/transfer/csv/columns';
+import type { Sheet } from '@/rules/transfer/csv/sheet';
 import type { ImportPlan, Remark } from '@/rules/transfer/importPlan';
+import { shorten, TOPIC_NAMES } from '@/rules/transfer/wording';
 import { countOf, joinDetails } from '@/rules/words';
+import type { PendingImport } from '@/stores/transfer/importing';
 
 type Addition = Pick<RowProps, 'title' | 'detail' | 'figure'>;
 
@@ -20,6 +25,10 @@ export interface PreviewSection {
   size: number;
   lineAt(index: number): Addition | Remark;
 }
+
+export const UNUSED_COLUMNS = 'Columns not used';
+const MAX_SHOWN = 48;
+const LARGEST_SHOWN = 3;
 
 function section<Item>(
   title: string,
@@ -60,25 +69,68 @@ function habitSection({ rows }: ImportPlan, records: Records, format: Format): P
   }));
 }
 
+export function describeColumn({ columns }: Sheet, index: number): Addition {
+  const { header, samples } = columns[index]!;
+  return {
+    title: shorten(header, MAX_SHOWN) || `Column ${index + 1}`,
+    detail: shorten(joinDetails(...samples.slice(0, 2)), MAX_SHOWN) || 'Empty',
+  };
+}
+
+/** What became of each column that holds anything, and what was settled about the file. */
+function readingSections({ source, corrections, review }: PendingImport): PreviewSection[] {
+  if (source.format !== 'table') return [];
+  const { sheet } = source;
+  const { kind, roles } = corrections.layout ?? guessLayout(sheet);
+  const filled = [...roles.keys()].filter((i) => sheet.columns[i]!.samples.length > 0);
+  const [used, unused] = [filled.filter((i) => roles[i]), filled.filter((i) => !roles[i])];
+  return [
+    section(UNUSED_COLUMNS, unused, (i) => describeColumn(sheet, i)),
+    section('Columns used', used, (i) => ({
+      ...describeColumn(sheet, i),
+      figure: ROLES[kind].find(({ role }) => role === roles[i])?.name,
+    })),
+    section('How it was read', review.settled, ({ topic, options, answer }) => ({
+      title: TOPIC_NAMES[topic],
+      detail: options.find(({ value }) => value === answer)?.label,
+    })),
+  ];
+}
+
+function moneySections({ rows }: ImportPlan, records: Records, format: Format): PreviewSection[] {
+  const { expenses = [], refunds = [], incomes = [] } = rows;
+  const categories = records.categories.add(rows.categories ?? []);
+  function describe(row: Expense | Refund | Income): Addition {
+    const name = 'categoryId' in row ? categoryOf(categories, row.categoryId).name : 'Income';
+    return {
+      title: row.note || name,
+      detail: joinDetails(format.day(row.date), row.note && name),
+      figure: `${'billId' in row ? '' : '+'}${format.money(row.amountMinor)}`,
+    };
+  }
+  const all = [...expenses, ...refunds, ...incomes].sort((a, b) => b.amountMinor - a.amountMinor);
+  // A short file shows all its rows anyway.
+  const largest = all.length > 2 * LARGEST_SHOWN ? all.slice(0, LARGEST_SHOWN) : [];
+  return [
+    section('Largest amounts', largest, describe),
+    section('Expenses', expenses, describe),
+    section('Refunds', refunds, describe),
+    section('Income', incomes, describe),
+  ];
+}
+
 export function previewSections(
   plan: ImportPlan,
-  records: Records,
+  pending: PendingImport,
   format: Format,
 ): PreviewSection[] {
   const { rows } = plan;
-  const categories = records.categories.add(rows.categories ?? []);
+  const { records } = pending;
   return [
     section('Changed on the way in', plan.adjusted, (remark) => remark),
     section('Planner', rows.plannerItems, (item) => describeItem(item, format)),
     habitSection(plan, records, format),
-    section('Expenses', rows.expenses, ({ note, date, categoryId, amountMinor }) => {
-      const { name } = categoryOf(categories, categoryId);
-      return {
-        title: note || name,
-        detail: joinDetails(format.day(date), note && name),
-        figure: format.money(amountMinor),
-      };
-    }),
+    ...moneySections(plan, records, format),
     section('Readings', rows.vitals, (vital) => ({
       title: VITAL_NAMES[vital.type],
       detail: joinDetails(
@@ -90,5 +142,6 @@ export function previewSections(
     })),
     section('Left out', plan.leftOut, (remark) => remark),
     section('New categories', rows.categories, ({ name }) => ({ title: name })),
+    ...readingSections(pending),
   ].filter(({ size }) => size > 0);
 }

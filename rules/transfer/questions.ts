@@ -1,13 +1,15 @@
 import type { VitalType } from '@/rules/health/units';
 
-export type Topic = VitalType | 'values' | 'expenses' | 'currency' | 'dates' | 'numbers';
+type MoneyTopic = 'expenses' | 'moneyIn' | 'logged' | 'currency' | 'numbers';
+export type Topic = MoneyTopic | VitalType | 'values' | 'person' | 'dates' | 'times';
 
 /** Something about a file that can be read in more than one way. */
 export interface Question<Value extends string = string> {
   /** Its answer is kept under this. */
   topic: Topic;
   text: string;
-  options: { value: Value; label: string; detail?: string }[];
+  /** `detail` and `spentMinor` show what an answer would give. */
+  options: { value: Value; label: string; detail?: string; spentMinor?: number }[];
 }
 
 export type Answers = Partial<Record<Topic, string>>;

@@ -2,6 +2,7 @@ import type { ChangeContext, Records } from '@/rules/records/records';
 import type { Steps } from '@/rules/steps';
 import { guessLayout, type Layout, layoutProblem } from '@/rules/transfer/csv/columns';
 import { planExpenses } from '@/rules/transfer/csv/expenses/plan';
+import { SheetReader } from '@/rules/transfer/csv/reader';
 import { planVitals } from '@/rules/transfer/csv/vitals/plan';
 import { planCalendarImport } from '@/rules/transfer/ics/import';
 import { planLoopImport } from '@/rules/transfer/loop/plan';
@@ -37,7 +38,7 @@ export function* reviewSource(
     const chosen = layout ?? guessLayout(source.sheet);
     if (layoutProblem(chosen)) return undefined;
     const planTable = chosen.kind === 'expenses' ? planExpenses : planVitals;
-    return planTable(source.sheet, chosen, interview, records, now);
+    return planTable(new SheetReader(source.sheet, chosen, interview), records, now);
   }
 
   try {

@@ -1,3 +1,4 @@
+import { ensureString } from 'ensure-string';
 import { Refusal } from '@/rules/refusal';
 import { type Steps, within } from '@/rules/steps';
 import { readSheet, type Sheet } from '@/rules/transfer/csv/sheet';
@@ -6,11 +7,18 @@ import { isZip, readZip } from './zip';
 
 /** What a file holds, whatever its name says. */
 export type Source =
-  | { format: 'calendar'; texts: string[] }
-  | { format: 'loop'; habits: LoopHabit[] }
-  | { format: 'table'; sheet: Sheet };
+  { format: 'calendar'; texts: string[] } | { format: 'loop'; habits: LoopHabit[] } | TableSource;
 
-const SLICE_BYTES = 32 * 1024;
+/** It keeps its bytes, so that the user can have them read in another character set. */
+export interface TableSource {
+  format: 'table';
+  sheet: Sheet;
+  bytes: Uint8Array;
+  encoding?: string;
+}
+
+const START_LENGTH = 2000;
+const [TAB, LINE_FEED, RETURN, SPACE] = [9, 10, 13, 32];
 const READABLE = 'Daykeep reads calendars (.ics), CSV files and Loop Habit Tracker’s ZIP.';
 
 /** How files begin that are easily picked by mistake. */
@@ -23,27 +31,36 @@ const MISTAKES: [RegExp, string][] = [
     'This is one file of Loop Habit Tracker’s export. Import the whole ZIP, without unpacking it.',
   ],
   [/^(%PDF|\s*[{<])/, `This kind of file cannot be imported. ${READABLE}`],
-  [/\0[^]?\0/, `This is not a UTF-8 text file. ${READABLE} Save a spreadsheet as “CSV UTF-8”.`],
+  [/\0[^]?\0/, `This file cannot be read as text. ${READABLE} Save a spreadsheet as “CSV UTF-8”.`],
 ];
 
-function* decode(bytes: Uint8Array): Steps<string> {
-  const decoder = new TextDecoder();
-  const pieces: string[] = [];
-  for (let start = 0; start < bytes.length; start += SLICE_BYTES) {
-    yield start / bytes.length;
-    const end = start + SLICE_BYTES;
-    pieces.push(decoder.decode(bytes.subarray(start, end), { stream: end < bytes.length }));
+/** A fold may fall between the bytes of one letter, so those are undone before decoding. */
+function calendarText(bytes: Uint8Array): string {
+  const joined = new Uint8Array(bytes.length);
+  let [from, length] = [0, 0];
+  function copyUpTo(end: number): void {
+    joined.set(bytes.subarray(from, end), length);
+    length += end - from;
   }
-  return pieces.join('');
+  for (let at = bytes.indexOf(LINE_FEED); at >= 0; at = bytes.indexOf(LINE_FEED, at + 1)) {
+    const lineEnd = bytes[at - 1] === RETURN ? at - 1 : at;
+    const isFold = bytes[at + 1] === SPACE || bytes[at + 1] === TAB;
+    if (isFold && bytes[lineEnd - 1]! >= 0x80 && bytes[at + 2]! >= 0x80) {
+      copyUpTo(lineEnd);
+      from = at + 2;
+    }
+  }
+  copyUpTo(bytes.length);
+  return ensureString(joined.subarray(0, length));
 }
 
-function* openText(text: string): Steps<Source> {
-  const start = text.slice(0, 2000);
-  if (/^\s*BEGIN:V(CALENDAR|EVENT|TODO)/im.test(start))
-    return { format: 'calendar', texts: [text] };
-  const mistake = MISTAKES.find(([pattern]) => pattern.test(start));
+function* openText(bytes: Uint8Array, encoding?: string): Steps<Source> {
+  if (/^\W*BEGIN:V(CALENDAR|EVENT|TODO)/im.test(ensureString(bytes.subarray(0, START_LENGTH))))
+    return { format: 'calendar', texts: [calendarText(bytes)] };
+  const text = ensureString(bytes, { encoding });
+  const mistake = MISTAKES.find(([pattern]) => pattern.test(text.slice(0, START_LENGTH)));
   if (mistake) throw new Refusal(mistake[1]);
-  return { format: 'table', sheet: yield* readSheet(text) };
+  return { format: 'table', sheet: yield* readSheet(text), bytes, encoding };
 }
 
 /** Leaves out the twins that macOS adds to a ZIP, and Loop's scores. */
@@ -53,12 +70,14 @@ function isWorthUnpacking(path: string): boolean {
 
 function* openZip(bytes: Uint8Array): Steps<Source> {
   const files = yield* within(0, 0.5, readZip(bytes, isWorthUnpacking));
+  const calendars = files.filter(({ path }) => /\.ics$/i.test(path));
   if (isLoopExport(files)) {
-    return { format: 'loop', habits: yield* within(0.5, 1, readLoopExport(files)) };
+    const texts = files.map((file) => ({ path: file.path, text: ensureString(file.bytes) }));
+    return { format: 'loop', habits: yield* within(0.5, 1, readLoopExport(texts)) };
   }
-  const texts = files.filter(({ path }) => /\.ics$/i.test(path)).map(({ text }) => text);
-  if (texts.length > 0) return { format: 'calendar', texts };
-  if (files.length === 1) return yield* within(0.5, 1, openText(files[0]!.text));
+  if (calendars.length > 0)
+    return { format: 'calendar', texts: calendars.map((file) => calendarText(file.bytes)) };
+  if (files.length === 1) return yield* within(0.5, 1, openText(files[0]!.bytes));
   throw new Refusal(
     files.length > 1
       ? 'This ZIP holds several CSV files. Unpack it, and import them one by one.'
@@ -66,7 +85,7 @@ function* openZip(bytes: Uint8Array): Steps<Source> {
   );
 }
 
-export function* openSource(bytes: Uint8Array): Steps<Source> {
-  if (isZip(bytes)) return yield* openZip(bytes);
-  return yield* within(0.3, 1, openText(yield* within(0, 0.3, decode(bytes))));
+/** `encoding` is the character set that the user chose for a table. */
+export function openSource(bytes: Uint8Array, encoding?: string): Steps<Source> {
+  return isZip(bytes) ? openZip(bytes) : openText(bytes, encoding);
 }

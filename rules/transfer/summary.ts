@@ -1,5 +1,7 @@
 import { type DecimalMark, groupThousands } from '@/rules/decimals';
 import type { CollectionName } from '@/rules/records/collections';
+import { type Day, earlier, later } from '@/rules/time/days';
+import { dayOf } from '@/rules/time/localTime';
 import type { ImportPlan } from './importPlan';
 
 const NOUNS: [CollectionName, one: string, many: string][] = [
@@ -7,6 +9,8 @@ const NOUNS: [CollectionName, one: string, many: string][] = [
   ['habits', 'habit', 'habits'],
   ['habitChecks', 'day of history', 'days of history'],
   ['expenses', 'expense', 'expenses'],
+  ['refunds', 'refund', 'refunds'],
+  ['incomes', 'income entry', 'income entries'],
   ['categories', 'new category', 'new categories'],
   ['vitals', 'reading', 'readings'],
 ];
@@ -26,5 +30,24 @@ export function countAdded(
 export function describeAdded(rows: ImportPlan['rows'], mark: DecimalMark): string {
   return countAdded(rows, mark)
     .map(({ count, noun }) => `${count} ${noun}`)
-    .join(' and ');
+    .join(', ')
+    .replace(/, (?!.*, )/, ' and ');
+}
+
+/** The first and the last day on which an import adds something. */
+export function daysCovered(rows: ImportPlan['rows']): [first: Day, last: Day] | undefined {
+  const {
+    expenses = [],
+    refunds = [],
+    incomes = [],
+    habitChecks = [],
+    vitals = [],
+    plannerItems = [],
+  } = rows;
+  const days = [
+    ...[...expenses, ...refunds, ...incomes, ...habitChecks].map(({ date }) => date),
+    ...vitals.map(({ at }) => dayOf(at)),
+    ...plannerItems.flatMap(({ start }) => (start ? dayOf(start) : [])),
+  ];
+  return days[0] && [days.reduce((a, b) => earlier(a, b)), days.reduce((a, b) => later(a, b))];
 }

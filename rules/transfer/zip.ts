@@ -6,9 +6,9 @@ import { checkUnpackedSize } from './limits';
 const SLICE_BYTES = 4096;
 const DAMAGED = 'This ZIP is damaged or has a password. Export it again.';
 
-export interface TextFile {
+interface ZipEntry {
   path: string;
-  text: string;
+  bytes: Uint8Array;
 }
 
 export function isZip(bytes: Uint8Array): boolean {
@@ -30,21 +30,20 @@ function listSizes(bytes: Uint8Array, isWanted: (path: string) => boolean): Map<
   return sizes;
 }
 
-function* unpack(bytes: Uint8Array, sizes: Map<string, number>): Steps<TextFile[]> {
-  const files: TextFile[] = [];
+function* unpack(bytes: Uint8Array, sizes: Map<string, number>): Steps<ZipEntry[]> {
+  const files: ZipEntry[] = [];
   const expected = sizes.size;
   const unzip = new Unzip((entry) => {
     let left = sizes.get(entry.name) ?? 0;
     if (!sizes.delete(entry.name)) return;
-    const decoder = new TextDecoder();
-    const pieces: string[] = [];
+    const content = new Uint8Array(left);
     entry.ondata = (error, piece, final) => {
       if (error) throw error;
       // The limit was checked against the listed sizes, so no entry may outgrow its own.
+      if (piece.length > left) throw new Refusal(DAMAGED);
+      content.set(piece, content.length - left);
       left -= piece.length;
-      if (left < 0) throw new Refusal(DAMAGED);
-      pieces.push(decoder.decode(piece, { stream: !final }));
-      if (final && left === 0) files.push({ path: entry.name, text: pieces.join('') });
+      if (final && left === 0) files.push({ path: entry.name, bytes: content });
     };
     entry.start();
   });
@@ -57,11 +56,11 @@ function* unpack(bytes: Uint8Array, sizes: Map<string, number>): Steps<TextFile[
   return files;
 }
 
-/** The wanted files of a ZIP, as text. */
+/** The wanted files of a ZIP. */
 export function* readZip(
   bytes: Uint8Array,
   isWanted: (path: string) => boolean,
-): Steps<TextFile[]> {
+): Steps<ZipEntry[]> {
   try {
     return yield* unpack(bytes, listSizes(bytes, isWanted));
   } catch (error) {

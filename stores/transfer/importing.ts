@@ -58,16 +58,26 @@ export async function reviewImport(
   return { name, source, corrections, review, records };
 }
 
+/** Another `encoding` gives other headers, so columns and answers start afresh. */
+export async function openImport(
+  name: string,
+  bytes: Uint8Array,
+  pace: Pace,
+  encoding?: string,
+): Promise<PendingImport> {
+  const opening = openSource(bytes, encoding);
+  const source = await runSteps(opening, (fraction) => pace(fraction * OPENING_SHARE));
+  return reviewImport({ name, source }, { answers: {} }, (fraction) =>
+    pace(OPENING_SHARE + fraction * (1 - OPENING_SHARE)),
+  );
+}
+
 /** Gives nothing when the user cancels. */
 export async function pickImport(pace: Pace): Promise<PendingImport | undefined> {
   const picked = await ports().exchange.pick(checkFileSize);
   if (!picked) return undefined;
   try {
-    const opening = openSource(await readWholeFile(picked.path));
-    const source = await runSteps(opening, (fraction) => pace(fraction * OPENING_SHARE));
-    return await reviewImport({ name: picked.name, source }, { answers: {} }, (fraction) =>
-      pace(OPENING_SHARE + fraction * (1 - OPENING_SHARE)),
-    );
+    return await openImport(picked.name, await readWholeFile(picked.path), pace);
   } finally {
     await ports().files.remove(picked.path);
   }

@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { ensureString } from 'ensure-string';
 import { AppRegistry, Platform } from 'react-native';
 import { RecordKeeper } from '@/stores/saving/recordKeeper';
 import { catchUp } from '@/stores/session';
@@ -32,14 +33,14 @@ jest.mock('expo/src/launch/withDevTools', () => ({ withDevTools: (Root) => Root 
 const mockLoadApp = jest.fn(() => ({ App: () => null }));
 
 const ONLY_FOR_SCREENS =
-  /^\/(app|components)\/|\/node_modules\/(@react-navigation|@shopify|lucide-|chrono-node|react-native-(reanimated|gesture-handler|svg|screens))/;
+  /^\/(app|components|(rules|stores)\/transfer)\/|\/node_modules\/(@react-navigation|@shopify|@exodus|papaparse|ical|lucide-|chrono-node|react-native-(reanimated|gesture-handler|svg|screens))/;
 
 const evaluated = () =>
   Object.keys(require.cache)
     .filter((path) => !path.endsWith('jestSetup.js'))
     .map((path) => path.replace(process.cwd(), '').replaceAll('\\', '/'));
 
-test('the entry evaluates no screen, even for Done, until the app is drawn', async () => {
+test('the entry evaluates no screen, importer or decoder, even for Done, until the app is drawn', async () => {
   jest.spyOn(Date, 'now').mockReturnValue(at(NOW).instant);
   const register = jest.spyOn(AppRegistry, 'registerComponent');
   centre.granted = true;
@@ -56,6 +57,12 @@ test('the entry evaluates no screen, even for Done, until the app is drawn', asy
   expect(evaluated()).toContain('/stores/session.ts');
   expect(mockLoadApp).not.toHaveBeenCalled();
 
+  // Under Node the library builds on Node's decoder, which Expo has replaced.
+  globalThis.TextDecoder = jest.requireActual('node:util').TextDecoder;
   const [name, provideRoot] = register.mock.lastCall;
   expect([name, provideRoot()().type.name]).toEqual(['main', 'App']);
+  expect(TextDecoder).toBe(jest.requireActual('@exodus/bytes/encoding-lite.js').TextDecoder);
+  expect(ensureString(new Uint8Array([0x80, 0xa3]))).toBe('€£');
+  expect(ensureString(new Uint8Array([0xfe, 0xff, 0x20, 0xac]))).toBe('€');
+  expect(ensureString(new Uint8Array([0xe8]), { encoding: 'windows-1250' })).toBe('č');
 });

@@ -15,9 +15,9 @@ test('expenses are previewed, imported once, and can be undone later', async ({ 
   await openTransfer(app);
   await pickFile(app, page, 'bank.csv', STATEMENT);
   await expect(app.control('group', 'Expenses: 2')).toBeVisible();
-  await expect(app.text('Income, not an expense.')).toBeVisible();
+  await expect(app.control('group', 'Money in: $900.00')).toBeVisible();
   await app.tap('Import');
-  await expect(app.text('2 expenses and 1 new category')).toBeVisible();
+  await expect(app.text('2 expenses, 1 income entry and 1 new category')).toBeVisible();
 
   await pickFile(app, page, 'bank.csv', STATEMENT);
   await expect(app.control('group', 'Already here: 2')).toBeVisible();
@@ -56,6 +56,30 @@ test('unknown columns are chosen by hand, and an ambiguous date is asked about',
   await app.tap('Import');
   await leaveTransferFor(app, 'Money');
   await expect(app.button(/^Lounas.*\$12\.50/)).toBeVisible();
+});
+
+test('a card statement is asked about, and its preview can be checked', async ({ app, page }) => {
+  const card = `Date,Payee,Amount,Fee
+2026-12-28,Ve\xE8e\xF8e,412.30,2.00
+2027-01-02,Books,15.49,
+2027-01-03,Direct debit,-1250.00,
+2027-01-05,Books,-15.49,`;
+  await app.open();
+  await openTransfer(app);
+  await pickFile(app, page, 'card.csv', Buffer.from(card, 'latin1'));
+  await app.tap('Columns');
+  await app.choose('Character set', 'Central European (Windows)');
+  await expect(app.text('Večeře · Books')).toBeVisible();
+  await app.tap('Continue');
+  await expect(app.text(/^\$427\.79 spent/)).toBeVisible();
+  await app.tap(/^The positive amounts/);
+  await app.tap(/^Repayments or transfers/);
+  for (const tile of ['Money out: $427.79', 'Money in: $15.49', 'Column not used: 1'])
+    await expect(app.control('group', tile)).toBeVisible();
+  await expect(app.text('28 December 2026 to 5 January 2027')).toBeVisible();
+  await expect(app.text('Fee')).toBeVisible();
+  await app.tap('Import');
+  await expect(app.text('2 expenses and 1 refund')).toBeVisible();
 });
 
 test('vitals come in, and an impossible reading is reported', async ({ app, page }) => {

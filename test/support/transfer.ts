@@ -17,8 +17,11 @@ export function finish(steps) {
   }
 }
 
-export function review(file, { records = recordsWith(), answers = {}, zone = undefined } = {}) {
-  const source = finish(openSource(bytesOf(file)));
+export function review(
+  file,
+  { records = recordsWith(), answers = {}, zone = undefined, encoding = undefined } = {},
+) {
+  const source = finish(openSource(bytesOf(file), encoding));
   return finish(reviewSource(source, { answers }, records, contextAt(undefined, zone)));
 }
 

@@ -1,6 +1,7 @@
 import { canBeDate, looksLikeDate } from './dates';
+import { kindNamed } from './expenses/kinds';
 import { EXPENSE_ROLES } from './expenses/roles';
-import { headerWords, type Role, type RoleFacts } from './roles';
+import { headerWords, type Role, type RoleFacts, SITTING } from './roles';
 import type { Column, Sheet } from './sheet';
 import { FINDERS, showsMoney } from './unnamed';
 import { readVitalType, typeOfUnit, VITAL_ROLES } from './vitals/roles';
@@ -32,15 +33,15 @@ function holdsCompactDates({ samples }: Column): boolean {
 
 export function guessColumns({ columns }: Sheet, kind: TableKind): Layout {
   const roles: Layout['roles'] = columns.map(() => null);
+  const stems = columns.map(({ header }) => headerWords(header).replace(SITTING, '').trim());
   // With and without what is in brackets.
   const names = columns.map(({ header }) => [header, header.split(/[([]/)[0]!].map(headerWords));
   for (const { role, headers, fits, shared } of ROLES[kind]) {
+    const free = [...columns.keys()].filter((i) => !roles[i] && mostlyFits(columns[i]!, fits));
+    const namesOf = (i: number): string[] =>
+      names[i]!.concat(shared === 'bySitting' ? stems[i]! : []);
     const found = headers.flatMap((pattern) =>
-      columns.flatMap((column, i) =>
-        !roles[i] && names[i]!.some((name) => pattern.test(name)) && mostlyFits(column, fits)
-          ? i
-          : [],
-      ),
+      free.filter((i) => namesOf(i).some((name) => pattern.test(name))),
     );
     if (role === 'date') {
       found.push(
@@ -49,7 +50,12 @@ export function guessColumns({ columns }: Sheet, kind: TableKind): Layout {
       );
     }
     const best = found.find((i) => columns[i]?.samples[0]) ?? found[0] ?? -1;
-    for (const i of shared ? found : [best]) if (i >= 0) roles[i] = role;
+    const alike = found.filter((i) => stems[i] === stems[best]);
+    // Each of two amounts is followed by its own currency.
+    const own =
+      role === 'currency' && (alike.find((i) => i > roles.indexOf('amount')) ?? alike.at(-1));
+    for (const i of shared === true ? found : shared ? alike : [own || best])
+      if (i >= 0) roles[i] = role;
   }
   const having = (...wanted: Role[]): Column[] =>
     columns.filter((_, i) => wanted.some((role) => role === roles[i]));
@@ -81,12 +87,14 @@ export function guessLayout(sheet: Sheet): Layout {
   return measured && !aboutMoney ? vitals : withoutBareValue(sheet, expenses);
 }
 
-/** With nothing else that speaks of money, "Value" may be a weight or a count. */
+/** With nothing else that speaks of money, "Value" or a habit's "Amount" may be a count. */
 function withoutBareValue({ columns }: Sheet, layout: Layout): Layout {
   const index = layout.roles.indexOf('amount');
   const { header = '', samples = [] } = columns[index] ?? {};
-  const isMoney = has(layout, 'category', 'currency', 'direction') || samples.some(showsMoney);
-  return /^value$/i.test(header) && !isMoney ? withRole(layout, index, null) : layout;
+  const isBare = /^value$/i.test(header) || columns.some((one) => /^habit/i.test(one.header));
+  const types = columns[layout.roles.indexOf('direction')]?.samples;
+  const isMoney = has(layout, 'currency') || types?.some(kindNamed) || samples.some(showsMoney);
+  return isBare && !isMoney ? withRole(layout, index, null) : layout;
 }
 
 /** Takes the role from any other column, unless columns can share it. */
@@ -100,10 +108,12 @@ export function withRole(layout: Layout, column: number, role: Role | null): Lay
 export function layoutProblem(layout: Layout): string | undefined {
   if (!has(layout, 'date')) return 'Choose the column that holds the date.';
   if (layout.kind === 'expenses') {
-    return has(layout, 'amount', 'debit') ? undefined : 'Choose the column that holds the amount.';
+    return has(layout, 'amount', 'debit', 'credit')
+      ? undefined
+      : 'Choose the column that holds the amount.';
   }
-  if (has(layout, 'systolic') !== has(layout, 'diastolic')) {
-    return 'Choose a column for systolic and another for diastolic.';
-  }
+  const count = (role: Role): number => layout.roles.filter((one) => one === role).length;
+  if (count('systolic') !== count('diastolic'))
+    return 'Choose a diastolic for each systolic column.';
   return has(layout, ...READINGS, 'value') ? undefined : 'Choose a column that holds a reading.';
 }

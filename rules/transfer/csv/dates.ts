@@ -8,7 +8,6 @@ import {
   fromMinuteNumber,
   type LocalTime,
   minutesToClock,
-  START_OF_DAY,
   toMinuteNumber,
 } from '@/rules/time/localTime';
 import { toLocalTime } from '@/rules/time/zones';
@@ -24,6 +23,8 @@ export interface WrittenDate {
   /** Minutes ahead of UTC. */
   offset?: number;
 }
+
+export type Dated = WrittenDate & { day: Day };
 
 const MAX_LENGTH = 80;
 const SPREADSHEET_DAYS_TO_1970 = 25_569;
@@ -45,7 +46,7 @@ const MONTHS = [
 ];
 
 const TIME =
-  /(?:T|\b)(\d{1,2})[:h](\d\d)(?::\d\d(?:[.,]\d+)?)?\s*(?:([ap])\.?\s?m\b\.?)?\s*(Z|UTC|GMT)?(?:([+-])(\d\d?):?(\d\d)?)?(?: \(.*\))?/i;
+  /(?:T|\b)(\d{1,2})[:h](\d\d)(?::\d\d(?:[.,]\d+)?)?\s*(?:([ap])\.?\s?m\b\.?)?\s*(Z|UTC|GMT)?([+-]\d\d?:?(?:\d\d)?)?(?: \(.*\))?/i;
 const IN_NUMBERS = /^(?:[^\d\s]+ )?(\d{1,4})[-/. 年년]+(\d\d?)[-/.' 月월]+(\d{1,4})\D{0,12}$/;
 const COMPACT = /^((?:19|20)\d\d)(\d\d)(\d\d)(?:[T ]?(\d\d):?(\d\d)(?::?\d\d)?(Z)?)?$/;
 
@@ -54,10 +55,36 @@ function toClock(hours: string, minutes = '0', half?: string): Clock | undefined
   return hour < 24 && +minutes < 60 ? minutesToClock(hour * 60 + +minutes) : undefined;
 }
 
-/** "18:05", "6:05 PM", "6 pm", "18.05", or the time within a date. */
-export function readClock(text: string): Clock | undefined {
-  const match = TIME.exec(text) ?? /^(\d\d?)(?:\.?(\d\d))?\s*(?:([ap])\.?m\.?)?$/i.exec(text);
-  return match ? toClock(match[1]!, match[2], match[3]) : undefined;
+/** "PM 7:12" and "下午7:12" as "7:12 pm", and the "9.33.45" after a date as "9:33". */
+function respellTime(text: string): string {
+  return text
+    .normalize('NFKC')
+    .replace(/上午|早上|凌晨|午前|오전|π\.μ\./, ' am ')
+    .replace(/下午|晚上|午後|오후|μ\.μ\./, ' pm ')
+    .replace(/(\d,? +\d\d?)\.(\d\d)(?:\.\d\d)?(?=\D*$)/, '$1:$2')
+    .replace(/\b([ap])\.?m\.? *(\d\d?:[\d:]+)/i, '$2 $1m')
+    .trim();
+}
+
+export function isHalfOfDay(cell: string): boolean {
+  return /^[ap]\.?m\.?$/i.test(respellTime(cell));
+}
+
+/** "18:05", "6:05 PM", "6 pm", "18.05", or the time within a date. Another word may mean "PM". */
+export function readClock(cell: string): Clock | undefined {
+  const text = respellTime(cell).replace(/^klo?\.? | ?([Uu]hr|uur|h|hrs|[A-Z]{1,3}T)$/, '');
+  const match =
+    TIME.exec(text) ?? /^(\d\d?)(?:\.?(\d\d)(?:\.\d\d)?)?\s*(?:([ap])\.?m\.?)?$/i.exec(text);
+  return match?.[0] === text ? toClock(match[1]!, match[2], match[3]) : splitDate(text)?.clock;
+}
+
+/** "UTC+0100" or "-05:00", in minutes. A bare number may be hours, minutes, seconds or less. */
+export function readOffset(text: string): number | undefined {
+  const [found, sign, hours = 0, minutes = 0] =
+    /(?:UTC|GMT|^(?=[+-]))(?: ?([+-])(0\d|1[0-4]|\d(?!\d))(?::?([0-5]\d))?)?\)?$/i.exec(text) ?? [];
+  if (found) return (+hours * 60 + +minutes) * (sign === '-' ? -1 : 1);
+  const sizes = text ? [+text * 60, +text, +text / 60, +text / MINUTE_MS] : [];
+  return sizes.find((size) => Math.abs(size) <= 14 * 60 && size % 15 === 0);
 }
 
 /** Writes out a compact date, a Unix time or a spreadsheet's day number. */
@@ -95,15 +122,13 @@ function splitDay(text: string): WrittenDate | undefined {
 
 export function splitDate(cell: string): WrittenDate | undefined {
   if (cell.length > MAX_LENGTH) return undefined;
-  const text = /^\d{5}/.test(cell) ? spellOut(cell) : cell.normalize('NFKC');
+  const text = /^\d{5}/.test(cell) ? spellOut(cell) : respellTime(cell);
   const time = TIME.exec(text);
   if (!time) return splitDay(text.trim());
-  const [, hours = '', minutes, half, utc, sign, offsetHours = 0, offsetMinutes = 0] = time;
+  const [, hours = '', minutes, half, utc, offset = utc ? '0' : ''] = time;
   const date = splitDay(text.replace(TIME, ' ').trim());
   const clock = toClock(hours, minutes, half);
-  if (!date || !clock) return undefined;
-  const offset = (+offsetHours * 60 + +offsetMinutes) * (sign === '-' ? -1 : 1);
-  return { ...date, clock, offset: utc || sign ? offset : undefined };
+  return date && clock && { ...date, clock, offset: readOffset(offset) };
 }
 
 export function dayFrom({ numbers, order }: WrittenDate, otherwise: DateOrder): Day | undefined {
@@ -124,20 +149,9 @@ export function looksLikeDate(cell: string): boolean {
   return !/^\d+([.,]\d+)?$/.test(cell) && canBeDate(cell);
 }
 
-/** A local time in `zone`, or just a day where no time is written. */
-export function timeFrom(
-  date: WrittenDate,
-  order: DateOrder,
-  zone: string,
-): Day | LocalTime | undefined {
-  const day = dayFrom(date, order);
-  if (!day || !date.clock) return day;
-  const time = atClock(day, date.clock);
-  if (date.offset === undefined) return time;
-  return toLocalTime((toMinuteNumber(time) - date.offset) * MINUTE_MS, zone);
-}
-
-/** Programs write a plain day as its midnight, which must not slip into the day before. */
-export function withoutMidnight(date: WrittenDate): WrittenDate {
-  return date.clock === START_OF_DAY ? { ...date, clock: undefined } : date;
+/** A time that is `offset` minutes ahead of UTC, as it was in `zone`. Without one it stays. */
+export function timeIn(zone: string, day: Day, clock: Clock, offset?: number): LocalTime {
+  const time = atClock(day, clock);
+  if (offset === undefined) return time;
+  return toLocalTime((toMinuteNumber(time) - offset) * MINUTE_MS, zone);
 }

@@ -1,4 +1,4 @@
-import { type DecimalMark, readNumber } from '@/rules/decimals';
+import { type DecimalMark, readDecimal, readNumber } from '@/rules/decimals';
 import { eachInSteps, type Steps } from '@/rules/steps';
 import type { Interview } from '@/rules/transfer/questions';
 import { quote } from '@/rules/transfer/wording';
@@ -42,38 +42,47 @@ export function readSmallNumber({ negative, digits }: WrittenNumber): number | n
   return readNumber(negative ? `-${digits}` : digits, digits.includes(',') ? ',' : '.');
 }
 
-function markShownBy(digits: string): DecimalMark | undefined {
-  const last = Math.max(digits.lastIndexOf('.'), digits.lastIndexOf(','));
-  if (last < 0) return undefined;
-  const separator = digits[last] as DecimalMark;
-  const repeated = digits.indexOf(separator) < last;
-  return repeated ? (separator === '.' ? ',' : '.') : separator;
-}
+type AmountReader = (number?: WrittenNumber) => { amountMinor: number; rounded: boolean } | null;
 
-/** Only numbers like 1,234 need a mark. The rest of the column tells it, or else the user. */
-export function* settleDecimalMark(
-  column: readonly string[],
+/** Money seldom has three decimals, so 1.234 is 1234 beside 9,50, and otherwise is asked about. */
+export function* settleAmounts<Item>(
+  items: readonly Item[],
+  cellOf: (item: Item) => string,
   interview: Interview,
-): Steps<DecimalMark> {
-  const shown = new Set<DecimalMark | undefined>();
-  let example = '';
-  yield* eachInSteps(column, (digits) => {
-    if (AMBIGUOUS.test(digits)) example ||= digits;
-    else shown.add(markShownBy(digits));
+): Steps<AmountReader> {
+  const doubtful = new Map<DecimalMark, string>();
+  const marks = new Set<DecimalMark>();
+  const lastIn = (digits: string): DecimalMark => (/,\d*$/.test(digits) ? ',' : '.');
+  const otherThan = (digits: string): DecimalMark => (lastIn(digits) === ',' ? '.' : ',');
+  yield* eachInSteps(items, (item) => {
+    const { digits = '' } = splitNumber(cellOf(item)) ?? {};
+    if (AMBIGUOUS.test(digits)) doubtful.set(lastIn(digits), digits);
+    else if (/([.,]).*\1\d*$/.test(digits)) marks.add(otherThan(digits));
+    else if (/[.,]/.test(digits)) marks.add(lastIn(digits));
   });
-  if (!example) return '.';
-  shown.delete(undefined);
-  const [whole, fraction] = example.split(/[.,]/);
-  const [used, other] = example.includes(',') ? ([',', '.'] as const) : (['.', ','] as const);
-  return interview.settle<DecimalMark>(
-    {
-      topic: 'numbers',
-      text: `How much is ${quote(example)}?`,
-      options: [
-        { value: other, label: `${example} is ${whole}${fraction}` },
-        { value: used, label: `${example} is about ${Math.round(Number(`${whole}.${fraction}`))}` },
-      ],
-    },
-    shown.size === 1 ? [...shown][0] : undefined,
-  );
+  const example = [...marks, ...doubtful.keys()].map((mark) => doubtful.get(mark)).find(Boolean);
+  const [used, other] = [lastIn(example ?? ''), otherThan(example ?? '')];
+  const mark =
+    example &&
+    interview.settle(
+      {
+        topic: 'numbers',
+        text: `How much is ${quote(example)}?`,
+        options: [
+          { value: other, label: `${example} is ${example.replace(used, '')}` },
+          { value: used, label: `${example} is about ${Math.round(+example.replace(used, '.'))}` },
+        ],
+      },
+      marks.has(other) && !marks.has(used) ? other : undefined,
+    );
+  return (number) => {
+    const decimal =
+      number && readDecimal(number.digits, mark === used ? used : otherThan(number.digits));
+    if (!decimal) return null;
+    const [cents, rest] = [decimal.fraction.padEnd(2, '0').slice(0, 2), decimal.fraction.slice(2)];
+    return {
+      amountMinor: Number(decimal.whole + cents) + (rest >= '5' ? 1 : 0),
+      rounded: +rest > 0,
+    };
+  };
 }

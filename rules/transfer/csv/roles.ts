@@ -1,29 +1,13 @@
+import type { VitalType } from '@/rules/health/units';
 import { fold } from '@/rules/search/fold';
 import { canBeDate, readClock } from './dates';
 import { splitNumber } from './numbers';
 
-export type Role =
-  | 'date'
-  | 'note'
-  | 'amount'
-  | 'debit'
-  | 'credit'
-  | 'currency'
-  | 'category'
-  | 'direction'
-  | 'status'
-  | 'time'
-  | 'systolic'
-  | 'diastolic'
-  | 'bp'
-  | 'pulse'
-  | 'sugar'
-  | 'weight'
-  | 'sleep'
-  | 'sleepStage'
-  | 'type'
-  | 'value'
-  | 'unit';
+type AmountRole = 'amount' | 'debit' | 'credit' | 'foreignAmount' | 'rate';
+type PaymentRole = 'currency' | 'foreignCurrency' | 'category' | 'direction' | 'status';
+type FigureRole = VitalType | 'systolic' | 'diastolic' | 'pulse' | 'sleepStage' | 'value';
+type ReadingRole = 'time' | 'half' | 'offset' | 'person' | 'type' | 'unit';
+export type Role = 'date' | 'note' | AmountRole | PaymentRole | FigureRole | ReadingRole;
 
 /** What a column can mean, and how to tell that it does. */
 export interface RoleFacts {
@@ -33,8 +17,8 @@ export interface RoleFacts {
   headers: RegExp[];
   /** Whether a cell is of the right sort. */
   fits?(cell: string): boolean;
-  /** Several columns can have this role at once. */
-  shared?: boolean;
+  /** Several columns can have this role at once: any, or one for each sitting. */
+  shared?: true | 'bySitting';
 }
 
 /** "timestampUnixMs" and "Débit (€)" as "timestamp unix ms" and "debit". */
@@ -44,12 +28,16 @@ export function headerWords(header: string): string {
     .trim();
 }
 
+/** What tells apart several readings in one row. */
+export const SITTING =
+  /\b(am(?! pm)|(?<!am )pm|morning|(after)?noon|evening|night|(morgen|mittag|abend)s?|matin|soir|left|right)\b|\d(st|nd|rd)?\b/g;
+
 export function isNumeric(cell: string): boolean {
   return (splitNumber(cell)?.label.length ?? Infinity) <= 6;
 }
 
 export function isTime(cell: string): boolean {
-  return readClock(cell) !== undefined;
+  return /\d:\d\d/.test(cell) || !!readClock(cell);
 }
 
 export const DATE_HEADER =

@@ -3,12 +3,14 @@ import type { Steps } from '@/rules/steps';
 import { canBeDate, looksLikeDate } from './dates';
 import { EXPENSE_ROLES } from './expenses/roles';
 import { type Line, parseCsv } from './parse';
-import { headerWords, isNumeric } from './roles';
+import { headerWords, isNumeric, SITTING } from './roles';
 import { VITAL_ROLES } from './vitals/roles';
 
 export interface Column {
   /** Empty where the file gives none. */
   header: string;
+  /** The "pm" of "PM Pulse". */
+  sitting: string;
   /** Some of its different values. */
   samples: string[];
 }
@@ -28,8 +30,6 @@ const MAX_TITLE_ROWS = 40;
 const SAMPLED_ROWS = 200;
 const SAMPLES = 12;
 const NOTHING = /^(null|none|nil|n\/?a|nan|undefined|[-–—]*)$/i;
-const NOT_UTF8 =
-  'This file is not UTF-8, so its accents and currency signs would be lost. Save it as “CSV UTF-8”.';
 const ALL_ROLES = [...EXPENSE_ROLES, ...VITAL_ROLES];
 
 /** Empty, or one of the words that programs write for that. */
@@ -71,7 +71,6 @@ function findTable(lines: Line[]): { headers: string[]; start: number } {
 }
 
 export function* readSheet(text: string): Steps<Sheet> {
-  if (text.includes('\uFFFD')) throw new Refusal(NOT_UTF8);
   const all = yield* parseCsv(text);
   const { headers, start } = findTable(all);
   const below = all[start]?.cells ?? [];
@@ -84,9 +83,12 @@ export function* readSheet(text: string): Steps<Sheet> {
   if (lines.length === 0) throw new Refusal('This file has column names, but no rows under them.');
   const columns = Array.from({ length: Math.min(width, MAX_COLUMNS) }, (_, i) => {
     const [header = '', unit = ''] = [headers[i], units[i]];
-    const values = new Set(sampled.map(({ cells }) => cells[i] ?? ''));
+    // A column that few rows fill must not pass for empty.
+    const first = lines.find(({ cells }) => cells[i] && !isBlank(cells[i])) ?? [];
+    const values = new Set(sampled.concat(first).map(({ cells }) => cells[i] ?? ''));
     return {
       header: isBlank(unit) || unit === header ? header : `${header} (${unit})`,
+      sitting: headerWords(`${header} ${unit}`).match(SITTING)?.join() ?? '',
       samples: [...values].filter((cell) => !isBlank(cell)).slice(0, SAMPLES),
     };
   });

@@ -1,8 +1,8 @@
-import { looksLikeDate } from './dates';
+import { isHalfOfDay, looksLikeDate } from './dates';
 import { currencyInHeader, isCurrency } from './expenses/currencies';
 import { kindNamed } from './expenses/kinds';
 import { splitNumber } from './numbers';
-import { headerWords, isNumeric, isTime, type Role } from './roles';
+import { headerWords, isNumeric, type Role } from './roles';
 import type { Column } from './sheet';
 
 interface Columns {
@@ -51,7 +51,8 @@ function findDirection({ free }: Columns): Column | undefined {
     if (HOW_IT_WAS_PAID.test(headerWords(header))) return false;
     const kinds = samples.map(kindNamed).filter(Boolean);
     // By itself, "C" may be "cleared" and "IN" a country.
-    return new Set(kinds).size > 1 && kinds.length * 2 >= samples.length;
+    const isSure = new Set(kinds).size > 1 || /^cr$/i.test(samples.join());
+    return isSure && kinds.length * 2 >= samples.length;
   });
 }
 
@@ -69,7 +70,7 @@ function findNote({ free }: Columns): Column | undefined {
 function findTime({ all, free, having }: Columns): Column | undefined {
   if (having('sleep', 'sleepStage').length > 0) return undefined;
   const afterDate = all[all.indexOf(having('date')[0]!) + 1];
-  const isClock = (cell: string): boolean => /^\d\d?:/.test(cell) && isTime(cell);
+  const isClock = (cell: string): boolean => /^\d\d?:\d\d/.test(cell);
   return free.find((column) => column === afterDate && column.samples.every(isClock));
 }
 
@@ -91,5 +92,6 @@ export const FINDERS: Record<'expenses' | 'vitals', [Role, Finder][]> = {
   vitals: [
     ['sleep', findSleep],
     ['time', findTime],
+    ['half', ({ free }) => free.find(({ samples }) => samples.every(isHalfOfDay))],
   ],
 };

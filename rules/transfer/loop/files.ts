@@ -4,7 +4,11 @@ import { eachInSteps, mapInSteps, type Steps, within } from '@/rules/steps';
 import { splitNumber } from '@/rules/transfer/csv/numbers';
 import { type Line, parseCsv } from '@/rules/transfer/csv/parse';
 import { checkRowCount } from '@/rules/transfer/limits';
-import type { TextFile } from '@/rules/transfer/zip';
+
+interface TextFile {
+  path: string;
+  text: string;
+}
 
 export interface LoopEntry {
   date: string;
@@ -32,7 +36,7 @@ const COMBINED = 0;
 const WRAPPED_VALUE = /Entry\(timestamp=[\d-]+, value=(-?\d+)\)/g;
 const MAX_HABITS = 1000;
 
-export function isLoopExport(files: TextFile[]): boolean {
+export function isLoopExport(files: { path: string }[]): boolean {
   return files.some(({ path }) => HABIT_LIST.test(path));
 }
 

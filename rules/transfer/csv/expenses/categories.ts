@@ -5,26 +5,22 @@ import { type Category, OTHER_CATEGORY_ID } from '@/rules/money/schema';
 import { MAX_TITLE_LENGTH } from '@/rules/records/fields';
 import type { Records } from '@/rules/records/records';
 import type { Steps } from '@/rules/steps';
-import type { Remark } from '@/rules/transfer/importPlan';
+import type { SheetReader } from '@/rules/transfer/csv/reader';
 import { comparable, recogniserOf } from '@/rules/transfer/recognise';
 import { quote, shorten } from '@/rules/transfer/wording';
 
 const MAX_NEW_CATEGORIES = 100;
 const NO_CATEGORY = /^(|null|-|uncategori[sz]ed|no category)$/;
 
-interface CategoryFinder {
-  /** Adds a category if none has this name. */
-  idFor(name: string): string;
-  added: Category[];
-  remarks: Remark[];
-}
-
-export function* createCategoryFinder({ categories }: Records): Steps<CategoryFinder> {
-  const existing = orderedCategories(categories);
+/** `idFor` adds to `categories` if none has the name. */
+export function* createCategoryFinder(
+  records: Records,
+  { warnings }: SheetReader,
+): Steps<{ idFor(name: string): string; categories: Category[] }> {
+  const existing = orderedCategories(records.categories);
   const recognise = yield* recogniserOf(existing, ({ name }) => name);
   const ids = new Map<string, string>();
   const added: Category[] = [];
-  const remarks: Remark[] = [];
 
   function findOrAdd(name: string): string {
     const { id, known } = recognise(name);
@@ -32,7 +28,7 @@ export function* createCategoryFinder({ categories }: Records): Steps<CategoryFi
     if (NO_CATEGORY.test(comparable(name))) return OTHER_CATEGORY_ID;
     if (added.length === MAX_NEW_CATEGORIES) {
       const reason = `Its expenses go to Other: a file can add ${MAX_NEW_CATEGORIES} categories.`;
-      remarks.push({ about: `Category ${quote(name)}`, reason });
+      warnings.push({ about: `Category ${quote(name)}`, reason });
       return OTHER_CATEGORY_ID;
     }
     const all = [...existing, ...added];
@@ -46,5 +42,5 @@ export function* createCategoryFinder({ categories }: Records): Steps<CategoryFi
     if (!ids.has(key)) ids.set(key, findOrAdd(name));
     return ids.get(key)!;
   });
-  return { idFor, added, remarks };
+  return { idFor, categories: added };
 }

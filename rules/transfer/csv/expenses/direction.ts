@@ -1,106 +1,90 @@
-import { eachInSteps, type Steps } from '@/rules/steps';
+import { groupBy } from '@/rules/groupBy';
+import { totalOf } from '@/rules/money/ledger';
 import type { Interview } from '@/rules/transfer/questions';
 import { quote } from '@/rules/transfer/wording';
-import { countOf } from '@/rules/words';
-import type { Ledger, Payment } from './payments';
+import { countOf, joinDetails } from '@/rules/words';
+import type { Payment } from './payments';
 
-/** Why a payment is not an expense, if it is not. */
-type Objection = (payment: Payment) => string | undefined;
-
-interface Side {
-  payments: Payment[];
-  /** How many of them say themselves that money went out. */
-  outgoing: number;
-}
-
-const ALL = '';
-const INCOMING = 'Income or a refund, not an expense.';
 /** A column with more words than this lists something other than income, expense and transfer. */
 const MAX_TYPES = 4;
+const GROUP_NAMES = new Map([
+  ['minus', 'The negative amounts'],
+  ['plus', 'The positive amounts'],
+  ['stated', 'Those marked as spending'],
+  ['all', 'All of them'],
+]);
 
-/** Mostly positive amounts can be a card's purchases or an account's income, so that is asked. */
-function settleSign(minus: Side, plus: Side, interview: Interview): Objection {
-  function option(value: string, label: string, { payments }: Side) {
-    const detail = `${countOf(payments.length, 'row')}, such as ${quote(payments[0]!.text)}`;
-    return { value, label, detail };
+function describe(rows: Payment[]): string {
+  const row = rows.find(({ unknownType }) => unknownType) ?? rows[0];
+  if (!row) return 'No row that can be read';
+  return `${countOf(rows.length, 'row')}, such as ${quote(joinDetails(row.text, row.unknownType, row.note))}`;
+}
+
+/** Positive amounts can be a card's purchases or an account's income, so only a few are taken for income. */
+function evidentSign(minus: Payment[] = [], plus: Payment[] = []): string | undefined {
+  const stated = (rows: Payment[]): number => rows.filter(({ kind }) => kind).length;
+  if (stated(minus) + stated(plus) > 0) return stated(plus) > stated(minus) ? 'plus' : 'minus';
+  return minus.length >= 2 * plus.filter(({ ifIn }) => !ifIn).length ? 'minus' : undefined;
+}
+
+/** Rows are told apart by their sign or else by their type, and one such group is the spending. */
+function settleExpenses(payments: Payment[], hasMinus: boolean, interview: Interview): string {
+  const signed = hasMinus || payments.every(({ sign }) => sign);
+  for (const payment of payments) if (!signed && payment.sign === '+') payment.kind ??= 'in';
+  const open = payments.filter(({ kind = 'expense' }) => kind === 'expense');
+  const groups = groupBy(open, ({ sign, kind, unknownType = '' }) =>
+    signed ? (sign === '-' ? 'minus' : 'plus') : kind ? 'stated' : unknownType,
+  );
+  groups.delete('');
+  const offered = signed
+    ? ['minus', 'plus']
+    : groups.has('stated')
+      ? ['stated']
+      : [...groups.keys()];
+  if (signed ? !groups.has('plus') : groups.size < 2 || offered.length > MAX_TYPES) return 'all';
+  const options = [...offered, 'all'].map((value) => {
+    const rows = value === 'all' ? open : (groups.get(value) ?? []);
+    const label = GROUP_NAMES.get(value) ?? `Those marked ${quote(value)}`;
+    return { value, label, detail: describe(rows), spentMinor: totalOf(rows) };
+  });
+  const chosen = interview.settle(
+    { topic: 'expenses', text: 'Which rows are your expenses?', options },
+    signed ? evidentSign(groups.get('minus'), groups.get('plus')) : undefined,
+  );
+  groups.delete(chosen);
+  for (const payment of chosen === 'all' ? [] : [...groups.values()].flat()) {
+    payment.kind = payment.kind ? 'refund' : offered.length === 2 ? 'in' : 'other';
   }
-  const mostlyMinus = minus.outgoing > 0 || minus.payments.length >= plus.payments.length;
-  const sign = interview.settle(
+  return chosen;
+}
+
+/** Sets the kind of each payment that is not an expense. */
+export function settleKinds(payments: Payment[], hasMinus: boolean, interview: Interview): void {
+  const spending = settleExpenses(payments, hasMinus, interview);
+  const payeeOf = ({ note, amountMinor }: Payment): string | number => note || amountMinor;
+  const expenses = payments.filter(({ kind = 'expense' }) => kind === 'expense');
+  const paid = new Map([...groupBy(expenses, payeeOf)].map(([to, rows]) => [to, totalOf(rows)]));
+  const received = payments.filter(({ kind }) => kind === 'in' || kind === 'income');
+  const anyPositive = received.some(({ sign }) => sign !== '-');
+  for (const payment of received) {
+    const cameBack = payment.amountMinor <= (paid.get(payeeOf(payment)) ?? 0);
+    if (anyPositive && payment.sign === '-') payment.kind = 'takenBack';
+    else if (payment.kind === 'in') payment.kind = payment.ifIn ?? (cameBack ? 'refund' : 'in');
+  }
+  const rest = payments.filter(({ kind }) => kind === 'in');
+  if (rest.length === 0) return;
+  const kind = interview.settle(
     {
-      topic: 'expenses',
-      text: 'Which amounts are your expenses?',
+      topic: 'moneyIn',
+      text: `What is the money that came in (${describe(rest)})?`,
       options: [
-        option('minus', 'The negative amounts', minus),
-        option('plus', 'The positive amounts', plus),
-        { value: 'both', label: 'Both', detail: 'The sign means nothing' },
+        { value: 'income', label: 'Income', detail: 'Counted beside your spending' },
+        { value: 'refund', label: 'Refunds', detail: 'Taken off your spending' },
+        { value: 'transfer', label: 'Repayments or transfers', detail: 'Left out' },
       ],
     },
-    plus.outgoing > minus.outgoing ? 'plus' : mostlyMinus ? 'minus' : undefined,
+    // What comes into a card is seldom income.
+    ['minus', 'stated', 'all'].includes(spending) ? 'income' : undefined,
   );
-  return ({ negative }) => (sign === (negative ? 'plus' : 'minus') ? INCOMING : undefined);
-}
-
-/** With no signs to go by, a type in words that we do not know may be what tells income apart. */
-function settleType(types: Set<string>, interview: Interview): Objection {
-  if (types.size < 2 || types.size > MAX_TYPES) return () => undefined;
-  const chosen = interview.settle({
-    topic: 'expenses',
-    text: 'Which rows are your expenses?',
-    options: [
-      ...[...types].map((value) => ({ value, label: `Those marked ${quote(value)}` })),
-      { value: ALL, label: 'All of them' },
-    ],
-  });
-  return ({ unknownType = chosen }) =>
-    chosen === ALL || unknownType === chosen ? undefined : `Marked ${quote(unknownType)}.`;
-}
-
-/** Where some rows say that they are spending, one that says something else may be a top-up. */
-function settleOtherTypes(types: Set<string>, interview: Interview): Objection {
-  const named = [...types].slice(0, MAX_TYPES).map(quote).join(', ');
-  const answer = interview.settle({
-    topic: 'expenses',
-    text: `Are the rows marked ${named}${types.size > MAX_TYPES ? ' and so on' : ''} expenses too?`,
-    options: [
-      { value: 'stated', label: 'Only rows marked as spending' },
-      { value: 'all', label: 'These rows too' },
-    ],
-  });
-  return ({ unknownType }) =>
-    unknownType && answer === 'stated' ? `Marked ${quote(unknownType)}.` : undefined;
-}
-
-function settlePositives(interview: Interview): Objection {
-  const answer = interview.settle({
-    topic: 'expenses',
-    text: 'The negative amounts could not be read. Are the positive ones expenses?',
-    options: [
-      { value: 'income', label: 'They are income' },
-      { value: 'plus', label: 'They are expenses' },
-    ],
-  });
-  return () => (answer === 'plus' ? undefined : INCOMING);
-}
-
-export function* settleDirection(
-  { payments, hasUnreadMinus }: Ledger,
-  interview: Interview,
-): Steps<Objection> {
-  const minus: Side = { payments: [], outgoing: 0 };
-  const plus: Side = { payments: [], outgoing: 0 };
-  const types = new Set<string>();
-  yield* eachInSteps(payments, (payment) => {
-    const side = payment.negative ? minus : plus;
-    side.payments.push(payment);
-    if (payment.outgoing) side.outgoing++;
-    if (payment.unknownType) types.add(payment.unknownType);
-  });
-  if (minus.payments.length > 0) {
-    return plus.payments.length > 0 ? settleSign(minus, plus, interview) : () => undefined;
-  }
-  if (hasUnreadMinus && plus.payments.length > 0 && plus.outgoing === 0)
-    return settlePositives(interview);
-  return plus.outgoing > 0 && types.size > 0
-    ? settleOtherTypes(types, interview)
-    : settleType(types, interview);
+  for (const payment of rest) payment.kind = kind;
 }

@@ -1,108 +1,97 @@
-import type { DecimalMark } from '@/rules/decimals';
+import { is } from 'valibot';
 import { memoizeForGood } from '@/rules/memoize';
+import { MAX_AMOUNT_MINOR } from '@/rules/money/amount';
 import { currencyName } from '@/rules/money/currency';
+import { currencyCode, homeAmount } from '@/rules/money/foreign';
+import { type Expense, foreignSchema } from '@/rules/money/schema';
 import { type Steps, within } from '@/rules/steps';
-import type { Day } from '@/rules/time/days';
-import { dayOf, type LocalTime } from '@/rules/time/localTime';
-import { timeFrom, withoutMidnight } from '@/rules/transfer/csv/dates';
-import { settleDecimalMark, splitNumber } from '@/rules/transfer/csv/numbers';
+import { dayOf, START_OF_DAY } from '@/rules/time/localTime';
+import { type Dated, timeIn } from '@/rules/transfer/csv/dates';
+import { settleAmounts, splitNumber } from '@/rules/transfer/csv/numbers';
 import type { Line } from '@/rules/transfer/csv/parse';
 import type { Cell, SheetReader } from '@/rules/transfer/csv/reader';
-import type { Interview } from '@/rules/transfer/questions';
 import { quote } from '@/rules/transfer/wording';
 import { currencyInHeader, isCurrency } from './currencies';
-import { createKindReader, type Kind } from './kinds';
+import { createKindReader, type RowKind } from './kinds';
 
-/** A row that may be an expense, depending on what the whole file shows. */
-export interface Payment {
+/** A row of money, whose kind may depend on what the whole file shows. */
+export interface Payment extends RowKind, Omit<Expense, 'id' | 'categoryId' | 'billId'> {
   line: Line;
-  date: Day;
   /** The amount's cell. */
   text: string;
-  digits: string;
-  negative: boolean;
+  sign: '-' | '+' | '';
   currency: string;
-  /** The row itself says that money went out. */
-  outgoing: boolean;
-  unknownType?: string;
 }
 
-export interface Ledger {
-  payments: Payment[];
-  /** An amount that could not be read has a minus, so the file may use signs. */
-  hasUnreadMinus: boolean;
-}
-
-const REASONS: Partial<Record<Kind, string>> = {
-  void: 'This payment did not go through.',
-  transfer: 'A transfer, not an expense.',
-  income: 'Income, not an expense.',
-};
 const DEBIT_OR_CREDIT = /\b(dr|db|cr)\b\.?/i;
 
-export function notAnAmount(text: string): string {
-  return `${quote(text)} is not an amount.`;
+/** Statements fill the column that a row does not use with zero. */
+function amountCell(reader: SheetReader, line: Line): Cell | undefined {
+  const cells = reader.cells(line, 'debit', 'credit', 'amount');
+  return cells.find(({ text }) => /[1-9]|^[^0]*$/.test(text)) ?? cells[0];
 }
 
-function amountCell(reader: SheetReader, line: Line): { cell?: Cell; side?: Kind } {
-  // Statements fill the column that a row does not use with zero.
-  const isUsed = ({ text }: Cell): boolean => /[1-9]/.test(text) || !text.includes('0');
-  const debit = reader.cells(line, 'debit')[0];
-  if (debit && isUsed(debit)) return { cell: debit, side: 'out' };
-  const credit = reader.cells(line, 'credit')[0];
-  if (credit && isUsed(credit)) return { cell: credit, side: 'income' };
-  return { cell: reader.cells(line, 'amount')[0] ?? debit };
-}
-
+/** `hasMinus` says whether signs tell rows apart, which even an unreadable amount can show. */
 export function* readPayments(
   reader: SheetReader,
-  interview: Interview,
   ownSymbol: string,
   zone: string,
-): Steps<Ledger & { mark: DecimalMark }> {
+): Steps<{ payments: Payment[]; hasMinus: boolean }> {
   const payments: Payment[] = [];
-  let hasUnreadMinus = false;
-  const column: string[] = [];
+  let hasMinus = false;
+  const textOf = (line: Line): string => amountCell(reader, line)?.text ?? '';
+  const settling = settleAmounts(reader.sheet.lines, textOf, reader.interview);
+  const readAmount = yield* within(0, 0.15, settling);
   const kindOf = createKindReader(reader);
   const headerCurrency = memoizeForGood(currencyInHeader);
-  const readLabel = memoizeForGood((label: string): { sign: string; side?: Kind } | undefined => {
-    const mark = DEBIT_OR_CREDIT.exec(label)?.[1];
-    const words = label.replace(DEBIT_OR_CREDIT, '').split(' ').filter(Boolean);
-    if (!words.every((word) => /^[A-Z]{3}$/.test(word) || isCurrency(word, ownSymbol))) return;
-    const sign = words.sort((a, b) => b.length - a.length)[0] ?? '';
-    return { sign, side: mark ? (/cr/i.test(mark) ? 'income' : 'out') : undefined };
+  const currencyInLabel = memoizeForGood((label: string) => {
+    const words = label.replace(DEBIT_OR_CREDIT, '').split(' ');
+    const known = words.every((word) => /^([A-Z]{3})?$/.test(word) || isCurrency(word, ownSymbol));
+    return known ? words.sort((a, b) => b.length - a.length)[0] : undefined;
   });
 
-  function read(line: Line, when: Day | LocalTime): void {
-    const { cell, side } = amountCell(reader, line);
-    if (!cell) return reader.leaveOut(line, 'No amount.');
-    const { text, header } = cell;
-    const number = splitNumber(text);
-    const label = number && readLabel(number.label);
-    if (!number || !label) {
-      hasUnreadMinus ||= /^\D{0,8}[-−]\D{0,4}\d/.test(text);
-      return reader.leaveOut(line, notAnAmount(text));
-    }
-    const { digits, negative } = number;
-    column.push(digits);
-    if (!/[1-9]/.test(digits)) return reader.leaveOut(line, 'The amount is 0.');
-    const { kind, unknownType } = kindOf(line, side ?? label.side, negative);
-    const reason = kind && REASONS[kind];
-    if (reason) return reader.leaveOut(line, reason);
-    const named = reader.cells(line, 'currency')[0]?.text || label.sign || headerCurrency(header);
-    const [date, currency] = [dayOf(when), currencyName(named)];
-    payments.push({ line, date, text, digits, negative, currency, outgoing: !!kind, unknownType });
+  function foreignOf(line: Line, homeMinor: number): Pick<Payment, 'foreign'> {
+    const text = reader.cells(line, 'foreignAmount')[0]?.text;
+    if (!text) return {};
+    const foreign = {
+      currency: currencyCode(reader.words(line, 'foreignCurrency')),
+      amountMinor: readAmount(splitNumber(text))?.amountMinor,
+      rate: reader.words(line, 'rate').replace(',', '.'),
+    };
+    if (is(foreignSchema, foreign) && homeAmount(foreign) === homeMinor) return { foreign };
+    reader.adjust(
+      line,
+      `Comes in without ${quote(text)}, which lacks a currency or a fitting rate.`,
+    );
+    return {};
   }
 
-  const reading = reader.eachDated(
-    interview,
-    (date, order) => timeFrom(withoutMidnight(date), order, zone),
-    read,
-  );
-  yield* within(0, 0.9, reading);
-  return {
-    payments,
-    hasUnreadMinus,
-    mark: yield* within(0.9, 1, settleDecimalMark(column, interview)),
-  };
+  function read(line: Line, when: Dated): string | void {
+    const cell = amountCell(reader, line);
+    if (!cell) return 'No amount.';
+    const { text, header, role } = cell;
+    const number = splitNumber(text);
+    const [amount, label] = [readAmount(number), number && currencyInLabel(number.label)];
+    if (!amount || label === undefined) {
+      hasMinus ||= /^\D{0,8}[-−]\D{0,4}\d/.test(text);
+      return `${quote(text)} is not an amount.`;
+    }
+    const { amountMinor, rounded } = amount;
+    if (amountMinor === 0) return 'The amount is 0.';
+    if (amountMinor > MAX_AMOUNT_MINOR) return `${quote(text)} is too large an amount.`;
+    if (rounded) reader.adjust(line, `${quote(text)} is rounded to two decimals.`);
+    const sign = number?.negative ? '-' : /^\D*\+|\+$/.test(text) ? '+' : '';
+    const side = role === 'amount' ? (DEBIT_OR_CREDIT.exec(number!.label)?.[1] ?? '') : role;
+    const said = kindOf(line, side, sign === '-');
+    hasMinus ||= sign === '-' && (said.kind ?? 'expense') === 'expense';
+    const named = reader.cells(line, 'currency')[0]?.text || label || headerCurrency(header);
+    // Programs write a plain day as its midnight, which must not slip into the day before.
+    const { day, clock = START_OF_DAY } = when;
+    const date = clock === START_OF_DAY ? day : dayOf(timeIn(zone, day, clock, when.offset));
+    const details = { date, amountMinor, note: reader.note(line), ...foreignOf(line, amountMinor) };
+    payments.push({ line, text, sign, currency: currencyName(named), ...details, ...said });
+  }
+
+  yield* within(0.15, 1, reader.eachDated(read));
+  return { payments, hasMinus };
 }

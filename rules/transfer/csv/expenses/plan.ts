@@ -1,109 +1,91 @@
-import { type Decimal, readDecimal } from '@/rules/decimals';
-import { MAX_AMOUNT_MINOR } from '@/rules/money/amount';
+import { groupBy } from '@/rules/groupBy';
 import { categoryOf } from '@/rules/money/categories';
-import type { Expense } from '@/rules/money/schema';
+import type { Expense, Income, Refund } from '@/rules/money/schema';
 import type { Records } from '@/rules/records/records';
 import { eachInSteps, type Steps, within } from '@/rules/steps';
 import type { Moment } from '@/rules/time/moment';
-import type { Layout } from '@/rules/transfer/csv/columns';
-import { SheetReader } from '@/rules/transfer/csv/reader';
-import type { Sheet } from '@/rules/transfer/csv/sheet';
-import type { ImportPlan, Remark } from '@/rules/transfer/importPlan';
-import type { Interview } from '@/rules/transfer/questions';
+import type { SheetReader } from '@/rules/transfer/csv/reader';
+import type { ImportPlan } from '@/rules/transfer/importPlan';
+import type { Question } from '@/rules/transfer/questions';
 import { recogniserOf } from '@/rules/transfer/recognise';
 import { quote } from '@/rules/transfer/wording';
 import { createCategoryFinder } from './categories';
-import { settleCurrencies } from './currencies';
-import { settleDirection } from './direction';
-import { type Ledger, notAnAmount, type Payment, readPayments } from './payments';
+import { inChosenCurrency } from './currencies';
+import { settleKinds } from './direction';
+import { WHY_LEFT_OUT } from './kinds';
+import { type Payment, readPayments } from './payments';
 
-/** Two expenses are the same if these are. The category counts only where there is no note. */
-function contentOf(
-  { date, amountMinor, note }: Pick<Expense, 'date' | 'amountMinor' | 'note'>,
-  category: string,
-): string {
-  return `${date} ${amountMinor} ${note || category}`;
-}
+type Paid = Pick<Expense, 'date' | 'amountMinor' | 'note'>;
 
-function roundToMinor({ whole, fraction }: Decimal): number {
-  return Number(whole + fraction.padEnd(2, '0').slice(0, 2)) + (fraction.charAt(2) >= '5' ? 1 : 0);
-}
+const SAME_AS_LOGGED: Question = {
+  topic: 'logged',
+  text: 'Is a row with the day and amount of a paid bill or a payday the same money?',
+  options: [
+    { value: 'same', label: 'Leave matching rows out' },
+    { value: 'other', label: 'Add matching rows too' },
+  ],
+};
 
-/** The payments that are expenses in a currency that comes in. */
-function* chooseExpenses(
-  ledger: Ledger,
-  reader: SheetReader,
-  interview: Interview,
-  ownSymbol: string,
-): Steps<{ chosen: Payment[]; warnings: Remark[] }> {
-  const { payments } = ledger;
-  const objectionTo = yield* within(0, 0.3, settleDirection(ledger, interview));
-  const counts = new Map<string, number>();
-  function count(payment: Payment): void {
-    if (!objectionTo(payment))
-      counts.set(payment.currency, (counts.get(payment.currency) ?? 0) + 1);
-  }
-  yield* within(0.3, 0.6, eachInSteps(payments, count));
-
-  const { accepted, warnings } = settleCurrencies(counts, ownSymbol, interview);
-  const chosen: Payment[] = [];
-  function choose(payment: Payment): void {
-    const { line, currency } = payment;
-    const objection = objectionTo(payment);
-    if (objection) reader.leaveOut(line, objection);
-    else if (accepted.has(currency)) chosen.push(payment);
-    else reader.leaveOut(line, `In another currency (${currency || ownSymbol}).`);
-  }
-  yield* within(0.6, 1, eachInSteps(payments, choose));
-  return { chosen, warnings };
-}
+const dayAndAmount = ({ date, amountMinor }: Paid): string => `${date} ${amountMinor}`;
+/** Two rows are the same if these are. An expense's category counts only where there is no note. */
+const spentContent = (row: Paid, label: string): string => `${dayAndAmount(row)} ${label}`;
+const receivedContent = (row: Paid, note: string): string => `+${spentContent(row, note)}`;
 
 export function* planExpenses(
-  sheet: Sheet,
-  layout: Layout,
-  interview: Interview,
+  reader: SheetReader,
   records: Records,
-  { zone }: Moment,
+  now: Moment,
 ): Steps<ImportPlan> {
-  const reader = new SheetReader(sheet, layout);
+  const { expenses, refunds, incomes } = records;
   const symbol = records.settings.currencySymbol;
-  const { mark, ...ledger } = yield* within(0, 0.55, readPayments(reader, interview, symbol, zone));
-  const choosing = chooseExpenses(ledger, reader, interview, symbol);
-  const { chosen, warnings } = yield* within(0.55, 0.6, choosing);
-  const categories = yield* within(0.6, 0.6, createCategoryFinder(records));
-  const indexing = recogniserOf(records.expenses.all(), (expense) =>
-    contentOf(expense, categoryOf(records.categories, expense.categoryId).name),
+  const { payments, hasMinus } = yield* within(0, 0.6, readPayments(reader, symbol, now.zone));
+  settleKinds(payments, hasMinus, reader.interview);
+  yield 0.6;
+  const counted = reader.keep(payments, ({ kind }) => kind && WHY_LEFT_OUT[kind]);
+  const indexing = recogniserOf([...expenses.all(), ...refunds.all(), ...incomes.all()], (row) =>
+    'billId' in row
+      ? spentContent(row, row.note || categoryOf(records.categories, row.categoryId).name)
+      : receivedContent(row, row.note),
   );
   const recognise = yield* within(0.6, 0.7, indexing);
 
-  const expenses: Expense[] = [];
-  const rounded: Remark[] = [];
-  let alreadyHere = 0;
-  function add({ line, date, text, digits }: Payment): void {
-    const decimal = readDecimal(digits, mark);
-    if (!decimal) return reader.leaveOut(line, notAnAmount(text));
-    const amountMinor = roundToMinor(decimal);
-    if (amountMinor === 0 || amountMinor > MAX_AMOUNT_MINOR) {
-      return reader.leaveOut(
-        line,
-        `${quote(text)} is too ${amountMinor ? 'large' : 'small'} an amount.`,
-      );
-    }
-    const details = { date, amountMinor, note: reader.words(line, 'note') };
-    const category = reader.words(line, 'category');
-    const { id, known } = recognise(contentOf(details, category));
-    if (known) return void alreadyHere++;
-    expenses.push({ id, ...details, categoryId: categories.idFor(category), billId: null });
-    if (/[1-9]/.test(decimal.fraction.slice(2))) {
-      rounded.push(reader.remark(line, `${quote(text)} is rounded to two decimals.`));
-    }
+  const here = new Set<string>();
+  const fresh: [id: string, Payment][] = [];
+  function sort(payment: Payment): void {
+    const { line, kind = 'expense' } = payment;
+    const note = reader.words(line, 'note');
+    const { id, known } = recognise(
+      kind === 'expense'
+        ? spentContent(payment, note || reader.words(line, 'category'))
+        : receivedContent(payment, note),
+    );
+    if (known) here.add(id);
+    else fresh.push([id, payment]);
   }
-  yield* within(0.7, 0.95, eachInSteps(chosen, add));
+  const chosen = inChosenCurrency(counted, symbol, reader);
+  yield* within(0.7, 0.85, eachInSteps(chosen, sort));
 
-  return {
-    rows: { expenses, categories: categories.added },
-    alreadyHere,
-    adjusted: warnings.concat(categories.remarks, rounded),
-    leftOut: yield* within(0.95, 1, reader.leftOut()),
-  };
+  // The app logs bills and paydays in its own words, which a bank does not use.
+  const [bills, paydays] = [
+    expenses.filter(({ id, billId }) => !!billId && !here.has(id)),
+    incomes.filter(({ id, regularIncomeId }) => !!regularIncomeId && !here.has(id)),
+  ].map((logged) => groupBy<Paid, string>(logged, dayAndAmount));
+  const { categories, idFor } = yield* within(0.85, 0.85, createCategoryFinder(records, reader));
+  const rows = { expenses: [] as Expense[], refunds: [] as Refund[], incomes: [] as Income[] };
+  function add([id, payment]: [string, Payment]): void {
+    const { line, kind = 'expense', date, amountMinor, note, foreign } = payment;
+    const twin = (kind === 'expense' ? bills : paydays)!.get(dayAndAmount(payment))?.pop();
+    if (twin && reader.interview.settle(SAME_AS_LOGGED, 'same') === 'same') {
+      const logged = `${quote(twin.note || 'Income')} is already logged with this day and amount.`;
+      return reader.leaveOut(line, `${logged} To add this too, open Columns.`);
+    }
+    reader.added.add(line);
+    const row = { id, date, amountMinor, note, ...(foreign && { foreign }) };
+    if (kind === 'income') return void rows.incomes.push({ ...row, regularIncomeId: null });
+    const categoryId = idFor(reader.words(line, 'category'));
+    if (kind === 'refund') rows.refunds.push({ ...row, categoryId, expenseId: null });
+    else rows.expenses.push({ ...row, categoryId, billId: null });
+  }
+  yield* within(0.85, 0.95, eachInSteps(fresh, add));
+  return yield* within(0.95, 1, reader.plan({ ...rows, categories }, chosen.length - fresh.length));
 }

@@ -42,6 +42,7 @@ export const EXPENSE_ROLES: RoleFacts[] = [
     role: 'amount',
     name: 'Amount',
     headers: [
+      /^(converted|billing|billed|home) amount/,
       new RegExp(`^(${AMOUNT})( [a-z]{3})?$`),
       naming(AMOUNT, NOT_PAID),
       naming('total|sum|summe|gross', NOT_PAID),
@@ -81,4 +82,7 @@ export const EXPENSE_ROLES: RoleFacts[] = [
     shared: true,
   },
   { role: 'status', name: 'Status', headers: [/^(status|state)$/] },
+  { role: 'foreignAmount', name: 'Foreign amount', headers: [/^foreign amount$/] },
+  { role: 'foreignCurrency', name: 'Foreign currency', headers: [/^foreign currency$/] },
+  { role: 'rate', name: 'Rate of the foreign amount', headers: [/^rate$/] },
 ];

@@ -6,11 +6,8 @@ import type { Cell } from '@/rules/transfer/csv/reader';
 import type { Interview } from '@/rules/transfer/questions';
 import { quote } from '@/rules/transfer/wording';
 
-/** `column` tells apart several readings of one vital in a row. */
-export type FoundReading = Reading & { column?: string };
-
 /** A reading that is still to be checked against its range, or why there is none. */
-export type Measured = FoundReading | string;
+export type Measured = Reading | string;
 
 const UNIT_IN_HEADER =
   /(?:^|[^a-z])(mg ?[/_]? ?d?l|mmol(?:[/_]?l)?|g\/l|kgs?|kilo[a-z]*|lbs?|pounds?|st|stones?|g|grams)(?![a-z])/i;
@@ -35,16 +32,17 @@ export function unitInHeader(header: string): string | undefined {
   return UNIT_IN_HEADER.exec(header.replace(/([a-z])(Kg|Lb)/, '$1 $2'))?.[1];
 }
 
-export function readFigure(text: string): number | null {
+function readFigure(text: string): number | null {
   const number = splitNumber(text);
   return number && /^(mm ?hg|bpm|\/min)?$/i.test(number.label) ? readSmallNumber(number) : null;
 }
 
-export function readPressure(upper: string | undefined, lower: string | undefined): Measured {
+export function readPressure(upper?: string, lower?: string, beats = '0'): Measured {
   if (!upper || !lower) return 'Blood pressure needs both systolic and diastolic.';
   const [systolic, diastolic] = [readFigure(upper), readFigure(lower)];
   if (systolic === null || diastolic === null) return notANumber(systolic === null ? upper : lower);
-  return { type: 'bp', unit: 'mmHg', systolic, diastolic };
+  const pulse = beats === '0' ? null : (readFigure(beats) ?? NaN);
+  return { type: 'bp', unit: 'mmHg', systolic, diastolic, pulse };
 }
 
 /** The unit stands beside the number, in one of the row's `units` or in the header; or it is asked. */

@@ -1,35 +1,18 @@
-import { checkReading, type Reading } from '@/rules/health/ranges';
+import { checkReading } from '@/rules/health/ranges';
 import type { Vital } from '@/rules/health/schema';
 import { unitOf } from '@/rules/health/units';
 import type { Records } from '@/rules/records/records';
-import { type Steps, within } from '@/rules/steps';
-import type { Day } from '@/rules/time/days';
-import {
-  atClock,
-  type Clock,
-  clockOf,
-  dayOf,
-  hasClock,
-  type LocalTime,
-  makeClock,
-  START_OF_DAY,
-} from '@/rules/time/localTime';
+import { eachInSteps, type Steps, within } from '@/rules/steps';
+import { atClock, dayOf, type LocalTime, makeClock, START_OF_DAY } from '@/rules/time/localTime';
 import type { Moment } from '@/rules/time/moment';
-import type { Layout } from '@/rules/transfer/csv/columns';
-import { readClock, timeFrom } from '@/rules/transfer/csv/dates';
+import { type Dated, readClock, readOffset, timeIn } from '@/rules/transfer/csv/dates';
 import type { Line } from '@/rules/transfer/csv/parse';
-import { SheetReader } from '@/rules/transfer/csv/reader';
-import type { Sheet } from '@/rules/transfer/csv/sheet';
-import type { ImportPlan, Remark } from '@/rules/transfer/importPlan';
-import type { Interview } from '@/rules/transfer/questions';
+import type { Cell, SheetReader } from '@/rules/transfer/csv/reader';
+import type { ImportPlan } from '@/rules/transfer/importPlan';
 import { recogniserOf } from '@/rules/transfer/recognise';
 import { quote } from '@/rules/transfer/wording';
 import { countOf, joinDetails } from '@/rules/words';
-import { type FoundReading, readFigure } from './measures';
-import { createRowReader } from './readings';
-import { namesReading } from './roles';
-
-const NOON = makeClock(12);
+import { createRowReader, type Found } from './readings';
 
 /** Two readings are the same if these are. A spreadsheet may have rounded the value. */
 function contentOf(vital: Omit<Vital, 'id'>): string {
@@ -37,83 +20,81 @@ function contentOf(vital: Omit<Vital, 'id'>): string {
   return `${at} ${type === 'bp' ? `${systolic}/${diastolic}` : value?.toFixed(2)} ${unitOf(vital)}`;
 }
 
-/** Such as the evening's blood pressure, beside the morning's. */
-function unusedReadings({ columns }: Sheet, { roles }: Layout): Remark[] {
-  return columns
-    .filter(({ header, samples }, i) => !roles[i] && samples.length > 0 && namesReading(header))
-    .map(({ header }) => ({
-      about: `Column ${quote(header)}`,
-      reason: 'Not used. To add it too, import the file again and choose it under Columns.',
-    }));
-}
-
-export function* planVitals(
-  sheet: Sheet,
-  layout: Layout,
-  interview: Interview,
-  records: Records,
-  { zone }: Moment,
-): Steps<ImportPlan> {
-  const reader = new SheetReader(sheet, layout);
-  const readRow = createRowReader(reader, interview, layout.roles.includes('type'));
+export function* planVitals(reader: SheetReader, records: Records, now: Moment): Steps<ImportPlan> {
+  const readRow = createRowReader(reader);
   const recognise = yield* within(0, 0.1, recogniserOf<Vital>(records.vitals.all(), contentOf));
   const vitals: Vital[] = [];
-  const adjusted: Remark[] = [];
-  let alreadyHere = 0;
-  let untimed = 0;
+  let [alreadyHere, untimed] = [0, 0];
 
-  /** A pulse that cannot be right is no reason to lose the blood pressure. */
-  function pulseOf(line: Line, reading: Reading): Pick<Vital, 'pulse'> {
-    const text = reading.type === 'bp' && reader.cells(line, 'pulse')[0]?.text;
-    if (!text || text === '0') return {};
-    const pulse = readFigure(text) ?? NaN;
-    const problem = checkReading({ ...reading, pulse });
-    if (problem) adjusted.push(reader.remark(line, `Comes in without its pulse. ${problem}`));
-    return problem ? {} : { pulse };
+  /** Joins the date, the time, "PM" and the offset, each of which may have a column. */
+  function timeOf(line: Line, when: Dated, cell: Cell): { at?: LocalTime; unread?: string } {
+    // A spreadsheet writes a plain day with midnight, so then the time column knows better.
+    const isTimed = when.clock && when.clock !== START_OF_DAY;
+    const time = isTimed ? undefined : reader.beside(line, cell, 'time');
+    const written = time ? readClock(time.text) : when.clock;
+    if (!written) return { unread: time?.text };
+    const { header, sitting } = time ?? reader.cells(line, 'date')[0]!;
+    const isLate = /pm|evening|afternoon/.test(sitting) && /^[1-9][\d:.]*$/.test(time?.text ?? '');
+    const half = reader.beside(line, cell, 'half')?.text ?? (isLate ? 'pm' : '');
+    const clock = half ? readClock(`${written} ${half}`) : written;
+    if (!clock) return { unread: half };
+    const { day, offset = /utc|gmt/i.test(header) ? readOffset(header) : undefined } = when;
+    const ahead = readOffset(reader.words(line, 'offset'));
+    if (ahead === undefined) return { at: timeIn(now.zone, day, clock, offset) };
+    const times = {
+      utc: timeIn('UTC', day, clock, (offset ?? 0) - ahead),
+      local: atClock(day, clock),
+    };
+    if (offset !== undefined || ahead === 0) return { at: times.utc };
+    const answer = reader.interview.settle({
+      topic: 'times',
+      text: `When was the reading in row ${line.number} taken?`,
+      options: [
+        { value: 'utc', label: 'UTC, plus the offset', detail: times.utc.replace('T', ' at ') },
+        { value: 'local', label: 'As written', detail: times.local.replace('T', ' at ') },
+      ],
+    });
+    return { at: times[answer] };
   }
 
-  function add(line: Line, reading: FoundReading, day: Day, clock: Clock | null): void {
-    const problem = checkReading(reading);
-    const { type, unit, systolic = null, diastolic = null, value = null } = reading;
+  /** Gives the reason if it cannot. */
+  function add(line: Line, when: Dated, { measured, cell, label }: Found): string | undefined {
+    if (typeof measured === 'string') return measured;
+    const { type, unit, systolic = null, diastolic = null, value = null, pulse } = measured;
+    const figures = { type, unit, systolic, diastolic, value };
+    const problem = checkReading(figures);
     if (problem) {
       const figure = value === null ? `${systolic}/${diastolic}` : Number(value.toFixed(2));
-      return reader.leaveOut(line, `${figure} is out of range. ${problem}`);
+      return `${figure} is out of range. ${problem}`;
     }
-    const at = atClock(day, clock ?? NOON);
-    const context = joinDetails(reading.column, reader.words(line, 'note'));
-    const fields = { type, unit, systolic, diastolic, value, at, context };
+    const time = timeOf(line, when, cell);
+    if (time.unread) return `${quote(time.unread)} is not a time.`;
+    const at = time.at ?? atClock(when.day, makeClock(12));
+    if (dayOf(at) > now.calendarDay) return 'Its date is in the future.';
+    const half = !time.at && reader.words(line, 'half');
+    const fields = { ...figures, at, context: joinDetails(label, half, reader.note(line)) };
     const { id, known } = recognise(contentOf(fields));
     if (known) return void alreadyHere++;
-    if (!clock) untimed++;
-    vitals.push({ id, ...fields, ...pulseOf(line, reading) });
+    if (!time.at) untimed++;
+    // A pulse that cannot be right is no reason to lose the blood pressure.
+    const badPulse = checkReading(measured);
+    if (badPulse) reader.adjust(line, `Comes in without its pulse. ${badPulse}`);
+    vitals.push({ id, ...fields, ...(!!pulse && !badPulse && { pulse }) });
+    reader.added.add(line);
   }
 
-  function read(line: Line, when: Day | LocalTime): void {
-    const written = hasClock(when) ? clockOf(when) : null;
-    // A spreadsheet writes a plain day with midnight, so then the time column knows better.
-    const time = (!written || written === START_OF_DAY) && reader.cells(line, 'time')[0]?.text;
-    const clock = time ? readClock(time) : written;
-    if (clock === undefined) return reader.leaveOut(line, `${quote(time || '')} is not a time.`);
+  const rows: { line: Line; when: Dated }[] = [];
+  const dating = reader.eachDated((line, when) => void rows.push({ line, when }));
+  yield* within(0.1, 0.4, dating);
+  const text = 'This file has the readings of several people. Which are yours?';
+  const own = reader.keepChosen(rows, 'person', text, ({ line }) => reader.words(line, 'person'));
+  const adding = eachInSteps(own, ({ line, when }) => {
     const found = readRow(line);
     if (found.length === 0) reader.leaveOut(line, 'No blood pressure, sugar, weight or sleep.');
-    for (const measured of found) {
-      if (typeof measured === 'string') reader.leaveOut(line, measured);
-      else add(line, measured, dayOf(when), clock);
-    }
-  }
-
-  const reading = reader.eachDated(interview, (date, order) => timeFrom(date, order, zone), read);
-  yield* within(0.1, 0.95, reading);
-  if (untimed > 0) {
-    adjusted.unshift({
-      about: `${countOf(untimed, 'reading')} without a time`,
-      reason: 'Entered at noon.',
-    });
-  }
-  return {
-    rows: { vitals },
-    alreadyHere,
-    adjusted,
-    leftOut: unusedReadings(sheet, layout).concat(yield* within(0.95, 1, reader.leftOut())),
-  };
+    for (const one of found) reader.leaveOut(line, add(line, when, one));
+  });
+  yield* within(0.4, 0.95, adding);
+  const about = `${countOf(untimed, 'reading')} without a time`;
+  if (untimed > 0) reader.warnings.push({ about, reason: 'Entered at noon.' });
+  return yield* within(0.95, 1, reader.plan({ vitals }, alreadyHere));
 }

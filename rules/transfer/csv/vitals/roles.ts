@@ -1,4 +1,5 @@
 import { readUnit, VITAL_NAMES, VITAL_TYPES, type VitalType } from '@/rules/health/units';
+import { readOffset } from '@/rules/transfer/csv/dates';
 import {
   dateRole,
   headerWords,
@@ -10,7 +11,7 @@ import {
 
 /** How a header or a cell names each vital. */
 const VITAL_WORDS: Record<VitalType, RegExp> = {
-  bp: /blood ?pressure|^bp\b|^pressure|blutdruck|bloeddruk|blodtry[ck]|tension|pres+ion|давление|血压|血圧/,
+  bp: /blood ?pressure|\bbp\d?\b|^pressure|blutdruck|bloeddruk|blodtry[ck]|tension|pres+ion|давление|血压|血圧/,
   sugar:
     /^(?!.*(a1c|target|rate|ketone)).*(glu[ck]os|sugar|^bg\b|zucker|sukker|socker|suiker|gl[yiu]cemi|глюкоз|сахар|血糖)/,
   weight:
@@ -19,8 +20,6 @@ const VITAL_WORDS: Record<VitalType, RegExp> = {
     /^((total|hours|minutes|time)( of)? )?(a?sleep|slept|schlaf(dauer)?|sommeil|sueno|slaap)( (duration|time|length))?( in)?( (h|hrs?|hours|mins?|minutes|s|secs?|seconds|hh? mm))?$/,
 };
 
-const SYSTOLIC = /s[yi]stol|\b(sys|sbp)\b|^upper|bovendruk|систол|收缩压|最高血圧/;
-
 export function readVitalType(cell: string): VitalType | undefined {
   const words = headerWords(cell);
   return VITAL_TYPES.find((type) => VITAL_WORDS[type].test(words));
@@ -28,10 +27,6 @@ export function readVitalType(cell: string): VitalType | undefined {
 
 export function typeOfUnit(unit: string): VitalType | undefined {
   return (['sugar', 'weight'] as const).find((type) => readUnit(type, unit));
-}
-
-export function namesReading(header: string): boolean {
-  return !!readVitalType(header) || SYSTOLIC.test(headerWords(header));
 }
 
 function hasDigit(cell: string): boolean {
@@ -53,18 +48,33 @@ export const VITAL_ROLES: RoleFacts[] = [
       /^((measurement|reading|local) )?(time|(uhr)?zeit|heure|hora|ora|tijd|tid|время)( of day| hh mm.*| 24h)?$/,
     ],
     fits: isTime,
+    shared: 'bySitting',
+  },
+  { role: 'half', name: 'AM or PM', headers: [/^am pm$/], shared: 'bySitting' },
+  {
+    role: 'offset',
+    name: 'Offset from UTC',
+    headers: [/offset|time ?zone|^tz$/],
+    fits: (cell) => readOffset(cell) !== undefined,
+  },
+  {
+    role: 'person',
+    name: 'Person',
+    headers: [/^(user|person|patient|profile|member|benutzer|who|name) ?(name|id|no|number)?$/],
   },
   {
     role: 'systolic',
     name: 'Systolic',
-    headers: [SYSTOLIC],
+    headers: [/s[yi]stol|\b(sys|sbp)\b|^upper|bovendruk|систол|收缩压|最高血圧/],
     fits: isNumeric,
+    shared: 'bySitting',
   },
   {
     role: 'diastolic',
     name: 'Diastolic',
     headers: [/diastol|onderdruk|диастол|舒张压|最低血圧/, /\b(dia|dbp)\b|^lower/],
     fits: isNumeric,
+    shared: 'bySitting',
   },
   {
     role: 'bp',
@@ -81,6 +91,7 @@ export const VITAL_ROLES: RoleFacts[] = [
       /heart ?rate|^(hr|bpm)\b/,
     ],
     fits: isNumeric,
+    shared: 'bySitting',
   },
   {
     role: 'unit',
@@ -100,6 +111,7 @@ export const VITAL_ROLES: RoleFacts[] = [
     name: VITAL_NAMES.weight,
     headers: [VITAL_WORDS.weight, /^(kg|lbs?)$/],
     fits: hasDigit,
+    shared: 'bySitting',
   },
   {
     role: 'sleep',
