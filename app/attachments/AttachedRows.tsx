@@ -14,6 +14,7 @@ import { useFormat } from '@/components/common/format';
 import { useTheme } from '@/components/common/theme';
 import { Icon } from '@/components/icons/Icon';
 import { Row, type RowProps } from '@/components/ui/Row';
+import { SectionTitle } from '@/components/ui/SectionTitle';
 import { RADIUS } from '@/constants/sizes';
 import type { PickedFile } from '@/ports/fileExchange';
 import { targetsOf } from '@/rules/attachments/links';
@@ -120,7 +121,14 @@ export function AttachedRows({ attachments }: { attachments: Attachments }): Rea
 /** For a record's own screen, where attachments are opened and not changed. */
 export function AttachmentsOf(owner: Owner): ReactNode {
   const targets = targetsOf(useAllRecords(), owner);
-  return targets.map((target) => <TargetRow key={keyOf(target)} target={target} />);
+  return (
+    <>
+      {targets.length > 0 && <SectionTitle title="Attachments" note={`${targets.length}`} />}
+      {targets.map((target) => (
+        <TargetRow key={keyOf(target)} target={target} />
+      ))}
+    </>
+  );
 }
 
 const styles = StyleSheet.create({
