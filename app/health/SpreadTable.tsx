@@ -22,11 +22,12 @@ function Legend({ line, alone }: { line: Measure; alone: boolean }): ReactNode {
 }
 
 /** The chart's legend, with each line's lowest, average and highest. */
-export function SpreadTable({ trend: { series, grain } }: { trend: Trend }): ReactNode {
+export function SpreadTable({ trend }: { trend: Trend }): ReactNode {
   const styles = useStyles();
   const { largeText } = useTheme();
   const { decimalMark } = useFormat();
-  const note = describeGrain(grain);
+  const { series } = trend;
+  const note = describeGrain(trend);
   // A lone line is named above its figures, which leaves room for long ones such as "10 h 15 min".
   const lone = series.length === 1 && !largeText ? series[0] : undefined;
   const cell = [styles.cell, lone && styles.fromStart];

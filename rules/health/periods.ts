@@ -7,7 +7,7 @@ import {
   type Period,
 } from '@/rules/time/days';
 
-const SPANS = ['week', 'month', 'quarter', 'year', 'all'] as const;
+export const SPANS = ['week', 'month', 'quarter', 'year', 'all'] as const;
 export type Span = (typeof SPANS)[number];
 
 export const SPAN_DAYS = { week: 7, month: 30, quarter: 91, year: 365 };

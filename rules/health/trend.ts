@@ -32,7 +32,7 @@ export interface Spread {
   lowest: number;
   average: number;
   highest: number;
-  /** How many readings have this figure. */
+  /** How many readings have this figure; for sleep, how many days. */
   count: number;
 }
 
@@ -87,10 +87,17 @@ function measuresOf(type: VitalType, unit: Unit): Measure[] {
   ];
 }
 
-/** Undefined when none of the readings has this figure. */
+function sumByDay(readings: Vital[]): Vital[] {
+  return [...groupBy(readings, ({ at }) => dayOf(at)).values()].map((day) => ({
+    ...day[0]!,
+    value: day.reduce((sum, { value }) => sum + Number(value), 0),
+  }));
+}
+
+/** Undefined when none of the readings has this figure. A day's night and naps count as one. */
 export function spreadOf(readings: Vital[], { figure, unit }: Measure): Spread | undefined {
   let [lowest, highest, sum, count] = [Infinity, -Infinity, 0, 0];
-  for (const reading of readings) {
+  for (const reading of unit === 'h' ? sumByDay(readings) : readings) {
     const entered = reading[figure];
     if (typeof entered !== 'number') continue;
     const asCharted = unit === reading.unit || unit === 'bpm';
@@ -103,10 +110,13 @@ export function spreadOf(readings: Vital[], { figure, unit }: Measure): Spread |
   return count > 0 ? { lowest, average: sum / count, highest, count } : undefined;
 }
 
-/** Some of a trend's readings as one, in the unit of its chart. */
-export function averageReading({ type, unit, series }: Trend, readings: Vital[]): Reading {
+/** Readings of one vital as one, in `unit`. Sleep is that of an average day. */
+export function averageReading(
+  { type, unit }: Pick<Trend, 'type' | 'unit'>,
+  readings: Vital[],
+): Reading {
   const average: Reading = { type, unit };
-  for (const measure of series) {
+  for (const measure of measuresOf(type, unit)) {
     const spread = spreadOf(readings, measure);
     if (spread) average[measure.figure] = Number(spread.average.toFixed(UNITS[unit].decimals));
   }
@@ -123,7 +133,8 @@ function combine(spreads: Spread[]): Spread {
   };
 }
 
-function grainOf(readings: Vital[]): Grain {
+function grainOf(type: VitalType, readings: Vital[]): Grain {
+  if (type === 'sleep' && sumByDay(readings).length <= MOST_POINTS) return 'day';
   if (readings.length <= MOST_POINTS) return 'reading';
   const days = daysBetween(dayOf(readings[0]!.at), dayOf(readings.at(-1)!.at));
   return days <= MOST_POINTS ? 'day' : days <= MOST_POINTS * 7 ? 'week' : 'month';
@@ -137,7 +148,7 @@ function gather(readings: Vital[], grain: Grain, weekStart: number): Vital[][] {
   return [...groupBy(readings, ({ at }) => keyOf(dayOf(at))).values()];
 }
 
-/** Places a period's readings on its time axis. Each counts once in the averages. */
+/** Places a period's readings on its time axis. */
 export function trendOf(
   subject: Pick<Trend, 'type' | 'unit' | 'period' | 'readings'>,
   weekStart: number,
@@ -145,7 +156,7 @@ export function trendOf(
   const { type, unit, period, readings } = subject;
   const start = toDayNumber(period.from) * DAY_MINUTES;
   const minutes = lengthOf(period) * DAY_MINUTES;
-  const grain = grainOf(readings);
+  const grain = grainOf(type, readings);
   const stops = gather(readings, grain, weekStart).map((group) => {
     const middle = (toMinuteNumber(group[0]!.at) + toMinuteNumber(group.at(-1)!.at)) / 2;
     return { x: (middle - start) / minutes, readings: group };

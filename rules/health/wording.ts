@@ -1,7 +1,7 @@
 import { type DecimalMark, formatNumber } from '@/rules/decimals';
 import { formatMinutes } from '@/rules/time/wording';
 import type { Reading } from './ranges';
-import type { Grain, Measure, Spread } from './trend';
+import type { Measure, Spread, Trend } from './trend';
 import { unitOf, UNITS } from './units';
 
 export const DISCLAIMER = 'For personal reference only. Not medical advice.';
@@ -40,7 +40,8 @@ export function unitName(unit: Measure['unit']): string {
 }
 
 /** How to read a chart whose points are averages. */
-export function describeGrain(grain: Grain): string | undefined {
+export function describeGrain({ type, grain }: Trend): string | undefined {
+  if (type === 'sleep' && grain === 'day') return 'Each day’s sleep is added up, naps included.';
   if (grain === 'reading') return undefined;
   return `The chart shows each ${grain}’s average and range.`;
 }

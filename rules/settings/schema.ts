@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 import { PALETTE_IDS } from '@/constants/palettes';
 import { occurrenceSchema } from '@/rules/agenda/schema';
+import { reportOptionsSchema } from '@/rules/health/schema';
 import { SCHEMA_VERSION } from '@/rules/migrations/migrate';
 import { limitSchema } from '@/rules/money/schema';
 import { PLANNER_VIEWS } from '@/rules/planner/periods';
@@ -23,6 +24,9 @@ export const settingsSchema = v.object({
   budget: v.optional(limitSchema),
   /** The unit last used for each type of vital. */
   lastUnits: v.optional(v.record(v.string(), v.string())),
+  /** The unit chosen for a vital's chart. Absent follows `lastUnits`. */
+  chartUnits: v.optional(v.record(v.string(), v.string())),
+  report: v.optional(reportOptionsSchema),
 });
 
 /** What belongs to this phone. No backup carries it, and no restore replaces it. */

@@ -29,3 +29,10 @@ export const aLabSummary = (fields = {}) => ({
   documentId: null,
   ...fields,
 });
+
+/** A week of 7.5-hour nights and half-hour naps. */
+export const nightsAndNaps = () =>
+  [2, 3, 4, 5, 6, 7, 8].flatMap((day) => [
+    aReading('sleep', 7.5, 'h', { at: `2027-01-0${day}T07:00` }),
+    aReading('sleep', 0.5, 'h', { at: `2027-01-0${day}T13:30`, context: 'nap' }),
+  ]);

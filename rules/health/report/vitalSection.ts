@@ -72,7 +72,7 @@ function monthsTable({ readings, series }: Trend, mark: DecimalMark): Html {
 }
 
 export function vitalSection(trend: Trend, tables: Tables, conventions: ReportConventions): Html {
-  const { type, unit, readings, series, grain } = trend;
+  const { type, unit, readings, series } = trend;
   const mark = conventions.decimalMark;
   const spreads = series.map((line) => [
     markup`${legendOf(line)} ${line.name}, ${unitName(line.unit)}`,
@@ -83,7 +83,7 @@ export function vitalSection(trend: Trend, tables: Tables, conventions: ReportCo
       <div class="together">
         <h2>${VITAL_NAMES[type]} <small>${joinDetails(unitName(unit), countOf(readings.length, 'reading'))}</small></h2>
         ${chartOf(trend, mark)}
-        <p class="quiet">${describeGrain(grain)}</p>
+        <p class="quiet">${describeGrain(trend)}</p>
         ${table('spreads', ['Whole period', ...SPREAD_NAMES], spreads)}
       </div>
       ${tables === 'months' ? monthsTable(trend, mark) : readingsTable(trend, conventions)}
