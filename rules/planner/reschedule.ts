@@ -65,7 +65,7 @@ interface Revision {
 type Reviser = (part: Part, before: Part[], next?: Part) => Revision;
 
 /** Marks and single occurrences go where their days go. A marked one without a day becomes single. */
-function reviseParts(series: Series, { chain, newId }: Rescheduling, revise: Reviser): Series {
+function reviseParts(series: Series, { chain, newId, reaches }: Rescheduling, revise: Reviser): Series {
   const all = partsOf(series.rows);
   const parts = all.filter(({ id }) => chain.has(id));
   const revised: Part[] = [];
@@ -79,7 +79,7 @@ function reviseParts(series: Series, { chain, newId }: Rescheduling, revise: Rev
   const rows = series.rows.flatMap((row) => {
     const revision = revisions.get(partOf(all, row)?.id);
     if (revision && isPart(row)) return revision.part ?? [];
-    const slot = revision?.moveDay?.(slotOf(row));
+    const slot = reaches(row) && revision?.moveDay?.(slotOf(row));
     if (!slot) return row;
     const times = slotOf(row) === dayOf(row.start) && timesOnSlot(row, slot);
     return { ...row, ...times, seriesSlot: row.seriesSlot && slot };

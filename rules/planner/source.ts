@@ -141,7 +141,9 @@ export const itemSource: AgendaSource<DayOccurrence> = {
     if (!item || (itemMark(records, item, occurrence.slot)?.state ?? 'open') === state)
       return records;
     const mark = state === 'open' ? undefined : { state, at: now.local };
-    const ticked = { ...item, ...markFields(mark), updatedAt: timestampOf(now) };
+    // A next task is taken back unless it was edited, and a tick that came and went is no edit.
+    const updatedAt = item.repeatAfter ? item.updatedAt : timestampOf(now);
+    const ticked = { ...item, ...markFields(mark), updatedAt };
     const plannerItems = records.plannerItems.put([ticked]);
     return settleNextTask({ ...records, plannerItems }, item.id, context);
   },
