@@ -65,12 +65,13 @@ function owing(records: Records, bill: Bill): Bill {
 
 function switched(records: Records, old: Bill, active: boolean, at: LocalTime): Bill {
   const running = { nextDue: old.nextDue };
-  const pastSchedules = endSchedule(
-    old.pastSchedules,
-    old.active ? running : null,
-    active ? running : null,
-    at,
+  // A payment taken back during the pause has changed the date that it interrupted.
+  const past = old.pastSchedules?.map((period, i, all) =>
+    !old.active && period.schedule && i === all.length - 1
+      ? { ...period, schedule: running }
+      : period,
   );
+  const pastSchedules = endSchedule(past, old.active ? running : null, active ? running : null, at);
   return owing(records, {
     ...old,
     active,

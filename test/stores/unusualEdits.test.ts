@@ -4,7 +4,7 @@ import { blankHabitDraft, toHabitDraft } from '@/rules/habits/draft';
 import { repeating } from '@/rules/recurrence/schema';
 import { blankReminderDraft, toReminderDraft } from '@/rules/reminders/draft';
 import { setOccurrenceState } from '@/stores/agenda';
-import { saveBill, setBillActive } from '@/stores/bills';
+import { payBill, saveBill, setBillActive, unpayBill } from '@/stores/bills';
 import { currentMoment } from '@/stores/clock';
 import { saveHabit } from '@/stores/habits';
 import { confirmDate, currentRecords } from '@/stores/records';
@@ -79,6 +79,14 @@ test('a bill resumed with the clock ahead is due again', async () => {
 test('a bill paused and resumed with the clock ahead is due again', async () => {
   await addBill({ autoPay: true });
   await ahead(() => setBillActive(only('bills').id, false));
+  await ahead(() => setBillActive(only('bills').id, true));
+  expect(only('bills').nextDue).toBe('2027-03-23');
+});
+test('a payment removed during a pause is still owed after a clock that was ahead', async () => {
+  await addBill({});
+  await payBill(only('bills'));
+  await setBillActive(only('bills').id, false);
+  await unpayBill(only('billPayments'));
   await ahead(() => setBillActive(only('bills').id, true));
   expect(only('bills').nextDue).toBe('2027-03-23');
 });
