@@ -1,6 +1,6 @@
 import type { SavedOwner } from '@/rules/attachments/changes';
 import type { Cycle } from '@/rules/bills/cycle';
-import { leftOfLimit, type LimitLeft } from '@/rules/money/budget';
+import { leftOfLimit } from '@/rules/money/budget';
 import * as categories from '@/rules/money/categories';
 import * as expenses from '@/rules/money/expenses';
 import * as income from '@/rules/money/income';
@@ -33,7 +33,14 @@ async function saveAndShow(
   return saved;
 }
 
-function describeLimitLeft({ category, month, limitMinor, leftMinor }: LimitLeft): string {
+/** How an expense's category stands against its limit, if it has one. */
+export function describeLimitAfter({
+  categoryId,
+  date,
+}: expenses.ExpenseDetails): string | undefined {
+  const left = leftOfLimit(currentRecords(), categoryId, monthOf(date));
+  if (!left) return undefined;
+  const { category, month, limitMinor, leftMinor } = left;
   const { money } = alertWording(currentRecords());
   const when = month === monthOf(currentMoment().today) ? '' : ` in ${formatMonth(month, 'MMMM')}`;
   return leftMinor < 0
@@ -47,10 +54,6 @@ export async function saveExpense(
   id?: string,
   attached?: Attached,
 ): Promise<boolean> {
-  function limitText(): string | undefined {
-    const left = leftOfLimit(currentRecords(), details.categoryId, monthOf(details.date));
-    return left && describeLimitLeft(left);
-  }
   const saved = await saveAndShow(
     { kind: 'expenses', id },
     attached,
@@ -58,11 +61,11 @@ export async function saveExpense(
     details,
     id &&
       (() =>
-        [`${titleAs('expense')(details, currentRecords())} changed`, limitText()]
+        [`${titleAs('expense')(details, currentRecords())} changed`, describeLimitAfter(details)]
           .filter(Boolean)
           .join('. ')),
   );
-  const text = saved && !id && limitText();
+  const text = saved && !id && describeLimitAfter(details);
   if (text) notify({ text });
   return saved;
 }

@@ -1,11 +1,14 @@
-import { useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import { photoSources, pickOrExplain } from '@/app/attachments/sources';
 import { useBusy } from '@/components/common/useBusy';
 import { chooseOption } from '@/components/ui/sheets/chooseOption';
 import type { FileSource } from '@/ports/pickers';
 
-/** The ways to add a document by itself. Each ends in the form that asks for its name. */
-export function useAddDocument(): {
+/**
+ * The ways to add a document by itself. Each ends in the form that asks for its name, which with
+ * `inPlace` replaces the present screen.
+ */
+export function useAddDocument({ inPlace = false } = {}): {
   copying: boolean;
   addFile(): Promise<void>;
   addPhoto(): Promise<void>;
@@ -16,7 +19,11 @@ export function useAddDocument(): {
     if (!source || copying) return;
     await whileCopying(async () => {
       const files = await pickOrExplain(source);
-      if (files[0]) navigation.navigate('NewDocument', { id: files[0].path, files });
+      if (!files[0]) return;
+      const params = { id: files[0].path, files };
+      if (inPlace && navigation.isFocused())
+        navigation.dispatch(StackActions.replace('NewDocument', params));
+      else navigation.navigate('NewDocument', params);
     });
   }
   return {

@@ -3,12 +3,12 @@ import type { TextInput } from 'react-native';
 import { TextField } from '@/components/ui/form/fields';
 import type { Form } from '@/components/ui/form/useForm';
 import { Segmented } from '@/components/ui/Segmented';
-import type { VitalDraft, VitalFields } from '@/rules/health/draft';
+import type { VitalDraft } from '@/rules/health/draft';
 import { isFigureComplete } from '@/rules/health/ranges';
 import { UNITS_OF, VITAL_NAMES } from '@/rules/health/units';
 
 interface FigureFieldsProps {
-  form: Form<VitalDraft, VitalFields>;
+  form: Pick<Form<VitalDraft, unknown>, 'values' | 'set' | 'field'>;
   autoFocus: boolean;
 }
 

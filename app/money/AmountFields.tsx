@@ -22,10 +22,7 @@ const LONG_AMOUNT = 8;
 const COMMON_CURRENCIES = ['EUR', 'USD', 'GBP'];
 
 /** A currency brings the rate that it last had. */
-export function withCurrency(
-  currency: string,
-  style: MoneyStyle,
-): Omit<AmountDraft, 'amountMinor'> {
+function withCurrency(currency: string, style: MoneyStyle): Omit<AmountDraft, 'amountMinor'> {
   return {
     currency,
     rate: rateText(latestRates(currentRecords()).get(currencyCode(currency)), style),

@@ -37,7 +37,7 @@ import {
   saveRefund,
 } from '@/stores/money';
 import { currentRecords, useRecords } from '@/stores/records';
-import { AmountFields, withCurrency } from './AmountFields';
+import { AmountFields } from './AmountFields';
 import { CategoryChips } from './CategoryChips';
 import { PaydayFields } from './RegularIncomeForm';
 
@@ -61,11 +61,8 @@ function firstDraft(
     const categoryId = from.categoryId && categoryOf(records.categories, from.categoryId).id;
     return toTransactionDraft({ kind: 'refund', ...from, categoryId }, format);
   }
-  const { currency, note = '', date = format.today, categoryId = suggestionFor(note) } = prefill;
-  return {
-    ...toTransactionDraft({ ...prefill, date, categoryId }, format),
-    ...(currency && withCurrency(currency, format)),
-  };
+  const { note = '', date = format.today, categoryId = suggestionFor(note) } = prefill;
+  return toTransactionDraft({ ...prefill, date, categoryId }, format);
 }
 
 /** For an expense, income or a refund. */

@@ -16,8 +16,8 @@ declare global {
             id?: string;
             /** The expense to start a refund from. */
             refundOf?: string;
-            /** Starts a new one. With a `currency`, the amount is in that. */
-            prefill?: Partial<TransactionDetails> & { currency?: string };
+            /** Starts a new one. */
+            prefill?: Partial<TransactionDetails>;
           }
         | undefined;
       RegularIncomeForm: { id: string };

@@ -1,120 +1,93 @@
-import { type ReactNode, useEffect, useRef, useState } from 'react';
+import { type ReactNode, useRef } from 'react';
 import type { TextInput } from 'react-native';
-import { KINDS } from '@/app/agenda/kinds';
+import { CopyingBanner } from '@/app/attachments/sources';
+import { useAttachments } from '@/app/attachments/useAttachments';
+import { useAddDocument } from '@/app/documents/useAddDocument';
 import type { RouteProps } from '@/app/navigation/routes';
-import { AlertField } from '@/app/planner/fields/AlertField';
-import { RuleField } from '@/app/planner/fields/RuleField';
-import { WhenFields } from '@/app/planner/fields/WhenFields';
-import { NextTimes } from '@/app/reminders/NextTimes';
 import { useFormat } from '@/components/common/format';
 import { useTheme } from '@/components/common/theme';
-import { SelectField } from '@/components/ui/form/fields';
 import { FormScreen } from '@/components/ui/form/FormScreen';
-import { NextDates } from '@/components/ui/form/NextDates';
 import { useForm } from '@/components/ui/form/useForm';
 import { Hint } from '@/components/ui/Hint';
-import { Segmented } from '@/components/ui/Segmented';
+import { type CheckedEntry, entrySchema } from '@/rules/quickEntry/check';
 import {
-  ENTRY_TYPES,
-  type EntryDraft,
-  entryDraftSchema,
-  type EntryType,
-} from '@/rules/quickEntry/draft';
-import {
+  type AnyType,
   blankEntry,
-  type EntryContext,
   nextEntry,
   withChoices,
   withLine,
+  withLogChoices,
   withPlainPart,
+  withType,
 } from '@/rules/quickEntry/entry';
-import { alertChoice, type Choices } from '@/rules/quickEntry/fill';
-import type { Offer } from '@/rules/typing/offers';
+import type { EntryContext, LogChoices } from '@/rules/quickEntry/log';
+import { capitalize } from '@/rules/words';
 import { currentMoment } from '@/stores/clock';
 import { notify } from '@/stores/notices';
-import { addEntry } from '@/stores/quickEntry';
-import { OfferRow } from './OfferRow';
+import { type Added, addEntry } from '@/stores/quickEntry';
+import { currentRecords } from '@/stores/records';
+import { ExpenseFields, PlanFields, ReadingFields } from './EntryFields';
 import { TitleBox } from './TitleBox';
+import { TypePicker } from './TypePicker';
 
-const TYPE_OPTIONS = ENTRY_TYPES.map((value) => ({ value, label: KINDS[value].name }));
-
-const EXAMPLES: Record<EntryType, string> = {
+const EXAMPLES: Record<AnyType, string> = {
   task: 'Try “call the bank tue 3pm”',
   event: 'Try “yoga every tue 6-7pm”',
   appointment: 'Try “dentist 3 March at 9”',
-  habit: 'Try “run mon wed fri 7am”',
+  habit: 'Try “water 8 glasses a day”',
   reminder: 'Try “call home in 20 min”',
+  expense: 'Try “12 lunch yesterday”',
+  reading: 'Try “bp 128/82 at 8am”',
+  note: 'Write a note',
 };
 
-interface EntryFieldsProps {
-  draft: EntryDraft;
-  onChoose(choices: Choices): void;
-  errors: Partial<Record<keyof EntryDraft, string>>;
-}
-
-/** The rows under the title. */
-function EntryFields({ draft, errors, onChoose }: EntryFieldsProps): ReactNode {
-  const { type, day, recurrence } = draft;
-  return (
-    <>
-      <WhenFields type={type} when={draft} errors={errors} onChoose={onChoose} />
-      {draft.undated ? (
-        <Hint>Give it a date to set a time, a repeat or an alert.</Hint>
-      ) : (
-        <>
-          <RuleField draft={draft} error={errors.recurrence} onChoose={onChoose} />
-          <AlertField
-            type={type}
-            allDay={draft.times.length === 0}
-            on={draft.alert}
-            leads={draft.leads}
-            onSwitch={(on) => onChoose(alertChoice(draft, on))}
-            onChoose={(leads) => onChoose({ alert: true, leads })}
-          />
-          {type === 'reminder'
-            ? draft.alert && <NextTimes draft={draft} />
-            : !recurrence?.timesPerWeek && <NextDates rule={recurrence} start={day} />}
-        </>
-      )}
-    </>
-  );
-}
-
-export function QuickEntryScreen({ route, navigation }: RouteProps<'QuickEntry'>): ReactNode {
+export function QuickEntryScreen({ route }: RouteProps<'QuickEntry'>): ReactNode {
   const origin = route.params ?? {};
   const { currencySymbol, decimalMark } = useFormat();
   const { largeText } = useTheme();
-  // Five large segments would push the title behind the keyboard.
-  const TypeSelector = largeText ? SelectField : Segmented;
   const context = (): EntryContext => ({
     now: currentMoment().local,
     today: currentMoment().today,
+    records: currentRecords(),
     currencySymbol,
     decimalMark,
   });
-  const form = useForm(entryDraftSchema, () => blankEntry(origin, context()));
+  const form = useForm(entrySchema(context()), () => blankEntry(origin, context()));
   const entry = form.values;
+  const { log, logged } = entry;
+  const type = log?.type ?? entry.type;
+  const errors: Partial<Record<string, string>> = form.errors;
+  const receipts = useAttachments('expenses');
+  // A type alone is nothing to lose.
+  const hasInput = form.changed && !!(entry.line || logged.expense || logged.reading || !log);
+  const guarded = receipts.guard({ ...form, changed: hasInput });
+  const { copying, addPhoto } = useAddDocument({ inPlace: !guarded.changed });
   const titleBox = useRef<TextInput>(null);
-  const untold = useRef<string>(undefined);
-  const choose = (choices: Choices): void => form.set(withChoices(entry, choices, context()));
+  const added = useRef<Added>(null);
+  const edit = (choices: LogChoices): void => form.set(withLogChoices(entry, choices, context()));
 
-  // The other form takes this one's place a render later, once there is nothing left to discard.
-  const [taken, setTaken] = useState<Offer | null>(null);
-  useEffect(() => {
-    if (taken?.kind === 'expense') navigation.replace('ExpenseForm', { prefill: taken.prefill });
-    if (taken?.kind === 'reading') navigation.replace('VitalForm', { prefill: taken.prefill });
-  }, [taken, navigation]);
+  function chooseType(next: AnyType): void {
+    form.set(withType(entry, next, context()));
+    if (next === 'note') titleBox.current?.focus();
+  }
 
-  async function save(draft: EntryDraft): Promise<boolean> {
-    const saved = await addEntry(draft);
-    untold.current = saved?.elsewhere ? undefined : draft.title;
-    if (saved?.elsewhere) notify({ text: `${draft.title} · ${saved.elsewhere}` });
-    return saved !== null;
+  function retype(line: string): void {
+    // With a receipt it stays an expense, whatever becomes of the line.
+    const held =
+      type === 'expense' && receipts.changed ? withLogChoices(entry, {}, context()) : entry;
+    form.set(withLine(held, line, context()));
+  }
+
+  async function save(checked: CheckedEntry): Promise<boolean> {
+    added.current = await addEntry(checked, receipts);
+    if (added.current && !added.current.inSight) notify({ text: added.current.text });
+    return added.current !== null;
   }
 
   function startNext(): void {
-    if (untold.current) notify({ text: `${untold.current} · Saved on Today` });
+    if (added.current?.inSight) notify({ text: added.current.text });
     form.reset(nextEntry(entry, origin, context()));
+    receipts.reset();
     titleBox.current?.focus();
   }
 
@@ -122,28 +95,43 @@ export function QuickEntryScreen({ route, navigation }: RouteProps<'QuickEntry'>
     <FormScreen
       eyebrow={largeText ? undefined : 'Type it, or fill in the fields'}
       title="Quick Entry"
-      form={{ submit: form.submit, changed: form.changed && !taken }}
+      form={guarded}
       onSave={save}
       onSavedForMore={startNext}
     >
-      <TypeSelector
-        label="Type"
-        options={TYPE_OPTIONS}
-        value={entry.type}
-        onChange={(type) => choose({ type })}
-      />
+      <TypePicker value={type} onChange={chooseType} onPhoto={addPhoto} />
       <TitleBox
         ref={titleBox}
-        example={entry.chosen.day ? 'Title' : EXAMPLES[entry.type]}
+        label={capitalize(logged.type ?? 'title')}
+        example={entry.chosen.day && !log ? 'Title' : EXAMPLES[type]}
+        manyLines={logged.type === 'note'}
         value={entry.line}
-        error={form.errors.title}
+        error={errors.title ?? errors.body}
+        marks={log?.marks ?? entry.parts}
         parts={entry.parts}
-        onChange={(line) => form.set(withLine(entry, line, context()))}
+        onChange={retype}
         onKeepAsText={(part) => form.set(withPlainPart(entry, part, context()))}
       />
+      {copying && <CopyingBanner />}
       {!!entry.hint && <Hint>{entry.hint}</Hint>}
-      {entry.offer && <OfferRow offer={entry.offer} onTake={() => setTaken(entry.offer)} />}
-      <EntryFields draft={entry} errors={form.errors} onChoose={choose} />
+      {!log && (
+        <PlanFields
+          entry={entry}
+          errors={errors}
+          onChoose={(choices) => form.set(withChoices(entry, choices, context()))}
+        />
+      )}
+      {log?.type === 'expense' && (
+        <ExpenseFields
+          values={log.draft}
+          errors={errors}
+          set={(expense) => edit({ expense })}
+          receipts={receipts}
+        />
+      )}
+      {log?.type === 'reading' && (
+        <ReadingFields values={log.draft} errors={errors} set={(reading) => edit({ reading })} />
+      )}
     </FormScreen>
   );
 }

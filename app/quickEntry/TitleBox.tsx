@@ -9,10 +9,16 @@ import { themedStyles, tint, useTheme } from '@/components/common/theme';
 import { FieldError } from '@/components/ui/form/FieldError';
 import type { FieldProps } from '@/components/ui/form/useForm';
 import { BORDER, RADIUS, SPACE } from '@/constants/sizes';
+import type { TextRange } from '@/rules/textRanges';
 import type { Part } from '@/rules/typing/title';
 
 interface TitleBoxProps extends FieldProps<string> {
+  label: string;
   example: string;
+  /** Enter starts a new line. */
+  manyLines: boolean;
+  marks: TextRange[];
+  /** The marks that can be turned back into text. */
   parts: Part[];
   onKeepAsText(part: Part): void;
   ref: RefObject<TextInput | null>;
@@ -26,24 +32,27 @@ export function TitleBox({
   value,
   onChange,
   error,
+  label,
   example,
+  manyLines,
+  marks,
   parts,
   onKeepAsText,
   ref,
 }: TitleBoxProps): ReactNode {
   const styles = useStyles();
-  const placeholder = useTheme().largeText ? 'Title' : example;
+  const placeholder = useTheme().largeText ? label : example;
   return (
     <View>
       <View style={[styles.box, !!error && styles.invalid]}>
         <View aria-hidden>
           <Text size="large" textBreakStrategy="simple" style={[styles.text, styles.copy]}>
-            <MarkedText text={value || placeholder} ranges={parts} />
+            <MarkedText text={(value || placeholder).replace(/\n$/, '\n ')} ranges={marks} />
           </Text>
         </View>
         <TextBox
           ref={ref}
-          label="Title"
+          label={label}
           size="large"
           placeholder={placeholder}
           value={value}
@@ -52,8 +61,8 @@ export function TitleBox({
           multiline
           scrollEnabled={false}
           textBreakStrategy="simple"
-          enterKeyHint="done"
-          submitBehavior="blurAndSubmit"
+          enterKeyHint={manyLines ? 'enter' : 'done'}
+          submitBehavior={manyLines ? 'newline' : 'blurAndSubmit'}
           style={[styles.text, styles.input]}
         />
       </View>

@@ -33,14 +33,14 @@ export function describeWhereAdded(
 }
 
 export function addEntry(records: Records, draft: EntryDraft, id: string, now: Moment): Records {
-  const { type, title, day, times, end, recurrence, alert } = draft;
+  const { type, title, day, times, end, recurrence, alert, step } = draft;
   const context: ChangeContext = { now, newId: () => id };
   const start = atClock(day, times[0] ?? START_OF_DAY);
   if (type === 'habit') {
     const schedule = recurrence ?? repeating('daily');
     return addHabit(
       records,
-      { name: title, schedule, reminderTime: times[0] ?? null, createdAt: day },
+      { name: title, schedule, step, reminderTime: times[0] ?? null, createdAt: day },
       context,
     );
   }

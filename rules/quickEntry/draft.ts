@@ -23,6 +23,8 @@ const fields = {
   alert: v.boolean(),
   /** Minutes of notice, for the alerts of a task, an event or an appointment. */
   leads: v.array(v.number()),
+  /** What a tap adds to a counted habit. */
+  step: v.optional(v.number()),
 };
 
 export const entryDraftSchema = v.pipe(

@@ -1,14 +1,24 @@
-import type { MoneyStyle } from '@/rules/money/amount';
+import type { DecimalMark } from '@/rules/decimals';
+import { daysFor, type KindDraft, toKindDraft } from '@/rules/habits/kindDraft';
 import { followStart } from '@/rules/recurrence/draft';
+import { repeating } from '@/rules/recurrence/schema';
 import type { Day } from '@/rules/time/days';
 import { daysBetween } from '@/rules/time/days';
-import type { Clock, LocalTime } from '@/rules/time/localTime';
+import type { Clock } from '@/rules/time/localTime';
+import { guessType, namesAvoidance } from '@/rules/typing/guess';
 import type { Meaning } from '@/rules/typing/meaning';
-import { type Offer, readOffer } from '@/rules/typing/offers';
-import { meaningOf, readLine } from '@/rules/typing/readLine';
+import { meaningOf, namesOnlyType, readLine } from '@/rules/typing/readLine';
 import type { Part } from '@/rules/typing/title';
 import { type EntryDraft, type EntryType, hasEnd } from './draft';
 import { type Choices, fillDraft } from './fill';
+import {
+  type EntryContext,
+  type Log,
+  LOG_TYPES,
+  type LogChoices,
+  type LogType,
+  readLog,
+} from './log';
 
 const LEFT_IN_TITLE = 'Words that do not fit your own choices stay in the title.';
 
@@ -18,6 +28,7 @@ interface Input {
   /** Recognised words that were turned back into plain text. */
   plain: string[];
   chosen: Choices;
+  logged: LogChoices;
   /** Holds until typed words say otherwise. */
   assumed: Meaning;
 }
@@ -27,14 +38,13 @@ export type Entry = Input &
   EntryDraft & {
     parts: Part[];
     hint?: string;
-    offer: Offer | null;
+    /** For a habit. */
+    kind: KindDraft;
+    /** An expense, a reading or a note, which is then shown and saved in place of the other fields. */
+    log: Log | null;
   };
 
-export interface EntryContext extends MoneyStyle {
-  now: LocalTime;
-  /** The user's day, if it has outlasted its date. */
-  today?: Day;
-}
+export type AnyType = EntryType | LogType;
 
 /** Where Quick Entry was opened from, such as a planner slot. */
 export interface EntryOrigin {
@@ -44,10 +54,11 @@ export interface EntryOrigin {
 }
 
 function isOverruled(meaning: Meaning, chosen: Choices): boolean {
-  const { day, times, roughTimes, repeat, minutes, span } = meaning;
+  const { day, times, roughTimes, repeat, minutes, span, undated, goal } = meaning;
   if (chosen.undated) return !!(day ?? times ?? roughTimes ?? repeat);
   return (
-    !!(chosen.day && day) ||
+    !!(chosen.day && (day ?? undated)) ||
+    !!(chosen.kind && goal) ||
     !!(chosen.times && (times ?? (!day && !repeat && roughTimes))) ||
     !!(chosen.recurrence !== undefined && repeat) ||
     !!(chosen.endClock && minutes !== undefined) ||
@@ -57,7 +68,8 @@ function isOverruled(meaning: Meaning, chosen: Choices): boolean {
 
 function fitsType(meaning: Meaning, known: Meaning, { chosen, assumed }: Input): boolean {
   const type = chosen.type ?? known.type ?? meaning.type;
-  if (meaning.repeat?.timesPerWeek) return type === 'habit';
+  if (meaning.repeat?.timesPerWeek ?? meaning.goal) return type === 'habit';
+  if (meaning.undated) return !type || type === 'task';
   if (known.repeat?.timesPerWeek && (meaning.until ?? meaning.span ?? meaning.count)) return false;
   if ((meaning.times ?? meaning.roughTimes)?.[1]) return !type || type === 'reminder';
   if (meaning.day && meaning.span) return hasEnd(type);
@@ -67,14 +79,58 @@ function fitsType(meaning: Meaning, known: Meaning, { chosen, assumed }: Input):
   return hasEnd(type) && (start ? start.length > 0 : hasEnd(chosen.type));
 }
 
+/** What the words say, with what a person would take for granted. */
+function understand(
+  title: string,
+  parts: Part[],
+  meaning: Meaning,
+  { chosen, assumed }: Input,
+): Meaning {
+  const said = { ...assumed, ...(meaning.roughTimes && { times: undefined }), ...meaning };
+  const isNamed = parts.some((part) => namesOnlyType(part.meaning));
+  const isOpen =
+    !chosen.type && !chosen.undated && !isNamed && (assumed.type ?? 'event') === 'event';
+  // Several times and no day are a daily routine: a dose must not stop after its first day.
+  const isRoutine = (said.times ?? said.roughTimes)?.[1] && !meaning.day && !said.repeat;
+  return {
+    ...said,
+    ...(isOpen && guessType(title, { ...said, times: chosen.times ?? said.times })),
+    ...(isRoutine && !(assumed.times && assumed.day) && { repeat: { kind: 'daily' } }),
+  };
+}
+
+function kindFor(title: string, { goal, times }: Meaning, mark: DecimalMark): KindDraft {
+  const avoid = !goal && !times && namesAvoidance(title);
+  // Nobody taps 10,000 times: a large target goes up in tens, hundreds or thousands.
+  const step = 10 ** Math.max(0, Math.floor(Math.log10(goal?.amount ?? 1)) - 1);
+  return toKindDraft(
+    { schedule: { ...repeating('daily'), goal, ...(avoid && { avoid }) }, step },
+    mark,
+  );
+}
+
+/** A habit's fields as far as its kind has them: what is avoided has no time. */
+function fitKind(draft: EntryDraft, kind: KindDraft): EntryDraft {
+  if (draft.type !== 'habit') return draft;
+  const recurrence = daysFor(kind, draft.recurrence!);
+  return { ...draft, recurrence, ...(kind.kind === 'avoid' && { times: [], alert: false }) };
+}
+
+function logOf({ line, chosen, logged, assumed }: Input, context: EntryContext): Log | null {
+  const isPlan = chosen.type ?? chosen.times ?? chosen.recurrence ?? assumed.type ?? chosen.undated;
+  return isPlan && !logged.type ? null : readLog(line, logged, context, chosen.day ?? assumed.day);
+}
+
 function entryOf(input: Input, context: EntryContext): Entry {
-  const { line, plain, chosen, assumed } = input;
-  const offer = readOffer(line, context.now, context, context.today);
+  const { plain, chosen, logged, assumed } = input;
+  const line = logged.type === 'note' ? input.line : input.line.replace(/[\r\n\t]+/g, ' ');
+  const log = logOf({ ...input, line }, context);
   let hint: string | undefined;
-  const { title, parts, meaning, doubt } = readLine(offer ? '' : line, context.now, {
+  const { title, parts, meaning, doubt, unused } = readLine(log ? '' : line, context.now, {
     today: context.today,
     plain,
     dated: !!(chosen.day ?? assumed.day),
+    timed: chosen.type && (hasEnd(chosen.type) || chosen.type === 'reminder'),
     accepts(phrase, known) {
       const overruled = isOverruled(phrase, chosen);
       const fits = fitsType(phrase, known, input);
@@ -82,31 +138,89 @@ function entryOf(input: Input, context: EntryContext): Entry {
       return fits && !overruled;
     },
   });
-  const said = { ...assumed, ...(meaning.roughTimes && { times: undefined }), ...meaning };
-  const draft = fillDraft(offer ? line : title, chosen, said, context.now, context.today);
-  return { line, plain, chosen, assumed, ...draft, parts, offer, hint: doubt ?? hint };
+  if (unused) hint ??= `“${unused}” was not read as a date, time or repeat. It stays in the title.`;
+  const said = understand(title, parts, meaning, input);
+  const kind = chosen.kind ?? kindFor(title, said, context.decimalMark);
+  const draft = fillDraft(log ? line : title, chosen, said, context.now, context.today);
+  return {
+    line,
+    plain,
+    chosen,
+    logged,
+    assumed,
+    ...fitKind(draft, kind),
+    kind,
+    parts,
+    log,
+    hint: doubt ?? hint,
+  };
 }
+
+const NOTHING_TYPED = { line: '', plain: [], logged: {} };
 
 export function blankEntry({ type, day, time }: EntryOrigin, context: EntryContext): Entry {
   const chosen = { type, day, times: time ? [time] : undefined };
-  return entryOf({ line: '', plain: [], chosen, assumed: time ? { type: 'event' } : {} }, context);
+  return entryOf({ ...NOTHING_TYPED, chosen, assumed: time ? { type: 'event' } : {} }, context);
 }
 
 /** The line after "Save and add": a chosen type stays, and the planner's day is assumed. */
 export function nextEntry(
-  { chosen: { type } }: Entry,
+  { chosen, logged }: Entry,
   { day }: EntryOrigin,
   context: EntryContext,
 ): Entry {
-  return entryOf({ line: '', plain: [], chosen: { type }, assumed: { day } }, context);
+  const types = {
+    chosen: { type: chosen.type },
+    logged: logged.byTap ? { type: logged.type, byTap: true } : {},
+  };
+  return entryOf({ ...NOTHING_TYPED, ...types, assumed: { day } }, context);
 }
 
-export function withLine(entry: Entry, text: string, context: EntryContext): Entry {
-  const line = text.replace(/[\r\n\t]+/g, ' ');
-  return entryOf(
-    { ...entry, line, plain: entry.plain.filter((words) => line.includes(words)) },
-    context,
+/** Retyping a figure or a day in the line replaces what was put in its field. A category stays. */
+function stillChosen(
+  { line: before, logged }: Entry,
+  line: string,
+  context: EntryContext,
+): LogChoices {
+  const { type } = logged;
+  if (!type || type === 'note' || !logged[type]) return logged;
+  const [was, is] = [before, line].map((text): Record<string, unknown> => ({
+    ...readLog(text, { type }, context)?.draft,
+  }));
+  const kept = Object.entries(logged[type]).filter(
+    ([name]) => name === 'categoryId' || was![name] === is![name],
   );
+  return { ...logged, [type]: Object.fromEntries(kept) };
+}
+
+export function withLine(entry: Entry, line: string, context: EntryContext): Entry {
+  const plain = entry.plain.filter((words) => line.includes(words));
+  return entryOf({ ...entry, line, plain, logged: stillChosen(entry, line, context) }, context);
+}
+
+function isLogType(type: AnyType): type is LogType {
+  return LOG_TYPES.some((each) => each === type);
+}
+
+export function withType(entry: Entry, type: AnyType, context: EntryContext): Entry {
+  if (isLogType(type))
+    return entryOf({ ...entry, logged: { ...entry.logged, type, byTap: true } }, context);
+  return withChoices({ ...entry, logged: { ...entry.logged, type: undefined } }, { type }, context);
+}
+
+/** Setting a field of an expense or a reading also settles that it is one. */
+export function withLogChoices(
+  entry: Entry,
+  { expense, reading }: LogChoices,
+  context: EntryContext,
+): Entry {
+  const logged = {
+    ...entry.logged,
+    type: entry.log?.type,
+    ...(expense && { expense: { ...entry.logged.expense, ...expense } }),
+    ...(reading && { reading: { ...entry.logged.reading, ...reading } }),
+  };
+  return entryOf({ ...entry, logged }, context);
 }
 
 export function withPlainPart(entry: Entry, part: Part, context: EntryContext): Entry {
@@ -126,6 +240,12 @@ export function withChoices(entry: Entry, choices: Choices, context: EntryContex
     chosen.recurrence = followStart(chosen.recurrence, entry.day, choices.day);
   if (!entry.parts.some(({ meaning }) => isOverruled(meaning, choices)))
     return entryOf({ ...entry, chosen }, context);
-  const assumed = { ...entry.assumed, ...meaningOf(entry.parts), type: entry.type };
+  const allDay = hasEnd(entry.type) && entry.times.length === 0;
+  const assumed = {
+    ...entry.assumed,
+    ...meaningOf(entry.parts),
+    type: entry.type,
+    ...(allDay && { times: [] }),
+  };
   return entryOf({ ...entry, line: entry.title, chosen, assumed }, context);
 }

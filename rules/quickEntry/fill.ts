@@ -1,4 +1,5 @@
 import { MORNING_ALERT } from '@/rules/agenda/entry';
+import type { KindDraft } from '@/rules/habits/kindDraft';
 import type { HabitSchedule } from '@/rules/habits/schema';
 import { usualLeads } from '@/rules/planner/alertLeads';
 import { tidyAlerts, USUAL_LENGTH_MINUTES } from '@/rules/planner/draft';
@@ -14,19 +15,22 @@ import {
   dayOf,
   END_OF_DAY,
   type LocalTime,
+  makeClock,
   minutesBetween,
   nextFullHour,
 } from '@/rules/time/localTime';
-import { lastDayOfSpan, type Meaning } from '@/rules/typing/meaning';
+import { isAtNight, lastDayOfSpan, type Meaning } from '@/rules/typing/meaning';
 import { type EntryDraft, type EntryType, hasEnd } from './draft';
 
 const DAY_PART_MINUTES = 4 * 60;
+const DAWN = makeClock(6);
 
 /** The fields set by hand, or by tapping a planner slot. */
 export type Choices = Partial<Omit<EntryDraft, 'title' | 'end'>> &
   WhenChoice & {
     /** An end date once it is held as a distance from the start, which it then follows. */
     nights?: number;
+    kind?: KindDraft;
   };
 
 function timesFor(type: EntryType, given: Clock[] | undefined, soon: LocalTime): Clock[] {
@@ -69,7 +73,10 @@ function firstDay(meaning: Meaning, now: LocalTime, today: Day, otherwise: Day):
   const { day = otherwise, byWeekday, repeat, onlyOn } = meaning;
   const lastTime = typedTimes(meaning, now)?.at(-1);
   const passed = !!lastTime && atClock(day, lastTime) <= now;
-  // "Tonight at 1", typed after midnight, is on the next date.
+  // The small hours of a night are on the date after its evening.
+  if (meaning.day && !repeat && isAtNight(meaning) && lastTime! < DAWN && (passed || day > today))
+    return addDays(day, 1);
+  // "Today at 1am", typed after midnight, is on the next date.
   const isLastDate = day === today && today < dayOf(now) && !byWeekday;
   const from = passed ? addDays(day, isLastDate || !meaning.day ? 1 : byWeekday ? 7 : 0) : day;
   const rule = ruleFrom({ repeat, onlyOn }, day);
@@ -99,7 +106,7 @@ export function fillDraft(
   today = dayOf(now),
 ): EntryDraft {
   const type = chosen.type ?? meaning.type ?? (typedTimes(meaning, now)?.[1] ? 'reminder' : 'task');
-  if (type === 'task' && chosen.undated) {
+  if (type === 'task' && (chosen.undated ?? meaning.undated)) {
     return {
       type,
       title,

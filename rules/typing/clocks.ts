@@ -1,5 +1,6 @@
 import { DAY_MINUTES } from '@/constants/durations';
 import { clockOf, clockToMinutes } from '@/rules/time/localTime';
+import { isAtNight } from './meaning';
 import type { Setting } from './phrase';
 import { HOUR_WORD, NUMBER, numberOf } from './vocabulary';
 
@@ -50,9 +51,10 @@ export function readClock(words: string): TypedClock | null {
 /** Settles "at 4": by the words around it, or else as the hour at which people make plans. */
 export function likelyMinutes(
   { minutes, certain }: TypedClock,
-  { line, dated, now }: Setting,
+  { line, dated, now, known }: Setting,
 ): number {
   if (certain || MORNING_CUE.test(line)) return minutes;
+  if (minutes < 4 * 60 && isAtNight(known)) return minutes;
   if (minutes < 7 * 60 || EVENING_CUE.test(line)) return minutes + NOON;
   const current = clockToMinutes(clockOf(now));
   const thisEvening = !dated && minutes <= current && minutes + NOON > current;

@@ -31,6 +31,7 @@ import {
 import {
   CHORE,
   DAY_PART,
+  MEDICINE,
   MONTH,
   NUMBER,
   numberOf,
@@ -185,6 +186,20 @@ function relativeDay([words]: Groups, setting: DateSetting): DateReading {
   return day ? { day } : null;
 }
 
+/** In "plan tomorrow every day", the day is what is planned and not when to begin. */
+function daysAhead(
+  days: number,
+  { known, asTyped, before, line, today }: DateSetting,
+): DateReading {
+  const isSubject =
+    known.repeat?.kind === 'daily' &&
+    !asTyped.includes(' ') &&
+    /[a-z] +$/.test(before) &&
+    !/\b(?:start|begin)/.test(line) &&
+    !MEDICINE.test(line);
+  return isSubject ? null : { day: addDays(today, days) };
+}
+
 const LATER = `(?:(?:${NUMBER}|a) (?:day|week|wk|month|year|yr)s?|a fortnight)`;
 
 /** The longer forms come first, so that none is read in pieces. */
@@ -231,8 +246,8 @@ export const DATE_PHRASES: Phrase[] = [
   ),
   datePhrase(`(in ${LATER}|${LATER} from (?:now|today))(?:'?s?'? time)?`, relativeDay),
   datePhrase(`(?:the )?day after ${TOMORROW}`, (_, { today }) => ({ day: addDays(today, 2) })),
-  datePhrase(TOMORROW, (_, { today }) => ({ day: addDays(today, 1) })),
-  datePhrase('(?:later )?today', (_, { today }) => ({ day: today })),
+  datePhrase(TOMORROW, (_, setting) => daysAhead(1, setting)),
+  datePhrase('(?:later )?today', (_, setting) => daysAhead(0, setting)),
   datePhrase(`(tonight|this ${DAY_PART})`, ([words], { today }) => ({
     day: today,
     roughTimes: roughTimesIn(words),

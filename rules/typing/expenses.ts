@@ -1,6 +1,6 @@
 import { type MoneyStyle, readAmount } from '@/rules/money/amount';
 import type { Expense } from '@/rules/money/schema';
-import { CHORE } from './vocabulary';
+import { CHORE, MEASURE } from './vocabulary';
 
 const SIGNS = '[$€£¥₹₩₺₽₪₱₦]';
 const CURRENCY_WORDS = 'euros?|eur|usd|gbp|chf|dollars?|bucks|quid|kr|zł|rs|rupees';
@@ -15,16 +15,31 @@ const SIGN_OF_WORD: Record<string, string> = {
 const FIGURE = String.raw`\d(?:[\d.,']*\d)?`;
 const PENCE = /(?<![^ ])(\d\d?)(?:p| pence| cents)(?= |$)/i;
 const SPENT = /^(?:i )?(?:just )?(?:spent|paid|bought|expense:?) /i;
-const MEASURE =
-  /^(?:%|(?:k?g|kilos?|lbs?|oz|[mc]?l|litres?|[kcm]?m|metres?|miles?|inch(?:es)?|mg|[ap]m|h|hrs?|hours?|mins?|minutes?|days?|nights?|weeks?|months?|years?|times|cups?|x)(?: |$))/i;
 const STILL_TO_DO = new RegExp(`^${CHORE} `, 'i');
 /** Verbs that also name something bought, as in "book 12.99". */
 const ALSO_A_THING = /^(?:book|phone|post|pack|top up|deposit) (?:[a-z]+ )?\S*\d/i;
 const NUMBERED = /\b(?:version|v|chapter|section|exercise|page|room|no\.?|at|by|from|to|until)$/i;
 
+/** By the ids of the categories that a new install has. */
+const USUAL_PURCHASES = {
+  food: /\b(?:breakfast|brunch|lunch|dinner|coffee|tea|snacks?|groceries|supermarket|bakery|restaurant|takeaway|pizza|sandwich|bread|milk)\b/i,
+  transport:
+    /\b(?:taxi|cab|uber|bus|train|tram|metro|fare|parking|petrol|diesel|fuel|toll|flights?)\b/i,
+  housing: /\b(?:rent|mortgage|electricity|heating|plumber)\b/i,
+  health: /\b(?:pharmacy|chemist|prescription|medicine|doctor|dentist|physio|optician)\b/i,
+  shopping: /\b(?:clothes|shoes|shirt|jeans|jacket|gift|present)\b/i,
+};
+
+/** The category in which most people would put a purchase. */
+export function usualCategory(note: string): string | undefined {
+  return Object.entries(USUAL_PURCHASES).find(([, words]) => words.test(note))?.[0];
+}
+
 interface TypedExpense extends Pick<Expense, 'amountMinor' | 'note'> {
   /** Empty when the line names none. */
   currency: string;
+  /** The amount as it was typed. */
+  words: string;
 }
 
 function signOf(currency: string): string {
@@ -44,15 +59,23 @@ export function isPastSpending(line: string): boolean {
   return SPENT.test(line);
 }
 
-/** Reads "12,50 lunch", "coffee €3" and "spent 30 on taxi". A bare "2 apples" is no amount. */
+/**
+ * Reads "12,50 lunch", "coffee €3" and "spent 30 on taxi". A bare "2 apples" is no amount,
+ * unless the line is `sure` to be an expense.
+ */
 export function readExpense(
   line: string,
   { currencySymbol, decimalMark }: MoneyStyle,
+  sure = false,
 ): TypedExpense | null {
-  if (STILL_TO_DO.test(line) && !ALSO_A_THING.test(line)) return null;
+  if (!sure && STILL_TO_DO.test(line) && !ALSO_A_THING.test(line)) return null;
   const words = line
     .replace(SPENT, '')
-    .replace(PENCE, (_, pence: string) => `£0.${pence.padStart(2, '0')}`);
+    .replace(
+      PENCE,
+      (small, figure: string) =>
+        `${/cents/i.test(small) ? currencySymbol.trim() : '£'}0.${figure.padStart(2, '0')}`,
+    );
   const readings = [...words.matchAll(amountMatcher(currencySymbol))].flatMap((match) => {
     const [whole, sign, figure = '', currency, pounds = ''] = match;
     const before = words.slice(0, match.index).trim();
@@ -63,11 +86,16 @@ export function readExpense(
       !!(sign ?? currency) ||
       (/[.,]\d\d$/.test(figure) && !(before && after) && !NUMBERED.test(before));
     // "Bought 2 apples" counts apples; "bought apples for 2" and "spent 2 on apples" count money.
-    const told = words !== line && (before ? !after : !/bought/i.test(line));
+    const told = (sure || words !== line) && (before ? !after : !/bought/i.test(line));
     if (!priced && !told) return [];
     const note = `${before.replace(/(?: (?:for|was|cost)|[ ,:–-]+)$/i, '')} ${before ? after : after.replace(/^(?:on|for|at) /i, '')}`;
     const named = signOf(sign ?? currency ?? pounds);
-    return [{ priced, expense: { amountMinor: amount.minor, note: note.trim(), currency: named } }];
+    return [
+      {
+        priced,
+        expense: { amountMinor: amount.minor, note: note.trim(), currency: named, words: whole },
+      },
+    ];
   });
   const [best, rival] = readings.some(({ priced }) => priced)
     ? readings.filter(({ priced }) => priced)

@@ -2,24 +2,40 @@ import { type Day, endOfMonth, startOfMonth } from '@/rules/time/days';
 import { dayOf } from '@/rules/time/localTime';
 import { dayNamed, NAMED_DATE, nextDayNumbered } from './calendar';
 import type { Meaning } from './meaning';
-import { followsPhrase, type Groups, type Phrase, type Setting } from './phrase';
-import { MONTH, NUMBER, numberOf, ORDINAL, SPAN_UNIT, spanOf, WEEKDAY } from './vocabulary';
+import { adjoinsPhrase, followsPhrase, type Groups, type Phrase, type Setting } from './phrase';
+import {
+  MEDICINE,
+  MONTH,
+  NUMBER,
+  numberOf,
+  ORDINAL,
+  SPAN_UNIT,
+  spanOf,
+  WEEKDAY,
+} from './vocabulary';
+
+/** A reminder or a medicine with a time and an end is daily without saying so. */
+function withRepeat(end: Meaning, setting: Setting): Meaning | null {
+  const { known, line } = setting;
+  if (known.repeat) return end;
+  const [time, another] = known.times ?? known.roughTimes ?? [];
+  const isCourse = MEDICINE.test(line) || (known.type === 'reminder' && adjoinsPhrase(setting));
+  return another || (time && isCourse) ? { ...end, repeat: { kind: 'daily' } } : null;
+}
 
 function untilPhrase(core: string, lastDay: (words: string, today: Day) => Day | null): Phrase {
   return {
     pattern: `(?:until|till|til|through|ending|ends)(?: on)? ${core}`,
-    read([words], { known, now }) {
-      const until = known.repeat && lastDay(words!, dayOf(now));
-      return until ? { until } : null;
+    read([words], setting) {
+      const until = lastDay(words!, dayOf(setting.now));
+      return until && withRepeat({ until }, setting);
     },
   };
 }
 
-function course([count, unit]: Groups, { known }: Setting): Meaning | null {
-  if (numberOf(count!) === 0) return null;
-  const span = spanOf(numberOf(count!), unit!);
-  if (known.repeat) return { span };
-  return (known.times ?? known.roughTimes)?.[1] ? { span, repeat: { kind: 'daily' } } : null;
+function course([count, unit]: Groups, setting: Setting): Meaning | null {
+  const length = numberOf(count!);
+  return length === 0 ? null : withRepeat({ span: spanOf(length, unit!) }, setting);
 }
 
 function endOf(period: string, today: Day): Day | null {

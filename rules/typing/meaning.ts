@@ -1,7 +1,10 @@
 import type { HabitSchedule } from '@/rules/habits/schema';
 import type { EntryType } from '@/rules/quickEntry/draft';
 import { addDays, addMonths, dateOf, type Day, dayInMonth, monthOf } from '@/rules/time/days';
-import type { Clock } from '@/rules/time/localTime';
+import { type Clock, makeClock } from '@/rules/time/localTime';
+
+/** What "night" stands for. */
+export const NIGHT = makeClock(20);
 
 export type Span = { days: number } | { months: number };
 
@@ -11,6 +14,8 @@ export interface Meaning {
   day?: Day;
   /** The day was named by its weekday alone, so it may as well be the one a week later. */
   byWeekday?: boolean;
+  /** "Someday". */
+  undated?: boolean;
   /** In order. */
   times?: Clock[];
   /** What "morning" or "tonight" stands for when no time is given. */
@@ -26,6 +31,12 @@ export interface Meaning {
   span?: Span;
   until?: Day;
   count?: number;
+  /** What a counted habit aims at. */
+  goal?: HabitSchedule['goal'];
+}
+
+export function isAtNight({ roughTimes }: Meaning): boolean {
+  return roughTimes?.[0] === NIGHT;
 }
 
 export function lastDayOfSpan(start: Day, span: Span): Day {

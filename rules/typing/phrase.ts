@@ -19,6 +19,8 @@ export interface Setting {
   known: Meaning;
   /** Whether the entry has its day already, from words or by hand. */
   dated: boolean;
+  /** Whether the entry is of a kind that has a time, so that "10.30" is one. */
+  timed: boolean;
   now: LocalTime;
   /** The user's day, from which "tomorrow" and the like are counted. */
   today: Day;

@@ -2,14 +2,18 @@ import { memoize } from '@/rules/memoize';
 import { ENTRY_TYPES } from '@/rules/quickEntry/draft';
 import type { Day } from '@/rules/time/days';
 import { dayOf, type LocalTime } from '@/rules/time/localTime';
+import { NAMED_DATE } from './calendar';
+import { DURATION } from './clocks';
 import { DATE_PHRASES } from './dates';
+import { GOAL_PHRASES } from './goals';
+import { expectsTime } from './guess';
 import { COURSE_PHRASES, LIMIT_PHRASES } from './limits';
 import type { Meaning } from './meaning';
-import { type Phrase, TAKEN } from './phrase';
+import { endsClause, isTalkedAbout, type Phrase, TAKEN } from './phrase';
 import { REPEAT_PHRASES } from './repeats';
 import { HOURLY_PHRASE, TIME_PHRASES } from './times';
 import { type Part, simplify, titleWithout } from './title';
-import { CHORE } from './vocabulary';
+import { CHORE, FULL_WEEKDAY, MONTH, NUMBER, SPAN_UNIT, WEEKDAY } from './vocabulary';
 
 /** Far more than a title may hold, so only a pasted page goes unread. */
 export const LONGEST_LINE = 400;
@@ -28,15 +32,30 @@ const TYPE_PHRASES: Phrase[] = [
   },
 ];
 
+const SOMEDAY_PHRASE: Phrase = {
+  pattern: 'some ?day',
+  read(_, setting) {
+    const { known, before } = setting;
+    const meant = !before.trim() || (endsClause(setting) && !isTalkedAbout(setting));
+    return meant && !(known.day ?? known.times ?? known.roughTimes ?? known.repeat)
+      ? { undated: true }
+      : null;
+  },
+};
+
 /** Each kind of phrase may rely on what the kinds before it have read. */
 const PHRASES = [
   ...TYPE_PHRASES,
   HOURLY_PHRASE,
+  ...GOAL_PHRASES,
   ...REPEAT_PHRASES,
   ...LIMIT_PHRASES,
   ...DATE_PHRASES,
   ...TIME_PHRASES,
   ...COURSE_PHRASES,
+  // Again, for a repeat that only the times imply.
+  ...LIMIT_PHRASES,
+  SOMEDAY_PHRASE,
 ];
 
 const RIVALS = { day: 'dates', times: 'times', repeat: 'repeats' } as const;
@@ -45,6 +64,20 @@ function wholeWords(pattern: string): RegExp {
   const spaced = pattern.replace(/ \??/g, (space) => (space === ' ' ? ' +' : ' *'));
   return new RegExp(`(?<![^ ,;(])(?:${spaced})(?=$|[ ;)]|,(?!\\d)|[.:!?]+(?:$|[ )]))`, 'g');
 }
+
+const LIKE_A_SCHEDULE = wholeWords(
+  [
+    String.raw`(?:every|each) (?:other |few |${NUMBER} )?(?:${SPAN_UNIT}|hour|min|minute|morning|evening|night)s?`,
+    `(?:once|twice|${NUMBER} \\w+) (?:a|per) ${SPAN_UNIT}`,
+    '(?:hour|dai|night|(?:bi-?)?week|fortnight|month|quarter|year|annual)ly',
+    `(?:for|in|within|after) (?:${NUMBER}|a few|a) ${SPAN_UNIT}s?|in ${DURATION}`,
+    `(?:(?:${NUMBER}|a) ${SPAN_UNIT}s?|${DURATION}) (?:ago|before|after|later)`,
+    `(?:this|next|last|(?:end|start) of(?: the)?) (?:${SPAN_UNIT}|weekend|night|${WEEKDAY}|${MONTH})`,
+    `(?:(?:until|till) )?(?:${NAMED_DATE}|${FULL_WEEKDAY}s?|mon|tues?|wed|thu(?:rs?)?|fri|today|tonight|tomorrow|yesterday|some ?day)`,
+    `(?:in|by|until|till|mid) ${MONTH}`,
+    String.raw`\d\d?(?:[:.]\d\d)? ?[ap]m|\d\d?:\d\d|\d\d?/\d\d?|(?:at|by) \d\d?(?:\.\d\d)? ?$`,
+  ].join('|'),
+);
 
 const matcherOf = memoize((phrase: Phrase) => wholeWords(phrase.pattern));
 
@@ -55,6 +88,8 @@ interface LineOptions {
   plain?: readonly string[];
   /** The date has been set by hand. */
   dated?: boolean;
+  /** The chosen type has a time. Without a choice, the line's own words may show that. */
+  timed?: boolean;
   /** Whether the form has room for a phrase. If not, its words stay in the title. */
   accepts?(meaning: Meaning, known: Meaning): boolean;
 }
@@ -65,6 +100,8 @@ interface LineReading {
   parts: Part[];
   meaning: Meaning;
   doubt?: string;
+  /** The first words that look like a schedule and were taken for ordinary ones. */
+  unused?: string;
 }
 
 /** The first part to say something has the last word on it. */
@@ -75,6 +112,11 @@ export function meaningOf(parts: Part[]): Meaning {
   return Object.fromEntries(said.reverse());
 }
 
+/** True of an opening such as "remind me" or "habit:". */
+export function namesOnlyType(meaning: Meaning): boolean {
+  return Object.keys(meaning).join() === 'type';
+}
+
 function cover(words: string): string {
   return TAKEN.repeat(words.length);
 }
@@ -82,8 +124,14 @@ function cover(words: string): string {
 function findParts(
   text: string,
   now: LocalTime,
-  { plain = [], dated = false, accepts, today = dayOf(now) }: LineOptions,
-): Pick<LineReading, 'parts' | 'doubt'> {
+  {
+    plain = [],
+    dated = false,
+    timed = expectsTime(text),
+    accepts,
+    today = dayOf(now),
+  }: LineOptions,
+): Pick<LineReading, 'parts' | 'doubt' | 'unused'> {
   const line = simplify(text);
   let rest = line.replace(QUOTED, (quote) => '"'.repeat(quote.length));
   for (const words of plain)
@@ -109,6 +157,7 @@ function findParts(
         known,
         now,
         today,
+        timed,
         dated: dated || !!known.day || !!known.repeat,
       });
       if (!reading) continue;
@@ -121,18 +170,24 @@ function findParts(
   const link = parts[0]?.meaning.type === 'reminder' && LATE_LINK.exec(rest)?.[0];
   const linked = link && parts.find(({ end }) => end === link.lastIndexOf(TAKEN) + 1);
   if (linked) linked.end = link.length;
-  return { parts, doubt };
+  const [left] = rest.matchAll(LIKE_A_SCHEDULE);
+  return {
+    parts,
+    doubt,
+    unused: left && text.slice(left.index, left.index + left[0].length).trim(),
+  };
 }
 
 /** Reads the type, date, times and repeat out of a typed title. Words in doubt are left alone. */
 export function readLine(text: string, now: LocalTime, options: LineOptions = {}): LineReading {
   if (text.length > LONGEST_LINE || !text.trim()) return { title: text, parts: [], meaning: {} };
-  let { parts, doubt } = findParts(text, now, options);
+  const found = findParts(text, now, options);
+  let { parts, doubt } = found;
   for (const field of ['day', 'times', 'repeat'] as const) {
     const rivals = parts.filter(({ meaning }) => meaning[field]);
     if (new Set(rivals.map(({ meaning }) => JSON.stringify(meaning[field]))).size < 2) continue;
     // What is left could belong to either of them, so only an opening "remind me" stands.
-    parts = parts.filter(({ meaning }) => Object.keys(meaning).join() === 'type');
+    parts = parts.filter(({ meaning }) => namesOnlyType(meaning));
     doubt = `The title has two ${RIVALS[field]}, so neither was read. Put the one to ignore in quotes.`;
   }
   const meaning = meaningOf(parts);
@@ -146,5 +201,7 @@ export function readLine(text: string, now: LocalTime, options: LineOptions = {}
     };
   }
   parts.sort((a, b) => a.start - b.start);
-  return { title: titleWithout(text, parts), parts, meaning, doubt };
+  // "10000 steps a day" is named after what it counts.
+  const title = titleWithout(text, parts) || (meaning.goal?.unit ?? '');
+  return { title, parts, meaning, doubt, unused: found.unused };
 }

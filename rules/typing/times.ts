@@ -21,11 +21,13 @@ import {
   type Phrase,
   type Setting,
 } from './phrase';
-import { AND, DAY_PART, NUMBER, numberOf, roughTimesIn, THROUGH } from './vocabulary';
+import { AND, DAY_PART, MONTH, NUMBER, numberOf, roughTimesIn, THROUGH } from './vocabulary';
 
 const LEAD =
   '(?:(?:at (?:about|around)|starting at|due at|due by|at|around|by|before|from|for) |@ ?)';
 const SURELY_A_TIME = /[\d ][ap]\.?m|clock|noon|midday|night|morning|evening|past|quarter/;
+const MONTH_AFTER = new RegExp(`^ ${MONTH}\\b`);
+const DISTANCE_SPORT = /\b(?:swim|run|row|sprint|dive|climb|hurdle|race)(?:s|\w?ing)?\b/;
 const LONGEST_NIGHT_MINUTES = 18 * 60;
 
 const ZONE_NAME =
@@ -69,6 +71,7 @@ function oneTime([lead, words, roughly]: Groups, setting: Setting): Meaning | Do
   const pointedAt =
     /at|@/.test(lead ?? '') || (/^(?:by|around|before)/.test(lead ?? '') && adjoinsPhrase(setting));
   const besideDate = (!!roughly || /\d[:.h]\d/.test(words!)) && !lead && adjoinsPhrase(setting);
+  const expected = setting.timed && !lead && /^\d\d?\.\d[05]$/.test(words!);
   const isLength = lead?.startsWith('for') && !sure && !words!.includes(':');
   // In "tomorrow at 10 bank" the title is still to come.
   const opensLine = followsPhrase(setting) && !/\w/.test(setting.before);
@@ -76,11 +79,13 @@ function oneTime([lead, words, roughly]: Groups, setting: Setting): Meaning | Do
     /\d/.test(words!) && looksLikeTime(words!)
       ? !isLength
       : (pointedAt && (sure || opensLine || words!.includes(':'))) ||
-        ((pointedAt || besideDate || sure) && endsClause(setting));
+        ((pointedAt || besideDate || expected || sure) && endsClause(setting));
   return meant ? { times: clocksOf([likelyMinutes(clock, setting)]) } : null;
 }
 
 function timeRange([lead, from, to]: Groups, setting: Setting): Meaning | null {
+  // In "8pm until 20 Jan" the second number is a date.
+  if (/^\d+$/.test(to!) && MONTH_AFTER.test(setting.after)) return null;
   const first = readClock(from!);
   const last = to!.includes('midnight') ? { minutes: 0, certain: true } : readClock(to!);
   // Bare numbers are hours in "tomorrow 3-5", but not in "chapters 3-5 tomorrow".
@@ -148,6 +153,9 @@ function partOfDay([lead, parts]: Groups, setting: Setting): Meaning | null {
 }
 
 function length([lead, words]: Groups, setting: Setting): Meaning | null {
+  // "90m" is minutes after a start, unless the line is about covering a distance.
+  if (/^\d+m$/.test(words!) && (!setting.known.times || DISTANCE_SPORT.test(setting.line)))
+    return null;
   const meant =
     (lead || followsPhrase(setting)) &&
     endsClause(setting) &&
@@ -174,7 +182,7 @@ const PHRASES: Phrase[] = [
     read: partOfDay,
   },
   {
-    pattern: `(for )?(${DURATION})`,
+    pattern: String.raw`(for )?(${DURATION}|[12]?\d?\dm)`,
     read: length,
   },
 ];

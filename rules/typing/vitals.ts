@@ -4,8 +4,10 @@ import type { Vital } from '@/rules/health/schema';
 import { readUnit, UNITS_OF } from '@/rules/health/units';
 import { DURATION, readDuration } from './clocks';
 import type { Groups } from './phrase';
+import { simplify } from './title';
+import { MEASURE } from './vocabulary';
 
-export type TypedVital = Pick<Vital, 'type'> & Partial<Omit<Vital, 'id'>>;
+type TypedVital = Pick<Vital, 'type'> & Partial<Omit<Vital, 'id'>>;
 
 const FIGURE = String.raw`(\d{1,4}(?:[.,]\d\d?)?)`;
 const IS = '(?: (?:is|was|of)|:| ?[=-])? ?';
@@ -66,7 +68,7 @@ const WEIGHT = `(?:weight|weighed(?: in at)?|weigh[ -]in|weigh|wt)${IS}`;
 
 const FORMS: [string, (groups: Groups, mark: DecimalMark) => TypedVital | null][] = [
   [
-    String.raw`(?:(bp|blood pressure|pressure)${IS})?(\d{2,3})( ?/ ?| over | )(\d{2,3})(?: ?mmhg)?(?:(?:,? (?:pulse|hr|heart rate|p)${IS}|,? |/)(\d{2,3})(?: ?bpm)?)?(?: bp)?(?:,? ${CONTEXT})?`,
+    String.raw`(?:(bp|blood pressure|pressure)${IS})?(\d{2,3})( ?/ ?| over | )(\d{2,3})(?: ?mmhg)?(?:(?:,? (?:pulse|hr|heart rate|p)${IS}|,? |/)(\d{2,3})(?! (?:min|hour))(?: ?bpm)?)?(?: bp)?(?:,? ${CONTEXT})?`,
     pressure,
   ],
   [`${WEIGHT}${FIGURE}(?: ?(kgs?|kilos?|lbs?|pounds))?(?:,? ${CONTEXT})?`, weight],
@@ -96,11 +98,26 @@ const FORMS: [string, (groups: Groups, mark: DecimalMark) => TypedVital | null][
   [`(?:slept|sleep)${IS}${FIGURE}`, ([figure], mark) => sleep(readNumber(figure!, mark))],
 ];
 
-/** Reads a line, in lower case, that is one measurement and nothing else. */
-export function readVital(line: string, mark: DecimalMark): TypedVital | null {
-  for (const [pattern, read] of FORMS) {
-    const match = new RegExp(`^(?:i |my )?${pattern}$`).exec(line);
-    if (match) return read(match.slice(1), mark);
-  }
-  return null;
+const MATCHERS = FORMS.map(
+  ([pattern, read]) =>
+    [new RegExp(`^(?:i |my )?${pattern}(?:[,;:.]? (?:- )?(.+))?$`), read] as const,
+);
+/** Only these openings may have any words after their figure. "Sugar 2 bags" is shopping. */
+const SURELY_A_VITAL =
+  /^(?:i |my |fasting )?(?:bp|blood|glucose|bg|weight|weighed in|wt|slept|sugar (?:\d+[.,]\d|\d+ ?m[gm]))/;
+
+/** Reads a line that is one measurement, and the remark after it, such as "felt dizzy". */
+export function readVital(
+  text: string,
+  mark: DecimalMark,
+): { vital: TypedVital; remark: string } | null {
+  const line = simplify(text);
+  const readings = MATCHERS.flatMap(([matcher, read]) => {
+    const match = matcher.exec(line);
+    const vital = match && read(match.slice(1, -1), mark);
+    return vital ? [{ vital, remark: text.slice(text.length - (match.at(-1)?.length ?? 0)) }] : [];
+  });
+  const [fullest] = readings.sort((a, b) => a.remark.length - b.remark.length);
+  if (!fullest?.remark) return fullest ?? null;
+  return SURELY_A_VITAL.test(line) && !MEASURE.test(fullest.remark) ? fullest : null;
 }

@@ -1,6 +1,6 @@
 import { MORNING_ALERT } from '@/rules/agenda/entry';
 import { type Clock, makeClock } from '@/rules/time/localTime';
-import type { Span } from './meaning';
+import { NIGHT, type Span } from './meaning';
 
 const NUMBER_WORDS =
   'one two three four five six seven eight nine ten eleven twelve thirteen fourteen fifteen'.split(
@@ -25,7 +25,7 @@ const DAY_PARTS: Record<string, Clock> = {
   lunchtime: makeClock(12),
   afternoon: makeClock(15),
   evening: makeClock(18),
-  night: makeClock(20),
+  night: NIGHT,
 };
 
 // These are pieces of patterns. None of them captures.
@@ -43,6 +43,13 @@ export const CHORE =
   '(?:ask|book|borrow|bring|budget|buy|call|cancel|chase|check|claim|clean|collect|cook|deposit|do|donate|drop|email|feed|find|finish|fix|get|give|go|install|invoice|lend|make|meet|move|order|owe|pack|pay|phone|pick|post|put|read|refund|release|remind|renew|repay|return|ring|save|see|sell|send|submit|take|text|top up|transfer|update|upgrade|visit|wash|withdraw|write)';
 export const THROUGH = '(?: ?- ?| (?:to|until|till|til|through|thru) )';
 export const AND = '(?:,? and | ?[,&+/] ?)';
+
+/** A dose, a word for medicine, or the ending of a common drug's name. */
+export const MEDICINE =
+  /\d ?(?:mg|mcg|µg|iu)\b|\b(?:medicines?|medications?|meds|tablets?|pills?|capsules?|antibiotics?|vitamins?|insulin|inhaler|puffs?|drops|doses?)\b|(?:statin|[ao]pril|ipril|olol|sartan|dipine|formin|cillin|mycin|azole|thyroxine|aspirin)s?\b(?<!\bapril)/;
+/** What follows a figure that counts something other than money or a vital. */
+export const MEASURE =
+  /^(?:%|(?:k?g|kilos?|lbs?|oz|[mc]?l|litres?|[kcm]?m|metres?|miles?|inch(?:es)?|mg|[ap]m|h|hrs?|hours?|mins?|minutes?|days?|nights?|weeks?|months?|years?|times|cups?|x)(?: |$))/i;
 
 /** Reads "3", "three", "3rd" and "third", and the "other" of "every other day". */
 export function numberOf(word: string): number {

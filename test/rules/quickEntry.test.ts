@@ -1,6 +1,13 @@
 import * as v from 'valibot';
 import { entryDraftSchema } from '@/rules/quickEntry/draft';
-import { nextEntry, withChoices, withLine, withPlainPart } from '@/rules/quickEntry/entry';
+import {
+  nextEntry,
+  withChoices,
+  withLine,
+  withLogChoices,
+  withPlainPart,
+  withType,
+} from '@/rules/quickEntry/entry';
 import { alertChoice } from '@/rules/quickEntry/fill';
 import { CONTEXT, shown, typed } from './typing/outcome';
 
@@ -17,13 +24,13 @@ const errorsOf = (entry) =>
 describe('what is set by hand', () => {
   test('a planner slot keeps its day and time, and the words stay in the title', () => {
     const entry = typed('dentist tue 3pm', { day: '2027-01-20', time: '10:00' });
-    expect(shown(entry)).toBe('event | dentist tue 3pm | 20 Jan 10:00-11:00');
+    expect(shown(entry)).toBe('appointment | dentist tue 3pm | 20 Jan 10:00-11:00');
     expect(entry.hint).toContain('stay in the title');
   });
 
   test('words still fill the fields that a slot leaves open', () => {
     const entry = typed('physio weekly for 30 min', { day: '2027-01-20', time: '10:00' });
-    expect(shown(entry)).toBe('event | physio | 20 Jan 10:00-10:30 | Weekly on Wed');
+    expect(shown(entry)).toBe('appointment | physio | 20 Jan 10:00-10:30 | Weekly on Wed');
   });
 
   test('an end date that was picked follows the start, so a night stays one night', () => {
@@ -75,6 +82,51 @@ describe('what is set by hand', () => {
     expect(shown(withLine(next, 'second', CONTEXT))).toBe('task | second | 20 Jan');
     expect(shown(withLine(next, 'second tomorrow', CONTEXT))).toBe('task | second | 9 Jan');
   });
+});
+
+describe('an expense, a reading or a note', () => {
+  const as = (type, line) => withType(typed(line), type, CONTEXT);
+
+  test.each([
+    ['appointment', 'Sam 10.30', 'appointment | Sam | 9 Jan 10:30-11:30'],
+    ['expense', 'dentist 10.30', 'expense | 1030 | dentist | 8 Jan'],
+    ['expense', 'lunch 12 on monday', 'expense | 1200 | lunch | 4 Jan'],
+    ['task', '12,50 lunch', 'task | 12,50 lunch | 8 Jan'],
+    ['reading', '120 80', 'bp | 120/80'],
+    ['note', 'bp 128/82 tomorrow', 'note | bp 128/82 tomorrow'],
+  ])('with %s tapped, “%s” is one', (type, line, outcome) => {
+    expect(shown(as(type, line))).toBe(outcome);
+  });
+
+  test('a corrected amount holds until the line gives another, and a category for good', () => {
+    const expense = { amountMinor: '13', categoryId: 'health' };
+    const entry = withLogChoices(typed('12.50 lunch'), { expense }, CONTEXT);
+    expect(withLine(entry, '12.50 lunch out', CONTEXT).log.draft).toMatchObject(expense);
+    expect(withLine(entry, '9.00 taxi', CONTEXT).log.draft).toMatchObject({
+      amountMinor: '9.00',
+      categoryId: 'health',
+    });
+  });
+
+  test('a planner day that is past dates an expense, and one to come makes it a task', () => {
+    expect(shown(typed('12.50 lunch', { day: '2027-01-05' }))).toBe(
+      'expense | 1250 | lunch | 5 Jan',
+    );
+    expect(typed('12.50 lunch', { day: '2027-01-12' }).log).toBeNull();
+  });
+
+  test('only a tapped type holds for the next line', () => {
+    expect(nextEntry(as('expense', '3 tea'), {}, CONTEXT).log.type).toBe('expense');
+    expect(nextEntry(withLogChoices(typed('3.00 tea'), {}, CONTEXT), {}, CONTEXT).log).toBeNull();
+  });
+});
+
+test.each([
+  ['pills at 8am and 8pm', 'reminder | pills | 11 Jan 08:00 20:00 | Daily'],
+  ['pills tomorrow at 8am and 8pm', 'reminder | pills | 11 Jan 08:00 20:00'],
+  ['dentist appointment tue', 'appointment | dentist appointment | 11 Jan-'],
+])('picking a date keeps what “%s” implied', (line, outcome) => {
+  expect(shown(choose(typed(line), { day: '2027-01-11' }))).toBe(outcome);
 });
 
 test('a part turned back into text stays text, whole, while typing goes on', () => {

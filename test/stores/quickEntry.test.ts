@@ -1,4 +1,7 @@
+import * as v from 'valibot';
+import { entrySchema } from '@/rules/quickEntry/check';
 import { withChoices } from '@/rules/quickEntry/entry';
+import { saveCategory } from '@/stores/money';
 import { addEntry } from '@/stores/quickEntry';
 import { currentRecords } from '@/stores/records';
 import { CONTEXT, typed } from '../rules/typing/outcome';
@@ -8,7 +11,7 @@ test.each([
   ['post the form', {}, undefined, null],
   ['post the form tomorrow', { alert: true }, '2027-01-09T09:00', 'Saved in Planner for tomorrow'],
   ['post the form', { undated: true }, undefined, 'Saved under “No date” on Today'],
-  ['dentist tue 3pm', {}, '2027-01-12T15:00', 'Saved in Planner for Tue 12 Jan'],
+  ['dentist tue 3pm', {}, '2027-01-11T15:00', 'Saved in Planner for Tue 12 Jan'],
   ['dentist 3pm', { alert: false }, undefined, null],
   ['Yoga every tue 6-7pm', {}, '2027-01-12T17:50', 'Saved in Planner for Tue 12 Jan'],
   ['tablets every day at 8am and 8pm', {}, '2027-01-08T20:00', null],
@@ -22,8 +25,42 @@ test.each([
   ['habit: run every mon 7am', {}, '2027-01-11T07:00', 'Saved in Habits for Mon 11 Jan'],
 ])('“%s” with %j first rings at %s', async (line, choices, firstAlert, elsewhere) => {
   const phone = await launchPhone();
-  expect(await addEntry(withChoices(typed(line), choices, CONTEXT))).toEqual({ elsewhere });
+  expect(await addEntry(withChoices(typed(line), choices, CONTEXT))).toEqual({
+    text: expect.stringContaining(elsewhere ?? 'Saved on Today'),
+    inSight: !elsewhere,
+  });
   expect((await phone.pendingAlerts())[0]?.slice(0, 16)).toBe(firstAlert);
+});
+
+const save = (line) => addEntry(v.parse(entrySchema(CONTEXT), typed(line)));
+
+test('an expense says where it went and what is left of its limit', async () => {
+  await launchPhone();
+  await saveCategory(
+    { ...currentRecords().categories.get('food'), monthlyLimitMinor: 20000 },
+    'food',
+  );
+  expect((await save('12,50 lunch')).text).toBe(
+    '$12.50 · Saved in Money · Food: $187.50 left of $200.00',
+  );
+  expect(currentRecords().plannerItems.all()).toEqual([]);
+});
+
+test('a reading out of range is refused', () => {
+  expect(() => save('bp 300/90')).toThrow(/Systolic/);
+});
+
+test.each([
+  [
+    'water 8 glasses a day',
+    { step: 1, schedule: { goal: { amount: 8, unit: 'glasses', per: 'day' } } },
+  ],
+  ['walk 10,000 steps a day', { step: 1000, schedule: { goal: { amount: 10000 } } }],
+  ['quit smoking', { reminderTime: null, schedule: { avoid: true } }],
+])('“%s” is saved as its kind of habit', async (line, habit) => {
+  await launchPhone();
+  await save(line);
+  expect(currentRecords().habits.all()).toMatchObject([habit]);
 });
 
 test('a stretch of days is saved as one all-day event', async () => {

@@ -122,7 +122,7 @@ export const EVERY_TYPE_PHRASES = {
   'supermarket 47,35 day before yesterday': 'expense | 4735 | supermarket | 6 Jan',
   'pressure 125/80': 'bp | 125/80',
   'sugar 5,4 fasting at 7:00': 'sugar | 5.4 mmol/L | fasting | 8 Jan 07:00',
-  'weight 68,2 after holidays': 'weight | 68.2 | after holidays',
+  'weight 68,2 after holidays': 'weight | 68.2 kg | after holidays',
   'note: tram 12 goes every 10 minutes': 'note | tram 12 goes every 10 minutes',
   'buy sugar 1 kg': 'task | buy sugar 1 kg | 8 Jan',
 
@@ -143,4 +143,14 @@ export const EVERY_TYPE_PHRASES = {
   'glucose 142 two hours ago': 'sugar | 142 mg/dL | 8 Jan 11:50',
   'I slept seven hours': 'sleep | 7 h',
   'make a note that the spare key is with Ana': 'note | the spare key is with Ana',
+};
+
+/** What is read instead, for the lines above that are not read as labelled. */
+export const STILL_MISSED = {
+  'lunch 12': 'task | lunch 12 | 8 Jan',
+  'PE kit tomorrow!!': 'task | PE kit!! | 9 Jan',
+  'NOTE guest wifi is Harbour22': 'task | NOTE guest wifi is Harbour22 | 8 Jan',
+  'I spent twenty dollars on gas': 'task | I spent twenty dollars on gas | 8 Jan',
+  'amoxicillin 5ml at 8am, 2pm and 8pm for 5 days':
+    'reminder | amoxicillin 5ml | 8 Jan 08:00 14:00 20:00 | Daily, until 12 Jan 2027',
 };

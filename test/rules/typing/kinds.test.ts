@@ -3,10 +3,10 @@ import { asTyped, CONTEXT, outcomeOf, shown, typed } from './outcome';
 // Every line is typed on Friday 8 January 2027 at 13:50.
 const KINDS = {
   'the first examples': {
-    'dentist tue 3pm': 'task | dentist | 12 Jan 15:00',
+    'dentist tue 3pm': 'appointment | dentist | 12 Jan 15:00-16:00',
     'Yoga every tue 6-7pm': 'event | Yoga | 12 Jan 18:00-19:00 | Weekly on Tue',
     'remind me to call home in 20 min': 'reminder | call home | 8 Jan 14:10',
-    'gym mon wed fri 7am': 'task | gym | 11 Jan 07:00 | Weekly on Mon, Wed, Fri',
+    'gym mon wed fri 7am': 'habit | gym | 11 Jan 07:00 | Weekly on Mon, Wed, Fri',
     'tablets every day at 8am and 8pm': 'reminder | tablets | 8 Jan 08:00 20:00 | Daily',
     'rent on the 1st every month': 'task | rent | 1 Feb | Monthly on day 1',
     'water plants every 3 days': 'task | water plants | 8 Jan | Every 3 days',
@@ -15,7 +15,7 @@ const KINDS = {
     '12,50 lunch': 'expense | 1250 | lunch | 8 Jan',
     'spent 30 on taxi': 'expense | 3000 | taxi | 8 Jan',
     'bp 128/82': 'bp | 128/82',
-    'weight 72.5': 'weight | 72.5',
+    'weight 72.5': 'weight | 72.5 kg',
     'sugar 5,6 fasting': 'sugar | 5.6 mmol/L | fasting',
     'slept 7h30': 'sleep | 7.5 h',
   },
@@ -25,7 +25,7 @@ const KINDS = {
     'vet 29 feb': 'task | vet | 29 Feb 2028',
     'Rome sat and sun': 'event | Rome | 9 Jan-10 Jan',
     'vet 3 jan': 'task | vet | 3 Jan 2028',
-    'vet Tue 12 Jan 9-10': 'event | vet | 12 Jan 09:00-10:00',
+    'vet Tue 12 Jan 9-10': 'appointment | vet | 12 Jan 09:00-10:00',
     'vet 2027-03-04': 'task | vet | 4 Mar',
     'vet on 13/2': 'task | vet | 13 Feb',
     'vet 2/13/27': 'task | vet | 13 Feb',
@@ -40,8 +40,8 @@ const KINDS = {
     'vet in two weeks': 'task | vet | 22 Jan',
     'vet in a fortnight': 'task | vet | 22 Jan',
     'vet the day after tomorrow': 'task | vet | 10 Jan',
-    'vet fri 9am': 'task | vet | 15 Jan 09:00',
-    'vet fri 5pm': 'task | vet | 8 Jan 17:00',
+    'vet fri 9am': 'appointment | vet | 15 Jan 09:00-10:00',
+    'vet fri 5pm': 'appointment | vet | 8 Jan 17:00-18:00',
     'tax by the end of the month': 'task | tax | 31 Jan',
     '3pm story time': 'task | story time | 8 Jan 15:00',
     'call Jan 3 pm': 'task | call Jan | 8 Jan 15:00',
@@ -78,7 +78,7 @@ const KINDS = {
     'bins on mondays': 'task | bins | 11 Jan | Weekly on Mon',
     'review every week at 9am': 'task | review | 15 Jan 09:00 | Weekly on Fri',
     'work mon-fri 9-5': 'event | work | 11 Jan 09:00-17:00 | Every weekday',
-    'walk every day except sunday': 'task | walk | 8 Jan | Weekly on Mon, Tue, Wed, Thu, Fri, Sat',
+    'walk every day except sunday': 'habit | walk | 8 Jan | Weekly on Mon, Tue, Wed, Thu, Fri, Sat',
     'club second tuesday of the month': 'task | club | 12 Jan | Monthly on the second Tuesday',
     'club every last friday': 'task | club | 29 Jan | Monthly on the last Friday',
     'meter last day of every month': 'task | meter | 31 Jan | Monthly on the last day',
@@ -86,21 +86,57 @@ const KINDS = {
     'birthday every year on 3 March': 'task | birthday | 3 Mar | Yearly on 3 March',
     'drops every morning and evening': 'reminder | drops | 8 Jan 09:00 18:00 | Daily',
     'drops every 8 hours from 6am': 'reminder | drops | 8 Jan 06:00 14:00 22:00 | Daily',
-    'drops daily for 10 days': 'task | drops | 8 Jan | Daily, until 17 Jan 2027',
+    'drops daily for 10 days': 'reminder | drops | 8 Jan 14:00 | Daily, until 17 Jan 2027',
     'class every wed until 3 March': 'task | class | 13 Jan | Weekly on Wed, until 3 Mar 2027',
     'class every wed 6 times': 'task | class | 13 Jan | Weekly on Wed, 6 times',
     'swim 3 times a week': 'habit | swim | 8 Jan | 3 a week',
-    'read for 20 min every day': 'task | read for 20 min | 8 Jan | Daily',
+    'read for 20 min every day': 'habit | read for 20 min | 8 Jan | Daily',
   },
   titles: {
     'remind me tomorrow at 9 to ring Sam': 'reminder | ring Sam | 9 Jan 09:00',
     'habit: floss': 'habit | floss | 8 Jan | Daily',
-    '  Dentist,  TUE   3 PM. ': 'task | Dentist | 12 Jan 15:00',
+    '  Dentist,  TUE   3 PM. ': 'appointment | Dentist | 12 Jan 15:00-16:00',
     'Tomorrow: post the form': 'task | post the form | 9 Jan',
     'lunch (tomorrow) with İpek': 'task | lunch with İpek | 9 Jan',
     'watch "Friday" tomorrow 6–7pm': 'event | watch "Friday" | 9 Jan 18:00-19:00',
   },
+  types: {
+    'dentist appointment tue 3pm': 'appointment | dentist appointment | 12 Jan 15:00-16:00',
+    'dentist 10.30': 'appointment | dentist | 9 Jan 10:30-11:30',
+    'dentist 85.50': 'expense | 8550 | dentist | 8 Jan',
+    'call the dentist tue 3pm': 'task | call the dentist | 12 Jan 15:00',
+    'meeting 14.30': 'event | meeting | 8 Jan 14:30-15:30',
+    'meditate every day': 'habit | meditate | 8 Jan | Daily',
+    'lisinopril 10mg every day 8am': 'reminder | lisinopril 10mg | 9 Jan 08:00 | Daily',
+    'water 8 glasses a day': 'habit | water | 8 Jan | Daily | 8 glasses a day',
+    '10000 steps a day': 'habit | steps | 8 Jan | Daily | 10000 steps a day',
+    'coffee at most 2 cups a day': 'habit | coffee | 8 Jan | Daily | at most 2 cups a day',
+    'quit smoking': 'habit | quit smoking | 8 Jan | Daily | avoid',
+    'review 14:30 90m': 'event | review | 8 Jan 14:30-16:00',
+    'swim 14:30 200m': 'task | swim 200m | 8 Jan 14:30',
+    'learn Welsh someday': 'task | learn Welsh | no date',
+  },
+  'routines and courses': {
+    'remind me to take medicine at 8am and 8pm':
+      'reminder | take medicine | 8 Jan 08:00 20:00 | Daily',
+    'remind me to call tomorrow at 8am and 8pm': 'reminder | call | 9 Jan 08:00 20:00',
+    'remind me to take antibiotics at 8am for 7 days':
+      'reminder | take antibiotics | 9 Jan 08:00 | Daily, until 15 Jan 2027',
+    'drops at 8am and 8pm until 20 jan':
+      'reminder | drops | 8 Jan 08:00 20:00 | Daily, until 20 Jan 2027',
+    'remind me at 5pm to book a hotel for 3 days':
+      'reminder | book a hotel for 3 days | 8 Jan 17:00',
+    'remind me to plan tomorrow every day 11pm': 'reminder | plan tomorrow | 8 Jan 23:00 | Daily',
+  },
+  nights: {
+    'call tonight at 12:30': 'task | call | 9 Jan 00:30',
+    'call tonight at 1am': 'task | call | 9 Jan 01:00',
+    'call tomorrow night at 2': 'task | call | 10 Jan 02:00',
+    'call tonight at 11': 'task | call | 8 Jan 23:00',
+  },
   expenses: {
+    'spent $30 on taxi 2 days ago': 'expense | 3000 | taxi | 6 Jan',
+    'spent 30 on taxi at 1pm': 'expense | 3000 | taxi | 8 Jan',
     'coffee €3': 'expense | 300 | coffee | 8 Jan',
     'laptop 1.234,56': 'expense | 123456 | laptop | 8 Jan',
     'bought 2 apples for 3': 'expense | 300 | 2 apples | 8 Jan',
@@ -108,6 +144,15 @@ const KINDS = {
     'paid 40 for petrol on monday': 'expense | 4000 | petrol | 4 Jan',
   },
   readings: {
+    'bp 131/84 at 8am': 'bp | 131/84 | 8 Jan 08:00',
+    'bp 131/84 at 11pm': 'bp | 131/84 | 7 Jan 23:00',
+    'bp 131/84 last night at 10': 'bp | 131/84 | 7 Jan 22:00',
+    'bp 131/84 last night at 2': 'bp | 131/84 | 8 Jan 02:00',
+    'bp 131/84 on monday at 8am': 'bp | 131/84 | 4 Jan 08:00',
+    'bp 128/82 felt dizzy': 'bp | 128/82 | felt dizzy',
+    'bp 128/82 20 min after coffee': 'bp | 128/82 | 20 min after coffee',
+    'bp 135/85 yesterday evening': 'bp | 135/85 | 7 Jan 18:00',
+    'weight 70kg by 3 march': 'task | weight 70kg | 3 Mar',
     'Blood pressure 128 over 82, pulse 64': 'bp | 128/82 | 64',
     'bp 300/90': 'bp | 300/90',
     'weight 160 lbs yesterday': 'weight | 160 lb | 7 Jan',
@@ -128,12 +173,11 @@ test.each([
   'sun cream',
   'swim 50m',
   'read 20 pages',
-  'Sunday roast',
-  'weekly review',
-  'run 5k in 25 min',
-  'ask about Friday',
+  'book dentist appointment',
+  'stop standing order',
+  'sugar 2 bags',
+  'watch "Friday"',
   'meet at 10 Downing Street',
-  'read John 3:16',
   'pay Sam £20',
   'spent 30 min on piano',
   'sugar 2 kg',
@@ -141,6 +185,21 @@ test.each([
   'ask about Berlin time',
 ])('“%s” stays as typed', (line) => {
   expect(typed(line)).toMatchObject({ parts: [], hint: undefined });
+  expect(outcomeOf(line)).toBe(asTyped(line));
+});
+
+test.each([
+  ['Sunday roast', 'Sunday'],
+  ['weekly review', 'weekly'],
+  ['run 5k in 25 min', 'in 25 min'],
+  ['ask about Friday', 'Friday'],
+  ['read John 3:16', '3:16'],
+  ['hire a car for 7 days', 'for 7 days'],
+  ['send flowers 14/2', '14/2'],
+  ['renew the lease in March', 'in March'],
+  ['water plants every few days', 'every few days'],
+])('“%s” stays as typed, with a remark on “%s”', (line, words) => {
+  expect(typed(line).hint).toContain(`“${words}” was not read`);
   expect(outcomeOf(line)).toBe(asTyped(line));
 });
 
@@ -175,17 +234,17 @@ test.each([
 });
 
 test.each([
-  ['₹450 rickshaw', '€', '₹ is not converted: this amount will count as €.'],
-  ['taxi 30 dollars', '€', '$ is not converted: this amount will count as €.'],
-  ['taxi 30 euros', '€', undefined],
-  ['taxi 30 usd', '$', undefined],
-  ['taxi €30', 'EUR', undefined],
-  ['spent 30 on taxi', '€', undefined],
+  ['₹450 rickshaw', '€', 'INR'],
+  ['taxi 30 dollars', '€', '$'],
+  ['taxi 30 euros', '€', null],
+  ['taxi 30 usd', '$', null],
+  ['taxi €30', 'EUR', null],
+  ['gum 50 cents', '$', null],
+  ['spent 30 on taxi', '€', null],
 ])(
-  '“%s” warns someone who counts in %s only of another currency',
-  (line, currencySymbol, warning) => {
-    const { offer } = typed(line, {}, { ...CONTEXT, currencySymbol });
-    expect(offer).toMatchObject({ kind: 'expense', warning });
+  '“%s”, for someone who counts in %s, has the foreign currency %s',
+  (line, currencySymbol, currency) => {
+    expect(typed(line, {}, { ...CONTEXT, currencySymbol }).log.draft.currency).toBe(currency);
   },
 );
 

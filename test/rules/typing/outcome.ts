@@ -1,39 +1,50 @@
+import { readAmount } from '@/rules/money/amount';
 import { blankEntry, withLine } from '@/rules/quickEntry/entry';
 import { describeRecurrence } from '@/rules/recurrence/describe';
 import { formatDay } from '@/rules/time/wording';
-import { NOW } from '../../support/builders';
+import { NOW, recordsWith } from '../../support/builders';
 
-export const CONTEXT = { now: NOW, currencySymbol: '$', decimalMark: '.' };
+export const CONTEXT = { now: NOW, records: recordsWith(), currencySymbol: '$', decimalMark: '.' };
 
 export const typed = (line, origin = {}, context = CONTEXT) =>
   withLine(blankEntry(origin, context), line, context);
 
 const date = (day) => formatDay(day.slice(0, 10), 'short', NOW);
 
-function describeOffer({ kind, prefill }) {
-  if (kind === 'expense') return ['expense', prefill.amountMinor, prefill.note, date(prefill.date)];
-  const { type, systolic, diastolic, pulse, value, unit, context, at } = prefill;
-  const figure = type === 'bp' ? `${systolic}/${diastolic}` : `${+value.toFixed(2)} ${unit ?? ''}`;
-  return [type, figure.trim(), pulse, context, at && date(at)];
+function describeLog({ type, draft }) {
+  if (type === 'note') return [type, draft.body];
+  if (type === 'expense')
+    return [type, readAmount(draft.amountMinor, '.').minor, draft.note, date(draft.date)];
+  const { systolic, diastolic, pulse, value, minutes, unit, context, day, clock } = draft;
+  const figure =
+    draft.type === 'bp'
+      ? `${systolic}/${diastolic}`
+      : `${+(+value + minutes / 60).toFixed(2)} ${unit}`;
+  const time = NOW.endsWith(clock) ? '' : ` ${clock}`;
+  return [draft.type, figure, pulse, context, `${day}T${clock}` !== NOW && date(day) + time];
 }
 
-function describeFields({ type, title, day, times, end, recurrence }) {
+function describeKind({ kind, target, unit, per, atMost }) {
+  if (kind !== 'count') return kind === 'avoid' && kind;
+  return `${atMost ? 'at most ' : ''}${target} ${unit} a ${per}`;
+}
+
+function describeFields({ type, title, day, times, end, recurrence, undated, kind }) {
   const until =
     end && `-${end.startsWith(day) ? '' : `${date(end)} `}${times[0] ? end.slice(11) : ''}`;
   const often = recurrence?.timesPerWeek && `${recurrence.timesPerWeek} a week`;
   return [
     type,
     title,
-    `${`${date(day)} ${times.join(' ')}`.trim()}${until ?? ''}`.trim(),
+    undated ? 'no date' : `${`${date(day)} ${times.join(' ')}`.trim()}${until ?? ''}`.trim(),
     recurrence && (often ?? describeRecurrence(recurrence, day, 1)),
+    type === 'habit' && describeKind(kind),
   ];
 }
 
 /** All that the form shows, as "event | Yoga | 12 Jan 18:00-19:00 | Weekly on Tue". */
 export function shown(entry) {
-  return (entry.offer ? describeOffer(entry.offer) : describeFields(entry))
-    .filter(Boolean)
-    .join(' | ');
+  return (entry.log ? describeLog(entry.log) : describeFields(entry)).filter(Boolean).join(' | ');
 }
 
 export const outcomeOf = (line) => shown(typed(line));

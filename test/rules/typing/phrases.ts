@@ -1,7 +1,7 @@
 // Model-labelled. Every line is typed on Friday 8 January 2027 at 13:50.
 export const PHRASES = {
   'Pick up dry cleaning tomorrow': 'task | Pick up dry cleaning | 9 Jan',
-  'haircut thurs 10.30': 'task | haircut | 14 Jan 10:30',
+  'haircut thurs 10.30': 'appointment | haircut | 14 Jan 10:30-11:30',
   'Submit expenses by Wednesday': 'task | Submit expenses | 13 Jan',
   'MOT 22nd Feb 8:45am': 'task | MOT | 22 Feb 08:45',
   'passport renewal Apr 9': 'task | passport renewal | 9 Apr',
@@ -13,7 +13,7 @@ export const PHRASES = {
   'parents evening 27th at 5:40pm': 'task | parents evening | 27 Jan 17:40',
   'library books due 19 Jan': 'task | library books | 19 Jan',
   'monday call the plumber': 'task | call the plumber | 11 Jan',
-  'Blood test Wed 20th January 08:10': 'task | Blood test | 20 Jan 08:10',
+  'Blood test Wed 20th January 08:10': 'appointment | Blood test | 20 Jan 08:10-09:10',
   'clear the gutters this weekend': 'task | clear the gutters | 9 Jan',
   'video call with gran sunday 4ish': 'task | video call with gran | 10 Jan 16:00',
   'collect keys at noon on tuesday': 'task | collect keys | 12 Jan 12:00',
@@ -22,7 +22,7 @@ export const PHRASES = {
   'dinner at Nando’s sat at 7': 'task | dinner at Nando’s | 9 Jan 19:00',
   'train to Leeds 17:42': 'task | train to Leeds | 8 Jan 17:42',
   'send invoice first thing tomorrow': 'task | send invoice | 9 Jan 09:00',
-  'Dr. Okafor Feb. 2 at 11 a.m.': 'task | Dr. Okafor | 2 Feb 11:00',
+  'Dr. Okafor Feb. 2 at 11 a.m.': 'appointment | Dr. Okafor | 2 Feb 11:00-12:00',
   'follow up with the agent in 2 wks': 'task | follow up with the agent | 22 Jan',
   'pick up kids 3:15 today': 'task | pick up kids | 8 Jan 15:15',
 
@@ -66,18 +66,18 @@ export const PHRASES = {
     'task | wedding anniversary | 14 Jun | Yearly on 14 June',
   'flea treatment every 4 weeks starting sunday':
     'task | flea treatment | 10 Jan | Every 4 weeks on Sun',
-  'vitamin D every morning': 'task | vitamin D | 9 Jan 09:00 | Daily',
+  'vitamin D every morning': 'reminder | vitamin D | 9 Jan 09:00 | Daily',
   'antibiotics at 8am and 8pm for 7 days':
     'reminder | antibiotics | 8 Jan 08:00 20:00 | Daily, until 14 Jan 2027',
   'parkrun every Saturday 9am': 'task | parkrun | 9 Jan 09:00 | Weekly on Sat',
-  'swim mon/thu 6:30am': 'task | swim | 11 Jan 06:30 | Weekly on Mon, Thu',
+  'swim mon/thu 6:30am': 'habit | swim | 11 Jan 06:30 | Weekly on Mon, Thu',
   'test smoke alarm once a month': 'task | test smoke alarm | 8 Jan | Monthly on day 8',
-  'iron tablet every other day at 9pm': 'task | iron tablet | 8 Jan 21:00 | Every 2 days',
+  'iron tablet every other day at 9pm': 'reminder | iron tablet | 8 Jan 21:00 | Every 2 days',
   'Spanish class every thu 18:30-20:00 until 25 March':
     'event | Spanish class | 14 Jan 18:30-20:00 | Weekly on Thu, until 25 Mar 2027',
   'long walk on weekends': 'task | long walk | 9 Jan | Weekly on Sat, Sun',
   'VAT return quarterly from 7 Feb': 'task | VAT return | 7 Feb | Every 3 months on day 7',
-  'journal everyday 10pm': 'task | journal | 8 Jan 22:00 | Daily',
+  'journal everyday 10pm': 'habit | journal | 8 Jan 22:00 | Daily',
   'eye drops twice daily 9am & 9pm': 'reminder | eye drops | 8 Jan 09:00 21:00 | Daily',
   'timesheet last friday of each month': 'task | timesheet | 29 Jan | Monthly on the last Friday',
   'lift weights 4x a week': 'habit | lift weights | 8 Jan | 4 a week',
@@ -105,7 +105,7 @@ export const PHRASES = {
   'blood pressure: 118/76 pulse 58': 'bp | 118/76 | 58',
   '132/85': 'bp | 132/85',
   'bp 125 80': 'bp | 125/80',
-  'bp 135/88 this morning': 'bp | 135/88',
+  'bp 135/88 this morning': 'bp | 135/88 | 8 Jan 09:00',
   'Weight 81,2 kg': 'weight | 81.2 kg',
   'weighed 176.4lbs': 'weight | 176.4 lb',
   'blood sugar 142 after dinner': 'sugar | 142 mg/dL | after dinner',

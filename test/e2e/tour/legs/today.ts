@@ -37,7 +37,8 @@ export const legs = {
     'QuickEntry, date sheet': [tap(/^Date: /)],
     'QuickEntry, options sheet': [tap('Cancel', /^Repeat: /)],
     'QuickEntry, repeat sheet': [segment('Custom…')],
-    'QuickEntry, offer': [tap('Cancel'), fill('Title', '12.50 lunch')],
+    'QuickEntry, expense': [tap('Cancel'), fill('Title', '12.50 lunch')],
+    'QuickEntry, reading': [fill('Title', 'bp 128/82 felt dizzy')],
     'QuickEntry, question sheet': [tap('Cancel')],
   },
 };

@@ -1,0 +1,30 @@
+import type { Meaning } from './meaning';
+import type { Groups, Phrase, Setting } from './phrase';
+import { MEDICINE, NUMBER, numberOf } from './vocabulary';
+
+const AMOUNT = String.raw`(?:(at most|max|no more than|up to) |at least |for )?(\d{1,3}[,.]\d{3}|\d{1,6}(?:[.,]\d\d?)?|${NUMBER}(?= )) ?`;
+const ANY_UNIT = '([a-z-]{1,20})';
+/** Before "every day" only these are counted, since "feed 2 cats every day" is no target. */
+const USUAL_UNIT = '(glasses|cups|pages|steps|km|miles|lit(?:re|er)s?|m?l|reps|words|portions)';
+const NOT_A_UNIT = /^(?:times?|x|days?|[ap]m|once|twice)$/;
+const SUBSTANCE = '[a-z]+(?: [a-z]+)?';
+
+function goal([atMost, figure, unit, period]: Groups, { line, known }: Setting): Meaning | null {
+  if (known.type === 'reminder' || MEDICINE.test(line) || NOT_A_UNIT.test(unit!)) return null;
+  const amount = numberOf(figure!.replace(/[,.](?=\d{3})/, ''));
+  const per = period === 'week' ? 'week' : 'day';
+  return amount > 0
+    ? { type: 'habit', goal: { amount, unit: unit!, per, atMost: !!atMost } }
+    : null;
+}
+
+/** The target of a counted habit. In "6 glasses of water a day", the water stays in the title. */
+export const GOAL_PHRASES: Phrase[] = [
+  { pattern: `${AMOUNT}${ANY_UNIT} (?:a|per) (day|week)`, read: goal },
+  { pattern: `${AMOUNT}${USUAL_UNIT} (?:(?:every|each) (day|week)|daily)`, read: goal },
+  {
+    pattern: `${AMOUNT}${USUAL_UNIT} of(?= ${SUBSTANCE} (?:(?:a|per|every|each) (day|week)|daily))`,
+    read: goal,
+  },
+  { pattern: '(?:a|per) (?:day|week)', read: (_, { known }) => (known.goal ? {} : null) },
+];
