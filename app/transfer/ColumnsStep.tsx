@@ -15,7 +15,7 @@ import {
   guessColumns,
   guessLayout,
   layoutProblem,
-  ROLES,
+  rolesOf,
   withRole,
 } from '@/rules/transfer/csv/columns';
 import type { Corrections } from '@/rules/transfer/review';
@@ -67,7 +67,7 @@ export function ColumnsStep({
   const [answers, setAnswers] = useState(corrections.answers);
   const problem = layoutProblem(layout);
   const roles = [
-    ...ROLES[layout.kind].map((facts) => ({ value: facts.role, label: facts.name })),
+    ...[...rolesOf(layout.kind)].map(([value, facts]) => ({ value, label: facts.name })),
     UNUSED,
   ];
 

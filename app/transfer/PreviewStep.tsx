@@ -48,6 +48,15 @@ export function PreviewStep({
   const written = (count: number): string => groupThousands(count, format.decimalMark);
   const summary = (
     <View style={styles.summary}>
+      {days && (
+        <Hint>{[...new Set(days)].map((day) => formatDayAs(day, 'd MMMM yyyy')).join(' to ')}</Hint>
+      )}
+      {moneyOut + moneyIn > 0 && (
+        <StatTiles>
+          <StatTile label="Money out" value={format.money(moneyOut)} minWidth="45%" />
+          <StatTile label="Money in" value={format.money(moneyIn)} minWidth="45%" />
+        </StatTiles>
+      )}
       <StatTiles>
         {added.map(({ count, noun }) => (
           <StatTile key={noun} label={capitalize(noun)} value={count} />
@@ -66,15 +75,6 @@ export function PreviewStep({
           />
         )}
       </StatTiles>
-      {moneyOut + moneyIn > 0 && (
-        <StatTiles>
-          <StatTile label="Money out" value={format.money(moneyOut)} />
-          <StatTile label="Money in" value={format.money(moneyIn)} />
-        </StatTiles>
-      )}
-      {days && (
-        <Hint>{[...new Set(days)].map((day) => formatDayAs(day, 'd MMMM yyyy')).join(' to ')}</Hint>
-      )}
       {!addsAny && <Hint>{whyNothing(plan)}</Hint>}
     </View>
   );

@@ -10,7 +10,7 @@ import type { PlannerItem } from '@/rules/planner/schema';
 import type { Records } from '@/rules/records/records';
 import { describeRecurrence } from '@/rules/recurrence/describe';
 import { dayOf } from '@/rules/time/localTime';
-import { guessLayout, ROLES } from '@/rules/transfer/csv/columns';
+import { guessLayout, rolesOf } from '@/rules/transfer/csv/columns';
 import type { Sheet } from '@/rules/transfer/csv/sheet';
 import type { ImportPlan, Remark } from '@/rules/transfer/importPlan';
 import { shorten, TOPIC_NAMES } from '@/rules/transfer/wording';
@@ -88,7 +88,7 @@ function readingSections({ source, corrections, review }: PendingImport): Previe
     section(UNUSED_COLUMNS, unused, (i) => describeColumn(sheet, i)),
     section('Columns used', used, (i) => ({
       ...describeColumn(sheet, i),
-      figure: ROLES[kind].find(({ role }) => role === roles[i])?.name,
+      figure: rolesOf(kind).get(roles[i]!)?.name,
     })),
     section('How it was read', review.settled, ({ topic, options, answer }) => ({
       title: TOPIC_NAMES[topic],

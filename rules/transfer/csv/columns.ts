@@ -1,12 +1,13 @@
 import { canBeDate, looksLikeDate } from './dates';
 import { kindNamed } from './expenses/kinds';
 import { EXPENSE_ROLES } from './expenses/roles';
-import { headerWords, type Role, type RoleFacts, SITTING } from './roles';
+import { headerWords, type RoleFacts, SITTING } from './roles';
 import type { Column, Sheet } from './sheet';
 import { FINDERS, showsMoney } from './unnamed';
 import { readVitalType, typeOfUnit, VITAL_ROLES } from './vitals/roles';
 
 type TableKind = 'expenses' | 'vitals';
+export type Role = keyof typeof EXPENSE_ROLES | keyof typeof VITAL_ROLES;
 
 /** What a table holds, and what each of its columns means. */
 export interface Layout {
@@ -14,10 +15,10 @@ export interface Layout {
   roles: (Role | null)[];
 }
 
-export const ROLES: Record<TableKind, RoleFacts[]> = {
-  expenses: EXPENSE_ROLES,
-  vitals: VITAL_ROLES,
-};
+export function rolesOf(kind: TableKind): Map<Role, RoleFacts> {
+  const facts = kind === 'expenses' ? EXPENSE_ROLES : VITAL_ROLES;
+  return new Map(Object.entries(facts) as [Role, RoleFacts][]);
+}
 
 const READINGS: Role[] = ['systolic', 'bp', 'sugar', 'weight', 'sleep', 'sleepStage'];
 
@@ -36,7 +37,7 @@ export function guessColumns({ columns }: Sheet, kind: TableKind): Layout {
   const stems = columns.map(({ header }) => headerWords(header).replace(SITTING, '').trim());
   // With and without what is in brackets.
   const names = columns.map(({ header }) => [header, header.split(/[([]/)[0]!].map(headerWords));
-  for (const { role, headers, fits, shared } of ROLES[kind]) {
+  for (const [role, { headers, fits, shared }] of rolesOf(kind)) {
     const free = [...columns.keys()].filter((i) => !roles[i] && mostlyFits(columns[i]!, fits));
     const namesOf = (i: number): string[] =>
       names[i]!.concat(shared === 'bySitting' ? stems[i]! : []);
@@ -61,6 +62,7 @@ export function guessColumns({ columns }: Sheet, kind: TableKind): Layout {
     columns.filter((_, i) => wanted.some((role) => role === roles[i]));
   // One part of sleep is not a night.
   if (having('sleepStage').length === 1) roles[roles.indexOf('sleepStage')] = null;
+  if (having('rate')[0] && !having('foreignAmount')[0]) roles[roles.indexOf('rate')] = null;
   for (const [role, find] of FINDERS[kind]) {
     // A "Type" may list kinds of payment, while another column says which way the money went.
     if (role !== 'direction' && roles.includes(role)) continue;
@@ -99,7 +101,7 @@ function withoutBareValue({ columns }: Sheet, layout: Layout): Layout {
 
 /** Takes the role from any other column, unless columns can share it. */
 export function withRole(layout: Layout, column: number, role: Role | null): Layout {
-  const shared = ROLES[layout.kind].some((facts) => facts.role === role && facts.shared);
+  const shared = role && rolesOf(layout.kind).get(role)?.shared;
   const others = layout.roles.map((old) => (old === role && !shared ? null : old));
   return { ...layout, roles: others.map((old, i) => (i === column ? role : old)) };
 }

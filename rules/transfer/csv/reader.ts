@@ -4,11 +4,11 @@ import type { ImportPlan, Remark } from '@/rules/transfer/importPlan';
 import type { Interview, Topic } from '@/rules/transfer/questions';
 import { quote, shorten } from '@/rules/transfer/wording';
 import { countOf, joinDetails } from '@/rules/words';
-import type { Layout } from './columns';
+import type { Layout, Role } from './columns';
 import { settleDateOrder } from './dateOrder';
 import { type Dated, dayFrom, splitDate } from './dates';
 import type { Line } from './parse';
-import { DATE_HEADER, headerWords, type Role } from './roles';
+import { DATE_HEADER, headerWords } from './roles';
 import { type Column, isBlank, type Sheet } from './sheet';
 
 export interface Cell extends Omit<Column, 'samples'> {

@@ -1,17 +1,9 @@
-import type { VitalType } from '@/rules/health/units';
 import { fold } from '@/rules/search/fold';
 import { canBeDate, readClock } from './dates';
 import { splitNumber } from './numbers';
 
-type AmountRole = 'amount' | 'debit' | 'credit' | 'foreignAmount' | 'rate';
-type PaymentRole = 'currency' | 'foreignCurrency' | 'category' | 'direction' | 'status';
-type FigureRole = VitalType | 'systolic' | 'diastolic' | 'pulse' | 'sleepStage' | 'value';
-type ReadingRole = 'time' | 'half' | 'offset' | 'person' | 'type' | 'unit';
-export type Role = 'date' | 'note' | AmountRole | PaymentRole | FigureRole | ReadingRole;
-
 /** What a column can mean, and how to tell that it does. */
 export interface RoleFacts {
-  role: Role;
   name: string;
   /** Matched against `headerWords`, the surest first. */
   headers: RegExp[];
@@ -45,7 +37,6 @@ export const DATE_HEADER =
 
 export function dateRole(preferred: RegExp): RoleFacts {
   return {
-    role: 'date',
     name: 'Date',
     headers: [
       /^date$/,

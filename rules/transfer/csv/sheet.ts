@@ -30,7 +30,7 @@ const MAX_TITLE_ROWS = 40;
 const SAMPLED_ROWS = 200;
 const SAMPLES = 12;
 const NOTHING = /^(null|none|nil|n\/?a|nan|undefined|[-–—]*)$/i;
-const ALL_ROLES = [...EXPENSE_ROLES, ...VITAL_ROLES];
+const ALL_ROLES = [...Object.values(EXPENSE_ROLES), ...Object.values(VITAL_ROLES)];
 
 /** Empty, or one of the words that programs write for that. */
 export function isBlank(cell: string): boolean {

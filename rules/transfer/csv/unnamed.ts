@@ -1,8 +1,9 @@
+import type { Role } from './columns';
 import { isHalfOfDay, looksLikeDate } from './dates';
 import { currencyInHeader, isCurrency } from './expenses/currencies';
 import { kindNamed } from './expenses/kinds';
 import { splitNumber } from './numbers';
-import { headerWords, isNumeric, type Role } from './roles';
+import { headerWords, isNumeric } from './roles';
 import type { Column } from './sheet';
 
 interface Columns {
@@ -81,6 +82,10 @@ function findSleep({ all, free, having }: Columns): Column | undefined {
   return free.find(({ header }) => /^(hours|duration)( \(.*\))?$/i.test(header));
 }
 
+function findHalf({ free }: Columns): Column | undefined {
+  return free.find(({ samples }) => samples.every(isHalfOfDay));
+}
+
 /** In the order in which columns are given out. */
 export const FINDERS: Record<'expenses' | 'vitals', [Role, Finder][]> = {
   expenses: [
@@ -92,6 +97,6 @@ export const FINDERS: Record<'expenses' | 'vitals', [Role, Finder][]> = {
   vitals: [
     ['sleep', findSleep],
     ['time', findTime],
-    ['half', ({ free }) => free.find(({ samples }) => samples.every(isHalfOfDay))],
+    ['half', findHalf],
   ],
 };

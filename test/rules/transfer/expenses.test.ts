@@ -280,7 +280,7 @@ describe('money that came in', () => {
   test('it is a refund if it says so or comes from a payee, and a repayment is left out', () => {
     const rows = [
       'Shoes,80,',
-      'Shoes,,30',
+      'SHOES.,,30',
       'Refund of fare,,4',
       'PAYMENT - THANK YOU,,500',
       'Acme,,900',
@@ -290,6 +290,16 @@ describe('money that came in', () => {
     const { records, reasons } = imported(file);
     expect(reasons).toEqual([TRANSFER]);
     expect(imported(file, { records }).alreadyHere).toBe(4);
+  });
+
+  test('without signs, a row that sounds like income is asked about', () => {
+    const file = 'Date,Amount,Note\n2027-01-04,900,January salary';
+    expect(review(file).question.topic).toBe('expenses');
+    expect(totals(`${file}\n2027-01-05,5,Tea`, { answers: { expenses: 'plain' } })).toEqual({
+      spent: 5_00,
+      refunded: 0,
+      income: 900_00,
+    });
   });
 
   test('the odd sign turns an expense into a refund, and income that was taken back is not income', () => {

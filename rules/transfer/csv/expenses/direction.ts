@@ -1,5 +1,7 @@
 import { groupBy } from '@/rules/groupBy';
+import { memoizeForGood } from '@/rules/memoize';
 import { totalOf } from '@/rules/money/ledger';
+import { fold } from '@/rules/search/fold';
 import type { Interview } from '@/rules/transfer/questions';
 import { quote } from '@/rules/transfer/wording';
 import { countOf, joinDetails } from '@/rules/words';
@@ -11,13 +13,14 @@ const GROUP_NAMES = new Map([
   ['minus', 'The negative amounts'],
   ['plus', 'The positive amounts'],
   ['stated', 'Those marked as spending'],
+  ['incoming', 'Those that sound like money in'],
+  ['plain', 'Those that say nothing else'],
   ['all', 'All of them'],
 ]);
 
-function describe(rows: Payment[]): string {
-  const row = rows.find(({ unknownType }) => unknownType) ?? rows[0];
-  if (!row) return 'No row that can be read';
-  return `${countOf(rows.length, 'row')}, such as ${quote(joinDetails(row.text, row.unknownType, row.note))}`;
+function example(rows: Payment[]): string {
+  const { text, unknownType, note } = rows.find((row) => row.unknownType) ?? rows[0]!;
+  return quote(joinDetails(text, unknownType, note));
 }
 
 /** Positive amounts can be a card's purchases or an account's income, so only a few are taken for income. */
@@ -32,10 +35,10 @@ function settleExpenses(payments: Payment[], hasMinus: boolean, interview: Inter
   const signed = hasMinus || payments.every(({ sign }) => sign);
   for (const payment of payments) if (!signed && payment.sign === '+') payment.kind ??= 'in';
   const open = payments.filter(({ kind = 'expense' }) => kind === 'expense');
-  const groups = groupBy(open, ({ sign, kind, unknownType = '' }) =>
+  const groups = groupBy(open, ({ sign, kind, ifIn, unknownType = ifIn ? 'incoming' : 'plain' }) =>
     signed ? (sign === '-' ? 'minus' : 'plus') : kind ? 'stated' : unknownType,
   );
-  groups.delete('');
+  if (groups.size === 1 && groups.has('incoming')) groups.set('plain', []);
   const offered = signed
     ? ['minus', 'plus']
     : groups.has('stated')
@@ -45,7 +48,8 @@ function settleExpenses(payments: Payment[], hasMinus: boolean, interview: Inter
   const options = [...offered, 'all'].map((value) => {
     const rows = value === 'all' ? open : (groups.get(value) ?? []);
     const label = GROUP_NAMES.get(value) ?? `Those marked ${quote(value)}`;
-    return { value, label, detail: describe(rows), spentMinor: totalOf(rows) };
+    const detail = `${countOf(rows.length, 'row')}${rows[0] ? `, such as ${example(rows)}` : ''}`;
+    return { value, label, detail, spentMinor: totalOf(rows) };
   });
   const chosen = interview.settle(
     { topic: 'expenses', text: 'Which rows are your expenses?', options },
@@ -61,10 +65,12 @@ function settleExpenses(payments: Payment[], hasMinus: boolean, interview: Inter
 /** Sets the kind of each payment that is not an expense. */
 export function settleKinds(payments: Payment[], hasMinus: boolean, interview: Interview): void {
   const spending = settleExpenses(payments, hasMinus, interview);
-  const payeeOf = ({ note, amountMinor }: Payment): string | number => note || amountMinor;
+  const received = payments.filter(({ kind }) => kind === 'in' || kind === 'income');
+  if (received.length === 0) return;
+  const nameIn = memoizeForGood((note: string) => fold(note).trim());
+  const payeeOf = (row: Payment): string | number => nameIn(row.note) || row.amountMinor;
   const expenses = payments.filter(({ kind = 'expense' }) => kind === 'expense');
   const paid = new Map([...groupBy(expenses, payeeOf)].map(([to, rows]) => [to, totalOf(rows)]));
-  const received = payments.filter(({ kind }) => kind === 'in' || kind === 'income');
   const anyPositive = received.some(({ sign }) => sign !== '-');
   for (const payment of received) {
     const cameBack = payment.amountMinor <= (paid.get(payeeOf(payment)) ?? 0);
@@ -76,7 +82,7 @@ export function settleKinds(payments: Payment[], hasMinus: boolean, interview: I
   const kind = interview.settle(
     {
       topic: 'moneyIn',
-      text: `What is the money that came in (${describe(rest)})?`,
+      text: `What are rows like ${example(rest)}?`,
       options: [
         { value: 'income', label: 'Income', detail: 'Counted beside your spending' },
         { value: 'refund', label: 'Refunds', detail: 'Taken off your spending' },

@@ -70,7 +70,7 @@ export function* planExpenses(
     expenses.filter(({ id, billId }) => !!billId && !here.has(id)),
     incomes.filter(({ id, regularIncomeId }) => !!regularIncomeId && !here.has(id)),
   ].map((logged) => groupBy<Paid, string>(logged, dayAndAmount));
-  const { categories, idFor } = yield* within(0.85, 0.85, createCategoryFinder(records, reader));
+  const { categories, idFor } = createCategoryFinder(records, reader);
   const rows = { expenses: [] as Expense[], refunds: [] as Refund[], incomes: [] as Income[] };
   function add([id, payment]: [string, Payment]): void {
     const { line, kind = 'expense', date, amountMinor, note, foreign } = payment;

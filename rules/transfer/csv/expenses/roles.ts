@@ -22,24 +22,13 @@ function canBeCurrency(cell: string): boolean {
 }
 
 /** In the order in which columns are given out. */
-export const EXPENSE_ROLES: RoleFacts[] = [
-  dateRole(
+export const EXPENSE_ROLES = {
+  date: dateRole(
     /^(transaction|trans|txn|purchase|started) date|^(transaktions|einkaufs|kauf|beleg)datum|^dat[ae] .*(achat|acquisto)/,
   ),
-  {
-    role: 'debit',
-    name: 'Money out',
-    headers: [naming(OUT, `${IN}|${NOT_PAID}`)],
-    fits: isNumeric,
-  },
-  {
-    role: 'credit',
-    name: 'Money in',
-    headers: [naming(IN, `${OUT}|${NOT_PAID}`)],
-    fits: isNumeric,
-  },
-  {
-    role: 'amount',
+  debit: { name: 'Money out', headers: [naming(OUT, `${IN}|${NOT_PAID}`)], fits: isNumeric },
+  credit: { name: 'Money in', headers: [naming(IN, `${OUT}|${NOT_PAID}`)], fits: isNumeric },
+  amount: {
     name: 'Amount',
     headers: [
       /^(converted|billing|billed|home) amount/,
@@ -50,20 +39,17 @@ export const EXPENSE_ROLES: RoleFacts[] = [
     ],
     fits: isNumeric,
   },
-  {
-    role: 'category',
+  category: {
     name: 'Category',
     headers: [/^category( name)?$/, /\b[ck]ategor(?!.* id$)|категория|分类|expense type/],
   },
-  {
-    role: 'note',
+  note: {
     name: 'Note',
     headers: [PAYEE, NOTE_HEADER, /^expense( name)?$/],
     fits: (cell) => !/^(debit|credit|check|dslip)$/i.test(cell),
     shared: true,
   },
-  {
-    role: 'currency',
+  currency: {
     name: 'Currency',
     headers: [
       /^(currency|ccy|wa(e)?hrung|devise|monnaie|munt|moneda|moeda|divisa|valuta|waluta|валюта|币种)( code)?$/,
@@ -71,8 +57,7 @@ export const EXPENSE_ROLES: RoleFacts[] = [
     ],
     fits: canBeCurrency,
   },
-  {
-    role: 'direction',
+  direction: {
     name: 'Expense or income',
     headers: [
       /^((transaction|txn|entry) )?(type?|tipo|kind|art|direction|тип|类型|收 支)$/,
@@ -81,8 +66,8 @@ export const EXPENSE_ROLES: RoleFacts[] = [
     ],
     shared: true,
   },
-  { role: 'status', name: 'Status', headers: [/^(status|state)$/] },
-  { role: 'foreignAmount', name: 'Foreign amount', headers: [/^foreign amount$/] },
-  { role: 'foreignCurrency', name: 'Foreign currency', headers: [/^foreign currency$/] },
-  { role: 'rate', name: 'Rate of the foreign amount', headers: [/^rate$/] },
-];
+  status: { name: 'Status', headers: [/^(status|state)$/] },
+  foreignAmount: { name: 'Foreign amount', headers: [/^foreign amount$/] },
+  foreignCurrency: { name: 'Foreign currency', headers: [/^foreign currency$/] },
+  rate: { name: 'Rate of the foreign amount', headers: [/^rate$/] },
+} satisfies Record<string, RoleFacts>;

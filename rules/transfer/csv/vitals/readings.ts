@@ -1,8 +1,8 @@
 import { readUnit, VITAL_NAMES, VITAL_TYPES, type VitalType } from '@/rules/health/units';
 import { memoizeForGood } from '@/rules/memoize';
+import type { Role } from '@/rules/transfer/csv/columns';
 import type { Line } from '@/rules/transfer/csv/parse';
 import type { Cell, SheetReader } from '@/rules/transfer/csv/reader';
-import type { Role } from '@/rules/transfer/csv/roles';
 import type { Question } from '@/rules/transfer/questions';
 import { quote } from '@/rules/transfer/wording';
 import {

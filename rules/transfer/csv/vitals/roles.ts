@@ -38,11 +38,10 @@ function isDuration(cell: string): boolean {
 }
 
 /** In the order in which columns are given out. */
-export const VITAL_ROLES: RoleFacts[] = [
+export const VITAL_ROLES = {
   // A night belongs to the morning on which it ends.
-  dateRole(/^to$|\bend\b|^wake/),
-  {
-    role: 'time',
+  date: dateRole(/^to$|\bend\b|^wake/),
+  time: {
     name: 'Time',
     headers: [
       /^((measurement|reading|local) )?(time|(uhr)?zeit|heure|hora|ora|tijd|tid|время)( of day| hh mm.*| 24h)?$/,
@@ -50,41 +49,35 @@ export const VITAL_ROLES: RoleFacts[] = [
     fits: isTime,
     shared: 'bySitting',
   },
-  { role: 'half', name: 'AM or PM', headers: [/^am pm$/], shared: 'bySitting' },
-  {
-    role: 'offset',
+  half: { name: 'AM or PM', headers: [/^am pm$/], shared: 'bySitting' },
+  offset: {
     name: 'Offset from UTC',
     headers: [/offset|time ?zone|^tz$/],
     fits: (cell) => readOffset(cell) !== undefined,
   },
-  {
-    role: 'person',
+  person: {
     name: 'Person',
     headers: [/^(user|person|patient|profile|member|benutzer|who|name) ?(name|id|no|number)?$/],
   },
-  {
-    role: 'systolic',
+  systolic: {
     name: 'Systolic',
     headers: [/s[yi]stol|\b(sys|sbp)\b|^upper|bovendruk|систол|收缩压|最高血圧/],
     fits: isNumeric,
     shared: 'bySitting',
   },
-  {
-    role: 'diastolic',
+  diastolic: {
     name: 'Diastolic',
     headers: [/diastol|onderdruk|диастол|舒张压|最低血圧/, /\b(dia|dbp)\b|^lower/],
     fits: isNumeric,
     shared: 'bySitting',
   },
-  {
-    role: 'bp',
+  bp: {
     name: 'Pressure, as 120/80',
     headers: [VITAL_WORDS.bp, /sys.*dia/],
     fits: (cell) => /\d ?\/ ?\d/.test(cell),
     shared: true,
   },
-  {
-    role: 'pulse',
+  pulse: {
     name: 'Pulse',
     headers: [
       /\bpul(s[eo]?)?\b(?! pressure)|pouls|hartslag|пульс|脉搏|脈拍/,
@@ -93,54 +86,37 @@ export const VITAL_ROLES: RoleFacts[] = [
     fits: isNumeric,
     shared: 'bySitting',
   },
-  {
-    role: 'unit',
+  unit: {
     name: 'Unit',
     headers: [/^((weight|glucose) )?(units?|uom|einheit|unite|unidad)$/],
     shared: true,
   },
-  {
-    role: 'sugar',
-    name: VITAL_NAMES.sugar,
-    headers: [VITAL_WORDS.sugar],
-    fits: hasDigit,
-    shared: true,
-  },
-  {
-    role: 'weight',
+  sugar: { name: VITAL_NAMES.sugar, headers: [VITAL_WORDS.sugar], fits: hasDigit, shared: true },
+  weight: {
     name: VITAL_NAMES.weight,
     headers: [VITAL_WORDS.weight, /^(kg|lbs?)$/],
     fits: hasDigit,
     shared: 'bySitting',
   },
-  {
-    role: 'sleep',
+  sleep: {
     name: VITAL_NAMES.sleep,
     headers: [VITAL_WORDS.sleep, /^time in bed/],
     fits: isDuration,
   },
-  {
-    role: 'sleepStage',
+  sleepStage: {
     name: 'Part of sleep',
     headers: [/^(light|deep|rem|core)( sleep)?( duration)?( (h|hr|min|s|seconds))?$/],
     fits: isDuration,
     shared: true,
   },
-  {
-    role: 'value',
-    name: 'Value',
-    headers: [/^(value|reading|result|measurement|wert)\b/],
-    fits: hasDigit,
-  },
-  {
-    role: 'type',
+  value: { name: 'Value', headers: [/^(value|reading|result|measurement|wert)\b/], fits: hasDigit },
+  type: {
     name: 'What the value is',
     headers: [/^(type|kind|vital|metric|measure(ment)?)( type)?$/],
   },
-  {
-    role: 'note',
+  note: {
     name: 'Context',
     headers: [/^(context|tags?|meal( tag)?|description|rem)$/, NOTE_HEADER],
     shared: true,
   },
-];
+} satisfies Record<string, RoleFacts>;
