@@ -20,6 +20,7 @@ interface ZoneClock {
   formatter: Intl.DateTimeFormat | null;
   /** Offsets at multiples of `STEADY_MS`; asking Intl is slow on a phone. */
   offsets: Map<number, number>;
+  changes: Map<number, number>;
 }
 
 const zoneClocks = new Map<string, ZoneClock>();
@@ -46,7 +47,7 @@ function createFormatter(zone: string): Intl.DateTimeFormat | null {
 function zoneClock(zone: string): ZoneClock {
   let clock = zoneClocks.get(zone);
   if (!clock) {
-    clock = { formatter: createFormatter(zone), offsets: new Map() };
+    clock = { formatter: createFormatter(zone), offsets: new Map(), changes: new Map() };
     zoneClocks.set(zone, clock);
   }
   return clock;
@@ -75,12 +76,27 @@ function steadyOffset(clock: ZoneClock, step: number): number {
   return offset;
 }
 
+/** The instant at which the clocks change within a step, found once by halving. */
+function changeWithin(clock: ZoneClock, step: number): number {
+  const known = clock.changes.get(step);
+  if (known !== undefined) return known;
+  let [before, after] = [step * STEADY_MS, (step + 1) * STEADY_MS];
+  while (after - before > MINUTE_MS) {
+    const middle = before + Math.floor((after - before) / MINUTE_MS / 2) * MINUTE_MS;
+    if (measureOffset(clock, middle) === steadyOffset(clock, step)) before = middle;
+    else after = middle;
+  }
+  clock.changes.set(step, after);
+  return after;
+}
+
 /** Milliseconds by which a zone's clocks are ahead of UTC at an instant. */
 export function offsetAt(instant: number, zone: string): number {
   const clock = zoneClock(zone);
   const step = Math.floor(instant / STEADY_MS);
   const offset = steadyOffset(clock, step);
-  return offset === steadyOffset(clock, step + 1) ? offset : measureOffset(clock, instant);
+  const next = steadyOffset(clock, step + 1);
+  return offset === next || instant < changeWithin(clock, step) ? offset : next;
 }
 
 export function toLocalTime(instant: number, zone: string): LocalTime {
