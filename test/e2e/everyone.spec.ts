@@ -69,50 +69,56 @@ test.describe.configure({ timeout: 600_000 });
 test.beforeEach(({ page }) => installYoga(page));
 
 for (const leg of Object.keys(TOUR)) {
-  test(`${leg}: can be heard, read in every palette, and fits text at 130%`, async ({
-    app,
-    page,
-  }) => {
-    const faults = [];
-    const note = (where, found) => faults.push(...found.map((fault) => `${where}: ${fault}`));
-    const looks = PALETTE_IDS.flatMap((palette, index) =>
-      (index % 2 ? ['dark', 'light'] : ['light', 'dark']).map((scheme) => [palette, scheme]),
-    );
-    await page.setViewportSize(CROWDED_PHONE);
-    await page.addInitScript(keepCanvasesReadable);
-    await walk(leg, { app, page, textScale: CROWDED_TEXT }, async (stop) => {
-      note(stop, await seriousAxeFindings(page));
-      note(stop, await lastingFaults(page, wordlessCharts, ...LAYOUT_CHECKS));
-      // Recovery has the palette of the last snapshot, and cannot save another.
-      const isInRecovery = /^Recovery(,|$)/.test(stop);
-      for (const [palette, scheme] of looks.reverse().slice(0, isInRecovery ? 2 : undefined)) {
-        if (isInRecovery) await page.emulateMedia({ colorScheme: scheme }).then(() => settle(page));
-        else await recolour(page, palette, scheme);
-        note(`${stop} in ${scheme} ${palette}`, await lastingFaults(page, faintTexts));
-      }
-      if (/error|toast/.test(stop))
-        await expect(
-          page.getByRole(stop.includes('error') ? 'alert' : 'status').first(),
-          stop,
-        ).toBeInViewport();
-    });
-    expect(faults).toEqual([]);
-  });
+  test(
+    `${leg}: can be heard, read in every palette, and fits text at 130%`,
+    { tag: '@tour' },
+    async ({ app, page }) => {
+      const faults = [];
+      const note = (where, found) => faults.push(...found.map((fault) => `${where}: ${fault}`));
+      const looks = PALETTE_IDS.flatMap((palette, index) =>
+        (index % 2 ? ['dark', 'light'] : ['light', 'dark']).map((scheme) => [palette, scheme]),
+      );
+      await page.setViewportSize(CROWDED_PHONE);
+      await page.addInitScript(keepCanvasesReadable);
+      await walk(leg, { app, page, textScale: CROWDED_TEXT }, async (stop) => {
+        note(stop, await seriousAxeFindings(page));
+        note(stop, await lastingFaults(page, wordlessCharts, ...LAYOUT_CHECKS));
+        // Recovery has the palette of the last snapshot, and cannot save another.
+        const isInRecovery = /^Recovery(,|$)/.test(stop);
+        for (const [palette, scheme] of looks.reverse().slice(0, isInRecovery ? 2 : undefined)) {
+          if (isInRecovery)
+            await page.emulateMedia({ colorScheme: scheme }).then(() => settle(page));
+          else await recolour(page, palette, scheme);
+          note(`${stop} in ${scheme} ${palette}`, await lastingFaults(page, faintTexts));
+        }
+        if (/error|toast/.test(stop))
+          await expect(
+            page.getByRole(stop.includes('error') ? 'alert' : 'status').first(),
+            stop,
+          ).toBeInViewport();
+      });
+      expect(faults).toEqual([]);
+    },
+  );
 
-  test(`${leg}: fits a small phone, a tablet and text at 200%`, async ({ app, page }) => {
-    const faults = [];
-    await page.setViewportSize(SMALL_PHONE);
-    await walk(leg, { app, page, textScale: 2 }, async (stop) => {
-      for (const [viewport, textScale] of SIZES) {
-        await resize(page, viewport, textScale);
-        const found = await lastingFaults(page, ...LAYOUT_CHECKS);
-        faults.push(
-          ...found.map((fault) => `${stop}, ${viewport.width} wide at ${textScale}00%: ${fault}`),
-        );
-      }
-    });
-    expect(faults).toEqual([]);
-  });
+  test(
+    `${leg}: fits a small phone, a tablet and text at 200%`,
+    { tag: '@tour' },
+    async ({ app, page }) => {
+      const faults = [];
+      await page.setViewportSize(SMALL_PHONE);
+      await walk(leg, { app, page, textScale: 2 }, async (stop) => {
+        for (const [viewport, textScale] of SIZES) {
+          await resize(page, viewport, textScale);
+          const found = await lastingFaults(page, ...LAYOUT_CHECKS);
+          faults.push(
+            ...found.map((fault) => `${stop}, ${viewport.width} wide at ${textScale}00%: ${fault}`),
+          );
+        }
+      });
+      expect(faults).toEqual([]);
+    },
+  );
 }
 
 for (const [viewport, textScale] of SIZES.slice(2)) {

@@ -33,7 +33,7 @@ async function doubleTap(page, control, appeared, gap = 250) {
 }
 
 for (const leg of Object.keys(TOUR)) {
-  test(`${leg}: a double tap acts once`, async ({ app, page }) => {
+  test(`${leg}: a double tap acts once`, { tag: '@tour' }, async ({ app, page }) => {
     let taps = 0;
     async function click(control) {
       const name = await control.getAttribute('aria-label');
