@@ -78,6 +78,7 @@ export function areRecordsReady(): boolean {
 /** `vetEmpty` throws when an empty storage cannot be a new install. */
 export function loadRecords(vetEmpty?: () => Promise<void>): Promise<void> {
   return inTurn(async () => {
+    withdrawOffer();
     keeper = new RecordKeeper(ports().storage);
     try {
       const stored = await keeper.load();

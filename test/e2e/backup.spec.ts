@@ -37,7 +37,8 @@ test('acceptance check 10: backup and restore', async ({ app, page }) => {
   const records = sampleRecords(at());
   await app.open({ records });
   await app.more('Documents');
-  await chooseFile(page, app.button(/^Add/).first(), 'Passport.pdf', scan);
+  await chooseFile(page, app.button('Add document'), 'Passport.pdf', scan);
+  await app.tap('Save');
   await expect(app.text('Passport.pdf')).toBeVisible();
   await app.tap('Back');
   await openSetting(app, 'Backup');
