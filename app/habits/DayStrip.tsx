@@ -45,14 +45,16 @@ function SignRun({
   first,
   shades,
   columns,
+  beside,
 }: {
   first: number;
   shades: Shade[];
   columns: number;
+  beside: number;
 }): ReactNode {
-  // The drawing stretches to its days, so a card's usual width spares measuring and drawing twice.
+  // The drawing stretches to its days, so reckoning its width spares measuring and drawing twice.
   const page = Math.min(useWindowDimensions().width, PAGE_MAX_WIDTH);
-  const column = (page - 2 * (SPACE.page + STRIP_INSET)) / columns;
+  const column = (page - 2 * SPACE.page - beside) / columns;
   const places = groupBy(shades.keys(), (place) => shades[place]!);
   return (
     <View
@@ -88,13 +90,21 @@ interface DayStripProps {
   /** The habit's. */
   name: string;
   days: HabitDay[];
+  /** How much of a row's width is not the strip's. */
+  beside?: number;
   /** Without it, the strip is only a picture. */
   onPress?(day: HabitDay): void;
   onLongPress?(day: HabitDay): void;
 }
 
 /** A row of a habit's days. Each shows its amount or its sign. */
-export function DayStrip({ name, days, onPress, onLongPress }: DayStripProps): ReactNode {
+export function DayStrip({
+  name,
+  days,
+  beside = 2 * STRIP_INSET,
+  onPress,
+  onLongPress,
+}: DayStripProps): ReactNode {
   const theme = useTheme();
   const format = useFormat();
   const cells = days.map((day) => ({
@@ -149,7 +159,7 @@ export function DayStrip({ name, days, onPress, onLongPress }: DayStripProps): R
         );
       })}
       {runs.map((run) => (
-        <SignRun key={run.first} {...run} columns={days.length} />
+        <SignRun key={run.first} {...run} columns={days.length} beside={beside} />
       ))}
     </View>
   );

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import Banknote from 'lucide-react-native/icons/banknote';
 import Undo2 from 'lucide-react-native/icons/undo-2';
-import { type ReactElement, type ReactNode, useEffect, useMemo, useRef } from 'react';
+import { type ReactElement, type ReactNode, type Ref, useEffect, useMemo, useRef } from 'react';
 import { useFormat } from '@/components/common/format';
 import { Icon } from '@/components/icons/Icon';
 import { Hint } from '@/components/ui/Hint';
@@ -53,15 +53,15 @@ function TransactionRow({ transaction }: { transaction: Transaction }): ReactNod
   );
 }
 
-interface MonthExpensesProps {
-  month: Month;
+interface TransactionListProps {
   ledger: Ledger;
-  /** Scrolls away above the days. */
-  summary: ReactElement;
+  ListHeaderComponent?: ReactElement;
+  ListEmptyComponent: ReactElement;
+  ref?: Ref<SectionedListRef<Transaction>>;
 }
 
-/** A month's expenses, refunds and income, day by day. */
-export function MonthExpenses({ month, ledger, summary }: MonthExpensesProps): ReactNode {
+/** Expenses, refunds and income, day by day. */
+export function TransactionList({ ledger, ...list }: TransactionListProps): ReactNode {
   const format = useFormat();
   const sections = useMemo(
     () =>
@@ -74,18 +74,34 @@ export function MonthExpenses({ month, ledger, summary }: MonthExpensesProps): R
       })),
     [ledger, format],
   );
+  return (
+    <SectionedList
+      {...list}
+      sections={sections}
+      keyOf={({ id }) => id}
+      renderItem={(transaction) => <TransactionRow transaction={transaction} />}
+    />
+  );
+}
+
+interface MonthExpensesProps {
+  month: Month;
+  ledger: Ledger;
+  /** Scrolls away above the days. */
+  summary: ReactElement;
+}
+
+export function MonthExpenses({ month, ledger, summary }: MonthExpensesProps): ReactNode {
   const list = useRef<SectionedListRef<Transaction>>(null);
   useEffect(() => {
     list.current?.scrollToTop({ animated: false });
   }, [month]);
   return (
-    <SectionedList
+    <TransactionList
       ref={list}
-      sections={sections}
+      ledger={ledger}
       ListHeaderComponent={summary}
       ListEmptyComponent={<Hint>Nothing spent here in this month. Tap + to add an expense.</Hint>}
-      keyOf={({ id }) => id}
-      renderItem={(transaction) => <TransactionRow transaction={transaction} />}
     />
   );
 }

@@ -18,6 +18,7 @@ import { remindersScreens } from '@/app/reminders/screens';
 import { searchScreens } from '@/app/search/screens';
 import { settingsScreens } from '@/app/settings/screens';
 import { transferScreens } from '@/app/transfer/screens';
+import { weekScreens } from '@/app/week/screens';
 import { useTheme } from '@/components/common/theme';
 import type { Screens } from './routes';
 import { screenLayout } from './screenLayout';
@@ -38,6 +39,7 @@ const SCREENS: Screens = {
   ...searchScreens,
   ...settingsScreens,
   ...transferScreens,
+  ...weekScreens,
 };
 
 // A native modal would cover the toasts, the sheets and the app lock, so this one only rises like one.

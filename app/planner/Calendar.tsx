@@ -1,6 +1,10 @@
+import { useNavigation } from '@react-navigation/native';
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import type { ReactNode } from 'react';
+import { Button } from '@/components/common/Button';
 import { useFormat } from '@/components/common/format';
 import { useTheme } from '@/components/common/theme';
+import { TOUCH_TARGET } from '@/constants/sizes';
 import { type CalendarView, periodOf } from '@/rules/planner/periods';
 import type { Day } from '@/rules/time/days';
 import { DaySections } from './DaySections';
@@ -28,6 +32,7 @@ export function Calendar({
   width,
   height,
 }: Room & { view: CalendarView; day: Day }): ReactNode {
+  const navigation = useNavigation();
   const theme = useTheme();
   const days = usePlannerDays(periodOf(view, day, useFormat().weekStart), view === 'day');
   const chosen = days.find((each) => each.day === day)!;
@@ -42,16 +47,28 @@ export function Calendar({
   }
   if (view === 'week')
     return (
-      <SwipeToPage view={view} fill>
-        {width < WIDTH_FOR_SEVEN_COLUMNS * theme.textScale ? (
-          <DaySections key={day} days={days} opensOn={day} />
-        ) : (
-          <>
-            <WeekHeader days={days} chosenDay={day} />
-            <Timeline days={days} width={width} height={height - WEEK_HEADER_HEIGHT} />
-          </>
-        )}
-      </SwipeToPage>
+      <>
+        <SwipeToPage view={view} fill>
+          {width < WIDTH_FOR_SEVEN_COLUMNS * theme.textScale ? (
+            <DaySections key={day} days={days} opensOn={day} />
+          ) : (
+            <>
+              <WeekHeader days={days} chosenDay={day} />
+              <Timeline
+                days={days}
+                width={width}
+                height={height - WEEK_HEADER_HEIGHT - TOUCH_TARGET}
+              />
+            </>
+          )}
+        </SwipeToPage>
+        <Button
+          label="Your week"
+          icon={CalendarCheck}
+          small
+          onPress={() => navigation.navigate('Week', { day })}
+        />
+      </>
     );
   const stack = stackUntimed(chosen.entries, height, theme);
   return (

@@ -10,6 +10,7 @@ import { HabitEntryRow } from '@/app/habits/HabitEntryRow';
 import { DOSE_GROUPS, refillRows } from '@/app/medicines/todayRows';
 import { checklistRows } from '@/app/notes/checklistRows';
 import { ReminderEntryRow } from '@/app/reminders/ReminderEntryRow';
+import { weekOfferRows } from '@/app/week/rows';
 import { useFormat } from '@/components/common/format';
 import { Row } from '@/components/ui/Row';
 import type { AgendaEntry, EntryKind } from '@/rules/agenda/entry';
@@ -54,7 +55,7 @@ export const EXTRA_ROWS: Record<Place, ((records: Records, day: Moment) => React
   schedule: [refillRows],
   habits: [],
   bills: [],
-  afterBills: [expiryRows, checklistRows, cancelQuestionRows],
+  afterBills: [expiryRows, checklistRows, cancelQuestionRows, weekOfferRows],
 };
 
 function LapsedRow({ entry: { title, start } }: { entry: AgendaEntry }): ReactNode {

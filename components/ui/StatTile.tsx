@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { type DimensionValue, View } from 'react-native';
+import { Tappable } from '@/components/common/Tappable';
 import { Text, type Tone } from '@/components/common/Text';
 import { themedStyles } from '@/components/common/theme';
 import { RADIUS, SPACE } from '@/constants/sizes';
@@ -9,25 +10,33 @@ export function StatTile({
   value,
   tone,
   minWidth = '30%',
+  onPress,
 }: {
   label: string;
   value: string;
   tone?: Tone;
   minWidth?: DimensionValue;
+  onPress?(): void;
 }): ReactNode {
-  return (
-    <View
-      accessible
-      role="group"
-      aria-label={`${label}: ${value}`}
-      style={[useStyles().tile, { minWidth }]}
-    >
+  const style = [useStyles().tile, { minWidth }];
+  const spoken = `${label}: ${value}`;
+  const lines = (
+    <>
       <Text size="figure" tone={tone}>
         {value}
       </Text>
       <Text size="secondary" tone="muted">
         {label}
       </Text>
+    </>
+  );
+  return onPress ? (
+    <Tappable label={spoken} onPress={onPress} style={style}>
+      {lines}
+    </Tappable>
+  ) : (
+    <View accessible role="group" aria-label={spoken} style={style}>
+      {lines}
     </View>
   );
 }

@@ -92,9 +92,14 @@ export function todaySections(agenda: TodayAgenda, visit: Visit, now: Moment): T
   };
 }
 
-/** What can be moved in one go: the overdue, and in the evening all whose time is not still to come. */
+/** Whether it can be moved and is overdue or, in the evening, has no time still to come. */
+export function isLeftOver(entry: AgendaEntry, now: Moment): boolean {
+  const last = entry.end ?? entry.start;
+  const isPast = entry.allDay ? dayOf(last) <= now.today : last <= now.local;
+  return canMove(entry) && (isFromEarlier(entry, now) || (isEvening(now) && isPast));
+}
+
+/** What can be moved in one go. */
 export function leftOver({ overdue, schedule }: TodayAgenda, now: Moment): AgendaEntry[] {
-  const isLeft = ({ allDay, start, end }: AgendaEntry): boolean =>
-    isEvening(now) && (allDay ? dayOf(end ?? start) <= now.today : (end ?? start) <= now.local);
-  return [...overdue, ...schedule.filter(isLeft)].filter(canMove);
+  return [...overdue, ...schedule].filter((entry) => isLeftOver(entry, now));
 }

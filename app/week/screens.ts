@@ -1,0 +1,15 @@
+import type { Day } from '@/rules/time/days';
+import { type WeekFigure, WeekRecordsScreen } from './WeekRecordsScreen';
+import { WeekScreen } from './WeekScreen';
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList {
+      /** Opens on the week that holds `day`, or on this week if that one is still to come. */
+      Week: { day: Day };
+      WeekRecords: { day: Day; figure: WeekFigure };
+    }
+  }
+}
+
+export const weekScreens = { Week: WeekScreen, WeekRecords: WeekRecordsScreen };

@@ -1,0 +1,25 @@
+import type { Format } from '@/components/common/format';
+import type { AgendaEntry } from '@/rules/agenda/entry';
+import type { Progress } from '@/rules/agenda/today';
+import { lastDayOf } from '@/rules/planner/occurrences';
+import { headingOf } from '@/rules/planner/periods';
+import { type Period, yearOf } from '@/rules/time/days';
+import { clockOf, dayOf } from '@/rules/time/localTime';
+import { joinDetails } from '@/rules/words';
+
+/** "4–10 Jan", with the year if the week ends in another one. */
+export function describeWeek({ to }: Period, { weekStart, today }: Format): string {
+  const { title } = headingOf('week', to, weekStart, false);
+  return yearOf(to) === yearOf(today) ? title : `${title} ${yearOf(to)}`;
+}
+
+export function describeProgress({ done, total }: Progress): string {
+  return `${done} of ${total}`;
+}
+
+/** For a row under no day's heading: "Thu 14 Jan · 10:00", or "Thu 21 Jan – Sun 24 Jan". */
+export function describeDate(entry: AgendaEntry, format: Format): string {
+  const [first, last] = [dayOf(entry.start), lastDayOf(entry)];
+  if (first !== last) return `${format.day(first)} – ${format.day(last)}`;
+  return joinDetails(format.day(first), !entry.allDay && format.clock(clockOf(entry.start)));
+}
