@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { DayStrip } from '@/app/habits/DayStrip';
 import { WeekdayLetters } from '@/app/habits/WeekdayLetters';
 import { describeSpent } from '@/app/money/Legend';
+import type { Routes } from '@/app/navigation/routes';
 import { useFormat } from '@/components/common/format';
 import { Tappable } from '@/components/common/Tappable';
 import { Text } from '@/components/common/Text';
@@ -11,13 +12,12 @@ import { themedStyles, useTheme } from '@/components/common/theme';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { StatTile, StatTiles } from '@/components/ui/StatTile';
 import { SPACE } from '@/constants/sizes';
-import { VITAL_NAMES } from '@/rules/health/units';
 import { formatReading } from '@/rules/health/wording';
 import { totalSpent } from '@/rules/money/ledger';
 import { addDays, eachDay } from '@/rules/time/days';
 import { sumProgress, type WeekSummary } from '@/rules/week/summary';
 import type { WeekFigure } from './WeekRecordsScreen';
-import { describeProgress } from './wording';
+import { describeProgress, nameAverage } from './wording';
 
 const NAME_WIDTH = 104;
 
@@ -56,13 +56,18 @@ export function WeekFigures({ week }: { week: WeekSummary }): ReactNode {
   const navigation = useNavigation();
   const format = useFormat();
   const { period, tasks, habits, doses, spending, vitals } = week;
-  const tile = (figure: WeekFigure, label: string, value: string, day = period.from): ReactNode => (
+  const tile = (
+    figure: WeekFigure,
+    label: string,
+    value: string,
+    which?: Partial<Routes['WeekRecords']>,
+  ): ReactNode => (
     <StatTile
       key={label}
       label={label}
       value={value}
       minWidth="49%"
-      onPress={() => navigation.navigate('WeekRecords', { day, figure })}
+      onPress={() => navigation.navigate('WeekRecords', { day: period.from, figure, ...which })}
     />
   );
   return (
@@ -84,7 +89,7 @@ export function WeekFigures({ week }: { week: WeekSummary }): ReactNode {
             'spending',
             'The week before',
             describeSpent(totalSpent(spending.weekBefore), format),
-            addDays(period.from, -7),
+            { day: addDays(period.from, -7) },
           )}
         </StatTiles>
       )}
@@ -93,11 +98,12 @@ export function WeekFigures({ week }: { week: WeekSummary }): ReactNode {
         <>
           <SectionTitle title="Readings" note="Averages" />
           <StatTiles>
-            {vitals.map(({ average }) =>
+            {vitals.map((vital) =>
               tile(
-                average.type,
-                VITAL_NAMES[average.type],
-                formatReading(average, format.decimalMark),
+                vital.average.type,
+                nameAverage(vital),
+                formatReading(vital.average, format.decimalMark),
+                { of: vital.of },
               ),
             )}
           </StatTiles>

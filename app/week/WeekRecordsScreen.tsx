@@ -37,7 +37,7 @@ function listOf(rows: ReactElement[] = []): ReactNode {
 
 /** The records behind one of a week's figures. */
 export function WeekRecordsScreen({ route, navigation }: RouteProps<'WeekRecords'>): ReactNode {
-  const { day, figure } = route.params;
+  const { day, figure, of } = route.params;
   const format = useFormat();
   const [records, now] = [useAllRecords(), useNow()];
   const { period, tasks, doses, spending, vitals } = useMemo(
@@ -79,7 +79,7 @@ export function WeekRecordsScreen({ route, navigation }: RouteProps<'WeekRecords
       spending && describeSpent(totalSpent(spending.week), format),
       spending ? <TransactionList ledger={spending.week} ListEmptyComponent={NOTHING} /> : NOTHING,
     );
-  const vital = vitals.find(({ average }) => average.type === figure);
+  const vital = vitals.find((each) => each.average.type === figure && each.of === of);
   const rows = vital?.readings.map((reading) => (
     <Row
       key={reading.id}
@@ -89,5 +89,5 @@ export function WeekRecordsScreen({ route, navigation }: RouteProps<'WeekRecords
     />
   ));
   const average = vital && `average ${formatReading(vital.average, format.decimalMark)}`;
-  return page(VITAL_NAMES[figure], average, listOf(rows));
+  return page(VITAL_NAMES[figure], joinDetails(of, average), listOf(rows));
 }

@@ -7,7 +7,8 @@ declare global {
     interface RootParamList {
       /** Opens on the week that holds `day`, or on this week if that one is still to come. */
       Week: { day: Day };
-      WeekRecords: { day: Day; figure: WeekFigure };
+      /** `of` tells a vital's averages apart. */
+      WeekRecords: { day: Day; figure: WeekFigure; of?: string };
     }
   }
 }

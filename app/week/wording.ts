@@ -1,6 +1,8 @@
 import type { Format } from '@/components/common/format';
 import type { AgendaEntry } from '@/rules/agenda/entry';
 import type { Progress } from '@/rules/agenda/today';
+import type { Average } from '@/rules/health/averages';
+import { VITAL_NAMES } from '@/rules/health/units';
 import { lastDayOf } from '@/rules/planner/occurrences';
 import { headingOf } from '@/rules/planner/periods';
 import { type Period, yearOf } from '@/rules/time/days';
@@ -15,6 +17,10 @@ export function describeWeek({ to }: Period, { weekStart, today }: Format): stri
 
 export function describeProgress({ done, total }: Progress): string {
   return `${done} of ${total}`;
+}
+
+export function nameAverage({ average: { type }, of }: Average): string {
+  return type === 'sleep' ? 'Sleep a day' : joinDetails(VITAL_NAMES[type], of);
 }
 
 /** For a row under no day's heading: "Thu 14 Jan · 10:00", or "Thu 21 Jan – Sun 24 Jan". */

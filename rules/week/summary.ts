@@ -5,11 +5,9 @@ import { isLeftOver } from '@/rules/agenda/todaySections';
 import { activeHabits } from '@/rules/habits/order';
 import { type HabitDay, habitDays } from '@/rules/habits/overview';
 import type { Habit } from '@/rules/habits/schema';
+import { type Average, averagesOf } from '@/rules/health/averages';
 import { holds } from '@/rules/health/periods';
-import type { Reading } from '@/rules/health/ranges';
 import { lastUnit, readingsBetween } from '@/rules/health/readings';
-import type { Vital } from '@/rules/health/schema';
-import { averageReading, trendOf } from '@/rules/health/trend';
 import { VITAL_TYPES } from '@/rules/health/units';
 import type { Medicine } from '@/rules/medicines/dose';
 import { medicinesByStatus, shareTaken } from '@/rules/medicines/overview';
@@ -32,7 +30,8 @@ export interface WeekSummary {
   doses: (Progress & { medicine: Medicine })[];
   /** Null when neither week has any. */
   spending: { week: Ledger; weekBefore: Ledger } | null;
-  vitals: { average: Reading; readings: Vital[] }[];
+  /** Each vital's overall average, or for sugar one for each context. */
+  vitals: Average[];
 }
 
 export function sumProgress(parts: Progress[]): Progress {
@@ -98,10 +97,8 @@ function spendingOf(records: Records, { from }: Period): WeekSummary['spending']
 function vitalsOf(records: Records, period: Period): WeekSummary['vitals'] {
   return VITAL_TYPES.flatMap((type) => {
     const readings = readingsBetween(records.vitals, type, period);
-    if (readings.length === 0) return [];
-    const subject = { type, unit: lastUnit(records, type), period, readings };
-    const trend = trendOf(subject, records.settings.weekStart);
-    return { average: averageReading(trend, readings), readings };
+    const averages = averagesOf({ type, unit: lastUnit(records, type), readings });
+    return averages.find(({ of }) => !of) ?? averages;
   });
 }
 

@@ -83,6 +83,15 @@ describe('a week’s figures', () => {
     expect(weekOf(recordsWith({ vitals })).vitals[0].average.value).toBe(7.5);
   });
 
+  test('average sugar by context, and never across them', () => {
+    const sugar = (value, context) => aReading('sugar', value, 'mg/dL', { context });
+    const vitals = [sugar(90, 'fasting'), sugar(100, 'fasting'), sugar(150, 'after lunch')];
+    expect(weekOf(recordsWith({ vitals })).vitals).toMatchObject([
+      { of: 'Fasting', average: { value: 95 } },
+      { of: 'After meal', average: { value: 150 } },
+    ]);
+  });
+
   test('put each task and each expense in exactly one week', () => {
     const spans = fc.array(fc.tuple(anyDay, fc.integer({ min: 1, max: 9 })), { maxLength: 8 });
     holds(
