@@ -1,18 +1,22 @@
 import type { ReminderOccurrence } from '@/rules/agenda/schema';
 import * as changes from '@/rules/health/changes';
-import type { LabDraft, VitalFields } from '@/rules/health/draft';
-import type { ReportChoice } from '@/rules/health/report/contents';
+import type { VitalFields } from '@/rules/health/draft';
+import type { LabFields } from '@/rules/health/labDraft';
+import { FIRST_OPTIONS, type ReportChoice } from '@/rules/health/report/contents';
 import { type Report, writeReport } from '@/rules/health/report/report';
 import type { ReportConventions } from '@/rules/health/report/style';
-import { VITAL_NAMES } from '@/rules/health/units';
+import type { ReportOptions } from '@/rules/health/schema';
+import { type Unit, VITAL_NAMES, type VitalType } from '@/rules/health/units';
 import { settleView, viewShowing } from '@/rules/health/view';
+import { withSettings } from '@/rules/records/records';
+import { isSameData } from '@/rules/sameData';
 import { type Attached, commitAttaching } from './attachments';
 import { currentMoment } from './clock';
 import { deleteRecord } from './deleted';
 import { notifyError } from './errors/report';
 import { outgoingPath } from './files/wholeFiles';
 import { ports } from './ports';
-import { commit, currentRecords } from './records';
+import { changeSettings, commit, currentRecords } from './records';
 import { showVitals, useChosenVitals } from './viewState/health';
 import { yieldToUi } from './yieldToUi';
 
@@ -37,8 +41,14 @@ export function deleteVital(id: string): Promise<boolean> {
   return deleteRecord('vitals', id, ({ type }) => `${VITAL_NAMES[type]} reading`);
 }
 
+export function chooseChartUnit(type: VitalType, unit: Unit): Promise<boolean> {
+  return commit((records) =>
+    withSettings(records, { chartUnits: { ...records.settings.chartUnits, [type]: unit } }),
+  );
+}
+
 export function saveLabSummary(
-  draft: LabDraft,
+  draft: LabFields,
   id?: string,
   attached?: Attached,
 ): Promise<boolean> {
@@ -49,6 +59,11 @@ export function saveLabSummary(
 
 export function deleteLabSummary(id: string): Promise<boolean> {
   return deleteRecord('labSummaries', id, ({ title }) => title);
+}
+
+export function rememberReport(report: ReportOptions): void {
+  if (!isSameData(report, currentRecords().settings.report ?? FIRST_OPTIONS))
+    void changeSettings({ report });
 }
 
 async function prepareReport(

@@ -3,25 +3,26 @@ import { type ReactNode, useEffect, useMemo, useState } from 'react';
 import { MedicinesTab } from '@/app/medicines/MedicinesTab';
 import type { RouteProps } from '@/app/navigation/routes';
 import { Button } from '@/components/common/Button';
+import { useFormat } from '@/components/common/format';
 import { useTheme } from '@/components/common/theme';
 import { AddButton, BackButton } from '@/components/ui/Dock';
 import { Screen } from '@/components/ui/Screen';
 import { Segmented } from '@/components/ui/Segmented';
-import { lastUnit } from '@/rules/health/readings';
 import { VITAL_NAMES } from '@/rules/health/units';
 import { settleView } from '@/rules/health/view';
-import { unitName } from '@/rules/health/wording';
 import { currentMedicines } from '@/rules/medicines/overview';
 import { countOf, joinDetails } from '@/rules/words';
 import { useCalendarDay } from '@/stores/clock';
 import { useAllRecords } from '@/stores/records';
 import { showVitals, useChosenVitals } from '@/stores/viewState/health';
+import { describeLatest } from './describeTrend';
 import { Disclaimer } from './Disclaimer';
 import { LabsTab } from './LabsTab';
 import { VitalsTab } from './VitalsTab';
 
 export function HealthScreen({ navigation }: RouteProps<'Health'>): ReactNode {
   const { largeText } = useTheme();
+  const format = useFormat();
   const records = useAllRecords();
   const today = useCalendarDay();
   const chosen = useChosenVitals();
@@ -34,8 +35,9 @@ export function HealthScreen({ navigation }: RouteProps<'Health'>): ReactNode {
   const labCount = records.labSummaries.size;
   const aboutLabs =
     labCount > 0 ? countOf(labCount, 'lab summary', 'lab summaries') : 'Lab summaries';
-  const unit = unitName(lastUnit(records, type));
-  const aboutVitals = largeText ? `In ${unit}` : joinDetails(VITAL_NAMES[type], unit);
+  const latest = describeLatest(records, type, format);
+  // With large text, the picker just below names the vital.
+  const aboutVitals = joinDetails(!(largeText && latest) && VITAL_NAMES[type], latest?.detail);
 
   // The next visit opens on the present again.
   useEffect(() => () => showVitals({ back: 0 }), []);
@@ -61,7 +63,7 @@ export function HealthScreen({ navigation }: RouteProps<'Health'>): ReactNode {
   return (
     <Screen
       eyebrow={tab.about}
-      title="Health"
+      title={(shown === 'vitals' && latest?.headline) || 'Health'}
       aside={
         <Button
           label="Report"

@@ -3,21 +3,22 @@ import { StyleSheet } from 'react-native';
 import { AttachField } from '@/app/attachments/AttachField';
 import { useAttachments } from '@/app/attachments/useAttachments';
 import type { RouteProps } from '@/app/navigation/routes';
+import { useFormat } from '@/components/common/format';
 import { DateField, TextField, TitleField } from '@/components/ui/form/fields';
 import { FormScreen } from '@/components/ui/form/FormScreen';
 import { useForm } from '@/components/ui/form/useForm';
-import { type LabDraft, labDraftSchema } from '@/rules/health/draft';
-import { currentMoment } from '@/stores/clock';
+import { labDraftSchema, toLabDraft } from '@/rules/health/labDraft';
+import { later } from '@/rules/time/days';
 import { deleteLabSummary, saveLabSummary } from '@/stores/health';
 import { currentRecords } from '@/stores/records';
 import { Disclaimer } from './Disclaimer';
+import { ResultsField } from './ResultsField';
 
 export function LabForm({ route }: RouteProps<'LabForm'>): ReactNode {
   const [lab] = useState(() => currentRecords().labSummaries.get(route.params?.id ?? ''));
-  const form = useForm(
-    labDraftSchema,
-    (): LabDraft =>
-      lab ?? { title: '', date: currentMoment().today, summary: '', documentId: null },
+  const { decimalMark, today, calendarDay } = useFormat();
+  const form = useForm(labDraftSchema(decimalMark, later(calendarDay, lab?.date ?? today)), () =>
+    toLabDraft(lab ?? { title: '', date: today, summary: '', documentId: null }, decimalMark),
   );
   const attachments = useAttachments('labSummaries', lab?.id);
   return (
@@ -36,9 +37,10 @@ export function LabForm({ route }: RouteProps<'LabForm'>): ReactNode {
         {...form.field('title')}
       />
       <DateField label="Date" {...form.field('date')} />
+      <ResultsField {...form.field('results')} />
       <TextField
         label="Summary"
-        placeholder="The results, and what was said about them"
+        placeholder="What the test showed, and what was said"
         multiline
         style={styles.summary}
         {...form.field('summary')}
@@ -48,4 +50,4 @@ export function LabForm({ route }: RouteProps<'LabForm'>): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ summary: { minHeight: 180, maxHeight: 320 } });
+const styles = StyleSheet.create({ summary: { minHeight: 140, maxHeight: 320 } });

@@ -8,13 +8,17 @@ import { Button } from '@/components/common/Button';
 import { useFormat } from '@/components/common/format';
 import { Icon } from '@/components/icons/Icon';
 import { EmptyState, NoMatches } from '@/components/ui/EmptyState';
+import { Fold } from '@/components/ui/Fold';
 import { List } from '@/components/ui/List';
 import { Row } from '@/components/ui/Row';
 import { needsSearch, SearchBox } from '@/components/ui/SearchBox';
+import { SectionTitle } from '@/components/ui/SectionTitle';
 import { SPACE } from '@/constants/sizes';
 import { documentsOf } from '@/rules/attachments/links';
 import { labsNewestFirst } from '@/rules/health/readings';
+import { type DatedResult, latestResults } from '@/rules/health/results';
 import type { LabSummary } from '@/rules/health/schema';
+import { formatResult, labText } from '@/rules/health/wording';
 import { filterByQuery } from '@/rules/search/filter';
 import { formatDay } from '@/rules/time/wording';
 import { joinDetails } from '@/rules/words';
@@ -24,8 +28,36 @@ import { useRecords } from '@/stores/records';
 /** More than a row can show, even on a tablet. */
 const EXCERPT_LENGTH = 280;
 
-function textOf({ title, summary, date }: LabSummary): string {
-  return `${title} ${summary} ${formatDay(date, 'long')}`;
+function textOf(lab: LabSummary): string {
+  return `${lab.title} ${labText(lab)} ${formatDay(lab.date, 'long')}`;
+}
+
+function nameOf({ name }: DatedResult): string {
+  return name;
+}
+
+function LatestResults({ results }: { results: readonly DatedResult[] }): ReactNode {
+  const navigation = useNavigation();
+  const format = useFormat();
+  const [open, setOpen] = useState(true);
+  if (results.length === 0) return null;
+  return (
+    <View style={styles.results}>
+      <Fold title="Latest results" count={results.length} open={open} onChange={setOpen} />
+      {open &&
+        results.map((result) => (
+          <Row
+            key={result.name}
+            title={result.name}
+            detail={format.nearDay(result.lab.date, 'short')}
+            figure={formatResult(result, format.decimalMark)}
+            endIcon={<Icon glyph={ChevronRight} size={18} tone="muted" />}
+            onPress={() => navigation.navigate('LabResult', { name: result.name })}
+          />
+        ))}
+      <SectionTitle title="Summaries" />
+    </View>
+  );
 }
 
 function LabRow({ lab }: { lab: LabSummary }): ReactNode {
@@ -34,7 +66,9 @@ function LabRow({ lab }: { lab: LabSummary }): ReactNode {
   const owner = { kind: 'labSummaries', id: lab.id } as const;
   const count = useAttachmentCount(owner);
   const attached = useRecords((records) => count === 1 && documentsOf(records, owner)[0]);
-  const excerpt = lab.summary.slice(0, EXCERPT_LENGTH).split(/\s*\n\s*/);
+  const excerpt = labText(lab, format.decimalMark)
+    .slice(0, EXCERPT_LENGTH)
+    .split(/\s*\n\s*/);
   return (
     <Row
       title={lab.title}
@@ -58,7 +92,8 @@ function LabRow({ lab }: { lab: LabSummary }): ReactNode {
 }
 
 export function LabsTab({ onAdd }: { onAdd(): void }): ReactNode {
-  const labs = labsNewestFirst(useRecords(({ labSummaries }) => labSummaries));
+  const table = useRecords(({ labSummaries }) => labSummaries);
+  const labs = labsNewestFirst(table);
   const [query, setQuery] = useState('');
   if (labs.length === 0) {
     return (
@@ -83,6 +118,9 @@ export function LabsTab({ onAdd }: { onAdd(): void }): ReactNode {
           data={found}
           keyExtractor={({ id }) => id}
           renderItem={({ item }) => <LabRow lab={item} />}
+          ListHeaderComponent={
+            <LatestResults results={filterByQuery(latestResults(table), query, nameOf)} />
+          }
         />
       ) : (
         <NoMatches query={query} />
@@ -91,4 +129,7 @@ export function LabsTab({ onAdd }: { onAdd(): void }): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ filter: { flexDirection: 'row', paddingBottom: SPACE.tight } });
+const styles = StyleSheet.create({
+  results: { gap: SPACE.tight, paddingBottom: SPACE.tight },
+  filter: { flexDirection: 'row', paddingBottom: SPACE.tight },
+});

@@ -13,6 +13,7 @@ import type { Reminder } from '@/rules/reminders/schema';
 import { useAllRecords } from '@/stores/records';
 
 interface RemindersSheetProps {
+  label: string;
   offered: Reminder[];
   first: string[];
   close(ids?: string[]): void;
@@ -22,17 +23,17 @@ function titleOf({ title }: Reminder): string {
   return title;
 }
 
-function RemindersSheet({ offered, first, close }: RemindersSheetProps): ReactNode {
+function RemindersSheet({ label, offered, first, close }: RemindersSheetProps): ReactNode {
   const format = useFormat();
   const records = useAllRecords();
   const [ids, setIds] = useState(first);
   return (
     <Sheet
-      title="Include the history of"
+      title="Include in the report"
       dock={<CancelOrDone onCancel={close} onDone={() => close(ids)} />}
     >
       <Shortlist
-        searchLabel="Search reminders"
+        searchLabel={`Search ${label.toLowerCase()}`}
         items={offered}
         textOf={titleOf}
         renderItem={(reminder) => (
@@ -56,21 +57,22 @@ function RemindersSheet({ offered, first, close }: RemindersSheetProps): ReactNo
   );
 }
 
-/** Chooses, by id, the reminders whose history goes into the report. */
+/** Chooses, by id, the medicines or reminders that go into the report. */
 export function RemindersField({
+  label,
   offered,
   value,
   onChange,
-}: FieldProps<string[]> & { offered: Reminder[] }): ReactNode {
+}: FieldProps<string[]> & { label: string; offered: Reminder[] }): ReactNode {
   async function choose(): Promise<void> {
     const ids = await openSheet<string[]>((close) => (
-      <RemindersSheet offered={offered} first={value} close={close} />
+      <RemindersSheet label={label} offered={offered} first={value} close={close} />
     ));
     if (ids) onChange(ids);
   }
-  if (offered.length === 0) return <PressField label="Reminders" text="None in this period" />;
+  if (offered.length === 0) return <PressField label={label} text="None in this period" />;
   const titles = offered.filter(({ id }) => value.includes(id)).map(titleOf);
-  return (
-    <PressField label="Reminders" text={titles.join(', ') || 'None chosen'} onPress={choose} />
-  );
+  const all = titles.length > 1 && titles.length === offered.length;
+  const text = all ? `All ${titles.length}` : titles.join(', ') || 'None chosen';
+  return <PressField label={label} text={text} onPress={choose} />;
 }

@@ -1,6 +1,7 @@
 import Printer from 'lucide-react-native/icons/printer';
 import Share from 'lucide-react-native/icons/share';
-import { type ReactNode, useMemo, useState } from 'react';
+import { type ReactNode, useEffect, useMemo, useState } from 'react';
+import type { RouteProps } from '@/app/navigation/routes';
 import { Button } from '@/components/common/Button';
 import { useFormat } from '@/components/common/format';
 import { useTheme } from '@/components/common/theme';
@@ -14,17 +15,18 @@ import { ScrollArea } from '@/components/ui/ScrollArea';
 import type { Span } from '@/rules/health/periods';
 import {
   entriesIn,
-  firstChoice,
+  FIRST_OPTIONS,
   hasContent,
-  type ReportChoice,
   type ReportPart,
   reportPeriod,
   tablesOf,
 } from '@/rules/health/report/contents';
+import type { ReportOptions } from '@/rules/health/schema';
 import { VITAL_NAMES, VITAL_TYPES } from '@/rules/health/units';
+import type { Day } from '@/rules/time/days';
 import { countOf } from '@/rules/words';
 import { useNow } from '@/stores/clock';
-import { printReport, shareReport } from '@/stores/health';
+import { printReport, rememberReport, shareReport } from '@/stores/health';
 import { useAllRecords } from '@/stores/records';
 import { Disclaimer } from './Disclaimer';
 import { RemindersField } from './RemindersField';
@@ -47,27 +49,50 @@ const TABLE_OPTIONS = [
   { value: 'months', label: 'One line a month', detail: 'Averages, ranges and totals' },
 ] as const;
 
-export function ReportScreen(): ReactNode {
+export function ReportScreen({ navigation }: RouteProps<'HealthReport'>): ReactNode {
   const format = useFormat();
   const { largeText } = useTheme();
   const records = useAllRecords();
   const { local, calendarDay: today } = useNow();
-  const [span, setSpan] = useState<Span | 'dates'>('month');
-  const [choice, setChoice] = useState(() => firstChoice(today));
+  const [options, setOptions] = useState(records.settings.report ?? FIRST_OPTIONS);
+  // Never remembered, or the next report would quietly stop short of today.
+  const [lastDay, setLastDay] = useState<Day>();
   const [busy, whileBusy] = useBusy();
-  const { period, parts } = choice;
+  const { span, from, leftOut } = options;
+  const period = useMemo(
+    () => (from ? { from, to: lastDay ?? today } : reportPeriod(span, today)),
+    [span, from, lastDay, today],
+  );
   const entries = useMemo(() => entriesIn(records, period, local), [records, period, local]);
+  const choice = { ...options, period };
   const backwards = period.to < period.from;
   const ready = hasContent(entries, choice);
-  const change = (changes: Partial<ReportChoice>): void =>
-    setChoice((current) => ({ ...current, ...changes }));
+  const medicineIds = entries.medicines.map(({ id }) => id);
+
+  // The name is saved on leaving or sending, and not letter by letter.
+  useEffect(
+    () => navigation.addListener('beforeRemove', () => rememberReport(options)),
+    [navigation, options],
+  );
+
+  function change(changes: Partial<ReportOptions>): void {
+    setOptions({ ...options, ...changes });
+    rememberReport({ ...options, ...changes });
+  }
 
   function changeSpan(next: Span | 'dates'): void {
-    setSpan(next);
-    if (next !== span) change({ period: reportPeriod(next === 'dates' ? 'month' : next, today) });
+    if (next !== 'dates') change({ span: next, from: undefined });
+    else if (!from) change({ from: reportPeriod('month', today).from });
+  }
+
+  function include(offered: string[], wanted: string[]): void {
+    change({
+      leftOut: [...new Set([...leftOut, ...offered])].filter((key) => !wanted.includes(key)),
+    });
   }
 
   function send(deliver: typeof printReport): Promise<void> {
+    rememberReport(options);
     return whileBusy(() => deliver(choice, format));
   }
 
@@ -79,8 +104,8 @@ export function ReportScreen(): ReactNode {
         key={part}
         label={label}
         text={count}
-        value={parts[part]}
-        onChange={(wanted) => change({ parts: { ...parts, [part]: wanted } })}
+        value={!leftOut.includes(part)}
+        onChange={(wanted) => include([part], wanted ? [part] : [])}
       />
     );
   }
@@ -118,29 +143,38 @@ export function ReportScreen(): ReactNode {
           placeholder="Optional"
           autoCapitalize="words"
           value={choice.name}
-          onChange={(name) => change({ name })}
+          onChange={(name) => setOptions({ ...options, name })}
         />
-        <SelectField label="Period" options={PERIOD_OPTIONS} value={span} onChange={changeSpan} />
-        {span === 'dates' && (
+        <SelectField
+          label="Period"
+          options={PERIOD_OPTIONS}
+          value={from ? 'dates' : span}
+          onChange={changeSpan}
+        />
+        {from !== undefined && (
           <>
-            <DateField
-              label="From"
-              value={period.from}
-              onChange={(from) => change({ period: { ...period, from } })}
-            />
+            <DateField label="From" value={period.from} onChange={(day) => change({ from: day })} />
             <DateField
               label="To"
               value={period.to}
               error={backwards ? 'The last day cannot be before the first.' : undefined}
-              onChange={(to) => change({ period: { ...period, to } })}
+              onChange={(day) => setLastDay(day === today ? undefined : day)}
             />
           </>
         )}
+        <RemindersField
+          label="Medicines"
+          offered={entries.medicines}
+          value={medicineIds.filter((id) => !leftOut.includes(id))}
+          onChange={(ids) => include(medicineIds, ids)}
+        />
         {VITAL_TYPES.map((type) =>
           partField(type, VITAL_NAMES[type], countOf(entries[type].length, 'reading')),
         )}
+        {partField('results', 'Latest results', countOf(entries.results.length, 'test'))}
         {partField('labs', 'Lab summaries', countOf(entries.labs.length, 'summary', 'summaries'))}
         <RemindersField
+          label="Reminders"
           offered={entries.reminders}
           value={choice.reminderIds}
           onChange={(reminderIds) => change({ reminderIds })}

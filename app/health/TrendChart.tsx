@@ -1,69 +1,72 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { LineChart, PLOT_HEIGHT } from '@/components/charts/LineChart';
+import { Button } from '@/components/common/Button';
 import { useFormat } from '@/components/common/format';
 import { Text } from '@/components/common/Text';
 import { themedStyles, useTheme } from '@/components/common/theme';
+import { Segmented } from '@/components/ui/Segmented';
+import { chooseOption } from '@/components/ui/sheets/chooseOption';
 import { NextButton, PreviousButton } from '@/components/ui/StepButtons';
-import { RADIUS, SPACE, TOUCH_TARGET } from '@/constants/sizes';
+import { RADIUS, SPACE } from '@/constants/sizes';
 import { daysAcross } from '@/rules/health/periods';
 import type { Trend } from '@/rules/health/trend';
-import { VITAL_NAMES } from '@/rules/health/units';
+import { UNITS_OF, VITAL_NAMES } from '@/rules/health/units';
 import type { VitalsView } from '@/rules/health/view';
 import { isSameData } from '@/rules/sameData';
 import { countOf } from '@/rules/words';
+import { chooseChartUnit } from '@/stores/health';
 import { showVitals } from '@/stores/viewState/health';
-import { describePeriod, describeReadout, formatPeriodDay } from './describeTrend';
+import { ChartCaption } from './ChartCaption';
+import { describeLines, describePeriod, describeReadout, formatPeriodDay } from './describeTrend';
+
+const SPAN_OPTIONS = [
+  { value: 'week', label: 'Week' },
+  { value: 'month', label: 'Month' },
+  { value: 'quarter', label: '3 months' },
+  { value: 'year', label: 'Year' },
+  { value: 'all', label: 'All' },
+] as const;
 
 interface TrendChartProps {
   trend: Trend & { hasEarlier: boolean };
   view: VitalsView;
 }
 
-/** The chart, under a line that names its period or reads out the touched point. */
+/** The chart, between its legend and the controls of its period. */
 export function TrendChart({ trend, view: { span, back } }: TrendChartProps): ReactNode {
   const styles = useStyles();
   const format = useFormat();
   const { largeText } = useTheme();
   // A touch belongs to the period it was made in, and lapses with it.
   const [touch, setTouch] = useState<{ period: Trend['period']; x?: number }>();
-  const { type, period, readings, series, stops, hasEarlier } = trend;
+  const { type, unit, period, readings, series, stops, hasEarlier } = trend;
   const dates = describePeriod(period, format.today);
   const touched = isSameData(touch?.period, period) ? touch?.x : undefined;
   const picked = stops.flatMap((stop) => (stop.x === touched ? stop.readings : []));
   const count = countOf(readings.length, 'reading');
   const readout = picked.length > 0 ? describeReadout(trend, picked, format) : undefined;
 
+  async function chooseSpan(): Promise<void> {
+    const chosen = await chooseOption('Period', SPAN_OPTIONS, span);
+    if (chosen) showVitals({ span: chosen, back: 0 });
+  }
+
   return (
     <>
-      <View style={styles.heading}>
-        {span !== 'all' && (
-          <PreviousButton
-            label="Earlier period"
-            small
-            disabled={!hasEarlier}
-            onPress={() => showVitals({ span, back: back + 1 })}
-          />
+      <ChartCaption captions={readout ? [readout] : describeLines(trend, format)}>
+        {UNITS_OF[type].length > 1 && (
+          <View style={styles.units}>
+            <Segmented
+              label="Unit of the chart"
+              options={UNITS_OF[type].map((value) => ({ value, label: value }))}
+              value={unit}
+              onChange={(chosen) => chooseChartUnit(type, chosen)}
+            />
+          </View>
         )}
-        <View style={styles.caption}>
-          <Text size={readout ? 'body' : 'label'} strong={!!readout} centered>
-            {readout?.headline ?? dates}
-          </Text>
-          {readout && (
-            <Text size="small" tone="muted" centered numberOfLines={largeText ? 3 : 1}>
-              {readout.detail}
-            </Text>
-          )}
-        </View>
-        {span !== 'all' && (
-          <NextButton
-            label="Later period"
-            small
-            disabled={back === 0}
-            onPress={() => showVitals({ span, back: back - 1 })}
-          />
-        )}
-      </View>
+      </ChartCaption>
       {series.length > 0 ? (
         <LineChart
           label={`${VITAL_NAMES[type]} chart, ${dates}, ${count}. Its figures follow.`}
@@ -82,18 +85,37 @@ export function TrendChart({ trend, view: { span, back } }: TrendChartProps): Re
           </Text>
         </View>
       )}
+      <View style={styles.period}>
+        <PreviousButton
+          label="Earlier period"
+          small
+          disabled={!hasEarlier}
+          onPress={() => showVitals({ span, back: back + 1 })}
+        />
+        <View style={styles.dates}>
+          <Button
+            label={dates}
+            spokenLabel={`Period: ${dates}`}
+            icon={largeText ? undefined : ChevronDown}
+            small
+            onPress={chooseSpan}
+          />
+        </View>
+        <NextButton
+          label="Later period"
+          small
+          disabled={back === 0}
+          onPress={() => showVitals({ span, back: back - 1 })}
+        />
+      </View>
     </>
   );
 }
 
 const useStyles = themedStyles((theme) => ({
-  heading: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACE.tight,
-    minHeight: TOUCH_TARGET,
-  },
-  caption: { flex: 1 },
+  units: { width: theme.largeText ? '100%' : '40%' },
+  period: { flexDirection: 'row', alignItems: 'center', gap: SPACE.tight },
+  dates: { flex: 1 },
   blank: {
     justifyContent: 'center',
     gap: SPACE.tight,

@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { RouteProps } from '@/app/navigation/routes';
 import { HistoryButton } from '@/app/reminders/HistoryButton';
@@ -8,7 +8,8 @@ import { DateField, TimeField, TitleField } from '@/components/ui/form/fields';
 import { FormScreen } from '@/components/ui/form/FormScreen';
 import { useForm } from '@/components/ui/form/useForm';
 import { SPACE } from '@/constants/sizes';
-import { toVitalDraft, vitalDraftSchema } from '@/rules/health/draft';
+import { SUGAR_CONTEXTS } from '@/rules/health/averages';
+import { toVitalDraft, valueInUnit, type VitalDraft, vitalDraftSchema } from '@/rules/health/draft';
 import { lastUnit } from '@/rules/health/readings';
 import { VITAL_NAMES, type VitalType } from '@/rules/health/units';
 import { later } from '@/rules/time/days';
@@ -23,7 +24,7 @@ import { VitalPicker } from './VitalPicker';
 
 const USUAL_CONTEXTS: Record<VitalType, string[]> = {
   bp: ['at rest', 'after exercise', 'after medicine'],
-  sugar: ['fasting', 'before meal', 'after meal', 'bedtime'],
+  sugar: Object.keys(SUGAR_CONTEXTS),
   weight: ['morning', 'evening'],
   sleep: ['night', 'nap', 'interrupted'],
 };
@@ -44,13 +45,20 @@ export function VitalForm({ route, navigation }: RouteProps<'VitalForm'>): React
     first,
   );
   const { type } = form.values;
+  const setAside = useRef<{ [Type in VitalType]?: Partial<VitalDraft> }>({});
 
+  // What was typed stays with its vital, and is back if the user returns to that.
   function changeType(next: VitalType): void {
-    if (next === type) return;
-    form.set({
-      type: next,
-      unit: next === first.type ? first.unit : lastUnit(currentRecords(), next),
-    });
+    const { value, unit, context } = form.values;
+    setAside.current[type] = { value, unit, context };
+    const blank = { value: '', unit: lastUnit(currentRecords(), next), context: '' };
+    form.set({ type: next, ...(setAside.current[next] ?? blank) });
+  }
+
+  function changeFigures(changes: Partial<VitalDraft>): void {
+    form.set(changes);
+    if (vital && changes.unit)
+      form.set({ value: valueInUnit(form.values, changes.unit, vital, decimalMark) });
   }
 
   return (
@@ -72,10 +80,14 @@ export function VitalForm({ route, navigation }: RouteProps<'VitalForm'>): React
       onDelete={vital && (() => deleteVital(vital.id))}
     >
       {!asked && <VitalPicker value={type} onChange={changeType} />}
-      <FigureFields key={type} form={form} autoFocus={first.systolic + first.value === ''} />
+      <FigureFields
+        key={type}
+        form={{ ...form, set: changeFigures }}
+        autoFocus={first.systolic + first.value === ''}
+      />
       <TitleField
         label="Context"
-        placeholder="Optional"
+        placeholder={USUAL_CONTEXTS[type][0]}
         autoCapitalize="none"
         {...form.field('context')}
       />

@@ -10,33 +10,46 @@ import { useFormat } from '@/components/common/format';
 import { useTheme } from '@/components/common/theme';
 import { Icon } from '@/components/icons/Icon';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { Hint } from '@/components/ui/Hint';
 import { List } from '@/components/ui/List';
 import { Row } from '@/components/ui/Row';
 import { SectionTitle } from '@/components/ui/SectionTitle';
-import { Segmented } from '@/components/ui/Segmented';
+import { StatTile, StatTiles } from '@/components/ui/StatTile';
 import { SPACE } from '@/constants/sizes';
+import { averagesOf } from '@/rules/health/averages';
 import type { Vital } from '@/rules/health/schema';
+import type { Trend } from '@/rules/health/trend';
 import { VITAL_NAMES } from '@/rules/health/units';
 import { viewedTrend, type VitalsView } from '@/rules/health/view';
-import { formatReading } from '@/rules/health/wording';
+import { describeGrain, formatReading } from '@/rules/health/wording';
 import { joinDetails } from '@/rules/words';
 import { useCalendarDay } from '@/stores/clock';
 import { useAllRecords } from '@/stores/records';
 import { showVitals } from '@/stores/viewState/health';
 import { describePulse } from './describeTrend';
-import { SpreadTable } from './SpreadTable';
 import { TrendChart } from './TrendChart';
 import { VitalPicker } from './VitalPicker';
 
 const ICONS = { bp: HeartPulse, sugar: Droplet, weight: Weight, sleep: Moon };
 
-const SPAN_OPTIONS = [
-  { value: 'week', label: 'Week' },
-  { value: 'month', label: 'Month' },
-  { value: 'quarter', label: '3 months' },
-  { value: 'year', label: 'Year' },
-  { value: 'all', label: 'All' },
-] as const;
+function Averages({ trend }: { trend: Trend }): ReactNode {
+  const { decimalMark } = useFormat();
+  const averages = useMemo(() => averagesOf(trend), [trend]);
+  const overall = trend.type === 'sleep' ? 'Average a day' : 'Average';
+  // Without an overall average to lead, each tile has to say what it is.
+  const suffix = averages[0]?.of ? ', average' : '';
+  const note = describeGrain(trend);
+  return (
+    <>
+      <StatTiles>
+        {averages.map(({ of = overall, average }, i) => (
+          <StatTile key={i} label={of + suffix} value={formatReading(average, decimalMark)} />
+        ))}
+      </StatTiles>
+      {note !== undefined && <Hint>{note}</Hint>}
+    </>
+  );
+}
 
 function ReadingRow({ vital }: { vital: Vital }): ReactNode {
   const navigation = useNavigation();
@@ -74,15 +87,9 @@ export function VitalsTab({ view, onAdd }: { view: VitalsView; onAdd(): void }):
             <View style={styles.stack}>
               {pickerScrolls && picker}
               <TrendChart trend={trend} view={view} />
-              <Segmented
-                label="Period"
-                options={SPAN_OPTIONS}
-                value={view.span}
-                onChange={(span) => showVitals({ span, back: 0 })}
-              />
               {newestFirst.length > 0 && (
                 <>
-                  <SpreadTable trend={trend} />
+                  <Averages trend={trend} />
                   <SectionTitle title="Readings" note={`${newestFirst.length}`} />
                 </>
               )}

@@ -1,13 +1,17 @@
 import type { Format } from '@/components/common/format';
 import { lengthOf, SPAN_DAYS } from '@/rules/health/periods';
 import type { Reading } from '@/rules/health/ranges';
+import { latestReading, readingsBetween } from '@/rules/health/readings';
 import type { Vital } from '@/rules/health/schema';
 import { averageReading, type Trend } from '@/rules/health/trend';
-import { formatReading } from '@/rules/health/wording';
+import type { VitalType } from '@/rules/health/units';
+import { formatReading, formatSpread } from '@/rules/health/wording';
+import type { Records } from '@/rules/records/records';
 import { type Day, daysBetween, type Period } from '@/rules/time/days';
 import { dayOf } from '@/rules/time/localTime';
 import { formatDay } from '@/rules/time/wording';
 import { joinDetails } from '@/rules/words';
+import type { Caption } from './ChartCaption';
 
 /** A day of a period. The year is left out only while the whole period is recent. */
 export function formatPeriodDay(day: Day, period: Period, today: Day): string {
@@ -26,11 +30,7 @@ export function describePulse({ pulse }: Reading): string | undefined {
 }
 
 /** What a touched point of the chart stands for: one reading, or the average of several. */
-export function describeReadout(
-  trend: Trend,
-  readings: Vital[],
-  format: Format,
-): { headline: string; detail: string } {
+export function describeReadout(trend: Trend, readings: Vital[], format: Format): Caption {
   const [first, last] = [readings[0]!, readings.at(-1)!];
   const shown = first === last ? first : averageReading(trend, readings);
   const headline = joinDetails(formatReading(shown, format.decimalMark), describePulse(shown));
@@ -38,5 +38,36 @@ export function describeReadout(
     return { headline, detail: joinDetails(format.time(first.at), first.context) };
 
   const dates = describePeriod({ from: dayOf(first.at), to: dayOf(last.at) }, format.today);
-  return { headline, detail: joinDetails(`Average of ${readings.length}`, dates) };
+  const ofSleep = dayOf(first.at) === dayOf(last.at) ? 'In all' : 'Average a day';
+  const what = trend.type === 'sleep' ? ofSleep : `Average of ${readings.length}`;
+  return { headline, detail: joinDetails(what, dates) };
+}
+
+/** Each line's name, with its lowest and highest. Pulse has no tile for its average. */
+export function describeLines({ series }: Trend, { decimalMark }: Format): Caption[] {
+  return series.map((line) => {
+    const [lowest, average, highest] = formatSpread(line, decimalMark);
+    const headline = [...new Set([lowest, highest])].join(' – ');
+    if (series.length === 1) return { headline, detail: 'Lowest to highest' };
+    const detail = line.figure === 'pulse' ? `Pulse, average ${average}` : line.name;
+    return { headline, detail, line };
+  });
+}
+
+/** The latest reading. For sleep it is that day's total, so that a nap does not hide the night. */
+export function describeLatest(
+  { vitals }: Records,
+  type: VitalType,
+  format: Format,
+): Caption | undefined {
+  const latest = latestReading(vitals, type);
+  if (!latest) return undefined;
+  if (type !== 'sleep')
+    return { headline: formatReading(latest, format.decimalMark), detail: format.time(latest.at) };
+  const day = dayOf(latest.at);
+  const total = averageReading(
+    { type, unit: 'h' },
+    readingsBetween(vitals, type, { from: day, to: day }),
+  );
+  return { headline: formatReading(total, format.decimalMark), detail: format.nearDay(day) };
 }

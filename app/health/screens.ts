@@ -2,6 +2,7 @@ import type { ReminderOccurrence } from '@/rules/agenda/schema';
 import type { Vital } from '@/rules/health/schema';
 import { HealthScreen } from './HealthScreen';
 import { LabForm } from './LabForm';
+import { LabResultScreen } from './LabResultScreen';
 import { ReportScreen } from './ReportScreen';
 import { VitalForm } from './VitalForm';
 
@@ -14,6 +15,7 @@ declare global {
         | { id?: string; prefill?: Partial<Omit<Vital, 'id'>>; asked?: ReminderOccurrence }
         | undefined;
       LabForm: { id?: string } | undefined;
+      LabResult: { name: string };
       HealthReport: undefined;
     }
   }
@@ -23,5 +25,6 @@ export const healthScreens = {
   Health: HealthScreen,
   VitalForm,
   LabForm,
+  LabResult: LabResultScreen,
   HealthReport: ReportScreen,
 };

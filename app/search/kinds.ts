@@ -11,7 +11,7 @@ import type { Format } from '@/components/common/format';
 import type { Glyph } from '@/components/icons/Icon';
 import { describeRhythm } from '@/rules/habits/wording';
 import { VITAL_NAMES } from '@/rules/health/units';
-import { formatReading } from '@/rules/health/wording';
+import { formatReading, labText } from '@/rules/health/wording';
 import { describeSchedule } from '@/rules/medicines/wording';
 import { categoryOf } from '@/rules/money/categories';
 import type { Expense, Refund } from '@/rules/money/schema';
@@ -178,11 +178,11 @@ export const RESULT_KINDS: { [Kind in SearchKind]: ResultKind<RowOf<Kind>> } = {
   labSummaries: {
     name: 'Lab summaries',
     route: 'LabForm',
-    describe: ({ title, date, summary }, { format }) => ({
+    describe: (lab, { format }) => ({
       icon: FlaskConical,
-      title,
-      when: format.nearDay(date),
-      body: summary,
+      title: lab.title,
+      when: format.nearDay(lab.date),
+      body: labText(lab, format.decimalMark),
     }),
   },
   expenses: {

@@ -180,11 +180,15 @@ export function recordsOf(life: Life, now: Moment, conventions = CONVENTIONS): R
     ),
     labSummaries: days
       .filter((_, i) => i % 120 === 30)
-      .map((date) => ({
+      .map((date, i) => ({
         id: make.newId(),
         title: 'Blood panel',
         date,
-        summary: 'HbA1c 5.4%, LDL 2.6 mmol/L, ferritin 88 µg/L.',
+        summary: 'Taken fasting. Ferritin to be tested next time.',
+        results: [
+          { name: 'HbA1c', value: (54 + (i % 3)) / 10, unit: '%' },
+          { name: 'LDL', value: (26 + (i % 4)) / 10, unit: 'mmol/L' },
+        ],
         documentId: null,
       })),
     ...billsPaidSince(first, BILLS.length, make),

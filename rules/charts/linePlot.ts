@@ -38,7 +38,7 @@ const MOST_STEPS = 4;
 export function roundLevels(lowest: number, highest: number): number[] {
   // A tiny difference must not fill the chart and look like a swing.
   const slack = Math.max(0, Math.max(1, highest * 0.03) - (highest - lowest)) / 2;
-  const [low, high] = [Math.max(0, lowest - slack), highest + slack];
+  const [low, high] = [Math.max(Math.min(0, lowest), lowest - slack), highest + slack];
   const least = (high - low) / MOST_STEPS;
   const power = 10 ** Math.floor(Math.log10(least));
   const step = power * ([1, 2, 5].find((size) => size * power >= least) ?? 10);

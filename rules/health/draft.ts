@@ -5,17 +5,16 @@ import type { Day } from '@/rules/time/days';
 import { atClock, clockOf, dayOf, type LocalTime } from '@/rules/time/localTime';
 import { countCharacters } from '@/rules/words';
 import { entryProblems, type Reading } from './ranges';
-import { type LabSummary, labSummarySchema, type Vital } from './schema';
-import { unitOf, VITAL_TYPES } from './units';
+import type { Vital } from './schema';
+import { convert, unitOf, UNITS, VITAL_TYPES } from './units';
+import { KEPT_DECIMALS } from './wording';
 
 const MAX_CONTEXT_LENGTH = 500;
-const MAX_SUMMARY_LENGTH = 20_000;
-const KEPT_DECIMALS = 6;
+export const NOT_AHEAD = 'Choose today or an earlier day.';
 
 export type VitalFields = Omit<Vital, 'id'>;
-export type LabDraft = Omit<LabSummary, 'id'>;
 
-function optionalText(noun: string, maxLength: number): v.GenericSchema<string> {
+export function optionalText(noun: string, maxLength: number): v.GenericSchema<string> {
   const message = `Keep the ${noun} to ${groupThousands(maxLength, '.')} characters or fewer.`;
   return v.pipe(
     v.string(),
@@ -105,7 +104,7 @@ export function vitalDraftSchema(
       else
         for (const { figure, message } of entryProblems(fieldsOf(input, mark), mark))
           refuse(figure, message);
-      if (input.day > lastDay) refuse('day', 'Choose today or an earlier day.');
+      if (input.day > lastDay) refuse('day', NOT_AHEAD);
     }),
     v.transform((draft) => fieldsOf(draft, mark)),
   );
@@ -134,7 +133,18 @@ export function toVitalDraft(
   };
 }
 
-export const labDraftSchema = v.object({
-  ...v.omit(labSummarySchema, ['id']).entries,
-  summary: optionalText('summary', MAX_SUMMARY_LENGTH),
-});
+/** The figure after a switch of unit. A saved one is converted, and one just typed is meant as typed. */
+export function valueInUnit(
+  draft: VitalDraft,
+  unit: string,
+  saved: Vital,
+  mark: DecimalMark,
+): string {
+  function savedIn(spelling: string): string {
+    const [from, to] = [unitOf(saved), unitOf({ type: saved.type, unit: spelling })];
+    const decimals = from === to ? KEPT_DECIMALS : UNITS[to].decimals;
+    return formatNumber(convert(Number(saved.value), from, to), mark, decimals);
+  }
+  const untouched = draft.type === saved.type && draft.value === savedIn(draft.unit);
+  return untouched ? savedIn(unit) : draft.value;
+}

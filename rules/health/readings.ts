@@ -47,15 +47,23 @@ export function latestReading(vitals: Table<Vital>, type?: VitalType): Vital | u
   return undefined;
 }
 
-/** The unit for a new reading, and the one in which the vital is charted. */
-export function lastUnit(
-  { settings, vitals }: Pick<Records, 'settings' | 'vitals'>,
-  type: VitalType,
-): Unit {
+type Source = Pick<Records, 'settings' | 'vitals'>;
+
+/** The unit for a new reading: the one used last, unless every reading in it has gone. */
+export function lastUnit({ settings, vitals }: Source, type: VitalType): Unit {
   const remembered = readUnit(type, settings.lastUnits?.[type] ?? '');
-  if (remembered) return remembered;
   const latest = latestReading(vitals, type);
-  return latest ? unitOf(latest) : UNITS_OF[type][0];
+  if (!latest) return remembered ?? UNITS_OF[type][0];
+  if (!remembered || remembered === unitOf(latest)) return unitOf(latest);
+  const inUse = vitals
+    .batches()
+    .some((batch) => batch.some((vital) => vital.type === type && unitOf(vital) === remembered));
+  return inUse ? remembered : unitOf(latest);
+}
+
+/** The unit of a vital's chart and averages. */
+export function chartUnit(source: Source, type: VitalType): Unit {
+  return readUnit(type, source.settings.chartUnits?.[type] ?? '') ?? lastUnit(source, type);
 }
 
 export const labsNewestFirst = memoize((labs: Table<LabSummary>): readonly LabSummary[] =>

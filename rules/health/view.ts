@@ -2,7 +2,7 @@ import type { Records } from '@/rules/records/records';
 import { type Day, earlier, later, type Period } from '@/rules/time/days';
 import { dayOf } from '@/rules/time/localTime';
 import { holds, periodOf, type Span, spanReaching } from './periods';
-import { firstReading, lastUnit, latestReading, readingsBetween } from './readings';
+import { chartUnit, firstReading, latestReading, readingsBetween } from './readings';
 import type { Vital } from './schema';
 import { type Trend, trendOf } from './trend';
 import { VITAL_TYPES, type VitalType } from './units';
@@ -62,7 +62,7 @@ export function viewedTrend(
   const readings = readingsBetween(source.vitals, type, asked);
   const period = span === 'all' && readings.length > 0 ? periodAround(readings, today) : asked;
   const trend = trendOf(
-    { type, unit: lastUnit(source, type), period, readings },
+    { type, unit: chartUnit(source, type), period, readings },
     source.settings.weekStart,
   );
   return { ...trend, hasEarlier: dayOf(first.at) < period.from };

@@ -1,10 +1,14 @@
 import { type DecimalMark, formatNumber } from '@/rules/decimals';
 import { formatMinutes } from '@/rules/time/wording';
 import type { Reading } from './ranges';
+import type { LabResult, LabSummary } from './schema';
 import type { Measure, Spread, Trend } from './trend';
 import { unitOf, UNITS } from './units';
 
 export const DISCLAIMER = 'For personal reference only. Not medical advice.';
+
+/** Enough to write any figure as it was typed. */
+export const KEPT_DECIMALS = 6;
 
 export const SPREAD_NAMES = ['Lowest', 'Average', 'Highest'];
 
@@ -44,4 +48,16 @@ export function describeGrain({ type, grain }: Trend): string | undefined {
   if (type === 'sleep' && grain === 'day') return 'Each day’s sleep is added up, naps included.';
   if (grain === 'reading') return undefined;
   return `The chart shows each ${grain}’s average and range.`;
+}
+
+/** "5.4%", "88 µg/L", "negative". */
+export function formatResult({ value, unit }: LabResult, mark: DecimalMark): string {
+  const figure = typeof value === 'number' ? formatNumber(value, mark, KEPT_DECIMALS) : value;
+  return unit === '' || unit === '%' ? figure + unit : `${figure} ${unit}`;
+}
+
+/** A summary's results, one to a line, and then its text. */
+export function labText({ results = [], summary }: LabSummary, mark: DecimalMark = '.'): string {
+  const lines = results.map((result) => `${result.name} ${formatResult(result, mark)}`);
+  return [...lines, summary].join('\n').trim();
 }

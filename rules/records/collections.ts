@@ -25,7 +25,7 @@ import { documentSchema, type StoredDocument } from '@/rules/documents/schema';
 import { type Habit, type HabitCheck, habitCheckSchema, habitSchema } from '@/rules/habits/schema';
 import { type LabSummary, labSummarySchema, type Vital, vitalSchema } from '@/rules/health/schema';
 import { VITAL_NAMES } from '@/rules/health/units';
-import { formatReading } from '@/rules/health/wording';
+import { formatReading, labText } from '@/rules/health/wording';
 import { bareAmount } from '@/rules/money/amount';
 import {
   type Category,
@@ -259,7 +259,7 @@ const DECLARED = {
     layout: scattered(),
     inBackups: 'required',
     affectsAlerts: false,
-    search: { text: ({ title, summary }) => `${title} ${summary}`, date: ({ date }) => date },
+    search: { text: (lab) => `${lab.title} ${labText(lab)}`, date: ({ date }) => date },
     references: [{ field: 'documentId', to: 'documents', onDelete: { set: null } }],
   },
   expenses: {

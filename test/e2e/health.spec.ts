@@ -34,9 +34,7 @@ test('a reading keeps its unit, survives a reload, and can be edited and deleted
   await app.fill('Blood sugar', '5,6');
   await app.tap('Fasting');
   await app.tap('Save');
-  await expect(
-    app.control('group', 'Blood sugar in mmol/L: lowest 5.6, average 5.8, highest 6.0'),
-  ).toBeVisible();
+  await expect(app.control('group', 'Lowest to highest: 5.6 – 6.0')).toBeVisible();
   await expect(app.text('108 mg/dL')).toBeVisible();
 
   await app.reload();
@@ -48,12 +46,12 @@ test('a reading keeps its unit, survives a reload, and can be edited and deleted
   await app.tap('5.6 mmol/L, Today 13:50 · fasting');
   await app.pick('Date', '2026-11-02');
   await app.tap('Save');
-  await expect(app.control('radio', '3 months')).toBeChecked();
+  await expect(app.button('Period: 10 Oct – 8 Jan')).toBeVisible();
   await app.tap(/^5.6 mmol\/L, Mon 2 Nov 2026/);
   await app.tap('Delete');
   await expect(app.control('img', /1 reading\./)).toBeVisible();
   await app.tap('Undo');
-  await expect(app.text('5.6 mmol/L')).toBeVisible();
+  await expect(app.button(/^5.6 mmol\/L/)).toBeVisible();
 });
 
 test('the chart reads out a touched point and pages back in time', async ({ app, page }) => {
@@ -77,7 +75,7 @@ test('the chart reads out a touched point and pages back in time', async ({ app,
   await expect(app.text('10 Nov – 9 Dec')).toBeVisible();
   await expect(app.text('141 / 91')).toBeVisible();
   await expect(app.button('Earlier period')).toBeDisabled();
-  await app.segment('Week');
+  await app.choose('Period', 'Week');
   await app.tap('Earlier period');
   await expect(app.text('No readings in this period')).toBeVisible();
 });
@@ -156,6 +154,7 @@ test('the report holds what was chosen', async ({ app, page, context }) => {
   const report = await context.newPage();
   await report.setContent(await readFile(await download.path(), 'utf8'));
   await expect(report.getByRole('heading', { level: 2 })).toHaveText([
+    'Averages',
     /^Blood pressure/,
     'Lab summaries',
     /^Tablets.*2 not recorded$/,

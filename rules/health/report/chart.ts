@@ -1,8 +1,8 @@
-import { type Marker, plotLines } from '@/rules/charts/linePlot';
+import { type Line, type Marker, plotLines } from '@/rules/charts/linePlot';
 import { type DecimalMark, formatNumber } from '@/rules/decimals';
 import { daysAcross, lengthOf } from '@/rules/health/periods';
-import type { Measure, Trend } from '@/rules/health/trend';
-import { VITAL_NAMES } from '@/rules/health/units';
+import type { Measure } from '@/rules/health/trend';
+import type { Period } from '@/rules/time/days';
 import { formatDay } from '@/rules/time/wording';
 import { type Html, markup } from './html';
 
@@ -18,7 +18,12 @@ export function legendOf({ color, marker }: Measure): Html {
 }
 
 /** The screen's chart as inline SVG, since a printed page can load nothing. */
-export function chartOf({ type, period, series }: Trend, mark: DecimalMark): Html {
+export function chartOf(
+  name: string,
+  period: Period,
+  series: (Line & { color: string })[],
+  mark: DecimalMark,
+): Html {
   const plot = plotLines(series, WIDTH, HEIGHT);
   const levels = plot.levels.map(
     ({ value, y }) =>
@@ -37,7 +42,7 @@ export function chartOf({ type, period, series }: Trend, mark: DecimalMark): Htm
       <path d="${markers}" fill="${color}"/>`,
   );
   return markup`
-    <svg role="img" aria-label="${VITAL_NAMES[type]} chart"
+    <svg role="img" aria-label="${name} chart"
       viewBox="${-GUTTER} 0 ${GUTTER + WIDTH} ${HEIGHT + AXIS_HEIGHT}">
       <path d="${plot.grid}" stroke="#ddd"/>${levels}${days}${lines}
     </svg>`;

@@ -1,7 +1,11 @@
+import { marksSince } from '@/rules/agenda/marks';
 import { holds, periodOf, type Span, SPAN_DAYS } from '@/rules/health/periods';
 import { labsNewestFirst, readingsBetween } from '@/rules/health/readings';
-import type { LabSummary, Vital } from '@/rules/health/schema';
+import { type DatedResult, resultsByName } from '@/rules/health/results';
+import type { LabSummary, ReportOptions, Vital } from '@/rules/health/schema';
 import { VITAL_TYPES, type VitalType } from '@/rules/health/units';
+import { type Medicine } from '@/rules/medicines/dose';
+import { medicinesByStatus } from '@/rules/medicines/overview';
 import type { Records } from '@/rules/records/records';
 import type { Reminder } from '@/rules/reminders/schema';
 import { slotsBetween, slotsUpTo } from '@/rules/reminders/slots';
@@ -18,33 +22,35 @@ import {
 /** About ten pages of tables. */
 const MOST_ROWS_BY_DEFAULT = 400;
 
-export type ReportPart = VitalType | 'labs';
-export type Tables = 'entries' | 'months';
+const PARTS = [...VITAL_TYPES, 'results', 'labs'] as const;
+export type ReportPart = (typeof PARTS)[number];
+export type Tables = NonNullable<ReportOptions['tables']>;
 
-export interface ReportChoice {
-  name: string;
-  period: Period;
-  parts: Record<ReportPart, boolean>;
-  reminderIds: string[];
-  /** Absent until the user chooses; see `tablesOf`. */
-  tables?: Tables;
-}
+export type ReportChoice = Omit<ReportOptions, 'span' | 'from'> & { period: Period };
+
+export const FIRST_OPTIONS: ReportOptions = {
+  name: '',
+  span: 'month',
+  leftOut: [],
+  reminderIds: [],
+};
 
 /** What a period has to offer. */
-export type Entries = Record<VitalType, Vital[]> & { labs: LabSummary[]; reminders: Reminder[] };
+export type Entries = Record<VitalType, Vital[]> & {
+  /** Those of each name, newest first. */
+  results: DatedResult[][];
+  labs: LabSummary[];
+  /** The current ones, and those that were due or taken in the period. */
+  medicines: Medicine[];
+  reminders: Reminder[];
+};
 
 export function reportPeriod(span: Span, today: Day): Period {
   return { from: periodOf(span, today).from, to: today };
 }
 
-/** Reminders can be about anything, so none is included until it is chosen. */
 export function firstChoice(today: Day): ReportChoice {
-  return {
-    name: '',
-    period: reportPeriod('month', today),
-    parts: { bp: true, sugar: true, weight: true, sleep: true, labs: true },
-    reminderIds: [],
-  };
+  return { ...FIRST_OPTIONS, period: reportPeriod(FIRST_OPTIONS.span, today) };
 }
 
 /** A time that has not come yet is no part of a reminder's history. */
@@ -65,8 +71,21 @@ function remindersDueIn(records: Records, period: Period, now: LocalTime): Remin
     .sort((a, b) => Number(!a.recurrence) - Number(!b.recurrence) || compareText(b.at, a.at));
 }
 
+/** Tests are months apart, so the latest are looked for in a year at least. */
+function resultsUpTo({ labSummaries }: Records, period: Period): DatedResult[][] {
+  const from = earlier(period.from, periodOf('year', period.to).from);
+  return [...resultsByName(labSummaries).values()]
+    .map((results) => results.filter(({ lab }) => lab.date <= period.to))
+    .filter(([latest]) => latest && latest.lab.date >= from);
+}
+
 export function entriesIn(records: Records, period: Period, now: LocalTime): Entries {
   const readings = (type: VitalType): Vital[] => readingsBetween(records.vitals, type, period);
+  const due = remindersDueIn(records, period, now);
+  const { scheduled, asNeeded, stopped } = medicinesByStatus(records, dayOf(now));
+  const wasInUse = (medicine: Medicine): boolean =>
+    due.includes(medicine) ||
+    marksSince(records.occurrenceMarks, medicine.id, period.from, period.to).length > 0;
   return {
     bp: readings('bp'),
     sugar: readings('sugar'),
@@ -75,20 +94,24 @@ export function entriesIn(records: Records, period: Period, now: LocalTime): Ent
     labs: labsNewestFirst(records.labSummaries)
       .filter(({ date }) => holds(period, date))
       .reverse(),
-    reminders: remindersDueIn(records, period, now),
+    results: resultsUpTo(records, period),
+    medicines: [...scheduled, ...asNeeded, ...stopped.filter(wasInUse)],
+    reminders: due.filter(({ dose }) => !dose),
   };
 }
 
-export function chosenEntries(entries: Entries, { parts, reminderIds }: ReportChoice): Entries {
+export function chosenEntries(entries: Entries, { leftOut, reminderIds }: ReportChoice): Entries {
   const chosen = {
     ...entries,
+    medicines: entries.medicines.filter(({ id }) => !leftOut.includes(id)),
     reminders: entries.reminders.filter(({ id }) => reminderIds.includes(id)),
   };
-  for (const part of [...VITAL_TYPES, 'labs'] as const) if (!parts[part]) chosen[part] = [];
+  for (const part of PARTS) if (leftOut.includes(part)) chosen[part] = [];
   return chosen;
 }
 
 export function hasContent(entries: Entries, choice: ReportChoice): boolean {
+  if (choice.period.to < choice.period.from) return false;
   return Object.values(chosenEntries(entries, choice)).some((rows) => rows.length > 0);
 }
 
@@ -98,7 +121,7 @@ export function tablesOf(records: Records, entries: Entries, choice: ReportChoic
   const chosen = chosenEntries(entries, choice);
   const readings = VITAL_TYPES.reduce((sum, type) => sum + chosen[type].length, 0);
   const { from, to } = choice.period;
-  const longHistory = chosen.reminders.some((reminder) => {
+  const longHistory = [...chosen.medicines, ...chosen.reminders].some((reminder) => {
     const end = atClock(to, END_OF_DAY);
     const [first = end] = slotsBetween(
       records,

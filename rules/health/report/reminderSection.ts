@@ -1,18 +1,53 @@
+import type { DecimalMark } from '@/rules/decimals';
 import { groupBy } from '@/rules/groupBy';
-import type { HistoryRow } from '@/rules/reminders/history';
-import { monthOf } from '@/rules/time/days';
-import { clockOf, dayOf } from '@/rules/time/localTime';
+import { amountAt } from '@/rules/medicines/dose';
+import { describeAmount } from '@/rules/medicines/wording';
+import type { Records } from '@/rules/records/records';
+import { type HistoryRow, reminderHistory } from '@/rules/reminders/history';
+import type { Reminder } from '@/rules/reminders/schema';
+import { titleAt } from '@/rules/reminders/titles';
+import { type Day, monthOf } from '@/rules/time/days';
+import { clockOf, dayOf, type LocalTime } from '@/rules/time/localTime';
 import { formatClock, formatDay, formatMonth } from '@/rules/time/wording';
-import { countOf } from '@/rules/words';
+import { countOf, joinDetails } from '@/rules/words';
 import type { Tables } from './contents';
-import { type Html, markup, table } from './html';
+import { type Content, type Html, markup, table } from './html';
 
 const ANSWERS = ['Done', 'Skipped', 'Not recorded'];
 
+type DoseRow = HistoryRow & { dose?: string };
+
 interface TitledHistory {
   title: string;
+  kind: 'Reminder' | 'Medicine' | 'As needed';
   /** From the earliest; never empty. */
-  rows: HistoryRow[];
+  rows: DoseRow[];
+}
+
+/** One history for each title that the reminder has had. */
+export function historiesOf(
+  records: Records,
+  reminder: Reminder,
+  from: Day,
+  to: LocalTime,
+  decimalMark: DecimalMark,
+): TitledHistory[] {
+  const history = reminderHistory(records, reminder, from, to).map((row) => {
+    const amount = amountAt(records, reminder, row.slot);
+    return { ...row, dose: amount && describeAmount(amount, decimalMark) };
+  });
+  const byTitle = groupBy(history.reverse(), ({ slot }) => titleAt(reminder, slot));
+  return [...byTitle].map(([title, rows]) => {
+    if (reminder.asNeeded && rows.every(({ mark }) => mark?.state === 'done'))
+      return { title, rows, kind: 'As needed' };
+    return { title, rows, kind: reminder.dose ? 'Medicine' : 'Reminder' };
+  });
+}
+
+/** Splits a history wherever the dose changed. */
+function stretchesOf(rows: DoseRow[]): DoseRow[][] {
+  const starts = rows.flatMap(({ dose }, i) => (i === 0 || dose !== rows[i - 1]!.dose ? i : []));
+  return starts.map((start, i) => rows.slice(start, starts[i + 1]));
 }
 
 /** No answer says nothing about whether it was done, so it is never called missed. */
@@ -30,12 +65,13 @@ function tally(history: HistoryRow[]): [done: number, skipped: number, unrecorde
   return [count('done'), count('skipped'), count()];
 }
 
-function daysTable(title: string, history: HistoryRow[], clock24: boolean): Html {
+function daysTable(title: string, history: DoseRow[], clock24: boolean): Html {
+  const doseChanged = stretchesOf(history).length > 1;
   const rows = [...groupBy(history, ({ slot }) => dayOf(slot))].map(([day, due]) => [
     formatDay(day, 'medium'),
     due.map(
       (row) =>
-        markup`<span class="answer"><b>${formatClock(clockOf(row.slot), clock24)}</b> ${answerOf(row, clock24)}</span> `,
+        markup`<span class="answer"><b>${formatClock(clockOf(row.slot), clock24)}</b> ${joinDetails(doseChanged && row.dose, answerOf(row, clock24))}</span> `,
     ),
   ]);
   return table('days', ['Date', markup`${title}<br><small>time due and answer</small>`], rows);
@@ -50,27 +86,54 @@ function monthsTable(title: string, history: HistoryRow[]): Html {
   return table('months', ['Month', markup`${title}<br><small>times due</small>`, ...ANSWERS], rows);
 }
 
-/** One line for each, so that a doctor sees every medicine without leafing through their tables. */
-export function remindersSummary(histories: TitledHistory[]): Html {
-  const lines = histories.map(({ title, rows }) => [
-    title,
-    ...[rows[0]!, rows.at(-1)!].map(({ slot }) => formatDay(dayOf(slot), 'short')),
-    rows.length,
-    ...tally(rows),
+function asNeededTable(title: string, history: DoseRow[], tables: Tables, clock24: boolean): Html {
+  if (tables === 'months') {
+    const months = [...groupBy(history, ({ slot }) => monthOf(dayOf(slot)))];
+    const counts = months.map(([month, taken]) => [formatMonth(month), taken.length]);
+    return table('months', ['Month', `${title}, times taken`], counts);
+  }
+  const rows = history.map(({ mark, dose }) => [
+    formatDay(dayOf(mark!.at), 'medium'),
+    formatClock(clockOf(mark!.at), clock24),
+    dose,
   ]);
-  const headings = ['Reminder', 'From', 'To', 'Times due', ...ANSWERS];
-  return markup`<section><h2>Reminders</h2>${table('summary', headings, lines)}</section>`;
+  return table('days', ['Date', 'Time', title], rows);
+}
+
+/** One line for each dose, in the order they were taken, so that a doctor need not leaf through the tables. */
+export function remindersSummary(histories: TitledHistory[]): Content {
+  const lines = histories
+    .filter(({ kind }) => kind !== 'As needed')
+    .flatMap(({ title, rows: history }) =>
+      stretchesOf(history).map((rows) => [
+        joinDetails(title, rows[0]!.dose),
+        ...[rows[0]!, rows.at(-1)!].map(({ slot }) => formatDay(dayOf(slot), 'short')),
+        rows.length,
+        ...tally(rows),
+      ]),
+    );
+  const headings = ['Name and dose', 'From', 'To', 'Times due', ...ANSWERS];
+  return (
+    lines.length > 1 &&
+    markup`<section><h2>Medicines and reminders</h2>${table('summary', headings, lines)}</section>`
+  );
 }
 
 export function reminderSection(
-  { title, rows: history }: TitledHistory,
+  { title, kind, rows: history }: TitledHistory,
   tables: Tables,
   clock24: boolean,
 ): Html {
   const [done, skipped, unrecorded] = tally(history);
+  if (kind === 'As needed')
+    return markup`
+      <section>
+        <h2>${title} <small>${kind}, taken ${countOf(done, 'time')}</small></h2>
+        ${asNeededTable(title, history, tables, clock24)}
+      </section>`;
   return markup`
     <section>
-      <h2>${title} <small>Reminder, due ${countOf(history.length, 'time')}: ${done} done, ${skipped} skipped, ${unrecorded} not recorded</small></h2>
+      <h2>${title} <small>${kind}, due ${countOf(history.length, 'time')}: ${done} done, ${skipped} skipped, ${unrecorded} not recorded</small></h2>
       ${tables === 'months' ? monthsTable(title, history) : daysTable(title, history, clock24)}
     </section>`;
 }

@@ -1,21 +1,24 @@
 import { documentsOf } from '@/rules/attachments/links';
-import { groupBy } from '@/rules/groupBy';
-import { lastUnit } from '@/rules/health/readings';
+import type { DecimalMark } from '@/rules/decimals';
+import { holds } from '@/rules/health/periods';
+import { chartUnit } from '@/rules/health/readings';
+import { chartsOfResults, type ResultChart } from '@/rules/health/results';
 import type { LabSummary } from '@/rules/health/schema';
 import { trendOf } from '@/rules/health/trend';
 import { VITAL_TYPES } from '@/rules/health/units';
-import { DISCLAIMER } from '@/rules/health/wording';
+import { DISCLAIMER, labText } from '@/rules/health/wording';
+import { currentMedicines } from '@/rules/medicines/overview';
 import type { Records } from '@/rules/records/records';
-import { reminderHistory } from '@/rules/reminders/history';
-import { titleAt } from '@/rules/reminders/titles';
-import { earlier, FIRST_DAY } from '@/rules/time/days';
+import { compareText, earlier, FIRST_DAY } from '@/rules/time/days';
 import { dayOf } from '@/rules/time/localTime';
 import type { Moment } from '@/rules/time/moment';
 import { formatDay } from '@/rules/time/wording';
 import { joinDetails } from '@/rules/words';
+import { chartOf } from './chart';
 import { chosenEntries, entriesIn, historyEnd, type ReportChoice, tablesOf } from './contents';
 import { type Html, markup } from './html';
-import { reminderSection, remindersSummary } from './reminderSection';
+import { averagesOverview, medicinesOverview, resultsOverview } from './overview';
+import { historiesOf, reminderSection, remindersSummary } from './reminderSection';
 import { type ReportConventions, STYLE } from './style';
 import { vitalSection } from './vitalSection';
 
@@ -25,18 +28,23 @@ export interface Report {
   html: string;
 }
 
-function labSection(records: Records, labs: LabSummary[]): Html {
-  const articles = labs.map(({ id, title, date, summary }) => {
+function labSection(records: Records, labs: LabSummary[], mark: DecimalMark): Html {
+  const articles = labs.map((lab) => {
+    const { id, title, date } = lab;
     const attached = documentsOf(records, { kind: 'labSummaries', id });
     return markup`
       <h3>${title} <small>${formatDay(date, 'short')}</small></h3>
-      <p class="written">${summary}</p>
+      <p class="written">${labText(lab, mark)}</p>
       ${attached.map(({ name }) => markup`<p class="quiet">Document, not included here: ${name}</p>`)}`;
   });
   return markup`<section><h2>Lab summaries</h2>${articles}</section>`;
 }
 
-/** The report for the doctor, as one page of HTML that loads nothing. */
+function resultSection({ name, unit, period, line }: ResultChart, mark: DecimalMark): Html {
+  return markup`<section class="together"><h2>${name} <small>${unit}</small></h2>${chartOf(name, period, [line], mark)}</section>`;
+}
+
+/** The report for the doctor, as HTML that loads nothing: an overview, and details from a new page. */
 export function writeReport(
   records: Records,
   choice: ReportChoice,
@@ -47,11 +55,10 @@ export function writeReport(
   const entries = chosenEntries(entriesIn(records, asked, now.local), choice);
   const tables = tablesOf(records, entries, choice);
   const types = VITAL_TYPES.filter((type) => entries[type].length > 0);
-  const histories = entries.reminders.flatMap((reminder) => {
-    const history = reminderHistory(records, reminder, asked.from, historyEnd(asked, now.local));
-    const byTitle = groupBy(history.reverse(), ({ slot }) => titleAt(reminder, slot));
-    return [...byTitle].map(([title, rows]) => ({ title, rows }));
-  });
+  const mark = conventions.decimalMark;
+  const histories = [...entries.medicines, ...entries.reminders]
+    .flatMap((each) => historiesOf(records, each, asked.from, historyEnd(asked, now.local), mark))
+    .sort((a, b) => compareText(a.rows[0]!.slot, b.rows[0]!.slot));
 
   const firstEntry = [
     ...types.map((type) => entries[type][0]?.at),
@@ -64,10 +71,24 @@ export function writeReport(
   const period = asked.from === FIRST_DAY ? { ...asked, from: firstEntry } : asked;
   const trends = types.map((type) =>
     trendOf(
-      { type, unit: lastUnit(records, type), period, readings: entries[type] },
+      { type, unit: chartUnit(records, type), period, readings: entries[type] },
       conventions.weekStart,
     ),
   );
+
+  const current = currentMedicines(records, now.calendarDay).filter((medicine) =>
+    entries.medicines.includes(medicine),
+  );
+  const hasOverview = current.length + trends.length + entries.results.length > 0;
+  const details = [
+    ...trends.map((trend) => vitalSection(trend, tables, conventions)),
+    entries.labs.length > 0 && labSection(records, entries.labs, mark),
+    ...entries.results
+      .flatMap((results) => chartsOfResults(results.filter(({ lab }) => holds(asked, lab.date))))
+      .map((chart) => resultSection(chart, mark)),
+    remindersSummary(histories),
+    ...histories.map((history) => reminderSection(history, tables, conventions.clock24)),
+  ].filter(Boolean);
 
   const name = `Health report ${period.from} to ${period.to}`;
   const dates = `${formatDay(period.from, 'short')} – ${formatDay(period.to, 'short')}`;
@@ -83,10 +104,10 @@ export function writeReport(
         <h1>Health report</h1>
         <p class="lead">${joinDetails(choice.name.trim(), dates)}</p>
         <p class="quiet">Self-recorded in Daykeep. Made on ${formatDay(now.calendarDay, 'short')}. ${DISCLAIMER}</p>
-        ${histories.length > 1 && remindersSummary(histories)}
-        ${trends.map((trend) => vitalSection(trend, tables, conventions))}
-        ${entries.labs.length > 0 && labSection(records, entries.labs)}
-        ${histories.map((history) => reminderSection(history, tables, conventions.clock24))}
+        ${medicinesOverview(records, current, asked, conventions, now)}
+        ${averagesOverview(trends, conventions)}
+        ${resultsOverview(entries.results, conventions)}
+        ${details.length > 0 && markup`<div class="${hasOverview && 'details'}">${details}</div>`}
       </body>
     </html>`;
   return { name, html: page.markup };

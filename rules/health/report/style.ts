@@ -1,4 +1,5 @@
 import type { DecimalMark } from '@/rules/decimals';
+import { DISCLAIMER } from '@/rules/health/wording';
 import { markup } from './html';
 
 /** How this user writes numbers and times. */
@@ -12,6 +13,7 @@ export interface ReportConventions {
 export const STYLE = markup`<style>
 @page {
   margin: 15mm;
+  @bottom-left { content: "${DISCLAIMER}"; font: 8pt sans-serif; color: #555; }
   @bottom-right { content: counter(page) " / " counter(pages); font: 8pt sans-serif; color: #555; }
 }
 body { max-width: 190mm; margin: 0 auto; color: #111; overflow-wrap: anywhere;
@@ -38,5 +40,11 @@ th { border-color: #777; color: #555; font-size: 8.5pt; }
 th:first-child { width: 22%; }
 .readings th:last-child { width: 28%; }
 .readings th:nth-child(2) { width: 11%; }
+.overview td { padding-top: 2.5pt; padding-bottom: 2.5pt; font-size: 10.5pt; }
+.overview th:first-child { width: 25%; }
+.overview small { display: inline-block; }
+.details { page-break-before: always; }
+.summary th:first-child { width: 28%; }
+.summary th:nth-child(n + 4) { width: 11%; }
 .answer { display: inline-block; min-width: 48%; padding-right: 1%; }
 </style>`;

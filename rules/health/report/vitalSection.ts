@@ -1,5 +1,6 @@
 import type { DecimalMark } from '@/rules/decimals';
 import { groupBy } from '@/rules/groupBy';
+import { averagesOf } from '@/rules/health/averages';
 import type { Vital } from '@/rules/health/schema';
 import { type Measure, spreadOf, type Trend } from '@/rules/health/trend';
 import { convert, type Unit, unitOf, VITAL_NAMES } from '@/rules/health/units';
@@ -59,12 +60,21 @@ function spreadCell(readings: Vital[], measure: Measure, mark: DecimalMark): Con
   return markup`${average} <small>(${lowest} – ${highest})</small>`;
 }
 
-function monthsTable({ readings, series }: Trend, mark: DecimalMark): Html {
-  const rows = [...groupBy(readings, ({ at }) => monthOf(dayOf(at)))].map(([month, group]) => [
-    formatMonth(month),
-    group.length,
-    ...series.map((measure) => spreadCell(group, measure, mark)),
-  ]);
+/** The readings that may share an average: all of them, or for sugar those of each context. */
+function groupsOf(trend: Trend): { of?: string; readings: Vital[] }[] {
+  return trend.type === 'sugar' ? averagesOf(trend) : [trend];
+}
+
+function monthsTable(trend: Trend, mark: DecimalMark): Html {
+  const { series } = trend;
+  const rows = [...groupBy(trend.readings, ({ at }) => monthOf(dayOf(at)))].flatMap(
+    ([month, all]) =>
+      groupsOf({ ...trend, readings: all }).map(({ of, readings }) => [
+        markup`${formatMonth(month)} <small>${of}</small>`,
+        readings.length,
+        ...series.map((measure) => spreadCell(readings, measure, mark)),
+      ]),
+  );
   const headings = series.map(
     ({ name, unit }) => markup`${name}, ${unitName(unit)}<br><small>average (range)</small>`,
   );
@@ -74,15 +84,17 @@ function monthsTable({ readings, series }: Trend, mark: DecimalMark): Html {
 export function vitalSection(trend: Trend, tables: Tables, conventions: ReportConventions): Html {
   const { type, unit, readings, series } = trend;
   const mark = conventions.decimalMark;
-  const spreads = series.map((line) => [
-    markup`${legendOf(line)} ${line.name}, ${unitName(line.unit)}`,
-    ...formatSpread(line, mark),
-  ]);
+  const spreads = groupsOf(trend).flatMap((group) =>
+    series.map((line) => [
+      markup`${legendOf(line)} ${group.of ?? line.name}, ${unitName(line.unit)}`,
+      ...formatSpread({ ...line, ...spreadOf(group.readings, line) }, mark),
+    ]),
+  );
   return markup`
     <section>
       <div class="together">
         <h2>${VITAL_NAMES[type]} <small>${joinDetails(unitName(unit), countOf(readings.length, 'reading'))}</small></h2>
-        ${chartOf(trend, mark)}
+        ${chartOf(VITAL_NAMES[type], trend.period, series, mark)}
         <p class="quiet">${describeGrain(trend)}</p>
         ${table('spreads', ['Whole period', ...SPREAD_NAMES], spreads)}
       </div>

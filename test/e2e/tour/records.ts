@@ -56,7 +56,13 @@ export function demandingRecords() {
       aBill({ name: 'Newspaper', active: false }),
     ],
     vitals: [aPressure(260, 160, { at: '2027-01-08T12:00', pulse: 180, context: long('Run', 60) })],
-    labSummaries: [aLabSummary({ title: long('Test'), summary: long('Result') })],
+    labSummaries: [
+      aLabSummary({
+        title: long('Test'),
+        summary: long('Result'),
+        results: [{ name: 'LDL', value: 2.6, unit: 'mmol/L' }],
+      }),
+    ],
     notes: [
       aNote({ title: long('Letter'), body: long('Reply'), pinned: true }),
       aChecklist([long('Gift'), '+Stamps'], { title: long('List'), pinned: true }),

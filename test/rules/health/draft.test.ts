@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import * as v from 'valibot';
-import { labDraftSchema, toVitalDraft, vitalDraftSchema } from '@/rules/health/draft';
+import { toVitalDraft, valueInUnit, vitalDraftSchema } from '@/rules/health/draft';
+import { labDraftSchema, toLabDraft } from '@/rules/health/labDraft';
 import { aLabSummary, aReading } from '../../support/healthBuilders';
 
 function submit(type, typed, mark = '.') {
@@ -74,13 +75,53 @@ test('opening a reading and saving it changes no value', () => {
   );
 });
 
-test('a lab summary needs a title, and has a limit', () => {
-  const { issues } = v.safeParse(
-    labDraftSchema,
-    aLabSummary({ title: ' ', summary: 'x'.repeat(20_001) }),
-  );
+test('a switch of unit converts a saved figure and back, but not one just typed', () => {
+  const saved = aReading('weight', 80.25, 'kg');
+  const draft = toVitalDraft(saved, ',');
+  expect(valueInUnit(draft, 'lb', saved, ',')).toBe('176,9');
+  expect(valueInUnit({ ...draft, value: '176,9', unit: 'lb' }, 'kg', saved, ',')).toBe('80,25');
+  expect(valueInUnit({ ...draft, value: '175' }, 'lb', saved, ',')).toBe('175');
+});
+
+const submitLab = (fields, mark = '.') =>
+  v.safeParse(labDraftSchema(mark, '2027-01-08'), aLabSummary({ results: [], ...fields }));
+
+test('a lab summary needs a title, a day that has come and whole results, and has a limit', () => {
+  const { issues } = submitLab({
+    title: ' ',
+    date: '2027-12-01',
+    summary: 'x'.repeat(20_001),
+    results: [{ name: 'LDL', value: ' ', unit: '' }],
+  });
   expect(issues.map(({ message }) => message)).toEqual([
     'Enter a title.',
+    'Choose today or an earlier day.',
     'Keep the summary to 20,000 characters or fewer.',
+    'A result is not complete.',
   ]);
+});
+
+test.each([
+  [' 2,6 ', 'mmol/L', 2.6, 'mmol/L'],
+  ['5.4%', '', 5.4, '%'],
+  ['100 mg/dL', 'mmol/L', 100, 'mg/dL'],
+  ['-2.5', '', -2.5, ''],
+  ['<5', 'mg/L', '<5', 'mg/L'],
+  ['1:80', '', '1:80', ''],
+])('the result "%s" in "%s"', (typed, typedUnit, value, unit) => {
+  const results = [
+    { name: 'Test', value: typed, unit: typedUnit },
+    { name: '', value: '', unit: '' },
+  ];
+  expect(submitLab({ results }).output.results).toEqual([{ name: 'Test', value, unit }]);
+});
+
+test('opening a lab summary and saving it changes no result', () => {
+  fc.assert(
+    fc.property(fc.integer({ min: -9000, max: 900_000 }), fc.constantFrom('.', ','), (n, mark) => {
+      const results = [{ name: 'TSH', value: n / 1000, unit: 'mU/L' }];
+      expect(submitLab(toLabDraft({ results }, mark), mark).output.results).toEqual(results);
+    }),
+    { seed: 6, numRuns: 100 },
+  );
 });

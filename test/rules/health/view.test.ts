@@ -20,7 +20,7 @@ test('5.5 mmol/L plots as 99 mg/dL, and the other way round', () => {
   const plotted = (settings) =>
     trend(vitals, {}, settings).series[0].points.map(({ average }) => average);
   expect(plotted()).toEqual([99, 108]);
-  expect(plotted({ lastUnits: { sugar: 'mmol/L' } })).toEqual([5.5, 6]);
+  expect(plotted({ chartUnits: { sugar: 'mmol/L' } })).toEqual([5.5, 6]);
 });
 
 test('points sit at their time, whatever order they were entered in', () => {
@@ -93,4 +93,10 @@ test('a view changes only as far as a saved reading needs', () => {
     span: 'quarter',
     back: 0,
   });
+});
+
+test('the chart leaves a unit with its last reading, unless that unit was chosen', () => {
+  const vitals = [aReading('weight', 80, 'kg')];
+  expect(trend(vitals, {}, { lastUnits: { weight: 'lb' } }).unit).toBe('kg');
+  expect(trend(vitals, {}, { chartUnits: { weight: 'lb' } }).unit).toBe('lb');
 });
