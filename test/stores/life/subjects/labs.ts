@@ -9,7 +9,7 @@ export function look({ records }) {
     name: draft.title,
     id,
     draft,
-    fields: { summary: draft.summary },
+    fields: { summary: draft.summary, results: JSON.stringify(draft.results ?? []) },
   }));
 }
 
@@ -28,6 +28,22 @@ export const actions = {
     plan: ({ id, name, draft }, { level }) => ({
       says: `write "Iron ${level}" in ${name}`,
       run: () => saveLabSummary({ ...draft, summary: `Iron ${level}` }, id),
+    }),
+  }),
+
+  addResult: changing('lab', {
+    weight: 4,
+    choices: { value: between(1, 99) },
+    plan: ({ id, name, draft }, { value }) => ({
+      says: `add the result Ferritin ${value} to ${name}`,
+      run: () =>
+        saveLabSummary(
+          {
+            ...draft,
+            results: [...(draft.results ?? []), { name: 'Ferritin', value, unit: 'µg/L' }],
+          },
+          id,
+        ),
     }),
   }),
 
