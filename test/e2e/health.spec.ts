@@ -73,7 +73,7 @@ test('the chart reads out a touched point and pages back in time', async ({ app,
 
   await app.tap('Earlier period');
   await expect(app.text('10 Nov – 9 Dec')).toBeVisible();
-  await expect(app.text('141 / 91')).toBeVisible();
+  await expect(app.button(/^141 \/ 91/)).toBeVisible();
   await expect(app.button('Earlier period')).toBeDisabled();
   await app.choose('Period', 'Week');
   await app.tap('Earlier period');

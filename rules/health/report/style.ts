@@ -44,7 +44,7 @@ th:first-child { width: 22%; }
 .overview th:first-child { width: 25%; }
 .overview small { display: inline-block; }
 .details { page-break-before: always; }
-.summary th:first-child { width: 28%; }
-.summary th:nth-child(n + 4) { width: 11%; }
+.summary th:first-child { width: 27%; }
+.summary th:nth-child(2), .summary th:nth-child(3) { width: 13%; }
 .answer { display: inline-block; min-width: 48%; padding-right: 1%; }
 </style>`;
