@@ -7,7 +7,7 @@ import { type HabitDay, habitDays } from '@/rules/habits/overview';
 import type { Habit } from '@/rules/habits/schema';
 import { type Average, averagesOf } from '@/rules/health/averages';
 import { holds } from '@/rules/health/periods';
-import { lastUnit, readingsBetween } from '@/rules/health/readings';
+import { chartUnit, readingsBetween } from '@/rules/health/readings';
 import { VITAL_TYPES } from '@/rules/health/units';
 import type { Medicine } from '@/rules/medicines/dose';
 import { medicinesByStatus, shareTaken } from '@/rules/medicines/overview';
@@ -97,7 +97,7 @@ function spendingOf(records: Records, { from }: Period): WeekSummary['spending']
 function vitalsOf(records: Records, period: Period): WeekSummary['vitals'] {
   return VITAL_TYPES.flatMap((type) => {
     const readings = readingsBetween(records.vitals, type, period);
-    const averages = averagesOf({ type, unit: lastUnit(records, type), readings });
+    const averages = averagesOf({ type, unit: chartUnit(records, type), readings });
     return averages.find(({ of }) => !of) ?? averages;
   });
 }
