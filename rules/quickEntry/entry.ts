@@ -16,10 +16,12 @@ import {
   type Log,
   LOG_TYPES,
   type LogChoices,
+  logHint,
   type LogType,
   readLog,
 } from './log';
 
+const FIRST_DAY = /^(?:start|begin|from)/i;
 const LEFT_IN_TITLE = 'Words that do not fit your own choices stay in the title.';
 
 /** What the user has done to the form. */
@@ -90,8 +92,9 @@ function understand(
   const isNamed = parts.some((part) => namesOnlyType(part.meaning));
   const isOpen =
     !chosen.type && !chosen.undated && !isNamed && (assumed.type ?? 'event') === 'event';
+  const isOneDay = parts.some((part) => part.meaning.day && !FIRST_DAY.test(part.words));
   // Several times and no day are a daily routine: a dose must not stop after its first day.
-  const isRoutine = (said.times ?? said.roughTimes)?.[1] && !meaning.day && !said.repeat;
+  const isRoutine = (said.times ?? said.roughTimes)?.[1] && !isOneDay && !said.repeat;
   return {
     ...said,
     ...(isOpen && guessType(title, { ...said, times: chosen.times ?? said.times })),
@@ -125,7 +128,7 @@ function entryOf(input: Input, context: EntryContext): Entry {
   const { plain, chosen, logged, assumed } = input;
   const line = logged.type === 'note' ? input.line : input.line.replace(/[\r\n\t]+/g, ' ');
   const log = logOf({ ...input, line }, context);
-  let hint: string | undefined;
+  let hint = log ? logHint(line, log, logged, context.now) : undefined;
   const { title, parts, meaning, doubt, unused } = readLine(log ? '' : line, context.now, {
     today: context.today,
     plain,
@@ -230,6 +233,7 @@ export function withPlainPart(entry: Entry, part: Part, context: EntryContext): 
 /** Changing a field that words had filled takes the recognised words out, and keeps what they said. */
 export function withChoices(entry: Entry, choices: Choices, context: EntryContext): Entry {
   const chosen = { ...entry.chosen, ...choices };
+  if (choices.kind) chosen.type = 'habit';
   if (choices.type) chosen.undated &&= choices.type === 'task';
   // An end that is too early stays on its date: the user is about to put the start right.
   if (chosen.endDay && (choices.endDay || chosen.nights === undefined)) {
@@ -245,6 +249,8 @@ export function withChoices(entry: Entry, choices: Choices, context: EntryContex
     ...entry.assumed,
     ...meaningOf(entry.parts),
     type: entry.type,
+    ...(entry.times[1] &&
+      entry.recurrence?.kind === 'daily' && { repeat: { kind: 'daily' as const } }),
     ...(allDay && { times: [] }),
   };
   return entryOf({ ...entry, line: entry.title, chosen, assumed }, context);

@@ -16,7 +16,7 @@ import type { TextRange } from '@/rules/textRanges';
 import type { Day } from '@/rules/time/days';
 import { dayOf, type LocalTime } from '@/rules/time/localTime';
 import { isPastSpending, readExpense, usualCategory } from '@/rules/typing/expenses';
-import { readPast } from '@/rules/typing/past';
+import { isAhead, readPast } from '@/rules/typing/past';
 import { LONGEST_LINE, readLine } from '@/rules/typing/readLine';
 import { readVital } from '@/rules/typing/vitals';
 
@@ -26,6 +26,8 @@ export type LogType = (typeof LOG_TYPES)[number];
 
 const NOTE_OPENING =
   /^\s*(?:note(?: to self)?(?: ?:| [–—-])|note to self\b,?|make a note(?: that\b|:)|(?=idea:))\s*/i;
+
+const PRICE_OR_TIME = / ((?:0?[6-9]|1\d|2[0-3])\.(?:[0-5]0|[14]5))\s*$/;
 
 export interface EntryContext extends MoneyStyle {
   now: LocalTime;
@@ -103,13 +105,16 @@ function expenseIn(text: string, setting: LogSetting): Log | null {
 
 function readingIn(text: string, setting: LogSetting): Log | null {
   const { chosen, records, now, decimalMark } = setting;
-  const past = readPast(tidy(text), { ...setting, done: true, timed: true });
+  // "Sleep 8 hours tonight" is a resolution.
+  const done = !!chosen.type || !/\bsleep\b/i.test(text);
+  const past = readPast(tidy(text), { ...setting, done, timed: true });
   const rest = past?.rest ?? '';
   // Once the vital is chosen, its figure is enough.
   const typed =
     readVital(rest, decimalMark) ??
     (chosen.type && readVital(`${chosen.reading?.type ?? 'bp'} ${rest}`, decimalMark));
-  if (!chosen.type && (!typed || isPlanned(typed.remark, now))) return null;
+  if (!chosen.type && (!typed || isAhead(past?.at ?? now, now) || isPlanned(typed.remark, now)))
+    return null;
   const { vital, remark = past?.words[0] ? rest : text } = typed ?? {};
   const type = chosen.reading?.type ?? vital?.type ?? 'bp';
   // Last night's sleep is this morning's reading.
@@ -140,6 +145,25 @@ function noteIn(text: string, { chosen }: LogSetting): Log | null {
     marks: marksOf(text, [opening.trim()]),
     draft: { body: text.slice(opening.length) },
   };
+}
+
+/** A word on what the line may have meant, and the record does not say. */
+export function logHint(
+  line: string,
+  log: Log,
+  chosen: LogChoices,
+  now: LocalTime,
+): string | undefined {
+  if (log.type === 'note') return undefined;
+  const { parts, unused } = readLine(
+    log.type === 'expense' ? log.draft.note : log.draft.context,
+    now,
+  );
+  const words = parts[0]?.words ?? unused;
+  if (words && line.includes(words)) return `“${words}” was not read as a date or time.`;
+  const clock =
+    log.type === 'expense' && !chosen.type && !isPastSpending(line) && PRICE_OR_TIME.exec(line);
+  return clock ? `If ${clock[1]} is a time, tap Event or Appointment.` : undefined;
 }
 
 const READERS = { note: noteIn, reading: readingIn, expense: expenseIn };

@@ -18,6 +18,9 @@ const SPENT = /^(?:i )?(?:just )?(?:spent|paid|bought|expense:?) /i;
 const STILL_TO_DO = new RegExp(`^${CHORE} `, 'i');
 /** Verbs that also name something bought, as in "book 12.99". */
 const ALSO_A_THING = /^(?:book|phone|post|pack|top up|deposit) (?:[a-z]+ )?\S*\d/i;
+/** Money that comes in, is owed or recurs. */
+const NOT_SPENT =
+  /\b(?:salary|wages|income|got paid|earned|received|sold|refund(?:ed)?|owe[sd]?|due|(?:a|per) (?:day|week|month|year))\b|^\S*\d\S* from /i;
 const NUMBERED = /\b(?:version|v|chapter|section|exercise|page|room|no\.?|at|by|from|to|until)$/i;
 
 /** By the ids of the categories that a new install has. */
@@ -69,6 +72,7 @@ export function readExpense(
   sure = false,
 ): TypedExpense | null {
   if (!sure && STILL_TO_DO.test(line) && !ALSO_A_THING.test(line)) return null;
+  if (!sure && NOT_SPENT.test(line) && !isPastSpending(line)) return null;
   const words = line
     .replace(SPENT, '')
     .replace(

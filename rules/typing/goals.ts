@@ -6,7 +6,7 @@ const AMOUNT = String.raw`(?:(at most|max|no more than|up to) |at least |for )?(
 const ANY_UNIT = '([a-z-]{1,20})';
 /** Before "every day" only these are counted, since "feed 2 cats every day" is no target. */
 const USUAL_UNIT = '(glasses|cups|pages|steps|km|miles|lit(?:re|er)s?|m?l|reps|words|portions)';
-const NOT_A_UNIT = /^(?:times?|x|days?|[ap]m|once|twice)$/;
+const NOT_A_UNIT = /^(?:times?|x|days?|[ap]m|once|twice|dollars|euros|pounds|quid|bucks)$/;
 const SUBSTANCE = '[a-z]+(?: [a-z]+)?';
 
 function goal([atMost, figure, unit, period]: Groups, { line, known }: Setting): Meaning | null {

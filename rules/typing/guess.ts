@@ -10,6 +10,7 @@ const APPOINTMENT = /\b(?:appointment|appt)\b/;
 const PRACTITIONER =
   /\b(?:dentist|doctor|dr|gp|physio|optician|therapist|hygienist|vet|haircut|hairdresser|barber|check-?up|(?:eye|blood|hearing) test)\b/;
 const MEETING = /^meeting\b|\bmeeting(?: with\b|[\d .]*$)/;
+const MEASURING = /\b(?:bp|blood (?:pressure|sugar)|glucose)\b/;
 const PRACTICE =
   /^(?:go (?:for a |to the )?|do )?(?:meditat(?:e|ion)|stretch|exercise|work ?out|gym|yoga|run|jog|walk|swim|read|journal|floss|practi[cs]e|study)\b/;
 const VICE =
@@ -50,7 +51,7 @@ export function guessType(title: string, meaning: Meaning): Meaning {
   if (times && MEETING.test(words)) return { type: 'event' };
   if (!times && namesAvoidance(words)) return { type: 'habit' };
   if (!repeat) return {};
-  if (MEDICINE.test(words)) return { type: 'reminder' };
+  if (MEDICINE.test(words) || MEASURING.test(words)) return { type: 'reminder' };
   const goesOn = !(until ?? span ?? count);
   const isHabit = PRACTICE.test(words)
     ? repeat.kind !== 'monthly'

@@ -19,8 +19,10 @@ function withRepeat(end: Meaning, setting: Setting): Meaning | null {
   const { known, line } = setting;
   if (known.repeat) return end;
   const [time, another] = known.times ?? known.roughTimes ?? [];
-  const isCourse = MEDICINE.test(line) || (known.type === 'reminder' && adjoinsPhrase(setting));
-  return another || (time && isCourse) ? { ...end, repeat: { kind: 'daily' } } : null;
+  const isCourse = MEDICINE.test(line)
+    ? time || /\btake\b/.test(line)
+    : time && known.type === 'reminder' && adjoinsPhrase(setting);
+  return another || isCourse ? { ...end, repeat: { kind: 'daily' } } : null;
 }
 
 function untilPhrase(core: string, lastDay: (words: string, today: Day) => Day | null): Phrase {

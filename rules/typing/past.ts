@@ -73,6 +73,11 @@ function pastDay(words: string, today: Day): Day | null {
   return addDays(today, back === 0 && words.startsWith('last') ? -7 : -back);
 }
 
+/** A few minutes are forgiven, since people round and a monitor has its own clock. */
+export function isAhead(moment: LocalTime, now: LocalTime): boolean {
+  return dayOf(moment) > dayOf(now) || moment > addMinutes(now, 30);
+}
+
 /** The latest moment that a time can mean. On an earlier day, "at 8" is in the morning. */
 function pastTime(
   words: string,
@@ -94,7 +99,7 @@ function pastTime(
   const moments = (day ? [day] : [addDays(dayOf(now), -1), dayOf(now)]).flatMap((date) =>
     (certain ? [minutes] : [minutes, minutes + NOON]).map((minute) => on(date, minute)),
   );
-  return moments.filter((moment) => moment <= now).at(-1) ?? moments[0]!;
+  return moments.filter((moment) => !isAhead(moment, now)).at(-1) ?? moments[0]!;
 }
 
 /** Reads "yesterday evening", "2 days ago" and "at 8am". Null if they name no real day or time. */

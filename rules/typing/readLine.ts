@@ -68,7 +68,7 @@ function wholeWords(pattern: string): RegExp {
 const LIKE_A_SCHEDULE = wholeWords(
   [
     String.raw`(?:every|each) (?:other |few |${NUMBER} )?(?:${SPAN_UNIT}|hour|min|minute|morning|evening|night)s?`,
-    `(?:once|twice|${NUMBER} \\w+) (?:a|per) ${SPAN_UNIT}`,
+    `(?:once|twice|${NUMBER}(?: \\w+)?) (?:a|per) ${SPAN_UNIT}`,
     '(?:hour|dai|night|(?:bi-?)?week|fortnight|month|quarter|year|annual)ly',
     `(?:for|in|within|after) (?:${NUMBER}|a few|a) ${SPAN_UNIT}s?|in ${DURATION}`,
     `(?:(?:${NUMBER}|a) ${SPAN_UNIT}s?|${DURATION}) (?:ago|before|after|later)`,

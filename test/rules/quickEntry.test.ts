@@ -123,6 +123,7 @@ describe('an expense, a reading or a note', () => {
 
 test.each([
   ['pills at 8am and 8pm', 'reminder | pills | 11 Jan 08:00 20:00 | Daily'],
+  ['pills from tomorrow at 8am and 8pm', 'reminder | pills | 11 Jan 08:00 20:00 | Daily'],
   ['pills tomorrow at 8am and 8pm', 'reminder | pills | 11 Jan 08:00 20:00'],
   ['dentist appointment tue', 'appointment | dentist appointment | 11 Jan-'],
 ])('picking a date keeps what “%s” implied', (line, outcome) => {

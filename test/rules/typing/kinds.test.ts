@@ -117,6 +117,8 @@ const KINDS = {
     'learn Welsh someday': 'task | learn Welsh | no date',
   },
   'routines and courses': {
+    'pills at 8am and 8pm starting tomorrow': 'reminder | pills | 9 Jan 08:00 20:00 | Daily',
+    'blood pressure every day 8am': 'reminder | blood pressure | 9 Jan 08:00 | Daily',
     'remind me to take medicine at 8am and 8pm':
       'reminder | take medicine | 8 Jan 08:00 20:00 | Daily',
     'remind me to call tomorrow at 8am and 8pm': 'reminder | call | 9 Jan 08:00 20:00',
@@ -145,6 +147,7 @@ const KINDS = {
   },
   readings: {
     'bp 131/84 at 8am': 'bp | 131/84 | 8 Jan 08:00',
+    'bp 131/84 at 2pm': 'bp | 131/84 | 8 Jan 14:00',
     'bp 131/84 at 11pm': 'bp | 131/84 | 7 Jan 23:00',
     'bp 131/84 last night at 10': 'bp | 131/84 | 7 Jan 22:00',
     'bp 131/84 last night at 2': 'bp | 131/84 | 8 Jan 02:00',
@@ -152,6 +155,8 @@ const KINDS = {
     'bp 128/82 felt dizzy': 'bp | 128/82 | felt dizzy',
     'bp 128/82 20 min after coffee': 'bp | 128/82 | 20 min after coffee',
     'bp 135/85 yesterday evening': 'bp | 135/85 | 7 Jan 18:00',
+    'sleep 8 hours tonight': 'task | sleep 8 hours | 8 Jan 20:00',
+    'weight 70kg on 3 march': 'task | weight 70kg | 3 Mar',
     'weight 70kg by 3 march': 'task | weight 70kg | 3 Mar',
     'Blood pressure 128 over 82, pulse 64': 'bp | 128/82 | 64',
     'bp 300/90': 'bp | 300/90',
@@ -175,6 +180,10 @@ test.each([
   'read 20 pages',
   'book dentist appointment',
   'stop standing order',
+  'Sam owes me $20',
+  'salary $2000',
+  '$50 from mum',
+  'electric bill $80 due',
   'sugar 2 bags',
   'watch "Friday"',
   'meet at 10 Downing Street',
@@ -201,6 +210,15 @@ test.each([
 ])('“%s” stays as typed, with a remark on “%s”', (line, words) => {
   expect(typed(line).hint).toContain(`“${words}” was not read`);
   expect(outcomeOf(line)).toBe(asTyped(line));
+});
+
+test.each([
+  ['spent 30 on taxi last week', '“last week” was not read as a date or time.'],
+  ['bp 128/82 2 months ago', '“2 months ago” was not read as a date or time.'],
+  ['train 10.30', 'If 10.30 is a time, tap Event or Appointment.'],
+  ['12.50 lunch yesterday', undefined],
+])('“%s” is recorded, with the remark %s', (line, hint) => {
+  expect(typed(line)).toMatchObject({ log: expect.anything(), hint });
 });
 
 test.each([
