@@ -51,7 +51,7 @@ function Averages({ trend }: { trend: Trend }): ReactNode {
   );
 }
 
-function ReadingRow({ vital }: { vital: Vital }): ReactNode {
+export function ReadingRow({ vital }: { vital: Vital }): ReactNode {
   const navigation = useNavigation();
   const format = useFormat();
   return (

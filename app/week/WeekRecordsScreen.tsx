@@ -1,5 +1,6 @@
 import { type ReactElement, type ReactNode, useMemo } from 'react';
 import { KINDS } from '@/app/agenda/kinds';
+import { ReadingRow } from '@/app/health/VitalsTab';
 import { describeSpent } from '@/app/money/Legend';
 import { TransactionList } from '@/app/money/MonthExpenses';
 import type { RouteProps } from '@/app/navigation/routes';
@@ -80,14 +81,7 @@ export function WeekRecordsScreen({ route, navigation }: RouteProps<'WeekRecords
       spending ? <TransactionList ledger={spending.week} ListEmptyComponent={NOTHING} /> : NOTHING,
     );
   const vital = vitals.find((each) => each.average.type === figure && each.of === of);
-  const rows = vital?.readings.map((reading) => (
-    <Row
-      key={reading.id}
-      title={formatReading(reading, format.decimalMark)}
-      detail={joinDetails(format.time(reading.at), reading.context)}
-      onPress={() => navigation.navigate('VitalForm', { id: reading.id })}
-    />
-  ));
+  const rows = vital?.readings.map((each) => <ReadingRow key={each.id} vital={each} />);
   const average = vital && `average ${formatReading(vital.average, format.decimalMark)}`;
   return page(VITAL_NAMES[figure], joinDetails(of, average), listOf(rows));
 }
