@@ -57,6 +57,7 @@ function toClock(hours: string, minutes = '0', half?: string): Clock | undefined
 
 /** "PM 7:12" and "下午7:12" as "7:12 pm", and the "9.33.45" after a date as "9:33". */
 function respellTime(text: string): string {
+  if (/^[\d:/.-]*$/.test(text)) return text;
   return text
     .normalize('NFKC')
     .replace(/上午|早上|凌晨|午前|오전|π\.μ\./, ' am ')

@@ -56,6 +56,7 @@ export class SheetReader {
     if (!this.columns.has(role)) return undefined;
     const sitting = (i: number): string => this.sheet.columns[i]!.sitting;
     const [own, all] = [this.columns.get(ownRole)!, this.columns.get(role)!];
+    if (own.length === 1 && all.length === 1) return this.cells(line, role)[0];
     const named = all.filter((i) => sitting(i) && sitting(i) === sitting(column));
     const open = all.filter((i) => !sitting(i) || !own.map(sitting).includes(sitting(i)));
     const inOrder = all.length === own.length ? all[own.indexOf(column)] : undefined;
