@@ -61,7 +61,7 @@ const useStyles = themedStyles(({ largeText }) => ({
     rowGap: SPACE.tight,
   },
   caption: { flexGrow: 1, maxWidth: '100%', paddingLeft: SPACE.tight },
-  lone: { flexBasis: largeText ? '100%' : 0 },
+  lone: largeText ? { width: '100%' } : { flexBasis: 0 },
   legend: { flexDirection: 'row', alignItems: 'center', gap: SPACE.tight },
   detail: { flexShrink: 1 },
 }));

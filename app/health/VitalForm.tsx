@@ -1,4 +1,4 @@
-import { type ReactNode, useRef, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { RouteProps } from '@/app/navigation/routes';
 import { HistoryButton } from '@/app/reminders/HistoryButton';
@@ -20,7 +20,7 @@ import { deleteVital, saveVital } from '@/stores/health';
 import { currentRecords } from '@/stores/records';
 import { Disclaimer } from './Disclaimer';
 import { FigureFields } from './FigureFields';
-import { VitalPicker } from './VitalPicker';
+import { useVitalSwitch, VitalPicker } from './VitalPicker';
 
 const USUAL_CONTEXTS: Record<VitalType, string[]> = {
   bp: ['at rest', 'after exercise', 'after medicine'],
@@ -45,15 +45,9 @@ export function VitalForm({ route, navigation }: RouteProps<'VitalForm'>): React
     first,
   );
   const { type } = form.values;
-  const setAside = useRef<{ [Type in VitalType]?: Partial<VitalDraft> }>({});
-
-  // What was typed stays with its vital, and is back if the user returns to that.
-  function changeType(next: VitalType): void {
-    const { value, unit, context } = form.values;
-    setAside.current[type] = { value, unit, context };
-    const blank = { value: '', unit: lastUnit(currentRecords(), next), context: '' };
-    form.set({ type: next, ...(setAside.current[next] ?? blank) });
-  }
+  const switchVital = useVitalSwitch(form);
+  const changeType = (next: VitalType): void =>
+    switchVital(next, { unit: lastUnit(currentRecords(), next) });
 
   function changeFigures(changes: Partial<VitalDraft>): void {
     form.set(changes);

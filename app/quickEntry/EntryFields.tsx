@@ -6,7 +6,7 @@ import type { Attachments } from '@/app/attachments/useAttachments';
 import { KindFields } from '@/app/habits/KindFields';
 import { Disclaimer } from '@/app/health/Disclaimer';
 import { FigureFields } from '@/app/health/FigureFields';
-import { VitalPicker } from '@/app/health/VitalPicker';
+import { useVitalSwitch, VitalPicker } from '@/app/health/VitalPicker';
 import { AmountFields } from '@/app/money/AmountFields';
 import { CategoryIcon } from '@/app/money/CategoryIcon';
 import { AlertField } from '@/app/planner/fields/AlertField';
@@ -128,9 +128,10 @@ export function ExpenseFields({
 export function ReadingFields(form: Fields<VitalDraft>): ReactNode {
   const { nearDay } = useFormat();
   const field = fieldsOf(form);
+  const switchVital = useVitalSwitch(form);
   return (
     <>
-      <VitalPicker {...field('type')} />
+      <VitalPicker value={form.values.type} onChange={switchVital} />
       <FigureFields key={form.values.type} form={{ ...form, field }} autoFocus={false} />
       <TextField
         label="Context"

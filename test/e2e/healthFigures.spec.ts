@@ -115,3 +115,14 @@ for (const textScale of [1, 2]) {
     expect(html).not.toContain('Weight');
   });
 }
+
+test('Quick Entry keeps a figure with its own vital too', async ({ app }) => {
+  await app.open();
+  await app.tap('Quick Entry');
+  await app.fill('Title', 'sugar 110 fasting');
+  await app.segment('Weight');
+  await expect(app.control('textbox', 'Weight')).toHaveValue('');
+  await expect(app.control('textbox', 'Context')).toHaveValue('');
+  await app.segment('Sugar');
+  await expect(app.control('textbox', 'Blood sugar')).toHaveValue('110');
+});
