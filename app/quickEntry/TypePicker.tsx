@@ -100,7 +100,6 @@ const useStyles = themedStyles((theme) => ({
     justifyContent: 'center',
     gap: SPACE.tight,
     minHeight: TOUCH_TARGET,
-    minWidth: TOUCH_TARGET,
     paddingHorizontal: SPACE.hair,
     borderRadius: RADIUS,
     borderLeftWidth: BORDER,
