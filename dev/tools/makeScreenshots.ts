@@ -28,7 +28,7 @@ const STRIPS: Record<string, Shot[]> = {
       press('button', 'Cancel'),
       press('button', 'Discard'),
       press('tab', 'Planner'),
-      press('radio', 'Week'),
+      press('radio', 'Month'),
     ],
     ['dark', press('tab', 'Habits')],
   ],
@@ -36,7 +36,7 @@ const STRIPS: Record<string, Shot[]> = {
     ['dark', press('button', /^Read 20 pages/)],
     ['light', press('button', 'Back'), press('tab', 'Money')],
     ['dark', press('tab', 'More'), press('button', /^Health/)],
-    ['light', press('button', 'Back'), press('button', /^Bills/)],
+    ['light', press('radio', 'Medicines')],
   ],
 };
 
@@ -49,6 +49,9 @@ async function openSample(browser: Browser): Promise<Page> {
   await page.goto(`${ORIGIN}/index.html`);
   await page.getByText('Nothing planned today').waitFor();
   await page.locator('#load-sample').dispatchEvent('click');
+  await page.getByRole('progressbar').waitFor();
+  // Done rows fold only when Today is opened afresh.
+  await page.reload();
   await page.getByRole('progressbar').waitFor();
   return page;
 }

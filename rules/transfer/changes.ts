@@ -55,7 +55,11 @@ export function removeImported(
     (left, name) => deleteRecords(left, name, rowsOf(rows, name).map(tableOf(left, name).keyOf)),
     replaceItems(records, heldVersions(records, plannerItems), replaced),
   );
-  const used = new Set([...rest.expenses.all(), ...rest.bills.all()].map((row) => row.categoryId));
+  const used = new Set(
+    [...rest.expenses.all(), ...rest.refunds.all(), ...rest.bills.all()].map(
+      (row) => row.categoryId,
+    ),
+  );
   const unused = categories.map(({ id }) => id).filter((id) => !used.has(id));
   return deleteRecords(rest, 'categories', unused);
 }
