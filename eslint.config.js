@@ -136,6 +136,6 @@ module.exports = defineConfig([
     ['{app,components}/**/*.{ts,tsx}', 'stores/clock.ts', 'stores/notes/noteDraft.ts'],
     ...LOCAL_DATES,
   ),
-  // One formats a local noon that it has just made; the other asks Date when Intl lacks the zone.
-  restrictSyntax(['rules/time/{wording,zones}.ts'], TIMERS),
+  // It asks Date when Intl lacks the zone.
+  restrictSyntax(['rules/time/zones.ts'], TIMERS),
 ]);

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useFormat } from '@/components/common/format';
 import { Tappable } from '@/components/common/Tappable';
 import { Text } from '@/components/common/Text';
-import { themedStyles } from '@/components/common/theme';
+import { themedStyles, useTheme } from '@/components/common/theme';
 import { Icon } from '@/components/icons/Icon';
 import { RADIUS, SPACE, TOUCH_TARGET } from '@/constants/sizes';
 import type { Day } from '@/rules/time/days';
@@ -13,6 +13,7 @@ import type { Day } from '@/rules/time/days';
 export function NothingPlanned({ day }: { day: Day }): ReactNode {
   const navigation = useNavigation();
   const styles = useStyles();
+  const { largeText } = useTheme();
   return (
     <Tappable
       label={`Nothing planned. Add on ${useFormat().day(day, 'long')}`}
@@ -23,7 +24,7 @@ export function NothingPlanned({ day }: { day: Day }): ReactNode {
         Nothing planned
       </Text>
       <Icon glyph={Plus} size={18} />
-      <Text size="label">Add</Text>
+      {!largeText && <Text size="label">Add</Text>}
     </Tappable>
   );
 }

@@ -1,6 +1,14 @@
-import { format } from 'date-fns/format';
 import { memoizeForGood } from '@/rules/memoize';
-import { dateOf, type Day, daysBetween, type Month, startOfMonth } from './days';
+import {
+  dateOf,
+  type Day,
+  daysBetween,
+  type Month,
+  startOfMonth,
+  toMonthNumber,
+  weekdayOf,
+  yearOf,
+} from './days';
 import type { Clock } from './localTime';
 
 const WEEKDAY_NAMES = [
@@ -12,6 +20,11 @@ const WEEKDAY_NAMES = [
   'Friday',
   'Saturday',
 ];
+
+const MONTH_NAMES =
+  'January February March April May June July August September October November December'.split(
+    ' ',
+  );
 
 const DAY_PATTERNS = {
   /** 8 Jan */
@@ -28,13 +41,26 @@ export function weekdayName(weekday: number, letters?: 1 | 3): string {
   return WEEKDAY_NAMES[weekday]!.slice(0, letters);
 }
 
+/** `d`, `do`, `yyyy`, and `E` or `M` three times for a short name, four in full and five for a letter. */
+function writeField(day: Day, field: string): string {
+  const date = dateOf(day);
+  if (field === 'd') return `${date}`;
+  if (field === 'do')
+    return `${date}${['st', 'nd', 'rd'][(date > 20 ? date % 10 : date) - 1] ?? 'th'}`;
+  if (field === 'yyyy') return `${yearOf(day)}`;
+  const name =
+    field[0] === 'E' ? weekdayName(weekdayOf(day)) : MONTH_NAMES[toMonthNumber(day) % 12]!;
+  return name.slice(0, [3, undefined, 1][field.length - 3]);
+}
+
+// date-fns's formatter would take the app over its size limit, and needs a local Date.
 const dayWriter = memoizeForGood((pattern: string) =>
   memoizeForGood((day: Day) =>
-    format(new Date(+day.slice(0, 4), +day.slice(5, 7) - 1, dateOf(day), 12), pattern),
+    pattern.replace(/do?|yyyy|E{3,5}|M{3,5}/g, (field) => writeField(day, field)),
   ),
 );
 
-/** Writes a day with a date-fns pattern. */
+/** Writes a day by a pattern such as `EEE d MMM`. */
 export function formatDayAs(day: Day, pattern: string): string {
   return dayWriter(pattern)(day);
 }
@@ -59,7 +85,7 @@ export function formatDayDistance(day: Day, today: Day): string {
   return days > 0 ? `in ${days} days` : `${-days} days ago`;
 }
 
-/** "January 2027", unless another date-fns pattern is given. */
+/** "January 2027", unless another pattern is given. */
 export function formatMonth(month: Month, pattern = 'MMMM yyyy'): string {
   return formatDayAs(startOfMonth(month), pattern);
 }

@@ -12,7 +12,7 @@ test('a task moves to tomorrow in two taps, and anywhere else from the same shee
   await app.open({ records: recordsWith({ plannerItems: [anItem()] }) });
   await app.tap('Move Pick up parcel');
   await app.tap('Tomorrow');
-  await expect(app.text('Moved to tomorrow')).toBeVisible();
+  await expect(app.text('Moved Pick up parcel to tomorrow')).toBeVisible();
   await expect(app.button('Tomorrow, 1')).toBeVisible();
 
   await app.tap('Undo');
@@ -23,7 +23,7 @@ test('a task moves to tomorrow in two taps, and anywhere else from the same shee
   await app.tap('Move Pick up parcel');
   await app.tap('Pick a date…');
   await app.answerPicker('2027-01-20');
-  await expect(app.text('Moved to Wed 20 Jan')).toBeVisible();
+  await expect(app.text('Moved Pick up parcel to Wed 20 Jan')).toBeVisible();
 });
 
 test('tomorrow’s plans take one tap, and none in the evening', async ({ app }) => {

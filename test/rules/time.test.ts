@@ -1,7 +1,9 @@
+import { format } from 'date-fns/format';
 import fc from 'fast-check';
 import {
   addDays,
   dayInMonth,
+  eachDay,
   fromDayNumber,
   isDay,
   startOfWeek,
@@ -9,7 +11,7 @@ import {
   weekdayAt,
 } from '@/rules/time/days';
 import { addMinutes, minutesBetween } from '@/rules/time/localTime';
-import { formatClock, formatDay, formatNearDay } from '@/rules/time/wording';
+import { formatClock, formatDay, formatDayAs, formatNearDay } from '@/rules/time/wording';
 import { convertZone, isKnownZone, toInstant, toLocalTime } from '@/rules/time/zones';
 
 const ZONES = [
@@ -100,4 +102,12 @@ test('days and times are written the way people say them', () => {
     '12:00\u00A0pm',
     '5:30\u00A0pm',
   ]);
+});
+
+test('days are written as date-fns writes them', () => {
+  const pattern = 'EEEEE EEEE EEE d do MMMMM MMMM MMM yyyy';
+  const days = eachDay('2028-01-01', '2028-12-31');
+  expect(days.map((day) => formatDayAs(day, pattern))).toEqual(
+    days.map((day) => format(new Date(`${day}T12:00`), pattern)),
+  );
 });
