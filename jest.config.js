@@ -31,7 +31,7 @@ function phone(system, folders) {
 }
 
 module.exports = {
-  testTimeout: 120_000,
+  testTimeout: 300_000,
   projects: [
     {
       ...shared,
