@@ -28,10 +28,10 @@ export function HabitCard({ habit, summary, strip }: HabitOverview): ReactNode {
   const { day: today, state, week, slipped } = summary;
   const [kind, recorded] = [kindOf(summary.schedule), recordedAs(state)];
   const stacked = useTheme().largeText && kind === 'avoid';
-  const standing = describeSummary(summary, format.decimalMark);
+  const progress = describeSummary(summary, format.decimalMark);
   const detail = joinDetails(
-    standing,
-    (!standing || (kind === 'do' && !week)) && describeRhythm(habit, format),
+    progress,
+    (!progress || (kind === 'do' && !week)) && describeRhythm(habit, format),
   );
 
   function change(day: HabitDay): unknown {

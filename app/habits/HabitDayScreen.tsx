@@ -9,7 +9,7 @@ import { Hint } from '@/components/ui/Hint';
 import { splitCheckKey } from '@/rules/habits/checks';
 import { dayFormSchema } from '@/rules/habits/draft';
 import { amountText } from '@/rules/habits/kindDraft';
-import { standingOn } from '@/rules/habits/overview';
+import { progressOn } from '@/rules/habits/overview';
 import type { Habit } from '@/rules/habits/schema';
 import { describeDay, describeGoal } from '@/rules/habits/wording';
 import type { Day } from '@/rules/time/days';
@@ -20,19 +20,19 @@ import { currentRecords, useRecords } from '@/stores/records';
 function DayForm({ habit, day }: { habit: Habit; day: Day }): ReactNode {
   const format = useFormat();
   const mark = format.decimalMark;
-  const [standing] = useState(() => standingOn(currentRecords(), habit, day, format.today));
+  const [progress] = useState(() => progressOn(currentRecords(), habit, day, format.today));
   const {
     amount,
     note = '',
     schedule: { goal },
-  } = standing;
+  } = progress;
   const form = useForm(dayFormSchema(mark), {
     amount: amountText(amount || undefined, mark),
     note,
   });
   return (
     <FormScreen
-      eyebrow={joinDetails(format.nearDay(day, 'long'), !goal && describeDay(standing, mark))}
+      eyebrow={joinDetails(format.nearDay(day, 'long'), !goal && describeDay(progress, mark))}
       title={habit.name}
       form={form}
       onSave={(typed) =>

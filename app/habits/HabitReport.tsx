@@ -12,7 +12,7 @@ import {
   firstDayOf,
   habitDays,
   HEATMAP_DAYS,
-  standingOn,
+  progressOn,
 } from '@/rules/habits/overview';
 import type { Habit } from '@/rules/habits/schema';
 import { habitStatistics } from '@/rules/habits/statistics';
@@ -44,20 +44,20 @@ export function HabitReport({ habit }: { habit: Habit }): ReactNode {
   const days = habitDays(records, habit, addDays(last, 1 - HEATMAP_DAYS), last, today);
   const noted = days.filter(({ note }) => note).reverse();
   const bars = amountBars(records, habit, last);
-  const standing = standingOn(records, habit, today, today);
-  const { goal } = standing.schedule;
-  const week = !archived && !goal && standing.week;
+  const progress = progressOn(records, habit, today, today);
+  const { goal } = progress.schedule;
+  const week = !archived && !goal && progress.week;
   const age = daysBetween(firstDayOf(records, habit, today), today);
 
   return (
     <ScrollArea>
       {goal && !archived && (
         <Row
-          title={describeProgress(standing, format.decimalMark)}
+          title={describeProgress(progress, format.decimalMark)}
           detail="Type today’s amount"
           check={<StepButton id={id} day={today} />}
           endIcon={<Icon glyph={Pencil} tone="muted" size={18} />}
-          onPress={() => write(standing)}
+          onPress={() => write(progress)}
         />
       )}
       <StatTiles>

@@ -6,7 +6,7 @@ import { useFormat } from '@/components/common/format';
 import { Tappable } from '@/components/common/Tappable';
 import { Icon } from '@/components/icons/Icon';
 import { slotKey } from '@/rules/agenda/schema';
-import { standingOn } from '@/rules/habits/overview';
+import { progressOn } from '@/rules/habits/overview';
 import { describeAmount, describeProgress } from '@/rules/habits/wording';
 import type { Day } from '@/rules/time/days';
 import { addHabitStep } from '@/stores/habits';
@@ -29,18 +29,18 @@ export function StepButton({
   const records = useAllRecords();
   const habit = records.habits.get(id);
   if (!habit) return null;
-  const standing = standingOn(records, habit, day, today);
+  const progress = progressOn(records, habit, day, today);
   return (
     <Tappable
       label={`Add ${describeAmount(habit.step ?? 1, decimalMark)} to ${habit.name}`}
-      accessibilityHint={describeProgress(standing, decimalMark)}
+      accessibilityHint={describeProgress(progress, decimalMark)}
       disabled={day > today}
       onPress={() => addHabitStep(habit, day)}
       onLongPress={() => navigation.navigate('HabitDay', { id: slotKey(day, id) })}
       style={target}
     >
-      <TickBox checked={false} skipped={standing.state === 'skipped'} small={small}>
-        <Level day={standing} opacity={0.4} />
+      <TickBox checked={false} skipped={progress.state === 'skipped'} small={small}>
+        <Level day={progress} opacity={0.4} />
         <Icon glyph={Plus} tone="text" size={small ? 12 : 16} />
       </TickBox>
     </Tappable>

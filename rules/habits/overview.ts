@@ -39,13 +39,13 @@ export interface HabitDay {
 }
 
 /** How a habit stands on a day. */
-export interface Standing extends HabitDay {
+export interface DayProgress extends HabitDay {
   /** Null for a habit on fixed days. */
   week: WeekProgress | null;
 }
 
 /** What a habit's card and its row on Today say. */
-export interface HabitSummary extends Standing {
+export interface HabitSummary extends DayProgress {
   streak: number;
   daysSinceSlip?: number;
 }
@@ -100,7 +100,7 @@ export function habitDays(
   });
 }
 
-export function standingOn(records: Records, habit: Habit, day: Day, today: Day): Standing {
+export function progressOn(records: Records, habit: Habit, day: Day, today: Day): DayProgress {
   const found = habitDays(records, habit, day, day, today)[0]!;
   const { schedule } = found;
   return {
@@ -110,10 +110,10 @@ export function standingOn(records: Records, habit: Habit, day: Day, today: Day)
 }
 
 export function habitSummary(records: Records, habit: Habit, today: Day): HabitSummary {
-  const standing = standingOn(records, habit, today, today);
-  const slip = standing.schedule.avoid ? lastDayWith(records, habit.id, SLIPPED, today) : undefined;
+  const progress = progressOn(records, habit, today, today);
+  const slip = progress.schedule.avoid ? lastDayWith(records, habit.id, SLIPPED, today) : undefined;
   return {
-    ...standing,
+    ...progress,
     streak: currentStreak(records, habit, today),
     daysSinceSlip: slip && daysBetween(slip, today),
   };
@@ -132,7 +132,7 @@ export function shareOfGoal({
   amount,
   schedule: { goal },
   week,
-}: HabitDay & Partial<Standing>): number {
+}: HabitDay & Partial<DayProgress>): number {
   const { done, needed } = week ?? { done: amount, needed: goal?.amount ?? Infinity };
   return done > 0 ? Math.min(1, done / needed) : 0;
 }

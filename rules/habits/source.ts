@@ -12,7 +12,7 @@ import { checkOn } from './checks';
 import { dayStates, recordedAs } from './dayStates';
 import { type DayState, isWeekly } from './kinds';
 import { activeHabits } from './order';
-import { standingOn } from './overview';
+import { progressOn } from './overview';
 import { setHabitDay } from './recordDay';
 import type { Habit } from './schema';
 import { scheduledDays, scheduleOn, spansBetween } from './spans';
@@ -112,7 +112,7 @@ export const habitSource: AgendaSource<DayOccurrence> = {
     const [day, mark] = [describeWhen(slot, wording), wording.decimalMark];
     const body = scheduleOn(habit, slot).goal
       ? joinDetails(
-          describeProgress(standingOn(records, habit, slot, slot), mark),
+          describeProgress(progressOn(records, habit, slot, slot), mark),
           `Done adds ${describeAmount(step, mark)}`,
           day,
         )

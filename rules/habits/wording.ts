@@ -4,7 +4,7 @@ import type { Day } from '@/rules/time/days';
 import { formatDay, formatMonth } from '@/rules/time/wording';
 import { capitalize, countOf, joinDetails } from '@/rules/words';
 import { type DayState, isWeekly, keepsItself, roundAmount } from './kinds';
-import type { HabitDay, HabitSummary, MonthHistory, Standing } from './overview';
+import type { DayProgress, HabitDay, HabitSummary, MonthHistory } from './overview';
 import type { Goal, Habit, HabitSchedule } from './schema';
 import { anchorOf } from './spans';
 
@@ -61,7 +61,7 @@ export function describeRhythm(
 
 /** "3 of 8 glasses", "2 of 3 this week"; empty where nothing is counted. */
 export function describeProgress(
-  { schedule: { goal }, amount, week }: HabitDay & Partial<Standing>,
+  { schedule: { goal }, amount, week }: HabitDay & Partial<DayProgress>,
   mark: DecimalMark,
 ): string {
   const progress = week ?? (goal && { done: amount, needed: goal.amount });
