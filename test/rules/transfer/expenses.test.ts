@@ -257,10 +257,13 @@ describe('amounts', () => {
 
 describe('money that came in', () => {
   test.each(['+ £500.00,CR', '+ £500.00,', '£500.00,CR', '£500.00 CR,'])(
-    '%s is not spending',
+    '%s is not spending, and may be a card’s repayment',
     (cells) => {
       const file = `Date,Description,Amount,\n2027-01-04,Books,£18.89,\n2027-01-05,Tea,£8.20,\n2027-01-06,Received,${cells}`;
-      expect(totals(file)).toEqual({ spent: 27_09, refunded: 0, income: 500_00 });
+      expect(review(file).question.topic).toBe('moneyIn');
+      const answering = (moneyIn) => totals(file, { answers: { moneyIn } });
+      expect(answering('transfer')).toEqual({ spent: 27_09, refunded: 0, income: 0 });
+      expect(answering('income')).toEqual({ spent: 27_09, refunded: 0, income: 500_00 });
     },
   );
 

@@ -79,6 +79,9 @@ export function settleKinds(payments: Payment[], hasMinus: boolean, interview: I
   }
   const rest = payments.filter(({ kind }) => kind === 'in');
   if (rest.length === 0) return;
+  // What comes into a card, whose purchases are positive, is seldom income.
+  const isLikeCard =
+    expenses.length > 0 && expenses.every(({ kind, sign }) => !kind && sign !== '-');
   const kind = interview.settle(
     {
       topic: 'moneyIn',
@@ -89,8 +92,7 @@ export function settleKinds(payments: Payment[], hasMinus: boolean, interview: I
         { value: 'transfer', label: 'Repayments or transfers', detail: 'Left out' },
       ],
     },
-    // What comes into a card is seldom income.
-    ['minus', 'stated', 'all'].includes(spending) ? 'income' : undefined,
+    ['minus', 'stated', 'all'].includes(spending) && !isLikeCard ? 'income' : undefined,
   );
   for (const payment of rest) payment.kind = kind;
 }
