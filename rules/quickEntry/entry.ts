@@ -56,7 +56,8 @@ export interface EntryOrigin {
 }
 
 function isOverruled(meaning: Meaning, chosen: Choices): boolean {
-  const { day, times, roughTimes, repeat, minutes, span, undated, goal } = meaning;
+  const { day, times, roughTimes, minutes, span, undated, goal } = meaning;
+  const repeat = meaning.repeat ?? meaning.repeatAfter;
   if (chosen.undated) return !!(day ?? times ?? roughTimes ?? repeat);
   return (
     !!(chosen.day && (day ?? undated)) ||
@@ -71,7 +72,8 @@ function isOverruled(meaning: Meaning, chosen: Choices): boolean {
 function fitsType(meaning: Meaning, known: Meaning, { chosen, assumed }: Input): boolean {
   const type = chosen.type ?? known.type ?? meaning.type;
   if (meaning.repeat?.timesPerWeek ?? meaning.goal) return type === 'habit';
-  if (meaning.undated) return !type || type === 'task';
+  if (meaning.undated ?? meaning.repeatAfter) return !type || type === 'task';
+  if (known.repeatAfter && meaning.repeat) return false;
   if (known.repeat?.timesPerWeek && (meaning.until ?? meaning.span ?? meaning.count)) return false;
   if ((meaning.times ?? meaning.roughTimes)?.[1]) return !type || type === 'reminder';
   if (meaning.day && meaning.span) return hasEnd(type);

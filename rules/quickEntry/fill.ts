@@ -5,7 +5,7 @@ import { usualLeads } from '@/rules/planner/alertLeads';
 import { tidyAlerts, USUAL_LENGTH_MINUTES } from '@/rules/planner/draft';
 import type { WhenChoice } from '@/rules/planner/when';
 import { nextOccurrences } from '@/rules/recurrence/expand';
-import { type Recurrence, repeating } from '@/rules/recurrence/schema';
+import { MAX_COUNT, type Recurrence, repeating } from '@/rules/recurrence/schema';
 import { addDays, dateOf, type Day, daysBetween, earlier, weekdayOf } from '@/rules/time/days';
 import {
   addMinutes,
@@ -49,6 +49,16 @@ function ruleFrom({ repeat, onlyOn, until, span, count }: Meaning, start: Day): 
     ...repeat,
     ...(onlyOn && { kind: 'weekly', weekdays: onlyOn }),
   });
+}
+
+/** Three doses a day "for 5 days" are 15, also when today's first time has passed. */
+function withWholeCourse(meaning: Meaning, day: Day, times: Clock[], now: LocalTime): Meaning {
+  const { span, repeat, onlyOn, until, count } = meaning;
+  if (!span || !('days' in span) || repeat?.kind !== 'daily' || (onlyOn ?? until ?? count))
+    return meaning;
+  const hasBegun = times.length > 1 && day === dayOf(now) && times[0]! < clockOf(now);
+  const doses = span.days * times.length;
+  return hasBegun && doses <= MAX_COUNT ? { ...meaning, span: undefined, count: doses } : meaning;
 }
 
 function ruleFor(type: EntryType, rule: HabitSchedule | null): HabitSchedule | null {
@@ -129,7 +139,11 @@ export function fillDraft(
   const day =
     chosen.day ??
     firstDay(meaning, now, today, timed ? dayOf(givenTimes?.length ? now : soon) : today);
-  const rule = chosen.recurrence === undefined ? ruleFrom(meaning, day) : chosen.recurrence;
+  const rule =
+    chosen.recurrence === undefined
+      ? ruleFrom(withWholeCourse(meaning, day, times, now), day)
+      : chosen.recurrence;
+  const { repeatAfter = rule ? null : meaning.repeatAfter } = chosen;
   return {
     type,
     title,
@@ -138,7 +152,7 @@ export function fillDraft(
     times,
     end: hasEnd(type) ? endFor(day, times[0], chosen, meaning) : null,
     recurrence: ruleFor(type, rule),
-    repeatAfter: (type === 'task' && chosen.repeatAfter) || null,
+    repeatAfter: (type === 'task' && repeatAfter) || null,
     // A habit has no time but that of its alert.
     alert: type === 'habit' ? timed : (chosen.alert ?? (timed || type === 'appointment')),
     leads: chosen.leads

@@ -20,7 +20,7 @@ const STILL_TO_DO = new RegExp(`^${CHORE} `, 'i');
 const ALSO_A_THING = /^(?:book|phone|post|pack|top up|deposit) (?:[a-z]+ )?\S*\d/i;
 /** Money that comes in, is owed or recurs. */
 const NOT_SPENT =
-  /\b(?:salary|wages|income|got paid|earned|received|sold|refund(?:ed)?|owe[sd]?|due|(?:a|per) (?:day|week|month|year))\b|^\S*\d\S* from /i;
+  /\b(?:salary|wages|income|got paid|earned|received|sold|refund(?:ed)?|(?:cash|money) ?back|got \S+(?: \S+)? back|rebate|reimburse(?:d|ment)|bonus|dividends?|(?:child|housing) benefit|owe[sd]?|due|(?:a|per) (?:day|week|month|year))\b|^\S*\d\S* from /i;
 const NUMBERED = /\b(?:version|v|chapter|section|exercise|page|room|no\.?|at|by|from|to|until)$/i;
 
 /** By the ids of the categories that a new install has. */

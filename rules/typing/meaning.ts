@@ -1,5 +1,6 @@
 import type { HabitSchedule } from '@/rules/habits/schema';
 import type { EntryType } from '@/rules/quickEntry/draft';
+import type { RepeatAfter } from '@/rules/recurrence/repeatAfter';
 import { addDays, addMonths, dateOf, type Day, dayInMonth, monthOf } from '@/rules/time/days';
 import { type Clock, makeClock } from '@/rules/time/localTime';
 
@@ -25,6 +26,7 @@ export interface Meaning {
   /** From the start to the end. */
   minutes?: number;
   repeat?: Pick<HabitSchedule, 'kind'> & Partial<HabitSchedule>;
+  repeatAfter?: RepeatAfter;
   /** The weekdays that "except" leaves of a repeat. */
   onlyOn?: number[];
   /** How long a repeat goes on or, without one, how many days an event takes. */

@@ -37,7 +37,8 @@ const SOMEDAY_PHRASE: Phrase = {
   read(_, setting) {
     const { known, before } = setting;
     const meant = !before.trim() || (endsClause(setting) && !isTalkedAbout(setting));
-    return meant && !(known.day ?? known.times ?? known.roughTimes ?? known.repeat)
+    return meant &&
+      !(known.day ?? known.times ?? known.roughTimes ?? known.repeat ?? known.repeatAfter)
       ? { undated: true }
       : null;
   },

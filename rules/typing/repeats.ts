@@ -1,3 +1,5 @@
+import * as v from 'valibot';
+import { repeatAfterSchema } from '@/rules/recurrence/repeatAfter';
 import { MAX_INTERVAL } from '@/rules/recurrence/schema';
 import { dayOf } from '@/rules/time/localTime';
 import { dayNamed, NAMED_DATE } from './calendar';
@@ -33,6 +35,8 @@ const DAY_LIST = `${DAYS}(?:(?:${AND}| )${DAYS})*`;
 const DAY_PARTS = `${DAY_PART}s?(?:${AND}${DAY_PART}s?)*`;
 const MONTHLY = `(?:${EVERY} ${HOW_MANY}month(?:s)?|monthly|once a month)`;
 const IN_MONTH = `(${ORDINAL}|last)(?: (${WEEKDAY}|day))?`;
+const AFTER_DONE =
+  "(?:after|from)(?: when)?(?: it is| it was| it'?s)?(?: last)? (?:done|completed|completion)";
 const WORKING_DAYS = [1, 2, 3, 4, 5];
 const WEEK = [0, 1, 2, 3, 4, 5, 6];
 
@@ -131,7 +135,16 @@ function adverb([word]: Groups, setting: Setting): Meaning | null {
   return every(undefined, word === 'annually' ? 'year' : word!);
 }
 
+function afterDone([count = '1', unit]: Groups): Meaning | null {
+  const repeatAfter = { unit, interval: numberOf(count) };
+  return v.is(repeatAfterSchema, repeatAfter) ? { type: 'task', repeatAfter } : null;
+}
+
 export const REPEAT_PHRASES: Phrase[] = [
+  {
+    pattern: `(?:${EVERY} |a |(?=${NUMBER} ))${HOW_MANY}(day|week|month|year)s?,? ${AFTER_DONE}`,
+    read: (groups, setting) => (endsClause(setting) ? afterDone(groups) : null),
+  },
   {
     pattern: `(?:on )?(?:the |${EVERY} )?${IN_MONTH},? (?:of )?${MONTHLY}`,
     read: ([place, day, count]) => monthlyOn(place!, day, count),

@@ -68,7 +68,7 @@ export const EVERY_TYPE_PHRASES = {
   'read with the kids every night': 'habit | read with the kids | 8 Jan 20:00 | Daily',
   'stop biting nails': 'habit | stop biting nails | 8 Jan | Daily | avoid',
   'amoxicillin 5ml at 8am, 2pm and 8pm for 5 days':
-    'reminder | amoxicillin 5ml | 8 Jan 08:00 14:00 20:00 | Daily, 15 times',
+    'reminder | amoxicillin 5ml | 8 Jan 08:00 14:00 20:00 | Daily, 15 times in all',
   'remind me to defrost chicken at 4': 'reminder | defrost chicken | 8 Jan 16:00',
   'vitamin drops every day 7pm': 'reminder | vitamin drops | 8 Jan 19:00 | Daily',
   'diapers 24.99': 'expense | 2499 | diapers | 8 Jan',
@@ -151,6 +151,4 @@ export const STILL_MISSED = {
   'PE kit tomorrow!!': 'task | PE kit!! | 9 Jan',
   'NOTE guest wifi is Harbour22': 'task | NOTE guest wifi is Harbour22 | 8 Jan',
   'I spent twenty dollars on gas': 'task | I spent twenty dollars on gas | 8 Jan',
-  'amoxicillin 5ml at 8am, 2pm and 8pm for 5 days':
-    'reminder | amoxicillin 5ml | 8 Jan 08:00 14:00 20:00 | Daily, until 12 Jan 2027',
 };

@@ -19,6 +19,28 @@ const KINDS = {
     'sugar 5,6 fasting': 'sugar | 5.6 mmol/L | fasting',
     'slept 7h30': 'sleep | 7.5 h',
   },
+  'a whole course': {
+    'drops at 2pm and 8pm for 5 days':
+      'reminder | drops | 8 Jan 14:00 20:00 | Daily, until 12 Jan 2027',
+    'drops at 8am and 1pm for 5 days':
+      'reminder | drops | 9 Jan 08:00 13:00 | Daily, until 13 Jan 2027',
+    'drops at 8am and 8pm for 2 weeks':
+      'reminder | drops | 8 Jan 08:00 20:00 | Daily, 28 times in all',
+  },
+  'a repeat from when it was done': {
+    'descale kettle every 3 months after done':
+      'task | descale kettle | 8 Jan | 3 months after it was last done',
+    'sheets two weeks after it was last done tomorrow':
+      'task | sheets | 9 Jan | 2 weeks after it was last done',
+    'boiler every year from completion': 'task | boiler | 8 Jan | 1 year after it was last done',
+    'invoice 3 days after completion of works': asTyped('invoice 3 days after completion of works'),
+  },
+  'money that came in': Object.fromEntries(
+    ['got $30 back for shoes', 'cashback 5.00', 'child benefit £96.00'].map((line) => [
+      line,
+      asTyped(line),
+    ]),
+  ),
   dates: {
     'vet on 3 March': 'task | vet | 3 Mar',
     'vet March the 3rd, 2028': 'task | vet | 3 Mar 2028',

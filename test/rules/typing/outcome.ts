@@ -1,6 +1,7 @@
 import { readAmount } from '@/rules/money/amount';
 import { blankEntry, withLine } from '@/rules/quickEntry/entry';
 import { describeRecurrence } from '@/rules/recurrence/describe';
+import { describeRepeatAfter } from '@/rules/recurrence/repeatAfter';
 import { formatDay } from '@/rules/time/wording';
 import { NOW, recordsWith } from '../../support/builders';
 
@@ -29,7 +30,7 @@ function describeKind({ kind, target, unit, per, atMost }) {
   return `${atMost ? 'at most ' : ''}${target} ${unit} a ${per}`;
 }
 
-function describeFields({ type, title, day, times, end, recurrence, undated, kind }) {
+function describeFields({ type, title, day, times, end, recurrence, repeatAfter, undated, kind }) {
   const until =
     end && `-${end.startsWith(day) ? '' : `${date(end)} `}${times[0] ? end.slice(11) : ''}`;
   const often = recurrence?.timesPerWeek && `${recurrence.timesPerWeek} a week`;
@@ -38,6 +39,7 @@ function describeFields({ type, title, day, times, end, recurrence, undated, kin
     title,
     undated ? 'no date' : `${`${date(day)} ${times.join(' ')}`.trim()}${until ?? ''}`.trim(),
     recurrence && (often ?? describeRecurrence(recurrence, day, 1)),
+    repeatAfter && describeRepeatAfter(repeatAfter),
     type === 'habit' && describeKind(kind),
   ];
 }

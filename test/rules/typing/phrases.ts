@@ -68,7 +68,7 @@ export const PHRASES = {
     'task | flea treatment | 10 Jan | Every 4 weeks on Sun',
   'vitamin D every morning': 'reminder | vitamin D | 9 Jan 09:00 | Daily',
   'antibiotics at 8am and 8pm for 7 days':
-    'reminder | antibiotics | 8 Jan 08:00 20:00 | Daily, until 14 Jan 2027',
+    'reminder | antibiotics | 8 Jan 08:00 20:00 | Daily, 14 times in all',
   'parkrun every Saturday 9am': 'task | parkrun | 9 Jan 09:00 | Weekly on Sat',
   'swim mon/thu 6:30am': 'habit | swim | 11 Jan 06:30 | Weekly on Mon, Thu',
   'test smoke alarm once a month': 'task | test smoke alarm | 8 Jan | Monthly on day 8',

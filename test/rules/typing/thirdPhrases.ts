@@ -56,7 +56,7 @@ export const THIRD_PHRASES = {
   'eye drops every day 9:00, 15:00 and 21:00':
     'reminder | eye drops | 8 Jan 09:00 15:00 21:00 | Daily',
   'amoxicillin at 6am, 2pm and 10pm every day for 5 days':
-    'reminder | amoxicillin | 8 Jan 06:00 14:00 22:00 | Daily, until 12 Jan 2027',
+    'reminder | amoxicillin | 8 Jan 06:00 14:00 22:00 | Daily, 15 times in all',
   'recycling every other wednesday': 'task | recycling | 13 Jan | Every 2 weeks on Wed',
   'piano lesson mondays 4:30pm': 'task | piano lesson | 11 Jan 16:30 | Weekly on Mon',
   'change sheets every sunday': 'task | change sheets | 10 Jan | Weekly on Sun',
