@@ -8,7 +8,7 @@ import { putBack } from '@/stores/deleted';
 import { deleteDocument, documentPath } from '@/stores/documents';
 import { pickFiles } from '@/stores/files/newFiles';
 import { saveLabSummary } from '@/stores/health';
-import { deleteExpense, saveExpense, saveRefund } from '@/stores/money';
+import { deleteExpense, saveExpense, saveIncome, saveRefund } from '@/stores/money';
 import { NoteDraft } from '@/stores/notes/noteDraft';
 import { deleteItem } from '@/stores/planner';
 import { currentRecords } from '@/stores/records';
@@ -105,12 +105,18 @@ test.each([
   },
 );
 
-test('an expense that turns out to be a refund keeps its receipt', async () => {
-  await launchWith();
+test.each([
+  ['refunds', saveRefund],
+  ['incomes', saveIncome],
+])('a receipt follows an expense into %s, and back with Undo', async (kind, saveAs) => {
+  const phone = await launchWith();
   const attached = { targets: [LEASE], files: [] };
   await saveExpense(GROCERIES, undefined, attached);
-  await saveRefund(GROCERIES, only('expenses').id, attached);
-  expect(ownersOf(currentRecords(), LEASE)).toEqual([{ kind: 'refunds', id: only('refunds').id }]);
+  const { id } = only('expenses');
+  await saveAs(GROCERIES, id, attached);
+  expect(ownersOf(currentRecords(), LEASE)).toEqual([{ kind, id: only(kind).id }]);
+  await phone.lastNotice().undo();
+  expect(ownersOf(currentRecords(), LEASE)).toEqual([{ kind: 'expenses', id }]);
 });
 
 test("a lab summary's documentId is always its first document", async () => {
