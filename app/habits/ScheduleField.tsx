@@ -14,6 +14,8 @@ import { anchorFor, newAnchor } from '@/rules/habits/reschedule';
 import { type Habit, type HabitSchedule, MAX_TIMES_PER_WEEK } from '@/rules/habits/schema';
 import { withTimesMadeUp } from '@/rules/habits/spans';
 import { describeHabitSchedule } from '@/rules/habits/wording';
+import { toDayNumber } from '@/rules/time/days';
+import { currentRecords } from '@/stores/records';
 
 const CHOSEN_WEEKDAYS = 'Chosen weekdays';
 
@@ -79,7 +81,11 @@ export function ScheduleField({
       )}
       {style === 'custom' && (
         <NextDates
-          rule={habit ? withTimesMadeUp(habit, { ...value, anchor }, today) : value}
+          rule={
+            habit
+              ? withTimesMadeUp(currentRecords(), habit, { ...value, anchor }, toDayNumber(today))
+              : value
+          }
           start={anchor}
         />
       )}

@@ -64,6 +64,11 @@ export function replaceMarks(
 }
 
 /** For a change of time. A snooze of what is done or paused is only silent, so that it can return. */
-export function withoutSnoozes(records: Records, ownerId: string): Records {
-  return { ...records, snoozes: records.snoozes.removeWhere(({ id }) => id === ownerId) };
+export function withoutSnoozes(
+  records: Records,
+  source: Occurrence['source'],
+  id: string,
+): Records {
+  const snoozes = records.snoozes.removeWhere((each) => each.source === source && each.id === id);
+  return { ...records, snoozes };
 }

@@ -99,5 +99,5 @@ export function moveOccurrence(
 ): Records {
   if (source !== 'reminder' && source !== 'item') return records;
   const moved = (source === 'item' ? moveTask : moveReminder)(records, id, day, context);
-  return moved === records ? records : withoutSnoozes(moved, id);
+  return moved === records ? records : withoutSnoozes(moved, source, id);
 }

@@ -55,7 +55,7 @@ export function editHabit(records: Records, id: string, draft: HabitDraft, today
   const { amount, skipped } = checkOn(records, id, today) ?? {};
   const next = amount && !skipped ? setHabitAmount(edited, id, today, amount, today) : edited;
   const sameAlerts = rescheduled === habit && details.reminderTime === habit.reminderTime;
-  return sameAlerts ? next : withoutSnoozes(next, id);
+  return sameAlerts ? next : withoutSnoozes(next, 'habit', id);
 }
 
 export function archiveHabit(records: Records, id: string, today: Day): Records {

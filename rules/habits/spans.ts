@@ -5,14 +5,13 @@ import { countBefore, dayNumbersBetween } from '@/rules/recurrence/expand';
 import { schedulePeriods } from '@/rules/recurrence/pastSchedules';
 import {
   type Day,
-  earlier,
   fromDayNumber,
   LAST_DAY,
   monthAt,
   monthStart,
   toDayNumber,
 } from '@/rules/time/days';
-import { dayOf, type LocalTime } from '@/rules/time/localTime';
+import { dayOf } from '@/rules/time/localTime';
 import { startOf } from './checks';
 import { isWeekly } from './kinds';
 import type { Habit, HabitSchedule } from './schema';
@@ -36,18 +35,6 @@ export function scheduleOn({ pastSchedules, schedule }: Habit, day: Day): HabitS
   );
 }
 
-/** Lengthens "10 times" by those that fell in the archive before a day. */
-export function withTimesMadeUp(habit: Habit, schedule: HabitSchedule, before: Day): HabitSchedule {
-  if (!schedule.count) return schedule;
-  const endless = { ...schedule, count: undefined };
-  const timesBefore = (time: LocalTime): number =>
-    countBefore(endless, anchorOf(habit, schedule), earlier(dayOf(time), before));
-  const lost = schedulePeriods(habit.pastSchedules, habit.archived ? null : habit.schedule)
-    .filter((period) => !period.schedule)
-    .reduce((sum, { beganAt, endedAt }) => sum + timesBefore(endedAt) - timesBefore(beganAt), 0);
-  return { ...schedule, count: schedule.count + lost };
-}
-
 const spansOf = memoize((habit: Habit): Span[] =>
   schedulePeriods(habit.pastSchedules, habit.archived ? null : habit.schedule).flatMap(
     ({ schedule, beganAt, endedAt }) => {
@@ -57,7 +44,7 @@ const spansOf = memoize((habit: Habit): Span[] =>
         toDayNumber(schedule.until ?? LAST_DAY),
       );
       return {
-        schedule: withTimesMadeUp(habit, schedule, dayOf(beganAt)),
+        schedule,
         anchor: anchorOf(habit, schedule),
         first: toDayNumber(dayOf(beganAt)),
         last,
@@ -66,13 +53,35 @@ const spansOf = memoize((habit: Habit): Span[] =>
   ),
 );
 
+/** Lengthens "10 times" by those that fell in the archive or in time away before a day. */
+export function withTimesMadeUp(
+  records: Records,
+  habit: Habit,
+  schedule: HabitSchedule,
+  before: number,
+): HabitSchedule {
+  if (!schedule.count) return schedule;
+  const endless = { ...schedule, count: undefined };
+  const timesBefore = (day: number): number =>
+    countBefore(endless, anchorOf(habit, schedule), fromDayNumber(Math.min(day, before)));
+  const due = withoutDaysAway(records, habit.id, spansOf(habit)).reduce(
+    (sum, { first, last }) => sum + Math.max(0, timesBefore(last + 1) - timesBefore(first)),
+    0,
+  );
+  return { ...schedule, count: schedule.count + timesBefore(before) - due };
+}
+
 /** The spans of a habit within an inclusive range of day numbers, in order. */
 export function spansBetween(records: Records, habit: Habit, from: number, to: number): Span[] {
   const start =
     from < toDayNumber(habit.createdAt) ? Math.max(from, startOf(records, habit)) : from;
   return withoutDaysAway(records, habit.id, spansOf(habit))
     .map((span) => ({ ...span, first: Math.max(span.first, start), last: Math.min(span.last, to) }))
-    .filter(({ first, last }) => first <= last);
+    .filter(({ first, last }) => first <= last)
+    .map((span) => ({
+      ...span,
+      schedule: withTimesMadeUp(records, habit, span.schedule, span.first),
+    }));
 }
 
 /** Moves an anchor back past `day` by whole intervals, so that the schedule keeps its rhythm. */

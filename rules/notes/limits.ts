@@ -11,7 +11,7 @@ export interface Excess {
   content: number;
 }
 
-export function noteLength({ body, items }: Note): number {
+export function noteLength({ body, items }: Pick<Note, 'body' | 'items'>): number {
   return countCharacters(body + items.map(({ text }) => text).join(''));
 }
 

@@ -1,5 +1,18 @@
+import { MAX_NOTE_LENGTH, noteLength } from '@/rules/notes/limits';
 import type { ChecklistItem } from '@/rules/notes/schema';
 import type { PlannerItem } from './schema';
+
+/** The editor draws every step at once. */
+export const MAX_STEPS = 200;
+
+/** Restored steps can be over a limit already. They stay editable as long as they do not grow. */
+export function outgrowsLimits(steps: ChecklistItem[], before: ChecklistItem[]): boolean {
+  const length = (items: ChecklistItem[]): number => noteLength({ body: '', items });
+  return (
+    steps.length > Math.max(MAX_STEPS, before.length) ||
+    length(steps) > Math.max(MAX_NOTE_LENGTH, length(before))
+  );
+}
 
 export function hasTickedStep({ steps }: { steps?: ChecklistItem[] }): boolean {
   return steps?.some(({ checked }) => checked) ?? false;

@@ -8,6 +8,7 @@ import type { FieldProps } from '@/components/ui/form/useForm';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { describeProgress } from '@/rules/notes/overview';
 import type { ChecklistItem } from '@/rules/notes/schema';
+import { MAX_STEPS, outgrowsLimits } from '@/rules/planner/steps';
 import { type ChecklistDraft, emptyLastItem } from '@/stores/notes/checklist';
 import { notify, withdrawUndo } from '@/stores/notices';
 
@@ -25,6 +26,10 @@ class StepsDraft implements ChecklistDraft {
   ) {}
 
   edit(note: ChecklistDraft['note']): void {
+    if (outgrowsLimits(note.items, this.note.items)) {
+      notify({ text: `An item holds ${MAX_STEPS} short steps. Attach a checklist for more.` });
+      return;
+    }
     this.note = note;
     this.onChange(note.items);
   }

@@ -1,8 +1,10 @@
 import { agendaBetween, setOccurrenceState, SOURCES } from '@/rules/agenda/agenda';
+import { moveOccurrence } from '@/rules/agenda/move';
 import { currentStreak } from '@/rules/habits/streak';
 import { itemFieldsOf, withStart } from '@/rules/planner/draft';
 import { missedTasks } from '@/rules/planner/missed';
 import { editScopes, otherTicks } from '@/rules/planner/scope';
+import { MAX_STEPS, outgrowsLimits } from '@/rules/planner/steps';
 import { withWhen } from '@/rules/planner/when';
 import { repeating } from '@/rules/recurrence/schema';
 import { eachDay } from '@/rules/time/days';
@@ -123,6 +125,27 @@ describe('a repeat from when it was done', () => {
   });
 });
 
+test('steps cannot grow past their limits, but too many can be cut down', () => {
+  const many = (length) => stepsOf(...Array.from({ length }, (_, i) => `Step ${i}`));
+  expect(outgrowsLimits(many(MAX_STEPS), [])).toBe(false);
+  expect(outgrowsLimits(many(MAX_STEPS + 1), many(MAX_STEPS))).toBe(true);
+  expect(outgrowsLimits(stepsOf('a'.repeat(100_001)), [])).toBe(true);
+  expect(outgrowsLimits(many(299), many(300))).toBe(false);
+});
+
+test('moving a task ends its snooze, and not that of a habit with the same id', () => {
+  const task = anItem();
+  const snoozes = ['item', 'habit'].map((source) => ({
+    source,
+    id: task.id,
+    slot: '2027-01-08',
+    fireAt: '2027-01-08T18:00:00.000Z',
+  }));
+  const records = recordsWith({ plannerItems: [task], habits: [aHabit({ id: task.id })], snoozes });
+  const moved = moveOccurrence(records, snoozes[0], '2027-01-10', contextAt());
+  expect(moved.snoozes.all()).toEqual([snoozes[1]]);
+});
+
 describe('time away', () => {
   const gym = anItem({
     title: 'Gym',
@@ -174,6 +197,25 @@ describe('time away', () => {
     expect(currentStreak(remove(paused, away.id, '2027-01-21', 'all'), habit, today)).toBe(
       streak - 18,
     );
+  });
+
+  test.each([
+    [5, undefined, [19, 20, 25, 26, 27]],
+    [2, undefined, [19, 20]],
+    [5, ['23', '27'], [19, 20, 27, 28, 29]],
+  ])('uses up none of a habit’s %i times, archived over %j', (count, archived, expected) => {
+    const schedule = repeating('daily', { count });
+    const pastSchedules = archived?.map((date, i) => ({
+      schedule: i === 0 ? schedule : null,
+      endedAt: `2027-01-${date}T00:00`,
+    }));
+    const habit = aHabit({ createdAt: '2027-01-19', schedule, pastSchedules });
+    const plannerItems = [aTrip({ pauses: [{ source: 'habit', id: habit.id }] })];
+    const paused = recordsWith({ habits: [habit], plannerItems });
+    const due = (from, to) =>
+      SOURCES.habit.entriesBetween(paused, from, to, at()).map(({ day }) => +day.slice(8));
+    expect(due('2027-01-19', '2027-01-31')).toEqual(expected);
+    expect(eachDay('2027-01-19', '2027-01-31').flatMap((day) => due(day, day))).toEqual(expected);
   });
 
   test('hides no tick', () => {
