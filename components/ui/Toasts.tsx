@@ -12,8 +12,8 @@ import { Icon } from '@/components/icons/Icon';
 import { LONG_TOAST_MS, TOAST_MS } from '@/constants/durations';
 import { BORDER, RADIUS, ROW_HEIGHT, SPACE } from '@/constants/sizes';
 
-/** Beyond this length a toast loses its middle, which is the end of a long title. */
-const OVERLONG = /^([^]{32})[^]{16,}?\s([^]{1,36})$/u;
+/** Beyond 80 characters a toast loses its middle, which is the end of a long title. */
+const OVERLONG = /^(?=[^]{81})([^]{32})[^]{16,}?\s([^]{1,36})$/u;
 
 // Sliding in across the dock, a toast would take taps that were meant for it.
 const NO_SLIDE = { type: 'timing', duration: 0 } as const;

@@ -46,6 +46,12 @@ test('saving an expense says what is left of its limit', async ({ app }) => {
   await app.segment('Shopping');
   await app.tap('Save');
   await expect(app.text('Shopping: $30.00 left of $50.00')).toBeVisible();
+  await app.tap(/^Shopping, \$20/);
+  await app.fill('Amount', '60');
+  await app.tap('Save');
+  await expect(
+    app.text('Shopping expense changed. Shopping: $10.00 over the $50.00 limit'),
+  ).toBeVisible();
   await app.tap('Previous month');
   await expect(app.check('Shopping, 100%, $80.00')).toBeVisible();
 });
