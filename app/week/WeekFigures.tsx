@@ -17,7 +17,7 @@ import { totalSpent } from '@/rules/money/ledger';
 import { addDays, eachDay } from '@/rules/time/days';
 import { sumProgress, type WeekSummary } from '@/rules/week/summary';
 import type { WeekFigure } from './WeekRecordsScreen';
-import { describeProgress, nameAverage } from './wording';
+import { describeHabitWeek, describeProgress, nameAverage } from './wording';
 
 const NAME_WIDTH = 104;
 
@@ -35,7 +35,7 @@ function Habits({ habits, period }: Pick<WeekSummary, 'habits' | 'period'>): Rea
       {habits.map(({ habit: { id, name }, days, ...progress }) => (
         <Tappable
           key={id}
-          label={`${name}, ${describeProgress(progress)} done`}
+          label={`${name}, ${describeHabitWeek(days, progress)}`}
           onPress={() => navigation.navigate('HabitDetail', { id })}
           style={styles.habit}
         >

@@ -1,3 +1,5 @@
+import { repeating } from '@/rules/recurrence/schema';
+import { aHabit, recordsWith } from '../support/builders';
 import { aFullWeek, SUNDAY } from '../support/week';
 import { expect, test } from './fixtures';
 
@@ -22,6 +24,14 @@ test('Today offers the week, whose figures lead to their records', async ({ app 
   }
   await app.tap('Read, 6 of 7 done');
   await expect(app.control('heading', 'Read')).toBeVisible();
+});
+
+test('an avoided habit is told in days kept', async ({ app }) => {
+  const schedule = { ...repeating('daily'), avoid: true };
+  const habits = [aHabit({ name: 'Sweets', createdAt: '2027-01-06', schedule })];
+  await app.open({ now: SUNDAY, records: recordsWith({ habits }) });
+  await app.tap(/^Your week/);
+  await expect(app.button('Sweets, 4 days kept')).toBeVisible();
 });
 
 test('left-over tasks are ticked and moved, in this week and in an earlier one', async ({
