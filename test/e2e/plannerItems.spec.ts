@@ -17,6 +17,8 @@ test('steps are typed and ticked, and the next occurrence starts with them open'
   await app.tap(/^Pack/);
   await app.tap('+ Step');
   await expect(app.control('textbox', 'Item 1')).toBeFocused();
+  await app.fill('Item 1', 'Sock\n'.repeat(201));
+  await expect(app.text(/^There is room for 200 short steps/)).toBeVisible();
   await page.keyboard.insertText('Keys\nLunch\nBadge');
   await app.check('Keys').click();
   await app.tap('Save');

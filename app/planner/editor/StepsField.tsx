@@ -5,12 +5,15 @@ import type { RowLayouts } from '@/app/notes/MoveHandle';
 import type { ItemFocus } from '@/app/notes/useItemFocus';
 import { useOnUnfold } from '@/components/ui/form/FoldedFields';
 import type { FieldProps } from '@/components/ui/form/useForm';
+import { ErrorLine } from '@/components/ui/Hint';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { describeProgress } from '@/rules/notes/overview';
 import type { ChecklistItem } from '@/rules/notes/schema';
 import { MAX_STEPS, outgrowsLimits } from '@/rules/planner/steps';
 import { type ChecklistDraft, emptyLastItem } from '@/stores/notes/checklist';
 import { notify, withdrawUndo } from '@/stores/notices';
+
+const TOO_MUCH = `There is room for ${MAX_STEPS} short steps. Attach a checklist for more.`;
 
 /** Hands the form's steps to the checklist's rows, which read a change back before it is drawn. */
 class StepsDraft implements ChecklistDraft {
@@ -23,13 +26,13 @@ class StepsDraft implements ChecklistDraft {
   constructor(
     public note: ChecklistDraft['note'],
     private readonly onChange: (steps: ChecklistItem[]) => void,
+    private readonly setRefused: (isRefused: boolean) => void,
   ) {}
 
   edit(note: ChecklistDraft['note']): void {
-    if (outgrowsLimits(note.items, this.note.items)) {
-      notify({ text: `An item holds ${MAX_STEPS} short steps. Attach a checklist for more.` });
-      return;
-    }
+    const isRefused = outgrowsLimits(note.items, this.note.items);
+    this.setRefused(isRefused);
+    if (isRefused) return;
     this.note = note;
     this.onChange(note.items);
   }
@@ -46,7 +49,8 @@ export function StepsField({
   value,
   onChange,
 }: FieldProps<ChecklistItem[]> & { title: string }): ReactNode {
-  const [draft] = useState(() => new StepsDraft({ items: value }, onChange));
+  const [isRefused, setRefused] = useState(false);
+  const [draft] = useState(() => new StepsDraft({ items: value }, onChange, setRefused));
   const [focus, setFocus] = useState<ItemFocus>();
   const add = (): void => setFocus({ id: emptyLastItem(draft), stage: 'wanted' });
   useOnUnfold(add);
@@ -70,6 +74,7 @@ export function StepsField({
           />
         </View>
       ))}
+      <ErrorLine error={isRefused ? TOO_MUCH : null} />
     </>
   );
 }
