@@ -69,5 +69,8 @@ export function describeLatest(
     { type, unit: 'h' },
     readingsBetween(vitals, type, { from: day, to: day }),
   );
-  return { headline: formatReading(total, format.decimalMark), detail: format.nearDay(day) };
+  return {
+    headline: formatReading(total, format.decimalMark),
+    detail: format.nearDayOf(latest.at),
+  };
 }

@@ -25,6 +25,7 @@ import { type TransactionDraft, transactionDraftSchema } from '@/rules/money/tra
 import type { Entry } from '@/rules/quickEntry/entry';
 import { alertChoice, type Choices } from '@/rules/quickEntry/fill';
 import { monthOf } from '@/rules/time/days';
+import { atClock } from '@/rules/time/localTime';
 import { formatMonth } from '@/rules/time/wording';
 import { useAlertStatus } from '@/stores/alerts/status';
 import { useAllRecords, useRecords } from '@/stores/records';
@@ -126,7 +127,8 @@ export function ExpenseFields({
 }
 
 export function ReadingFields(form: Fields<VitalDraft>): ReactNode {
-  const { nearDay } = useFormat();
+  const { nearDayOf } = useFormat();
+  const { day, clock } = form.values;
   const field = fieldsOf(form);
   const switchVital = useVitalSwitch(form);
   return (
@@ -139,7 +141,7 @@ export function ReadingFields(form: Fields<VitalDraft>): ReactNode {
         autoCapitalize="none"
         {...field('context')}
       />
-      <DateField label="Date" text={nearDay(form.values.day)} {...field('day')} />
+      <DateField label="Date" text={nearDayOf(atClock(day, clock))} {...field('day')} />
       <TimeField label="Time" {...field('clock')} />
       <Disclaimer />
     </>

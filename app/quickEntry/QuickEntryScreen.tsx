@@ -48,6 +48,7 @@ export function QuickEntryScreen({ route }: RouteProps<'QuickEntry'>): ReactNode
   const context = (): EntryContext => ({
     now: currentMoment().local,
     today: currentMoment().today,
+    dayEnd: currentMoment().dayEnd,
     records: currentRecords(),
     currencySymbol,
     decimalMark,

@@ -49,7 +49,7 @@ function CorrectionSheet({
   amount,
   close,
 }: CorrectionSheetProps): ReactNode {
-  const { decimalMark, nearDay } = useFormat();
+  const { decimalMark, nearDayOf } = useFormat();
   const latest = later(at, useNow().local);
   const form = useForm(
     v.pipe(
@@ -75,7 +75,11 @@ function CorrectionSheet({
 
   return (
     <Sheet title={title} dock={<CancelOrDone doneLabel="Save" onCancel={close} onDone={save} />}>
-      <DateField label="Day" text={nearDay(form.values.day)} {...form.field('day')} />
+      <DateField
+        label="Day"
+        text={nearDayOf(atClock(form.values.day, form.values.clock))}
+        {...form.field('day')}
+      />
       <TimeField label={amount ? 'Taken at' : 'Done at'} {...form.field('clock')} />
       {amount && <QuantityField label="Dose" unit={amount.unit} {...form.field('quantity')} />}
     </Sheet>

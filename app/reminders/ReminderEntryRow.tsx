@@ -41,6 +41,7 @@ export function ReminderEntryRow({ entry, grouped }: ReminderEntryRowProps): Rea
     const amount = reminder && amountAt(records, reminder, slot);
     return amount && describeAmount(amount, format.decimalMark);
   });
+  const asNeeded = useRecords(({ reminders }) => reminders.get(id)?.asNeeded);
   const reading = useRecords((records) => readingAt(records, id, slot));
   const type = useRecords((records) => readingWanted(records, id, slot));
   const isSnoozed = useRecords(
@@ -57,7 +58,7 @@ export function ReminderEntryRow({ entry, grouped }: ReminderEntryRowProps): Rea
       entry={entry}
       note={joinDetails(dose, note)}
       figure={reading && formatReading(reading, format.decimalMark)}
-      {...(grouped &&
+      {...((grouped || (asNeeded && entry.recordedAt === slot)) &&
         !isSnoozed && {
           detail: joinDetails(dose, note, describeOutcome(entry, format)),
           detailTone: 'muted',

@@ -18,6 +18,8 @@ export interface Format extends Conventions {
   day(day: Day, style?: DayStyle): string;
   /** "Today", "Tomorrow", "Yesterday", or the date. */
   nearDay(day: Day, style?: DayStyle): string;
+  /** As `nearDay`, for a date that goes with a time: it may be "Tonight" or "Last night". */
+  nearDayOf(time: LocalTime): string;
   /** "Today 07:40". */
   time(time: LocalTime): string;
   money(minor: number): string;
@@ -26,7 +28,7 @@ export interface Format extends Conventions {
 export function createFormat(conventions: Conventions): Format {
   const { today, dayEnd, clock24 } = conventions;
   /** Before the day has ended, "Tomorrow 00:30" would name a time that is minutes away. */
-  function nameDayOf(time: LocalTime): string {
+  function nearDayOf(time: LocalTime): string {
     const date = dayOf(time);
     if (clockOf(time) >= dayEnd) return formatNearDay(date, today);
     return ['Last night', 'Tonight'][daysBetween(today, date)] ?? formatDay(date, 'medium', today);
@@ -36,7 +38,8 @@ export function createFormat(conventions: Conventions): Format {
     clock: (clock) => formatClock(clock, clock24),
     day: (day, style = 'medium') => formatDay(day, style, today),
     nearDay: (day, style) => formatNearDay(day, today, style),
-    time: (time) => `${nameDayOf(time)} ${formatClock(clockOf(time), clock24)}`,
+    nearDayOf,
+    time: (time) => `${nearDayOf(time)} ${formatClock(clockOf(time), clock24)}`,
     money: (minor) => formatAmount(minor, conventions),
   };
 }

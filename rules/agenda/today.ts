@@ -38,7 +38,7 @@ export function isEvening({ local, today }: Moment): boolean {
 }
 
 /** Whether it was over before one of the user's days began. */
-function endsBefore(entry: AgendaEntry, day: Day, { dayEnd }: Moment): boolean {
+export function endsBefore(entry: AgendaEntry, day: Day, { dayEnd }: Moment): boolean {
   if (entry.allDay || entry.kind === 'habit') return lastDayOf(entry) < day;
   const first = atClock(day, dayEnd);
   return entry.end ? entry.end <= first : entry.start < first;

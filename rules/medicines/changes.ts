@@ -6,6 +6,7 @@ import { addReminder, scheduleOf, withCount } from '@/rules/reminders/changes';
 import type { ReminderDraft } from '@/rules/reminders/draft';
 import type { Reminder } from '@/rules/reminders/schema';
 import { hasSlot, timetableOf, timetableSlots } from '@/rules/reminders/slots';
+import { later } from '@/rules/time/days';
 import { addMinutes, atClock, type LocalTime, START_OF_DAY } from '@/rules/time/localTime';
 import type { Moment } from '@/rules/time/moment';
 import { amountAt, isMedicine } from './dose';
@@ -17,11 +18,9 @@ export const NOT_YET = 'Choose a time that has passed.';
 export function passedDoses(draft: ReminderDraft, now: Moment): LocalTime[] {
   if (!draft.dose || !draft.recurrence || draft.asNeeded) return [];
   const timetable = timetableOf(scheduleOf(draft));
-  return timetableSlots(
-    timetable,
-    atClock(now.calendarDay, START_OF_DAY),
-    addMinutes(now.local, -1),
-  );
+  // The small hours of this date may have been yesterday's.
+  const from = later(atClock(now.calendarDay, START_OF_DAY), atClock(now.today, now.dayEnd));
+  return timetableSlots(timetable, from, addMinutes(now.local, -1));
 }
 
 /** Where among today's passed doses a new medicine starts, and which of them were taken. */

@@ -1,13 +1,14 @@
 import { DAY_MS } from '@/constants/durations';
 import { marksByOwner, marksSince } from '@/rules/agenda/marks';
 import type { OccurrenceMark } from '@/rules/agenda/schema';
+import { holds } from '@/rules/health/periods';
 import type { Records } from '@/rules/records/records';
 import { nextOpenSlots, reminderHistory } from '@/rules/reminders/history';
 import type { Reminder } from '@/rules/reminders/schema';
 import { timesOf } from '@/rules/reminders/slots';
 import { addDays, compareText, type Day, earlier, later, type Period } from '@/rules/time/days';
-import { atClock, END_OF_DAY, type LocalTime, START_OF_DAY } from '@/rules/time/localTime';
-import type { Moment } from '@/rules/time/moment';
+import { atClock, dayOf, type LocalTime, START_OF_DAY } from '@/rules/time/localTime';
+import { type Moment, userDayOf } from '@/rules/time/moment';
 import { toInstant } from '@/rules/time/zones';
 import { allMedicines, type Medicine } from './dose';
 import { supplyOf } from './stock';
@@ -16,10 +17,14 @@ import { supplyOf } from './stock';
 export function shareTaken(
   records: Records,
   reminder: Reminder,
-  { from, to }: Period,
+  period: Period,
   now: LocalTime,
+  dayEnd = START_OF_DAY,
 ): { taken: number; due: number } {
-  const rows = reminderHistory(records, reminder, from, earlier(now, atClock(to, END_OF_DAY)));
+  const end = period.to < dayOf(now) ? earlier(now, atClock(addDays(period.to, 1), dayEnd)) : now;
+  const rows = reminderHistory(records, reminder, period.from, end).filter(({ slot }) =>
+    holds(period, userDayOf(slot, { dayEnd })),
+  );
   return { taken: rows.filter(({ mark }) => mark?.state === 'done').length, due: rows.length };
 }
 

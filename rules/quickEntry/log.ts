@@ -14,7 +14,7 @@ import {
 import type { Records } from '@/rules/records/records';
 import type { TextRange } from '@/rules/textRanges';
 import type { Day } from '@/rules/time/days';
-import { dayOf, type LocalTime } from '@/rules/time/localTime';
+import { type Clock, dayOf, type LocalTime } from '@/rules/time/localTime';
 import { isPastSpending, readExpense, usualCategory } from '@/rules/typing/expenses';
 import { isAhead, readPast } from '@/rules/typing/past';
 import { LONGEST_LINE, readLine } from '@/rules/typing/readLine';
@@ -33,6 +33,7 @@ export interface EntryContext extends MoneyStyle {
   now: LocalTime;
   /** The user's day, if it has outlasted its date. */
   today?: Day;
+  dayEnd?: Clock;
   records: Records;
 }
 

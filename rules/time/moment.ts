@@ -31,7 +31,11 @@ export function userDayOf(time: LocalTime, { dayEnd }: Pick<Moment, 'dayEnd'>): 
 }
 
 /** When the clock reads `clock` during one of the user's days. */
-export function timeInUserDay(day: Day, clock: Clock, { dayEnd }: Moment): LocalTime {
+export function timeInUserDay(
+  day: Day,
+  clock: Clock,
+  { dayEnd }: Pick<Moment, 'dayEnd'>,
+): LocalTime {
   return atClock(clock < dayEnd ? addDays(day, 1) : day, clock);
 }
 

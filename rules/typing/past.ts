@@ -2,11 +2,14 @@ import { addDays, type Day, earlier, weekdayOf } from '@/rules/time/days';
 import {
   addMinutes,
   atClock,
+  type Clock,
   clockOf,
   dayOf,
   type LocalTime,
   minutesToClock,
+  START_OF_DAY,
 } from '@/rules/time/localTime';
+import { timeInUserDay, userDayOf } from '@/rules/time/moment';
 import { dayNamed, NAMED_DATE } from './calendar';
 import { CLOCK, DURATION, NOON, readClock, readDuration } from './clocks';
 import { simplify } from './title';
@@ -53,6 +56,7 @@ export interface Past {
 interface PastOptions {
   now: LocalTime;
   today: Day;
+  dayEnd?: Clock;
   /** The line is surely about the past, so "Monday" is the last one. */
   done: boolean;
   /** The record keeps its time of day. */
@@ -105,7 +109,7 @@ function pastTime(
 /** Reads "yesterday evening", "2 days ago" and "at 8am". Null if they name no real day or time. */
 export function readPast(
   line: string,
-  { now, today, done, timed, otherwise }: PastOptions,
+  { now, today, dayEnd = START_OF_DAY, done, timed, otherwise }: PastOptions,
 ): Past | null {
   let rest = line;
   const words: string[] = [];
@@ -119,18 +123,23 @@ export function readPast(
   const plainly = take(PLAINLY_PAST);
   if (new RegExp(`^${DURATION} ago`).test(plainly)) {
     const at = addMinutes(now, -readDuration(plainly.replace(' ago', '')));
-    return { rest, words, day: earlier(dayOf(at), today), at };
+    return { rest, words, day: earlier(userDayOf(at, { dayEnd }), today), at };
   }
   const time = done || plainly ? take(timed ? LIKELY_TIME : SURE_TIME) : '';
   const dayWords = plainly || (done ? take(PAST_IF_DONE) : '');
   const day = dayWords ? pastDay(dayWords, today) : otherwise;
   if (day === null) return null;
+  // Past midnight, "today" and "yesterday" reach into the small hours of the date after.
+  const inThatDay = (at: LocalTime): LocalTime =>
+    plainly && today < dayOf(now) && dayOf(at) === day
+      ? timeInUserDay(day, clockOf(at), { dayEnd })
+      : at;
   if (time) {
     const at = pastTime(time.replace(/^(?:at|@) ?/, ''), dayWords, day, now);
-    return at && { rest, words, day, at };
+    return at && { rest, words, day, at: isAhead(inThatDay(at), now) ? at : inThatDay(at) };
   }
   const [rough] = roughTimesIn(dayWords) ?? [];
   if (!day || (day === today && !rough)) return { rest, words, day, at: now };
-  const at = atClock(day, rough ?? clockOf(now));
+  const at = inThatDay(atClock(day, rough ?? clockOf(now)));
   return { rest, words, day, at: day === today ? earlier(at, now) : at };
 }

@@ -1,4 +1,5 @@
 import type { AgendaEntry } from '@/rules/agenda/entry';
+import { endsBefore } from '@/rules/agenda/today';
 import { isUndecided, type Undecided } from '@/rules/bills/cancelBy';
 import { owedBetween } from '@/rules/bills/dueDates';
 import { holds } from '@/rules/health/periods';
@@ -29,6 +30,7 @@ export function weekAhead(records: Records, week: Period, now: Moment): WeekAhea
     .flatMap(({ notable }) => notable)
     // Something of several days is listed once.
     .filter(({ state, day, start }) => state === 'open' && day === later(dayOf(start), from))
+    .filter((entry) => !endsBefore(entry, from, now))
     .map((entry) => ({ day: entry.day, entry }));
   const memberships = bills
     .filter(isUndecided)

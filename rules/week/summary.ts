@@ -1,6 +1,6 @@
 import { agendaBetween } from '@/rules/agenda/agenda';
 import type { AgendaEntry } from '@/rules/agenda/entry';
-import { type Progress, progressOf } from '@/rules/agenda/today';
+import { endsBefore, type Progress, progressOf } from '@/rules/agenda/today';
 import { isLeftOver } from '@/rules/agenda/todaySections';
 import { activeHabits } from '@/rules/habits/order';
 import { type HabitDay, habitDays } from '@/rules/habits/overview';
@@ -17,7 +17,7 @@ import { lastDayOf } from '@/rules/planner/occurrences';
 import { periodOf } from '@/rules/planner/periods';
 import type { PlannerItem } from '@/rules/planner/schema';
 import type { Records } from '@/rules/records/records';
-import { addDays, type Day, type Period } from '@/rules/time/days';
+import { addDays, type Day, earlier, type Period } from '@/rules/time/days';
 import { FIRST_TIME, type LocalTime } from '@/rules/time/localTime';
 import { type Moment, userDayOf } from '@/rules/time/moment';
 
@@ -51,7 +51,11 @@ function tasksOf(
   period: Period,
   now: Moment,
 ): WeekSummary['tasks'] {
-  const dated = entries.filter((entry) => entry.kind === 'task' && entry.day === lastDayOf(entry));
+  const dated = entries
+    .filter((entry) => entry.kind === 'task' && entry.day === lastDayOf(entry))
+    .filter(
+      (task) => !endsBefore(task, period.from, now) && endsBefore(task, addDays(period.to, 1), now),
+    );
   const undated = plannerItems
     .batches()
     .flatMap(doneUndatedIn)
@@ -66,7 +70,7 @@ function habitsOf(
   { from, to }: Period,
   today: Day,
 ): WeekSummary['habits'] {
-  const soFar = entries.filter(({ kind, day }) => kind === 'habit' && day <= today);
+  const soFar = entries.filter(({ kind, day }) => kind === 'habit' && day <= earlier(today, to));
   return activeHabits(records)
     .map((habit) => ({
       habit,
@@ -79,7 +83,7 @@ function habitsOf(
 function dosesOf(records: Records, period: Period, now: Moment): WeekSummary['doses'] {
   const { scheduled, stopped } = medicinesByStatus(records, now.today);
   return [...scheduled, ...stopped].flatMap((medicine) => {
-    const { taken, due } = shareTaken(records, medicine, period, now.local);
+    const { taken, due } = shareTaken(records, medicine, period, now.local, now.dayEnd);
     return due > 0 && !medicine.asNeeded ? { medicine, done: taken, total: due } : [];
   });
 }
@@ -94,9 +98,16 @@ function spendingOf(records: Records, { from }: Period): WeekSummary['spending']
   return hasAny(week) || hasAny(weekBefore) ? { week, weekBefore } : null;
 }
 
-function vitalsOf(records: Records, period: Period): WeekSummary['vitals'] {
+/** The last of the user's days can reach into the next date. */
+function datesOf({ from, to }: Period): Period {
+  return { from, to: addDays(to, 1) };
+}
+
+function vitalsOf(records: Records, period: Period, now: Moment): WeekSummary['vitals'] {
   return VITAL_TYPES.flatMap((type) => {
-    const readings = readingsBetween(records.vitals, type, period);
+    const readings = readingsBetween(records.vitals, type, datesOf(period)).filter(({ at }) =>
+      holds(period, userDayOf(at, now)),
+    );
     const averages = averagesOf({ type, unit: chartUnit(records, type), readings });
     return averages.find(({ of }) => !of) ?? averages;
   });
@@ -105,7 +116,7 @@ function vitalsOf(records: Records, period: Period): WeekSummary['vitals'] {
 /** The user's week that holds `day`. */
 export function weekSummary(records: Records, day: Day, now: Moment): WeekSummary {
   const period = periodOf('week', day, records.settings.weekStart);
-  const agenda = agendaBetween(records, period.from, period.to, now);
+  const agenda = agendaBetween(records, period.from, datesOf(period).to, now);
   const entries = [...agenda.keys()].sort().flatMap((each) => agenda.get(each)!);
   return {
     period,
@@ -113,7 +124,7 @@ export function weekSummary(records: Records, day: Day, now: Moment): WeekSummar
     habits: habitsOf(records, entries, period, now.today),
     doses: dosesOf(records, period, now),
     spending: spendingOf(records, period),
-    vitals: vitalsOf(records, period),
+    vitals: vitalsOf(records, period, now),
   };
 }
 

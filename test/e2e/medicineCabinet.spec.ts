@@ -82,6 +82,8 @@ for (const textScale of [1, 2]) {
       await app.pick('Taken at', '06:45');
       await app.tap('Save');
       await expect(app.text(/^Last taken 06:45/)).toBeVisible();
+      await app.reload();
+      await expect(app.text('1 tablet · done 06:45')).toBeVisible();
     });
 
     test('a reminder becomes a taper and then a cycle, and keeps its history', async ({ app }) => {
