@@ -3,15 +3,32 @@ import { marksByOwner, marksSince } from '@/rules/agenda/marks';
 import type { OccurrenceMark } from '@/rules/agenda/schema';
 import { holds } from '@/rules/health/periods';
 import type { Records } from '@/rules/records/records';
-import { nextOpenSlots, reminderHistory } from '@/rules/reminders/history';
+import { scheduleAt } from '@/rules/recurrence/pastSchedules';
+import { type HistoryRow, nextOpenSlots, reminderHistory } from '@/rules/reminders/history';
 import type { Reminder } from '@/rules/reminders/schema';
-import { timesOf } from '@/rules/reminders/slots';
+import { hasSlot, timesOf } from '@/rules/reminders/slots';
 import { addDays, compareText, type Day, earlier, later, type Period } from '@/rules/time/days';
-import { atClock, dayOf, type LocalTime, START_OF_DAY } from '@/rules/time/localTime';
+import { addMinutes, atClock, dayOf, type LocalTime, START_OF_DAY } from '@/rules/time/localTime';
 import { type Moment, userDayOf } from '@/rules/time/moment';
 import { toInstant } from '@/rules/time/zones';
 import { allMedicines, type Medicine } from './dose';
 import { supplyOf } from './stock';
+
+/** Taken while the schedule rested. A tick made ahead of a pause is not one of these. */
+export function wasAsNeeded(
+  records: Records,
+  reminder: Reminder,
+  { slot, mark }: HistoryRow,
+): boolean {
+  const { asNeeded, dose, pastSchedules } = reminder;
+  if (!dose || mark?.state !== 'done' || mark.at < slot) return false;
+  const rested = (at: LocalTime): boolean => scheduleAt(pastSchedules, at)?.isPaused ?? !!asNeeded;
+  // A rest begins in the minute after the edit that asked for it.
+  return (
+    (rested(slot) || (!!pastSchedules && rested(addMinutes(slot, 1)))) &&
+    !hasSlot(records, reminder, slot)
+  );
+}
 
 /** Of the doses that have come due in a period, how many were taken. A skipped one was due. */
 export function shareTaken(
@@ -22,8 +39,8 @@ export function shareTaken(
   dayEnd = START_OF_DAY,
 ): { taken: number; due: number } {
   const end = period.to < dayOf(now) ? earlier(now, atClock(addDays(period.to, 1), dayEnd)) : now;
-  const rows = reminderHistory(records, reminder, period.from, end).filter(({ slot }) =>
-    holds(period, userDayOf(slot, { dayEnd })),
+  const rows = reminderHistory(records, reminder, period.from, end).filter(
+    (row) => holds(period, userDayOf(row.slot, { dayEnd })) && !wasAsNeeded(records, reminder, row),
   );
   return { taken: rows.filter(({ mark }) => mark?.state === 'done').length, due: rows.length };
 }

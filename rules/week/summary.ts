@@ -81,10 +81,10 @@ function habitsOf(
 }
 
 function dosesOf(records: Records, period: Period, now: Moment): WeekSummary['doses'] {
-  const { scheduled, stopped } = medicinesByStatus(records, now.today);
-  return [...scheduled, ...stopped].flatMap((medicine) => {
+  const { scheduled, asNeeded, stopped } = medicinesByStatus(records, now.today);
+  return [...scheduled, ...asNeeded, ...stopped].flatMap((medicine) => {
     const { taken, due } = shareTaken(records, medicine, period, now.local, now.dayEnd);
-    return due > 0 && !medicine.asNeeded ? { medicine, done: taken, total: due } : [];
+    return due > 0 ? { medicine, done: taken, total: due } : [];
   });
 }
 

@@ -1,4 +1,5 @@
 import { markOf } from '@/rules/agenda/marks';
+import { historiesOf } from '@/rules/health/report/reminderSection';
 import { passedDoses } from '@/rules/medicines/changes';
 import { amountAt } from '@/rules/medicines/dose';
 import { medicineStatus, recentUse, refillsDue, shareTaken } from '@/rules/medicines/overview';
@@ -8,6 +9,7 @@ import { repeating } from '@/rules/recurrence/schema';
 import { toReminderDraft } from '@/rules/reminders/draft';
 import { slotsBetween } from '@/rules/reminders/slots';
 import { FIRST_TIME } from '@/rules/time/localTime';
+import { weekSummary } from '@/rules/week/summary';
 import { setOccurrenceState } from '@/stores/agenda';
 import { currentMoment } from '@/stores/clock';
 import { addStartedMedicine, changeStock, correctMark, takeAsNeeded } from '@/stores/medicines';
@@ -172,6 +174,30 @@ describe('as needed', () => {
     await phone.advanceTo('2027-01-12T12:00');
     await edit({ asNeeded: undefined });
     expect(slots('01-13')).toEqual(['2027-01-08T08:00', '2027-01-09T08:00', '2027-01-13T08:00']);
+  });
+
+  test('never counts as due, and does not hide the doses that were', async () => {
+    const phone = await begin({ asNeeded: true });
+    await takeAsNeeded(medicine());
+    await phone.advanceTo('2027-01-08T12:00');
+    await takeAsNeeded(medicine());
+    await edit({ asNeeded: undefined });
+    await phone.advanceTo('2027-01-09T21:00');
+    await mark('01-09T20:00');
+    for (const asNeeded of [undefined, true]) {
+      await edit({ asNeeded });
+      const [records, now] = [currentRecords(), currentMoment()];
+      expect(weekSummary(records, now.today, now).doses).toMatchObject([{ done: 1, total: 3 }]);
+      const reported = historiesOf(records, medicine(), '2027-01-01', now.local, '.');
+      expect(reported.map(({ kind, rows }) => `${kind} ${rows.length}`)).toEqual([
+        'As needed 2',
+        'Medicine 3',
+      ]);
+    }
+    await takeAsNeeded(medicine());
+    expect(weekSummary(currentRecords(), '2027-01-09', currentMoment()).doses).toMatchObject([
+      { done: 1, total: 3 },
+    ]);
   });
 });
 

@@ -7,11 +7,13 @@ import type { Medicine } from '@/rules/medicines/dose';
 import { shareTaken } from '@/rules/medicines/overview';
 import { describeDose, describeSchedule } from '@/rules/medicines/wording';
 import type { Records } from '@/rules/records/records';
+import { reminderHistory } from '@/rules/reminders/history';
 import type { Day, Period } from '@/rules/time/days';
 import { dayOf } from '@/rules/time/localTime';
 import type { Moment } from '@/rules/time/moment';
 import { formatDay } from '@/rules/time/wording';
 import { countOf } from '@/rules/words';
+import { historyEnd } from './contents';
 import { type Content, type Html, markup, table } from './html';
 import type { ReportConventions } from './style';
 
@@ -34,8 +36,11 @@ export function medicinesOverview(
   { local, calendarDay: today }: Moment,
 ): Content {
   function describeShare(medicine: Medicine): string {
+    if (medicine.asNeeded) {
+      const rows = reminderHistory(records, medicine, period.from, historyEnd(period, local));
+      return countOf(rows.filter(({ mark }) => mark?.state === 'done').length, 'time');
+    }
     const { taken, due } = shareTaken(records, medicine, period, local);
-    if (medicine.asNeeded) return countOf(taken, 'time');
     // Rounded down, so that 100% means every dose.
     return due > 0 ? `${taken} of ${due} (${Math.floor((100 * taken) / due)}%)` : 'None due';
   }

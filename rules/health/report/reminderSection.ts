@@ -1,6 +1,7 @@
 import type { DecimalMark } from '@/rules/decimals';
 import { groupBy } from '@/rules/groupBy';
 import { amountAt } from '@/rules/medicines/dose';
+import { wasAsNeeded } from '@/rules/medicines/overview';
 import { describeAmount } from '@/rules/medicines/wording';
 import type { Records } from '@/rules/records/records';
 import { type HistoryRow, reminderHistory } from '@/rules/reminders/history';
@@ -24,7 +25,7 @@ interface TitledHistory {
   rows: DoseRow[];
 }
 
-/** One history for each title that the reminder has had. */
+/** One history for each title that the reminder has had, with what was taken as needed apart. */
 export function historiesOf(
   records: Records,
   reminder: Reminder,
@@ -36,10 +37,13 @@ export function historiesOf(
     const amount = amountAt(records, reminder, row.slot);
     return { ...row, dose: amount && describeAmount(amount, decimalMark) };
   });
-  const byTitle = groupBy(history.reverse(), ({ slot }) => titleAt(reminder, slot));
-  return [...byTitle].map(([title, rows]) => {
-    if (reminder.asNeeded && rows.every(({ mark }) => mark?.state === 'done'))
-      return { title, rows, kind: 'As needed' };
+  const parts = groupBy(
+    history.reverse(),
+    (row) => `${wasAsNeeded(records, reminder, row)} ${titleAt(reminder, row.slot)}`,
+  );
+  return [...parts.values()].map((rows) => {
+    const title = titleAt(reminder, rows[0]!.slot);
+    if (wasAsNeeded(records, reminder, rows[0]!)) return { title, rows, kind: 'As needed' };
     return { title, rows, kind: reminder.dose ? 'Medicine' : 'Reminder' };
   });
 }
