@@ -11,7 +11,7 @@ import { Icon } from '@/components/icons/Icon';
 import { Paperclip, spokenAttachments } from '@/components/icons/Paperclip';
 import { RADIUS, ROW_HEIGHT, SPACE } from '@/constants/sizes';
 import type { Medicine } from '@/rules/medicines/dose';
-import { medicineStatus, shareTaken } from '@/rules/medicines/overview';
+import { doseDateOf, medicineStatus, shareTaken } from '@/rules/medicines/overview';
 import { supplyOf } from '@/rules/medicines/stock';
 import { describeAmount, describeDose, describeSchedule } from '@/rules/medicines/wording';
 import { addDays } from '@/rules/time/days';
@@ -70,7 +70,7 @@ export function MedicineCard({
   );
   const share = !medicine.asNeeded && due > 0 && `${taken} of ${due} taken`;
 
-  const dose = describeDose(medicine.dose, today, format.decimalMark);
+  const dose = describeDose(medicine.dose, doseDateOf(medicine, now), format.decimalMark);
   const use = status === 'asNeeded' && describeRecentUse(records, medicine, now, format);
   const title = onPress ? medicine.title : dose;
   const detail =

@@ -27,6 +27,7 @@ import type { Reminder } from '@/rules/reminders/schema';
 import { titleAt } from '@/rules/reminders/titles';
 import { later } from '@/rules/time/days';
 import { atClock, clockOf, dayOf, type LocalTime } from '@/rules/time/localTime';
+import { userDayOf } from '@/rules/time/moment';
 import { joinDetails } from '@/rules/words';
 import { setOccurrenceState } from '@/stores/agenda';
 import { useNow } from '@/stores/clock';
@@ -150,7 +151,7 @@ export function HistoryRow({ reminder, row }: { reminder: Reminder; row: Recorde
       actions={
         state !== 'done' && (
           <>
-            {state === 'open' && reminder.active && dayOf(slot) >= format.today && (
+            {state === 'open' && reminder.active && userDayOf(slot, format) >= format.today && (
               <Button
                 label="Snooze"
                 spokenLabel={`Snooze ${title}`}

@@ -9,7 +9,7 @@ import type { Reminder } from '@/rules/reminders/schema';
 import { hasSlot, timesOf } from '@/rules/reminders/slots';
 import { addDays, compareText, type Day, earlier, later, type Period } from '@/rules/time/days';
 import { addMinutes, atClock, dayOf, type LocalTime, START_OF_DAY } from '@/rules/time/localTime';
-import { type Moment, userDayOf } from '@/rules/time/moment';
+import { type Moment, timeInUserDay, userDayOf } from '@/rules/time/moment';
 import { toInstant } from '@/rules/time/zones';
 import { allMedicines, type Medicine } from './dose';
 import { supplyOf } from './stock';
@@ -43,6 +43,11 @@ export function shareTaken(
     (row) => holds(period, userDayOf(row.slot, { dayEnd })) && !wasAsNeeded(records, reminder, row),
   );
   return { taken: rows.filter(({ mark }) => mark?.state === 'done').length, due: rows.length };
+}
+
+/** The date of today's doses, which is the next one if they all fall after midnight. */
+export function doseDateOf(medicine: Medicine, now: Moment): Day {
+  return dayOf(timeInUserDay(now.today, timesOf(medicine).reduce(later), now));
 }
 
 function timesTaken(marks: OccurrenceMark[] = []): LocalTime[] {

@@ -1,6 +1,7 @@
 import type { AgendaSource } from '@/rules/agenda/entry';
 import type { DayOccurrence } from '@/rules/agenda/schema';
 import { dayOf } from '@/rules/time/localTime';
+import { userDayOf } from '@/rules/time/moment';
 import { toInstant } from '@/rules/time/zones';
 import { allMedicines } from './dose';
 import { refillAlertTime, supplyOf } from './stock';
@@ -27,7 +28,7 @@ export const refillSource: AgendaSource<DayOccurrence> = {
     const medicine = records.reminders.get(id);
     const lowSince = medicine?.stock?.lowSince;
     // Not from the day on which it rings, which would leave out the dose of the evening before.
-    const supply = lowSince && supplyOf(records, medicine, dayOf(lowSince));
+    const supply = lowSince && supplyOf(records, medicine, userDayOf(lowSince, at));
     if (!medicine?.active || !supply) return null;
     return {
       title: `Refill ${medicine.title}`,

@@ -99,7 +99,7 @@ function forecast(
   const smallest = Math.min(
     ...[dose, ...(dose.taper?.steps ?? [])].map(({ quantity }) => quantity),
   );
-  const from = atClock(today, START_OF_DAY);
+  const from = atClock(today, records.settings.dayEndsAt ?? START_OF_DAY);
   const to = addMinutes(from, FORECAST_DAYS * DAY_MINUTES);
   // Today's doses may be smaller ones from before a change.
   const limit = Math.ceil(left / smallest) + (medicine.times?.length ?? 1) + 1;

@@ -142,3 +142,18 @@ for (const textScale of [1, 2]) {
     });
   });
 }
+
+test('past midnight, only tonight’s dose can be snoozed, and it is taken tonight', async ({
+  app,
+}) => {
+  const reminders = [aMedicine({ title: 'Iron', at: '2027-01-08T01:00', times: undefined })];
+  await app.open({
+    now: '2027-01-09T01:30',
+    records: recordsWith({ reminders, settings: { dayEndsAt: '05:00' } }),
+  });
+  await app.tap(/^Iron, 01:00/);
+  await expect(app.button(/^Snooze/)).toHaveAccessibleName('Snooze Tonight 01:00');
+  await app.check('Tonight 01:00').click();
+  await app.tap(/^Tonight 01:00, Took/);
+  await expect(app.button('Day: Tonight')).toBeVisible();
+});

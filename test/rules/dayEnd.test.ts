@@ -1,12 +1,15 @@
 import { createFormat } from '@/components/common/format';
 import { passedDoses } from '@/rules/medicines/changes';
+import { doseDateOf } from '@/rules/medicines/overview';
+import { supplyOf } from '@/rules/medicines/stock';
+import { describeDose } from '@/rules/medicines/wording';
 import { readLog } from '@/rules/quickEntry/log';
 import { momentAt } from '@/rules/time/moment';
 import { weekAhead } from '@/rules/week/ahead';
 import { weekSummary } from '@/rules/week/summary';
 import { aHabit, anItem, at, recordsWith } from '../support/builders';
 import { aPressure } from '../support/healthBuilders';
-import { aMedicine, aMedicineDraft } from '../support/medicines';
+import { aMedicine, aMedicineDraft, aStock } from '../support/medicines';
 import { CONTEXT } from './typing/outcome';
 
 // The day ends at 05:00, so this is still Sunday 10 January.
@@ -46,6 +49,23 @@ test('a new medicine asks about tonight’s dose, and not about last night’s',
     passedDoses(aMedicineDraft({ day: '2027-01-11', times: ['01:00', '18:00'] }), late(local));
   expect(passed(NIGHT)).toEqual(['2027-01-11T01:00']);
   expect(passed('2027-01-11T20:00')).toEqual(['2027-01-11T18:00']);
+});
+
+test('stock sets nothing aside for the dose that was missed last night', () => {
+  const medicine = aMedicine({ at: '2027-01-10T01:00', times: undefined, stock: aStock(3) });
+  const records = recordsWith({ reminders: [medicine], settings: { dayEndsAt: '05:00' } });
+  expect(supplyOf(records, medicine, '2027-01-10').lastCovered).toBe('2027-01-13T01:00');
+});
+
+test('a taper that is taken after midnight gives tonight’s dose', () => {
+  const taper = { from: '2027-01-09', steps: [{ quantity: 3, days: 2 }, { quantity: 1 }] };
+  const dose = { quantity: 1, unit: 'tablet', taper };
+  const shown = (clock) => {
+    const medicine = aMedicine({ at: `2027-01-09T${clock}`, times: undefined, dose });
+    return describeDose(dose, doseDateOf(medicine, late('2027-01-10T22:00')), '.');
+  };
+  expect(shown('01:00')).toBe('1 tablet');
+  expect(shown('23:00')).toBe('3 tablets today, then 1');
 });
 
 function typedAt(now, line) {
