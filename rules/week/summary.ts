@@ -72,11 +72,14 @@ function habitsOf(
 ): WeekSummary['habits'] {
   const soFar = entries.filter(({ kind, day }) => kind === 'habit' && day <= earlier(today, to));
   return activeHabits(records)
-    .map((habit) => ({
-      habit,
-      days: habitDays(records, habit, from, to, today),
-      ...progressOf(soFar.filter(({ occurrence }) => occurrence.id === habit.id)),
-    }))
+    .map((habit) => {
+      const days = habitDays(records, habit, from, to, today);
+      const spared = days.find(({ state }) => state === 'spared')?.day;
+      const due = soFar.filter(
+        ({ occurrence, day }) => occurrence.id === habit.id && day !== spared,
+      );
+      return { habit, days, ...progressOf(due) };
+    })
     .filter(({ days }) => days.some(({ state }) => state !== 'unscheduled'));
 }
 

@@ -56,6 +56,11 @@ describe('a week’s figures', () => {
     expect(habits).toMatchObject([{ done: 0, total: 3 }]);
   });
 
+  test('do not hold the day of its creation against a habit', () => {
+    const records = recordsWith({ habits: [aHabit({ createdAt: '2027-01-08' })] });
+    expect(weekOf(records).habits).toMatchObject([{ done: 0, total: 2 }]);
+  });
+
   test('ask no more of a weekly habit than its target', () => {
     const records = recordsWith({
       habits: [aHabit({ id: 'run', schedule: timesAWeek(3) })],
