@@ -65,7 +65,11 @@ interface Revision {
 type Reviser = (part: Part, before: Part[], next?: Part) => Revision;
 
 /** Marks and single occurrences go where their days go. A marked one without a day becomes single. */
-function reviseParts(series: Series, { chain, newId, reaches }: Rescheduling, revise: Reviser): Series {
+function reviseParts(
+  series: Series,
+  { chain, newId, reaches }: Rescheduling,
+  revise: Reviser,
+): Series {
   const all = partsOf(series.rows);
   const parts = all.filter(({ id }) => chain.has(id));
   const revised: Part[] = [];

@@ -19,14 +19,12 @@ export function look({ records: { incomes, refunds, regularIncomes } }) {
         changesByItself: !!regular,
       };
     }),
-    ...refunds
-      .all()
-      .map(({ id, note, amountMinor, date }) => ({
-        kind: 'refund',
-        name: note,
-        id,
-        fields: { amountMinor, date },
-      })),
+    ...refunds.all().map(({ id, note, amountMinor, date }) => ({
+      kind: 'refund',
+      name: note,
+      id,
+      fields: { amountMinor, date },
+    })),
   ];
 }
 
