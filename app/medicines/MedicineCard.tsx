@@ -114,7 +114,7 @@ export function MedicineCard({
         {!largeText && actions}
       </View>
       {(supply || share) && (
-        <View style={styles.standing}>
+        <View style={styles.supply}>
           {supply && (
             <ProgressBar
               label={`Stock of ${medicine.title}`}
@@ -162,7 +162,7 @@ const useStyles = themedStyles((theme) => ({
   actions: theme.largeText
     ? { paddingHorizontal: SPACE.medium, paddingBottom: SPACE.page }
     : { justifyContent: 'center', paddingRight: SPACE.medium },
-  standing: { gap: SPACE.small, paddingHorizontal: SPACE.medium, paddingBottom: SPACE.page },
+  supply: { gap: SPACE.small, paddingHorizontal: SPACE.medium, paddingBottom: SPACE.page },
   figures: {
     flexDirection: 'row',
     flexWrap: 'wrap',

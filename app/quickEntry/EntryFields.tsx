@@ -98,8 +98,8 @@ function LimitLeft({ draft }: { draft: TransactionDraft }): ReactNode {
   const left = limit.leftMinor - expense.output.amountMinor;
   const when =
     limit.month === monthOf(format.today) ? 'this month' : `in ${formatMonth(limit.month, 'MMMM')}`;
-  const standing = `${format.money(Math.abs(left))} ${left < 0 ? 'over the limit' : 'left'}`;
-  return <Hint>{`${limit.category.name}: ${standing} ${when} after this`}</Hint>;
+  const balance = `${format.money(Math.abs(left))} ${left < 0 ? 'over the limit' : 'left'}`;
+  return <Hint>{`${limit.category.name}: ${balance} ${when} after this`}</Hint>;
 }
 
 /** The rest of the line is the expense's note. */

@@ -66,7 +66,9 @@ export function describeSchedule(
     ? describeRecurrence({ ...reminder.recurrence, ...end }, start, weekStart)
     : formatNearDay(start, today);
   const goesWithoutSaying =
-    brief && start <= addDays(today, 1) && ((reminder.recurrence?.kind === 'daily' && !last) || !!reminder.dose?.taper);
+    brief &&
+    start <= addDays(today, 1) &&
+    ((reminder.recurrence?.kind === 'daily' && !last) || !!reminder.dose?.taper);
   const begins =
     brief &&
     reminder.recurrence &&
