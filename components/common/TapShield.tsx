@@ -16,9 +16,7 @@ import {
 } from 'react-native';
 import { create } from 'zustand';
 import { useOpenSheets } from '@/components/ui/sheets/openSheet';
-
-/** Both systems take a second tap within this time as part of a double tap. */
-const DOUBLE_TAP_MS = 300;
+import { DOUBLE_TAP_MS } from '@/constants/durations';
 
 type Frame = Pick<DOMRect, 'left' | 'top' | 'width' | 'height'>;
 
