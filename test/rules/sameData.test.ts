@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { isSameData } from '@/rules/sameData';
+import { isSameData, shareUnchanged } from '@/rules/sameData';
 
 const { data } = fc.letrec((tie) => ({
   data: fc.oneof(
@@ -23,4 +23,20 @@ test('data is the same exactly when it is written the same', () => {
 test('functions and maps that only look alike are not the same', () => {
   expect(isSameData({ onPress: () => 1 }, { onPress: () => 1 })).toBe(false);
   expect(isSameData(new Map([[1, 1]]), new Map([[1, 2]]))).toBe(false);
+});
+
+test('sharing never changes what the data says, and gives the old data back if it says the same', () => {
+  fc.assert(
+    fc.property(fc.array(data), fc.array(data), (a, b) => {
+      const written = JSON.stringify([a, b]);
+      expect(shareUnchanged(a, b)).toEqual(b);
+      expect(shareUnchanged(a, JSON.parse(written)[0])).toBe(a);
+      expect(JSON.stringify([a, b])).toBe(written);
+    }),
+  );
+});
+
+test('what has nothing to share is not copied', () => {
+  const next = [{ id: 'a', title: 'New', steps: [2] }];
+  expect(shareUnchanged([{ id: 'a', title: 'Old', steps: [1] }], next)).toBe(next);
 });

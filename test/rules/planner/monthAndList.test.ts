@@ -58,6 +58,16 @@ describe('the month', () => {
     expect(after).toEqual(ticked);
     expect(after.filter((day, i) => day !== before[i])).toMatchObject([{ day: '2027-01-12' }]);
   });
+
+  test('an entry stays the same object when another is added before it', () => {
+    const early = anItem({ title: 'Flight', start: '2027-01-12T05:00' });
+    const [before, added] = [[standUp], [standUp, early]].map((plannerItems) =>
+      january(recordsWith({ plannerItems, ...routines })),
+    );
+    const known = new Set(before.flatMap(({ entries }) => entries));
+    const after = shareUnchanged(before, added).flatMap(({ entries }) => entries);
+    expect(titles(after.filter((entry) => !known.has(entry)))).toEqual(['Flight']);
+  });
 });
 
 describe('the list', () => {
