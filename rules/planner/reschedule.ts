@@ -1,4 +1,5 @@
 import { isSamePattern } from '@/rules/recurrence/compare';
+import { countBefore } from '@/rules/recurrence/expand';
 import type { Recurrence } from '@/rules/recurrence/schema';
 import {
   addDays,
@@ -6,6 +7,7 @@ import {
   type Day,
   daysBetween,
   earlier,
+  FIRST_DAY,
   LAST_DAY,
   later,
 } from '@/rules/time/days';
@@ -13,6 +15,7 @@ import { dayOf } from '@/rules/time/localTime';
 import { type DatedItem, fallsOn, itemSlots, timesOnSlot } from './occurrences';
 import {
   counterpart,
+  dayAt,
   firstFrom,
   isAsFrequent,
   isOnPattern,
@@ -109,16 +112,23 @@ function withRule(part: Part, recurrence: Recurrence, first: Day): Part {
   return { ...part, ...timesOnSlot(part, first), recurrence };
 }
 
-/** Where a part can begin from `day` on: only once the ones before it are over. */
-function firstFree(pattern: Pattern, day: Day, before: Part[]): Day {
-  const previous = before.at(-1);
-  return firstFrom(pattern, previous ? later(day, addDays(lastSlotOf(previous), 1)) : day);
+/** A part can begin only once the one before it is over, and has then been left out `gap` times. */
+function freeAfter(previous: Part | undefined, gap = 0): Day {
+  if (!previous) return FIRST_DAY;
+  return addDays(dayAt(patternOf(previous).rule, lastSlotOf(previous), gap), 1);
+}
+
+/** How many times a repeat was left out by putting off its `next` part. */
+function gapBetween(previous: Part, next: Part): number {
+  const { rule } = patternOf(previous);
+  // Of these, the first is its last occurrence, and the last is where `next` took over.
+  return Math.max(0, countBefore(rule, lastSlotOf(previous), addDays(slotOf(next), 1)) - 2);
 }
 
 /** The fifth occurrence stays the fifth, and a part that is in step with `edited` stays in step. */
 function shift(
   old: Part,
-  before: Part[],
+  notBefore: Day,
   edited: Pattern,
   days: number,
   change: (pattern: Pattern) => Pattern,
@@ -128,7 +138,7 @@ function shift(
   const inStep =
     isSamePattern(from.rule, edited.rule, from.day) && counterpart(edited, lead, from.day);
   const wanted = inStep ? { ...lead, day: inStep } : change(from);
-  const to = { ...wanted, day: firstFree(wanted, wanted.day, before) };
+  const to = { ...wanted, day: firstFrom(wanted, later(wanted.day, notBefore)) };
   const moveDay = (day: Day): Day => counterpart(from, to, day) ?? addDays(day, days);
   const moveUnlessStaying = (day: Day): Day => (staying?.has(day) ? day : moveDay(day));
   // A day left over from an earlier pattern is no occurrence, and must not delete one.
@@ -148,7 +158,8 @@ function overlay(part: Part, before: Part[], { rule, day }: Rescheduling, next?:
   const until = next
     ? earlier(part.recurrence.until ?? LAST_DAY, addDays(slotOf(next), -1))
     : rule.until;
-  return { part: withRule(part, { ...to.rule, until }, firstFree(to, slotOf(part), before)) };
+  const first = firstFrom(to, later(slotOf(part), freeAfter(before.at(-1))));
+  return { part: withRule(part, { ...to.rule, until }, first) };
 }
 
 /** Shares out an end that is given for the whole series. */
@@ -226,14 +237,28 @@ export function reschedule(old: Series, asked: Rescheduling): Series {
   let series = days !== 0 || hasNewPattern ? withShortMonths(old, asked) : old;
   if (days !== 0)
     series = inScope(series, (part, before) =>
-      shift(part, before, from, days, (each) => movedPattern(each, days), staying),
+      shift(
+        part,
+        freeAfter(before.at(-1)),
+        from,
+        days,
+        (each) => movedPattern(each, days),
+        staying,
+      ),
     );
+  const parts = partsOf(series.rows);
   if (hasNewPattern)
-    series = inScope(series, (part, before, next) =>
-      isAsFrequent(patternOf(part), to)
-        ? shift(part, before, moved, 0, (each) => replacedPattern(each, to.rule))
-        : overlay(part, before, asked, next),
-    );
+    series = inScope(series, (part, before, next) => {
+      if (!isAsFrequent(patternOf(part), to)) return overlay(part, before, asked, next);
+      // Two parts that shared a week push the second one on, which must not use up a later gap.
+      const previous = before.at(-1);
+      const was = parts.find(({ id }) => id === previous?.id);
+      const gap =
+        was && reaches(was) && isAsFrequent(patternOf(was), to) ? gapBetween(was, part) : 0;
+      return shift(part, freeAfter(previous, gap), moved, 0, (each) =>
+        replacedPattern(each, to.rule),
+      );
+    });
   if (!hasNewPattern && !hasNewEnd) return series;
   const ended = hasNewEnd || rule.count ? reviseParts(series, asked, endAt(rule)) : series;
   return withoutDoubles(hasNewEnd ? withoutCutOff(series, ended) : ended);

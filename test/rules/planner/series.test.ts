@@ -308,3 +308,17 @@ test('a series whose last occurrence is deleted leaves no ticks behind', () => {
   const { plannerItems, occurrenceMarks } = remove(records, 'walk', '2027-01-08', 'one');
   expect([plannerItems.size, occurrenceMarks.size]).toEqual([0, 0]);
 });
+
+test.each(['01-04', '01-17', '01-31'])(
+  'a new weekday for all, chosen on %s, keeps the week by which the repeat was put off',
+  (opened) => {
+    const change = (records, day, scope, changes) =>
+      edit(records, idOn(records, `2027-${day}`), `2027-${day}`, scope, changes);
+    const dates = (records) => listed(records).map((line) => line.slice(0, 5));
+    let records = change(course(), '01-18', 'following', { start: '2027-01-17T18:00' });
+    records = change(records, '01-24', 'following', { start: '2027-01-31T18:00' });
+    expect(dates(records)).toEqual(['01-04', '01-11', '01-17', '01-31']);
+    records = change(records, opened, 'all', { recurrence: { ...FOUR_MONDAYS, weekdays: [3] } });
+    expect(dates(records)).toEqual(['01-06', '01-13', '01-20', '02-03']);
+  },
+);
