@@ -11,7 +11,7 @@ import { chooseOption } from '@/components/ui/sheets/chooseOption';
 import { NextButton, PreviousButton } from '@/components/ui/StepButtons';
 import { RADIUS, SPACE } from '@/constants/sizes';
 import { daysAcross } from '@/rules/health/periods';
-import type { Trend } from '@/rules/health/trend';
+import { readingsAt, type Trend } from '@/rules/health/trend';
 import { UNITS_OF, VITAL_NAMES } from '@/rules/health/units';
 import type { VitalsView } from '@/rules/health/view';
 import { isSameData } from '@/rules/sameData';
@@ -41,12 +41,12 @@ export function TrendChart({ trend, view: { span, back } }: TrendChartProps): Re
   const { largeText } = useTheme();
   // A touch belongs to the period it was made in, and lapses with it.
   const [touch, setTouch] = useState<{ period: Trend['period']; x?: number }>();
-  const { type, unit, period, readings, series, stops, hasEarlier } = trend;
+  const { type, unit, period, readings, series, hasEarlier } = trend;
   const dates = describePeriod(period, format.today);
   const touched = isSameData(touch?.period, period) ? touch?.x : undefined;
-  const picked = stops.flatMap((stop) => (stop.x === touched ? stop.readings : []));
+  const picked = readingsAt(trend, touched);
   const count = countOf(readings.length, 'reading');
-  const readout = picked.length > 0 ? describeReadout(trend, picked, format) : undefined;
+  const readout = picked && describeReadout(trend, picked, format);
 
   async function chooseSpan(): Promise<void> {
     const chosen = await chooseOption('Period', SPAN_OPTIONS, span);

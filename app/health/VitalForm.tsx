@@ -8,7 +8,7 @@ import { DateField, TimeField, TitleField } from '@/components/ui/form/fields';
 import { FormScreen } from '@/components/ui/form/FormScreen';
 import { useForm } from '@/components/ui/form/useForm';
 import { SPACE } from '@/constants/sizes';
-import { SUGAR_CONTEXTS } from '@/rules/health/averages';
+import { SUGAR_CONTEXTS } from '@/rules/health/contexts';
 import { toVitalDraft, valueInUnit, type VitalDraft, vitalDraftSchema } from '@/rules/health/draft';
 import { lastUnit } from '@/rules/health/readings';
 import { VITAL_NAMES, type VitalType } from '@/rules/health/units';

@@ -1,8 +1,8 @@
 import type { Format } from '@/components/common/format';
+import type { ReadingGroup } from '@/rules/health/contexts';
 import { lengthOf, SPAN_DAYS } from '@/rules/health/periods';
 import type { Reading } from '@/rules/health/ranges';
 import { latestReading, readingsBetween } from '@/rules/health/readings';
-import type { Vital } from '@/rules/health/schema';
 import { averageReading, type Trend } from '@/rules/health/trend';
 import type { VitalType } from '@/rules/health/units';
 import { formatReading, formatSpread } from '@/rules/health/wording';
@@ -30,7 +30,11 @@ export function describePulse({ pulse }: Reading): string | undefined {
 }
 
 /** What a touched point of the chart stands for: one reading, or the average of several. */
-export function describeReadout(trend: Trend, readings: Vital[], format: Format): Caption {
+export function describeReadout(
+  trend: Trend,
+  { of, readings }: ReadingGroup,
+  format: Format,
+): Caption {
   const [first, last] = [readings[0]!, readings.at(-1)!];
   const shown = first === last ? first : averageReading(trend, readings);
   const headline = joinDetails(formatReading(shown, format.decimalMark), describePulse(shown));
@@ -40,7 +44,7 @@ export function describeReadout(trend: Trend, readings: Vital[], format: Format)
   const dates = describePeriod({ from: dayOf(first.at), to: dayOf(last.at) }, format.today);
   const ofSleep = dayOf(first.at) === dayOf(last.at) ? 'In all' : 'Average a day';
   const what = trend.type === 'sleep' ? ofSleep : `Average of ${readings.length}`;
-  return { headline, detail: joinDetails(what, dates) };
+  return { headline, detail: joinDetails(what, dates, of) };
 }
 
 /** Each line's name, with its lowest and highest. Pulse has no tile for its average. */
@@ -49,7 +53,7 @@ export function describeLines({ series }: Trend, { decimalMark }: Format): Capti
     const [lowest, average, highest] = formatSpread(line, decimalMark);
     const headline = [...new Set([lowest, highest])].join(' – ');
     if (series.length === 1) return { headline, detail: 'Lowest to highest' };
-    const detail = line.figure === 'pulse' ? `Pulse, average ${average}` : line.name;
+    const detail = line.figure === 'pulse' ? `Pulse, average ${average}` : (line.of ?? line.name);
     return { headline, detail, line };
   });
 }

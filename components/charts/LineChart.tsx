@@ -2,16 +2,18 @@ import { Canvas, Circle, Group, Path } from '@shopify/react-native-skia';
 import { type ReactNode, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Svg, { Path as SvgPath } from 'react-native-svg';
 import { useFormat } from '@/components/common/format';
 import { Text, typeStyle } from '@/components/common/Text';
 import { swatchColor, useTheme } from '@/components/common/theme';
 import { useSize } from '@/components/common/useSize';
 import { SPACE } from '@/constants/sizes';
-import { type Line, type Marker, plotLines } from '@/rules/charts/linePlot';
+import { type Line, type Marker, markerPath, plotLines } from '@/rules/charts/linePlot';
 import { formatNumber } from '@/rules/decimals';
 
 export const PLOT_HEIGHT = 170;
 const LEVEL_LABEL_WIDTH = 34;
+const KEY_SIZE = 10;
 /** The default half second would ignore a slow press. */
 const SLOWEST_TAP_MS = 10_000;
 
@@ -92,10 +94,10 @@ export function LineChart({
                     color={theme.muted}
                   />
                 )}
-                {plot.lines.map(({ marker, color, points, band, stroke, markers }) => {
+                {plot.lines.map(({ color, points, band, stroke, markers }) => {
                   const picked = points.find(({ x }) => x === touched || points.length === 1);
                   return (
-                    <Group key={marker} color={swatchColor(theme, color)}>
+                    <Group key={color} color={swatchColor(theme, color)}>
                       <Path path={band} opacity={0.18} />
                       <Path path={stroke} style="stroke" strokeWidth={2} strokeJoin="round" />
                       <Path path={markers} />
@@ -124,14 +126,11 @@ export function LineChart({
 /** A line's marker, for a legend. */
 export function LineKey({ marker, color }: { marker: Marker; color: string }): ReactNode {
   const theme = useTheme();
-  const size = SPACE.small * theme.textScale;
+  const size = KEY_SIZE * theme.textScale;
   return (
-    <View
-      style={[
-        styles[marker],
-        { width: size, height: size, backgroundColor: swatchColor(theme, color) },
-      ]}
-    />
+    <Svg width={size} height={size} viewBox="-4 -4 8 8">
+      <SvgPath d={markerPath(marker, '0 0')} fill={swatchColor(theme, color)} />
+    </Svg>
   );
 }
 
@@ -141,7 +140,4 @@ const styles = StyleSheet.create({
   level: { position: 'absolute' },
   plot: { flex: 1, height: PLOT_HEIGHT, overflow: 'hidden' },
   axis: { flexDirection: 'row', justifyContent: 'space-between' },
-  circle: { borderRadius: SPACE.small },
-  square: {},
-  diamond: { transform: [{ rotate: '45deg' }, { scale: 0.9 }] },
 });

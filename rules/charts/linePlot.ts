@@ -1,4 +1,5 @@
-export type Marker = 'circle' | 'square' | 'diamond';
+export const MARKERS = ['circle', 'square', 'diamond', 'up', 'down'] as const;
+export type Marker = (typeof MARKERS)[number];
 
 /** `x` runs from 0 to 1 across the chart. A point that stands for several values spans them. */
 interface LinePoint {
@@ -46,13 +47,15 @@ export function roundLevels(lowest: number, highest: number): number[] {
   return Array.from({ length: Math.ceil(high / step) - first + 1 }, (_, i) => (first + i) * step);
 }
 
-function markerPath(marker: Marker, at: string): string {
+export function markerPath(marker: Marker, at: string): string {
   const r = MARKER_RADIUS;
   const d = r + 1;
   return {
     circle: `M${at}m${-r} 0a${r} ${r} 0 1 0 ${2 * r} 0a${r} ${r} 0 1 0 ${-2 * r} 0z`,
     square: `M${at}m${-r} ${-r}h${2 * r}v${2 * r}h${-2 * r}z`,
     diamond: `M${at}m0 ${-d}l${d} ${d}l${-d} ${d}l${-d} ${-d}z`,
+    up: `M${at}m0 ${-d}l${d} ${d + r}h${-2 * d}z`,
+    down: `M${at}m0 ${d}l${-d} ${-d - r}h${2 * d}z`,
   }[marker];
 }
 

@@ -1,6 +1,6 @@
 import { DAY_MINUTES } from '@/constants/durations';
 import { SWATCHES } from '@/constants/palettes';
-import type { Line, Marker } from '@/rules/charts/linePlot';
+import { type Line, type Marker, MARKERS } from '@/rules/charts/linePlot';
 import { groupBy } from '@/rules/groupBy';
 import {
   type Day,
@@ -11,6 +11,7 @@ import {
   toDayNumber,
 } from '@/rules/time/days';
 import { dayOf, toMinuteNumber } from '@/rules/time/localTime';
+import { byContext, type ReadingGroup } from './contexts';
 import { lengthOf } from './periods';
 import type { Figure, Reading } from './ranges';
 import type { Vital } from './schema';
@@ -39,9 +40,8 @@ export interface Spread {
 export type Grain = 'reading' | 'day' | 'week' | 'month';
 
 /** The readings behind one point of a chart. */
-interface Stop {
+interface Stop extends ReadingGroup {
   x: number;
-  readings: Vital[];
 }
 
 export interface Trend {
@@ -52,8 +52,8 @@ export interface Trend {
   readings: Vital[];
   grain: Grain;
   stops: Stop[];
-  /** None when the period has no readings. */
-  series: (Measure & Line & Spread)[];
+  /** None when the period has no readings. Sugar has one for each context. */
+  series: (Measure & Line & Spread & Pick<ReadingGroup, 'of'>)[];
 }
 
 const PRESSURE_MEASURES: Measure[] = [
@@ -74,15 +74,16 @@ const PRESSURE_MEASURES: Measure[] = [
   { figure: 'pulse', name: 'Pulse', unit: 'bpm', color: SWATCHES.grey.light, marker: 'diamond' },
 ];
 
-function measuresOf(type: VitalType, unit: Unit): Measure[] {
+/** `place` tells the lines of one figure apart. */
+function measuresOf(type: VitalType, unit: Unit, place = 0): Measure[] {
   if (type === 'bp') return PRESSURE_MEASURES;
   return [
     {
       figure: 'value',
       name: VITAL_NAMES[type],
       unit,
-      color: SWATCHES.violet.light,
-      marker: 'circle',
+      color: Object.values(SWATCHES)[place]!.light,
+      marker: MARKERS[place % MARKERS.length]!,
     },
   ];
 }
@@ -157,16 +158,28 @@ export function trendOf(
   const start = toDayNumber(period.from) * DAY_MINUTES;
   const minutes = lengthOf(period) * DAY_MINUTES;
   const grain = grainOf(type, readings);
-  const stops = gather(readings, grain, weekStart).map((group) => {
-    const middle = (toMinuteNumber(group[0]!.at) + toMinuteNumber(group.at(-1)!.at)) / 2;
-    return { x: (middle - start) / minutes, readings: group };
-  });
-  const series = measuresOf(type, unit).flatMap((measure) => {
-    const points = stops.flatMap((stop) => {
-      const spread = spreadOf(stop.readings, measure);
-      return spread ? [{ x: stop.x, ...spread }] : [];
+  const groups = type === 'sugar' ? byContext(readings) : [{ readings }];
+  const trend: Trend = { ...subject, grain, stops: [], series: [] };
+  for (const [place, { of, readings: own }] of groups.entries()) {
+    const stops = gather(own, grain, weekStart).map((group) => {
+      const middle = (toMinuteNumber(group[0]!.at) + toMinuteNumber(group.at(-1)!.at)) / 2;
+      return { x: (middle - start) / minutes, of, readings: group };
     });
-    return points.length > 0 ? [{ ...measure, ...combine(points), points }] : [];
-  });
-  return { ...subject, grain, stops, series };
+    trend.stops.push(...stops);
+    for (const measure of measuresOf(type, unit, place)) {
+      const points = stops.flatMap((stop) => {
+        const spread = spreadOf(stop.readings, measure);
+        return spread ? [{ x: stop.x, ...spread }] : [];
+      });
+      if (points.length > 0) trend.series.push({ ...measure, ...combine(points), of, points });
+    }
+  }
+  return trend;
+}
+
+/** The readings behind the point at `x`. Two contexts may have one there, and are never mixed. */
+export function readingsAt({ stops }: Trend, x: number | undefined): ReadingGroup | undefined {
+  const [first, ...others] = stops.filter((stop) => stop.x === x);
+  const alike = others.flatMap(({ of, readings }) => (of === first?.of ? readings : []));
+  return first && { of: first.of, readings: first.readings.concat(alike) };
 }

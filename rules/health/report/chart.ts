@@ -11,7 +11,13 @@ const WIDTH = 646;
 const HEIGHT = 160;
 const AXIS_HEIGHT = 18;
 
-const SIGNS: Record<Marker, string> = { circle: '●', square: '■', diamond: '◆' };
+const SIGNS: Record<Marker, string> = {
+  circle: '●',
+  square: '■',
+  diamond: '◆',
+  up: '▲',
+  down: '▼',
+};
 
 export function legendOf({ color, marker }: Measure): Html {
   return markup`<span style="color: ${color}">${SIGNS[marker]}</span>`;

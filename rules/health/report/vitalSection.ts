@@ -66,7 +66,8 @@ function groupsOf(trend: Trend): { of?: string; readings: Vital[] }[] {
 }
 
 function monthsTable(trend: Trend, mark: DecimalMark): Html {
-  const { series } = trend;
+  // The lines of sugar are all of one figure.
+  const series = trend.type === 'sugar' ? trend.series.slice(0, 1) : trend.series;
   const rows = [...groupBy(trend.readings, ({ at }) => monthOf(dayOf(at)))].flatMap(
     ([month, all]) =>
       groupsOf({ ...trend, readings: all }).map(({ of, readings }) => [
@@ -84,12 +85,10 @@ function monthsTable(trend: Trend, mark: DecimalMark): Html {
 export function vitalSection(trend: Trend, tables: Tables, conventions: ReportConventions): Html {
   const { type, unit, readings, series } = trend;
   const mark = conventions.decimalMark;
-  const spreads = groupsOf(trend).flatMap((group) =>
-    series.map((line) => [
-      markup`${legendOf(line)} ${group.of ?? line.name}, ${unitName(line.unit)}`,
-      ...formatSpread({ ...line, ...spreadOf(group.readings, line) }, mark),
-    ]),
-  );
+  const spreads = series.map((line) => [
+    markup`${legendOf(line)} ${line.of ?? line.name}, ${unitName(line.unit)}`,
+    ...formatSpread(line, mark),
+  ]);
   return markup`
     <section>
       <div class="together">

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { averagesOf } from '@/rules/health/averages';
-import { trendOf } from '@/rules/health/trend';
+import { readingsAt, trendOf } from '@/rules/health/trend';
 import { formatReading } from '@/rules/health/wording';
 import { addDays } from '@/rules/time/days';
 import { aPressure, aReading, nightsAndNaps } from '../../support/healthBuilders';
@@ -61,4 +61,22 @@ test('sugar is averaged by context, however that was typed', () => {
     ]),
   ).toEqual(['Fasting 104 mg/dL', 'After meal 188 mg/dL', 'After gym 92 mg/dL', 'Other 140 mg/dL']);
   expect(averages([sugar(100, ''), sugar(110, 'dizzy')])).toEqual(['All 105 mg/dL']);
+});
+
+test.each([3, 100, 400])('%i days of sugar are charted as a line for each context', (days) => {
+  const readings = Array.from(
+    { length: days },
+    (_, i) => `${addDays('2025-01-01', i)}T08:00`,
+  ).flatMap((at) => [
+    { ...sugar(90, 'fasting'), at },
+    { ...sugar(200, 'after lunch'), at },
+  ]);
+  const period = { from: '2025-01-01', to: '2027-01-08' };
+  const trend = trendOf({ type: 'sugar', unit: 'mg/dL', period, readings }, 1);
+  expect(trend.series).toMatchObject([
+    { of: 'Fasting', marker: 'circle', lowest: 90, highest: 90, count: days },
+    { of: 'After meal', marker: 'diamond', lowest: 200, highest: 200, count: days },
+  ]);
+  const touched = readingsAt(trend, trend.stops[0].x).readings;
+  expect(new Set(touched.map(({ value }) => value))).toEqual(new Set([90]));
 });
