@@ -9,6 +9,7 @@ import type { ReportOptions } from '@/rules/health/schema';
 import { type Unit, VITAL_NAMES, type VitalType } from '@/rules/health/units';
 import { settleView, viewShowing } from '@/rules/health/view';
 import { withSettings } from '@/rules/records/records';
+import * as readings from '@/rules/reminders/readings';
 import { isSameData } from '@/rules/sameData';
 import { type Attached, commitAttaching } from './attachments';
 import { currentMoment } from './clock';
@@ -38,7 +39,12 @@ export async function saveVital(
 }
 
 export function deleteVital(id: string): Promise<boolean> {
-  return deleteRecord('vitals', id, ({ type }) => `${VITAL_NAMES[type]} reading`);
+  return deleteRecord(
+    'vitals',
+    id,
+    ({ type }) => `${VITAL_NAMES[type]} reading`,
+    (records) => readings.deleteVital(records, id),
+  );
 }
 
 export function chooseChartUnit(type: VitalType, unit: Unit): Promise<boolean> {

@@ -44,6 +44,7 @@ import {
   nextFullHour,
   START_OF_DAY,
 } from '@/rules/time/localTime';
+import { userDayOf } from '@/rules/time/moment';
 import { currentMoment } from '@/stores/clock';
 import { currentRecords } from '@/stores/records';
 import { HistoryButton } from './HistoryButton';
@@ -104,7 +105,8 @@ export function ReminderEditor({ route, navigation }: RouteProps<'ReminderEditor
     const from = atClock(currentMoment().calendarDay, START_OF_DAY);
     const [nextDose = from] = nextOpenSlots(currentRecords(), reminder, from, 1);
     const startsAnew = next !== first.plan && (next === 'taper' || next === 'cycle');
-    form.set({ day: startsAnew ? dayOf(nextDose) : first.day });
+    const start = next === 'taper' ? userDayOf(nextDose, currentMoment()) : dayOf(nextDose);
+    form.set({ day: startsAnew ? start : first.day });
   }
 
   // Twice a day nearly always means every day, and a forgotten repeat would be silent tomorrow.

@@ -36,8 +36,10 @@ export const occurrenceMarkSchema = v.object({
   at: localTimeField,
   /** How much was taken or done, where that is measured. */
   quantity: v.optional(quantityField),
-  /** The reading that ticked it. */
-  vitalId: v.optional(idField),
+  /** The reading that was taken for it. */
+  vitalId: v.optional(v.nullable(idField)),
+  /** It was ticked before it had that reading, and so outlasts it. */
+  byHand: v.optional(v.boolean()),
 });
 
 export const snoozeSchema = v.variant('source', [

@@ -3,7 +3,8 @@ import { memoize } from '@/rules/memoize';
 import type { Records } from '@/rules/records/records';
 import type { Reminder } from '@/rules/reminders/schema';
 import { type Day, daysBetween } from '@/rules/time/days';
-import { dayOf, type LocalTime } from '@/rules/time/localTime';
+import { type LocalTime, START_OF_DAY } from '@/rules/time/localTime';
+import { userDayOf } from '@/rules/time/moment';
 import type { Amount, Dose, TaperStep } from './schema';
 
 export type Medicine = Reminder & { dose: Dose };
@@ -31,6 +32,11 @@ export function stepsFrom({ taper }: Dose, day: Day): TaperStep[] {
   });
 }
 
+/** The day of a taper in which a time falls. */
+export function doseDayOf({ taper }: Dose, time: LocalTime): Day {
+  return userDayOf(time, { dayEnd: taper?.dayEnd ?? START_OF_DAY });
+}
+
 export function amountOn(dose: Dose, day: Day): Amount {
   return { quantity: (stepsFrom(dose, day)[0] ?? dose).quantity, unit: dose.unit };
 }
@@ -43,6 +49,6 @@ export function amountAt(
 ): Amount | undefined {
   const { dose } = reminder.pastDoses?.find(({ lastSlot }) => slot <= lastSlot) ?? reminder;
   if (!dose) return undefined;
-  const due = amountOn(dose, dayOf(slot));
+  const due = amountOn(dose, doseDayOf(dose, slot));
   return { ...due, quantity: markOf(records, reminder.id, slot)?.quantity ?? due.quantity };
 }

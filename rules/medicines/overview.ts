@@ -11,7 +11,7 @@ import { addDays, compareText, type Day, earlier, later, type Period } from '@/r
 import { addMinutes, atClock, dayOf, type LocalTime, START_OF_DAY } from '@/rules/time/localTime';
 import { type Moment, timeInUserDay, userDayOf } from '@/rules/time/moment';
 import { toInstant } from '@/rules/time/zones';
-import { allMedicines, type Medicine } from './dose';
+import { allMedicines, doseDayOf, type Medicine } from './dose';
 import { supplyOf } from './stock';
 
 /** Taken while the schedule rested. A tick made ahead of a pause is not one of these. */
@@ -45,9 +45,9 @@ export function shareTaken(
   return { taken: rows.filter(({ mark }) => mark?.state === 'done').length, due: rows.length };
 }
 
-/** The date of today's doses, which is the next one if they all fall after midnight. */
+/** The day that today's doses have in a taper, whose days may end at another hour than the user's. */
 export function doseDateOf(medicine: Medicine, now: Moment): Day {
-  return dayOf(timeInUserDay(now.today, timesOf(medicine).reduce(later), now));
+  return doseDayOf(medicine.dose, timeInUserDay(now.today, timesOf(medicine).reduce(later), now));
 }
 
 function timesTaken(marks: OccurrenceMark[] = []): LocalTime[] {

@@ -1,5 +1,11 @@
 import * as v from 'valibot';
-import { dayField, localTimeField, quantityField, wholeNumber } from '@/rules/records/fields';
+import {
+  clockField,
+  dayField,
+  localTimeField,
+  quantityField,
+  wholeNumber,
+} from '@/rules/records/fields';
 import { MAX_INTERVAL } from '@/rules/recurrence/schema';
 
 export const DOSE_UNITS = [
@@ -30,7 +36,14 @@ export const doseSchema = v.object({
   /** In a taper, that of its last step. */
   quantity: doseQuantityField,
   unit: v.picklist(DOSE_UNITS),
-  taper: v.optional(v.object({ from: dayField, steps: v.array(taperStepSchema) })),
+  taper: v.optional(
+    v.object({
+      from: dayField,
+      steps: v.array(taperStepSchema),
+      /** When its days end, unless at midnight. It is kept here so that no setting changes a dose. */
+      dayEnd: v.optional(clockField),
+    }),
+  ),
 });
 
 const stockChangeSchema = v.object({

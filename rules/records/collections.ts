@@ -349,7 +349,8 @@ const DECLARED = {
         when: isItemMark,
         onDelete: 'cascade',
       },
-      { field: 'vitalId', to: 'vitals', onDelete: 'cascade' },
+      { field: 'vitalId', to: 'vitals', when: ({ byHand }) => !!byHand, onDelete: { set: null } },
+      { field: 'vitalId', to: 'vitals', when: ({ byHand }) => !byHand, onDelete: 'cascade' },
     ],
   },
   snoozes: {

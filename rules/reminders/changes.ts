@@ -7,34 +7,42 @@ import { isSameRule } from '@/rules/recurrence/compare';
 import { MAX_COUNT, repeating } from '@/rules/recurrence/schema';
 import { isSameData } from '@/rules/sameData';
 import { trustedNow } from '@/rules/time/clockLog';
-import { addDays, type Day, daysBetween, earlier } from '@/rules/time/days';
+import { addDays, type Day, daysBetween, earlier, later } from '@/rules/time/days';
 import {
   addMinutes,
   atClock,
-  clockOf,
+  type Clock,
   dayOf,
   FIRST_TIME,
   LAST_TIME,
   type LocalTime,
+  START_OF_DAY,
 } from '@/rules/time/localTime';
-import type { Moment } from '@/rules/time/moment';
+import { type Moment, timeInUserDay, userDayOf } from '@/rules/time/moment';
 import { blankReminderDraft, type ReminderDraft, toReminderDraft } from './draft';
 import { tickForReadings } from './readings';
 import { nextMinute, rescheduleOneOff, rescheduleRepeat, takeOver } from './reschedule';
 import type { Reminder, ReminderSchedule } from './schema';
-import { finalSlot, slotsBetween, timesOf, timetableOf, timetableSlots } from './slots';
+import { finalSlot, slotsBetween, timetableOf, timetableSlots } from './slots';
 import { lastSettledSlot } from './titles';
 
 const PREVIEWED_TIMES = 3;
 
-export type Timing = Pick<ReminderDraft, 'day' | 'times' | 'recurrence' | 'taper'>;
+export type Timing = Pick<ReminderDraft, 'day' | 'times' | 'recurrence' | 'taper' | 'dayEnd'>;
 
-export function scheduleOf({ day, times, recurrence }: Timing): ReminderSchedule {
+function timesOn(day: Day, { times, dayEnd = START_OF_DAY }: Timing): LocalTime[] {
+  return times.map((time) => timeInUserDay(day, time, { dayEnd }));
+}
+
+export function scheduleOf(timing: Timing): ReminderSchedule {
+  const { day, times, recurrence, dayEnd = START_OF_DAY } = timing;
+  const lastNight = times.some((time) => time < dayEnd) && recurrence?.until;
   return {
-    at: atClock(day, times.reduce(earlier)),
+    at: timesOn(day, timing).reduce(earlier),
     recurrence,
     times: times.length > 1 ? times : undefined,
     overrides: undefined,
+    lastSlot: lastNight ? addMinutes(atClock(lastNight, dayEnd), -1) : undefined,
   };
 }
 
@@ -53,7 +61,7 @@ function firstSchedule(
   const schedule = scheduleOf(timing);
   if (!schedule.recurrence) return schedule;
   const [at] = timetableSlots(timetableOf(schedule), now.local, LAST_TIME, 1);
-  if (at && timing.day >= now.calendarDay) return { ...schedule, at };
+  if (at && dayOf(schedule.at) >= now.calendarDay) return { ...schedule, at };
   return {
     ...schedule,
     pastSchedules: [{ schedule: null, endedAt: now.local }],
@@ -61,15 +69,24 @@ function firstSchedule(
   };
 }
 
-/** A taper is daily until its steps are over, and a new one begins on the day of its first dose. */
-function withTaperDays(draft: ReminderDraft, notBefore = FIRST_TIME): ReminderDraft {
-  if (!draft.taper) return draft;
-  const isOver =
-    draft.day === dayOf(notBefore) && draft.times.every((time) => time < clockOf(notBefore));
-  const day = addDays(draft.day, isOver ? 1 : 0);
+/** A taper is daily until its steps are over. Its days are the user's, and so may outlast their dates. */
+function withTaperDays(draft: ReminderDraft, dayEnd: Clock): ReminderDraft {
+  if (!draft.taper) return { ...draft, dayEnd: undefined };
+  const timed = { ...draft, dayEnd: dayEnd > START_OF_DAY ? dayEnd : undefined };
   const length = draft.taper.reduce((sum, { days = Infinity }) => sum + days, 0);
-  const until = length === Infinity ? null : addDays(day, length - 1);
-  return { ...draft, day, recurrence: repeating('daily', { until }) };
+  const until =
+    length === Infinity
+      ? null
+      : dayOf(timesOn(addDays(draft.day, length - 1), timed).reduce(later));
+  return { ...timed, recurrence: repeating('daily', { until }) };
+}
+
+/** A taper that is to begin today begins on the day of its next dose. */
+function withTaperStart(draft: ReminderDraft, now: Moment): ReminderDraft {
+  if (!draft.taper || draft.day < now.today || draft.day > now.calendarDay) return draft;
+  const today = userDayOf(now.local, now);
+  const isOver = timesOn(today, { ...draft, dayEnd: now.dayEnd }).every((at) => at < now.local);
+  return { ...draft, day: addDays(today, isOver ? 1 : 0) };
 }
 
 /** New lengths apply to the round that is under way, not to every round since the first. */
@@ -98,12 +115,12 @@ type Details = Pick<
 >;
 
 function detailsOf(draft: ReminderDraft, stock?: Stock): Details {
-  const { day, times, recurrence, dose, taper, noticeDays, count, ...details } = draft;
+  const { day, times, recurrence, dose, taper, dayEnd, noticeDays, count, ...details } = draft;
   return {
     ...details,
     asNeeded: draft.asNeeded,
     reading: draft.reading,
-    dose: dose && { ...dose, taper: taper && { from: day, steps: taper } },
+    dose: dose && { ...dose, taper: taper && { from: day, steps: taper, dayEnd } },
     stock: dose && noticeDays && { changes: [], ...stock, noticeDays },
   };
 }
@@ -124,7 +141,7 @@ export function addReminder(
   given: ReminderDraft,
   { now, newId }: ChangeContext,
 ): Records {
-  const draft = withTaperDays(given, now.local);
+  const draft = withTaperDays(withTaperStart(given, now), now.dayEnd);
   const reminder: Reminder = {
     id: newId(),
     ...detailsOf(draft),
@@ -142,14 +159,15 @@ export function addReminder(
 }
 
 function hasTiming(
-  reminder: Reminder,
-  { day, times, recurrence, asNeeded }: ReminderDraft,
+  shown: ReminderDraft,
+  { day, times, recurrence, asNeeded, dayEnd }: ReminderDraft,
 ): boolean {
   return (
-    !asNeeded === !reminder.asNeeded &&
-    day === dayOf(reminder.at) &&
-    isSameData(times, timesOf(reminder)) &&
-    isSameRule(recurrence, reminder.recurrence, day)
+    !asNeeded === !shown.asNeeded &&
+    day === shown.day &&
+    dayEnd === shown.dayEnd &&
+    isSameData(times, shown.times) &&
+    isSameRule(recurrence, shown.recurrence, day)
   );
 }
 
@@ -168,13 +186,13 @@ function keepPastDose(
 }
 
 function applyDraft(records: Records, old: Reminder, draft: ReminderDraft, now: Moment): Records {
-  const details = detailsOf(draft, old.stock);
-  if (hasTiming(old, draft)) {
-    if (isSameData(details, detailsOf(toReminderDraft(old), old.stock))) return records;
+  const [shown, details] = [toReminderDraft(old), detailsOf(draft, old.stock)];
+  if (hasTiming(shown, draft)) {
+    if (isSameData(details, detailsOf(shown, old.stock))) return records;
     return { ...records, reminders: records.reminders.put([{ ...old, ...details }]) };
   }
   const edited = { ...old, ...details, ...scheduleOf(draft) };
-  if (draft.day !== dayOf(old.at)) {
+  if (draft.day !== shown.day) {
     const [firstDue = now.local] = slotsBetween(records, old, FIRST_TIME, now.local, 1);
     edited.countedBefore = countBefore(edited, firstDue);
   }
@@ -191,7 +209,9 @@ export function editReminder(
   const old = records.reminders.get(id);
   if (!old) return addReminder(records, draft, context);
   const now = trustedNow(records.device.clock, context.now);
-  const timed = withCycleStart(withTaperDays(draft), old, now.calendarDay);
+  const taper = old.dose?.taper;
+  const { dayEnd = START_OF_DAY } = taper?.from === draft.day ? taper : context.now;
+  const timed = withCycleStart(withTaperDays(draft, dayEnd), old, now.calendarDay);
   let next = keepPastDose(applyDraft(records, old, timed, now), old, now);
   if (draft.reading && draft.reading !== old.reading) {
     const today = { from: now.calendarDay, to: now.calendarDay };

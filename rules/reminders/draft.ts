@@ -54,6 +54,8 @@ export interface ReminderDraft
   dose?: Amount;
   /** These begin on `day`, and decide when the repeat ends. */
   taper?: TaperStep[];
+  /** When a taper's days end, unless at midnight. */
+  dayEnd?: Clock;
   /** Given when the stock is followed. */
   noticeDays?: Stock['noticeDays'];
   /** How much is there, if it has just been counted. */
@@ -79,7 +81,7 @@ export function toReminderDraft(reminder: Reminder): ReminderDraft {
   return {
     title,
     note,
-    day: dayOf(at),
+    day: dose?.taper?.from ?? dayOf(at),
     times: timesOf(reminder),
     recurrence,
     sound,
@@ -89,6 +91,7 @@ export function toReminderDraft(reminder: Reminder): ReminderDraft {
     reading,
     dose: dose && { quantity: dose.quantity, unit: dose.unit },
     taper: dose?.taper?.steps,
+    dayEnd: dose?.taper?.dayEnd,
     noticeDays: stock?.noticeDays,
   };
 }

@@ -34,7 +34,7 @@ export function toReminderForm(
   left: number | undefined,
   mark: DecimalMark,
 ): ReminderForm {
-  const { dose, taper, asNeeded, reading = null, noticeDays = 7, count, ...plain } = draft;
+  const { dose, taper, dayEnd, asNeeded, reading = null, noticeDays = 7, count, ...plain } = draft;
   const { daysOn, interval = 0 } = plain.recurrence ?? {};
   return {
     ...plain,

@@ -2,6 +2,7 @@ import { markOf, replaceMarks } from '@/rules/agenda/marks';
 import { isReminderMark, type ReminderOccurrence } from '@/rules/agenda/schema';
 import type { Vital } from '@/rules/health/schema';
 import type { Records } from '@/rules/records/records';
+import { deleteRecords } from '@/rules/records/references';
 import { addMinutes, dayOf, type LocalTime, minutesBetween } from '@/rules/time/localTime';
 import type { Reminder } from './schema';
 import { hasSlot, slotsBetween } from './slots';
@@ -34,15 +35,12 @@ function tick(
 ): Records {
   if (reminder?.reading !== vital.type || !slot || !hasSlot(records, reminder, slot))
     return records;
-  if (markOf(records, reminder.id, slot)?.vitalId) return records;
-  const mark = {
-    ownerId: reminder.id,
-    slot,
-    state: 'done' as const,
-    at: vital.at,
-    vitalId: vital.id,
-  };
-  return replaceMarks(records, [], [mark]);
+  if (!readingWanted(records, reminder.id, slot)) return records;
+  const ticked = markOf(records, reminder.id, slot);
+  const mark = ticked
+    ? { ...ticked, byHand: true }
+    : { ownerId: reminder.id, slot, state: 'done' as const, at: vital.at };
+  return replaceMarks(records, [], [{ ...mark, vitalId: vital.id }]);
 }
 
 /** Ticks the time that `asked` for a reading, and the nearest time of any other reminder that asks for one. */
@@ -84,9 +82,28 @@ export function followReading(records: Records, old: Vital, vital: Vital): Recor
       ({ slot }) =>
         Math.abs(minutesBetween(slot, vital.at)) <= Math.abs(minutesBetween(slot, old.at)),
     );
+  const byHand = marks.flatMap((mark) => (mark.byHand ? { ...mark, vitalId: null } : []));
   return tickForReading(
-    replaceMarks(records, marks, []),
+    replaceMarks(records, marks, byHand),
     vital,
     kept && { id: kept.ownerId, slot: kept.slot },
   );
+}
+
+/** Another reading near the same time, such as the one that corrects this, takes over its tick. */
+export function deleteVital(records: Records, id: string): Records {
+  return records.occurrenceMarks
+    .filter(({ vitalId }) => vitalId === id)
+    .filter(isReminderMark)
+    .reduce(
+      (next, { ownerId, slot }) => {
+        const reminder = next.reminders.get(ownerId);
+        const [heir] = next.vitals.filter(
+          ({ type, at }) =>
+            type === reminder?.reading && Math.abs(minutesBetween(slot, at)) <= NEAR_MINUTES,
+        );
+        return heir ? tickForReading(next, heir) : next;
+      },
+      deleteRecords(records, 'vitals', [id]),
+    );
 }

@@ -25,8 +25,8 @@ export function nextMinute({ pastSchedules }: Reminder, now: Moment): LocalTime 
 
 /** Null while the reminder is paused, or taken as needed. */
 function presentSchedule(reminder: Reminder): ReminderSchedule | null {
-  const { at, recurrence, times, overrides } = reminder;
-  return isScheduled(reminder) ? { at, recurrence, times, overrides } : null;
+  const { at, recurrence, times, overrides, lastSlot } = reminder;
+  return isScheduled(reminder) ? { at, recurrence, times, overrides, lastSlot } : null;
 }
 
 /** Leaves everything before `from` to the schedule of `old`. */

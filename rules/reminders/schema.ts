@@ -24,11 +24,7 @@ const scheduleSchema = v.object({
   times: v.optional(v.array(clockField)),
   /** Doses around an edit that are due `at` another time than the `slot` that the rule gives. */
   overrides: v.optional(v.array(slotOverrideSchema)),
-});
-
-const pastScheduleSchema = v.object({
-  ...scheduleSchema.entries,
-  /** Where its course ended, if that was before the schedule did. */
+  /** Where a course ended before its schedule did, or a taper ends in the small hours. */
   lastSlot: v.optional(localTimeField),
 });
 
@@ -44,7 +40,7 @@ export const reminderSchema = v.object({
   notificationIds: v.array(v.string()),
   lastFiredAt: v.nullable(timestampField),
   repeatUntilDone: v.optional(v.boolean()),
-  pastSchedules: pastSchedulesField(pastScheduleSchema),
+  pastSchedules: pastSchedulesField(scheduleSchema),
   /** How much of the repeat's count had gone by before Daykeep followed it. */
   countedBefore: v.optional(wholeNumber(-MAX_COUNT, MAX_COUNT)),
   /** What it was called up to each of these times, oldest first, such as before a change of dose. */
@@ -63,5 +59,5 @@ export const reminderSchema = v.object({
 });
 
 export type Reminder = v.InferOutput<typeof reminderSchema>;
-export type ReminderSchedule = v.InferOutput<typeof pastScheduleSchema>;
+export type ReminderSchedule = v.InferOutput<typeof scheduleSchema>;
 export type SlotOverride = v.InferOutput<typeof slotOverrideSchema>;

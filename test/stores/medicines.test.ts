@@ -13,7 +13,7 @@ import { weekSummary } from '@/rules/week/summary';
 import { setOccurrenceState } from '@/stores/agenda';
 import { currentMoment } from '@/stores/clock';
 import { addStartedMedicine, changeStock, correctMark, takeAsNeeded } from '@/stores/medicines';
-import { currentRecords } from '@/stores/records';
+import { changeSettings, currentRecords } from '@/stores/records';
 import { saveReminder, setReminderActive } from '@/stores/reminders';
 import { catchUp } from '@/stores/session';
 import { aMedicineDraft } from '../support/medicines';
@@ -213,6 +213,44 @@ describe('a taper', () => {
     expect(rang.map(({ payload }) => payload.body[0]).join('')).toBe('333332222211111');
     expect(supply().left).toBe(0);
     expect(medicineStatus(currentRecords(), medicine(), '2027-03-01')).toBe('stopped');
+  });
+
+  describe('in days that end at 03:00', () => {
+    async function beginLate(now, times, day = now.slice(0, 10)) {
+      const phone = await launchPhone({ now });
+      await changeSettings({ dayEndsAt: '03:00' });
+      await saveReminder(aMedicineDraft({ day, times, taper: steps(2, 1) }));
+      return phone;
+    }
+    const span = () => [slots('12-31')[0], slots('12-31').at(-1)].map((slot) => slot.slice(8));
+
+    test.each([
+      ['08T12:00', ['01:00', '13:00'], '08', '3 3 3 3 2 2', ['08T13:00', '11T01:00']],
+      ['08T12:00', ['01:00', '13:00'], '10', '3 3 3 3 2 2', ['10T13:00', '13T01:00']],
+      ['09T02:00', ['01:00', '13:00'], '09', '3 3 3 3 2 2', ['09T13:00', '12T01:00']],
+      ['08T12:00', ['01:00'], '08', '3 3 2', ['09T01:00', '11T01:00']],
+      ['09T00:30', ['01:00'], '09', '3 3 2', ['09T01:00', '11T01:00']],
+    ])(
+      'set up on %s for %j from the %sth steps between days',
+      async (now, times, from, doses, ends) => {
+        await beginLate(`2027-01-${now}`, times, `2027-01-${from}`);
+        expect([quantities('12-31'), span()]).toEqual([doses, ends]);
+        const saved = medicine();
+        await edit({});
+        expect(medicine()).toBe(saved);
+      },
+    );
+
+    test('keeps every dose when one moves past midnight, or the setting changes', async () => {
+      const phone = await beginLate('2027-01-08T12:00', ['13:00', '23:00']);
+      await phone.advanceTo('2027-01-09T14:00', 'done');
+      await edit({ times: ['01:00', '13:00'] });
+      await changeSettings({ dayEndsAt: '00:00' });
+      await edit({ note: 'With food' });
+      expect([quantities('12-31'), span()]).toEqual(['3 3 3 3 2 2', ['08T13:00', '11T01:00']]);
+      await edit({ taper: undefined, dose: tablets(1), recurrence: repeating('daily') });
+      expect(slots('01-12').at(-1)).toBe('2027-01-12T13:00');
+    });
   });
 
   test('that is changed keeps its past, and can go on at its last dose', async () => {

@@ -2,6 +2,8 @@ import { markOf } from '@/rules/agenda/marks';
 import { toReminderDraft } from '@/rules/reminders/draft';
 import { readingAt } from '@/rules/reminders/readings';
 import { addImported, removeImported } from '@/rules/transfer/changes';
+import { setOccurrenceState } from '@/stores/agenda';
+import { putBack } from '@/stores/deleted';
 import { deleteVital, saveVital } from '@/stores/health';
 import { currentRecords } from '@/stores/records';
 import { saveReminder } from '@/stores/reminders';
@@ -80,4 +82,40 @@ test('imported readings tick too, and taking the import back unticks', () => {
   const imported = addImported(records, rows, records, '2027-01-09');
   expect(markOf(imported, reminder.id, today('20:00')).at).toBe(today('20:05'));
   expect(removeImported(imported, rows).occurrenceMarks.size).toBe(0);
+});
+
+describe('what was recorded by hand', () => {
+  const evening = { source: 'reminder', id: reminder.id, slot: today('20:00') };
+  const recorded = () => markOf(currentRecords(), reminder.id, evening.slot);
+
+  test.each([
+    ['done', 'deleted', () => deleteVital(savedId())],
+    ['done', 'moved', () => saveVital(pressure('14:00'), savedId())],
+    ['skipped', 'deleted', () => deleteVital(savedId())],
+  ])('stays %s when its reading is %s', async (state, _, change) => {
+    await launch();
+    await setOccurrenceState(evening, state);
+    await saveVital(pressure('19:20'));
+    await change();
+    expect(recorded()).toMatchObject({ state, at: today('19:30') });
+    expect(figures()).toEqual([undefined, undefined]);
+  });
+
+  test('shows its reading again when that is put back', async () => {
+    await launch();
+    await setOccurrenceState(evening, 'done');
+    await saveVital(pressure('19:20'));
+    await deleteVital(savedId());
+    await putBack(currentRecords().deletions.all()[0]);
+    expect(figures()).toEqual([undefined, 124]);
+  });
+});
+
+test('the reading that corrects a deleted one takes over its tick', async () => {
+  await launch();
+  await saveVital(pressure('19:20', 214));
+  const mistyped = savedId();
+  await saveVital(pressure('19:25'));
+  await deleteVital(mistyped);
+  expect(figures()).toEqual([undefined, 124]);
 });
