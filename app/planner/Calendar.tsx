@@ -34,13 +34,14 @@ export function Calendar({
 }: Room & { view: CalendarView; day: Day }): ReactNode {
   const navigation = useNavigation();
   const theme = useTheme();
-  const days = usePlannerDays(periodOf(view, day, useFormat().weekStart), view === 'day');
+  const period = periodOf(view, day, useFormat().weekStart);
+  const days = usePlannerDays(view === 'month' ? { from: day, to: day } : period, view === 'day');
   const chosen = days.find((each) => each.day === day)!;
 
   if (view === 'month') {
     const grid = (
       <SwipeToPage view={view}>
-        <MonthGrid key={days[0]!.day} days={days} chosenDay={day} width={width} />
+        <MonthGrid key={period.from} {...period} chosenDay={day} width={width} />
       </SwipeToPage>
     );
     return <DaySections days={[chosen]} header={grid} />;

@@ -6,11 +6,11 @@ import { Text, typeStyle } from '@/components/common/Text';
 import { type Theme, themedStyles, useTheme } from '@/components/common/theme';
 import { useSteady } from '@/components/common/useSteady';
 import { BORDER, LARGE_TEXT_SCALE, RADIUS, SPACE } from '@/constants/sizes';
-import { type Bar, LANES, layOutMonth, type MonthCell } from '@/rules/planner/month';
-import type { PlannerDay } from '@/rules/planner/plannerDays';
-import { dateOf, type Day, monthOf, weekdaysFrom } from '@/rules/time/days';
+import { type Bar, LANES, type MonthCell, monthGrid } from '@/rules/planner/month';
+import { dateOf, type Day, monthOf, type Period, weekdaysFrom } from '@/rules/time/days';
 import { weekdayName } from '@/rules/time/wording';
-import { useCalendarDay } from '@/stores/clock';
+import { useCalendarDay, useDayMoment } from '@/stores/clock';
+import { useAllRecords } from '@/stores/records';
 import { showDay } from '@/stores/viewState/planner';
 import { entryColors, spokenDay } from './entryLook';
 
@@ -114,8 +114,7 @@ const DateCell = memo(function DateCell({
   );
 });
 
-interface MonthGridProps {
-  days: PlannerDay[];
+interface MonthGridProps extends Period {
   chosenDay: Day;
   width: number;
 }
@@ -133,10 +132,14 @@ const Weekdays = memo(function Weekdays(): ReactNode {
   );
 });
 
-export function MonthGrid({ days, chosenDay, width }: MonthGridProps): ReactNode {
+export function MonthGrid({ from, to, chosenDay, width }: MonthGridProps): ReactNode {
   const styles = useStyles();
   const today = useCalendarDay();
-  const weeks = useSteady(useMemo(() => layOutMonth(days), [days]));
+  const records = useAllRecords();
+  const moment = useDayMoment();
+  const weeks = useSteady(
+    useMemo(() => monthGrid(records, { from, to }, moment), [records, from, to, moment]),
+  );
   const columnWidth = (width + GAP) / 7;
   const across = ({ column, length }: Bar): TextStyle => ({
     left: column * columnWidth + BORDER,

@@ -9,7 +9,7 @@ import type { ChangeContext, Records } from '@/rules/records/records';
 import { reminderSource } from '@/rules/reminders/source';
 import { compareText, type Day } from '@/rules/time/days';
 import type { Moment } from '@/rules/time/moment';
-import type { AgendaEntry, AgendaSource } from './entry';
+import type { AgendaEntry, AgendaSource, Outline } from './entry';
 import type { Occurrence, OccurrenceState } from './schema';
 
 export const SOURCES: Record<Occurrence['source'], AgendaSource> = {
@@ -33,9 +33,10 @@ export function agendaBetween(
   from: Day,
   to: Day,
   now: Moment,
+  outline?: Outline,
 ): Map<Day, AgendaEntry[]> {
   const entries = Object.values(SOURCES).reduce<AgendaEntry[]>(
-    (all, source) => all.concat(source.entriesBetween(records, from, to, now)),
+    (all, source) => all.concat(source.entriesBetween(records, from, to, now, outline)),
     [],
   );
   const days = groupBy(entries, (entry) => entry.day);

@@ -63,9 +63,22 @@ export interface AlertWording {
   money(minor: number): string;
 }
 
+/**
+ * Takes the days of a repeat in place of its entries, one day for each, for a view that draws few of
+ * them. It is given no item for a routine, which is only counted.
+ */
+export type Outline = (days: Day[], item?: PlannerItem & { start: LocalTime }) => void;
+
 /** What each kind of record contributes to the agenda and to the alerts. */
 export interface AgendaSource<Own extends Occurrence = Occurrence> {
-  entriesBetween(records: Records, from: Day, to: Day, now: Moment): AgendaEntry[];
+  /** Without those that it chose to give to `outline`. */
+  entriesBetween(
+    records: Records,
+    from: Day,
+    to: Day,
+    now: Moment,
+    outline?: Outline,
+  ): AgendaEntry[];
   /** Leaves the records as they are when the record is gone or already in that state, unless it is `counted`. */
   setState(
     records: Records,

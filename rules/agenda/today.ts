@@ -4,6 +4,7 @@ import { missedTasks } from '@/rules/planner/missed';
 import { lastDayOf } from '@/rules/planner/occurrences';
 import type { PlannerItem } from '@/rules/planner/schema';
 import type { Records } from '@/rules/records/records';
+import { isRoutineRule } from '@/rules/recurrence/compare';
 import { missedReminders } from '@/rules/reminders/missed';
 import { addDays, compareText, type Day } from '@/rules/time/days';
 import {
@@ -19,8 +20,6 @@ import { agendaBetween } from './agenda';
 import type { AgendaEntry } from './entry';
 
 const EVENING = makeClock(18);
-/** A weekly repeat on this many days, such as every working day, is as good as daily. */
-const ROUTINE_WEEKDAYS = 5;
 
 export interface TodayAgenda {
   /** A row dealt with today stays, ticked, until the day ends. */
@@ -56,14 +55,12 @@ export function hasPassed({ kind, allDay, start, end }: AgendaEntry, now: LocalT
 }
 
 /** Habits, and whatever else comes round every day. */
-export function isRoutine(records: Records, { occurrence: { source, id } }: AgendaEntry): boolean {
+export function isRoutine(
+  records: Records,
+  { occurrence: { source, id }, item }: AgendaEntry,
+): boolean {
   if (source === 'habit' || source === 'bill') return source === 'habit';
-  const rule = (source === 'item' ? records.plannerItems : records.reminders).get(id)?.recurrence;
-  if (!rule || rule.kind === 'monthly') return false;
-  if (rule.kind === 'daily') return true;
-  return (
-    rule.interval === 1 && (rule.kind !== 'weekly' || rule.weekdays.length >= ROUTINE_WEEKDAYS)
-  );
+  return isRoutineRule((item ?? records.reminders.get(id))?.recurrence);
 }
 
 const undatedIn = memoize((items: readonly PlannerItem[]) => items.filter(({ start }) => !start));

@@ -70,7 +70,7 @@ function alertTimesOf(
 }
 
 export const habitSource: AgendaSource<DayOccurrence> = {
-  entriesBetween(records, from, to, now) {
+  entriesBetween(records, from, to, now, outline) {
     const days = eachDay(from, to);
     const entries: AgendaEntry[] = [];
     for (const habit of activeHabits(records)) {
@@ -79,6 +79,7 @@ export const habitSource: AgendaSource<DayOccurrence> = {
         const day = days[index]!;
         const { avoid, goal } = scheduleOn(habit, day);
         if (avoid) return;
+        if (outline) return outline([day]);
         entries.push({
           occurrence: { source: 'habit', id: habit.id, slot: day },
           kind: 'habit',

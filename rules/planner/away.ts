@@ -28,11 +28,8 @@ const pausesByKey = memoize((items: Records['plannerItems']) =>
 );
 
 function eventsPausing(records: Records, { source, id }: Paused): DatedItem[] {
-  return (
-    pausesByKey(records.plannerItems)
-      .get(`${source}|${id}`)
-      ?.map(({ event }) => event) ?? []
-  );
+  const pauses = pausesByKey(records.plannerItems);
+  return (pauses.size > 0 && pauses.get(`${source}|${id}`)?.map(({ event }) => event)) || [];
 }
 
 export function daysAway(records: Records, habitId: string): Run[] {
@@ -58,6 +55,10 @@ export function withoutDaysAway<Days extends Run>(
         .filter(({ first, last }) => first <= last),
     runs,
   );
+}
+
+export function isEverAway(records: Records, item: PlannerItem): boolean {
+  return eventsPausing(records, { source: 'item', id: seriesIdOf(item) }).length > 0;
 }
 
 /** Whether an occurrence falls in time away. One that was moved there by itself is meant to. */

@@ -1,10 +1,15 @@
 import { DAY_MINUTES } from '@/constants/durations';
+import { agendaBetween } from '@/rules/agenda/agenda';
 import type { AgendaEntry, EntryKind } from '@/rules/agenda/entry';
-import { occurrenceKey } from '@/rules/agenda/schema';
 import { inChunks } from '@/rules/chunks';
-import type { Day } from '@/rules/time/days';
-import { dayOf, minutesBetween } from '@/rules/time/localTime';
-import type { PlannerDay } from './plannerDays';
+import { groupBy } from '@/rules/groupBy';
+import type { Records } from '@/rules/records/records';
+import { isSameData } from '@/rules/sameData';
+import { compareText, type Day, eachDay, type Period } from '@/rules/time/days';
+import { clockOf, dayOf, minutesBetween } from '@/rules/time/localTime';
+import type { Moment } from '@/rules/time/moment';
+import { type DatedItem, itemEntry } from './occurrences';
+import { isNotable } from './plannerDays';
 
 /** The lines of titles in a cell. The last gives way to "+2" where there are more. */
 export const LANES = 3;
@@ -36,55 +41,108 @@ export interface MonthWeek {
   bars: Bar[];
 }
 
+interface DayOutline {
+  day: Day;
+  count: number;
+  /** All but the routines, as far as they have a chance of being drawn. */
+  notable: AgendaEntry[];
+  /** The titles of the rest. */
+  crowdedOut: string[];
+}
+
+/** Sorts as text: by kind, then all-day ones, then by time. */
+function precedenceOf(kind: EntryKind, allDay: boolean, time: string): string {
+  return `${PRECEDENCE.indexOf(kind)}${allDay ? 0 : 1}${time}`;
+}
+
+/** A busy month has thousands of occurrences and room for a hundred, so only those become entries. */
+function outlineDays(records: Records, { from, to }: Period, now: Moment): DayOutline[] {
+  const outlines = new Map<Day, DayOutline>();
+  for (const day of eachDay(from, to))
+    outlines.set(day, { day, count: 0, notable: [], crowdedOut: [] });
+  const repeats: { item: DatedItem; days: Day[] }[] = [];
+  const agenda = agendaBetween(records, from, to, now, (days, item) => {
+    if (item) repeats.push({ item, days });
+    else for (let i = 0; i < days.length; i++) outlines.get(days[i]!)!.count++;
+  });
+  const ranks = groupBy(repeats, ({ item }) =>
+    precedenceOf(item.type, item.allDay, clockOf(item.start)),
+  );
+  for (const rank of [...ranks.keys()].sort())
+    for (const { item, days } of ranks.get(rank)!)
+      for (let i = 0; i < days.length; i++) {
+        const outline = outlines.get(days[i]!)!;
+        outline.count++;
+        if (outline.notable.length === LANES) outline.crowdedOut.push(item.title);
+        else outline.notable.push(itemEntry(records, item, outline.day, now.zone));
+      }
+  for (const [day, entries] of agenda) {
+    const outline = outlines.get(day)!;
+    outline.count += entries.length;
+    for (const entry of entries)
+      if (isNotable(records, entry) && !isMorningAfter(entry)) outline.notable.push(entry);
+  }
+  return [...outlines.values()];
+}
+
 /** A night shift or a late party belongs to the day on which it begins. */
 function isMorningAfter({ day, start, end }: AgendaEntry): boolean {
   return dayOf(start) < day && end !== null && minutesBetween(start, end) < DAY_MINUTES;
 }
 
-function covers({ column, length }: Bar, at: number): boolean {
-  return at >= column && at < column + length;
-}
-
-function barsOf(days: PlannerDay[]): Bar[] {
-  const found = new Map<string, Bar>();
-  for (const [column, { notable }] of days.entries())
-    for (const entry of notable.filter((each) => !isMorningAfter(each))) {
-      const key = occurrenceKey(entry.occurrence);
-      const bar = found.get(key) ?? { entry, lane: 0, column, length: 0 };
-      found.set(key, { ...bar, length: bar.length + 1 });
-    }
-  const rank = ({ entry }: Bar): number => PRECEDENCE.indexOf(entry.kind);
-  const bars = [...found.values()].sort((a, b) => b.length - a.length || rank(a) - rank(b));
-  const taken = days.map(() => new Set<number>());
-  for (const bar of bars) {
-    const columns = taken.slice(bar.column, bar.column + bar.length);
-    while (bar.lane < LANES && columns.some((lanes) => lanes.has(bar.lane))) bar.lane++;
-    for (const lanes of columns) lanes.add(bar.lane);
-  }
-  return bars;
-}
-
-function layOutWeek(days: PlannerDay[]): MonthWeek {
-  const all = barsOf(days);
-  const overfull = days.map((_, at) => all.some((bar) => bar.lane === LANES && covers(bar, at)));
-  const shown = all.filter(
-    (bar) => bar.lane < LANES - Number(overfull.some((isFull, at) => isFull && covers(bar, at))),
+function byPrecedence({ entry: a, length }: Bar, { entry: b, length: other }: Bar): number {
+  return (
+    other - length ||
+    PRECEDENCE.indexOf(a.kind) - PRECEDENCE.indexOf(b.kind) ||
+    Number(b.allDay) - Number(a.allDay) ||
+    compareText(a.start, b.start)
   );
-  const cells = days.map(({ day, entries }, at) => {
-    const here = all.filter((bar) => covers(bar, at));
-    const drawn = shown.filter((bar) => covers(bar, at));
-    return {
-      day,
-      count: entries.length,
-      titles: here.map(({ entry }) => entry.title),
-      bars: drawn.filter(({ length }) => length === 1),
-      hidden: here.length - drawn.length,
-    };
-  });
-  return { cells, bars: shown.filter(({ length }) => length > 1) };
 }
 
-/** Whole weeks of days as the month's grid. */
-export function layOutMonth(days: PlannerDay[]): MonthWeek[] {
-  return inChunks(days, 7).map(layOutWeek);
+/** For each day, the bars that lie over it. */
+function barsByDay(days: DayOutline[]): Bar[][] {
+  let latest: Bar[] = [];
+  return days.map(({ day, notable }, column) => {
+    latest = notable.map((entry) => {
+      const begun =
+        dayOf(entry.start) < day &&
+        latest.find((bar) => isSameData(bar.entry.occurrence, entry.occurrence));
+      const bar = begun || { entry, lane: 0, column, length: 0 };
+      bar.length++;
+      return bar;
+    });
+    return latest;
+  });
+}
+
+/** A bit for each column that it covers. */
+function columnsOf({ column, length }: Bar): number {
+  return ((1 << length) - 1) << column;
+}
+
+function layOutWeek(days: DayOutline[]): MonthWeek {
+  const columns = barsByDay(days).map((bars) => bars.sort(byPrecedence));
+  const long = [...new Set(columns.flat().filter(({ length }) => length > 1))].sort(byPrecedence);
+  const taken = Array<number>(LANES + 1).fill(0);
+  for (const bar of long.concat(columns.flat().filter(({ length }) => length === 1))) {
+    while (bar.lane < LANES && taken[bar.lane]! & columnsOf(bar)) bar.lane++;
+    taken[bar.lane]! |= columnsOf(bar);
+  }
+  const overfull = days.reduce(
+    (full, { crowdedOut }, column) => (crowdedOut.length > 0 ? full | (1 << column) : full),
+    taken[LANES]!,
+  );
+  const isDrawn = (bar: Bar): boolean => bar.lane < (overfull & columnsOf(bar) ? LANES - 1 : LANES);
+  const cells = days.map(({ day, count, crowdedOut }, column) => {
+    const titles = columns[column]!.map(({ entry }) => entry.title).concat(crowdedOut);
+    const drawn = columns[column]!.filter(isDrawn);
+    const bars = drawn.filter(({ length }) => length === 1);
+    return { day, count, titles, bars, hidden: titles.length - drawn.length };
+  });
+  return { cells, bars: long.filter(isDrawn) };
+}
+
+/** A period of whole weeks as the month's grid. */
+export function monthGrid(records: Records, period: Period, now: Moment): MonthWeek[] {
+  return inChunks(outlineDays(records, period, now), 7).map(layOutWeek);
 }

@@ -14,11 +14,11 @@ export interface PlannerDay {
   notable: AgendaEntry[];
 }
 
-function isNotable(records: Records, entry: AgendaEntry): boolean {
+export function isNotable(records: Records, entry: AgendaEntry): boolean {
   if (!entry.repeats) return true;
   // Ticking a step gives an occurrence a row of its own, but it is as routine as its repeat.
-  const id = (entry.item && hasTickedStep(entry.item) && entry.item.seriesId) || undefined;
-  return !isRoutine(records, id ? { ...entry, occurrence: { ...entry.occurrence, id } } : entry);
+  const id = entry.item && hasTickedStep(entry.item) && entry.item.seriesId;
+  return !isRoutine(records, id ? { ...entry, item: records.plannerItems.get(id) } : entry);
 }
 
 function atItsTime(records: Records, entry: AgendaEntry): AgendaEntry {

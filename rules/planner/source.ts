@@ -11,6 +11,7 @@ import { MOST_SEARCHED } from '@/rules/alerts/times';
 import { describeWhen } from '@/rules/alerts/wording';
 import { memoize } from '@/rules/memoize';
 import type { Records } from '@/rules/records/records';
+import { isRoutineRule } from '@/rules/recurrence/compare';
 import { lastDayNumberOf, previousOccurrences } from '@/rules/recurrence/expand';
 import {
   addDays,
@@ -26,7 +27,7 @@ import { atClock, clockOf, dayOf } from '@/rules/time/localTime';
 import { type Moment, timestampOf } from '@/rules/time/moment';
 import { toInstant } from '@/rules/time/zones';
 import { joinDetails } from '@/rules/words';
-import { isAway } from './away';
+import { isAway, isEverAway } from './away';
 import { settleNextTask } from './nextTask';
 import {
   type DatedItem,
@@ -79,13 +80,17 @@ function alertTimesOf(
     .concat(alertTimesOf(records, item, rest, now, limit - upcoming.length, searched + limit));
 }
 
+function nightsOf({ start, end }: DatedItem): number {
+  const first = dayOf(start);
+  return end && !end.startsWith(first) ? daysBetween(first, dayOf(end)) : 0;
+}
+
 /** With the day number by which each is over. Most series of an imported calendar ended long ago. */
 const withLastDays = memoize((items: readonly PlannerItem[]) =>
   items.filter(isDated).map((item) => {
     const { start, end, recurrence } = item;
     if (!recurrence) return { item, lastDay: toDayNumber(dayOf(end ?? start)) };
-    const length = end ? daysBetween(dayOf(start), dayOf(end)) : 0;
-    return { item, lastDay: lastDayNumberOf(recurrence, dayOf(start)) + length };
+    return { item, lastDay: lastDayNumberOf(recurrence, dayOf(start)) + nightsOf(item) };
   }),
 );
 
@@ -100,8 +105,10 @@ function itemsLasting({ plannerItems }: Records, from: Day, to: Day): DatedItem[
 }
 
 /** The first day on which an occurrence can have begun that still lasts on `day`. */
-function earliestLasting({ start, end, recurrence }: DatedItem, day: Day): Day {
-  const length = end ? daysBetween(dayOf(start), dayOf(end)) : 0;
+function earliestLasting(item: DatedItem, day: Day): Day {
+  const length = nightsOf(item);
+  if (length === 0) return day;
+  const { start, recurrence } = item;
   const earliest = addDays(day, -length);
   if (!recurrence || length <= MOST_AT_ONCE) return earliest;
   return later(
@@ -110,17 +117,26 @@ function earliestLasting({ start, end, recurrence }: DatedItem, day: Day): Day {
   );
 }
 
+/** Whether a repeat has one entry on each day of its rule, and no other. */
+function keepsToItsDays(records: Records, item: DatedItem, zone: string): boolean {
+  return zoneOf(item, zone) === zone && nightsOf(item) === 0 && !isEverAway(records, item);
+}
+
 export const itemSource: AgendaSource<DayOccurrence> = {
-  entriesBetween(records, from, to, { zone }) {
+  entriesBetween(records, from, to, { zone }, outline) {
     const [first, last] = [addDays(from, -ZONE_SLACK_DAYS), addDays(to, ZONE_SLACK_DAYS)];
     const entries: AgendaEntry[] = [];
     for (const item of itemsLasting(records, first, last)) {
-      const slack = item.zone ? ZONE_SLACK_DAYS : 0;
-      for (const slot of itemSlots(
-        item,
-        earliestLasting(item, addDays(from, -slack)),
-        addDays(to, slack),
-      )) {
+      const slots =
+        zoneOf(item, zone) === zone
+          ? itemSlots(item, earliestLasting(item, from), to)
+          : itemSlots(item, earliestLasting(item, first), last);
+      if (slots.length === 0) continue;
+      if (outline && item.recurrence && keepsToItsDays(records, item, zone)) {
+        outline(slots, isRoutineRule(item.recurrence) ? undefined : item);
+        continue;
+      }
+      for (const slot of slots) {
         const entry = itemEntry(records, item, slot, zone);
         if (entry.state === 'open' && isAway(records, item, slot, zone)) continue;
         const lastDay = lastDayOf(entry);

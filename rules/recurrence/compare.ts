@@ -2,6 +2,9 @@ import { isSameData } from '@/rules/sameData';
 import { type Day, weekdayOf } from '@/rules/time/days';
 import { type Recurrence, repeating } from './schema';
 
+/** A weekly repeat on this many days, such as every working day, is as good as daily. */
+const ROUTINE_WEEKDAYS = 5;
+
 function canonicalPattern(rule: Recurrence, start: Day): Recurrence {
   const { kind, interval, monthDay, nthWeekday, daysOn, weekStart = 1 } = rule;
   if (kind === 'monthly') {
@@ -30,4 +33,13 @@ export function isSamePattern(a: Recurrence, b: Recurrence, start: Day): boolean
 
 export function isSameRule(a: Recurrence | null, b: Recurrence | null, start: Day): boolean {
   return a && b ? isSameData(canonicalRule(a, start), canonicalRule(b, start)) : a === b;
+}
+
+/** Whether it comes round every day, or nearly. */
+export function isRoutineRule(rule?: Recurrence | null): boolean {
+  if (!rule || rule.kind === 'monthly') return false;
+  if (rule.kind === 'daily') return true;
+  return (
+    rule.interval === 1 && (rule.kind !== 'weekly' || rule.weekdays.length >= ROUTINE_WEEKDAYS)
+  );
 }

@@ -7,6 +7,7 @@ import { amountAt } from '@/rules/medicines/dose';
 import { noteLowStock } from '@/rules/medicines/stock';
 import { describeAmount } from '@/rules/medicines/wording';
 import type { Records } from '@/rules/records/records';
+import { isRoutineRule } from '@/rules/recurrence/compare';
 import { addDays, type Day } from '@/rules/time/days';
 import {
   addMinutes,
@@ -75,7 +76,7 @@ function alertTimesOf(
 }
 
 export const reminderSource: AgendaSource<ReminderOccurrence> = {
-  entriesBetween(records, from, to) {
+  entriesBetween(records, from, to, _now, outline) {
     const [first, last] = [atClock(from, START_OF_DAY), atClock(to, END_OF_DAY)];
     const due = new Map<string, { reminder: Reminder; slots: Set<LocalTime> }>();
     for (const reminder of records.reminders.batchesBetween(from, to).flat())
@@ -92,9 +93,12 @@ export const reminderSource: AgendaSource<ReminderOccurrence> = {
       const reminder = records.reminders.get(ownerId);
       if (reminder) due.set(ownerId, { reminder, slots: new Set([slot]) });
     }
-    return [...due.values()].flatMap(({ reminder, slots }) =>
-      [...slots].map((slot) => reminderEntry(records, reminder, slot)),
-    );
+    return [...due.values()].flatMap(({ reminder, slots }) => {
+      if (!outline || !isRoutineRule(reminder.recurrence))
+        return [...slots].map((slot) => reminderEntry(records, reminder, slot));
+      outline([...slots].map(dayOf));
+      return [];
+    });
   },
 
   setState(records, occurrence, state, { now }) {

@@ -1,14 +1,17 @@
 import fc from 'fast-check';
 import { comingUp } from '@/rules/planner/comingUp';
-import { layOutMonth } from '@/rules/planner/month';
+import { monthGrid } from '@/rules/planner/month';
 import { periodOf } from '@/rules/planner/periods';
 import { plannerDays } from '@/rules/planner/plannerDays';
 import { repeating } from '@/rules/recurrence/schema';
 import { shareUnchanged } from '@/rules/sameData';
+import { minutesBetween } from '@/rules/time/localTime';
 import { aHabit, anItem, aReminder, at, recordsWith } from '../../support/builders';
 import { anyItem, aTrip, holds, tick } from '../../support/planner';
 
-const january = (records) => plannerDays(records, periodOf('month', '2027-01-08', 1), at());
+const JANUARY = periodOf('month', '2027-01-08', 1);
+const january = (records) => plannerDays(records, JANUARY, at());
+const gridOf = (rows) => monthGrid(recordsWith(rows), JANUARY, at());
 const titles = (entries) => entries.map(({ title }) => title);
 const routines = { habits: [aHabit()], reminders: [aReminder()] };
 const standUp = anItem({ type: 'event', title: 'Stand-up', recurrence: repeating('daily') });
@@ -17,7 +20,7 @@ describe('the month', () => {
   test('counts routines but names only the rest, with one bar a week for several days', () => {
     const shift = anItem({ title: 'Shift', start: '2027-01-19T22:00', end: '2027-01-20T06:00' });
     const plannerItems = [standUp, shift, aTrip({ end: '2027-01-26T23:59' })];
-    const weeks = layOutMonth(january(recordsWith({ plannerItems, ...routines })));
+    const weeks = gridOf({ plannerItems, ...routines });
     expect(weeks[3].cells.map(({ count, titles }) => `${count} ${titles}`.trim())).toEqual([
       '3',
       '4 Shift',
@@ -36,7 +39,7 @@ describe('the month', () => {
   test('draws or counts every title, and never two in one place', () => {
     holds(
       fc.property(fc.array(anyItem, { minLength: 30, maxLength: 60 }), (plannerItems) => {
-        for (const { cells, bars } of layOutMonth(january(recordsWith({ plannerItems }))))
+        for (const { cells, bars } of gridOf({ plannerItems }))
           for (const [at, cell] of cells.entries()) {
             const across = bars.filter(
               ({ column, length }) => at >= column && at < column + length,
@@ -48,6 +51,47 @@ describe('the month', () => {
       }),
       30,
     );
+  });
+
+  test('counts and names what each day lists, also around time away', () => {
+    holds(
+      fc.property(fc.array(anyItem, { minLength: 30, maxLength: 90 }), (items) => {
+        const pauses = items.slice(0, 5).map(({ id }) => ({ source: 'item', id }));
+        const named = items.map((item, i) => ({
+          ...item,
+          title: `${i}`,
+          end: i % 4 ? null : item.end,
+        }));
+        const rows = { plannerItems: [...named, aTrip({ pauses })], ...routines };
+        const cells = gridOf(rows).flatMap((week) => week.cells);
+        for (const [i, { day, entries, notable }] of january(recordsWith(rows)).entries()) {
+          const drawable = notable.filter(
+            ({ start, end }) => start.startsWith(day) || minutesBetween(start, end) >= 24 * 60,
+          );
+          expect(cells[i].count).toBe(entries.length);
+          expect([...cells[i].titles].sort()).toEqual(titles(drawable).sort());
+        }
+      }),
+      30,
+    );
+  });
+
+  test('a full day draws its appointments first, then by time, with their ticks', () => {
+    const weekly = (title, type, clock) =>
+      anItem({ title, type, start: `2027-01-05T${clock}`, recurrence: repeating('weekly') });
+    const plannerItems = [
+      weekly('Bins', 'task', '06:00'),
+      weekly('Choir', 'event', '19:00'),
+      weekly('Swim', 'event', '08:00'),
+      weekly('Physio', 'appointment', '16:00'),
+      anItem({ title: 'Flight', type: 'event', start: '2027-01-12T07:00' }),
+    ];
+    const records = tick(recordsWith({ plannerItems }), plannerItems[3].id, '2027-01-12');
+    expect(monthGrid(records, JANUARY, at())[2].cells[1]).toMatchObject({
+      titles: ['Physio', 'Flight', 'Swim', 'Choir', 'Bins'],
+      bars: [{ entry: { title: 'Physio', state: 'done' } }, { entry: { title: 'Flight' } }],
+      hidden: 3,
+    });
   });
 
   test('a tick leaves every other day the same object', () => {
