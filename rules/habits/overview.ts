@@ -1,3 +1,4 @@
+import { daysAway } from '@/rules/planner/away';
 import type { Records } from '@/rules/records/records';
 import {
   addDays,
@@ -48,6 +49,8 @@ export interface DayProgress extends HabitDay {
 export interface HabitSummary extends DayProgress {
   streak: number;
   daysSinceSlip?: number;
+  /** The last day of the time away that pauses it today. */
+  awayUntil?: Day;
 }
 
 export interface HabitOverview {
@@ -109,6 +112,13 @@ export function progressOn(records: Records, habit: Habit, day: Day, today: Day)
   };
 }
 
+/** Trips that follow one another are one pause. */
+function awayUntil(records: Records, id: string, day: Day): Day | undefined {
+  const number = toDayNumber(day);
+  const trip = daysAway(records, id).find(({ first, last }) => first <= number && number <= last);
+  return trip && (awayUntil(records, id, fromDayNumber(trip.last + 1)) ?? fromDayNumber(trip.last));
+}
+
 export function habitSummary(records: Records, habit: Habit, today: Day): HabitSummary {
   const progress = progressOn(records, habit, today, today);
   const slip = progress.schedule.avoid ? lastDayWith(records, habit.id, SLIPPED, today) : undefined;
@@ -116,6 +126,7 @@ export function habitSummary(records: Records, habit: Habit, today: Day): HabitS
     ...progress,
     streak: currentStreak(records, habit, today),
     daysSinceSlip: slip && daysBetween(slip, today),
+    awayUntil: awayUntil(records, habit.id, today),
   };
 }
 

@@ -119,10 +119,11 @@ function describeStreak({ streak, schedule, daysSinceSlip, state }: HabitSummary
 
 /** "3 of 8 glasses · 2-day streak"; empty for a plain habit that has no streak yet. */
 export function describeSummary(summary: HabitSummary, mark: DecimalMark): string {
-  const { state, amount } = summary;
+  const { day, state, amount, awayUntil } = summary;
   const isDue = state !== 'unscheduled' || amount > 0;
   return capitalize(
     joinDetails(
+      awayUntil && `away until ${formatDay(awayUntil, 'short', day)}`,
       isDue && describeProgress(summary, mark),
       describeStreak(summary),
       state === 'skipped' && 'skipped',

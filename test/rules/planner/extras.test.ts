@@ -1,6 +1,8 @@
 import { agendaBetween, setOccurrenceState, SOURCES } from '@/rules/agenda/agenda';
 import { moveOccurrence } from '@/rules/agenda/move';
+import { habitSummary } from '@/rules/habits/overview';
 import { currentStreak } from '@/rules/habits/streak';
+import { describeSummary } from '@/rules/habits/wording';
 import { itemFieldsOf, withStart } from '@/rules/planner/draft';
 import { missedTasks } from '@/rules/planner/missed';
 import { editScopes, otherTicks } from '@/rules/planner/scope';
@@ -216,6 +218,18 @@ describe('time away', () => {
       SOURCES.habit.entriesBetween(paused, from, to, at()).map(({ day }) => +day.slice(8));
     expect(due('2027-01-19', '2027-01-31')).toEqual(expected);
     expect(eachDay('2027-01-19', '2027-01-31').flatMap((day) => due(day, day))).toEqual(expected);
+  });
+
+  test('is named on a habit’s card, up to the end of the last of two trips in a row', () => {
+    const habit = aHabit();
+    const pauses = [{ source: 'habit', id: habit.id }];
+    const onward = aTrip({ pauses, start: '2027-01-25T00:00', end: '2027-01-27T23:59' });
+    const paused = recordsWith({ habits: [habit], plannerItems: [aTrip({ pauses }), onward] });
+    expect(
+      [20, 21, 27, 28].map((date) =>
+        describeSummary(habitSummary(paused, habit, `2027-01-${date}`), '.'),
+      ),
+    ).toEqual(['', 'Away until 27 Jan', 'Away until 27 Jan', '']);
   });
 
   test('hides no tick', () => {
