@@ -5,9 +5,10 @@ import { Button } from '@/components/common/Button';
 import { useFormat } from '@/components/common/format';
 import { DateField, TimeField } from '@/components/ui/form/fields';
 import { usePickDate } from '@/components/ui/sheets/usePickDate';
+import { USUAL_LENGTH_MINUTES } from '@/rules/planner/draft';
 import type { When, WhenChoice } from '@/rules/planner/when';
 import { type EntryType, hasEnd } from '@/rules/quickEntry/draft';
-import { clockOf, dayOf, nextFullHour } from '@/rules/time/localTime';
+import { addMinutes, atClock, clockOf, dayOf, nextFullHour } from '@/rules/time/localTime';
 import { useNow } from '@/stores/clock';
 
 export interface WhenFieldsProps {
@@ -15,7 +16,7 @@ export interface WhenFieldsProps {
   when: When;
   errors: { times?: string; end?: string };
   onChoose(choice: WhenChoice): void;
-  /** Lets a task that was given an end do without it again. */
+  /** With this, any type can have an end or do without one. */
   onRemoveEnd?(): void;
 }
 
@@ -53,7 +54,7 @@ function EndField({
   const pickDate = usePickDate();
   const [time] = times;
   const lastDay = dayOf(end ?? day);
-  const remove = !hasEnd(type) && onRemoveEnd && (
+  const remove = end && onRemoveEnd && (time ?? lastDay !== day) && (
     <Button label="Remove the end" icon={X} iconOnly small onPress={onRemoveEnd} />
   );
   if (!time)
@@ -61,6 +62,7 @@ function EndField({
       <DateField
         label="Ends"
         value={lastDay}
+        text={end || hasEnd(type) ? undefined : 'None'}
         error={errors.end}
         onChange={(endDay) => onChoose({ endDay })}
         accessory={remove}
@@ -75,20 +77,22 @@ function EndField({
   return (
     <TimeField
       label="Ends"
-      value={end ? clockOf(end) : time}
+      value={clockOf(end ?? addMinutes(atClock(day, time), USUAL_LENGTH_MINUTES))}
       text={end ? undefined : 'None'}
       error={errors.end}
       onChange={(endClock) => onChoose({ endClock })}
       accessory={
-        <>
-          <Button
-            label={dayText}
-            spokenLabel={`End date: ${dayText}`}
-            small
-            onPress={pickLastDay}
-          />
-          {remove}
-        </>
+        end && (
+          <>
+            <Button
+              label={dayText}
+              spokenLabel={`End date: ${dayText}`}
+              small
+              onPress={pickLastDay}
+            />
+            {remove}
+          </>
+        )
       }
     />
   );
@@ -111,7 +115,7 @@ export function WhenFields(props: WhenFieldsProps): ReactNode {
         }
       />
       {!undated && <StartField {...props} />}
-      {!undated && (end !== null || hasEnd(type)) && <EndField {...props} />}
+      {!undated && (end !== null || hasEnd(type) || props.onRemoveEnd) && <EndField {...props} />}
     </>
   );
 }
