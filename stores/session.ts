@@ -1,5 +1,6 @@
 import type { Ports } from '@/ports/ports';
 import type { AlertAnswer } from '@/rules/alerts/answer';
+import { asksForAmount } from '@/rules/bills/payments';
 import { COLLECTION_NAMES, COLLECTIONS } from '@/rules/records/collections';
 import type { Records } from '@/rules/records/records';
 import { answerAlert } from './agenda';
@@ -16,7 +17,7 @@ import { storeArrivedMilestones } from './habits';
 import { withLockExemptions } from './lock';
 import { logRegularIncome } from './money';
 import { connectPorts, ports } from './ports';
-import { areRecordsReady, noteTheTime, useRecordsStore } from './records';
+import { areRecordsReady, currentRecords, noteTheTime, useRecordsStore } from './records';
 import { useTappedAlert } from './viewState/tappedAlert';
 
 const ALERT_INPUTS: (keyof Records)[] = [
@@ -62,8 +63,11 @@ export async function catchUp(): Promise<void> {
 /** Resolves once the press is saved and the alerts follow, since Android may then end the process. */
 export async function handleAlertAnswer(answer: AlertAnswer): Promise<void> {
   refreshClock();
-  if (answer.action === 'open') return useTappedAlert.setState({ occurrence: answer.occurrence });
+  const { action, occurrence } = answer;
+  if (action === 'open') return useTappedAlert.setState({ occurrence, isDone: false });
   await ensureLoaded();
+  if (action === 'done' && asksForAmount(currentRecords(), occurrence))
+    return useTappedAlert.setState({ occurrence, isDone: true });
   if (!(await answerAlert(answer))) throw new Error('The answer to an alert was not saved.');
   await resyncAlerts();
   await keepDailySnapshot({ briefly: true });

@@ -62,7 +62,7 @@ export function askToMarkPaid(bill: Bill, due = bill.nextDue): Promise<void> {
 export function tickOrAsk(occurrence: Occurrence, checked: boolean): Promise<unknown> {
   const { source, id, slot } = occurrence;
   const bill = checked && source === 'bill' && currentRecords().bills.get(id);
-  return bill && asksForAmount(currentRecords(), bill, slot)
+  return bill && asksForAmount(currentRecords(), occurrence)
     ? askToMarkPaid(bill, slot)
     : setOccurrenceState(occurrence, checked ? 'done' : 'open');
 }

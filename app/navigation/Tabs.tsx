@@ -4,11 +4,13 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useEffect } from 'react';
 import { OR_GO_BACK, useOpenOccurrence } from '@/app/agenda/useOpenOccurrence';
+import { tickOrAsk } from '@/app/bills/PaymentSheet';
 import { HabitsScreen } from '@/app/habits/HabitsScreen';
 import { MoneyScreen } from '@/app/money/MoneyScreen';
 import { MoreScreen } from '@/app/more/MoreScreen';
 import { PlannerScreen } from '@/app/planner/PlannerScreen';
 import { TodayScreen } from '@/app/today/TodayScreen';
+import { useOpenSheets } from '@/components/ui/sheets/openSheet';
 import { COLLECTION_OF_SOURCE } from '@/rules/records/collections';
 import { readingWanted } from '@/rules/reminders/readings';
 import { currentRecords } from '@/stores/records';
@@ -38,6 +40,11 @@ function useOpenTappedAlert(): void {
     const { source, id, slot, sharedWith } = occurrence;
     if (sharedWith) return navigation.navigate('Tabs', { screen: 'Today' }, OR_GO_BACK);
     if (!currentRecords()[COLLECTION_OF_SOURCE[source]].get(id)) return;
+    if (useTappedAlert.getState().isDone) {
+      // A phone can deliver one press twice, which must not leave two sheets.
+      for (const sheet of useOpenSheets.getState().sheets) sheet.dismiss();
+      return void tickOrAsk(occurrence, true);
+    }
     if (source !== 'reminder') return open(occurrence);
     const type = readingWanted(currentRecords(), id, slot);
     // Pushed, since a form that is open already holds another reading.

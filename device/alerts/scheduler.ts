@@ -8,6 +8,8 @@ import { listenForAnswers } from './answers';
 import { type AlertPayload, payloadOf } from './payload';
 
 const CATEGORY = 'reminder';
+/** Its Done opens the app on Android too. */
+const ASKING_CATEGORY = 'question';
 /** Both systems drop an alert whose time passes while it is being scheduled. */
 const MIN_LEAD_MS = 2000;
 
@@ -19,9 +21,12 @@ function channelOf(sound: SoundId): string {
 async function prepare(): Promise<void> {
   // iOS runs no JavaScript for a button unless the button opens the app.
   const options = { opensAppToForeground: Platform.OS === 'ios' };
-  await Notifications.setNotificationCategoryAsync(CATEGORY, [
-    { identifier: 'done', buttonTitle: 'Done', options },
-    { identifier: 'snooze', buttonTitle: 'Snooze', options },
+  const done = { identifier: 'done', buttonTitle: 'Done', options };
+  const snooze = { identifier: 'snooze', buttonTitle: 'Snooze', options };
+  await Notifications.setNotificationCategoryAsync(CATEGORY, [done, snooze]);
+  await Notifications.setNotificationCategoryAsync(ASKING_CATEGORY, [
+    { ...done, options: { opensAppToForeground: true } },
+    snooze,
   ]);
   if (Platform.OS !== 'android') return;
   for (const sound of SOUND_IDS) {
@@ -124,7 +129,7 @@ export function createScheduler(): NotificationScheduler {
           data,
           sound: `${sound}.wav`,
           interruptionLevel: 'timeSensitive',
-          ...(actions && { categoryIdentifier: CATEGORY }),
+          ...(actions && { categoryIdentifier: actions.asks ? ASKING_CATEGORY : CATEGORY }),
         },
         trigger: { ...triggerOf(fireAt, everyDays), channelId: channelOf(sound) },
       });

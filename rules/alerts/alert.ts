@@ -8,10 +8,15 @@ const MAX_SHOWN = 20;
 /** Of the first alert that asks the user to open the app. The later ones add to it. */
 export const WARNING_ID = 'open-the-app';
 
-/** What an alert is about. Doses that share one name the other medicines due in the same slot. */
-export type AlertSubject = Occurrence & { sharedWith?: string[] };
+/** What an alert is about. */
+export type AlertSubject = Occurrence & {
+  /** The other medicines that are due in the same slot. */
+  sharedWith?: string[];
+  /** Done has a question to ask, and so must open the app. */
+  asks?: true;
+};
 
-export function occurrencesOf({ sharedWith = [], ...first }: AlertSubject): Occurrence[] {
+export function occurrencesOf({ sharedWith = [], asks, ...first }: AlertSubject): Occurrence[] {
   return [first, ...sharedWith.map((id) => ({ ...first, id }))];
 }
 

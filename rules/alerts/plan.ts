@@ -2,6 +2,7 @@ import { DAY_MS, MINUTE_MS } from '@/constants/durations';
 import { SOURCES } from '@/rules/agenda/agenda';
 import type { AlertText, AlertTime, AlertWording } from '@/rules/agenda/entry';
 import { type Occurrence, occurrenceKey } from '@/rules/agenda/schema';
+import { asksForAmount } from '@/rules/bills/payments';
 import { groupBy } from '@/rules/groupBy';
 import { allMedicines } from '@/rules/medicines/dose';
 import { SNOOZE_CHOICES } from '@/rules/records/fields';
@@ -78,7 +79,11 @@ function alertFor(
     body,
     fireAt,
     sound,
-    occurrence: isShared ? { ...occurrence, sharedWith } : occurrence,
+    occurrence: {
+      ...occurrence,
+      ...(isShared && { sharedWith }),
+      ...(asksForAmount(records, occurrence) && { asks: true }),
+    },
   };
 }
 

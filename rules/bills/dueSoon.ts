@@ -20,6 +20,12 @@ function duesToShow(records: Records, bill: Bill, today: Day): Day[] {
   return isOverdue(bill, today) ? [bill.nextDue, ...coming] : coming;
 }
 
+/** While a membership can still be cancelled, the question whether it was stands for its charge. */
+export function awaitsAnswer({ bills }: Records, entry: AgendaEntry, from: Day): boolean {
+  const deadline = entry.kind === 'bill' && bills.get(entry.occurrence.id)?.cancelBy?.day;
+  return !!deadline && from <= deadline && deadline <= entry.day;
+}
+
 /** The bills that Today shows: those overdue or due within a week, and those just ticked or paid for today. */
 export function billsDueSoon(records: Records, { today }: Moment): AgendaEntry[] {
   const paidToday = records.billPayments
@@ -36,6 +42,7 @@ export function billsDueSoon(records: Records, { today }: Moment): AgendaEntry[]
     .all()
     .flatMap((bill) => duesToShow(records, bill, today).map((due) => unpaidEntry(bill, due)))
     .concat(paidEntries(records, [...paidToday, ...tickedAhead]))
+    .filter((entry) => !awaitsAnswer(records, entry, today))
     .sort(byDueDate);
 }
 

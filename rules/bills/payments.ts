@@ -1,4 +1,5 @@
 import { MORNING_ALERT } from '@/rules/agenda/entry';
+import type { Occurrence } from '@/rules/agenda/schema';
 import { groupBy } from '@/rules/groupBy';
 import { memoize } from '@/rules/memoize';
 import { MAX_AMOUNT_MINOR } from '@/rules/money/amount';
@@ -106,9 +107,11 @@ export function unpayBill(records: Records, id: string, due: Day, now: Moment): 
 }
 
 /** Whether a tick should ask for the amount: it is said to vary, or was last paid at another. */
-export function asksForAmount(records: Records, bill: Bill, due: Day): boolean {
-  if (amountDue(bill, due) !== bill.amountMinor) return true;
-  const [latest = bill] = paymentHistory(records.billPayments, bill.id);
+export function asksForAmount(records: Records, { source, id, slot }: Occurrence): boolean {
+  const bill = source === 'bill' && records.bills.get(id);
+  if (!bill || !isUnpaid(records, bill, slot)) return false;
+  if (amountDue(bill, slot) !== bill.amountMinor) return true;
+  const [latest = bill] = paymentHistory(records.billPayments, id);
   return !bill.autoPay && (!!bill.amountVaries || latest.amountMinor !== bill.amountMinor);
 }
 

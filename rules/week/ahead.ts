@@ -2,6 +2,7 @@ import type { AgendaEntry } from '@/rules/agenda/entry';
 import { endsBefore } from '@/rules/agenda/today';
 import { isUndecided, type Undecided } from '@/rules/bills/cancelBy';
 import { owedBetween } from '@/rules/bills/dueDates';
+import { awaitsAnswer } from '@/rules/bills/dueSoon';
 import { holds } from '@/rules/health/periods';
 import type { Medicine } from '@/rules/medicines/dose';
 import { refillsDue } from '@/rules/medicines/overview';
@@ -30,7 +31,7 @@ export function weekAhead(records: Records, week: Period, now: Moment): WeekAhea
     .flatMap(({ notable }) => notable)
     // Something of several days is listed once.
     .filter(({ state, day, start }) => state === 'open' && day === later(dayOf(start), from))
-    .filter((entry) => !endsBefore(entry, from, now))
+    .filter((entry) => !endsBefore(entry, from, now) && !awaitsAnswer(records, entry, from))
     .map((entry) => ({ day: entry.day, entry }));
   const memberships = bills
     .filter(isUndecided)

@@ -6,12 +6,14 @@ import { toReminderDraft } from '@/rules/reminders/draft';
 import { useAlertStatus } from '@/stores/alerts/status';
 import { syncAlerts } from '@/stores/alerts/sync';
 import { sendTestAlert } from '@/stores/alerts/testAlert';
-import { yieldToUi } from '@/stores/yieldToUi';
+import { saveBill } from '@/stores/bills';
+import { currentRecords } from '@/stores/records';
 import { saveReminder } from '@/stores/reminders';
 import { RecordKeeper } from '@/stores/saving/recordKeeper';
 import { beginSession, handleAlertAnswer, openSession } from '@/stores/session';
 import { useTappedAlert } from '@/stores/viewState/tappedAlert';
-import { aReminder, at, recordsWith } from '../support/builders';
+import { yieldToUi } from '@/stores/yieldToUi';
+import { aBill, aReminder, at, recordsWith } from '../support/builders';
 import { notificationCentre as centre, fakeNotifications } from '../support/fakeNotifications';
 import { createPhone } from '../support/phone';
 
@@ -194,6 +196,19 @@ test('a tap that launches the app opens its reminder', async () => {
     id: reminder.id,
     slot: '2027-01-08T17:00',
   });
+});
+
+test('Done on a bill whose amount varies opens the app to ask for it, and pays nothing', async () => {
+  await install([]);
+  const { id, active, ...bill } = aBill({ nextDue: '2027-01-09', remindDaysBefore: 0 });
+  await saveBill({ ...bill, amountVaries: true });
+  await syncAlerts();
+  await centre.ringUntil(at('2027-01-09T09:00').instant);
+  centre.killApp();
+  await centre.press('done');
+  await openApp();
+  expect(useTappedAlert.getState()).toMatchObject({ occurrence: { source: 'bill' }, isDone: true });
+  expect(currentRecords().billPayments.size).toBe(0);
 });
 
 test('alerts ring again once the app is opened after a force-stop', async () => {

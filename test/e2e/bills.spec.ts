@@ -183,9 +183,10 @@ test('a free trial alerts beforehand, and Today asks whether it was cancelled', 
   await app.tap('Back');
   await app.tab('Today');
   await app.tap('Cancelled Films');
-  await expect(app.check('Films')).toBeHidden();
+  await expect(app.button('Keep Films')).toBeHidden();
   await app.tap('Undo');
-  await expect(app.check('Films')).toBeVisible();
+  await expect(app.button('Keep Films')).toBeVisible();
+  await expect(app.check('Films')).toBeHidden();
   await app.advanceTo('2027-01-11T09:00');
   await app.alert('Films: cancel or keep?').getByRole('button', { name: 'Done' }).click();
   await app.tap('Keep Films');

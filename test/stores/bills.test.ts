@@ -1,4 +1,6 @@
 import { membershipsToDecide } from '@/rules/bills/cancelBy';
+import { billsDueSoon } from '@/rules/bills/dueSoon';
+import { weekAhead } from '@/rules/week/ahead';
 import { setOccurrenceState } from '@/stores/agenda';
 import {
   cancelMembership,
@@ -9,7 +11,7 @@ import {
   setBillActive,
 } from '@/stores/bills';
 import { currentRecords } from '@/stores/records';
-import { aBill, recordsWith } from '../support/builders';
+import { aBill, at, recordsWith } from '../support/builders';
 import { launchPhone } from '../support/phone';
 
 const { id, active, ...INTERNET } = aBill({ nextDue: '2027-01-11', remindDaysBefore: 7 });
@@ -188,4 +190,20 @@ describe('a free trial', () => {
       expect(currentRecords().expenses.size).toBe(count);
     },
   );
+});
+
+test('a trial is listed once until it ends, and its charge when that is overdue or kept', async () => {
+  await launchPhone();
+  await saveBill({
+    ...INTERNET,
+    kind: 'membership',
+    cancelBy: { day: '2027-01-11', freeTrial: true },
+  });
+  const charges = (date) => billsDueSoon(currentRecords(), at(`2027-01-${date}T12:00`)).length;
+  expect(['08', '11', '12'].map(charges)).toEqual([0, 0, 1]);
+  expect(membershipsToDecide(currentRecords(), '2027-01-08')).toHaveLength(1);
+  const { upcoming } = weekAhead(currentRecords(), { from: '2027-01-04', to: '2027-01-10' }, at());
+  expect(upcoming).toEqual([{ day: '2027-01-11', membership: theBill() }]);
+  await keepMembership(theBill());
+  expect(charges('08')).toBe(1);
 });
