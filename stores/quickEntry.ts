@@ -10,7 +10,7 @@ import { alertWording } from './alerts/wording';
 import type { Attached } from './attachments';
 import { currentMoment, currentRegion } from './clock';
 import { saveVital } from './health';
-import { describeLimitAfter, saveExpense } from './money';
+import { describeLimitAfter, saveExpense, saveIncome, saveRefund } from './money';
 import { ports } from './ports';
 import { commit, currentRecords } from './records';
 
@@ -32,11 +32,15 @@ async function addExpense(
   { kind, repeat, ...expense }: TransactionDetails,
   receipts?: Attached,
 ): Promise<Added | null> {
-  if (!(await saveExpense(expense, undefined, receipts))) return null;
+  const { categoryId, ...income } = expense;
+  const saved = await (kind === 'income'
+    ? saveIncome(income, undefined, receipts)
+    : (kind === 'refund' ? saveRefund : saveExpense)(expense, undefined, receipts));
+  if (!saved) return null;
   const records = currentRecords();
   const amount = alertWording(records).money(expense.amountMinor);
-  const category =
-    describeLimitAfter(expense) ?? categoryOf(records.categories, expense.categoryId).name;
+  if (kind !== 'expense') return { text: joinDetails(`${amount} ${kind}`, 'Saved in Money') };
+  const category = describeLimitAfter(expense) ?? categoryOf(records.categories, categoryId).name;
   return { text: joinDetails(amount, 'Saved in Money', category) };
 }
 

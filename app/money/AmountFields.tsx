@@ -1,6 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import * as v from 'valibot';
+import { toOption } from '@/app/bills/CycleFields';
 import { Button } from '@/components/common/Button';
 import { useFormat } from '@/components/common/format';
 import { TextBox } from '@/components/common/TextBox';
@@ -13,9 +14,12 @@ import type { MoneyStyle } from '@/rules/money/amount';
 import { currencyIn, foreignCurrencyWarning } from '@/rules/money/currency';
 import { amountText } from '@/rules/money/drafts';
 import { currencyCode, latestRates } from '@/rules/money/foreign';
+import { TRANSACTION_KINDS } from '@/rules/money/ledger';
 import { foreignSchema } from '@/rules/money/schema';
 import { type AmountDraft, foreignAmountSchema, rateText } from '@/rules/money/transactionDraft';
 import { currentRecords } from '@/stores/records';
+
+export const KIND_OPTIONS = TRANSACTION_KINDS.map(toOption);
 
 /** More characters than this would not fit a small phone in large figures. */
 const LONG_AMOUNT = 8;

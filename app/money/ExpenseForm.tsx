@@ -2,7 +2,6 @@ import Tags from 'lucide-react-native/icons/tags';
 import { type ReactNode, useState } from 'react';
 import { AttachField } from '@/app/attachments/AttachField';
 import { useAttachments } from '@/app/attachments/useAttachments';
-import { toOption } from '@/app/bills/CycleFields';
 import type { RouteProps, Routes } from '@/app/navigation/routes';
 import { Button } from '@/components/common/Button';
 import { type Format, useFormat } from '@/components/common/format';
@@ -14,13 +13,8 @@ import { useForm } from '@/components/ui/form/useForm';
 import { Segmented } from '@/components/ui/Segmented';
 import { describeCycle } from '@/rules/bills/cycle';
 import { categoryOf } from '@/rules/money/categories';
-import { refundedOf, refundFor, suggestCategory } from '@/rules/money/expenses';
-import {
-  COLLECTION_OF_KIND,
-  findTransaction,
-  type Transaction,
-  TRANSACTION_KINDS,
-} from '@/rules/money/ledger';
+import { refundedOf, refundFor, refundProblem, suggestCategory } from '@/rules/money/expenses';
+import { COLLECTION_OF_KIND, findTransaction, type Transaction } from '@/rules/money/ledger';
 import {
   toTransactionDraft,
   type TransactionDetails,
@@ -37,11 +31,10 @@ import {
   saveRefund,
 } from '@/stores/money';
 import { currentRecords, useRecords } from '@/stores/records';
-import { AmountFields } from './AmountFields';
+import { AmountFields, KIND_OPTIONS } from './AmountFields';
 import { CategoryChips } from './CategoryChips';
 import { PaydayFields } from './RegularIncomeForm';
 
-const KIND_OPTIONS = TRANSACTION_KINDS.map(toOption);
 const DELETE = { expense: deleteExpense, income: deleteIncome, refund: deleteRefund };
 
 type Params = NonNullable<Routes['ExpenseForm']>;
@@ -73,7 +66,10 @@ export function ExpenseForm({ route, navigation }: RouteProps<'ExpenseForm'>): R
   const [saved] = useState(() =>
     params.id ? findTransaction(currentRecords(), params.id) : undefined,
   );
-  const form = useForm(transactionDraftSchema(format), () => firstDraft(saved, params, format));
+  const schema = transactionDraftSchema(format, (details) =>
+    refundProblem(currentRecords(), details, params, format),
+  );
+  const form = useForm(schema, () => firstDraft(saved, params, format));
   const attachments = useAttachments(COLLECTION_OF_KIND[saved?.kind ?? 'expense'], saved?.id);
   // A suggestion never overrules the user's own choice.
   const [categoryChosen, setCategoryChosen] = useState(!!(saved?.categoryId ?? params.refundOf));

@@ -7,18 +7,25 @@ import { KindFields } from '@/app/habits/KindFields';
 import { Disclaimer } from '@/app/health/Disclaimer';
 import { FigureFields } from '@/app/health/FigureFields';
 import { useVitalSwitch, VitalPicker } from '@/app/health/VitalPicker';
-import { AmountFields } from '@/app/money/AmountFields';
+import { AmountFields, KIND_OPTIONS } from '@/app/money/AmountFields';
 import { CategoryIcon } from '@/app/money/CategoryIcon';
 import { AlertField } from '@/app/planner/fields/AlertField';
 import { RuleField } from '@/app/planner/fields/RuleField';
 import { WhenFields } from '@/app/planner/fields/WhenFields';
 import { NextTimes } from '@/app/reminders/NextTimes';
 import { useFormat } from '@/components/common/format';
-import { DateField, SelectField, TextField, TimeField } from '@/components/ui/form/fields';
+import {
+  DateField,
+  SelectField,
+  TextField,
+  TimeField,
+  ToggleField,
+} from '@/components/ui/form/fields';
 import { NextDates } from '@/components/ui/form/NextDates';
 import type { Form } from '@/components/ui/form/useForm';
 import { Hint } from '@/components/ui/Hint';
 import type { VitalDraft } from '@/rules/health/draft';
+import { describeAmount } from '@/rules/medicines/wording';
 import { leftOfLimit } from '@/rules/money/budget';
 import { orderedCategories } from '@/rules/money/categories';
 import { type TransactionDraft, transactionDraftSchema } from '@/rules/money/transactionDraft';
@@ -48,7 +55,8 @@ interface PlanFieldsProps {
 
 /** The rows of a task, an event, an appointment, a habit or a reminder. */
 export function PlanFields({ entry, errors, onChoose }: PlanFieldsProps): ReactNode {
-  const { type, day, recurrence, kind } = entry;
+  const { type, day, recurrence, kind, dose, isMedicine = false } = entry;
+  const { decimalMark } = useFormat();
   const mayRing = useAlertStatus(({ permission }) => permission !== 'denied');
   const isAvoided = type === 'habit' && kind.kind === 'avoid';
   const isWeekly = type === 'habit' && kind.kind === 'count' && kind.per === 'week';
@@ -60,6 +68,14 @@ export function PlanFields({ entry, errors, onChoose }: PlanFieldsProps): ReactN
           value={kind}
           error={errors.kind}
           onChange={(next) => onChoose({ kind: next })}
+        />
+      )}
+      {dose && (
+        <ToggleField
+          label="Medicine"
+          text={isMedicine ? describeAmount(dose, decimalMark) : 'No'}
+          value={isMedicine}
+          onChange={(on) => onChoose({ isMedicine: on })}
         />
       )}
       {isAvoided ? (
@@ -105,10 +121,12 @@ function LimitLeft({ draft }: { draft: TransactionDraft }): ReactNode {
 /** The rest of the line is the expense's note. */
 export function ExpenseFields({
   receipts,
+  isKindChosen,
   ...form
-}: Fields<TransactionDraft> & { receipts: Attachments }): ReactNode {
+}: Fields<TransactionDraft> & { receipts: Attachments; isKindChosen: boolean }): ReactNode {
   const { nearDay } = useFormat();
   const categories = useRecords((records) => orderedCategories(records.categories));
+  const { kind } = form.values;
   const field = fieldsOf(form);
   const options = categories.map((category) => ({
     value: category.id,
@@ -117,11 +135,16 @@ export function ExpenseFields({
   }));
   return (
     <>
+      {(kind !== 'expense' || isKindChosen) && (
+        <SelectField label="Kind" options={KIND_OPTIONS} {...field('kind')} />
+      )}
       <AmountFields form={form} />
-      <SelectField label="Category" options={options} {...field('categoryId')} />
+      {kind !== 'income' && (
+        <SelectField label="Category" options={options} {...field('categoryId')} />
+      )}
       <DateField label="Date" text={nearDay(form.values.date)} {...field('date')} />
-      <AttachField label="Receipt" attachments={receipts} />
-      <LimitLeft draft={form.values} />
+      <AttachField label={kind === 'income' ? undefined : 'Receipt'} attachments={receipts} />
+      {kind === 'expense' && <LimitLeft draft={form.values} />}
     </>
   );
 }

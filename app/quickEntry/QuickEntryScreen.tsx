@@ -128,6 +128,7 @@ export function QuickEntryScreen({ route }: RouteProps<'QuickEntry'>): ReactNode
           errors={errors}
           set={(expense) => edit({ expense })}
           receipts={receipts}
+          isKindChosen={!!logged.expense?.kind}
         />
       )}
       {log?.type === 'reading' && (

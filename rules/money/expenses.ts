@@ -2,6 +2,7 @@ import { memoize } from '@/rules/memoize';
 import type { ChangeContext, Records } from '@/rules/records/records';
 import { deleteRecords } from '@/rules/records/references';
 import { type Day, FIRST_DAY, later } from '@/rules/time/days';
+import { formatAmount, type MoneyStyle } from './amount';
 import { categoryOf, orderedCategories } from './categories';
 import { COLLECTION_OF_KIND, totalOf, TRANSACTION_KINDS, type TransactionKind } from './ledger';
 import type { Expense, Refund } from './schema';
@@ -67,6 +68,35 @@ export function saveRefund(
 /** How much of an expense has come back. */
 export function refundedOf({ refunds }: Records, id: string): number {
   return totalOf(refunds.filter(({ expenseId }) => expenseId === id));
+}
+
+export type Amounts = Pick<Expense, 'amountMinor' | 'foreign'>;
+
+/** What was paid in another currency is compared in it, since the rate may have moved. */
+function exceeds(refunds: Amounts[], { amountMinor, foreign }: Amounts): boolean {
+  const abroad = refunds.flatMap((each) =>
+    foreign && each.foreign?.currency === foreign.currency ? each.foreign : [],
+  );
+  return foreign && abroad.length === refunds.length
+    ? totalOf(abroad) > foreign.amountMinor
+    : totalOf(refunds) > amountMinor;
+}
+
+/** No more can come back than an expense cost. `id` is the record being changed, if any. */
+export function refundProblem(
+  { expenses, refunds }: Records,
+  saved: Amounts & { kind: TransactionKind },
+  { id = '', refundOf }: { id?: string; refundOf?: string },
+  style: MoneyStyle,
+): string | undefined {
+  const isRefund = saved.kind === 'refund';
+  const expense = expenses.get(isRefund ? (refundOf ?? refunds.get(id)?.expenseId ?? '') : id);
+  if (!expense) return undefined;
+  const others = refunds.filter((each) => each.expenseId === expense.id && each.id !== id);
+  if (!(isRefund ? exceeds([...others, saved], expense) : exceeds(others, saved))) return undefined;
+  return isRefund
+    ? `Only ${formatAmount(Math.max(0, expense.amountMinor - totalOf(others)), style)} of this expense is left to refund.`
+    : `${formatAmount(totalOf(others), style)} of it has been refunded, so it cannot be less.`;
 }
 
 /** A refund of all that is left of an expense, for a form to start with. */

@@ -3,10 +3,11 @@ import { type Cycle, type CycleDraft, toCycleDraft, typedInterval } from '@/rule
 import type { Day } from '@/rules/time/days';
 import { formatAmount, MAX_AMOUNT_MINOR, MAX_FOREIGN_MINOR, type MoneyStyle } from './amount';
 import { amountText, typedAmount } from './drafts';
+import type { Amounts } from './expenses';
 import { currencyCode, homeAmount, readRate } from './foreign';
 import type { IncomeDetails } from './income';
 import type { TransactionKind } from './ledger';
-import { type Expense, foreignSchema } from './schema';
+import { foreignSchema } from './schema';
 
 export interface AmountDraft {
   /** In `currency`. */
@@ -26,7 +27,6 @@ export interface TransactionDraft extends AmountDraft, CycleDraft {
 }
 
 export type TransactionDetails = IncomeDetails & Pick<TransactionDraft, 'kind' | 'categoryId'>;
-type Amounts = Pick<Expense, 'amountMinor' | 'foreign'>;
 
 export function rateText(rate: string | undefined, { decimalMark }: MoneyStyle): string {
   return rate?.replace('.', decimalMark) ?? '';
@@ -90,6 +90,7 @@ export function foreignAmountSchema(style: MoneyStyle): v.GenericSchema<AmountDr
 /** Only the fields that the form shows for a kind are checked. */
 export function transactionDraftSchema(
   style: MoneyStyle,
+  amountProblem?: (details: TransactionDetails) => string | undefined,
 ): v.GenericSchema<unknown, TransactionDetails> {
   const atHome = v.pipe(
     v.object({ amountMinor: typedAmount(style) }),
@@ -111,6 +112,15 @@ export function transactionDraftSchema(
         return { kind, categoryId, date, note: note.trim(), repeat };
       }),
     );
-    return v.intersect([currency === null ? atHome : foreignAmountSchema(style), rest]);
+    return v.pipe(
+      v.intersect([currency === null ? atHome : foreignAmountSchema(style), rest]),
+      v.forward(
+        v.check(
+          (details) => !amountProblem?.(details),
+          ({ input: details }) => amountProblem!(details)!,
+        ),
+        ['amountMinor'],
+      ),
+    );
   });
 }

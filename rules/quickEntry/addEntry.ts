@@ -46,7 +46,8 @@ export function addEntry(records: Records, draft: EntryDraft, id: string, now: M
   }
   if (type === 'reminder') {
     const blank = blankReminderDraft(start, records.settings.defaultSound);
-    const added = addReminder(records, { ...blank, title, times, recurrence }, context);
+    const dose = draft.isMedicine ? draft.dose : undefined;
+    const added = addReminder(records, { ...blank, title, times, recurrence, dose }, context);
     return setReminderActive(added, id, alert, now);
   }
   const item = {

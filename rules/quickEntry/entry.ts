@@ -5,7 +5,7 @@ import { repeating } from '@/rules/recurrence/schema';
 import type { Day } from '@/rules/time/days';
 import { daysBetween } from '@/rules/time/days';
 import type { Clock } from '@/rules/time/localTime';
-import { guessType, namesAvoidance } from '@/rules/typing/guess';
+import { guessType, namesAvoidance, readDose } from '@/rules/typing/guess';
 import type { Meaning } from '@/rules/typing/meaning';
 import { meaningOf, namesOnlyType, readLine } from '@/rules/typing/readLine';
 import type { Part } from '@/rules/typing/title';
@@ -147,6 +147,7 @@ function entryOf(input: Input, context: EntryContext): Entry {
   const said = understand(title, parts, meaning, input);
   const kind = chosen.kind ?? kindFor(title, said, context.decimalMark);
   const draft = fillDraft(log ? line : title, chosen, said, context.now, context.today);
+  const dose = draft.type === 'reminder' ? readDose(title, context.decimalMark) : undefined;
   return {
     line,
     plain,
@@ -155,6 +156,8 @@ function entryOf(input: Input, context: EntryContext): Entry {
     assumed,
     ...fitKind(draft, kind),
     kind,
+    dose,
+    isMedicine: dose && (chosen.isMedicine ?? true),
     parts,
     log,
     hint: doubt ?? hint,

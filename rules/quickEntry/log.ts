@@ -15,7 +15,7 @@ import type { Records } from '@/rules/records/records';
 import type { TextRange } from '@/rules/textRanges';
 import type { Day } from '@/rules/time/days';
 import { type Clock, dayOf, type LocalTime } from '@/rules/time/localTime';
-import { isPastSpending, readExpense, usualCategory } from '@/rules/typing/expenses';
+import { isPastSpending, readExpense, readMoneyIn, usualCategory } from '@/rules/typing/expenses';
 import { isAhead, readPast } from '@/rules/typing/past';
 import { LONGEST_LINE, readLine } from '@/rules/typing/readLine';
 import { readVital } from '@/rules/typing/vitals';
@@ -82,7 +82,8 @@ function expenseIn(text: string, setting: LogSetting): Log | null {
   const line = tidy(text);
   const done = !!chosen.type || isPastSpending(line);
   const past = readPast(line, { ...setting, done });
-  const typed = past && readExpense(past.rest, setting, !!chosen.type);
+  const typed =
+    past && (readMoneyIn(past.rest, setting) ?? readExpense(past.rest, setting, !!chosen.type));
   if (!chosen.type && (!typed || (!isPastSpending(past.rest) && isPlanned(past.rest, now))))
     return null;
   const note = typed?.note ?? (past?.words[0] ? past.rest : text);
@@ -97,7 +98,7 @@ function expenseIn(text: string, setting: LogSetting): Log | null {
     type: 'expense',
     marks: marksOf(text, [typed?.words ?? '', ...(past?.words ?? [])]),
     draft: {
-      ...toTransactionDraft(given, setting),
+      ...toTransactionDraft({ ...given, kind: typed?.kind }, setting),
       ...(currency && { currency, rate: rateText(latestRates(records).get(currency), setting) }),
       ...chosen.expense,
     },
@@ -138,7 +139,7 @@ function readingIn(text: string, setting: LogSetting): Log | null {
 }
 
 function noteIn(text: string, { chosen }: LogSetting): Log | null {
-  const match = NOTE_OPENING.exec(text);
+  const match = NOTE_OPENING.exec(text) ?? /^\s*NOTE +(?=.*[a-z])/.exec(text);
   if (!match && !chosen.type) return null;
   const [opening = ''] = match ?? [];
   return {

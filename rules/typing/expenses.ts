@@ -1,6 +1,6 @@
 import { type MoneyStyle, readAmount } from '@/rules/money/amount';
 import type { Expense } from '@/rules/money/schema';
-import { CHORE, MEASURE } from './vocabulary';
+import { CHORE, MEASURE, NUMBER, numberOf } from './vocabulary';
 
 const SIGNS = '[$€£¥₹₩₺₽₪₱₦]';
 const CURRENCY_WORDS = 'euros?|eur|usd|gbp|chf|dollars?|bucks|quid|kr|zł|rs|rupees';
@@ -18,9 +18,23 @@ const SPENT = /^(?:i )?(?:just )?(?:spent|paid|bought|expense:?) /i;
 const STILL_TO_DO = new RegExp(`^${CHORE} `, 'i');
 /** Verbs that also name something bought, as in "book 12.99". */
 const ALSO_A_THING = /^(?:book|phone|post|pack|top up|deposit) (?:[a-z]+ )?\S*\d/i;
-/** Money that comes in, is owed or recurs. */
-const NOT_SPENT =
-  /\b(?:salary|wages|income|got paid|earned|received|sold|refund(?:ed)?|(?:cash|money) ?back|got \S+(?: \S+)? back|rebate|reimburse(?:d|ment)|bonus|dividends?|(?:child|housing) benefit|owe[sd]?|due|(?:a|per) (?:day|week|month|year))\b|^\S*\d\S* from /i;
+const REFUND =
+  /\b(?:refund(?:ed)?|(?:cash|money) ?back|got \S+(?: \S+)? back|rebate|reimburse(?:d|ment))\b/i;
+const INCOME =
+  /\b(?:salary|wages|pay ?check|income(?! tax)|got paid|earned|received|sold|bonus|dividends?|(?:child|housing) benefit)\b|^\S*\d\S* from /i;
+/** The words around money in that are no part of its note. */
+const CAME_IN =
+  /^(?:i )?(?:just )?(?:got(?: paid| a)?|earned|received(?: a)?) |\brefund(?:ed)?\b:?(?: of\b)?|(?<!money|cash) back\b/gi;
+/** Where a figure without a currency or cents is money in, unlike in "sold 2 chairs". */
+const BARE_MONEY_IN =
+  /\b(?:salary|wages|check|income|paid|earned|bonus|benefit|refund(?:ed)?|back|for):? (?:of )?\d[\d,.]*$|^(?:i )?(?:got paid|earned|refund(?:ed)?) \d|^got \S+ back\b/i;
+/** Money that is owed, awaited or recurs. */
+const NOT_YET =
+  /\b(?:owe[sd]?|due|expect(?:ed|ing)?|pending|request|negotiate|(?:a|per) (?:day|week|month|year))\b|\breceived .*\b(?:bill|invoice|quote|fine)\b/i;
+const SPELLED = new RegExp(
+  `(?<=^|(?:for|was|cost) )(?!\\d)${NUMBER}(?= (?:${CURRENCY_WORDS}|pounds?)(?: (?:on|for|at) |$))`,
+  'i',
+);
 const NUMBERED = /\b(?:version|v|chapter|section|exercise|page|room|no\.?|at|by|from|to|until)$/i;
 
 /** By the ids of the categories that a new install has. */
@@ -39,6 +53,7 @@ export function usualCategory(note: string): string | undefined {
 }
 
 interface TypedExpense extends Pick<Expense, 'amountMinor' | 'note'> {
+  kind?: 'income' | 'refund';
   /** Empty when the line names none. */
   currency: string;
   /** The amount as it was typed. */
@@ -72,9 +87,11 @@ export function readExpense(
   sure = false,
 ): TypedExpense | null {
   if (!sure && STILL_TO_DO.test(line) && !ALSO_A_THING.test(line)) return null;
-  if (!sure && NOT_SPENT.test(line) && !isPastSpending(line)) return null;
+  if (!sure && [NOT_YET, REFUND, INCOME].some((words) => words.test(line)) && !isPastSpending(line))
+    return null;
   const words = line
     .replace(SPENT, '')
+    .replace(SPELLED, (word) => `${numberOf(word.toLowerCase())}`)
     .replace(
       PENCE,
       (small, figure: string) =>
@@ -105,4 +122,18 @@ export function readExpense(
     ? readings.filter(({ priced }) => priced)
     : readings;
   return best && !rival ? best.expense : null;
+}
+
+/** Reads "salary 2500", "sold bike for 150" and "got $30 back for shoes". */
+export function readMoneyIn(line: string, style: MoneyStyle): TypedExpense | null {
+  const kind = REFUND.test(line) ? 'refund' : INCOME.test(line) && 'income';
+  // "Refund Sam $20" is something to do.
+  const isToDo =
+    STILL_TO_DO.test(line) && !/^refund (?:of |for |from |\S*\d(?!.* to ))/i.test(line);
+  if (!kind || isToDo || NOT_YET.test(line) || isPastSpending(line)) return null;
+  const typed = readExpense(line.replace(CAME_IN, '').replace(/ +/g, ' ').trim(), style, true);
+  if (!typed) return null;
+  const isMoney = typed.currency || /[.,]\d\d$/.test(typed.words) || BARE_MONEY_IN.test(line);
+  const note = kind === 'refund' ? typed.note.replace(/^(?:for|from) /i, '') : typed.note;
+  return isMoney ? { ...typed, kind, note } : null;
 }

@@ -1,6 +1,9 @@
+import type { DecimalMark } from '@/rules/decimals';
+import { type Amount, DOSE_UNITS } from '@/rules/medicines/schema';
+import { readQuantity } from '@/rules/medicines/typedQuantity';
 import type { Meaning } from './meaning';
 import { simplify } from './title';
-import { CHORE, MEDICINE } from './vocabulary';
+import { CHORE, MEDICINE, NUMBER, numberOf } from './vocabulary';
 
 /** "Book dentist appointment" and "order tablets" are things to do. "Take" and "see" are not errands. */
 const ERRAND = new RegExp(
@@ -9,6 +12,10 @@ const ERRAND = new RegExp(
 const APPOINTMENT = /\b(?:appointment|appt)\b/;
 const PRACTITIONER =
   /\b(?:dentist|doctor|dr|gp|physio|optician|therapist|hygienist|vet|haircut|hairdresser|barber|check-?up|(?:eye|blood|hearing) test)\b/;
+/** A programme, a brand or paperwork that only has a practitioner in its name. */
+const NOT_A_VISIT = new RegExp(
+  `^(?:watch|record|stream|listen) |${PRACTITIONER.source}(?:'?s|\\.)? (?:who|no$|strange|zhivago|doo?little|seuss|pepper|martens|of|bills?|invoices?|forms?|letters?|notes?|results?|exercises|homework)\\b`,
+);
 const MEETING = /^meeting\b|\bmeeting(?: with\b|[\d .]*$)/;
 const MEASURING = /\b(?:bp|blood (?:pressure|sugar)|glucose)\b/;
 const PRACTICE =
@@ -19,8 +26,15 @@ const GIVING_UP = new RegExp(
   `^(?:(?:quit|give up|stop|avoid|no) ${VICE}$|(?:quit|give up|stop) (?=\\w+ing )${VICE} |(?:quit|give up) \\w+ing$)`,
 );
 
+/** Not the end of a range, of a strength or of a fraction: "1-2 tablets", "250mg / 5ml", "one and a half". */
+const COUNTED_DOSE = new RegExp(
+  String.raw`(?<![^ (]|(?:[-/]|\b(?:or|per|and a)|(?:\d|one|two) to) )(half(?: a)?|(?:\d )?(?:[13]/[24])|\d? ?[¼½¾]|\d\d?(?:[.,]\d\d?)?|(?!\d)${NUMBER}) ?(${DOSE_UNITS.filter((unit) => unit !== 'mg').join('|')}|pill)(?:e?s)?\b`,
+);
+const STRENGTH = /\d ?(?:mg|mcg|µg|iu)\b/;
+const NOT_A_DOSE = /\b(?:plants?|fertili[sz]er|aquarium|tank|pool|caffeine|study|revise)\b/;
+
 function namesAppointment(words: string): boolean {
-  return APPOINTMENT.test(words) || PRACTITIONER.test(words);
+  return APPOINTMENT.test(words) || (PRACTITIONER.test(words) && !NOT_A_VISIT.test(words));
 }
 
 /** Whether words name a visit or a meeting, beside which "10.30" is a time and not a price. */
@@ -35,6 +49,17 @@ export function namesAvoidance(title: string): boolean {
       .trim()
       .replace(/[.!]+$/, ''),
   );
+}
+
+/** The dose that a title names. A strength alone, as in "ramipril 5mg", is one dose. */
+export function readDose(title: string, mark: DecimalMark): Amount | undefined {
+  const words = simplify(title).trim();
+  if (ERRAND.test(words) || NOT_A_DOSE.test(words)) return undefined;
+  const [, figure = '', unit] = COUNTED_DOSE.exec(words) ?? [];
+  const spelled = figure.startsWith('half') ? 0.5 : numberOf(figure);
+  const quantity = /^[a-z]/.test(figure) ? spelled : readQuantity(figure, mark);
+  if (quantity) return { quantity, unit: DOSE_UNITS.find((each) => each === unit) ?? 'tablet' };
+  return STRENGTH.test(words) ? { quantity: 1, unit: 'dose' } : undefined;
 }
 
 /** The type that a person would take a title and its schedule for, when no word names one. */

@@ -29,6 +29,6 @@ function mend(left: string, right: string): string {
 export function titleWithout(text: string, parts: Part[]): string {
   if (parts.length === 0) return text;
   const pieces = cutAt(text, parts).filter((_, index) => index % 2 === 0);
-  if (/^[\s.,;]*$/.test(pieces.at(-1)!)) pieces.splice(-1, 1, '');
+  if (/^[\s.,;!]*$/.test(pieces.at(-1)!)) pieces.splice(-1, 1, '');
   return pieces.reduce(mend).trim();
 }

@@ -106,6 +106,10 @@ const MATCHERS = FORMS.map(
 const SURELY_A_VITAL =
   /^(?:i |my |fasting )?(?:bp|blood|glucose|bg|weight|weighed in|wt|slept|sugar (?:\d+[.,]\d|\d+ ?m[gm]))/;
 
+/** After a figure, these make it an aim, or the weight of a thing. "After squats" is still a remark. */
+const NOT_MEASURED =
+  /^(?:(?:is|as|the|my|an?|of|for|per|on|checked|hand|cabin) )*(?:limit|max(?:imum)?|minimum|allowance|allowed|capacity|goal|target|aim|or (?:less|more|under)|bag(?:gage)?|luggage|(?:suit)?case|backpack|parcel|package|box|strip|plate|(?:dumb|kettle|bar)bell|squat|bench|deadlift)(?:e?s)?\b/i;
+
 /** Reads a line that is one measurement, and the remark after it, such as "felt dizzy". */
 export function readVital(
   text: string,
@@ -119,5 +123,6 @@ export function readVital(
   });
   const [fullest] = readings.sort((a, b) => a.remark.length - b.remark.length);
   if (!fullest?.remark) return fullest ?? null;
-  return SURELY_A_VITAL.test(line) && !MEASURE.test(fullest.remark) ? fullest : null;
+  const isRemark = !MEASURE.test(fullest.remark) && !NOT_MEASURED.test(fullest.remark);
+  return SURELY_A_VITAL.test(line) && isRemark ? fullest : null;
 }

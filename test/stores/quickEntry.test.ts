@@ -46,6 +46,26 @@ test('an expense says where it went and what is left of its limit', async () => 
   expect(currentRecords().plannerItems.all()).toEqual([]);
 });
 
+test.each([
+  ['salary 2500', 'incomes', { amountMinor: 250000 }, '$2,500.00 income · Saved in Money'],
+  ['refund 20 shoes', 'refunds', { categoryId: 'shopping' }, '$20.00 refund · Saved in Money'],
+])('“%s” is saved among the %s', async (line, collection, row, text) => {
+  await launchPhone();
+  expect(await save(line)).toEqual({ text });
+  expect(currentRecords()[collection].all()).toMatchObject([row]);
+  expect(currentRecords().expenses.size).toBe(0);
+});
+
+test.each([
+  [{}, { quantity: 2, unit: 'puff' }],
+  [{ isMedicine: false }, undefined],
+])('a reminder that names a dose is saved, with %j, with the dose %j', async (choices, dose) => {
+  await launchPhone();
+  const entry = withChoices(typed('inhaler 2 puffs daily 8am'), choices, CONTEXT);
+  await addEntry(v.parse(entrySchema(CONTEXT), entry));
+  expect(currentRecords().reminders.all()[0].dose).toEqual(dose);
+});
+
 test('a reading out of range is refused', () => {
   expect(() => save('bp 300/90')).toThrow(/Systolic/);
 });

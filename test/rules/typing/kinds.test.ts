@@ -35,12 +35,33 @@ const KINDS = {
     'boiler every year from completion': 'task | boiler | 8 Jan | 1 year after it was last done',
     'invoice 3 days after completion of works': asTyped('invoice 3 days after completion of works'),
   },
-  'money that came in': Object.fromEntries(
-    ['got $30 back for shoes', 'cashback 5.00', 'child benefit £96.00'].map((line) => [
-      line,
-      asTyped(line),
-    ]),
-  ),
+  'money that came in': {
+    'salary $2000': 'income | 200000 | salary | 8 Jan',
+    'Salary 2,500 yesterday': 'income | 250000 | Salary | 7 Jan',
+    'got paid 2500': 'income | 250000 | 8 Jan',
+    'earned 50 babysitting': 'income | 5000 | babysitting | 8 Jan',
+    'sold bike for 150': 'income | 15000 | sold bike | 8 Jan',
+    '$50 from mum': 'income | 5000 | from mum | 8 Jan',
+    'child benefit £96.00': 'income | 9600 | child benefit | 8 Jan',
+    'got $30 back for shoes': 'refund | 3000 | shoes | 8 Jan',
+    'refund 20 shoes': 'refund | 2000 | shoes | 8 Jan',
+    'refund for the kettle 24.99': 'refund | 2499 | the kettle | 8 Jan',
+    'train refund 12,50': 'refund | 1250 | train | 8 Jan',
+    'I got a refund of €15 from the pharmacy': 'refund | 1500 | the pharmacy | 8 Jan',
+    'cashback 5.00': 'refund | 500 | cashback | 8 Jan',
+    'income tax 450.00': 'expense | 45000 | income tax | 8 Jan',
+  },
+  'a practitioner who is not visited': {
+    'doctor who 8pm': 'task | doctor who | 8 Jan 20:00',
+    'watch the good doctor 9pm': 'task | watch the good doctor | 8 Jan 21:00',
+    'physio exercises 6pm': 'task | physio exercises | 8 Jan 18:00',
+    'vet bill tomorrow 9am': 'task | vet bill | 9 Jan 09:00',
+    'doctor Whorton 4pm': 'appointment | doctor Whorton | 8 Jan 16:00-17:00',
+  },
+  'a remark that is no aim and no thing': {
+    'weight 80kg after squats': 'weight | 80 kg | after squats',
+    'bp 150/95 above target': 'bp | 150/95 | above target',
+  },
   dates: {
     'vet on 3 March': 'task | vet | 3 Mar',
     'vet March the 3rd, 2028': 'task | vet | 3 Mar 2028',
@@ -203,8 +224,20 @@ test.each([
   'book dentist appointment',
   'stop standing order',
   'Sam owes me $20',
-  'salary $2000',
-  '$50 from mum',
+  'refund Sam $20',
+  'refund $20 to Sam',
+  'chase $40 refund',
+  '$40 refund pending',
+  'received gas bill $80',
+  'received 3 parcels',
+  'sold 2 chairs',
+  'salary review 2027',
+  'bonus chapter 12',
+  'weight 20kg limit for bag',
+  'weight 23 kg per suitcase',
+  'weight 70kg goal',
+  'bp 120/80 is the target',
+  'glucose 50 strips',
   'electric bill $80 due',
   'sugar 2 bags',
   'watch "Friday"',
@@ -298,4 +331,25 @@ test.each([
 ])('at 00:40 in a Friday that has not ended, “%s” is for %s', (line, day) => {
   const context = { ...CONTEXT, now: '2027-01-09T00:40', today: '2027-01-08' };
   expect(shown(typed(line, {}, context))).toContain(day);
+});
+
+test.each([
+  ['lisinopril 10mg every day 8am', '1 dose'],
+  ['metformin 500mg 2 tablets at 8am and 8pm', '2 tablet'],
+  ['amoxicillin 7,5ml at 8am, 2pm and 8pm for 5 days', '7.5 ml'],
+  ['amoxicillin 250mg/5ml daily 8am', '1 dose'],
+  ['remind me to take half a tablet at 9pm', '0.5 tablet'],
+  ['warfarin 1 1/2 pills daily 6pm', '1.5 tablet'],
+  ['inhaler two puffs every morning', '2 puff'],
+  ['insulin 12 units every day 10pm', '12 unit'],
+  ['1-2 tablets every day 8am', undefined],
+  ['1 or 2 tablets every day 8am', undefined],
+  ['one and a half tablets every day 8am', undefined],
+  ['tablets every day at 8am and 8pm', undefined],
+  ['remind me to buy ibuprofen 200mg at 5pm', undefined],
+  ['remind me to drink 500ml water every day 3pm', undefined],
+  ['remind me to give the plants 5ml feed every sun 9am', undefined],
+])('“%s” has the dose %s', (line, expected) => {
+  const { type, dose } = typed(line);
+  expect([type, dose && `${dose.quantity} ${dose.unit}`]).toEqual(['reminder', expected]);
 });

@@ -15,7 +15,7 @@ const date = (day) => formatDay(day.slice(0, 10), 'short', NOW);
 function describeLog({ type, draft }) {
   if (type === 'note') return [type, draft.body];
   if (type === 'expense')
-    return [type, readAmount(draft.amountMinor, '.').minor, draft.note, date(draft.date)];
+    return [draft.kind, readAmount(draft.amountMinor, '.').minor, draft.note, date(draft.date)];
   const { systolic, diastolic, pulse, value, minutes, unit, context, day, clock } = draft;
   const figure =
     draft.type === 'bp'
