@@ -5,6 +5,7 @@ import { repeating } from '@/rules/recurrence/schema';
 import type { Day } from '@/rules/time/days';
 import { daysBetween } from '@/rules/time/days';
 import type { Clock } from '@/rules/time/localTime';
+import { barePrice } from '@/rules/typing/expenses';
 import { guessType, namesAvoidance, readDose } from '@/rules/typing/guess';
 import type { Meaning } from '@/rules/typing/meaning';
 import { meaningOf, namesOnlyType, readLine } from '@/rules/typing/readLine';
@@ -144,6 +145,8 @@ function entryOf(input: Input, context: EntryContext): Entry {
     },
   });
   if (unused) hint ??= `“${unused}” was not read as a date, time or repeat. It stays in the title.`;
+  const price = !log && !chosen.type && parts.length === 0 && barePrice(line);
+  if (price) hint ??= `If ${price} is a price, tap Expense.`;
   const said = understand(title, parts, meaning, input);
   const kind = chosen.kind ?? kindFor(title, said, context.decimalMark);
   const draft = fillDraft(log ? line : title, chosen, said, context.now, context.today);

@@ -52,6 +52,12 @@ export function usualCategory(note: string): string | undefined {
   return Object.entries(USUAL_PURCHASES).find(([, words]) => words.test(note))?.[0];
 }
 
+/** The figure of "lunch 12", which may as well be a time or a count. */
+export function barePrice(line: string): string | undefined {
+  const [, thing, figure] = /^(\w+) (\d{1,4}) ?$/.exec(line) ?? [];
+  return thing && usualCategory(thing) && figure;
+}
+
 interface TypedExpense extends Pick<Expense, 'amountMinor' | 'note'> {
   kind?: 'income' | 'refund';
   /** Empty when the line names none. */

@@ -26,9 +26,10 @@ const GIVING_UP = new RegExp(
   `^(?:(?:quit|give up|stop|avoid|no) ${VICE}$|(?:quit|give up|stop) (?=\\w+ing )${VICE} |(?:quit|give up) \\w+ing$)`,
 );
 
-/** Not the end of a range, of a strength or of a fraction: "1-2 tablets", "250mg / 5ml", "one and a half". */
+/** Not a figure that ends something longer: "1-2 tablets", "250mg / 5ml", "2 x 5ml", "omega 3 capsules". */
 const COUNTED_DOSE = new RegExp(
-  String.raw`(?<![^ (]|(?:[-/]|\b(?:or|per|and a)|(?:\d|one|two) to) )(half(?: a)?|(?:\d )?(?:[13]/[24])|\d? ?[¼½¾]|\d\d?(?:[.,]\d\d?)?|(?!\d)${NUMBER}) ?(${DOSE_UNITS.filter((unit) => unit !== 'mg').join('|')}|pill)(?:e?s)?\b`,
+  String.raw`(?<![^ (]|(?:[-/×]|[\d ]x|\b(?:or|per|and a|\w+ty|omega|[bdk])|(?:\d|one|two) to) )(half(?: a)?|(?:\d )?(?:[13]/[24])|\d? ?[¼½¾]|\d\d?(?:[.,]\d\d?)?|(?!\d)${NUMBER}) ?(${DOSE_UNITS.filter((unit) => unit !== 'mg').join('|')}|pill)(?:e?s)?\b`,
+  'g',
 );
 const STRENGTH = /\d ?(?:mg|mcg|µg|iu)\b/;
 const NOT_A_DOSE = /\b(?:plants?|fertili[sz]er|aquarium|tank|pool|caffeine|study|revise)\b/;
@@ -55,7 +56,8 @@ export function namesAvoidance(title: string): boolean {
 export function readDose(title: string, mark: DecimalMark): Amount | undefined {
   const words = simplify(title).trim();
   if (ERRAND.test(words) || NOT_A_DOSE.test(words)) return undefined;
-  const [, figure = '', unit] = COUNTED_DOSE.exec(words) ?? [];
+  const [only, another] = words.matchAll(COUNTED_DOSE);
+  const [, figure = '', unit] = (!another && only) || [];
   const spelled = figure.startsWith('half') ? 0.5 : numberOf(figure);
   const quantity = /^[a-z]/.test(figure) ? spelled : readQuantity(figure, mark);
   if (quantity) return { quantity, unit: DOSE_UNITS.find((each) => each === unit) ?? 'tablet' };

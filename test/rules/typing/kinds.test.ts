@@ -342,6 +342,10 @@ test.each([
   ['warfarin 1 1/2 pills daily 6pm', '1.5 tablet'],
   ['inhaler two puffs every morning', '2 puff'],
   ['insulin 12 units every day 10pm', '12 unit'],
+  ['syrup 2 x 5ml at 8am and 8pm', undefined],
+  ['insulin twenty five units every day 8am', undefined],
+  ['omega 3 capsules every day 8am', undefined],
+  ['1 tablet then 2 tablets at 8am and 8pm', undefined],
   ['1-2 tablets every day 8am', undefined],
   ['1 or 2 tablets every day 8am', undefined],
   ['one and a half tablets every day 8am', undefined],
@@ -352,4 +356,11 @@ test.each([
 ])('“%s” has the dose %s', (line, expected) => {
   const { type, dose } = typed(line);
   expect([type, dose && `${dose.quantity} ${dose.unit}`]).toEqual(['reminder', expected]);
+});
+
+test('a bare figure after something that is bought gets a remark', () => {
+  expect(['lunch 12', 'chapter 12'].map((line) => typed(line).hint)).toEqual([
+    'If 12 is a price, tap Expense.',
+    undefined,
+  ]);
 });
