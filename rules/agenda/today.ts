@@ -5,12 +5,13 @@ import { lastDayOf } from '@/rules/planner/occurrences';
 import type { PlannerItem } from '@/rules/planner/schema';
 import type { Records } from '@/rules/records/records';
 import { isRoutineRule } from '@/rules/recurrence/compare';
-import { missedReminders } from '@/rules/reminders/missed';
+import { lapsesAt, missedReminders } from '@/rules/reminders/missed';
 import { addDays, compareText, type Day } from '@/rules/time/days';
 import {
   atClock,
   clockOf,
   FIRST_TIME,
+  LAST_TIME,
   type LocalTime,
   makeClock,
   START_OF_DAY,
@@ -85,6 +86,11 @@ function missedEntries(records: Records, onDate: AgendaEntry[], now: Moment): Ag
     .filter((entry) =>
       entry.state === 'open' ? !isReplaced(entry) : (entry.recordedAt ?? FIRST_TIME) >= dayStart,
     )
+    .map((entry) =>
+      entry.kind === 'reminder'
+        ? { ...entry, lapsesAt: lapsesAt(records, entry.occurrence.id, entry.start) }
+        : entry,
+    )
     .sort((a, b) => compareText(b.start, a.start));
 }
 
@@ -117,17 +123,20 @@ export function todayAgenda(records: Records, now: Moment): TodayAgenda {
 }
 
 /**
- * Drops a reminder's missed time once the same dose has come round again. Side by side, the two
- * invite a double dose, or a tick on the wrong one.
+ * Drops a reminder's missed time once the same one has come round again, and a medicine's once its
+ * next dose has. Side by side, the two invite a double dose, or a tick on the wrong one.
  */
 export function withoutOvertaken(agenda: TodayAgenda, now: LocalTime): TodayAgenda {
   const reached = agenda.schedule.filter(
     ({ kind, start, state }) => kind === 'reminder' && (start <= now || state !== 'open'),
   );
   const overdue = agenda.overdue.filter(
-    ({ occurrence, dueAgainAt, state }) =>
+    ({ occurrence: { id }, dueAgainAt, lapsesAt: next = LAST_TIME, state }) =>
       state !== 'open' ||
-      !reached.some((again) => again.occurrence.id === occurrence.id && again.start === dueAgainAt),
+      (next > now &&
+        !reached.some(
+          ({ occurrence, start }) => occurrence.id === id && [dueAgainAt, next].includes(start),
+        )),
   );
   return overdue.length === agenda.overdue.length ? agenda : { ...agenda, overdue };
 }

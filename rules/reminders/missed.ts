@@ -4,8 +4,10 @@ import type { OccurrenceMark } from '@/rules/agenda/schema';
 import { memoize } from '@/rules/memoize';
 import type { Records } from '@/rules/records/records';
 import { schedulePeriods } from '@/rules/recurrence/pastSchedules';
+import { repeating } from '@/rules/recurrence/schema';
 import { addDays, type Day, later, monthOf } from '@/rules/time/days';
 import {
+  addMinutes,
   atClock,
   clockOf,
   dayOf,
@@ -19,7 +21,7 @@ import type { Moment } from '@/rules/time/moment';
 import { reminderHistory } from './history';
 import { pairTimes } from './pairTimes';
 import type { Reminder } from './schema';
-import { slotsBetween, slotsUpTo, timesOf, timetablesOf } from './slots';
+import { slotsBetween, slotsUpTo, timesOf, timetableSlots, timetablesOf } from './slots';
 import { reminderEntry } from './source';
 
 /** When the last of a month's one-offs was dealt with. A month settled before today needs no look. */
@@ -60,6 +62,21 @@ function dueAgainAt(
     clockOf(usual),
   );
   return time && atClock(today, time);
+}
+
+/**
+ * When a medicine's next dose is due after `missed`, or would have been had its schedule gone on
+ * past its end or through a cycle's days off.
+ */
+export function lapsesAt(records: Records, id: string, missed: LocalTime): LocalTime | undefined {
+  const medicine = records.reminders.get(id);
+  const then = medicine?.dose && timetablesOf(records, medicine).find(({ last }) => last >= missed);
+  if (!then) return undefined;
+  const rule = then.rule.daysOn ? repeating('daily') : { ...then.rule, until: null };
+  const from = addMinutes(missed, 1);
+  return timetableSlots({ ...then, rule, last: LAST_TIME }, from, LAST_TIME, 1)
+    .concat(slotsBetween(records, medicine, from, LAST_TIME, 1))
+    .sort()[0];
 }
 
 /** Of the last day before today that it rang: the latest open time, and those settled today. */

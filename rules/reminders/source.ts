@@ -4,6 +4,7 @@ import { markOf, setMark } from '@/rules/agenda/marks';
 import { isReminderMark, type ReminderOccurrence } from '@/rules/agenda/schema';
 import { describeWhen } from '@/rules/alerts/wording';
 import { amountAt } from '@/rules/medicines/dose';
+import { wasAsNeeded } from '@/rules/medicines/overview';
 import { noteLowStock } from '@/rules/medicines/stock';
 import { describeAmount } from '@/rules/medicines/wording';
 import type { Records } from '@/rules/records/records';
@@ -48,6 +49,7 @@ export function reminderEntry(records: Records, reminder: Reminder, slot: LocalT
       slot !== reminder.at,
     state: mark?.state ?? 'open',
     recordedAt: mark?.at,
+    optional: wasAsNeeded(records, reminder, { slot, mark }),
   };
 }
 

@@ -1,4 +1,5 @@
 import { markOf } from '@/rules/agenda/marks';
+import { progressOf, todayAgenda, withoutOvertaken } from '@/rules/agenda/today';
 import { historiesOf } from '@/rules/health/report/reminderSection';
 import { passedDoses } from '@/rules/medicines/changes';
 import { amountAt } from '@/rules/medicines/dose';
@@ -7,8 +8,10 @@ import { supplyOf } from '@/rules/medicines/stock';
 import { describeDose } from '@/rules/medicines/wording';
 import { repeating } from '@/rules/recurrence/schema';
 import { toReminderDraft } from '@/rules/reminders/draft';
+import { reminderHistory } from '@/rules/reminders/history';
+import { reminderOverview } from '@/rules/reminders/overview';
 import { slotsBetween } from '@/rules/reminders/slots';
-import { FIRST_TIME } from '@/rules/time/localTime';
+import { addMinutes, FIRST_TIME } from '@/rules/time/localTime';
 import { weekSummary } from '@/rules/week/summary';
 import { setOccurrenceState } from '@/stores/agenda';
 import { currentMoment } from '@/stores/clock';
@@ -16,6 +19,7 @@ import { addStartedMedicine, changeStock, correctMark, takeAsNeeded } from '@/st
 import { changeSettings, currentRecords } from '@/stores/records';
 import { saveReminder, setReminderActive } from '@/stores/reminders';
 import { catchUp } from '@/stores/session';
+import { at } from '../support/builders';
 import { aMedicineDraft } from '../support/medicines';
 import { launchPhone } from '../support/phone';
 
@@ -87,6 +91,47 @@ describe('a dose', () => {
     ]);
     expect(slots('12-31').at(-1)).toBe('2027-01-14T20:00');
     expect(supply()).toMatchObject({ left: 13, isLow: false, coversCourse: true });
+  });
+});
+
+describe('a missed dose', () => {
+  const overdueAt = (time) =>
+    withoutOvertaken(todayAgenda(currentRecords(), at(time)), time).overdue.map(
+      ({ start }) => start,
+    );
+  const once = { times: ['20:00'] };
+
+  test.each([
+    ['a medicine that goes on', {}, '09T08:00'],
+    ['a course of a number of doses', { recurrence: repeating('daily', { count: 2 }) }, '09T08:00'],
+    [
+      'a course up to a date',
+      { recurrence: repeating('daily', { until: '2027-01-08' }) },
+      '09T08:00',
+    ],
+    ['a taper', { taper: [{ quantity: 1, days: 1 }] }, '09T08:00'],
+    ['a cycle', { recurrence: repeating('everyNDays', { interval: 8, daysOn: 1 }) }, '09T08:00'],
+    ['a single dose', { ...once, recurrence: null }, '09T20:00'],
+    ['a weekly course', { ...once, recurrence: repeating('weekly', { count: 1 }) }, '15T20:00'],
+  ])('of %s leaves Today when the next would be due, and stays missed', async (_, fields, next) => {
+    await begin(fields);
+    const [missed, then] = ['2027-01-08T20:00', `2027-01-${next}`];
+    expect(overdueAt(addMinutes(then, -1))).toEqual([missed]);
+    expect(overdueAt(then)).toEqual([]);
+    expect(reminderOverview(currentRecords(), at(then))[0].status).not.toBe('overdue');
+    expect(reminderHistory(currentRecords(), medicine(), '2027-01-08', then)).toContainEqual({
+      slot: missed,
+    });
+  });
+
+  test('leaves when the next is taken early, or the medicine is now taken as needed', async () => {
+    const phone = await begin();
+    await phone.advanceTo('2027-01-09T07:30');
+    await mark('01-09T08:00');
+    expect(overdueAt('2027-01-09T07:30')).toEqual([]);
+    await mark('01-09T08:00', 'open');
+    await edit({ asNeeded: true });
+    expect(overdueAt('2027-01-09T08:00')).toEqual([]);
   });
 });
 
@@ -174,6 +219,13 @@ describe('as needed', () => {
     await phone.advanceTo('2027-01-12T12:00');
     await edit({ asNeeded: undefined });
     expect(slots('01-13')).toEqual(['2027-01-08T08:00', '2027-01-09T08:00', '2027-01-13T08:00']);
+  });
+
+  test('has no part in the progress of Today', async () => {
+    await begin({ asNeeded: true });
+    await takeAsNeeded(medicine());
+    const { schedule } = todayAgenda(currentRecords(), currentMoment());
+    expect([schedule.length, progressOf(schedule)]).toEqual([1, { done: 0, total: 0 }]);
   });
 
   test('never counts as due, and does not hide the doses that were', async () => {
