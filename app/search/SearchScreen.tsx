@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import type { FlashListRef } from '@shopify/flash-list';
 import Search from 'lucide-react-native/icons/search';
 import {
@@ -20,8 +19,16 @@ import { Screen } from '@/components/ui/Screen';
 import { SearchBox } from '@/components/ui/SearchBox';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import type { Records } from '@/rules/records/records';
-import { searchPreparations, searchRecords, type SearchResult } from '@/rules/search/search';
+import {
+  indexRecords,
+  type SearchIndex,
+  searchRecords,
+  type SearchResult,
+} from '@/rules/search/search';
+import type { Day } from '@/rules/time/days';
 import { countOf, joinDetails } from '@/rules/words';
+import { notifyError } from '@/stores/errors/report';
+import { createPace, runSteps } from '@/stores/pace';
 import { useAllRecords } from '@/stores/records';
 import { HitRow } from './HitRow';
 import { RESULT_KINDS } from './kinds';
@@ -29,23 +36,30 @@ import { PAGE_ROWS, type SearchLine, searchLines, type Shown } from './lines';
 
 /** Lets the screen arrive before any work begins. */
 const FIRST_PAUSE_MS = 150;
-/** Half a frame. */
-const SLICE_MS = 8;
 
-/** Folds the records' texts while the keyboard rises, without holding up a frame. */
-function usePreparedSearch(records: Records): void {
-  const focused = useIsFocused();
+/** Folds the records' texts while the keyboard rises, and leaves the thread free for typing. */
+function useSearchIndex(today: Day, isAwaited: boolean): SearchIndex | undefined {
+  const records = useAllRecords();
+  const [ready, setReady] = useState<{ records: Records; today: Day; index: SearchIndex }>();
+  const isStale = ready?.records !== records || ready.today !== today;
   useEffect(() => {
-    if (!focused) return;
-    let steps: (() => unknown)[] | undefined;
-    let timer = setTimeout(function work() {
-      steps ??= searchPreparations(records);
-      const deadline = performance.now() + SLICE_MS;
-      while (steps.length > 0 && performance.now() < deadline) steps.shift()!();
-      if (steps.length > 0) timer = setTimeout(work, 0);
-    }, FIRST_PAUSE_MS);
-    return () => clearTimeout(timer);
-  }, [records, focused]);
+    if (!isStale) return;
+    const job = new AbortController();
+    async function work(): Promise<void> {
+      try {
+        const pace = createPace(job.signal, () => undefined);
+        setReady({ records, today, index: await runSteps(indexRecords(records, today), pace) });
+      } catch (error) {
+        if (!job.signal.aborted) notifyError('searching', error, 'Could not search.');
+      }
+    }
+    const timer = setTimeout(() => void work(), isAwaited ? 0 : FIRST_PAUSE_MS);
+    return () => {
+      clearTimeout(timer);
+      job.abort();
+    };
+  }, [records, today, isStale, isAwaited]);
+  return ready?.index;
 }
 
 function summaryOf({ groups, near }: SearchResult): string {
@@ -55,18 +69,17 @@ function summaryOf({ groups, near }: SearchResult): string {
 }
 
 export function SearchScreen(): ReactNode {
-  const records = useAllRecords();
   const format = useFormat();
   const { today } = format;
   const [query, setQuery] = useState('');
   const [shown, setShown] = useState<Shown>({});
   // The typed letter is drawn first, and the rows after it.
   const sought = useDeferredValue(query);
-  const result = useMemo(() => searchRecords(records, sought, today), [records, sought, today]);
+  const index = useSearchIndex(today, query !== '');
+  const result = useMemo(() => (index ? searchRecords(index, sought) : null), [index, sought]);
   const lines = useMemo(() => searchLines(result?.groups ?? [], shown), [result, shown]);
   const list = useRef<FlashListRef<SearchLine>>(null);
   const summary = result && summaryOf(result);
-  usePreparedSearch(records);
   useAnnouncement(summary);
 
   function search(text: string): void {
@@ -97,7 +110,7 @@ export function SearchScreen(): ReactNode {
 
   return (
     <Screen
-      eyebrow={summary ?? 'Everything on this phone'}
+      eyebrow={summary ?? (sought && !index ? 'Searching…' : 'Everything on this phone')}
       title="Search"
       dock={
         <>

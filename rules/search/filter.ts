@@ -1,9 +1,9 @@
 import { memoize } from '@/rules/memoize';
 import { termsOf } from './fold';
-import { exactMatches, indexRows, type IndexSegment, nearMatches } from './matcher';
+import { exactMatches, foldRows, nearMatches, type RowIndex } from './matcher';
 
 const indexerFor = memoize((textOf: (row: never) => string) =>
-  memoize((rows: readonly never[]) => [indexRows(rows, textOf)]),
+  memoize((rows: readonly never[]) => foldRows(rows, textOf)),
 );
 
 /**
@@ -17,7 +17,7 @@ export function filterByQuery<Row extends object>(
 ): readonly Row[] {
   const terms = termsOf(query);
   if (terms.length === 0) return rows;
-  const index: IndexSegment<Row>[] = indexerFor(textOf)(rows as readonly never[]);
+  const index: RowIndex<Row> = indexerFor(textOf)(rows as readonly never[]);
   const exact = exactMatches(index, terms).rows;
   return exact.length > 0 ? exact : nearMatches(index, terms).rows;
 }

@@ -19,14 +19,20 @@ const PLAIN_LETTERS: Record<string, string> = {
 };
 const SPECIAL_LETTERS = new RegExp(`[${Object.keys(PLAIN_LETTERS).join('')}]`, 'g');
 
-/** The form in which texts are compared: lower case, without accents, and spaces for punctuation. */
-export function fold(text: string): string {
+const BEYOND_ASCII = /[\u0080-\uffff]/;
+
+function withPlainLetters(text: string): string {
+  // On a phone `normalize` is a trip into the system, which most text has no need of.
+  if (!BEYOND_ASCII.test(text)) return text.toLowerCase();
   return text
     .normalize('NFKD')
     .toLowerCase()
-    .replace(IGNORED, '')
-    .replace(SEPARATORS, ' ')
     .replace(SPECIAL_LETTERS, (letter) => PLAIN_LETTERS[letter]!);
+}
+
+/** The form in which texts are compared: lower case, without accents, and spaces for punctuation. */
+export function fold(text: string): string {
+  return withPlainLetters(text).replace(IGNORED, '').replace(SEPARATORS, ' ');
 }
 
 /** Any space inside a term, except one that stands for a decimal mark. */
@@ -45,8 +51,11 @@ export function withCompounds(text: string): string {
   return [text, ...compounds.map((word) => closeUp(fold(word)))].join(' ');
 }
 
-/** "12.50" stays one term, so that it finds that amount and not any 12 with any 50. */
+/**
+ * "12.50" stays one term, so that it finds that amount and not any 12 with any 50. The longest
+ * comes first, since it rules out the most.
+ */
 export function termsOf(query: string): string[] {
   const terms = query.split(/\s+/).map((word) => fold(word).trim());
-  return [...new Set(terms.filter(Boolean))];
+  return [...new Set(terms.filter(Boolean))].sort((a, b) => b.length - a.length);
 }

@@ -4,6 +4,8 @@ import { closeUp, fold } from './fold';
 const EXCERPT_LENGTH = 140;
 /** How much of an excerpt comes before its match, at most. */
 const RUN_UP = 24;
+/** A long text is folded a stretch at a time, and only until there is a match. */
+const STRETCH = 2000;
 
 /** Where a position in the folded text lies in the text itself. */
 function unfoldedIndex(text: string, position: number): number {
@@ -17,22 +19,21 @@ function unfoldedIndex(text: string, position: number): number {
 }
 
 /** Where a text has a term in another spelling, with more or fewer joints. */
-function compoundMatch(folded: string, term: string): TextRange {
+function compoundMatch(folded: string, term: string): TextRange[] {
   const letters = [...closeUp(term)].map((letter) => letter.replace(/[+^]/, '\\$&'));
   const match = new RegExp(letters.join(' ?')).exec(folded);
-  return match
-    ? { start: match.index, end: match.index + match[0].length }
-    : { start: -1, end: -1 };
+  return match ? [{ start: match.index, end: match.index + match[0].length }] : [];
 }
 
 function firstMatches(folded: string, terms: readonly string[]): TextRange[] {
+  const [spaced, unspaced] = [` ${folded}`, folded.replaceAll(' ', '')];
   return terms
-    .map((term) => {
-      const atWordStart = ` ${folded}`.indexOf(` ${term}`);
+    .filter((term) => unspaced.includes(term.replaceAll(' ', '')))
+    .flatMap((term) => {
+      const atWordStart = spaced.indexOf(` ${term}`);
       const start = atWordStart < 0 ? folded.indexOf(term) : atWordStart;
       return start < 0 ? compoundMatch(folded, term) : { start, end: start + term.length };
     })
-    .filter(({ start }) => start >= 0)
     .sort((a, b) => a.start - b.start);
 }
 
@@ -48,6 +49,19 @@ export function matchRanges(text: string, terms: readonly string[]): TextRange[]
   return ranges;
 }
 
+/** A little of a line before a position, and more after it. No character is cut in two. */
+function passageAt(text: string, at: number): string {
+  const head = text
+    .slice(Math.max(0, at - RUN_UP - 1), at)
+    .split('\n')
+    .at(-1)!;
+  const tail = text.slice(at, at + EXCERPT_LENGTH + 1).split('\n')[0]!;
+  const before =
+    head.length > RUN_UP ? `…${[...head].slice(2).join('').replace(/^\S* /, '')}` : head;
+  const after = tail.length > EXCERPT_LENGTH ? `${[...tail].slice(0, -2).join('')}…` : tail;
+  return (before + after).trim();
+}
+
 /** The passage of a record's other text that holds what its title does not, if there is one. */
 export function excerptOf(
   title: string,
@@ -56,17 +70,11 @@ export function excerptOf(
 ): string | undefined {
   const foldedTitle = fold(title);
   const sought = terms.filter((term) => firstMatches(foldedTitle, [term]).length === 0);
-  for (const line of sought.length > 0 ? body.split('\n') : []) {
-    const [match] = firstMatches(fold(line), sought);
-    if (!match) continue;
-    const at = unfoldedIndex(line, match.start);
-    const before =
-      at > RUN_UP
-        ? `…${[...line.slice(at - RUN_UP, at)].slice(1).join('').replace(/^\S* /, '')}`
-        : line.slice(0, at);
-    const after = [...line.slice(at, at + EXCERPT_LENGTH)];
-    if (at + EXCERPT_LENGTH < line.length) after.splice(-1, 1, '…');
-    return (before + after.join('')).trim();
+  const overlap = sought.reduce((most, { length }) => Math.max(most, length), 0) + EXCERPT_LENGTH;
+  for (let from = 0; sought.length > 0 && from < body.length; from += STRETCH) {
+    const stretch = body.slice(from, from + STRETCH + overlap);
+    const [match] = firstMatches(fold(stretch), sought);
+    if (match) return passageAt(body, from + unfoldedIndex(stretch, match.start));
   }
   return undefined;
 }

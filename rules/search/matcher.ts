@@ -1,99 +1,151 @@
-import { memoize } from '@/rules/memoize';
+import { memoizeForGood } from '@/rules/memoize';
+import type { Steps } from '@/rules/steps';
 import { closeUp, fold, withCompounds } from './fold';
-import { wordsNear } from './typos';
+import { wordsNear, wordsWith } from './words';
 
 const BETWEEN_ROWS = '\0';
+/** How many characters are indexed in one step, unless a single row has more. */
+const STEP_LENGTH = 10_000;
 
-/** Some rows with their texts folded once, ready for any number of keystrokes. */
-export interface IndexSegment<Row> {
+/** Rows with their texts folded once, ready for any number of keystrokes. */
+export interface RowIndex<Row> {
   rows: readonly Row[];
   /** Each has a space at both ends, so that every word lies between two. */
   texts: string[];
-  /** All the texts in one, by which a segment with no match is passed over in a single call. */
-  whole: string;
+  /** One such text with every word of them all. */
+  vocabulary: string;
+  /** For each word, the rows that hold it, by their place in `rows`. A short list does without. */
+  places?: Map<string, number[]>;
 }
 
-export function indexRows<Row>(
-  rows: readonly Row[],
+/** All in one call, which is far quicker than one each. */
+function foldTexts(texts: string[]): string[] {
+  const written = texts.map((text) => withCompounds(text.replaceAll(BETWEEN_ROWS, ' ')));
+  return fold(` ${written.join(` ${BETWEEN_ROWS} `)} `).split(BETWEEN_ROWS, texts.length);
+}
+
+/** For a list that is short enough to be read through on each keystroke. */
+export function foldRows<Row>(rows: readonly Row[], textOf: (row: Row) => string): RowIndex<Row> {
+  const texts = foldTexts(rows.map((row) => textOf(row)));
+  return { rows, texts, vocabulary: texts.join('') };
+}
+
+function addPlace(places: Map<string, number[]>, text: string, place: number): void {
+  const words = text.split(' ');
+  for (let i = 1; i < words.length - 1; i++) {
+    const known = places.get(words[i]!);
+    if (!known) places.set(words[i]!, [place]);
+    else if (known[known.length - 1] !== place) known.push(place);
+  }
+}
+
+/** For years of rows. Those without any text are left out. */
+export function* indexRows<Row>(
+  all: readonly Row[],
   textOf: (row: Row) => string,
-): IndexSegment<Row> {
-  const whole = fold(
-    rows
-      .map((row) => ` ${withCompounds(textOf(row).replaceAll(BETWEEN_ROWS, ' '))} `)
-      .join(BETWEEN_ROWS),
-  );
-  return { rows, whole, texts: whole.split(BETWEEN_ROWS) };
+): Steps<RowIndex<Row>> {
+  const rows: Row[] = [];
+  const texts: string[] = [];
+  const places = new Map<string, number[]>();
+  for (let next = 0; next < all.length;) {
+    yield;
+    const written: string[] = [];
+    for (let length = 0; length < STEP_LENGTH && next < all.length; next++) {
+      const text = textOf(all[next]!);
+      length += text.length + 1;
+      if (!text) continue;
+      rows.push(all[next]!);
+      written.push(text);
+    }
+    for (const text of foldTexts(written)) addPlace(places, text, texts.push(text) - 1);
+  }
+  return { rows, texts, places, vocabulary: ` ${[...places.keys()].join(' ')} ` };
 }
-
-export const wordsIn = memoize(({ whole }: IndexSegment<unknown>) => new Set(whole.split(' ')));
-
-export const vocabularyOf = memoize((segments: readonly IndexSegment<unknown>[]): string[] => {
-  const words = new Set<string>();
-  for (const segment of segments) for (const word of wordsIn(segment)) words.add(word);
-  return [...words];
-});
 
 export interface Matches<Row> {
-  /** In the order of their segments. */
+  /** In the order of the index. */
   rows: Row[];
   /** What to mark in them. */
   terms: string[];
 }
 
-/** `closed` has each term's one-piece spelling, which does as well. */
-function holdsAll(text: string, terms: string[], closed: string[]): boolean {
-  for (let i = 0; i < terms.length; i++) {
-    if (!text.includes(terms[i]!) && (closed[i] === terms[i] || !text.includes(closed[i]!)))
-      return false;
-  }
-  return true;
+/**
+ * In order, the places of all the rows that may hold a term or one of some other words. Nothing
+ * where it is quicker to read every row, as it is for a single letter.
+ */
+function likelyPlaces(
+  { rows, vocabulary, places }: RowIndex<unknown>,
+  term: string,
+  otherWords: Iterable<string> = [],
+): number[] | undefined {
+  const piece = term.split(' ').reduce((a, b) => (b.length > a.length ? b : a));
+  const isLetter = piece.length === 1 && vocabulary.includes(piece);
+  if (!places || isLetter) return undefined;
+  const lists = [...wordsWith(piece, vocabulary), ...otherWords].map((word) => places.get(word)!);
+  if (lists.length < 2) return lists[0] ?? [];
+  const isLikely = new Uint8Array(rows.length);
+  for (const list of lists) for (let i = 0; i < list.length; i++) isLikely[list[i]!] = 1;
+  const likely: number[] = [];
+  for (let at = isLikely.indexOf(1); at >= 0; at = isLikely.indexOf(1, at + 1)) likely.push(at);
+  return likely;
 }
 
-/** The rows that hold every term. These loops run over every record on each keystroke. */
-export function exactMatches<Row>(
-  segments: readonly IndexSegment<Row>[],
-  terms: string[],
-): Matches<Row> {
+/**
+ * The index of the first term, from `from` on, that a text lacks, or -1. `closed` has each term's
+ * one-piece spelling, which does as well.
+ */
+function firstLacking(text: string, terms: string[], closed: string[], from = 0): number {
+  for (let i = from; i < terms.length; i++) {
+    if (!text.includes(terms[i]!) && (closed[i] === terms[i] || !text.includes(closed[i]!)))
+      return i;
+  }
+  return -1;
+}
+
+function rowsWhere<Row>(
+  { rows, texts }: RowIndex<Row>,
+  likely: number[] | undefined,
+  matches: (text: string) => boolean,
+): Row[] {
+  if (!likely) return rows.filter((_, place) => matches(texts[place]!));
+  return likely.filter((place) => matches(texts[place]!)).map((place) => rows[place]!);
+}
+
+/** Most keystrokes come here, and the first reads every record. */
+function rowsWithWord<Row>(
+  { rows, texts }: RowIndex<Row>,
+  likely: number[] | undefined,
+  word: string,
+): Row[] {
+  return (
+    likely?.map((place) => rows[place]!) ?? rows.filter((_, place) => texts[place]!.includes(word))
+  );
+}
+
+/** The rows that hold every term. */
+export function exactMatches<Row>(index: RowIndex<Row>, terms: string[]): Matches<Row> {
+  const first = terms[0]!;
+  const likely = likelyPlaces(index, first);
+  if (terms.length === 1 && !first.includes(' '))
+    return { rows: rowsWithWord(index, likely, first), terms };
   const closed = terms.map(closeUp);
-  const [first = ''] = terms;
-  const alone = terms.length === 1 && closed[0] === first;
-  const found = segments.map(({ rows, texts, whole }) => {
-    const matches: Row[] = [];
-    if (!holdsAll(whole, terms, closed)) return matches;
-    for (let i = 0, count = rows.length; i < count; i++) {
-      const text = texts[i]!;
-      if (alone ? text.includes(first) : holdsAll(text, terms, closed)) matches.push(rows[i]!);
-    }
-    return matches;
-  });
-  return { rows: ([] as Row[]).concat(...found), terms };
+  return { rows: rowsWhere(index, likely, (text) => firstLacking(text, terms, closed) < 0), terms };
 }
 
 /** The rows that hold every term but one, and a word that is one typo away from that one. */
-export function nearMatches<Row>(
-  segments: readonly IndexSegment<Row>[],
-  terms: string[],
-): Matches<Row> {
-  const vocabulary = vocabularyOf(segments);
-  const occurs = (term: string): boolean =>
-    term.includes(' ') || vocabulary.some((word) => word.includes(term));
-  const guesses = terms.flatMap((term) => {
-    const others = terms.filter((other) => other !== term);
-    if (!others.every(occurs)) return [];
-    return wordsNear(term, vocabulary).map((word) => ({
-      word,
-      // The bare word rules most rows out faster than one that begins with a space.
-      terms: [word, ` ${word} `, ...others],
-    }));
+export function nearMatches<Row>(index: RowIndex<Row>, terms: string[]): Matches<Row> {
+  const first = terms[0]!;
+  const closed = terms.map(closeUp);
+  const guessesFor = memoizeForGood((term: string) => new Set(wordsNear(term, index.vocabulary)));
+  const likely = likelyPlaces(index, first, guessesFor(first));
+  const marked = new Set(terms);
+  const rows = rowsWhere(index, likely, (text) => {
+    const lacking = firstLacking(text, terms, closed);
+    if (lacking < 0 || firstLacking(text, terms, closed, lacking + 1) >= 0) return false;
+    const guesses = guessesFor(terms[lacking]!);
+    const word = guesses.size > 0 && text.split(' ').find((each) => guesses.has(each));
+    if (word) marked.add(word);
+    return !!word;
   });
-  const rows = (guesses.length > 0 ? segments : []).flatMap((segment) => {
-    const words = wordsIn(segment);
-    const found = guesses
-      .filter(({ word }) => words.has(word))
-      .map((guess) => exactMatches([segment], guess.terms).rows);
-    if (found.length < 2) return found[0] ?? [];
-    const any = new Set(found.flat());
-    return segment.rows.filter((row) => any.has(row));
-  });
-  return { rows, terms: [...terms, ...guesses.map(({ word }) => word)] };
+  return { rows, terms: [...marked] };
 }

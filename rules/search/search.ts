@@ -1,5 +1,3 @@
-import { inChunks } from '@/rules/chunks';
-import { memoize, memoizeForGood } from '@/rules/memoize';
 import type { Category } from '@/rules/money/schema';
 import type { PlannerItem } from '@/rules/planner/schema';
 import {
@@ -11,19 +9,13 @@ import {
   type RowOf,
 } from '@/rules/records/collections';
 import type { Records } from '@/rules/records/records';
-import type { Batch, Table } from '@/rules/records/table';
-import { compareText, type Day } from '@/rules/time/days';
+import type { Table } from '@/rules/records/table';
+import { lastDayNumberOf } from '@/rules/recurrence/expand';
+import { eachInSteps, type Steps } from '@/rules/steps';
+import { compareText, type Day, toDayNumber } from '@/rules/time/days';
 import { dayOf } from '@/rules/time/localTime';
 import { termsOf } from './fold';
-import {
-  exactMatches,
-  indexRows,
-  type IndexSegment,
-  type Matches,
-  nearMatches,
-  vocabularyOf,
-  wordsIn,
-} from './matcher';
+import { exactMatches, indexRows, type Matches, nearMatches, type RowIndex } from './matcher';
 
 export type SearchKind = CollectionWith<{ search: object }>;
 
@@ -41,79 +33,78 @@ export interface SearchResult {
   near: boolean;
 }
 
-interface Indexer {
-  /** Newest first. */
-  batchesOf(table: Table<AnyRow>): Batch<AnyRow>[];
-  segmentOf(rows: Batch<AnyRow>): IndexSegment<AnyRow>;
-  indexOf(table: Table<AnyRow>): IndexSegment<AnyRow>[];
+interface KindIndex extends RowIndex<AnyRow> {
+  kind: SearchKind;
+  /** An expense is found by its category's name, and the day decides the order of items. */
+  categories: Table<Category>;
+  today: Day;
 }
 
-const BATCH_ROWS = 100;
+export type SearchIndex = KindIndex[];
 
-/** A collection held by month has a segment a month, so a change refolds only that one. */
-function createIndexer(kind: SearchKind, categories: Table<Category>): Indexer {
-  const { text, date } = collectionOf(kind).search!;
-  const oldestFirst = (rows: Batch<AnyRow>): AnyRow[] =>
-    [...rows].sort((a, b) => compareText(date(a), date(b)));
-  const batchesOf = memoize((table: Table<AnyRow>) =>
-    (table.months().length > 0
-      ? table.batches()
-      : inChunks(oldestFirst(table.all()), BATCH_ROWS)
-    ).reverse(),
-  );
-  const segmentOf = memoize((rows: Batch<AnyRow>) => {
-    // Most of a habit's days have no note, and so nothing to sort or fold.
-    const texts = new Map<AnyRow, string>();
-    for (const row of rows) {
-      const words = text(row, categories);
-      if (words) texts.set(row, words);
-    }
-    return indexRows(oldestFirst([...texts.keys()]).reverse(), (row) => texts.get(row)!);
-  });
-  return { batchesOf, segmentOf, indexOf: memoize((table) => batchesOf(table).map(segmentOf)) };
+function isOver({ start, end, recurrence }: PlannerItem, today: Day): boolean {
+  if (!start) return false;
+  return recurrence
+    ? lastDayNumberOf(recurrence, dayOf(start)) < toDayNumber(today)
+    : dayOf(end ?? start) < today;
 }
-
-const indexers = memoize((categories: Table<Category>) =>
-  memoizeForGood((kind: SearchKind) => createIndexer(kind, categories)),
-);
 
 /** Turns the items to come around, so that the next one leads and not the furthest. */
-function soonestFirst(newestFirst: PlannerItem[], today: Day): PlannerItem[] {
+function* soonestFirst(newestFirst: PlannerItem[], today: Day): Steps<PlannerItem[]> {
   const ahead: PlannerItem[] = [];
   const past: PlannerItem[] = [];
-  for (const item of newestFirst) {
-    const isPast = !item.recurrence && dayOf(item.end ?? item.start ?? today) < today;
-    (isPast ? past : ahead).push(item);
-  }
+  yield* eachInSteps(newestFirst, (item) => (isOver(item, today) ? past : ahead).push(item));
   return ahead.sort((a, b) => compareText(a.start ?? today, b.start ?? today)).concat(past);
 }
 
+function* inResultOrder(kind: SearchKind, table: Table<AnyRow>, today: Day): Steps<AnyRow[]> {
+  const { date } = collectionOf(kind).search!;
+  const sorted: AnyRow[][] = [];
+  for (const batch of table.months().length > 0 ? table.batches() : [table.all()]) {
+    yield;
+    sorted.push([...batch].sort((a, b) => compareText(date(a), date(b))));
+  }
+  const newestFirst = ([] as AnyRow[]).concat(...sorted).reverse();
+  return kind === 'plannerItems'
+    ? yield* soonestFirst(newestFirst as PlannerItem[], today)
+    : newestFirst;
+}
+
+const indexes = new WeakMap<Table<AnyRow>, KindIndex>();
+
+/** After a change, only the collections that it touched are indexed again. */
+export function* indexRecords(records: Records, today: Day): Steps<SearchIndex> {
+  const { categories } = records;
+  const index: SearchIndex = [];
+  for (const kind of SEARCH_KINDS) {
+    let known = indexes.get(records[kind]);
+    if (known?.categories !== categories || known.today !== today) {
+      const { text } = collectionOf(kind).search!;
+      const rows = yield* inResultOrder(kind, records[kind], today);
+      known = {
+        kind,
+        categories,
+        today,
+        ...(yield* indexRows(rows, (row) => text(row, categories))),
+      };
+      indexes.set(records[kind], known);
+    }
+    if (known.rows.length > 0) index.push(known);
+  }
+  return index;
+}
+
 /** Null for a query with nothing to look for. */
-export function searchRecords(records: Records, query: string, today: Day): SearchResult | null {
+export function searchRecords(index: SearchIndex, query: string): SearchResult | null {
   const terms = termsOf(query);
   if (terms.length === 0) return null;
   function groupsBy(match: typeof exactMatches): SearchGroup[] {
-    return SEARCH_KINDS.map((kind): SearchGroup => {
-      const index = indexers(records.categories)(kind).indexOf(records[kind]);
-      const group = { kind, ...match(index, terms) } as SearchGroup;
-      return kind === 'plannerItems'
-        ? { ...group, rows: soonestFirst(group.rows as PlannerItem[], today) }
-        : group;
-    }).filter(({ rows }) => rows.length > 0);
+    return index
+      .map((each) => ({ kind: each.kind, ...match(each, terms) }) as SearchGroup)
+      .filter(({ rows }) => rows.length > 0);
   }
   const groups = groupsBy(exactMatches);
   return groups.length > 0
     ? { groups, near: false }
     : { groups: groupsBy(nearMatches), near: true };
-}
-
-/** The work that the first keystroke would otherwise do, in steps small enough for idle moments. */
-export function searchPreparations(records: Records): (() => unknown)[] {
-  return SEARCH_KINDS.flatMap((kind) => {
-    const { batchesOf, segmentOf, indexOf } = indexers(records.categories)(kind);
-    return [
-      ...batchesOf(records[kind]).map((rows) => () => wordsIn(segmentOf(rows))),
-      () => vocabularyOf(indexOf(records[kind])),
-    ];
-  });
 }

@@ -17,6 +17,7 @@ export type Activity =
   | 'importing or exporting'
   | 'adding a document'
   | 'showing a document'
+  | 'searching'
   | 'sharing'
   | 'printing'
   | 'setting alerts'

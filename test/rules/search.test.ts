@@ -1,14 +1,13 @@
 import fc from 'fast-check';
+import { repeating } from '@/rules/recurrence/schema';
 import { filterByQuery } from '@/rules/search/filter';
 import { termsOf } from '@/rules/search/fold';
 import { excerptOf, matchRanges } from '@/rules/search/marks';
-import { searchRecords } from '@/rules/search/search';
 import { cutAt } from '@/rules/textRanges';
-import { aBill, anExpense, anItem, aReminder, recordsWith } from '../support/builders';
+import { aBill, aHabit, anExpense, anItem, aReminder, recordsWith } from '../support/builders';
 import { aPressure, aReading } from '../support/healthBuilders';
-import { oneOfEachKind } from '../support/searchable';
+import { oneOfEachKind, search } from '../support/searchable';
 
-const TODAY = '2027-01-08';
 const textOf = ({ text }) => text;
 const filter = (texts, query) =>
   filterByQuery(
@@ -20,8 +19,7 @@ const marked = (text, query) =>
   cutAt(text, matchRanges(text, termsOf(query)))
     .map((piece, index) => (index % 2 ? `[${piece}]` : piece))
     .join('');
-const rowsFound = (records, query) =>
-  searchRecords(records, query, TODAY).groups.flatMap(({ rows }) => rows);
+const rowsFound = (records, query) => search(records, query).groups.flatMap(({ rows }) => rows);
 
 test.each([
   ['Café crème', 'CREME cafe', '[Café] [crème]'],
@@ -70,11 +68,11 @@ describe('typos', () => {
       plannerItems: [anItem({ title: 'Launch' })],
       expenses: [anExpense()],
     });
-    expect(searchRecords(records, 'lunch', TODAY)).toMatchObject({
+    expect(search(records, 'lunch')).toMatchObject({
       near: false,
       groups: [{ kind: 'expenses' }],
     });
-    expect(searchRecords(records, 'launhc', TODAY)).toMatchObject({
+    expect(search(records, 'launhc')).toMatchObject({
       near: true,
       groups: [{ kind: 'plannerItems' }],
     });
@@ -116,7 +114,7 @@ test('any text finds itself, and marks never change a text', () => {
 });
 
 test('every kind of record is searched', () => {
-  const { groups } = searchRecords(oneOfEachKind(), 'zinc', TODAY);
+  const { groups } = search(oneOfEachKind(), 'zinc');
   expect(
     groups
       .map(({ kind }) => kind)
@@ -126,7 +124,7 @@ test('every kind of record is searched', () => {
 });
 
 test('an empty query is no search', () => {
-  expect(searchRecords(oneOfEachKind(), ' - ', TODAY)).toBeNull();
+  expect(search(oneOfEachKind(), ' - ')).toBeNull();
 });
 
 test('items to come are listed soonest first, and then past ones, latest first', () => {
@@ -190,10 +188,62 @@ test('coming plans lead, soonest first, even when a long past one matches', () =
       anItem({ title: 'Trip in February', start: '2027-02-01T09:00' }),
     ],
   });
-  const [{ rows }] = searchRecords(records, 'trip', '2027-01-08').groups;
+  const [{ rows }] = search(records, 'trip').groups;
   expect(rows.map(({ title }) => title)).toEqual([
     'Trip in February',
     'Trip in May',
     'Trip last summer',
   ]);
+});
+
+test('a repeat that has ended is listed with the past', () => {
+  const course = (title, until) =>
+    anItem({ title, start: '2026-03-02T18:00', recurrence: repeating('weekly', { until }) });
+  const plannerItems = [
+    course('Swim course', '2026-06-01'),
+    course('Swim club', undefined),
+    anItem({ title: 'Swim gala', start: '2027-02-01T09:00' }),
+  ];
+  expect(rowsFound(recordsWith({ plannerItems }), 'swim').map(({ title }) => title)).toEqual([
+    'Swim club',
+    'Swim gala',
+    'Swim course',
+  ]);
+});
+
+test('the index of words finds what reading every record finds', () => {
+  const anyText = (maxLength) =>
+    fc.string({
+      unit: fc.constantFrom(...'aabbcé12 -.,电话'),
+      minLength: 1,
+      maxLength,
+      size: 'max',
+    });
+  fc.assert(
+    fc.property(fc.array(anyText(20), { maxLength: 30 }), anyText(7), (texts, query) => {
+      fc.pre(termsOf(query).length > 0);
+      const records = recordsWith({ habits: texts.map((name) => aHabit({ name })) });
+      const names = rowsFound(records, query).map(({ name }) => name);
+      expect(names.sort()).toEqual(filter(texts, query).sort());
+    }),
+    { seed: 8, numRuns: 1000 },
+  );
+});
+
+test('a pasted paragraph finds its record among long ones, even with a typo', () => {
+  const paragraph = Array.from({ length: 300 }, (_, i) => `word${i}end`).join(' ');
+  const plannerItems = ['Before', 'Wanted', 'After'].map((title) =>
+    anItem({ title, notes: `${title} ${paragraph} `.repeat(4) }),
+  );
+  const records = recordsWith({ plannerItems });
+  expect(rowsFound(records, paragraph)).toHaveLength(3);
+  expect(rowsFound(records, `${paragraph} wnated`)).toEqual([plannerItems[1]]);
+  expect(rowsFound(records, `${paragraph} wnated missing`)).toEqual([]);
+});
+
+test('an excerpt finds its match at any depth of a long text, and keeps to that line', () => {
+  for (let depth = 1980; depth < 2170; depth++) {
+    const body = `${'é'.repeat(depth)}\nAdd the Crème fraîche\n${'more '.repeat(500)}`;
+    expect(excerptOf('Soup', body, ['creme fraiche'])).toBe('Add the Crème fraîche');
+  }
 });

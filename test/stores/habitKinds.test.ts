@@ -6,7 +6,6 @@ import { amountError, toKindDraft } from '@/rules/habits/kindDraft';
 import { habitSummary } from '@/rules/habits/overview';
 import { habitStatistics } from '@/rules/habits/statistics';
 import { describeSummary } from '@/rules/habits/wording';
-import { searchRecords } from '@/rules/search/search';
 import { toInstant } from '@/rules/time/zones';
 import { currentMoment } from '@/stores/clock';
 import { addHabitStep, saveHabit, saveHabitDay, setHabitDay, skipGap } from '@/stores/habits';
@@ -16,6 +15,7 @@ import { catchUp } from '@/stores/session';
 import { aHabit, recordsWith } from '../support/builders';
 import { AVOIDED, counted, HABIT, habitHistory, timesAWeek } from '../support/habitHistory';
 import { launchPhone } from '../support/phone';
+import { search } from '../support/searchable';
 
 const TODAY = '2027-01-08';
 
@@ -68,9 +68,7 @@ describe('a counted habit', () => {
       amount: 3,
       note: 'Long flight',
     });
-    expect(searchRecords(currentRecords(), 'flight', TODAY).groups).toMatchObject([
-      { rows: [check()] },
-    ]);
+    expect(search(currentRecords(), 'flight', TODAY).groups).toMatchObject([{ rows: [check()] }]);
     await saveHabitDay(HABIT, TODAY, { amount: 0, note: '' });
     expect(check()).toBeUndefined();
   });

@@ -1,6 +1,11 @@
+import { indexRecords, searchRecords } from '@/rules/search/search';
 import { aBill, aHabit, anExpense, anItem, aReminder, recordsWith } from './builders';
 import { aLabSummary } from './healthBuilders';
 import { aChecklist, aDocument } from './notesAndDocuments';
+import { finish } from './transfer';
+
+export const search = (records, query, today = '2027-01-08') =>
+  searchRecords(finish(indexRecords(records, today)), query);
 
 /** One record of each kind that Search covers, each with "zinc" somewhere in it. */
 export const oneOfEachKind = () =>

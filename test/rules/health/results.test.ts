@@ -1,8 +1,8 @@
 import { plotLines } from '@/rules/charts/linePlot';
 import { chartsOfResults, offeredResults, resultsByName } from '@/rules/health/results';
-import { searchRecords } from '@/rules/search/search';
 import { recordsWith } from '../../support/builders';
 import { aLabSummary } from '../../support/healthBuilders';
+import { search } from '../../support/searchable';
 
 const monthly = (...results) =>
   recordsWith({
@@ -42,7 +42,7 @@ test('earlier names are offered by what is typed, and once only', () => {
 });
 
 test('search finds a summary by its results', () => {
-  expect(
-    searchRecords(monthly(['Ferritin', 88, 'µg/L']), 'ferritin 88', '2027-01-08').groups,
-  ).toMatchObject([{ kind: 'labSummaries' }]);
+  expect(search(monthly(['Ferritin', 88, 'µg/L']), 'ferritin 88').groups).toMatchObject([
+    { kind: 'labSummaries' },
+  ]);
 });

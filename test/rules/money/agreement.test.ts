@@ -5,10 +5,10 @@ import { MAX_AMOUNT_MINOR } from '@/rules/money/amount';
 import { leftToSpend } from '@/rules/money/budget';
 import { monthLedger, totalOf, transactionsByDay } from '@/rules/money/ledger';
 import { drawnOf, spendingByCategory, spendingTrend, trendMonths } from '@/rules/money/spending';
-import { searchRecords } from '@/rules/search/search';
 import { exportExpenses } from '@/rules/transfer/csv/exports';
 import { anExpense, recordsWith } from '../../support/builders';
 import { anIncome, aRefund } from '../../support/moneyBuilders';
+import { search } from '../../support/searchable';
 
 const TODAY = '2027-01-08';
 /** Each month's rows have its word as their note, so that a search finds just them. */
@@ -66,7 +66,7 @@ test('Money, Trend, search and the export agree to the cent', () => {
               .filter((row) => row.Type === type && row.Date.startsWith(month))
               .map((row) => Number(row.Amount.replace(mark, ''))),
           );
-        const found = searchLines(searchRecords(records, WORDS[month], TODAY).groups, {});
+        const found = searchLines(search(records, WORDS[month], TODAY).groups, {});
         const searched = (kind) =>
           found.find((line) => line.type === 'title' && line.kind === kind)?.totalMinor;
         const ledger = monthLedger(records, month);
