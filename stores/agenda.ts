@@ -2,7 +2,7 @@ import * as agenda from '@/rules/agenda/agenda';
 import { moveOccurrence } from '@/rules/agenda/move';
 import type { Occurrence, OccurrenceState } from '@/rules/agenda/schema';
 import * as answers from '@/rules/alerts/answer';
-import { newMilestones } from '@/rules/habits/milestones';
+import { holdMilestones, newMilestones } from '@/rules/habits/milestones';
 import type { Change } from '@/rules/records/records';
 import { type TickWarning, tickWarning } from '@/rules/reminders/tickWarning';
 import { type Day, daysBetween } from '@/rules/time/days';
@@ -10,6 +10,7 @@ import { clockOf, dayOf } from '@/rules/time/localTime';
 import { formatDay } from '@/rules/time/wording';
 import { alertWording } from './alerts/wording';
 import { currentMoment } from './clock';
+import { useLock } from './lock';
 import { notify } from './notices';
 import { ports } from './ports';
 import { commit, currentRecords } from './records';
@@ -52,9 +53,10 @@ export function setOccurrenceState(
 }
 
 export function answerAlert(answer: answers.AlertAnswer): Promise<boolean> {
-  return commitTick((records, context) =>
-    answers.answerAlert(records, answer, context, alertWording(records)),
-  );
+  return commitTick((records, context) => {
+    const next = answers.answerAlert(records, answer, context, alertWording(records));
+    return useLock.getState().away ? holdMilestones(records, next, context.now.today) : next;
+  });
 }
 
 function describeMove(occurrences: Occurrence[], day: Day | null): string {

@@ -53,12 +53,19 @@ export function storePastMilestones(records: Records, today: Day): Records {
   return storeBestStreaks(records, records.habits.all(), today);
 }
 
-/** Stores those that the passing of time has brought to habits that need no tick. */
+/** Stores those that the passing of time has brought to habits that need no tick, and frees those held. */
 export function storeArrivedMilestones(records: Records, today: Day): Records {
-  const habits = records.habits.filter(
-    ({ archived, schedule }) => !archived && keepsItself(schedule),
+  const freed = records.habits.put(
+    records.habits
+      .filter(({ unannounced }) => !!unannounced)
+      .map(({ unannounced, ...habit }) => habit),
   );
-  return storeBestStreaks(records, habits, today);
+  const habits = freed.filter(({ archived, schedule }) => !archived && keepsItself(schedule));
+  return storeBestStreaks(
+    freed === records.habits ? records : { ...records, habits: freed },
+    habits,
+    today,
+  );
 }
 
 /** For a clock that was ahead: takes back those that arrived on a day still to come. */
@@ -85,11 +92,23 @@ export function newMilestones(
 ): { habit: Habit; days: number }[] {
   return after.habits.rowsNotIn(before.habits).flatMap((habit) => {
     const was = before.habits.get(habit.id);
-    if (!was) return [];
+    if (!was || habit.unannounced) return [];
     // What time alone has reached is new until it is stored.
     const best = keepsItself(was.schedule) ? 0 : habitStatistics(before, was, today).bestStreak;
     const known = milestonesReached(was, best);
-    const days = habit.milestones?.filter((stored) => !known.includes(stored)).at(-1);
+    const days =
+      habit.milestones?.filter((stored) => !known.includes(stored)).at(-1) ?? was.unannounced;
     return days ? { habit, days } : [];
   });
+}
+
+/** Keeps what a change reached from being announced until the app is next opened. */
+export function holdMilestones(before: Records, after: Records, today: Day): Records {
+  return newMilestones(before, after, today).reduce(
+    (next, { habit, days }) => ({
+      ...next,
+      habits: next.habits.put([{ ...habit, unannounced: days }]),
+    }),
+    after,
+  );
 }

@@ -70,6 +70,8 @@ export const habitSchema = v.object({
   order: v.optional(v.number()),
   /** Streak lengths already celebrated. */
   milestones: v.optional(v.array(v.number())),
+  /** One of those that was reached from an alert, while no screen could say so. */
+  unannounced: v.optional(v.number()),
   /** When each of those came that needed no tick, so that a wrong clock's can be taken back. */
   arrivals: v.optional(v.array(v.object({ milestone: v.number(), on: dayField }))),
   /** What one tap adds to a counted habit; 1 unless given. */

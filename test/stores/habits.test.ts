@@ -96,6 +96,9 @@ describe('alerts', () => {
       date: TODAY,
       done: true,
     });
+    expect(toasts).toEqual([]);
+    await phone.launch();
+    await phone.launch();
     expect(toasts).toEqual(['7-day milestone: Stretch']);
   });
 
