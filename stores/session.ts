@@ -1,6 +1,6 @@
 import type { Ports } from '@/ports/ports';
 import type { AlertAnswer } from '@/rules/alerts/answer';
-import { asksForAmount } from '@/rules/bills/payments';
+import { doneAsks } from '@/rules/alerts/plan';
 import { COLLECTION_NAMES, COLLECTIONS } from '@/rules/records/collections';
 import type { Records } from '@/rules/records/records';
 import { answerAlert } from './agenda';
@@ -66,7 +66,7 @@ export async function handleAlertAnswer(answer: AlertAnswer): Promise<void> {
   const { action, occurrence } = answer;
   if (action === 'open') return useTappedAlert.setState({ occurrence, isDone: false });
   await ensureLoaded();
-  if (action === 'done' && asksForAmount(currentRecords(), occurrence))
+  if (action === 'done' && doneAsks(currentRecords(), occurrence))
     return useTappedAlert.setState({ occurrence, isDone: true });
   if (!(await answerAlert(answer))) throw new Error('The answer to an alert was not saved.');
   await resyncAlerts();

@@ -40,7 +40,7 @@ function useOpenTappedAlert(): void {
     const { source, id, slot, sharedWith } = occurrence;
     if (sharedWith) return navigation.navigate('Tabs', { screen: 'Today' }, OR_GO_BACK);
     if (!currentRecords()[COLLECTION_OF_SOURCE[source]].get(id)) return;
-    if (useTappedAlert.getState().isDone) {
+    if (source === 'bill' && useTappedAlert.getState().isDone) {
       // A phone can deliver one press twice, which must not leave two sheets.
       for (const sheet of useOpenSheets.getState().sheets) sheet.dismiss();
       return void tickOrAsk(occurrence, true);

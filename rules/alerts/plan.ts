@@ -35,6 +35,11 @@ export function alertTextOf(
   return SOURCES[occurrence.source].alertText(records, occurrence, { ...wording, at });
 }
 
+/** Whether Done needs an answer: how much was paid, how much came, or cancelled or kept. */
+export function doneAsks(records: Records, occurrence: Occurrence): boolean {
+  return ['refill', 'cancelBy'].includes(occurrence.source) || asksForAmount(records, occurrence);
+}
+
 function idOf({ occurrence, fireAt }: AlertTime): string {
   return `${occurrenceKey(occurrence)}|${fireAt}`;
 }
@@ -82,7 +87,7 @@ function alertFor(
     occurrence: {
       ...occurrence,
       ...(isShared && { sharedWith }),
-      ...(asksForAmount(records, occurrence) && { asks: true }),
+      ...(doneAsks(records, occurrence) && { asks: true }),
     },
   };
 }

@@ -31,7 +31,7 @@ export function membershipsToDecide({ bills }: Records, today: Day): Undecided[]
 export const cancelBySource: AgendaSource<DayOccurrence> = {
   entriesBetween: () => [],
 
-  // Done does not say which way it went, so it only puts the alert away.
+  // Done does not say which way it went, so it opens the app to ask.
   setState: (records) => records,
 
   alertTimes({ bills }, { zone }) {

@@ -12,7 +12,7 @@ export const refillSource: AgendaSource<DayOccurrence> = {
   // A refill belongs to no day: Today lists it for as long as the stock is low.
   entriesBetween: () => [],
 
-  // Only the user knows how much came, so Done just puts the alert away.
+  // Only the user knows how much came, so Done opens the app to ask.
   setState: (records) => records,
 
   alertTimes(records, now) {

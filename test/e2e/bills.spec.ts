@@ -189,7 +189,22 @@ test('a free trial alerts beforehand, and Today asks whether it was cancelled', 
   await expect(app.check('Films')).toBeHidden();
   await app.advanceTo('2027-01-11T09:00');
   await app.alert('Films: cancel or keep?').getByRole('button', { name: 'Done' }).click();
+  await expect(app.control('heading', 'Films')).toBeVisible();
   await app.tap('Keep Films');
+  await app.tap('Back');
   await expect(app.text('Cancelled, or keep?')).toBeHidden();
   await expect(app.check('Films')).not.toBeChecked();
+});
+
+test('Done on the alert of a bill that varies asks for the amount', async ({ app }) => {
+  await app.open(
+    withBills({ name: 'Gas', nextDue: '2027-01-09', remindDaysBefore: 0, amountVaries: true }),
+  );
+  await expect(app.check('Gas')).toBeVisible();
+  await app.tab('Money');
+  await app.advanceTo('2027-01-09T09:01');
+  await app.alert('Gas').getByRole('button', { name: 'Done' }).click();
+  await app.fill('Amount', '83.17');
+  await app.tap('Mark paid');
+  await expect(app.button(/^Gas.*83\.17/)).toBeVisible();
 });

@@ -165,3 +165,23 @@ test('an imported “monthly on the 31st”, moved to the 28th, falls in Februar
   await app.tap('Next month');
   await expect(app.control('radio', 'Sunday 28 February, 1 item')).toBeVisible();
 });
+
+test('a task can be given an end, and an event can do without one', async ({ app }) => {
+  const party = anItem({
+    type: 'event',
+    title: 'Party',
+    start: '2027-01-08T20:00',
+    end: '2027-01-08T22:00',
+  });
+  await app.open({ records: recordsWith({ plannerItems: [anItem({ title: 'Pack' }), party] }) });
+  await app.tap(/^Pack/);
+  await app.field('When').click();
+  await app.pick('Ends', '18:15');
+  await app.tap('Save');
+  await expect(app.button(/^Pack, 17:30.*18:15/)).toBeVisible();
+  await app.tap(/^Party/);
+  await app.field('When').click();
+  await app.tap('Remove the end');
+  await app.tap('Save');
+  await expect(app.button(/^Party, 20:00(?!.*22:00)/)).toBeVisible();
+});
