@@ -7,10 +7,11 @@ import { reminderEntry } from '@/rules/reminders/source';
 import { addDays, compareText, type Day, LAST_DAY } from '@/rules/time/days';
 import { dayOf, FIRST_TIME, type LocalTime } from '@/rules/time/localTime';
 import type { Moment } from '@/rules/time/moment';
-import { isDated, itemEntry, itemSlots } from './occurrences';
+import { itemEntry, itemSlots } from './occurrences';
 import { type PlannerDay, plannerDays } from './plannerDays';
 import type { PlannerItem } from './schema';
 import { seriesIdOf } from './series';
+import { itemsLasting } from './source';
 
 /** How far the list goes day by day, and how far back it remembers what was done. */
 const LISTED_DAYS = 28;
@@ -37,9 +38,7 @@ function laterEntries(
       entries.flatMap(({ item }) => (item?.recurrence ? seriesIdOf(item) : [])),
     ),
   );
-  const items = records.plannerItems
-    .batchesBetween(from, LAST_DAY)
-    .flatMap((batch) => batch.filter(isDated))
+  const items = itemsLasting(records, from, LAST_DAY)
     .filter((item) => !seen.has(seriesIdOf(item)))
     .flatMap((item) =>
       itemSlots(item, from, LAST_DAY, 1).map((slot) => itemEntry(records, item, slot, zone)),

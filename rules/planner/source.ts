@@ -95,7 +95,7 @@ const withLastDays = memoize((items: readonly PlannerItem[]) =>
 );
 
 /** The items that can fall within an inclusive range, unless they are over before it. */
-function itemsLasting({ plannerItems }: Records, from: Day, to: Day): DatedItem[] {
+export function itemsLasting({ plannerItems }: Records, from: Day, to: Day): DatedItem[] {
   const dayNumber = toDayNumber(from);
   return plannerItems.batchesBetween(from, to).flatMap((batch) =>
     withLastDays(batch)

@@ -48,9 +48,9 @@ function cycle(daysOn: number, length: number, start: number): Sequence {
 function weekly({ interval, weekdays, weekStart = 1 }: Recurrence, start: number): Sequence {
   const origin = weekStartAt(start, weekStart);
   const period = interval * 7;
-  const offsets = [0, 1, 2, 3, 4, 5, 6].filter((offset) =>
-    weekdays.length > 0 ? weekdays.includes((weekStart + offset) % 7) : origin + offset === start,
-  );
+  const offsets = weekdays.length > 0 ? [] : [start - origin];
+  for (let offset = 0; offset < 7 && offsets.length < weekdays.length; offset++)
+    if (weekdays.includes((weekStart + offset) % 7)) offsets.push(offset);
   const perWeek = offsets.length;
   function countBefore(day: number): number {
     const within = (day - origin) % period;
@@ -96,6 +96,10 @@ function unboundedSequence(rule: Recurrence, start: number): Sequence {
   return rule.daysOn ? cycle(Math.min(rule.daysOn, step), step, start) : everyNDays(step, start);
 }
 
+function untilOf({ until }: Recurrence): number {
+  return until ? toDayNumber(until) : END_OF_TIME;
+}
+
 const sequences = new WeakMap<Recurrence, BoundedSequence>();
 
 function sequenceOf(rule: Recurrence, start: Day): BoundedSequence {
@@ -103,10 +107,7 @@ function sequenceOf(rule: Recurrence, start: Day): BoundedSequence {
   if (known?.start === start) return known;
   const first = toDayNumber(start);
   const { dayAt, indexFrom } = unboundedSequence(rule, first);
-  const last = Math.min(
-    rule.until ? toDayNumber(rule.until) : END_OF_TIME,
-    rule.count ? dayAt(rule.count - 1) : END_OF_TIME,
-  );
+  const last = rule.count ? Math.min(untilOf(rule), dayAt(rule.count - 1)) : untilOf(rule);
   const sequence = { dayAt, indexFrom, start, first, last };
   sequences.set(rule, sequence);
   return sequence;
@@ -148,7 +149,7 @@ export function nextOccurrences(rule: Recurrence, start: Day, from: Day, limit: 
 
 /** A rule never falls after this day number. */
 export function lastDayNumberOf(rule: Recurrence, start: Day): number {
-  return sequenceOf(rule, start).last;
+  return rule.count ? sequenceOf(rule, start).last : untilOf(rule);
 }
 
 /** How many times a rule falls before `day`. */
