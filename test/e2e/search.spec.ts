@@ -39,3 +39,19 @@ test('a long group shows its first rows until more are asked for', async ({ app 
   await app.fill('Search everything', 'lunch dragon');
   await expect(app.text('Nothing found')).toBeVisible();
 });
+
+test('the results follow an edit, a deletion and its Undo', async ({ app }) => {
+  const expenses = ['Lunch out', 'Lunch box', 'Lunch club'].map((note) => anExpense({ note }));
+  await app.open({ records: recordsWith({ expenses }) });
+  await app.tap('Search everything');
+  await app.fill('Search everything', 'lunch');
+  await app.tap(/^Lunch out/);
+  await app.fill('Note', 'Dinner');
+  await app.tap('Save');
+  await expect(app.text('2 results')).toBeVisible();
+  await app.tap(/^Lunch box/);
+  await app.tap('Delete');
+  await expect(app.text('1 result')).toBeVisible();
+  await app.tap('Undo');
+  await expect(app.text('2 results')).toBeVisible();
+});
