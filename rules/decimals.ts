@@ -22,6 +22,8 @@ function decimalMarkIndex(digits: string, mark: DecimalMark): number {
 
 /** Reads either separator. Only `1,234` and `1.234` are ambiguous; `mark` settles them. */
 export function readDecimal(text: string, mark: DecimalMark): Decimal | null {
+  const usual = /^(\d+)(?:[.,](\d\d?))?$/.exec(text);
+  if (usual) return { negative: false, whole: usual[1]!, fraction: usual[2] ?? '' };
   const plain = text
     .trim()
     .replace(/\s/g, ' ')

@@ -3,6 +3,14 @@ export type Steps<Result> = Generator<number | void, Result, void>;
 
 const ITEMS_PER_STEP = 200;
 
+/** Runs steps without a pause. */
+export function finish<Result>(steps: Steps<Result>): Result {
+  for (;;) {
+    const step = steps.next();
+    if (step.done) return step.value;
+  }
+}
+
 export function* eachInSteps<Item>(
   items: readonly Item[],
   visit: (item: Item) => void,
@@ -10,6 +18,18 @@ export function* eachInSteps<Item>(
   for (let i = 0; i < items.length; i++) {
     if (i % ITEMS_PER_STEP === 0) yield i / items.length;
     visit(items[i]!);
+  }
+}
+
+/** For work that is cheaper on many items at once. */
+export function* eachChunk<Item>(
+  items: readonly Item[],
+  size: number,
+  visit: (chunk: Item[]) => void,
+): Steps<void> {
+  for (let i = 0; i < items.length; i += size) {
+    yield i / items.length;
+    visit(items.slice(i, i + size));
   }
 }
 

@@ -4,18 +4,19 @@ import { yieldToUi } from './yieldToUi';
 /** Called between the steps of a long job with the fraction done. It throws to cancel the job. */
 export type Pace = (fraction: number) => Promise<void>;
 
-const YIELD_EVERY_MS = 50;
+/** A frame. The step under way comes on top, so steps should take less. */
+const YIELD_EVERY_MS = 16;
 
-/** Yielding costs a phone a whole frame, so quick steps run together. */
-export function createPace(signal: AbortSignal, onProgress: (fraction: number) => void): Pace {
+/** Quick steps run together. Progress is in whole percents, as each new figure redraws a screen. */
+export function createPace(signal?: AbortSignal, onProgress?: (fraction: number) => void): Pace {
   let lastYield = -Infinity;
   return async (fraction) => {
     if (performance.now() - lastYield >= YIELD_EVERY_MS) {
-      onProgress(fraction);
+      onProgress?.(Math.floor(fraction * 100) / 100);
       await yieldToUi();
       lastYield = performance.now();
     }
-    if (signal.aborted) throw new Error('The job was cancelled.');
+    if (signal?.aborted) throw new Error('The job was cancelled.');
   };
 }
 

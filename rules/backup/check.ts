@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import {
   isKnownVersion,
-  migrate,
+  migrateInSteps,
   SCHEMA_VERSION,
   type StoredData,
 } from '@/rules/migrations/migrate';
@@ -16,18 +16,18 @@ import { isLoose, type Loose, parseRecord } from '@/rules/records/parse';
 import { buildRecords, emptyTable, type Records } from '@/rules/records/records';
 import { Refusal } from '@/rules/refusal';
 import { settingsSchema } from '@/rules/settings/schema';
-import { type Steps, within } from '@/rules/steps';
+import { eachChunk, type Steps, within } from '@/rules/steps';
 import { BACKUP_FORMAT, REQUIRED_COLLECTIONS } from './format';
 import { readIsoTime } from './isoTimes';
+import { NOT_A_BACKUP } from './jsonReader';
 import { foldLinkedReminders, withOtherCategory } from './links';
 import { normaliseRow } from './normalise';
-import { NOT_A_BACKUP } from './splitter';
 
 export const MADE_BY_NEWER =
   'This backup was made by a newer Daykeep. Update the app to restore it.';
 
-const ROWS_PER_STEP = 2000;
-const NORMALISING_SHARE = 0.2;
+const ROWS_PER_STEP = 500;
+const NORMALISED = 0.1;
 
 /** `base64` holds the number that `BackupSplitter` left in place of the value. */
 const fileEntrySchema = v.object({
@@ -87,14 +87,10 @@ function* eachSlice(
 ): Steps<void> {
   const rowsOf = (name: CollectionName): unknown[] => (data[name] ?? []) as unknown[];
   const total = COLLECTION_NAMES.reduce((sum, name) => sum + rowsOf(name).length, 0);
-  let [taken, reported] = [0, 0];
+  let taken = 0;
   for (const name of COLLECTION_NAMES) {
-    for (let from = 0; from < rowsOf(name).length; from += ROWS_PER_STEP) {
-      const rows = rowsOf(name).slice(from, from + ROWS_PER_STEP);
-      take(name, rows);
-      taken += rows.length;
-      if (taken - reported >= ROWS_PER_STEP) yield (reported = taken) / total;
-    }
+    const taking = eachChunk(rowsOf(name), ROWS_PER_STEP, (rows) => take(name, rows));
+    yield* within(taken / total, (taken += rowsOf(name).length) / total, taking);
   }
 }
 
@@ -116,10 +112,8 @@ export function* checkBackup(file: unknown, zone: string): Steps<CheckedBackup> 
   const fileEntries = (file.documents as unknown[]).map(
     rowChecker('Document files', fileEntrySchema, ({ id }) => id),
   );
-  const current = migrate(
-    yield* within(0, NORMALISING_SHARE, normalised(data, zone)),
-    file.schemaVersion,
-  );
+  const older = yield* within(0, NORMALISED, normalised(data, zone));
+  const current = yield* within(NORMALISED, NORMALISED, migrateInSteps(older, file.schemaVersion));
   const settings = parseRecord(settingsSchema, current.settings, 'Settings');
   const checked = new Map(
     COLLECTION_NAMES.map((name) => {
@@ -131,7 +125,7 @@ export function* checkBackup(file: unknown, zone: string): Steps<CheckedBackup> 
     const list = checked.get(name)!;
     list.table = list.table.add(rows.map(list.checkRow));
   });
-  yield* within(NORMALISING_SHARE, 1, checking);
+  yield* within(NORMALISED, 1, checking);
   const records = withOtherCategory(
     buildRecords({ settings, device: {} }, (name) => checked.get(name)!.table),
   );

@@ -48,9 +48,13 @@ export function storeMilestonesThrough(
   return storeMilestones(records, habit, bestStreakFrom(records, habit, day, today), today);
 }
 
-/** For imported histories: stores what every habit has already reached. */
-export function storePastMilestones(records: Records, today: Day): Records {
-  return storeBestStreaks(records, records.habits.all(), today);
+/** For imported histories: stores what habits have already reached. */
+export function storePastMilestones(
+  records: Records,
+  today: Day,
+  habits = records.habits.all(),
+): Records {
+  return storeBestStreaks(records, habits, today);
 }
 
 /** Stores those that the passing of time has brought to habits that need no tick, and frees those held. */

@@ -5,6 +5,7 @@ import { isLoose, type Loose, parseRecord } from '@/rules/records/parse';
 import { lastDayNumberOf } from '@/rules/recurrence/expand';
 import type { PastSchedule } from '@/rules/recurrence/pastSchedules';
 import { recurrenceSchema } from '@/rules/recurrence/schema';
+import { eachInSteps, type Steps } from '@/rules/steps';
 import {
   addDays,
   type Day,
@@ -124,30 +125,43 @@ function billToVersion2(bill: v.InferOutput<typeof billSchemaV1>): Loose {
  * Gives reminders, habits and bills one shape for their past, links the rows of each repeating item,
  * and takes what belongs to the phone out of the settings.
  */
-export function toVersion2(data: StoredData): StoredData {
+export function* toVersion2(data: StoredData): Steps<StoredData> {
   const rowsOf = (name: string): unknown[] => (data[name] ?? []) as unknown[];
-  function read<Row>(name: string, label: string, schema: v.GenericSchema<unknown, Row>): Row[] {
-    return rowsOf(name).map((row, index) => parseRecord(schema, row, label, index));
+  function* read<Row>(
+    name: string,
+    label: string,
+    schema: v.GenericSchema<unknown, Row>,
+  ): Steps<Row[]> {
+    const rows: Row[] = [];
+    yield* eachInSteps(rowsOf(name), (row) =>
+      rows.push(parseRecord(schema, row, label, rows.length)),
+    );
+    return rows;
   }
-  const allMarks = read('occurrenceMarks', 'Ticks and skips', markSchemaV1);
-  const marks = groupBy(allMarks, ({ ownerId }) => ownerId);
   const checks = groupBy(rowsOf('habitChecks').filter(isLoose), ({ habitId }) => habitId);
+  const allMarks = yield* read('occurrenceMarks', 'Ticks and skips', markSchemaV1);
+  const marks = groupBy(allMarks, ({ ownerId }) => ownerId);
   const { appLock, lastZone, lastBackupAt, unbackedSince, backupNudgeDismissedOn, ...settings } =
     data.settings;
+  const items = yield* read('plannerItems', 'Planner items', itemSchemaV1);
+  const reminders: Loose[] = [];
+  for (const reminder of yield* read('reminders', 'Reminders', reminderSchemaV1)) {
+    const marked = (marks.get(reminder.id) ?? []).map(({ slot }) => slot).filter(isLocalTime);
+    reminders.push(reminderToVersion2(reminder, marked));
+    yield;
+  }
+  const habits: Loose[] = [];
+  for (const habit of yield* read('habits', 'Habits', habitSchemaV1)) {
+    habits.push(habitToVersion2(habit, checks.get(habit.id) ?? [], settings.weekStart));
+    yield;
+  }
   return {
     ...data,
     settings,
     device: { appLock, lastZone, lastBackupAt, unbackedSince, backupNudgeDismissedOn },
-    ...version2Items(read('plannerItems', 'Planner items', itemSchemaV1), allMarks),
-    reminders: read('reminders', 'Reminders', reminderSchemaV1).map((reminder) =>
-      reminderToVersion2(
-        reminder,
-        (marks.get(reminder.id) ?? []).map(({ slot }) => slot).filter(isLocalTime),
-      ),
-    ),
-    habits: read('habits', 'Habits', habitSchemaV1).map((habit) =>
-      habitToVersion2(habit, checks.get(habit.id) ?? [], settings.weekStart),
-    ),
-    bills: read('bills', 'Bills', billSchemaV1).map(billToVersion2),
+    ...(yield* version2Items(items, allMarks)),
+    reminders,
+    habits,
+    bills: (yield* read('bills', 'Bills', billSchemaV1)).map(billToVersion2),
   };
 }

@@ -1,6 +1,7 @@
 import { readIsoTime } from '@/rules/backup/isoTimes';
 import { occurrencesBetween } from '@/rules/recurrence/expand';
 import type { Recurrence } from '@/rules/recurrence/schema';
+import { eachInSteps, type Steps } from '@/rules/steps';
 import { type Day, daysBetween, isDay } from '@/rules/time/days';
 import { dayOf, type LocalTime } from '@/rules/time/localTime';
 
@@ -73,10 +74,10 @@ function withReadableCreation<Item extends Version1Item>(item: Item): Item {
  * Turns `seriesId` from a reference into a label, gives changed occurrences their `seriesSlot`,
  * and drops the marks that version 1 left on days where their item no longer falls.
  */
-export function version2Items<Item extends Version1Item, Mark extends Version1Mark>(
+export function* version2Items<Item extends Version1Item, Mark extends Version1Mark>(
   items: readonly Item[],
   marks: readonly Mark[],
-): { plannerItems: (Item & { seriesSlot?: Day })[]; occurrenceMarks: Mark[] } {
+): Steps<{ plannerItems: Item[]; occurrenceMarks: Mark[] }> {
   const byId = new Map(items.map((item) => [item.id, item]));
   const referenced = new Set(items.map(({ seriesId }) => seriesId));
   function labelOf({ id, seriesId, start, recurrence, createdAt, updatedAt }: Item): string {
@@ -84,18 +85,21 @@ export function version2Items<Item extends Version1Item, Mark extends Version1Ma
     const mayHaveLeft = !start || (recurrence && updatedAt !== createdAt && !referenced.has(id));
     return mayHaveLeft ? id : (seriesId ?? id).replace(IMPORTED_ID, '$1-0');
   }
+  yield;
   const shared = new Set(items.filter((item) => labelOf(item) !== item.id).map(labelOf));
   const slots = guessSlots(items, byId);
-  return {
-    plannerItems: items.map(withReadableCreation).map((item) => {
-      const [seriesId, seriesSlot] = [labelOf(item), slots.get(item.id)];
-      if (!item.seriesId && !(item.start && shared.has(seriesId))) return item;
-      return { ...item, seriesId, ...(seriesSlot && { seriesSlot }) };
-    }),
-    occurrenceMarks: marks.filter(({ ownerId, slot }) => {
-      const owner = byId.get(ownerId);
-      if (!owner || !isDay(slot)) return true;
-      return isOnRule(owner, slot) && !owner.exceptDays?.includes(slot);
-    }),
-  };
+  function withLabel(item: Item): Item {
+    const [seriesId, seriesSlot] = [labelOf(item), slots.get(item.id)];
+    if (!item.seriesId && !(item.start && shared.has(seriesId))) return item;
+    return { ...item, seriesId, ...(seriesSlot && { seriesSlot }) };
+  }
+  function isKept({ ownerId, slot }: Mark): boolean {
+    const owner = byId.get(ownerId);
+    if (!owner || !isDay(slot)) return true;
+    return isOnRule(owner, slot) && !owner.exceptDays?.includes(slot);
+  }
+  const [plannerItems, occurrenceMarks]: [Item[], Mark[]] = [[], []];
+  yield* eachInSteps(items, (item) => plannerItems.push(withLabel(withReadableCreation(item))));
+  yield* eachInSteps(marks, (mark) => isKept(mark) && occurrenceMarks.push(mark));
+  return { plannerItems, occurrenceMarks };
 }

@@ -97,10 +97,10 @@ function check(schema: v.GenericSchema, value: unknown): void {
   throw new Refusal(`Not saved. ${cause.message}`, { cause });
 }
 
-/** Lets a very large change have its rows checked a few at a time, before it is made. */
-export function checkAhead(name: CollectionName, row: unknown): void {
-  check(COLLECTIONS[name].schema, row);
-  checkedAhead.add(row as object);
+/** Lets a very large change have its rows checked a few at a time, and once. Gives whether it is valid. */
+export function checkAhead(name: CollectionName, row: object): boolean {
+  if (!checkedAhead.has(row) && v.is(COLLECTIONS[name].schema, row)) checkedAhead.add(row);
+  return checkedAhead.has(row);
 }
 
 /** Holds what a change wrote to the schemas of restore, so that every backup can be restored. */

@@ -85,7 +85,7 @@ export function makeDay(year: number, month: number, date: number): Day {
 export function isDay(text: string): text is Day {
   return (
     /^[1-9]\d{3}-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])$/.test(text) &&
-    dateOf(text as Day) <= monthLength(toMonthNumber(text as Day))
+    (text.slice(8) <= '28' || dateOf(text as Day) <= monthLength(toMonthNumber(text as Day)))
   );
 }
 

@@ -1,60 +1,87 @@
+import { groupBy } from '@/rules/groupBy';
 import { storePastMilestones } from '@/rules/habits/milestones';
 import type { PlannerItem } from '@/rules/planner/schema';
 import { type AnyRow, COLLECTION_NAMES, type CollectionName } from '@/rules/records/collections';
-import { checkAhead, mapTables, type Records, tableOf } from '@/rules/records/records';
+import { changedCollections, checkAhead, type Records, tableOf } from '@/rules/records/records';
 import { deleteRecords } from '@/rules/records/references';
 import { tickForReadings } from '@/rules/reminders/readings';
-import { eachInSteps, mapInSteps, type Steps } from '@/rules/steps';
-import type { Day } from '@/rules/time/days';
+import { eachChunk, eachInSteps, mapInSteps, type Steps } from '@/rules/steps';
+import { type Day, monthOf } from '@/rules/time/days';
 import { heldVersions, replaceItems } from '@/rules/transfer/ics/replace';
 import type { ImportPlan } from './importPlan';
 
 type Rows = ImportPlan['rows'];
 
 const ROWS_TO_LOOK_FOR = 50;
+const ROWS_PER_STEP = 1000;
+/** Each may tick a reminder, which rewrites a month of ticks. */
+const READINGS_PER_STEP = 20;
 
 function rowsOf(rows: Rows, name: CollectionName): readonly AnyRow[] {
   return rows[name] ?? [];
 }
 
-export function* checkImported(rows: Rows): Steps<void> {
-  const names = COLLECTION_NAMES.filter((name) => rows[name]?.length);
-  yield* mapInSteps(names, (name) =>
-    eachInSteps(rowsOf(rows, name), (row) => checkAhead(name, row)),
-  );
+/** Validates the rows that a change wrote, which saving it would otherwise do all at once. */
+export function* checkWritten(before: Records, after: Records): Steps<void> {
+  yield* mapInSteps(changedCollections(before, after), function* (name) {
+    yield;
+    const written = tableOf(after, name).rowsNotIn(tableOf(before, name));
+    yield* eachInSteps(written, (row) => checkAhead(name, row));
+  });
 }
 
 /** `planned` is the state that the rows were worked out against. What was recorded since stays. */
-export function addImported(records: Records, rows: Rows, planned: Records, today: Day): Records {
+export function* addImported(
+  records: Records,
+  rows: Rows,
+  planned: Records,
+  today: Day,
+): Steps<Records> {
   const replaced = heldVersions(records, rows.plannerItems);
-  const updated =
-    replaced.length > 0 ? replaceItems(records, replaced, rows.plannerItems!) : records;
-  const added = mapTables(updated, (name, table) => {
-    const all = rowsOf(rows, name);
-    if (all.length === 0 || table !== records[name]) return table;
+  let next =
+    replaced.length > 0 ? yield* replaceItems(records, replaced, rows.plannerItems!) : records;
+  for (const name of COLLECTION_NAMES) {
+    const [table, all] = [tableOf(records, name), rowsOf(rows, name)];
+    if (all.length === 0 || table !== next[name]) continue;
     const { keyOf } = table;
+    const since = new Set(table.rowsNotIn(tableOf(planned, name)).map(keyOf));
     // A tick's key comes from its day and owner, so even an older row can hold it.
-    const rivals = 'id' in all[0]! ? table.rowsNotIn(tableOf(planned, name)) : table.all();
-    const taken = new Set(rivals.map(keyOf));
-    return table.add(taken.size === 0 ? all : all.filter((row) => !taken.has(keyOf(row))));
+    const isNew = (row: AnyRow): boolean =>
+      !('id' in row ? since.has(keyOf(row)) : table.get(keyOf(row)));
+    yield* eachChunk(all, ROWS_PER_STEP, (chunk) => {
+      next = { ...next, [name]: tableOf(next, name).add(chunk.filter(isNew)) };
+    });
+  }
+  yield* eachChunk(rows.vitals ?? [], READINGS_PER_STEP, (vitals) => {
+    next = tickForReadings(next, vitals);
   });
-  const ticked = tickForReadings(added, rows.vitals ?? []);
-  return rows.habitChecks?.length ? storePastMilestones(ticked, today) : ticked;
+  yield* eachChunk(rows.habitChecks?.length ? next.habits.all() : [], 1, (habits) => {
+    next = storePastMilestones(next, today, habits);
+  });
+  return next;
 }
 
 /**
  * What has since been recorded for an imported record goes with it, and the items that it
  * `replaced` return. A category in use stays.
  */
-export function removeImported(
+export function* removeImported(
   records: Records,
-  { categories = [], plannerItems, ...rows }: Rows,
+  { categories = [], habitChecks = [], plannerItems, ...rows }: Rows,
   replaced: PlannerItem[] = [],
-): Records {
-  const rest = COLLECTION_NAMES.reduce(
-    (left, name) => deleteRecords(left, name, rowsOf(rows, name).map(tableOf(left, name).keyOf)),
-    replaceItems(records, heldVersions(records, plannerItems), replaced),
-  );
+): Steps<Records> {
+  let rest = plannerItems
+    ? yield* replaceItems(records, heldVersions(records, plannerItems), replaced)
+    : records;
+  // Ticks first, or each habit would take all of its own along at once.
+  for (const checks of groupBy(habitChecks, ({ date }) => monthOf(date)).values()) {
+    yield;
+    rest = deleteRecords(rest, 'habitChecks', checks.map(rest.habitChecks.keyOf));
+  }
+  for (const name of COLLECTION_NAMES) {
+    rest = deleteRecords(rest, name, rowsOf(rows, name).map(tableOf(rest, name).keyOf));
+    yield;
+  }
   const used = new Set(
     [...rest.expenses.all(), ...rest.refunds.all(), ...rest.bills.all()].map(
       (row) => row.categoryId,

@@ -23,9 +23,10 @@ export async function readBackup(
   const splitter = new BackupSplitter();
   let read = 0;
   async function take(slice: Uint8Array): Promise<void> {
-    for (const run of splitter.push(slice)) await unpacker?.take(run);
+    const paceHere = (): Promise<void> => pace((READ * read) / size);
+    for (const run of await runSteps(splitter.push(slice), paceHere)) await unpacker?.take(run);
     read += slice.length;
-    await pace((READ * read) / size);
+    await paceHere();
   }
   await (key ? decryptInSlices(path, key, take) : readInSlices(path, take));
   const file = splitter.finish();

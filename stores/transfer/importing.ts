@@ -1,12 +1,8 @@
 import { create } from 'zustand';
 import type { PlannerItem } from '@/rules/planner/schema';
-import type { Records } from '@/rules/records/records';
-import {
-  addImported,
-  checkImported,
-  holdsImported,
-  removeImported,
-} from '@/rules/transfer/changes';
+import { changedCollections, type Records } from '@/rules/records/records';
+import { finish, type Steps } from '@/rules/steps';
+import { addImported, checkWritten, holdsImported, removeImported } from '@/rules/transfer/changes';
 import { heldVersions } from '@/rules/transfer/ics/replace';
 import type { ImportPlan } from '@/rules/transfer/importPlan';
 import { checkFileSize } from '@/rules/transfer/limits';
@@ -15,9 +11,10 @@ import { openSource, type Source } from '@/rules/transfer/source';
 import { currentMoment } from '@/stores/clock';
 import { readWholeFile } from '@/stores/files/wholeFiles';
 import { notify } from '@/stores/notices';
-import { type Pace, runSteps } from '@/stores/pace';
+import { createPace, type Pace, runSteps } from '@/stores/pace';
 import { ports } from '@/stores/ports';
 import { commit, currentRecords, useRecords } from '@/stores/records';
+import { yieldToUi } from '@/stores/yieldToUi';
 
 /** A file on its way in. Nothing has been changed yet. */
 export interface PendingImport {
@@ -83,21 +80,42 @@ export async function pickImport(pace: Pace): Promise<PendingImport | undefined>
   }
 }
 
+/** Works a large change out ahead, with pauses. Only if something is recorded meanwhile is that done again. */
+async function commitInSteps(
+  change: (records: Records) => Steps<Records>,
+  pace: Pace,
+): Promise<boolean> {
+  const before = currentRecords();
+  const after = await runSteps(change(before), () => pace(0));
+  await runSteps(checkWritten(before, after), pace);
+  await yieldToUi();
+  return commit((records) =>
+    records.settings === before.settings && changedCollections(before, records).length === 0
+      ? { ...after, device: records.device }
+      : finish(change(records)),
+  );
+}
+
 /** Adds everything in one change. Gives false if that could not be saved. */
 export async function confirmImport(
   { name, records: planned }: PendingImport,
   { rows }: ImportPlan,
   pace: Pace,
 ): Promise<boolean> {
-  await runSteps(checkImported(rows), pace);
-  const replaced = heldVersions(currentRecords(), rows.plannerItems);
-  const saved = await commit((records, { now }) => addImported(records, rows, planned, now.today));
+  const { today } = currentMoment();
+  let replaced: PlannerItem[] = [];
+  const saved = await commitInSteps(function* (records) {
+    replaced = heldVersions(records, rows.plannerItems);
+    yield;
+    return yield* addImported(records, rows, planned, today);
+  }, pace);
   if (saved) useImports.setState({ last: { name, rows, replaced } });
   return saved;
 }
 
 export async function undoImport({ rows, replaced }: FinishedImport): Promise<void> {
-  if (!(await commit((records) => removeImported(records, rows, replaced)))) return;
+  const undoing = commitInSteps((records) => removeImported(records, rows, replaced), createPace());
+  if (!(await undoing)) return;
   useImports.setState({ last: undefined });
   notify({ text: 'Import undone' });
 }

@@ -15,11 +15,11 @@ import { checkChange } from '@/rules/records/records';
 import { isDateInDoubt } from '@/rules/records/wrongClock';
 import { repeating } from '@/rules/recurrence/schema';
 import { settingsSchema } from '@/rules/settings/schema';
+import { finish } from '@/rules/steps';
 import { momentAt } from '@/rules/time/moment';
 import { anyValid } from '../support/anyRows';
 import { plainBackup } from '../support/backups';
 import { aBill, anItem, aReminder, at, newId, recordsWith, ZONE } from '../support/builders';
-import { finish } from '../support/transfer';
 
 /** Only so that a loop without an end fails the test, and does not hang it. */
 const HANG_MS = 30_000;

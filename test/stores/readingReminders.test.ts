@@ -1,6 +1,7 @@
 import { markOf } from '@/rules/agenda/marks';
 import { toReminderDraft } from '@/rules/reminders/draft';
 import { readingAt } from '@/rules/reminders/readings';
+import { finish } from '@/rules/steps';
 import { addImported, removeImported } from '@/rules/transfer/changes';
 import { setOccurrenceState } from '@/stores/agenda';
 import { putBack } from '@/stores/deleted';
@@ -79,9 +80,9 @@ test("a reminder that starts to ask is ticked by that day's readings", async () 
 test('imported readings tick too, and taking the import back unticks', () => {
   const records = recordsWith({ reminders: [reminder] });
   const rows = { vitals: [{ ...pressure('20:05'), id: 'imported' }] };
-  const imported = addImported(records, rows, records, '2027-01-09');
+  const imported = finish(addImported(records, rows, records, '2027-01-09'));
   expect(markOf(imported, reminder.id, today('20:00')).at).toBe(today('20:05'));
-  expect(removeImported(imported, rows).occurrenceMarks.size).toBe(0);
+  expect(finish(removeImported(imported, rows)).occurrenceMarks.size).toBe(0);
 });
 
 describe('what was recorded by hand', () => {

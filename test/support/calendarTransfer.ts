@@ -1,10 +1,10 @@
 import { agendaBetween } from '@/rules/agenda/agenda';
 import { checkChange } from '@/rules/records/records';
+import { finish } from '@/rules/steps';
 import { exportPlanner, exportReminders } from '@/rules/transfer/ics/export';
 import { planCalendarImport } from '@/rules/transfer/ics/import';
 import { at, contextAt, NOW, recordsWith, ZONE } from './builders';
 import { calendar } from './calendarFiles';
-import { finish } from './transfer';
 
 /** The plan for these files, with its rows as the records of a new install. */
 export function importFiles(texts, into = recordsWith(), context = contextAt()) {

@@ -1,8 +1,8 @@
 import { indexRecords, searchRecords } from '@/rules/search/search';
+import { finish } from '@/rules/steps';
 import { aBill, aHabit, anExpense, anItem, aReminder, recordsWith } from './builders';
 import { aLabSummary } from './healthBuilders';
 import { aChecklist, aDocument } from './notesAndDocuments';
-import { finish } from './transfer';
 
 export const search = (records, query, today = '2027-01-08') =>
   searchRecords(finish(indexRecords(records, today)), query);

@@ -1,5 +1,6 @@
 import { zipSync } from 'fflate';
 import { checkChange } from '@/rules/records/records';
+import { finish } from '@/rules/steps';
 import { addImported } from '@/rules/transfer/changes';
 import { reviewSource } from '@/rules/transfer/review';
 import { openSource } from '@/rules/transfer/source';
@@ -9,13 +10,6 @@ export const bytesOf = (file) => (typeof file === 'string' ? new TextEncoder().e
 
 export const zipOf = (files) =>
   zipSync(Object.fromEntries(Object.entries(files).map(([path, text]) => [path, bytesOf(text)])));
-
-export function finish(steps) {
-  for (;;) {
-    const step = steps.next();
-    if (step.done) return step.value;
-  }
-}
 
 export function review(
   file,
@@ -29,7 +23,7 @@ export function review(
 export function imported(file, { records = recordsWith(), ...options } = {}) {
   const { plan, next, question } = review(file, { records, ...options });
   if (!plan) throw new Error(`The import stopped at: ${question?.text ?? next}`);
-  const after = addImported(records, plan.rows, records, contextAt().now.today);
+  const after = finish(addImported(records, plan.rows, records, contextAt().now.today));
   checkChange(records, after);
   return { ...plan, reasons: plan.leftOut.map(({ reason }) => reason), records: after };
 }

@@ -22,9 +22,12 @@ export function* settleDateOrder<Item>(
   let example = '';
   let mostReadings = 0;
   let dayAndMonthDiffer = false;
+  const seen = new Set<string>();
   yield* eachInSteps(items, (item) => {
     const cell = cellOf(item);
-    const date = /^\d{4}/.test(cell) ? undefined : splitDate(cell);
+    if (/^\d{4}/.test(cell) || seen.has(cell)) return;
+    seen.add(cell);
+    const date = splitDate(cell);
     if (!date || date.order) return;
     const days = ORDERS.map((order) => dayFrom(date, order));
     const readings = new Set(days.filter(Boolean)).size;

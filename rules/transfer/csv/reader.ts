@@ -1,4 +1,5 @@
 import { groupBy } from '@/rules/groupBy';
+import { memoizeForGood } from '@/rules/memoize';
 import { eachInSteps, type Steps, within } from '@/rules/steps';
 import type { ImportPlan, Remark } from '@/rules/transfer/importPlan';
 import type { Interview, Topic } from '@/rules/transfer/questions';
@@ -44,7 +45,8 @@ export class SheetReader {
     const found: Cell[] = [];
     for (const role of roles) {
       this.columns.get(role)?.forEach((column) => {
-        const [text, { header, sitting }] = [line.cells[column], this.sheet.columns[column]!];
+        const text = line.cells[column];
+        const { header, sitting } = this.sheet.columns[column]!;
         if (text && !isBlank(text)) found.push({ text, header, sitting, role, column });
       });
     }
@@ -148,24 +150,28 @@ export class SheetReader {
     // Some exports give each day a row of its own, above rows that have only a time.
     const hasHeadings = lines.slice(0, 3).some((line) => TIME_ALONE.test(dateOf(line)));
     let heading = '';
+    const readDate = memoizeForGood((text: string): Dated | undefined => {
+      const written = splitDate(text);
+      const day = written && dayFrom(written, order);
+      return day && { ...written, day };
+    });
     const read = (line: Line): void => {
       const text = dateOf(line);
-      const written = splitDate(TIME_ALONE.test(text) ? `${heading} ${text}` : text);
-      const day = written && dayFrom(written, order);
-      if (day && hasHeadings && line.cells.filter(Boolean).length === 1) {
+      const when = readDate(TIME_ALONE.test(text) ? `${heading} ${text}` : text);
+      if (when && hasHeadings && line.cells.filter(Boolean).length === 1) {
         heading = text;
-      } else if (!day && text && this.repeatsHeader(line)) {
+      } else if (!when && text && this.repeatsHeader(line)) {
         inOtherTable = false;
         width = line.cells.length;
-      } else if (!day && isHeader(line)) {
+      } else if (!when && isHeader(line)) {
         inOtherTable = line.cells.some((cell, i) => cell && !columns[i]?.header.startsWith(cell));
       } else if (inOtherTable) {
         this.leaveOut(line, OTHER_TABLE);
-      } else if (!day) {
+      } else if (!when) {
         this.leaveOut(line, isBlank(text) ? 'No date.' : `${quote(text)} is not a date.`);
       } else if (line.cells.slice(width).some(Boolean)) {
         this.leaveOut(line, 'It has more cells than there are columns.');
-      } else this.leaveOut(line, visit(line, { ...written, day }));
+      } else this.leaveOut(line, visit(line, when));
     };
     yield* within(0.25, 1, eachInSteps(lines, read));
   }

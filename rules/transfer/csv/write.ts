@@ -10,7 +10,9 @@ export const BYTE_ORDER_MARK = '\uFEFF';
 /** Where the decimal mark is a comma, spreadsheets expect semicolons between cells. */
 export function writeRows(rows: string[][], mark: DecimalMark): string {
   if (rows.length === 0) return '';
-  return `${unparse(rows, {
+  // Papaparse puts an empty text through all its tests, and null through none.
+  const cells = rows.map((row) => row.map((cell) => cell || null));
+  return `${unparse(cells, {
     delimiter: mark === ',' ? ';' : ',',
     escapeFormulae: FORMULA,
     // A spreadsheet that expects another delimiter must not find a formula after it.

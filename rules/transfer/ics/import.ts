@@ -1,8 +1,7 @@
-import * as v from 'valibot';
 import { MORNING_ALERT } from '@/rules/agenda/entry';
 import { groupBy } from '@/rules/groupBy';
-import { type PlannerItem, plannerItemSchema } from '@/rules/planner/schema';
-import type { ChangeContext, Records } from '@/rules/records/records';
+import type { PlannerItem } from '@/rules/planner/schema';
+import { type ChangeContext, checkAhead, type Records } from '@/rules/records/records';
 import { Refusal } from '@/rules/refusal';
 import { type Steps, within } from '@/rules/steps';
 import type { ImportPlan } from '@/rules/transfer/importPlan';
@@ -107,7 +106,7 @@ function* planFamily(family: Family, job: Job): Steps<void> {
   try {
     const items = yield* itemsOf(family, reading);
     for (const item of items) {
-      if (!v.is(plannerItemSchema, item)) throw new Refusal('Its dates are out of range.');
+      if (!checkAhead('plannerItems', item)) throw new Refusal('Its dates are out of range.');
       yield;
     }
     const match = known.claim(items);

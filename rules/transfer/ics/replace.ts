@@ -1,9 +1,11 @@
 import type { OccurrenceMark } from '@/rules/agenda/schema';
+import { groupBy } from '@/rules/groupBy';
 import { fallsOn, isDated, itemMark, markFields } from '@/rules/planner/occurrences';
 import type { PlannerItem } from '@/rules/planner/schema';
 import { isPart, seriesIdOf, singleOf } from '@/rules/planner/series';
 import type { Records } from '@/rules/records/records';
 import { deleteRecords } from '@/rules/records/references';
+import type { Steps } from '@/rules/steps';
 import { dayOf } from '@/rules/time/localTime';
 
 /** The rows that the app holds of the same events, those that were split off here included. */
@@ -26,21 +28,23 @@ function settledOccurrences(records: Records, items: PlannerItem[]): PlannerItem
 }
 
 /** Puts `items` in place of other versions of their events. Ticks stay on their days. */
-export function replaceItems(
+export function* replaceItems(
   records: Records,
   old: PlannerItem[],
   items: readonly PlannerItem[],
-): Records {
+): Steps<Records> {
+  yield;
   const next = new Map(items.map((item) => [item.id, item]));
   const marks: OccurrenceMark[] = [];
+  const [bySeries, byTitle] = [groupBy(items, seriesIdOf), groupBy(items, ({ title }) => title)];
   for (const settled of settledOccurrences(records, old).filter(isDated)) {
-    const [slot, isOwn] = [
-      dayOf(settled.start),
-      (item: PlannerItem) => seriesIdOf(item) === seriesIdOf(settled),
-    ];
+    yield;
+    const slot = dayOf(settled.start);
     const { state, at = settled.start } = itemMark(records, settled, slot)!;
     // The later part of a repeat that was split comes as another event with the same title.
-    const related = items.filter((item) => isOwn(item) || item.title === settled.title);
+    const related = (bySeries.get(seriesIdOf(settled)) ?? []).concat(
+      byTitle.get(settled.title) ?? [],
+    );
     const heir = related.filter(isDated).find((item) => fallsOn(item, slot));
     if (heir?.recurrence) marks.push({ ownerId: heir.id, slot, state, at });
     else if (heir) next.set(heir.id, { ...heir, ...markFields({ state, at }) });
@@ -49,6 +53,7 @@ export function replaceItems(
       next.set(id, { ...settled, id });
     }
   }
+  yield;
   const ids = new Set(old.map(({ id }) => id));
   return deleteRecords(
     {

@@ -2,11 +2,12 @@ import fc from 'fast-check';
 import { checkBackup } from '@/rules/backup/check';
 import { readIsoTime } from '@/rules/backup/isoTimes';
 import { repeating } from '@/rules/recurrence/schema';
+import { finish } from '@/rules/steps';
 import { plainBackup } from '../../support/backups';
 import { aHabit, anExpense, anItem, aReminder, ZONE } from '../../support/builders';
 
 function restored(data, zone = ZONE) {
-  return checkBackup(JSON.parse(JSON.stringify(plainBackup(data))), zone).next().value.records;
+  return finish(checkBackup(JSON.parse(JSON.stringify(plainBackup(data))), zone)).records;
 }
 
 const restoredItem = (fields, zone = ZONE) =>

@@ -1,13 +1,14 @@
 import fc from 'fast-check';
 import { takeGroups } from '@/rules/backup/base64';
 import { BackupSplitter } from '@/rules/backup/splitter';
+import { finish } from '@/rules/steps';
 
 function split(text, sliceLength) {
   const bytes = new Uint8Array(Buffer.from(text));
   const splitter = new BackupSplitter();
   const values = [];
   for (let at = 0; at < bytes.length; at += sliceLength) {
-    for (const run of splitter.push(bytes.slice(at, at + sliceLength)))
+    for (const run of finish(splitter.push(bytes.slice(at, at + sliceLength))))
       values[run.file] = (values[run.file] ?? '') + Buffer.from(run.bytes);
   }
   return { rest: splitter.finish(), values };
@@ -24,6 +25,7 @@ const awkwardText = fc
       ',',
       '{',
       ']',
+      '},{',
       'b',
       '€',
       '🙂',
@@ -55,6 +57,54 @@ test('finds each base64 value, wherever the slices are cut and whatever the user
         expect(rest).toEqual({ ...backup, documents });
       },
     ),
+  );
+});
+
+describe('the records are parsed piece by piece', () => {
+  const row = fc.record({ note: awkwardText, parts: fc.array(fc.record({ at: fc.nat() })) });
+  const rows = fc.array(fc.oneof({ weight: 5, arbitrary: row }, fc.jsonValue({ maxDepth: 2 })));
+  const texts = fc
+    .tuple(fc.record({ a: rows, data: fc.record({ b: rows, c: row }) }), fc.constantFrom('', ' '))
+    .map(([file, indent]) => JSON.stringify(file, null, indent));
+  const lengths = fc.integer({ min: 1, max: 400 });
+
+  test('to the same as in one piece', () => {
+    fc.assert(
+      fc.property(texts, lengths, (text, length) => {
+        expect(split(text, length).rest).toEqual(JSON.parse(text));
+      }),
+    );
+  });
+
+  test('and a changed mark is refused exactly when it breaks the JSON', () => {
+    const marks = fc.constantFrom('', ...'{}[],"\\', ',,', '],[', '},{');
+    const orRefused = (read) => {
+      try {
+        return read();
+      } catch {
+        return 'refused';
+      }
+    };
+    fc.assert(
+      fc.property(texts, lengths, fc.nat(), marks, (text, length, place, mark) => {
+        const places = [...text.matchAll(/[{}[\],"]/g)];
+        const { index } = places[place % places.length];
+        const changed = text.slice(0, index) + mark + text.slice(index + (length % 2));
+        fc.pre(!/[^\\]"base64"\s*:/.test(changed));
+        expect(orRefused(() => split(changed, length).rest)).toEqual(
+          orRefused(() => JSON.parse(changed)),
+        );
+      }),
+      { numRuns: 500 },
+    );
+  });
+
+  test.each(['{"a":[{},]}', '{"a":[,{}]}', '{"a":[{},,{}]}', '{"a":[{}}}'])(
+    '%s is refused',
+    (text) => {
+      for (let length = 1; length <= text.length; length++)
+        expect(() => split(text, length)).toThrow('not valid JSON');
+    },
   );
 });
 

@@ -1,5 +1,6 @@
 import { version2Items } from '@/rules/migrations/version2Items';
 import { repeating } from '@/rules/recurrence/schema';
+import { finish } from '@/rules/steps';
 import { anItem, recordsWith } from '@/test/support/builders';
 import { edit, listed, remove } from '@/test/support/planner';
 
@@ -16,7 +17,7 @@ const items = [
 ];
 
 test('a changed occurrence stands for its own day, or else the nearest that is free', () => {
-  const { plannerItems } = version2Items(items, []);
+  const { plannerItems } = finish(version2Items(items, []));
   expect(plannerItems.map(({ seriesId, seriesSlot }) => [seriesId, seriesSlot])).toEqual([
     ['yoga', undefined],
     ['yoga', '2027-01-11'],
@@ -28,7 +29,7 @@ test('a changed occurrence stands for its own day, or else the nearest that is f
 test('the agenda shows what it did, and only marks that it never showed go', () => {
   const shown = [mark('yoga', '2027-01-04'), mark('tablets', '2027-01-05T08:00')];
   const marks = [...shown, mark('yoga', '2027-01-05'), mark('yoga', '2027-02-01')];
-  const rows = version2Items(items, marks);
+  const rows = finish(version2Items(items, marks));
   expect(rows.occurrenceMarks).toEqual(shown);
   expect(listed(recordsWith(rows))).toEqual(
     listed(recordsWith({ plannerItems: items, occurrenceMarks: marks })),
@@ -36,7 +37,7 @@ test('the agenda shows what it did, and only marks that it never showed go', () 
 });
 
 test('changed occurrences follow their series afterwards', () => {
-  const records = recordsWith(version2Items(items.slice(0, 3), []));
+  const records = recordsWith(finish(version2Items(items.slice(0, 3), [])));
   expect(listed(edit(records, 'yoga', '2027-01-04', 'all', { start: '2027-01-05T18:00' }))).toEqual(
     ['01-05T18:00 Yoga', '01-17T18:00 Yoga', '01-19T18:00 Yoga', '01-26T18:00 Yoga'],
   );
@@ -51,7 +52,12 @@ test('the dates of an imported event become one series, without those that had l
     row('ics-a1-3', '04-30', { start: null, updatedAt }),
     row('ics-b2-0', '01-29'),
   ];
-  const after = remove(recordsWith(version2Items(imported, [])), 'ics-a1-0', '2027-01-29', 'all');
+  const after = remove(
+    recordsWith(finish(version2Items(imported, []))),
+    'ics-a1-0',
+    '2027-01-29',
+    'all',
+  );
   const ids = after.plannerItems.all().map(({ id }) => id);
   expect(ids.sort()).toEqual(['ics-a1-2', 'ics-a1-3', 'ics-b2-0']);
 });

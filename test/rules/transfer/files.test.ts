@@ -3,11 +3,12 @@ import { zipSync } from 'fflate';
 import { unparse } from 'papaparse';
 import { homeAmount } from '@/rules/money/foreign';
 import { Refusal } from '@/rules/refusal';
+import { finish } from '@/rules/steps';
 import { addDays } from '@/rules/time/days';
 import { exportExpenses, exportHabitChecks, exportVitals } from '@/rules/transfer/csv/exports';
 import { parseCsv } from '@/rules/transfer/csv/parse';
 import { aHabit, newId, recordsWith } from '../../support/builders';
-import { bytesOf, finish, imported, review, zipOf } from '../../support/transfer';
+import { bytesOf, imported, review, zipOf } from '../../support/transfer';
 
 const SEEDED = { seed: 9, numRuns: 60 };
 const pieces = fc.constantFrom(...`a,;"'=+-@ \n\t1é🙂`, 'null', 'Transfer to ', '2027-01-04');

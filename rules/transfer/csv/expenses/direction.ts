@@ -2,6 +2,7 @@ import { groupBy } from '@/rules/groupBy';
 import { memoizeForGood } from '@/rules/memoize';
 import { totalOf } from '@/rules/money/ledger';
 import { fold } from '@/rules/search/fold';
+import { eachInSteps, type Steps } from '@/rules/steps';
 import type { Interview } from '@/rules/transfer/questions';
 import { quote } from '@/rules/transfer/wording';
 import { countOf, joinDetails } from '@/rules/words';
@@ -63,14 +64,22 @@ function settleExpenses(payments: Payment[], hasMinus: boolean, interview: Inter
 }
 
 /** Sets the kind of each payment that is not an expense. */
-export function settleKinds(payments: Payment[], hasMinus: boolean, interview: Interview): void {
+export function* settleKinds(
+  payments: Payment[],
+  hasMinus: boolean,
+  interview: Interview,
+): Steps<void> {
   const spending = settleExpenses(payments, hasMinus, interview);
   const received = payments.filter(({ kind }) => kind === 'in' || kind === 'income');
   if (received.length === 0) return;
   const nameIn = memoizeForGood((note: string) => fold(note).trim());
   const payeeOf = (row: Payment): string | number => nameIn(row.note) || row.amountMinor;
   const expenses = payments.filter(({ kind = 'expense' }) => kind === 'expense');
-  const paid = new Map([...groupBy(expenses, payeeOf)].map(([to, rows]) => [to, totalOf(rows)]));
+  const paid = new Map<string | number, number>();
+  yield* eachInSteps(expenses, (expense) => {
+    const payee = payeeOf(expense);
+    paid.set(payee, (paid.get(payee) ?? 0) + expense.amountMinor);
+  });
   const anyPositive = received.some(({ sign }) => sign !== '-');
   for (const payment of received) {
     const cameBack = payment.amountMinor <= (paid.get(payeeOf(payment)) ?? 0);

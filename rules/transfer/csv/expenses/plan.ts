@@ -38,9 +38,8 @@ export function* planExpenses(
 ): Steps<ImportPlan> {
   const { expenses, refunds, incomes } = records;
   const symbol = records.settings.currencySymbol;
-  const { payments, hasMinus } = yield* within(0, 0.6, readPayments(reader, symbol, now.zone));
-  settleKinds(payments, hasMinus, reader.interview);
-  yield 0.6;
+  const { payments, hasMinus } = yield* within(0, 0.55, readPayments(reader, symbol, now.zone));
+  yield* within(0.55, 0.6, settleKinds(payments, hasMinus, reader.interview));
   const counted = reader.keep(payments, ({ kind }) => kind && WHY_LEFT_OUT[kind]);
   const indexing = recogniserOf([...expenses.all(), ...refunds.all(), ...incomes.all()], (row) =>
     'billId' in row
