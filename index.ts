@@ -3,6 +3,8 @@ import { preventAutoHideAsync } from 'expo-splash-screen';
 import { createElement, type ReactNode } from 'react';
 import { answerAlertsInBackground } from '@/device/alerts/answers';
 import { devicePorts } from '@/device/ports';
+import { onUnhandledRejection } from '@/device/system';
+import { logError } from '@/stores/errors/report';
 import { beginSession, handleAlertAnswer } from '@/stores/session';
 
 /** Android also runs this file for Done with the app closed, when it has no time for the screens. */
@@ -20,5 +22,6 @@ function Root(): ReactNode {
 
 void preventAutoHideAsync();
 beginSession(devicePorts);
+onUnhandledRejection((error) => logError('working in the background', error));
 answerAlertsInBackground(handleAlertAnswer);
 registerRootComponent(Root);

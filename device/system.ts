@@ -1,5 +1,5 @@
 import { randomUUID } from 'expo-crypto';
-import { ImpactFeedbackStyle, impactAsync } from 'expo-haptics';
+import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import { openSettings } from 'expo-linking';
 import { getCalendars, getLocales } from 'expo-localization';
 import { useWindowDimensions } from 'react-native';
@@ -14,6 +14,22 @@ let lastZone: string | undefined;
 function flushDateCache(): void {
   // eslint-disable-next-line no-restricted-syntax -- The hours are not used.
   for (let year = 1990; year < 2030; year++) new Date(Date.UTC(year, 0, 1)).getHours();
+}
+
+interface Hermes {
+  enablePromiseRejectionTracker?(options: {
+    allRejections: boolean;
+    onUnhandled(id: number, error: unknown): void;
+  }): void;
+}
+
+/** Hermes has one listener. A development build gives it to LogBox, and a release to no one. */
+export function onUnhandledRejection(listener: (error: unknown) => void): void {
+  if (__DEV__) return;
+  (HermesInternal as Hermes).enablePromiseRejectionTracker?.({
+    allRejections: true,
+    onUnhandled: (_, error) => listener(error),
+  });
 }
 
 export const system: System = {

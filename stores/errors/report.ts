@@ -24,6 +24,7 @@ export type Activity =
   | 'locking'
   | 'playing a sound'
   | 'drawing a screen'
+  | 'working in the background'
   | 'tidying up';
 
 const ADVICE = {

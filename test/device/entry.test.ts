@@ -66,3 +66,21 @@ test('the entry evaluates no screen, importer or decoder, even for Done, until t
   expect(ensureString(new Uint8Array([0xfe, 0xff, 0x20, 0xac]))).toBe('€');
   expect(ensureString(new Uint8Array([0xe8]), { encoding: 'windows-1250' })).toBe('č');
 });
+
+test('a release logs a rejection that nothing handles, without its message', () => {
+  const track = jest.fn();
+  const addToErrorLog = jest.fn();
+  globalThis.HermesInternal = { enablePromiseRejectionTracker: track };
+  jest.isolateModules(() => {
+    jest.doMock('@/stores/errors/errorLog', () => ({ addToErrorLog, beginErrorLog: jest.fn() }));
+    jest.requireActual('@/device/ports');
+    const build = jest.replaceProperty(globalThis, '__DEV__', false);
+    jest.requireActual('@/index');
+    build.restore();
+  });
+  const [{ allRejections, onUnhandled }] = track.mock.lastCall;
+  onUnhandled(1, new TypeError('Insulin'));
+  expect(allRejections).toBe(true);
+  expect(addToErrorLog.mock.lastCall[0]).toMatch(/^working in the background\nTypeError\n/);
+  expect(addToErrorLog.mock.lastCall[0]).not.toContain('Insulin');
+});
