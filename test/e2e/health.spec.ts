@@ -34,7 +34,8 @@ test('a reading keeps its unit, survives a reload, and can be edited and deleted
   await app.fill('Blood sugar', '5,6');
   await app.tap('Fasting');
   await app.tap('Save');
-  await expect(app.control('group', 'Lowest to highest: 5.6 – 6.0')).toBeVisible();
+  await expect(app.control('group', 'Fasting: 5.6')).toBeVisible();
+  await expect(app.control('group', 'Other: 6.0')).toBeVisible();
   await expect(app.text('108 mg/dL')).toBeVisible();
 
   await app.reload();
