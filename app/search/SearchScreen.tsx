@@ -47,7 +47,7 @@ function useSearchIndex(today: Day, isAwaited: boolean): SearchIndex | undefined
     const job = new AbortController();
     async function work(): Promise<void> {
       try {
-        const pace = createPace(job.signal, () => undefined);
+        const pace = createPace(job.signal);
         setReady({ records, today, index: await runSteps(indexRecords(records, today), pace) });
       } catch (error) {
         if (!job.signal.aborted) notifyError('searching', error, 'Could not search.');
