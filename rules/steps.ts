@@ -2,6 +2,7 @@
 export type Steps<Result> = Generator<number | void, Result, void>;
 
 const ITEMS_PER_STEP = 200;
+const FEW_CHUNKS = 6;
 
 /** Runs steps without a pause. */
 export function finish<Result>(steps: Steps<Result>): Result {
@@ -31,6 +32,14 @@ export function* eachChunk<Item>(
     yield i / items.length;
     visit(items.slice(i, i + size));
   }
+}
+
+/** For work that looks through a whole table each time, where more chunks would cost too much. */
+export function inFewChunks<Item>(
+  items: readonly Item[],
+  visit: (chunk: Item[]) => void,
+): Steps<void> {
+  return eachChunk(items, Math.max(ITEMS_PER_STEP, Math.ceil(items.length / FEW_CHUNKS)), visit);
 }
 
 /** Runs steps as the part of a longer job that lies between two fractions. */

@@ -136,6 +136,6 @@ export function* checkBackup(file: unknown, zone: string): Steps<CheckedBackup> 
     exportedAt,
     fileEntries,
     wasLocked,
-    records: own ? records : foldLinkedReminders(records),
+    records: own ? records : yield* foldLinkedReminders(records),
   };
 }

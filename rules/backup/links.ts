@@ -6,6 +6,7 @@ import { MAX_ALERT_LEAD_MINUTES, type PlannerItem } from '@/rules/planner/schema
 import type { Records } from '@/rules/records/records';
 import type { Reminder } from '@/rules/reminders/schema';
 import { slotsBetween } from '@/rules/reminders/slots';
+import type { Steps } from '@/rules/steps';
 import { LAST_DAY } from '@/rules/time/days';
 import { atClock, clockOf, dayOf, LAST_TIME, minutesBetween } from '@/rules/time/localTime';
 
@@ -57,12 +58,13 @@ function withOwnAlert(
 }
 
 /** Makes a linked reminder its item's own alert. One that would ring at other times stays as it is. */
-export function foldLinkedReminders(records: Records): Records {
+export function* foldLinkedReminders(records: Records): Steps<Records> {
   const folded: PlannerItem[] = [];
   const spent: string[] = [];
   for (const [id, items] of groupBy(records.plannerItems.all(), (item) => item.reminderId)) {
     const reminder = id !== null && records.reminders.get(id);
     if (!reminder) continue;
+    yield;
     const alerting = items.flatMap((item) => withOwnAlert(records, item, reminder) ?? []);
     if (alerting.length < items.length) continue;
     folded.push(...alerting);

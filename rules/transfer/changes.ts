@@ -5,7 +5,7 @@ import { type AnyRow, COLLECTION_NAMES, type CollectionName } from '@/rules/reco
 import { changedCollections, checkAhead, type Records, tableOf } from '@/rules/records/records';
 import { deleteRecords } from '@/rules/records/references';
 import { tickForReadings } from '@/rules/reminders/readings';
-import { eachChunk, eachInSteps, mapInSteps, type Steps } from '@/rules/steps';
+import { eachChunk, eachInSteps, inFewChunks, mapInSteps, type Steps } from '@/rules/steps';
 import { type Day, monthOf } from '@/rules/time/days';
 import { heldVersions, replaceItems } from '@/rules/transfer/ics/replace';
 import type { ImportPlan } from './importPlan';
@@ -79,9 +79,11 @@ export function* removeImported(
     rest = deleteRecords(rest, 'habitChecks', checks.map(rest.habitChecks.keyOf));
   }
   for (const name of COLLECTION_NAMES) {
-    rest = deleteRecords(rest, name, rowsOf(rows, name).map(tableOf(rest, name).keyOf));
-    yield;
+    yield* inFewChunks(rowsOf(rows, name), (chunk) => {
+      rest = deleteRecords(rest, name, chunk.map(tableOf(rest, name).keyOf));
+    });
   }
+  yield;
   const used = new Set(
     [...rest.expenses.all(), ...rest.refunds.all(), ...rest.bills.all()].map(
       (row) => row.categoryId,

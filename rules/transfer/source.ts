@@ -1,6 +1,6 @@
 import { ensureString } from 'ensure-string';
 import { Refusal } from '@/rules/refusal';
-import { type Steps, within } from '@/rules/steps';
+import { mapInSteps, type Steps, within } from '@/rules/steps';
 import { readSheet, type Sheet } from '@/rules/transfer/csv/sheet';
 import { isLoopExport, type LoopHabit, readLoopExport } from '@/rules/transfer/loop/files';
 import { isZip, readZip } from './zip';
@@ -18,6 +18,7 @@ export interface TableSource {
 }
 
 const START_LENGTH = 2000;
+const LINES_PER_STEP = 5000;
 const [TAB, LINE_FEED, RETURN, SPACE] = [9, 10, 13, 32];
 const READABLE = 'Daykeep reads calendars (.ics), CSV files and Loop Habit Tracker’s ZIP.';
 
@@ -35,14 +36,15 @@ const MISTAKES: [RegExp, string][] = [
 ];
 
 /** A fold may fall between the bytes of one letter, so those are undone before decoding. */
-function calendarText(bytes: Uint8Array): string {
+function* calendarText(bytes: Uint8Array): Steps<string> {
   const joined = new Uint8Array(bytes.length);
-  let [from, length] = [0, 0];
+  let [from, length, lines] = [0, 0, 0];
   function copyUpTo(end: number): void {
     joined.set(bytes.subarray(from, end), length);
     length += end - from;
   }
   for (let at = bytes.indexOf(LINE_FEED); at >= 0; at = bytes.indexOf(LINE_FEED, at + 1)) {
+    if (++lines % LINES_PER_STEP === 0) yield;
     const lineEnd = bytes[at - 1] === RETURN ? at - 1 : at;
     const isFold = bytes[at + 1] === SPACE || bytes[at + 1] === TAB;
     if (isFold && bytes[lineEnd - 1]! >= 0x80 && bytes[at + 2]! >= 0x80) {
@@ -56,7 +58,7 @@ function calendarText(bytes: Uint8Array): string {
 
 function* openText(bytes: Uint8Array, encoding?: string): Steps<Source> {
   if (/^\W*BEGIN:V(CALENDAR|EVENT|TODO)/im.test(ensureString(bytes.subarray(0, START_LENGTH))))
-    return { format: 'calendar', texts: [calendarText(bytes)] };
+    return { format: 'calendar', texts: [yield* calendarText(bytes)] };
   const text = ensureString(bytes, { encoding });
   const mistake = MISTAKES.find(([pattern]) => pattern.test(text.slice(0, START_LENGTH)));
   if (mistake) throw new Refusal(mistake[1]);
@@ -75,8 +77,10 @@ function* openZip(bytes: Uint8Array): Steps<Source> {
     const texts = files.map((file) => ({ path: file.path, text: ensureString(file.bytes) }));
     return { format: 'loop', habits: yield* within(0.5, 1, readLoopExport(texts)) };
   }
-  if (calendars.length > 0)
-    return { format: 'calendar', texts: calendars.map((file) => calendarText(file.bytes)) };
+  if (calendars.length > 0) {
+    const decoding = mapInSteps(calendars, (file) => calendarText(file.bytes));
+    return { format: 'calendar', texts: yield* within(0.5, 1, decoding) };
+  }
   if (files.length === 1) return yield* within(0.5, 1, openText(files[0]!.bytes));
   throw new Refusal(
     files.length > 1

@@ -5,7 +5,7 @@ import type { PlannerItem } from '@/rules/planner/schema';
 import { isPart, seriesIdOf, singleOf } from '@/rules/planner/series';
 import type { Records } from '@/rules/records/records';
 import { deleteRecords } from '@/rules/records/references';
-import type { Steps } from '@/rules/steps';
+import { inFewChunks, type Steps } from '@/rules/steps';
 import { dayOf } from '@/rules/time/localTime';
 
 /** The rows that the app holds of the same events, those that were split off here included. */
@@ -37,6 +37,7 @@ export function* replaceItems(
   const next = new Map(items.map((item) => [item.id, item]));
   const marks: OccurrenceMark[] = [];
   const [bySeries, byTitle] = [groupBy(items, seriesIdOf), groupBy(items, ({ title }) => title)];
+  yield;
   for (const settled of settledOccurrences(records, old).filter(isDated)) {
     yield;
     const slot = dayOf(settled.start);
@@ -53,12 +54,14 @@ export function* replaceItems(
       next.set(id, { ...settled, id });
     }
   }
+  let { plannerItems } = records;
+  yield* inFewChunks([...next.values()], (chunk) => (plannerItems = plannerItems.put(chunk)));
   yield;
   const ids = new Set(old.map(({ id }) => id));
   return deleteRecords(
     {
       ...records,
-      plannerItems: records.plannerItems.put([...next.values()]),
+      plannerItems,
       occurrenceMarks: records.occurrenceMarks
         .removeWhere(({ ownerId }) => ids.has(ownerId))
         .put(marks),
