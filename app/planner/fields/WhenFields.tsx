@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { TimesField } from '@/app/reminders/TimesField';
 import { Button } from '@/components/common/Button';
 import { useFormat } from '@/components/common/format';
+import { PressField } from '@/components/ui/form/FieldRow';
 import { DateField, TimeField } from '@/components/ui/form/fields';
 import { usePickDate } from '@/components/ui/sheets/usePickDate';
 import { USUAL_LENGTH_MINUTES } from '@/rules/planner/draft';
@@ -74,27 +75,22 @@ function EndField({
     if (endDay) onChoose({ endDay });
   }
   const dayText = lastDay === day ? 'Same day' : format.day(lastDay);
+  const dayButton = end && (
+    <Button label={dayText} spokenLabel={`End date: ${dayText}`} small onPress={pickLastDay} />
+  );
   return (
-    <TimeField
-      label="Ends"
-      value={clockOf(end ?? addMinutes(atClock(day, time), USUAL_LENGTH_MINUTES))}
-      text={end ? undefined : 'None'}
-      error={errors.end}
-      onChange={(endClock) => onChoose({ endClock })}
-      accessory={
-        end && (
-          <>
-            <Button
-              label={dayText}
-              spokenLabel={`End date: ${dayText}`}
-              small
-              onPress={pickLastDay}
-            />
-            {remove}
-          </>
-        )
-      }
-    />
+    <>
+      <TimeField
+        label="Ends"
+        value={clockOf(end ?? addMinutes(atClock(day, time), USUAL_LENGTH_MINUTES))}
+        text={end ? undefined : 'None'}
+        error={errors.end}
+        onChange={(endClock) => onChoose({ endClock })}
+        accessory={remove || dayButton}
+      />
+      {/* A narrow phone has no room for two buttons beside the time. */}
+      {remove && <PressField label="End date" text={dayText} onPress={pickLastDay} />}
+    </>
   );
 }
 
