@@ -4,7 +4,7 @@ import { Oxanium_500Medium } from '@expo-google-fonts/oxanium/500Medium';
 import { Oxanium_600SemiBold } from '@expo-google-fonts/oxanium/600SemiBold';
 import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
-import { type ReactNode, useEffect } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
@@ -24,10 +24,12 @@ import { Notices } from './Notices';
 /** The snapshot follows once the changes pause for this long, so that no tap waits for it. */
 const SNAPSHOT_DELAY_MS = 3000;
 
-/** Keeps the stores in step with the phone for as long as the app is on screen. */
-function useSession(): void {
+/** Keeps the stores in step with the phone for as long as the app is on screen. Gives true once open. */
+function useSession(): boolean {
+  const [isOpen, setOpen] = useState(false);
   useEffect(() => {
     const session = openSession();
+    void session.opened.then(() => setOpen(true));
     const stopClock = runClock();
     const stopWatchingDay = useClock.subscribe(({ day }, previous) => {
       if (day !== previous.day) void catchUp();
@@ -51,11 +53,12 @@ function useSession(): void {
       session.close();
     };
   }, []);
+  return isOpen;
 }
 
 /** The entry point calls `beginSession` before this is drawn. */
 export function App(): ReactNode {
-  useSession();
+  const isOpen = useSession();
   const status = useRecordsStore((state) => state.status);
   const [fontsLoaded, fontError] = useFonts({
     Oxanium_300Light,
@@ -63,7 +66,7 @@ export function App(): ReactNode {
     Oxanium_500Medium,
     Oxanium_600SemiBold,
   });
-  const ready = status !== 'loading' && (fontsLoaded || fontError !== null);
+  const ready = isOpen && status !== 'loading' && (fontsLoaded || fontError !== null);
 
   useEffect(() => {
     if (ready) void SplashScreen.hideAsync();

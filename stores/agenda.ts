@@ -3,7 +3,7 @@ import { moveOccurrence } from '@/rules/agenda/move';
 import type { Occurrence, OccurrenceState } from '@/rules/agenda/schema';
 import * as answers from '@/rules/alerts/answer';
 import { holdMilestones, newMilestones } from '@/rules/habits/milestones';
-import type { Change } from '@/rules/records/records';
+import type { Change, Records } from '@/rules/records/records';
 import { type TickWarning, tickWarning } from '@/rules/reminders/tickWarning';
 import { type Day, daysBetween } from '@/rules/time/days';
 import { clockOf, dayOf } from '@/rules/time/localTime';
@@ -13,10 +13,10 @@ import { currentMoment } from './clock';
 import { useLock } from './lock';
 import { notify } from './notices';
 import { ports } from './ports';
-import { commit, currentRecords } from './records';
+import { commit, currentRecords, type UndoText } from './records';
 
 /** Every tick passes here, from a screen or from an alert, so a milestone is celebrated once. */
-export async function commitTick(change: Change, undoText?: string): Promise<boolean> {
+export async function commitTick(change: Change, undoText?: UndoText): Promise<boolean> {
   let celebration: string | undefined;
   const saved = await commit((before, context) => {
     const after = change(before, context);
@@ -45,10 +45,13 @@ export function setOccurrenceState(
   undoText?: string,
 ): Promise<boolean> {
   if (state === 'done') ports().system.tap();
-  const warning = tickWarning(currentRecords(), occurrence, state, currentMoment());
   return commitTick(
     (records, context) => agenda.setOccurrenceState(records, occurrence, state, context),
-    undoText ?? (warning && describeWarning(warning)),
+    undoText ??
+      ((before) => {
+        const warning = tickWarning(before, occurrence, state, currentMoment());
+        return warning && describeWarning(warning);
+      }),
   );
 }
 
@@ -59,9 +62,12 @@ export function answerAlert(answer: answers.AlertAnswer): Promise<boolean> {
   });
 }
 
-function describeMove(occurrences: Occurrence[], day: Day | null): string {
+function describeMove(
+  { plannerItems, reminders }: Records,
+  occurrences: Occurrence[],
+  day: Day | null,
+): string {
   const { today } = currentMoment();
-  const { plannerItems, reminders } = currentRecords();
   const titles = occurrences.map(
     ({ source, id }) => (source === 'item' ? plannerItems : reminders).get(id)?.title,
   );
@@ -75,6 +81,6 @@ export function moveOccurrences(occurrences: Occurrence[], day: Day | null): Pro
   return commit(
     (records, context) =>
       occurrences.reduce((moved, each) => moveOccurrence(moved, each, day, context), records),
-    describeMove(occurrences, day),
+    (before) => describeMove(before, occurrences, day),
   );
 }

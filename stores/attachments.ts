@@ -1,7 +1,7 @@
 import type { PickedFile } from '@/ports/fileExchange';
 import { attachToSaved, type SavedOwner } from '@/rules/attachments/changes';
-import { targetsOf } from '@/rules/attachments/links';
-import { OWNER_KINDS, type Target } from '@/rules/attachments/schema';
+import { countAttached } from '@/rules/attachments/links';
+import { type Target } from '@/rules/attachments/schema';
 import type { CollectionName } from '@/rules/records/collections';
 import { keepFiles } from './files/newFiles';
 import { notify } from './notices';
@@ -34,8 +34,7 @@ export async function commitAttaching(
   );
 }
 
-/** For a row's paperclip. A kind of record that cannot have attachments has none. */
+/** For a row's paperclip. */
 export function useAttachmentCount({ kind, id }: { kind: CollectionName; id: string }): number {
-  const owns = OWNER_KINDS.find((each) => each === kind);
-  return useRecords((records) => (owns ? targetsOf(records, { kind: owns, id }).length : 0));
+  return useRecords((records) => countAttached(records, kind, id));
 }

@@ -9,7 +9,7 @@ import { exclusively } from './backup/disk';
 import { listDocumentFiles, removeStrayFiles } from './backup/documentFiles';
 import { currentMoment } from './clock';
 import { logError } from './errors/report';
-import { commit, currentRecords } from './records';
+import { checkTheDate, commit, readRecords } from './records';
 
 /**
  * Every deletion that the user asks for. All that it takes goes to Recently deleted, and a toast
@@ -21,9 +21,11 @@ export async function deleteRecord<Name extends CollectionName>(
   titleOf: (row: RowOf<Name>, records: Records) => string,
   rule: Change = (records) => deleteRecords(records, collection, [key]),
 ): Promise<boolean> {
-  const row = tableOf(currentRecords(), collection).get(key);
-  if (!row) return true;
-  const title = titleOf(row as RowOf<Name>, currentRecords());
+  const title = await readRecords((records) => {
+    const row = tableOf(records, collection).get(key);
+    return row && titleOf(row as RowOf<Name>, records);
+  });
+  if (title === undefined) return true;
   return commit(
     (records, context) =>
       keepDeleted(records, rule(records, context), { collection, key, title }, context),
@@ -32,13 +34,16 @@ export async function deleteRecord<Name extends CollectionName>(
 }
 
 export function putBack({ id, title }: Deletion): Promise<boolean> {
-  return commit((records, context) => returns.putBack(records, id, context), `${title} put back`);
+  return commit(
+    (records, context) => returns.putBack(records, id, context),
+    `${title} put back`,
+  ).finally(checkTheDate);
 }
 
 /** The entries go before their files. A file that stays is removed at the next launch. */
 export function deleteForGood(entries: readonly Deletion[]): Promise<boolean> {
   return exclusively(async () => {
-    const held = new Set(deletedDocuments(currentRecords()).map(({ localUri }) => localUri));
+    const held = new Set((await readRecords(deletedDocuments)).map(({ localUri }) => localUri));
     const saved = await commit((records) => ({
       ...records,
       deletions: records.deletions.removeRows(entries),
@@ -53,6 +58,6 @@ export function deleteForGood(entries: readonly Deletion[]): Promise<boolean> {
 }
 
 export async function deleteExpired(): Promise<void> {
-  const expired = expiredDeletions(currentRecords(), currentMoment());
+  const expired = await readRecords((records) => expiredDeletions(records, currentMoment()));
   if (expired.length > 0) await deleteForGood(expired);
 }

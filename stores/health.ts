@@ -17,7 +17,7 @@ import { deleteRecord } from './deleted';
 import { notifyError } from './errors/report';
 import { outgoingPath } from './files/wholeFiles';
 import { ports } from './ports';
-import { changeSettings, commit, currentRecords } from './records';
+import { changeSettings, commit, currentRecords, readRecords } from './records';
 import { showVitals, useChosenVitals } from './viewState/health';
 import { yieldToUi } from './yieldToUi';
 
@@ -28,7 +28,9 @@ export async function saveVital(
   asked?: ReminderOccurrence,
 ): Promise<boolean> {
   const { calendarDay: today } = currentMoment();
-  const view = settleView(currentRecords(), useChosenVitals.getState(), today);
+  const view = await readRecords((records) =>
+    settleView(records, useChosenVitals.getState(), today),
+  );
   const saved = await commit((records, { newId }) =>
     id
       ? changes.editVital(records, { ...fields, id })

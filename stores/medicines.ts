@@ -28,13 +28,15 @@ export function addStartedMedicine(
 export function takeDoses(doses: Occurrence[]): Promise<boolean> {
   ports().system.tap();
   const title = countOf(doses.length, 'medicine');
-  const early = doses[0] && tickWarning(currentRecords(), doses[0], 'done', currentMoment());
   return commit(
     (records, context) =>
       doses
         .filter(({ id, slot }) => !markOf(records, id, slot))
         .reduce((next, dose) => setOccurrenceState(next, dose, 'done', context), records),
-    early ? describeWarning({ ...early, title }) : `Took ${title}`,
+    (before) => {
+      const early = doses[0] && tickWarning(before, doses[0], 'done', currentMoment());
+      return early ? describeWarning({ ...early, title }) : `Took ${title}`;
+    },
   );
 }
 
@@ -53,13 +55,14 @@ export function correctMark(
 ): Promise<boolean> {
   return commit(
     (records, { now }) => changes.correctMark(records, occurrence, correction, now),
-    `${titleOf(occurrence.id)} corrected`,
+    () => `${titleOf(occurrence.id)} corrected`,
   );
 }
 
 export function changeStock(id: string, change: Omit<StockChange, 'day'>): Promise<boolean> {
   return commit(
     (records, { now }) => stock.changeStock(records, id, change, now),
-    change.kind === 'refill' ? `${titleOf(id)} refilled` : `Stock of ${titleOf(id)} corrected`,
+    () =>
+      change.kind === 'refill' ? `${titleOf(id)} refilled` : `Stock of ${titleOf(id)} corrected`,
   );
 }

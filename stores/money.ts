@@ -14,7 +14,7 @@ import { type Attached, commitAttaching } from './attachments';
 import { currentMoment } from './clock';
 import { deleteRecord } from './deleted';
 import { notify } from './notices';
-import { commit, currentRecords } from './records';
+import { commit, currentRecords, readRecords } from './records';
 import { showCategory, showMonth, useMoneyView } from './viewState/money';
 
 /** Money then shows what was saved, whichever month or category it was on. */
@@ -65,7 +65,7 @@ export async function saveExpense(
           .filter(Boolean)
           .join('. ')),
   );
-  const text = saved && !id && describeLimitAfter(details);
+  const text = saved && !id && (await readRecords(() => describeLimitAfter(details)));
   if (text) notify({ text });
   return saved;
 }

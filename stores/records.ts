@@ -13,6 +13,7 @@ import {
   withSettings,
 } from '@/rules/records/records';
 import { undoChange } from '@/rules/records/undo';
+import { Unread, whenRead } from '@/rules/records/unread';
 import * as wrongClock from '@/rules/records/wrongClock';
 import { messageOf, Refusal } from '@/rules/refusal';
 import type { DeviceState, Settings } from '@/rules/settings/schema';
@@ -21,7 +22,8 @@ import { Bug } from './errors/diagnose';
 import { explainError, logError, notifyError } from './errors/report';
 import { type Notice, notify, withdrawUndo } from './notices';
 import { ports } from './ports';
-import { RecordKeeper } from './saving/recordKeeper';
+import { PARTS_AT_ONCE } from './saving/readStored';
+import { type PartFilter, RecordKeeper } from './saving/recordKeeper';
 import { createSerialQueue } from './serialQueue';
 
 const UNREADABLE = 'Daykeep could not read your records. Nothing has been changed or deleted.';
@@ -30,8 +32,12 @@ const NOT_SAVED = 'Could not save, so nothing was changed.';
 /** A toast can outlast its seconds while the app is in the background. */
 const UNDO_LASTS_MS = 5 * MINUTE_MS;
 
+const NOTE_TIME_EVERY_MS = 15 * MINUTE_MS;
+
 /** Gives null once a change can no longer be taken back. */
 type Revert = (current: Records) => Records | null;
+
+export type UndoText = string | ((before: Records) => string | undefined);
 
 interface RecordsState {
   status: 'loading' | 'ready' | 'unreadable';
@@ -46,6 +52,12 @@ export const useRecordsStore = create<RecordsState>(() => ({
   records: firstRecords(currentRegion()),
 }));
 
+/** Whether every part has been read. Until then, the records can throw `Unread`. */
+export const useAreRecordsWhole = create(() => false);
+
+/** Whether this session has met records dated ahead of the clock, which is too slow to ask often. */
+export const useIsDateSuspect = create(() => false);
+
 useRecordsStore.subscribe(({ records }) => setDayEnd(records.settings.dayEndsAt));
 
 const inTurn = createSerialQueue();
@@ -53,6 +65,7 @@ let keeper: RecordKeeper | undefined;
 /** The Undo that was last shown. */
 let offer: { undo(): Promise<boolean>; revert: Revert } | undefined;
 let timesReplaced = 0;
+let timeNotedAt = -Infinity;
 
 /** Where the hooks below read the records. The navigators give each screen its own. */
 export const ShownRecords =
@@ -67,48 +80,83 @@ export function useAllRecords(): Records {
   return useRecords((records) => records);
 }
 
+/** Only Today shows before the records are whole, so its handlers and the stores use `readRecords`. */
 export function currentRecords(): Records {
   return useRecordsStore.getState().records;
+}
+
+/** Derives something from the records, after reading whatever parts that takes. */
+export function readRecords<Value>(derive: (records: Records) => Value): Promise<Value> {
+  return whenRead(() => derive(currentRecords()));
 }
 
 export function areRecordsReady(): boolean {
   return useRecordsStore.getState().status === 'ready';
 }
 
-/** `vetEmpty` throws when an empty storage cannot be a new install. */
-export function loadRecords(vetEmpty?: () => Promise<void>): Promise<void> {
+/** Nothing can be changed from here on, until the records are loaded again or replaced. */
+function markUnreadable(error: unknown): void {
+  logError('loading', error);
+  useRecordsStore.setState({ status: 'unreadable', problem: messageOf(error, UNREADABLE) });
+}
+
+function publishAnew(records: Records): void {
+  useAreRecordsWhole.setState(keeper?.reader?.isDone ?? true);
+  useRecordsStore.setState({ status: 'ready', problem: null, records });
+}
+
+/**
+ * `vetEmpty` throws when an empty storage cannot be a new install. Given `isWanted`, the other
+ * parts stay in storage until they are asked for.
+ */
+export function loadRecords(vetEmpty?: () => Promise<void>, isWanted?: PartFilter): Promise<void> {
   return inTurn(async () => {
     withdrawOffer();
-    keeper = new RecordKeeper(ports().storage);
+    timeNotedAt = -Infinity;
+    const loading = (keeper = new RecordKeeper(ports().storage, (error) => {
+      if (keeper !== loading) return;
+      // As after a failed load, the next save replaces all that is stored.
+      keeper = new RecordKeeper(ports().storage);
+      markUnreadable(error);
+    }));
     try {
-      const stored = await keeper.load();
+      const stored = await loading.load(isWanted);
       if (!stored) await vetEmpty?.();
-      useRecordsStore.setState({
-        status: 'ready',
-        problem: null,
-        records: stored ?? firstRecords(currentRegion()),
-      });
+      publishAnew(stored ?? firstRecords(currentRegion()));
     } catch (error) {
-      logError('loading', error);
-      useRecordsStore.setState({ status: 'unreadable', problem: messageOf(error, UNREADABLE) });
+      markUnreadable(error);
     }
   });
 }
 
+/** Reads what is still in storage, in slices between which changes go first. Gives false on damage. */
+export async function readAllRecords(): Promise<boolean> {
+  while (areRecordsReady() && keeper?.reader?.isDone === false)
+    await inTurn(async () => keeper?.reader?.readRest(PARTS_AT_ONCE)).catch((error) =>
+      logError('loading', error),
+    );
+  if (areRecordsReady()) useAreRecordsWhole.setState(true);
+  return areRecordsReady();
+}
+
 /** Saves first and publishes afterwards, so that memory never holds what the disk does not. */
-function saveInTurn(nextRecords: (state: RecordsState) => Records): Promise<void> {
-  return inTurn(async () => {
-    const state = useRecordsStore.getState();
-    let records: Records;
+function saveInTurn(nextRecords: (records: Records) => Records): Promise<void> {
+  function attempt(records: Records): Records {
+    if (!areRecordsReady()) throw new Refusal(UNREADABLE);
     try {
-      records = nextRecords(state);
+      return nextRecords(records);
     } catch (error) {
-      throw error instanceof Refusal ? error : new Bug('A rule failed.', { cause: error });
+      if (error instanceof Refusal || error instanceof Unread) throw error;
+      throw new Bug('A rule failed.', { cause: error });
     }
-    if (records === state.records) return;
-    if (!keeper) throw new Refusal(UNREADABLE);
-    await keeper.save(records);
-    useRecordsStore.setState({ status: 'ready', problem: null, records });
+  }
+  return inTurn(async () => {
+    const saver = keeper;
+    const records = await readRecords(attempt);
+    if (records === currentRecords()) return;
+    if (!saver || !areRecordsReady()) throw new Refusal(UNREADABLE);
+    await saver.save(records);
+    useRecordsStore.setState({ records });
   });
 }
 
@@ -126,8 +174,7 @@ async function reported(saving: Promise<unknown>): Promise<boolean> {
 /** Gives the way back, unless the change wrote no rows. */
 async function applyChange(change: Change): Promise<Revert | undefined> {
   let revert: Revert | undefined;
-  await saveInTurn(({ status, records }) => {
-    if (status !== 'ready') throw new Refusal(UNREADABLE);
+  await saveInTurn((records) => {
     const now = currentMoment();
     const before = wrongClock.followClock(records, now);
     const after = change(before, { now, newId: ports().system.newId });
@@ -143,8 +190,12 @@ async function applyChange(change: Change): Promise<Revert | undefined> {
       BACKED_UP_COLLECTIONS.some((name) => after[name] !== records[name]);
     return outdatesBackup ? withDevice(after, { unbackedSince: now.today }) : after;
   });
-  if (offer && revert && !offer.revert(currentRecords())) withdrawOffer();
+  if (offer && revert) await readRecords(reviewOffer).catch((error) => logError('undoing', error));
   return revert;
+}
+
+function reviewOffer(records: Records): void {
+  if (offer && !offer.revert(records)) withdrawOffer();
 }
 
 function withdrawOffer(): void {
@@ -178,13 +229,17 @@ function offerUndo(notice: Notice, revert: Revert): void {
 
 /**
  * The one way to change records. Gives false, after telling the user, when nothing was saved.
- * `undoText` is shown with an Undo button. A function gives it once the change is made.
+ * `undoText` is shown with an Undo button. A function gives it once the change is made, from the
+ * records as they were before.
  */
-export function commit(change: Change, undoText?: string | (() => string)): Promise<boolean> {
+export function commit(change: Change, undoText?: UndoText): Promise<boolean> {
+  let before: Records;
   return reported(
-    applyChange(change).then((revert) => {
-      if (revert && undoText)
-        offerUndo({ text: typeof undoText === 'string' ? undoText : undoText() }, revert);
+    applyChange((records, context) => change((before = records), context)).then(async (revert) => {
+      if (!revert) return;
+      const text =
+        typeof undoText === 'function' ? await whenRead(() => undoText(before)) : undoText;
+      if (text) offerUndo({ text }, revert);
     }),
   );
 }
@@ -194,7 +249,9 @@ export function commit(change: Change, undoText?: string | (() => string)): Prom
  * stores freshly migrated records. It is tried again by the next change, so a failure needs no word.
  */
 export async function noteTheTime(): Promise<void> {
-  if (isBlank(currentRecords())) return;
+  const sinceNoted = Date.now() - timeNotedAt;
+  if (isBlank(currentRecords()) || (sinceNoted >= 0 && sinceNoted < NOTE_TIME_EVERY_MS)) return;
+  timeNotedAt = Date.now();
   await applyChange((records) => withDevice(records, {})).catch((error) =>
     logError('saving', error),
   );
@@ -204,7 +261,22 @@ export async function noteTheTime(): Promise<void> {
 export function replaceRecords(records: Records): Promise<boolean> {
   timesReplaced++;
   withdrawOffer();
-  return reported(saveInTurn(() => records));
+  return reported(
+    inTurn(async () => {
+      // Whatever still holds the old records must not find their keys gone.
+      await keeper?.reader?.readRest().catch((error) => logError('loading', error));
+      if (!keeper) throw new Refusal(UNREADABLE);
+      await keeper.save(records);
+      publishAnew(records);
+      await checkTheDate();
+    }),
+  );
+}
+
+/** Only a change of the clock, or records from another time, can put the date in doubt. */
+export async function checkTheDate(): Promise<void> {
+  const inDoubt = readRecords((records) => wrongClock.isDateInDoubt(records, currentMoment()));
+  if (await inDoubt.catch((error) => logError('loading', error))) useIsDateSuspect.setState(true);
 }
 
 export function changeSettings(changes: Partial<Settings>): Promise<boolean> {

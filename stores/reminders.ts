@@ -7,7 +7,7 @@ import type { LocalTime } from '@/rules/time/localTime';
 import { alertWording } from './alerts/wording';
 import { type Attached, commitAttaching } from './attachments';
 import { deleteRecord } from './deleted';
-import { commit, currentRecords } from './records';
+import { commit } from './records';
 
 export function saveReminder(
   draft: ReminderDraft,
@@ -33,10 +33,12 @@ export function saveKeepingPastTitle(
 }
 
 export function setReminderActive(id: string, active: boolean): Promise<boolean> {
-  const { title, dose } = currentRecords().reminders.get(id) ?? {};
   return commit(
     (records, { now }) => changes.setReminderActive(records, id, active, now),
-    active ? undefined : `${title} ${dose ? 'stopped' : 'paused'}`,
+    ({ reminders }) => {
+      const { title, dose } = reminders.get(id) ?? {};
+      return active ? undefined : `${title} ${dose ? 'stopped' : 'paused'}`;
+    },
   );
 }
 

@@ -13,12 +13,23 @@ import { deleteExpired } from './deleted';
 import { beginErrorLog } from './errors/errorLog';
 import { logError } from './errors/report';
 import { sweepLeftovers } from './files/sweep';
+import { readForToday } from './firstReading';
 import { storeArrivedMilestones } from './habits';
 import { withLockExemptions } from './lock';
 import { logRegularIncome } from './money';
 import { connectPorts, ports } from './ports';
-import { areRecordsReady, currentRecords, noteTheTime, useRecordsStore } from './records';
+import {
+  areRecordsReady,
+  checkTheDate,
+  noteTheTime,
+  readAllRecords,
+  readRecords,
+  useAreRecordsWhole,
+  useIsDateSuspect,
+  useRecordsStore,
+} from './records';
 import { useTappedAlert } from './viewState/tappedAlert';
+import { yieldToUi } from './yieldToUi';
 
 const ALERT_INPUTS: (keyof Records)[] = [
   'settings',
@@ -34,6 +45,8 @@ export function beginSession(given: Ports): void {
   beginErrorLog();
   beginAlertSession();
   useRecordsStore.setState(useRecordsStore.getInitialState());
+  useAreRecordsWhole.setState(false);
+  useIsDateSuspect.setState(false);
   loading = undefined;
 }
 
@@ -46,18 +59,33 @@ async function ensureLoaded(): Promise<boolean> {
   return areRecordsReady();
 }
 
+/** Work that comes upon a damaged part is done again, once the storage has been examined as at launch. */
+async function withRecords(work: () => Promise<void>): Promise<void> {
+  if (await ensureLoaded()) {
+    await work().catch((error) => {
+      if (areRecordsReady()) throw error;
+      logError('loading', error);
+    });
+    if (!areRecordsReady() && (await ensureLoaded())) await work();
+  }
+}
+
 /** Brings the app up to date: at launch, on each return to the foreground, and at midnight. */
-export async function catchUp(): Promise<void> {
+export function catchUp(): Promise<void> {
   refreshClock();
-  if (!(await ensureLoaded())) return;
-  await noteTheTime();
-  await payAutomaticBills();
-  await storeArrivedMilestones();
-  await logRegularIncome();
-  await resyncAlerts();
-  await deleteExpired();
-  await keepDailySnapshot();
-  await keepDailyCopy();
+  return withRecords(async () => {
+    // The one change that the alerts wait for. Like any other, it first follows a corrected clock.
+    await payAutomaticBills();
+    const [, isWhole] = await Promise.all([resyncAlerts(), readAllRecords()]);
+    if (!isWhole) return;
+    await noteTheTime();
+    await checkTheDate();
+    await storeArrivedMilestones();
+    await logRegularIncome();
+    await deleteExpired();
+    await keepDailySnapshot();
+    await keepDailyCopy();
+  });
 }
 
 /** Resolves once the press is saved and the alerts follow, since Android may then end the process. */
@@ -65,16 +93,30 @@ export async function handleAlertAnswer(answer: AlertAnswer): Promise<void> {
   refreshClock();
   const { action, occurrence } = answer;
   if (action === 'open') return useTappedAlert.setState({ occurrence, isDone: false });
-  await ensureLoaded();
-  if (action === 'done' && doneAsks(currentRecords(), occurrence))
-    return useTappedAlert.setState({ occurrence, isDone: true });
-  if (!(await answerAlert(answer))) throw new Error('The answer to an alert was not saved.');
-  await resyncAlerts();
-  await keepDailySnapshot({ briefly: true });
+  let isHandled = false;
+  await withRecords(async () => {
+    if (action === 'done' && (await readRecords((records) => doneAsks(records, occurrence)))) {
+      isHandled = true;
+      return useTappedAlert.setState({ occurrence, isDone: true });
+    }
+    isHandled ||= await answerAlert(answer);
+    if (!isHandled) return;
+    await resyncAlerts();
+    await keepDailySnapshot({ briefly: true });
+  });
+  if (!isHandled) throw new Error('The answer to an alert was not saved.');
 }
 
-/** Starts what runs while the app is on screen. `ready` resolves when the launch's work is done. */
-export function openSession(): { ready: Promise<void>; close(): void } {
+interface Session {
+  /** Resolves when Today, or else Recovery, can be drawn. */
+  opened: Promise<void>;
+  /** Resolves when the launch's work is done. */
+  ready: Promise<void>;
+  close(): void;
+}
+
+/** Starts what runs while the app is on screen. */
+export function openSession(): Session {
   // Here and not in `beginSession`, which also runs for a button pressed with the app closed.
   rearmAllAlerts();
   const stopListening = ports().scheduler.onAction(handleAlertAnswer);
@@ -86,9 +128,13 @@ export function openSession(): { ready: Promise<void>; close(): void } {
       void syncAlerts({ ask: true });
     }
   });
+  refreshClock();
+  const opened = withRecords(readForToday);
   return {
+    opened,
     ready: Promise.all([
-      catchUp(),
+      // Today is drawn first.
+      opened.then(() => (areRecordsReady() ? yieldToUi().then(catchUp) : undefined)),
       // Leftovers that cannot be swept now are tried again at the next launch.
       sweepLeftovers().catch((error) => logError('tidying up', error)),
     ]).then(() => undefined),

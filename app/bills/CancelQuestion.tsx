@@ -12,7 +12,7 @@ import type { Records } from '@/rules/records/records';
 import type { Moment } from '@/rules/time/moment';
 import { joinDetails } from '@/rules/words';
 import { cancelMembership, keepMembership } from '@/stores/bills';
-import { currentRecords } from '@/stores/records';
+import { readRecords } from '@/stores/records';
 
 /** "Free trial ends 15 Jan". */
 export function describeDeadline(
@@ -27,7 +27,7 @@ export function describeDeadline(
 
 /** A late answer finds payments that the app has logged, which only the user can vouch for. */
 async function cancel(bill: Undecided, { money }: Format): Promise<void> {
-  const logged = totalOf(chargesSinceDeadline(currentRecords(), bill));
+  const logged = totalOf(await readRecords((records) => chargesSinceDeadline(records, bill)));
   const inTime =
     logged === 0 ||
     (await chooseOption(`Did ${bill.name} charge you ${money(logged)}?`, [

@@ -17,7 +17,7 @@ import { amountText } from '@/rules/money/drafts';
 import type { Day } from '@/rules/time/days';
 import { setOccurrenceState } from '@/stores/agenda';
 import { payBill } from '@/stores/bills';
-import { currentRecords, useAllRecords } from '@/stores/records';
+import { currentRecords, readRecords, useAllRecords } from '@/stores/records';
 
 function PaymentSheet({ bill, due, close }: { bill: Bill; due: Day; close(): void }): ReactNode {
   const format = useFormat();
@@ -59,10 +59,10 @@ export function askToMarkPaid(bill: Bill, due = bill.nextDue): Promise<void> {
 }
 
 /** What a row's tick does. A bill whose amount is in doubt asks for it first. */
-export function tickOrAsk(occurrence: Occurrence, checked: boolean): Promise<unknown> {
+export async function tickOrAsk(occurrence: Occurrence, checked: boolean): Promise<unknown> {
   const { source, id, slot } = occurrence;
   const bill = checked && source === 'bill' && currentRecords().bills.get(id);
-  return bill && asksForAmount(currentRecords(), occurrence)
+  return bill && (await readRecords((records) => asksForAmount(records, occurrence)))
     ? askToMarkPaid(bill, slot)
     : setOccurrenceState(occurrence, checked ? 'done' : 'open');
 }

@@ -8,9 +8,16 @@ import {
   useLayoutEffect,
   useState,
 } from 'react';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 import { createStore } from 'zustand';
+import { useTheme } from '@/components/common/theme';
 import { TakesToasts } from '@/components/ui/Toasts';
-import { currentRecords, ShownRecords, useRecordsStore } from '@/stores/records';
+import {
+  currentRecords,
+  ShownRecords,
+  useAreRecordsWhole,
+  useRecordsStore,
+} from '@/stores/records';
 import type { Routes } from './routes';
 
 type StackNavigation = NativeStackNavigationProp<Routes>;
@@ -40,7 +47,18 @@ function RecordsWhileInFront({ children }: PropsWithChildren): ReactNode {
   );
 }
 
+/** Today shows while the older records are still being read. Any other screen waits for them. */
+function OnceWhole({ children }: PropsWithChildren): ReactNode {
+  const { ink } = useTheme();
+  if (useAreRecordsWhole()) return children;
+  return <ActivityIndicator aria-label="Opening" color={ink} style={StyleSheet.absoluteFill} />;
+}
+
 /** For every navigator: a screen out of sight keeps its records, so a change redraws one screen. */
-export function screenLayout({ children }: PropsWithChildren): ReactElement {
-  return <RecordsWhileInFront>{children}</RecordsWhileInFront>;
+export function screenLayout({
+  route,
+  children,
+}: PropsWithChildren<{ route: { name: string } }>): ReactElement {
+  const screen = <RecordsWhileInFront>{children}</RecordsWhileInFront>;
+  return ['Tabs', 'Today'].includes(route.name) ? screen : <OnceWhole>{screen}</OnceWhole>;
 }

@@ -6,12 +6,16 @@ import { confirm } from '@/components/ui/sheets/confirm';
 import { isDateInDoubt } from '@/rules/records/wrongClock';
 import { formatDay } from '@/rules/time/wording';
 import { useNow } from '@/stores/clock';
-import { confirmDate, useAllRecords } from '@/stores/records';
+import { confirmDate, useAllRecords, useIsDateSuspect } from '@/stores/records';
 
 /** Only the user knows whether the clock is wrong now, or was wrong before. */
 export function DateDoubtBanner(): ReactNode {
   const [records, now] = [useAllRecords(), useNow()];
-  const inDoubt = useMemo(() => isDateInDoubt(records, now), [records, now]);
+  const isSuspect = useIsDateSuspect();
+  const inDoubt = useMemo(
+    () => isSuspect && isDateInDoubt(records, now),
+    [isSuspect, records, now],
+  );
   const date = formatDay(now.today, 'long');
 
   async function ask(): Promise<void> {

@@ -116,7 +116,7 @@ export function todayAgenda(records: Records, now: Moment): TodayAgenda {
     bills: billsDueSoon(records, now),
     tomorrow: scheduleOf(addDays(today, 1)).filter((entry) => !isRoutine(records, entry)),
     undated: records.plannerItems
-      .batches()
+      .batchesOutsideMonths()
       .flatMap(undatedIn)
       .filter(({ done, doneAt = FIRST_TIME }) => !done || doneAt >= atClock(today, dayEnd)),
   };

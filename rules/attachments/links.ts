@@ -2,10 +2,17 @@ import type { StoredDocument } from '@/rules/documents/schema';
 import { groupBy } from '@/rules/groupBy';
 import type { LabSummary } from '@/rules/health/schema';
 import { memoize } from '@/rules/memoize';
-import { collectionOf } from '@/rules/records/collections';
+import { type CollectionName, collectionOf } from '@/rules/records/collections';
 import { type Records, tableOf } from '@/rules/records/records';
 import type { Table } from '@/rules/records/table';
-import { type Attachment, attachmentKey, keyOf, type Owner, type Target } from './schema';
+import {
+  type Attachment,
+  attachmentKey,
+  keyOf,
+  type Owner,
+  OWNER_KINDS,
+  type Target,
+} from './schema';
 
 function ownerOf({ ownerKind, ownerId }: Attachment): Owner {
   return { kind: ownerKind, id: ownerId };
@@ -25,21 +32,34 @@ function ownLink({ id, documentId }: LabSummary): Attachment[] {
   return [linkBetween({ kind: 'labSummaries', id }, { kind: 'documents', id: documentId })];
 }
 
-const indexes = memoize((attachments: Table<Attachment>) =>
+function distinct(links: Attachment[]): Attachment[] {
+  return [...new Map(links.map((link) => [attachmentKey(link), link])).values()];
+}
+
+const linksByOwner = memoize((attachments: Table<Attachment>) =>
+  groupBy(attachments.all(), (link) => keyOf(ownerOf(link))),
+);
+
+const linksByTarget = memoize((attachments: Table<Attachment>) =>
   memoize((labs: Table<LabSummary>) => {
-    const all = labs.all().flatMap(ownLink).concat(attachments.all());
-    const links = [...new Map(all.map((link) => [attachmentKey(link), link])).values()];
-    return {
-      byOwner: groupBy(links, (link) => keyOf(ownerOf(link))),
-      byTarget: groupBy(links, (link) => keyOf(targetOf(link))),
-    };
+    const links = distinct(labs.all().flatMap(ownLink).concat(attachments.all()));
+    return groupBy(links, (link) => keyOf(targetOf(link)));
   }),
 );
 
 /** What is attached to a record, in the order in which it was attached. */
 export function targetsOf(records: Records, owner: Owner): Target[] {
-  const links = indexes(records.attachments)(records.labSummaries).byOwner.get(keyOf(owner));
-  return (links ?? []).map(targetOf).filter(({ kind, id }) => records[kind].get(id));
+  const lab = owner.kind === 'labSummaries' && records.labSummaries.get(owner.id);
+  const links = linksByOwner(records.attachments).get(keyOf(owner)) ?? [];
+  return (lab ? distinct([...ownLink(lab), ...links]) : links)
+    .map(targetOf)
+    .filter(({ kind, id }) => records[kind].get(id));
+}
+
+/** A kind of record that cannot have attachments has none. */
+export function countAttached(records: Records, name: CollectionName, id: string): number {
+  const kind = OWNER_KINDS.find((each) => each === name);
+  return kind ? targetsOf(records, { kind, id }).length : 0;
 }
 
 export function documentsOf(records: Records, owner: Owner): StoredDocument[] {
@@ -49,7 +69,7 @@ export function documentsOf(records: Records, owner: Owner): StoredDocument[] {
 }
 
 export function linksTo(records: Records, target: Target): Attachment[] {
-  return indexes(records.attachments)(records.labSummaries).byTarget.get(keyOf(target)) ?? [];
+  return linksByTarget(records.attachments)(records.labSummaries).get(keyOf(target)) ?? [];
 }
 
 /** The records that something is attached to. A repeating item counts once, by its newest row. */

@@ -17,7 +17,7 @@ export function countRows(records: Records): number {
 
 /** Categories do not count, since a new install has them. */
 export function isBlank(records: Records): boolean {
-  return countRows(records) === records.categories.size;
+  return COLLECTION_NAMES.every((name) => name === 'categories' || records[name].isEmpty);
 }
 
 /** Dismissing the line keeps it away for as long again. */

@@ -2,18 +2,18 @@ import { migrate, SCHEMA_VERSION, type StoredData } from '@/rules/migrations/mig
 import { type AnyRow, type CollectionName, collectionOf } from '@/rules/records/collections';
 import type { Loose } from '@/rules/records/parse';
 import { buildRecords, emptyTable, type Records } from '@/rules/records/records';
-import { Table } from '@/rules/records/table';
+import { type Part, Table } from '@/rules/records/table';
 import { Refusal } from '@/rules/refusal';
 import type { Gap, Readable } from './gaps';
 
 type Singles = Pick<Records, 'settings' | 'device'>;
 
 /** Records as storage and snapshots hold them, in the format of `version`. */
-export interface StoredParts {
+export interface StoredParts<Rows = AnyRow[]> {
   version: number;
   settings: Loose;
   device: Loose;
-  tables: Partial<Record<CollectionName, Map<string, AnyRow[]>>>;
+  tables: Partial<Record<CollectionName, Map<string, Rows>>>;
 }
 
 export function checkStoredVersion(version: number): void {
@@ -28,15 +28,20 @@ function migrated(older: StoredData, version: number): Records {
   );
 }
 
+/** For parts that are in the present format. */
+export function recordsOfParts({ tables, settings, device }: StoredParts<Part<AnyRow>>): Records {
+  return buildRecords(
+    { settings, device } as Singles,
+    (name) => new Table(collectionOf(name).layout, tables[name]),
+  );
+}
+
 /** Gives records in the present format. A row that cannot be migrated leaves a gap in its part. */
 export function assemble({ version, tables, ...singles }: StoredParts, found: Gap[]): Readable {
   checkStoredVersion(version);
   const gaps = [...found];
-  if (version === SCHEMA_VERSION) {
-    const tableFor = (name: CollectionName): Table<AnyRow> =>
-      new Table(collectionOf(name).layout, tables[name]);
-    return { records: buildRecords(singles as Singles, tableFor), gaps };
-  }
+  if (version === SCHEMA_VERSION)
+    return { records: recordsOfParts({ version, tables, ...singles }), gaps };
   function migrateWith(keep: (gap: Gap, rows: AnyRow[]) => AnyRow[]): Readable {
     const lists = Object.entries(tables).map(([name, parts]) => [
       name,

@@ -1,17 +1,16 @@
 import type { AgendaEntry } from '@/rules/agenda/entry';
-import { groupBy } from '@/rules/groupBy';
-import { memoize } from '@/rules/memoize';
 import type { Records } from '@/rules/records/records';
+import { latestDay, reaches, Summary } from '@/rules/records/summary';
 import { addDays, type Day, later } from '@/rules/time/days';
 import type { Moment } from '@/rules/time/moment';
 import { isOverdue, owedBetween, unpaidDues } from './dueDates';
-import type { Bill, BillPayment } from './schema';
+import type { Bill } from './schema';
 import { byDueDate, paidEntries, unpaidEntry } from './source';
 
 export const SOON_DAYS = 7;
 
-const paymentsByDayPaid = memoize((payments: readonly BillPayment[]) =>
-  groupBy(payments, ({ paidOn }) => paidOn),
+export const lastPaidOn = new Summary('billPayments', (payments) =>
+  latestDay(payments, ({ paidOn }) => paidOn),
 );
 
 /** However far behind a bill is, its oldest unpaid date stands for the rest and never hides its next. */
@@ -28,9 +27,10 @@ export function awaitsAnswer({ bills }: Records, entry: AgendaEntry, from: Day):
 
 /** The bills that Today shows: those overdue or due within a week, and those just ticked or paid for today. */
 export function billsDueSoon(records: Records, { today }: Moment): AgendaEntry[] {
-  const paidToday = records.billPayments
-    .batches()
-    .flatMap((part) => paymentsByDayPaid(part).get(today) ?? []);
+  const paidToday = lastPaidOn
+    .batchesWhere(records, reaches(today))
+    .flat()
+    .filter(({ paidOn }) => paidOn === today);
   const horizon = addDays(today, SOON_DAYS);
   const tickedAhead = records.billPayments
     .batchesBetween(today, horizon)

@@ -111,7 +111,7 @@ export function asksForAmount(records: Records, { source, id, slot }: Occurrence
   const bill = source === 'bill' && records.bills.get(id);
   if (!bill || !isUnpaid(records, bill, slot)) return false;
   if (amountDue(bill, slot) !== bill.amountMinor) return true;
-  const [latest = bill] = paymentHistory(records.billPayments, id);
+  const latest = latestPayment(records.billPayments, id) ?? bill;
   return !bill.autoPay && (!!bill.amountVaries || latest.amountMinor !== bill.amountMinor);
 }
 
@@ -148,11 +148,22 @@ const paymentsByBill = memoize((payments: readonly BillPayment[]) =>
   groupBy(payments, ({ billId }) => billId),
 );
 
-/** The latest payment first. */
-export function paymentHistory(payments: Records['billPayments'], billId: string): BillPayment[] {
-  return payments
-    .batches()
-    .flatMap((part) => paymentsByBill(part).get(billId) ?? [])
+function latestFirst(batches: (readonly BillPayment[])[], billId: string): BillPayment[] {
+  return batches
+    .flatMap((batch) => paymentsByBill(batch).get(billId) ?? [])
     .sort((a, b) => compareText(a.due, b.due))
     .reverse();
+}
+
+/** The latest payment first. */
+export function paymentHistory(payments: Records['billPayments'], billId: string): BillPayment[] {
+  return latestFirst(payments.batches(), billId);
+}
+
+function latestPayment(payments: Records['billPayments'], billId: string): BillPayment | undefined {
+  for (const month of payments.months().toReversed()) {
+    const [latest] = latestFirst([payments.inMonth(month)], billId);
+    if (latest) return latest;
+  }
+  return undefined;
 }

@@ -1,11 +1,15 @@
 import { withoutSnoozes } from '@/rules/agenda/marks';
 import { unusedColor } from '@/rules/colors';
 import type { ChangeContext, Records } from '@/rules/records/records';
+import { scheduleAt } from '@/rules/recurrence/pastSchedules';
 import { Refusal } from '@/rules/refusal';
-import { addDays, type Day } from '@/rules/time/days';
+import { addDays, type Day, later } from '@/rules/time/days';
+import { atClock, START_OF_DAY } from '@/rules/time/localTime';
+import type { Moment } from '@/rules/time/moment';
 import { checkOn, hasHappened } from './checks';
 import type { HabitDraft } from './draft';
 import { isWeekly } from './kinds';
+import { rewindMilestones } from './milestones';
 import { nextOrder } from './order';
 import { setHabitAmount } from './recordDay';
 import { changedFrom, reschedule } from './reschedule';
@@ -69,4 +73,28 @@ export function unarchiveHabit(records: Records, id: string, today: Day): Record
   const habit = records.habits.get(id);
   if (!habit?.archived) return records;
   return withHabit(records, changedFrom(habit, { archived: false }, today));
+}
+
+function rewindHabit(records: Records, habit: Habit, { today }: Moment): Habit[] {
+  const then = scheduleAt(habit.pastSchedules, atClock(addDays(today, 1), START_OF_DAY));
+  const startsLater =
+    habit.schedule.anchor &&
+    habit.archived &&
+    !habit.schedule.count &&
+    habit.schedule.anchor > later(today, habit.createdAt);
+  if (!then)
+    return startsLater ? [{ ...habit, schedule: { ...habit.schedule, anchor: today } }] : [];
+  const { pastSchedules, isPaused, schedule = habit.schedule } = then;
+  const old = { ...habit, archived: isPaused, schedule, pastSchedules };
+  const moved = reschedule(records, old, habit.schedule, today);
+  const next = { ...records, habits: records.habits.put([moved]) };
+  return [
+    (habit.archived ? archiveHabit : unarchiveHabit)(next, habit.id, today).habits.get(habit.id)!,
+  ];
+}
+
+/** After a clock that was ahead: makes the habits' later changes again, as of now. */
+export function rewindHabits(records: Records, now: Moment): Records {
+  const rewound = records.habits.all().flatMap((habit) => rewindHabit(records, habit, now));
+  return rewindMilestones({ ...records, habits: records.habits.put(rewound) }, now.today);
 }

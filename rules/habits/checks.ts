@@ -1,6 +1,7 @@
 import { slotKey } from '@/rules/agenda/schema';
 import { memoize } from '@/rules/memoize';
 import type { Records } from '@/rules/records/records';
+import { latestDay, reaches, Summary } from '@/rules/records/summary';
 import {
   dateOf,
   type Day,
@@ -90,7 +91,7 @@ export function logBetween(records: Records, habitId: string, from: number, to: 
 
 const changedMonths = memoize((a: Checks) =>
   memoize((b: Checks) =>
-    [...a.months(), ...b.months()].filter((month) => a.inMonth(month) !== b.inMonth(month)),
+    [...a.months(), ...b.months()].filter((month) => a.parts.get(month) !== b.parts.get(month)),
   ),
 );
 
@@ -99,12 +100,38 @@ export function sameChecksUpTo(a: Checks, b: Checks, day: Day): boolean {
   return a === b || changedMonths(a)(b).every((month) => month > monthOf(day));
 }
 
+const creationDays = memoize((habits: Records['habits']) => {
+  const days = habits.all().map(({ id, createdAt }) => [id, createdAt] as const);
+  return { byId: new Map(days), asText: days.sort().join() };
+});
+
+/** Of the habits that a month has checks for from before they were created, the latest creation. */
+export const checkedBeforeCreation = new Summary(
+  'habitChecks',
+  (checks, { habits }) => {
+    const { byId } = creationDays(habits);
+    return latestDay(checks, ({ habitId, date }) => {
+      const created = byId.get(habitId) ?? LAST_DAY;
+      return date < created && created;
+    });
+  },
+  { name: 'habits', basis: ({ habits }) => creationDays(habits).asText },
+);
+
+/** Spares a new habit a look at all the years before it. */
+function mayHaveChecks(records: Records, habitId: string, month: Month): boolean {
+  const created = creationDays(records.habits).byId.get(habitId);
+  if (!created || month >= monthOf(created)) return true;
+  return reaches(created)(checkedBeforeCreation.of(records, month));
+}
+
 /** The day number on which a habit's history starts: its creation or its first check. */
 export function startOf(records: Records, { id, createdAt }: Habit): number {
   const created = toDayNumber(createdAt);
   const createdIn = monthOf(createdAt);
   for (const month of records.habitChecks.months()) {
     if (month > createdIn) break;
+    if (!mayHaveChecks(records, id, month)) continue;
     const index =
       logIn(records, id, month)?.marks.findIndex((mark) => mark > 0 && mark !== SKIPPED) ?? -1;
     if (index >= 0) return Math.min(created, monthStart(toMonthNumber(month)) + index);
@@ -120,7 +147,7 @@ export function lastDayWith(
   until = LAST_DAY,
 ): Day | undefined {
   for (const month of records.habitChecks.months().toReversed()) {
-    if (month > monthOf(until)) continue;
+    if (month > monthOf(until) || !mayHaveChecks(records, habitId, month)) continue;
     const lastDate = month === monthOf(until) ? dateOf(until) : 31;
     const index = logIn(records, habitId, month)?.marks.lastIndexOf(mark, lastDate - 1) ?? -1;
     if (index >= 0) return dayInMonth(month, index + 1);

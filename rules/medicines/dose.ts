@@ -17,7 +17,7 @@ const medicinesIn = memoize((reminders: readonly Reminder[]) => reminders.filter
 
 /** Stopped and finished ones too. */
 export function allMedicines({ reminders }: Records): Medicine[] {
-  return reminders.batches().flatMap(medicinesIn);
+  return reminders.batchesOutsideMonths().flatMap(medicinesIn);
 }
 
 /** What remains of a taper from `day` on, that day included. */

@@ -1,8 +1,6 @@
 import { DAY_MINUTES } from '@/constants/durations';
 import { MORNING_ALERT } from '@/rules/agenda/entry';
-import { marksByOwner, marksSince } from '@/rules/agenda/marks';
-import type { OccurrenceMark } from '@/rules/agenda/schema';
-import { memoize } from '@/rules/memoize';
+import { marksSince, marksSummary, quantityOf } from '@/rules/agenda/marks';
 import type { Records } from '@/rules/records/records';
 import { nextOpenSlots } from '@/rules/reminders/history';
 import type { Reminder } from '@/rules/reminders/schema';
@@ -15,6 +13,7 @@ import {
   endOfMonth,
   LAST_DAY,
   later,
+  type Month,
   monthOf,
 } from '@/rules/time/days';
 import {
@@ -54,17 +53,17 @@ function rounded(quantity: number): number {
   return Math.round(quantity * 1000) / 1000;
 }
 
-const totalOf = memoize((marks: OccurrenceMark[]) =>
-  marks.reduce((sum, { quantity = 0 }) => sum + quantity, 0),
-);
-
-function takenSince({ occurrenceMarks: marks }: Records, id: string, day: Day): number {
+function takenSince(records: Records, id: string, day: Day): number {
+  const marks = records.occurrenceMarks;
+  const takenIn = (month: Month): number =>
+    marksSummary.of(records, month).taken.find(([owner]) => owner === id)?.[1] ?? 0;
+  const first = monthOf(day);
   return marks
     .months()
-    .filter((month) => month > monthOf(day))
+    .filter((month) => month > first)
     .reduce(
-      (sum, month) => sum + totalOf(marksByOwner(marks.inMonth(month)).get(id) ?? []),
-      totalOf(marksSince(marks, id, day, endOfMonth(day))),
+      (sum, month) => sum + takenIn(month),
+      quantityOf(marksSince(marks, id, day, endOfMonth(day))),
     );
 }
 

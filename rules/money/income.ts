@@ -1,6 +1,7 @@
 import { anchorDayOf, type Cycle, oldestToLog, ruleOf } from '@/rules/bills/cycle';
 import type { ChangeContext, Records } from '@/rules/records/records';
 import { deleteRecords } from '@/rules/records/references';
+import { latestDay, reaches, Summary } from '@/rules/records/summary';
 import { occurrencesBetween } from '@/rules/recurrence/expand';
 import { isSameData } from '@/rules/sameData';
 import {
@@ -64,9 +65,17 @@ export function logRegularIncome(records: Records, { now, newId }: ChangeContext
   }, records);
 }
 
+export const lastPayday = new Summary('incomes', (incomes) =>
+  latestDay(incomes, ({ payday }) => payday),
+);
+
 /** After a clock that was ahead: the paydays that it logged are still to come. */
 export function rewindIncome(records: Records, { today }: Moment): Records {
-  const early = records.incomes.filter(({ payday = today }) => payday > today).map(({ id }) => id);
+  const early = lastPayday
+    .batchesWhere(records, reaches(today))
+    .flat()
+    .filter(({ payday = today }) => payday > today)
+    .map(({ id }) => id);
   const ahead = records.regularIncomes
     .filter(({ loggedUntil = today }) => loggedUntil > today)
     .map((regular) => ({ ...regular, loggedUntil: today }));

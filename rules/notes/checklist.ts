@@ -1,4 +1,5 @@
 import { memoize } from '@/rules/memoize';
+import { Summary } from '@/rules/records/summary';
 import type { Table } from '@/rules/records/table';
 import type { ChecklistItem, Note } from './schema';
 
@@ -95,6 +96,8 @@ const onTodayIn = memoize((notes: readonly Note[]) =>
   notes.filter(({ kind, onToday }) => onToday && kind === 'checklist'),
 );
 
+export const hasListOnToday = new Summary('notes', (notes) => onTodayIn(notes).length > 0);
+
 export function checklistsOnToday(notes: Table<Note>): Note[] {
-  return notes.batches().flatMap(onTodayIn);
+  return hasListOnToday.batchesWhere({ notes }, Boolean).flatMap(onTodayIn);
 }

@@ -24,7 +24,7 @@ const pausesIn = memoize((items: readonly PlannerItem[]) =>
 );
 
 const pausesByKey = memoize((items: Records['plannerItems']) =>
-  groupBy(items.batches().flatMap(pausesIn), ({ key }) => key),
+  groupBy(items.batchesOutsideMonths().flatMap(pausesIn), ({ key }) => key),
 );
 
 function eventsPausing(records: Records, { source, id }: Paused): DatedItem[] {

@@ -1,8 +1,9 @@
 import type { AgendaEntry } from '@/rules/agenda/entry';
 import { memoize } from '@/rules/memoize';
 import type { Records } from '@/rules/records/records';
+import { latestDay, reaches, Summary } from '@/rules/records/summary';
 import { previousOccurrences } from '@/rules/recurrence/expand';
-import { addDays, type Day, daysBetween, later } from '@/rules/time/days';
+import { addDays, type Day, daysBetween, LAST_DAY } from '@/rules/time/days';
 import { dayOf, FIRST_TIME } from '@/rules/time/localTime';
 import { type Moment, timestampOf } from '@/rules/time/moment';
 import { toLocalTime } from '@/rules/time/zones';
@@ -19,14 +20,18 @@ import type { PlannerItem } from './schema';
 import { isPart, type Part, seriesIdOf, timesOf } from './series';
 import { hasTickedStep } from './steps';
 
-const tasksIn = memoize((items: readonly PlannerItem[]) => {
-  const all = items.filter(isDated).filter((item) => item.type === 'task');
-  return {
-    all,
-    open: all.filter((task) => task.recurrence !== null || !task.done),
-    lastDoneOn: dayOf(all.map((task) => task.doneAt ?? FIRST_TIME).reduce(later, FIRST_TIME)),
-  };
-});
+/** The day on which a task was dealt with. One that is open, or repeats, never was. */
+function settledOn({ recurrence, done, skipped, doneAt = FIRST_TIME }: PlannerItem): Day {
+  return !recurrence && (done || skipped) ? dayOf(doneAt) : LAST_DAY;
+}
+
+const tasksIn = memoize((items: readonly PlannerItem[]) =>
+  items.filter(({ type }) => type === 'task').filter(isDated),
+);
+
+export const tasksSettledOn = new Summary('plannerItems', (items) =>
+  latestDay(tasksIn(items), settledOn),
+);
 
 function lastEntryBefore(records: Records, task: DatedItem, now: Moment): AgendaEntry[] {
   const start = dayOf(task.start);
@@ -52,11 +57,10 @@ function isOvertaken(task: DatedItem, parts: Part[], today: Day): boolean {
 /** Tasks that ended before today and were not dealt with by then; a repeat gives its last only. */
 export function missedTasks(records: Records, now: Moment): AgendaEntry[] {
   const latestStart = addDays(now.today, ZONE_SLACK_DAYS);
-  const tasks = records.plannerItems
-    .batches()
-    .map(tasksIn)
-    .flatMap(({ all, open, lastDoneOn }) => (lastDoneOn >= now.today ? all : open))
-    .filter((task) => dayOf(task.start) < latestStart);
+  const tasks = tasksSettledOn
+    .batchesWhere(records, reaches(now.today))
+    .flatMap(tasksIn)
+    .filter((task) => settledOn(task) >= now.today && dayOf(task.start) < latestStart);
   const parts = tasks.filter(isPart);
   return tasks
     .filter((task) => !isOvertaken(task, parts, now.today))

@@ -150,9 +150,11 @@ const DECLARED = {
   plannerItems: {
     label: 'Planner items',
     schema: plannerItemSchema,
-    layout: byDays<PlannerItem>(({ start, end, recurrence }) => {
+    layout: byDays<PlannerItem>(({ start, end, recurrence, pauses }) => {
       if (!start) return 'undated';
-      return recurrence ? 'ongoing' : { from: dayOf(start), to: dayOf(end ?? start) };
+      if (recurrence) return 'ongoing';
+      // Time away bears on streaks and counts for good.
+      return pauses ? 'away' : { from: dayOf(start), to: dayOf(end ?? start) };
     }),
     inBackups: 'required',
     affectsAlerts: true,
@@ -166,8 +168,8 @@ const DECLARED = {
   reminders: {
     label: 'Reminders',
     schema: reminderSchema,
-    layout: byDays<Reminder>(({ at, recurrence, pastSchedules }) =>
-      recurrence || pastSchedules ? 'ongoing' : { from: dayOf(at), to: dayOf(at) },
+    layout: byDays<Reminder>(({ at, recurrence, pastSchedules, dose }) =>
+      recurrence || pastSchedules || dose ? 'ongoing' : { from: dayOf(at), to: dayOf(at) },
     ),
     inBackups: 'required',
     affectsAlerts: true,

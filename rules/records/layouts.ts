@@ -23,19 +23,24 @@ function byKey<Row>(
   return { keyOf, partOfKey, partOf: (row) => partOfKey(keyOf(row)) };
 }
 
+export const ONLY_PART = 'all';
+
 export function inOnePart<Row>(keyOf: (row: Row) => string): TableLayout<Row> {
-  return byKey(keyOf, () => 'all');
+  return byKey(keyOf, () => ONLY_PART);
+}
+
+/** A number below 65,521 that few ids share. */
+export function hashOf(id: string): number {
+  let hash = 0;
+  for (let i = 0; i < id.length; i++) hash = (hash * 31 + id.charCodeAt(i)) % 65_521;
+  return hash;
 }
 
 /** Spreads records that have no lasting date evenly. */
 export function scattered(): TableLayout<WithId> {
   return byKey(
     ({ id }) => id,
-    (id) => {
-      let hash = 0;
-      for (let i = 0; i < id.length; i++) hash = (hash * 31 + id.charCodeAt(i)) % 65_521;
-      return String(hash % SCATTERED_PARTS);
-    },
+    (id) => String(hashOf(id) % SCATTERED_PARTS),
   );
 }
 
@@ -58,7 +63,7 @@ export function byMonth<Row extends WithId>(dayOf: (row: Row) => Day): TableLayo
 
 /** By the month in which a row begins, unless it lasts long. */
 export function byDays<Row extends WithId>(
-  daysOf: (row: Row) => Period | 'ongoing' | 'undated',
+  daysOf: (row: Row) => Period | 'ongoing' | 'undated' | 'away',
 ): TableLayout<Row> {
   function partOf(row: Row): string {
     const days = daysOf(row);

@@ -1,11 +1,12 @@
 import { groupBy } from '@/rules/groupBy';
 import { addDays, type Day, earlier, isMonth, type Month, monthOf } from '@/rules/time/days';
 import type { TableLayout } from './layouts';
+import { StoredPart, Unread } from './unread';
 
 /** Some of a table's rows. It stays the same array until one of them changes, so memoize on it. */
 export type Batch<Row> = readonly Row[];
 
-type Parts<Row> = ReadonlyMap<string, Batch<Row>>;
+export type Part<Row> = Batch<Row> | StoredPart<Row>;
 
 /** For more keys than this, one look at every row is quicker than a search for each. */
 const FEW_KEYS = 50;
@@ -13,9 +14,14 @@ const FEW_KEYS = 50;
 const NO_ROWS: readonly never[] = [];
 const keyIndexes = new WeakMap<object, Map<string, unknown>>();
 
+function isUnread<Row>(part?: Part<Row>): part is StoredPart<Row> & { rows: undefined } {
+  return part instanceof StoredPart && !part.rows;
+}
+
 /**
  * An immutable collection, held in parts. A change copies only the parts it touches, so saving,
  * undoing and anything memoized on a batch cost the same after ten years as after one.
+ * Whatever needs a part that is still in storage throws `Unread`.
  */
 export class Table<Row> {
   private everyRow?: readonly Row[];
@@ -24,13 +30,16 @@ export class Table<Row> {
 
   constructor(
     private readonly layout: TableLayout<Row>,
-    private readonly parts: Parts<Row> = new Map(),
+    /** For saving and summaries, which go by a part's identity. */
+    readonly parts: ReadonlyMap<string, Part<Row>> = new Map(),
   ) {}
 
   get size(): number {
-    let size = 0;
-    for (const rows of this.parts.values()) size += rows.length;
-    return size;
+    return this.batches().reduce((size, rows) => size + rows.length, 0);
+  }
+
+  get isEmpty(): boolean {
+    return this.parts.size === 0;
   }
 
   get keyOf(): TableLayout<Row>['keyOf'] {
@@ -38,8 +47,13 @@ export class Table<Row> {
   }
 
   /** Every row: month by month from the earliest, and then those of no one month. */
-  batches(): Batch<Row>[] {
-    return this.partNames().map((name) => this.part(name));
+  batches(isWanted?: (part: string) => boolean): Batch<Row>[] {
+    return this.rowsOfEach(isWanted ? this.partNames().filter(isWanted) : this.partNames());
+  }
+
+  /** The rows that the layout puts in no one month. */
+  batchesOutsideMonths(): Batch<Row>[] {
+    return this.rowsOfEach(this.partNames().slice(this.months().length));
   }
 
   /** At least the rows that can fall within an inclusive range of days. */
@@ -49,10 +63,7 @@ export class Table<Row> {
       monthOf(to),
     ];
     const months = this.months().filter((month) => month >= first && month <= last);
-    return this.partNames()
-      .slice(this.months().length)
-      .concat(months)
-      .map((name) => this.part(name));
+    return this.batchesOutsideMonths().concat(this.rowsOfEach(months));
   }
 
   /** The months that have rows, from the earliest. */
@@ -62,7 +73,7 @@ export class Table<Row> {
 
   /** In the order in which they were added. */
   inMonth(month: Month): Batch<Row> {
-    return this.part(month);
+    return this.rowsOf(month);
   }
 
   all(): readonly Row[] {
@@ -76,12 +87,12 @@ export class Table<Row> {
 
   /** Whether it holds this very version of a row. */
   includes(row: Row): boolean {
-    return this.part(this.layout.partOf(row)).includes(row);
+    return this.rowsOf(this.layout.partOf(row)).includes(row);
   }
 
   get(key: string): Row | undefined {
     const name = this.layout.partOfKey?.(key) ?? this.partHolding(key);
-    return name === undefined ? undefined : this.indexOf(this.part(name)).get(key);
+    return name === undefined ? undefined : this.indexOf(this.rowsOf(name)).get(key);
   }
 
   /** Adds rows whose keys are new, which spares `put`'s search for what they replace. */
@@ -89,7 +100,7 @@ export class Table<Row> {
     if (rows.length === 0) return this;
     const parts = new Map(this.parts);
     for (const [name, added] of groupBy(rows, this.layout.partOf)) {
-      parts.set(name, this.part(name).concat(added));
+      parts.set(name, this.rowsOf(name).concat(added));
     }
     return new Table(this.layout, parts);
   }
@@ -127,24 +138,53 @@ export class Table<Row> {
   /** The rows that `other` lacks or holds in another version. */
   rowsNotIn(other: Table<Row>): Row[] {
     if (this === other) return [];
-    return [...this.parts].flatMap(([name, rows]): readonly Row[] => {
-      if (rows === other.part(name)) return NO_ROWS;
-      const shared = new Set(other.part(name));
-      return rows.filter((row) => !shared.has(row));
-    });
+    return [...this.parts.keys()]
+      .filter((name) => this.parts.get(name) !== other.parts.get(name))
+      .flatMap((name) => {
+        const shared = new Set(other.rowsOf(name));
+        return this.rowsOf(name).filter((row) => !shared.has(row));
+      });
   }
 
-  /** For saving, which rewrites only the parts that changed. */
-  toParts(): Parts<Row> {
-    return this.parts;
+  /** Every part's rows, by its name. */
+  toParts(): ReadonlyMap<string, Batch<Row>> {
+    return new Map(this.batches().map((rows, i) => [this.partNames()[i]!, rows]));
+  }
+
+  rowsOf(name: string): Batch<Row> {
+    const part = this.parts.get(name) ?? NO_ROWS;
+    if (!(part instanceof StoredPart)) return part;
+    if (!part.rows) throw this.unread(this.readingAhead(name));
+    return part.rows;
   }
 
   private partNames(): string[] {
     return (this.sortedNames ??= [...this.parts.keys()].sort());
   }
 
-  private part(name: string): Batch<Row> {
-    return this.parts.get(name) ?? NO_ROWS;
+  private isUnread(name: string): boolean {
+    return isUnread(this.parts.get(name));
+  }
+
+  private unread(names: string[]): Unread {
+    return new Unread(names.map((name) => this.parts.get(name)).filter(isUnread));
+  }
+
+  private rowsOfEach(names: string[]): Batch<Row>[] {
+    if (names.some((name) => this.isUnread(name))) throw this.unread(names);
+    return names.map((name) => this.rowsOf(name));
+  }
+
+  /** A walk through the months gets as many again as lie behind it, so that it seldom starts over. */
+  private readingAhead(name: string): string[] {
+    const names = this.partNames();
+    const at = names.indexOf(name);
+    const readInARow = (step: number): number => {
+      let next = at + step;
+      while (next in names && !this.isUnread(names[next]!)) next += step;
+      return Math.abs(next - at) - 1;
+    };
+    return names.slice(Math.max(0, at - readInARow(1)), at + 1 + readInARow(-1));
   }
 
   private indexOf(rows: readonly Row[]): Map<string, Row> {
@@ -159,7 +199,12 @@ export class Table<Row> {
 
   /** Looks from the latest part back, since a row that is asked for is seldom years old. */
   private partHolding(key: string): string | undefined {
-    return this.partNames().findLast((name) => this.indexOf(this.part(name)).has(key));
+    const names = this.partNames();
+    return (
+      names.findLast((name) => !this.isUnread(name) && this.indexOf(this.rowsOf(name)).has(key)) ??
+      // Any of these may hold it, so each is asked for in turn.
+      names.findLast((name) => this.isUnread(name))
+    );
   }
 
   private partsHolding(keys: readonly string[]): string[] {
@@ -171,7 +216,8 @@ export class Table<Row> {
   }
 
   private partsWhere(matches: (row: Row) => boolean): string[] {
-    return [...this.parts.keys()].filter((name) => this.part(name).some(matches));
+    const batches = this.batches();
+    return this.partNames().filter((_, i) => batches[i]!.some(matches));
   }
 
   private rewrite(
@@ -181,7 +227,7 @@ export class Table<Row> {
     if (names.length === 0) return this;
     const parts = new Map(this.parts);
     for (const name of names) {
-      const rows = this.part(name)
+      const rows = this.rowsOf(name)
         .map((row) => revise(row, name))
         .filter((row) => row !== undefined);
       if (rows.length > 0) parts.set(name, rows);

@@ -1,11 +1,11 @@
 import type { AgendaEntry } from '@/rules/agenda/entry';
-import { marksByOwner } from '@/rules/agenda/marks';
-import type { OccurrenceMark } from '@/rules/agenda/schema';
-import { memoize } from '@/rules/memoize';
+import { markOf } from '@/rules/agenda/marks';
 import type { Records } from '@/rules/records/records';
+import { latestDay, reaches, Summary } from '@/rules/records/summary';
+import { flatMapReading } from '@/rules/records/unread';
 import { schedulePeriods } from '@/rules/recurrence/pastSchedules';
 import { repeating } from '@/rules/recurrence/schema';
-import { addDays, type Day, later, monthOf } from '@/rules/time/days';
+import { addDays, type Day, isMonth, LAST_DAY, monthOf } from '@/rules/time/days';
 import {
   addMinutes,
   atClock,
@@ -25,18 +25,19 @@ import { slotsBetween, slotsUpTo, timesOf, timetableSlots, timetablesOf } from '
 import { reminderEntry } from './source';
 
 /** When the last of a month's one-offs was dealt with. A month settled before today needs no look. */
-const settledAt = memoize((oneOffs: readonly Reminder[]) =>
-  memoize((marks: readonly OccurrenceMark[]): LocalTime =>
-    oneOffs
-      .flatMap((reminder) => {
-        const own = marksByOwner(marks).get(reminder.id);
-        return timesOf(reminder).map(
-          (time) =>
-            own?.find(({ slot }) => slot === atClock(dayOf(reminder.at), time))?.at ?? LAST_TIME,
-        );
-      })
-      .reduce(later),
-  ),
+export const remindersSettledOn = new Summary(
+  'reminders',
+  (reminders, records, part) => {
+    if (!isMonth(part)) return LAST_DAY;
+    const marks = reminders.flatMap((oneOff) =>
+      timesOf(oneOff).map((time) => markOf(records, oneOff.id, atClock(dayOf(oneOff.at), time))),
+    );
+    return latestDay(marks, (mark) => (mark ? dayOf(mark.at) : LAST_DAY));
+  },
+  {
+    name: 'occurrenceMarks',
+    basis: ({ occurrenceMarks }, part) => occurrenceMarks.parts.get(part),
+  },
 );
 
 function wasPausedOvernight({ pastSchedules }: Reminder, since: LocalTime): boolean {
@@ -97,18 +98,13 @@ function missedEntries(records: Records, reminder: Reminder, today: Day): Agenda
 
 /** One open row for a reminder at most, however long it was ignored. */
 export function missedReminders(records: Records, { today }: Moment): AgendaEntry[] {
-  const { reminders, occurrenceMarks } = records;
-  const settled = reminders
-    .months()
-    .filter(
-      (month) =>
-        month > monthOf(today) ||
-        dayOf(settledAt(reminders.inMonth(month))(occurrenceMarks.inMonth(month))) < today,
-    );
-  const passedOver = new Set(settled.map((month) => reminders.inMonth(month)));
-  return reminders
-    .batches()
-    .filter((batch) => !passedOver.has(batch))
+  const unsettled = remindersSettledOn
+    .batchesWhere(
+      records,
+      (settledOn, part) => reaches(today)(settledOn) && (part <= monthOf(today) || !isMonth(part)),
+    )
     .flat()
-    .flatMap((reminder) => (reminder.active ? missedEntries(records, reminder, today) : []));
+    .filter(({ active }) => active);
+  // A repeat that has ended needs the marks of its last day.
+  return flatMapReading(unsettled, (reminder) => missedEntries(records, reminder, today));
 }

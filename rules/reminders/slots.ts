@@ -154,6 +154,15 @@ export function timetablesOf({ occurrenceMarks: table }: Marked, reminder: Remin
   return timetables;
 }
 
+/** Marks only ever bring a course's end forward, so what lies after this needs no look at them. */
+const latestEnd = memoize((reminder: Reminder): LocalTime => {
+  const count = isScheduled(reminder) && reminder.recurrence?.count;
+  if (!count) return LAST_TIME;
+  return countedTimetables(reminder, count, [])
+    .map(({ last }) => last)
+    .reduce(later);
+});
+
 /** The times at which a reminder rang or will ring within an inclusive range, earliest first. */
 export function slotsBetween(
   records: Marked,
@@ -162,6 +171,7 @@ export function slotsBetween(
   to: LocalTime,
   limit = Infinity,
 ): LocalTime[] {
+  if (from > latestEnd(reminder)) return [];
   return timetablesOf(records, reminder)
     .flatMap((timetable) => timetableSlots(timetable, from, to, limit))
     .slice(0, limit);

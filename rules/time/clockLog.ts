@@ -1,5 +1,6 @@
 import * as v from 'valibot';
-import { DAY_MS } from '@/constants/durations';
+import { DAY_MINUTES, DAY_MS } from '@/constants/durations';
+import { addMinutes, type LocalTime } from './localTime';
 import { type Moment, momentAt } from './moment';
 
 /** A clock that moves by less is treated as travel is. */
@@ -34,4 +35,9 @@ export function logClock(log: ClockLog | undefined, { instant }: Moment): ClockL
   const gaps = (log?.gaps ?? []).filter(({ to }) => to <= instant && instant - to < GAPS_KEPT_MS);
   if (log && instant - log.latest > SLACK_MS) gaps.push({ from: log.latest, to: instant });
   return { latest: instant, gaps };
+}
+
+/** Whatever is dated up to here may have been done before a flight west. */
+export function latestByTravel(now: Moment): LocalTime {
+  return addMinutes(now.local, DAY_MINUTES);
 }

@@ -57,7 +57,7 @@ function tasksOf(
       (task) => !endsBefore(task, period.from, now) && endsBefore(task, addDays(period.to, 1), now),
     );
   const undated = plannerItems
-    .batches()
+    .batchesOutsideMonths()
     .flatMap(doneUndatedIn)
     .filter(({ doneAt }) => doneAt && holds(period, userDayOf(doneAt, now)));
   const { done, total } = progressOf(dated);
@@ -111,6 +111,7 @@ function vitalsOf(records: Records, period: Period, now: Moment): WeekSummary['v
     const readings = readingsBetween(records.vitals, type, datesOf(period)).filter(({ at }) =>
       holds(period, userDayOf(at, now)),
     );
+    if (readings.length === 0) return [];
     const averages = averagesOf({ type, unit: chartUnit(records, type), readings });
     return averages.find(({ of }) => !of) ?? averages;
   });

@@ -2,6 +2,7 @@ import { MINUTE_MS } from '@/constants/durations';
 import type { NotificationScheduler } from '@/ports/notificationScheduler';
 import type { Occurrence } from '@/rules/agenda/schema';
 import { type HeldAlert, isWarning, occurrencesOf, type PlannedAlert } from '@/rules/alerts/alert';
+import { whenRead } from '@/rules/records/unread';
 import { logError } from '@/stores/errors/report';
 
 /** Android can ring this late. One still pending after that only takes up a place. */
@@ -60,7 +61,7 @@ export class ArmedAlerts {
       if (
         !isJustDue ||
         isWarning(alert) ||
-        (occurrence && occurrencesOf(occurrence).every(isSettled))
+        (occurrence && (await whenRead(() => occurrencesOf(occurrence).every(isSettled))))
       )
         await this.scheduler.cancel(id);
       this.armed.delete(id);

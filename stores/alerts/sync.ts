@@ -2,11 +2,12 @@ import type { AlertPermission } from '@/ports/notificationScheduler';
 import type { Occurrence } from '@/rules/agenda/schema';
 import { alertsToDismiss, isWarning, type PlannedAlert } from '@/rules/alerts/alert';
 import { alertTextOf, planAlerts } from '@/rules/alerts/plan';
+import { whenRead } from '@/rules/records/unread';
 import { currentMoment } from '@/stores/clock';
 import { logError } from '@/stores/errors/report';
 import { runWithoutLocking } from '@/stores/lock';
 import { ports } from '@/stores/ports';
-import { areRecordsReady, changeDevice, currentRecords } from '@/stores/records';
+import { areRecordsReady, changeDevice, currentRecords, readRecords } from '@/stores/records';
 import { createSerialQueue } from '@/stores/serialQueue';
 import { ArmedAlerts } from './armedAlerts';
 import { useAlertStatus } from './status';
@@ -43,9 +44,17 @@ export function rearmAllAlerts(): void {
   session?.armed.doubt();
 }
 
-function currentPlan(capacity: number, nearestOnly = false): [plan: PlannedAlert[], now: number] {
-  const [records, now] = [currentRecords(), currentMoment()];
-  return [planAlerts(records, now, capacity, alertWording(records), { nearestOnly }), now.instant];
+function currentPlan(
+  capacity: number,
+  nearestOnly = false,
+): Promise<[plan: PlannedAlert[], now: number]> {
+  return readRecords((records) => {
+    const now = currentMoment();
+    return [
+      planAlerts(records, now, capacity, alertWording(records), { nearestOnly }),
+      now.instant,
+    ];
+  });
 }
 
 function isSettled(occurrence: Occurrence): boolean {
@@ -56,7 +65,12 @@ function isSettled(occurrence: Occurrence): boolean {
 async function settlePermission(state: AlertSession, ask: boolean): Promise<AlertPermission> {
   const { scheduler } = ports();
   let permission = await scheduler.getPermission();
-  if (permission === 'undetermined' && ask && !state.asked && currentPlan(1)[0].length > 0) {
+  if (
+    permission === 'undetermined' &&
+    ask &&
+    !state.asked &&
+    (await currentPlan(1))[0].length > 0
+  ) {
     state.asked = true;
     permission = await runWithoutLocking(() => scheduler.requestPermission());
   }
@@ -67,7 +81,7 @@ async function settlePermission(state: AlertSession, ask: boolean): Promise<Aler
 async function armPlan(state: AlertSession): Promise<{ plan: PlannedAlert[]; accepted: boolean }> {
   const capacity = state.wasRefused ? CAPACITY_AFTER_REFUSAL : ports().scheduler.capacity;
   const keptPlaces = Date.now() < state.placeKeptUntil ? 1 : 0;
-  const [plan, now] = currentPlan(capacity - keptPlaces, state.wasRefused);
+  const [plan, now] = await currentPlan(capacity - keptPlaces, state.wasRefused);
   const accepted = await state.armed.apply(plan, now, isSettled);
   if (accepted || state.wasRefused) return { plan, accepted };
   state.wasRefused = true;
@@ -77,9 +91,9 @@ async function armPlan(state: AlertSession): Promise<{ plan: PlannedAlert[]; acc
 async function reconcile(ask: boolean): Promise<void> {
   if (!session || !areRecordsReady()) return;
   // First, so that Done clears its alert without waiting for a cold start to arm all the others.
-  await ports()
-    .scheduler.dismissShown((shown) => alertsToDismiss(shown, isSettled))
-    .catch((error) => logError('setting alerts', error));
+  await whenRead(() =>
+    ports().scheduler.dismissShown((shown) => alertsToDismiss(shown, isSettled)),
+  ).catch((error) => logError('setting alerts', error));
   const permission = await settlePermission(session, ask);
   const { zone } = currentMoment();
   if (await followZone(permission === 'granted')) await session.armed.cancelAll();

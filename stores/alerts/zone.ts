@@ -1,6 +1,7 @@
 import { passedOverAlerts } from '@/rules/alerts/plan';
 import { noteZoneChange, withPassedOverTold } from '@/rules/alerts/zoneChange';
 import { withDevice } from '@/rules/records/records';
+import { whenRead } from '@/rules/records/unread';
 import { currentMoment } from '@/stores/clock';
 import { ports } from '@/stores/ports';
 import { changeDevice, commit, currentRecords, useAllRecords } from '@/stores/records';
@@ -18,7 +19,7 @@ export async function followZone(mayAlert: boolean): Promise<boolean> {
   const held = mayAlert ? await ports().scheduler.listPending() : null;
   await changeDevice({
     lastZone: now.zone,
-    zoneChange: noteZoneChange(records, lastZone, now, held),
+    zoneChange: await whenRead(() => noteZoneChange(records, lastZone, now, held)),
   });
   return true;
 }

@@ -12,7 +12,7 @@ import { notifyError } from '@/stores/errors/report';
 import { notify } from '@/stores/notices';
 import { type Pace, runSteps } from '@/stores/pace';
 import { ports } from '@/stores/ports';
-import { commit, currentRecords } from '@/stores/records';
+import { commit, currentRecords, readAllRecords } from '@/stores/records';
 import { discard, paceWithin } from './disk';
 import { FileUnpacker } from './fileUnpacker';
 import { keyForBackups } from './protection';
@@ -63,6 +63,7 @@ export async function makeBackup(
   { folder = BACKUPS, stem = `daykeep-backup-${currentMoment().calendarDay}` } = {},
 ): Promise<MadeBackup> {
   const { files, system } = ports();
+  await readAllRecords();
   const [stored, exportedAt] = [currentRecords(), timestampOf(currentMoment())];
   const key = await keyForBackups();
   const validating = setAsideInvalidRows(stored, firstRecords(currentRegion()).settings);

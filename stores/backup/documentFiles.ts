@@ -2,6 +2,7 @@ import type { FilePath } from '@/ports/files';
 import { recoveredDocument, SIGNATURE_LENGTH, strayFiles } from '@/rules/backup/documents';
 import type { StoredDocument } from '@/rules/documents/schema';
 import type { Records } from '@/rules/records/records';
+import { whenRead } from '@/rules/records/unread';
 import { currentMoment } from '@/stores/clock';
 import { logError } from '@/stores/errors/report';
 import { readFileStart } from '@/stores/files/wholeFiles';
@@ -26,7 +27,7 @@ async function unusedFiles(
   records: Records,
   fileNames: readonly string[],
 ): Promise<{ names: string[]; certain: boolean }> {
-  const stray = strayFiles(records, fileNames);
+  const stray = await whenRead(() => strayFiles(records, fileNames));
   const waysBack = stray.length > 0 ? await listWaysBack() : [];
   const held = new Set(waysBack.flatMap(({ holds }) => holds?.files ?? []));
   return {
@@ -40,7 +41,7 @@ async function unusedFiles(
  * so that a document being added, whose file precedes its record, is not among them.
  */
 export async function removeStrayFiles(fileNames: readonly string[]): Promise<void> {
-  if (!areRecordsReady()) return;
+  if (!areRecordsReady() || fileNames.length === 0) return;
   const unused = await unusedFiles(currentRecords(), fileNames).catch((error) =>
     logError('tidying up', error),
   );

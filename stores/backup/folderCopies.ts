@@ -11,7 +11,7 @@ import { explainError, logError, notifyError } from '@/stores/errors/report';
 import { runWithoutLocking } from '@/stores/lock';
 import type { Pace } from '@/stores/pace';
 import { ports } from '@/stores/ports';
-import { areRecordsReady, changeDevice, commit, currentRecords } from '@/stores/records';
+import { changeDevice, commit, currentRecords, readAllRecords } from '@/stores/records';
 import { createSerialQueue } from '@/stores/serialQueue';
 import { yieldToUi } from '@/stores/yieldToUi';
 import { confirmBackupSaved, type MadeBackup, makeBackup } from './backUp';
@@ -91,7 +91,7 @@ async function makeDailyCopy(): Promise<void> {
 /** Makes today's protected copy in the chosen folder, if there is none yet. */
 export function keepDailyCopy(): Promise<void> {
   return inTurn(async () => {
-    if (!areRecordsReady()) return;
+    if (!(await readAllRecords())) return;
     const problem = await makeDailyCopy().then(
       () => undefined,
       (error) => explainError('backing up', error, 'It could not be saved.', 'Check its folder.'),

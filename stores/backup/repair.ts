@@ -16,7 +16,7 @@ import type { Pace } from '@/stores/pace';
 import { ports } from '@/stores/ports';
 import { areRecordsReady, loadRecords, replaceRecords, useRecordsStore } from '@/stores/records';
 import { knownChecksum } from '@/stores/saving/checksums';
-import { listOwnKeys, readStored } from '@/stores/saving/readStored';
+import { listOwnKeys, openStorage, readWhole } from '@/stores/saving/readStored';
 import { isDaily, listSnapshots, readSnapshot, type Snapshot } from './snapshots';
 
 /** What was damaged, and when the snapshot that filled it in was taken, if any could. */
@@ -70,7 +70,7 @@ export async function repairFrom(
 
 async function readDamagedStorage(): Promise<Readable> {
   const { storage } = ports();
-  return readStored(storage, await listOwnKeys(storage));
+  return readWhole(await openStorage(storage, await listOwnKeys(storage)));
 }
 
 /** Works out the repair of storage that did not load. It is saved unasked only if nothing is lost. */

@@ -15,7 +15,13 @@ import { notifyError } from '@/stores/errors/report';
 import { notify } from '@/stores/notices';
 import { type Pace, runSteps } from '@/stores/pace';
 import { ports } from '@/stores/ports';
-import { areRecordsReady, changeSettings, currentRecords, replaceRecords } from '@/stores/records';
+import {
+  areRecordsReady,
+  changeSettings,
+  currentRecords,
+  readAllRecords,
+  replaceRecords,
+} from '@/stores/records';
 import { discard, exclusively, paceWithin } from './disk';
 import {
   adoptStrayFiles,
@@ -145,7 +151,7 @@ type Replacement = Omit<StagedRestore, 'kind'> & { kind: keyof typeof DONE };
 
 /** The way back and the new files go in first, so saving the records switches everything at once. */
 async function switchTo({ kind, records, files, spent }: Replacement): Promise<boolean> {
-  const readable = areRecordsReady();
+  const readable = await readAllRecords();
   // On a new install, files beside an empty storage would look like lost records.
   if (readable && !(await settleStorage())) return false;
   let wayBack: FilePath | undefined;

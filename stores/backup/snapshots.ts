@@ -4,6 +4,7 @@ import { outdatedSnapshots, type SnapshotLabel } from '@/rules/backup/retention'
 import { assemble, type StoredParts } from '@/rules/backup/storedParts';
 import { type AnyRow, COLLECTION_NAMES, type CollectionName } from '@/rules/records/collections';
 import { type Records, tableOf, withDevice } from '@/rules/records/records';
+import { StoredPart, whenRead } from '@/rules/records/unread';
 import { Refusal } from '@/rules/refusal';
 import { type Moment, momentAt } from '@/rules/time/moment';
 import { currentRegion } from '@/stores/clock';
@@ -106,11 +107,14 @@ export async function takeSnapshot(
     holds,
   };
   for (const name of COLLECTION_NAMES) {
-    for (const [part, rows] of tableOf(records, name).toParts()) {
-      const known = knownChecksum(rows) ?? '';
+    const table = tableOf(records, name);
+    for (const [part, held] of table.parts) {
+      const known = (held instanceof StoredPart ? held.checksum : knownChecksum(held)) ?? '';
       const isKept =
         written.has(known) && (!thorough || (await isIntact(await readText(`${PARTS}/${known}`))));
-      (manifest.parts[name] ??= {})[part] = isKept ? known : await writePart(rows);
+      (manifest.parts[name] ??= {})[part] = isKept
+        ? known
+        : await writePart(await whenRead(() => table.rowsOf(part)));
     }
   }
   const serial = (latest?.serial ?? 0) + (latest?.taken.calendarDay === now.calendarDay ? 0 : 1);

@@ -4,6 +4,7 @@ import type { Records } from '@/rules/records/records';
 import { Refusal } from '@/rules/refusal';
 import { currentMoment } from '@/stores/clock';
 import { explainError, logError } from '@/stores/errors/report';
+import { recentParts } from '@/stores/firstReading';
 import { areRecordsReady, currentRecords, loadRecords, useRecordsStore } from '@/stores/records';
 import { exclusively } from './disk';
 import { listDocumentFiles, removeStrayFiles } from './documentFiles';
@@ -33,10 +34,16 @@ export function openRecords(): Promise<void> {
     if (status === 'ready') return;
     if (status === 'loading') useRecovery.setState({ repair: undefined });
     const fileNames = await listDocumentFiles().catch((error) => logError('loading', error));
-    await loadRecords(vetEmptyStorage);
-    if (!areRecordsReady()) return examineStorage();
-    await finishErasing().catch((error) => logError('erasing', error));
-    await removeStrayFiles(fileNames ?? []);
+    // Once anything has failed, only reading it all shows that the storage is sound.
+    await loadRecords(
+      vetEmptyStorage,
+      status === 'loading' ? recentParts(currentMoment()) : undefined,
+    );
+    if (areRecordsReady()) {
+      await finishErasing().catch((error) => logError('erasing', error));
+      await removeStrayFiles(fileNames ?? []);
+    }
+    if (!areRecordsReady()) await examineStorage();
   });
 }
 

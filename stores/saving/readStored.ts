@@ -8,27 +8,40 @@ import {
   type StoredName,
 } from '@/rules/backup/gaps';
 import { assemble, checkStoredVersion, type StoredParts } from '@/rules/backup/storedParts';
-import type { AnyRow } from '@/rules/records/collections';
+import { inChunks } from '@/rules/chunks';
+import type { AnyRow, CollectionName } from '@/rules/records/collections';
 import type { Loose } from '@/rules/records/parse';
 import { logError } from '@/stores/errors/report';
 import { looksSealed, unseal, type Unsealed } from './checksums';
 import {
+  addressesIn,
+  amended,
+  type Amendment,
   type Head,
   headFromKeys,
   headKey,
+  isPieceKey,
   KEY_PREFIX,
   type Layout,
+  type Listing,
+  type PartAddress,
   pieceKeys,
   type Root,
   ROOT_KEY,
   rootFromKeys,
 } from './layout';
 
-export interface Stored extends Readable {
-  version: number;
+/** Few enough to be parsed within a frame or two. */
+export const PARTS_AT_ONCE = 24;
+
+/** The settings and the lists of parts, without any rows. */
+export interface OpenedStorage {
+  stored: StoredParts;
+  gaps: Gap[];
   layout: Layout;
-  /** Every key that the root leads to. */
-  liveKeys: Set<string>;
+  addresses: PartAddress[];
+  /** Gives nothing in the place of a damaged part. */
+  readRows(addresses: readonly PartAddress[]): Promise<(AnyRow[] | undefined)[]>;
 }
 
 const rootSchemaV1 = v.object({
@@ -75,54 +88,74 @@ async function readRoot(
   return isWhole ? { version: 1, value: root.heads } : undefined;
 }
 
-/** Reads all that can be read, in the present format. A lost list is made good from the keys' names. */
-export async function readStored(storage: KeyValueStorage, keys: string[]): Promise<Stored> {
-  const values = new Map(keys.length > 0 ? await readValues(storage, keys) : []);
+/** A lost list is made good from the keys' names. */
+export async function openStorage(
+  storage: KeyValueStorage,
+  keys: string[],
+): Promise<OpenedStorage> {
+  const fetchValues = async (some: string[]): Promise<Map<string, string>> =>
+    new Map(some.length > 0 ? await readValues(storage, some) : []);
+  const values = await fetchValues(keys.filter((key) => !isPieceKey(key)));
   const root = await readRoot(values);
-  const isSealed = root ? root.version > 1 : [...values.values()].some(looksSealed);
+  const isSealed = root
+    ? root.version > 1
+    : [...(await fetchValues(keys)).values()].some(looksSealed);
   const stored: StoredParts = { version: root?.version ?? 1, settings: {}, device: {}, tables: {} };
   checkStoredVersion(stored.version);
-  const layout: Layout = { root: root?.value ?? rootFromKeys(keys), heads: {} };
-  const liveKeys = new Set([ROOT_KEY]);
+  const layout: Layout = { root: root?.value ?? rootFromKeys(keys), listings: {} };
 
-  async function open(pieces: string[], checksum?: string): Promise<object | undefined> {
-    for (const key of pieces) liveKeys.add(key);
-    const text = pieces.map((key) => values.get(key)).join('');
+  async function open(text = '', checksum?: string): Promise<object | undefined> {
     if (!isSealed) return parseUnsealed(text);
     const found = await unseal(text);
     if (!found || (checksum && found.checksum !== checksum)) return undefined;
     stored.version = found.version;
     return found.value;
   }
-  function isWholeHead(name: string, head: unknown): head is Head {
+  async function openHead(name: string, commit?: number): Promise<object | undefined> {
+    return commit === undefined ? undefined : open(values.get(headKey(name, commit)));
+  }
+  function isWholeHead(name: CollectionName, head: unknown): head is Head {
     if (isSealed) return head !== undefined;
+    const present = new Set(keys);
     return (
       v.is(headSchemaV1, head) &&
-      Object.entries(head).every((part) => pieceKeys(name, ...part).every((key) => values.has(key)))
+      addressesIn(name, head)
+        .flatMap(pieceKeys)
+        .every((key) => present.has(key))
     );
+  }
+  async function openListing(name: CollectionName): Promise<Listing | undefined> {
+    const value = await openHead(name, layout.root[name]);
+    const amendment = isSealed && Array.isArray(value) ? (value as Amendment) : undefined;
+    const commit = amendment?.[0] ?? layout.root[name]!;
+    const head = amendment ? await openHead(name, commit) : value;
+    if (!isWholeHead(name, head)) return undefined;
+    return { head: amendment ? amended(head, amendment) : head, base: { commit, head } };
   }
 
   async function read(name: StoredName): Promise<Gap[]> {
-    const commit = layout.root[name];
-    if (commit === undefined && root) return [];
-    const value = commit === undefined ? undefined : await open([headKey(name, commit)]);
+    if (root && layout.root[name] === undefined) return [];
     if (isSingle(name)) {
+      const value = await openHead(name, layout.root[name]);
       if (value) stored[name] = value as Loose;
       return value ? [] : [{ name }];
     }
-    const head = (layout.heads[name] = isWholeHead(name, value) ? value : headFromKeys(name, keys));
-    const places = Object.entries(head);
-    const found = await Promise.all(
-      places.map(([part, place]) => open(pieceKeys(name, part, place), place[2])),
+    const listing = await openListing(name);
+    layout.listings[name] = listing ?? { head: headFromKeys(name, keys) };
+    return listing ? [] : [{ name }];
+  }
+
+  async function readRows(addresses: readonly PartAddress[]): Promise<(AnyRow[] | undefined)[]> {
+    const pieces = await fetchValues(addresses.flatMap(pieceKeys));
+    return Promise.all(
+      addresses.map(async (address) => {
+        const text = pieceKeys(address)
+          .map((key) => pieces.get(key))
+          .join('');
+        const rows = await open(text, address.place[2]);
+        return Array.isArray(rows) ? (rows as AnyRow[]) : undefined;
+      }),
     );
-    const parts = (stored.tables[name] = new Map<string, AnyRow[]>());
-    const gaps: Gap[] = head === value ? [] : [{ name }];
-    for (const [i, [part, place]] of places.entries()) {
-      const rows = found[i];
-      if (Array.isArray(rows)) parts.set(part, rows as AnyRow[]);
-      else gaps.push({ name, part, checksum: place[2] });
-    }
-    return gaps;
   }
 
   // An older version may hold a collection that only its migration knows.
@@ -133,5 +166,23 @@ export async function readStored(storage: KeyValueStorage, keys: string[]): Prom
     gaps = gaps.filter(({ name }) => name !== 'device');
     if (gaps.some(({ name }) => name === 'settings')) gaps.push({ name: 'device' });
   }
-  return { ...assemble(stored, gaps), version: stored.version, layout, liveKeys };
+  const addresses = [...names].flatMap((name) =>
+    isSingle(name) ? [] : addressesIn(name, layout.listings[name]?.head),
+  );
+  return { stored, gaps, layout, addresses, readRows };
+}
+
+/** Reads all that can be read, in the present format. */
+export async function readWhole(opened: OpenedStorage): Promise<Readable> {
+  const tables: StoredParts['tables'] = {};
+  const gaps = [...opened.gaps];
+  for (const slice of inChunks(opened.addresses, PARTS_AT_ONCE)) {
+    const found = await opened.readRows(slice);
+    for (const [i, { name, part, place }] of slice.entries()) {
+      const rows = found[i];
+      if (rows) (tables[name] ??= new Map()).set(part, rows);
+      else gaps.push({ name, part, checksum: place[2] });
+    }
+  }
+  return assemble({ ...opened.stored, tables }, gaps);
 }

@@ -1,25 +1,45 @@
 import type { KeyValueStorage } from '@/ports/keyValueStorage';
+import type { Readable } from '@/rules/backup/gaps';
+import { recordsOfParts, type StoredParts } from '@/rules/backup/storedParts';
 import { SCHEMA_VERSION } from '@/rules/migrations/migrate';
-import { COLLECTION_NAMES } from '@/rules/records/collections';
-import { type Records, tableOf } from '@/rules/records/records';
+import { type AnyRow, COLLECTION_NAMES, type CollectionName } from '@/rules/records/collections';
+import { type Records } from '@/rules/records/records';
+import { SUMMARIES, summaryFor } from '@/rules/records/summaries';
+import { type StoredPart, whenRead } from '@/rules/records/unread';
+import { isSameData } from '@/rules/sameData';
 import { logError } from '@/stores/errors/report';
 import { seal } from './checksums';
 import {
+  addressesIn,
+  amendmentOf,
   commitOfKey,
-  type Head,
+  differingParts,
   headKey,
+  headKeysOf,
   type Layout,
+  type PartAddress,
   pieceKeys,
+  type Place,
   type Root,
   ROOT_KEY,
   splitIntoPieces,
 } from './layout';
-import { listOwnKeys, readStored } from './readStored';
+import { PartReader } from './partReader';
+import { listOwnKeys, type OpenedStorage, openStorage, readWhole } from './readStored';
 
 /** A large change goes out in batches of about this many characters, so the screen keeps moving. */
 const BATCH_LENGTH = 1_000_000;
 
-const EMPTY_LAYOUT: Layout = { root: {}, heads: {} };
+const EMPTY_LAYOUT: Layout = { root: {}, listings: {} };
+const DAMAGED = 'Some of the storage is damaged.';
+
+export type PartFilter = (name: CollectionName, part: string) => boolean;
+
+/** A part's place, with the summary that it has in these records. */
+function summarized(records: Records, { name, part, place }: PartAddress): Place {
+  const summary = summaryFor(name)?.of(records, part);
+  return isSameData(summary, place[3]) ? place : [place[0], place[1], place[2], summary];
+}
 
 /**
  * Saves all or nothing: it writes what changed under fresh keys, switches the root, and only then
@@ -38,19 +58,35 @@ export class RecordKeeper {
   /** Stay untouched until a save has written the migrated records whole, and switched to them. */
   private olderFormatKeys: string[] = [];
 
-  constructor(private readonly storage: KeyValueStorage) {}
+  /** Reads what `load` left in storage. */
+  reader?: PartReader;
 
-  /** Gives null only when nothing was ever saved. Throws if anything is missing or damaged. */
-  async load(): Promise<Records | null> {
+  /** `onDamage` hears of a damaged part before whoever asked for it does. */
+  constructor(
+    private readonly storage: KeyValueStorage,
+    private readonly onDamage?: (error: unknown) => void,
+  ) {}
+
+  /**
+   * Gives null only when nothing was ever saved. Throws if a key is missing, or anything that it
+   * reads is damaged. An older format is read whole, since it has to be migrated.
+   */
+  async load(isWanted: PartFilter = () => true): Promise<Records | null> {
     const keys = await this.listKeys();
     if (this.rootState === 'absent') return null;
-    const { version, layout, gaps, liveKeys, ...stored } = await readStored(this.storage, keys);
-    if (gaps.length > 0) throw new Error('Some of the storage is damaged.');
-    const records = layout.root.settings === undefined ? null : stored.records;
+    const opened = await openStorage(this.storage, keys);
+    const { stored, layout, gaps, addresses } = opened;
+    const liveKeys = headKeysOf(layout).concat(addresses.flatMap(pieceKeys));
+    if (gaps.length > 0 || !liveKeys.every((key) => this.leftovers.has(key)))
+      throw new Error(DAMAGED);
+    const isOlder = stored.version < SCHEMA_VERSION;
+    const found = await (isOlder ? readWhole(opened) : this.readWanted(opened, isWanted));
+    if (found.gaps.length > 0) throw new Error(DAMAGED);
+    const records = layout.root.settings === undefined ? null : found.records;
     for (const key of liveKeys) this.leftovers.delete(key);
     this.layout = layout;
-    if (version === SCHEMA_VERSION) this.saved = records;
-    else this.olderFormatKeys = [...liveKeys].filter((key) => key !== ROOT_KEY);
+    if (isOlder) this.olderFormatKeys = liveKeys;
+    else this.saved = records;
     this.rootState = 'known';
     return records;
   }
@@ -83,6 +119,27 @@ export class RecordKeeper {
     await this.removeLeftovers();
   }
 
+  private async readWanted(opened: OpenedStorage, isWanted: PartFilter): Promise<Readable> {
+    const reader = new PartReader(opened.readRows, this.onDamage);
+    const tables: StoredParts<StoredPart<AnyRow>>['tables'] = {};
+    const wanted: StoredPart<AnyRow>[] = [];
+    for (const address of opened.addresses) {
+      const part = reader.partAt(address);
+      (tables[address.name] ??= new Map()).set(address.part, part);
+      if (isWanted(address.name, address.part)) wanted.push(part);
+    }
+    await reader.read(wanted);
+    this.reader = reader;
+    const records = recordsOfParts({ ...opened.stored, tables });
+    for (const summary of SUMMARIES)
+      for (const { part, place } of addressesIn(
+        summary.name,
+        opened.layout.listings[summary.name]?.head,
+      ))
+        if (place[3] !== undefined) summary.remember(records, part, place[3]);
+    return { records, gaps: [] };
+  }
+
   private async listKeys(): Promise<string[]> {
     const keys = await listOwnKeys(this.storage);
     if (keys.length === 0) this.rootState = 'absent';
@@ -112,7 +169,7 @@ export class RecordKeeper {
   ): Promise<{ layout: Layout; written: string[]; replaced: string[] }> {
     const base = this.saved ? this.layout : EMPTY_LAYOUT;
     const root: Root = { ...base.root };
-    const heads = { ...base.heads };
+    const listings = { ...base.listings };
     const written: string[] = [];
     const replaced = this.saved ? [] : [...this.olderFormatKeys];
     let batch: [string, string][] = [];
@@ -124,39 +181,53 @@ export class RecordKeeper {
       this.leftovers.add(key);
     };
     const addHead = async (name: keyof Root, value: object): Promise<void> => {
-      const old = root[name];
-      if (old !== undefined) replaced.push(headKey(name, old));
       root[name] = commit;
       add(headKey(name, commit), (await seal(value)).text);
     };
 
+    const addPart = async (name: CollectionName, part: string): Promise<Place> => {
+      const { text, checksum } = await seal(await whenRead(() => records[name].rowsOf(part)));
+      const pieces = splitIntoPieces(text);
+      const place: Place = [commit, pieces.length, checksum];
+      pieceKeys({ name, part, place }).forEach((key, i) => add(key, pieces[i]!));
+      if (batchLength > BATCH_LENGTH) {
+        await this.storage.multiSet(batch);
+        [batch, batchLength] = [[], 0];
+      }
+      return whenRead(() => summarized(records, { name, part, place }));
+    };
+    const isChanged = (name?: CollectionName): boolean =>
+      !!name && records[name].parts !== this.saved?.[name].parts;
+
     for (const name of COLLECTION_NAMES) {
-      const parts = tableOf(records, name).toParts();
-      const savedParts = this.saved && tableOf(this.saved, name).toParts();
-      if (parts === savedParts || parts.size + (savedParts?.size ?? 0) === 0) continue;
-      const head: Head = {};
-      for (const [part, place] of Object.entries(heads[name] ?? {})) {
-        if (parts.get(part) === savedParts?.get(part)) head[part] = place;
-        else replaced.push(...pieceKeys(name, part, place));
+      const hasNewBasis = isChanged(summaryFor(name)?.restsOn?.name);
+      if (!isChanged(name) && !hasNewBasis) continue;
+      const [{ parts }, savedParts] = [records[name], this.saved?.[name].parts];
+      const old = listings[name] ?? { head: {} };
+      const head = { ...old.head };
+      for (const part of Object.keys(head)) {
+        if (parts.get(part) === savedParts?.get(part)) continue;
+        replaced.push(...pieceKeys({ name, part, place: head[part]! }));
+        delete head[part];
       }
-      for (const [part, rows] of parts) {
-        if (head[part]) continue;
-        const { text, checksum } = await seal(rows);
-        const pieces = splitIntoPieces(text);
-        head[part] = [commit, pieces.length, checksum];
-        pieceKeys(name, part, head[part]).forEach((key, i) => add(key, pieces[i]!));
-        if (batchLength > BATCH_LENGTH) {
-          await this.storage.multiSet(batch);
-          [batch, batchLength] = [[], 0];
-        }
-      }
-      heads[name] = head;
-      await addHead(name, head);
+      for (const part of parts.keys()) head[part] ??= await addPart(name, part);
+      if (hasNewBasis)
+        await whenRead(() => {
+          for (const address of addressesIn(name, head))
+            head[address.part] = summarized(records, address);
+        });
+      if (differingParts(old.head, head).length === 0) continue;
+      const amendment = amendmentOf({ head, base: old.base });
+      listings[name] = { head, base: amendment ? old.base : { commit, head } };
+      await addHead(name, amendment ?? head);
     }
     for (const name of ['settings', 'device'] as const)
       if (records[name] !== this.saved?.[name]) await addHead(name, records[name]);
     if (batch.length > 0) await this.storage.multiSet(batch);
-    return { layout: { root, heads }, written, replaced };
+    const layout = { root, listings };
+    const kept = new Set(headKeysOf(layout));
+    replaced.push(...headKeysOf(base).filter((key) => !kept.has(key)));
+    return { layout, written, replaced };
   }
 
   private async removeLeftovers(): Promise<void> {

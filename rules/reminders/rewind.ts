@@ -1,0 +1,61 @@
+import { rewindMedicines } from '@/rules/medicines/stock';
+import { type Records } from '@/rules/records/records';
+import { scheduleAt } from '@/rules/recurrence/pastSchedules';
+import { isSameData } from '@/rules/sameData';
+import { latestByTravel } from '@/rules/time/clockLog';
+import { addDays, earlier, LAST_DAY } from '@/rules/time/days';
+import { dayOf } from '@/rules/time/localTime';
+import { type Moment } from '@/rules/time/moment';
+import { nextMinute, rescheduleRepeat, takeOver } from './reschedule';
+import type { Reminder } from './schema';
+import { isScheduled } from './slots';
+
+/** Makes a reminder's later changes again, as of now. */
+function rewindReminder(records: Records, reminder: Reminder, now: Moment): Records {
+  const then = scheduleAt(reminder.pastSchedules, latestByTravel(now));
+  if (!then) return records;
+  const { pastSchedules, isPaused, schedule = reminder } = then;
+  const { lastSlot, overrides, ...rest } = { lastSlot: undefined, times: undefined, ...schedule };
+  const edited = {
+    ...reminder,
+    active: !isPaused,
+    asNeeded: undefined,
+    pastSchedules,
+    overrides: undefined,
+  };
+  const recent = overrides?.filter(({ slot }) => dayOf(slot) <= addDays(now.calendarDay, 1));
+  const old = { ...edited, ...rest, overrides: recent?.length ? recent : undefined };
+  const next = isSameData({ ...old, overrides: undefined }, edited)
+    ? { ...records, reminders: records.reminders.put([old]) }
+    : rescheduleRepeat(records, old, edited, now);
+  const moved = next.reminders.get(reminder.id)!;
+  const wanted = { ...moved, active: reminder.active, asNeeded: reminder.asNeeded };
+  const switched =
+    isScheduled(moved) === isScheduled(wanted)
+      ? wanted
+      : takeOver(next, moved, wanted, nextMinute(moved, now));
+  return { ...next, reminders: next.reminders.put([switched]) };
+}
+
+/** After a clock that was ahead: brings back the schedules, doses and titles that it dated later. */
+export function rewindReminders(before: Records, now: Moment): Records {
+  const current = ({ reminders }: Records): Reminder[] =>
+    reminders.batchesBetween(now.calendarDay, LAST_DAY).flat();
+  const rescheduled = current(before).reduce(
+    (next, reminder) => rewindReminder(next, reminder, now),
+    before,
+  );
+  const records = rewindMedicines(rescheduled, now);
+  const reminders = current(records)
+    .filter(({ pastTitles }) =>
+      pastTitles?.some(({ lastSlot }) => dayOf(lastSlot) > now.calendarDay),
+    )
+    .map((reminder) => ({
+      ...reminder,
+      pastTitles: reminder.pastTitles?.map(({ title, lastSlot }) => ({
+        title,
+        lastSlot: earlier(lastSlot, now.local),
+      })),
+    }));
+  return { ...records, reminders: records.reminders.put(reminders) };
+}
