@@ -10,13 +10,14 @@ const MAY_STILL_RING_MS = 60 * MINUTE_MS;
 
 function isSame(
   armed: HeldAlert | undefined,
-  { title, body, sound, fireAt }: PlannedAlert,
+  { title, body, sound, fireAt, occurrence }: PlannedAlert,
 ): boolean {
   return (
     armed?.fireAt === fireAt &&
     armed.title === title &&
     armed.body === body &&
-    armed.sound === sound
+    armed.sound === sound &&
+    armed.occurrence?.asks === occurrence?.asks
   );
 }
 

@@ -41,6 +41,12 @@ function summarized(records: Records, { name, part, place }: PartAddress): Place
   return isSameData(summary, place[3]) ? place : [place[0], place[1], place[2], summary];
 }
 
+function rememberSummaries(records: Records, { listings }: Layout): void {
+  for (const summary of SUMMARIES)
+    for (const { part, place } of addressesIn(summary.name, listings[summary.name]?.head))
+      if (place[3] !== undefined) summary.remember(records, part, place[3]);
+}
+
 /**
  * Saves all or nothing: it writes what changed under fresh keys, switches the root, and only then
  * deletes the old keys.
@@ -131,12 +137,7 @@ export class RecordKeeper {
     await reader.read(wanted);
     this.reader = reader;
     const records = recordsOfParts({ ...opened.stored, tables });
-    for (const summary of SUMMARIES)
-      for (const { part, place } of addressesIn(
-        summary.name,
-        opened.layout.listings[summary.name]?.head,
-      ))
-        if (place[3] !== undefined) summary.remember(records, part, place[3]);
+    await whenRead(() => rememberSummaries(records, opened.layout));
     return { records, gaps: [] };
   }
 

@@ -1,11 +1,12 @@
 import fc from 'fast-check';
 import { usualYears } from '@/dev/sample/records';
+import { eachMonth } from '@/rules/time/days';
 import { commit, currentRecords, replaceRecords, useRecordsStore } from '@/stores/records';
 import { RecordKeeper } from '@/stores/saving/recordKeeper';
 import { plainRecords } from '../support/backups';
 import { anExpense, at, recordsWith } from '../support/builders';
 import { FAULTS, faultyPorts } from '../support/faultyPhone';
-import { launchPhone } from '../support/phone';
+import { createPhone, launchPhone } from '../support/phone';
 
 const withExpense = (fields) => (records) => ({
   ...records,
@@ -86,6 +87,41 @@ test('after any run of faults, a restart finds the last saved state or one whose
       await keeper.save(recordsWith());
       expect([...storage.disk.keys()].filter((key) => key.includes('expenses/'))).toEqual([]);
     }),
+  );
+});
+
+test('a long list of months is amended, and holds what was saved', async () => {
+  const months = eachMonth('2025-01-01', '2026-12-01');
+  const changes = fc.record({
+    month: fc.constantFrom(...months),
+    removes: fc.boolean(),
+    restart: fc.boolean(),
+  });
+  await fc.assert(
+    fc.asyncProperty(fc.array(changes, { maxLength: 30, size: 'max' }), async (run) => {
+      const expenses = months.map((id) => anExpense({ id, date: `${id}-01` }));
+      const { storage } = await createPhone({ records: recordsWith({ expenses }) });
+      let keeper = new RecordKeeper(storage);
+      let records = await keeper.load();
+      const writes = jest.spyOn(storage, 'multiSet');
+      for (const { month, removes, restart } of run) {
+        records = removes
+          ? { ...records, expenses: records.expenses.remove([month]) }
+          : withExpense({ id: month, date: `${month}-02` })(records);
+        await keeper.save(records);
+        if (!restart) continue;
+        const saved = plainRecords(records);
+        records = await (keeper = new RecordKeeper(storage)).load();
+        expect(plainRecords(records)).toEqual(saved);
+      }
+      const isList = (key) => key.endsWith('/expenses');
+      const whole = writes.mock.calls
+        .flat(2)
+        .filter(([key, text]) => isList(key) && text.includes('"value":{'));
+      expect(whole.length).toBeLessThanOrEqual(run.length / 5);
+      expect([...storage.values.keys()].filter(isList).length).toBeLessThanOrEqual(2);
+    }),
+    { numRuns: 30 },
   );
 });
 

@@ -1,9 +1,11 @@
+import { ONLY_PART } from '@/rules/records/layouts';
 import { toInstant, toLocalTime } from '@/rules/time/zones';
 import { syncAlerts } from '@/stores/alerts/sync';
 import { useNotices } from '@/stores/notices';
 import { connectPorts } from '@/stores/ports';
+import { loadRecords } from '@/stores/records';
 import { RecordKeeper } from '@/stores/saving/recordKeeper';
-import { beginSession, openSession } from '@/stores/session';
+import { beginSession, handleAlertAnswer, openSession } from '@/stores/session';
 import { newId, NOW, ZONE } from './builders';
 import { MemoryExchange, MemoryFolders } from './memoryExchange';
 import { MemoryFiles } from './memoryFiles';
@@ -72,6 +74,19 @@ export async function createPhone({
       await session.ready;
       await syncAlerts();
     },
+    /** The start that a button on an alert causes while the app is closed. */
+    async startClosed() {
+      session?.close();
+      await syncAlerts();
+      beginSession(phone);
+      session = { close: phone.scheduler.onAction(handleAlertAnswer) };
+    },
+    /** The same, and then with as little read as can be. */
+    async startUnread() {
+      await phone.startClosed();
+      await loadRecords(undefined, (_, part) => part === ONLY_PART);
+    },
+    setClock,
     /** Moves the clock on, and gives the alerts that rang on the way. */
     async advanceTo(local, action = undefined) {
       await syncAlerts();

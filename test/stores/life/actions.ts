@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { repeating } from '@/rules/recurrence/schema';
 import { addDays, daysBetween, weekdayOf } from '@/rules/time/days';
 import { setOccurrenceState } from '@/stores/agenda';
-import { expectRows, isOpen, WEEKDAYS, when } from './view';
+import { expectFacts, expectRows, isOpen, WEEKDAYS, when } from './view';
 
 /** Few, so that edits pile up on the same record. */
 const MOST_OF_A_KIND = 2;
@@ -166,4 +166,23 @@ export function deleting(kind, remove) {
       },
     }),
   });
+}
+
+/** Now and then, has a step taken by an app that was just killed and has read next to nothing. */
+export function sometimesUnread(planned, life, oneIn = 6) {
+  if (!planned || life.past.length % oneIn > 0) return planned;
+  let expected;
+  return {
+    ...planned,
+    says: `${planned.says}, before the records are read`,
+    restarts: true,
+    async run(step) {
+      expected = await life.imagine(() => planned.run(step, life));
+      return life.withRecordsUnread(() => planned.run(step, life));
+    },
+    promises: {
+      ...planned.promises,
+      'all is as if they had been read': ({ after }) => expectFacts(after.facts, expected.facts),
+    },
+  };
 }

@@ -3,13 +3,14 @@ import { join, parse } from 'node:path';
 import fc from 'fast-check';
 import { agendaBetween } from '@/rules/agenda/agenda';
 import { addDays, later } from '@/rules/time/days';
-import { syncAlerts } from '@/stores/alerts/sync';
+import { resyncAlerts, syncAlerts } from '@/stores/alerts/sync';
 import { currentMoment } from '@/stores/clock';
 import { useNotices } from '@/stores/notices';
 import { currentRecords } from '@/stores/records';
 import { catchUp } from '@/stores/session';
 import { faultyPorts } from '../../support/faultyPhone';
 import { createPhone } from '../../support/phone';
+import { sometimesUnread } from './actions';
 import { factsOf, rowsByName, when } from './view';
 
 export const LONG_LIVES = Number(process.env.LONG_LIVES ?? 0);
@@ -57,9 +58,13 @@ export function anyLife(subjects) {
   const actionsOf = (files) => files.flatMap(({ actions }) => Object.values(actions));
   const nothing = { plan: () => undefined };
   const anyChange = (suits = () => true) => anyOf([nothing, ...actionsOf(subjects).filter(suits)]);
+  const changes = actionsOf(subjects).map((action) => ({
+    ...action,
+    plan: (life, chosen) => sometimesUnread(action.plan(life, chosen), life),
+  }));
   return fc.tuple(
     fc.tuple(...subjects.map((subject) => anyOf(actionsOf([subject]).slice(0, 1)).map(toCommand))),
-    fc.commands([anyOf(actionsOf([...subjects, ...EVENTS]), anyChange).map(toCommand)], {
+    fc.commands([anyOf([...changes, ...actionsOf(EVENTS)], anyChange).map(toCommand)], {
       maxCommands: MAX_STEPS,
       size: 'max',
     }),
@@ -137,6 +142,23 @@ export class Life {
     this.phone.endProcess();
     useNotices.setState({ latest: null });
     await this.phone.launch();
+  }
+
+  /** Kills the app, does `run` with next to nothing read, and opens the app, which changes no alert. */
+  async withRecordsUnread(run) {
+    const alerts = () =>
+      this.phone.scheduler.pending
+        .filter(({ payload }) => payload.occurrence)
+        .map((alert) => JSON.stringify(alert))
+        .sort();
+    this.phone.endProcess();
+    await this.phone.startUnread();
+    const result = await run();
+    await resyncAlerts();
+    const armed = alerts();
+    await this.restart();
+    expect(alerts()).toEqual(armed);
+    return result;
   }
 
   /** The view that `run` would lead to. The phone is then put back as it was, and restarted. */

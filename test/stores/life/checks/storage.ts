@@ -1,3 +1,5 @@
+import { emptyTable, mapTables } from '@/rules/records/records';
+import { SUMMARIES } from '@/rules/records/summaries';
 import { discardStaged, pickBackup } from '@/stores/backup/restore';
 import { RecordKeeper } from '@/stores/saving/recordKeeper';
 import { atOnce, backupText, offerFile, plainRecords } from '../../../support/backups';
@@ -22,6 +24,11 @@ function portable(records) {
   return collections;
 }
 
+const summariesOf = (records) =>
+  SUMMARIES.map((summary) =>
+    [...records[summary.name].parts.keys()].sort().map((part) => summary.of(records, part)),
+  );
+
 export const checks = {
   'nothing is orphaned'({ after: { records } }) {
     const orphans = REFERENCES.flatMap(([name, field, owners]) =>
@@ -38,6 +45,8 @@ export const checks = {
     for (const [key, bytes] of phone.storage.disk) copy.values.set(key, bytes.toString());
     const stored = await new RecordKeeper(copy).load();
     expect(plainRecords(stored)).toEqual(plainRecords(after.records));
+    const afresh = mapTables(stored, (name, table) => emptyTable(name).add(table.all()));
+    expect(summariesOf(stored)).toEqual(summariesOf(afresh));
   },
 
   async 'a restore equals memory'({ before, after }, { phone }) {

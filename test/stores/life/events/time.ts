@@ -1,7 +1,7 @@
 import { MINUTE_MS } from '@/constants/durations';
 import { occurrenceKey } from '@/rules/agenda/schema';
 import { toLocalTime } from '@/rules/time/zones';
-import { markStep, oneOf } from '../actions';
+import { markStep, oneOf, sometimesUnread } from '../actions';
 import { isOpen, nameOf, when } from '../view';
 
 const [HOUR, DAY] = [60, 24 * 60];
@@ -54,7 +54,7 @@ export const actions = {
           run: () => scheduler.press(button, alert),
         };
       };
-      return { ...wait, next: press };
+      return { ...wait, next: () => sometimesUnread(press(life), life, 2) };
     },
   },
 
