@@ -88,16 +88,21 @@ export function catchUp(): Promise<void> {
   });
 }
 
+/** Navigation hears of it once the records are whole, as the screen that it opens needs them. */
+async function openAlert({ action, occurrence }: AlertAnswer): Promise<void> {
+  if (await readAllRecords()) useTappedAlert.setState({ occurrence, isDone: action === 'done' });
+}
+
 /** Resolves once the press is saved and the alerts follow, since Android may then end the process. */
 export async function handleAlertAnswer(answer: AlertAnswer): Promise<void> {
   refreshClock();
   const { action, occurrence } = answer;
-  if (action === 'open') return useTappedAlert.setState({ occurrence, isDone: false });
+  if (action === 'open') return withRecords(() => openAlert(answer));
   let isHandled = false;
   await withRecords(async () => {
     if (action === 'done' && (await readRecords((records) => doneAsks(records, occurrence)))) {
       isHandled = true;
-      return useTappedAlert.setState({ occurrence, isDone: true });
+      return openAlert(answer);
     }
     isHandled ||= await answerAlert(answer);
     if (!isHandled) return;

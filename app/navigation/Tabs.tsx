@@ -13,7 +13,7 @@ import { TodayScreen } from '@/app/today/TodayScreen';
 import { useOpenSheets } from '@/components/ui/sheets/openSheet';
 import { COLLECTION_OF_SOURCE } from '@/rules/records/collections';
 import { readingWanted } from '@/rules/reminders/readings';
-import { currentRecords, useAreRecordsWhole } from '@/stores/records';
+import { currentRecords } from '@/stores/records';
 import { useTappedAlert } from '@/stores/viewState/tappedAlert';
 import { screenLayout } from './screenLayout';
 import { TabBar, type TabName } from './TabBar';
@@ -34,9 +34,8 @@ function useOpenTappedAlert(): void {
   const navigation = useNavigation();
   const open = useOpenOccurrence();
   const occurrence = useTappedAlert((state) => state.occurrence);
-  const canOpen = useAreRecordsWhole((isWhole) => isWhole && !!occurrence);
   useEffect(() => {
-    if (!occurrence || !canOpen) return;
+    if (!occurrence) return;
     useTappedAlert.setState({ occurrence: null });
     const { source, id, slot, sharedWith } = occurrence;
     if (sharedWith) return navigation.navigate('Tabs', { screen: 'Today' }, OR_GO_BACK);
@@ -53,7 +52,7 @@ function useOpenTappedAlert(): void {
       navigation.dispatch(StackActions.push('VitalForm', { prefill: { type }, asked: occurrence }));
     // Whoever taps a reminder wants to tick it off, which its history offers and its editor does not.
     else navigation.navigate('ReminderHistory', { id }, OR_GO_BACK);
-  }, [occurrence, canOpen, navigation, open]);
+  }, [occurrence, navigation, open]);
 }
 
 export function Tabs(): ReactNode {
