@@ -3,10 +3,12 @@ import { occurrenceKey } from '@/rules/agenda/schema';
 import { todayAgenda, withoutOvertaken } from '@/rules/agenda/today';
 import { groupBy } from '@/rules/groupBy';
 import type { Records } from '@/rules/records/records';
+import { reaches } from '@/rules/records/summary';
 import { reminderEntry } from '@/rules/reminders/source';
-import { addDays, compareText, type Day, LAST_DAY } from '@/rules/time/days';
+import { addDays, compareText, type Day, isMonth, LAST_DAY } from '@/rules/time/days';
 import { dayOf, FIRST_TIME, type LocalTime } from '@/rules/time/localTime';
 import type { Moment } from '@/rules/time/moment';
+import { tasksSettledOn } from './missed';
 import { itemEntry, itemSlots } from './occurrences';
 import { type PlannerDay, plannerDays } from './plannerDays';
 import type { PlannerItem } from './schema';
@@ -55,9 +57,11 @@ function laterEntries(
   return [...bySeries.values()].map(([first]) => first!);
 }
 
-function doneSince({ plannerItems }: Records, day: Day): PlannerItem[] {
+function doneSince(records: Records, day: Day): PlannerItem[] {
   const when = ({ doneAt = FIRST_TIME }: PlannerItem): LocalTime => doneAt;
-  return plannerItems
+  return tasksSettledOn
+    .batchesWhere(records, (settledOn, part) => reaches(day)(settledOn) || !isMonth(part))
+    .flat()
     .filter((item) => item.done && item.type === 'task' && dayOf(when(item)) >= day)
     .sort((a, b) => compareText(when(b), when(a)));
 }

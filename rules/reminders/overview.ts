@@ -1,11 +1,11 @@
 import { markOf } from '@/rules/agenda/marks';
 import { urgencyOf } from '@/rules/agenda/urgency';
 import type { Records } from '@/rules/records/records';
-import { compareText } from '@/rules/time/days';
+import { compareText, LAST_DAY } from '@/rules/time/days';
 import { addMinutes, LAST_TIME, type LocalTime } from '@/rules/time/localTime';
 import type { Moment } from '@/rules/time/moment';
 import { nextOpenSlots } from './history';
-import { lapsesAt } from './missed';
+import { lapsesAt, remindersSettledOn } from './missed';
 import type { Reminder } from './schema';
 import { slotsUpTo } from './slots';
 import { reminderEntry } from './source';
@@ -42,6 +42,10 @@ function afterLastTime(records: Records, reminder: Reminder, now: Moment): Remin
 /** Every reminder with its next time. */
 export function reminderOverview(records: Records, now: Moment): ReminderStatus[] {
   const from = addMinutes(now.local, 1);
+  // These need no look through the marks of their month.
+  const dealtWith = new Set(
+    remindersSettledOn.batchesWhere(records, (day) => day !== LAST_DAY).flat(),
+  );
   return records.reminders
     .all()
     .map((reminder): ReminderStatus => {
@@ -49,6 +53,7 @@ export function reminderOverview(records: Records, now: Moment): ReminderStatus[
       const [next] = ranOut ? [] : nextOpenSlots(records, reminder, from, 1);
       if (!next && !reminder.active) return { reminder, status: 'paused' };
       if (next || reminder.asNeeded) return { reminder, next, status: 'active' };
+      if (ranOut && dealtWith.has(reminder)) return { reminder, status: 'finished' };
       return afterLastTime(records, reminder, now);
     })
     .sort(inListOrder);
