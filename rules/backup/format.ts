@@ -1,7 +1,7 @@
 import type { StoredDocument } from '@/rules/documents/schema';
 import { SCHEMA_VERSION } from '@/rules/migrations/migrate';
 import { BACKED_UP_COLLECTIONS, COLLECTION_NAMES, COLLECTIONS } from '@/rules/records/collections';
-import { isLoose, type Loose } from '@/rules/records/parse';
+import { isLoose } from '@/rules/records/parse';
 import { type Records, tableOf } from '@/rules/records/records';
 
 export const BACKUP_FORMAT = 'daily-backup';
@@ -56,18 +56,20 @@ function leftOpen(object: object): string {
   return JSON.stringify(object).slice(0, -1);
 }
 
-function withSortedKeys(value: unknown): unknown {
-  if (Array.isArray(value)) return value.map(withSortedKeys);
-  if (!isLoose(value)) return value;
-  const sorted: Loose = {};
-  for (const key of Object.keys(value).sort()) {
-    const inner = value[key];
-    sorted[key] = typeof inner === 'object' ? withSortedKeys(inner) : inner;
+function collectKeys(value: unknown, keys: Set<string>): Set<string> {
+  if (Array.isArray(value)) {
+    for (const inner of value) if (typeof inner === 'object') collectKeys(inner, keys);
+  } else if (isLoose(value)) {
+    for (const key in value) {
+      keys.add(key);
+      if (typeof value[key] === 'object') collectKeys(value[key], keys);
+    }
   }
-  return sorted;
+  return keys;
 }
 
 /** The same text for the same data, however a file was indented, ordered or escaped. */
 export function canonicalJson(value: unknown): string {
-  return JSON.stringify(withSortedKeys(value));
+  // Given a list of keys, it writes every object's in that order.
+  return JSON.stringify(value, [...collectKeys(value, new Set())].sort());
 }

@@ -1,5 +1,6 @@
 import type { FilePath } from '@/ports/files';
 import { attachFiles } from '@/rules/backup/documents';
+import type { BackupContents } from '@/rules/backup/format';
 import { type InvalidRow, setAsideInvalidRows } from '@/rules/backup/invalidRows';
 import { markBackedUp } from '@/rules/backup/status';
 import type { StoredDocument } from '@/rules/documents/schema';
@@ -25,8 +26,8 @@ const BACKUPS: FilePath = 'cache/outgoing/backups';
 const WOULD_NOT_RESTORE =
   'No backup was made, because the file did not read back as it was written. Try again.';
 
-/** Where on the progress bar validating ends, and then writing. The rest is reading back. */
-const [VALIDATED, WRITTEN] = [0.05, 0.45];
+/** Where on the progress bar writing ends. The rest is reading back. */
+const WRITTEN = 0.35;
 
 export interface MadeBackup {
   path: FilePath;
@@ -57,6 +58,21 @@ async function readBack(file: { path: FilePath; key?: string }, pace: Pace): Pro
   }
 }
 
+/** Gives the number of documents whose files were gone. */
+async function writeAndReadBack(
+  file: { path: FilePath; key?: string },
+  contents: Omit<BackupContents, 'documents'>,
+  pace: Pace,
+): Promise<number> {
+  const documents: StoredDocument[] = [];
+  for (const one of contents.records.documents.all()) {
+    if ((await ports().files.size(documentPath(one))) !== null) documents.push(one);
+  }
+  await writeBackup(file, { ...contents, documents }, paceWithin(0, WRITTEN, pace));
+  await readBack(file, paceWithin(WRITTEN, 1, pace));
+  return contents.records.documents.size - documents.length;
+}
+
 /** Gives a backup only if it would restore. `folder` is emptied first, and `stem` begins its name. */
 export async function makeBackup(
   pace: Pace,
@@ -66,29 +82,37 @@ export async function makeBackup(
   await readAllRecords();
   const [stored, exportedAt] = [currentRecords(), timestampOf(currentMoment())];
   const key = await keyForBackups();
-  const validating = setAsideInvalidRows(stored, firstRecords(currentRegion()).settings);
-  const { records, invalid } = await runSteps(validating, paceWithin(0, VALIDATED, pace));
-  const documents: StoredDocument[] = [];
-  for (const one of records.documents.all()) {
-    if ((await files.size(documentPath(one))) !== null) documents.push(one);
-  }
   const name = `${stem}.${key ? 'daykeep' : 'json'}`;
   const path: FilePath = `${folder}/${system.newId()}/${name}`;
-  await discard(folder);
-  try {
-    const contents = { records, documents, exportedAt, invalid };
-    await writeBackup({ path, key }, contents, paceWithin(VALIDATED, WRITTEN, pace));
-    await readBack({ path, key }, paceWithin(WRITTEN, 1, pace));
+
+  async function backUp(records: Records, invalid: InvalidRow[]): Promise<MadeBackup> {
+    await discard(folder);
+    const missingFiles = await writeAndReadBack(
+      { path, key },
+      { records, exportedAt, invalid },
+      pace,
+    );
+    const [sizeBytes, isProtected] = [(await files.size(path)) ?? 0, key !== undefined];
     return {
       path,
       name,
-      sizeBytes: (await files.size(path)) ?? 0,
-      isProtected: key !== undefined,
+      sizeBytes,
+      isProtected,
       exportedAt,
       records: stored,
-      missingFiles: records.documents.size - documents.length,
+      missingFiles,
       invalid,
     };
+  }
+  // Reading back validates every row, so invalid ones are looked for only after a failure.
+  async function retryWithValidRows(failure: unknown): Promise<MadeBackup> {
+    const validating = setAsideInvalidRows(stored, firstRecords(currentRegion()).settings);
+    const { records, invalid } = await runSteps(validating, () => pace(0));
+    if (invalid.length === 0 && records.settings === stored.settings) throw failure;
+    return backUp(records, invalid);
+  }
+  try {
+    return await backUp(stored, []).catch(retryWithValidRows);
   } catch (error) {
     await discard(folder);
     throw error;
