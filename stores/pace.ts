@@ -4,8 +4,8 @@ import { yieldToUi } from './yieldToUi';
 /** Called between the steps of a long job with the fraction done. It throws to cancel the job. */
 export type Pace = (fraction: number) => Promise<void>;
 
-/** A frame. The step under way comes on top, so steps should take less. */
-const YIELD_EVERY_MS = 16;
+/** With the step under way, about a frame. */
+const YIELD_EVERY_MS = 12;
 
 /** Quick steps run together. Progress is in whole percents, as each new figure redraws a screen. */
 export function createPace(signal?: AbortSignal, onProgress?: (fraction: number) => void): Pace {

@@ -198,7 +198,7 @@ function reviewOffer(records: Records): void {
   if (offer && !offer.revert(records)) withdrawOffer();
 }
 
-function withdrawOffer(): void {
+export function withdrawOffer(): void {
   if (offer) withdrawUndo(offer.undo);
   offer = undefined;
 }

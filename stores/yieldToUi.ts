@@ -4,3 +4,11 @@ import { ports } from './ports';
 export function yieldToUi(): Promise<void> {
   return ports().system.whenIdle();
 }
+
+const PARTS_BETWEEN_PAUSES = 12;
+
+/** Call what it gives before each part of the records. A usual change has too few to be held up. */
+export function createPartPause(): () => Promise<void> | undefined {
+  let parts = 0;
+  return () => (++parts % PARTS_BETWEEN_PAUSES === 0 ? yieldToUi() : undefined);
+}

@@ -74,6 +74,7 @@ function* openText(bytes: Uint8Array, encoding?: string): Steps<Source> {
   const text = ensureString(bytes, { encoding });
   const mistake = MISTAKES.find(([pattern]) => pattern.test(text.slice(0, START_LENGTH)));
   if (mistake) throw new Refusal(mistake[1]);
+  yield;
   if (!encoding && isOldEastAsian(bytes)) throw new Refusal(OLD_EAST_ASIAN);
   return { format: 'table', sheet: yield* readSheet(text), bytes, encoding };
 }

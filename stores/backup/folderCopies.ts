@@ -9,11 +9,10 @@ import { timestampOf } from '@/rules/time/moment';
 import { currentMoment } from '@/stores/clock';
 import { explainError, logError, notifyError } from '@/stores/errors/report';
 import { runWithoutLocking } from '@/stores/lock';
-import type { Pace } from '@/stores/pace';
+import { createPace, type Pace } from '@/stores/pace';
 import { ports } from '@/stores/ports';
 import { changeDevice, commit, currentRecords, readAllRecords } from '@/stores/records';
 import { createSerialQueue } from '@/stores/serialQueue';
-import { yieldToUi } from '@/stores/yieldToUi';
 import { confirmBackupSaved, type MadeBackup, makeBackup } from './backUp';
 import { discard } from './disk';
 
@@ -75,7 +74,7 @@ async function makeDailyCopy(): Promise<void> {
   if (begunOn && begunOn !== today)
     useDailyCopy.setState(({ problem = INTERRUPTED }) => ({ problem }));
   if (!begunOn) await noteCopy(folder, { begunOn: today });
-  const { path, isProtected } = await makeBackup(yieldToUi, {
+  const { path, isProtected } = await makeBackup(createPace(), {
     folder: DAILY,
     stem: timedStem('daily'),
   });

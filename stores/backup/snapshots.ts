@@ -13,6 +13,7 @@ import { writeWholeFile } from '@/stores/files/wholeFiles';
 import type { Pace } from '@/stores/pace';
 import { ports } from '@/stores/ports';
 import { isIntact, knownChecksum, seal, unseal, type Unsealed } from '@/stores/saving/checksums';
+import { createPartPause } from '@/stores/yieldToUi';
 import { discard } from './disk';
 import { readBackup } from './readBackup';
 
@@ -106,10 +107,12 @@ export async function takeSnapshot(
     parts: {},
     holds,
   };
+  const pause = createPartPause();
   for (const name of COLLECTION_NAMES) {
     const table = tableOf(records, name);
     for (const [part, held] of table.parts) {
       const known = (held instanceof StoredPart ? held.checksum : knownChecksum(held)) ?? '';
+      if (thorough || !written.has(known)) await pause();
       const isKept =
         written.has(known) && (!thorough || (await isIntact(await readText(`${PARTS}/${known}`))));
       (manifest.parts[name] ??= {})[part] = isKept

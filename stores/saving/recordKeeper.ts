@@ -8,6 +8,7 @@ import { SUMMARIES, summaryFor } from '@/rules/records/summaries';
 import { type StoredPart, whenRead } from '@/rules/records/unread';
 import { isSameData } from '@/rules/sameData';
 import { logError } from '@/stores/errors/report';
+import { createPartPause } from '@/stores/yieldToUi';
 import { seal } from './checksums';
 import {
   addressesIn,
@@ -186,7 +187,9 @@ export class RecordKeeper {
       add(headKey(name, commit), (await seal(value)).text);
     };
 
+    const pause = createPartPause();
     const addPart = async (name: CollectionName, part: string): Promise<Place> => {
+      await pause();
       const { text, checksum } = await seal(await whenRead(() => records[name].rowsOf(part)));
       const pieces = splitIntoPieces(text);
       const place: Place = [commit, pieces.length, checksum];

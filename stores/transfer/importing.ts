@@ -13,7 +13,7 @@ import { readWholeFile } from '@/stores/files/wholeFiles';
 import { notify } from '@/stores/notices';
 import { createPace, type Pace, runSteps } from '@/stores/pace';
 import { ports } from '@/stores/ports';
-import { commit, currentRecords, useRecords } from '@/stores/records';
+import { commit, currentRecords, useRecords, withdrawOffer } from '@/stores/records';
 import { yieldToUi } from '@/stores/yieldToUi';
 
 /** A file on its way in. Nothing has been changed yet. */
@@ -89,6 +89,8 @@ async function commitInSteps(
   const after = await runSteps(change(before), () => pace(0));
   await runSteps(checkWritten(before, after), pace);
   await yieldToUi();
+  // Its toast is long gone, and weighing an earlier Undo against this change would take long.
+  withdrawOffer();
   return commit((records) =>
     records.settings === before.settings && changedCollections(before, records).length === 0
       ? { ...after, device: records.device }

@@ -72,3 +72,16 @@ test('a day ticked during the preview is not added twice, and Undo leaves no str
   await undoImport(first);
   expect([currentRecords().habits.size, currentRecords().habitChecks.size]).toEqual([0, 0]);
 });
+
+test('what is recorded while an import is being worked out is kept', async () => {
+  const phone = await launchPhone();
+  const pending = await pick(phone, BOOKS);
+  const mine = { amountMinor: 9_00, categoryId: 'other', date: '2027-01-08', note: 'Mine' };
+  const interrupted = jest.fn().mockImplementationOnce(() => saveExpense(mine));
+  expect(await confirmImport(pending, pending.review.plan, interrupted)).toBe(true);
+  await phone.launch();
+  const amounts = currentRecords()
+    .expenses.all()
+    .map(({ amountMinor }) => amountMinor);
+  expect(amounts.sort()).toEqual([5_00, 6_00, 9_00]);
+});
