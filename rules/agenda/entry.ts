@@ -89,8 +89,8 @@ export interface AgendaSource<Own extends Occurrence = Occurrence> {
     context: ChangeContext,
   ): Records;
   /**
-   * For each record, the alert times of its next `limit` open occurrences. Past ones are ignored,
-   * and those after the day `until` may be left out.
+   * For each record, the alert times of at least its next `limit` open occurrences. Past ones are
+   * ignored, and those after the day `until` may be left out.
    */
   alertTimes(records: Records, now: Moment, limit: number, until: Day): AlertTime[][];
   /** Null when the occurrence is done, paused or gone, and so must stay silent. */

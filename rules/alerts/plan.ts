@@ -11,7 +11,7 @@ import { addDays, compareText, type Day, LAST_DAY } from '@/rules/time/days';
 import { atClock, END_OF_DAY, type LocalTime } from '@/rules/time/localTime';
 import { type Moment, momentAt } from '@/rules/time/moment';
 import { toInstant } from '@/rules/time/zones';
-import { type PlannedAlert, WARNING_ID } from './alert';
+import { type AlertSubject, type PlannedAlert, WARNING_ID } from './alert';
 import { OCCURRENCES_AHEAD, soonestFirst, type Upcoming, upcomingTimes } from './times';
 import { describeWhen, privateText, sharedText } from './wording';
 import { recentZoneChange, withoutRung } from './zoneChange';
@@ -62,34 +62,35 @@ function alertFor(
 ): PlannedAlert | null {
   const { fireAt } = times[0]!;
   const wording = { ...given, at: momentAt(fireAt, zone) };
-  const named = [...new Map(times.map(({ occurrence }) => [occurrence.id, occurrence])).values()]
-    .flatMap((occurrence) => {
-      const text = alertTextOf(records, occurrence, wording.at, wording);
-      return text ? { ...text, occurrence } : [];
-    })
-    .sort((a, b) => compareText(a.title, b.title) || compareText(a.occurrence.id, b.occurrence.id));
-  const [first, ...others] = named;
+  const named: { occurrence: Occurrence; text: AlertText }[] = [];
+  for (const { occurrence } of times) {
+    if (named.some((other) => other.occurrence.id === occurrence.id)) continue;
+    const text = SOURCES[occurrence.source].alertText(records, occurrence, wording);
+    if (text) named.push({ occurrence, text });
+  }
+  named.sort(
+    (a, b) =>
+      compareText(a.text.title, b.text.title) || compareText(a.occurrence.id, b.occurrence.id),
+  );
+  const first = named[0];
   if (!first) return null;
-  const { occurrence, sound = records.settings.defaultSound } = first;
-  const sharedWith = others.map((other) => other.occurrence.id);
-  const isShared = others.length > 0;
-  const text = isShared ? sharedText(named, occurrence, wording) : first;
-  const { title, body } = records.settings.hideAlertTitles
-    ? privateText(text, occurrence, wording, named.length)
-    : text;
-  const id = [idOf({ occurrence, fireAt }), ...sharedWith].join('|');
-  return {
-    id,
-    title,
-    body,
-    fireAt,
-    sound,
-    occurrence: {
-      ...occurrence,
-      ...(isShared && { sharedWith }),
-      ...(doneAsks(records, occurrence) && { asks: true }),
-    },
-  };
+  let { text } = first;
+  let occurrence: AlertSubject = first.occurrence;
+  let id = idOf({ occurrence, fireAt });
+  if (named.length > 1) {
+    const sharedWith = named.slice(1).map((other) => other.occurrence.id);
+    text = sharedText(
+      named.map((dose) => dose.text),
+      occurrence,
+      wording,
+    );
+    occurrence = { ...occurrence, sharedWith };
+    id = [id, ...sharedWith].join('|');
+  }
+  if (doneAsks(records, occurrence)) occurrence = { ...occurrence, asks: true };
+  if (records.settings.hideAlertTitles) text = privateText(text, occurrence, wording, named.length);
+  const sound = first.text.sound ?? records.settings.defaultSound;
+  return { id, title: text.title, body: text.body, fireAt, sound, occurrence };
 }
 
 /** Snoozing means "not before then", so a reminder's follow-ups wait until it has rung. */
@@ -201,7 +202,7 @@ export function planAlerts(
   const alerts: PlannedAlert[] = [];
   const times = wanted.times.sort(soonestFirst);
   const claims = nearestOnly ? times : inOrderOfClaim(records, times, now);
-  for (const sharing of groupBy(claims, placeKey(records)).values()) {
+  for (const sharing of groupBy(new Set(claims), placeKey(records)).values()) {
     const isFull = alerts.length === capacity;
     if (isFull && sharing[0]!.fireAt >= runsOutAt) continue;
     const alert = alertFor(records, sharing, now.zone, wording);

@@ -38,7 +38,7 @@ export function upcomingTimes(
     }
     const byClock = groupBy(slots, (slot) => hasClock(slot) && clockOf(slot));
     const extra = new Set([...byClock.values()].flatMap((at) => at.slice(count)));
-    // Several times a day used up the limit.
+    // More times of day than the source allowed for may have used up the limit.
     if (extra.size === 0 && slots.size >= limit)
       return upcomingTimes(source, records, now, count, until, limit * 3);
     const leftOut = times.filter(({ occurrence }) => extra.has(occurrence.slot));

@@ -1,5 +1,5 @@
 import type { Loose } from '@/rules/records/parse';
-import { finish, type Steps } from '@/rules/steps';
+import { type Steps } from '@/rules/steps';
 import { toVersion2 } from './version2';
 
 /** The settings, this phone's state if there is any, and an array of rows for each collection. */
@@ -19,8 +19,4 @@ export function* migrateInSteps(data: StoredData, version: number): Steps<Stored
   let migrated = data;
   for (const step of MIGRATIONS.slice(version - 1)) migrated = yield* step(migrated);
   return { ...migrated, settings: { ...migrated.settings, schemaVersion: SCHEMA_VERSION } };
-}
-
-export function migrate(data: StoredData, version: number): StoredData {
-  return finish(migrateInSteps(data, version));
 }

@@ -14,8 +14,8 @@ const FEW_KEYS = 50;
 const NO_ROWS: readonly never[] = [];
 const keyIndexes = new WeakMap<object, Map<string, unknown>>();
 
-function isUnread<Row>(part?: Part<Row>): part is StoredPart<Row> & { rows: undefined } {
-  return part instanceof StoredPart && !part.rows;
+function rowsIfRead<Row>(part: Part<Row> = NO_ROWS): Batch<Row> | undefined {
+  return part instanceof StoredPart ? part.rows : part;
 }
 
 /**
@@ -90,9 +90,20 @@ export class Table<Row> {
     return this.rowsOf(this.layout.partOf(row)).includes(row);
   }
 
+  /** Looks from the latest part back, since a row that is asked for is seldom years old. */
   get(key: string): Row | undefined {
-    const name = this.layout.partOfKey?.(key) ?? this.partHolding(key);
-    return name === undefined ? undefined : this.indexOf(this.rowsOf(name)).get(key);
+    const { partOfKey } = this.layout;
+    if (partOfKey) return this.indexOf(this.rowsOf(partOfKey(key))).get(key);
+    const names = this.partNames();
+    let unread: string | undefined;
+    for (let i = names.length - 1; i >= 0; i--) {
+      const rows = rowsIfRead(this.parts.get(names[i]!));
+      const row = rows && this.indexOf(rows).get(key);
+      if (row) return row;
+      if (!rows) unread ??= names[i];
+    }
+    if (unread) throw this.unread(this.readingAhead(unread));
+    return undefined;
   }
 
   /** Adds rows whose keys are new, which spares `put`'s search for what they replace. */
@@ -152,10 +163,9 @@ export class Table<Row> {
   }
 
   rowsOf(name: string): Batch<Row> {
-    const part = this.parts.get(name) ?? NO_ROWS;
-    if (!(part instanceof StoredPart)) return part;
-    if (!part.rows) throw this.unread(this.readingAhead(name));
-    return part.rows;
+    const rows = rowsIfRead(this.parts.get(name));
+    if (!rows) throw this.unread(this.readingAhead(name));
+    return rows;
   }
 
   private partNames(): string[] {
@@ -163,11 +173,12 @@ export class Table<Row> {
   }
 
   private isUnread(name: string): boolean {
-    return isUnread(this.parts.get(name));
+    return !rowsIfRead(this.parts.get(name));
   }
 
   private unread(names: string[]): Unread {
-    return new Unread(names.map((name) => this.parts.get(name)).filter(isUnread));
+    const parts = names.map((name) => this.parts.get(name));
+    return new Unread(parts.filter((part) => part instanceof StoredPart));
   }
 
   private rowsOfEach(names: string[]): Batch<Row>[] {
@@ -195,16 +206,6 @@ export class Table<Row> {
       keyIndexes.set(rows, index);
     }
     return index as Map<string, Row>;
-  }
-
-  /** Looks from the latest part back, since a row that is asked for is seldom years old. */
-  private partHolding(key: string): string | undefined {
-    const names = this.partNames();
-    return (
-      names.findLast((name) => !this.isUnread(name) && this.indexOf(this.rowsOf(name)).has(key)) ??
-      // Any of these may hold it, so each is asked for in turn.
-      names.findLast((name) => this.isUnread(name))
-    );
   }
 
   private partsHolding(keys: readonly string[]): string[] {

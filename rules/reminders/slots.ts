@@ -55,7 +55,8 @@ export function timetableOf(
 }
 
 function slotsOn({ times, overrides }: Timetable, days: Day[]): LocalTime[] {
-  const slots = days.flatMap((day) => times.map((time) => atClock(day, time)));
+  const slots: LocalTime[] = [];
+  for (const day of days) for (const time of times) slots.push(atClock(day, time));
   if (overrides.length === 0) return slots;
   const usual = slots.filter((slot) => overrides.every((override) => override.slot !== slot));
   return [...new Set(usual.concat(overrides.map(({ at }) => at)))].sort();
@@ -74,7 +75,8 @@ export function timetableSlots(
   limit = Infinity,
 ): LocalTime[] {
   const { rule, start, first, last } = timetable;
-  const [low, high] = [later(from, first), earlier(to, last)];
+  const low = later(from, first);
+  const high = earlier(to, last);
   if (low > high) return [];
   const days = occurrencesBetween(rule, start, dayOf(low), dayOf(high), daysFor(timetable, limit));
   return slotsOn(timetable, days)
@@ -178,7 +180,9 @@ export function slotsBetween(
 }
 
 export function hasSlot(records: Marked, reminder: Reminder, slot: LocalTime): boolean {
-  return slotsBetween(records, reminder, slot, slot).length > 0;
+  return timetablesOf(records, reminder).some(
+    (each) => timetableSlots(each, slot, slot).length > 0,
+  );
 }
 
 /** A reminder's latest times up to and including `to`, latest first. */

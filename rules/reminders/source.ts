@@ -65,10 +65,11 @@ function alertTimesOf(
   const to = atClock(until, END_OF_DAY);
   const times: AlertTime[] = [];
   let upcoming = 0;
-  for (const slot of nextOpenSlots(records, reminder, from, limit + timesOf(reminder).length, to)) {
+  const aDay = timesOf(reminder).length;
+  for (const slot of nextOpenSlots(records, reminder, from, (limit + 1) * aDay, to)) {
     const occurrence = { source: 'reminder' as const, id: reminder.id, slot };
     const due = toInstant(slot, now.zone);
-    if (due > now.instant && ++upcoming > limit) break;
+    if (due > now.instant && ++upcoming > limit * aDay) break;
     times.push({ occurrence, fireAt: due });
     if (reminder.repeatUntilDone && upcoming <= OCCURRENCES_WITH_FOLLOW_UPS) {
       times.push(...FOLLOW_UPS.map((step) => ({ occurrence, fireAt: due + step * gap })));

@@ -10,7 +10,7 @@ import { type Moment, momentAt } from '@/rules/time/moment';
 import { currentRegion } from '@/stores/clock';
 import { logError } from '@/stores/errors/report';
 import { writeWholeFile } from '@/stores/files/wholeFiles';
-import type { Pace } from '@/stores/pace';
+import { type Pace, runSteps } from '@/stores/pace';
 import { ports } from '@/stores/ports';
 import { isIntact, knownChecksum, seal, unseal, type Unsealed } from '@/stores/saving/checksums';
 import { createPartPause } from '@/stores/yieldToUi';
@@ -172,5 +172,5 @@ export async function readSnapshot(snapshot: Snapshot, pace: Pace): Promise<Read
       await pace(++done / total);
     }
   }
-  return assemble(stored, gaps);
+  return runSteps(assemble(stored, gaps), () => pace(1));
 }

@@ -12,6 +12,7 @@ import { inChunks } from '@/rules/chunks';
 import type { AnyRow, CollectionName } from '@/rules/records/collections';
 import type { Loose } from '@/rules/records/parse';
 import { logError } from '@/stores/errors/report';
+import { createPace, runSteps } from '@/stores/pace';
 import { looksSealed, unseal, type Unsealed } from './checksums';
 import {
   addressesIn,
@@ -184,5 +185,5 @@ export async function readWhole(opened: OpenedStorage): Promise<Readable> {
       else gaps.push({ name, part, checksum: place[2] });
     }
   }
-  return assemble({ ...opened.stored, tables }, gaps);
+  return runSteps(assemble({ ...opened.stored, tables }, gaps), createPace());
 }

@@ -8,7 +8,7 @@ import { checkBackup } from '@/rules/backup/check';
 import { describeArrears } from '@/rules/bills/overview';
 import { payAutomaticBills } from '@/rules/bills/payments';
 import { currentStreak } from '@/rules/habits/streak';
-import { migrate } from '@/rules/migrations/migrate';
+import { migrateInSteps } from '@/rules/migrations/migrate';
 import { logRegularIncome } from '@/rules/money/income';
 import { BACKED_UP_COLLECTIONS, COLLECTIONS } from '@/rules/records/collections';
 import { checkChange } from '@/rules/records/records';
@@ -95,9 +95,9 @@ describe('a restored', () => {
   });
 
   test('task of that kind, which version 1 has stored, is mended', () => {
-    expect(migrate({ settings: {}, plannerItems: [task] }, 1).plannerItems).toMatchObject([
-      { createdAt: '2026-12-31T23:00:00.000Z' },
-    ]);
+    expect(
+      finish(migrateInSteps({ settings: {}, plannerItems: [task] }, 1)).plannerItems,
+    ).toMatchObject([{ createdAt: '2026-12-31T23:00:00.000Z' }]);
   });
 
   test('bill whose pause ends on 9999-12-31 alerts only before the pause', () => {
