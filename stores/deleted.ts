@@ -9,7 +9,8 @@ import { exclusively } from './backup/disk';
 import { listDocumentFiles, removeStrayFiles } from './backup/documentFiles';
 import { currentMoment } from './clock';
 import { logError } from './errors/report';
-import { checkTheDate, commit, readRecords } from './records';
+import { commit, readRecords } from './records';
+import { checkTheDate } from './wrongClock';
 
 /**
  * Every deletion that the user asks for. All that it takes goes to Recently deleted, and a toast

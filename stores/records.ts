@@ -14,7 +14,7 @@ import {
 } from '@/rules/records/records';
 import { undoChange } from '@/rules/records/undo';
 import { Unread, whenRead } from '@/rules/records/unread';
-import * as wrongClock from '@/rules/records/wrongClock';
+import { followClock } from '@/rules/records/wrongClock';
 import { messageOf, Refusal } from '@/rules/refusal';
 import type { DeviceState, Settings } from '@/rules/settings/schema';
 import { currentMoment, currentRegion, setDayEnd } from './clock';
@@ -54,9 +54,6 @@ export const useRecordsStore = create<RecordsState>(() => ({
 
 /** Whether every part has been read. Until then, the records can throw `Unread`. */
 export const useAreRecordsWhole = create(() => false);
-
-/** Whether this session has met records dated ahead of the clock, which is too slow to ask often. */
-export const useIsDateSuspect = create(() => false);
 
 useRecordsStore.subscribe(({ records }) => setDayEnd(records.settings.dayEndsAt));
 
@@ -176,7 +173,7 @@ async function applyChange(change: Change): Promise<Revert | undefined> {
   let revert: Revert | undefined;
   await saveInTurn((records) => {
     const now = currentMoment();
-    const before = wrongClock.followClock(records, now);
+    const before = followClock(records, now);
     const after = change(before, { now, newId: ports().system.newId });
     checkChange(records, after);
     if (changedCollections(records, after).length === 0) {
@@ -245,8 +242,9 @@ export function commit(change: Change, undoText?: UndoText): Promise<boolean> {
 }
 
 /**
- * Notes that the app is in use, which is how a wrong clock is told from a right one. This also
- * stores freshly migrated records. It is tried again by the next change, so a failure needs no word.
+ * Notes that the app is in use, which is how a wrong clock is told from a right one: at launch,
+ * when it also stores freshly migrated records, and then now and again. The next change does the
+ * same, so a failure needs no word.
  */
 export async function noteTheTime(): Promise<void> {
   const sinceNoted = Date.now() - timeNotedAt;
@@ -268,15 +266,8 @@ export function replaceRecords(records: Records): Promise<boolean> {
       if (!keeper) throw new Refusal(UNREADABLE);
       await keeper.save(records);
       publishAnew(records);
-      await checkTheDate();
     }),
   );
-}
-
-/** Only a change of the clock, or records from another time, can put the date in doubt. */
-export async function checkTheDate(): Promise<void> {
-  const inDoubt = readRecords((records) => wrongClock.isDateInDoubt(records, currentMoment()));
-  if (await inDoubt.catch((error) => logError('loading', error))) useIsDateSuspect.setState(true);
 }
 
 export function changeSettings(changes: Partial<Settings>): Promise<boolean> {
@@ -285,8 +276,4 @@ export function changeSettings(changes: Partial<Settings>): Promise<boolean> {
 
 export function changeDevice(changes: DeviceState): Promise<boolean> {
   return commit((records) => withDevice(records, changes));
-}
-
-export function confirmDate(): Promise<boolean> {
-  return commit((records, { now }) => wrongClock.confirmDate(records, now), 'Date confirmed');
 }

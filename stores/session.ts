@@ -20,15 +20,14 @@ import { logRegularIncome } from './money';
 import { connectPorts, ports } from './ports';
 import {
   areRecordsReady,
-  checkTheDate,
   noteTheTime,
   readAllRecords,
   readRecords,
   useAreRecordsWhole,
-  useIsDateSuspect,
   useRecordsStore,
 } from './records';
 import { useTappedAlert } from './viewState/tappedAlert';
+import { checkTheDate, useIsDateSuspect } from './wrongClock';
 import { yieldToUi } from './yieldToUi';
 
 const ALERT_INPUTS: (keyof Records)[] = [

@@ -6,7 +6,8 @@ import { confirm } from '@/components/ui/sheets/confirm';
 import { isDateInDoubt } from '@/rules/records/wrongClock';
 import { formatDay } from '@/rules/time/wording';
 import { useNow } from '@/stores/clock';
-import { confirmDate, useAllRecords, useIsDateSuspect } from '@/stores/records';
+import { useAllRecords } from '@/stores/records';
+import { confirmDate, useIsDateSuspect } from '@/stores/wrongClock';
 
 /** Only the user knows whether the clock is wrong now, or was wrong before. */
 export function DateDoubtBanner(): ReactNode {

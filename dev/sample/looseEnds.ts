@@ -16,7 +16,7 @@ const TABLET = { quantity: 1, unit: 'tablet' } as const;
 
 /**
  * Usual years, with what ties today to the old ones: a stock last counted on the first day, finished
- * courses, one-off reminders, holidays, a task that was never done, and a habit begun last week.
+ * courses, one-off reminders, holidays, a task that was never done, and a new habit and bill.
  */
 export function yearsWithLooseEnds(years: number, now: Moment): Records {
   const usual = usualYears(years, now);
@@ -80,6 +80,7 @@ export function yearsWithLooseEnds(years: number, now: Moment): Records {
     reminders: usual.reminders.add(reminders),
     occurrenceMarks: usual.occurrenceMarks.add(ticks),
     plannerItems: usual.plannerItems.add([...holidays, forgotten]),
+    bills: usual.bills.add([{ ...usual.bills.all()[0]!, id: make.newId(), name: 'Parking' }]),
     habits: usual.habits.add([
       { ...habit, id: make.newId(), name: 'Floss', createdAt, order: 10, milestones: undefined },
     ]),

@@ -1,17 +1,14 @@
 import type { AgendaEntry } from '@/rules/agenda/entry';
 import type { Records } from '@/rules/records/records';
-import { latestDay, reaches, Summary } from '@/rules/records/summary';
+import { reaches } from '@/rules/records/summary';
 import { addDays, type Day, later } from '@/rules/time/days';
 import type { Moment } from '@/rules/time/moment';
 import { isOverdue, owedBetween, unpaidDues } from './dueDates';
+import { paymentsSummary } from './payments';
 import type { Bill } from './schema';
 import { byDueDate, paidEntries, unpaidEntry } from './source';
 
 export const SOON_DAYS = 7;
-
-export const lastPaidOn = new Summary('billPayments', (payments) =>
-  latestDay(payments, ({ paidOn }) => paidOn),
-);
 
 /** However far behind a bill is, its oldest unpaid date stands for the rest and never hides its next. */
 function duesToShow(records: Records, bill: Bill, today: Day): Day[] {
@@ -27,8 +24,8 @@ export function awaitsAnswer({ bills }: Records, entry: AgendaEntry, from: Day):
 
 /** The bills that Today shows: those overdue or due within a week, and those just ticked or paid for today. */
 export function billsDueSoon(records: Records, { today }: Moment): AgendaEntry[] {
-  const paidToday = lastPaidOn
-    .batchesWhere(records, reaches(today))
+  const paidToday = paymentsSummary
+    .batchesWhere(records, ({ lastPaidOn }) => reaches(today)(lastPaidOn))
     .flat()
     .filter(({ paidOn }) => paidOn === today);
   const horizon = addDays(today, SOON_DAYS);

@@ -5,8 +5,10 @@ import { memoize } from '@/rules/memoize';
 import { MAX_AMOUNT_MINOR } from '@/rules/money/amount';
 import { categoryOf } from '@/rules/money/categories';
 import type { Expense } from '@/rules/money/schema';
+import { hashOf } from '@/rules/records/layouts';
 import type { ChangeContext, Records } from '@/rules/records/records';
 import { deleteRecords } from '@/rules/records/references';
+import { latestDay, Summary } from '@/rules/records/summary';
 import { addDays, compareText, type Day, later } from '@/rules/time/days';
 import { atClock, START_OF_DAY } from '@/rules/time/localTime';
 import type { Moment } from '@/rules/time/moment';
@@ -111,7 +113,7 @@ export function asksForAmount(records: Records, { source, id, slot }: Occurrence
   const bill = source === 'bill' && records.bills.get(id);
   if (!bill || !isUnpaid(records, bill, slot)) return false;
   if (amountDue(bill, slot) !== bill.amountMinor) return true;
-  const latest = latestPayment(records.billPayments, id) ?? bill;
+  const latest = latestPayment(records, id) ?? bill;
   return !bill.autoPay && (!!bill.amountVaries || latest.amountMinor !== bill.amountMinor);
 }
 
@@ -148,6 +150,12 @@ const paymentsByBill = memoize((payments: readonly BillPayment[]) =>
   groupBy(payments, ({ billId }) => billId),
 );
 
+/** When a month's dues were last paid, and which bills may be among them. */
+export const paymentsSummary = new Summary('billPayments', (payments) => ({
+  lastPaidOn: latestDay(payments, ({ paidOn }) => paidOn),
+  bills: [...paymentsByBill(payments).keys()].map(hashOf),
+}));
+
 function latestFirst(batches: (readonly BillPayment[])[], billId: string): BillPayment[] {
   return batches
     .flatMap((batch) => paymentsByBill(batch).get(billId) ?? [])
@@ -160,8 +168,10 @@ export function paymentHistory(payments: Records['billPayments'], billId: string
   return latestFirst(payments.batches(), billId);
 }
 
-function latestPayment(payments: Records['billPayments'], billId: string): BillPayment | undefined {
+function latestPayment(records: Records, billId: string): BillPayment | undefined {
+  const [payments, bill] = [records.billPayments, hashOf(billId)];
   for (const month of payments.months().toReversed()) {
+    if (!paymentsSummary.of(records, month).bills.includes(bill)) continue;
     const [latest] = latestFirst([payments.inMonth(month)], billId);
     if (latest) return latest;
   }

@@ -45,6 +45,8 @@ export function storeMilestonesThrough(
   day: Day,
   today: Day,
 ): Records {
+  // Spares a tick the walk through a streak of years.
+  if (milestonesReached(habit, 0).length === MILESTONES.length) return records;
   return storeMilestones(records, habit, bestStreakFrom(records, habit, day, today), today);
 }
 

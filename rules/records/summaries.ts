@@ -1,5 +1,5 @@
 import { marksSummary } from '@/rules/agenda/marks';
-import { lastPaidOn } from '@/rules/bills/dueSoon';
+import { paymentsSummary } from '@/rules/bills/payments';
 import { checkedBeforeCreation } from '@/rules/habits/checks';
 import { lastPayday } from '@/rules/money/income';
 import { hasListOnToday } from '@/rules/notes/checklist';
@@ -18,7 +18,7 @@ export const SUMMARIES: AnySummary[] = [
   remindersSettledOn,
   marksSummary,
   checkedBeforeCreation,
-  lastPaidOn,
+  paymentsSummary,
   lastPayday,
   hasListOnToday,
 ];

@@ -22,6 +22,7 @@ import {
   readAllRecords,
   replaceRecords,
 } from '@/stores/records';
+import { checkTheDate } from '@/stores/wrongClock';
 import { discard, exclusively, paceWithin } from './disk';
 import {
   adoptStrayFiles,
@@ -195,6 +196,7 @@ export async function applyRestore(staged: Replacement): Promise<boolean> {
   if (!(await switching)) return false;
   notify({ text: DONE[staged.kind], tone: 'good' });
   if (staged.key) await adoptKey(staged.key, isNewInstall);
+  await checkTheDate();
   await keepDailySnapshot();
   return true;
 }

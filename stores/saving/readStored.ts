@@ -116,7 +116,7 @@ export async function openStorage(
     return commit === undefined ? undefined : open(values.get(headKey(name, commit)));
   }
   function isWholeHead(name: CollectionName, head: unknown): head is Head {
-    if (isSealed) return head !== undefined;
+    if (isSealed) return head !== undefined && !Array.isArray(head);
     const present = new Set(keys);
     return (
       v.is(headSchemaV1, head) &&

@@ -10,8 +10,9 @@ import { setOccurrenceState } from '@/stores/agenda';
 import { setBillActive } from '@/stores/bills';
 import { currentMoment } from '@/stores/clock';
 import { archiveHabit, saveHabit, unarchiveHabit } from '@/stores/habits';
-import { confirmDate, currentRecords } from '@/stores/records';
+import { currentRecords } from '@/stores/records';
 import { saveReminder, setReminderActive } from '@/stores/reminders';
+import { confirmDate, useIsDateSuspect } from '@/stores/wrongClock';
 import { aBill, aHabit, NOW, recordsWith, ZONE } from '../support/builders';
 import { launchPhone } from '../support/phone';
 
@@ -177,7 +178,8 @@ test.each([{ until: '2027-02-01' }, { count: 8 }])(
 );
 
 describe('a wrong clock', () => {
-  const inDoubt = () => isDateInDoubt(currentRecords(), currentMoment());
+  const inDoubt = () =>
+    useIsDateSuspect.getState() && isDateInDoubt(currentRecords(), currentMoment());
 
   test('that was a year ahead leaves no trace once it is put right', async () => {
     const [rent, gym, habit] = [

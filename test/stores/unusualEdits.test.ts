@@ -7,9 +7,10 @@ import { setOccurrenceState } from '@/stores/agenda';
 import { payBill, saveBill, setBillActive, unpayBill } from '@/stores/bills';
 import { currentMoment } from '@/stores/clock';
 import { saveHabit } from '@/stores/habits';
-import { confirmDate, currentRecords } from '@/stores/records';
+import { currentRecords } from '@/stores/records';
 import { saveReminder, setReminderActive } from '@/stores/reminders';
 import { catchUp } from '@/stores/session';
+import { confirmDate } from '@/stores/wrongClock';
 import { launchPhone } from '../support/phone';
 
 let phone;

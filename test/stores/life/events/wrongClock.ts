@@ -2,7 +2,7 @@ import { DAY_MS, MINUTE_MS } from '@/constants/durations';
 import { addDays } from '@/rules/time/days';
 import { toInstant } from '@/rules/time/zones';
 import { syncAlerts } from '@/stores/alerts/sync';
-import { confirmDate } from '@/stores/records';
+import { confirmDate } from '@/stores/wrongClock';
 import { markStep, oneOf } from '../actions';
 import { expectFacts, isDone, isOpen } from '../view';
 
