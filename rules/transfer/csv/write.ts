@@ -12,12 +12,14 @@ export function writeRows(rows: string[][], mark: DecimalMark): string {
   if (rows.length === 0) return '';
   // Papaparse puts an empty text through all its tests, and null through none.
   const cells = rows.map((row) => row.map((cell) => cell || null));
-  return `${unparse(cells, {
+  const text = unparse(cells, {
     delimiter: mark === ',' ? ';' : ',',
     escapeFormulae: FORMULA,
     // A spreadsheet that expects another delimiter must not find a formula after it.
     quotes: (cell: string) => /[;\t]|,\D/.test(cell),
-  })}\r\n`;
+  });
+  // Joining makes one flat string of its thousands of pieces, which frees them.
+  return [text, ''].join('\r\n');
 }
 
 /** Takes off the apostrophe that keeps a spreadsheet from running a text. */
