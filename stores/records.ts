@@ -25,6 +25,7 @@ import { ports } from './ports';
 import { PARTS_AT_ONCE } from './saving/readStored';
 import { type PartFilter, RecordKeeper } from './saving/recordKeeper';
 import { createSerialQueue } from './serialQueue';
+import { createPartPause } from './yieldToUi';
 
 const UNREADABLE = 'Daykeep could not read your records. Nothing has been changed or deleted.';
 const NOT_SAVED = 'Could not save, so nothing was changed.';
@@ -152,7 +153,7 @@ function saveInTurn(nextRecords: (records: Records) => Records): Promise<void> {
     const records = await readRecords(attempt);
     if (records === currentRecords()) return;
     if (!saver || !areRecordsReady()) throw new Refusal(UNREADABLE);
-    await saver.save(records);
+    await saver.save(records, createPartPause());
     useRecordsStore.setState({ records });
   });
 }
@@ -264,7 +265,7 @@ export function replaceRecords(records: Records): Promise<boolean> {
       // Whatever still holds the old records must not find their keys gone.
       await keeper?.reader?.readRest().catch((error) => logError('loading', error));
       if (!keeper) throw new Refusal(UNREADABLE);
-      await keeper.save(records);
+      await keeper.save(records, createPartPause());
       publishAnew(records);
     }),
   );

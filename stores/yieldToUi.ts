@@ -7,8 +7,10 @@ export function yieldToUi(): Promise<void> {
 
 const PARTS_BETWEEN_PAUSES = 12;
 
-/** Call what it gives before each part of the records. A usual change has too few to be held up. */
-export function createPartPause(): () => Promise<void> | undefined {
+/** Called before each part of the records. A usual change has too few to be held up. */
+export type PartPause = () => Promise<void> | undefined;
+
+export function createPartPause(): PartPause {
   let parts = 0;
   return () => (++parts % PARTS_BETWEEN_PAUSES === 0 ? yieldToUi() : undefined);
 }

@@ -8,7 +8,7 @@ import { SUMMARIES, summaryFor } from '@/rules/records/summaries';
 import { type StoredPart, whenRead } from '@/rules/records/unread';
 import { isSameData } from '@/rules/sameData';
 import { logError } from '@/stores/errors/report';
-import { createPartPause } from '@/stores/yieldToUi';
+import type { PartPause } from '@/stores/yieldToUi';
 import { seal } from './checksums';
 import {
   addressesIn,
@@ -99,7 +99,7 @@ export class RecordKeeper {
   }
 
   /** Without a successful `load` first, this replaces whatever is stored. */
-  async save(records: Records): Promise<void> {
+  async save(records: Records, pause?: PartPause): Promise<void> {
     // A number is never used twice: after a failed switch, the disk may still name its keys.
     if (this.lastCommit === undefined) await this.listKeys();
     const commit = ++this.lastCommit!;
@@ -111,7 +111,7 @@ export class RecordKeeper {
     if (this.rootState === 'unsure') await this.takeBackSwitch();
     // What a failed or interrupted save left could otherwise keep a full storage full for good.
     if (this.rootState === 'known') await this.removeLeftovers();
-    const { layout, written, replaced } = await this.writeChanges(records, commit);
+    const { layout, written, replaced } = await this.writeChanges(records, commit, pause);
     try {
       await this.writeRoot(layout.root);
     } catch (error) {
@@ -168,6 +168,7 @@ export class RecordKeeper {
   private async writeChanges(
     records: Records,
     commit: number,
+    pause?: PartPause,
   ): Promise<{ layout: Layout; written: string[]; replaced: string[] }> {
     const base = this.saved ? this.layout : EMPTY_LAYOUT;
     const root: Root = { ...base.root };
@@ -187,9 +188,8 @@ export class RecordKeeper {
       add(headKey(name, commit), (await seal(value)).text);
     };
 
-    const pause = createPartPause();
     const addPart = async (name: CollectionName, part: string): Promise<Place> => {
-      await pause();
+      await pause?.();
       const { text, checksum } = await seal(await whenRead(() => records[name].rowsOf(part)));
       const pieces = splitIntoPieces(text);
       const place: Place = [commit, pieces.length, checksum];
