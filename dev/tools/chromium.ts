@@ -4,13 +4,16 @@ import type { LaunchOptions } from '@playwright/test';
 
 const NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'chrome.exe'];
 
+/** Without a graphics processor Chromium emulates one, which is far slower than drawing without. */
+const SOFTWARE_DRAWING = ['--disable-gpu-compositing', '--disable-gpu-rasterization'];
+
 /** Launches the Chromium named by `CHROMIUM_PATH`, or else the one on the PATH. */
-export function chromiumOptions(): LaunchOptions {
+export function chromiumOptions(...flags: string[]): LaunchOptions {
   const folders: string[] = (process.env.PATH ?? '').split(path.delimiter);
   const executablePath =
     process.env.CHROMIUM_PATH ??
     NAMES.flatMap((name) => folders.map((folder) => path.join(folder, name))).find(existsSync);
   if (!executablePath)
     throw new Error('Chromium was not found. Put it on the PATH, or set CHROMIUM_PATH.');
-  return { executablePath, args: ['--disable-quic'] };
+  return { executablePath, args: ['--disable-quic', ...SOFTWARE_DRAWING, ...flags] };
 }

@@ -2,7 +2,7 @@ import { writeFileSync } from 'node:fs';
 import { test as base, expect } from '@playwright/test';
 import { toInstant } from '@/rules/time/zones';
 import { NOW } from '../support/builders';
-import { seed } from './seed';
+import { seed, storedValues } from './seed';
 
 /** Drives the built preview the way a person would. Names match whole, unless they are patterns. */
 function drive(page, zone) {
@@ -10,12 +10,14 @@ function drive(page, zone) {
   const app = {
     control,
     async open({ now = NOW, records = undefined, notifications = true, textScale = 1 } = {}) {
-      await seed(page, records, { notifications, textScale });
+      await seed(page, await storedValues(records), { notifications, textScale });
       await page.clock.install({ time: toInstant(now, zone) });
       await page.goto('/');
       await page.locator('#root').getByRole('heading').first().waitFor({ timeout: 60_000 });
     },
     async reload() {
+      // A tick shows a moment before it is saved.
+      await expect(page.locator('[aria-busy="true"]')).toHaveCount(0);
       await page.reload();
       await page.locator('#root').getByRole('heading').first().waitFor({ timeout: 60_000 });
     },

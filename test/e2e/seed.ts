@@ -7,15 +7,25 @@ import { RecordKeeper } from '@/stores/saving/recordKeeper';
 import { nodeCryptography } from '../support/memoryKeys';
 import { MemoryStorage } from '../support/memoryStorage';
 
+export type StoredValues = [key: string, value: string][];
+
+export function keeperOf(storage: MemoryStorage): RecordKeeper {
+  connectPorts({ cryptography: nodeCryptography, system: { whenIdle: async () => {} } } as Ports);
+  return new RecordKeeper(storage);
+}
+
+export async function storedValues(records?: Records): Promise<StoredValues> {
+  const storage = new MemoryStorage();
+  if (records) await keeperOf(storage).save(records);
+  return [...storage.values];
+}
+
 /** Puts records and the phone's settings where the preview will find them when it opens. */
 export async function seed(
   page: Page,
-  records: Records | undefined,
+  stored: StoredValues,
   phoneSettings: PhoneSettings,
 ): Promise<void> {
-  const storage = new MemoryStorage();
-  connectPorts({ cryptography: nodeCryptography } as Ports);
-  if (records) await new RecordKeeper(storage).save(records);
   await page.route(
     '/blank',
     (route) => route.fulfill({ contentType: 'text/html', body: '<link rel="icon" href="data:,">' }),
@@ -35,6 +45,6 @@ export async function seed(
           store.transaction.oncomplete = () => resolve(request.result.close());
         };
       }),
-    [[...storage.values], phoneSettings] as const,
+    [stored, phoneSettings] as const,
   );
 }
