@@ -2,3 +2,16 @@
 export function element<Found extends HTMLElement>(id: string): Found {
   return document.getElementById(id) as Found;
 }
+
+const TAP_SLOP = 20;
+
+/** As on a phone, a swipe that ends on the control where it began is no tap. */
+export function ignoreClicksAfterDrags(): void {
+  let down: PointerEvent | undefined;
+  addEventListener('pointerdown', (event) => (down = event), true);
+  function swallow(click: MouseEvent): void {
+    if (down && click.detail > 0 && Math.hypot(click.x - down.x, click.y - down.y) > TAP_SLOP)
+      click.stopPropagation();
+  }
+  addEventListener('click', swallow, true);
+}

@@ -4,6 +4,7 @@ import { cryptography } from '@/device/cryptography';
 import { soundPlayer } from '@/device/soundPlayer';
 import { beginSession } from '@/stores/session';
 import { connectControls } from './controls';
+import { ignoreClicksAfterDrags } from './page';
 import { datePicker } from './standIns/datePicker';
 import { fileExchange, folders } from './standIns/fileExchange';
 import { files } from './standIns/files';
@@ -31,5 +32,6 @@ export function startPreview(): ComponentType {
     system,
   });
   connectControls();
+  ignoreClicksAfterDrags();
   return App;
 }

@@ -46,10 +46,10 @@ body {
 #phone textarea {
   field-sizing: content;
 }
-/* As on a phone, a covered screen keeps its size. Measured at none, lists and charts flash blank. */
-#root [aria-hidden='true'][style*='display: none'] {
+/* As on a phone, a covered screen or tab is not drawn, and keeps its size. */
+#root [aria-hidden='true'][style^='background-color']:not([dir]) {
   display: flex !important;
-  visibility: hidden;
+  content-visibility: hidden;
 }
 #root {
   display: flex;
