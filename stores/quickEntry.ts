@@ -5,6 +5,7 @@ import { blankNote, writeNote } from '@/rules/notes/changes';
 import * as entries from '@/rules/quickEntry/addEntry';
 import type { CheckedEntry } from '@/rules/quickEntry/check';
 import type { EntryDraft } from '@/rules/quickEntry/draft';
+import type { EntryContext } from '@/rules/quickEntry/log';
 import { joinDetails } from '@/rules/words';
 import { alertWording } from './alerts/wording';
 import type { Attached } from './attachments';
@@ -62,4 +63,18 @@ export async function addEntry(entry: CheckedEntry, receipts?: Attached): Promis
     ),
   );
   return saved ? { text: 'Saved in Notes, under More' } : null;
+}
+
+export function entryContext(): EntryContext {
+  const { local, today, dayEnd } = currentMoment();
+  const records = currentRecords();
+  const { decimalMark } = currentRegion();
+  return {
+    now: local,
+    today,
+    dayEnd,
+    records,
+    currencySymbol: records.settings.currencySymbol,
+    decimalMark,
+  };
 }

@@ -1,3 +1,4 @@
+import type { Screens } from '@/app/navigation/routes';
 import { BackupScreen } from './BackupScreen';
 import { EraseScreen } from './EraseScreen';
 import { RestoreScreen } from './RestoreScreen';
@@ -12,4 +13,8 @@ declare global {
   }
 }
 
-export const backupScreens = { Backup: BackupScreen, Restore: RestoreScreen, Erase: EraseScreen };
+export const backupScreens = {
+  Backup: () => BackupScreen,
+  Restore: () => RestoreScreen,
+  Erase: () => EraseScreen,
+} satisfies Partial<Screens>;

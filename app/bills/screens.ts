@@ -1,3 +1,4 @@
+import type { Screens } from '@/app/navigation/routes';
 import { BillDetailScreen } from './BillDetailScreen';
 import { BillForm } from './BillForm';
 import { BillsScreen } from './BillsScreen';
@@ -12,4 +13,8 @@ declare global {
   }
 }
 
-export const billsScreens = { Bills: BillsScreen, BillDetail: BillDetailScreen, BillForm };
+export const billsScreens = {
+  Bills: () => BillsScreen,
+  BillDetail: () => BillDetailScreen,
+  BillForm: () => BillForm,
+} satisfies Partial<Screens>;

@@ -1,3 +1,4 @@
+import type { Screens } from '@/app/navigation/routes';
 import type { PickedFile } from '@/ports/fileExchange';
 import { DocumentForm, NewDocument } from './DocumentForm';
 import { DocumentsScreen } from './DocumentsScreen';
@@ -16,8 +17,8 @@ declare global {
 }
 
 export const documentsScreens = {
-  Documents: DocumentsScreen,
-  DocumentView,
-  DocumentForm,
-  NewDocument,
-};
+  Documents: () => DocumentsScreen,
+  DocumentView: () => DocumentView,
+  DocumentForm: () => DocumentForm,
+  NewDocument: () => NewDocument,
+} satisfies Partial<Screens>;

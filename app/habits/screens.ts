@@ -1,3 +1,4 @@
+import type { Screens } from '@/app/navigation/routes';
 import { HabitArchiveScreen } from './HabitArchiveScreen';
 import { HabitDayScreen } from './HabitDayScreen';
 import { HabitDetailScreen } from './HabitDetailScreen';
@@ -17,9 +18,9 @@ declare global {
 }
 
 export const habitsScreens = {
-  HabitDetail: HabitDetailScreen,
-  HabitDay: HabitDayScreen,
-  HabitEditor,
-  HabitArchive: HabitArchiveScreen,
-  HabitOrder: HabitOrderScreen,
-};
+  HabitDetail: () => HabitDetailScreen,
+  HabitDay: () => HabitDayScreen,
+  HabitEditor: () => HabitEditor,
+  HabitArchive: () => HabitArchiveScreen,
+  HabitOrder: () => HabitOrderScreen,
+} satisfies Partial<Screens>;

@@ -1,3 +1,4 @@
+import type { Screens } from '@/app/navigation/routes';
 import type { ReminderOccurrence } from '@/rules/agenda/schema';
 import type { Vital } from '@/rules/health/schema';
 import { HealthScreen } from './HealthScreen';
@@ -22,9 +23,9 @@ declare global {
 }
 
 export const healthScreens = {
-  Health: HealthScreen,
-  VitalForm,
-  LabForm,
-  LabResult: LabResultScreen,
-  HealthReport: ReportScreen,
-};
+  Health: () => HealthScreen,
+  VitalForm: () => VitalForm,
+  LabForm: () => LabForm,
+  LabResult: () => LabResultScreen,
+  HealthReport: () => ReportScreen,
+} satisfies Partial<Screens>;

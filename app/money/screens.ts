@@ -1,3 +1,4 @@
+import type { Screens } from '@/app/navigation/routes';
 import type { TransactionDetails } from '@/rules/money/transactionDraft';
 import type { Month } from '@/rules/time/days';
 import { BudgetScreen } from './BudgetScreen';
@@ -30,10 +31,10 @@ declare global {
 }
 
 export const moneyScreens = {
-  ExpenseForm,
-  RegularIncomeForm,
-  Budget: BudgetScreen,
-  Categories: CategoriesScreen,
-  CategoryForm,
-  SpendingTrend: TrendScreen,
-};
+  ExpenseForm: () => ExpenseForm,
+  RegularIncomeForm: () => RegularIncomeForm,
+  Budget: () => BudgetScreen,
+  Categories: () => CategoriesScreen,
+  CategoryForm: () => CategoryForm,
+  SpendingTrend: () => TrendScreen,
+} satisfies Partial<Screens>;

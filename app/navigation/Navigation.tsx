@@ -13,7 +13,7 @@ import { healthScreens } from '@/app/health/screens';
 import { moneyScreens } from '@/app/money/screens';
 import { notesScreens } from '@/app/notes/screens';
 import { plannerScreens } from '@/app/planner/screens';
-import { quickEntryScreens } from '@/app/quickEntry/screens';
+import { quickEntryScreens, rehearseTyping } from '@/app/quickEntry/screens';
 import { remindersScreens } from '@/app/reminders/screens';
 import { searchScreens } from '@/app/search/screens';
 import { settingsScreens } from '@/app/settings/screens';
@@ -23,10 +23,10 @@ import { useTheme } from '@/components/common/theme';
 import type { Screens } from './routes';
 import { screenLayout } from './screenLayout';
 import { Tabs } from './Tabs';
+import { useIdleWork } from './useIdleWork';
 
-const SCREENS: Screens = {
-  Tabs,
-  ...backupScreens,
+const EVERYDAY_SCREENS = {
+  ...quickEntryScreens,
   ...billsScreens,
   ...documentsScreens,
   ...habitsScreens,
@@ -34,13 +34,20 @@ const SCREENS: Screens = {
   ...moneyScreens,
   ...notesScreens,
   ...plannerScreens,
-  ...quickEntryScreens,
   ...remindersScreens,
   ...searchScreens,
   ...settingsScreens,
-  ...transferScreens,
   ...weekScreens,
 };
+
+const SCREENS: Screens = {
+  Tabs: () => Tabs,
+  ...EVERYDAY_SCREENS,
+  ...backupScreens,
+  ...transferScreens,
+};
+
+const PREPARATIONS = [...Object.values(EVERYDAY_SCREENS), rehearseTyping];
 
 // A native modal would cover the toasts, the sheets and the app lock, so this one only rises like one.
 const MODAL: NativeStackNavigationOptions = {
@@ -58,6 +65,7 @@ const Stack = createNativeStackNavigator();
 export function Navigation(): ReactNode {
   const { scheme, page } = useTheme();
   const still = useReducedMotion();
+  useIdleWork(PREPARATIONS);
   const theme = useMemo(() => {
     const base = scheme === 'dark' ? DarkTheme : DefaultTheme;
     return { ...base, colors: { ...base.colors, background: page, card: page } };
@@ -77,7 +85,7 @@ export function Navigation(): ReactNode {
           <Stack.Screen
             key={name}
             name={name}
-            component={screen as ComponentType}
+            getComponent={screen as () => ComponentType}
             getId={screenId}
             options={name === 'QuickEntry' && !still ? MODAL : undefined}
           />

@@ -1,16 +1,18 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { CommonActions } from '@react-navigation/native';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import HexagonOutline from 'lucide-react-native/icons/hexagon';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import Sun from 'lucide-react-native/icons/sun';
 import Wallet from 'lucide-react-native/icons/wallet';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode, useMemo } from 'react';
 import { View } from 'react-native';
 import { Tappable } from '@/components/common/Tappable';
 import { Text } from '@/components/common/Text';
 import { themedStyles } from '@/components/common/theme';
 import { Icon } from '@/components/icons/Icon';
 import { FONT_SIZE, PAGE_MAX_WIDTH, RADIUS, SPACE } from '@/constants/sizes';
+import { useIdleWork } from './useIdleWork';
 
 const TAB_ICONS = {
   Today: Sun,
@@ -22,40 +24,56 @@ const TAB_ICONS = {
 
 export type TabName = keyof typeof TAB_ICONS;
 
+const LATER_TABS = Object.keys(TAB_ICONS).slice(1);
+
 /** Five labels share the width of the smallest phone, so they grow only this much. */
 const MAX_LABEL_SCALE = 1.25;
 
-export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
+interface TabProps extends Pick<BottomTabBarProps, 'navigation'> {
+  routeKey: string;
+  name: TabName;
+  active: boolean;
+}
+
+const Tab = memo(function Tab({ routeKey, name, active, navigation }: TabProps): ReactNode {
   const styles = useStyles();
+  const tone = active ? 'text' : 'muted';
+  function open(): void {
+    navigation.emit({ type: 'tabPress', target: routeKey, canPreventDefault: true });
+    navigation.navigate(name);
+  }
+  return (
+    <Tappable role="tab" label={name} aria-selected={active} onPress={open} style={styles.tab}>
+      <Icon glyph={TAB_ICONS[name]} size={22} tone={tone} />
+      <Text tone={tone} strong={active} style={styles.label}>
+        {name}
+      </Text>
+      <View style={[styles.underline, active && styles.activeUnderline]} />
+    </Tappable>
+  );
+});
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
+  useIdleWork(
+    useMemo(
+      () => LATER_TABS.map((name) => () => navigation.dispatch(CommonActions.preload(name))),
+      [navigation],
+    ),
+  );
   return (
     <View
       role="tablist"
-      style={[styles.bar, { paddingBottom: Math.max(insets.bottom, SPACE.page) }]}
+      style={[useStyles().bar, { paddingBottom: Math.max(insets.bottom, SPACE.page) }]}
     >
-      {state.routes.map(({ key, name }, index) => {
-        const active = index === state.index;
-        const tone = active ? 'text' : 'muted';
-        function open(): void {
-          navigation.emit({ type: 'tabPress', target: key, canPreventDefault: true });
-          navigation.navigate(name);
-        }
-        return (
-          <Tappable
-            key={key}
-            role="tab"
-            label={name}
-            aria-selected={active}
-            onPress={open}
-            style={styles.tab}
-          >
-            <Icon glyph={TAB_ICONS[name as TabName]} size={22} tone={tone} />
-            <Text tone={tone} strong={active} style={styles.label}>
-              {name}
-            </Text>
-            <View style={[styles.underline, active && styles.activeUnderline]} />
-          </Tappable>
-        );
-      })}
+      {state.routes.map(({ key, name }, index) => (
+        <Tab
+          key={key}
+          routeKey={key}
+          name={name as TabName}
+          active={index === state.index}
+          navigation={navigation}
+        />
+      ))}
     </View>
   );
 }

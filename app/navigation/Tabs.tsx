@@ -1,8 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import { StackActions, useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
-import { useEffect } from 'react';
+import { type ComponentType, type ReactNode, useEffect } from 'react';
 import { OR_GO_BACK, useOpenOccurrence } from '@/app/agenda/useOpenOccurrence';
 import { tickOrAsk } from '@/app/bills/PaymentSheet';
 import { HabitsScreen } from '@/app/habits/HabitsScreen';
@@ -15,7 +14,7 @@ import { COLLECTION_OF_SOURCE } from '@/rules/records/collections';
 import { readingWanted } from '@/rules/reminders/readings';
 import { currentRecords } from '@/stores/records';
 import { useTappedAlert } from '@/stores/viewState/tappedAlert';
-import { screenLayout } from './screenLayout';
+import { tabLayout } from './screenLayout';
 import { TabBar, type TabName } from './TabBar';
 
 type TabRoutes = Record<TabName, undefined>;
@@ -27,6 +26,14 @@ declare global {
     }
   }
 }
+
+const TAB_SCREENS: Record<TabName, () => ComponentType> = {
+  Today: () => TodayScreen,
+  Planner: () => PlannerScreen,
+  Habits: () => HabitsScreen,
+  Money: () => MoneyScreen,
+  More: () => MoreScreen,
+};
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 
@@ -60,14 +67,12 @@ export function Tabs(): ReactNode {
   return (
     <Tab.Navigator
       tabBar={(props) => <TabBar {...props} />}
-      screenLayout={screenLayout}
+      screenLayout={tabLayout}
       screenOptions={{ headerShown: false, freezeOnBlur: true }}
     >
-      <Tab.Screen name="Today" component={TodayScreen} />
-      <Tab.Screen name="Planner" component={PlannerScreen} />
-      <Tab.Screen name="Habits" component={HabitsScreen} />
-      <Tab.Screen name="Money" component={MoneyScreen} />
-      <Tab.Screen name="More" component={MoreScreen} />
+      {Object.entries(TAB_SCREENS).map(([name, screen]) => (
+        <Tab.Screen key={name} name={name as TabName} getComponent={screen} />
+      ))}
     </Tab.Navigator>
   );
 }

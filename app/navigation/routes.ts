@@ -8,4 +8,5 @@ export type Routes = {
 
 export type RouteProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;
 
-export type Screens = { [Name in keyof Routes]: ComponentType<RouteProps<Name>> };
+/** Babel imports a screen only when its function is called, so that launch loads Today alone. */
+export type Screens = { [Name in keyof Routes]: () => ComponentType<RouteProps<Name>> };

@@ -1,6 +1,7 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
 import {
+  Activity,
   type PropsWithChildren,
   type ReactElement,
   type ReactNode,
@@ -12,6 +13,8 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 import { createStore } from 'zustand';
 import { useTheme } from '@/components/common/theme';
 import { TakesToasts } from '@/components/ui/Toasts';
+import { HOUR_MS } from '@/constants/durations';
+import { useClock } from '@/stores/clock';
 import {
   currentRecords,
   ShownRecords,
@@ -20,6 +23,7 @@ import {
 } from '@/stores/records';
 import type { Routes } from './routes';
 
+type LayoutProps = PropsWithChildren<{ route: { name: string } }>;
 type StackNavigation = NativeStackNavigationProp<Routes>;
 
 function RecordsWhileInFront({ children }: PropsWithChildren): ReactNode {
@@ -55,10 +59,25 @@ function OnceWhole({ children }: PropsWithChildren): ReactNode {
 }
 
 /** For every navigator: a screen out of sight keeps its records, so a change redraws one screen. */
-export function screenLayout({
-  route,
-  children,
-}: PropsWithChildren<{ route: { name: string } }>): ReactElement {
+export function screenLayout({ route, children }: LayoutProps): ReactElement {
   const screen = <RecordsWhileInFront>{children}</RecordsWhileInFront>;
   return ['Tabs', 'Today'].includes(route.name) ? screen : <OnceWhole>{screen}</OnceWhole>;
+}
+
+/** A preloaded tab is rendered at the lowest priority, and starts its effects when it is first opened. */
+function HiddenUntilOpened({ children }: PropsWithChildren): ReactNode {
+  const inFront = useIsFocused();
+  // One prepared in the morning would otherwise open on the morning's hours.
+  const hour = useClock(({ now }) => Math.floor(now.instant / HOUR_MS));
+  const [openedIn, setOpenedIn] = useState(inFront ? hour : undefined);
+  if (inFront && openedIn === undefined) setOpenedIn(hour);
+  return (
+    <Activity key={openedIn ?? hour} mode={openedIn === undefined ? 'hidden' : 'visible'}>
+      {children}
+    </Activity>
+  );
+}
+
+export function tabLayout({ route, children }: LayoutProps): ReactElement {
+  return screenLayout({ route, children: <HiddenUntilOpened>{children}</HiddenUntilOpened> });
 }

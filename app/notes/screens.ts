@@ -1,3 +1,4 @@
+import type { Screens } from '@/app/navigation/routes';
 import type { Note } from '@/rules/notes/schema';
 import { NoteEditor } from './NoteEditor';
 import { NotesScreen } from './NotesScreen';
@@ -12,4 +13,7 @@ declare global {
   }
 }
 
-export const notesScreens = { Notes: NotesScreen, NoteEditor };
+export const notesScreens = {
+  Notes: () => NotesScreen,
+  NoteEditor: () => NoteEditor,
+} satisfies Partial<Screens>;

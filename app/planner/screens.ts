@@ -1,3 +1,4 @@
+import type { Screens } from '@/app/navigation/routes';
 import type { Span } from '@/rules/planner/timeline';
 import type { Day } from '@/rules/time/days';
 import { DayListScreen } from './DayListScreen';
@@ -14,4 +15,7 @@ declare global {
   }
 }
 
-export const plannerScreens = { ItemEditor, DayList: DayListScreen };
+export const plannerScreens = {
+  ItemEditor: () => ItemEditor,
+  DayList: () => DayListScreen,
+} satisfies Partial<Screens>;

@@ -4,7 +4,6 @@ import { CopyingBanner } from '@/app/attachments/sources';
 import { useAttachments } from '@/app/attachments/useAttachments';
 import { useAddDocument } from '@/app/documents/useAddDocument';
 import type { RouteProps } from '@/app/navigation/routes';
-import { useFormat } from '@/components/common/format';
 import { useTheme } from '@/components/common/theme';
 import { FormScreen } from '@/components/ui/form/FormScreen';
 import { useForm } from '@/components/ui/form/useForm';
@@ -20,12 +19,10 @@ import {
   withPlainPart,
   withType,
 } from '@/rules/quickEntry/entry';
-import type { EntryContext, LogChoices } from '@/rules/quickEntry/log';
+import type { LogChoices } from '@/rules/quickEntry/log';
 import { capitalize } from '@/rules/words';
-import { currentMoment } from '@/stores/clock';
 import { notify } from '@/stores/notices';
-import { type Added, addEntry } from '@/stores/quickEntry';
-import { currentRecords } from '@/stores/records';
+import { type Added, addEntry, entryContext } from '@/stores/quickEntry';
 import { ExpenseFields, PlanFields, ReadingFields } from './EntryFields';
 import { TitleBox } from './TitleBox';
 import { TypePicker } from './TypePicker';
@@ -43,17 +40,8 @@ const EXAMPLES: Record<AnyType, string> = {
 
 export function QuickEntryScreen({ route }: RouteProps<'QuickEntry'>): ReactNode {
   const origin = route.params ?? {};
-  const { currencySymbol, decimalMark } = useFormat();
   const { largeText } = useTheme();
-  const context = (): EntryContext => ({
-    now: currentMoment().local,
-    today: currentMoment().today,
-    dayEnd: currentMoment().dayEnd,
-    records: currentRecords(),
-    currencySymbol,
-    decimalMark,
-  });
-  const form = useForm(entrySchema(context()), () => blankEntry(origin, context()));
+  const form = useForm(entrySchema(entryContext()), () => blankEntry(origin, entryContext()));
   const entry = form.values;
   const { log, logged } = entry;
   const type = log?.type ?? entry.type;
@@ -65,18 +53,19 @@ export function QuickEntryScreen({ route }: RouteProps<'QuickEntry'>): ReactNode
   const { copying, addPhoto } = useAddDocument({ inPlace: !guarded.changed });
   const titleBox = useRef<TextInput>(null);
   const added = useRef<Added>(null);
-  const edit = (choices: LogChoices): void => form.set(withLogChoices(entry, choices, context()));
+  const edit = (choices: LogChoices): void =>
+    form.set(withLogChoices(entry, choices, entryContext()));
 
   function chooseType(next: AnyType): void {
-    form.set(withType(entry, next, context()));
+    form.set(withType(entry, next, entryContext()));
     if (next === 'note') titleBox.current?.focus();
   }
 
   function retype(line: string): void {
     // With a receipt it stays an expense, whatever becomes of the line.
     const held =
-      type === 'expense' && receipts.changed ? withLogChoices(entry, {}, context()) : entry;
-    form.set(withLine(held, line, context()));
+      type === 'expense' && receipts.changed ? withLogChoices(entry, {}, entryContext()) : entry;
+    form.set(withLine(held, line, entryContext()));
   }
 
   async function save(checked: CheckedEntry): Promise<boolean> {
@@ -87,7 +76,7 @@ export function QuickEntryScreen({ route }: RouteProps<'QuickEntry'>): ReactNode
 
   function startNext(): void {
     if (added.current?.inSight) notify({ text: added.current.text });
-    form.reset(nextEntry(entry, origin, context()));
+    form.reset(nextEntry(entry, origin, entryContext()));
     receipts.reset();
     titleBox.current?.focus();
   }
@@ -111,7 +100,7 @@ export function QuickEntryScreen({ route }: RouteProps<'QuickEntry'>): ReactNode
         marks={log?.marks ?? entry.parts}
         parts={entry.parts}
         onChange={retype}
-        onKeepAsText={(part) => form.set(withPlainPart(entry, part, context()))}
+        onKeepAsText={(part) => form.set(withPlainPart(entry, part, entryContext()))}
       />
       {copying && <CopyingBanner />}
       {!!entry.hint && <Hint>{entry.hint}</Hint>}
@@ -119,7 +108,7 @@ export function QuickEntryScreen({ route }: RouteProps<'QuickEntry'>): ReactNode
         <PlanFields
           entry={entry}
           errors={errors}
-          onChoose={(choices) => form.set(withChoices(entry, choices, context()))}
+          onChoose={(choices) => form.set(withChoices(entry, choices, entryContext()))}
         />
       )}
       {log?.type === 'expense' && (

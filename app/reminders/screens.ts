@@ -1,3 +1,4 @@
+import type { Screens } from '@/app/navigation/routes';
 import type { LocalTime } from '@/rules/time/localTime';
 import { ReminderEditor } from './ReminderEditor';
 import { ReminderHistoryScreen } from './ReminderHistoryScreen';
@@ -16,7 +17,7 @@ declare global {
 }
 
 export const remindersScreens = {
-  Reminders: RemindersScreen,
-  ReminderEditor,
-  ReminderHistory: ReminderHistoryScreen,
-};
+  Reminders: () => RemindersScreen,
+  ReminderEditor: () => ReminderEditor,
+  ReminderHistory: () => ReminderHistoryScreen,
+} satisfies Partial<Screens>;

@@ -1,3 +1,4 @@
+import type { Screens } from '@/app/navigation/routes';
 import { SearchScreen } from './SearchScreen';
 
 declare global {
@@ -8,4 +9,4 @@ declare global {
   }
 }
 
-export const searchScreens = { Search: SearchScreen };
+export const searchScreens = { Search: () => SearchScreen } satisfies Partial<Screens>;

@@ -1,3 +1,4 @@
+import type { Screens } from '@/app/navigation/routes';
 import { AboutScreen } from './AboutScreen';
 import { AlertsScreen } from './AlertsScreen';
 import { AppearanceScreen } from './AppearanceScreen';
@@ -19,10 +20,10 @@ declare global {
 }
 
 export const settingsScreens = {
-  Settings: SettingsScreen,
-  RecentlyDeleted: RecentlyDeletedScreen,
-  Appearance: AppearanceScreen,
-  Alerts: AlertsScreen,
-  About: AboutScreen,
-  Licences: LicencesScreen,
-};
+  Settings: () => SettingsScreen,
+  RecentlyDeleted: () => RecentlyDeletedScreen,
+  Appearance: () => AppearanceScreen,
+  Alerts: () => AlertsScreen,
+  About: () => AboutScreen,
+  Licences: () => LicencesScreen,
+} satisfies Partial<Screens>;

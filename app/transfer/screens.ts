@@ -1,3 +1,4 @@
+import type { Screens } from '@/app/navigation/routes';
 import { TransferScreen } from './TransferScreen';
 
 declare global {
@@ -8,4 +9,4 @@ declare global {
   }
 }
 
-export const transferScreens = { Transfer: TransferScreen };
+export const transferScreens = { Transfer: () => TransferScreen } satisfies Partial<Screens>;

@@ -1,3 +1,4 @@
+import type { Screens } from '@/app/navigation/routes';
 import type { Day } from '@/rules/time/days';
 import { type WeekFigure, WeekRecordsScreen } from './WeekRecordsScreen';
 import { WeekScreen } from './WeekScreen';
@@ -13,4 +14,7 @@ declare global {
   }
 }
 
-export const weekScreens = { Week: WeekScreen, WeekRecords: WeekRecordsScreen };
+export const weekScreens = {
+  Week: () => WeekScreen,
+  WeekRecords: () => WeekRecordsScreen,
+} satisfies Partial<Screens>;

@@ -82,6 +82,14 @@ const LIKE_A_SCHEDULE = wholeWords(
 
 const matcherOf = memoize((phrase: Phrase) => wholeWords(phrase.pattern));
 
+/** `matchAll` would copy the pattern, and the engine may then compile it again. */
+function matchesOf(phrase: Phrase, text: string): RegExpExecArray[] {
+  const matcher = matcherOf(phrase);
+  const matches: RegExpExecArray[] = [];
+  for (let match; (match = matcher.exec(text));) matches.push(match);
+  return matches;
+}
+
 interface LineOptions {
   /** The user's day, if it has outlasted its date. */
   today?: Day;
@@ -140,7 +148,7 @@ function findParts(
   const parts: Part[] = [];
   let doubt: string | undefined;
   for (const phrase of PHRASES) {
-    for (const match of [...rest.matchAll(matcherOf(phrase))]) {
+    for (const match of matchesOf(phrase, rest)) {
       const [start, end] = [match.index, match.index + match[0].length];
       const [before, asTyped, after] = [
         rest.slice(0, start),
