@@ -13,6 +13,8 @@ export const BORDER = 1;
 export const TOUCH_TARGET = 44;
 export const CONTROL_HEIGHT = 50;
 export const ROW_HEIGHT = 54;
+/** Plain rows that fill a usual phone. */
+export const ROWS_ON_SCREEN = 13;
 export const DOCK_BUTTON_WIDTH = 60;
 /** On a tablet the page stays this wide, so that rows remain easy to scan. */
 export const PAGE_MAX_WIDTH = 720;

@@ -1,4 +1,4 @@
-import type { ComponentProps, ReactNode } from 'react';
+import { type ComponentProps, memo, type ReactNode } from 'react';
 import { Button } from '@/components/common/Button';
 import { type Format, useFormat } from '@/components/common/format';
 import { canMove } from '@/rules/agenda/move';
@@ -24,7 +24,7 @@ interface DueRowProps extends ComponentProps<typeof EntryRow> {
 }
 
 /** An `EntryRow` that says how it stands against the clock: soon, due, over or overdue. */
-export function DueRow({ note, ...row }: DueRowProps): ReactNode {
+export const DueRow = memo(function DueRow({ note, ...row }: DueRowProps): ReactNode {
   const format = useFormat();
   const now = useNow();
   const snoozes = useRecords((records) => records.snoozes);
@@ -65,4 +65,4 @@ export function DueRow({ note, ...row }: DueRowProps): ReactNode {
       {...row}
     />
   );
-}
+});

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { tickOrAsk } from '@/app/bills/PaymentSheet';
 import { StepButton } from '@/app/habits/StepButton';
 import { Check } from '@/components/common/Check';
@@ -15,7 +15,10 @@ import { MoveButton } from './MoveButton';
 import { useOpenOccurrence } from './useOpenOccurrence';
 
 /** An agenda entry with its check-off, and Move if it can. Row props replace what it would show by itself. */
-export function EntryRow({ entry, ...row }: { entry: AgendaEntry } & Partial<RowProps>): ReactNode {
+export const EntryRow = memo(function EntryRow({
+  entry,
+  ...row
+}: { entry: AgendaEntry } & Partial<RowProps>): ReactNode {
   const format = useFormat();
   const open = useOpenOccurrence();
   const { occurrence, title, state, amountMinor } = entry;
@@ -59,4 +62,4 @@ export function EntryRow({ entry, ...row }: { entry: AgendaEntry } & Partial<Row
       {...row}
     />
   );
-}
+});

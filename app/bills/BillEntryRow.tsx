@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { EntryRow } from '@/app/agenda/EntryRow';
 import { useFormat } from '@/components/common/format';
 import type { AgendaEntry } from '@/rules/agenda/entry';
@@ -9,7 +9,11 @@ import { joinDetails } from '@/rules/words';
 import { useRecords } from '@/stores/records';
 
 /** A bill's row on Today. */
-export function BillEntryRow({ entry }: { entry: AgendaEntry }): ReactNode {
+export const BillEntryRow = memo(function BillEntryRow({
+  entry,
+}: {
+  entry: AgendaEntry;
+}): ReactNode {
   const format = useFormat();
   const { day, state, occurrence } = entry;
   const automatic = useRecords((records) => records.bills.get(occurrence.id)?.autoPay);
@@ -31,4 +35,4 @@ export function BillEntryRow({ entry }: { entry: AgendaEntry }): ReactNode {
       )}
     />
   );
-}
+});

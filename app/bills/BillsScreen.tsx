@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Receipt from 'lucide-react-native/icons/receipt';
-import { type ReactNode, useState } from 'react';
+import { memo, type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { PermissionBanner } from '@/app/alerts/PermissionBanner';
 import { Button } from '@/components/common/Button';
@@ -75,7 +75,7 @@ function actionFor(bill: Bill, today: Day): ReactNode {
   );
 }
 
-function BillRow({ bill }: { bill: Bill }): ReactNode {
+const BillRow = memo(function BillRow({ bill }: { bill: Bill }): ReactNode {
   const navigation = useNavigation();
   const format = useFormat();
   const { id, name, amountMinor, nextDue, active } = bill;
@@ -96,7 +96,7 @@ function BillRow({ bill }: { bill: Bill }): ReactNode {
       actions={actionFor(bill, format.today)}
     />
   );
-}
+});
 
 export function BillsScreen(): ReactNode {
   const navigation = useNavigation();

@@ -30,6 +30,7 @@ export function DocumentGrid({ documents, receipts }: DocumentGridProps): ReactN
     <View onLayout={onLayout} style={styles.grid}>
       {width > 0 && (
         <List
+          firstRows={0}
           key={columns}
           data={cells}
           numColumns={columns}

@@ -20,6 +20,7 @@ export function TextPreview({ passages, sizeBytes }: TextPreviewProps): ReactNod
       {sizeBytes > TEXT_PREVIEW_BYTES && <Hint>This is the start. Tap Open to read it all.</Hint>}
       <View style={styles.page}>
         <List
+          firstRows={0}
           data={passages}
           tabIndex={0}
           ItemSeparatorComponent={null}

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/common/Button';
 import { Check } from '@/components/common/Check';
@@ -19,7 +19,11 @@ import { DayStrip, STRIP_INSET } from './DayStrip';
 import { StepButton } from './StepButton';
 import { useDayActions } from './useDayActions';
 
-export function HabitCard({ habit, summary, strip }: HabitOverview): ReactNode {
+export const HabitCard = memo(function HabitCard({
+  habit,
+  summary,
+  strip,
+}: HabitOverview): ReactNode {
   const navigation = useNavigation();
   const styles = useStyles();
   const format = useFormat();
@@ -83,7 +87,7 @@ export function HabitCard({ habit, summary, strip }: HabitOverview): ReactNode {
       </View>
     </View>
   );
-}
+});
 
 const useStyles = themedStyles((theme) => ({
   card: { borderRadius: RADIUS, backgroundColor: theme.surface, overflow: 'hidden' },

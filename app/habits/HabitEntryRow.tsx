@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { EntryRow } from '@/app/agenda/EntryRow';
 import { useFormat } from '@/components/common/format';
 import type { AgendaEntry } from '@/rules/agenda/entry';
@@ -7,7 +7,11 @@ import { describeRhythm, describeSummary } from '@/rules/habits/wording';
 import { useRecords } from '@/stores/records';
 
 /** A habit's row on Today. */
-export function HabitEntryRow({ entry }: { entry: AgendaEntry }): ReactNode {
+export const HabitEntryRow = memo(function HabitEntryRow({
+  entry,
+}: {
+  entry: AgendaEntry;
+}): ReactNode {
   const format = useFormat();
   const detail = useRecords((records) => {
     const habit = records.habits.get(entry.occurrence.id);
@@ -18,4 +22,4 @@ export function HabitEntryRow({ entry }: { entry: AgendaEntry }): ReactNode {
     );
   });
   return detail !== null && <EntryRow entry={entry} detail={detail} />;
-}
+});

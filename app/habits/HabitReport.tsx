@@ -1,5 +1,6 @@
 import Pencil from 'lucide-react-native/icons/pencil';
 import { type ReactNode, useMemo, useState } from 'react';
+import { AfterPaint } from '@/components/common/AfterPaint';
 import { useFormat } from '@/components/common/format';
 import { Icon } from '@/components/icons/Icon';
 import { Row } from '@/components/ui/Row';
@@ -100,10 +101,12 @@ export function HabitReport({ habit }: { habit: Habit }): ReactNode {
         streak={currentStreak}
         schedule={schedule}
       />
-      {age >= 7 && bestWeekday !== null && (
-        <WeekdayBars weekdays={weekdays} bestWeekday={bestWeekday} />
-      )}
-      {age >= HEATMAP_DAYS && <YearView habit={habit} />}
+      <AfterPaint>
+        {age >= 7 && bestWeekday !== null && (
+          <WeekdayBars weekdays={weekdays} bestWeekday={bestWeekday} />
+        )}
+        {age >= HEATMAP_DAYS && <YearView habit={habit} />}
+      </AfterPaint>
     </ScrollArea>
   );
 }

@@ -6,6 +6,7 @@ import { type ReactNode, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/common/Button';
 import { useTheme } from '@/components/common/theme';
+import { useSteady } from '@/components/common/useSteady';
 import { EmptyState, NoMatches } from '@/components/ui/EmptyState';
 import { List } from '@/components/ui/List';
 import { Screen } from '@/components/ui/Screen';
@@ -42,7 +43,7 @@ export function HabitsScreen(): ReactNode {
   const { today } = now;
   const [query, setQuery] = useState('');
   const days = useMemo(() => daysEnding(today, STRIP_DAYS), [today]);
-  const all = useMemo(() => habitOverview(records, today), [records, today]);
+  const all = useSteady(useMemo(() => habitOverview(records, today), [records, today]));
   const found = filterByQuery(all, query, textOf);
   const add = (): void => navigation.navigate('HabitEditor');
 
@@ -94,6 +95,7 @@ export function HabitsScreen(): ReactNode {
             <WeekdayLetters days={days} />
           </View>
           <List
+            firstRows={6}
             data={found}
             keyExtractor={({ habit }) => habit.id}
             renderItem={({ item }) => <HabitCard {...item} />}

@@ -4,7 +4,7 @@ import Droplet from 'lucide-react-native/icons/droplet';
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import Moon from 'lucide-react-native/icons/moon';
 import Weight from 'lucide-react-native/icons/weight';
-import { type ReactNode, useMemo } from 'react';
+import { memo, type ReactNode, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useFormat } from '@/components/common/format';
 import { useTheme } from '@/components/common/theme';
@@ -51,7 +51,7 @@ function Averages({ trend }: { trend: Trend }): ReactNode {
   );
 }
 
-export function ReadingRow({ vital }: { vital: Vital }): ReactNode {
+export const ReadingRow = memo(function ReadingRow({ vital }: { vital: Vital }): ReactNode {
   const navigation = useNavigation();
   const format = useFormat();
   return (
@@ -62,7 +62,7 @@ export function ReadingRow({ vital }: { vital: Vital }): ReactNode {
       onPress={() => navigation.navigate('VitalForm', { id: vital.id })}
     />
   );
-}
+});
 
 export function VitalsTab({ view, onAdd }: { view: VitalsView; onAdd(): void }): ReactNode {
   const records = useAllRecords();
@@ -79,6 +79,7 @@ export function VitalsTab({ view, onAdd }: { view: VitalsView; onAdd(): void }):
       {!pickerScrolls && <View style={styles.stack}>{picker}</View>}
       {trend ? (
         <List
+          firstRows={4}
           key={view.type}
           data={newestFirst}
           keyExtractor={({ id }) => id}

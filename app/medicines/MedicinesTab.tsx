@@ -4,7 +4,7 @@ import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
 import { PermissionBanner } from '@/app/alerts/PermissionBanner';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Fold } from '@/components/ui/Fold';
-import { OrderedList } from '@/components/ui/List';
+import { OrderedList } from '@/components/ui/OrderedList';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import type { Medicine } from '@/rules/medicines/dose';
 import { medicinesByStatus } from '@/rules/medicines/overview';
@@ -54,7 +54,7 @@ export function MedicinesTab({ onAdd }: { onAdd(): void }): ReactNode {
   return (
     <OrderedList
       header={<PermissionBanner always={scheduled.length > 0} />}
-      headerFills={false}
+      firstRows={5}
       rows={showsStopped ? rows.concat(stopped.map(card)) : rows}
       scrollTo={showsStopped ? 'stopped' : undefined}
     />

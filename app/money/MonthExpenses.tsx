@@ -1,7 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import Banknote from 'lucide-react-native/icons/banknote';
 import Undo2 from 'lucide-react-native/icons/undo-2';
-import { type ReactElement, type ReactNode, type Ref, useEffect, useMemo, useRef } from 'react';
+import {
+  memo,
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+  useEffect,
+  useMemo,
+  useRef,
+} from 'react';
 import { useFormat } from '@/components/common/format';
 import { Icon } from '@/components/icons/Icon';
 import { Hint } from '@/components/ui/Hint';
@@ -22,7 +30,11 @@ import { useRecords } from '@/stores/records';
 import { CategoryIcon } from './CategoryIcon';
 import { describeSpent } from './Legend';
 
-function TransactionRow({ transaction }: { transaction: Transaction }): ReactNode {
+const TransactionRow = memo(function TransactionRow({
+  transaction,
+}: {
+  transaction: Transaction;
+}): ReactNode {
   const navigation = useNavigation();
   const format = useFormat();
   const { id, kind, amountMinor, categoryId, note, foreign } = transaction;
@@ -51,10 +63,11 @@ function TransactionRow({ transaction }: { transaction: Transaction }): ReactNod
       onPress={() => navigation.navigate('ExpenseForm', { id })}
     />
   );
-}
+});
 
 interface TransactionListProps {
   ledger: Ledger;
+  firstRows?: number;
   ListHeaderComponent?: ReactElement;
   ListEmptyComponent: ReactElement;
   ref?: Ref<SectionedListRef<Transaction>>;
@@ -100,6 +113,7 @@ export function MonthExpenses({ month, ledger, summary }: MonthExpensesProps): R
     <TransactionList
       ref={list}
       ledger={ledger}
+      firstRows={9}
       ListHeaderComponent={summary}
       ListEmptyComponent={<Hint>Nothing spent here in this month. Tap + to add an expense.</Hint>}
     />

@@ -1,15 +1,17 @@
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import { type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import type { RouteProps } from '@/app/navigation/routes';
 import { Button } from '@/components/common/Button';
 import { useFormat } from '@/components/common/format';
 import { BackButton } from '@/components/ui/Dock';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { List } from '@/components/ui/List';
 import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
-import { ScrollArea } from '@/components/ui/ScrollArea';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { StatTile, StatTiles } from '@/components/ui/StatTile';
+import { SPACE } from '@/constants/sizes';
 import { monthLedger, totalOf } from '@/rules/money/ledger';
 import {
   firstSpendingMonth,
@@ -82,25 +84,33 @@ export function TrendScreen({ route, navigation }: RouteProps<'SpendingTrend'>):
           text="Log expenses, and their months line up here."
         />
       ) : (
-        <ScrollArea>
-          <TrendBars trend={trend} />
-          <StatTiles>
-            <StatTile label={`In ${countOf(months.length, 'month')}`} value={money(total)} />
-            {average !== null && <StatTile label="Average month" value={money(average)} />}
-          </StatTiles>
-          <Legend spending={spending} chosenId={chosenId} onChoose={setCategoryId} />
-          <SectionTitle title="By month" />
-          {[...trend].reverse().map(({ month, amountMinor }) => (
+        <List
+          data={[...trend].reverse()}
+          firstRows={4}
+          keyExtractor={({ month }) => month}
+          ListHeaderComponent={
+            <View style={styles.summary}>
+              <TrendBars trend={trend} />
+              <StatTiles>
+                <StatTile label={`In ${countOf(months.length, 'month')}`} value={money(total)} />
+                {average !== null && <StatTile label="Average month" value={money(average)} />}
+              </StatTiles>
+              <Legend spending={spending} chosenId={chosenId} onChoose={setCategoryId} />
+              <SectionTitle title="By month" />
+            </View>
+          }
+          renderItem={({ item: { month, amountMinor } }) => (
             <Row
-              key={month}
               title={formatMonth(month)}
               detail={month === thisMonth ? 'So far' : undefined}
               figure={money(amountMinor)}
               onPress={() => open(month)}
             />
-          ))}
-        </ScrollArea>
+          )}
+        />
       )}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ summary: { gap: SPACE.tight, paddingBottom: SPACE.tight } });

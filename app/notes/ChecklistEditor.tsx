@@ -70,6 +70,7 @@ export function ChecklistEditor({ draft, isNew }: EditorProps): ReactNode {
       }
     >
       <List
+        firstRows={0}
         ref={list}
         data={items}
         keyExtractor={({ id }) => id}

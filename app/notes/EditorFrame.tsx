@@ -1,15 +1,16 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import Pin from 'lucide-react-native/icons/pin';
 import PinOff from 'lucide-react-native/icons/pin-off';
 import Share from 'lucide-react-native/icons/share';
 import Trash from 'lucide-react-native/icons/trash';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
-import { useEffect, useRef } from 'react';
+import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { useStore } from 'zustand';
 import { Button } from '@/components/common/Button';
 import { useFormat } from '@/components/common/format';
+import { PreventLeaving } from '@/components/common/PreventLeaving';
 import { useTheme } from '@/components/common/theme';
 import { Banner } from '@/components/ui/Banner';
 import { BackButton } from '@/components/ui/Dock';
@@ -47,11 +48,8 @@ async function mayLeave(draft: NoteDraft): Promise<boolean> {
   return discard;
 }
 
-/** Saves when the app or the screen is left, and asks before leaving would lose anything. */
-function useAutosave(draft: NoteDraft, unsaved: boolean): void {
-  const navigation = useNavigation();
-  const leaving = useRef(false);
-
+/** Saves when the app or the screen is left. */
+function useAutosave(draft: NoteDraft): void {
   useEffect(() => {
     const close = draft.open();
     const listener = AppState.addEventListener('change', () => void draft.save());
@@ -60,13 +58,6 @@ function useAutosave(draft: NoteDraft, unsaved: boolean): void {
       void close();
     };
   }, [draft]);
-
-  usePreventRemove(unsaved, async ({ data }) => {
-    if (leaving.current) return;
-    leaving.current = true;
-    if (await mayLeave(draft)) navigation.dispatch(data.action);
-    leaving.current = false;
-  });
 }
 
 /** What notes and checklists share: saving and its problems, pinning and deleting. */
@@ -81,7 +72,7 @@ export function EditorFrame({ draft, title, dock, children }: EditorFrameProps):
   const longTitle = useStore(draft.state, ({ excess }) => excess.title > 0);
   const stored = useRecords((records) => records.notes.get(draft.note.id) !== undefined);
   const stuck = saving === 'failed' || over > 0 || longTitle;
-  useAutosave(draft, stuck || saving === 'due');
+  useAutosave(draft);
 
   async function remove(): Promise<void> {
     if (await draft.remove()) navigation.goBack();
@@ -128,6 +119,7 @@ export function EditorFrame({ draft, title, dock, children }: EditorFrameProps):
         </>
       }
     >
+      <PreventLeaving when={stuck || saving === 'due'} mayLeave={() => mayLeave(draft)} />
       {children}
     </Screen>
   );

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import TextAlignStart from 'lucide-react-native/icons/text-align-start';
-import { type ReactNode, useMemo, useState } from 'react';
+import { memo, type ReactNode, useMemo, useState } from 'react';
 import { useFormat } from '@/components/common/format';
 import { Icon } from '@/components/icons/Icon';
 import { BackButton } from '@/components/ui/Dock';
@@ -47,7 +47,7 @@ function sectionsOf(notes: readonly Note[]): Section<Note>[] {
   return [countedSection('Pinned', pinned), countedSection('Others', others)];
 }
 
-function NoteRow({ note }: { note: Note }): ReactNode {
+const NoteRow = memo(function NoteRow({ note }: { note: Note }): ReactNode {
   const navigation = useNavigation();
   const format = useFormat();
   const edited = dayOfTimestamp(note.updatedAt, useDayMoment());
@@ -59,7 +59,7 @@ function NoteRow({ note }: { note: Note }): ReactNode {
       onPress={() => navigation.navigate('NoteEditor', { id: note.id })}
     />
   );
-}
+});
 
 export function NotesScreen(): ReactNode {
   const navigation = useNavigation();

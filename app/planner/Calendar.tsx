@@ -41,7 +41,7 @@ export function Calendar({
   if (view === 'month') {
     const grid = (
       <SwipeToPage view={view}>
-        <MonthGrid key={period.from} {...period} chosenDay={day} width={width} />
+        <MonthGrid {...period} chosenDay={day} width={width} />
       </SwipeToPage>
     );
     return <DaySections days={[chosen]} header={grid} />;

@@ -8,7 +8,7 @@ import { useFormat } from '@/components/common/format';
 import { useSteady } from '@/components/common/useSteady';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Fold } from '@/components/ui/Fold';
-import { OrderedList } from '@/components/ui/List';
+import { OrderedList } from '@/components/ui/OrderedList';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import type { AgendaEntry } from '@/rules/agenda/entry';
 import { occurrenceKey } from '@/rules/agenda/schema';
@@ -110,8 +110,7 @@ export function ComingUpList({ tasksOnly }: { tasksOnly: boolean }): ReactNode {
       false,
     ),
   ];
-  if (rows.length > 0)
-    return <OrderedList header={<></>} headerFills={false} rows={rows} scrollTo={opened} />;
+  if (rows.length > 0) return <OrderedList rows={rows} scrollTo={opened} />;
   return (
     <EmptyState
       icon={CalendarCheck}

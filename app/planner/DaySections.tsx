@@ -48,6 +48,7 @@ export function DaySections({ days, header, opensOn }: DaySectionsProps): ReactN
   const lines = days.flatMap(({ day, entries }) => linesOf(day, habitsLast(entries)));
   return (
     <List
+      firstRows={opensOn ? 0 : 6}
       data={lines}
       initialScrollIndex={opensOn ? lines.findIndex(({ day }) => day === opensOn) : undefined}
       ListHeaderComponent={header}

@@ -10,9 +10,9 @@ import { type Bar, LANES, type MonthCell, monthGrid } from '@/rules/planner/mont
 import { dateOf, type Day, monthOf, type Period, weekdaysFrom } from '@/rules/time/days';
 import { weekdayName } from '@/rules/time/wording';
 import { useCalendarDay, useDayMoment } from '@/stores/clock';
-import { useAllRecords } from '@/stores/records';
 import { showDay } from '@/stores/viewState/planner';
 import { entryColors, spokenDay } from './entryLook';
+import { usePlannedRecords } from './usePlannerDays';
 
 const GAP = SPACE.hair;
 /** With large text there is no room for titles, and a bar is a stroke of its colour. */
@@ -135,7 +135,7 @@ const Weekdays = memo(function Weekdays(): ReactNode {
 export function MonthGrid({ from, to, chosenDay, width }: MonthGridProps): ReactNode {
   const styles = useStyles();
   const today = useCalendarDay();
-  const records = useAllRecords();
+  const records = usePlannedRecords();
   const moment = useDayMoment();
   const weeks = useSteady(
     useMemo(() => monthGrid(records, { from, to }, moment), [records, from, to, moment]),

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { describeItem } from '@/app/agenda/describeEntry';
 import { KINDS } from '@/app/agenda/kinds';
 import { MoveButton } from '@/app/agenda/MoveButton';
@@ -13,7 +13,13 @@ import { setOccurrenceState } from '@/stores/agenda';
 import { useAttachmentCount } from '@/stores/attachments';
 
 /** A task shown without its date: one that has none, or one that is done. */
-export function UndatedTaskRow({ task, note }: { task: PlannerItem; note?: string }): ReactNode {
+export const UndatedTaskRow = memo(function UndatedTaskRow({
+  task,
+  note,
+}: {
+  task: PlannerItem;
+  note?: string;
+}): ReactNode {
   const { id, title, done, color = KINDS.task.color } = task;
   const format = useFormat();
   const open = useOpenOccurrence();
@@ -38,4 +44,4 @@ export function UndatedTaskRow({ task, note }: { task: PlannerItem; note?: strin
       actions={!done && <MoveButton occurrence={occurrence} title={title} from={null} />}
     />
   );
-}
+});

@@ -10,7 +10,6 @@ import { Text } from '@/components/common/Text';
 import { type Theme, themedStyles, useTheme } from '@/components/common/theme';
 import { RADIUS, SPACE, TOUCH_TARGET } from '@/constants/sizes';
 import type { AgendaEntry } from '@/rules/agenda/entry';
-import { occurrenceKey } from '@/rules/agenda/schema';
 import { inChunks } from '@/rules/chunks';
 import { allDayEntries } from '@/rules/planner/timeline';
 import type { Day } from '@/rules/time/days';
@@ -92,10 +91,10 @@ export function UntimedStack({ day, lines, left }: Stack & { day: Day }): ReactN
   const styles = useStyles();
   return (
     <View style={styles.stack}>
-      {lines.map((line) => (
-        <View key={occurrenceKey(line[0]!.occurrence)} style={styles.line}>
-          {line.map((entry) => (
-            <Chip key={occurrenceKey(entry.occurrence)} entry={entry} />
+      {lines.map((line, row) => (
+        <View key={row} style={styles.line}>
+          {line.map((entry, column) => (
+            <Chip key={column} entry={entry} />
           ))}
         </View>
       ))}

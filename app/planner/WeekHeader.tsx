@@ -96,10 +96,10 @@ export function WeekHeader({ days, chosenDay }: WeekHeaderProps): ReactNode {
   return (
     <View style={styles.header}>
       <View style={styles.row}>
-        {days.map(({ day, entries }) => {
+        {days.map(({ day, entries }, column) => {
           const tone = day === chosenDay ? 'page' : 'text';
           return (
-            <View key={day} style={styles.column}>
+            <View key={column} style={styles.column}>
               <Tappable
                 label={spokenDay(day, entries.length, day === today, format)}
                 onPress={() => openDay(day)}
@@ -122,8 +122,8 @@ export function WeekHeader({ days, chosenDay }: WeekHeaderProps): ReactNode {
         <NothingPlanned day={chosenDay} />
       ) : (
         <View style={styles.row}>
-          {days.map((planned) => (
-            <AllDayCell key={planned.day} planned={planned} />
+          {days.map((planned, column) => (
+            <AllDayCell key={column} planned={planned} />
           ))}
         </View>
       )}

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { describeOutcome } from '@/app/agenda/describeEntry';
 import { DueRow } from '@/app/agenda/DueRow';
 import { Button } from '@/components/common/Button';
@@ -22,7 +22,10 @@ interface ReminderEntryRowProps {
 }
 
 /** A reminder's row on Today. A repeat opens on its history, which answers "did I take it?". */
-export function ReminderEntryRow({ entry, grouped }: ReminderEntryRowProps): ReactNode {
+export const ReminderEntryRow = memo(function ReminderEntryRow({
+  entry,
+  grouped,
+}: ReminderEntryRowProps): ReactNode {
   const navigation = useNavigation();
   const format = useFormat();
   const now = useNow();
@@ -71,4 +74,4 @@ export function ReminderEntryRow({ entry, grouped }: ReminderEntryRowProps): Rea
         })}
     />
   );
-}
+});

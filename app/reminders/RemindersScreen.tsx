@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Bell from 'lucide-react-native/icons/bell';
-import { type ReactNode, useMemo, useState } from 'react';
+import { memo, type ReactNode, useMemo, useState } from 'react';
 import { PermissionBanner } from '@/app/alerts/PermissionBanner';
 import { useFormat } from '@/components/common/format';
 import { Toggle } from '@/components/common/Toggle';
@@ -16,7 +16,7 @@ import { reminderOverview, type ReminderStatus } from '@/rules/reminders/overvie
 import { filterByQuery } from '@/rules/search/filter';
 import { capitalize, countOf, joinDetails } from '@/rules/words';
 import { useNow } from '@/stores/clock';
-import { useAllRecords } from '@/stores/records';
+import { useAllRecords, useRecords } from '@/stores/records';
 import { setReminderActive } from '@/stores/reminders';
 import { describeNext } from './describeSchedule';
 
@@ -31,16 +31,20 @@ function sectionsOf(rows: readonly ReminderStatus[]): Section<ReminderStatus>[] 
   return STATUSES.map((status) => countedSection(capitalize(status), byStatus.get(status) ?? []));
 }
 
-function ReminderRow({ reminder, status, next }: ReminderStatus): ReactNode {
+const ReminderRow = memo(function ReminderRow({
+  reminder,
+  status,
+  next,
+}: ReminderStatus): ReactNode {
   const navigation = useNavigation();
   const format = useFormat();
-  const records = useAllRecords();
+  const schedule = useRecords((records) => describeSchedule(records, reminder, format));
   const { id, title, active, recurrence } = reminder;
   return (
     <Row
       title={title}
       detail={joinDetails(
-        describeSchedule(records, reminder, format),
+        schedule,
         next && (recurrence !== null || status === 'snoozed') && describeNext(next, format),
       )}
       onPress={() => navigation.navigate('ReminderEditor', { id })}
@@ -55,7 +59,7 @@ function ReminderRow({ reminder, status, next }: ReminderStatus): ReactNode {
       }
     />
   );
-}
+});
 
 export function RemindersScreen(): ReactNode {
   const navigation = useNavigation();

@@ -9,6 +9,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
 import type { RouteProps } from '@/app/navigation/routes';
+import { AfterPaint } from '@/components/common/AfterPaint';
 import { Button } from '@/components/common/Button';
 import { useFormat } from '@/components/common/format';
 import { BackButton } from '@/components/ui/Dock';
@@ -137,23 +138,25 @@ export function SettingsScreen({ navigation }: RouteProps<'Settings'>): ReactNod
         />
         <PreferenceFields />
 
-        <SectionTitle title="Privacy" />
-        <PrivacyFields />
+        <AfterPaint>
+          <SectionTitle title="Privacy" />
+          <PrivacyFields />
 
-        <SectionTitle title="Daykeep" />
-        <SettingsLink
-          icon={Info}
-          title="About"
-          detail="Privacy promise and licences"
-          onPress={() => navigation.navigate('About')}
-        />
-        <SettingsLink
-          icon={Trash}
-          destructive
-          title="Erase everything"
-          detail="Remove all records from this phone"
-          onPress={() => navigation.navigate('Erase')}
-        />
+          <SectionTitle title="Daykeep" />
+          <SettingsLink
+            icon={Info}
+            title="About"
+            detail="Privacy promise and licences"
+            onPress={() => navigation.navigate('About')}
+          />
+          <SettingsLink
+            icon={Trash}
+            destructive
+            title="Erase everything"
+            detail="Remove all records from this phone"
+            onPress={() => navigation.navigate('Erase')}
+          />
+        </AfterPaint>
       </ScrollArea>
     </Screen>
   );

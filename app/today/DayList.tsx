@@ -5,8 +5,9 @@ import { UndatedTaskRow } from '@/app/planner/UndatedTaskRow';
 import { Button } from '@/components/common/Button';
 import { type Format, useFormat } from '@/components/common/format';
 import { useTheme } from '@/components/common/theme';
+import { useSteady } from '@/components/common/useSteady';
 import { Fold } from '@/components/ui/Fold';
-import { OrderedList } from '@/components/ui/List';
+import { OrderedList } from '@/components/ui/OrderedList';
 import { SectionTitle, type SectionTitleProps } from '@/components/ui/SectionTitle';
 import { ROW_HEIGHT, SPACE } from '@/constants/sizes';
 import type { AgendaEntry } from '@/rules/agenda/entry';
@@ -130,7 +131,9 @@ export function DayList({ records, agenda, now, banners, empty }: DayListProps):
   const format = useFormat();
   const day = useDayMoment();
   const visit = useVisit(records, agenda, now);
-  const sections = useMemo(() => todaySections(agenda, visit, day), [agenda, visit, day]);
+  const sections = useSteady(
+    useMemo(() => todaySections(agenda, visit, day), [agenda, visit, day]),
+  );
   const [folds, setFolds] = useState<Partial<Record<FoldName, boolean>>>({});
   const [opened, setOpened] = useState<FoldName>();
   const evening = isEvening(now);

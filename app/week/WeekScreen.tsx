@@ -5,7 +5,7 @@ import { Button } from '@/components/common/Button';
 import { useFormat } from '@/components/common/format';
 import { BackButton } from '@/components/ui/Dock';
 import { EmptyMessage } from '@/components/ui/EmptyState';
-import { OrderedList } from '@/components/ui/List';
+import { OrderedList } from '@/components/ui/OrderedList';
 import { Screen } from '@/components/ui/Screen';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { NextButton, PreviousButton } from '@/components/ui/StepButtons';
@@ -77,6 +77,7 @@ export function WeekScreen({ route }: RouteProps<'Week'>): ReactNode {
           )
         }
         headerFills={!hasFigures(week)}
+        firstRows={4}
         rows={[
           ...section(
             'Left over',

@@ -5,7 +5,8 @@ import { FADE_MS } from '@/constants/durations';
 
 function fadeFrom(translateY: number): ReturnType<typeof css.keyframes> {
   return css.keyframes({
-    from: { opacity: 0, transform: [{ translateY }] },
+    // From nothing, the first frame would be spent on showing nothing.
+    from: { opacity: 0.3, transform: [{ translateY }] },
     to: { opacity: 1, transform: [{ translateY: 0 }] },
   });
 }

@@ -56,7 +56,17 @@ export function Button({
   const iconSize = (iconOnly && !small ? 22 : 18) + (largeText ? 6 : 0);
   // A large label needs the whole of a dock's button.
   const hasRoomForIcon = iconOnly || small || !largeText;
-  const paint = [styles.edges, styles[variant]];
+  const face = [styles.face, styles[variant]];
+  const content = (
+    <>
+      {icon && hasRoomForIcon && <Icon glyph={icon} tone={tone} size={iconSize} />}
+      {!iconOnly && (
+        <Text size={small ? 'label' : 'body'} tone={tone} centered style={styles.label}>
+          {label}
+        </Text>
+      )}
+    </>
+  );
   return (
     <Tappable
       role={on === undefined ? 'button' : 'switch'}
@@ -65,18 +75,9 @@ export function Button({
       onPress={() => onPress()}
       disabled={disabled}
       cancelable={cancelable}
-      // A full-size button is drawn on its target. Yoga would give a face that grew to fill the
-      // target all the height on the screen.
-      style={[styles.target, !small && paint, grow && styles.grow]}
+      style={[styles.target, !small && face, grow && styles.grow]}
     >
-      <View style={[styles.face, small && [paint, styles.small]]}>
-        {icon && hasRoomForIcon && <Icon glyph={icon} tone={tone} size={iconSize} />}
-        {!iconOnly && (
-          <Text size={small ? 'label' : 'body'} tone={tone} centered style={styles.label}>
-            {label}
-          </Text>
-        )}
-      </View>
+      {small ? <View style={[face, styles.small]}>{content}</View> : content}
     </Tappable>
   );
 }
@@ -95,11 +96,13 @@ const useStyles = themedStyles((theme) => ({
     justifyContent: 'center',
     gap: SPACE.small,
     minHeight: CONTROL_HEIGHT,
-    minWidth: DOCK_BUTTON_WIDTH - 2 * BORDER,
+    minWidth: DOCK_BUTTON_WIDTH,
     paddingHorizontal: SPACE.medium,
     paddingVertical: SPACE.tight,
+    borderRadius: RADIUS,
+    borderLeftWidth: BORDER,
+    borderRightWidth: BORDER,
   },
-  edges: { borderRadius: RADIUS, borderLeftWidth: BORDER, borderRightWidth: BORDER },
   solid: { backgroundColor: theme.ink, borderColor: theme.ink },
   bracket: { backgroundColor: theme.surface, borderColor: theme.ink },
   danger: { backgroundColor: tint(theme.bad, 0.08), borderColor: theme.bad },

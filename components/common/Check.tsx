@@ -1,7 +1,7 @@
 import CheckMark from 'lucide-react-native/icons/check';
 import Minus from 'lucide-react-native/icons/minus';
-import { type ReactNode, useState } from 'react';
-import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { type ReactNode, startTransition, useOptimistic, useState } from 'react';
+import { type StyleProp, View, type ViewStyle } from 'react-native';
 import Animated, { css, useReducedMotion } from 'react-native-reanimated';
 import { Icon } from '@/components/icons/Icon';
 import { TICK_MS } from '@/constants/durations';
@@ -31,27 +31,22 @@ interface TickBoxProps {
 }
 
 /** The one shape of a tick. */
-export function TickBox({ checked, skipped, small, children }: TickBoxProps): ReactNode {
+export function TickBox({ checked, skipped, small, pops, children }: TickBoxProps & { pops?: boolean }): ReactNode {
   const styles = useStyles();
   const reducedMotion = useReducedMotion();
-  // A box that arrives ticked stays still.
-  const [wasOpen, setWasOpen] = useState(!checked);
-  if (!checked && !wasOpen) setWasOpen(true);
   const size = small ? 13 : 18;
-  return (
-    <View style={[styles.box, small && styles.small]}>
-      {checked ? (
-        <Animated.View
-          style={[StyleSheet.absoluteFill, styles.fill, wasOpen && !reducedMotion && motions.tick]}
-        >
-          <Icon glyph={CheckMark} tone="page" size={size} />
-        </Animated.View>
-      ) : (
-        <View style={[StyleSheet.absoluteFill, styles.fill, styles.open]}>
-          {skipped ? <Icon glyph={Minus} size={size - 2} /> : children}
-        </View>
-      )}
-    </View>
+  const box = [styles.box, small && styles.small];
+  if (!checked)
+    return (
+      <View style={[box, styles.open]}>
+        {skipped ? <Icon glyph={Minus} size={size - 2} /> : children}
+      </View>
+    );
+  const mark = <Icon glyph={CheckMark} tone="page" size={size} />;
+  return pops && !reducedMotion ? (
+    <Animated.View style={[box, motions.tick]}>{mark}</Animated.View>
+  ) : (
+    <View style={box}>{mark}</View>
   );
 }
 
@@ -67,22 +62,35 @@ interface CheckProps extends TickBoxProps {
   hint?: string;
   disabled?: boolean;
   style?: StyleProp<ViewStyle>;
-  onChange(checked: boolean): void;
+  /** Until its promise settles, the box shows what was asked for. */
+  onChange(checked: boolean): unknown;
 }
 
 export function Check({ label, hint, disabled, style, onChange, ...box }: CheckProps): ReactNode {
   const target = useTickTarget(box.small);
+  const [checked, showChecked] = useOptimistic(box.checked);
+  // Only a tick made here pops in, and not one that comes with another page.
+  const [lastPressed, setLastPressed] = useState<string>();
+  function toggle(): void {
+    setLastPressed(label);
+    const saving = onChange(!checked);
+    startTransition(async () => {
+      showChecked(!checked);
+      await saving;
+    });
+  }
   return (
     <Tappable
       role="checkbox"
       label={label}
       accessibilityHint={hint}
-      aria-checked={box.checked}
+      aria-checked={checked}
+      aria-busy={checked !== box.checked}
       disabled={disabled}
-      onPress={() => onChange(!box.checked)}
+      onPress={toggle}
       style={[target, style]}
     >
-      <TickBox {...box} />
+      <TickBox {...box} checked={checked} pops={lastPressed === label} />
     </Tappable>
   );
 }
@@ -95,14 +103,15 @@ const useStyles = themedStyles((theme) => ({
     justifyContent: 'center',
   },
   inRow: { width: TOUCH_TARGET + 4, alignSelf: 'stretch' },
-  box: { width: theme.largeText ? 32 : 26, aspectRatio: 1 },
-  small: { width: 18 },
-  fill: {
+  box: {
+    width: theme.largeText ? 32 : 26,
+    height: theme.largeText ? 32 : 26,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADIUS,
     backgroundColor: theme.ink,
   },
+  small: { width: 18, height: 18 },
   open: {
     borderWidth: BORDER,
     borderColor: theme.ink,

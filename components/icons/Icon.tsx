@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { memo, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import type { Tone } from '@/components/common/Text';
 import { useTheme } from '@/components/common/theme';
 
@@ -22,9 +22,8 @@ export const Icon = memo(function Icon({
   color,
 }: IconProps): ReactNode {
   const theme = useTheme();
-  return (
-    <View aria-hidden>
-      <Drawing size={size} color={color ?? theme[tone]} strokeWidth={1.5} />
-    </View>
-  );
+  return <Drawing size={size} color={color ?? theme[tone]} strokeWidth={1.5} style={styles.icon} />;
 });
+
+// A phone's defaults, which a browser gives to views but not to drawings.
+const styles = StyleSheet.create({ icon: { position: 'relative', flexShrink: 0 } });

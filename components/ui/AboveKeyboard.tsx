@@ -1,7 +1,6 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { Keyboard, type KeyboardEvent, View, type ViewProps } from 'react-native';
-import { create } from 'zustand';
-import { useSize } from '@/components/common/useSize';
+import { create, createStore, useStore } from 'zustand';
 
 const HIDDEN = Infinity;
 
@@ -31,10 +30,15 @@ interface AboveKeyboardProps extends Pick<ViewProps, 'style' | 'children'> {
  * keyboard that was up before the view appeared.
  */
 export function AboveKeyboard({ inset, style, children }: AboveKeyboardProps): ReactNode {
-  const [{ height }, onLayout] = useSize();
-  const paddingBottom = useKeyboardTop((top) => Math.max(height - inset - top, 0));
+  // A store, so that learning the height redraws nothing while the keyboard is down.
+  const [height] = useState(() => createStore(() => 0));
+  const top = useKeyboardTop();
+  const paddingBottom = useStore(height, (whole) => Math.max(whole - inset - top, 0));
   return (
-    <View onLayout={onLayout} style={[style, { paddingBottom }]}>
+    <View
+      onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && height.setState(layout.height)}
+      style={[style, { paddingBottom }]}
+    >
       {children}
     </View>
   );

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { Arrive } from '@/components/common/Arrive';
 import { Button, type ButtonProps } from '@/components/common/Button';
 import { themedStyles } from '@/components/common/theme';
@@ -17,10 +17,10 @@ export function Dock({ children }: { children: ReactNode }): ReactNode {
   );
 }
 
-export function BackButton(): ReactNode {
+export const BackButton = memo(function BackButton(): ReactNode {
   const navigation = useNavigation();
   return <Button label="Back" icon={ChevronLeft} iconOnly onPress={() => navigation.goBack()} />;
-}
+});
 
 export function AddButton(props: Pick<ButtonProps, 'label' | 'onPress' | 'disabled'>): ReactNode {
   return <Button variant="solid" icon={Plus} iconOnly {...props} />;

@@ -1,22 +1,16 @@
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import {
-  FlashList,
-  type FlashListProps,
-  type FlashListRef,
-  type ListRenderItem,
-} from '@shopify/flash-list';
-import {
-  memo,
-  type PropsWithChildren,
+  Fragment,
   type ReactElement,
   type ReactNode,
   type Ref,
-  useCallback,
   useLayoutEffect,
+  useMemo,
   useRef,
+  useState,
 } from 'react';
-import { FlatList, StyleSheet, View, type ViewProps } from 'react-native';
-import { SPACE } from '@/constants/sizes';
-import { isSameData } from '@/rules/sameData';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+import { ROW_HEIGHT, ROWS_ON_SCREEN, SPACE } from '@/constants/sizes';
 
 /** How far beyond the screen rows are drawn. */
 const DRAW_DISTANCE = 250;
@@ -24,8 +18,6 @@ const DRAW_DISTANCE = 250;
 const FIRST_DRAW = { initialDrawBatchSize: 8 };
 // Otherwise a row added at the top lands out of sight.
 const FOLLOW_THE_TOP = { disabled: true };
-
-const FIRST_SCREEN_ROWS = 16;
 
 function Gap(): ReactNode {
   return <View style={styles.gap} />;
@@ -43,23 +35,68 @@ function Cell({ onLayout, ...props }: ViewProps): ReactNode {
   return <View {...props} onLayout={(event) => listener.current?.(event)} />;
 }
 
-/** Screens derive their rows afresh after each change, but only those that differ are redrawn. */
-const SteadyRow = memo(function SteadyRow({ children }: PropsWithChildren): ReactNode {
-  return children;
-}, isSameData);
+export interface ListProps<Item> extends Omit<FlashListProps<Item>, 'renderItem'> {
+  data: readonly Item[];
+  /** Runs again with each change, so a costly row should be a `memo` of data that keeps its identity. */
+  renderItem(row: { item: Item; index: number }): ReactElement;
+  keyExtractor?(item: Item): string;
+  ListHeaderComponent?: ReactElement;
+  /**
+   * About how many rows are in view at first. They are drawn at once, and FlashList, which takes several
+   * passes to measure, gets the rest when they are needed. Give 0 where rows are found by index.
+   */
+  firstRows?: number;
+  ref?: Ref<FlashListRef<Item>>;
+}
 
-/** For any list that grows with the records: it draws only the rows in view. */
+/** For any list that grows with the records: past its first rows, it draws only those in view. */
 export function List<Item>({
+  data,
   renderItem,
+  firstRows = ROWS_ON_SCREEN,
+  ListHeaderComponent: header,
+  ListEmptyComponent: empty,
   ...props
-}: FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> }): ReactNode {
-  const renderRow = useCallback<ListRenderItem<Item>>(
-    (row) => <SteadyRow>{renderItem?.(row)}</SteadyRow>,
-    [renderItem],
+}: ListProps<Item>): ReactNode {
+  const [isRestNeeded, setRestNeeded] = useState(firstRows === 0);
+  const rest = useMemo(
+    () => (isRestNeeded ? data.slice(firstRows) : []),
+    [data, firstRows, isRestNeeded],
+  );
+  const first = data.slice(0, firstRows);
+  const later = data.length - first.length;
+  const heights = useRef({ list: 0, drawn: Infinity });
+  function measured(found: Partial<typeof heights.current>): void {
+    const { list, drawn } = Object.assign(heights.current, found);
+    if (drawn < list) setRestNeeded(true);
+  }
+  const firstScreen = first.length > 0 && (
+    <View
+      onLayout={({ nativeEvent: { layout } }) => measured({ drawn: layout.y + layout.height })}
+      // Room is kept for the rows to come, so that a first fling does not stop short.
+      style={[
+        styles.rows,
+        later > 0 && { marginBottom: isRestNeeded ? SPACE.tight : later * ROW_HEIGHT },
+      ]}
+    >
+      {first.map((item, index) => (
+        <Fragment key={props.keyExtractor?.(item) ?? index}>{renderItem({ item, index })}</Fragment>
+      ))}
+    </View>
   );
   return (
     <FlashList
-      renderItem={renderRow}
+      data={rest}
+      renderItem={({ item, index }) => renderItem({ item, index: firstRows + index })}
+      ListHeaderComponent={
+        <>
+          {header}
+          {firstScreen}
+        </>
+      }
+      ListEmptyComponent={data.length === 0 ? empty : null}
+      onLayout={({ nativeEvent }) => measured({ list: nativeEvent.layout.height })}
+      onScroll={() => setRestNeeded(true)}
       drawDistance={DRAW_DISTANCE}
       overrideProps={FIRST_DRAW}
       CellRendererComponent={Cell}
@@ -72,53 +109,8 @@ export function List<Item>({
   );
 }
 
-interface OrderedListProps {
-  header: ReactElement;
-  /** The header takes the room that the rows leave. */
-  headerFills: boolean;
-  /** Each has a key. */
-  rows: ReactElement[];
-  /** The key of a row on screen, which is brought to the top whenever this changes. */
-  scrollTo?: string;
-}
-
-function renderSteady({ item }: { item: ReactElement }): ReactElement {
-  return <SteadyRow>{item}</SteadyRow>;
-}
-
-/**
- * For a list whose rows come and go as it is used. A `List` reuses its views, so that after a change
- * a screen reader or a keyboard can meet them in another order than the eye does.
- */
-export function OrderedList({ header, headerFills, rows, scrollTo }: OrderedListProps): ReactNode {
-  const list = useRef<FlatList<ReactElement>>(null);
-  const scrolledTo = useRef(scrollTo);
-  // Only once the list has grown is there room to scroll into.
-  function followGrowth(): void {
-    if (scrolledTo.current === scrollTo) return;
-    scrolledTo.current = scrollTo;
-    const index = rows.findIndex(({ key }) => key === scrollTo);
-    if (index >= 0) list.current?.scrollToIndex({ index, animated: false });
-  }
-  return (
-    <FlatList
-      ref={list}
-      data={rows}
-      renderItem={renderSteady}
-      initialNumToRender={FIRST_SCREEN_ROWS}
-      ListHeaderComponent={header}
-      ListHeaderComponentStyle={[styles.header, headerFills && styles.fills]}
-      ItemSeparatorComponent={Gap}
-      onContentSizeChange={followGrowth}
-      onScrollToIndexFailed={() => list.current?.scrollToEnd()}
-      contentContainerStyle={[styles.content, styles.fills]}
-    />
-  );
-}
-
 const styles = StyleSheet.create({
-  header: { gap: SPACE.tight, paddingBottom: SPACE.hair },
-  fills: { flexGrow: 1 },
+  rows: { gap: SPACE.tight },
   gap: { height: SPACE.tight },
   content: { paddingBottom: SPACE.small },
 });

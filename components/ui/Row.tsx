@@ -54,91 +54,105 @@ export function Row(props: RowProps): ReactNode {
   const { largeText } = theme;
   const dimmed = struck || props.dimmed;
   const figureText = figure !== undefined && <Text tone={props.figureTone}>{figure}</Text>;
-  const body = (
+  const titleText = (
+    <Text
+      numberOfLines={largeText ? 4 : 2}
+      struck={struck}
+      tone={dimmed ? 'muted' : 'text'}
+      style={badge && styles.title}
+    >
+      {props.titleContent ?? title}
+    </Text>
+  );
+  // Lists hold many rows, so a row has only the views that its own parts need.
+  const lines = (
+    <>
+      {badge ? (
+        <View style={styles.titleLine}>
+          {titleText}
+          <Badge {...badge} />
+        </View>
+      ) : (
+        titleText
+      )}
+      <Paperclip count={props.attached}>
+        {!!detail && (
+          <Text
+            style={styles.detail}
+            size="secondary"
+            tone={detailTone}
+            numberOfLines={largeText ? 4 : 2}
+          >
+            {props.detailContent ?? detail}
+          </Text>
+        )}
+      </Paperclip>
+      {largeText && figureText}
+    </>
+  );
+  const hasSides = !!(props.startIcon || figureText || props.endIcon);
+  const content = hasSides ? (
     <>
       {props.startIcon}
-      <View style={styles.texts}>
-        <View style={styles.titleLine}>
-          <Text
-            numberOfLines={largeText ? 4 : 2}
-            struck={struck}
-            tone={dimmed ? 'muted' : 'text'}
-            style={styles.title}
-          >
-            {props.titleContent ?? title}
-          </Text>
-          {badge && <Badge {...badge} />}
-        </View>
-        <Paperclip count={props.attached}>
-          {!!detail && (
-            <Text
-              style={styles.detail}
-              size="secondary"
-              tone={detailTone}
-              numberOfLines={largeText ? 4 : 2}
-            >
-              {props.detailContent ?? detail}
-            </Text>
-          )}
-        </Paperclip>
-        {largeText && figureText}
-      </View>
+      <View style={styles.texts}>{lines}</View>
       {!largeText && figureText}
       {props.endIcon}
     </>
+  ) : (
+    lines
   );
-  const bodyStyle = [styles.body, !!check && styles.afterCheck];
+  const isWholeRow = !check && !('actions' in props) && props.color === undefined;
+  const bodyStyle = [
+    styles.body,
+    hasSides ? styles.withSides : styles.linesOnly,
+    isWholeRow ? styles.surface : styles.fill,
+    !!check && styles.afterCheck,
+  ];
   const label = [title, badge?.text, detail, spokenAttachments(props.attached), figure]
     .filter(Boolean)
     .join(', ');
+  const body = onPress ? (
+    <Tappable label={label} accessibilityHint={props.hint} onPress={onPress} style={bodyStyle}>
+      {content}
+    </Tappable>
+  ) : (
+    <View style={bodyStyle}>{content}</View>
+  );
+  if (isWholeRow) return body;
+  const main = (
+    <>
+      {props.color !== undefined && (
+        <View
+          style={[
+            styles.bar,
+            { backgroundColor: swatchColor(theme, props.color) },
+            dimmed && styles.faint,
+          ]}
+        />
+      )}
+      {check}
+      {body}
+    </>
+  );
   return (
-    <View style={styles.row}>
-      <View style={styles.main}>
-        {props.color !== undefined && (
-          <View
-            style={[
-              styles.bar,
-              { backgroundColor: swatchColor(theme, props.color) },
-              dimmed && styles.faint,
-            ]}
-          />
-        )}
-        {check}
-        {onPress ? (
-          <Tappable
-            label={label}
-            accessibilityHint={props.hint}
-            onPress={onPress}
-            style={bodyStyle}
-          >
-            {body}
-          </Tappable>
-        ) : (
-          <View style={bodyStyle}>{body}</View>
-        )}
-      </View>
+    <View style={[styles.surface, !largeText && styles.across]}>
+      {largeText ? <View style={styles.across}>{main}</View> : main}
       {!!actions && <View style={styles.actions}>{actions}</View>}
     </View>
   );
 }
 
 const useStyles = themedStyles((theme) => ({
-  row: {
-    flexDirection: theme.largeText ? 'column' : 'row',
-    borderRadius: RADIUS,
-    backgroundColor: theme.surface,
-    overflow: 'hidden',
-  },
-  main: { flex: theme.largeText ? undefined : 1, flexDirection: 'row' },
+  surface: { borderRadius: RADIUS, backgroundColor: theme.surface, overflow: 'hidden' },
+  across: { flexDirection: 'row' },
+  fill: { flex: 1 },
   body: {
-    flex: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACE.medium,
     minHeight: ROW_HEIGHT,
     paddingHorizontal: SPACE.medium,
     paddingVertical: SPACE.tight + 2,
   },
+  withSides: { flexDirection: 'row', alignItems: 'center', gap: SPACE.medium },
+  linesOnly: { justifyContent: 'center', gap: SPACE.hair },
   bar: {
     width: 3,
     marginLeft: SPACE.tight + 2,

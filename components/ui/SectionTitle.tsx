@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Text, type Tone } from '@/components/common/Text';
 import { themedStyles } from '@/components/common/theme';
@@ -12,7 +12,11 @@ export interface SectionTitleProps {
 }
 
 /** A hairline and a small title: how sections are set apart, in place of cards. */
-export function SectionTitle({ title, note, tone = 'muted' }: SectionTitleProps): ReactNode {
+export const SectionTitle = memo(function SectionTitle({
+  title,
+  note,
+  tone = 'muted',
+}: SectionTitleProps): ReactNode {
   return (
     <View style={useStyles().line}>
       <Text role="heading" aria-level={2} size="secondary" tone={tone}>
@@ -25,7 +29,7 @@ export function SectionTitle({ title, note, tone = 'muted' }: SectionTitleProps)
       )}
     </View>
   );
-}
+});
 
 const useStyles = themedStyles((theme) => ({
   line: {

@@ -1,6 +1,6 @@
-import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, type ReactNode, type Ref, useMemo } from 'react';
-import { List } from './List';
+import { List, type ListProps } from './List';
 import { SectionTitle, type SectionTitleProps } from './SectionTitle';
 
 export interface Section<Item> {
@@ -14,8 +14,8 @@ type Line<Item> = { heading: SectionTitleProps } | { item: Item };
 export type SectionedListRef<Item> = FlashListRef<Line<Item>>;
 
 interface SectionedListProps<Item> extends Pick<
-  FlashListProps<Item>,
-  'ListHeaderComponent' | 'ListEmptyComponent'
+  ListProps<Item>,
+  'firstRows' | 'ListHeaderComponent' | 'ListEmptyComponent'
 > {
   sections: Section<Item>[];
   keyOf(item: Item): string;

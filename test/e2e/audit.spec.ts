@@ -87,9 +87,14 @@ for (const [name, [style, fault]] of Object.entries(PHONE_FAULTS)) {
     await settle(page);
     expect(await inspect(page, yogaDifferences)).toEqual([]);
 
-    await app
-      .button('Add')
-      .evaluate((button, added) => void Object.assign(button.firstChild.style, added), style);
+    await app.button('Add').evaluate((button, added) => {
+      const face = document.createElement('div');
+      face.className = button.classList[0];
+      face.append(...button.children);
+      button.append(face);
+      button.style.cssText = 'flex-direction: column; align-items: stretch; padding: 0';
+      Object.assign(face.style, { flexDirection: 'row', minHeight: '50px', ...added });
+    }, style);
     expect(await inspect(page, layoutFaults)).toEqual([]);
     expect(await inspect(page, yogaDifferences)).toContainEqual(expect.stringMatching(fault));
   });

@@ -1,11 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo, type ReactNode, useRef, useState } from 'react';
+import { memo, type ReactNode, useDeferredValue, useRef, useState } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { useFormat } from '@/components/common/format';
 import { useShieldedPress } from '@/components/common/TapShield';
 import { themedStyles } from '@/components/common/theme';
 import { RADIUS, SPACE } from '@/constants/sizes';
-import { occurrenceKey } from '@/rules/agenda/schema';
 import { type HourScale, minuteAt, yAt } from '@/rules/planner/hourScale';
 import { minuteOfDay, SLOT_MINUTES, slotAt } from '@/rules/planner/timeline';
 import type { Day } from '@/rules/time/days';
@@ -13,6 +12,8 @@ import { minutesToClock } from '@/rules/time/localTime';
 import { useCalendarDay, useNow } from '@/stores/clock';
 import type { PlacedBlock } from './measures';
 import { TimelineBlock } from './TimelineBlock';
+
+const NO_BLOCKS: PlacedBlock[] = [];
 
 function NowLine({ scale }: { scale: HourScale }): ReactNode {
   const top = yAt(scale, minuteOfDay(useNow().local));
@@ -71,6 +72,9 @@ interface DayColumnProps {
   blocks: PlacedBlock[];
   scale: HourScale;
   width: number;
+  /** What is in view when the page opens. */
+  top: number;
+  bottom: number;
 }
 
 export const DayColumn = memo(function DayColumn({
@@ -78,14 +82,22 @@ export const DayColumn = memo(function DayColumn({
   blocks,
   scale,
   width,
+  top,
+  bottom,
 }: DayColumnProps): ReactNode {
   const today = useCalendarDay();
+  const isInView = ({ frame }: PlacedBlock): boolean =>
+    frame.top < bottom && frame.top + frame.height > top;
+  // Blocks out of view catch up after the paint. All keep their places' views from page to page.
+  const lagging = useDeferredValue(blocks, NO_BLOCKS);
+  const drawn = blocks.map((block, place) => {
+    const old = lagging[place];
+    return isInView(block) || (old && isInView(old)) ? block : old;
+  });
   return (
     <View style={{ width }}>
       <FreeTime day={day} scale={scale} />
-      {blocks.map((block) => (
-        <TimelineBlock key={occurrenceKey(block.entries[0].occurrence)} block={block} />
-      ))}
+      {drawn.map((block, place) => block && <TimelineBlock key={place} block={block} />)}
       {day === today && <NowLine scale={scale} />}
     </View>
   );

@@ -7,7 +7,6 @@ import { useSteady } from '@/components/common/useSteady';
 import { openingY } from '@/rules/planner/hourScale';
 import type { PlannerDay } from '@/rules/planner/plannerDays';
 import { minuteOfDay } from '@/rules/planner/timeline';
-import type { Day } from '@/rules/time/days';
 import { dayOf } from '@/rules/time/localTime';
 import { currentMoment } from '@/stores/clock';
 import { DayColumn } from './DayColumn';
@@ -49,13 +48,10 @@ export function Timeline({ days, width, height }: TimelineProps): ReactNode {
   const [viewport] = useState<Viewport>(() => createStore(() => ({ top: offset.y, height })));
   const { gesture, held } = useDrag(layout, scroller, viewport);
 
-  const opened = useRef<Day>(undefined);
-  useLayoutEffect(() => {
-    const { day } = layout.columns[0]!;
-    if (opened.current === day) return;
-    opened.current = day;
-    scroller.current?.scrollTo({ y: openingOf(layout, height), animated: false });
-  }, [layout, height]);
+  const { day } = columns[0]!;
+  const [opening, setOpening] = useState({ day, y: offset.y });
+  if (opening.day !== day) setOpening({ day, y: openingOf(layout, height) });
+  useLayoutEffect(() => scroller.current?.scrollTo({ y: opening.y, animated: false }), [opening]);
 
   return (
     <View style={styles.frame}>
@@ -72,8 +68,15 @@ export function Timeline({ days, width, height }: TimelineProps): ReactNode {
           <HourLines scale={scale} brief={days.length > 1} />
           <GestureDetector gesture={gesture} touchAction="pan-y">
             <View collapsable={false} style={[styles.days, { left: gutter }]}>
-              {columns.map(({ day, blocks }, index) => (
-                <DayColumn key={index} day={day} blocks={blocks} scale={scale} width={dayWidth} />
+              {columns.map((column, index) => (
+                <DayColumn
+                  key={index}
+                  {...column}
+                  scale={scale}
+                  width={dayWidth}
+                  top={opening.y - MARGIN}
+                  bottom={opening.y + height}
+                />
               ))}
               <DropPreview held={held} layout={layout} />
             </View>

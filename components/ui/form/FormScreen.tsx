@@ -1,7 +1,8 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { type ReactNode, useCallback, useRef, useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { type ReactNode, useCallback, useMemo, useRef, useState } from 'react';
 import { type ScrollView, StyleSheet, View } from 'react-native';
 import { Button } from '@/components/common/Button';
+import { PreventLeaving } from '@/components/common/PreventLeaving';
 import { useTheme } from '@/components/common/theme';
 import { DeleteButton } from '@/components/ui/Dock';
 import { Screen, type ScreenProps } from '@/components/ui/Screen';
@@ -26,26 +27,14 @@ interface FormScreenProps<Output> extends Omit<ScreenProps, 'dock'> {
   onFinished?(): void;
 }
 
-/** Asks before a changed form is left. The returned function leaves without asking. */
-function useLeaveGuard(changed: boolean): (leave?: () => void) => void {
-  const navigation = useNavigation();
-  const finished = useRef(false);
-  usePreventRemove(changed, async ({ data }) => {
-    const mayLeave =
-      finished.current ||
-      (await confirm({
-        title: 'Discard changes?',
-        text: 'What you entered here has not been saved.',
-        confirmLabel: 'Discard',
-        cancelLabel: 'Keep editing',
-        destructive: true,
-      }));
-    if (mayLeave) navigation.dispatch(data.action);
+function askToDiscard(): Promise<boolean> {
+  return confirm({
+    title: 'Discard changes?',
+    text: 'What you entered here has not been saved.',
+    confirmLabel: 'Discard',
+    cancelLabel: 'Keep editing',
+    destructive: true,
   });
-  return (leave = () => navigation.goBack()) => {
-    finished.current = true;
-    leave();
-  };
 }
 
 /** A bottom-anchored form that asks before it loses changes and saves once however often it is tapped. */
@@ -61,7 +50,7 @@ export function FormScreen<Output>({
 }: FormScreenProps<Output>): ReactNode {
   const navigation = useNavigation();
   const { largeText } = useTheme();
-  const leave = useLeaveGuard(form.changed);
+  const finished = useRef(false);
   const busy = useRef(false);
   const scroller = useRef<ScrollView>(null);
   const fields = useRef<View>(null);
@@ -80,6 +69,8 @@ export function FormScreen<Output>({
     [refusals],
   );
 
+  const refused = useMemo(() => ({ count: refusals, reveal }), [refusals, reveal]);
+
   async function runOnce(action: () => Promise<boolean>, stay?: () => void): Promise<void> {
     if (busy.current) return;
     busy.current = true;
@@ -91,7 +82,10 @@ export function FormScreen<Output>({
       busy.current = done && !stay;
     }
     if (done && stay) stay();
-    else if (done) leave(onFinished);
+    else if (done) {
+      finished.current = true;
+      (onFinished ?? navigation.goBack)();
+    }
   }
 
   async function save(): Promise<boolean> {
@@ -120,9 +114,10 @@ export function FormScreen<Output>({
         </>
       }
     >
+      <PreventLeaving when={form.changed} mayLeave={() => finished.current || askToDiscard()} />
       <ScrollArea ref={scroller} anchor="bottom">
         <View ref={fields} collapsable={false} style={styles.fields}>
-          <RefusalsContext value={{ count: refusals, reveal }}>{children}</RefusalsContext>
+          <RefusalsContext value={refused}>{children}</RefusalsContext>
         </View>
       </ScrollArea>
     </Screen>
