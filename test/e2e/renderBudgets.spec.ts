@@ -1,0 +1,81 @@
+import { usualYears } from '@/dev/sample/records';
+import { at, NOW } from '../support/builders';
+import { expect, test } from './fixtures';
+
+/** Counts through the hook by which React reports each commit to its developer tools. */
+function countRendering() {
+  const DID_WORK = 1;
+  window.rendering = { commits: 0, mounted: 0, redrawn: 0 };
+  function walk(first) {
+    for (let fiber = first; fiber; fiber = fiber.sibling) {
+      if (!fiber.alternate) window.rendering.mounted++;
+      else if (fiber.flags & DID_WORK) window.rendering.redrawn++;
+      if (fiber.child !== fiber.alternate?.child) walk(fiber.child);
+    }
+  }
+  window.__REACT_DEVTOOLS_GLOBAL_HOOK__ = {
+    supportsFiber: true,
+    inject: () => 1,
+    onCommitFiberRoot(_, root) {
+      window.rendering.commits++;
+      walk(root.current);
+    },
+  };
+}
+
+/** Waits until nothing more is drawn, and gives the counts since the last call. */
+function takeCounts(page) {
+  return page.evaluate(async () => {
+    for (let seen, stillFrames = 0; stillFrames < 22; seen = window.rendering.commits) {
+      await new Promise(requestAnimationFrame);
+      stillFrames = seen === window.rendering.commits ? stillFrames + 1 : 0;
+    }
+    const counts = window.rendering;
+    window.rendering = { commits: 0, mounted: 0, redrawn: 0 };
+    return counts;
+  });
+}
+
+const back = [null, (app) => app.tap(/^(Back|Cancel)$/)];
+
+/** Each step's most commits, mounted fibers and redrawn components. */
+const WALKS = {
+  'Today and the planner': [
+    ['a tick on Today', (app) => app.check(/./).first().click(), 12, 40, 200],
+    ['opening Quick Entry', (app) => app.tap('Quick Entry'), 11, 560, 120],
+    back,
+    ['opening Planner', (app) => app.tab('Planner'), 11, 200, 300],
+    ['the next day', (app) => app.tap('Next day'), 11, 200, 750],
+    ['Week', (app) => app.segment('Week'), 11, 2500, 260],
+    ['the next week', (app) => app.tap('Next week'), 10, 450, 1400],
+    ['Month', (app) => app.segment('Month'), 14, 1850, 220],
+    ['a tick in Month', (app) => app.check('Feed the cat').click(), 24, 90, 400],
+  ],
+  'the other modules': [
+    ['opening Habits', (app) => app.tab('Habits'), 13, 60, 260],
+    ['a tick in Habits', (app) => app.check('Read 20 pages').click(), 14, 40, 240],
+    ['opening Money', (app) => app.tab('Money'), 14, 60, 460],
+    [null, (app) => app.tab('More')],
+    ['opening Reminders', (app) => app.tap(/^Reminders/), 15, 700, 130],
+    back,
+    ['opening Health', (app) => app.tap(/^Health/), 15, 760, 220],
+    back,
+    ['opening Notes', (app) => app.tap(/^Notes/), 13, 680, 130],
+  ],
+};
+
+for (const [name, steps] of Object.entries(WALKS)) {
+  test(`a year of records keeps ${name} within the rendering budgets`, async ({ app, page }) => {
+    await page.addInitScript(countRendering);
+    await app.open({ records: usualYears(1, at(NOW)) });
+    // The last of the tabs has been prepared.
+    await page.getByText('Bills & Memberships').waitFor({ state: 'attached' });
+    await takeCounts(page);
+    for (const [step, act, ...budgets] of steps) {
+      await act(app);
+      const counts = Object.entries(await takeCounts(page));
+      for (const [i, budget] of budgets.entries())
+        expect.soft(counts[i][1], `${counts[i][0]} in ${step}`).toBeLessThanOrEqual(budget);
+    }
+  });
+}
