@@ -4,8 +4,7 @@ import PinOff from 'lucide-react-native/icons/pin-off';
 import Share from 'lucide-react-native/icons/share';
 import Trash from 'lucide-react-native/icons/trash';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import type { ReactNode } from 'react';
-import { useEffect } from 'react';
+import { memo, type ReactNode, useDeferredValue, useEffect } from 'react';
 import { AppState } from 'react-native';
 import { useStore } from 'zustand';
 import { Button } from '@/components/common/Button';
@@ -60,14 +59,20 @@ function useAutosave(draft: NoteDraft): void {
   }, [draft]);
 }
 
-/** What notes and checklists share: saving and its problems, pinning and deleting. */
-export function EditorFrame({ draft, title, dock, children }: EditorFrameProps): ReactNode {
+type Saving = ReturnType<NoteDraft['state']['getState']>['saving'];
+
+const Frame = memo(function Frame({
+  draft,
+  title,
+  dock,
+  saving,
+  children,
+}: EditorFrameProps & { saving: Saving }): ReactNode {
   const navigation = useNavigation();
   const { decimalMark } = useFormat();
   const { largeText } = useTheme();
   const pinned = useStore(draft.state, ({ note }) => note.pinned);
   const blank = useStore(draft.state, ({ note }) => isBlank(note));
-  const saving = useStore(draft.state, (state) => state.saving);
   const over = useStore(draft.state, ({ excess }) => excess.content);
   const longTitle = useStore(draft.state, ({ excess }) => excess.title > 0);
   const stored = useRecords((records) => records.notes.get(draft.note.id) !== undefined);
@@ -123,4 +128,11 @@ export function EditorFrame({ draft, title, dock, children }: EditorFrameProps):
       {children}
     </Screen>
   );
+});
+
+/** What notes and checklists share: saving and its problems, pinning and deleting. */
+export function EditorFrame(props: EditorFrameProps): ReactNode {
+  // The typed letter is drawn first, and "Saving…" after it.
+  const saving = useDeferredValue(useStore(props.draft.state, (state) => state.saving));
+  return <Frame {...props} saving={saving} />;
 }

@@ -4,7 +4,6 @@ import { useFormat } from '@/components/common/format';
 import { List } from '@/components/ui/List';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import type { AgendaEntry } from '@/rules/agenda/entry';
-import { occurrenceKey } from '@/rules/agenda/schema';
 import type { PlannerDay } from '@/rules/planner/plannerDays';
 import { habitsLast } from '@/rules/planner/timeline';
 import type { Day } from '@/rules/time/days';
@@ -18,10 +17,6 @@ function linesOf(day: Day, entries: AgendaEntry[]): Line[] {
   const rows = entries.map((entry): Line => ({ day, type: 'entry', entry }));
   const title: Line = { day, type: 'title', count: rows.length };
   return rows.length > 0 ? [title, ...rows] : [title, { day, type: 'empty' }];
-}
-
-function keyOf(line: Line): string {
-  return line.day + (line.type === 'entry' ? occurrenceKey(line.entry.occurrence) : line.type);
 }
 
 function DayLine({ line }: { line: Line }): ReactNode {
@@ -43,7 +38,7 @@ interface DaySectionsProps {
   opensOn?: Day;
 }
 
-/** Each day as rows with check-offs. */
+/** Each day as rows with check-offs. They have no keys, so that another day reuses their views. */
 export function DaySections({ days, header, opensOn }: DaySectionsProps): ReactNode {
   const lines = days.flatMap(({ day, entries }) => linesOf(day, habitsLast(entries)));
   return (
@@ -52,7 +47,6 @@ export function DaySections({ days, header, opensOn }: DaySectionsProps): ReactN
       data={lines}
       initialScrollIndex={opensOn ? lines.findIndex(({ day }) => day === opensOn) : undefined}
       ListHeaderComponent={header}
-      keyExtractor={keyOf}
       getItemType={(line) => line.type}
       renderItem={({ item }) => <DayLine line={item} />}
     />

@@ -56,6 +56,22 @@ function useRoom(): [Room, (event: LayoutChangeEvent) => void] {
   return [room, check];
 }
 
+const PagingButtons = memo(function PagingButtons({ view }: { view: CalendarView }): ReactNode {
+  return (
+    <View style={styles.paging}>
+      <PreviousButton label={`Previous ${view}`} small onPress={() => turnPage(view, -1)} />
+      <Button label="Today" small onPress={showToday} />
+      <NextButton label={`Next ${view}`} small onPress={() => turnPage(view, 1)} />
+    </View>
+  );
+});
+
+const ViewPicker = memo(function ViewPicker(): ReactNode {
+  return (
+    <Segmented label="View" options={VIEWS} value={usePlannerView()} onChange={showView} grow />
+  );
+});
+
 export function PlannerScreen(): ReactNode {
   const navigation = useNavigation();
   const format = useFormat();
@@ -77,13 +93,7 @@ export function PlannerScreen(): ReactNode {
     return {
       ...headingOf(paged, day, format.weekStart, brief),
       headingAction: { label: 'Go to date', onPress: jump },
-      aside: (
-        <View style={styles.paging}>
-          <PreviousButton label={`Previous ${paged}`} small onPress={() => turnPage(paged, -1)} />
-          <Button label="Today" small onPress={showToday} />
-          <NextButton label={`Next ${paged}`} small onPress={() => turnPage(paged, 1)} />
-        </View>
-      ),
+      aside: <PagingButtons view={paged} />,
     };
   }
 
@@ -100,7 +110,7 @@ export function PlannerScreen(): ReactNode {
       {...(view === 'list' ? listHeading : pageHeading(view))}
       dock={
         <>
-          <Segmented label="View" options={VIEWS} value={view} onChange={showView} grow />
+          <ViewPicker />
           <AddButton
             label="Quick Entry"
             onPress={() =>

@@ -1,5 +1,5 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useRef } from 'react';
+import { useDeferredValue, useRef } from 'react';
 
 interface PreventLeavingProps {
   when: boolean;
@@ -11,7 +11,8 @@ interface PreventLeavingProps {
 export function PreventLeaving({ when, mayLeave }: PreventLeavingProps): null {
   const navigation = useNavigation();
   const asking = useRef(false);
-  usePreventRemove(when, async ({ data }) => {
+  // The navigator is drawn again when the guard changes, which the first typed letter need not wait for.
+  usePreventRemove(useDeferredValue(when), async ({ data }) => {
     if (asking.current) return;
     asking.current = true;
     if (await mayLeave()) navigation.dispatch(data.action);

@@ -18,6 +18,23 @@ function hourLabel(hour: string, clock24: boolean, brief: boolean): string {
   return brief ? `${number}${half}` : `${number}\u00A0${half}m`;
 }
 
+interface HourProps {
+  label: string;
+  gutter: number;
+  height: number;
+}
+
+const Hour = memo(function Hour({ label, gutter, height }: HourProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={[styles.hour, { marginLeft: gutter, height }]}>
+      <Text size="small" tone="muted" style={[styles.label, { width: gutter, left: -gutter }]}>
+        {label}
+      </Text>
+    </View>
+  );
+});
+
 export const HourLines = memo(function HourLines({
   scale,
   brief,
@@ -26,22 +43,16 @@ export const HourLines = memo(function HourLines({
   brief: boolean;
 }): ReactNode {
   const { clock24 } = useFormat();
-  const styles = useStyles();
-  const width = gutterWidth(useTheme(), brief);
+  const gutter = gutterWidth(useTheme(), brief);
   return (
     <View aria-hidden>
       {HOURS.map((hour) => (
-        <View
+        <Hour
           key={hour}
-          style={[
-            styles.hour,
-            { marginLeft: width, height: yAt(scale, (+hour + 1) * 60) - yAt(scale, +hour * 60) },
-          ]}
-        >
-          <Text size="small" tone="muted" style={[styles.label, { width, left: -width }]}>
-            {hourLabel(hour, clock24, brief)}
-          </Text>
-        </View>
+          label={hourLabel(hour, clock24, brief)}
+          gutter={gutter}
+          height={yAt(scale, (+hour + 1) * 60) - yAt(scale, +hour * 60)}
+        />
       ))}
     </View>
   );
