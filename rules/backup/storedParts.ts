@@ -61,6 +61,7 @@ export function* assemble(
       name,
       [...parts].flatMap(([part, rows]) => keep({ name: name as CollectionName, part }, rows)),
     ]);
+    yield;
     return {
       records: yield* migrated({ ...Object.fromEntries(lists), ...singles }, version),
       gaps,
