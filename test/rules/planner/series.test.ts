@@ -172,6 +172,18 @@ describe('all', () => {
     expect(listed(after)).toEqual(days);
   });
 
+  test('moved onto a ticked day of a later time, takes that tick and doubles nothing', () => {
+    let records = tick(course(), 'yoga', '2027-01-11');
+    records = edit(records, 'yoga', '2027-01-11', 'following', { start: '2027-01-11T18:30' });
+    const after = edit(records, 'yoga', '2027-01-04', 'all', { start: '2027-01-11T18:00' });
+    expect(listed(after)).toEqual([
+      '01-11T18:00 Yoga done',
+      '01-18T18:30 Yoga',
+      '01-25T18:30 Yoga',
+      '02-01T18:30 Yoga',
+    ]);
+  });
+
   test('moved a day later, a repeat with an end date keeps its last occurrence', () => {
     const recurrence = repeating('weekly', { weekdays: [1], until: '2027-01-11' });
     const start = '2027-01-05T18:00';

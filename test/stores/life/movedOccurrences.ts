@@ -1,7 +1,7 @@
 import { groupBy } from '@/rules/groupBy';
 import { addDays, daysBetween, eachDay } from '@/rules/time/days';
-import { clockOf } from '@/rules/time/localTime';
-import { expectLines, expectRows, isDone, lineOf, without } from './view';
+import { clockOf, dayOf } from '@/rules/time/localTime';
+import { expectLines, isDone, lineOf, without } from './view';
 
 /** Repeats keep to half hours, so an occurrence that was moved alone is known by its odd minute. */
 export const ODD_MINUTES = 7;
@@ -59,7 +59,11 @@ export function expectMoved({ before, after }, name, starts, move) {
 export function expectTicksLeft({ before, after }, name) {
   const [was, is] = [before.of(name).rows, after.of(name).rows];
   const skips = (rows) => rows.filter(({ state }) => state === 'skipped').length;
-  expectRows(is.filter(isDone), was.filter(isDone));
+  const ticks = (rows) => rows.filter(isDone).map((row) => `${dayOf(row.at)} ${row.recordedAt}`);
+  const clocks = (rows) => [...new Set(rows.map(({ at }) => clockOf(at)))];
+  // A tick belongs to its day, so it shows at the time of whichever part has moved onto that day.
+  expectLines(ticks(is), ticks(was));
+  expectLines(clocks(is), [], clocks(was));
   expect(skips(is)).toBe(skips(was));
   if (was.at(-1).at > addDays(before.seen.to, -28)) return;
   expect(is.length).toBeGreaterThanOrEqual(was.length);
