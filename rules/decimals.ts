@@ -54,6 +54,12 @@ export function groupThousands(whole: number, mark: DecimalMark): string {
   return String(whole).replace(/\B(?=(\d{3})+$)/g, mark === '.' ? ',' : '.');
 }
 
+/** Rounds a half up, as on paper. `toFixed` alone makes 7.3 of 7.35, which a float holds as a little less. */
+export function roundTo(value: number, decimals: number): number {
+  const scale = 10 ** decimals;
+  return Math.round(Number((value * scale).toPrecision(12))) / scale;
+}
+
 /** Writes a measurement with at most `decimals` decimals. */
 export function formatNumber(value: number, mark: DecimalMark, decimals = 2): string {
   return String(Number(value.toFixed(decimals))).replace('.', mark);

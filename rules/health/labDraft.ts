@@ -8,8 +8,9 @@ import { type LabResult, type LabSummary, labSummarySchema } from './schema';
 import { formatResult } from './wording';
 
 const MAX_SUMMARY_LENGTH = 20_000;
-/** "5.4%" or "88 µg/L", but not "2+", "1:80" or "3 to 5". */
-const WITH_UNIT = /^(-?[\d.,]+) ?(%|[a-zµμ]+\/\S+)$/i;
+const FIGURE_AND_REST = /^((?:[<>≤≥]=? ?)?-?[\d.,]+) ?(.*)$/;
+/** What follows the figure in "5.4%" or ">90 mL/min/1.73 m²", but not in "2+", "1:80" or "3 to 5". */
+const UNIT = /^(?:%|[a-zµμ]+\/\S+(?: m[2²])?)$/i;
 
 export type LabFields = Omit<LabSummary, 'id'>;
 export type ResultDraft = Record<keyof LabResult, string>;
@@ -25,11 +26,13 @@ export function resultErrors(draft: ResultDraft): Partial<ResultDraft> | undefin
   return draft.value.trim() ? undefined : { value: 'Enter its value, or remove this result.' };
 }
 
+/** A unit typed after the figure replaces the one that the test's name brought. */
 function readResult({ name, value, unit }: ResultDraft, mark: DecimalMark): LabResult {
-  const [, figure = value, typedUnit = unit] = WITH_UNIT.exec(value) ?? [];
-  const number = readNumber(figure, mark);
-  if (number === null) return { name, value, unit };
-  return { name, value: number, unit: resultKey(typedUnit) === resultKey(unit) ? unit : typedUnit };
+  const [, figure = value, rest = ''] = FIGURE_AND_REST.exec(value) ?? [];
+  const isSameUnit = resultKey(rest) === resultKey(unit);
+  const isOtherUnit = !isSameUnit && UNIT.test(rest);
+  const text = isSameUnit || isOtherUnit ? figure : value;
+  return { name, value: readNumber(text, mark) ?? text, unit: isOtherUnit ? rest : unit };
 }
 
 /** `lastDay` is today, or the summary's own day if that is already ahead. */

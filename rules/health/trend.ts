@@ -1,6 +1,7 @@
 import { DAY_MINUTES } from '@/constants/durations';
 import { SWATCHES } from '@/constants/palettes';
 import { type Line, type Marker, MARKERS } from '@/rules/charts/linePlot';
+import { roundTo } from '@/rules/decimals';
 import { groupBy } from '@/rules/groupBy';
 import {
   type Day,
@@ -119,7 +120,7 @@ export function averageReading(
   const average: Reading = { type, unit };
   for (const measure of measuresOf(type, unit)) {
     const spread = spreadOf(readings, measure);
-    if (spread) average[measure.figure] = Number(spread.average.toFixed(UNITS[unit].decimals));
+    if (spread) average[measure.figure] = roundTo(spread.average, UNITS[unit].decimals);
   }
   return average;
 }

@@ -1,4 +1,4 @@
-import { type DecimalMark, formatNumber } from '@/rules/decimals';
+import { type DecimalMark, formatNumber, roundTo } from '@/rules/decimals';
 import { formatMinutes } from '@/rules/time/wording';
 import type { Reading } from './ranges';
 import type { LabResult, LabSummary } from './schema';
@@ -28,7 +28,8 @@ export function formatReading(reading: Reading, mark: DecimalMark): string {
 /** A converted or averaged figure. Only sleep carries its unit. */
 export function formatFigure(value: number, unit: Measure['unit'], mark: DecimalMark): string {
   if (unit === 'h') return formatHours(value);
-  return value.toFixed(unit === 'bpm' ? 0 : UNITS[unit].decimals).replace('.', mark);
+  const decimals = unit === 'bpm' ? 0 : UNITS[unit].decimals;
+  return roundTo(value, decimals).toFixed(decimals).replace('.', mark);
 }
 
 /** In the order of `SPREAD_NAMES`. */

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { averagesOf } from '@/rules/health/averages';
 import { readingsAt, trendOf } from '@/rules/health/trend';
-import { formatReading } from '@/rules/health/wording';
+import { formatFigure, formatReading } from '@/rules/health/wording';
 import { addDays } from '@/rules/time/days';
 import { aPressure, aReading, nightsAndNaps } from '../../support/healthBuilders';
 
@@ -13,6 +13,15 @@ const sugar = (value, context) => aReading('sugar', value, 'mg/dL', { context })
 
 test('a week of 7.5-hour nights and half-hour naps averages 8 hours', () => {
   expect(averages(nightsAndNaps())).toEqual(['All 8 h']);
+});
+
+test('an average halfway between two tenths is rounded up', () => {
+  for (let tenths = 30; tenths < 200; tenths++) {
+    const [low, high] = [tenths / 10, (tenths + 1) / 10];
+    const readings = [low, high].map((value) => aReading('sugar', value, 'mmol/L'));
+    expect(averagesOf({ ...readings[0], readings })[0].average.value).toBe(high);
+    expect(formatFigure((low + high) / 2, 'mmol/L', '.')).toBe(high.toFixed(1));
+  }
 });
 
 test('sleep averages its total over the days that have any, however long the chart', () => {

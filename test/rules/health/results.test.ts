@@ -1,4 +1,6 @@
+import * as v from 'valibot';
 import { plotLines } from '@/rules/charts/linePlot';
+import { labDraftSchema } from '@/rules/health/labDraft';
 import { chartsOfResults, offeredResults, resultsByName } from '@/rules/health/results';
 import { recordsWith } from '../../support/builders';
 import { aLabSummary } from '../../support/healthBuilders';
@@ -26,6 +28,22 @@ test('spellings of a unit share a line, different units never do, and text is no
   ).toEqual([
     ['µg/L', 80, 88],
     ['pmol/L', 190, 200],
+  ]);
+});
+
+test.each([
+  ['<100 mg/dL', 'mmol/L', '<100', 'mg/dL'],
+  ['<0.5%', '%', '<0.5', '%'],
+  ['> 90 ml/min', 'mL/min', '> 90', 'mL/min'],
+  ['58 mL/min/1.73 m²', '', 58, 'mL/min/1.73 m²'],
+  ['88 fl', 'fL', 88, 'fL'],
+  ['4.2 x10^9/L', 'x10^9/L', 4.2, 'x10^9/L'],
+  ['1 200', 'ng/L', 1200, 'ng/L'],
+  ['3 to 5', '/hpf', '3 to 5', '/hpf'],
+])('"%s" beside the unit "%s" has one unit', (typed, offered, value, unit) => {
+  const draft = aLabSummary({ results: [{ name: 'Test', value: typed, unit: offered }] });
+  expect(v.parse(labDraftSchema('.', draft.date), draft).results).toEqual([
+    { name: 'Test', value, unit },
   ]);
 });
 
