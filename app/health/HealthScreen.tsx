@@ -33,6 +33,7 @@ export function HealthScreen({ navigation }: RouteProps<'Health'>): ReactNode {
   );
   const { type } = view;
   const labCount = records.labSummaries.size;
+  const canReport = records.vitals.size + labCount + records.reminders.size > 0;
   const aboutLabs =
     labCount > 0 ? countOf(labCount, 'lab summary', 'lab summaries') : 'Lab summaries';
   const latest = describeLatest(records, type, format);
@@ -65,13 +66,15 @@ export function HealthScreen({ navigation }: RouteProps<'Health'>): ReactNode {
       eyebrow={tab.about}
       title={(shown === 'vitals' && latest?.headline) || 'Health'}
       aside={
-        <Button
-          label="Report"
-          icon={Share}
-          iconOnly={largeText}
-          small
-          onPress={() => navigation.navigate('HealthReport')}
-        />
+        canReport && (
+          <Button
+            label="Report"
+            icon={Share}
+            iconOnly={largeText}
+            small
+            onPress={() => navigation.navigate('HealthReport')}
+          />
+        )
       }
       footer={<Disclaimer />}
       dock={
@@ -81,7 +84,7 @@ export function HealthScreen({ navigation }: RouteProps<'Health'>): ReactNode {
             label="Health notes"
             options={[
               { value: 'vitals', label: 'Vitals' },
-              { value: 'labs', label: largeText ? 'Labs' : 'Lab Summaries' },
+              { value: 'labs', label: largeText ? 'Labs' : 'Lab\nSummaries' },
               { value: 'medicines', label: 'Medicines' },
             ]}
             value={shown}

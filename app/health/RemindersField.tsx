@@ -70,7 +70,7 @@ export function RemindersField({
     ));
     if (ids) onChange(ids);
   }
-  if (offered.length === 0) return <PressField label={label} text="None in this period" />;
+  if (offered.length === 0) return null;
   const titles = offered.filter(({ id }) => value.includes(id)).map(titleOf);
   const all = titles.length > 1 && titles.length === offered.length;
   const text = all ? `All ${titles.length}` : titles.join(', ') || 'None chosen';

@@ -7,7 +7,6 @@ import { useFormat } from '@/components/common/format';
 import { useTheme } from '@/components/common/theme';
 import { useBusy } from '@/components/common/useBusy';
 import { BackButton } from '@/components/ui/Dock';
-import { PressField } from '@/components/ui/form/FieldRow';
 import { DateField, SelectField, TextField, ToggleField } from '@/components/ui/form/fields';
 import { Hint } from '@/components/ui/Hint';
 import { Screen } from '@/components/ui/Screen';
@@ -97,8 +96,7 @@ export function ReportScreen({ navigation }: RouteProps<'HealthReport'>): ReactN
   }
 
   function partField(part: ReportPart, label: string, count: string): ReactNode {
-    if (entries[part].length === 0)
-      return <PressField key={part} label={label} text="None in this period" />;
+    if (entries[part].length === 0) return null;
     return (
       <ToggleField
         key={part}
@@ -137,7 +135,7 @@ export function ReportScreen({ navigation }: RouteProps<'HealthReport'>): ReactN
         </>
       }
     >
-      <ScrollArea anchor="bottom">
+      <ScrollArea>
         <TextField
           label="Your name"
           placeholder="Optional"
@@ -179,12 +177,14 @@ export function ReportScreen({ navigation }: RouteProps<'HealthReport'>): ReactN
           value={choice.reminderIds}
           onChange={(reminderIds) => change({ reminderIds })}
         />
-        <SelectField
-          label="Tables"
-          options={TABLE_OPTIONS}
-          value={tablesOf(records, entries, choice)}
-          onChange={(tables) => change({ tables })}
-        />
+        {ready && (
+          <SelectField
+            label="Tables"
+            options={TABLE_OPTIONS}
+            value={tablesOf(records, entries, choice)}
+            onChange={(tables) => change({ tables })}
+          />
+        )}
         {!ready && !backwards && (
           <Hint>Nothing to report. Choose a longer period, or something to include.</Hint>
         )}

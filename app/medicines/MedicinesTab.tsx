@@ -45,7 +45,7 @@ export function MedicinesTab({ onAdd }: { onAdd(): void }): ReactNode {
     rows.push(
       <Fold
         key="stopped"
-        title="Stopped"
+        title="No longer taken"
         count={stopped.length}
         open={showsStopped}
         onChange={setShowsStopped}
