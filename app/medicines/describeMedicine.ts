@@ -1,7 +1,7 @@
 import type { Format } from '@/components/common/format';
 import type { Medicine } from '@/rules/medicines/dose';
-import { recentUse } from '@/rules/medicines/overview';
 import type { Supply } from '@/rules/medicines/stock';
+import { recentUse } from '@/rules/medicines/taken';
 import { describeAmount, formatQuantity } from '@/rules/medicines/wording';
 import type { Records } from '@/rules/records/records';
 import { daysBetween } from '@/rules/time/days';

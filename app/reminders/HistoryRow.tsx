@@ -18,6 +18,7 @@ import { formatReading } from '@/rules/health/wording';
 import { NOT_YET } from '@/rules/medicines/changes';
 import { amountAt } from '@/rules/medicines/dose';
 import type { Amount } from '@/rules/medicines/schema';
+import { timeTaken } from '@/rules/medicines/taken';
 import { typedQuantity, writeQuantity } from '@/rules/medicines/typedQuantity';
 import { describeAmount } from '@/rules/medicines/wording';
 import { clockField, dayField } from '@/rules/records/fields';
@@ -89,6 +90,7 @@ function CorrectionSheet({
 
 function describeMark(
   { slot, mark }: Recorded,
+  doneAt: LocalTime | undefined,
   amount: Amount | undefined,
   format: Format,
 ): string {
@@ -97,7 +99,8 @@ function describeMark(
   if (mark.state === 'skipped') return 'Skipped';
   if (dose && mark.at === slot) return `Took ${dose}`;
   const day = dayOf(mark.at) === dayOf(slot) ? '' : `${format.day(dayOf(mark.at))} `;
-  return `${dose ? `Took ${dose}` : 'Done'} ${day}at ${format.clock(clockOf(mark.at))}`;
+  const deed = joinDetails(dose ? `Took ${dose}` : 'Done', doneAt !== mark.at && 'ticked');
+  return `${deed} ${day}at ${format.clock(clockOf(mark.at))}`;
 }
 
 /** One time that a reminder was due. Pressing one that is done corrects it. */
@@ -114,6 +117,7 @@ export function HistoryRow({ reminder, row }: { reminder: Reminder; row: Recorde
   const titleThen = titleAt(reminder, slot);
   const amount = amountAt(records, reminder, slot);
   const reading = readingAt(records, reminder.id, slot);
+  const doneAt = mark?.state === 'done' ? timeTaken(records, { ...mark, slot }) : undefined;
   const skipLabel = state === 'open' ? 'Skip' : 'Clear';
 
   function correct(at: LocalTime): void {
@@ -133,7 +137,7 @@ export function HistoryRow({ reminder, row }: { reminder: Reminder; row: Recorde
     <Row
       title={title}
       detail={joinDetails(
-        describeMark(row, amount, format),
+        describeMark(row, doneAt, amount, format),
         titleThen !== reminder.title && titleThen,
       )}
       detailTone={state === 'done' ? 'good' : 'muted'}
@@ -146,7 +150,7 @@ export function HistoryRow({ reminder, row }: { reminder: Reminder; row: Recorde
           onChange={(checked) => setState(checked ? 'done' : 'open')}
         />
       }
-      onPress={mark?.state === 'done' ? () => correct(mark.at) : undefined}
+      onPress={doneAt && (() => correct(doneAt))}
       endIcon={state === 'done' && <Icon glyph={Pencil} size={18} tone="muted" />}
       actions={
         state !== 'done' && (

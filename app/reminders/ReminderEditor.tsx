@@ -92,7 +92,7 @@ export function ReminderEditor({ route, navigation }: RouteProps<'ReminderEditor
   const format = useFormat();
   const isNewMedicine = !reminder && !!route.params?.medicine;
   const [first] = useState(() => firstValues(reminder, isNewMedicine, format.decimalMark));
-  const form = useForm(reminderFormSchema(format.decimalMark, first.left), first);
+  const form = useForm(reminderFormSchema(format.decimalMark, first.left, reminder?.dose), first);
   const { day, times, recurrence, repeatUntilDone, snoozeMinutes, isMedicine } = form.values;
   const attachments = useAttachments('reminders', reminder?.id);
   const plan = planOf(form.values);
@@ -139,7 +139,7 @@ export function ReminderEditor({ route, navigation }: RouteProps<'ReminderEditor
       <PermissionBanner always />
       <TitleField
         label="Title"
-        placeholder={isMedicine ? 'Name and strength' : 'Morning tablets'}
+        placeholder={isMedicine ? 'Metformin 500 mg' : 'Morning tablets'}
         autoFocus={!reminder}
         {...form.field('title')}
       />

@@ -1,6 +1,3 @@
-import { DAY_MS } from '@/constants/durations';
-import { marksByOwner, marksSince } from '@/rules/agenda/marks';
-import type { OccurrenceMark } from '@/rules/agenda/schema';
 import { holds } from '@/rules/health/periods';
 import type { Records } from '@/rules/records/records';
 import { scheduleAt } from '@/rules/recurrence/pastSchedules';
@@ -10,7 +7,6 @@ import { hasSlot, timesOf } from '@/rules/reminders/slots';
 import { addDays, compareText, type Day, earlier, later, type Period } from '@/rules/time/days';
 import { addMinutes, atClock, dayOf, type LocalTime, START_OF_DAY } from '@/rules/time/localTime';
 import { type Moment, timeInUserDay, userDayOf } from '@/rules/time/moment';
-import { toInstant } from '@/rules/time/zones';
 import { allMedicines, doseDayOf, type Medicine } from './dose';
 import { supplyOf } from './stock';
 
@@ -48,26 +44,6 @@ export function shareTaken(
 /** The day that today's doses have in a taper, whose days may end at another hour than the user's. */
 export function doseDateOf(medicine: Medicine, now: Moment): Day {
   return doseDayOf(medicine.dose, timeInUserDay(now.today, timesOf(medicine).reduce(later), now));
-}
-
-function timesTaken(marks: OccurrenceMark[] = []): LocalTime[] {
-  return marks.flatMap(({ state, at }) => (state === 'done' ? at : []));
-}
-
-/** When it was last taken, and how much of it in the past 24 hours. */
-export function recentUse(
-  { occurrenceMarks: marks }: Records,
-  { id, dose }: Medicine,
-  now: Moment,
-): { lastTaken?: LocalTime; quantity: number } {
-  const quantity = marksSince(marks, id, addDays(now.today, -2))
-    .filter(({ state, at }) => state === 'done' && toInstant(at, now.zone) > now.instant - DAY_MS)
-    .reduce((sum, mark) => sum + (mark.quantity ?? dose.quantity), 0);
-  for (const batch of marks.batches().reverse()) {
-    const times = timesTaken(marksByOwner(batch).get(id));
-    if (times.length > 0) return { lastTaken: times.reduce(later), quantity };
-  }
-  return { quantity };
 }
 
 export type MedicineStatus = 'scheduled' | 'asNeeded' | 'stopped';

@@ -1,10 +1,12 @@
 import * as v from 'valibot';
 import { type DecimalMark, readNumber } from '@/rules/decimals';
 import type { VitalType } from '@/rules/health/units';
-import type { DoseUnit, Stock } from '@/rules/medicines/schema';
+import type { Dose, DoseUnit, Stock } from '@/rules/medicines/schema';
 import { quantityProblem, readQuantity, writeQuantity } from '@/rules/medicines/typedQuantity';
+import { describeAmount } from '@/rules/medicines/wording';
 import { typedCount } from '@/rules/records/fields';
 import { MAX_INTERVAL, repeating } from '@/rules/recurrence/schema';
+import { readDose } from '@/rules/typing/guess';
 import { type ReminderDraft, reminderDraftSchema } from './draft';
 
 export type DosePlan = 'times' | 'asNeeded' | 'taper' | 'cycle';
@@ -140,20 +142,37 @@ export function draftOf(
   };
 }
 
+/** "Insulin 12 units" must not head the alerts of a dose that is now 14. */
+function staleTitleProblem(
+  { title, dose, taper }: ReminderDraft,
+  old: Dose,
+  mark: DecimalMark,
+): string | undefined {
+  const named = readDose(title, mark);
+  if (!dose || named?.unit !== old.unit || named.quantity !== old.quantity) return undefined;
+  // A strength alone reads as one dose, and stays true of two.
+  if (old.taper || (old.unit === 'dose' && old.quantity === 1)) return undefined;
+  return (taper ?? [dose]).some(({ quantity }) => quantity !== old.quantity)
+    ? `This still says ${describeAmount(old, mark)}. Take the old dose out of the title.`
+    : undefined;
+}
+
 export function reminderFormSchema(
   mark: DecimalMark,
   leftAtFirst: string,
+  doseAtFirst?: Dose,
 ): v.GenericSchema<ReminderForm, ReminderDraft> {
   return v.pipe(
     v.custom<ReminderForm>(() => true),
     v.rawTransform(({ dataset: { value: form }, addIssue, NEVER }) => {
-      for (const [key, message] of Object.entries(problemsOf(form, mark)))
+      const draft = draftOf(form, mark, leftAtFirst);
+      const title = draft && doseAtFirst && staleTitleProblem(draft, doseAtFirst, mark);
+      for (const [key, message] of Object.entries({ title, ...problemsOf(form, mark) }))
         if (message)
           addIssue({
             message,
             path: [{ type: 'unknown', origin: 'value', input: form, key, value: key }],
           });
-      const draft = draftOf(form, mark, leftAtFirst);
       const plain = v.safeParse(reminderDraftSchema, draft ?? form);
       for (const { message, path } of plain.issues ?? []) addIssue({ message, path });
       return plain.success ? { ...draft, ...plain.output } : NEVER;

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import * as v from 'valibot';
+import { recentUse } from '@/rules/medicines/taken';
 import { readQuantity } from '@/rules/medicines/typedQuantity';
 import { occurrencesBetween, previousOccurrences } from '@/rules/recurrence/expand';
 import { repeating } from '@/rules/recurrence/schema';
@@ -55,6 +56,43 @@ test.each([
   const form = toReminderForm(toReminderDraft(saved), saved.stock && 30, ',');
   const draft = v.parse(reminderFormSchema(',', form.left), form);
   expect(editReminder(records, saved.id, draft, contextAt('2027-02-08T12:00'))).toBe(records);
+});
+
+test.each([
+  ['insulin 12 units', [12, 'unit'], { quantity: '14' }, true],
+  [
+    'insulin 12 units',
+    [12, 'unit'],
+    { plan: 'taper', steps: [step('14', '3'), step('12', '')] },
+    true,
+  ],
+  ['half a tablet bisoprolol', [0.5, 'tablet'], { quantity: '1' }, true],
+  ['insulin 12 units', [12, 'unit'], { quantity: '12' }, false],
+  ['insulin 14 units', [12, 'unit'], { quantity: '14' }, false],
+  ['Ramipril 5mg', [1, 'dose'], { quantity: '2' }, false],
+  ['Ibuprofen 24 tablets', [1, 'tablet'], { quantity: '2' }, false],
+])(
+  'the title "%s" of %j, changed to %j, is stale: %s',
+  (title, [quantity, unit], fields, stale) => {
+    const schema = reminderFormSchema('.', '', { quantity, unit });
+    const { issues = [] } = v.safeParse(schema, typed({ title, unit, ...fields }));
+    expect(issues.map(({ path }) => path[0].key)).toEqual(stale ? ['title'] : []);
+  },
+);
+
+test.each([
+  ['2027-01-10T07:00', { lastTaken: '2027-01-10T07:00', quantity: 2 }],
+  ['2027-01-10T10:00', { lastTaken: '2027-01-09T20:00', quantity: 1 }],
+])('four old doses ticked at %s were not all taken then', (at, use) => {
+  const medicine = aMedicine();
+  const occurrenceMarks = ['08T08', '08T20', '09T08', '09T20'].map((time) => ({
+    ownerId: medicine.id,
+    slot: `2027-01-${time}:00`,
+    state: 'done',
+    at,
+  }));
+  const records = recordsWith({ reminders: [medicine], occurrenceMarks });
+  expect(recentUse(records, medicine, contextAt(at).now)).toEqual(use);
 });
 
 test('a cycle falls on the days that counting gives', () => {

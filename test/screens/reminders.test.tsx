@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { currentRecords } from '@/stores/records';
 import { aReminder, recordsWith } from '../support/builders';
+import { aMedicine } from '../support/medicines';
 import { press, renderApp, settle, type } from '../support/renderApp';
 
 async function startReminder(title) {
@@ -86,4 +87,18 @@ test('a tick on Today gives a haptic and moves the progress', async () => {
   await press('Tablets', 'checkbox');
   expect(phone.system.tap).toHaveBeenCalledTimes(1);
   expect(screen.getByText('1 of 1 done')).toBeOnTheScreen();
+});
+
+test('a dose that is filled in days later is not said to have been taken today', async () => {
+  await renderApp({
+    records: recordsWith({
+      reminders: [aMedicine({ title: 'Metformin', at: '2027-01-06T08:00' })],
+    }),
+  });
+  await press('More', 'tab');
+  await press(/^Health/);
+  await press(/^Metformin, 1 tablet/);
+  await press('Wed 6 Jan 08:00', 'checkbox');
+  await press('Wed 6 Jan 08:00, Took 1 tablet · ticked Fri 8 Jan at 13:50');
+  expect(screen.getByRole('button', { name: 'Taken at: 08:00' })).toBeOnTheScreen();
 });

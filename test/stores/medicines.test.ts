@@ -3,8 +3,9 @@ import { progressOf, todayAgenda, withoutOvertaken } from '@/rules/agenda/today'
 import { historiesOf } from '@/rules/health/report/reminderSection';
 import { passedDoses } from '@/rules/medicines/changes';
 import { amountAt } from '@/rules/medicines/dose';
-import { medicineStatus, recentUse, refillsDue, shareTaken } from '@/rules/medicines/overview';
+import { medicineStatus, refillsDue, shareTaken } from '@/rules/medicines/overview';
 import { supplyOf } from '@/rules/medicines/stock';
+import { recentUse } from '@/rules/medicines/taken';
 import { describeDose } from '@/rules/medicines/wording';
 import { repeating } from '@/rules/recurrence/schema';
 import { toReminderDraft } from '@/rules/reminders/draft';
