@@ -1,4 +1,3 @@
-import { analyse } from 'chardet';
 import { ensureString } from 'ensure-string';
 import { Refusal } from '@/rules/refusal';
 import { mapInSteps, type Steps, within } from '@/rules/steps';
@@ -22,11 +21,6 @@ const START_LENGTH = 2000;
 const LINES_PER_STEP = 5000;
 const [TAB, LINE_FEED, RETURN, SPACE] = [9, 10, 13, 32];
 const READABLE = 'Daykeep reads calendars (.ics), CSV files and Loop Habit Tracker’s ZIP.';
-
-const OLD_EAST_ASIAN =
-  'This file is in an older Chinese, Japanese or Korean character set, which Daykeep cannot read. Open it in a spreadsheet and save it as “CSV UTF-8”.';
-/** Out of 100. Any text that could merely be such a one gets 10. */
-const MIN_CONFIDENCE = 40;
 
 /** How files begin that are easily picked by mistake. */
 const MISTAKES: [RegExp, string][] = [
@@ -62,12 +56,6 @@ function* calendarText(bytes: Uint8Array): Steps<string> {
   return ensureString(joined.subarray(0, length));
 }
 
-/** The tables that would decode these are too large for the bundle. */
-function isOldEastAsian(bytes: Uint8Array): boolean {
-  const { lang = '', confidence = 0 } = analyse(bytes.subarray(0, START_LENGTH))[0] ?? {};
-  return ['zh', 'ja', 'ko'].includes(lang) && confidence >= MIN_CONFIDENCE;
-}
-
 function* openText(bytes: Uint8Array, encoding?: string): Steps<Source> {
   if (/^\W*BEGIN:V(CALENDAR|EVENT|TODO)/im.test(ensureString(bytes.subarray(0, START_LENGTH))))
     return { format: 'calendar', texts: [yield* calendarText(bytes)] };
@@ -75,7 +63,6 @@ function* openText(bytes: Uint8Array, encoding?: string): Steps<Source> {
   const mistake = MISTAKES.find(([pattern]) => pattern.test(text.slice(0, START_LENGTH)));
   if (mistake) throw new Refusal(mistake[1]);
   yield;
-  if (!encoding && isOldEastAsian(bytes)) throw new Refusal(OLD_EAST_ASIAN);
   return { format: 'table', sheet: yield* readSheet(text), bytes, encoding };
 }
 
