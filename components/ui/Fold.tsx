@@ -30,7 +30,7 @@ export function Fold({ title, count, open, continues, onChange }: FoldProps): Re
       <Text size="secondary" tone="muted" style={styles.title}>
         {title}
       </Text>
-      <Text size="secondary" tone="muted">
+      <Text size="secondary" tone="muted" style={styles.count}>
         {count}
       </Text>
       <Icon glyph={open ? ChevronUp : ChevronDown} tone="muted" size={18} />
@@ -48,4 +48,5 @@ const useStyles = themedStyles((theme) => ({
   },
   apart: { marginTop: SPACE.hair, borderTopWidth: BORDER, borderColor: theme.rule },
   title: { flex: 1 },
+  count: { flexShrink: 0, maxWidth: '38%' },
 }));
