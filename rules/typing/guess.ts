@@ -17,6 +17,9 @@ const NOT_A_VISIT = new RegExp(
   `^(?:watch|record|stream|listen) |${PRACTITIONER.source}(?:'?s|\\.)? (?:who|no$|strange|zhivago|doo?little|seuss|pepper|martens|of|bills?|invoices?|forms?|letters?|notes?|results?|exercises|homework)\\b`,
 );
 const MEETING = /^meeting\b|\bmeeting(?: with\b|[\d .]*$)/;
+/** The day itself, which passes and is never overdue. A "cake for the birthday" is a thing to do. */
+const OCCASION =
+  /^(?:(?!(?:for|before|after|about|on|happy|plan|organi[sz]e|sort) )\S+ ){0,4}(?:birthday|bday|anniversary)[.!]?$/;
 const MEASURING = /\b(?:bp|blood (?:pressure|sugar)|glucose)\b/;
 const PRACTICE =
   /^(?:go (?:for a |to the )?|do )?(?:meditat(?:e|ion)|stretch|exercise|work ?out|gym|yoga|run|jog|walk|swim|read|journal|floss|practi[cs]e|study)\b/;
@@ -76,6 +79,7 @@ export function guessType(title: string, meaning: Meaning): Meaning {
   }
   if (type) return {};
   if (times && MEETING.test(words)) return { type: 'event' };
+  if (!times && (day ?? repeat) && OCCASION.test(words)) return { type: 'event', times: [] };
   if (!times && namesAvoidance(words)) return { type: 'habit' };
   if (!repeat) return {};
   if (MEDICINE.test(words) || MEASURING.test(words)) return { type: 'reminder' };

@@ -63,7 +63,7 @@ export const PHRASES = {
     'task | book club | 3 Feb 19:30 | Monthly on the first Wednesday',
   'recycling every other monday': 'task | recycling | 11 Jan | Every 2 weeks on Mon',
   'wedding anniversary 14 June every year':
-    'task | wedding anniversary | 14 Jun | Yearly on 14 June',
+    'event | wedding anniversary | 14 Jun- | Yearly on 14 June',
   'flea treatment every 4 weeks starting sunday':
     'task | flea treatment | 10 Jan | Every 4 weeks on Sun',
   'vitamin D every morning': 'reminder | vitamin D | 9 Jan 09:00 | Daily',

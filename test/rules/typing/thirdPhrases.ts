@@ -66,7 +66,7 @@ export const THIRD_PHRASES = {
     'event | football | 12 Jan 19:00-20:30 | Weekly on Tue, Thu',
   'committee first monday of the month 7pm':
     'task | committee | 1 Feb 19:00 | Monthly on the first Monday',
-  'anniversary every year on 17 May': 'task | anniversary | 17 May | Yearly on 17 May',
+  'anniversary every year on 17 May': 'event | anniversary | 17 May- | Yearly on 17 May',
   'walk the dog every morning at 6:30': 'habit | walk the dog | 9 Jan 06:30 | Daily',
   'backup laptop weekly': 'task | backup laptop | 8 Jan | Weekly on Fri',
   'iron tablet every other day at 5pm': 'reminder | iron tablet | 8 Jan 17:00 | Every 2 days',
