@@ -81,14 +81,15 @@ const BillRow = memo(function BillRow({ bill }: { bill: Bill }): ReactNode {
   const { id, name, amountMinor, nextDue, active } = bill;
   const attached = useAttachmentCount({ kind: 'bills', id: bill.id });
   const arrears = useRecords((records) => describeArrears(records, bill, format.today));
+  const trialEndsThen = bill.cancelBy?.freeTrial && bill.cancelBy.day === nextDue;
   return (
     <Row
       title={name}
       attached={attached}
       badge={badgeOf(bill, format.today)}
       detail={joinDetails(
-        `${format.money(amountMinor)} ${describeCycle(bill)}`,
-        active && format.nearDay(nextDue, 'short'),
+        `${bill.amountVaries ? 'About ' : ''}${format.money(amountMinor)} ${describeCycle(bill)}`,
+        active && !trialEndsThen && format.nearDay(nextDue, 'short'),
         arrears,
         isUndecided(bill) && describeDeadline(bill, format),
       )}
@@ -137,6 +138,7 @@ export function BillsScreen(): ReactNode {
       ) : (
         <List
           data={found}
+          subject={query}
           ListHeaderComponent={
             <View style={styles.summary}>
               <PermissionBanner always />

@@ -97,6 +97,7 @@ export function HabitsScreen(): ReactNode {
           <List
             firstRows={6}
             data={found}
+            subject={query}
             keyExtractor={({ habit }) => habit.id}
             renderItem={({ item }) => <HabitCard {...item} />}
           />

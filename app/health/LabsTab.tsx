@@ -116,6 +116,7 @@ export function LabsTab({ onAdd }: { onAdd(): void }): ReactNode {
       {found.length > 0 ? (
         <List
           data={found}
+          subject={query}
           keyExtractor={({ id }) => id}
           renderItem={({ item }) => <LabRow lab={item} />}
           ListHeaderComponent={

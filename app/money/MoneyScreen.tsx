@@ -7,6 +7,7 @@ import { useFormat } from '@/components/common/format';
 import { useTheme } from '@/components/common/theme';
 import { AddButton } from '@/components/ui/Dock';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { Hint } from '@/components/ui/Hint';
 import { Screen } from '@/components/ui/Screen';
 import { chooseOption } from '@/components/ui/sheets/chooseOption';
 import { leftOfLimit, leftToSpend } from '@/rules/money/budget';
@@ -21,9 +22,9 @@ import { useAllRecords } from '@/stores/records';
 import { showCategory, showMonth, useMoneyView, useShownMonth } from '@/stores/viewState/money';
 import { LeftToSpendTile } from './LeftToSpendTile';
 import { Legend } from './Legend';
-import { MonthExpenses } from './MonthExpenses';
 import { MonthSelector } from './MonthSelector';
 import { SpendingDonut } from './SpendingDonut';
+import { TransactionList } from './TransactionList';
 
 /** The buttons beside Money's title. Large text folds them into a menu, where their names fit. */
 function MoneyLinks({ trend }: { trend: Routes['SpendingTrend'] }): ReactNode {
@@ -87,7 +88,7 @@ export function MoneyScreen(): ReactNode {
 
   return (
     <Screen
-      eyebrow={anyLogged ? countOf(listed.expenses.length, 'expense') : 'Spending'}
+      eyebrow={listed.expenses.length > 0 ? countOf(listed.expenses.length, 'expense') : 'Spending'}
       title="Money"
       aside={<MoneyLinks trend={{ lastMonth: month, categoryId: chosen?.id }} />}
       dock={
@@ -98,7 +99,15 @@ export function MoneyScreen(): ReactNode {
       }
     >
       {spending.length > 0 || left ? (
-        <MonthExpenses month={month} ledger={listed} summary={summary} />
+        <TransactionList
+          ledger={listed}
+          subject={month}
+          firstRows={9}
+          ListHeaderComponent={summary}
+          ListEmptyComponent={
+            <Hint>Nothing spent here in this month. Tap + to add an expense.</Hint>
+          }
+        />
       ) : (
         <EmptyState
           icon={Wallet}

@@ -104,6 +104,7 @@ export function NotesScreen(): ReactNode {
       ) : (
         <SectionedList
           sections={sections}
+          subject={query}
           keyOf={({ id }) => id}
           renderItem={(note) => <NoteRow note={note} />}
         />

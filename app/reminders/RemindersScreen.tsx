@@ -100,6 +100,7 @@ export function RemindersScreen(): ReactNode {
       ) : (
         <SectionedList
           sections={sections}
+          subject={query}
           ListHeaderComponent={<PermissionBanner always />}
           keyOf={({ reminder }) => reminder.id}
           renderItem={(row) => <ReminderRow {...row} />}

@@ -1,4 +1,3 @@
-import type { FlashListRef } from '@shopify/flash-list';
 import Search from 'lucide-react-native/icons/search';
 import {
   type ReactElement,
@@ -6,7 +5,6 @@ import {
   useDeferredValue,
   useEffect,
   useMemo,
-  useRef,
   useState,
 } from 'react';
 import { Button } from '@/components/common/Button';
@@ -18,6 +16,7 @@ import { List } from '@/components/ui/List';
 import { Screen } from '@/components/ui/Screen';
 import { SearchBox } from '@/components/ui/SearchBox';
 import { SectionTitle } from '@/components/ui/SectionTitle';
+import { type DecimalMark, groupThousands } from '@/rules/decimals';
 import type { Records } from '@/rules/records/records';
 import {
   indexRecords,
@@ -26,7 +25,7 @@ import {
   type SearchResult,
 } from '@/rules/search/search';
 import type { Day } from '@/rules/time/days';
-import { countOf, joinDetails } from '@/rules/words';
+import { joinDetails } from '@/rules/words';
 import { notifyError } from '@/stores/errors/report';
 import { createPace, runSteps } from '@/stores/pace';
 import { useAllRecords } from '@/stores/records';
@@ -62,15 +61,16 @@ function useSearchIndex(today: Day, isAwaited: boolean): SearchIndex | undefined
   return ready?.index;
 }
 
-function summaryOf({ groups, near }: SearchResult): string {
+function summaryOf({ groups, near }: SearchResult, mark: DecimalMark): string {
   const count = groups.reduce((sum, { rows }) => sum + rows.length, 0);
   if (count === 0) return 'No results';
-  return near ? countOf(count, 'close match', 'close matches') : countOf(count, 'result');
+  const [one, many] = near ? ['close match', 'close matches'] : ['result', 'results'];
+  return `${groupThousands(count, mark)} ${count === 1 ? one : many}`;
 }
 
 export function SearchScreen(): ReactNode {
   const format = useFormat();
-  const { today } = format;
+  const { today, decimalMark } = format;
   const [query, setQuery] = useState('');
   const [shown, setShown] = useState<Shown>({});
   // The typed letter is drawn first, and the rows after it.
@@ -78,14 +78,12 @@ export function SearchScreen(): ReactNode {
   const index = useSearchIndex(today, query !== '');
   const result = useMemo(() => (index ? searchRecords(index, sought) : null), [index, sought]);
   const lines = useMemo(() => searchLines(result?.groups ?? [], shown), [result, shown]);
-  const list = useRef<FlashListRef<SearchLine>>(null);
-  const summary = result && summaryOf(result);
+  const summary = result && summaryOf(result, decimalMark);
   useAnnouncement(summary);
 
   function search(text: string): void {
     setQuery(text);
     setShown({});
-    list.current?.scrollToOffset({ offset: 0, animated: false });
   }
 
   function renderLine({ item: line }: { item: SearchLine }): ReactElement {
@@ -96,7 +94,9 @@ export function SearchScreen(): ReactNode {
       const total =
         totalMinor !== undefined &&
         `${format.money(totalMinor)} ${lessRefunds ? 'after refunds' : 'in all'}`;
-      return <SectionTitle title={name} note={joinDetails(`${count}`, total)} />;
+      return (
+        <SectionTitle title={name} note={joinDetails(groupThousands(count, decimalMark), total)} />
+      );
     }
     return (
       <Button
@@ -129,7 +129,7 @@ export function SearchScreen(): ReactNode {
         <NoMatches query={sought} />
       ) : (
         <List
-          ref={list}
+          subject={sought}
           data={lines}
           keyExtractor={(line) => line.key}
           getItemType={(line) => line.type}

@@ -59,6 +59,7 @@ export function LicencesScreen(): ReactNode {
       ) : (
         <List
           data={found}
+          subject={query}
           keyExtractor={({ name }) => name}
           renderItem={({ item }) => (
             <Row

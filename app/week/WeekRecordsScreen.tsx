@@ -2,7 +2,7 @@ import { type ReactElement, type ReactNode, useMemo } from 'react';
 import { KINDS } from '@/app/agenda/kinds';
 import { ReadingRow } from '@/app/health/VitalsTab';
 import { describeSpent } from '@/app/money/Legend';
-import { TransactionList } from '@/app/money/MonthExpenses';
+import { TransactionList } from '@/app/money/TransactionList';
 import type { RouteProps } from '@/app/navigation/routes';
 import { UndatedTaskRow } from '@/app/planner/UndatedTaskRow';
 import { useFormat } from '@/components/common/format';

@@ -3,7 +3,7 @@ import {
   Fragment,
   type ReactElement,
   type ReactNode,
-  type Ref,
+  type RefObject,
   useLayoutEffect,
   useMemo,
   useRef,
@@ -46,7 +46,9 @@ export interface ListProps<Item> extends Omit<FlashListProps<Item>, 'renderItem'
    * passes to measure, gets the rest when they are needed. Give 0 where rows are found by index.
    */
   firstRows?: number;
-  ref?: Ref<FlashListRef<Item>>;
+  /** What is listed, such as a month or a search. Another subject starts at the top. */
+  subject?: string;
+  ref?: RefObject<FlashListRef<Item> | null>;
 }
 
 /** For any list that grows with the records: past its first rows, it draws only those in view. */
@@ -56,8 +58,18 @@ export function List<Item>({
   firstRows = ROWS_ON_SCREEN,
   ListHeaderComponent: header,
   ListEmptyComponent: empty,
+  subject,
+  ref,
   ...props
 }: ListProps<Item>): ReactNode {
+  const ownRef = useRef<FlashListRef<Item>>(null);
+  const list = ref ?? ownRef;
+  const shownSubject = useRef(subject);
+  useLayoutEffect(() => {
+    if (shownSubject.current !== subject) list.current?.scrollToTop({ animated: false });
+    shownSubject.current = subject;
+  }, [list, subject]);
+
   const [isRestNeeded, setRestNeeded] = useState(firstRows === 0);
   const rest = useMemo(
     () => (isRestNeeded ? data.slice(firstRows) : []),
@@ -86,6 +98,7 @@ export function List<Item>({
   );
   return (
     <FlashList
+      ref={list}
       data={rest}
       renderItem={({ item, index }) => renderItem({ item, index: firstRows + index })}
       ListHeaderComponent={

@@ -1,5 +1,4 @@
-import type { FlashListRef } from '@shopify/flash-list';
-import { type ReactElement, type ReactNode, type Ref, useMemo } from 'react';
+import { type ReactElement, type ReactNode, useMemo } from 'react';
 import { List, type ListProps } from './List';
 import { SectionTitle, type SectionTitleProps } from './SectionTitle';
 
@@ -11,16 +10,13 @@ export interface Section<Item> {
 
 type Line<Item> = { heading: SectionTitleProps } | { item: Item };
 
-export type SectionedListRef<Item> = FlashListRef<Line<Item>>;
-
 interface SectionedListProps<Item> extends Pick<
   ListProps<Item>,
-  'firstRows' | 'ListHeaderComponent' | 'ListEmptyComponent'
+  'firstRows' | 'subject' | 'ListHeaderComponent' | 'ListEmptyComponent'
 > {
   sections: Section<Item>[];
   keyOf(item: Item): string;
   renderItem(item: Item): ReactElement;
-  ref?: Ref<SectionedListRef<Item>>;
 }
 
 function linesOf<Item>({ heading, items }: Section<Item>): Line<Item>[] {

@@ -1,20 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import Banknote from 'lucide-react-native/icons/banknote';
 import Undo2 from 'lucide-react-native/icons/undo-2';
-import {
-  memo,
-  type ReactElement,
-  type ReactNode,
-  type Ref,
-  useEffect,
-  useMemo,
-  useRef,
-} from 'react';
+import { memo, type ReactElement, type ReactNode, useMemo } from 'react';
 import { useFormat } from '@/components/common/format';
 import { Icon } from '@/components/icons/Icon';
-import { Hint } from '@/components/ui/Hint';
 import { Row } from '@/components/ui/Row';
-import { SectionedList, type SectionedListRef } from '@/components/ui/SectionedList';
+import { SectionedList } from '@/components/ui/SectionedList';
 import { categoryOf } from '@/rules/money/categories';
 import { formatForeign } from '@/rules/money/foreign';
 import {
@@ -23,7 +14,6 @@ import {
   type Transaction,
   transactionsByDay,
 } from '@/rules/money/ledger';
-import type { Month } from '@/rules/time/days';
 import { joinDetails } from '@/rules/words';
 import { useAttachmentCount } from '@/stores/attachments';
 import { useRecords } from '@/stores/records';
@@ -67,10 +57,10 @@ const TransactionRow = memo(function TransactionRow({
 
 interface TransactionListProps {
   ledger: Ledger;
+  subject?: string;
   firstRows?: number;
   ListHeaderComponent?: ReactElement;
   ListEmptyComponent: ReactElement;
-  ref?: Ref<SectionedListRef<Transaction>>;
 }
 
 /** Expenses, refunds and income, day by day. */
@@ -93,29 +83,6 @@ export function TransactionList({ ledger, ...list }: TransactionListProps): Reac
       sections={sections}
       keyOf={({ id }) => id}
       renderItem={(transaction) => <TransactionRow transaction={transaction} />}
-    />
-  );
-}
-
-interface MonthExpensesProps {
-  month: Month;
-  ledger: Ledger;
-  /** Scrolls away above the days. */
-  summary: ReactElement;
-}
-
-export function MonthExpenses({ month, ledger, summary }: MonthExpensesProps): ReactNode {
-  const list = useRef<SectionedListRef<Transaction>>(null);
-  useEffect(() => {
-    list.current?.scrollToTop({ animated: false });
-  }, [month]);
-  return (
-    <TransactionList
-      ref={list}
-      ledger={ledger}
-      firstRows={9}
-      ListHeaderComponent={summary}
-      ListEmptyComponent={<Hint>Nothing spent here in this month. Tap + to add an expense.</Hint>}
     />
   );
 }
