@@ -6,6 +6,7 @@ import { useFormat } from '@/components/common/format';
 import { useTheme } from '@/components/common/theme';
 import { TOUCH_TARGET } from '@/constants/sizes';
 import { type CalendarView, periodOf } from '@/rules/planner/periods';
+import { routinesLast } from '@/rules/planner/plannerDays';
 import type { Day } from '@/rules/time/days';
 import { DaySections } from './DaySections';
 import { MonthGrid } from './MonthGrid';
@@ -44,7 +45,7 @@ export function Calendar({
         <MonthGrid {...period} chosenDay={day} width={width} />
       </SwipeToPage>
     );
-    return <DaySections days={[chosen]} header={grid} />;
+    return <DaySections days={[chosen]} header={grid} order={routinesLast} />;
   }
   if (view === 'week')
     return (

@@ -41,7 +41,8 @@ export function ComingUpList({ tasksOnly }: { tasksOnly: boolean }): ReactNode {
         <Fold
           key={day}
           title={title}
-          count={countOf(routines, 'routine')}
+          // Without the plus, it would seem to count the rows under it.
+          count={(notable.length > 0 ? '+' : '') + countOf(routines, 'routine')}
           open={!!folds[day]}
           onChange={(open) => setFolds({ ...folds, [day]: open })}
         />

@@ -6,7 +6,7 @@ import { SectionTitle } from '@/components/ui/SectionTitle';
 import type { AgendaEntry } from '@/rules/agenda/entry';
 import type { PlannerDay } from '@/rules/planner/plannerDays';
 import { habitsLast } from '@/rules/planner/timeline';
-import type { Day } from '@/rules/time/days';
+import { type Day, monthOf } from '@/rules/time/days';
 import { NothingPlanned } from './NothingPlanned';
 
 type Line = { day: Day } & (
@@ -36,15 +36,24 @@ interface DaySectionsProps {
   /** Scrolls with the list, so that a small screen has room for both. */
   header?: ReactElement;
   opensOn?: Day;
+  order?(day: PlannerDay): AgendaEntry[];
 }
 
+const byTime = ({ entries }: PlannerDay): AgendaEntry[] => habitsLast(entries);
+
 /** Each day as rows with check-offs. They have no keys, so that another day reuses their views. */
-export function DaySections({ days, header, opensOn }: DaySectionsProps): ReactNode {
-  const lines = days.flatMap(({ day, entries }) => linesOf(day, habitsLast(entries)));
+export function DaySections({
+  days,
+  header,
+  opensOn,
+  order = byTime,
+}: DaySectionsProps): ReactNode {
+  const lines = days.flatMap((planned) => linesOf(planned.day, order(planned)));
   return (
     <List
       firstRows={opensOn ? 0 : 6}
       data={lines}
+      subject={monthOf(days[0]!.day)}
       initialScrollIndex={opensOn ? lines.findIndex(({ day }) => day === opensOn) : undefined}
       ListHeaderComponent={header}
       getItemType={(line) => line.type}

@@ -124,7 +124,7 @@ export function PlannerScreen(): ReactNode {
     >
       <View style={styles.content} onLayout={onLayout}>
         {view === 'list' ? (
-          <ComingUpList tasksOnly={tasksOnly} />
+          <ComingUpList key={`${tasksOnly}`} tasksOnly={tasksOnly} />
         ) : (
           <Calendar key={`${view}${returns}`} view={view} day={day} {...room} />
         )}

@@ -97,7 +97,7 @@ export function WeekHeader({ days, chosenDay }: WeekHeaderProps): ReactNode {
     <View style={styles.header}>
       <View style={styles.row}>
         {days.map(({ day, entries }, column) => {
-          const tone = day === chosenDay ? 'page' : 'text';
+          const tone = day === today ? 'page' : 'text';
           return (
             <View key={column} style={styles.column}>
               <Tappable
@@ -143,8 +143,8 @@ const useStyles = themedStyles((theme) => ({
     borderWidth: BORDER,
     borderColor: 'transparent',
   },
-  today: { borderColor: theme.ink },
-  chosen: { backgroundColor: theme.ink, borderColor: theme.ink },
+  today: { backgroundColor: theme.ink },
+  chosen: { borderColor: theme.ink },
   cell: {
     flexGrow: 1,
     justifyContent: 'center',

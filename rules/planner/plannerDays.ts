@@ -1,11 +1,13 @@
 import { agendaBetween } from '@/rules/agenda/agenda';
 import type { AgendaEntry } from '@/rules/agenda/entry';
+import { occurrenceKey } from '@/rules/agenda/schema';
 import { isRoutine } from '@/rules/agenda/today';
 import type { Records } from '@/rules/records/records';
 import { type Day, eachDay, type Period } from '@/rules/time/days';
 import { atClock } from '@/rules/time/localTime';
 import type { Moment } from '@/rules/time/moment';
 import { hasTickedStep } from './steps';
+import { habitsLast } from './timeline';
 
 export interface PlannerDay {
   day: Day;
@@ -19,6 +21,13 @@ export function isNotable(records: Records, entry: AgendaEntry): boolean {
   // Ticking a step gives an occurrence a row of its own, but it is as routine as its repeat.
   const id = entry.item && hasTickedStep(entry.item) && entry.item.seriesId;
   return !isRoutine(records, id ? { ...entry, item: records.plannerItems.get(id) } : entry);
+}
+
+/** What sets the day apart, and then its routines. A tick moves nothing. */
+export function routinesLast({ entries, notable }: PlannerDay): AgendaEntry[] {
+  const keys = new Set(notable.map(({ occurrence }) => occurrenceKey(occurrence)));
+  const routines = entries.filter(({ occurrence }) => !keys.has(occurrenceKey(occurrence)));
+  return [...notable, ...habitsLast(routines)];
 }
 
 function atItsTime(records: Records, entry: AgendaEntry): AgendaEntry {

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo, type ReactNode, useDeferredValue, useRef, useState } from 'react';
+import { memo, type ReactNode, useDeferredValue, useMemo, useRef, useState } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { useFormat } from '@/components/common/format';
 import { useShieldedPress } from '@/components/common/TapShield';
@@ -12,8 +12,6 @@ import { minutesToClock } from '@/rules/time/localTime';
 import { useCalendarDay, useNow } from '@/stores/clock';
 import type { PlacedBlock } from './measures';
 import { TimelineBlock } from './TimelineBlock';
-
-const NO_BLOCKS: PlacedBlock[] = [];
 
 function NowLine({ scale }: { scale: HourScale }): ReactNode {
   const top = yAt(scale, minuteOfDay(useNow().local));
@@ -88,10 +86,13 @@ export const DayColumn = memo(function DayColumn({
   const today = useCalendarDay();
   const isInView = ({ frame }: PlacedBlock): boolean =>
     frame.top < bottom && frame.top + frame.height > top;
-  // Blocks out of view catch up after the paint. All keep their places' views from page to page.
-  const lagging = useDeferredValue(blocks, NO_BLOCKS);
+  // On a new page, blocks out of view catch up after the paint. All keep their places' views.
+  const page = useMemo(() => ({ day, blocks }), [day, blocks]);
+  const lagging = useDeferredValue<typeof page | null>(page, null);
   const drawn = blocks.map((block, place) => {
-    const old = lagging[place];
+    // An open page may have been scrolled anywhere, so a change to it shows at once.
+    if (lagging?.day === day) return block;
+    const old = lagging?.blocks[place];
     return isInView(block) || (old && isInView(old)) ? block : old;
   });
   return (

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { comingUp } from '@/rules/planner/comingUp';
 import { monthGrid } from '@/rules/planner/month';
 import { periodOf } from '@/rules/planner/periods';
-import { plannerDays } from '@/rules/planner/plannerDays';
+import { plannerDays, routinesLast } from '@/rules/planner/plannerDays';
 import { repeating } from '@/rules/recurrence/schema';
 import { shareUnchanged } from '@/rules/sameData';
 import { minutesBetween } from '@/rules/time/localTime';
@@ -17,6 +17,13 @@ const routines = { habits: [aHabit()], reminders: [aReminder()] };
 const standUp = anItem({ type: 'event', title: 'Stand-up', recurrence: repeating('daily') });
 
 describe('the month', () => {
+  test("lists a day's plans before its routines", () => {
+    const plannerItems = [standUp, anItem({ title: 'Concert', start: '2027-01-08T20:00' })];
+    const days = january(recordsWith({ ...routines, plannerItems }));
+    const listed = routinesLast(days.find(({ day }) => day === '2027-01-08'));
+    expect(titles(listed)).toEqual(['Concert', 'Tablets', 'Stand-up', 'Stretch']);
+  });
+
   test('counts routines but names only the rest, with one bar a week for several days', () => {
     const shift = anItem({ title: 'Shift', start: '2027-01-19T22:00', end: '2027-01-20T06:00' });
     const plannerItems = [standUp, shift, aTrip({ end: '2027-01-26T23:59' })];
