@@ -1,9 +1,9 @@
 import { withoutSnoozes } from '@/rules/agenda/marks';
 import { unusedColor } from '@/rules/colors';
 import type { ChangeContext, Records } from '@/rules/records/records';
-import { scheduleAt } from '@/rules/recurrence/pastSchedules';
+import { standingAt } from '@/rules/recurrence/pastSchedules';
 import { Refusal } from '@/rules/refusal';
-import { addDays, type Day, later } from '@/rules/time/days';
+import { addDays, type Day } from '@/rules/time/days';
 import { atClock, START_OF_DAY } from '@/rules/time/localTime';
 import type { Moment } from '@/rules/time/moment';
 import { checkOn, hasHappened } from './checks';
@@ -76,16 +76,10 @@ export function unarchiveHabit(records: Records, id: string, today: Day): Record
 }
 
 function rewindHabit(records: Records, habit: Habit, { today }: Moment): Habit[] {
-  const then = scheduleAt(habit.pastSchedules, atClock(addDays(today, 1), START_OF_DAY));
-  const startsLater =
-    habit.schedule.anchor &&
-    habit.archived &&
-    !habit.schedule.count &&
-    habit.schedule.anchor > later(today, habit.createdAt);
-  if (!then)
-    return startsLater ? [{ ...habit, schedule: { ...habit.schedule, anchor: today } }] : [];
-  const { pastSchedules, isPaused, schedule = habit.schedule } = then;
-  const old = { ...habit, archived: isPaused, schedule, pastSchedules };
+  const then = standingAt(habit, atClock(addDays(today, 1), START_OF_DAY));
+  if (!then) return [];
+  const { isPaused, schedule = habit.schedule, ...history } = then;
+  const old = { ...habit, ...history, archived: isPaused, schedule };
   const moved = reschedule(records, old, habit.schedule, today);
   const next = { ...records, habits: records.habits.put([moved]) };
   return [

@@ -1,7 +1,7 @@
 import type { Records } from '@/rules/records/records';
 import { isSamePattern, isSameRule } from '@/rules/recurrence/compare';
 import { nextOccurrences } from '@/rules/recurrence/expand';
-import { endSchedule, presentSince } from '@/rules/recurrence/pastSchedules';
+import { endRest, endSchedule, presentSince } from '@/rules/recurrence/pastSchedules';
 import { isSameData } from '@/rules/sameData';
 import { addDays, type Day, later, toDayNumber } from '@/rules/time/days';
 import { atClock, dayOf, START_OF_DAY } from '@/rules/time/localTime';
@@ -39,11 +39,13 @@ export function changedFrom(
   day: Day,
 ): Habit {
   const next = { ...habit, ...changes };
+  const at = atClock(day, START_OF_DAY);
+  if (habit.archived) next.restedSchedules = endRest(habit, habit.schedule, at);
   const pastSchedules = endSchedule(
     habit.pastSchedules,
     habit.archived ? null : habit.schedule,
     next.archived ? null : next.schedule,
-    atClock(day, START_OF_DAY),
+    at,
   );
   return { ...next, pastSchedules };
 }

@@ -80,6 +80,7 @@ export const habitSchema = v.object({
   weekStart: v.optional(wholeNumber(0, 6)),
   /** Time in the archive is a pause. */
   pastSchedules: pastSchedulesField(habitScheduleSchema),
+  restedSchedules: pastSchedulesField(habitScheduleSchema),
 });
 
 export const habitCheckSchema = v.object({

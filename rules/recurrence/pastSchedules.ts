@@ -81,6 +81,34 @@ export function scheduleAt<Schedule>(
   };
 }
 
+interface ScheduleHistory<Schedule> {
+  pastSchedules?: PastSchedules<Schedule>;
+  /** What its own fields held in a pause, up to each edit or resumption. These rule nothing. */
+  restedSchedules?: PastSchedules<Schedule>;
+}
+
+/** A pause has no schedule, so a change in one notes what it found, in case the clock is wrong. */
+export function endRest<Schedule>(
+  { pastSchedules, restedSchedules }: ScheduleHistory<Schedule>,
+  resting: Schedule,
+  at: LocalTime,
+): PastSchedules<Schedule> {
+  if (at <= presentSince(pastSchedules) || at <= presentSince(restedSchedules))
+    return restedSchedules;
+  return [...(restedSchedules ?? []), { schedule: resting, endedAt: at }];
+}
+
+/** As `scheduleAt`, but in a pause `schedule` is the one that was waiting to rule. */
+export function standingAt<Schedule>(
+  { pastSchedules, restedSchedules }: ScheduleHistory<Schedule>,
+  at: LocalTime,
+): (ScheduleHistory<Schedule> & { isPaused: boolean; schedule?: Schedule }) | undefined {
+  const [then, rest] = [scheduleAt(pastSchedules, at), scheduleAt(restedSchedules, at)];
+  if (!rest) return then;
+  const stood = { pastSchedules, isPaused: true, ...then, restedSchedules: rest.pastSchedules };
+  return stood.isPaused ? { ...stood, schedule: rest.schedule } : stood;
+}
+
 /** For a clock that was ahead: every change dated after `at` counts as made then. */
 export function endedBy<Schedule>(
   past: PastSchedules<Schedule>,

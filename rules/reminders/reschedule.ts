@@ -2,7 +2,7 @@ import { DAY_MINUTES } from '@/constants/durations';
 import { markOf, marksSince, replaceMarks } from '@/rules/agenda/marks';
 import type { OccurrenceMark } from '@/rules/agenda/schema';
 import type { Records } from '@/rules/records/records';
-import { endSchedule, presentSince } from '@/rules/recurrence/pastSchedules';
+import { endRest, endSchedule, presentSince } from '@/rules/recurrence/pastSchedules';
 import { addDays, later } from '@/rules/time/days';
 import {
   addMinutes,
@@ -23,10 +23,13 @@ export function nextMinute({ pastSchedules }: Reminder, now: Moment): LocalTime 
   return later(addMinutes(now.local, 1), presentSince(pastSchedules));
 }
 
+function ownSchedule({ at, recurrence, times, overrides, lastSlot }: Reminder): ReminderSchedule {
+  return { at, recurrence, times, overrides, lastSlot };
+}
+
 /** Null while the reminder is paused, or taken as needed. */
 function presentSchedule(reminder: Reminder): ReminderSchedule | null {
-  const { at, recurrence, times, overrides, lastSlot } = reminder;
-  return isScheduled(reminder) ? { at, recurrence, times, overrides, lastSlot } : null;
+  return isScheduled(reminder) ? ownSchedule(reminder) : null;
 }
 
 /** Leaves everything before `from` to the schedule of `old`. */
@@ -39,8 +42,10 @@ export function takeOver(
   const ending = presentSchedule(old);
   const last = timetablesOf(records, old).at(-1)?.last;
   if (ending && last && last < from) ending.lastSlot = last;
+  const wasResting = !old.active && !old.asNeeded && !next.asNeeded;
   return {
     ...next,
+    ...(wasResting && { restedSchedules: endRest(old, ownSchedule(old), from) }),
     pastSchedules: endSchedule(old.pastSchedules, ending, presentSchedule(next), from),
   };
 }

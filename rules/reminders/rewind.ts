@@ -1,6 +1,6 @@
 import { rewindMedicines } from '@/rules/medicines/stock';
 import { type Records } from '@/rules/records/records';
-import { scheduleAt } from '@/rules/recurrence/pastSchedules';
+import { standingAt } from '@/rules/recurrence/pastSchedules';
 import { isSameData } from '@/rules/sameData';
 import { latestByTravel } from '@/rules/time/clockLog';
 import { addDays, earlier, LAST_DAY } from '@/rules/time/days';
@@ -12,15 +12,15 @@ import { isScheduled } from './slots';
 
 /** Makes a reminder's later changes again, as of now. */
 function rewindReminder(records: Records, reminder: Reminder, now: Moment): Records {
-  const then = scheduleAt(reminder.pastSchedules, latestByTravel(now));
+  const then = standingAt(reminder, latestByTravel(now));
   if (!then) return records;
-  const { pastSchedules, isPaused, schedule = reminder } = then;
+  const { isPaused, schedule = reminder, ...history } = then;
   const { lastSlot, overrides, ...rest } = { lastSlot: undefined, times: undefined, ...schedule };
   const edited = {
     ...reminder,
+    ...history,
     active: !isPaused,
     asNeeded: undefined,
-    pastSchedules,
     overrides: undefined,
   };
   const recent = overrides?.filter(({ slot }) => dayOf(slot) <= addDays(now.calendarDay, 1));

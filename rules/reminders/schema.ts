@@ -41,6 +41,7 @@ export const reminderSchema = v.object({
   lastFiredAt: v.nullable(timestampField),
   repeatUntilDone: v.optional(v.boolean()),
   pastSchedules: pastSchedulesField(scheduleSchema),
+  restedSchedules: pastSchedulesField(scheduleSchema),
   /** How much of the repeat's count had gone by before Daykeep followed it. */
   countedBefore: v.optional(wholeNumber(-MAX_COUNT, MAX_COUNT)),
   /** What it was called up to each of these times, oldest first, such as before a change of dose. */
