@@ -89,7 +89,8 @@ export const actions = {
     plan(title, { days, times, ruleFrom }, { view: { now } }) {
       const day = addDays(now.today, days);
       const recurrence = ruleFrom(day);
-      const dosesBefore = (days < 0 && recurrence ? eachDay(day, now.today) : [])
+      const beganEarlier = recurrence && day < now.calendarDay;
+      const dosesBefore = (beganEarlier ? eachDay(day, now.calendarDay) : [])
         .filter((each) => fallsOn(recurrence, day, each))
         .flatMap((each) => times.filter((time) => `${each}T${time}` < now.local)).length;
       return edit(
