@@ -11,10 +11,9 @@ import { Icon } from '@/components/icons/Icon';
 import { Paperclip, spokenAttachments } from '@/components/icons/Paperclip';
 import { RADIUS, ROW_HEIGHT, SPACE } from '@/constants/sizes';
 import type { Medicine } from '@/rules/medicines/dose';
-import { doseDateOf, medicineStatus, shareTaken } from '@/rules/medicines/overview';
+import { doseDateOf, medicineStatus, recentShare } from '@/rules/medicines/overview';
 import { supplyOf } from '@/rules/medicines/stock';
 import { describeAmount, describeDose, describeSchedule } from '@/rules/medicines/wording';
-import { addDays } from '@/rules/time/days';
 import { joinDetails } from '@/rules/words';
 import { useAttachmentCount } from '@/stores/attachments';
 import { currentMoment, useNow } from '@/stores/clock';
@@ -23,7 +22,6 @@ import { useAllRecords } from '@/stores/records';
 import { describeRecentUse, describeSupply } from './describeMedicine';
 import { RefillButton } from './StockSheet';
 
-const SHARE_DAYS = 28;
 /** An unsteady hand presses twice, which must not record two doses. */
 const SAME_PRESS_MS = 2000;
 
@@ -59,15 +57,10 @@ export function MedicineCard({
   const records = useAllRecords();
   const attached = useAttachmentCount({ kind: 'reminders', id: medicine.id });
   const now = useNow();
-  const { today, local } = now;
+  const { today } = now;
   const status = medicineStatus(records, medicine, today);
   const supply = status === 'stopped' ? undefined : supplyOf(records, medicine, today);
-  const { taken, due } = shareTaken(
-    records,
-    medicine,
-    { from: addDays(today, 1 - SHARE_DAYS), to: now.calendarDay },
-    local,
-  );
+  const { taken, due } = recentShare(records, medicine, now);
   const share = !medicine.asNeeded && due > 0 && `${taken} of ${due} taken`;
 
   const dose = describeDose(medicine.dose, doseDateOf(medicine, now), format.decimalMark);

@@ -3,12 +3,14 @@ import type { Records } from '@/rules/records/records';
 import { scheduleAt } from '@/rules/recurrence/pastSchedules';
 import { type HistoryRow, nextOpenSlots, reminderHistory } from '@/rules/reminders/history';
 import type { Reminder } from '@/rules/reminders/schema';
-import { hasSlot, timesOf } from '@/rules/reminders/slots';
+import { hasSlot, slotsUpTo, timesOf } from '@/rules/reminders/slots';
 import { addDays, compareText, type Day, earlier, later, type Period } from '@/rules/time/days';
 import { addMinutes, atClock, dayOf, type LocalTime, START_OF_DAY } from '@/rules/time/localTime';
 import { type Moment, timeInUserDay, userDayOf } from '@/rules/time/moment';
 import { allMedicines, doseDayOf, type Medicine } from './dose';
 import { supplyOf } from './stock';
+
+const SHARE_DAYS = 28;
 
 /** Taken while the schedule rested. A tick made ahead of a pause is not one of these. */
 export function wasAsNeeded(
@@ -39,6 +41,18 @@ export function shareTaken(
     (row) => holds(period, userDayOf(row.slot, { dayEnd })) && !wasAsNeeded(records, reminder, row),
   );
   return { taken: rows.filter(({ mark }) => mark?.state === 'done').length, due: rows.length };
+}
+
+/** Of the past four weeks. One that is no longer taken keeps its last four, so a course's tally stays. */
+export function recentShare(
+  records: Records,
+  medicine: Medicine,
+  { today, calendarDay, local }: Moment,
+): { taken: number; due: number } {
+  const isOver = medicineStatus(records, medicine, today) === 'stopped';
+  const [last] = isOver ? slotsUpTo(records, medicine, local, 1) : [];
+  const from = addDays(last ? dayOf(last) : today, 1 - SHARE_DAYS);
+  return shareTaken(records, medicine, { from, to: calendarDay }, local);
 }
 
 /** The day that today's doses have in a taper, whose days may end at another hour than the user's. */

@@ -13,7 +13,7 @@ import type { Supply } from './stock';
 
 const FRACTIONS: Record<number, string> = { 0.25: '¼', 0.5: '½', 0.75: '¾' };
 
-function isMeasure(unit: DoseUnit): boolean {
+export function isMeasure(unit: DoseUnit): boolean {
   return unit === 'ml' || unit === 'mg';
 }
 

@@ -3,7 +3,7 @@ import { type DecimalMark, readNumber } from '@/rules/decimals';
 import type { VitalType } from '@/rules/health/units';
 import type { Dose, DoseUnit, Stock } from '@/rules/medicines/schema';
 import { quantityProblem, readQuantity, writeQuantity } from '@/rules/medicines/typedQuantity';
-import { describeAmount } from '@/rules/medicines/wording';
+import { describeAmount, doseUnitName, isMeasure } from '@/rules/medicines/wording';
 import { typedCount } from '@/rules/records/fields';
 import { MAX_INTERVAL, repeating } from '@/rules/recurrence/schema';
 import { readDose } from '@/rules/typing/guess';
@@ -157,6 +157,19 @@ function staleTitleProblem(
     : undefined;
 }
 
+/** 30 tablets are not 30 mg. A unit that changes without its quantity was only misnamed. */
+function staleStockProblem(
+  { dose, count, noticeDays }: ReminderDraft,
+  old: Dose,
+): string | undefined {
+  const keepsOldCount = noticeDays !== undefined && count === undefined;
+  if (!keepsOldCount || !dose || dose.unit === old.unit || dose.quantity === old.quantity)
+    return undefined;
+  return [old.unit, dose.unit].some(isMeasure)
+    ? `This was counted in ${doseUnitName(old.unit)}. Enter it in ${doseUnitName(dose.unit)}.`
+    : undefined;
+}
+
 export function reminderFormSchema(
   mark: DecimalMark,
   leftAtFirst: string,
@@ -166,8 +179,12 @@ export function reminderFormSchema(
     v.custom<ReminderForm>(() => true),
     v.rawTransform(({ dataset: { value: form }, addIssue, NEVER }) => {
       const draft = draftOf(form, mark, leftAtFirst);
-      const title = draft && doseAtFirst && staleTitleProblem(draft, doseAtFirst, mark);
-      for (const [key, message] of Object.entries({ title, ...problemsOf(form, mark) }))
+      const stale = draft &&
+        doseAtFirst && {
+          title: staleTitleProblem(draft, doseAtFirst, mark),
+          left: leftAtFirst !== '0' && staleStockProblem(draft, doseAtFirst),
+        };
+      for (const [key, message] of Object.entries(stale ?? problemsOf(form, mark)))
         if (message)
           addIssue({
             message,

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import * as v from 'valibot';
+import { recentShare } from '@/rules/medicines/overview';
 import { recentUse } from '@/rules/medicines/taken';
 import { readQuantity } from '@/rules/medicines/typedQuantity';
 import { occurrencesBetween, previousOccurrences } from '@/rules/recurrence/expand';
@@ -81,6 +82,17 @@ test.each([
 );
 
 test.each([
+  [{ quantity: '5', unit: 'mg', left: '30' }, ['left']],
+  [{ quantity: '5', unit: 'mg', left: '150' }, []],
+  [{ quantity: '5', unit: 'mg', left: '' }, []],
+  [{ quantity: '2', unit: 'capsule', left: '30' }, []],
+])('one tablet, with 30 left, changed to %j has errors at %j', (fields, keys) => {
+  const schema = reminderFormSchema('.', '30', { quantity: 1, unit: 'tablet' });
+  const { issues = [] } = v.safeParse(schema, typed(fields));
+  expect(issues.map(({ path }) => path[0].key)).toEqual(keys);
+});
+
+test.each([
   ['2027-01-10T07:00', { lastTaken: '2027-01-10T07:00', quantity: 2 }],
   ['2027-01-10T10:00', { lastTaken: '2027-01-09T20:00', quantity: 1 }],
 ])('four old doses ticked at %s were not all taken then', (at, use) => {
@@ -93,6 +105,18 @@ test.each([
   }));
   const records = recordsWith({ reminders: [medicine], occurrenceMarks });
   expect(recentUse(records, medicine, contextAt(at).now)).toEqual(use);
+});
+
+test('a finished course keeps its tally', () => {
+  const medicine = aMedicine({ recurrence: repeating('daily', { until: '2027-01-14' }) });
+  const slot = `${START}T08:00`;
+  const occurrenceMarks = [{ ownerId: medicine.id, slot, state: 'done', at: slot }];
+  const records = recordsWith({ reminders: [medicine], occurrenceMarks });
+  for (const day of eachDay('2027-01-15', '2027-02-20'))
+    expect(recentShare(records, medicine, contextAt(`${day}T12:00`).now)).toEqual({
+      taken: 1,
+      due: 14,
+    });
 });
 
 test('a cycle falls on the days that counting gives', () => {
