@@ -15,9 +15,10 @@ interface DocumentGridProps {
   documents: readonly StoredDocument[];
   /** These follow the others, under a title. */
   receipts: readonly StoredDocument[];
+  query: string;
 }
 
-export function DocumentGrid({ documents, receipts }: DocumentGridProps): ReactNode {
+export function DocumentGrid({ documents, receipts, query }: DocumentGridProps): ReactNode {
   const { textScale } = useTheme();
   const [{ width }, onLayout] = useSize();
   const columns = Math.max(1, Math.floor(width / (MIN_TILE_WIDTH * textScale)));
@@ -33,6 +34,7 @@ export function DocumentGrid({ documents, receipts }: DocumentGridProps): ReactN
           firstRows={0}
           key={columns}
           data={cells}
+          subject={query}
           numColumns={columns}
           ItemSeparatorComponent={null}
           keyExtractor={(cell) => (cell === RECEIPTS ? cell : cell.id)}

@@ -135,6 +135,7 @@ export function DocumentsScreen(): ReactNode {
       ) : (
         <DocumentGrid
           key={filter + lastAdded}
+          query={query}
           documents={found.get('others') ?? []}
           receipts={found.get('receipts') ?? []}
         />

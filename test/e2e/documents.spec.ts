@@ -124,3 +124,19 @@ test('an expiry alerts, waits on Today and shows in the planner', async ({ app }
   await app.tab('Planner');
   await expect(app.button(/^Passport expires, /)).toBeVisible();
 });
+
+test('a search from far down the grid starts at its first match', async ({ app, page }) => {
+  const documents = Array.from({ length: 30 }, (_, i) =>
+    aDocument({
+      name: `${i % 2 ? 'Letter' : 'Scan'} ${i}.pdf`,
+      addedAt: `2027-01-01T10:${10 + i}:00.000Z`,
+    }),
+  );
+  await app.open({ records: recordsWith({ documents }) });
+  await app.more('Documents');
+  await app.button(/^Letter 29/).hover();
+  await page.mouse.wheel(0, 2000);
+  await expect(app.button(/^Letter 29/)).not.toBeInViewport();
+  await app.fill('Search files', 'letter');
+  await expect(app.button(/^Letter 29/)).toBeInViewport();
+});
