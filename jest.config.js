@@ -1,6 +1,13 @@
 const UNBUILT_PACKAGES =
   '(react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|@shopify|lucide-react-native|ensure-string|@exodus/bytes)';
 
+/** Node runs the rest as it is, which is much quicker. */
+const ONLY_TYPES_AND_IMPORTS = {
+  configFile: false,
+  presets: ['@babel/preset-typescript'],
+  plugins: ['@babel/plugin-transform-modules-commonjs'],
+};
+
 const shared = {
   roots: ['<rootDir>/test'],
   transformIgnorePatterns: [
@@ -31,11 +38,18 @@ function phone(system, folders) {
 }
 
 module.exports = {
+  maxWorkers: '100%',
   testTimeout: 300_000,
   projects: [
     {
       ...shared,
       displayName: 'logic',
+      // Looking up a global in Jest's sandbox is slow.
+      sandboxInjectedGlobals:
+        'Array JSON Map Math Number Object Promise Set String Uint8Array WeakMap Infinity'.split(
+          ' ',
+        ),
+      transform: { '\\.m?[jt]s$': ['babel-jest', ONLY_TYPES_AND_IMPORTS] },
       testMatch: ['<rootDir>/test/{rules,stores}/**/*.test.ts'],
       setupFilesAfterEnv: ['<rootDir>/test/support/setUp.ts'],
     },
