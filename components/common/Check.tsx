@@ -31,7 +31,13 @@ interface TickBoxProps {
 }
 
 /** The one shape of a tick. */
-export function TickBox({ checked, skipped, small, pops, children }: TickBoxProps & { pops?: boolean }): ReactNode {
+export function TickBox({
+  checked,
+  skipped,
+  small,
+  pops,
+  children,
+}: TickBoxProps & { pops?: boolean }): ReactNode {
   const styles = useStyles();
   const reducedMotion = useReducedMotion();
   const size = small ? 13 : 18;
@@ -68,7 +74,9 @@ interface CheckProps extends TickBoxProps {
 
 export function Check({ label, hint, disabled, style, onChange, ...box }: CheckProps): ReactNode {
   const target = useTickTarget(box.small);
-  const [checked, showChecked] = useOptimistic(box.checked);
+  // Not based on `box.checked`: React would let go as soon as an earlier tap's save agreed with it.
+  const [asked, showChecked] = useOptimistic<boolean | null>(null);
+  const checked = asked ?? box.checked;
   // Only a tick made here pops in, and not one that comes with another page.
   const [lastPressed, setLastPressed] = useState<string>();
   function toggle(): void {
@@ -85,7 +93,7 @@ export function Check({ label, hint, disabled, style, onChange, ...box }: CheckP
       label={label}
       accessibilityHint={hint}
       aria-checked={checked}
-      aria-busy={checked !== box.checked}
+      aria-busy={asked !== null}
       disabled={disabled}
       onPress={toggle}
       style={[target, style]}
