@@ -66,13 +66,14 @@ export async function addEntry(entry: CheckedEntry, receipts?: Attached): Promis
 }
 
 export function entryContext(): EntryContext {
-  const { local, today, dayEnd } = currentMoment();
+  const { local, today, dayEnd, instant, zone } = currentMoment();
   const records = currentRecords();
   const { decimalMark } = currentRegion();
   return {
     now: local,
     today,
     dayEnd,
+    moment: { instant, zone },
     records,
     currencySymbol: records.settings.currencySymbol,
     decimalMark,

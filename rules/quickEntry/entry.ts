@@ -4,7 +4,7 @@ import { followStart } from '@/rules/recurrence/draft';
 import { repeating } from '@/rules/recurrence/schema';
 import type { Day } from '@/rules/time/days';
 import { daysBetween } from '@/rules/time/days';
-import type { Clock } from '@/rules/time/localTime';
+import { type Clock, dayOf, START_OF_DAY } from '@/rules/time/localTime';
 import { barePrice } from '@/rules/typing/expenses';
 import { guessType, namesAvoidance, readDose } from '@/rules/typing/guess';
 import type { Meaning } from '@/rules/typing/meaning';
@@ -23,6 +23,8 @@ import {
 } from './log';
 
 const FIRST_DAY = /^(?:start|begin|from)/i;
+/** Enough once the entry is known to be a habit, whatever is given up. */
+const GIVING_UP = /^\s*(?:quit|give up|avoid) /i;
 const LEFT_IN_TITLE = 'Words that do not fit your own choices stay in the title.';
 
 /** What the user has done to the form. */
@@ -106,7 +108,7 @@ function understand(
 }
 
 function kindFor(title: string, { goal, times }: Meaning, mark: DecimalMark): KindDraft {
-  const avoid = !goal && !times && namesAvoidance(title);
+  const avoid = !goal && !times && (GIVING_UP.test(title) || namesAvoidance(title));
   // Nobody taps 10,000 times: a large target goes up in tens, hundreds or thousands.
   const step = 10 ** Math.max(0, Math.floor(Math.log10(goal?.amount ?? 1)) - 1);
   return toKindDraft(
@@ -129,11 +131,14 @@ function logOf({ line, chosen, logged, assumed }: Input, context: EntryContext):
 
 function entryOf(input: Input, context: EntryContext): Entry {
   const { plain, chosen, logged, assumed } = input;
+  const { now, today = dayOf(now), dayEnd = START_OF_DAY, moment } = context;
   const line = logged.type === 'note' ? input.line : input.line.replace(/[\r\n\t]+/g, ' ');
   const log = logOf({ ...input, line }, context);
-  let hint = log ? logHint(line, log, logged, context.now) : undefined;
-  const { title, parts, meaning, doubt, unused } = readLine(log ? '' : line, context.now, {
-    today: context.today,
+  let hint = log ? logHint(line, log, logged, now) : undefined;
+  const { title, parts, meaning, doubt, unused } = readLine(log ? '' : line, now, {
+    today,
+    moment,
+    isHabit: chosen.type === 'habit',
     plain,
     dated: !!(chosen.day ?? assumed.day),
     timed: chosen.type && (hasEnd(chosen.type) || chosen.type === 'reminder'),
@@ -149,7 +154,7 @@ function entryOf(input: Input, context: EntryContext): Entry {
   if (price) hint ??= `If ${price} is a price, tap Expense.`;
   const said = understand(title, parts, meaning, input);
   const kind = chosen.kind ?? kindFor(title, said, context.decimalMark);
-  const draft = fillDraft(log ? line : title, chosen, said, context.now, context.today);
+  const draft = fillDraft(log ? line : title, chosen, said, { now, today, dayEnd });
   const dose = draft.type === 'reminder' ? readDose(title, context.decimalMark) : undefined;
   return {
     line,

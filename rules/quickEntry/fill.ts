@@ -19,6 +19,7 @@ import {
   minutesBetween,
   nextFullHour,
 } from '@/rules/time/localTime';
+import { type Moment, timeInUserDay } from '@/rules/time/moment';
 import { isAtNight, lastDayOfSpan, type Meaning } from '@/rules/typing/meaning';
 import { type EntryDraft, type EntryType, hasEnd } from './draft';
 
@@ -32,6 +33,11 @@ export type Choices = Partial<Omit<EntryDraft, 'title' | 'end'>> &
     nights?: number;
     kind?: KindDraft;
   };
+
+/** The clock, and the user's day that it is in. */
+interface Present extends Pick<Moment, 'today' | 'dayEnd'> {
+  now: LocalTime;
+}
 
 function timesFor(type: EntryType, given: Clock[] | undefined, soon: LocalTime): Clock[] {
   if (type === 'reminder') return given?.length ? given : [clockOf(soon)];
@@ -79,20 +85,31 @@ function typedTimes(
 }
 
 /** The first day on which what was typed is still to come. */
-function firstDay(meaning: Meaning, now: LocalTime, today: Day, otherwise: Day): Day {
-  const { day = otherwise, byWeekday, repeat, onlyOn } = meaning;
+function firstDay(meaning: Meaning, { now, today, dayEnd }: Present, otherwise: Day): Day {
+  const { day = otherwise, byWeekday, byUserDay, repeat, onlyOn } = meaning;
   const lastTime = typedTimes(meaning, now)?.at(-1);
   const passed = !!lastTime && atClock(day, lastTime) <= now;
   // The small hours of a night are on the date after its evening.
   if (meaning.day && !repeat && isAtNight(meaning) && lastTime! < DAWN && (passed || day > today))
     return addDays(day, 1);
-  // "Today at 1am", typed after midnight, is on the next date.
-  const isLastDate = day === today && today < dayOf(now) && !byWeekday;
+  // "Today at 1am" is on the next date, in a day that lasts so long.
+  const isLastDate = byUserDay && (today < dayOf(now) || lastTime! < dayEnd);
   const from = passed ? addDays(day, isLastDate || !meaning.day ? 1 : byWeekday ? 7 : 0) : day;
   const rule = ruleFrom({ repeat, onlyOn }, day);
   if (!rule || (rule.kind === 'monthly' && rule.interval % 12 === 0)) return rule ? day : from;
   // "Every other Tuesday" begins on the next Tuesday, whichever week that is in.
   return nextOccurrences({ ...rule, interval: 1 }, from, from, 1)[0] ?? from;
+}
+
+/** With no day given, a time before the day's end is tonight's. */
+function firstDayAt(type: EntryType, time: Clock, meaning: Meaning, present: Present): Day {
+  const { now, today, dayEnd } = present;
+  if (time >= dayEnd) return firstDay(meaning, present, dayOf(now));
+  const tonight = timeInUserDay(today, time, present);
+  if (type !== 'habit') return firstDay(meaning, present, dayOf(tonight));
+  // A habit goes by the user's days and not by dates.
+  const untimed = { ...meaning, times: undefined, roughTimes: undefined };
+  return firstDay(untimed, present, addDays(today, tonight > now ? 0 : 1));
 }
 
 function endFor(day: Day, time: Clock | undefined, chosen: Choices, meaning: Meaning): LocalTime {
@@ -112,9 +129,9 @@ export function fillDraft(
   title: string,
   chosen: Choices,
   meaning: Meaning,
-  now: LocalTime,
-  today = dayOf(now),
+  present: Present,
 ): EntryDraft {
+  const { now, today } = present;
   const type = chosen.type ?? meaning.type ?? (typedTimes(meaning, now)?.[1] ? 'reminder' : 'task');
   if (type === 'task' && (chosen.undated ?? meaning.undated)) {
     return {
@@ -138,7 +155,9 @@ export function fillDraft(
   const timed = times.length > 0;
   const day =
     chosen.day ??
-    firstDay(meaning, now, today, timed ? dayOf(givenTimes?.length ? now : soon) : today);
+    (givenTimes?.length
+      ? firstDayAt(type, times.at(-1)!, meaning, present)
+      : firstDay(meaning, present, timed ? dayOf(soon) : today));
   const rule =
     chosen.recurrence === undefined
       ? ruleFrom(withWholeCourse(meaning, day, times, now), day)

@@ -14,9 +14,10 @@ import {
 import type { Records } from '@/rules/records/records';
 import type { TextRange } from '@/rules/textRanges';
 import type { Day } from '@/rules/time/days';
-import { type Clock, dayOf, type LocalTime } from '@/rules/time/localTime';
+import { type Clock, dayOf, type LocalTime, minutesBetween } from '@/rules/time/localTime';
 import { isPastSpending, readExpense, readMoneyIn, usualCategory } from '@/rules/typing/expenses';
 import { isAhead, readPast } from '@/rules/typing/past';
+import type { ZonedInstant } from '@/rules/typing/phrase';
 import { LONGEST_LINE, readLine } from '@/rules/typing/readLine';
 import { readVital } from '@/rules/typing/vitals';
 
@@ -27,6 +28,8 @@ export type LogType = (typeof LOG_TYPES)[number];
 const NOTE_OPENING =
   /^\s*(?:note(?: to self)?(?: ?:| [–—-])|note to self\b,?|make a note(?: that\b|:)|(?=idea:))\s*/i;
 
+const JUST_NOW_MINUTES = 3 * 60;
+
 const PRICE_OR_TIME = / ((?:0?[6-9]|1\d|2[0-3])\.(?:[0-5]0|[14]5))\s*$/;
 
 export interface EntryContext extends MoneyStyle {
@@ -34,6 +37,7 @@ export interface EntryContext extends MoneyStyle {
   /** The user's day, if it has outlasted its date. */
   today?: Day;
   dayEnd?: Clock;
+  moment?: ZonedInstant;
   records: Records;
 }
 
@@ -77,10 +81,18 @@ function isPlanned(words: string, now: LocalTime): boolean {
   return readLine(words, now).parts.length > 0;
 }
 
+/** "Coffee 2.50 at 2am", typed at half past, is not a plan for tomorrow. */
+function namesJustNow(line: string, setting: LogSetting): boolean {
+  const past = readPast(line, { ...setting, done: true });
+  if (!past?.words[0] || past.day) return false;
+  const minutes = minutesBetween(past.at, setting.now);
+  return minutes >= 0 && minutes <= JUST_NOW_MINUTES;
+}
+
 function expenseIn(text: string, setting: LogSetting): Log | null {
   const { chosen, records, now, today } = setting;
   const line = tidy(text);
-  const done = !!chosen.type || isPastSpending(line);
+  const done = !!chosen.type || isPastSpending(line) || namesJustNow(line, setting);
   const past = readPast(line, { ...setting, done });
   const typed =
     past && (readMoneyIn(past.rest, setting) ?? readExpense(past.rest, setting, !!chosen.type));

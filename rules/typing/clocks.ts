@@ -1,5 +1,12 @@
-import { DAY_MINUTES } from '@/constants/durations';
-import { clockOf, clockToMinutes } from '@/rules/time/localTime';
+import { DAY_MINUTES, MINUTE_MS } from '@/constants/durations';
+import {
+  addMinutes,
+  clockOf,
+  clockToMinutes,
+  type LocalTime,
+  nextFullHour,
+} from '@/rules/time/localTime';
+import { toInstant, toLocalTime } from '@/rules/time/zones';
 import { isAtNight } from './meaning';
 import type { Setting } from './phrase';
 import { HOUR_WORD, NUMBER, numberOf } from './vocabulary';
@@ -65,6 +72,19 @@ export function likelyMinutes(
 export function minutesAfter(start: number, { minutes, certain }: TypedClock): number {
   const step = certain ? DAY_MINUTES : NOON;
   return minutes + (Math.floor((start - minutes) / step) + 1) * step;
+}
+
+/** What the clock reads once so many real minutes have gone by. */
+export function minutesFromNow(
+  minutes: number,
+  { now, moment }: Pick<Setting, 'now' | 'moment'>,
+): LocalTime {
+  if (!moment) return addMinutes(now, minutes);
+  const instant = moment.instant + minutes * MINUTE_MS;
+  const time = toLocalTime(instant, moment.zone);
+  // An hour that comes twice rings the first time, which would be early or never.
+  const isSecondPass = instant - toInstant(time, moment.zone) >= MINUTE_MS;
+  return minutes > 0 && isSecondPass ? nextFullHour(time) : time;
 }
 
 export function readDuration(words: string): number {

@@ -197,7 +197,7 @@ function daysAhead(
     /[a-z] +$/.test(before) &&
     !/\b(?:start|begin)/.test(line) &&
     !MEDICINE.test(line);
-  return isSubject ? null : { day: addDays(today, days) };
+  return isSubject ? null : { day: addDays(today, days), byUserDay: true };
 }
 
 const LATER = `(?:(?:${NUMBER}|a) (?:day|week|wk|month|year|yr)s?|a fortnight)`;
@@ -250,6 +250,7 @@ export const DATE_PHRASES: Phrase[] = [
   datePhrase('(?:later )?today', (_, setting) => daysAhead(0, setting)),
   datePhrase(`(tonight|this ${DAY_PART})`, ([words], { today }) => ({
     day: today,
+    byUserDay: true,
     roughTimes: roughTimesIn(words),
   })),
   datePhrase(`(?:(this coming|this|coming|next) )?(${WEEKDAY})`, weekdayAlone),

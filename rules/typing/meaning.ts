@@ -15,6 +15,8 @@ export interface Meaning {
   day?: Day;
   /** The day was named by its weekday alone, so it may as well be the one a week later. */
   byWeekday?: boolean;
+  /** The day was named as "today", "tonight" or "tomorrow", so it may reach into the next date. */
+  byUserDay?: boolean;
   /** "Someday". */
   undated?: boolean;
   /** In order. */

@@ -11,7 +11,8 @@ import {
 } from '@/rules/time/localTime';
 import { timeInUserDay, userDayOf } from '@/rules/time/moment';
 import { dayNamed, NAMED_DATE } from './calendar';
-import { CLOCK, DURATION, NOON, readClock, readDuration } from './clocks';
+import { CLOCK, DURATION, minutesFromNow, NOON, readClock, readDuration } from './clocks';
+import type { ZonedInstant } from './phrase';
 import { simplify } from './title';
 import {
   DAY_PART,
@@ -57,6 +58,7 @@ interface PastOptions {
   now: LocalTime;
   today: Day;
   dayEnd?: Clock;
+  moment?: ZonedInstant;
   /** The line is surely about the past, so "Monday" is the last one. */
   done: boolean;
   /** The record keeps its time of day. */
@@ -109,7 +111,7 @@ function pastTime(
 /** Reads "yesterday evening", "2 days ago" and "at 8am". Null if they name no real day or time. */
 export function readPast(
   line: string,
-  { now, today, dayEnd = START_OF_DAY, done, timed, otherwise }: PastOptions,
+  { now, today, dayEnd = START_OF_DAY, moment, done, timed, otherwise }: PastOptions,
 ): Past | null {
   let rest = line;
   const words: string[] = [];
@@ -122,7 +124,7 @@ export function readPast(
   }
   const plainly = take(PLAINLY_PAST);
   if (new RegExp(`^${DURATION} ago`).test(plainly)) {
-    const at = addMinutes(now, -readDuration(plainly.replace(' ago', '')));
+    const at = minutesFromNow(-readDuration(plainly.replace(' ago', '')), { now, moment });
     return { rest, words, day: earlier(userDayOf(at, { dayEnd }), today), at };
   }
   const time = done || plainly ? take(timed ? LIKELY_TIME : SURE_TIME) : '';

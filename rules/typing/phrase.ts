@@ -1,9 +1,12 @@
 import type { Day } from '@/rules/time/days';
 import type { LocalTime } from '@/rules/time/localTime';
+import type { Moment } from '@/rules/time/moment';
 import type { Meaning } from './meaning';
 
 /** Stands in for each character of a phrase that has been recognised already. */
 export const TAKEN = '\uE000';
+
+export type ZonedInstant = Pick<Moment, 'instant' | 'zone'>;
 
 /** A phrase's place in its line. All of its text is in lower case. */
 export interface Setting {
@@ -21,7 +24,11 @@ export interface Setting {
   dated: boolean;
   /** Whether the entry is of a kind that has a time, so that "10.30" is one. */
   timed: boolean;
+  /** Whether Habit has been chosen. */
+  isHabit: boolean;
   now: LocalTime;
+  /** With it, "in 2 hours" allows for a change of the clocks. */
+  moment?: ZonedInstant;
   /** The user's day, from which "tomorrow" and the like are counted. */
   today: Day;
 }

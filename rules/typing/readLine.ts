@@ -9,7 +9,7 @@ import { GOAL_PHRASES } from './goals';
 import { expectsTime } from './guess';
 import { COURSE_PHRASES, LIMIT_PHRASES } from './limits';
 import type { Meaning } from './meaning';
-import { endsClause, isTalkedAbout, type Phrase, TAKEN } from './phrase';
+import { endsClause, isTalkedAbout, type Phrase, type Setting, TAKEN } from './phrase';
 import { REPEAT_PHRASES } from './repeats';
 import { HOURLY_PHRASE, TIME_PHRASES } from './times';
 import { type Part, simplify, titleWithout } from './title';
@@ -90,7 +90,7 @@ function matchesOf(phrase: Phrase, text: string): RegExpExecArray[] {
   return matches;
 }
 
-interface LineOptions {
+interface LineOptions extends Partial<Pick<Setting, 'isHabit' | 'moment'>> {
   /** The user's day, if it has outlasted its date. */
   today?: Day;
   /** Recognised words that the user has turned back into plain text. */
@@ -137,6 +137,8 @@ function findParts(
     plain = [],
     dated = false,
     timed = expectsTime(text),
+    isHabit = false,
+    moment,
     accepts,
     today = dayOf(now),
   }: LineOptions,
@@ -167,6 +169,8 @@ function findParts(
         now,
         today,
         timed,
+        moment,
+        isHabit: isHabit || known.type === 'habit',
         dated: dated || !!known.day || !!known.repeat,
       });
       if (!reading) continue;

@@ -1,11 +1,12 @@
 import { DAY_MINUTES } from '@/constants/durations';
 import { isZonePlace } from '@/rules/planner/zoneChoices';
-import { addMinutes, type Clock, clockOf, dayOf, minutesToClock } from '@/rules/time/localTime';
+import { type Clock, clockOf, dayOf, minutesToClock } from '@/rules/time/localTime';
 import {
   CLOCK,
   DURATION,
   likelyMinutes,
   minutesAfter,
+  minutesFromNow,
   NOON,
   readClock,
   readDuration,
@@ -28,6 +29,8 @@ const LEAD =
 const SURELY_A_TIME = /[\d ][ap]\.?m|clock|noon|midday|night|morning|evening|past|quarter/;
 const MONTH_AFTER = new RegExp(`^ ${MONTH}\\b`);
 const DISTANCE_SPORT = /\b(?:swim|run|row|sprint|dive|climb|hurdle|race)(?:s|\w?ing)?\b/;
+const FOUR_DIGITS = String.raw`(?:[01]\d|2[0-3])[0-5][05]`;
+const NUMBER_CUE = /\b(?:call|ring|phone|dial|tel|number|code|pin|ref|order|account)\b|\d +$/;
 const LONGEST_NIGHT_MINUTES = 18 * 60;
 
 const ZONE_NAME =
@@ -90,7 +93,8 @@ function timeRange([lead, from, to]: Groups, setting: Setting): Meaning | null {
   const last = to!.includes('midnight') ? { minutes: 0, certain: true } : readClock(to!);
   // Bare numbers are hours in "tomorrow 3-5", but not in "chapters 3-5 tomorrow".
   const placed = (followsPhrase(setting) || (!!lead && setting.dated)) && endsClause(setting);
-  if (!first || !last || !(placed || looksLikeTime(from!) || looksLikeTime(to!))) return null;
+  const shaped = [from!, to!].some((words) => looksLikeTime(words) || /^0\d\.\d\d$/.test(words));
+  if (!first || !last || !(placed || shaped)) return null;
   // The end says how to take the start: "6-7pm" shares its "pm", and "6-19:00" its 24-hour clock.
   const start =
     last.certain && SURELY_A_TIME.test(to!)
@@ -107,6 +111,15 @@ function timeRange([lead, from, to]: Groups, setting: Setting): Meaning | null {
     times: clocksOf([start]),
     minutes: end - start - (backwards ? DAY_MINUTES : 0),
   };
+}
+
+/** "2200-0630" and "at 0300". With no leading zero, four digits are as likely a year or a price. */
+function fourDigitTimes([lead, from, to]: Groups, setting: Setting): Meaning | Doubt | null {
+  const isPadded = from!.startsWith('0') || to?.startsWith('0');
+  if (!isPadded || !endsClause(setting) || (!lead && (!to || NUMBER_CUE.test(setting.before))))
+    return null;
+  const [start, end] = [from, to].map((digits) => digits?.replace(/^\d\d/, '$&:'));
+  return end ? timeRange([lead, start, end], setting) : oneTime([lead, start], setting);
 }
 
 function timeList([lead, list]: Groups, setting: Setting): Meaning | null {
@@ -143,7 +156,7 @@ function fromNow([ahead, hence]: Groups, setting: Setting): Meaning | null {
   if (/\d ?(?:km?|m|miles?) +$/.test(setting.before)) return null;
   if (setting.known.repeat || (setting.known.day ?? dayOf(setting.now)) !== dayOf(setting.now))
     return null;
-  const time = addMinutes(setting.now, readDuration((ahead ?? hence)!));
+  const time = minutesFromNow(readDuration((ahead ?? hence)!), setting);
   return { day: dayOf(time), times: [clockOf(time)] };
 }
 
@@ -172,6 +185,10 @@ const PHRASES: Phrase[] = [
   {
     pattern: String.raw`(?:in (${DURATION}|\d\d?m)(?:'?s?'? time)?|(${DURATION}) from now)`,
     read: fromNow,
+  },
+  {
+    pattern: `(?:(from|at) )?(${FOUR_DIGITS})(?:${THROUGH}(${FOUR_DIGITS}))?`,
+    read: fourDigitTimes,
   },
   { pattern: `(between) (${CLOCK})(?: and | ?- ?)(${CLOCK})`, read: timeRange },
   { pattern: `(?:(from|at) )?(${CLOCK})${THROUGH}(${CLOCK})`, read: timeRange },
