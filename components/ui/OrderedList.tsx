@@ -52,7 +52,9 @@ export function OrderedList({
   const scroller = useRef<ScrollView>(null);
   const window = useWindowDimensions();
   const [wanted, setWanted] = useState(firstRows + ROWS_ON_SCREEN);
-  const count = useDeferredValue(wanted, firstRows);
+  const top = rows.findIndex(({ key }) => key === scrollTo);
+  // A row can only come to the top with a screenful drawn below it.
+  const count = Math.max(useDeferredValue(wanted, firstRows), top < 0 ? 0 : top + ROWS_ON_SCREEN);
   function growIfNear(roomBelowTop: number): void {
     if (count < rows.length && roomBelowTop < 2 * window.height) setWanted(count + ROWS_ON_SCREEN);
   }
