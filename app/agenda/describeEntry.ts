@@ -1,9 +1,10 @@
 import type { Format } from '@/components/common/format';
+import { DAY_MINUTES } from '@/constants/durations';
 import type { AgendaEntry } from '@/rules/agenda/entry';
 import type { PlannerItem } from '@/rules/planner/schema';
 import { cityOf } from '@/rules/planner/zoneChoices';
 import { describeRepeatAfter } from '@/rules/recurrence/repeatAfter';
-import { clockOf, dayOf, type LocalTime } from '@/rules/time/localTime';
+import { clockOf, dayOf, type LocalTime, minutesBetween } from '@/rules/time/localTime';
 import { countOf, joinDetails } from '@/rules/words';
 import { KINDS } from './kinds';
 
@@ -19,7 +20,9 @@ function describeTimes(entry: AgendaEntry, format: Format): string {
   const { start, end } = entry;
   if (!end) return format.clock(clockOf(start));
   const from = clockOrDate(start, entry, format);
-  return dayOf(start) === dayOf(end)
+  // "22:00–06:30" can only end the next morning.
+  const isOneNight = dayOf(start) === entry.day && minutesBetween(start, end) < DAY_MINUTES;
+  return isOneNight || dayOf(start) === dayOf(end)
     ? `${from}–${format.clock(clockOf(end))}`
     : `${from} – ${dateAndClock(end, format)}`;
 }

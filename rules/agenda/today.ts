@@ -28,7 +28,7 @@ export interface TodayAgenda {
   schedule: AgendaEntry[];
   habits: AgendaEntry[];
   bills: AgendaEntry[];
-  /** Without the daily routines, and without bills, which have their own section. */
+  /** Without the daily routines, the rest of what begins tonight, and bills, which have their own section. */
   tomorrow: AgendaEntry[];
   undated: PlannerItem[];
 }
@@ -109,12 +109,15 @@ export function todayAgenda(records: Records, now: Moment): TodayAgenda {
       .filter(({ kind }) => kind !== 'habit' && kind !== 'bill' && kind !== 'expiry');
   }
 
+  const tomorrow = addDays(today, 1);
+  const isNews = (entry: AgendaEntry): boolean =>
+    (entry.allDay || entry.start >= atClock(tomorrow, dayEnd)) && !isRoutine(records, entry);
   return {
     overdue: missedEntries(records, on(today), now),
     schedule: scheduleOf(today),
     habits: on(today).filter(({ kind }) => kind === 'habit'),
     bills: billsDueSoon(records, now),
-    tomorrow: scheduleOf(addDays(today, 1)).filter((entry) => !isRoutine(records, entry)),
+    tomorrow: scheduleOf(tomorrow).filter(isNews),
     undated: records.plannerItems
       .batchesOutsideMonths()
       .flatMap(undatedIn)

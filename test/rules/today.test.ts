@@ -279,3 +279,24 @@ test('a reminder that has rung is snoozed or overdue, and finished only once it 
   expect(reminderOverview(records, at('2027-01-08T13:55'))).toMatchObject([{ status: 'overdue' }]);
   expect(reminderOverview(ticked, at())).toMatchObject([{ status: 'finished' }]);
 });
+
+test.each(['00:00', '06:00'])(
+  'tonight’s shift is not under Tomorrow too, in a day that ends at %s',
+  (dayEnd) => {
+    const event = (title, start, end, allDay = false) =>
+      anItem({ type: 'event', title, start, end, allDay });
+    const plannerItems = [
+      event('Friday night', '2027-01-08T22:00', '2027-01-09T06:30'),
+      event('Saturday night', '2027-01-09T22:00', '2027-01-10T06:30'),
+      event('Visitors', '2027-01-08T00:00', '2027-01-09T23:59', true),
+    ];
+    const { schedule, tomorrow } = todayAgenda(
+      recordsWith({ plannerItems }),
+      endingAt(dayEnd, '2027-01-08T19:00'),
+    );
+    expect([schedule, tomorrow].map(titles)).toEqual([
+      ['Visitors', 'Friday night'],
+      ['Visitors', 'Saturday night'],
+    ]);
+  },
+);
