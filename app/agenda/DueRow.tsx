@@ -4,7 +4,8 @@ import { type Format, useFormat } from '@/components/common/format';
 import { canMove } from '@/rules/agenda/move';
 import { hasPassed, isFromEarlier } from '@/rules/agenda/today';
 import { type Urgency, urgencyOf } from '@/rules/agenda/urgency';
-import { clockOf } from '@/rules/time/localTime';
+import { clockOf, dayOf } from '@/rules/time/localTime';
+import { userDayOf } from '@/rules/time/moment';
 import { formatMinutes } from '@/rules/time/wording';
 import { joinDetails } from '@/rules/words';
 import { setOccurrenceState } from '@/stores/agenda';
@@ -57,9 +58,13 @@ export const DueRow = memo(function DueRow({ note, ...row }: DueRowProps): React
   const urgency = state === 'open' ? urgencyOf(entry, snoozes, now) : null;
   const status = urgency ? describeUrgency(urgency, format) : describeOutcome(entry, format);
   const over = state === 'open' && hasPassed(entry, now.local);
+  const detail = joinDetails(describeEntry(entry, format, over ? 'over' : status), note);
+  // By day, a bare "03:00" reads as the dose that has gone by.
+  const isTonight =
+    !allDay && dayOf(start) > now.calendarDay && userDayOf(start, now) === now.today;
   return (
     <EntryRow
-      detail={joinDetails(describeEntry(entry, format, over ? 'over' : status), note)}
+      detail={isTonight ? `Tonight ${detail}` : detail}
       detailTone={urgency?.is === 'due' ? 'warning' : 'muted'}
       dimmed={over}
       {...row}

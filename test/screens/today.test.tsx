@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { anItem, recordsWith } from '../support/builders';
+import { anItem, aReminder, recordsWith } from '../support/builders';
 import { press, renderApp, settle } from '../support/renderApp';
 
 test('after a double tap the box holds still while both taps are saved', async () => {
@@ -40,4 +40,13 @@ test('a fold at the end of what is drawn opens with a screenful of rows', async 
   });
   await press('Done, 12');
   expect(screen.getAllByText('Finished')).toHaveLength(12);
+});
+
+test('by day, the small hours say which night they are', async () => {
+  const reminders = ['08', '09'].map((date) =>
+    aReminder({ at: `2027-01-${date}T03:00`, recurrence: null }),
+  );
+  await renderApp({ records: recordsWith({ reminders, settings: { dayEndsAt: '06:00' } }) });
+  expect(screen.getByText('Last night 03:00')).toBeOnTheScreen();
+  expect(screen.getByText('Tonight 03:00')).toBeOnTheScreen();
 });
