@@ -4,7 +4,7 @@ import { StepButton } from '@/app/habits/StepButton';
 import { Check } from '@/components/common/Check';
 import { useFormat } from '@/components/common/format';
 import { Row, type RowProps } from '@/components/ui/Row';
-import type { AgendaEntry } from '@/rules/agenda/entry';
+import { type AgendaEntry, tickDayOf } from '@/rules/agenda/entry';
 import { canMove } from '@/rules/agenda/move';
 import { COLLECTION_OF_SOURCE } from '@/rules/records/collections';
 import { dayOf } from '@/rules/time/localTime';
@@ -35,14 +35,14 @@ export const EntryRow = memo(function EntryRow({
       struck={state === 'done'}
       check={
         entry.counted ? (
-          <StepButton id={occurrence.id} day={entry.day} />
+          <StepButton id={occurrence.id} day={tickDayOf(entry)} />
         ) : (
           <Check
             label={title}
             hint={row.detail ?? describeWhen(entry, format)}
             checked={state === 'done'}
             skipped={state === 'skipped'}
-            disabled={entry.kind === 'habit' && entry.day > format.today}
+            disabled={entry.kind === 'habit' && tickDayOf(entry) > format.today}
             onChange={(checked) => tickOrAsk(occurrence, checked)}
           />
         )

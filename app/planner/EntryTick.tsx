@@ -4,7 +4,7 @@ import { tickOrAsk } from '@/app/bills/PaymentSheet';
 import { StepButton } from '@/app/habits/StepButton';
 import { Check } from '@/components/common/Check';
 import { useFormat } from '@/components/common/format';
-import type { AgendaEntry } from '@/rules/agenda/entry';
+import { type AgendaEntry, tickDayOf } from '@/rules/agenda/entry';
 
 interface EntryTickProps {
   entry: AgendaEntry;
@@ -12,11 +12,10 @@ interface EntryTickProps {
 }
 
 /** A check-off small enough for a chip or a half-hour block. */
-export function EntryTick({
-  entry: { occurrence, kind, title, day, state, counted },
-  style,
-}: EntryTickProps): ReactNode {
+export function EntryTick({ entry, style }: EntryTickProps): ReactNode {
   const { today } = useFormat();
+  const { occurrence, kind, title, state, counted } = entry;
+  const day = tickDayOf(entry);
   if (counted) return <StepButton small id={occurrence.id} day={day} />;
   return (
     <Check

@@ -39,6 +39,11 @@ export interface AgendaEntry {
   amountMinor?: number;
 }
 
+/** The day that a tick counts for. In the planner, a habit's small hours show on the date after. */
+export function tickDayOf({ occurrence, day }: AgendaEntry): Day {
+  return occurrence.source === 'habit' ? occurrence.slot : day;
+}
+
 /** A moment at which an occurrence wants an alert. */
 export interface AlertTime {
   occurrence: Occurrence;

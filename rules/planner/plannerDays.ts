@@ -2,10 +2,11 @@ import { agendaBetween } from '@/rules/agenda/agenda';
 import type { AgendaEntry } from '@/rules/agenda/entry';
 import { occurrenceKey } from '@/rules/agenda/schema';
 import { isRoutine } from '@/rules/agenda/today';
+import { habitSource } from '@/rules/habits/source';
 import type { Records } from '@/rules/records/records';
-import { type Day, eachDay, type Period } from '@/rules/time/days';
-import { atClock } from '@/rules/time/localTime';
-import type { Moment } from '@/rules/time/moment';
+import { addDays, type Day, eachDay, type Period } from '@/rules/time/days';
+import { dayOf, START_OF_DAY } from '@/rules/time/localTime';
+import { type Moment, timeInUserDay } from '@/rules/time/moment';
 import { hasTickedStep } from './steps';
 import { habitsLast } from './timeline';
 
@@ -30,9 +31,26 @@ export function routinesLast({ entries, notable }: PlannerDay): AgendaEntry[] {
   return [...notable, ...habitsLast(routines)];
 }
 
-function atItsTime(records: Records, entry: AgendaEntry): AgendaEntry {
+/** A time before the day's end is on the next date, where its alert rings. */
+function atItsTime(records: Records, entry: AgendaEntry, now: Moment): AgendaEntry {
   const clock = entry.kind === 'habit' && records.habits.get(entry.occurrence.id)?.reminderTime;
-  return clock ? { ...entry, allDay: false, start: atClock(entry.day, clock) } : entry;
+  if (!clock) return entry;
+  const start = timeInUserDay(entry.day, clock, now);
+  return { ...entry, allDay: false, start, day: dayOf(start) };
+}
+
+function withTimedHabits(
+  records: Records,
+  entries: AgendaEntry[],
+  day: Day,
+  now: Moment,
+): AgendaEntry[] {
+  const eve = addDays(day, -1);
+  const lastNight =
+    now.dayEnd === START_OF_DAY ? [] : habitSource.entriesBetween(records, eve, eve, now);
+  return [...entries, ...lastNight]
+    .map((entry) => atItsTime(records, entry, now))
+    .filter((entry) => entry.day === day);
 }
 
 /** Every day of a period. With `timesHabits`, a habit that has a time sits at that time. */
@@ -45,7 +63,7 @@ export function plannerDays(
   const agenda = agendaBetween(records, from, to, now);
   return eachDay(from, to).map((day) => {
     const found = agenda.get(day) ?? [];
-    const entries = timesHabits ? found.map((entry) => atItsTime(records, entry)) : found;
+    const entries = timesHabits ? withTimedHabits(records, found, day, now) : found;
     return { day, entries, notable: entries.filter((entry) => isNotable(records, entry)) };
   });
 }

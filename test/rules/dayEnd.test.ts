@@ -1,8 +1,10 @@
 import { createFormat } from '@/components/common/format';
+import { tickDayOf } from '@/rules/agenda/entry';
 import { passedDoses } from '@/rules/medicines/changes';
 import { doseDateOf } from '@/rules/medicines/overview';
 import { supplyOf } from '@/rules/medicines/stock';
 import { describeDose } from '@/rules/medicines/wording';
+import { plannerDays } from '@/rules/planner/plannerDays';
 import { readLog } from '@/rules/quickEntry/log';
 import { momentAt } from '@/rules/time/moment';
 import { weekAhead } from '@/rules/week/ahead';
@@ -91,4 +93,14 @@ test.each([
 
 test('what was spent some hours ago counts for the day that it then was', () => {
   expect(typedAt('2027-01-11T06:00', 'coffee 3.20 4 hours ago').date).toBe('2027-01-10');
+});
+
+test('the planner’s day shows the habit that rings in its small hours, which is the day before’s', () => {
+  const habits = ['03:00', '09:00'].map((reminderTime) => aHabit({ reminderTime }));
+  const monday = { from: '2027-01-11', to: '2027-01-11' };
+  const [{ entries }] = plannerDays(recordsWith({ habits }), monday, late(NIGHT), true);
+  expect(entries.map((entry) => [entry.start, tickDayOf(entry)]).sort()).toEqual([
+    ['2027-01-11T03:00', '2027-01-10'],
+    ['2027-01-11T09:00', '2027-01-11'],
+  ]);
 });
