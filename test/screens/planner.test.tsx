@@ -8,7 +8,7 @@ import { createFormat, FormatContext } from '@/components/common/format';
 import { plannerDays } from '@/rules/planner/plannerDays';
 import { currentRecords } from '@/stores/records';
 import { anItem, at, recordsWith } from '../support/builders';
-import { press, renderApp, type } from '../support/renderApp';
+import { press, renderApp, settle, type } from '../support/renderApp';
 
 test('an item opens from the timeline, the month shows the change, and the next opens at its top', async () => {
   await renderApp({ records: recordsWith({ plannerItems: [anItem()] }) });
@@ -26,6 +26,20 @@ test('an item opens from the timeline, the month shows the change, and the next 
   expect(scrollTo).not.toHaveBeenCalled();
   await press('Next month');
   expect(scrollTo).toHaveBeenCalledWith(expect.objectContaining({ y: 0 }));
+});
+
+test('an empty week goes to its first plan, if that is out of view', async () => {
+  await renderApp();
+  await press('Planner', 'tab');
+  await press('Week', 'radio');
+  await press('Today');
+  const { scrollTo } = ScrollView.prototype;
+  const [morning] = scrollTo.mock.lastCall;
+  await press('Quick Entry');
+  type('Title', 'Ferry tomorrow 5am to 6am');
+  await settle();
+  await press('Save');
+  expect(scrollTo.mock.lastCall[0].y).toBeLessThan(morning.y);
 });
 
 test('a block that was scrolled to is never drawn as it was before a change', () => {

@@ -27,6 +27,13 @@ function openingOf({ scale, columns }: TimelineLayout, height: number): number {
   return Math.max(0, Math.min(y, scale.at(-1)! + 2 * MARGIN - height));
 }
 
+function showsABlock({ columns }: TimelineLayout, seen: { top: number; height: number }): boolean {
+  const top = seen.top - MARGIN;
+  return columns.some(({ blocks }) =>
+    blocks.some(({ frame }) => frame.top < top + seen.height && frame.top + frame.height > top),
+  );
+}
+
 interface TimelineProps {
   days: PlannerDay[];
   width: number;
@@ -49,8 +56,18 @@ export function Timeline({ days, width, height }: TimelineProps): ReactNode {
   const { gesture, held } = useDrag(layout, scroller, viewport);
 
   const { day } = columns[0]!;
-  const [opening, setOpening] = useState({ day, y: offset.y });
-  if (opening.day !== day) setOpening({ day, y: openingOf(layout, height) });
+  const isEmpty = columns.every(({ blocks }) => blocks.length === 0);
+  const [opening, setOpening] = useState({ day, isEmpty, y: offset.y });
+  if (opening.day !== day) setOpening({ day, isEmpty, y: openingOf(layout, height) });
+  else if (opening.isEmpty && !isEmpty) {
+    // A page must not go on looking empty once it has its first plan.
+    const seen = viewport.getState();
+    setOpening({
+      day,
+      isEmpty,
+      y: showsABlock(layout, seen) ? seen.top : openingOf(layout, height),
+    });
+  }
   useLayoutEffect(() => scroller.current?.scrollTo({ y: opening.y, animated: false }), [opening]);
 
   return (
