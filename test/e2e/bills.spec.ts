@@ -179,7 +179,9 @@ test('a free trial alerts beforehand, and Today asks whether it was cancelled', 
   await app.choose('Trial or notice', 'Free trial');
   await app.pick('Trial ends', '2027-01-14');
   await expect(app.button('Next due: Thu 14 Jan')).toBeVisible();
+  await app.control('switch', 'Amount varies').click();
   await app.tap('Save');
+  await expect(app.button('Films, About $9.99 monthly · Free trial ends 14 Jan')).toBeVisible();
   await app.tap('Back');
   await app.tab('Today');
   await app.tap('Cancelled Films');

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { currentRecords } from '@/stores/records';
 import { addDocument } from '../support/attachments';
-import { recordsWith } from '../support/builders';
+import { anExpense, recordsWith } from '../support/builders';
 import { aChecklist, textsOf } from '../support/notesAndDocuments';
 import { press, renderApp, settle, type } from '../support/renderApp';
 
@@ -21,6 +21,16 @@ test("a phone keyboard's Enter, which types no line break, adds the next item", 
   type('Item 2', 'Eggs');
   await press('Back');
   expect(textsOf(currentRecords().notes.get(list.id).items)).toEqual(['Milk', 'Eggs', 'Tea']);
+});
+
+test('Search groups the thousands of its counts', async () => {
+  await renderApp({
+    records: recordsWith({ expenses: Array.from({ length: 1001 }, () => anExpense()) }),
+  });
+  await press(/^Search/);
+  type(/^Search/, 'Lunch');
+  expect(await screen.findByText('1,001 results', {}, { timeout: 10_000 })).toBeOnTheScreen();
+  await settle();
 });
 
 test('an image is shown from the private copy', async () => {
