@@ -34,7 +34,7 @@ test('List folds routines, moves and ticks tasks, and can show tasks only', asyn
   ]);
   await expect(app.text('Overdue')).toBeVisible();
   await expect(app.check('Tablets')).toBeHidden();
-  await app.tap('Today, +2 routines');
+  await app.tap('Today, 2 routines');
   await expect(app.check('Tablets')).toBeVisible();
   await app.control('switch', 'Tasks only').click();
   await expect(app.check(/Lisbon|Tablets/)).toHaveCount(0);
