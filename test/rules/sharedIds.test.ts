@@ -2,6 +2,7 @@ import { version2Items } from '@/rules/migrations/version2Items';
 import { repeating } from '@/rules/recurrence/schema';
 import { reminderHistory } from '@/rules/reminders/history';
 import { slotsBetween } from '@/rules/reminders/slots';
+import { finish } from '@/rules/steps';
 import { FIRST_DAY } from '@/rules/time/days';
 import { FIRST_TIME, LAST_TIME } from '@/rules/time/localTime';
 import { anItem, aReminder, NOW, recordsWith } from '@/test/support/builders';
@@ -52,6 +53,6 @@ describe('an item and a reminder with the same id', () => {
   });
 
   test('the move to version 2 keeps a dose on a day that the item does not have', () => {
-    expect(version2Items([item], marks).occurrenceMarks).toEqual(marks);
+    expect(finish(version2Items([item], marks)).occurrenceMarks).toEqual(marks);
   });
 });
