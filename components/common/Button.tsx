@@ -115,6 +115,7 @@ const useStyles = themedStyles((theme) => ({
     minWidth: TOUCH_TARGET,
     paddingHorizontal: SPACE.page,
   },
-  grow: { flexGrow: 1 },
+  // Yoga and CSS share out the free width differently where a least width applies.
+  grow: { flexGrow: 1, minWidth: 0 },
   label: { flexShrink: 1 },
 }));
