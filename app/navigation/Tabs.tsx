@@ -9,7 +9,7 @@ import { MoneyScreen } from '@/app/money/MoneyScreen';
 import { MoreScreen } from '@/app/more/MoreScreen';
 import { PlannerScreen } from '@/app/planner/PlannerScreen';
 import { TodayScreen } from '@/app/today/TodayScreen';
-import { useOpenSheets } from '@/components/ui/sheets/openSheet';
+import { dismissAllSheets } from '@/components/ui/sheets/openSheet';
 import { COLLECTION_OF_SOURCE } from '@/rules/records/collections';
 import { readingWanted } from '@/rules/reminders/readings';
 import { currentRecords } from '@/stores/records';
@@ -49,7 +49,7 @@ function useOpenTappedAlert(): void {
     if (!currentRecords()[COLLECTION_OF_SOURCE[source]].get(id)) return;
     if (source === 'bill' && useTappedAlert.getState().isDone) {
       // A phone can deliver one press twice, which must not leave two sheets.
-      for (const sheet of useOpenSheets.getState().sheets) sheet.dismiss();
+      dismissAllSheets();
       return void tickOrAsk(occurrence, true);
     }
     if (source !== 'reminder') return open(occurrence);

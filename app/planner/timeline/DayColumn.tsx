@@ -10,7 +10,7 @@ import { minuteOfDay, SLOT_MINUTES, slotAt } from '@/rules/planner/timeline';
 import type { Day } from '@/rules/time/days';
 import { minutesToClock } from '@/rules/time/localTime';
 import { useCalendarDay, useNow } from '@/stores/clock';
-import type { PlacedBlock } from './measures';
+import { type PlacedBlock, reachesInto } from './measures';
 import { TimelineBlock } from './TimelineBlock';
 
 function NowLine({ scale }: { scale: HourScale }): ReactNode {
@@ -84,8 +84,7 @@ export const DayColumn = memo(function DayColumn({
   bottom,
 }: DayColumnProps): ReactNode {
   const today = useCalendarDay();
-  const isInView = ({ frame }: PlacedBlock): boolean =>
-    frame.top < bottom && frame.top + frame.height > top;
+  const isInView = (block: PlacedBlock): boolean => reachesInto(block, top, bottom);
   // On a new page, blocks out of view catch up after the paint. All keep their places' views.
   const page = useMemo(() => ({ day, blocks }), [day, blocks]);
   const lagging = useDeferredValue<typeof page | null>(page, null);

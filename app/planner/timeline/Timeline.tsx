@@ -12,7 +12,7 @@ import { currentMoment } from '@/stores/clock';
 import { DayColumn } from './DayColumn';
 import { DropPreview } from './DropPreview';
 import { HourLines } from './HourLines';
-import { gutterWidth, layOutTimeline, MARGIN, type TimelineLayout } from './measures';
+import { gutterWidth, layOutTimeline, MARGIN, reachesInto, type TimelineLayout } from './measures';
 import { OutOfView, type Viewport } from './OutOfView';
 import { useDrag } from './useDrag';
 
@@ -30,7 +30,7 @@ function openingOf({ scale, columns }: TimelineLayout, height: number): number {
 function showsABlock({ columns }: TimelineLayout, seen: { top: number; height: number }): boolean {
   const top = seen.top - MARGIN;
   return columns.some(({ blocks }) =>
-    blocks.some(({ frame }) => frame.top < top + seen.height && frame.top + frame.height > top),
+    blocks.some((block) => reachesInto(block, top, top + seen.height)),
   );
 }
 

@@ -21,6 +21,11 @@ export interface PlacedBlock extends Block {
   room: number;
 }
 
+/** Whether any of a block lies between two heights. */
+export function reachesInto({ frame }: PlacedBlock, top: number, bottom: number): boolean {
+  return frame.top < bottom && frame.top + frame.height > top;
+}
+
 export interface TimelineLayout {
   scale: HourScale;
   dayWidth: number;

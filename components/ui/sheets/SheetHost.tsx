@@ -7,13 +7,9 @@ import { useHardwareBack } from '@/components/common/useHardwareBack';
 import { AboveKeyboard } from '@/components/ui/AboveKeyboard';
 import { TakesToasts, useToastSlot } from '@/components/ui/Toasts';
 import { PAGE_MAX_WIDTH, SPACE } from '@/constants/sizes';
-import { useOpenSheets } from './openSheet';
+import { dismissAllSheets, useOpenSheets } from './openSheet';
 
 const MIST = '#2C2C36';
-
-function dismissAll(): void {
-  for (const sheet of useOpenSheets.getState().sheets) sheet.dismiss();
-}
 
 function AboveSheet({ onPress }: { onPress(): void }): ReactNode {
   const styles = useStyles();
@@ -41,7 +37,7 @@ export function SheetHost({ children }: { children: ReactNode }): ReactNode {
   const sheets = useOpenSheets((state) => state.sheets);
   const top = sheets.at(-1);
 
-  useEffect(() => dismissAll, []);
+  useEffect(() => dismissAllSheets, []);
   useHardwareBack(top?.dismiss);
 
   return (

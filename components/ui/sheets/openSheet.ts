@@ -29,3 +29,7 @@ export function openSheet<Result>(
     useOpenSheets.setState(({ sheets }) => ({ sheets: [...sheets, sheet] }));
   });
 }
+
+export function dismissAllSheets(): void {
+  for (const sheet of useOpenSheets.getState().sheets) sheet.dismiss();
+}
