@@ -10,6 +10,7 @@ import { SPACE } from '@/constants/sizes';
 import type { AmountBar } from '@/rules/habits/overview';
 import type { Goal } from '@/rules/habits/schema';
 import { describeAmount } from '@/rules/habits/wording';
+import { formatDayAs } from '@/rules/time/wording';
 import { joinDetails } from '@/rules/words';
 
 const HEIGHT = 110;
@@ -47,7 +48,9 @@ export function AmountChart({ bars, goal }: { bars: AmountBar[]; goal: Goal }): 
     `average ${written(average)}`,
     `most ${written(most)}`,
   );
-  const ends = [bars[0]!, bars.at(-1)!].map(({ day }) => format.day(day, 'short'));
+  const ends = [bars[0]!, bars.at(-1)!].map(({ day }) =>
+    goal.per === 'month' ? formatDayAs(day, 'MMM yyyy') : format.day(day, 'short'),
+  );
 
   return (
     <>

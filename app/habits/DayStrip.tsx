@@ -32,7 +32,7 @@ function figureOf({ amount, state, schedule: { goal } }: HabitDay, mark: Decimal
   if (!goal || state === 'skipped') return '';
   if (amount === 0) return goal.atMost && state === 'done' ? '0' : '';
   if (state !== 'missed' && state !== 'open') return brief(amount, mark);
-  if (goal.per === 'week') return '';
+  if (goal.per !== 'day') return '';
   const choices = [
     `${brief(amount, mark)}/${brief(goal.amount, mark)}`,
     `${Math.floor((amount * 100) / goal.amount)}%`,

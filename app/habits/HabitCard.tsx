@@ -29,13 +29,13 @@ export const HabitCard = memo(function HabitCard({
   const format = useFormat();
   const { id, name } = habit;
   const { write, ask } = useDayActions(id, name);
-  const { day: today, state, week, slipped } = summary;
+  const { day: today, state, period, slipped } = summary;
   const [kind, recorded] = [kindOf(summary.schedule), recordedAs(state)];
   const stacked = useTheme().largeText && kind === 'avoid';
   const progress = describeSummary(summary, format.decimalMark);
   const detail = joinDetails(
     progress,
-    (!progress || (kind === 'do' && !week)) && describeRhythm(habit, format),
+    (!progress || (kind === 'do' && !period)) && describeRhythm(habit, format),
   );
 
   function change(day: HabitDay): unknown {

@@ -15,7 +15,7 @@ import {
   habitFormSchema,
   toHabitDraft,
 } from '@/rules/habits/draft';
-import { daysFor, toKindDraft } from '@/rules/habits/kindDraft';
+import { daysFor, takesAnyDay, toKindDraft } from '@/rules/habits/kindDraft';
 import { saveHabit } from '@/stores/habits';
 import { currentRecords } from '@/stores/records';
 import { KindFields } from './KindFields';
@@ -28,7 +28,7 @@ export function HabitEditor({ route }: RouteProps<'HabitEditor'>): ReactNode {
     const draft = habit ? toHabitDraft(habit) : blankHabitDraft(nextHabitColor(currentRecords()));
     return { ...draft, kind: toKindDraft(draft, decimalMark) };
   });
-  const { kind, per } = form.values.kind;
+  const { kind } = form.values.kind;
   const reminderTime = kind === 'avoid' ? null : form.values.reminderTime;
   return (
     <FormScreen
@@ -41,7 +41,7 @@ export function HabitEditor({ route }: RouteProps<'HabitEditor'>): ReactNode {
       <TitleField label="Name" placeholder="Stretch" autoFocus={!habit} {...form.field('name')} />
       <ColorField {...form.field('color')} />
       <KindFields {...form.field('kind')} />
-      {!(kind === 'count' && per === 'week') && (
+      {!takesAnyDay(form.values.kind) && (
         <ScheduleField
           habit={habit}
           fixedDays={kind !== 'do'}

@@ -7,6 +7,7 @@ import { Row } from '@/components/ui/Row';
 import { ScrollArea } from '@/components/ui/ScrollArea';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { StatTile, StatTiles } from '@/components/ui/StatTile';
+import { periodOf } from '@/rules/habits/kinds';
 import { milestonesReached } from '@/rules/habits/milestones';
 import {
   amountBars,
@@ -47,7 +48,7 @@ export function HabitReport({ habit }: { habit: Habit }): ReactNode {
   const bars = amountBars(records, habit, last);
   const progress = progressOn(records, habit, today, today);
   const { goal } = progress.schedule;
-  const week = !archived && !goal && progress.week;
+  const period = !archived && !goal && progress.period;
   const age = daysBetween(firstDayOf(records, habit, today), today);
 
   return (
@@ -68,7 +69,12 @@ export function HabitReport({ habit }: { habit: Habit }): ReactNode {
           tone={currentStreak > 0 ? 'good' : 'text'}
         />
         <StatTile label="Best streak" value={describeLength(bestStreak, schedule)} />
-        {week && <StatTile label="This week" value={`${week.done} of ${week.needed}`} />}
+        {period && (
+          <StatTile
+            label={`This ${periodOf(progress.schedule)}`}
+            value={`${period.done} of ${period.needed}`}
+          />
+        )}
       </StatTiles>
       <StatTiles>
         <StatTile label="Completion" value={`${completion}%`} />

@@ -8,7 +8,7 @@ import { SectionTitle } from '@/components/ui/SectionTitle';
 import { usePickDate } from '@/components/ui/sheets/usePickDate';
 import { SPACE } from '@/constants/sizes';
 import { inChunks } from '@/rules/chunks';
-import { isWeekly } from '@/rules/habits/kinds';
+import { periodOf } from '@/rules/habits/kinds';
 import { type HabitDay, HEATMAP_DAYS, shareOfGoal } from '@/rules/habits/overview';
 import type { HabitSchedule } from '@/rules/habits/schema';
 import { describeDay } from '@/rules/habits/wording';
@@ -33,7 +33,8 @@ function shadeNames(schedule: HabitSchedule): Record<Shade, string> {
   };
   if (schedule.avoid) return { ...names, done: 'Kept', missed: 'Slipped' };
   if (schedule.goal?.atMost) return { ...names, done: 'Kept', missed: 'Over the limit' };
-  return isWeekly(schedule) ? { ...names, missed: 'Short week', unscheduled: 'Rest' } : names;
+  const period = periodOf(schedule);
+  return period ? { ...names, missed: `Short ${period}`, unscheduled: 'Rest' } : names;
 }
 
 function Key({ name, children }: { name: string; children: ReactNode }): ReactNode {

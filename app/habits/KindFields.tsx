@@ -5,6 +5,7 @@ import type { FieldProps } from '@/components/ui/form/useForm';
 import type { Option } from '@/components/ui/OptionRow';
 import { type KindDraft, kindErrors } from '@/rules/habits/kindDraft';
 import type { HabitKind } from '@/rules/habits/kinds';
+import { GOAL_PERIODS } from '@/rules/habits/schema';
 
 const KINDS: Option<HabitKind>[] = [
   { value: 'do', label: 'Do', detail: 'Tick it off, such as stretching' },
@@ -12,12 +13,12 @@ const KINDS: Option<HabitKind>[] = [
   { value: 'avoid', label: 'Avoid', detail: 'A day is kept unless you record a slip' },
 ];
 
-const AIMS: Option<Pick<KindDraft, 'atMost' | 'per'>>[] = [
-  { value: { atMost: false, per: 'day' }, label: 'At least, each day' },
-  { value: { atMost: false, per: 'week' }, label: 'At least, each week' },
-  { value: { atMost: true, per: 'day' }, label: 'At most, each day' },
-  { value: { atMost: true, per: 'week' }, label: 'At most, each week' },
-];
+const AIMS: Option<Pick<KindDraft, 'atMost' | 'per'>>[] = [false, true].flatMap((atMost) =>
+  GOAL_PERIODS.map((per) => ({
+    value: { atMost, per },
+    label: `At ${atMost ? 'most' : 'least'}, each ${per}`,
+  })),
+);
 
 /** A habit's kind, and the target of one that is counted. Any `error` shows each field's own. */
 export function KindFields({ value, onChange, error }: FieldProps<KindDraft>): ReactNode {

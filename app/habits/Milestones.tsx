@@ -5,8 +5,9 @@ import { themedStyles, useTheme } from '@/components/common/theme';
 import { Hexagon } from '@/components/icons/Hexagon';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { SPACE } from '@/constants/sizes';
-import { isWeekly } from '@/rules/habits/kinds';
+import { periodOf } from '@/rules/habits/kinds';
 import { daysToNextMilestone, MILESTONES } from '@/rules/habits/milestones';
+import { periodsIn } from '@/rules/habits/periods';
 import type { HabitSchedule } from '@/rules/habits/schema';
 import { countOf } from '@/rules/words';
 
@@ -20,14 +21,14 @@ export function Milestones({ reached, streak, schedule }: MilestonesProps): Reac
   const { largeText } = useTheme();
   const styles = useStyles();
   const toGo = daysToNextMilestone(reached, streak);
-  const [length, unit] = isWeekly(schedule) ? [7, 'week'] : [1, 'day'];
+  const period = periodOf(schedule);
+  const describe = (days: number): string =>
+    period ? countOf(Math.ceil(periodsIn(days, period)), period) : countOf(days, 'day');
   return (
     <>
       <SectionTitle
         title="Milestones"
-        note={
-          toGo === null ? 'All reached' : `${countOf(Math.ceil(toGo / length), unit)} to the next`
-        }
+        note={toGo === null ? 'All reached' : `${describe(toGo)} to the next`}
       />
       <View style={styles.badges}>
         {MILESTONES.map((days) => {

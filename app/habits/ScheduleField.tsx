@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useFormat } from '@/components/common/format';
 import { PressField } from '@/components/ui/form/FieldRow';
+import { SelectField } from '@/components/ui/form/fields';
 import { NextDates } from '@/components/ui/form/NextDates';
 import { RepeatSheet } from '@/components/ui/form/RepeatSheet';
 import type { FieldProps } from '@/components/ui/form/useForm';
@@ -11,7 +12,12 @@ import { chooseOption } from '@/components/ui/sheets/chooseOption';
 import { openSheet } from '@/components/ui/sheets/openSheet';
 import { type ScheduleStyle, SIMPLE_SCHEDULES, styleOf } from '@/rules/habits/draft';
 import { anchorFor, newAnchor } from '@/rules/habits/reschedule';
-import { type Habit, type HabitSchedule, MAX_TIMES_PER_WEEK } from '@/rules/habits/schema';
+import {
+  type Habit,
+  type HabitSchedule,
+  MAX_TIMES_PER_MONTH,
+  MAX_TIMES_PER_WEEK,
+} from '@/rules/habits/schema';
 import { withTimesMadeUp } from '@/rules/habits/spans';
 import { describeHabitSchedule } from '@/rules/habits/wording';
 import { toDayNumber } from '@/rules/time/days';
@@ -23,15 +29,16 @@ const STYLES: Option<ScheduleStyle>[] = [
   { value: 'daily', label: 'Daily' },
   { value: 'weekdays', label: CHOSEN_WEEKDAYS },
   { value: 'timesPerWeek', label: 'Times a week', detail: 'On whichever days suit you' },
+  { value: 'timesPerMonth', label: 'Times a month' },
   { value: 'custom', label: 'Custom…', detail: 'Every few days, monthly, an end' },
 ];
 
-const TIMES = Array.from({ length: MAX_TIMES_PER_WEEK }, (_, i) => ({
+const TIMES = Array.from({ length: MAX_TIMES_PER_MONTH }, (_, i) => ({
   value: i + 1,
   label: `${i + 1}`,
 }));
 
-/** `habit` is the one being edited, if it exists yet. `fixedDays` offers no weekly target. */
+/** `habit` is the one being edited, if it exists yet. `fixedDays` offers no number of times. */
 export function ScheduleField({
   habit,
   fixedDays,
@@ -44,7 +51,7 @@ export function ScheduleField({
   const anchor = habit ? anchorFor(habit, value, today) : today;
 
   async function choose(): Promise<void> {
-    const options = STYLES.filter((option) => !fixedDays || option.value !== 'timesPerWeek');
+    const options = STYLES.filter((option) => !fixedDays || !option.value.startsWith('timesPer'));
     const chosen = await chooseOption('Schedule', options, style);
     if (chosen === 'custom') {
       const start = habit ? newAnchor(habit, today) : today;
@@ -74,9 +81,17 @@ export function ScheduleField({
       {style === 'timesPerWeek' && (
         <Segmented
           label="Times a week"
-          options={TIMES}
+          options={TIMES.slice(0, MAX_TIMES_PER_WEEK)}
           value={value.timesPerWeek}
           onChange={(timesPerWeek) => onChange({ ...value, timesPerWeek })}
+        />
+      )}
+      {style === 'timesPerMonth' && (
+        <SelectField
+          label="Times"
+          options={TIMES}
+          value={value.timesPerMonth}
+          onChange={(timesPerMonth) => onChange({ ...value, timesPerMonth })}
         />
       )}
       {style === 'custom' && (

@@ -42,7 +42,7 @@ function gapOptions(id: string, { day, schedule }: HabitDay, format: Format): Op
   const gap = keepsItself(schedule) ? [] : gapAround(currentRecords(), id, day, format.today);
   if (gap.length < 2) return [];
   const detail = [gap[0]!, gap.at(-1)!].map((end) => format.day(end, 'short')).join(' – ');
-  const what = schedule.goal?.per === 'week' ? 'empty' : 'missed';
+  const what = schedule.goal && schedule.goal.per !== 'day' ? 'empty' : 'missed';
   return [option('gap', `Skip all ${gap.length} ${what} days`, 'skipped', detail)];
 }
 

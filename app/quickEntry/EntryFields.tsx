@@ -24,6 +24,8 @@ import {
 import { NextDates } from '@/components/ui/form/NextDates';
 import type { Form } from '@/components/ui/form/useForm';
 import { Hint } from '@/components/ui/Hint';
+import { takesAnyDay } from '@/rules/habits/kindDraft';
+import { timesOf } from '@/rules/habits/kinds';
 import type { VitalDraft } from '@/rules/health/draft';
 import { describeAmount } from '@/rules/medicines/wording';
 import { leftOfLimit } from '@/rules/money/budget';
@@ -59,7 +61,7 @@ export function PlanFields({ entry, errors, onChoose }: PlanFieldsProps): ReactN
   const { decimalMark } = useFormat();
   const mayRing = useAlertStatus(({ permission }) => permission !== 'denied');
   const isAvoided = type === 'habit' && kind.kind === 'avoid';
-  const isWeekly = type === 'habit' && kind.kind === 'count' && kind.per === 'week';
+  const isOnAnyDay = type === 'habit' && takesAnyDay(kind);
   return (
     <>
       {entry.alert && <PermissionBanner always />}
@@ -84,7 +86,7 @@ export function PlanFields({ entry, errors, onChoose }: PlanFieldsProps): ReactN
         <WhenFields type={type} when={entry} errors={errors} onChoose={onChoose} />
       )}
       {entry.undated && <Hint>Give it a date to set a time, a repeat or an alert.</Hint>}
-      {!entry.undated && !isWeekly && (
+      {!entry.undated && !isOnAnyDay && (
         <RuleField draft={entry} error={errors.recurrence} onChoose={onChoose} />
       )}
       {!entry.undated && !isAvoided && (
@@ -99,7 +101,7 @@ export function PlanFields({ entry, errors, onChoose }: PlanFieldsProps): ReactN
           />
           {type === 'reminder'
             ? entry.alert && mayRing && <NextTimes draft={entry} />
-            : !recurrence?.timesPerWeek && <NextDates rule={recurrence} start={day} />}
+            : !timesOf(recurrence) && <NextDates rule={recurrence} start={day} />}
         </>
       )}
     </>

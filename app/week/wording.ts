@@ -24,7 +24,8 @@ export function describeProgress({ done, total }: Progress): string {
 /** What is avoided or limited is never due, so its days are kept and not done. */
 export function describeHabitWeek(days: HabitDay[], progress: Progress): string {
   const unticked = days.filter(({ schedule }) => keepsItself(schedule));
-  if (progress.total > 0 || unticked.length === 0) return `${describeProgress(progress)} done`;
+  if (progress.total > 0) return `${describeProgress(progress)} done`;
+  if (unticked.length === 0) return 'nothing due';
   return `${countOf(unticked.filter(({ state }) => state === 'done').length, 'day')} kept`;
 }
 

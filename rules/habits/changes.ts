@@ -8,7 +8,7 @@ import { atClock, START_OF_DAY } from '@/rules/time/localTime';
 import type { Moment } from '@/rules/time/moment';
 import { checkOn, hasHappened } from './checks';
 import type { HabitDraft } from './draft';
-import { isWeekly } from './kinds';
+import { periodOf } from './kinds';
 import { rewindMilestones } from './milestones';
 import { nextOrder } from './order';
 import { setHabitAmount } from './recordDay';
@@ -27,7 +27,7 @@ function withHabit(records: Records, habit: Habit): Records {
 
 /** A habit keeps the weeks of its first weekly target, whatever becomes of the setting. */
 function withOwnWeeks(habit: Habit, { settings }: Records): Habit {
-  return isWeekly(habit.schedule)
+  return periodOf(habit.schedule) === 'week'
     ? { ...habit, weekStart: habit.weekStart ?? settings.weekStart }
     : habit;
 }

@@ -2,10 +2,10 @@ import type { OccurrenceState } from '@/rules/agenda/schema';
 import type { Records } from '@/rules/records/records';
 import { type Day, toDayNumber } from '@/rules/time/days';
 import { DONE, type Log, logBetween, SKIPPED, SLIPPED } from './checks';
-import { type DayState, isWeekly, keepsItself } from './kinds';
+import { type DayState, keepsItself, periodOf } from './kinds';
+import { judgePeriods } from './periods';
 import type { Habit, HabitSchedule } from './schema';
 import { scheduledDays, spansBetween } from './spans';
-import { judgeWeek, weekAt } from './weeks';
 
 /** A day in this state as the agenda has it. */
 export function recordedAs(state: DayState): OccurrenceState {
@@ -13,7 +13,7 @@ export function recordedAs(state: DayState): OccurrenceState {
   return state === 'skipped' ? 'skipped' : 'open';
 }
 
-/** Judges a day number that is due by itself, and not as part of a week. */
+/** Judges a day number that is due by itself, and not as part of a week or a month. */
 export function judgeDay(
   log: Log,
   schedule: HabitSchedule,
@@ -47,19 +47,21 @@ export function dayStates(
   const states = Array.from(log.marks, (mark): DayState =>
     mark === DONE ? 'extra' : mark === SKIPPED ? 'skipped' : 'unscheduled',
   );
-  // A week is judged as a whole, however little of it is asked for.
-  for (const span of spansBetween(records, habit, weekAt(habit, first), weekAt(habit, last) + 6)) {
+  // A week or a month is judged as a whole, however little of it is asked for.
+  for (const span of spansBetween(records, habit, first - 30, last + 30)) {
     const asked = { ...span, first: Math.max(span.first, first), last: Math.min(span.last, last) };
     if (asked.first > asked.last) continue;
-    if (!isWeekly(span.schedule)) {
+    if (!periodOf(span.schedule)) {
       for (const day of scheduledDays(asked))
         states[day - first] = judgeDay(log, span.schedule, day, created, present);
       continue;
     }
-    for (let week = weekAt(habit, asked.first); week <= asked.last; week += 7) {
-      const { states: judged, short } = judgeWeek(records, habit, span, week, present);
-      for (let day = Math.max(week, asked.first); day <= Math.min(week + 6, asked.last); day++)
-        states[day - first] = short.includes(day - week) ? 'missed' : judged[day - week]!;
+    for (const period of judgePeriods(records, habit, span, present, asked)) {
+      period.states.forEach((state, i) => {
+        const day = period.first + i;
+        if (day >= asked.first && day <= asked.last)
+          states[day - first] = period.short.includes(i) ? 'missed' : state;
+      });
     }
   }
   return states;

@@ -69,6 +69,7 @@ export const SIMPLE_SCHEDULES = {
   daily: repeating('daily'),
   weekdays: repeating('weekly', { weekdays: [1, 2, 3, 4, 5] }),
   timesPerWeek: { ...repeating('daily'), timesPerWeek: 3 },
+  timesPerMonth: { ...repeating('daily'), timesPerMonth: 2 },
 } satisfies Record<string, HabitSchedule>;
 
 export type ScheduleStyle = keyof typeof SIMPLE_SCHEDULES | 'custom';
@@ -79,8 +80,10 @@ export function styleOf({
   until,
   count,
   timesPerWeek,
+  timesPerMonth,
 }: HabitSchedule): ScheduleStyle {
   if (timesPerWeek) return 'timesPerWeek';
+  if (timesPerMonth) return 'timesPerMonth';
   if (until || count) return 'custom';
   if (kind === 'daily') return 'daily';
   return kind === 'weekly' && interval === 1 ? 'weekdays' : 'custom';

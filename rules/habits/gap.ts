@@ -3,8 +3,8 @@ import { type Day, fromDayNumber, toDayNumber } from '@/rules/time/days';
 import { checkOn, hasHappened, startOf } from './checks';
 import { dayStates } from './dayStates';
 import { storeMilestonesThrough } from './milestones';
+import { periodAt } from './periods';
 import { scheduleOn } from './spans';
-import { weekAt } from './weeks';
 
 /** The missed days between the ticks on either side of `day`; none unless it was missed itself. */
 export function gapAround(records: Records, id: string, day: Day, today: Day): Day[] {
@@ -19,12 +19,14 @@ export function gapAround(records: Records, id: string, day: Day, today: Day): D
   const missed = states
     .slice(from, to)
     .flatMap((state, i) => (state === 'missed' ? first + from + i : []));
-  if (scheduleOn(habit, day).goal?.per !== 'week') return missed.map(fromDayNumber);
-  // A weekly amount is let off only by skipping all of a short week's empty days.
-  const short = new Set(missed.map((each) => weekAt(habit, each)));
+  const { per = 'day' } = scheduleOn(habit, day).goal ?? {};
+  if (per === 'day') return missed.map(fromDayNumber);
+  // A week or a month that is short of its amount is let off only by skipping all its empty days.
+  const startAt = (each: number): number => periodAt(habit, per, each).first;
+  const short = new Set(missed.map(startAt));
   return states
     .flatMap((state, i) =>
-      short.has(weekAt(habit, first + i)) && state !== 'skipped' ? fromDayNumber(first + i) : [],
+      short.has(startAt(first + i)) && state !== 'skipped' ? fromDayNumber(first + i) : [],
     )
     .filter((each) => !hasHappened(checkOn(records, id, each)));
 }

@@ -63,11 +63,21 @@ export function toKindDraft({ schedule, step = 1 }: Measure, mark: DecimalMark):
   return { kind: kindOf(schedule), target, unit, per, atMost, step: typedStep };
 }
 
-/** The days of a schedule, as far as a kind can have them: a weekly amount is open on every day. */
-export function daysFor({ kind, per }: KindDraft, schedule: Habit['schedule']): Habit['schedule'] {
-  const { goal, avoid, timesPerWeek, ...days } = schedule;
-  if (kind === 'count' && per === 'week') return repeating('daily');
-  return kind === 'do' && timesPerWeek ? { ...days, timesPerWeek } : days;
+/** An amount for a week or a month is open on every day, so it has no days to choose. */
+export function takesAnyDay({ kind, per }: KindDraft): boolean {
+  return kind === 'count' && per !== 'day';
+}
+
+/** The days of a schedule, as far as a kind can have them. */
+export function daysFor(draft: KindDraft, schedule: Habit['schedule']): Habit['schedule'] {
+  if (takesAnyDay(draft)) return repeating('daily');
+  const { goal, avoid, timesPerWeek, timesPerMonth, ...days } = schedule;
+  if (draft.kind !== 'do') return days;
+  return {
+    ...days,
+    ...(timesPerWeek && { timesPerWeek }),
+    ...(timesPerMonth && { timesPerMonth }),
+  };
 }
 
 /** Gives a schedule the kind and target of a draft that has passed its schema. */

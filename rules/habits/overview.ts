@@ -17,17 +17,17 @@ import {
 } from '@/rules/time/days';
 import { checkOn, lastDayWith, SLIPPED, startOf } from './checks';
 import { dayStates, recordedAs } from './dayStates';
-import { type DayState, isWeekly } from './kinds';
+import type { DayState } from './kinds';
 import { activeHabits } from './order';
+import { periodAt, type PeriodProgress, periodProgress } from './periods';
 import { amountOf } from './recordDay';
 import type { Habit, HabitSchedule } from './schema';
 import { scheduleOn } from './spans';
 import { currentStreak } from './streak';
-import { weekAt, type WeekProgress, weekProgress } from './weeks';
 
 export const STRIP_DAYS = 7;
 export const HEATMAP_DAYS = 28;
-const CHART_WEEKS = 12;
+const CHART_PERIODS = 12;
 
 /** One day of a habit, with the schedule that judges it. */
 export interface HabitDay {
@@ -42,7 +42,7 @@ export interface HabitDay {
 /** How a habit stands on a day. */
 export interface DayProgress extends HabitDay {
   /** Null for a habit on fixed days. */
-  week: WeekProgress | null;
+  period: PeriodProgress | null;
 }
 
 /** What a habit's card and its row on Today say. */
@@ -60,7 +60,7 @@ export interface HabitOverview {
   strip: HabitDay[];
 }
 
-/** A bar of the chart: a day, or the week that begins on it. */
+/** A bar of the chart: a day, or the week or month that begins on it. */
 export interface AmountBar {
   day: Day;
   amount: number;
@@ -105,11 +105,7 @@ export function habitDays(
 
 export function progressOn(records: Records, habit: Habit, day: Day, today: Day): DayProgress {
   const found = habitDays(records, habit, day, day, today)[0]!;
-  const { schedule } = found;
-  return {
-    ...found,
-    week: isWeekly(schedule) ? weekProgress(records, habit, schedule, toDayNumber(day)) : null,
-  };
+  return { ...found, period: periodProgress(records, habit, found.schedule, toDayNumber(day)) };
 }
 
 /** Trips that follow one another are one pause. */
@@ -142,32 +138,29 @@ export function habitOverview(records: Records, today: Day): HabitOverview[] {
 export function shareOfGoal({
   amount,
   schedule: { goal },
-  week,
+  period,
 }: HabitDay & Partial<DayProgress>): number {
-  const { done, needed } = week ?? { done: amount, needed: goal?.amount ?? Infinity };
+  const { done, needed } = period ?? { done: amount, needed: goal?.amount ?? Infinity };
   return done > 0 ? Math.min(1, done / needed) : 0;
 }
 
-/** The amounts up to `last`, by day or by week as its target is, back to a change of unit at most. */
+/** The amounts up to `last`, by day, week or month as its target is, back to a change of unit at most. */
 export function amountBars(records: Records, habit: Habit, last: Day): AmountBar[] {
-  const { per, unit } = scheduleOn(habit, last).goal ?? {};
-  const [count, length] = per === 'week' ? [CHART_WEEKS, 7] : [HEATMAP_DAYS, 1];
-  const [start, end] = [startOf(records, habit), toDayNumber(last)];
+  const { per = 'day', unit } = scheduleOn(habit, last).goal ?? {};
+  const count = per === 'day' ? HEATMAP_DAYS : CHART_PERIODS;
+  const start = startOf(records, habit);
   const bars: AmountBar[] = [];
-  for (
-    let first = per === 'week' ? weekAt(habit, end) : end;
-    bars.length < count;
-    first -= length
-  ) {
-    const [day, judgedOn] = [fromDayNumber(first), Math.min(first + length - 1, end)];
-    const schedule = scheduleOn(habit, fromDayNumber(judgedOn));
+  for (let end = toDayNumber(last); end >= start && bars.length < count;) {
+    const schedule = scheduleOn(habit, fromDayNumber(end));
     const { goal } = schedule;
-    if (judgedOn < start || !goal || goal.per !== per || goal.unit !== unit) break;
+    if (!goal || goal.per !== per || goal.unit !== unit) break;
+    const first = per === 'day' ? end : periodAt(habit, per, end).first;
+    const day = fromDayNumber(first);
     const amount =
-      per === 'week'
-        ? weekProgress(records, habit, schedule, first).done
-        : amountOf(checkOn(records, habit.id, day), goal);
+      periodProgress(records, habit, schedule, first)?.done ??
+      amountOf(checkOn(records, habit.id, day), goal);
     bars.unshift({ day, amount, target: goal.amount });
+    end = first - 1;
   }
   return bars;
 }

@@ -12,6 +12,7 @@ import { anchorOf, scheduledDays } from './spans';
 function isSameSchedule(a: HabitSchedule, b: HabitSchedule, habit: Habit): boolean {
   return (
     a.timesPerWeek === b.timesPerWeek &&
+    a.timesPerMonth === b.timesPerMonth &&
     !a.avoid === !b.avoid &&
     isSameData(a.goal, b.goal) &&
     isSameRule(a, b, anchorOf(habit, b))

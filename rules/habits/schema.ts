@@ -13,10 +13,11 @@ import { countCharacters } from '@/rules/words';
 
 export const MAX_HABIT_NAME_LENGTH = 60;
 export const MAX_TIMES_PER_WEEK = 6;
+export const MAX_TIMES_PER_MONTH = 30;
 export const MAX_HABIT_AMOUNT = 10_000_000;
 export const MAX_UNIT_LENGTH = 20;
 export const MAX_DAY_NOTE_LENGTH = 500;
-export const GOAL_PERIODS = ['day', 'week'] as const;
+export const GOAL_PERIODS = ['day', 'week', 'month'] as const;
 
 export const habitNameField = requiredText('name', MAX_HABIT_NAME_LENGTH);
 
@@ -46,6 +47,8 @@ export const habitScheduleSchema = v.pipe(
     ...recurrenceSchema.entries,
     /** Any this many days of a week, in place of fixed days. */
     timesPerWeek: v.optional(wholeNumber(1, MAX_TIMES_PER_WEEK)),
+    /** The same, of a calendar month. */
+    timesPerMonth: v.optional(wholeNumber(1, MAX_TIMES_PER_MONTH)),
     /** For a habit that is counted. */
     goal: v.optional(goalSchema),
     /** A day is kept unless it has a slip. */
@@ -54,7 +57,8 @@ export const habitScheduleSchema = v.pipe(
     anchor: v.optional(dayField),
   }),
   v.check(
-    ({ timesPerWeek, goal, avoid }) => [timesPerWeek, goal, avoid].filter(Boolean).length < 2,
+    ({ timesPerWeek, timesPerMonth, goal, avoid }) =>
+      [timesPerWeek, timesPerMonth, goal, avoid].filter(Boolean).length < 2,
     'A habit is of one kind at a time.',
   ),
 );

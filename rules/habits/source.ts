@@ -10,24 +10,24 @@ import { toInstant } from '@/rules/time/zones';
 import { joinDetails } from '@/rules/words';
 import { checkOn } from './checks';
 import { dayStates, recordedAs } from './dayStates';
-import { type DayState, isWeekly } from './kinds';
+import { type DayState, periodOf } from './kinds';
 import { activeHabits } from './order';
 import { progressOn } from './overview';
+import { periodProgress } from './periods';
 import { setHabitDay } from './recordDay';
 import type { Habit } from './schema';
 import { scheduledDays, scheduleOn, spansBetween } from './spans';
-import { weekProgress } from './weeks';
 import { describeAmount, describeProgress } from './wording';
 
 /** Whether a scheduled day still wants an alert. A target falls silent once it is met. */
 function isWaiting(records: Records, habit: Habit, day: Day): boolean {
   const [schedule, check] = [scheduleOn(habit, day), checkOn(records, habit.id, day)];
   if (schedule.avoid || check?.skipped) return false;
-  if (!schedule.goal && !isWeekly(schedule)) return !check?.done;
+  if (!schedule.goal && !periodOf(schedule)) return !check?.done;
   return schedule.goal?.atMost || dayStates(records, habit, day, day, day)[0] === 'open';
 }
 
-/** A limit, and a weekly amount until it is reached, stay open for more without being due today. */
+/** A limit, and a week's or month's amount until it is reached, stay open for more without being due today. */
 function countedState(
   records: Records,
   habit: Habit,
@@ -36,9 +36,8 @@ function countedState(
   today: Day,
 ): Pick<AgendaEntry, 'state' | 'optional'> {
   const schedule = scheduleOn(habit, day);
-  const week =
-    isWeekly(schedule) && day >= today && weekProgress(records, habit, schedule, toDayNumber(day));
-  const takesMore = schedule.goal?.atMost || (week && week.done < week.needed);
+  const period = day >= today && periodProgress(records, habit, schedule, toDayNumber(day));
+  const takesMore = schedule.goal?.atMost || (period && period.done < period.needed);
   return takesMore && state !== 'skipped'
     ? { state: 'open', optional: true }
     : { state: recordedAs(state) };

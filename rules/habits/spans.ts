@@ -13,7 +13,7 @@ import {
 } from '@/rules/time/days';
 import { dayOf } from '@/rules/time/localTime';
 import { startOf } from './checks';
-import { isWeekly } from './kinds';
+import { periodOf } from './kinds';
 import type { Habit, HabitSchedule } from './schema';
 
 /** Consecutive day numbers, none of them archived or away, that one schedule rules. */
@@ -98,9 +98,9 @@ function everyDay(first: number, last: number): number[] {
   return days;
 }
 
-/** The days of a span on which the habit can fall due: all of them under a weekly target. */
+/** The days of a span on which the habit can fall due: all of them under a weekly or monthly target. */
 export function scheduledDays({ schedule, anchor, first, last }: Span, limit = Infinity): number[] {
-  if (isWeekly(schedule) || (schedule.kind === 'daily' && !schedule.count))
+  if (periodOf(schedule) || (schedule.kind === 'daily' && !schedule.count))
     return everyDay(first, Math.min(last, first + limit - 1));
   const days = dayNumbersBetween(schedule, anchor, first, last, limit);
   const anchorDay = toDayNumber(anchor);

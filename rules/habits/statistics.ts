@@ -11,7 +11,7 @@ interface WeekdayRecord {
 }
 
 export interface HabitStatistics {
-  /** These two are in days, with seven for each week that met a weekly target. */
+  /** These two are in days, with all those of each week or month that met its target. */
   currentStreak: number;
   bestStreak: number;
   /** A whole percent. */

@@ -3,9 +3,9 @@ import type { Records } from '@/rules/records/records';
 import { isSameData } from '@/rules/sameData';
 import { type Day, fromDayNumber, toDayNumber } from '@/rules/time/days';
 import { sameChecksUpTo, startOf } from './checks';
+import { boundaryBy, periodAt } from './periods';
 import type { Habit } from './schema';
 import { type Tally, tallyDays } from './tally';
-import { weekAt } from './weeks';
 
 /** Whole weeks, and more than a month, so that a tick never changes a month before them. */
 const RECENT_DAYS = 35;
@@ -15,10 +15,10 @@ const carriedStreaks = new WeakMap<
   { checks: Records['habitChecks']; away: unknown; to: number; streak: number }
 >();
 
-/** Looks further and further back from the end of a week, until the streak's beginning is in view. */
+/** Looks further and further back from the end of a period, until the streak's beginning is in view. */
 function walkBack(records: Records, habit: Habit, to: number, today: number): number {
   for (let days = RECENT_DAYS; ; days *= 4) {
-    const from = to + 1 - days;
+    const from = boundaryBy(habit, to + 1 - days);
     const { streak, missed } = tallyDays(records, habit, { from, to, today });
     if (missed > 0) return streak;
     if (from <= toDayNumber(habit.createdAt) && from <= startOf(records, habit)) return streak;
@@ -41,7 +41,8 @@ function streakUpTo(records: Records, habit: Habit, to: number, today: number): 
 
 /** Counts up to today from just far enough back to hold the whole streak that runs through `day`. */
 function tallyThrough(records: Records, habit: Habit, day: number, today: number): Tally {
-  const from = weekAt(habit, Math.min(day, today) - RECENT_DAYS);
+  const week = periodAt(habit, 'week', Math.min(day, today) - RECENT_DAYS);
+  const from = boundaryBy(habit, week.first);
   const range = { from, to: today, today };
   const recent = tallyDays(records, habit, range);
   if (recent.firstBreak < day) return recent;

@@ -2,14 +2,14 @@ import type { Records } from '@/rules/records/records';
 import { toDayNumber, weekdayAt } from '@/rules/time/days';
 import { logBetween } from './checks';
 import { judgeDay } from './dayStates';
-import { isWeekly } from './kinds';
+import { periodOf, type TargetPeriod } from './kinds';
+import { judgePeriods } from './periods';
 import type { Habit } from './schema';
 import { scheduledDays, type Span, spansBetween } from './spans';
-import { judgeWeek, weekAt } from './weeks';
 
 /** What a walk through a habit's days has counted. */
 export interface Tally {
-  /** In days, of which a week that met its target gives seven. */
+  /** In days, of which a week or a month that met its target gives all its own. */
   streak: number;
   bestStreak: number;
   /** Days done that the schedule asked for. */
@@ -18,8 +18,8 @@ export interface Tally {
   openToday: boolean;
   /** The day number on which a streak was first broken. */
   firstBreak: number;
-  /** A week in which the target changed is met only once. */
-  lastWeekMet?: number;
+  /** By its first day, since one in which the target changed is met only once. */
+  lastMet: Partial<Record<TargetPeriod, number>>;
   /** These two are by weekday. */
   doneOn: number[];
   undoneOn: number[];
@@ -57,22 +57,28 @@ function countFixedDays(
   }
 }
 
-function countWeeks(tally: Tally, records: Records, habit: Habit, span: Span, today: number): void {
-  const created = toDayNumber(habit.createdAt);
-  for (let week = weekAt(habit, span.first); week <= span.last; week += 7) {
-    const { states, short, met, kept } = judgeWeek(records, habit, span, week, today);
-    for (let day = Math.max(week, span.first); day <= Math.min(week + 6, span.last); day++) {
-      const state = states[day - week];
+function countPeriods(
+  tally: Tally,
+  records: Records,
+  habit: Habit,
+  span: Span,
+  today: number,
+): void {
+  const [created, period] = [toDayNumber(habit.createdAt), periodOf(span.schedule)!];
+  for (const judged of judgePeriods(records, habit, span, today)) {
+    const { first, last, states, short, met, kept } = judged;
+    for (let day = Math.max(first, span.first); day <= Math.min(last, span.last); day++) {
+      const state = states[day - first];
       if (state === 'missed') breakStreak(tally, day);
       if (state === 'done') tally.doneOn[weekdayAt(day)]!++;
       else if (state === 'missed' || (state === 'rest' && day !== created && day !== today))
         tally.undoneOn[weekdayAt(day)]!++;
     }
-    for (const place of short) breakStreak(tally, week + place);
+    for (const place of short) breakStreak(tally, first + place);
     tally.kept += kept;
-    if (!met || week === tally.lastWeekMet) continue;
-    tally.streak += 7;
-    tally.lastWeekMet = week;
+    if (!met || first === tally.lastMet[period]) continue;
+    tally.streak += states.length;
+    tally.lastMet[period] = first;
   }
 }
 
@@ -90,12 +96,13 @@ export function tallyDays(
     missed: 0,
     openToday: false,
     firstBreak: Infinity,
+    lastMet: {},
     doneOn: [0, 0, 0, 0, 0, 0, 0],
     undoneOn: [0, 0, 0, 0, 0, 0, 0],
   };
   // A restored habit can claim to be a thousand years old. Nothing before 1970 is walked.
   for (const span of spansBetween(records, habit, Math.max(from, 0), to))
-    (isWeekly(span.schedule) ? countWeeks : countFixedDays)(tally, records, habit, span, today);
+    (periodOf(span.schedule) ? countPeriods : countFixedDays)(tally, records, habit, span, today);
   tally.bestStreak = Math.max(tally.bestStreak, tally.streak);
   return tally;
 }

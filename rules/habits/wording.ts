@@ -3,8 +3,9 @@ import { describeRecurrence } from '@/rules/recurrence/describe';
 import type { Day } from '@/rules/time/days';
 import { formatDay, formatMonth } from '@/rules/time/wording';
 import { capitalize, countOf, joinDetails } from '@/rules/words';
-import { type DayState, isWeekly, keepsItself, roundAmount } from './kinds';
+import { type DayState, keepsItself, periodOf, roundAmount, timesOf } from './kinds';
 import type { DayProgress, HabitDay, HabitSummary, MonthHistory } from './overview';
+import { periodsIn } from './periods';
 import type { Goal, Habit, HabitSchedule } from './schema';
 import { anchorOf } from './spans';
 
@@ -31,8 +32,8 @@ export function describeHabitSchedule(
   anchor: Day,
   weekStart: number,
 ): string {
-  const times = schedule.timesPerWeek;
-  if (times) return `${['Once', 'Twice'][times - 1] ?? `${times} times`} a week`;
+  const times = timesOf(schedule);
+  if (times) return `${['Once', 'Twice'][times - 1] ?? `${times} times`} a ${periodOf(schedule)}`;
   return describeRecurrence(schedule, anchor, weekStart, { brief: true });
 }
 
@@ -61,22 +62,23 @@ export function describeRhythm(
 
 /** "3 of 8 glasses", "2 of 3 this week"; empty where nothing is counted. */
 export function describeProgress(
-  { schedule: { goal }, amount, week }: HabitDay & Partial<DayProgress>,
+  { schedule, amount, period }: HabitDay & Partial<DayProgress>,
   mark: DecimalMark,
 ): string {
-  const progress = week ?? (goal && { done: amount, needed: goal.amount });
+  const { goal } = schedule;
+  const progress = period ?? (goal && { done: amount, needed: goal.amount });
   if (!progress) return '';
   const [done, needed] = [
     describeAmount(progress.done, mark),
     describeAmount(progress.needed, mark, goal?.unit),
   ];
-  return `${done} of ${goal?.atMost ? 'at most ' : ''}${needed}${week ? ' this week' : ''}`;
+  return `${done} of ${goal?.atMost ? 'at most ' : ''}${needed}${period ? ` this ${periodOf(schedule)}` : ''}`;
 }
 
 function describeState({ state, schedule, slipped }: HabitDay): string {
   if (slipped) return 'slipped';
   if (state === 'missed' && schedule.goal?.atMost) return 'over the limit';
-  if (state === 'missed' && isWeekly(schedule)) return 'short week, missed';
+  if (state === 'missed' && periodOf(schedule)) return `short ${periodOf(schedule)}, missed`;
   if (state === 'done' && keepsItself(schedule)) return 'kept';
   return state === 'open' && keepsItself(schedule) ? 'not counted yet' : DAY_WORDS[state];
 }
@@ -90,7 +92,7 @@ export function describeDay(day: HabitDay, mark: DecimalMark): string {
   if (amount === 0) return describeState(day);
   const counted =
     goal?.per === 'day'
-      ? describeProgress({ ...day, week: null }, mark)
+      ? describeProgress({ ...day, period: null }, mark)
       : describeAmount(amount, mark, goal?.unit);
   return `${counted}, ${describeState(day)}`;
 }
@@ -100,12 +102,15 @@ export function describeMonth({ month, done, missed, skipped }: MonthHistory): s
   return `${formatMonth(month)}: ${counts.filter(Boolean).join(', ')}`;
 }
 
-/** A streak under a weekly target is told in whole weeks. */
+/** A streak under a weekly or monthly target is told in whole weeks or months. */
+function lengthOf(days: number, schedule: HabitSchedule): [count: number, unit: Goal['per']] {
+  const period = periodOf(schedule);
+  const whole = period ? Math.floor(periodsIn(days, period)) : 0;
+  return period && (whole > 0 || days === 0) ? [whole, period] : [days, 'day'];
+}
+
 export function describeLength(days: number, schedule: HabitSchedule): string {
-  const weeks = Math.floor(days / 7);
-  return isWeekly(schedule) && (weeks > 0 || days === 0)
-    ? countOf(weeks, 'week')
-    : countOf(days, 'day');
+  return countOf(...lengthOf(days, schedule));
 }
 
 function describeStreak({ streak, schedule, daysSinceSlip, state }: HabitSummary): string {
@@ -113,8 +118,9 @@ function describeStreak({ streak, schedule, daysSinceSlip, state }: HabitSummary
   if (daysSinceSlip) return `${countOf(daysSinceSlip, 'day')} since the last slip`;
   if (streak === 0) return schedule.avoid && state === 'open' ? 'Started today' : '';
   if (schedule.avoid) return `${countOf(streak, 'day')} without a slip`;
-  if (!isWeekly(schedule) || streak < 7) return `${streak}-day streak`;
-  return `${describeLength(streak, schedule)} ${streak < 14 ? 'met' : 'in a row'}`;
+  const [count, unit] = lengthOf(streak, schedule);
+  if (unit === 'day') return `${count}-day streak`;
+  return `${countOf(count, unit)} ${count === 1 ? 'met' : 'in a row'}`;
 }
 
 /** "3 of 8 glasses · 2-day streak"; empty for a plain habit that has no streak yet. */

@@ -1,5 +1,6 @@
 import type { DecimalMark } from '@/rules/decimals';
 import { daysFor, type KindDraft, toKindDraft } from '@/rules/habits/kindDraft';
+import { timesOf } from '@/rules/habits/kinds';
 import { followStart } from '@/rules/recurrence/draft';
 import { repeating } from '@/rules/recurrence/schema';
 import type { Day } from '@/rules/time/days';
@@ -74,10 +75,10 @@ function isOverruled(meaning: Meaning, chosen: Choices): boolean {
 
 function fitsType(meaning: Meaning, known: Meaning, { chosen, assumed }: Input): boolean {
   const type = chosen.type ?? known.type ?? meaning.type;
-  if (meaning.repeat?.timesPerWeek ?? meaning.goal) return type === 'habit';
+  if (timesOf(meaning.repeat) || meaning.goal) return type === 'habit';
   if (meaning.undated ?? meaning.repeatAfter) return !type || type === 'task';
   if (known.repeatAfter && meaning.repeat) return false;
-  if (known.repeat?.timesPerWeek && (meaning.until ?? meaning.span ?? meaning.count)) return false;
+  if (timesOf(known.repeat) && (meaning.until ?? meaning.span ?? meaning.count)) return false;
   if ((meaning.times ?? meaning.roughTimes)?.[1]) return !type || type === 'reminder';
   if (meaning.day && meaning.span) return hasEnd(type);
   if (meaning.times || meaning.minutes === undefined) return true;

@@ -1,5 +1,6 @@
 import { MORNING_ALERT } from '@/rules/agenda/entry';
 import type { KindDraft } from '@/rules/habits/kindDraft';
+import { timesOf } from '@/rules/habits/kinds';
 import type { HabitSchedule } from '@/rules/habits/schema';
 import { usualLeads } from '@/rules/planner/alertLeads';
 import { tidyAlerts, USUAL_LENGTH_MINUTES } from '@/rules/planner/draft';
@@ -69,7 +70,7 @@ function withWholeCourse(meaning: Meaning, day: Day, times: Clock[], now: LocalT
 
 function ruleFor(type: EntryType, rule: HabitSchedule | null): HabitSchedule | null {
   if (type === 'habit') return rule ?? repeating('daily');
-  return rule?.timesPerWeek ? null : rule;
+  return timesOf(rule) ? null : rule;
 }
 
 function typedTimes(

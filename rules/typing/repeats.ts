@@ -1,4 +1,6 @@
 import * as v from 'valibot';
+import { timesOf } from '@/rules/habits/kinds';
+import { MAX_TIMES_PER_MONTH } from '@/rules/habits/schema';
 import { repeatAfterSchema } from '@/rules/recurrence/repeatAfter';
 import { MAX_INTERVAL } from '@/rules/recurrence/schema';
 import { dayOf } from '@/rules/time/localTime';
@@ -96,12 +98,17 @@ function bareDayList([list, parts]: Groups, setting: Setting): Meaning | null {
     : weeklyOn(list!, undefined, parts);
 }
 
-function timesOf(often: string): number {
+function numberOfTimes(often: string): number {
   return often === 'twice' ? 2 : numberOf(often.split(/ |x$/)[0]!);
 }
 
 function severalTimes([often, unit]: Groups, { line }: Setting): Meaning | null {
-  const times = timesOf(often!);
+  const times = numberOfTimes(often!);
+  if (unit!.startsWith('month')) {
+    return times >= 1 && times <= MAX_TIMES_PER_MONTH
+      ? { type: 'habit', repeat: { kind: 'daily', timesPerMonth: times } }
+      : null;
+  }
   if (unit!.startsWith('week')) {
     // With its days named, as in "twice a week on Tue and Thu", the number adds nothing.
     if (weekdaysIn(line).length === times) return {};
@@ -113,7 +120,7 @@ function severalTimes([often, unit]: Groups, { line }: Setting): Meaning | null 
 }
 
 function exceptions([list]: Groups, { known: { repeat } }: Setting): Meaning | null {
-  const days = repeat?.kind === 'daily' && !repeat.timesPerWeek ? WEEK : (repeat?.weekdays ?? []);
+  const days = repeat?.kind === 'daily' && !timesOf(repeat) ? WEEK : (repeat?.weekdays ?? []);
   const onlyOn = days.filter((day) => !daysOfList(list!).includes(day));
   return onlyOn.length > 0 ? { onlyOn } : null;
 }
@@ -183,7 +190,7 @@ export const REPEAT_PHRASES: Phrase[] = [
       /^everyday$/i.test(setting.asTyped) && !endsClause(setting) ? null : every(count, unit!),
   },
   {
-    pattern: String.raw`(twice|${NUMBER} times|\d ?x)(?: (?:a |per )?| ?/ ?)(day|daily|week|weekly)`,
+    pattern: String.raw`(twice|${NUMBER} times|\d\d? ?x)(?: (?:a |per )?| ?/ ?)(day|daily|week|weekly|month|monthly)`,
     read: severalTimes,
   },
   {

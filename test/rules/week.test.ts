@@ -11,7 +11,7 @@ import {
   weekSummary,
 } from '@/rules/week/summary';
 import { aHabit, anExpense, anItem, at, recordsWith } from '../support/builders';
-import { timesAWeek } from '../support/habitHistory';
+import { timesAMonth, timesAWeek } from '../support/habitHistory';
 import { aReading } from '../support/healthBuilders';
 import { aMedicine } from '../support/medicines';
 import { anyDay, holds } from '../support/planner';
@@ -71,6 +71,14 @@ describe('a week’s figures', () => {
       })),
     });
     expect(weekOf(records, '2027-01-12T12:00').habits).toMatchObject([{ done: 2, total: 3 }]);
+  });
+
+  test('ask nothing of a monthly habit while its month can still be met', () => {
+    const records = recordsWith({
+      habits: [aHabit({ id: 'hike', schedule: timesAMonth(3) })],
+      habitChecks: [{ habitId: 'hike', date: '2027-01-04', done: true }],
+    });
+    expect(weekOf(records, '2027-01-12T12:00').habits).toMatchObject([{ done: 1, total: 1 }]);
   });
 
   test('count no dose of a medicine taken as needed', () => {

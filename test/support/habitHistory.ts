@@ -6,6 +6,7 @@ import { aHabit, recordsWith } from './builders';
 export const HABIT = 'stretch';
 export const MON_WED_FRI = repeating('weekly', { weekdays: [1, 3, 5] });
 export const timesAWeek = (timesPerWeek) => ({ ...repeating('daily'), timesPerWeek });
+export const timesAMonth = (timesPerMonth) => ({ ...repeating('daily'), timesPerMonth });
 
 export const counted = (amount, goal = {}) => ({
   ...repeating('daily'),

@@ -3,15 +3,11 @@ import { NextTimes } from '@/app/reminders/NextTimes';
 import { useFormat } from '@/components/common/format';
 import { SelectField } from '@/components/ui/form/fields';
 import { RepeatField } from '@/components/ui/form/RepeatField';
-import { type HabitSchedule, MAX_TIMES_PER_WEEK } from '@/rules/habits/schema';
+import { timesOf } from '@/rules/habits/kinds';
+import { type HabitSchedule, MAX_TIMES_PER_MONTH, MAX_TIMES_PER_WEEK } from '@/rules/habits/schema';
 import { describeHabitSchedule } from '@/rules/habits/wording';
 import type { EntryDraft } from '@/rules/quickEntry/draft';
 import { repeating } from '@/rules/recurrence/schema';
-
-/** No number of times means every day. */
-function timesAWeek(times: number): HabitSchedule {
-  return { ...repeating('daily'), timesPerWeek: times || undefined };
-}
 
 type Repeat = Pick<EntryDraft, 'recurrence' | 'repeatAfter'>;
 
@@ -28,17 +24,25 @@ export function RuleField({
   onChoose,
 }: RuleFieldProps): ReactNode {
   const { weekStart } = useFormat();
-  if (recurrence?.timesPerWeek) {
-    const options = Array.from({ length: MAX_TIMES_PER_WEEK + 1 }, (_, value) => ({
+  if (timesOf(recurrence)) {
+    const [field, most] = recurrence?.timesPerWeek
+      ? ['timesPerWeek', MAX_TIMES_PER_WEEK]
+      : ['timesPerMonth', MAX_TIMES_PER_MONTH];
+    // No number of times means every day.
+    const ruleOf = (count: number): HabitSchedule => ({
+      ...repeating('daily'),
+      [field]: count || undefined,
+    });
+    const options = Array.from({ length: most + 1 }, (_, value) => ({
       value,
-      label: describeHabitSchedule(timesAWeek(value), day, weekStart),
+      label: describeHabitSchedule(ruleOf(value), day, weekStart),
     }));
     return (
       <SelectField
         label="Repeat"
         options={options}
-        value={recurrence.timesPerWeek}
-        onChange={(times) => onChoose({ recurrence: timesAWeek(times), repeatAfter: null })}
+        value={timesOf(recurrence)}
+        onChange={(count) => onChoose({ recurrence: ruleOf(count), repeatAfter: null })}
       />
     );
   }

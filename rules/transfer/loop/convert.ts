@@ -1,5 +1,5 @@
 import { SWATCHES } from '@/constants/palettes';
-import { roundAmount } from '@/rules/habits/kinds';
+import { roundAmount, type TargetPeriod } from '@/rules/habits/kinds';
 import { type Goal, type Habit, MAX_HABIT_AMOUNT, MAX_UNIT_LENGTH } from '@/rules/habits/schema';
 import { MAX_INTERVAL, repeating } from '@/rules/recurrence/schema';
 import { addDays, type Day, earlier, later } from '@/rules/time/days';
@@ -9,11 +9,10 @@ import { countOf } from '@/rules/words';
 import type { LoopHabit } from './files';
 import {
   amountsOf,
-  fitToWeeks,
+  fitToCalendar,
   isMeasured,
   type Marks,
   measuredMarks,
-  monthlyMarks,
   tickedMarks,
 } from './history';
 
@@ -26,6 +25,12 @@ interface Converted {
 }
 
 const DAILY = repeating('daily');
+/** Loop takes both 30 and 31 days for a month. */
+const PERIOD_OF_DAYS: Partial<Record<number, TargetPeriod>> = {
+  7: 'week',
+  30: 'month',
+  31: 'month',
+};
 
 function channelsOf(color: string): number[] {
   return [1, 3, 5].map((at) => parseInt(color.slice(at, at + 2), 16) || 0);
@@ -49,43 +54,35 @@ function convertMeasured(
 ): Converted {
   const amounts = amountsOf(values);
   const { unit = '', atMost = false } = target ?? {};
-  const amount = roundAmount(target?.amount ?? NaN);
+  const per = days <= 1 ? 'day' : PERIOD_OF_DAYS[days];
+  const amount = roundAmount((target?.amount ?? NaN) * (per ? 1 : 7 / days));
   const hasTarget = amount <= MAX_HABIT_AMOUNT && (atMost ? amount >= 0 : amount > 0);
   const easiest = [...amounts.values()].sort((a, b) => a - b).at(atMost ? -1 : 0) ?? 1;
   const goal: Goal = {
     amount: hasTarget ? amount : easiest,
     unit: shorten(unit, MAX_UNIT_LENGTH),
-    per: days <= 1 ? 'day' : 'week',
+    per: per ?? 'week',
     atMost,
   };
   // Under a limit, a recorded zero is a day kept.
   const createdAt = [...values.keys()]
     .filter((day) => amounts.has(day) || (atMost && values.get(day) === 0))
     .reduce(earlier, today);
-  const timing = { createdAt, schedule: { ...DAILY, goal }, ...(days > 1 && { weekStart }) };
-  const marks = measuredMarks(goal, values);
-  if (!hasTarget)
-    return {
-      timing,
-      marks,
-      amounts,
-      difference: 'The file has no target for it, so it gets one that all of its amounts meet.',
-    };
-  if (days <= 7) {
-    const difference = atMost ? 'A day without an amount counts as within the limit.' : undefined;
-    return { timing, marks, amounts, difference };
-  }
-  const weekly = roundAmount(Number(((goal.amount * 7) / days).toPrecision(2)));
-  const byMonth = [...monthlyMarks(goal, amounts, today)].filter(([day]) => day >= createdAt);
+  const timing = {
+    createdAt,
+    schedule: { ...DAILY, goal },
+    ...(goal.per === 'week' && { weekStart }),
+  };
+  const differences = [
+    !hasTarget && 'The file has no target for it, so it gets one that all of its amounts meet.',
+    !per && `Its target for ${days} days becomes a week’s share of it.`,
+    atMost && 'A day without an amount counts as within the limit.',
+  ];
   return {
-    timing: {
-      ...timing,
-      schedule: { ...DAILY, goal: { ...goal, amount: weekly } },
-      pastSchedules: [{ schedule: DAILY, endedAt: atClock(today, START_OF_DAY) }],
-    },
-    marks: new Map([...marks].filter(([, mark]) => mark === 'skipped').concat(byMonth)),
+    timing,
+    marks: measuredMarks(goal, values),
     amounts,
-    difference: 'Daykeep has no monthly target, so from today it has a week’s share of it.',
+    difference: differences.find(Boolean) || undefined,
   };
 }
 
@@ -104,12 +101,13 @@ export function convertHabit(
   const daily = { createdAt, schedule: DAILY };
 
   if (times >= days || times < 1) return { timing: daily, marks };
-  if (days === 7) {
-    const schedule = { ...DAILY, timesPerWeek: times };
-    return {
-      timing: { createdAt, schedule, weekStart },
-      marks: fitToWeeks(marks, times, weekStart),
-    };
+  const period = PERIOD_OF_DAYS[days];
+  if (period) {
+    const timing =
+      period === 'week'
+        ? { createdAt, schedule: { ...DAILY, timesPerWeek: times }, weekStart }
+        : { createdAt, schedule: { ...DAILY, timesPerMonth: times } };
+    return { timing, marks: fitToCalendar(marks, times, period, weekStart) };
   }
   if (times === 1 && days <= MAX_INTERVAL) {
     // Loop counts the interval afresh from each check, so a fixed rhythm fits only after the last.

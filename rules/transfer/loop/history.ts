@@ -1,7 +1,8 @@
 import { groupBy } from '@/rules/groupBy';
-import { earnsTick, roundAmount } from '@/rules/habits/kinds';
+import { earnsTick, type TargetPeriod } from '@/rules/habits/kinds';
+import { type Days, periodAt } from '@/rules/habits/periods';
 import { type Goal, MAX_HABIT_AMOUNT } from '@/rules/habits/schema';
-import { type Day, eachDay, endOfMonth, startOfMonth, startOfWeek } from '@/rules/time/days';
+import { type Day, toDayNumber } from '@/rules/time/days';
 import { type LoopHabit, readLoopNumber } from './files';
 
 /** A `free` day is one on which the habit's frequency asked for nothing. */
@@ -56,38 +57,24 @@ export function measuredMarks(goal: Goal, values: Map<Day, number>): Marks {
   return marks;
 }
 
-/** In a month that met a monthly target, or still can, days with an amount are done and the rest free. */
-export function monthlyMarks(
-  { amount, atMost }: Goal,
-  amounts: Map<Day, number>,
-  today: Day,
-): Marks {
-  const marks: Marks = new Map();
-  const months = groupBy([...amounts.keys()], startOfMonth);
-  for (const first of new Set([...months.keys(), startOfMonth(today)])) {
-    const total = roundAmount(
-      (months.get(first) ?? []).reduce((sum, day) => sum + amounts.get(day)!, 0),
-    );
-    if (atMost ? total > amount : total < amount && endOfMonth(first) < today) continue;
-    for (const day of eachDay(first, endOfMonth(first))) {
-      if (amounts.has(day)) marks.set(day, 'done');
-      else if (day < today) marks.set(day, 'free');
-    }
-  }
-  return marks;
-}
-
 /**
- * Loop counts any seven days as a week. Where its streak ran through a calendar week that falls
- * short, just enough free days are skipped to keep the streak here too.
+ * Loop lets a week or a month begin on any day. Where its streak ran through one of the calendar
+ * that falls short, just enough free days are skipped to keep the streak here too.
  */
-export function fitToWeeks(marks: Marks, target: number, weekStart: number): Marks {
+export function fitToCalendar(
+  marks: Marks,
+  target: number,
+  period: TargetPeriod,
+  weekStart: number,
+): Marks {
   const fitted: Marks = new Map();
-  for (const week of groupBy(marks.keys(), (day) => startOfWeek(day, weekStart)).values()) {
-    const free = week.filter((day) => marks.get(day) === 'free').sort();
-    const shortfall = week.length === 7 ? Math.max(0, target - (7 - free.length)) : 0;
-    const spare = free.slice(shortfall);
-    for (const day of week) if (!spare.includes(day)) fitted.set(day, marks.get(day)!);
+  const around = (day: Day): Days => periodAt({ weekStart }, period, toDayNumber(day));
+  for (const days of groupBy(marks.keys(), (day) => around(day).first).values()) {
+    const { first, last } = around(days[0]!);
+    const free = days.filter((day) => marks.get(day) === 'free').sort();
+    const isWhole = days.length > last - first;
+    const spare = free.slice(isWhole ? Math.max(0, target - (days.length - free.length)) : 0);
+    for (const day of days) if (!spare.includes(day)) fitted.set(day, marks.get(day)!);
   }
   return fitted;
 }

@@ -5,13 +5,25 @@ import { toHabitDraft } from '@/rules/habits/draft';
 import { setHabitAmount, setHabitDay } from '@/rules/habits/recordDay';
 import { habitStatistics } from '@/rules/habits/statistics';
 import { currentStreak } from '@/rules/habits/streak';
+import { memoizeForGood } from '@/rules/memoize';
 import { repeating } from '@/rules/recurrence/schema';
-import { AVOIDED, counted, HABIT, habitHistory, timesAWeek } from '../../support/habitHistory';
+import {
+  AVOIDED,
+  counted,
+  HABIT,
+  habitHistory,
+  timesAMonth,
+  timesAWeek,
+} from '../../support/habitHistory';
 
 // Days here are counted from Monday 3 January 2022, and dates come from `Date` alone.
 const dateAt = (day) => new Date(Date.UTC(2022, 0, 3 + day));
 const textOf = (day) => dateAt(day).toISOString().slice(0, 10);
-const monthAt = (day) => dateAt(day).getUTCFullYear() * 12 + dateAt(day).getUTCMonth();
+const monthAt = memoizeForGood(
+  (day) => dateAt(day).getUTCFullYear() * 12 + dateAt(day).getUTCMonth(),
+);
+const monthLength = (date) =>
+  new Date(Date.UTC(date.getUTCFullYear(), date.getUTCMonth() + 1, 0)).getUTCDate();
 
 function falls({ kind, interval, weekdays, monthDay, until }, anchor, day) {
   if (until && textOf(day) > until) return false;
@@ -30,7 +42,7 @@ function falls({ kind, interval, weekdays, monthDay, until }, anchor, day) {
 function recordedUnder({ goal, avoid }, { mark, luck }) {
   if (mark === 'skipped' || !(goal || avoid)) return { mark, tenths: 0 };
   if (avoid) return { mark: mark === 'done' ? 'open' : 'slipped', tenths: 0 };
-  const share = Math.round((goal.amount * 10) / (goal.per === 'week' ? 5 : 1));
+  const share = Math.round((goal.amount * 10) / { day: 1, week: 5, month: 22 }[goal.per]);
   const much = (mark === 'done') !== goal.atMost;
   return { mark: 'open', tenths: much ? share + luck : Math.floor((share * luck) / 3) };
 }
@@ -83,59 +95,64 @@ function countNaively({ diary, everyDay }, created, today, weekStart) {
     scheduled: 0,
   }));
   let [streak, best, done, due, missed] = [0, 0, 0, 0, 0];
-  const weeksMet = new Set();
+  const periodsMet = new Set();
   const sum = (entries) => entries.reduce((total, { tenths }) => total + tenths, 0);
   for (const { day, mark, tenths, rule } of diary) {
     if (!falls(rule.schedule, rule.anchor, day)) continue;
-    const { goal, avoid, timesPerWeek } = rule.schedule;
-    const weekly = timesPerWeek || goal?.per === 'week';
+    const { goal, avoid, timesPerWeek, timesPerMonth } = rule.schedule;
+    const monthly = timesPerMonth || goal?.per === 'month';
+    const anyDays = monthly || timesPerWeek || goal?.per === 'week';
+    const periodOf = monthly ? monthAt : weekOf;
+    const times = timesPerWeek ?? timesPerMonth;
     const target = Math.round(goal?.amount * 10);
-    const week = weekly ? everyDay.filter((other) => weekOf(other.day) === weekOf(day)) : [];
-    const soFar = week.filter((other) => other.day <= day);
+    const period = anyDays ? everyDay.filter((other) => periodOf(other.day) === periodOf(day)) : [];
+    const soFar = period.filter((other) => other.day <= day);
     const passive = avoid || goal?.atMost;
     const broken =
-      mark === 'slipped' || (goal?.atMost && tenths > 0 && (weekly ? sum(soFar) : tenths) > target);
+      mark === 'slipped' ||
+      (goal?.atMost && tenths > 0 && (anyDays ? sum(soFar) : tenths) > target);
     const good = passive
       ? !broken && mark !== 'skipped' && (day !== created || tenths > 0)
-      : mark === 'done' || tenths >= (weekly ? 1 : target);
+      : mark === 'done' || tenths >= (anyDays ? 1 : target);
     const bad = passive ? broken : !good && mark === 'open' && day !== created && day < today;
     const weekday = weekdays.find((other) => other.weekday === dateAt(day).getUTCDay());
     if (good || bad) weekday.scheduled++;
     if (good) weekday.done++;
-    if (!weekly || passive) {
+    if (!anyDays || passive) {
       if (good || bad || (day === today && mark === 'open')) due++;
-      if (good) [done, streak] = [done + 1, streak + (weekly ? 0 : 1)];
+      if (good) [done, streak] = [done + 1, streak + (anyDays ? 0 : 1)];
       if (bad) [missed, streak] = [missed + 1, 0];
     }
-    // A week is summed up on the last of a run of days under one rule.
+    // A period is summed up on the last of a run of days under one rule.
     const goesOn = diary.some((next) => next.day === day + 1 && next.rule === rule);
-    if (weekly && !(goesOn && weekOf(day + 1) === weekOf(day))) {
+    if (anyDays && !(goesOn && periodOf(day + 1) === periodOf(day))) {
       const run = soFar.slice(
         soFar.findLastIndex((other) => other.rule !== rule || !diary.includes(other)) + 1,
       );
       const ticks = (entries) => entries.filter((other) => other.mark === 'done').length;
-      const skips = week.filter((other) => other.mark === 'skipped').length;
-      const whole = run.length === 7 && day < today;
+      const skips = period.filter((other) => other.mark === 'skipped').length;
+      const length = monthly ? monthLength(dateAt(day)) : 7;
+      const whole = run.length === length && day < today;
       const [has, needs] = goal
-        ? [sum(soFar), passive ? target : Math.floor((target * (7 - skips)) / 7)]
-        : [ticks(soFar), timesPerWeek - skips];
+        ? [sum(soFar), passive ? target : Math.floor((target * (length - skips)) / length)]
+        : [ticks(soFar), Math.min(times, length) - skips];
       const met = passive
         ? whole &&
           has <= needs &&
           skips +
-            (week.some((other) => other.day === created && other.mark === 'open' && !other.tenths)
+            (period.some((other) => other.day === created && other.mark === 'open' && !other.tenths)
               ? 1
               : 0) <
-            7
+            length
         : has > 0 && has >= needs;
       if (!passive) {
         const short = whole && has < needs ? (goal ? 1 : needs - has) : 0;
-        const kept = goal ? Number(met) : Math.min(timesPerWeek, ticks(run));
+        const kept = goal ? Number(met) : Math.min(times, ticks(run));
         [done, due, missed] = [done + kept, due + kept + short, missed + short];
         if (short) streak = 0;
       }
-      if (met && !weeksMet.has(weekOf(day))) streak += 7;
-      if (met) weeksMet.add(weekOf(day));
+      if (met && !periodsMet.has(periodOf(day))) streak += length;
+      if (met) periodsMet.add(periodOf(day));
     }
     best = Math.max(best, streak);
   }
@@ -171,12 +188,15 @@ const TICKED = {
   monthly: ruleOf('monthly', { interval: between(1, 3), monthDay: between(1, 31) }),
   'every N days': ruleOf('everyNDays', { interval: between(2, 9) }),
   'N times a week': between(1, 6).map(timesAWeek),
+  'N times a month': between(1, 30).map(timesAMonth),
 };
 const COUNTED = {
   'at least, a day': goals('day', false),
   'at least, a week': goals('week', false),
   'at most, a day': goals('day', true),
   'at most, a week': goals('week', true),
+  'at least, a month': goals('month', false),
+  'at most, a month': goals('month', true),
 };
 const AVOIDING = {
   avoided: fc.constant(AVOIDED),

@@ -5,7 +5,7 @@ import { habitSource } from '@/rules/habits/source';
 import { deleteRecords } from '@/rules/records/references';
 import { repeating } from '@/rules/recurrence/schema';
 import { aHabit, at, contextAt, recordsWith } from '../../support/builders';
-import { habitHistory, MON_WED_FRI, timesAWeek } from '../../support/habitHistory';
+import { habitHistory, MON_WED_FRI, timesAMonth, timesAWeek } from '../../support/habitHistory';
 
 const datesShown = (records) =>
   [...agendaBetween(records, '2027-01-04', '2027-01-11', at()).keys()].map((day) => +day.slice(8));
@@ -30,6 +30,15 @@ test('a weekly target is on the agenda until its week is met', () => {
   const twice = (done) => habitHistory({ schedule: timesAWeek(2), done });
   expect(datesShown(twice(['2027-01-05']))).toEqual([5, 8, 9, 10, 11]);
   expect(datesShown(twice(['2027-01-05', '2027-01-08']))).toEqual([5, 8, 11]);
+});
+
+test('a monthly target is on the agenda, and alerts, until its month is met', () => {
+  const twice = (done) => habitHistory({ schedule: timesAMonth(2), reminderTime: '23:00', done });
+  const nextAlert = (records) =>
+    habitSource.alertTimes(records, at(), 1, '2027-12-31')[0][0].occurrence.slot;
+  const [open, met] = [twice(['2027-01-02']), twice(['2027-01-02', '2027-01-05'])];
+  expect([datesShown(open), nextAlert(open)]).toEqual([[8, 9, 10, 11], '2027-01-08']);
+  expect([datesShown(met), nextAlert(met)]).toEqual([[5], '2027-02-01']);
 });
 
 test('a full limit of alerts is still to come, whatever has passed or is skipped', () => {

@@ -1,13 +1,20 @@
 import { archiveHabit, editHabit, unarchiveHabit } from '@/rules/habits/changes';
 import { dayStates } from '@/rules/habits/dayStates';
 import { toHabitDraft } from '@/rules/habits/draft';
-import { yearHistory, yearsOf } from '@/rules/habits/overview';
+import { habitSummary, yearHistory, yearsOf } from '@/rules/habits/overview';
 import { setHabitDay } from '@/rules/habits/recordDay';
 import { habitStatistics } from '@/rules/habits/statistics';
 import { currentStreak } from '@/rules/habits/streak';
+import { describeSummary } from '@/rules/habits/wording';
 import { repeating } from '@/rules/recurrence/schema';
 import { addDays, eachDay, weekdayOf } from '@/rules/time/days';
-import { HABIT, habitHistory, MON_WED_FRI, timesAWeek } from '../../support/habitHistory';
+import {
+  HABIT,
+  habitHistory,
+  MON_WED_FRI,
+  timesAMonth,
+  timesAWeek,
+} from '../../support/habitHistory';
 
 /** A Friday. */
 const TODAY = '2027-01-08';
@@ -97,6 +104,17 @@ describe('fixed days', () => {
     expect(new Set(heatmap(records))).toEqual(new Set(['unscheduled']));
     expect(yearsOf(records, habitOf(records), TODAY)).toEqual([2027]);
   });
+});
+
+test.each([
+  ['2027-02-09', '0 of 1 this month'],
+  ['2027-03-09', '0 of 1 this month · 1 month met'],
+  ['2027-04-10', '1 of 1 this month · 3 months in a row'],
+  ['2037-04-10', '1 of 1 this month · 123 months in a row'],
+])('on %s, a habit done once a month since February 2027 reads "%s"', (today, text) => {
+  const done = eachDay('2027-02-01', today).filter((day) => day.endsWith('-10'));
+  const records = habitHistory({ createdAt: '2027-02-01', schedule: timesAMonth(1), done });
+  expect(describeSummary(habitSummary(records, records.habits.get(HABIT), today), '.')).toBe(text);
 });
 
 describe('times a week', () => {

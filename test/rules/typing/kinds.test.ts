@@ -137,6 +137,8 @@ const KINDS = {
     'class every wed until 3 March': 'task | class | 13 Jan | Weekly on Wed, until 3 Mar 2027',
     'class every wed 6 times': 'task | class | 13 Jan | Weekly on Wed, 6 times',
     'swim 3 times a week': 'habit | swim | 8 Jan | 3 a week',
+    'hike twice a month': 'habit | hike | 8 Jan | 2 a month',
+    'gym 10x/month': 'habit | gym | 8 Jan | 10 a month',
     'read for 20 min every day': 'habit | read for 20 min | 8 Jan | Daily',
   },
   titles: {

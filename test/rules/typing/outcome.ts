@@ -1,3 +1,4 @@
+import { periodOf, timesOf } from '@/rules/habits/kinds';
 import { readAmount } from '@/rules/money/amount';
 import { blankEntry, withLine } from '@/rules/quickEntry/entry';
 import { describeRecurrence } from '@/rules/recurrence/describe';
@@ -33,7 +34,9 @@ function describeKind({ kind, target, unit, per, atMost }) {
 function describeFields({ type, title, day, times, end, recurrence, repeatAfter, undated, kind }) {
   const until =
     end && `-${end.startsWith(day) ? '' : `${date(end)} `}${times[0] ? end.slice(11) : ''}`;
-  const often = recurrence?.timesPerWeek && `${recurrence.timesPerWeek} a week`;
+  const often = timesOf(recurrence)
+    ? `${timesOf(recurrence)} a ${periodOf(recurrence)}`
+    : undefined;
   return [
     type,
     title,

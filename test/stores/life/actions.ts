@@ -42,8 +42,9 @@ export function fallsOn(rule, start, day) {
 
 export function repeatText(rule) {
   if (!rule) return 'once';
-  const { kind, weekdays, interval, count, until, timesPerWeek } = rule;
+  const { kind, weekdays, interval, count, until, timesPerWeek, timesPerMonth } = rule;
   if (timesPerWeek) return `${timesPerWeek} times a week`;
+  if (timesPerMonth) return `${timesPerMonth} times a month`;
   const days = {
     daily: 'day',
     everyNDays: `${interval} days`,

@@ -43,7 +43,13 @@ export function look({ records, now, seen }) {
 
 const anySchedule = fc.oneof(
   { weight: 4, arbitrary: anyRepeat('everyThird', 'everyThird', 'daily', 'someDays') },
-  { weight: 1, arbitrary: fc.constant(() => SIMPLE_SCHEDULES.timesPerWeek) },
+  {
+    weight: 1,
+    arbitrary: fc.constantFrom(
+      () => SIMPLE_SCHEDULES.timesPerWeek,
+      () => SIMPLE_SCHEDULES.timesPerMonth,
+    ),
+  },
 );
 
 export const actions = {
@@ -78,9 +84,9 @@ export const actions = {
     choices: { days: between(5, 30) },
     plan({ id, name, rows, draft }, { days }, { view: { now } }) {
       const until = addDays(now.today, days);
-      const { timesPerWeek, count, until: oldEnd } = draft.schedule;
+      const { timesPerWeek, timesPerMonth, count, until: oldEnd } = draft.schedule;
       const shared = (all) => all.filter(({ at }) => at < until && at < (oldEnd ?? until));
-      if (timesPerWeek || count) return undefined;
+      if (timesPerWeek || timesPerMonth || count) return undefined;
       return {
         says: `end ${name} on ${until}`,
         run: () => saveHabit({ ...draft, schedule: { ...draft.schedule, until } }, id),
