@@ -17,7 +17,7 @@ import { deleteRecord } from './deleted';
 import { notifyError } from './errors/report';
 import { outgoingPath } from './files/wholeFiles';
 import { ports } from './ports';
-import { changeSettings, commit, currentRecords, readRecords } from './records';
+import { commit, currentRecords, readRecords } from './records';
 import { showVitals, useChosenVitals } from './viewState/health';
 import { yieldToUi } from './yieldToUi';
 
@@ -70,8 +70,11 @@ export function deleteLabSummary(id: string): Promise<boolean> {
 }
 
 export function rememberReport(report: ReportOptions): void {
-  if (!isSameData(report, currentRecords().settings.report ?? FIRST_OPTIONS))
-    void changeSettings({ report });
+  void commit((records) =>
+    isSameData(report, records.settings.report ?? FIRST_OPTIONS)
+      ? records
+      : withSettings(records, { report }),
+  );
 }
 
 async function prepareReport(

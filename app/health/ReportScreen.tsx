@@ -53,7 +53,10 @@ export function ReportScreen({ navigation }: RouteProps<'HealthReport'>): ReactN
   const { largeText } = useTheme();
   const records = useAllRecords();
   const { local, calendarDay: today } = useNow();
-  const [options, setOptions] = useState(records.settings.report ?? FIRST_OPTIONS);
+  // Laid over what is stored, since the last visit's choices may still be on their way to storage.
+  const [edits, setEdits] = useState<Partial<ReportOptions>>({});
+  const stored = records.settings.report ?? FIRST_OPTIONS;
+  const options = useMemo(() => ({ ...stored, ...edits }), [stored, edits]);
   // Never remembered, or the next report would quietly stop short of today.
   const [lastDay, setLastDay] = useState<Day>();
   const [busy, whileBusy] = useBusy();
@@ -75,7 +78,7 @@ export function ReportScreen({ navigation }: RouteProps<'HealthReport'>): ReactN
   );
 
   function change(changes: Partial<ReportOptions>): void {
-    setOptions({ ...options, ...changes });
+    setEdits({ ...edits, ...changes });
     rememberReport({ ...options, ...changes });
   }
 
@@ -141,7 +144,7 @@ export function ReportScreen({ navigation }: RouteProps<'HealthReport'>): ReactN
           placeholder="Optional"
           autoCapitalize="words"
           value={choice.name}
-          onChange={(name) => setOptions({ ...options, name })}
+          onChange={(name) => setEdits({ ...edits, name })}
         />
         <SelectField
           label="Period"
