@@ -1,6 +1,6 @@
 import type { VitalType } from '@/rules/health/units';
 
-type MoneyTopic = 'expenses' | 'moneyIn' | 'logged' | 'currency' | 'numbers';
+type MoneyTopic = 'expenses' | 'moneyIn' | 'fees' | 'logged' | 'currency' | 'numbers';
 export type Topic = MoneyTopic | VitalType | 'values' | 'person' | 'dates' | 'times';
 
 /** Something about a file that can be read in more than one way. */

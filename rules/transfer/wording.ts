@@ -8,6 +8,7 @@ export const TOPIC_NAMES: Record<Topic, string> = {
   values: 'Values',
   expenses: 'Expenses',
   moneyIn: 'Money in',
+  fees: 'Fees',
   logged: 'Paid bills and paydays',
   person: 'Person',
   times: 'Times',

@@ -59,8 +59,8 @@ test('unknown columns are chosen by hand, and an ambiguous date is asked about',
 });
 
 test('a card statement is asked about, and its preview can be checked', async ({ app, page }) => {
-  const card = `Date,Payee,Amount,Fee
-2026-12-28,Ve\xE8e\xF8e,412.30,2.00
+  const card = `Date,Payee,Amount,Fee,Card
+2026-12-28,Ve\xE8e\xF8e,412.30,2.00,Visa
 2027-01-02,Books,15.49,
 2027-01-03,Direct debit,-1250.00,
 2027-01-05,Books,-15.49,`;
@@ -74,10 +74,11 @@ test('a card statement is asked about, and its preview can be checked', async ({
   await expect(app.text(/^\$427\.79 spent/)).toBeVisible();
   await app.tap(/^The positive amounts/);
   await app.tap(/^Repayments or transfers/);
-  for (const tile of ['Money out: $427.79', 'Money in: $15.49', 'Column not used: 1'])
+  await app.tap('Fees were charged on top');
+  for (const tile of ['Money out: $429.79', 'Money in: $15.49', 'Column not used: 1'])
     await expect(app.control('group', tile)).toBeVisible();
   await expect(app.text('28 December 2026 to 5 January 2027')).toBeVisible();
-  await expect(app.text('Fee')).toBeVisible();
+  await expect(app.text('Its fee of “2.00” is added.')).toBeVisible();
   await app.tap('Import');
   await expect(app.text('2 expenses and 1 refund')).toBeVisible();
 });

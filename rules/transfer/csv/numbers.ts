@@ -42,7 +42,9 @@ export function readSmallNumber({ negative, digits }: WrittenNumber): number | n
   return readNumber(negative ? `-${digits}` : digits, digits.includes(',') ? ',' : '.');
 }
 
-type AmountReader = (number?: WrittenNumber) => { amountMinor: number; rounded: boolean } | null;
+export type AmountReader = (
+  number?: WrittenNumber,
+) => { amountMinor: number; rounded: boolean } | null;
 
 /** Money seldom has three decimals, so 1.234 is 1234 beside 9,50, and otherwise is asked about. */
 export function* settleAmounts<Item>(

@@ -33,7 +33,7 @@ function evidentSign(minus: Payment[] = [], plus: Payment[] = []): string | unde
 
 /** Rows are told apart by their sign or else by their type, and one such group is the spending. */
 function settleExpenses(payments: Payment[], hasMinus: boolean, interview: Interview): string {
-  const signed = hasMinus || payments.every(({ sign }) => sign);
+  const signed = hasMinus || payments.every(({ sign, kind }) => sign || kind === 'zero');
   for (const payment of payments) if (!signed && payment.sign === '+') payment.kind ??= 'in';
   const open = payments.filter(({ kind = 'expense' }) => kind === 'expense');
   const groups = groupBy(open, ({ sign, kind, ifIn, unknownType = ifIn ? 'incoming' : 'plain' }) =>

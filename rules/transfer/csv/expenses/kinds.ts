@@ -5,10 +5,11 @@ import type { SheetReader } from '@/rules/transfer/csv/reader';
 import { headerWords } from '@/rules/transfer/csv/roles';
 
 /** Money `out` or `in` may still be a transfer. */
-type Kind = TransactionKind | 'void' | 'transfer' | 'takenBack' | 'other' | 'out' | 'in';
+type Kind = TransactionKind | 'void' | 'zero' | 'transfer' | 'takenBack' | 'other' | 'out' | 'in';
 
 export const WHY_LEFT_OUT: Partial<Record<Kind, string>> = {
   void: 'This payment did not go through.',
+  zero: 'The amount is 0.',
   transfer: 'A transfer or a repayment, which is neither spending nor income.',
   takenBack: 'Marked as money in, but its amount is negative.',
   other: 'Not marked as an expense.',

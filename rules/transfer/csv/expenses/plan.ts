@@ -12,10 +12,11 @@ import { quote } from '@/rules/transfer/wording';
 import { createCategoryFinder } from './categories';
 import { inChosenCurrency } from './currencies';
 import { settleKinds } from './direction';
+import { settleFees } from './fees';
 import { WHY_LEFT_OUT } from './kinds';
 import { type Payment, readPayments } from './payments';
 
-type Paid = Pick<Expense, 'date' | 'amountMinor' | 'note'>;
+type Paid = Pick<Expense, 'date' | 'amountMinor'>;
 
 const SAME_AS_LOGGED: Question = {
   topic: 'logged',
@@ -38,8 +39,13 @@ export function* planExpenses(
 ): Steps<ImportPlan> {
   const { expenses, refunds, incomes } = records;
   const symbol = records.settings.currencySymbol;
-  const { payments, hasMinus } = yield* within(0, 0.55, readPayments(reader, symbol, now.zone));
-  yield* within(0.55, 0.6, settleKinds(payments, hasMinus, reader.interview));
+  const { payments, hasMinus, readAmount } = yield* within(
+    0,
+    0.5,
+    readPayments(reader, symbol, now.zone),
+  );
+  yield* within(0.5, 0.55, settleKinds(payments, hasMinus, reader.interview));
+  yield* within(0.55, 0.6, settleFees(payments, reader, readAmount));
   const counted = reader.keep(payments, ({ kind }) => kind && WHY_LEFT_OUT[kind]);
   const indexing = recogniserOf([...expenses.all(), ...refunds.all(), ...incomes.all()], (row) =>
     'billId' in row
@@ -51,12 +57,14 @@ export function* planExpenses(
   const here = new Set<string>();
   const fresh: [id: string, Payment][] = [];
   function sort(payment: Payment): void {
-    const { line, kind = 'expense' } = payment;
+    const { line, kind = 'expense', date, statedMinor } = payment;
+    // A row is the same one, whether or not its fee was counted when it came in.
+    const stated = { date, amountMinor: statedMinor };
     const note = reader.words(line, 'note');
     const { id, known } = recognise(
       kind === 'expense'
-        ? spentContent(payment, note || reader.words(line, 'category'))
-        : receivedContent(payment, note),
+        ? spentContent(stated, note || reader.words(line, 'category'))
+        : receivedContent(stated, note),
     );
     if (known) here.add(id);
     else fresh.push([id, payment]);
@@ -68,12 +76,16 @@ export function* planExpenses(
   const [bills, paydays] = [
     expenses.filter(({ id, billId }) => !!billId && !here.has(id)),
     incomes.filter(({ id, regularIncomeId }) => !!regularIncomeId && !here.has(id)),
-  ].map((logged) => groupBy<Paid, string>(logged, dayAndAmount));
+  ].map((logged) => groupBy<Expense | Income, string>(logged, dayAndAmount));
   const { categories, idFor } = createCategoryFinder(records, reader);
   const rows = { expenses: [] as Expense[], refunds: [] as Refund[], incomes: [] as Income[] };
   function add([id, payment]: [string, Payment]): void {
-    const { line, kind = 'expense', date, amountMinor, note, foreign } = payment;
-    const twin = (kind === 'expense' ? bills : paydays)!.get(dayAndAmount(payment))?.pop();
+    const { line, kind = 'expense', date, amountMinor, statedMinor, note, foreign } = payment;
+    const twinOf = (amount: number): Expense | Income | undefined =>
+      (kind === 'expense' ? bills : paydays)!
+        .get(dayAndAmount({ date, amountMinor: amount }))
+        ?.pop();
+    const twin = twinOf(amountMinor) ?? twinOf(statedMinor);
     if (twin && reader.interview.settle(SAME_AS_LOGGED, 'same') === 'same') {
       const logged = `${quote(twin.note || 'Income')} is already logged with this day and amount.`;
       return reader.leaveOut(line, `${logged} To add this too, open Columns.`);

@@ -7,10 +7,12 @@ const OUT =
   'debits?|debito|debet|withdrawals?|outflow|out|spent|spending|expenses?|soll|ausgaben?|belastung(en|sbetrag)?|lastschrift|cargos?|gastos?|depenses?|uscite|addebit[io]|支出';
 const IN =
   'credits?|credito|deposits?|inflow|(money|paid) in|^in$|received|income|haben|einnahmen?|gutschrift(en|sbetrag)?|abonos?|ingresos?|recettes?|entrate|accredit[io]|收入|収入';
+const FEE =
+  'fees?|commission[ei]?|gebue?hr(en)?|frais|comision(es)?|comissao|prowizja|комиссия|手续费';
 const NOT_PAID =
   'balance|saldo|solde|original|foreign|fremdwahrung|local|split|tax|vat|budget|limit|card|date|id|no|number';
 const PAYEE =
-  /^(title|titel|name|naam( tegenpartij)?|desc|items?|what|shop|store|text|tekst|(merchant|payee|vendor|recipient|counter ?party)( name)?|partner name|handler|handelaar|commercant|commerciante|交易对方|商户名称|商品|摘要|内容)$|^(texte|testo|opis|tytul(em)?|historico)\b|(buchungs|umsatz)text|odbiorca|descri[pcz]|details|narrati|particulars|beschreibung|verwendungszweck|empfanger|begue?nstigter|libelle|concepto|omschrijving|causale|описание/;
+  /^(title|titel|name|naam( tegenpartij)?|desc|items?|what|shop|store|text|tekst|(merchant|payee|vendor|recipient|counter ?party)( name)?|(partner|target) name|handler|handelaar|commercant|commerciante|交易对方|商户名称|商品|摘要|内容)$|^(texte|testo|opis|tytul(em)?|historico)\b|(buchungs|umsatz)text|odbiorca|descri[pcz]|details|narrati|particulars|beschreibung|verwendungszweck|empfanger|begue?nstigter|libelle|concepto|omschrijving|causale|описание/;
 
 function naming(words: string, without: string): RegExp {
   return new RegExp(`^(?!.*\\b(${without})\\b)(.* )?(${words})( |$)`);
@@ -33,10 +35,17 @@ export const EXPENSE_ROLES = {
     headers: [
       /^(converted|billing|billed|home) amount/,
       new RegExp(`^(${AMOUNT})( [a-z]{3})?$`),
-      naming(AMOUNT, NOT_PAID),
-      naming('total|sum|summe|gross', NOT_PAID),
+      naming(AMOUNT, `${FEE}|${NOT_PAID}`),
+      naming('total|sum|summe|gross|brutto', `${FEE}|${NOT_PAID}`),
       naming(`costs?|price|paid|value|kosten|preis|prix|precio|${OUT}`, NOT_PAID),
+      // In a list of fees, they are the amounts.
+      naming(`${AMOUNT}|total`, NOT_PAID),
     ],
+    fits: isNumeric,
+  },
+  fee: {
+    name: 'Fee',
+    headers: [naming(FEE, 'after|before|incl|including|excl|excluding|rate|id')],
     fits: isNumeric,
   },
   category: {
@@ -53,7 +62,7 @@ export const EXPENSE_ROLES = {
     name: 'Currency',
     headers: [
       /^(currency|ccy|wa(e)?hrung|devise|monnaie|munt|moneda|moeda|divisa|valuta|waluta|валюта|币种)( code)?$/,
-      naming('currency|.+币种', NOT_PAID),
+      naming('currency|.+币种', `${FEE}|${NOT_PAID}`),
     ],
     fits: canBeCurrency,
   },
