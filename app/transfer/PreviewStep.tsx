@@ -21,8 +21,12 @@ interface PreviewStepProps {
   plan: ImportPlan;
   onConfirm(): void;
   onColumns?(): void;
+  /** Given while the plan leaves out something that the user has deleted. */
+  onBringBack?(): void;
   onCancel(): void;
 }
+
+const ONLY_DELETED = 'This file has nothing new, and what you deleted stays deleted.';
 
 function whyNothing({ alreadyHere }: ImportPlan): string {
   return alreadyHere > 0
@@ -35,6 +39,7 @@ export function PreviewStep({
   plan,
   onConfirm,
   onColumns,
+  onBringBack,
   onCancel,
 }: PreviewStepProps): ReactNode {
   const format = useFormat();
@@ -75,7 +80,8 @@ export function PreviewStep({
           />
         )}
       </StatTiles>
-      {!addsAny && <Hint>{whyNothing(plan)}</Hint>}
+      {!addsAny && <Hint>{onBringBack ? ONLY_DELETED : whyNothing(plan)}</Hint>}
+      {onBringBack && <Button label="Include what you deleted" small onPress={onBringBack} />}
     </View>
   );
   return (

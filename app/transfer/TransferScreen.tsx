@@ -1,6 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { ProgressScreen } from '@/app/jobs/ProgressScreen';
 import { useJob } from '@/app/jobs/useJob';
+import type { Answers } from '@/rules/transfer/questions';
 import type { Corrections } from '@/rules/transfer/review';
 import type { Pace } from '@/stores/pace';
 import { shareExport } from '@/stores/transfer/exporting';
@@ -67,6 +68,8 @@ export function TransferScreen(): ReactNode {
   const giveUp = (): void => setPending(undefined);
   const correct = (changes: Corrections): Promise<void> =>
     work(READING, (pace) => reviewImport(pending, { ...corrections, ...changes }, pace));
+  const reply = (answers: Answers): Promise<void> =>
+    correct({ answers: { ...corrections.answers, ...answers } });
   const onColumns = source.format === 'table' ? () => setEditingColumns(true) : undefined;
 
   if (review.next === 'columns' || editingColumns) {
@@ -92,18 +95,20 @@ export function TransferScreen(): ReactNode {
         question={review.question}
         onCancel={giveUp}
         onColumns={onColumns}
-        onAnswer={(answer) =>
-          correct({ answers: { ...corrections.answers, [review.question.topic]: answer } })
-        }
+        onAnswer={(answer) => reply({ [review.question.topic]: answer })}
       />
     );
   }
+  const skipsDeleted = review.settled.some(
+    ({ topic, answer }) => topic === 'deleted' && answer === 'out',
+  );
   return (
     <PreviewStep
       pending={pending}
       plan={review.plan}
       onCancel={giveUp}
       onColumns={onColumns}
+      onBringBack={skipsDeleted ? () => reply({ deleted: 'in' }) : undefined}
       onConfirm={() =>
         work('Importing', async (pace) =>
           (await confirmImport(pending, review.plan, pace)) ? undefined : pending,

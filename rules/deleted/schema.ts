@@ -27,4 +27,8 @@ export const deletionSchema = v.object({
   ),
 });
 
+/** A deleted row that came from a file. It outlasts Recently deleted, so that no import undoes it. */
+export const deletedImportSchema = v.object({ id: idField, importId: idField });
+
+export type DeletedImport = v.InferOutput<typeof deletedImportSchema>;
 export type Deletion = v.InferOutput<typeof deletionSchema>;

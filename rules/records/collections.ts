@@ -20,7 +20,12 @@ import {
   TARGET_KINDS,
 } from '@/rules/attachments/schema';
 import { type Bill, type BillPayment, billPaymentSchema, billSchema } from '@/rules/bills/schema';
-import { type Deletion, deletionSchema } from '@/rules/deleted/schema';
+import {
+  type DeletedImport,
+  deletedImportSchema,
+  type Deletion,
+  deletionSchema,
+} from '@/rules/deleted/schema';
 import { documentSchema, type StoredDocument } from '@/rules/documents/schema';
 import { type Habit, type HabitCheck, habitCheckSchema, habitSchema } from '@/rules/habits/schema';
 import { type LabSummary, labSummarySchema, type Vital, vitalSchema } from '@/rules/health/schema';
@@ -77,6 +82,7 @@ interface Rows {
   occurrenceMarks: OccurrenceMark;
   snoozes: Snooze;
   answeredAlerts: AnsweredAlert;
+  deletedImports: DeletedImport;
   deletions: Deletion;
 }
 
@@ -372,6 +378,15 @@ const DECLARED = {
   answeredAlerts: {
     label: 'Answered alerts',
     schema: answeredAlertSchema,
+    layout: inOnePart(idOf),
+    inBackups: 'optional',
+    affectsAlerts: false,
+    search: null,
+    references: [],
+  },
+  deletedImports: {
+    label: 'Deleted imports',
+    schema: deletedImportSchema,
     layout: inOnePart(idOf),
     inBackups: 'optional',
     affectsAlerts: false,

@@ -8,6 +8,7 @@ import { tickForReadings } from '@/rules/reminders/readings';
 import { eachChunk, eachInSteps, inFewChunks, mapInSteps, type Steps } from '@/rules/steps';
 import { type Day, monthOf } from '@/rules/time/days';
 import { heldVersions, replaceItems } from '@/rules/transfer/ics/replace';
+import { forgetDeleted } from './deletedImports';
 import type { ImportPlan } from './importPlan';
 
 type Rows = ImportPlan['rows'];
@@ -58,7 +59,7 @@ export function* addImported(
   yield* eachChunk(rows.habitChecks?.length ? next.habits.all() : [], 1, (habits) => {
     next = storePastMilestones(next, today, habits);
   });
-  return next;
+  return yield* forgetDeleted(next, rows);
 }
 
 /**
@@ -67,9 +68,10 @@ export function* addImported(
  */
 export function* removeImported(
   records: Records,
-  { categories = [], habitChecks = [], plannerItems, ...rows }: Rows,
+  imported: Rows,
   replaced: PlannerItem[] = [],
 ): Steps<Records> {
+  const { categories = [], habitChecks = [], plannerItems, ...rows } = imported;
   let rest = plannerItems
     ? yield* replaceItems(records, heldVersions(records, plannerItems), replaced)
     : records;
@@ -90,7 +92,7 @@ export function* removeImported(
     ),
   );
   const unused = categories.map(({ id }) => id).filter((id) => !used.has(id));
-  return deleteRecords(rest, 'categories', unused);
+  return yield* forgetDeleted(deleteRecords(rest, 'categories', unused), imported);
 }
 
 /** False once the import has been undone, or the records have been erased or restored. */

@@ -1,7 +1,7 @@
 import type { VitalType } from '@/rules/health/units';
 
 type MoneyTopic = 'expenses' | 'moneyIn' | 'fees' | 'logged' | 'currency' | 'numbers';
-export type Topic = MoneyTopic | VitalType | 'values' | 'person' | 'dates' | 'times';
+export type Topic = MoneyTopic | VitalType | 'values' | 'person' | 'dates' | 'times' | 'deleted';
 
 /** Something about a file that can be read in more than one way. */
 export interface Question<Value extends string = string> {

@@ -33,7 +33,8 @@ export function* reviewSource(
 
   function importer(): Steps<ImportPlan> | undefined {
     const { now } = context;
-    if (source.format === 'calendar') return planCalendarImport(source.texts, records, context);
+    if (source.format === 'calendar')
+      return planCalendarImport(source.texts, records, context, interview);
     if (source.format === 'loop') return planLoopImport(source.habits, interview, records, now);
     const chosen = layout ?? guessLayout(source.sheet);
     if (layoutProblem(chosen)) return undefined;

@@ -15,6 +15,7 @@ export const TOPIC_NAMES: Record<Topic, string> = {
   currency: 'Currency',
   dates: 'Dates',
   numbers: 'Numbers',
+  deleted: 'Deleted here',
 };
 
 /** Never divides an emoji. */

@@ -1,9 +1,16 @@
 import { deleteScopes, openOccurrence } from '@/rules/planner/scope';
 import { holdsImported } from '@/rules/transfer/changes';
 import { setOccurrenceState } from '@/stores/agenda';
+import { deleteForGood, putBack } from '@/stores/deleted';
 import { deleteItem, editItem } from '@/stores/planner';
 import { currentRecords } from '@/stores/records';
-import { confirmImport, pickImport, undoImport, useImports } from '@/stores/transfer/importing';
+import {
+  confirmImport,
+  pickImport,
+  reviewImport,
+  undoImport,
+  useImports,
+} from '@/stores/transfer/importing';
 import { atOnce, offerFile } from '../support/backups';
 import { alarm, calendar, event, todo } from '../support/calendarFiles';
 import { reasons, shown } from '../support/calendarTransfer';
@@ -109,6 +116,71 @@ describe('a newer export, in which a repeat was split and an event moved,', () =
     const before = rows();
     expect(reasons((await bringIn(...OLDER)).leftOut)).toMatch(/newer version/);
     expect(rows()).toEqual(before);
+  });
+});
+
+describe('what was deleted here', () => {
+  const FILE = [
+    event('SUMMARY:Vet', 'DTSTART:20270110T100000'),
+    event('UID:choir', 'DTSTART:20270111T190000', 'RRULE:FREQ=WEEKLY;COUNT=3'),
+    event('UID:choir', 'RECURRENCE-ID:20270118T190000', 'DTSTART:20270119T190000'),
+    event(
+      'SUMMARY:Pay',
+      'DTSTART:20270129T090000',
+      'RRULE:FREQ=MONTHLY;BYDAY=MO,TU,WE,TH,FR;BYSETPOS=-1;COUNT=3',
+    ),
+  ];
+  async function remove(index, scope) {
+    const { id, slot } = open(index);
+    await deleteItem({ id, slot, scope });
+  }
+  let whole;
+  beforeEach(async () => {
+    await bringIn(...FILE);
+    whole = rows();
+    await phone.advanceTo('2027-01-08T14:00');
+  });
+
+  test.each([
+    ['a single event', 0, 'all'],
+    ['a repeat', 1, 'all'],
+    ['one date of a repeat', 1, 'one'],
+    ['a moved date', 2, 'one'],
+    ['one of a list of dates', 4, 'one'],
+    ['the rest of a list of dates', 5, 'following'],
+  ])('stays deleted for good, until the import is undone: %s', async (_, index, scope) => {
+    const first = useImports.getState().last;
+    await remove(index, scope);
+    const left = rows();
+    expect(left.length).toBeLessThan(whole.length);
+    await deleteForGood(currentRecords().deletions.all());
+    expect(reasons((await bringIn(...FILE)).leftOut)).toMatch(/you have (deleted|changed) it/);
+    expect(rows()).toEqual(left);
+    await undoImport(first);
+    await bringIn(...FILE);
+    expect(rows()).toEqual(whole);
+  });
+
+  test.each([
+    ['put back', () => putBack(currentRecords().deletions.all()[0])],
+    [
+      'asked for',
+      async () => {
+        offerFile(phone, calendar(...FILE), 'calendar.ics');
+        const pending = await reviewImport(
+          await pickImport(atOnce),
+          { answers: { deleted: 'in' } },
+          atOnce,
+        );
+        await confirmImport(pending, pending.review.plan, atOnce);
+      },
+    ],
+  ])('follows newer files again once it is %s', async (_, bringBack) => {
+    await remove(0, 'all');
+    await bringBack();
+    expect(rows()).toEqual(whole);
+    await bringIn(FILE[0].replace('T10', 'T11'));
+    expect(rows()[0]).toBe('01-10T11:00 Vet open');
   });
 });
 

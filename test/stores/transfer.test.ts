@@ -1,5 +1,7 @@
 import { setHabitDay } from '@/rules/habits/recordDay';
-import { saveExpense } from '@/stores/money';
+import { deleteHabit } from '@/stores/habits';
+import { deleteVital } from '@/stores/health';
+import { deleteExpense, saveExpense } from '@/stores/money';
 import { createPace } from '@/stores/pace';
 import { commit, currentRecords } from '@/stores/records';
 import { confirmImport, pickImport, undoImport } from '@/stores/transfer/importing';
@@ -32,6 +34,20 @@ test('nothing changes before the confirmation, and all of it survives a restart'
   await confirm(pending);
   await phone.launch();
   expect(currentRecords().expenses.size).toBe(2);
+});
+
+test.each([
+  ['expenses', BOOKS, deleteExpense],
+  ['vitals', 'Date,SYS,DIA\n2027-01-04 08:00,120,80', deleteVital],
+  ['habits', loop('2027-01-04,2'), deleteHabit],
+])('the same file does not bring deleted %s back', async (name, file, remove) => {
+  const phone = await launchPhone();
+  const { rows } = await confirm(await pick(phone, file));
+  await remove(rows[name][0].id);
+  await phone.launch();
+  const { plan } = (await pick(phone, file)).review;
+  expect(Object.values(plan.rows).flat()).toEqual([]);
+  expect(plan.leftOut).toMatchObject([{ reason: 'It came in before, and you have deleted it.' }]);
 });
 
 test('a cancelled import or a failed save adds nothing', async () => {

@@ -3,12 +3,13 @@ import { checkChange } from '@/rules/records/records';
 import { finish } from '@/rules/steps';
 import { exportPlanner, exportReminders } from '@/rules/transfer/ics/export';
 import { planCalendarImport } from '@/rules/transfer/ics/import';
+import { Interview } from '@/rules/transfer/questions';
 import { at, contextAt, NOW, recordsWith, ZONE } from './builders';
 import { calendar } from './calendarFiles';
 
 /** The plan for these files, with its rows as the records of a new install. */
 export function importFiles(texts, into = recordsWith(), context = contextAt()) {
-  const plan = finish(planCalendarImport(texts, into, context));
+  const plan = finish(planCalendarImport(texts, into, context, new Interview({})));
   const records = recordsWith(plan.rows);
   checkChange(recordsWith(), records);
   return { ...plan, records, items: plan.rows.plannerItems };

@@ -4,7 +4,9 @@ import type { PlannerItem } from '@/rules/planner/schema';
 import { type ChangeContext, checkAhead, type Records } from '@/rules/records/records';
 import { Refusal } from '@/rules/refusal';
 import { type Steps, within } from '@/rules/steps';
+import { DELETED_HERE, DeletedImports } from '@/rules/transfer/deletedImports';
 import type { ImportPlan } from '@/rules/transfer/importPlan';
+import type { Interview } from '@/rules/transfer/questions';
 import { countOf } from '@/rules/words';
 import { CalendarClocks } from './clocks';
 import { Changes, type Entry } from './entry';
@@ -110,6 +112,7 @@ function* planFamily(family: Family, job: Job): Steps<void> {
       yield;
     }
     const match = known.claim(items);
+    if (match === 'deleted') throw new Refusal(DELETED_HERE);
     if (match === 'edited')
       throw new Refusal('It came in before, and you have changed it here. Your version is kept.');
     if (match === 'outdated') throw new Refusal('A newer version of it came in before.');
@@ -151,6 +154,7 @@ export function* planCalendarImport(
   texts: string[],
   records: Records,
   context: ChangeContext,
+  interview: Interview,
 ): Steps<ImportPlan> {
   const plan: Job['plan'] = {
     rows: { plannerItems: [] },
@@ -158,7 +162,8 @@ export function* planCalendarImport(
     adjusted: [],
     leftOut: [],
   };
-  const job: Job = { plan, known: new KnownRecords(), context, movedToMorning: 0 };
+  const known = new KnownRecords(new DeletedImports(records, interview));
+  const job: Job = { plan, known, context, movedToMorning: 0 };
   yield* refuseTooMany(texts);
   const calendars = yield* within(0, PARSING, parseAll(texts, job));
   const groups = yield* groupEntries(calendars, job);

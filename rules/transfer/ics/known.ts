@@ -6,6 +6,7 @@ import { canonicalRule } from '@/rules/recurrence/compare';
 import type { Steps } from '@/rules/steps';
 import { dayOf } from '@/rules/time/localTime';
 import { toInstant } from '@/rules/time/zones';
+import type { DeletedImports } from '@/rules/transfer/deletedImports';
 
 /** The record that an exported event stands for. Its UID names it, so it never comes in twice. */
 export interface Owner {
@@ -39,6 +40,8 @@ export class KnownRecords {
   private readonly unclaimed = new Map<string, number>();
   private series = new Map<string, PlannerItem[]>();
 
+  constructor(private readonly deleted: DeletedImports) {}
+
   *learn(records: Records): Steps<void> {
     this.series = groupBy(records.plannerItems.all(), seriesIdOf);
     for (const { id } of records.reminders.all()) this.ids.reminder.add(id);
@@ -60,10 +63,12 @@ export class KnownRecords {
    * Whether the items of one event are here: by id or, as some sites make up new UIDs for each
    * download, by being alike in every way. An item here answers for only one in the file.
    */
-  claim(items: PlannerItem[]): 'new' | 'same' | 'updated' | 'outdated' | 'edited' {
-    if (this.unclaimed.size === 0) return 'new';
+  claim(items: PlannerItem[]): 'new' | 'same' | 'updated' | 'outdated' | 'edited' | 'deleted' {
+    const label = seriesIdOf(items[0]!);
+    const ifAbsent = (): 'deleted' | 'new' => (this.deleted.staysOut(label) ? 'deleted' : 'new');
+    if (this.unclaimed.size === 0) return ifAbsent();
     const likenesses = items.map(likenessOf);
-    const held = this.series.get(seriesIdOf(items[0]!)) ?? [];
+    const held = this.series.get(label) ?? [];
     const isEdited = held.some(({ createdAt, updatedAt }) => updatedAt !== createdAt);
     const hasLostDates = !isEdited && held.filter(({ doneAt }) => !doneAt).length > items.length;
     if (!hasLostDates && likenesses.every((likeness) => (this.unclaimed.get(likeness) ?? 0) > 0)) {
@@ -71,8 +76,8 @@ export class KnownRecords {
         this.unclaimed.set(likeness, this.unclaimed.get(likeness)! - 1);
       return 'same';
     }
-    if (held.length === 0) return 'new';
-    if (isEdited) return 'edited';
+    if (held.length === 0) return ifAbsent();
+    if (isEdited || this.deleted.has(label)) return 'edited';
     const { fileRevision = '' } = items[0]!;
     return held.some((item) => (item.fileRevision ?? '') > fileRevision) ? 'outdated' : 'updated';
   }

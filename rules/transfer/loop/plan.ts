@@ -16,6 +16,7 @@ import { addDays, type Day, earlier, later } from '@/rules/time/days';
 import type { Moment } from '@/rules/time/moment';
 import { settleDateOrder } from '@/rules/transfer/csv/dateOrder';
 import { dayFrom, splitDate } from '@/rules/transfer/csv/dates';
+import { DELETED_HERE, DeletedImports } from '@/rules/transfer/deletedImports';
 import type { ImportPlan } from '@/rules/transfer/importPlan';
 import type { Interview } from '@/rules/transfer/questions';
 import { recogniserOf } from '@/rules/transfer/recognise';
@@ -45,6 +46,7 @@ export function* planLoopImport(
     0,
     recogniserOf(records.habits.all(), ({ name }) => name),
   );
+  const deleted = new DeletedImports(records, interview);
   const entries = ([] as LoopEntry[]).concat(...loopHabits.map((habit) => habit.entries));
   const order = yield* within(
     0,
@@ -88,6 +90,7 @@ export function* planLoopImport(
     );
     const { id, known } = recognise(name);
     if (known) plan.alreadyHere++;
+    else if (deleted.staysOut(id)) return leaveOut(name, '', DELETED_HERE);
     else {
       const habit = {
         id,

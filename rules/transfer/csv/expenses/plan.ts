@@ -5,6 +5,7 @@ import type { Records } from '@/rules/records/records';
 import { eachInSteps, type Steps, within } from '@/rules/steps';
 import type { Moment } from '@/rules/time/moment';
 import type { SheetReader } from '@/rules/transfer/csv/reader';
+import { DELETED_HERE, DeletedImports } from '@/rules/transfer/deletedImports';
 import type { ImportPlan } from '@/rules/transfer/importPlan';
 import type { Question } from '@/rules/transfer/questions';
 import { recogniserOf } from '@/rules/transfer/recognise';
@@ -78,9 +79,11 @@ export function* planExpenses(
     incomes.filter(({ id, regularIncomeId }) => !!regularIncomeId && !here.has(id)),
   ].map((logged) => groupBy<Expense | Income, string>(logged, dayAndAmount));
   const { categories, idFor } = createCategoryFinder(records, reader);
+  const deleted = new DeletedImports(records, reader.interview);
   const rows = { expenses: [] as Expense[], refunds: [] as Refund[], incomes: [] as Income[] };
   function add([id, payment]: [string, Payment]): void {
     const { line, kind = 'expense', date, amountMinor, statedMinor, note, foreign } = payment;
+    if (deleted.staysOut(id)) return reader.leaveOut(line, DELETED_HERE);
     const twinOf = (amount: number): Expense | Income | undefined =>
       (kind === 'expense' ? bills : paydays)!
         .get(dayAndAmount({ date, amountMinor: amount }))

@@ -8,6 +8,7 @@ import type { Moment } from '@/rules/time/moment';
 import { type Dated, readClock, readOffset, timeIn } from '@/rules/transfer/csv/dates';
 import type { Line } from '@/rules/transfer/csv/parse';
 import type { Cell, SheetReader } from '@/rules/transfer/csv/reader';
+import { DELETED_HERE, DeletedImports } from '@/rules/transfer/deletedImports';
 import type { ImportPlan } from '@/rules/transfer/importPlan';
 import { recogniserOf } from '@/rules/transfer/recognise';
 import { quote } from '@/rules/transfer/wording';
@@ -23,6 +24,7 @@ function contentOf(vital: Omit<Vital, 'id'>): string {
 export function* planVitals(reader: SheetReader, records: Records, now: Moment): Steps<ImportPlan> {
   const readRow = createRowReader(reader);
   const recognise = yield* within(0, 0.1, recogniserOf<Vital>(records.vitals.all(), contentOf));
+  const deleted = new DeletedImports(records, reader.interview);
   const vitals: Vital[] = [];
   let [alreadyHere, untimed] = [0, 0];
 
@@ -75,6 +77,7 @@ export function* planVitals(reader: SheetReader, records: Records, now: Moment):
     const fields = { ...figures, at, context: joinDetails(label, half, reader.note(line)) };
     const { id, known } = recognise(contentOf(fields));
     if (known) return void alreadyHere++;
+    if (deleted.staysOut(id)) return DELETED_HERE;
     if (!time.at) untimed++;
     // A pulse that cannot be right is no reason to lose the blood pressure.
     const badPulse = checkReading(measured);

@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import { todayAgenda } from '@/rules/agenda/today';
 import { Refusal } from '@/rules/refusal';
 import { planCalendarImport } from '@/rules/transfer/ics/import';
+import { Interview } from '@/rules/transfer/questions';
 import { at, contextAt, recordsWith } from '@/test/support/builders';
 import { alarm, calendar, event, todo, zone } from '@/test/support/calendarFiles';
 import { importFiles, importing, reasons, starts } from '@/test/support/calendarTransfer';
@@ -193,7 +194,11 @@ describe('damaged and large files', () => {
 
   test('the work pauses all along, and its progress only rises', () => {
     const text = calendar(...Array.from({ length: 2000 }, () => event(START)));
-    const progress = [0, ...planCalendarImport([text], recordsWith(), contextAt()), 1];
+    const progress = [
+      0,
+      ...planCalendarImport([text], recordsWith(), contextAt(), new Interview({})),
+      1,
+    ];
     const strides = progress.slice(1).map((value, i) => value - progress[i]);
     expect(strides.filter((stride) => stride < 0 || stride > 0.02)).toEqual([]);
   });
