@@ -7,10 +7,9 @@ import { Screen } from '@/components/ui/Screen';
 import { StatTile, StatTiles } from '@/components/ui/StatTile';
 import { SPACE } from '@/constants/sizes';
 import { groupThousands } from '@/rules/decimals';
-import { totalOf } from '@/rules/money/ledger';
 import { formatDayAs } from '@/rules/time/wording';
 import type { ImportPlan } from '@/rules/transfer/importPlan';
-import { countAdded, daysCovered } from '@/rules/transfer/summary';
+import { countAdded, type PlanFigures } from '@/rules/transfer/summary';
 import { capitalize } from '@/rules/words';
 import type { PendingImport } from '@/stores/transfer/importing';
 import { PreviewList } from './PreviewList';
@@ -19,6 +18,7 @@ import { previewSections, UNUSED_COLUMNS } from './previewSections';
 interface PreviewStepProps {
   pending: PendingImport;
   plan: ImportPlan;
+  figures: PlanFigures;
   onConfirm(): void;
   onColumns?(): void;
   /** Given while the plan leaves out something that the user has deleted. */
@@ -37,17 +37,18 @@ function whyNothing({ alreadyHere }: ImportPlan): string {
 export function PreviewStep({
   pending,
   plan,
+  figures: { days, moneyOut, moneyIn, largest },
   onConfirm,
   onColumns,
   onBringBack,
   onCancel,
 }: PreviewStepProps): ReactNode {
   const format = useFormat();
-  const sections = useMemo(() => previewSections(plan, pending, format), [plan, pending, format]);
-  const days = useMemo(() => daysCovered(plan.rows), [plan]);
+  const sections = useMemo(
+    () => previewSections(plan, largest, pending, format),
+    [plan, largest, pending, format],
+  );
   const unused = sections.find(({ title }) => title === UNUSED_COLUMNS);
-  const { expenses = [], refunds = [], incomes = [] } = plan.rows;
-  const [moneyOut, moneyIn] = [totalOf(expenses), totalOf(refunds) + totalOf(incomes)];
   const added = countAdded(plan.rows, format.decimalMark);
   const addsAny = added.length > 0;
   const written = (count: number): string => groupThousands(count, format.decimalMark);

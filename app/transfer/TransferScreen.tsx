@@ -106,6 +106,7 @@ export function TransferScreen(): ReactNode {
     <PreviewStep
       pending={pending}
       plan={review.plan}
+      figures={review.figures}
       onCancel={giveUp}
       onColumns={onColumns}
       onBringBack={skipsDeleted ? () => reply({ deleted: 'in' }) : undefined}

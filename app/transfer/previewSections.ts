@@ -13,6 +13,7 @@ import { dayOf } from '@/rules/time/localTime';
 import { guessLayout, rolesOf } from '@/rules/transfer/csv/columns';
 import type { Sheet } from '@/rules/transfer/csv/sheet';
 import type { ImportPlan, Remark } from '@/rules/transfer/importPlan';
+import type { PlanFigures } from '@/rules/transfer/summary';
 import { shorten, TOPIC_NAMES } from '@/rules/transfer/wording';
 import { countOf, joinDetails } from '@/rules/words';
 import type { PendingImport } from '@/stores/transfer/importing';
@@ -28,7 +29,6 @@ export interface PreviewSection {
 
 export const UNUSED_COLUMNS = 'Columns not used';
 const MAX_SHOWN = 48;
-const LARGEST_SHOWN = 3;
 
 function section<Item>(
   title: string,
@@ -97,7 +97,12 @@ function readingSections({ source, corrections, review }: PendingImport): Previe
   ];
 }
 
-function moneySections({ rows }: ImportPlan, records: Records, format: Format): PreviewSection[] {
+function moneySections(
+  { rows }: ImportPlan,
+  largest: PlanFigures['largest'],
+  records: Records,
+  format: Format,
+): PreviewSection[] {
   const { expenses = [], refunds = [], incomes = [] } = rows;
   const categories = records.categories.add(rows.categories ?? []);
   function describe(row: Expense | Refund | Income): Addition {
@@ -108,11 +113,10 @@ function moneySections({ rows }: ImportPlan, records: Records, format: Format): 
       figure: `${'billId' in row ? '' : '+'}${format.money(row.amountMinor)}`,
     };
   }
-  const all = [...expenses, ...refunds, ...incomes].sort((a, b) => b.amountMinor - a.amountMinor);
   // A short file shows all its rows anyway.
-  const largest = all.length > 2 * LARGEST_SHOWN ? all.slice(0, LARGEST_SHOWN) : [];
+  const isShort = expenses.length + refunds.length + incomes.length <= 2 * largest.length;
   return [
-    section('Largest amounts', largest, describe),
+    section('Largest amounts', isShort ? [] : largest, describe),
     section('Expenses', expenses, describe),
     section('Refunds', refunds, describe),
     section('Income', incomes, describe),
@@ -121,6 +125,7 @@ function moneySections({ rows }: ImportPlan, records: Records, format: Format): 
 
 export function previewSections(
   plan: ImportPlan,
+  largest: PlanFigures['largest'],
   pending: PendingImport,
   format: Format,
 ): PreviewSection[] {
@@ -130,7 +135,7 @@ export function previewSections(
     section('Changed on the way in', plan.adjusted, (remark) => remark),
     section('Planner', rows.plannerItems, (item) => describeItem(item, format)),
     habitSection(plan, records, format),
-    ...moneySections(plan, records, format),
+    ...moneySections(plan, largest, records, format),
     section('Readings', rows.vitals, (vital) => ({
       title: VITAL_NAMES[vital.type],
       detail: joinDetails(

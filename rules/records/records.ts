@@ -9,6 +9,7 @@ import {
   type Settings,
   settingsSchema,
 } from '@/rules/settings/schema';
+import { eachInSteps, mapInSteps, type Steps } from '@/rules/steps';
 import type { Moment } from '@/rules/time/moment';
 import {
   type AnyRow,
@@ -88,6 +89,7 @@ export function changedCollections(before: Records, after: Records): CollectionN
   return COLLECTION_NAMES.filter((name) => before[name] !== after[name]);
 }
 
+/** Rows and whole tables that are known to be valid. */
 const checkedAhead = new WeakSet<object>();
 
 function check(schema: v.GenericSchema, value: unknown): void {
@@ -97,10 +99,27 @@ function check(schema: v.GenericSchema, value: unknown): void {
   throw new Refusal(`Not saved. ${cause.message}`, { cause });
 }
 
-/** Lets a very large change have its rows checked a few at a time, and once. Gives whether it is valid. */
+/** Gives whether a row is valid, and spares saving it a second check. */
 export function checkAhead(name: CollectionName, row: object): boolean {
   if (!checkedAhead.has(row) && v.is(COLLECTIONS[name].schema, row)) checkedAhead.add(row);
   return checkedAhead.has(row);
+}
+
+function checkRow(name: CollectionName, row: object): void {
+  if (!checkedAhead.has(row)) check(COLLECTIONS[name].schema, row);
+}
+
+/** Checks the rows that a very large change wrote, which saving it would otherwise do all at once. */
+export function* checkWritten(before: Records, after: Records): Steps<void> {
+  yield* mapInSteps(changedCollections(before, after), function* (name) {
+    const written: AnyRow[][] = [];
+    for (const rows of tableOf(after, name).batchesNotIn(tableOf(before, name))) {
+      written.push(rows);
+      yield;
+    }
+    yield* mapInSteps(written, (rows) => eachInSteps(rows, (row) => checkRow(name, row)));
+    checkedAhead.add(after[name]);
+  });
 }
 
 /** Holds what a change wrote to the schemas of restore, so that every backup can be restored. */
@@ -108,8 +127,7 @@ export function checkChange(before: Records, after: Records): void {
   if (after.settings !== before.settings) check(settingsSchema, after.settings);
   if (after.device !== before.device) check(deviceStateSchema, after.device);
   for (const name of changedCollections(before, after)) {
-    for (const row of tableOf(after, name).rowsNotIn(tableOf(before, name))) {
-      if (!checkedAhead.has(row as object)) check(COLLECTIONS[name].schema, row);
-    }
+    if (checkedAhead.has(after[name])) continue;
+    for (const row of tableOf(after, name).rowsNotIn(tableOf(before, name))) checkRow(name, row);
   }
 }

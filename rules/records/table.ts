@@ -148,13 +148,16 @@ export class Table<Row> {
 
   /** The rows that `other` lacks or holds in another version. */
   rowsNotIn(other: Table<Row>): Row[] {
-    if (this === other) return [];
-    return [...this.parts.keys()]
-      .filter((name) => this.parts.get(name) !== other.parts.get(name))
-      .flatMap((name) => {
-        const shared = new Set(other.rowsOf(name));
-        return this.rowsOf(name).filter((row) => !shared.has(row));
-      });
+    return this === other ? [] : [...this.batchesNotIn(other)].flat();
+  }
+
+  /** The same rows, found a batch at a time. */
+  *batchesNotIn(other: Table<Row>): Generator<Row[]> {
+    for (const [name, part] of this.parts) {
+      if (part === other.parts.get(name)) continue;
+      const shared = new Set(other.rowsOf(name));
+      yield this.rowsOf(name).filter((row) => !shared.has(row));
+    }
   }
 
   /** Every part's rows, by its name. */

@@ -2,10 +2,10 @@ import { groupBy } from '@/rules/groupBy';
 import { storePastMilestones } from '@/rules/habits/milestones';
 import type { PlannerItem } from '@/rules/planner/schema';
 import { type AnyRow, COLLECTION_NAMES, type CollectionName } from '@/rules/records/collections';
-import { changedCollections, checkAhead, type Records, tableOf } from '@/rules/records/records';
+import { type Records, tableOf } from '@/rules/records/records';
 import { deleteRecords } from '@/rules/records/references';
 import { tickForReadings } from '@/rules/reminders/readings';
-import { eachChunk, eachInSteps, inFewChunks, mapInSteps, type Steps } from '@/rules/steps';
+import { eachChunk, inFewChunks, type Steps } from '@/rules/steps';
 import { type Day, monthOf } from '@/rules/time/days';
 import { heldVersions, replaceItems } from '@/rules/transfer/ics/replace';
 import { forgetDeleted } from './deletedImports';
@@ -20,15 +20,6 @@ const READINGS_PER_STEP = 20;
 
 function rowsOf(rows: Rows, name: CollectionName): readonly AnyRow[] {
   return rows[name] ?? [];
-}
-
-/** Validates the rows that a change wrote, which saving it would otherwise do all at once. */
-export function* checkWritten(before: Records, after: Records): Steps<void> {
-  yield* mapInSteps(changedCollections(before, after), function* (name) {
-    yield;
-    const written = tableOf(after, name).rowsNotIn(tableOf(before, name));
-    yield* eachInSteps(written, (row) => checkAhead(name, row));
-  });
 }
 
 /** `planned` is the state that the rows were worked out against. What was recorded since stays. */

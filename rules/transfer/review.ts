@@ -1,5 +1,5 @@
 import type { ChangeContext, Records } from '@/rules/records/records';
-import type { Steps } from '@/rules/steps';
+import { type Steps, within } from '@/rules/steps';
 import { guessLayout, type Layout, layoutProblem } from '@/rules/transfer/csv/columns';
 import { planExpenses } from '@/rules/transfer/csv/expenses/plan';
 import { SheetReader } from '@/rules/transfer/csv/reader';
@@ -9,6 +9,7 @@ import { planLoopImport } from '@/rules/transfer/loop/plan';
 import type { ImportPlan } from './importPlan';
 import { type Answers, Interview, OpenQuestion, type Question, type Settled } from './questions';
 import type { Source } from './source';
+import { figuresOf, type PlanFigures } from './summary';
 
 /** What the user has said about a file. */
 export interface Corrections {
@@ -20,7 +21,7 @@ export interface Corrections {
 export type Review = { settled: Settled[] } & (
   | { next: 'columns' }
   | { next: 'question'; question: Question }
-  | { next: 'preview'; plan: ImportPlan }
+  | { next: 'preview'; plan: ImportPlan; figures: PlanFigures }
 );
 
 export function* reviewSource(
@@ -42,10 +43,13 @@ export function* reviewSource(
     return planTable(new SheetReader(source.sheet, chosen, interview), records, now);
   }
 
+  yield;
   try {
     const steps = importer();
     if (!steps) return { next: 'columns', settled: [] };
-    return { next: 'preview', plan: yield* steps, settled: [...interview.settled.values()] };
+    const plan = yield* steps;
+    const figures = yield* within(1, 1, figuresOf(plan.rows));
+    return { next: 'preview', plan, figures, settled: [...interview.settled.values()] };
   } catch (error) {
     if (!(error instanceof OpenQuestion)) throw error;
     return { next: 'question', question: error.question, settled: [...interview.settled.values()] };

@@ -1,8 +1,8 @@
 import { create } from 'zustand';
 import type { PlannerItem } from '@/rules/planner/schema';
-import { changedCollections, type Records } from '@/rules/records/records';
+import { changedCollections, checkWritten, type Records } from '@/rules/records/records';
 import { finish, type Steps } from '@/rules/steps';
-import { addImported, checkWritten, holdsImported, removeImported } from '@/rules/transfer/changes';
+import { addImported, holdsImported, removeImported } from '@/rules/transfer/changes';
 import { heldVersions } from '@/rules/transfer/ics/replace';
 import type { ImportPlan } from '@/rules/transfer/importPlan';
 import { checkFileSize } from '@/rules/transfer/limits';

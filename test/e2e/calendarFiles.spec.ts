@@ -1,6 +1,6 @@
 import { anItem, aReminder, recordsWith } from '../support/builders';
 import { alarm, calendar, event, todo } from '../support/calendarFiles';
-import { zipOf } from '../support/transfer';
+import { imported, zipOf } from '../support/transfer';
 import { expect, test } from './fixtures';
 import { exportFile, leaveTransferFor, openTransfer, pickFile } from './transferFlow';
 
@@ -50,10 +50,13 @@ test('a calendar is previewed, imported once, shown in local time, and rings', a
 });
 
 test('Google’s ZIP of calendars comes in together, and can be undone', async ({ app, page }) => {
-  await app.open();
-  await openTransfer(app);
   const home = calendar(todo('SUMMARY:Réparer le vélo', 'DUE;VALUE=DATE:20270108'));
+  const [{ id }] = imported(home).rows.plannerItems;
+  await app.open({ records: recordsWith({ deletedImports: [{ id, importId: id }] }) });
+  await openTransfer(app);
   await pickFile(app, page, 'me.ical.zip', zipOf({ 'Work.ics': WORK, 'Home.ics': home }));
+  await expect(app.control('group', 'Planner items: 4')).toBeVisible();
+  await app.tap('Include what you deleted');
   await expect(app.control('group', 'Planner items: 5')).toBeVisible();
   await app.tap('Import');
   await leaveTransferFor(app, 'Today');

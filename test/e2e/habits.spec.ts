@@ -105,6 +105,8 @@ test('an edit is checked, and a new schedule leaves history as it was', async ({
 
   await app.fill('Name', 'Yoga');
   await app.segment('Teal');
+  await app.choose('Schedule', 'Times a month');
+  await expect(app.button('Schedule: Twice a month')).toBeVisible();
   await app.choose('Schedule', 'Times a week');
   await app.segment('4');
   await app.control('switch', 'Reminder').click();

@@ -14,12 +14,13 @@ export interface Line {
 /** The comma is last because it also turns up in numbers and dates, and so loses a tie. */
 const DELIMITERS = ['\t', ';', '|', ','];
 const SAMPLE_ROWS = 40;
-const SLICE_LENGTH = 32 * 1024;
+const SAMPLE_LENGTH = 32 * 1024;
+const SLICE_LENGTH = 16 * 1024;
 const MAX_ROW_LENGTH = 512 * 1024;
 
 /** Papaparse's own guess is misled by title rows and decimal commas. */
 function guessDelimiter(text: string): string {
-  const sample = text.slice(0, SLICE_LENGTH);
+  const sample = text.slice(0, SAMPLE_LENGTH);
   const scores = DELIMITERS.map((delimiter) => {
     const { data } = parse<string[]>(tidy(sample, delimiter), { delimiter, preview: SAMPLE_ROWS });
     const divided = data.filter((cells) => cells.length > 1);

@@ -1,4 +1,4 @@
-import { groupBy } from '@/rules/groupBy';
+import { groupBy, groupInSteps } from '@/rules/groupBy';
 import { memoizeForGood } from '@/rules/memoize';
 import { eachInSteps, type Steps, within } from '@/rules/steps';
 import type { ImportPlan, Remark } from '@/rules/transfer/importPlan';
@@ -90,22 +90,28 @@ export class SheetReader {
     if (reason) this.remarks.push({ line, list: 'leftOut', reason });
   }
 
-  keep<Row extends { line: Line }>(rows: Row[], whyNot: (row: Row) => string | void): Row[] {
-    return rows.filter((row) => {
+  *keep<Row extends { line: Line }>(
+    rows: Row[],
+    whyNot: (row: Row) => string | void,
+  ): Steps<Row[]> {
+    const kept: Row[] = [];
+    yield* eachInSteps(rows, (row) => {
       const reason = whyNot(row);
-      this.leaveOut(row.line, reason);
-      return !reason;
+      if (reason) this.leaveOut(row.line, reason);
+      else kept.push(row);
     });
+    return kept;
   }
 
   /** Where rows are of several currencies or people, asks which come in. */
-  keepChosen<Row extends { line: Line }>(
+  *keepChosen<Row extends { line: Line }>(
     rows: Row[],
     topic: Topic,
     text: string,
     nameOf: (row: Row) => string,
-  ): Row[] {
-    const groups = [...groupBy(rows, nameOf)].sort((a, b) => b[1].length - a[1].length);
+  ): Steps<Row[]> {
+    const byName = yield* within(0, 0.5, groupInSteps(rows, nameOf));
+    const groups = [...byName].sort((a, b) => b[1].length - a[1].length);
     if (groups.length < 2) return rows;
     const options = [...groups.slice(0, MAX_OFFERED), ['all', rows] as const].map(
       ([value, of]) => ({
@@ -115,9 +121,10 @@ export class SheetReader {
       }),
     );
     const chosen = this.interview.settle({ topic, text, options });
-    return this.keep(rows, (row) =>
+    const keeping = this.keep(rows, (row) =>
       chosen === 'all' || chosen === nameOf(row) ? '' : `You did not choose ${quote(nameOf(row))}.`,
     );
+    return yield* within(0.5, 1, keeping);
   }
 
   /** Its remarks are in the order of the file. */

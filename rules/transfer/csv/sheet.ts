@@ -73,6 +73,7 @@ function findTable(lines: Line[]): { headers: string[]; start: number } {
 export function* readSheet(text: string): Steps<Sheet> {
   const all = yield* parseCsv(text);
   const { headers, start } = findTable(all);
+  yield;
   const below = all[start]?.cells ?? [];
   const units = below.some((cell) => /\d/.test(cell)) ? [] : below;
   const lines = all.slice(units.length > 0 ? start + 1 : start);

@@ -350,3 +350,12 @@ describe('importing again', () => {
     expect(imported(coffees(1), { records }).alreadyHere).toBe(1);
   });
 });
+
+test('the preview has the totals and the three largest amounts', () => {
+  expect(review(withAmounts(-4, -9, 20, -1, -7, -8)).figures).toMatchObject({
+    days: ['2027-01-04', '2027-01-04'],
+    moneyOut: 2900,
+    moneyIn: 2000,
+    largest: [2000, 900, 800].map((amountMinor) => ({ amountMinor })),
+  });
+});

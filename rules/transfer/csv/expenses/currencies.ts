@@ -5,6 +5,7 @@ import {
   currencyName,
   withoutCurrency,
 } from '@/rules/money/currency';
+import type { Steps } from '@/rules/steps';
 import type { Line } from '@/rules/transfer/csv/parse';
 import type { SheetReader } from '@/rules/transfer/csv/reader';
 
@@ -18,11 +19,12 @@ export function currencyInHeader(header: string): string {
 }
 
 /** Rows that name no currency are taken to be in the user's own. */
-export function inChosenCurrency<Row extends { line: Line; currency: string }>(
+export function* inChosenCurrency<Row extends { line: Line; currency: string }>(
   rows: Row[],
   ownSymbol: string,
   reader: SheetReader,
-): Row[] {
+): Steps<Row[]> {
+  yield;
   const own = currencyName(ownSymbol);
   const names = new Set(rows.map(({ currency }) => currency));
   // "$" is the file's "USD", unless the file also has "CAD".
@@ -31,9 +33,13 @@ export function inChosenCurrency<Row extends { line: Line; currency: string }>(
     return codes?.length === 1 ? codes[0]! : name || own;
   });
   const text = 'This file has several currencies, which are not converted. Which should come in?';
-  const chosen = reader.keepChosen(rows, 'currency', text, ({ currency }) => groupOf(currency));
+  const chosen = yield* reader.keepChosen(rows, 'currency', text, ({ currency }) =>
+    groupOf(currency),
+  );
   const reason = `They are not converted, and will count as ${ownSymbol}. The symbol can be changed in Settings.`;
-  for (const name of new Set(chosen.map(({ currency }) => groupOf(currency)))) {
+  yield;
+  const chosenNames = new Set(chosen.map(({ currency }) => currency));
+  for (const name of new Set([...chosenNames].map(groupOf))) {
     if (!canBeSameCurrency(name, own))
       reader.warnings.push({ about: `Amounts in ${name}`, reason });
   }

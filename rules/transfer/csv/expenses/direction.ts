@@ -1,8 +1,8 @@
-import { groupBy } from '@/rules/groupBy';
+import { groupInSteps } from '@/rules/groupBy';
 import { memoizeForGood } from '@/rules/memoize';
 import { totalOf } from '@/rules/money/ledger';
 import { fold } from '@/rules/search/fold';
-import { eachInSteps, type Steps } from '@/rules/steps';
+import { eachInSteps, type Steps, within } from '@/rules/steps';
 import type { Interview } from '@/rules/transfer/questions';
 import { quote } from '@/rules/transfer/wording';
 import { countOf, joinDetails } from '@/rules/words';
@@ -32,12 +32,19 @@ function evidentSign(minus: Payment[] = [], plus: Payment[] = []): string | unde
 }
 
 /** Rows are told apart by their sign or else by their type, and one such group is the spending. */
-function settleExpenses(payments: Payment[], hasMinus: boolean, interview: Interview): string {
+function* settleExpenses(
+  payments: Payment[],
+  hasMinus: boolean,
+  interview: Interview,
+): Steps<string> {
   const signed = hasMinus || payments.every(({ sign, kind }) => sign || kind === 'zero');
   for (const payment of payments) if (!signed && payment.sign === '+') payment.kind ??= 'in';
+  yield;
   const open = payments.filter(({ kind = 'expense' }) => kind === 'expense');
-  const groups = groupBy(open, ({ sign, kind, ifIn, unknownType = ifIn ? 'incoming' : 'plain' }) =>
-    signed ? (sign === '-' ? 'minus' : 'plus') : kind ? 'stated' : unknownType,
+  const groups = yield* groupInSteps(
+    open,
+    ({ sign, kind, ifIn, unknownType = ifIn ? 'incoming' : 'plain' }) =>
+      signed ? (sign === '-' ? 'minus' : 'plus') : kind ? 'stated' : unknownType,
   );
   if (groups.size === 1 && groups.has('incoming')) groups.set('plain', []);
   const offered = signed
@@ -52,6 +59,7 @@ function settleExpenses(payments: Payment[], hasMinus: boolean, interview: Inter
     const detail = `${countOf(rows.length, 'row')}${rows[0] ? `, such as ${example(rows)}` : ''}`;
     return { value, label, detail, spentMinor: totalOf(rows) };
   });
+  yield;
   const chosen = interview.settle(
     { topic: 'expenses', text: 'Which rows are your expenses?', options },
     signed ? evidentSign(groups.get('minus'), groups.get('plus')) : undefined,
@@ -69,23 +77,27 @@ export function* settleKinds(
   hasMinus: boolean,
   interview: Interview,
 ): Steps<void> {
-  const spending = settleExpenses(payments, hasMinus, interview);
+  const spending = yield* within(0, 0.2, settleExpenses(payments, hasMinus, interview));
+  yield;
   const received = payments.filter(({ kind }) => kind === 'in' || kind === 'income');
   if (received.length === 0) return;
   const nameIn = memoizeForGood((note: string) => fold(note).trim());
   const payeeOf = (row: Payment): string | number => nameIn(row.note) || row.amountMinor;
+  yield;
   const expenses = payments.filter(({ kind = 'expense' }) => kind === 'expense');
   const paid = new Map<string | number, number>();
-  yield* eachInSteps(expenses, (expense) => {
+  const adding = eachInSteps(expenses, (expense) => {
     const payee = payeeOf(expense);
     paid.set(payee, (paid.get(payee) ?? 0) + expense.amountMinor);
   });
+  yield* within(0.2, 0.9, adding);
   const anyPositive = received.some(({ sign }) => sign !== '-');
-  for (const payment of received) {
+  const sorting = eachInSteps(received, (payment) => {
     const cameBack = payment.amountMinor <= (paid.get(payeeOf(payment)) ?? 0);
     if (anyPositive && payment.sign === '-') payment.kind = 'takenBack';
     else if (payment.kind === 'in') payment.kind = payment.ifIn ?? (cameBack ? 'refund' : 'in');
-  }
+  });
+  yield* within(0.9, 1, sorting);
   const rest = payments.filter(({ kind }) => kind === 'in');
   if (rest.length === 0) return;
   // What comes into a card, whose purchases are positive, is seldom income.

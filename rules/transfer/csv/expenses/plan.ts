@@ -47,7 +47,8 @@ export function* planExpenses(
   );
   yield* within(0.5, 0.55, settleKinds(payments, hasMinus, reader.interview));
   yield* within(0.55, 0.6, settleFees(payments, reader, readAmount));
-  const counted = reader.keep(payments, ({ kind }) => kind && WHY_LEFT_OUT[kind]);
+  const keeping = reader.keep(payments, ({ kind }) => kind && WHY_LEFT_OUT[kind]);
+  const counted = yield* within(0.6, 0.6, keeping);
   const indexing = recogniserOf([...expenses.all(), ...refunds.all(), ...incomes.all()], (row) =>
     'billId' in row
       ? spentContent(row, row.note || categoryOf(records.categories, row.categoryId).name)
@@ -70,14 +71,16 @@ export function* planExpenses(
     if (known) here.add(id);
     else fresh.push([id, payment]);
   }
-  const chosen = inChosenCurrency(counted, symbol, reader);
+  const chosen = yield* within(0.7, 0.7, inChosenCurrency(counted, symbol, reader));
   yield* within(0.7, 0.85, eachInSteps(chosen, sort));
 
   // The app logs bills and paydays in its own words, which a bank does not use.
-  const [bills, paydays] = [
-    expenses.filter(({ id, billId }) => !!billId && !here.has(id)),
-    incomes.filter(({ id, regularIncomeId }) => !!regularIncomeId && !here.has(id)),
-  ].map((logged) => groupBy<Expense | Income, string>(logged, dayAndAmount));
+  const logged: (Expense | Income)[] = [];
+  const finding = eachInSteps([...expenses.all(), ...incomes.all()], (row) => {
+    if (('billId' in row ? row.billId : row.regularIncomeId) && !here.has(row.id)) logged.push(row);
+  });
+  yield* within(0.85, 0.85, finding);
+  const twins = groupBy(logged, (row) => `${'billId' in row} ${dayAndAmount(row)}`);
   const { categories, idFor } = createCategoryFinder(records, reader);
   const deleted = new DeletedImports(records, reader.interview);
   const rows = { expenses: [] as Expense[], refunds: [] as Refund[], incomes: [] as Income[] };
@@ -85,13 +88,11 @@ export function* planExpenses(
     const { line, kind = 'expense', date, amountMinor, statedMinor, note, foreign } = payment;
     if (deleted.staysOut(id)) return reader.leaveOut(line, DELETED_HERE);
     const twinOf = (amount: number): Expense | Income | undefined =>
-      (kind === 'expense' ? bills : paydays)!
-        .get(dayAndAmount({ date, amountMinor: amount }))
-        ?.pop();
+      twins.get(`${kind === 'expense'} ${dayAndAmount({ date, amountMinor: amount })}`)?.pop();
     const twin = twinOf(amountMinor) ?? twinOf(statedMinor);
     if (twin && reader.interview.settle(SAME_AS_LOGGED, 'same') === 'same') {
-      const logged = `${quote(twin.note || 'Income')} is already logged with this day and amount.`;
-      return reader.leaveOut(line, `${logged} To add this too, open Columns.`);
+      const reason = `${quote(twin.note || 'Income')} is already logged with this day and amount.`;
+      return reader.leaveOut(line, `${reason} To add this too, open Columns.`);
     }
     reader.added.add(line);
     const row = { id, date, amountMinor, note, ...(foreign && { foreign }) };

@@ -90,7 +90,10 @@ export function* planVitals(reader: SheetReader, records: Records, now: Moment):
   const dating = reader.eachDated((line, when) => void rows.push({ line, when }));
   yield* within(0.1, 0.4, dating);
   const text = 'This file has the readings of several people. Which are yours?';
-  const own = reader.keepChosen(rows, 'person', text, ({ line }) => reader.words(line, 'person'));
+  const choosing = reader.keepChosen(rows, 'person', text, ({ line }) =>
+    reader.words(line, 'person'),
+  );
+  const own = yield* within(0.4, 0.4, choosing);
   const adding = eachInSteps(own, ({ line, when }) => {
     const found = readRow(line);
     if (found.length === 0) reader.leaveOut(line, 'No blood pressure, sugar, weight or sleep.');
