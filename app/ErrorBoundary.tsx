@@ -1,9 +1,7 @@
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import RotateCw from 'lucide-react-native/icons/rotate-cw';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { Component, type ReactNode, useState } from 'react';
 import { Button } from '@/components/common/Button';
 import { useHardwareBack } from '@/components/common/useHardwareBack';
+import { ChevronLeft, RotateCw, TriangleAlert } from '@/components/icons/glyphs';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { logError } from '@/stores/errors/report';

@@ -1,10 +1,12 @@
-import Bell from 'lucide-react-native/icons/bell';
-import Calendar from 'lucide-react-native/icons/calendar';
-import CalendarClock from 'lucide-react-native/icons/calendar-clock';
-import ClipboardList from 'lucide-react-native/icons/clipboard-list';
-import FileClock from 'lucide-react-native/icons/file-clock';
-import HexagonOutline from 'lucide-react-native/icons/hexagon';
-import Receipt from 'lucide-react-native/icons/receipt';
+import {
+  Bell,
+  Calendar,
+  CalendarClock,
+  ClipboardList,
+  FileClock,
+  HexagonOutline,
+  Receipt,
+} from '@/components/icons/glyphs';
 import type { Glyph } from '@/components/icons/Icon';
 import { SWATCHES } from '@/constants/palettes';
 import type { EntryKind } from '@/rules/agenda/entry';

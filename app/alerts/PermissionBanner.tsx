@@ -1,6 +1,6 @@
-import BellOff from 'lucide-react-native/icons/bell-off';
 import type { ReactNode } from 'react';
 import { Button } from '@/components/common/Button';
+import { BellOff } from '@/components/icons/glyphs';
 import { Banner } from '@/components/ui/Banner';
 import { useAlertStatus } from '@/stores/alerts/status';
 import { allowAlerts, syncAlerts } from '@/stores/alerts/sync';

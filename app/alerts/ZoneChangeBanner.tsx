@@ -1,8 +1,7 @@
-import Plane from 'lucide-react-native/icons/plane';
-import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { Button } from '@/components/common/Button';
 import { useFormat } from '@/components/common/format';
+import { Plane, X } from '@/components/icons/glyphs';
 import { Banner } from '@/components/ui/Banner';
 import { groupBy } from '@/rules/groupBy';
 import { countOf, joinDetails } from '@/rules/words';

@@ -1,8 +1,5 @@
-import Camera from 'lucide-react-native/icons/camera';
-import Files from 'lucide-react-native/icons/files';
-import FolderOpen from 'lucide-react-native/icons/folder-open';
-import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import type { ReactNode } from 'react';
+import { Camera, Files, FolderOpen, NotebookPen } from '@/components/icons/glyphs';
 import { Icon } from '@/components/icons/Icon';
 import { PressField } from '@/components/ui/form/FieldRow';
 import { type FoldedField, useOnUnfold } from '@/components/ui/form/FoldedFields';

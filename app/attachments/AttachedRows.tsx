@@ -1,7 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import ListChecks from 'lucide-react-native/icons/list-checks';
-import NotebookPen from 'lucide-react-native/icons/notebook-pen';
-import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { OR_GO_BACK } from '@/app/agenda/useOpenOccurrence';
@@ -12,6 +9,7 @@ import { usePreview } from '@/app/documents/usePreview';
 import { Button } from '@/components/common/Button';
 import { useFormat } from '@/components/common/format';
 import { useTheme } from '@/components/common/theme';
+import { ListChecks, NotebookPen, X } from '@/components/icons/glyphs';
 import { Icon } from '@/components/icons/Icon';
 import { Row, type RowProps } from '@/components/ui/Row';
 import { SectionTitle } from '@/components/ui/SectionTitle';

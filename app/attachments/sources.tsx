@@ -1,8 +1,6 @@
-import Camera from 'lucide-react-native/icons/camera';
-import Hourglass from 'lucide-react-native/icons/hourglass';
-import Images from 'lucide-react-native/icons/images';
 import type { ReactNode } from 'react';
 import { useAnnouncement } from '@/components/common/useAnnouncement';
+import { Camera, Hourglass, Images } from '@/components/icons/glyphs';
 import { Icon } from '@/components/icons/Icon';
 import { Banner } from '@/components/ui/Banner';
 import type { Option } from '@/components/ui/OptionRow';

@@ -1,9 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import Archive from 'lucide-react-native/icons/archive';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { Button } from '@/components/common/Button';
+import { Archive, TriangleAlert, X } from '@/components/icons/glyphs';
 import { Banner } from '@/components/ui/Banner';
 import { isBackupOverdue } from '@/rules/backup/status';
 import { describeLastBackup } from '@/rules/settings/lastBackup';

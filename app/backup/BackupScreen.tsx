@@ -1,13 +1,10 @@
-import FileCheck from 'lucide-react-native/icons/file-check';
-import FolderDown from 'lucide-react-native/icons/folder-down';
-import Share from 'lucide-react-native/icons/share';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { type ReactNode, useState } from 'react';
 import { ProgressScreen } from '@/app/jobs/ProgressScreen';
 import { useJob } from '@/app/jobs/useJob';
 import type { RouteProps } from '@/app/navigation/routes';
 import { Button } from '@/components/common/Button';
 import { useFormat } from '@/components/common/format';
+import { FileCheck, FolderDown, Share, TriangleAlert } from '@/components/icons/glyphs';
 import { Banner } from '@/components/ui/Banner';
 import { BackButton } from '@/components/ui/Dock';
 import { Headline } from '@/components/ui/Headline';

@@ -1,9 +1,7 @@
-import KeyRound from 'lucide-react-native/icons/key-round';
-import Trash from 'lucide-react-native/icons/trash';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import type { RouteProps } from '@/app/navigation/routes';
 import { Button } from '@/components/common/Button';
+import { KeyRound, Trash, TriangleAlert } from '@/components/icons/glyphs';
 import { Banner } from '@/components/ui/Banner';
 import { BackButton } from '@/components/ui/Dock';
 import { Hint } from '@/components/ui/Hint';

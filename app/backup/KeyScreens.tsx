@@ -1,10 +1,10 @@
-import KeyRound from 'lucide-react-native/icons/key-round';
 import { type ReactNode, useRef, useState } from 'react';
 import { type ScrollView, View } from 'react-native';
 import { Button } from '@/components/common/Button';
 import { Text } from '@/components/common/Text';
 import { themedStyles, useTheme } from '@/components/common/theme';
 import { useHardwareBack } from '@/components/common/useHardwareBack';
+import { KeyRound } from '@/components/icons/glyphs';
 import { TitleField } from '@/components/ui/form/fields';
 import { useForm } from '@/components/ui/form/useForm';
 import { Headline } from '@/components/ui/Headline';

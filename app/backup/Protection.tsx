@@ -1,8 +1,7 @@
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import KeyRound from 'lucide-react-native/icons/key-round';
 import { type ReactNode, useEffect, useState } from 'react';
 import { Button } from '@/components/common/Button';
 import { useFormat } from '@/components/common/format';
+import { ChevronRight, KeyRound } from '@/components/icons/glyphs';
 import { Icon } from '@/components/icons/Icon';
 import { Banner } from '@/components/ui/Banner';
 import { ToggleField } from '@/components/ui/form/fields';

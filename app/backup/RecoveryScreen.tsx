@@ -1,7 +1,6 @@
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { Button } from '@/components/common/Button';
+import { ChevronRight, TriangleAlert } from '@/components/icons/glyphs';
 import { Icon } from '@/components/icons/Icon';
 import { Row } from '@/components/ui/Row';
 import { SectionTitle } from '@/components/ui/SectionTitle';

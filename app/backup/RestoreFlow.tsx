@@ -1,10 +1,8 @@
-import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
-import FileX from 'lucide-react-native/icons/file-x';
-import Wrench from 'lucide-react-native/icons/wrench';
 import { type ReactNode, useEffect, useState } from 'react';
 import { ProgressScreen } from '@/app/jobs/ProgressScreen';
 import { useJob } from '@/app/jobs/useJob';
 import { Button } from '@/components/common/Button';
+import { ArchiveRestore, FileX, Wrench } from '@/components/icons/glyphs';
 import { Headline, type HeadlineProps } from '@/components/ui/Headline';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollArea } from '@/components/ui/ScrollArea';

@@ -1,10 +1,8 @@
-import FileX from 'lucide-react-native/icons/file-x';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import Wrench from 'lucide-react-native/icons/wrench';
 import type { ReactNode } from 'react';
 import { Button } from '@/components/common/Button';
 import { useFormat } from '@/components/common/format';
 import { useBusy } from '@/components/common/useBusy';
+import { FileX, TriangleAlert, Wrench } from '@/components/icons/glyphs';
 import { Banner } from '@/components/ui/Banner';
 import { Hint } from '@/components/ui/Hint';
 import { Screen } from '@/components/ui/Screen';

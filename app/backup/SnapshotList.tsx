@@ -1,8 +1,6 @@
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
-import Undo2 from 'lucide-react-native/icons/undo-2';
 import { type ReactNode, useEffect, useState } from 'react';
 import { useFormat } from '@/components/common/format';
+import { ChevronRight, RotateCcw, Undo2 } from '@/components/icons/glyphs';
 import { type Glyph, Icon } from '@/components/icons/Icon';
 import { ErrorLine } from '@/components/ui/Hint';
 import { Row, type RowProps } from '@/components/ui/Row';

@@ -1,5 +1,3 @@
-import Bell from 'lucide-react-native/icons/bell';
-import Repeat from 'lucide-react-native/icons/repeat';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AttachmentsOf } from '@/app/attachments/AttachedRows';
@@ -7,6 +5,7 @@ import { CategoryIcon } from '@/app/money/CategoryIcon';
 import { Button } from '@/components/common/Button';
 import { useFormat } from '@/components/common/format';
 import { useSize } from '@/components/common/useSize';
+import { Bell, Repeat } from '@/components/icons/glyphs';
 import { Icon } from '@/components/icons/Icon';
 import { Row } from '@/components/ui/Row';
 import { SectionTitle } from '@/components/ui/SectionTitle';

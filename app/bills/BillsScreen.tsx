@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import Receipt from 'lucide-react-native/icons/receipt';
 import { memo, type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { PermissionBanner } from '@/app/alerts/PermissionBanner';
 import { Button } from '@/components/common/Button';
 import { useFormat } from '@/components/common/format';
+import { Receipt } from '@/components/icons/glyphs';
 import { BackButton } from '@/components/ui/Dock';
 import { EmptyState, NoMatches } from '@/components/ui/EmptyState';
 import { List } from '@/components/ui/List';

@@ -1,10 +1,10 @@
-import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useEffect, useState } from 'react';
 import { Image, StyleSheet } from 'react-native';
 import { PermissionBanner } from '@/app/alerts/PermissionBanner';
 import type { RouteProps } from '@/app/navigation/routes';
 import { Button } from '@/components/common/Button';
 import { useFormat } from '@/components/common/format';
+import { X } from '@/components/icons/glyphs';
 import { PressField } from '@/components/ui/form/FieldRow';
 import { SelectField, TitleField } from '@/components/ui/form/fields';
 import { FormScreen } from '@/components/ui/form/FormScreen';

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import FileX from 'lucide-react-native/icons/file-x';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Badge } from '@/components/common/Badge';
@@ -7,6 +6,7 @@ import { useFormat } from '@/components/common/format';
 import { Tappable } from '@/components/common/Tappable';
 import { Text } from '@/components/common/Text';
 import { themedStyles } from '@/components/common/theme';
+import { FileX } from '@/components/icons/glyphs';
 import { Icon } from '@/components/icons/Icon';
 import { RADIUS, SPACE } from '@/constants/sizes';
 import { documentKind, typeLabel } from '@/rules/documents/kind';

@@ -1,10 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import CalendarX from 'lucide-react-native/icons/calendar-x';
-import ExternalLink from 'lucide-react-native/icons/external-link';
-import FileX from 'lucide-react-native/icons/file-x';
-import Pencil from 'lucide-react-native/icons/pencil';
-import Share from 'lucide-react-native/icons/share';
-import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { RouteProps } from '@/app/navigation/routes';
@@ -13,6 +7,7 @@ import { Button } from '@/components/common/Button';
 import { useFormat } from '@/components/common/format';
 import { useTheme } from '@/components/common/theme';
 import { useBusy } from '@/components/common/useBusy';
+import { CalendarX, ExternalLink, FileX, Pencil, Share, Trash } from '@/components/icons/glyphs';
 import { BackButton } from '@/components/ui/Dock';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';

@@ -1,12 +1,10 @@
-import Camera from 'lucide-react-native/icons/camera';
-import Files from 'lucide-react-native/icons/files';
-import ListFilter from 'lucide-react-native/icons/list-filter';
 import { type ReactNode, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CopyingBanner } from '@/app/attachments/sources';
 import { Button } from '@/components/common/Button';
 import { useFormat } from '@/components/common/format';
 import { useTheme } from '@/components/common/theme';
+import { Camera, Files, ListFilter } from '@/components/icons/glyphs';
 import { BackButton } from '@/components/ui/Dock';
 import { EmptyState, NoMatches } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';

@@ -1,12 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import Paperclip from 'lucide-react-native/icons/paperclip';
 import type { ReactNode } from 'react';
 import { OR_GO_BACK } from '@/app/agenda/useOpenOccurrence';
 import { RESULT_KINDS } from '@/app/search/kinds';
 import { Button } from '@/components/common/Button';
 import { useFormat } from '@/components/common/format';
 import { useTheme } from '@/components/common/theme';
+import { ChevronRight, PaperclipGlyph } from '@/components/icons/glyphs';
 import { Icon } from '@/components/icons/Icon';
 import type { Option } from '@/components/ui/OptionRow';
 import { Row } from '@/components/ui/Row';
@@ -56,12 +55,12 @@ export function OwnersRow({ owners }: { owners: Option<Owner>[] }): ReactNode {
   }
   if (owners.length === 0) return null;
   // In large text a row would leave the document no room.
-  if (largeText) return <Button label="Attached to…" icon={Paperclip} small onPress={open} />;
+  if (largeText) return <Button label="Attached to…" icon={PaperclipGlyph} small onPress={open} />;
   return (
     <Row
       title={`Attached to ${nameOwners(owners)}`}
       detail={only?.detail}
-      startIcon={<Icon glyph={Paperclip} />}
+      startIcon={<Icon glyph={PaperclipGlyph} />}
       endIcon={<Icon glyph={ChevronRight} size={18} tone="muted" />}
       onPress={open}
     />

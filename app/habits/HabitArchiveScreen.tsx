@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import Archive from 'lucide-react-native/icons/archive';
 import type { ReactNode } from 'react';
 import { Button } from '@/components/common/Button';
 import { useFormat } from '@/components/common/format';
+import { Archive } from '@/components/icons/glyphs';
 import { BackButton } from '@/components/ui/Dock';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { List } from '@/components/ui/List';

@@ -1,12 +1,10 @@
-import Archive from 'lucide-react-native/icons/archive';
-import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
-import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
 import type { RouteProps } from '@/app/navigation/routes';
 import { useLeaveWhenGone } from '@/app/navigation/useLeaveWhenGone';
 import { Button } from '@/components/common/Button';
 import { useFormat } from '@/components/common/format';
 import { useTheme } from '@/components/common/theme';
+import { Archive, ArchiveRestore, Pencil } from '@/components/icons/glyphs';
 import { BackButton, DeleteButton } from '@/components/ui/Dock';
 import { Screen } from '@/components/ui/Screen';
 import { confirm } from '@/components/ui/sheets/confirm';

@@ -1,7 +1,7 @@
-import Pencil from 'lucide-react-native/icons/pencil';
 import { type ReactNode, useMemo, useState } from 'react';
 import { AfterPaint } from '@/components/common/AfterPaint';
 import { useFormat } from '@/components/common/format';
+import { Pencil } from '@/components/icons/glyphs';
 import { Icon } from '@/components/icons/Icon';
 import { Row } from '@/components/ui/Row';
 import { ScrollArea } from '@/components/ui/ScrollArea';

@@ -1,12 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import Archive from 'lucide-react-native/icons/archive';
-import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
-import HexagonOutline from 'lucide-react-native/icons/hexagon';
 import { type ReactNode, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/common/Button';
 import { useTheme } from '@/components/common/theme';
 import { useSteady } from '@/components/common/useSteady';
+import { Archive, ArrowUpDown, HexagonOutline } from '@/components/icons/glyphs';
 import { EmptyState, NoMatches } from '@/components/ui/EmptyState';
 import { List } from '@/components/ui/List';
 import { Screen } from '@/components/ui/Screen';

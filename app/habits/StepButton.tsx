@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { TickBox, useTickTarget } from '@/components/common/Check';
 import { useFormat } from '@/components/common/format';
 import { Tappable } from '@/components/common/Tappable';
+import { Plus } from '@/components/icons/glyphs';
 import { Icon } from '@/components/icons/Icon';
 import { slotKey } from '@/rules/agenda/schema';
 import { progressOn } from '@/rules/habits/overview';

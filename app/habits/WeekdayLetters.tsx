@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useFormat } from '@/components/common/format';
 import { Text } from '@/components/common/Text';
@@ -6,7 +6,7 @@ import { type Day, weekdayOf } from '@/rules/time/days';
 import { weekdayName } from '@/rules/time/wording';
 
 /** Heads seven columns. A screen reader hears the weekday from each day instead. */
-export function WeekdayLetters({ days }: { days: Day[] }): ReactNode {
+export const WeekdayLetters = memo(function WeekdayLetters({ days }: { days: Day[] }): ReactNode {
   const { today } = useFormat();
   return (
     <View aria-hidden style={styles.letters}>
@@ -24,6 +24,6 @@ export function WeekdayLetters({ days }: { days: Day[] }): ReactNode {
       ))}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({ letters: { flexDirection: 'row' }, letter: { flex: 1 } });

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import Pencil from 'lucide-react-native/icons/pencil';
 import { type Format, useFormat } from '@/components/common/format';
+import { Pencil } from '@/components/icons/glyphs';
 import { Icon } from '@/components/icons/Icon';
 import type { Option } from '@/components/ui/OptionRow';
 import { chooseOption } from '@/components/ui/sheets/chooseOption';

@@ -1,10 +1,10 @@
-import Share from 'lucide-react-native/icons/share';
 import { type ReactNode, useEffect, useMemo, useState } from 'react';
 import { MedicinesTab } from '@/app/medicines/MedicinesTab';
 import type { RouteProps } from '@/app/navigation/routes';
 import { Button } from '@/components/common/Button';
 import { useFormat } from '@/components/common/format';
 import { useTheme } from '@/components/common/theme';
+import { Share } from '@/components/icons/glyphs';
 import { AddButton, BackButton } from '@/components/ui/Dock';
 import { Screen } from '@/components/ui/Screen';
 import { Segmented } from '@/components/ui/Segmented';

@@ -1,11 +1,10 @@
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import FlaskConical from 'lucide-react-native/icons/flask-conical';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { RouteProps } from '@/app/navigation/routes';
 import { LineChart } from '@/components/charts/LineChart';
 import { Button } from '@/components/common/Button';
 import { useFormat } from '@/components/common/format';
+import { ChevronRight, FlaskConical } from '@/components/icons/glyphs';
 import { Icon } from '@/components/icons/Icon';
 import { BackButton } from '@/components/ui/Dock';
 import { EmptyState } from '@/components/ui/EmptyState';

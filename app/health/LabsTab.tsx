@@ -1,11 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import FlaskConical from 'lucide-react-native/icons/flask-conical';
-import Paperclip from 'lucide-react-native/icons/paperclip';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/common/Button';
 import { useFormat } from '@/components/common/format';
+import { ChevronRight, FlaskConical, PaperclipGlyph } from '@/components/icons/glyphs';
 import { Icon } from '@/components/icons/Icon';
 import { EmptyState, NoMatches } from '@/components/ui/EmptyState';
 import { Fold } from '@/components/ui/Fold';
@@ -80,7 +78,7 @@ function LabRow({ lab }: { lab: LabSummary }): ReactNode {
         attached && (
           <Button
             label={`Open ${attached.name}`}
-            icon={Paperclip}
+            icon={PaperclipGlyph}
             iconOnly
             small
             onPress={() => navigation.navigate('DocumentView', { id: attached.id })}

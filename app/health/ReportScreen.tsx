@@ -1,11 +1,10 @@
-import Printer from 'lucide-react-native/icons/printer';
-import Share from 'lucide-react-native/icons/share';
 import { type ReactNode, useEffect, useMemo, useState } from 'react';
 import type { RouteProps } from '@/app/navigation/routes';
 import { Button } from '@/components/common/Button';
 import { useFormat } from '@/components/common/format';
 import { useTheme } from '@/components/common/theme';
 import { useBusy } from '@/components/common/useBusy';
+import { Printer, Share } from '@/components/icons/glyphs';
 import { BackButton } from '@/components/ui/Dock';
 import { DateField, SelectField, TextField, ToggleField } from '@/components/ui/form/fields';
 import { Hint } from '@/components/ui/Hint';

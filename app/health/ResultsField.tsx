@@ -1,8 +1,7 @@
-import Plus from 'lucide-react-native/icons/plus';
-import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useRef, useState } from 'react';
 import { StyleSheet, type TextInput, View } from 'react-native';
 import { Button } from '@/components/common/Button';
+import { Plus, X } from '@/components/icons/glyphs';
 import { TextField, TitleField } from '@/components/ui/form/fields';
 import type { FieldProps } from '@/components/ui/form/useForm';
 import { SPACE } from '@/constants/sizes';

@@ -1,4 +1,3 @@
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { LineChart, PLOT_HEIGHT } from '@/components/charts/LineChart';
@@ -6,6 +5,7 @@ import { Button } from '@/components/common/Button';
 import { useFormat } from '@/components/common/format';
 import { Text } from '@/components/common/Text';
 import { themedStyles, useTheme } from '@/components/common/theme';
+import { ChevronDown } from '@/components/icons/glyphs';
 import { Segmented } from '@/components/ui/Segmented';
 import { chooseOption } from '@/components/ui/sheets/chooseOption';
 import { NextButton, PreviousButton } from '@/components/ui/StepButtons';

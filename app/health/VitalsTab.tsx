@@ -1,13 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import Droplet from 'lucide-react-native/icons/droplet';
-import HeartPulse from 'lucide-react-native/icons/heart-pulse';
-import Moon from 'lucide-react-native/icons/moon';
-import Weight from 'lucide-react-native/icons/weight';
 import { memo, type ReactNode, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useFormat } from '@/components/common/format';
 import { useTheme } from '@/components/common/theme';
+import { ChevronRight, Droplet, HeartPulse, Moon, Weight } from '@/components/icons/glyphs';
 import { Icon } from '@/components/icons/Icon';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Hint } from '@/components/ui/Hint';

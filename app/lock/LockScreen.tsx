@@ -1,9 +1,8 @@
-import Lock from 'lucide-react-native/icons/lock';
-import LockOpen from 'lucide-react-native/icons/lock-open';
 import { type ReactNode, useEffect } from 'react';
 import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
 import { Button } from '@/components/common/Button';
 import { useHardwareBack } from '@/components/common/useHardwareBack';
+import { Lock, LockOpen } from '@/components/icons/glyphs';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { unlock } from '@/stores/lock';

@@ -1,4 +1,3 @@
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { type ReactNode, useRef } from 'react';
 import { View } from 'react-native';
 import { Button, type ButtonProps } from '@/components/common/Button';
@@ -7,6 +6,7 @@ import { ProgressBar } from '@/components/common/ProgressBar';
 import { Tappable } from '@/components/common/Tappable';
 import { Text } from '@/components/common/Text';
 import { themedStyles, useTheme } from '@/components/common/theme';
+import { ChevronRight } from '@/components/icons/glyphs';
 import { Icon } from '@/components/icons/Icon';
 import { Paperclip, spokenAttachments } from '@/components/icons/Paperclip';
 import { RADIUS, ROW_HEIGHT, SPACE } from '@/constants/sizes';

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import Pill from 'lucide-react-native/icons/pill';
 import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
 import { PermissionBanner } from '@/app/alerts/PermissionBanner';
+import { Pill } from '@/components/icons/glyphs';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Fold } from '@/components/ui/Fold';
 import { OrderedList } from '@/components/ui/OrderedList';

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import Pill from 'lucide-react-native/icons/pill';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { KINDS } from '@/app/agenda/kinds';
@@ -8,6 +7,7 @@ import { Button } from '@/components/common/Button';
 import { useFormat } from '@/components/common/format';
 import { Text } from '@/components/common/Text';
 import { themedStyles } from '@/components/common/theme';
+import { Pill } from '@/components/icons/glyphs';
 import { Icon } from '@/components/icons/Icon';
 import { Row } from '@/components/ui/Row';
 import { BORDER, RADIUS, SPACE } from '@/constants/sizes';

@@ -1,13 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import Banknote from 'lucide-react-native/icons/banknote';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import Plus from 'lucide-react-native/icons/plus';
-import Tags from 'lucide-react-native/icons/tags';
-import Wallet from 'lucide-react-native/icons/wallet';
 import type { ReactNode } from 'react';
 import * as v from 'valibot';
 import { Button } from '@/components/common/Button';
 import { useFormat } from '@/components/common/format';
+import { Banknote, ChevronRight, Plus, Tags, Wallet } from '@/components/icons/glyphs';
 import { Icon } from '@/components/icons/Icon';
 import { BackButton } from '@/components/ui/Dock';
 import { AmountField } from '@/components/ui/form/AmountField';

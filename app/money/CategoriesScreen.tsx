@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { Button } from '@/components/common/Button';
 import { useFormat } from '@/components/common/format';
+import { Plus } from '@/components/icons/glyphs';
 import { BackButton } from '@/components/ui/Dock';
 import { List } from '@/components/ui/List';
 import { MoveButtons } from '@/components/ui/MoveButtons';

@@ -1,20 +1,22 @@
-import Baby from 'lucide-react-native/icons/baby';
-import Bus from 'lucide-react-native/icons/bus';
-import Car from 'lucide-react-native/icons/car';
-import Clapperboard from 'lucide-react-native/icons/clapperboard';
-import Coffee from 'lucide-react-native/icons/coffee';
-import Dumbbell from 'lucide-react-native/icons/dumbbell';
-import Gift from 'lucide-react-native/icons/gift';
-import HeartPulse from 'lucide-react-native/icons/heart-pulse';
-import House from 'lucide-react-native/icons/house';
-import PawPrint from 'lucide-react-native/icons/paw-print';
-import Plane from 'lucide-react-native/icons/plane';
-import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
-import Tag from 'lucide-react-native/icons/tag';
-import Utensils from 'lucide-react-native/icons/utensils';
-import Zap from 'lucide-react-native/icons/zap';
 import type { ReactNode } from 'react';
 import { swatchColor, useTheme } from '@/components/common/theme';
+import {
+  Baby,
+  Bus,
+  Car,
+  Clapperboard,
+  Coffee,
+  Dumbbell,
+  Gift,
+  HeartPulse,
+  House,
+  PawPrint,
+  Plane,
+  ShoppingBag,
+  Tag,
+  Utensils,
+  Zap,
+} from '@/components/icons/glyphs';
 import { type Glyph, Icon } from '@/components/icons/Icon';
 import type { Category } from '@/rules/money/schema';
 

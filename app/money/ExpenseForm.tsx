@@ -1,4 +1,3 @@
-import Tags from 'lucide-react-native/icons/tags';
 import { type ReactNode, useState } from 'react';
 import { AttachField } from '@/app/attachments/AttachField';
 import { useAttachments } from '@/app/attachments/useAttachments';
@@ -6,6 +5,7 @@ import type { RouteProps, Routes } from '@/app/navigation/routes';
 import { Button } from '@/components/common/Button';
 import { type Format, useFormat } from '@/components/common/format';
 import { useTheme } from '@/components/common/theme';
+import { Tags } from '@/components/icons/glyphs';
 import { PressField } from '@/components/ui/form/FieldRow';
 import { DateField, TitleField, ToggleField } from '@/components/ui/form/fields';
 import { FormScreen } from '@/components/ui/form/FormScreen';

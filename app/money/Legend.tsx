@@ -1,5 +1,3 @@
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/common/Button';
@@ -7,6 +5,7 @@ import { type Format, useFormat } from '@/components/common/format';
 import { Tappable } from '@/components/common/Tappable';
 import { Text } from '@/components/common/Text';
 import { swatchColor, themedStyles, useTheme } from '@/components/common/theme';
+import { ChevronDown, ChevronUp } from '@/components/icons/glyphs';
 import { Hexagon } from '@/components/icons/Hexagon';
 import { Icon } from '@/components/icons/Icon';
 import { RADIUS, SPACE, TOUCH_TARGET } from '@/constants/sizes';

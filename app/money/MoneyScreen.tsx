@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import Wallet from 'lucide-react-native/icons/wallet';
 import { type ReactNode, useMemo } from 'react';
 import type { Routes } from '@/app/navigation/routes';
 import { Button } from '@/components/common/Button';
 import { useFormat } from '@/components/common/format';
 import { useTheme } from '@/components/common/theme';
+import { Wallet } from '@/components/icons/glyphs';
 import { AddButton } from '@/components/ui/Dock';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Hint } from '@/components/ui/Hint';

@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import Banknote from 'lucide-react-native/icons/banknote';
-import Undo2 from 'lucide-react-native/icons/undo-2';
 import { memo, type ReactElement, type ReactNode, useMemo } from 'react';
 import { useFormat } from '@/components/common/format';
+import { Banknote, Undo2 } from '@/components/icons/glyphs';
 import { Icon } from '@/components/icons/Icon';
 import { Row } from '@/components/ui/Row';
 import { SectionedList } from '@/components/ui/SectionedList';

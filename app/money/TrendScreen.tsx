@@ -1,9 +1,9 @@
-import ChartColumn from 'lucide-react-native/icons/chart-column';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { RouteProps } from '@/app/navigation/routes';
 import { Button } from '@/components/common/Button';
 import { useFormat } from '@/components/common/format';
+import { ChartColumn } from '@/components/icons/glyphs';
 import { BackButton } from '@/components/ui/Dock';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { List } from '@/components/ui/List';

@@ -1,13 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import Bell from 'lucide-react-native/icons/bell';
-import Files from 'lucide-react-native/icons/files';
-import HeartPulse from 'lucide-react-native/icons/heart-pulse';
-import NotebookPen from 'lucide-react-native/icons/notebook-pen';
-import Receipt from 'lucide-react-native/icons/receipt';
-import Cog from 'lucide-react-native/icons/settings';
 import type { ReactNode } from 'react';
 import { describeNext } from '@/app/reminders/describeSchedule';
 import { useFormat } from '@/components/common/format';
+import { Bell, Cog, Files, HeartPulse, NotebookPen, Receipt } from '@/components/icons/glyphs';
 import { MenuRow } from '@/components/ui/MenuRow';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollArea } from '@/components/ui/ScrollArea';

@@ -1,15 +1,11 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { CommonActions } from '@react-navigation/native';
-import CalendarDays from 'lucide-react-native/icons/calendar-days';
-import HexagonOutline from 'lucide-react-native/icons/hexagon';
-import LayoutGrid from 'lucide-react-native/icons/layout-grid';
-import Sun from 'lucide-react-native/icons/sun';
-import Wallet from 'lucide-react-native/icons/wallet';
 import { memo, type ReactNode, useMemo } from 'react';
 import { View } from 'react-native';
 import { Tappable } from '@/components/common/Tappable';
 import { Text } from '@/components/common/Text';
 import { themedStyles } from '@/components/common/theme';
+import { CalendarDays, HexagonOutline, LayoutGrid, Sun, Wallet } from '@/components/icons/glyphs';
 import { Icon } from '@/components/icons/Icon';
 import { FONT_SIZE, PAGE_MAX_WIDTH, RADIUS, SPACE } from '@/constants/sizes';
 import { useIdleWork } from './useIdleWork';

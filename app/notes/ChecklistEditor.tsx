@@ -1,12 +1,10 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import ListChecks from 'lucide-react-native/icons/list-checks';
-import ListRestart from 'lucide-react-native/icons/list-restart';
-import ListX from 'lucide-react-native/icons/list-x';
 import { type ReactNode, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { Button } from '@/components/common/Button';
 import { useTheme } from '@/components/common/theme';
+import { ListChecks, ListRestart, ListX } from '@/components/icons/glyphs';
 import { Icon } from '@/components/icons/Icon';
 import { AddButton } from '@/components/ui/Dock';
 import { ToggleField } from '@/components/ui/form/fields';

@@ -1,10 +1,10 @@
-import X from 'lucide-react-native/icons/x';
 import { memo, type ReactNode, useEffect, useRef } from 'react';
 import { Platform, type TextInput, type TextInputKeyPressEvent, View } from 'react-native';
 import { Check } from '@/components/common/Check';
 import { Tappable } from '@/components/common/Tappable';
 import { TextBox } from '@/components/common/TextBox';
 import { themedStyles, useTheme } from '@/components/common/theme';
+import { X } from '@/components/icons/glyphs';
 import { Icon } from '@/components/icons/Icon';
 import { RADIUS, TOUCH_TARGET } from '@/constants/sizes';
 import type { ChecklistItem } from '@/rules/notes/schema';

@@ -1,9 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import Pin from 'lucide-react-native/icons/pin';
-import PinOff from 'lucide-react-native/icons/pin-off';
-import Share from 'lucide-react-native/icons/share';
-import Trash from 'lucide-react-native/icons/trash';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { memo, type ReactNode, useDeferredValue, useEffect } from 'react';
 import { AppState } from 'react-native';
 import { useStore } from 'zustand';
@@ -11,6 +6,7 @@ import { Button } from '@/components/common/Button';
 import { useFormat } from '@/components/common/format';
 import { PreventLeaving } from '@/components/common/PreventLeaving';
 import { useTheme } from '@/components/common/theme';
+import { Pin, PinOff, Share, Trash, TriangleAlert } from '@/components/icons/glyphs';
 import { Banner } from '@/components/ui/Banner';
 import { BackButton } from '@/components/ui/Dock';
 import { ErrorLine } from '@/components/ui/Hint';

@@ -1,13 +1,15 @@
-import ArrowDown from 'lucide-react-native/icons/arrow-down';
-import ArrowDownToLine from 'lucide-react-native/icons/arrow-down-to-line';
-import ArrowUp from 'lucide-react-native/icons/arrow-up';
-import ArrowUpToLine from 'lucide-react-native/icons/arrow-up-to-line';
-import GripVertical from 'lucide-react-native/icons/grip-vertical';
-import X from 'lucide-react-native/icons/x';
 import { type ReactNode, type RefObject, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector, type PanGesture } from 'react-native-gesture-handler';
 import { Tappable } from '@/components/common/Tappable';
+import {
+  ArrowDown,
+  ArrowDownToLine,
+  ArrowUp,
+  ArrowUpToLine,
+  GripVertical,
+  X,
+} from '@/components/icons/glyphs';
 import { Icon } from '@/components/icons/Icon';
 import { chooseOption } from '@/components/ui/sheets/chooseOption';
 import { SPACE, TOUCH_TARGET } from '@/constants/sizes';

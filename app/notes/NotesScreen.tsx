@@ -1,9 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import ListChecks from 'lucide-react-native/icons/list-checks';
-import NotebookPen from 'lucide-react-native/icons/notebook-pen';
-import TextAlignStart from 'lucide-react-native/icons/text-align-start';
 import { memo, type ReactNode, useMemo, useState } from 'react';
 import { useFormat } from '@/components/common/format';
+import { ListChecks, NotebookPen, TextAlignStart } from '@/components/icons/glyphs';
 import { Icon } from '@/components/icons/Icon';
 import { BackButton } from '@/components/ui/Dock';
 import { EmptyState, NoMatches } from '@/components/ui/EmptyState';

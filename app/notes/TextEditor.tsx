@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import CheckMark from 'lucide-react-native/icons/check';
 import { type ReactNode, type Ref, useRef } from 'react';
 import { type TextInput, View } from 'react-native';
 import { useStore } from 'zustand';
@@ -8,6 +7,7 @@ import { useFormat } from '@/components/common/format';
 import { Text } from '@/components/common/Text';
 import { TextBox } from '@/components/common/TextBox';
 import { themedStyles, useTheme } from '@/components/common/theme';
+import { CheckMark } from '@/components/icons/glyphs';
 import { RADIUS, SPACE } from '@/constants/sizes';
 import { groupThousands } from '@/rules/decimals';
 import { MAX_NOTE_LENGTH, noteLength } from '@/rules/notes/limits';

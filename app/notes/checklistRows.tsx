@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import ListGlyph from 'lucide-react-native/icons/list';
 import type { ReactElement, ReactNode } from 'react';
+import { BulletList, ChevronRight } from '@/components/icons/glyphs';
 import { Icon } from '@/components/icons/Icon';
 import { Row } from '@/components/ui/Row';
 import { SectionTitle } from '@/components/ui/SectionTitle';
@@ -20,7 +19,7 @@ function ChecklistLink({ note }: { note: Note }): ReactNode {
       title={noteHeading(note)}
       detail={left > 0 ? `${left} left` : 'Nothing left'}
       color={SWATCHES.grey.light}
-      startIcon={<Icon glyph={ListGlyph} tone="muted" size={22} />}
+      startIcon={<Icon glyph={BulletList} tone="muted" size={22} />}
       endIcon={<Icon glyph={ChevronRight} tone="muted" />}
       onPress={() => navigation.navigate('NoteEditor', { id: note.id })}
     />

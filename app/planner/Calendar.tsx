@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import type { ReactNode } from 'react';
 import { Button } from '@/components/common/Button';
 import { useFormat } from '@/components/common/format';
 import { useTheme } from '@/components/common/theme';
+import { CalendarCheck } from '@/components/icons/glyphs';
 import { TOUCH_TARGET } from '@/constants/sizes';
 import { type CalendarView, periodOf } from '@/rules/planner/periods';
 import { routinesLast } from '@/rules/planner/plannerDays';

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
 import { describeItem } from '@/app/agenda/describeEntry';
 import { EntryRow } from '@/app/agenda/EntryRow';
 import { entryRows } from '@/app/today/rows';
 import { useFormat } from '@/components/common/format';
 import { useSteady } from '@/components/common/useSteady';
+import { CalendarCheck } from '@/components/icons/glyphs';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Fold } from '@/components/ui/Fold';
 import { OrderedList } from '@/components/ui/OrderedList';

@@ -1,9 +1,9 @@
-import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { EntryRow } from '@/app/agenda/EntryRow';
 import type { RouteProps } from '@/app/navigation/routes';
 import { Button } from '@/components/common/Button';
 import { useFormat } from '@/components/common/format';
+import { Plus } from '@/components/icons/glyphs';
 import { BackButton } from '@/components/ui/Dock';
 import { List } from '@/components/ui/List';
 import { Screen } from '@/components/ui/Screen';

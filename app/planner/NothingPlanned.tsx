@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { useFormat } from '@/components/common/format';
 import { Tappable } from '@/components/common/Tappable';
 import { Text } from '@/components/common/Text';
 import { themedStyles, useTheme } from '@/components/common/theme';
+import { Plus } from '@/components/icons/glyphs';
 import { Icon } from '@/components/icons/Icon';
 import { RADIUS, SPACE, TOUCH_TARGET } from '@/constants/sizes';
 import type { Day } from '@/rules/time/days';

@@ -1,4 +1,3 @@
-import X from 'lucide-react-native/icons/x';
 import type { ReactNode, RefObject } from 'react';
 import { type TextInput, View } from 'react-native';
 import { Button } from '@/components/common/Button';
@@ -6,6 +5,7 @@ import { MarkedText } from '@/components/common/MarkedText';
 import { Text } from '@/components/common/Text';
 import { TextBox } from '@/components/common/TextBox';
 import { themedStyles, tint, useTheme } from '@/components/common/theme';
+import { X } from '@/components/icons/glyphs';
 import { FieldError } from '@/components/ui/form/FieldError';
 import type { FieldProps } from '@/components/ui/form/useForm';
 import { BORDER, RADIUS, SPACE } from '@/constants/sizes';

@@ -1,13 +1,11 @@
-import Camera from 'lucide-react-native/icons/camera';
-import HeartPulse from 'lucide-react-native/icons/heart-pulse';
-import NotebookPen from 'lucide-react-native/icons/notebook-pen';
-import Wallet from 'lucide-react-native/icons/wallet';
 import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { Button } from '@/components/common/Button';
+import { memoControl } from '@/components/common/memoControl';
 import { Tappable } from '@/components/common/Tappable';
 import { Text } from '@/components/common/Text';
 import { themedStyles, useTheme } from '@/components/common/theme';
+import { Camera, HeartPulse, NotebookPen, Wallet } from '@/components/icons/glyphs';
 import { type Glyph, Icon } from '@/components/icons/Icon';
 import { SelectField } from '@/components/ui/form/fields';
 import type { FieldProps } from '@/components/ui/form/useForm';
@@ -56,7 +54,7 @@ function Chip({ label, icon, chosen, onPress }: ChipProps): ReactNode {
 }
 
 /** What to plan, and under it what to record. */
-export function TypePicker({
+export const TypePicker = memoControl(function TypePicker({
   onPhoto,
   ...field
 }: FieldProps<AnyType> & { onPhoto(): void }): ReactNode {
@@ -89,7 +87,7 @@ export function TypePicker({
       </View>
     </>
   );
-}
+});
 
 const useStyles = themedStyles((theme) => ({
   chips: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.tight },

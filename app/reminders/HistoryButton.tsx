@@ -1,7 +1,7 @@
-import History from 'lucide-react-native/icons/history';
 import type { ReactNode } from 'react';
 import { Button } from '@/components/common/Button';
 import { useTheme } from '@/components/common/theme';
+import { History } from '@/components/icons/glyphs';
 
 /** Leads from a form's heading to a reminder's history. */
 export function HistoryButton({ onPress }: { onPress(): void }): ReactNode {

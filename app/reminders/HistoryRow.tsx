@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
 import * as v from 'valibot';
 import { QuantityField } from '@/app/medicines/DoseFields';
 import { Button } from '@/components/common/Button';
 import { Check } from '@/components/common/Check';
 import { type Format, useFormat } from '@/components/common/format';
+import { Pencil } from '@/components/icons/glyphs';
 import { Icon } from '@/components/icons/Icon';
 import { DateField, TimeField } from '@/components/ui/form/fields';
 import { useForm } from '@/components/ui/form/useForm';

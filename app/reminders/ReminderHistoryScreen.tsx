@@ -1,4 +1,3 @@
-import History from 'lucide-react-native/icons/history';
 import { type ReactNode, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AttachmentsOf } from '@/app/attachments/AttachedRows';
@@ -7,6 +6,7 @@ import type { RouteProps } from '@/app/navigation/routes';
 import { useLeaveWhenGone } from '@/app/navigation/useLeaveWhenGone';
 import { Button } from '@/components/common/Button';
 import { useFormat } from '@/components/common/format';
+import { History } from '@/components/icons/glyphs';
 import { BackButton } from '@/components/ui/Dock';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Hint } from '@/components/ui/Hint';

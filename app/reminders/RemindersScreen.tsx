@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import Bell from 'lucide-react-native/icons/bell';
 import { memo, type ReactNode, useMemo, useState } from 'react';
 import { PermissionBanner } from '@/app/alerts/PermissionBanner';
 import { useFormat } from '@/components/common/format';
 import { Toggle } from '@/components/common/Toggle';
+import { Bell } from '@/components/icons/glyphs';
 import { BackButton } from '@/components/ui/Dock';
 import { EmptyState, NoMatches } from '@/components/ui/EmptyState';
 import { Row } from '@/components/ui/Row';

@@ -1,5 +1,5 @@
-import Volume from 'lucide-react-native/icons/volume-2';
 import { type ReactNode, useState } from 'react';
+import { Volume2 } from '@/components/icons/glyphs';
 import { Icon } from '@/components/icons/Icon';
 import { PressField } from '@/components/ui/form/FieldRow';
 import type { FieldProps } from '@/components/ui/form/useForm';
@@ -32,7 +32,7 @@ function SoundSheet({ title, current, close }: SoundSheetProps): ReactNode {
         <OptionRow
           key={sound}
           label={SOUND_NAMES[sound]}
-          picture={<Icon glyph={Volume} tone="muted" />}
+          picture={<Icon glyph={Volume2} tone="muted" />}
           chosen={sound === chosen}
           onPress={() => listen(sound)}
         />

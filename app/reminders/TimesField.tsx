@@ -1,7 +1,6 @@
-import Plus from 'lucide-react-native/icons/plus';
-import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { Button } from '@/components/common/Button';
+import { Plus, X } from '@/components/icons/glyphs';
 import { TimeField } from '@/components/ui/form/fields';
 import type { FieldProps } from '@/components/ui/form/useForm';
 import { usePickDate } from '@/components/ui/sheets/usePickDate';

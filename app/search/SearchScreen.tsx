@@ -1,4 +1,3 @@
-import Search from 'lucide-react-native/icons/search';
 import {
   type ReactElement,
   type ReactNode,
@@ -10,6 +9,7 @@ import {
 import { Button } from '@/components/common/Button';
 import { useFormat } from '@/components/common/format';
 import { useAnnouncement } from '@/components/common/useAnnouncement';
+import { Search } from '@/components/icons/glyphs';
 import { BackButton } from '@/components/ui/Dock';
 import { EmptyState, NoMatches } from '@/components/ui/EmptyState';
 import { List } from '@/components/ui/List';

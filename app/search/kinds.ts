@@ -1,13 +1,15 @@
-import Banknote from 'lucide-react-native/icons/banknote';
-import FileText from 'lucide-react-native/icons/file-text';
-import FlaskConical from 'lucide-react-native/icons/flask-conical';
-import HeartPulse from 'lucide-react-native/icons/heart-pulse';
-import ListChecks from 'lucide-react-native/icons/list-checks';
-import NotebookPen from 'lucide-react-native/icons/notebook-pen';
-import Undo2 from 'lucide-react-native/icons/undo-2';
-import Wallet from 'lucide-react-native/icons/wallet';
 import { KINDS } from '@/app/agenda/kinds';
 import type { Format } from '@/components/common/format';
+import {
+  Banknote,
+  FileText,
+  FlaskConical,
+  HeartPulse,
+  ListChecks,
+  NotebookPen,
+  Undo2,
+  Wallet,
+} from '@/components/icons/glyphs';
 import type { Glyph } from '@/components/icons/Icon';
 import { describeRhythm } from '@/rules/habits/wording';
 import { VITAL_NAMES } from '@/rules/health/units';

@@ -1,13 +1,15 @@
-import Camera from 'lucide-react-native/icons/camera';
-import CloudOff from 'lucide-react-native/icons/cloud-off';
-import EyeOff from 'lucide-react-native/icons/eye-off';
-import FileText from 'lucide-react-native/icons/file-text';
-import Scale from 'lucide-react-native/icons/scale';
-import Share from 'lucide-react-native/icons/share';
-import Smartphone from 'lucide-react-native/icons/smartphone';
 import { type ReactNode, useEffect, useState } from 'react';
 import config from '@/app.json';
 import type { RouteProps } from '@/app/navigation/routes';
+import {
+  Camera,
+  CloudOff,
+  EyeOff,
+  FileText,
+  Scale,
+  Share,
+  Smartphone,
+} from '@/components/icons/glyphs';
 import { BackButton } from '@/components/ui/Dock';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollArea } from '@/components/ui/ScrollArea';

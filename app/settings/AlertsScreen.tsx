@@ -1,13 +1,9 @@
-import BatteryLow from 'lucide-react-native/icons/battery-low';
-import Bell from 'lucide-react-native/icons/bell';
-import BellOff from 'lucide-react-native/icons/bell-off';
-import CalendarClock from 'lucide-react-native/icons/calendar-clock';
-import Moon from 'lucide-react-native/icons/moon';
 import type { ReactNode } from 'react';
 import { Platform } from 'react-native';
 import { PermissionBanner } from '@/app/alerts/PermissionBanner';
 import { Button } from '@/components/common/Button';
 import { useFormat } from '@/components/common/format';
+import { BatteryLow, Bell, BellOff, CalendarClock, Moon } from '@/components/icons/glyphs';
 import { BackButton } from '@/components/ui/Dock';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollArea } from '@/components/ui/ScrollArea';

@@ -1,9 +1,9 @@
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import licences from '@/assets/licences.json';
 import { Button } from '@/components/common/Button';
 import { Text } from '@/components/common/Text';
+import { ChevronRight } from '@/components/icons/glyphs';
 import { Icon } from '@/components/icons/Icon';
 import { BackButton } from '@/components/ui/Dock';
 import { NoMatches } from '@/components/ui/EmptyState';

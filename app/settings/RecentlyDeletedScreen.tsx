@@ -1,11 +1,9 @@
-import HeartPulse from 'lucide-react-native/icons/heart-pulse';
-import Tags from 'lucide-react-native/icons/tags';
-import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { RESULT_KINDS } from '@/app/search/kinds';
 import { Button } from '@/components/common/Button';
 import { useFormat } from '@/components/common/format';
 import { useTheme } from '@/components/common/theme';
+import { HeartPulse, Tags, Trash } from '@/components/icons/glyphs';
 import { type Glyph, Icon } from '@/components/icons/Icon';
 import { BackButton } from '@/components/ui/Dock';
 import { EmptyState } from '@/components/ui/EmptyState';

@@ -1,6 +1,6 @@
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { useTheme } from '@/components/common/theme';
+import { ChevronRight } from '@/components/icons/glyphs';
 import { type Glyph, Icon } from '@/components/icons/Icon';
 import { Row, type RowProps } from '@/components/ui/Row';
 

@@ -1,17 +1,19 @@
-import Archive from 'lucide-react-native/icons/archive';
-import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
-import ArrowDownUp from 'lucide-react-native/icons/arrow-down-up';
-import Bell from 'lucide-react-native/icons/bell';
-import Info from 'lucide-react-native/icons/info';
-import Palette from 'lucide-react-native/icons/palette';
-import Tags from 'lucide-react-native/icons/tags';
-import Trash from 'lucide-react-native/icons/trash';
-import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
 import type { RouteProps } from '@/app/navigation/routes';
 import { AfterPaint } from '@/components/common/AfterPaint';
 import { Button } from '@/components/common/Button';
 import { useFormat } from '@/components/common/format';
+import {
+  Archive,
+  ArchiveRestore,
+  ArrowDownUp,
+  Bell,
+  Info,
+  Palette,
+  Tags,
+  Trash,
+  Undo2,
+} from '@/components/icons/glyphs';
 import { BackButton } from '@/components/ui/Dock';
 import { ToggleField } from '@/components/ui/form/fields';
 import { Hint } from '@/components/ui/Hint';

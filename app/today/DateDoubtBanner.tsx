@@ -1,6 +1,6 @@
-import CalendarX from 'lucide-react-native/icons/calendar-x';
 import { type ReactNode, useMemo } from 'react';
 import { Button } from '@/components/common/Button';
+import { CalendarX } from '@/components/icons/glyphs';
 import { Banner } from '@/components/ui/Banner';
 import { confirm } from '@/components/ui/sheets/confirm';
 import { isDateInDoubt } from '@/rules/records/wrongClock';

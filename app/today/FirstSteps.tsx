@@ -1,10 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import Import from 'lucide-react-native/icons/import';
-import Pill from 'lucide-react-native/icons/pill';
 import type { ReactNode } from 'react';
 import { KINDS } from '@/app/agenda/kinds';
 import { useTheme } from '@/components/common/theme';
+import { ChevronRight, Import, Pill } from '@/components/icons/glyphs';
 import { Icon } from '@/components/icons/Icon';
 import { Row } from '@/components/ui/Row';
 import { SectionTitle } from '@/components/ui/SectionTitle';

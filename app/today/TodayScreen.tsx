@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import Sun from 'lucide-react-native/icons/sun';
 import { type ReactNode, useMemo } from 'react';
 import { PermissionBanner } from '@/app/alerts/PermissionBanner';
+import { Sun } from '@/components/icons/glyphs';
 import { AddButton } from '@/components/ui/Dock';
 import { EmptyMessage } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';

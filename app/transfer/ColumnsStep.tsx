@@ -1,7 +1,6 @@
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import Columns from 'lucide-react-native/icons/columns-3';
 import { type ReactNode, useState } from 'react';
 import { Button } from '@/components/common/Button';
+import { ChevronDown, Columns3 } from '@/components/icons/glyphs';
 import { Icon } from '@/components/icons/Icon';
 import { Banner } from '@/components/ui/Banner';
 import { SelectField } from '@/components/ui/form/fields';
@@ -94,7 +93,7 @@ export function ColumnsStep({
       }
     >
       <ScrollArea>
-        {problem !== undefined && <Banner icon={Columns} text={problem} />}
+        {problem !== undefined && <Banner icon={Columns3} text={problem} />}
         <Segmented
           label="What the file holds"
           options={KINDS}

@@ -1,9 +1,9 @@
-import FileCheck from 'lucide-react-native/icons/file-check';
 import type { ReactNode } from 'react';
 import { Button } from '@/components/common/Button';
 import { useFormat } from '@/components/common/format';
 import { useTheme } from '@/components/common/theme';
 import { useAnnouncement } from '@/components/common/useAnnouncement';
+import { FileCheck } from '@/components/icons/glyphs';
 import { Icon } from '@/components/icons/Icon';
 import { Row } from '@/components/ui/Row';
 import { SectionTitle } from '@/components/ui/SectionTitle';

@@ -1,8 +1,8 @@
-import FileQuestion from 'lucide-react-native/icons/file-question-mark';
 import type { ReactNode } from 'react';
 import { Button } from '@/components/common/Button';
 import { useFormat } from '@/components/common/format';
 import { useAnnouncement } from '@/components/common/useAnnouncement';
+import { FileQuestionMark } from '@/components/icons/glyphs';
 import { Headline } from '@/components/ui/Headline';
 import { OptionRow } from '@/components/ui/OptionRow';
 import { Screen } from '@/components/ui/Screen';
@@ -41,7 +41,7 @@ export function QuestionStep({
     >
       <ScrollArea anchor="bottom">
         <Headline
-          icon={FileQuestion}
+          icon={FileQuestionMark}
           title={question.text}
           text="Your answer holds for the whole file."
         />

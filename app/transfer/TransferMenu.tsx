@@ -1,16 +1,18 @@
-import Bell from 'lucide-react-native/icons/bell';
-import Calendar from 'lucide-react-native/icons/calendar';
-import FileDown from 'lucide-react-native/icons/file-down';
-import FileX from 'lucide-react-native/icons/file-x';
-import HeartPulse from 'lucide-react-native/icons/heart-pulse';
-import HexagonOutline from 'lucide-react-native/icons/hexagon';
-import Share from 'lucide-react-native/icons/share';
-import Sheet from 'lucide-react-native/icons/sheet';
-import Wallet from 'lucide-react-native/icons/wallet';
 import type { ReactNode } from 'react';
 import { Button } from '@/components/common/Button';
 import { useFormat } from '@/components/common/format';
 import { useTheme } from '@/components/common/theme';
+import {
+  Bell,
+  Calendar,
+  FileDown,
+  FileX,
+  HeartPulse,
+  HexagonOutline,
+  Share,
+  Spreadsheet,
+  Wallet,
+} from '@/components/icons/glyphs';
 import { type Glyph, Icon } from '@/components/icons/Icon';
 import { Banner } from '@/components/ui/Banner';
 import { BackButton } from '@/components/ui/Dock';
@@ -37,7 +39,7 @@ const SOURCES = [
     text: 'The ZIP from “Export as CSV”, with all your streaks',
   },
   {
-    icon: Sheet,
+    icon: Spreadsheet,
     title: 'Expenses or vitals',
     text: 'A CSV file from any app, bank or spreadsheet',
   },

@@ -1,8 +1,8 @@
-import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
 import type { RouteProps } from '@/app/navigation/routes';
 import { Button } from '@/components/common/Button';
 import { useFormat } from '@/components/common/format';
+import { CalendarCheck } from '@/components/icons/glyphs';
 import { BackButton } from '@/components/ui/Dock';
 import { EmptyMessage } from '@/components/ui/EmptyState';
 import { OrderedList } from '@/components/ui/OrderedList';

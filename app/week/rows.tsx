@@ -1,6 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import CalendarCheck from 'lucide-react-native/icons/calendar-check';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
 import { describeSteps } from '@/app/agenda/describeEntry';
 import { EntryRow } from '@/app/agenda/EntryRow';
@@ -8,6 +6,7 @@ import { KINDS } from '@/app/agenda/kinds';
 import { useOpenOccurrence } from '@/app/agenda/useOpenOccurrence';
 import { describeDeadline } from '@/app/bills/CancelQuestion';
 import { useFormat } from '@/components/common/format';
+import { CalendarCheck, ChevronRight } from '@/components/icons/glyphs';
 import { Icon } from '@/components/icons/Icon';
 import { Row } from '@/components/ui/Row';
 import { SectionTitle } from '@/components/ui/SectionTitle';

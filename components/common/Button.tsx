@@ -9,6 +9,7 @@ import {
   SPACE,
   TOUCH_TARGET,
 } from '@/constants/sizes';
+import { memoControl } from './memoControl';
 import { Tappable } from './Tappable';
 import { Text, type Tone, typeStyle } from './Text';
 import { themedStyles, tint, useTheme } from './theme';
@@ -37,7 +38,7 @@ export interface ButtonProps {
   cancelable?: boolean;
 }
 
-export function Button({
+export const Button = memoControl(function Button({
   label,
   spokenLabel,
   onPress,
@@ -80,7 +81,7 @@ export function Button({
       {small ? <View style={[face, styles.small]}>{content}</View> : content}
     </Tappable>
   );
-}
+});
 
 const useStyles = themedStyles((theme) => ({
   target: {

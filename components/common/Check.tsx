@@ -1,8 +1,7 @@
-import CheckMark from 'lucide-react-native/icons/check';
-import Minus from 'lucide-react-native/icons/minus';
 import { type ReactNode, startTransition, useOptimistic, useState } from 'react';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
 import Animated, { css, useReducedMotion } from 'react-native-reanimated';
+import { CheckMark, Minus } from '@/components/icons/glyphs';
 import { Icon } from '@/components/icons/Icon';
 import { TICK_MS } from '@/constants/durations';
 import { BORDER, RADIUS, TOUCH_TARGET } from '@/constants/sizes';

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { BORDER, RADIUS, SPACE, TOUCH_TARGET } from '@/constants/sizes';
+import { memoControl } from './memoControl';
 import { Tappable } from './Tappable';
 import { themedStyles } from './theme';
 
@@ -10,7 +11,11 @@ interface ToggleProps {
   onChange(value: boolean): void;
 }
 
-export function Toggle({ label, value, onChange }: ToggleProps): ReactNode {
+export const Toggle = memoControl(function Toggle({
+  label,
+  value,
+  onChange,
+}: ToggleProps): ReactNode {
   const styles = useStyles();
   return (
     <Tappable
@@ -25,7 +30,7 @@ export function Toggle({ label, value, onChange }: ToggleProps): ReactNode {
       </View>
     </Tappable>
   );
-}
+});
 
 const useStyles = themedStyles((theme) => ({
   target: { minHeight: TOUCH_TARGET, justifyContent: 'center' },

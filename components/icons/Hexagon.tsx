@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { useTheme } from '@/components/common/theme';
+import { drawingStyle } from './Icon';
 
 /** An SVG path for a hexagon that stands on a point. */
 export function hexagonPath(x: number, y: number, radius: number): string {
@@ -23,20 +24,22 @@ interface HexagonProps {
 export function Hexagon({ size = 18, filled, color, children }: HexagonProps): ReactNode {
   const { ink } = useTheme();
   const stroke = color ?? ink;
+  const drawing = (
+    <Svg aria-hidden width={size} height={size} style={drawingStyle}>
+      <Path
+        d={hexagonPath(size / 2, size / 2, size / 2 - 1)}
+        fill={filled ? stroke : 'none'}
+        stroke={stroke}
+        strokeWidth={1.1}
+        strokeLinejoin="round"
+      />
+    </Svg>
+  );
+  if (children === undefined) return drawing;
   return (
     <View>
-      <Svg aria-hidden width={size} height={size}>
-        <Path
-          d={hexagonPath(size / 2, size / 2, size / 2 - 1)}
-          fill={filled ? stroke : 'none'}
-          stroke={stroke}
-          strokeWidth={1.1}
-          strokeLinejoin="round"
-        />
-      </Svg>
-      {children !== undefined && (
-        <View style={[StyleSheet.absoluteFill, styles.center]}>{children}</View>
-      )}
+      {drawing}
+      <View style={[StyleSheet.absoluteFill, styles.center]}>{children}</View>
     </View>
   );
 }

@@ -1,11 +1,18 @@
-import type { LucideIcon } from 'lucide-react-native';
+import type { LucideIconData } from 'lucide-react-native';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
 import type { Tone } from '@/components/common/Text';
 import { useTheme } from '@/components/common/theme';
+import { glyphPath } from './glyphPath';
 
-/** One deep import from `lucide-react-native/icons/`. */
-export type Glyph = LucideIcon;
+/** One of `glyphs.ts`. */
+export type Glyph = LucideIconData;
+
+/** A phone's defaults, which a browser gives to views but not to drawings. */
+export const { drawingStyle } = StyleSheet.create({
+  drawingStyle: { position: 'relative', flexShrink: 0 },
+});
 
 interface IconProps {
   glyph: Glyph;
@@ -16,14 +23,22 @@ interface IconProps {
 }
 
 export const Icon = memo(function Icon({
-  glyph: Drawing,
+  glyph,
   size = 20,
   tone = 'text',
   color,
 }: IconProps): ReactNode {
   const theme = useTheme();
-  return <Drawing size={size} color={color ?? theme[tone]} strokeWidth={1.5} style={styles.icon} />;
+  return (
+    <Svg aria-hidden width={size} height={size} viewBox="0 0 24 24" style={drawingStyle}>
+      <Path
+        d={glyphPath(glyph)}
+        fill="none"
+        stroke={color ?? theme[tone]}
+        strokeWidth={1.5}
+        strokeLinecap="round"
+        strokeLinejoin="round"
+      />
+    </Svg>
+  );
 });
-
-// A phone's defaults, which a browser gives to views but not to drawings.
-const styles = StyleSheet.create({ icon: { position: 'relative', flexShrink: 0 } });

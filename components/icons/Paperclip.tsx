@@ -1,10 +1,10 @@
-import PaperclipGlyph from 'lucide-react-native/icons/paperclip';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/common/Text';
 import { useTheme } from '@/components/common/theme';
 import { FONT_SIZE, SPACE } from '@/constants/sizes';
 import { countOf } from '@/rules/words';
+import { PaperclipGlyph } from './glyphs';
 import { Icon } from './Icon';
 
 /** What a screen reader says for the paperclip. */

@@ -1,11 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import Plus from 'lucide-react-native/icons/plus';
-import Trash from 'lucide-react-native/icons/trash';
 import { memo, type ReactNode } from 'react';
 import { Arrive } from '@/components/common/Arrive';
 import { Button, type ButtonProps } from '@/components/common/Button';
 import { themedStyles } from '@/components/common/theme';
+import { ChevronLeft, Plus, Trash } from '@/components/icons/glyphs';
 import { BORDER, SPACE } from '@/constants/sizes';
 
 /** The row of controls that ends a screen or a sheet. It wraps when text is large. */

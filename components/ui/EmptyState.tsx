@@ -1,8 +1,7 @@
-import Plus from 'lucide-react-native/icons/plus';
-import Search from 'lucide-react-native/icons/search';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button, type ButtonProps } from '@/components/common/Button';
+import { Plus, Search } from '@/components/icons/glyphs';
 import type { Glyph } from '@/components/icons/Icon';
 import { Headline } from './Headline';
 import { ScrollArea } from './ScrollArea';

@@ -1,9 +1,9 @@
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import type { ReactNode } from 'react';
+import { memoControl } from '@/components/common/memoControl';
 import { Tappable } from '@/components/common/Tappable';
 import { Text } from '@/components/common/Text';
 import { themedStyles } from '@/components/common/theme';
+import { ChevronDown, ChevronUp } from '@/components/icons/glyphs';
 import { Icon } from '@/components/icons/Icon';
 import { BORDER, SPACE, TOUCH_TARGET } from '@/constants/sizes';
 
@@ -18,7 +18,13 @@ interface FoldProps {
 }
 
 /** The title of a section that opens and closes. The list draws the rows. */
-export function Fold({ title, count, open, continues, onChange }: FoldProps): ReactNode {
+export const Fold = memoControl(function Fold({
+  title,
+  count,
+  open,
+  continues,
+  onChange,
+}: FoldProps): ReactNode {
   const styles = useStyles();
   return (
     <Tappable
@@ -36,7 +42,7 @@ export function Fold({ title, count, open, continues, onChange }: FoldProps): Re
       <Icon glyph={open ? ChevronUp : ChevronDown} tone="muted" size={18} />
     </Tappable>
   );
-}
+});
 
 const useStyles = themedStyles((theme) => ({
   fold: {

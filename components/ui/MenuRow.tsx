@@ -1,9 +1,10 @@
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { memoControl } from '@/components/common/memoControl';
 import { Tappable } from '@/components/common/Tappable';
 import { Text, type Tone } from '@/components/common/Text';
 import { themedStyles, useTheme } from '@/components/common/theme';
+import { ChevronRight } from '@/components/icons/glyphs';
 import { type Glyph, Icon } from '@/components/icons/Icon';
 import { BORDER, RADIUS, SPACE } from '@/constants/sizes';
 
@@ -16,7 +17,7 @@ interface MenuRowProps {
 }
 
 /** An outlined link to another screen, with a live line under its name. */
-export function MenuRow({
+export const MenuRow = memoControl(function MenuRow({
   icon,
   title,
   detail,
@@ -37,7 +38,7 @@ export function MenuRow({
       <Icon glyph={ChevronRight} size={18} />
     </Tappable>
   );
-}
+});
 
 const useStyles = themedStyles((theme) => ({
   row: {

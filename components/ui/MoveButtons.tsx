@@ -1,7 +1,6 @@
-import ArrowDown from 'lucide-react-native/icons/arrow-down';
-import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import type { ReactNode } from 'react';
 import { Button } from '@/components/common/Button';
+import { ArrowDown, ArrowUp } from '@/components/icons/glyphs';
 
 const MOVES = [
   { step: -1, word: 'up', icon: ArrowUp },

@@ -1,12 +1,13 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { type ReactNode, useContext } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Arrive } from '@/components/common/Arrive';
+import { memoControl } from '@/components/common/memoControl';
 import { Tappable } from '@/components/common/Tappable';
 import { Text } from '@/components/common/Text';
 import { themedStyles } from '@/components/common/theme';
+import { ChevronDown } from '@/components/icons/glyphs';
 import { Icon } from '@/components/icons/Icon';
 import { PAGE_MAX_WIDTH, SPACE, TOUCH_TARGET } from '@/constants/sizes';
 import { AboveKeyboard } from './AboveKeyboard';
@@ -27,37 +28,61 @@ export interface ScreenProps {
   children?: ReactNode;
 }
 
-function Heading({ title, eyebrow, headingAction }: ScreenProps): ReactNode {
-  const styles = useStyles();
-  const lines = (
-    <>
-      {eyebrow !== undefined && (
-        <View style={styles.eyebrow}>
-          <Text size="label" tone="muted" numberOfLines={2} style={styles.eyebrowText}>
-            {eyebrow}
-          </Text>
-          {headingAction && <Icon glyph={ChevronDown} tone="muted" size={16} />}
-        </View>
-      )}
-      <Text role="heading" size="title" numberOfLines={2}>
-        {title}
-      </Text>
-    </>
-  );
-  if (!headingAction) return <View style={styles.heading}>{lines}</View>;
-  return (
-    <Tappable
-      label={`${headingAction.label}: ${[title, eyebrow].filter(Boolean).join(' ')}`}
-      onPress={() => headingAction.onPress()}
-      style={[styles.heading, styles.headingButton]}
-    >
-      {lines}
-    </Tappable>
-  );
+interface HeadingProps extends Pick<ScreenProps, 'title' | 'eyebrow'> {
+  label?: string;
+  onPress?(): void;
 }
 
+const Heading = memoControl(function Heading({
+  title,
+  eyebrow,
+  label,
+  onPress,
+}: HeadingProps): ReactNode {
+  const styles = useStyles();
+  const small = eyebrow !== undefined && (
+    <Text size="label" tone="muted" numberOfLines={2} style={styles.eyebrowText}>
+      {eyebrow}
+    </Text>
+  );
+  const large = (
+    <Text role="heading" size="title" numberOfLines={2}>
+      {title}
+    </Text>
+  );
+  if (!onPress)
+    return (
+      <View style={styles.heading}>
+        {small}
+        {large}
+      </View>
+    );
+  return (
+    <Tappable
+      label={`${label}: ${[title, eyebrow].filter(Boolean).join(' ')}`}
+      onPress={() => onPress()}
+      style={[styles.heading, styles.headingButton]}
+    >
+      {small && (
+        <View style={styles.eyebrow}>
+          {small}
+          <Icon glyph={ChevronDown} tone="muted" size={16} />
+        </View>
+      )}
+      {large}
+    </Tappable>
+  );
+});
+
 /** The frame of every screen: heading, content, and controls by the thumb. */
-export function Screen({ aside, footer, dock, children, ...heading }: ScreenProps): ReactNode {
+export function Screen({
+  aside,
+  footer,
+  dock,
+  children,
+  headingAction,
+  ...heading
+}: ScreenProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const aboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
@@ -74,7 +99,7 @@ export function Screen({ aside, footer, dock, children, ...heading }: ScreenProp
       <View style={[styles.column, padding]}>
         <Arrive from="above" style={styles.content}>
           <View style={styles.header}>
-            <Heading {...heading} />
+            <Heading {...heading} {...headingAction} />
             {aside && <View style={styles.aside}>{aside}</View>}
           </View>
           <RoomLeftByToast value={roomLeft}>{children}</RoomLeftByToast>

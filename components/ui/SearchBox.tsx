@@ -1,13 +1,12 @@
-import Plus from 'lucide-react-native/icons/plus';
-import Search from 'lucide-react-native/icons/search';
-import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button, type ButtonProps } from '@/components/common/Button';
+import { memoControl } from '@/components/common/memoControl';
 import { Tappable } from '@/components/common/Tappable';
 import { Text } from '@/components/common/Text';
 import { TextBox } from '@/components/common/TextBox';
 import { themedStyles, useTheme } from '@/components/common/theme';
+import { Plus, Search, X } from '@/components/icons/glyphs';
 import { Icon } from '@/components/icons/Icon';
 import { BORDER, CONTROL_HEIGHT, RADIUS, SPACE, TOUCH_TARGET } from '@/constants/sizes';
 
@@ -25,7 +24,12 @@ function usePrompt(label: string): string {
 }
 
 /** The filter in the middle of a dock. */
-export function SearchBox({ label, value, onChange, autoFocus }: SearchBoxProps): ReactNode {
+export const SearchBox = memoControl(function SearchBox({
+  label,
+  value,
+  onChange,
+  autoFocus,
+}: SearchBoxProps): ReactNode {
   const styles = useStyles();
   return (
     <View style={styles.box}>
@@ -48,7 +52,7 @@ export function SearchBox({ label, value, onChange, autoFocus }: SearchBoxProps)
       )}
     </View>
   );
-}
+});
 
 /** A list that fits on the screen needs no search, but what was typed must stay within reach. */
 export function needsSearch(count: number, query = ''): boolean {
@@ -80,7 +84,13 @@ export function SearchAndAdd({ count, add, ...search }: SearchAndAddProps): Reac
 }
 
 /** Looks like a search box, and opens a screen that has one. */
-export function SearchLink({ label, onPress }: { label: string; onPress(): void }): ReactNode {
+export const SearchLink = memoControl(function SearchLink({
+  label,
+  onPress,
+}: {
+  label: string;
+  onPress(): void;
+}): ReactNode {
   const styles = useStyles();
   return (
     <Tappable label={label} onPress={onPress} style={styles.box}>
@@ -90,7 +100,7 @@ export function SearchLink({ label, onPress }: { label: string; onPress(): void 
       </Text>
     </Tappable>
   );
-}
+});
 
 const useStyles = themedStyles((theme) => ({
   box: {

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { memoControl } from '@/components/common/memoControl';
 import { Tappable } from '@/components/common/Tappable';
 import { Text } from '@/components/common/Text';
 import { themedStyles } from '@/components/common/theme';
@@ -16,7 +17,7 @@ interface SegmentedProps<Value> {
   grow?: boolean;
 }
 
-export function Segmented<Value>({
+export const Segmented = memoControl(function Segmented<Value>({
   label,
   options,
   value,
@@ -45,7 +46,7 @@ export function Segmented<Value>({
       })}
     </View>
   );
-}
+});
 
 const useStyles = themedStyles((theme) => ({
   frame: {

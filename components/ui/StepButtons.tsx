@@ -1,7 +1,6 @@
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { Button, type ButtonProps } from '@/components/common/Button';
+import { ChevronLeft, ChevronRight } from '@/components/icons/glyphs';
 
 type StepButtonProps = Pick<ButtonProps, 'label' | 'small' | 'disabled' | 'onPress'>;
 

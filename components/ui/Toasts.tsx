@@ -1,4 +1,3 @@
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { createContext, type ReactNode, useContext, useEffect, useState } from 'react';
 import { AccessibilityInfo, View, type ViewProps } from 'react-native';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
@@ -7,6 +6,7 @@ import { Arrive } from '@/components/common/Arrive';
 import { Button } from '@/components/common/Button';
 import { Text } from '@/components/common/Text';
 import { themedStyles, useTheme } from '@/components/common/theme';
+import { TriangleAlert } from '@/components/icons/glyphs';
 import { Hexagon } from '@/components/icons/Hexagon';
 import { Icon } from '@/components/icons/Icon';
 import { LONG_TOAST_MS, TOAST_MS } from '@/constants/durations';

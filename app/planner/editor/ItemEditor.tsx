@@ -1,4 +1,3 @@
-import Copy from 'lucide-react-native/icons/copy';
 import { type ReactNode, useState } from 'react';
 import { KINDS } from '@/app/agenda/kinds';
 import { PermissionBanner } from '@/app/alerts/PermissionBanner';
@@ -8,6 +7,7 @@ import { useLeaveWhenGone } from '@/app/navigation/useLeaveWhenGone';
 import { chooseScope } from '@/app/planner/chooseScope';
 import { Button } from '@/components/common/Button';
 import { useTheme } from '@/components/common/theme';
+import { Copy } from '@/components/icons/glyphs';
 import { TitleField } from '@/components/ui/form/fields';
 import { FormScreen } from '@/components/ui/form/FormScreen';
 import { useForm } from '@/components/ui/form/useForm';

@@ -1,8 +1,8 @@
-import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { TimesField } from '@/app/reminders/TimesField';
 import { Button } from '@/components/common/Button';
 import { useFormat } from '@/components/common/format';
+import { X } from '@/components/icons/glyphs';
 import { PressField } from '@/components/ui/form/FieldRow';
 import { DateField, TimeField } from '@/components/ui/form/fields';
 import { usePickDate } from '@/components/ui/sheets/usePickDate';

@@ -1,6 +1,6 @@
-import CheckMark from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { swatchColor, useTheme } from '@/components/common/theme';
+import { CheckMark } from '@/components/icons/glyphs';
 import { Hexagon } from '@/components/icons/Hexagon';
 import { Icon } from '@/components/icons/Icon';
 import { SWATCHES } from '@/constants/palettes';

@@ -1,9 +1,10 @@
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { memoControl } from '@/components/common/memoControl';
 import { Tappable } from '@/components/common/Tappable';
 import { Text } from '@/components/common/Text';
 import { themedStyles } from '@/components/common/theme';
+import { ChevronDown } from '@/components/icons/glyphs';
 import { type Glyph, Icon } from '@/components/icons/Icon';
 import { BORDER, CONTROL_HEIGHT, RADIUS, SPACE } from '@/constants/sizes';
 import { FieldError } from './FieldError';
@@ -53,7 +54,7 @@ interface PressFieldProps extends FieldRowProps {
 }
 
 /** A field whose value opens a picker. */
-export function PressField({
+export const PressField = memoControl(function PressField({
   text,
   icon = ChevronDown,
   onPress,
@@ -74,7 +75,7 @@ export function PressField({
       )}
     </FieldRow>
   );
-}
+});
 
 const useStyles = themedStyles((theme) => ({
   row: {

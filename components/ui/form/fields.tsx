@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useFormat } from '@/components/common/format';
+import { memoControl } from '@/components/common/memoControl';
 import { Text } from '@/components/common/Text';
 import { TextBox, type TextBoxProps } from '@/components/common/TextBox';
 import { Toggle } from '@/components/common/Toggle';
@@ -22,7 +23,7 @@ type TextFieldProps = Omit<Labelled<string>, 'accessory'> &
     unit?: string;
   };
 
-export function TextField({
+export const TextField = memoControl(function TextField({
   label,
   error,
   unit,
@@ -51,7 +52,7 @@ export function TextField({
       />
     </FieldRow>
   );
-}
+});
 
 /** One line of text, which wraps so that all of a long title stays in view. Its placeholder is an example. */
 export function TitleField({ onChange, placeholder, ...field }: TextFieldProps): ReactNode {
@@ -105,7 +106,7 @@ interface ToggleFieldProps extends Omit<Labelled<boolean>, 'accessory'> {
   onPress?(): void;
 }
 
-export function ToggleField({
+export const ToggleField = memoControl(function ToggleField({
   value,
   onChange,
   text = value ? 'On' : 'Off',
@@ -118,7 +119,7 @@ export function ToggleField({
       accessory={<Toggle label={row.label} value={value} onChange={onChange} />}
     />
   );
-}
+});
 
 /** `text` replaces the written value, as in "No date". */
 type MomentFieldProps<Value> = Labelled<Value> & { text?: string };
