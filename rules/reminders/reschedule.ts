@@ -2,7 +2,7 @@ import { DAY_MINUTES } from '@/constants/durations';
 import { markOf, marksSince, replaceMarks } from '@/rules/agenda/marks';
 import type { OccurrenceMark } from '@/rules/agenda/schema';
 import type { Records } from '@/rules/records/records';
-import { endRest, endSchedule, presentSince } from '@/rules/recurrence/pastSchedules';
+import { endedBy, endRest, endSchedule, presentSince } from '@/rules/recurrence/pastSchedules';
 import { addDays, later } from '@/rules/time/days';
 import {
   addMinutes,
@@ -43,9 +43,13 @@ export function takeOver(
   const last = timetablesOf(records, old).at(-1)?.last;
   if (ending && last && last < from) ending.lastSlot = last;
   const wasResting = !old.active && !old.asNeeded && !next.asNeeded;
+  // An edit in the minute of a resumption counts as made before it, so that their order is kept.
+  const rested = next.active
+    ? { ...old, restedSchedules: endedBy(old.restedSchedules, addMinutes(from, -1)) }
+    : old;
   return {
     ...next,
-    ...(wasResting && { restedSchedules: endRest(old, ownSchedule(old), from) }),
+    ...(wasResting && { restedSchedules: endRest(rested, ownSchedule(old), from) }),
     pastSchedules: endSchedule(old.pastSchedules, ending, presentSchedule(next), from),
   };
 }

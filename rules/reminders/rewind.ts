@@ -4,11 +4,23 @@ import { standingAt } from '@/rules/recurrence/pastSchedules';
 import { isSameData } from '@/rules/sameData';
 import { latestByTravel } from '@/rules/time/clockLog';
 import { addDays, earlier, LAST_DAY } from '@/rules/time/days';
-import { dayOf } from '@/rules/time/localTime';
+import { dayOf, type LocalTime } from '@/rules/time/localTime';
 import { type Moment } from '@/rules/time/moment';
 import { nextMinute, rescheduleRepeat, takeOver } from './reschedule';
 import type { Reminder } from './schema';
 import { isScheduled } from './slots';
+
+/** Whether its schedule was changed while it ran, after the pause that it was in `at` a time. */
+function wasEditedAfterResuming(reminder: Reminder, at: LocalTime): boolean {
+  const { pastSchedules = [], restedSchedules = [] } = reminder;
+  const [pause, run] = pastSchedules.filter(({ endedAt }) => endedAt > at);
+  const first = restedSchedules.find(({ endedAt }) => endedAt === pause?.endedAt)?.schedule;
+  const last = run?.schedule ?? reminder;
+  return (
+    !!first &&
+    (['at', 'times', 'recurrence'] as const).some((key) => !isSameData(first[key], last[key]))
+  );
+}
 
 /** Makes a reminder's later changes again, as of now. */
 function rewindReminder(records: Records, reminder: Reminder, now: Moment): Records {
@@ -25,9 +37,14 @@ function rewindReminder(records: Records, reminder: Reminder, now: Moment): Reco
   };
   const recent = overrides?.filter(({ slot }) => dayOf(slot) <= addDays(now.calendarDay, 1));
   const old = { ...edited, ...rest, overrides: recent?.length ? recent : undefined };
+  const resumed =
+    isPaused &&
+    wasEditedAfterResuming(reminder, latestByTravel(now)) &&
+    takeOver(records, old, { ...old, active: true }, nextMinute(old, now));
+  const { active, restedSchedules } = resumed || old;
   const next = isSameData({ ...old, overrides: undefined }, edited)
     ? { ...records, reminders: records.reminders.put([old]) }
-    : rescheduleRepeat(records, old, edited, now);
+    : rescheduleRepeat(records, resumed || old, { ...edited, active, restedSchedules }, now);
   const moved = next.reminders.get(reminder.id)!;
   const wanted = { ...moved, active: reminder.active, asNeeded: reminder.asNeeded };
   const switched =

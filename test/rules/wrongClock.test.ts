@@ -101,6 +101,15 @@ test.each([
   },
 );
 
+test.each([0, 5])(
+  'a missed dose takes its new time when retimed %i minutes after resuming, with the clock ahead',
+  (wait) => {
+    const { pause, edit, resume } = reminder;
+    const rows = live(reminder, [25, pause, ...aYearAhead(resume, wait, edit('12:00'))]);
+    expect(rows.slice(0, 2)).toEqual(['03-22T12:00 open', '03-23T12:00 open']);
+  },
+);
+
 test.each([
   ['habit', habit, []],
   ['reminder', reminder, []],
@@ -113,13 +122,14 @@ test.each([
       typeof choice === 'number' ? choice : (subject[choice] ?? edit(choice));
     const anySteps = fc.array(fc.constantFrom(...choices, 25, DAY), { maxLength: 3 });
     const anyEdit = fc.constantFrom(...choices);
-    // Whichever came first, a correction makes the edit again before the resumption.
-    const anyWrong = anyEdit.chain((choice) => fc.subarray([choice, 'resume', 'pause']));
+    const anyWrong = anyEdit.chain((choice) => fc.shuffledSubarray([choice, 'resume', 'pause']));
     fc.assert(
       fc.property(anySteps, anySteps, anyWrong, (...chosen) => {
         const [running, paused, wrong] = chosen.map((steps) => steps.map(stepOf));
         const before = [...opening, ...running, pause, ...paused];
-        expect(live(subject, [...before, ...aYearAhead(...wrong), resume])).toEqual(
+        // A resumption that is taken back within its minute leaves no trace to go by.
+        const ahead = wrong.flatMap((step) => (step === pause ? [1, step] : step));
+        expect(live(subject, [...before, ...aYearAhead(...ahead), resume])).toEqual(
           live(subject, [...before, ...wrong, resume]),
         );
       }),
