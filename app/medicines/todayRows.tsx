@@ -17,13 +17,14 @@ import { isMedicine, type Medicine } from '@/rules/medicines/dose';
 import { refillsDue } from '@/rules/medicines/overview';
 import { supplyOf } from '@/rules/medicines/stock';
 import type { Records } from '@/rules/records/records';
+import { hasLapsed } from '@/rules/reminders/missed';
 import { compareText } from '@/rules/time/days';
 import { clockOf } from '@/rules/time/localTime';
 import type { Moment } from '@/rules/time/moment';
 import { countOf, joinDetails } from '@/rules/words';
 import { useNow } from '@/stores/clock';
 import { takeDoses } from '@/stores/medicines';
-import { useAllRecords } from '@/stores/records';
+import { useAllRecords, useRecords } from '@/stores/records';
 import { describeSupply } from './describeMedicine';
 import { RefillButton } from './StockSheet';
 
@@ -34,12 +35,16 @@ function DoseGroup({ entries }: { entries: AgendaEntry[] }): ReactNode {
   const first = entries[0]!;
   const open = entries.filter(({ state }) => state === 'open');
   const isMissed = isFromEarlier(first, now);
-  const isDue = open.length > 0 && first.start <= now.local;
+  const isLapsed = useRecords((records) =>
+    open.some((dose) => hasLapsed(records, dose, now.local)),
+  );
+  const isDue = open.length > 0 && first.start <= now.local && !isLapsed;
   const when = isMissed ? format.time(first.start) : format.clock(clockOf(first.start));
   const which =
     open.length < entries.length ? 'the rest' : open.length === 2 ? 'both' : `all ${open.length}`;
-  // Whether to take last night's doses now is not for Daykeep to say.
-  const label = open.length === 0 ? 'Recorded' : `${isMissed ? 'Took' : 'Take'} ${which}`;
+  // Whether to take missed doses now is not for Daykeep to say.
+  const label =
+    open.length === 0 ? 'Recorded' : `${isMissed || isLapsed ? 'Took' : 'Take'} ${which}`;
   return (
     <View style={styles.group}>
       <View style={styles.heading}>

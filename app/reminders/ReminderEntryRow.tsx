@@ -10,7 +10,9 @@ import { urgencyOf } from '@/rules/agenda/urgency';
 import { formatReading } from '@/rules/health/wording';
 import { amountAt } from '@/rules/medicines/dose';
 import { describeAmount } from '@/rules/medicines/wording';
+import { hasLapsed } from '@/rules/reminders/missed';
 import { readingAt, readingWanted } from '@/rules/reminders/readings';
+import { clockOf } from '@/rules/time/localTime';
 import { joinDetails } from '@/rules/words';
 import { useNow } from '@/stores/clock';
 import { useRecords } from '@/stores/records';
@@ -50,6 +52,7 @@ export const ReminderEntryRow = memo(function ReminderEntryRow({
   const isSnoozed = useRecords(
     ({ snoozes }) => state === 'open' && urgencyOf(entry, snoozes, now)?.is === 'snoozed',
   );
+  const isLapsed = useRecords((records) => hasLapsed(records, entry, now.local));
   const openHistory = (): void => navigation.navigate('ReminderHistory', { id, slot });
   const enter = (): void =>
     navigation.navigate('VitalForm', {
@@ -61,9 +64,11 @@ export const ReminderEntryRow = memo(function ReminderEntryRow({
       entry={entry}
       note={joinDetails(dose, note)}
       figure={reading && formatReading(reading, format.decimalMark)}
-      {...((grouped || (asNeeded && entry.recordedAt === slot)) &&
+      {...((grouped || isLapsed || (asNeeded && entry.recordedAt === slot)) &&
         !isSnoozed && {
-          detail: joinDetails(dose, note, describeOutcome(entry, format)),
+          detail: isLapsed
+            ? joinDetails(!grouped && format.clock(clockOf(slot)), dose, 'not recorded')
+            : joinDetails(dose, note, describeOutcome(entry, format)),
           detailTone: 'muted',
         })}
       {...((repeats || !!dose) && { onPress: openHistory })}

@@ -126,19 +126,19 @@ export function todayAgenda(records: Records, now: Moment): TodayAgenda {
 }
 
 /**
- * Drops a reminder's missed time once the same one has come round again, and a medicine's once its
- * next dose has. Side by side, the two invite a double dose, or a tick on the wrong one.
+ * Drops a reminder's missed time once the same one has come round again, and a medicine's once it has
+ * lapsed or a later dose is recorded. Side by side, two invite a double dose, or a tick on the wrong one.
  */
 export function withoutOvertaken(agenda: TodayAgenda, now: LocalTime): TodayAgenda {
   const reached = agenda.schedule.filter(
     ({ kind, start, state }) => kind === 'reminder' && (start <= now || state !== 'open'),
   );
   const overdue = agenda.overdue.filter(
-    ({ occurrence: { id }, dueAgainAt, lapsesAt: next = LAST_TIME, state }) =>
+    ({ occurrence: { id }, dueAgainAt, lapsesAt: lapse, state }) =>
       state !== 'open' ||
-      (next > now &&
+      ((lapse ?? LAST_TIME) > now &&
         !reached.some(
-          ({ occurrence, start }) => occurrence.id === id && [dueAgainAt, next].includes(start),
+          ({ occurrence, start }) => occurrence.id === id && (lapse ?? start === dueAgainAt),
         )),
   );
   return overdue.length === agenda.overdue.length ? agenda : { ...agenda, overdue };

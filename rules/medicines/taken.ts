@@ -2,7 +2,7 @@ import { DAY_MS } from '@/constants/durations';
 import { marksByOwner, marksSince } from '@/rules/agenda/marks';
 import { isReminderMark, type ReminderMark } from '@/rules/agenda/schema';
 import type { Records } from '@/rules/records/records';
-import { lapsesAt } from '@/rules/reminders/missed';
+import { nextDoseAt } from '@/rules/reminders/missed';
 import { addDays, later } from '@/rules/time/days';
 import { dayOf, LAST_TIME, type LocalTime } from '@/rules/time/localTime';
 import type { Moment } from '@/rules/time/moment';
@@ -12,7 +12,7 @@ import type { Medicine } from './dose';
 /** A tick on a later day, when the next dose was already due, fills in a dose that was taken at its time. */
 export function timeTaken(records: Records, { ownerId, slot, at }: ReminderMark): LocalTime {
   const isFilledIn =
-    dayOf(at) > dayOf(slot) && at >= (lapsesAt(records, ownerId, slot) ?? LAST_TIME);
+    dayOf(at) > dayOf(slot) && at >= (nextDoseAt(records, ownerId, slot) ?? LAST_TIME);
   return isFilledIn ? slot : at;
 }
 

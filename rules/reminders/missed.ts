@@ -15,6 +15,7 @@ import {
   FIRST_TIME,
   LAST_TIME,
   type LocalTime,
+  minutesBetween,
   START_OF_DAY,
 } from '@/rules/time/localTime';
 import type { Moment } from '@/rules/time/moment';
@@ -69,7 +70,7 @@ function dueAgainAt(
  * When a medicine's next dose is due after `missed`, or would have been had its schedule gone on
  * past its end or through a cycle's days off.
  */
-export function lapsesAt(records: Records, id: string, missed: LocalTime): LocalTime | undefined {
+export function nextDoseAt(records: Records, id: string, missed: LocalTime): LocalTime | undefined {
   const medicine = records.reminders.get(id);
   const then = medicine?.dose && timetablesOf(records, medicine).find(({ last }) => last >= missed);
   if (!then) return undefined;
@@ -78,6 +79,23 @@ export function lapsesAt(records: Records, id: string, missed: LocalTime): Local
   return timetableSlots({ ...then, rule, last: LAST_TIME }, from, LAST_TIME, 1)
     .concat(slotsBetween(records, medicine, from, LAST_TIME, 1))
     .sort()[0];
+}
+
+/** From halfway to the next dose, taking a missed one would bring the two too close together. */
+export function lapsesAt(records: Records, id: string, missed: LocalTime): LocalTime | undefined {
+  const next = nextDoseAt(records, id, missed);
+  return next && addMinutes(missed, Math.ceil(minutesBetween(missed, next) / 2));
+}
+
+/** Whether it is an open dose of a medicine that is no longer asked for. */
+export function hasLapsed(
+  records: Records,
+  { occurrence, start, state }: AgendaEntry,
+  now: LocalTime,
+): boolean {
+  return (
+    state === 'open' && start < now && (lapsesAt(records, occurrence.id, start) ?? LAST_TIME) <= now
+  );
 }
 
 /** Of the last day before today that it rang: the latest open time, and those settled today. */

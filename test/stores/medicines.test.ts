@@ -10,6 +10,7 @@ import { describeDose } from '@/rules/medicines/wording';
 import { repeating } from '@/rules/recurrence/schema';
 import { toReminderDraft } from '@/rules/reminders/draft';
 import { reminderHistory } from '@/rules/reminders/history';
+import { hasLapsed } from '@/rules/reminders/missed';
 import { reminderOverview } from '@/rules/reminders/overview';
 import { slotsBetween } from '@/rules/reminders/slots';
 import { addMinutes, FIRST_TIME } from '@/rules/time/localTime';
@@ -103,20 +104,21 @@ describe('a missed dose', () => {
   const once = { times: ['20:00'] };
 
   test.each([
-    ['a medicine that goes on', {}, '09T08:00'],
-    ['a course of a number of doses', { recurrence: repeating('daily', { count: 2 }) }, '09T08:00'],
+    ['a medicine that goes on', {}, '09T02:00'],
+    ['a course of a number of doses', { recurrence: repeating('daily', { count: 2 }) }, '09T02:00'],
     [
       'a course up to a date',
       { recurrence: repeating('daily', { until: '2027-01-08' }) },
-      '09T08:00',
+      '09T02:00',
     ],
-    ['a taper', { taper: [{ quantity: 1, days: 1 }] }, '09T08:00'],
-    ['a cycle', { recurrence: repeating('everyNDays', { interval: 8, daysOn: 1 }) }, '09T08:00'],
-    ['a single dose', { ...once, recurrence: null }, '09T20:00'],
-    ['a weekly course', { ...once, recurrence: repeating('weekly', { count: 1 }) }, '15T20:00'],
-  ])('of %s leaves Today when the next would be due, and stays missed', async (_, fields, next) => {
+    ['a taper', { taper: [{ quantity: 1, days: 1 }] }, '09T02:00'],
+    ['a cycle', { recurrence: repeating('everyNDays', { interval: 8, daysOn: 1 }) }, '09T02:00'],
+    ['a daily medicine', once, '09T08:00'],
+    ['a single dose', { ...once, recurrence: null }, '09T08:00'],
+    ['a weekly course', { ...once, recurrence: repeating('weekly', { count: 1 }) }, '12T08:00'],
+  ])('of %s leaves Today halfway to the next, and stays missed', async (_, fields, halfway) => {
     await begin(fields);
-    const [missed, then] = ['2027-01-08T20:00', `2027-01-${next}`];
+    const [missed, then] = ['2027-01-08T20:00', `2027-01-${halfway}`];
     expect(overdueAt(addMinutes(then, -1))).toEqual([missed]);
     expect(overdueAt(then)).toEqual([]);
     expect(reminderOverview(currentRecords(), at(then))[0].status).not.toBe('overdue');
@@ -126,13 +128,32 @@ describe('a missed dose', () => {
   });
 
   test('leaves when the next is taken early, or the medicine is now taken as needed', async () => {
-    const phone = await begin();
+    const phone = await begin(once);
     await phone.advanceTo('2027-01-09T07:30');
-    await mark('01-09T08:00');
+    await mark('01-09T20:00');
     expect(overdueAt('2027-01-09T07:30')).toEqual([]);
-    await mark('01-09T08:00', 'open');
+    await mark('01-09T20:00', 'open');
+    expect(overdueAt('2027-01-09T07:30')).toHaveLength(1);
     await edit({ asNeeded: true });
     expect(overdueAt('2027-01-09T08:00')).toEqual([]);
+  });
+
+  test.each([
+    ['08:00', []],
+    ['22:00', ['2027-01-08T22:00']],
+  ])('of %s each day is overdue at seven next morning as %j', async (time, overdue) => {
+    await begin({ times: [time] });
+    expect(overdueAt('2027-01-09T07:00')).toEqual(overdue);
+  });
+
+  test('of this morning stays in the schedule, and is asked for until halfway', async () => {
+    await begin();
+    const lapsedAt = (time) =>
+      todayAgenda(currentRecords(), at(time)).schedule.map((entry) =>
+        hasLapsed(currentRecords(), entry, time),
+      );
+    expect(lapsedAt('2027-01-08T13:59')).toEqual([false, false]);
+    expect(lapsedAt('2027-01-08T14:00')).toEqual([true, false]);
   });
 });
 
