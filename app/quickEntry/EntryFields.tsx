@@ -27,6 +27,7 @@ import { Hint } from '@/components/ui/Hint';
 import { takesAnyDay } from '@/rules/habits/kindDraft';
 import { timesOf } from '@/rules/habits/kinds';
 import type { VitalDraft } from '@/rules/health/draft';
+import type { Amount, TaperStep } from '@/rules/medicines/schema';
 import { describeAmount } from '@/rules/medicines/wording';
 import { leftOfLimit } from '@/rules/money/budget';
 import { orderedCategories } from '@/rules/money/categories';
@@ -36,6 +37,7 @@ import { alertChoice, type Choices } from '@/rules/quickEntry/fill';
 import { monthOf } from '@/rules/time/days';
 import { atClock } from '@/rules/time/localTime';
 import { formatMonth } from '@/rules/time/wording';
+import { countOf, joinDetails } from '@/rules/words';
 import { useAlertStatus } from '@/stores/alerts/status';
 import { useAllRecords, useRecords } from '@/stores/records';
 
@@ -55,13 +57,43 @@ interface PlanFieldsProps {
   onChoose(choices: Choices): void;
 }
 
+function MedicineField({
+  entry: { isMedicine = false, asNeeded, taper },
+  dose,
+  onChoose,
+}: Omit<PlanFieldsProps, 'errors'> & { dose: Amount }): ReactNode {
+  const { decimalMark } = useFormat();
+  const write = ({ quantity, days }: TaperStep): string =>
+    describeAmount({ ...dose, quantity }, decimalMark) +
+    (days ? ` for ${countOf(days, 'day')}` : '');
+  const text =
+    taper?.map(write).join(', then ') ?? joinDetails(write(dose), asNeeded && 'as needed');
+  return (
+    <ToggleField
+      label="Medicine"
+      text={isMedicine ? text : 'No'}
+      value={isMedicine}
+      onChange={(on) => onChoose({ isMedicine: on })}
+    />
+  );
+}
+
 /** The rows of a task, an event, an appointment, a habit or a reminder. */
 export function PlanFields({ entry, errors, onChoose }: PlanFieldsProps): ReactNode {
-  const { type, day, recurrence, kind, dose, isMedicine = false } = entry;
-  const { decimalMark } = useFormat();
+  const { type, day, recurrence, kind, taper } = entry;
   const mayRing = useAlertStatus(({ permission }) => permission !== 'denied');
   const isAvoided = type === 'habit' && kind.kind === 'avoid';
   const isOnAnyDay = type === 'habit' && takesAnyDay(kind);
+  const medicine = entry.dose && (
+    <MedicineField entry={entry} dose={entry.dose} onChoose={onChoose} />
+  );
+  if (entry.asNeeded)
+    return (
+      <>
+        {medicine}
+        <Hint>No times and no alerts. One tap in Health records a dose.</Hint>
+      </>
+    );
   return (
     <>
       {entry.alert && <PermissionBanner always />}
@@ -72,21 +104,14 @@ export function PlanFields({ entry, errors, onChoose }: PlanFieldsProps): ReactN
           onChange={(next) => onChoose({ kind: next })}
         />
       )}
-      {dose && (
-        <ToggleField
-          label="Medicine"
-          text={isMedicine ? describeAmount(dose, decimalMark) : 'No'}
-          value={isMedicine}
-          onChange={(on) => onChoose({ isMedicine: on })}
-        />
-      )}
+      {medicine}
       {isAvoided ? (
         <DateField label="Date" value={day} onChange={(picked) => onChoose({ day: picked })} />
       ) : (
         <WhenFields type={type} when={entry} errors={errors} onChoose={onChoose} />
       )}
       {entry.undated && <Hint>Give it a date to set a time, a repeat or an alert.</Hint>}
-      {!entry.undated && !isOnAnyDay && (
+      {!entry.undated && !isOnAnyDay && !taper && (
         <RuleField draft={entry} error={errors.recurrence} onChoose={onChoose} />
       )}
       {!entry.undated && !isAvoided && (

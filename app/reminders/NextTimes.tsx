@@ -8,7 +8,9 @@ import { useAllRecords } from '@/stores/records';
 /** When a new reminder, or the one with `id`, would ring if it were saved now. */
 export function NextTimes({ draft, id }: { draft: Timing; id?: string }): ReactNode {
   const format = useFormat();
-  const { next, last } = previewReminder(useAllRecords(), draft, useNow(), id);
+  const [records, now] = [useAllRecords(), useNow()];
+  if (draft.times.length === 0) return null;
+  const { next, last } = previewReminder(records, draft, now, id);
   if (next.length === 0) {
     const cause = draft.recurrence ? 'This repeat has ended' : 'This time has passed';
     return <Hint>{`${cause}, so it will not ring.`}</Hint>;

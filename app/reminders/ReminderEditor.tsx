@@ -24,7 +24,7 @@ import { supplyOf } from '@/rules/medicines/stock';
 import { SNOOZE_CHOICES } from '@/rules/records/fields';
 import { followStart } from '@/rules/recurrence/draft';
 import { repeating } from '@/rules/recurrence/schema';
-import { blankReminderDraft, toReminderDraft } from '@/rules/reminders/draft';
+import { blankReminderDraft, FIRST_DOSE, toReminderDraft } from '@/rules/reminders/draft';
 import {
   type DosePlan,
   draftOf,
@@ -36,14 +36,7 @@ import {
 import { nextOpenSlots } from '@/rules/reminders/history';
 import type { Reminder } from '@/rules/reminders/schema';
 import { FOLLOW_UPS } from '@/rules/reminders/source';
-import {
-  atClock,
-  type Clock,
-  dayOf,
-  makeClock,
-  nextFullHour,
-  START_OF_DAY,
-} from '@/rules/time/localTime';
+import { atClock, type Clock, dayOf, nextFullHour, START_OF_DAY } from '@/rules/time/localTime';
 import { userDayOf } from '@/rules/time/moment';
 import { currentMoment } from '@/stores/clock';
 import { currentRecords } from '@/stores/records';
@@ -64,7 +57,6 @@ const PLAN_OPTIONS: Option<DosePlan>[] = [
   { value: 'taper', label: 'As a taper', detail: 'The dose changes every few days' },
   { value: 'cycle', label: 'In cycles', detail: 'Such as 21 days on and 7 off' },
 ];
-const FIRST_DOSE = makeClock(8);
 
 function firstValues(
   reminder: Reminder | undefined,

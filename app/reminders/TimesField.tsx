@@ -4,7 +4,7 @@ import { Plus, X } from '@/components/icons/glyphs';
 import { TimeField } from '@/components/ui/form/fields';
 import type { FieldProps } from '@/components/ui/form/useForm';
 import { usePickDate } from '@/components/ui/sheets/usePickDate';
-import { suggestTimeAfter } from '@/rules/reminders/draft';
+import { FIRST_DOSE, suggestTimeAfter } from '@/rules/reminders/draft';
 import type { Clock } from '@/rules/time/localTime';
 
 /** One row for each time of day at which a reminder rings. */
@@ -17,6 +17,16 @@ export function TimesField({ value: times, onChange, error }: FieldProps<Clock[]
     if (time) change([...times, time]);
   }
 
+  if (times.length === 0)
+    return (
+      <TimeField
+        label="Time"
+        text="Choose"
+        value={FIRST_DOSE}
+        error={error}
+        onChange={(picked) => change([picked])}
+      />
+    );
   return times.map((time, index) => {
     const label = times.length > 1 ? `Time ${index + 1}` : 'Time';
     const others = times.filter((other) => other !== time);

@@ -27,7 +27,7 @@ export const NOTICE_CHOICES = [3, 7, 14, 28] as const;
 const doseQuantityField = v.pipe(quantityField, v.gtValue(0));
 
 /** The last step may have no `days`, and then goes on. */
-const taperStepSchema = v.object({
+export const taperStepSchema = v.object({
   quantity: doseQuantityField,
   days: v.optional(wholeNumber(1, MAX_INTERVAL)),
 });

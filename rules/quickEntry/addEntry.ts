@@ -22,6 +22,7 @@ export function describeWhereAdded(
 ): string | null {
   const { type, day, recurrence } = draft;
   if (draft.undated) return 'Saved under “No date” on Today';
+  if (draft.asNeeded) return 'Saved in Health, under More';
   if (type === 'reminder' && !draft.alert) return 'Saved as paused in Reminders, under More';
   const { overdue, schedule, habits } = todayAgenda(records, now);
   if ([...overdue, ...schedule, ...habits].some(({ occurrence }) => occurrence.id === id))
@@ -46,8 +47,9 @@ export function addEntry(records: Records, draft: EntryDraft, id: string, now: M
   }
   if (type === 'reminder') {
     const blank = blankReminderDraft(start, records.settings.defaultSound);
-    const dose = draft.isMedicine ? draft.dose : undefined;
-    const added = addReminder(records, { ...blank, title, times, recurrence, dose }, context);
+    const { dose, taper, asNeeded } = draft;
+    const dosing = draft.isMedicine && { dose, taper, asNeeded };
+    const added = addReminder(records, { ...blank, title, times, recurrence, ...dosing }, context);
     return setReminderActive(added, id, alert, now);
   }
   const item = {

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { habitNameField, habitScheduleSchema } from '@/rules/habits/schema';
-import { doseSchema } from '@/rules/medicines/schema';
+import { doseSchema, taperStepSchema } from '@/rules/medicines/schema';
 import { END_NOT_AFTER_START } from '@/rules/planner/schema';
 import { clockField, dayField, localTimeField, titleField } from '@/rules/records/fields';
 import { everFalls, NEVER_FALLS } from '@/rules/recurrence/draft';
@@ -26,9 +26,11 @@ const fields = {
   leads: v.array(v.number()),
   /** What a tap adds to a counted habit. */
   step: v.optional(v.number()),
-  /** The dose that a reminder's title names, which makes it a medicine unless that is switched off. */
+  /** The dose that a reminder's line names, which makes it a medicine unless that is switched off. */
   dose: v.optional(v.omit(doseSchema, ['taper'])),
   isMedicine: v.optional(v.boolean()),
+  asNeeded: v.optional(v.boolean()),
+  taper: v.optional(v.array(taperStepSchema)),
 };
 
 export const entryDraftSchema = v.pipe(

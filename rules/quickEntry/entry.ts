@@ -6,11 +6,19 @@ import { repeating } from '@/rules/recurrence/schema';
 import type { Day } from '@/rules/time/days';
 import { daysBetween } from '@/rules/time/days';
 import { type Clock, dayOf, START_OF_DAY } from '@/rules/time/localTime';
+import { findTaper, mentionsMedicine } from '@/rules/typing/doses';
 import { barePrice } from '@/rules/typing/expenses';
-import { guessType, namesAvoidance, readDose } from '@/rules/typing/guess';
+import { guessType, namesAvoidance } from '@/rules/typing/guess';
 import type { Meaning } from '@/rules/typing/meaning';
-import { meaningOf, namesOnlyType, readLine } from '@/rules/typing/readLine';
-import type { Part } from '@/rules/typing/title';
+import {
+  LONGEST_LINE,
+  meaningOf,
+  namesOneDay,
+  namesOnlyType,
+  readableWords,
+  readLine,
+} from '@/rules/typing/readLine';
+import { type Part, titleWithout } from '@/rules/typing/title';
 import { type EntryDraft, type EntryType, hasEnd } from './draft';
 import { type Choices, fillDraft } from './fill';
 import {
@@ -22,11 +30,13 @@ import {
   type LogType,
   readLog,
 } from './log';
+import { withMedicine } from './medicine';
 
-const FIRST_DAY = /^(?:start|begin|from)/i;
 /** Enough once the entry is known to be a habit, whatever is given up. */
 const GIVING_UP = /^\s*(?:quit|give up|avoid) /i;
 const LEFT_IN_TITLE = 'Words that do not fit your own choices stay in the title.';
+/** The form merges each entry into the last, so these have to be cleared by name. */
+const NO_MEDICINE = { dose: undefined, isMedicine: false, asNeeded: undefined, taper: undefined };
 
 /** What the user has done to the form. */
 interface Input {
@@ -98,9 +108,8 @@ function understand(
   const isNamed = parts.some((part) => namesOnlyType(part.meaning));
   const isOpen =
     !chosen.type && !chosen.undated && !isNamed && (assumed.type ?? 'event') === 'event';
-  const isOneDay = parts.some((part) => part.meaning.day && !FIRST_DAY.test(part.words));
   // Several times and no day are a daily routine: a dose must not stop after its first day.
-  const isRoutine = (said.times ?? said.roughTimes)?.[1] && !isOneDay && !said.repeat;
+  const isRoutine = (said.times ?? said.roughTimes)?.[1] && !namesOneDay(parts) && !said.repeat;
   return {
     ...said,
     ...(isOpen && guessType(title, { ...said, times: chosen.times ?? said.times })),
@@ -132,15 +141,17 @@ function logOf({ line, chosen, logged, assumed }: Input, context: EntryContext):
 
 function entryOf(input: Input, context: EntryContext): Entry {
   const { plain, chosen, logged, assumed } = input;
-  const { now, today = dayOf(now), dayEnd = START_OF_DAY, moment } = context;
+  const { now, today = dayOf(now), dayEnd = START_OF_DAY, moment, decimalMark } = context;
   const line = logged.type === 'note' ? input.line : input.line.replace(/[\r\n\t]+/g, ' ');
   const log = logOf({ ...input, line }, context);
   let hint = log ? logHint(line, log, logged, now) : undefined;
-  const { title, parts, meaning, doubt, unused } = readLine(log ? '' : line, now, {
+  const isMedical = !log && line.length <= LONGEST_LINE && mentionsMedicine(line);
+  const taper = isMedical ? findTaper(readableWords(line, plain), decimalMark) : undefined;
+  const reading = readLine(log ? '' : line, now, {
     today,
     moment,
     isHabit: chosen.type === 'habit',
-    plain,
+    plain: taper ? [...plain, line.slice(taper.start, taper.end)] : plain,
     dated: !!(chosen.day ?? assumed.day),
     timed: chosen.type && (hasEnd(chosen.type) || chosen.type === 'reminder'),
     accepts(phrase, known) {
@@ -150,27 +161,19 @@ function entryOf(input: Input, context: EntryContext): Entry {
       return fits && !overruled;
     },
   });
+  const { title, parts, meaning, doubt, unused } = reading;
   if (unused) hint ??= `“${unused}” was not read as a date, time or repeat. It stays in the title.`;
   const price = !log && !chosen.type && parts.length === 0 && barePrice(line);
   if (price) hint ??= `If ${price} is a price, tap Expense.`;
   const said = understand(title, parts, meaning, input);
-  const kind = chosen.kind ?? kindFor(title, said, context.decimalMark);
-  const draft = fillDraft(log ? line : title, chosen, said, { now, today, dayEnd });
-  const dose = draft.type === 'reminder' ? readDose(title, context.decimalMark) : undefined;
-  return {
-    line,
-    plain,
-    chosen,
-    logged,
-    assumed,
-    ...fitKind(draft, kind),
-    kind,
-    dose,
-    isMedicine: dose && (chosen.isMedicine ?? true),
-    parts,
-    log,
-    hint: doubt ?? hint,
-  };
+  const kind = chosen.kind ?? kindFor(title, said, decimalMark);
+  const present = { now, today, dayEnd };
+  const draft = fitKind(fillDraft(log ? line : title, chosen, said, present), kind);
+  const filled = { ...draft, ...NO_MEDICINE, parts, hint: doubt ?? hint };
+  const medicine =
+    isMedical &&
+    withMedicine(filled, { ...reading, line, taper, said, chosen }, present, decimalMark);
+  return { line, plain, chosen, logged, assumed, kind, log, ...filled, ...medicine };
 }
 
 const NOTHING_TYPED = { line: '', plain: [], logged: {} };
@@ -258,14 +261,17 @@ export function withChoices(entry: Entry, choices: Choices, context: EntryContex
     chosen.recurrence = followStart(chosen.recurrence, entry.day, choices.day);
   if (!entry.parts.some(({ meaning }) => isOverruled(meaning, choices)))
     return entryOf({ ...entry, chosen }, context);
+  const schedule = entry.parts.filter(({ meaning }) => !meaning.dosing);
+  const line =
+    schedule.length < entry.parts.length ? titleWithout(entry.line, schedule) : entry.title;
   const allDay = hasEnd(entry.type) && entry.times.length === 0;
   const assumed = {
     ...entry.assumed,
-    ...meaningOf(entry.parts),
+    ...meaningOf(schedule),
     type: entry.type,
     ...(entry.times[1] &&
       entry.recurrence?.kind === 'daily' && { repeat: { kind: 'daily' as const } }),
     ...(allDay && { times: [] }),
   };
-  return entryOf({ ...entry, line: entry.title, chosen, assumed }, context);
+  return entryOf({ ...entry, line, chosen, assumed }, context);
 }

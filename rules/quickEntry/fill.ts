@@ -36,7 +36,7 @@ export type Choices = Partial<Omit<EntryDraft, 'title' | 'end'>> &
   };
 
 /** The clock, and the user's day that it is in. */
-interface Present extends Pick<Moment, 'today' | 'dayEnd'> {
+export interface Present extends Pick<Moment, 'today' | 'dayEnd'> {
   now: LocalTime;
 }
 

@@ -18,11 +18,13 @@ import {
   clockToMinutes,
   dayOf,
   type LocalTime,
+  makeClock,
   minutesToClock,
 } from '@/rules/time/localTime';
 import type { Reminder } from './schema';
 import { timesOf } from './slots';
 
+export const FIRST_DOSE = makeClock(8);
 const MAX_TIMES_A_DAY = 24;
 const SUGGESTED_GAP_MINUTES = 4 * 60;
 

@@ -6,7 +6,7 @@ import { quantityProblem, readQuantity, writeQuantity } from '@/rules/medicines/
 import { describeAmount, doseUnitName, isMeasure } from '@/rules/medicines/wording';
 import { typedCount } from '@/rules/records/fields';
 import { MAX_INTERVAL, repeating } from '@/rules/recurrence/schema';
-import { readDose } from '@/rules/typing/guess';
+import { readDose } from '@/rules/typing/doses';
 import { type ReminderDraft, reminderDraftSchema } from './draft';
 
 export type DosePlan = 'times' | 'asNeeded' | 'taper' | 'cycle';
@@ -150,7 +150,7 @@ function staleTitleProblem(
 ): string | undefined {
   const named = readDose(title, mark);
   if (!dose || named?.unit !== old.unit || named.quantity !== old.quantity) return undefined;
-  // A strength alone reads as one dose, and stays true of two.
+  // A strength reads as one dose, and stays true of two.
   if (old.taper || (old.unit === 'dose' && old.quantity === 1)) return undefined;
   return (taper ?? [dose]).some(({ quantity }) => quantity !== old.quantity)
     ? `This still says ${describeAmount(old, mark)}. Take the old dose out of the title.`

@@ -1,21 +1,24 @@
 import { rewindMedicines } from '@/rules/medicines/stock';
 import { type Records } from '@/rules/records/records';
-import { standingAt } from '@/rules/recurrence/pastSchedules';
+import { schedulePeriods, standingAt } from '@/rules/recurrence/pastSchedules';
 import { isSameData } from '@/rules/sameData';
 import { latestByTravel } from '@/rules/time/clockLog';
 import { addDays, earlier, LAST_DAY } from '@/rules/time/days';
 import { dayOf, type LocalTime } from '@/rules/time/localTime';
 import { type Moment } from '@/rules/time/moment';
 import { nextMinute, rescheduleRepeat, takeOver } from './reschedule';
-import type { Reminder } from './schema';
+import type { Reminder, ReminderSchedule } from './schema';
 import { isScheduled } from './slots';
 
 /** Whether its schedule was changed while it ran, after the pause that it was in `at` a time. */
 function wasEditedAfterResuming(reminder: Reminder, at: LocalTime): boolean {
-  const { pastSchedules = [], restedSchedules = [] } = reminder;
-  const [pause, run] = pastSchedules.filter(({ endedAt }) => endedAt > at);
+  const { active, pastSchedules, restedSchedules = [] } = reminder;
+  const [pause, ...since] = schedulePeriods<ReminderSchedule>(
+    pastSchedules,
+    active ? reminder : null,
+  ).filter(({ endedAt }) => endedAt > at);
   const first = restedSchedules.find(({ endedAt }) => endedAt === pause?.endedAt)?.schedule;
-  const last = run?.schedule ?? reminder;
+  const last = since.find((_, i) => !since[i + 1]?.schedule)?.schedule ?? reminder;
   return (
     !!first &&
     (['at', 'times', 'recurrence'] as const).some((key) => !isSameData(first[key], last[key]))

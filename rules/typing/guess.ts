@@ -1,14 +1,8 @@
-import type { DecimalMark } from '@/rules/decimals';
-import { type Amount, DOSE_UNITS } from '@/rules/medicines/schema';
-import { readQuantity } from '@/rules/medicines/typedQuantity';
+import { isPrescribed } from './doses';
 import type { Meaning } from './meaning';
 import { simplify } from './title';
-import { CHORE, MEDICINE, NUMBER, numberOf } from './vocabulary';
+import { ERRAND, MEDICINE } from './vocabulary';
 
-/** "Book dentist appointment" and "order tablets" are things to do. "Take" and "see" are not errands. */
-const ERRAND = new RegExp(
-  `^(?!(?:take|give|see|go|read|do|write) )(?:${CHORE}|confirm|(?:re)?schedule|(?:re)?arrange|rebook|(?:re)?fill|prepare) `,
-);
 const APPOINTMENT = /\b(?:appointment|appt)\b/;
 const PRACTITIONER =
   /\b(?:dentist|doctor|dr|gp|physio|optician|therapist|hygienist|vet|haircut|hairdresser|barber|check-?up|(?:eye|blood|hearing) test)\b/;
@@ -29,14 +23,6 @@ const GIVING_UP = new RegExp(
   `^(?:(?:quit|give up|stop|avoid|no) ${VICE}$|(?:quit|give up|stop) (?=\\w+ing )${VICE} |(?:quit|give up) \\w+ing$)`,
 );
 
-/** Not a figure that ends something longer: "1-2 tablets", "250mg / 5ml", "2 x 5ml", "omega 3 capsules". */
-const COUNTED_DOSE = new RegExp(
-  String.raw`(?<![^ (]|(?:[-/×]|[\d ]x|\b(?:or|per|and a|\w+ty|omega|[bdk])|(?:\d|one|two) to) )(half(?: a)?|(?:\d )?(?:[13]/[24])|\d? ?[¼½¾]|\d\d?(?:[.,]\d\d?)?|(?!\d)${NUMBER}) ?(${DOSE_UNITS.filter((unit) => unit !== 'mg').join('|')}|pill)(?:e?s)?\b`,
-  'g',
-);
-const STRENGTH = /\d ?(?:mg|mcg|µg|iu)\b/;
-const NOT_A_DOSE = /\b(?:plants?|fertili[sz]er|aquarium|tank|pool|caffeine|study|revise)\b/;
-
 function namesAppointment(words: string): boolean {
   return APPOINTMENT.test(words) || (PRACTITIONER.test(words) && !NOT_A_VISIT.test(words));
 }
@@ -55,18 +41,6 @@ export function namesAvoidance(title: string): boolean {
   );
 }
 
-/** The dose that a title names. A strength alone, as in "ramipril 5mg", is one dose. */
-export function readDose(title: string, mark: DecimalMark): Amount | undefined {
-  const words = simplify(title).trim();
-  if (ERRAND.test(words) || NOT_A_DOSE.test(words)) return undefined;
-  const [only, another] = words.matchAll(COUNTED_DOSE);
-  const [, figure = '', unit] = (!another && only) || [];
-  const spelled = figure.startsWith('half') ? 0.5 : numberOf(figure);
-  const quantity = /^[a-z]/.test(figure) ? spelled : readQuantity(figure, mark);
-  if (quantity) return { quantity, unit: DOSE_UNITS.find((each) => each === unit) ?? 'tablet' };
-  return STRENGTH.test(words) ? { quantity: 1, unit: 'dose' } : undefined;
-}
-
 /** The type that a person would take a title and its schedule for, when no word names one. */
 export function guessType(title: string, meaning: Meaning): Meaning {
   const { type, day, repeat, onlyOn, until, span, count, undated } = meaning;
@@ -81,6 +55,7 @@ export function guessType(title: string, meaning: Meaning): Meaning {
   if (times && MEETING.test(words)) return { type: 'event' };
   if (!times && (day ?? repeat) && OCCASION.test(words)) return { type: 'event', times: [] };
   if (!times && namesAvoidance(words)) return { type: 'habit' };
+  if (isPrescribed(words, !!times)) return { type: 'reminder' };
   if (!repeat) return {};
   if (MEDICINE.test(words) || MEASURING.test(words)) return { type: 'reminder' };
   const goesOn = !(until ?? span ?? count);

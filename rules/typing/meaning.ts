@@ -1,5 +1,5 @@
 import type { HabitSchedule } from '@/rules/habits/schema';
-import type { EntryType } from '@/rules/quickEntry/draft';
+import type { EntryDraft, EntryType } from '@/rules/quickEntry/draft';
 import type { RepeatAfter } from '@/rules/recurrence/repeatAfter';
 import { addDays, addMonths, dateOf, type Day, dayInMonth, monthOf } from '@/rules/time/days';
 import { type Clock, makeClock } from '@/rules/time/localTime';
@@ -37,6 +37,8 @@ export interface Meaning {
   count?: number;
   /** What a counted habit aims at. */
   goal?: HabitSchedule['goal'];
+  /** How a medicine is taken. */
+  dosing?: Pick<EntryDraft, 'dose' | 'taper' | 'asNeeded'>;
 }
 
 export function isAtNight({ roughTimes }: Meaning): boolean {

@@ -55,6 +55,13 @@ const NAMES_A_THING =
 const TAKEN_BEFORE = new RegExp(`${TAKEN}[ ,]*$`);
 const TAKEN_AFTER = new RegExp(`^[ ,]*${TAKEN}`);
 
+/** `matchAll` would copy the pattern, and the engine may then compile it again. */
+export function matchesOf(matcher: RegExp, text: string): RegExpExecArray[] {
+  const matches: RegExpExecArray[] = [];
+  for (let match; (match = matcher.exec(text));) matches.push(match);
+  return matches;
+}
+
 /** False when the next word carries the phrase on, as in "Sunday roast" or "at 10 Downing Street". */
 export function endsClause({ after }: Setting): boolean {
   return CLAUSE_END.test(after);

@@ -9,11 +9,11 @@ import { GOAL_PHRASES } from './goals';
 import { expectsTime } from './guess';
 import { COURSE_PHRASES, LIMIT_PHRASES } from './limits';
 import type { Meaning } from './meaning';
-import { endsClause, isTalkedAbout, type Phrase, type Setting, TAKEN } from './phrase';
+import { endsClause, isTalkedAbout, matchesOf, type Phrase, type Setting, TAKEN } from './phrase';
 import { REPEAT_PHRASES } from './repeats';
 import { HOURLY_PHRASE, TIME_PHRASES } from './times';
 import { type Part, simplify, titleWithout } from './title';
-import { CHORE, FULL_WEEKDAY, MONTH, NUMBER, SPAN_UNIT, WEEKDAY } from './vocabulary';
+import { anySpaces, CHORE, FULL_WEEKDAY, MONTH, NUMBER, SPAN_UNIT, WEEKDAY } from './vocabulary';
 
 /** Far more than a title may hold, so only a pasted page goes unread. */
 export const LONGEST_LINE = 400;
@@ -62,8 +62,10 @@ const PHRASES = [
 const RIVALS = { day: 'dates', times: 'times', repeat: 'repeats' } as const;
 
 function wholeWords(pattern: string): RegExp {
-  const spaced = pattern.replace(/ \??/g, (space) => (space === ' ' ? ' +' : ' *'));
-  return new RegExp(`(?<![^ ,;(])(?:${spaced})(?=$|[ ;)]|,(?!\\d)|[.:!?]+(?:$|[ )]))`, 'g');
+  return new RegExp(
+    `(?<![^ ,;(])(?:${anySpaces(pattern)})(?=$|[ ;)]|,(?!\\d)|[.:!?]+(?:$|[ )]))`,
+    'g',
+  );
 }
 
 const LIKE_A_SCHEDULE = wholeWords(
@@ -82,14 +84,6 @@ const LIKE_A_SCHEDULE = wholeWords(
 
 const matcherOf = memoize((phrase: Phrase) => wholeWords(phrase.pattern));
 
-/** `matchAll` would copy the pattern, and the engine may then compile it again. */
-function matchesOf(phrase: Phrase, text: string): RegExpExecArray[] {
-  const matcher = matcherOf(phrase);
-  const matches: RegExpExecArray[] = [];
-  for (let match; (match = matcher.exec(text));) matches.push(match);
-  return matches;
-}
-
 interface LineOptions extends Partial<Pick<Setting, 'isHabit' | 'moment'>> {
   /** The user's day, if it has outlasted its date. */
   today?: Day;
@@ -103,11 +97,13 @@ interface LineOptions extends Partial<Pick<Setting, 'isHabit' | 'moment'>> {
   accepts?(meaning: Meaning, known: Meaning): boolean;
 }
 
-interface LineReading {
+export interface LineReading {
   /** The line without its recognised parts. */
   title: string;
   parts: Part[];
   meaning: Meaning;
+  /** The simplified line, with every phrase in it covered. */
+  rest: string;
   doubt?: string;
   /** The first words that look like a schedule and were taken for ordinary ones. */
   unused?: string;
@@ -126,8 +122,21 @@ export function namesOnlyType(meaning: Meaning): boolean {
   return Object.keys(meaning).join() === 'type';
 }
 
-function cover(words: string): string {
+/** False of a first day, as in "from Monday". */
+export function namesOneDay(parts: Part[]): boolean {
+  return parts.some(({ meaning, words }) => meaning.day && !/^(?:start|begin|from)/i.test(words));
+}
+
+export function cover(words: string): string {
   return TAKEN.repeat(words.length);
+}
+
+/** The simplified line, with what is quoted or was turned back into text covered. */
+export function readableWords(text: string, plain: readonly string[]): string {
+  return plain.reduce(
+    (rest, words) => rest.replace(wholeWords(simplify(words).replace(/[^\w ]/g, '\\$&')), cover),
+    simplify(text).replace(QUOTED, (quote) => '"'.repeat(quote.length)),
+  );
 }
 
 function findParts(
@@ -142,15 +151,13 @@ function findParts(
     accepts,
     today = dayOf(now),
   }: LineOptions,
-): Pick<LineReading, 'parts' | 'doubt' | 'unused'> {
+): Pick<LineReading, 'parts' | 'rest' | 'doubt' | 'unused'> {
   const line = simplify(text);
-  let rest = line.replace(QUOTED, (quote) => '"'.repeat(quote.length));
-  for (const words of plain)
-    rest = rest.replace(wholeWords(simplify(words).replace(/[^\w ]/g, '\\$&')), cover);
+  let rest = readableWords(text, plain);
   const parts: Part[] = [];
   let doubt: string | undefined;
   for (const phrase of PHRASES) {
-    for (const match of matchesOf(phrase, rest)) {
+    for (const match of matchesOf(matcherOf(phrase), rest)) {
       const [start, end] = [match.index, match.index + match[0].length];
       const [before, asTyped, after] = [
         rest.slice(0, start),
@@ -183,9 +190,10 @@ function findParts(
   const link = parts[0]?.meaning.type === 'reminder' && LATE_LINK.exec(rest)?.[0];
   const linked = link && parts.find(({ end }) => end === link.lastIndexOf(TAKEN) + 1);
   if (linked) linked.end = link.length;
-  const [left] = rest.matchAll(LIKE_A_SCHEDULE);
+  const [left] = matchesOf(LIKE_A_SCHEDULE, rest);
   return {
     parts,
+    rest,
     doubt,
     unused: left && text.slice(left.index, left.index + left[0].length).trim(),
   };
@@ -193,7 +201,8 @@ function findParts(
 
 /** Reads the type, date, times and repeat out of a typed title. Words in doubt are left alone. */
 export function readLine(text: string, now: LocalTime, options: LineOptions = {}): LineReading {
-  if (text.length > LONGEST_LINE || !text.trim()) return { title: text, parts: [], meaning: {} };
+  if (text.length > LONGEST_LINE || !text.trim())
+    return { title: text, parts: [], meaning: {}, rest: '' };
   const found = findParts(text, now, options);
   let { parts, doubt } = found;
   for (const field of ['day', 'times', 'repeat'] as const) {
@@ -216,5 +225,5 @@ export function readLine(text: string, now: LocalTime, options: LineOptions = {}
   parts.sort((a, b) => a.start - b.start);
   // "10000 steps a day" is named after what it counts.
   const title = titleWithout(text, parts) || (meaning.goal?.unit ?? '');
-  return { title, parts, meaning, doubt, unused: found.unused };
+  return { ...found, title, parts, meaning, doubt };
 }

@@ -44,12 +44,21 @@ export const CHORE =
 export const THROUGH = '(?: ?- ?| (?:to|until|till|til|through|thru) )';
 export const AND = '(?:,? and | ?[,&+/] ?)';
 
+/** "Book dentist appointment" and "order tablets" are things to do. "Take" and "see" are not errands. */
+export const ERRAND = new RegExp(
+  `^(?!(?:take|give|see|go|read|do|write) )(?:${CHORE}|confirm|(?:re)?schedule|(?:re)?arrange|rebook|(?:re)?fill|prepare) `,
+);
 /** A dose, a word for medicine, or the ending of a common drug's name. */
 export const MEDICINE =
-  /\d ?(?:mg|mcg|µg|iu)\b|\b(?:medicines?|medications?|meds|tablets?|pills?|capsules?|antibiotics?|vitamins?|insulin|inhaler|puffs?|drops|doses?)\b|(?:statin|[ao]pril|ipril|olol|sartan|dipine|formin|cillin|mycin|azole|thyroxine|aspirin)s?\b(?<!\bapril)/;
+  /\d ?(?:mg|mcg|µg|iu)\b|\b(?:medicines?|medications?|meds|tablets?|pills?|capsules?|antibiotics?|painkillers?|vitamins?|insulin|inhaler|puffs?|drops|doses?)\b|(?:statin|[ao]pril|ipril|olol|sartan|dipine|formin|cillin|mycin|azole|thyroxine|aspirin|cetamol|minophen|profen|predniso(?:lo)?ne)s?\b(?<!\bapril)/;
 /** What follows a figure that counts something other than money or a vital. */
 export const MEASURE =
   /^(?:%|(?:k?g|kilos?|lbs?|oz|[mc]?l|litres?|[kcm]?m|metres?|miles?|inch(?:es)?|mg|[ap]m|h|hrs?|hours?|mins?|minutes?|days?|nights?|weeks?|months?|years?|times|cups?|x)(?: |$))/i;
+
+/** Lets each space of a pattern stand for any run of spaces. */
+export function anySpaces(pattern: string): string {
+  return pattern.replace(/ \??/g, (space) => (space === ' ' ? ' +' : ' *'));
+}
 
 /** Reads "3", "three", "3rd" and "third", and the "other" of "every other day". */
 export function numberOf(word: string): number {

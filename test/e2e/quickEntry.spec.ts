@@ -158,7 +158,13 @@ test('“Save and add” clears the form and keeps the title ready', async ({ ap
   await page.keyboard.type('buy 2 apples');
   await app.tap('Save and add');
   await expect(app.control('textbox', 'Title')).toHaveValue('');
-  await app.tap('Cancel');
+  await page.keyboard.type('insulin 12 units at bedtime');
+  await app.tap('Save');
+  await expect(app.text('Choose a time.')).toBeVisible();
+  await app.pick('Time', '22:00');
+  await expect(app.button('Time: 22:00')).toBeVisible();
+  await app.tap('Save');
+  await expect(app.button('insulin at bedtime, 22:00 · 12 units')).toBeVisible();
   await expect(app.check('call home')).toBeVisible();
   await expect(app.check('buy 2 apples')).toBeVisible();
 });

@@ -140,7 +140,7 @@ test('a part turned back into text stays text, whole, while typing goes on', () 
 
 test('“twice a day” is not read with only one time', () => {
   const entry = typed('drops twice a day at 8pm');
-  expect(shown(entry)).toBe('task | drops twice a day | 8 Jan 20:00');
+  expect(shown(entry)).toBe('reminder | drops twice a day | 8 Jan 20:00 | Daily');
   expect(entry.hint).toContain('Give each time');
 });
 

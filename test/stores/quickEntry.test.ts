@@ -66,6 +66,23 @@ test.each([
   expect(currentRecords().reminders.all()[0].dose).toEqual(dose);
 });
 
+test('a medicine typed as needed never rings, and a typed taper rings with each step', async () => {
+  const phone = await launchPhone();
+  expect((await save('paracetamol 500mg as needed')).text).toBe(
+    'paracetamol · Saved in Health, under More',
+  );
+  expect(currentRecords().reminders.all()).toMatchObject([
+    { active: true, asNeeded: true, dose: { quantity: 500, unit: 'mg' } },
+  ]);
+  await save('prednisolone 40mg for 2 days then 20mg for 1 day at 8am');
+  const alerts = await phone.advanceTo('2027-01-20T12:00', 'done');
+  expect(alerts.map(({ payload }) => payload.body)).toEqual([
+    '40 mg · Due Sat 9 Jan at 08:00',
+    '40 mg · Due Sun 10 Jan at 08:00',
+    '20 mg · Due Mon 11 Jan at 08:00',
+  ]);
+});
+
 test('a reading out of range is refused', () => {
   expect(() => save('bp 300/90')).toThrow(/Systolic/);
 });

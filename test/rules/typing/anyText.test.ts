@@ -8,14 +8,20 @@ import { LOG_TYPES } from '@/rules/quickEntry/log';
 import { checkChange } from '@/rules/records/records';
 import { at, recordsWith } from '../../support/builders';
 import { EVERY_TYPE_PHRASES } from './everyTypePhrases';
+import { MEDICINE_PHRASES } from './medicinePhrases';
 import { MORE_PHRASES } from './morePhrases';
 import { CONTEXT, shown, typed } from './outcome';
 import { PHRASES } from './phrases';
 
 const OPTIONS = { seed: 8, numRuns: 3000 };
-const SHOWN_ERRORS = /^(Enter a (title|name)|Keep the|The end must|The repeat ends)/;
+const SHOWN_ERRORS = /^(Enter a (title|name)|Choose a time|Keep the|The end must|The repeat ends)/;
 
-const lines = Object.keys({ ...PHRASES, ...MORE_PHRASES, ...EVERY_TYPE_PHRASES });
+const lines = Object.keys({
+  ...PHRASES,
+  ...MORE_PHRASES,
+  ...EVERY_TYPE_PHRASES,
+  ...MEDICINE_PHRASES,
+});
 const number = fc.oneof(fc.constantFrom(0, 12, 24, 29, 31, 60, 999), fc.nat(40)).map(String);
 const word = fc.oneof(
   { weight: 8, arbitrary: fc.constantFrom(...lines.flatMap((line) => line.split(' '))) },

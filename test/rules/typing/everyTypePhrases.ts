@@ -10,7 +10,7 @@ export const EVERY_TYPE_PHRASES = {
   'floss daily': 'habit | floss | 8 Jan | Daily',
   'gym 3x a week': 'habit | gym | 8 Jan | 3 a week',
   'quit vaping': 'habit | quit vaping | 8 Jan | Daily | avoid',
-  'sertraline 50mg daily 9pm': 'reminder | sertraline 50mg | 8 Jan 21:00 | Daily',
+  'sertraline 50mg daily 9pm': 'reminder | sertraline | 8 Jan 21:00 | Daily',
   'remind me oven in 25 min': 'reminder | oven | 8 Jan 14:15',
   '3.40 coffee': 'expense | 340 | coffee | 8 Jan',
   'uber $17 last night': 'expense | 1700 | uber | 7 Jan',
@@ -39,7 +39,7 @@ export const EVERY_TYPE_PHRASES = {
   'Give up biscuits': 'habit | Give up biscuits | 8 Jan | Daily | avoid',
   'Remind me to take my tablets at 9am and 9pm':
     'reminder | take my tablets | 8 Jan 09:00 21:00 | Daily',
-  'Take warfarin 3 mg every evening at 6': 'reminder | Take warfarin 3 mg | 8 Jan 18:00 | Daily',
+  'Take warfarin 3 mg every evening at 6': 'reminder | Take warfarin | 8 Jan 18:00 | Daily',
   'Please remind me to put the bins out on Tuesday at 7pm':
     'reminder | put the bins out | 12 Jan 19:00',
   'I spent $42.10 at the chemist yesterday': 'expense | 4210 | the chemist | 7 Jan',
@@ -68,7 +68,7 @@ export const EVERY_TYPE_PHRASES = {
   'read with the kids every night': 'habit | read with the kids | 8 Jan 20:00 | Daily',
   'stop biting nails': 'habit | stop biting nails | 8 Jan | Daily | avoid',
   'amoxicillin 5ml at 8am, 2pm and 8pm for 5 days':
-    'reminder | amoxicillin 5ml | 8 Jan 08:00 14:00 20:00 | Daily, 15 times in all',
+    'reminder | amoxicillin | 8 Jan 08:00 14:00 20:00 | Daily, 15 times in all',
   'remind me to defrost chicken at 4': 'reminder | defrost chicken | 8 Jan 16:00',
   'vitamin drops every day 7pm': 'reminder | vitamin drops | 8 Jan 19:00 | Daily',
   'diapers 24.99': 'expense | 2499 | diapers | 8 Jan',
@@ -115,8 +115,7 @@ export const EVERY_TYPE_PHRASES = {
   'practice guitar everyday': 'habit | practice guitar | 8 Jan | Daily',
   'read 20 pages per day': 'habit | read | 8 Jan | Daily | 20 pages a day',
   'run 15 km a week': 'habit | run | 8 Jan | Daily | 15 km a week',
-  'metformin 500 mg every day 8:00 and 20:00':
-    'reminder | metformin 500 mg | 8 Jan 08:00 20:00 | Daily',
+  'metformin 500 mg every day 8:00 and 20:00': 'reminder | metformin | 8 Jan 08:00 20:00 | Daily',
   'pill every day at 22:00': 'reminder | pill | 8 Jan 22:00 | Daily',
   '8,90 kebab': 'expense | 890 | kebab | 8 Jan',
   'supermarket 47,35 day before yesterday': 'expense | 4735 | supermarket | 6 Jan',

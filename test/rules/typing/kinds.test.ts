@@ -133,7 +133,7 @@ const KINDS = {
     "plan Mum's birthday 20 Jan": "task | plan Mum's birthday | 20 Jan",
     'drops every morning and evening': 'reminder | drops | 8 Jan 09:00 18:00 | Daily',
     'drops every 8 hours from 6am': 'reminder | drops | 8 Jan 06:00 14:00 22:00 | Daily',
-    'drops daily for 10 days': 'reminder | drops | 8 Jan 14:00 | Daily, until 17 Jan 2027',
+    'drops daily for 10 days': 'reminder | drops | 8 Jan | Daily, until 17 Jan 2027',
     'class every wed until 3 March': 'task | class | 13 Jan | Weekly on Wed, until 3 Mar 2027',
     'class every wed 6 times': 'task | class | 13 Jan | Weekly on Wed, 6 times',
     'swim 3 times a week': 'habit | swim | 8 Jan | 3 a week',
@@ -156,7 +156,7 @@ const KINDS = {
     'call the dentist tue 3pm': 'task | call the dentist | 12 Jan 15:00',
     'meeting 14.30': 'event | meeting | 8 Jan 14:30-15:30',
     'meditate every day': 'habit | meditate | 8 Jan | Daily',
-    'lisinopril 10mg every day 8am': 'reminder | lisinopril 10mg | 9 Jan 08:00 | Daily',
+    'lisinopril 10mg every day 8am': 'reminder | lisinopril | 9 Jan 08:00 | Daily',
     'water 8 glasses a day': 'habit | water | 8 Jan | Daily | 8 glasses a day',
     '10000 steps a day': 'habit | steps | 8 Jan | Daily | 10000 steps a day',
     'coffee at most 2 cups a day': 'habit | coffee | 8 Jan | Daily | at most 2 cups a day',
@@ -291,7 +291,7 @@ test.each([
   ['call 3pm New York time', expect.stringContaining('another zone')],
   ['call at 15:00 CET', expect.stringContaining('another zone')],
   ['call 3-4pm Berlin time', expect.stringContaining('another zone')],
-  ['drops twice a day', 'Give each time for “twice a day”, as in “at 8am and 8pm”.'],
+  ['feed the cat twice a day', 'Give each time for “twice a day”, as in “at 8am and 8pm”.'],
   ['club every second tuesday', expect.stringContaining('“every other”')],
   ['call today or tomorrow', expect.stringContaining('two dates')],
 ])('“%s” is not guessed at, and says why', (line, hint) => {
@@ -340,7 +340,11 @@ test.each([
 });
 
 test.each([
-  ['lisinopril 10mg every day 8am', '1 dose'],
+  ['lisinopril 10mg every day 8am', '10 mg'],
+  ['levothyroxine 50mcg every day 8am', '1 dose'],
+  ['take two paracetamol 500mg at 6pm', '1 dose'],
+  ['ramipril 5mg x2 daily 8am', '1 dose'],
+  ['metformin 1000mg a day at 8am and 8pm', '1 dose'],
   ['metformin 500mg 2 tablets at 8am and 8pm', '2 tablet'],
   ['amoxicillin 7,5ml at 8am, 2pm and 8pm for 5 days', '7.5 ml'],
   ['amoxicillin 250mg/5ml daily 8am', '1 dose'],

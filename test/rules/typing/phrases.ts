@@ -57,7 +57,7 @@ export const PHRASES = {
     'event | Pilates | 12 Jan 19:00-20:00 | Weekly on Tue, Thu',
   'change sheets every 2 weeks': 'task | change sheets | 8 Jan | Every 2 weeks on Fri',
   'metformin 500mg daily at 8am, 1pm and 7pm':
-    'reminder | metformin 500mg | 8 Jan 08:00 13:00 19:00 | Daily',
+    'reminder | metformin | 8 Jan 08:00 13:00 19:00 | Daily',
   'pay credit card monthly on the 25th': 'task | pay credit card | 25 Jan | Monthly on day 25',
   'book club first Wednesday of every month 7:30pm':
     'task | book club | 3 Feb 19:30 | Monthly on the first Wednesday',
