@@ -62,3 +62,16 @@ export function* mapInSteps<Item, Result>(
   }
   return results;
 }
+
+/** For a few items, each of which is work enough for a step of its own. */
+export function oneAStep<Item, Result>(
+  items: readonly Item[],
+  work: (item: Item) => Result,
+): Steps<Result[]> {
+  return mapInSteps(items, function* (item) {
+    yield;
+    const result = work(item);
+    yield;
+    return result;
+  });
+}

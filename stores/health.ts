@@ -16,6 +16,7 @@ import { currentMoment } from './clock';
 import { deleteRecord } from './deleted';
 import { notifyError } from './errors/report';
 import { outgoingPath } from './files/wholeFiles';
+import { createPace, runSteps } from './pace';
 import { ports } from './ports';
 import { commit, currentRecords, readRecords } from './records';
 import { showVitals, useChosenVitals } from './viewState/health';
@@ -82,7 +83,10 @@ async function prepareReport(
   conventions: ReportConventions,
 ): Promise<Report> {
   await yieldToUi();
-  return writeReport(currentRecords(), choice, conventions, currentMoment());
+  return runSteps(
+    writeReport(currentRecords(), choice, conventions, currentMoment()),
+    createPace(),
+  );
 }
 
 export async function printReport(

@@ -13,6 +13,7 @@ import { reminderHistory } from '@/rules/reminders/history';
 import { hasLapsed } from '@/rules/reminders/missed';
 import { reminderOverview } from '@/rules/reminders/overview';
 import { slotsBetween } from '@/rules/reminders/slots';
+import { finish } from '@/rules/steps';
 import { addMinutes, FIRST_TIME } from '@/rules/time/localTime';
 import { weekSummary } from '@/rules/week/summary';
 import { setOccurrenceState } from '@/stores/agenda';
@@ -262,7 +263,7 @@ describe('as needed', () => {
       await edit({ asNeeded });
       const [records, now] = [currentRecords(), currentMoment()];
       expect(weekSummary(records, now.today, now).doses).toMatchObject([{ done: 1, total: 3 }]);
-      const reported = historiesOf(records, medicine(), '2027-01-01', now.local, '.');
+      const reported = finish(historiesOf(records, medicine(), '2027-01-01', now.local, '.'));
       expect(reported.map(({ kind, rows }) => `${kind} ${rows.length}`)).toEqual([
         'As needed 2',
         'Medicine 3',

@@ -1,3 +1,5 @@
+import { eachInSteps, finish, type Steps } from '@/rules/steps';
+
 /** Markup that is safe to place in a page as it is. */
 export interface Html {
   markup: string;
@@ -18,10 +20,20 @@ export function markup(parts: TemplateStringsArray, ...values: Content[]): Html 
 }
 
 /** `kind` is a class, for the columns' widths. Headings repeat on each page, so they name their subject. */
-export function table(kind: string, headings: Content[], rows: Content[][]): Html {
+export function* longTable<Item>(
+  kind: string,
+  headings: Content[],
+  items: Item[],
+  cellsOf: (item: Item) => Content[],
+): Steps<Html> {
   const head = headings.map((heading) => markup`<th>${heading}</th>`);
-  const body = rows.map(
-    (cells) => markup`<tr>${cells.map((cell) => markup`<td>${cell}</td>`)}</tr>\n`,
+  const body: Html[] = [];
+  yield* eachInSteps(items, (item) =>
+    body.push(markup`<tr>${cellsOf(item).map((cell) => markup`<td>${cell}</td>`)}</tr>\n`),
   );
   return markup`<table class="${kind}"><thead><tr>${head}</tr></thead><tbody>${body}</tbody></table>`;
+}
+
+export function table(kind: string, headings: Content[], rows: Content[][]): Html {
+  return finish(longTable(kind, headings, rows, (cells) => cells));
 }

@@ -4,17 +4,15 @@ import type { Trend } from '@/rules/health/trend';
 import { VITAL_NAMES } from '@/rules/health/units';
 import { formatReading, formatResult } from '@/rules/health/wording';
 import type { Medicine } from '@/rules/medicines/dose';
-import { shareTaken } from '@/rules/medicines/overview';
 import { describeDose, describeSchedule } from '@/rules/medicines/wording';
 import type { Records } from '@/rules/records/records';
-import { reminderHistory } from '@/rules/reminders/history';
-import type { Day, Period } from '@/rules/time/days';
+import { oneAStep, type Steps } from '@/rules/steps';
+import type { Day } from '@/rules/time/days';
 import { dayOf } from '@/rules/time/localTime';
-import type { Moment } from '@/rules/time/moment';
 import { formatDay } from '@/rules/time/wording';
 import { countOf } from '@/rules/words';
-import { historyEnd } from './contents';
 import { type Content, type Html, markup, table } from './html';
+import type { TitledHistory } from './reminderSection';
 import type { ReportConventions } from './style';
 
 function dated(figure: string, day: Day): Html {
@@ -30,34 +28,37 @@ function section(title: string, headings: string[], rows: Content[][]): Content 
 
 export function medicinesOverview(
   records: Records,
-  medicines: Medicine[],
-  period: Period,
+  medicines: { medicine: Medicine; histories: TitledHistory[] }[],
   conventions: ReportConventions,
-  { local, calendarDay: today }: Moment,
+  today: Day,
 ): Content {
-  function describeShare(medicine: Medicine): string {
-    if (medicine.asNeeded) {
-      const rows = reminderHistory(records, medicine, period.from, historyEnd(period, local));
-      return countOf(rows.filter(({ mark }) => mark?.state === 'done').length, 'time');
+  function describeShare({ asNeeded }: Medicine, histories: TitledHistory[]): string {
+    let [taken, due] = [0, 0];
+    for (const { rows } of histories.filter(({ kind }) => asNeeded || kind !== 'As needed')) {
+      taken += rows.filter(({ mark }) => mark?.state === 'done').length;
+      due += rows.length;
     }
-    const { taken, due } = shareTaken(records, medicine, period, local);
+    if (asNeeded) return countOf(taken, 'time');
     // Rounded down, so that 100% means every dose.
     return due > 0 ? `${taken} of ${due} (${Math.floor((100 * taken) / due)}%)` : 'None due';
   }
   return section(
     'Current medicines',
     ['Medicine', 'Dose', 'Schedule', 'Recorded as taken'],
-    medicines.map((medicine) => [
+    medicines.map(({ medicine, histories }) => [
       markup`<b>${medicine.title}</b>`,
       describeDose(medicine.dose, today, conventions.decimalMark),
       describeSchedule(records, medicine, { ...conventions, today }),
-      describeShare(medicine),
+      describeShare(medicine, histories),
     ]),
   );
 }
 
-export function averagesOverview(trends: Trend[], { decimalMark }: ReportConventions): Content {
-  const rows = trends.flatMap((trend) =>
+export function* averagesOverview(
+  trends: Trend[],
+  { decimalMark }: ReportConventions,
+): Steps<Content> {
+  const rows = yield* oneAStep(trends, (trend) =>
     averagesOf(trend).map(({ of, readings, average }, i) => {
       const { type, series } = trend;
       const latest = readings.at(-1)!;
@@ -78,7 +79,7 @@ export function averagesOverview(trends: Trend[], { decimalMark }: ReportConvent
       ];
     }),
   );
-  return section('Averages', ['Vital', 'Of', 'Average', 'Latest'], rows);
+  return section('Averages', ['Vital', 'Of', 'Average', 'Latest'], rows.flat());
 }
 
 export function resultsOverview(

@@ -9,6 +9,7 @@ import { VITAL_TYPES } from '@/rules/health/units';
 import { DISCLAIMER, labText } from '@/rules/health/wording';
 import { currentMedicines } from '@/rules/medicines/overview';
 import type { Records } from '@/rules/records/records';
+import { mapInSteps, oneAStep, type Steps } from '@/rules/steps';
 import { compareText, earlier, FIRST_DAY } from '@/rules/time/days';
 import { dayOf } from '@/rules/time/localTime';
 import type { Moment } from '@/rules/time/moment';
@@ -45,20 +46,21 @@ function resultSection({ name, unit, period, line }: ResultChart, mark: DecimalM
 }
 
 /** The report for the doctor, as HTML that loads nothing: an overview, and details from a new page. */
-export function writeReport(
+export function* writeReport(
   records: Records,
   choice: ReportChoice,
   conventions: ReportConventions,
   now: Moment,
-): Report {
+): Steps<Report> {
   const asked = choice.period;
   const entries = chosenEntries(entriesIn(records, asked, now.local), choice);
   const tables = tablesOf(records, entries, choice);
   const types = VITAL_TYPES.filter((type) => entries[type].length > 0);
   const mark = conventions.decimalMark;
-  const histories = [...entries.medicines, ...entries.reminders]
-    .flatMap((each) => historiesOf(records, each, asked.from, historyEnd(asked, now.local), mark))
-    .sort((a, b) => compareText(a.rows[0]!.slot, b.rows[0]!.slot));
+  const ofEach = yield* mapInSteps([...entries.medicines, ...entries.reminders], (each) =>
+    historiesOf(records, each, asked.from, historyEnd(asked, now.local), mark),
+  );
+  const histories = ofEach.flat().sort((a, b) => compareText(a.rows[0]!.slot, b.rows[0]!.slot));
 
   const firstEntry = [
     ...types.map((type) => entries[type][0]?.at),
@@ -69,25 +71,30 @@ export function writeReport(
     .map(dayOf)
     .reduce(earlier, asked.to);
   const period = asked.from === FIRST_DAY ? { ...asked, from: firstEntry } : asked;
-  const trends = types.map((type) =>
+  const trends = yield* oneAStep(types, (type) =>
     trendOf(
       { type, unit: chartUnit(records, type), period, readings: entries[type] },
       conventions.weekStart,
     ),
   );
 
-  const current = currentMedicines(records, now.calendarDay).filter((medicine) =>
-    entries.medicines.includes(medicine),
+  const current = currentMedicines(records, now.calendarDay)
+    .filter((medicine) => entries.medicines.includes(medicine))
+    .map((medicine) => ({ medicine, histories: ofEach[entries.medicines.indexOf(medicine)]! }));
+  const medicines = medicinesOverview(records, current, conventions, now.calendarDay);
+  const averages = yield* averagesOverview(trends, conventions);
+  const charts = entries.results.flatMap((results) =>
+    chartsOfResults(results.filter(({ lab }) => holds(asked, lab.date))),
   );
   const hasOverview = current.length + trends.length + entries.results.length > 0;
   const details = [
-    ...trends.map((trend) => vitalSection(trend, tables, conventions)),
+    ...(yield* mapInSteps(trends, (trend) => vitalSection(trend, tables, conventions))),
     entries.labs.length > 0 && labSection(records, entries.labs, mark),
-    ...entries.results
-      .flatMap((results) => chartsOfResults(results.filter(({ lab }) => holds(asked, lab.date))))
-      .map((chart) => resultSection(chart, mark)),
-    remindersSummary(histories),
-    ...histories.map((history) => reminderSection(history, tables, conventions.clock24)),
+    ...(yield* oneAStep(charts, (chart) => resultSection(chart, mark))),
+    yield* remindersSummary(histories),
+    ...(yield* mapInSteps(histories, (history) =>
+      reminderSection(history, tables, conventions.clock24),
+    )),
   ].filter(Boolean);
 
   const name = `Health report ${period.from} to ${period.to}`;
@@ -104,8 +111,8 @@ export function writeReport(
         <h1>Health report</h1>
         <p class="lead">${joinDetails(choice.name.trim(), dates)}</p>
         <p class="quiet">Self-recorded in Daykeep. Made on ${formatDay(now.calendarDay, 'short')}. ${DISCLAIMER}</p>
-        ${medicinesOverview(records, current, asked, conventions, now)}
-        ${averagesOverview(trends, conventions)}
+        ${medicines}
+        ${averages}
         ${resultsOverview(entries.results, conventions)}
         ${details.length > 0 && markup`<div class="${hasOverview && 'details'}">${details}</div>`}
       </body>

@@ -12,13 +12,14 @@ import {
   SPREAD_NAMES,
   unitName,
 } from '@/rules/health/wording';
+import { oneAStep, type Steps } from '@/rules/steps';
 import { monthOf } from '@/rules/time/days';
 import { clockOf, dayOf } from '@/rules/time/localTime';
 import { formatClock, formatDay, formatMonth } from '@/rules/time/wording';
 import { countOf, joinDetails } from '@/rules/words';
 import { chartOf, legendOf } from './chart';
 import type { Tables } from './contents';
-import { type Content, type Html, markup, table } from './html';
+import { type Content, type Html, longTable, markup, table } from './html';
 import type { ReportConventions } from './style';
 
 /** As it was entered, and also as it is charted if that differs. */
@@ -32,9 +33,9 @@ function readingCell(vital: Vital, unit: Unit, mark: DecimalMark): Content {
 function readingsTable(
   { type, unit, readings, series }: Trend,
   { decimalMark, clock24 }: ReportConventions,
-): Html {
+): Steps<Html> {
   const withPulse = series.some(({ figure }) => figure === 'pulse');
-  return table(
+  return longTable(
     'readings',
     [
       'Date',
@@ -43,13 +44,14 @@ function readingsTable(
       ...(withPulse ? ['Pulse, bpm'] : []),
       'Context',
     ],
-    readings.map((vital) => [
+    readings,
+    (vital) => [
       formatDay(dayOf(vital.at), 'medium'),
       formatClock(clockOf(vital.at), clock24),
       readingCell(vital, unit, decimalMark),
       ...(withPulse ? [vital.pulse] : []),
       vital.context,
-    ]),
+    ],
   );
 }
 
@@ -65,24 +67,33 @@ function groupsOf(trend: Trend): { of?: string; readings: Vital[] }[] {
   return trend.type === 'sugar' ? averagesOf(trend) : [trend];
 }
 
-function monthsTable(trend: Trend, mark: DecimalMark): Html {
+function* monthsTable(trend: Trend, mark: DecimalMark): Steps<Html> {
   // The lines of sugar are all of one figure.
   const series = trend.type === 'sugar' ? trend.series.slice(0, 1) : trend.series;
-  const rows = [...groupBy(trend.readings, ({ at }) => monthOf(dayOf(at)))].flatMap(
-    ([month, all]) =>
-      groupsOf({ ...trend, readings: all }).map(({ of, readings }) => [
-        markup`${formatMonth(month)} <small>${of}</small>`,
-        readings.length,
-        ...series.map((measure) => spreadCell(readings, measure, mark)),
-      ]),
+  const months = [...groupBy(trend.readings, ({ at }) => monthOf(dayOf(at)))];
+  const rows = yield* oneAStep(months, ([month, all]) =>
+    groupsOf({ ...trend, readings: all }).map(({ of, readings }) => [
+      markup`${formatMonth(month)} <small>${of}</small>`,
+      readings.length,
+      ...series.map((measure) => spreadCell(readings, measure, mark)),
+    ]),
   );
   const headings = series.map(
     ({ name, unit }) => markup`${name}, ${unitName(unit)}<br><small>average (range)</small>`,
   );
-  return table('months', ['Month', 'Readings', ...headings], rows);
+  return table('months', ['Month', 'Readings', ...headings], rows.flat());
 }
 
-export function vitalSection(trend: Trend, tables: Tables, conventions: ReportConventions): Html {
+export function* vitalSection(
+  trend: Trend,
+  tables: Tables,
+  conventions: ReportConventions,
+): Steps<Html> {
+  yield;
+  const figures =
+    tables === 'months'
+      ? yield* monthsTable(trend, conventions.decimalMark)
+      : yield* readingsTable(trend, conventions);
   const { type, unit, readings, series } = trend;
   const mark = conventions.decimalMark;
   const spreads = series.map((line) => [
@@ -97,6 +108,6 @@ export function vitalSection(trend: Trend, tables: Tables, conventions: ReportCo
         <p class="quiet">${describeGrain(trend)}</p>
         ${table('spreads', ['Whole period', ...SPREAD_NAMES], spreads)}
       </div>
-      ${tables === 'months' ? monthsTable(trend, mark) : readingsTable(trend, conventions)}
+      ${figures}
     </section>`;
 }

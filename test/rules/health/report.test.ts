@@ -3,6 +3,7 @@ import { withMedicines } from '@/dev/sample/medicines';
 import { usualYears } from '@/dev/sample/records';
 import { entriesIn, firstChoice, hasContent, reportPeriod } from '@/rules/health/report/contents';
 import { writeReport } from '@/rules/health/report/report';
+import { finish } from '@/rules/steps';
 import { aReminder, at, NOW, recordsWith } from '../../support/builders';
 import { aLabSummary, aPressure, aReading, nightsAndNaps } from '../../support/healthBuilders';
 
@@ -11,11 +12,13 @@ const TABLET = { quantity: 1, unit: 'tablet' };
 const EVERYTHING = reportPeriod('all', '2027-01-08');
 
 const write = (records, choice = {}, conventions = {}) =>
-  writeReport(
-    records,
-    { ...CHOICE, ...choice },
-    { decimalMark: '.', clock24: true, weekStart: 1, ...conventions },
-    at(),
+  finish(
+    writeReport(
+      records,
+      { ...CHOICE, ...choice },
+      { decimalMark: '.', clock24: true, weekStart: 1, ...conventions },
+      at(),
+    ),
   );
 
 const read = (...asked) =>
