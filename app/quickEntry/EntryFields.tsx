@@ -66,8 +66,7 @@ function MedicineField({
   const write = ({ quantity, days }: TaperStep): string =>
     describeAmount({ ...dose, quantity }, decimalMark) +
     (days ? ` for ${countOf(days, 'day')}` : '');
-  const text =
-    taper?.map(write).join(', then ') ?? joinDetails(write(dose), asNeeded && 'as needed');
+  const text = taper?.map(write).join('\n') ?? joinDetails(write(dose), asNeeded && 'as needed');
   return (
     <ToggleField
       label="Medicine"

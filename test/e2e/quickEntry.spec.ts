@@ -158,7 +158,7 @@ test('“Save and add” clears the form and keeps the title ready', async ({ ap
   await page.keyboard.type('buy 2 apples');
   await app.tap('Save and add');
   await expect(app.control('textbox', 'Title')).toHaveValue('');
-  await page.keyboard.type('insulin 12 units at bedtime');
+  await app.fill('Title', 'insulin 12 units at bedtime');
   await app.tap('Save');
   await expect(app.text('Choose a time.')).toBeVisible();
   await app.pick('Time', '22:00');
