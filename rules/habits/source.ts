@@ -76,7 +76,7 @@ export const habitSource: AgendaSource<DayOccurrence> = {
       dayStates(records, habit, from, to, now.today).forEach((state, index) => {
         if (state === 'rest' || state === 'unscheduled') return;
         const day = days[index]!;
-        const { avoid, goal } = scheduleOn(habit, day);
+        const { avoid, goal, timesPerMonth } = scheduleOn(habit, day);
         if (avoid) return;
         if (outline) return outline([day]);
         entries.push({
@@ -90,6 +90,8 @@ export const habitSource: AgendaSource<DayOccurrence> = {
           repeats: true,
           state: recordedAs(state),
           color: habit.color,
+          // Or no day of the month could be complete until its target was met.
+          ...(timesPerMonth && state === 'open' && { optional: true }),
           ...(goal && { counted: true, ...countedState(records, habit, day, state, now.today) }),
         });
       });

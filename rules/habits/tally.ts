@@ -20,6 +20,8 @@ export interface Tally {
   firstBreak: number;
   /** By its first day, since one in which the target changed is met only once. */
   lastMet: Partial<Record<TargetPeriod, number>>;
+  /** The last day number so far that was not under a monthly target. */
+  countedApartTo: number;
   /** These two are by weekday. */
   doneOn: number[];
   undoneOn: number[];
@@ -77,7 +79,9 @@ function countPeriods(
     for (const place of short) breakStreak(tally, first + place);
     tally.kept += kept;
     if (!met || first === tally.lastMet[period]) continue;
-    tally.streak += states.length;
+    // A month that began under another schedule has had its first days counted already.
+    const from = period === 'month' ? Math.max(first, tally.countedApartTo + 1) : first;
+    tally.streak = Math.max(tally.streak + last - from + 1, states.length);
     tally.lastMet[period] = first;
   }
 }
@@ -97,12 +101,16 @@ export function tallyDays(
     openToday: false,
     firstBreak: Infinity,
     lastMet: {},
+    countedApartTo: -Infinity,
     doneOn: [0, 0, 0, 0, 0, 0, 0],
     undoneOn: [0, 0, 0, 0, 0, 0, 0],
   };
   // A restored habit can claim to be a thousand years old. Nothing before 1970 is walked.
-  for (const span of spansBetween(records, habit, Math.max(from, 0), to))
-    (periodOf(span.schedule) ? countPeriods : countFixedDays)(tally, records, habit, span, today);
+  for (const span of spansBetween(records, habit, Math.max(from, 0), to)) {
+    const period = periodOf(span.schedule);
+    (period ? countPeriods : countFixedDays)(tally, records, habit, span, today);
+    if (period !== 'month') tally.countedApartTo = span.last;
+  }
   tally.bestStreak = Math.max(tally.bestStreak, tally.streak);
   return tally;
 }

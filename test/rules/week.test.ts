@@ -78,7 +78,7 @@ describe('a week’s figures', () => {
       habits: [aHabit({ id: 'hike', schedule: timesAMonth(3) })],
       habitChecks: [{ habitId: 'hike', date: '2027-01-04', done: true }],
     });
-    expect(weekOf(records, '2027-01-12T12:00').habits).toMatchObject([{ done: 1, total: 1 }]);
+    expect(weekOf(records, '2027-01-06T12:00').habits).toMatchObject([{ done: 1, total: 1 }]);
   });
 
   test('count no dose of a medicine taken as needed', () => {

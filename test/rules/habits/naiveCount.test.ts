@@ -95,12 +95,14 @@ function countNaively({ diary, everyDay }, created, today, weekStart) {
     scheduled: 0,
   }));
   let [streak, best, done, due, missed] = [0, 0, 0, 0, 0];
+  let countedApartTo = 0;
   const periodsMet = new Set();
   const sum = (entries) => entries.reduce((total, { tenths }) => total + tenths, 0);
   for (const { day, mark, tenths, rule } of diary) {
-    if (!falls(rule.schedule, rule.anchor, day)) continue;
     const { goal, avoid, timesPerWeek, timesPerMonth } = rule.schedule;
     const monthly = timesPerMonth || goal?.per === 'month';
+    if (!monthly && !(textOf(day) > rule.schedule.until)) countedApartTo = day;
+    if (!falls(rule.schedule, rule.anchor, day)) continue;
     const anyDays = monthly || timesPerWeek || goal?.per === 'week';
     const periodOf = monthly ? monthAt : weekOf;
     const times = timesPerWeek ?? timesPerMonth;
@@ -151,7 +153,11 @@ function countNaively({ diary, everyDay }, created, today, weekStart) {
         [done, due, missed] = [done + kept, due + kept + short, missed + short];
         if (short) streak = 0;
       }
-      if (met && !periodsMet.has(periodOf(day))) streak += length;
+      const apart =
+        monthly && monthAt(countedApartTo) === monthAt(day)
+          ? dateAt(countedApartTo).getUTCDate()
+          : 0;
+      if (met && !periodsMet.has(periodOf(day))) streak = Math.max(streak + length - apart, length);
       if (met) periodsMet.add(periodOf(day));
     }
     best = Math.max(best, streak);

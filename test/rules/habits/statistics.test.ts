@@ -117,6 +117,16 @@ test.each([
   expect(describeSummary(habitSummary(records, records.habits.get(HABIT), today), '.')).toBe(text);
 });
 
+test('a month that began as daily counts its days once', () => {
+  const records = habitHistory({
+    createdAt: '2027-01-01',
+    schedule: timesAMonth(8),
+    pastSchedules: [{ schedule: repeating('daily'), endedAt: '2027-01-30T00:00' }],
+    done: ['2027-01-01..2027-01-29'],
+  });
+  expect(habitSummary(records, records.habits.get(HABIT), '2027-01-30').streak).toBe(31);
+});
+
 describe('times a week', () => {
   const thrice = (done, skipped = []) =>
     habitHistory({ createdAt: '2026-12-17', schedule: timesAWeek(3), done, skipped });
