@@ -2,7 +2,7 @@ import { DAY_MINUTES } from '@/constants/durations';
 import { MORNING_ALERT } from '@/rules/agenda/entry';
 import { marksSince, marksSummary, quantityOf } from '@/rules/agenda/marks';
 import type { Records } from '@/rules/records/records';
-import { nextOpenSlots } from '@/rules/reminders/history';
+import { nextOpenSlots, reminderHistory } from '@/rules/reminders/history';
 import type { Reminder } from '@/rules/reminders/schema';
 import { finalSlot } from '@/rules/reminders/slots';
 import { isSameData } from '@/rules/sameData';
@@ -167,6 +167,14 @@ export function noteLowStock(
   });
 }
 
+/** Last night's dose may yet be taken from what was counted, but only until one of today's is due. */
+function countDay(records: Records, medicine: Reminder, { today, local }: Moment): Day {
+  const hasBegun = reminderHistory(records, medicine, today, local).some(
+    ({ slot }) => slot <= local,
+  );
+  return hasBegun ? today : addDays(today, -1);
+}
+
 /** Adds a refill, or says how much is really there. */
 export function changeStock(
   records: Records,
@@ -177,8 +185,7 @@ export function changeStock(
   const medicine = records.reminders.get(id);
   if (!medicine?.stock) return records;
   const { stock } = medicine;
-  // Last night's dose may yet be taken from what was counted. Filling in older history takes nothing.
-  const day = addDays(now.today, -1);
+  const day = countDay(records, medicine, now);
   const change: StockChange =
     kind === 'refill' && balanceOf(records, id, stock) >= 0
       ? { kind, day: now.today, quantity }
@@ -202,9 +209,10 @@ export function rewindMedicines(records: Records, now: Moment): Records {
       );
       const bringBack = ({ kind, day, quantity }: StockChange): StockChange => {
         if (day <= now.today) return { kind, day, quantity };
+        const first = countDay(records, reminder, now);
         const between =
-          kind === 'count' ? takenSince(records, id, yesterday) - takenSince(records, id, day) : 0;
-        return { kind, day: yesterday, quantity: rounded(quantity + between) };
+          kind === 'count' ? takenSince(records, id, first) - takenSince(records, id, day) : 0;
+        return { kind, day: first, quantity: rounded(quantity + between) };
       };
       const lowSince = stock?.lowSince && earlier(stock.lowSince, now.local);
       const next = {

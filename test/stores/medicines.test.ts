@@ -207,8 +207,17 @@ describe('stock', () => {
     await mark('01-15T08:00');
     await changeStock(medicine().id, { kind: 'count', quantity: 35 });
     await mark('01-10T08:00');
+    await mark('01-14T20:00');
     await edit({ note: 'With food' });
     expect(supply().left).toBe(35);
+  });
+
+  test("loses last night's dose if that is taken just after a count", async () => {
+    const phone = await begin({ count: 50 });
+    await phone.advanceTo('2027-01-09T00:30');
+    await changeStock(medicine().id, { kind: 'count', quantity: 35 });
+    await mark('01-08T20:00');
+    expect(supply().left).toBe(34);
   });
 
   test('of a stopped medicine needs no refill', async () => {

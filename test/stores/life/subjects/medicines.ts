@@ -47,8 +47,9 @@ export function look({ records, rows, now }) {
 export const takenFrom = ({ rows }, day) =>
   rows.filter((row) => isDone(row) && row.at >= day).reduce((sum, { detail }) => sum + detail, 0);
 
-function counted(medicine, quantity, { today }) {
-  const countsFrom = addDays(today, -1);
+function counted(medicine, quantity, { today, local }) {
+  const hasBegun = medicine.rows.some(({ at }) => at > today && at <= local);
+  const countsFrom = addDays(today, hasBegun ? 0 : -1);
   return { countsFrom, had: quantity + takenFrom(medicine, countsFrom) };
 }
 
