@@ -30,5 +30,6 @@ export function withOpenSteps<Item extends { steps?: ChecklistItem[] }>(item: It
 
 /** All of an item's words but its title, a line each. */
 export function itemDetails({ place, notes, steps = [] }: PlannerItem): string {
+  if (!place && steps.length === 0) return notes;
   return [place, notes, ...steps.map(({ text }) => text)].filter(Boolean).join('\n');
 }

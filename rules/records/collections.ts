@@ -108,7 +108,7 @@ export interface Collection<Row> {
   inBackups: 'required' | 'optional' | 'never';
   affectsAlerts: boolean;
   /** The words that find a row, and the date by which results are ordered. */
-  search: { text(row: Row, categories: Table<Category>): string; date(row: Row): string } | null;
+  search: { texts(row: Row, categories: Table<Category>): string[]; date(row: Row): string } | null;
   references: Reference<Row>[];
   /**
    * For a record with a schedule. Its family is the rows that give the same value and whatever is
@@ -136,15 +136,15 @@ function amountWords({ amountMinor, foreign }: Pick<Expense, 'amountMinor' | 'fo
   return foreign ? `${home} ${bareAmount(foreign.amountMinor, '.')} ${foreign.currency}` : home;
 }
 
-function readingWords(vital: Vital): string {
+function readingTexts(vital: Vital): string[] {
   const { type, pulse = '', context } = vital;
   const figure = formatReading(vital, '.').replace(' / ', '/');
-  return `${VITAL_NAMES[type]} ${type} ${figure} ${pulse} ${context}`;
+  return [VITAL_NAMES[type], type, figure, `${pulse}`, context];
 }
 
-function spendingWords(row: Expense | Refund, categories: Table<Category>): string {
+function spendingTexts(row: Expense | Refund, categories: Table<Category>): string[] {
   const category = categories.get(row.categoryId) ?? categories.get(OTHER_CATEGORY_ID);
-  return `${row.note} ${category?.name ?? ''} ${amountWords(row)}`;
+  return [row.note, category?.name ?? '', amountWords(row)];
 }
 
 function linkEnd(end: 'owner' | 'target', to: CollectionName): Reference<Attachment> {
@@ -165,7 +165,7 @@ const DECLARED = {
     inBackups: 'required',
     affectsAlerts: true,
     search: {
-      text: (item) => `${item.title} ${itemDetails(item)}`,
+      texts: (item) => [item.title, itemDetails(item)],
       date: ({ start, createdAt }) => start ?? createdAt,
     },
     references: [{ field: 'reminderId', to: 'reminders', onDelete: { set: null } }],
@@ -180,11 +180,8 @@ const DECLARED = {
     inBackups: 'required',
     affectsAlerts: true,
     search: {
-      text: (reminder) =>
-        [reminder, ...(reminder.pastTitles ?? [])]
-          .map(({ title }) => title)
-          .concat(reminder.note)
-          .join(' '),
+      texts: (reminder) =>
+        [reminder, ...(reminder.pastTitles ?? [])].map(({ title }) => title).concat(reminder.note),
       date: ({ at }) => at,
     },
     references: [],
@@ -196,7 +193,7 @@ const DECLARED = {
     layout: inOnePart(idOf),
     inBackups: 'required',
     affectsAlerts: true,
-    search: { text: ({ name }) => name, date: ({ createdAt }) => createdAt },
+    search: { texts: ({ name }) => [name], date: ({ createdAt }) => createdAt },
     references: [],
     familyOf: idOf,
   },
@@ -206,7 +203,7 @@ const DECLARED = {
     layout: byMonthInKey<HabitCheck>(({ date, habitId }) => slotKey(date, habitId)),
     inBackups: 'required',
     affectsAlerts: true,
-    search: { text: ({ note = '' }) => note, date: ({ date }) => date },
+    search: { texts: ({ note }) => (note ? [note] : []), date: ({ date }) => date },
     references: [{ field: 'habitId', to: 'habits', onDelete: 'cascade' }],
   },
   bills: {
@@ -216,7 +213,7 @@ const DECLARED = {
     inBackups: 'required',
     affectsAlerts: true,
     search: {
-      text: ({ name, amountMinor }) => `${name} ${bareAmount(amountMinor, '.')}`,
+      texts: ({ name, amountMinor }) => [name, bareAmount(amountMinor, '.')],
       date: ({ nextDue }) => nextDue,
     },
     references: [{ field: 'categoryId', to: 'categories', onDelete: { set: OTHER_CATEGORY_ID } }],
@@ -228,7 +225,7 @@ const DECLARED = {
     layout: scattered(),
     inBackups: 'required',
     affectsAlerts: false,
-    search: { text: (note) => noteText(note), date: ({ updatedAt }) => updatedAt },
+    search: { texts: (note) => [noteText(note)], date: ({ updatedAt }) => updatedAt },
     references: [],
   },
   documents: {
@@ -237,7 +234,7 @@ const DECLARED = {
     layout: scattered(),
     inBackups: 'required',
     affectsAlerts: true,
-    search: { text: ({ name }) => name, date: ({ addedAt }) => addedAt },
+    search: { texts: ({ name }) => [name], date: ({ addedAt }) => addedAt },
     references: [],
   },
   attachments: {
@@ -258,7 +255,7 @@ const DECLARED = {
     layout: byMonth<Vital>(({ at }) => dayOf(at)),
     inBackups: 'required',
     affectsAlerts: false,
-    search: { text: readingWords, date: ({ at }) => at },
+    search: { texts: readingTexts, date: ({ at }) => at },
     references: [],
   },
   labSummaries: {
@@ -267,7 +264,7 @@ const DECLARED = {
     layout: scattered(),
     inBackups: 'required',
     affectsAlerts: false,
-    search: { text: (lab) => `${lab.title} ${labText(lab)}`, date: ({ date }) => date },
+    search: { texts: (lab) => [lab.title, labText(lab)], date: ({ date }) => date },
     references: [{ field: 'documentId', to: 'documents', onDelete: { set: null } }],
   },
   expenses: {
@@ -276,7 +273,7 @@ const DECLARED = {
     layout: byMonth<Expense>(({ date }) => date),
     inBackups: 'required',
     affectsAlerts: false,
-    search: { text: spendingWords, date: ({ date }) => date },
+    search: { texts: spendingTexts, date: ({ date }) => date },
     references: [
       { field: 'categoryId', to: 'categories', onDelete: { set: OTHER_CATEGORY_ID } },
       // The money was spent, whatever becomes of the bill.
@@ -290,7 +287,7 @@ const DECLARED = {
     inBackups: 'optional',
     affectsAlerts: false,
     search: {
-      text: (refund, categories) => `${spendingWords(refund, categories)} refund`,
+      texts: (refund, categories) => [...spendingTexts(refund, categories), 'refund'],
       date: ({ date }) => date,
     },
     references: [
@@ -305,7 +302,7 @@ const DECLARED = {
     inBackups: 'optional',
     affectsAlerts: false,
     search: {
-      text: (income) => `${income.note} income ${amountWords(income)}`,
+      texts: (income) => [income.note, 'income', amountWords(income)],
       date: ({ date }) => date,
     },
     references: [{ field: 'regularIncomeId', to: 'regularIncomes', onDelete: { set: null } }],

@@ -1,10 +1,10 @@
 import { memoizeForGood } from '@/rules/memoize';
-import type { Steps } from '@/rules/steps';
+import { eachInSteps, type Steps } from '@/rules/steps';
 import { closeUp, fold, withCompounds } from './fold';
 import { wordsNear, wordsWith } from './words';
 
 const BETWEEN_ROWS = '\0';
-/** How many characters are indexed in one step, unless a single row has more. */
+/** How many characters or rows are indexed in one step, unless a single text has more. */
 const STEP_LENGTH = 10_000;
 
 /** Rows with their texts folded once, ready for any number of keystrokes. */
@@ -30,34 +30,42 @@ export function foldRows<Row>(rows: readonly Row[], textOf: (row: Row) => string
   return { rows, texts, vocabulary: texts.join('') };
 }
 
-function addPlace(places: Map<string, number[]>, text: string, place: number): void {
+export interface Searchable<Row> {
+  row: Row;
+  texts: string[];
+}
+
+function addWords(places: Map<string, number[]>, text: string, holders: number[]): void {
   const words = text.split(' ');
   for (let i = 1; i < words.length - 1; i++) {
     const known = places.get(words[i]!);
-    if (!known) places.set(words[i]!, [place]);
-    else if (known[known.length - 1] !== place) known.push(place);
+    if (!known) places.set(words[i]!, holders.slice());
+    else for (let j = 0; j < holders.length; j++) known.push(holders[j]!);
   }
 }
 
-/** For years of rows. Those without any text are left out. */
-export function* indexRows<Row>(
-  all: readonly Row[],
-  textOf: (row: Row) => string,
-): Steps<RowIndex<Row>> {
+/** For years of rows, in which the same titles and amounts recur: each is folded and split once. */
+export function* indexRows<Row>(all: Searchable<Row>[]): Steps<RowIndex<Row>> {
   const rows: Row[] = [];
-  const texts: string[] = [];
+  const holdersOf = new Map<string, number[]>();
+  yield* eachInSteps(all, ({ row, texts }) => {
+    const place = rows.push(row) - 1;
+    for (let i = 0; i < texts.length; i++)
+      if (texts[i] && !holdersOf.get(texts[i]!)?.push(place)) holdersOf.set(texts[i]!, [place]);
+  });
+  const distinct = [...holdersOf.keys()];
+  const texts = Array<string>(rows.length).fill(' ');
   const places = new Map<string, number[]>();
-  for (let next = 0; next < all.length;) {
+  for (let from = 0, to = 0; from < distinct.length; from = to) {
     yield;
-    const written: string[] = [];
-    for (let length = 0; length < STEP_LENGTH && next < all.length; next++) {
-      const text = textOf(all[next]!);
-      length += text.length + 1;
-      if (!text) continue;
-      rows.push(all[next]!);
-      written.push(text);
-    }
-    for (const text of foldTexts(written)) addPlace(places, text, texts.push(text) - 1);
+    for (let length = 0; length < STEP_LENGTH && to < distinct.length; to++)
+      length += distinct[to]!.length + holdersOf.get(distinct[to]!)!.length;
+    foldTexts(distinct.slice(from, to)).forEach((text, i) => {
+      const holders = holdersOf.get(distinct[from + i]!)!;
+      const appended = text.slice(1);
+      for (let j = 0; j < holders.length; j++) texts[holders[j]!] += appended;
+      addWords(places, text, holders);
+    });
   }
   return { rows, texts, places, vocabulary: ` ${[...places.keys()].join(' ')} ` };
 }
@@ -82,7 +90,7 @@ function likelyPlaces(
   const isLetter = piece.length === 1 && vocabulary.includes(piece);
   if (!places || isLetter) return undefined;
   const lists = [...wordsWith(piece, vocabulary), ...otherWords].map((word) => places.get(word)!);
-  if (lists.length < 2) return lists[0] ?? [];
+  if (lists.length === 0) return [];
   const isLikely = new Uint8Array(rows.length);
   for (const list of lists) for (let i = 0; i < list.length; i++) isLikely[list[i]!] = 1;
   const likely: number[] = [];

@@ -15,7 +15,14 @@ import { eachInSteps, type Steps } from '@/rules/steps';
 import { compareText, type Day, toDayNumber } from '@/rules/time/days';
 import { dayOf } from '@/rules/time/localTime';
 import { termsOf } from './fold';
-import { exactMatches, indexRows, type Matches, nearMatches, type RowIndex } from './matcher';
+import {
+  exactMatches,
+  indexRows,
+  type Matches,
+  nearMatches,
+  type RowIndex,
+  type Searchable,
+} from './matcher';
 
 export type SearchKind = CollectionWith<{ search: object }>;
 
@@ -49,25 +56,34 @@ function isOver({ start, end, recurrence }: PlannerItem, today: Day): boolean {
     : dayOf(end ?? start) < today;
 }
 
+type Dated = Searchable<AnyRow> & { date: string };
+
 /** Turns the items to come around, so that the next one leads and not the furthest. */
-function* soonestFirst(newestFirst: PlannerItem[], today: Day): Steps<PlannerItem[]> {
-  const ahead: PlannerItem[] = [];
-  const past: PlannerItem[] = [];
-  yield* eachInSteps(newestFirst, (item) => (isOver(item, today) ? past : ahead).push(item));
-  return ahead.sort((a, b) => compareText(a.start ?? today, b.start ?? today)).concat(past);
+function* soonestFirst(newestFirst: Dated[], today: Day): Steps<Dated[]> {
+  const ahead: Dated[] = [];
+  const past: Dated[] = [];
+  yield* eachInSteps(newestFirst, (each) =>
+    (isOver(each.row as PlannerItem, today) ? past : ahead).push(each),
+  );
+  const startOf = ({ row }: Dated): string => (row as PlannerItem).start ?? today;
+  return ahead.sort((a, b) => compareText(startOf(a), startOf(b))).concat(past);
 }
 
-function* inResultOrder(kind: SearchKind, table: Table<AnyRow>, today: Day): Steps<AnyRow[]> {
-  const { date } = collectionOf(kind).search!;
-  const sorted: AnyRow[][] = [];
+/** Rows without any text are left out. */
+function* inResultOrder(kind: SearchKind, records: Records, today: Day): Steps<Dated[]> {
+  const table: Table<AnyRow> = records[kind];
+  const search = collectionOf(kind).search!;
+  const sorted: Dated[][] = [];
   for (const batch of table.months().length > 0 ? table.batches() : [table.all()]) {
-    yield;
-    sorted.push([...batch].sort((a, b) => compareText(date(a), date(b))));
+    const found: Dated[] = [];
+    yield* eachInSteps(batch, (row) => {
+      const texts = search.texts(row, records.categories);
+      if (texts.length > 0) found.push({ row, texts, date: search.date(row) });
+    });
+    sorted.push(found.sort((a, b) => compareText(a.date, b.date)));
   }
-  const newestFirst = ([] as AnyRow[]).concat(...sorted).reverse();
-  return kind === 'plannerItems'
-    ? yield* soonestFirst(newestFirst as PlannerItem[], today)
-    : newestFirst;
+  const newestFirst = ([] as Dated[]).concat(...sorted).reverse();
+  return kind === 'plannerItems' ? yield* soonestFirst(newestFirst, today) : newestFirst;
 }
 
 const indexes = new WeakMap<Table<AnyRow>, KindIndex>();
@@ -79,14 +95,8 @@ export function* indexRecords(records: Records, today: Day): Steps<SearchIndex> 
   for (const kind of SEARCH_KINDS) {
     let known = indexes.get(records[kind]);
     if (known?.categories !== categories || known.today !== today) {
-      const { text } = collectionOf(kind).search!;
-      const rows = yield* inResultOrder(kind, records[kind], today);
-      known = {
-        kind,
-        categories,
-        today,
-        ...(yield* indexRows(rows, (row) => text(row, categories))),
-      };
+      const rows = yield* inResultOrder(kind, records, today);
+      known = { kind, categories, today, ...(yield* indexRows(rows)) };
       indexes.set(records[kind], known);
     }
     if (known.rows.length > 0) index.push(known);
@@ -99,9 +109,12 @@ export function searchRecords(index: SearchIndex, query: string): SearchResult |
   const terms = termsOf(query);
   if (terms.length === 0) return null;
   function groupsBy(match: typeof exactMatches): SearchGroup[] {
-    return index
-      .map((each) => ({ kind: each.kind, ...match(each, terms) }) as SearchGroup)
-      .filter(({ rows }) => rows.length > 0);
+    const groups: SearchGroup[] = [];
+    for (const each of index) {
+      const found = match(each, terms);
+      if (found.rows.length > 0) groups.push({ kind: each.kind, ...found } as SearchGroup);
+    }
+    return groups;
   }
   const groups = groupsBy(exactMatches);
   return groups.length > 0
