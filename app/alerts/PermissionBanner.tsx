@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useShallow } from 'zustand/react/shallow';
 import { Button } from '@/components/common/Button';
 import { BellOff } from '@/components/icons/glyphs';
 import { Banner } from '@/components/ui/Banner';
@@ -7,15 +8,17 @@ import { allowAlerts, syncAlerts } from '@/stores/alerts/sync';
 
 /** Says why alerts will not ring. `always` shows a denial even while nothing is due to alert. */
 export function PermissionBanner({ always }: { always?: boolean }): ReactNode {
-  const { permission, wanted, refused, switchedOff } = useAlertStatus();
-  if (permission === 'denied' && (always || wanted > 0)) {
+  const { permission, isWanted, refused, switchedOff } = useAlertStatus(
+    useShallow(({ wanted, scheduledUntil, ...status }) => ({ ...status, isWanted: wanted > 0 })),
+  );
+  if (permission === 'denied' && (always || isWanted)) {
     return (
       <Banner icon={BellOff} text="Notifications are off. Reminders are saved, but will not ring.">
         <Button label="Open Settings" small onPress={allowAlerts} />
       </Banner>
     );
   }
-  if (permission === 'undetermined' && wanted > 0) {
+  if (permission === 'undetermined' && isWanted) {
     return (
       <Banner icon={BellOff} text="Daykeep needs your permission before it can alert you.">
         <Button label="Allow alerts" small onPress={allowAlerts} />

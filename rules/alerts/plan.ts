@@ -20,6 +20,7 @@ const SOON_MS = 2 * DAY_MS;
 const FAVOURED_ONE_OFFS = 10;
 /** Past this a repeat waits its turn, or a birthday 20 years off would oust next week's dentist. */
 const FAVOURED_REPEAT_DAYS = 30;
+const DAYS_LOOKED_AHEAD = [7, FAVOURED_REPEAT_DAYS + 1, 366];
 /** A snooze that ends later than this was timed by a wrong clock. */
 const LONGEST_SNOOZE_MS = 2 * Math.max(...SNOOZE_CHOICES) * MINUTE_MS;
 
@@ -127,21 +128,11 @@ function wantedUntil(records: Records, now: Moment, until: Day): Upcoming {
   };
 }
 
-/** Looks no further than it takes to fill the phone, so that birthdays are not worked out for 30 years. */
-function wantedTimes(records: Records, now: Moment, capacity: number): Upcoming {
-  for (const days of [FAVOURED_REPEAT_DAYS + 1, 366]) {
-    const wanted = wantedUntil(records, now, addDays(now.calendarDay, days));
-    const places = new Set(wanted.times.map(placeKey(records)));
-    if (places.size > capacity + records.snoozes.size) return wanted;
-  }
-  return wantedUntil(records, now, LAST_DAY);
-}
-
 /**
- * The order in which places are given: snoozes and the next 48 hours, the nearest one-off reminders
- * however far off, repeating reminders, and the rest. A time may come more than once.
+ * Those that get a place before the rest, in order: snoozes and the next 48 hours, the nearest
+ * one-off reminders however far off, and repeating reminders. A time may come more than once.
  */
-function inOrderOfClaim(records: Records, times: AlertTime[], now: Moment): AlertTime[] {
+function favouredOf(records: Records, now: Moment): (times: AlertTime[]) => AlertTime[] {
   const isSoon = ({ fireAt }: AlertTime): boolean => fireAt <= now.instant + SOON_MS;
   const oneOffs = upcomingTimes(SOURCES.reminder, records, now, 1, LAST_DAY)
     .flatMap((reminder) => (reminder.firstLeftOut === Infinity ? reminder.times : []))
@@ -149,18 +140,39 @@ function inOrderOfClaim(records: Records, times: AlertTime[], now: Moment): Aler
   const oneOffIds = new Set(oneOffs.map(({ occurrence }) => occurrence.id));
   const withFollowUps = groupBy(oneOffs, ({ occurrence }) => occurrenceKey(occurrence));
   const firstRings = [...withFollowUps.values()].map(([first]) => first!);
-  const repeats = times.filter(
-    ({ occurrence: { source, id }, fireAt }) =>
-      source === 'reminder' &&
-      !oneOffIds.has(id) &&
-      fireAt <= now.instant + FAVOURED_REPEAT_DAYS * DAY_MS,
-  );
-  return [
+  const isRepeat = ({ occurrence: { source, id }, fireAt }: AlertTime): boolean =>
+    source === 'reminder' &&
+    !oneOffIds.has(id) &&
+    fireAt <= now.instant + FAVOURED_REPEAT_DAYS * DAY_MS;
+  return (times) => [
     ...times.filter(isSoon),
     ...firstRings.filter((time) => !isSoon(time)).slice(0, FAVOURED_ONE_OFFS),
-    ...repeats,
-    ...times,
+    ...times.filter(isRepeat),
   ];
+}
+
+/**
+ * The times that share each place, in the order in which places are given. It looks no further than
+ * it takes to fill the phone, so that birthdays are not worked out for 30 years.
+ */
+function claims(
+  records: Records,
+  now: Moment,
+  capacity: number,
+  favoured: (times: AlertTime[]) => AlertTime[],
+): { places: AlertTime[][]; firstLeftOut: number } {
+  const keyOf = placeKey(records);
+  for (let look = 0; ; look++) {
+    const days = DAYS_LOOKED_AHEAD[look];
+    const until = days ? addDays(now.calendarDay, days) : LAST_DAY;
+    const { times, firstLeftOut } = wantedUntil(records, now, until);
+    const first = new Set(favoured(times.sort(soonestFirst)));
+    const places = [...groupBy(new Set([...first, ...times]), keyOf).values()];
+    const leftOver = places[capacity + records.snoozes.size + FAVOURED_ONE_OFFS]?.[0];
+    // Short of the favoured days, a later repeat could still take the place of any other.
+    if (!days || (leftOver && (days > FAVOURED_REPEAT_DAYS || first.has(leftOver))))
+      return { places, firstLeftOut };
+  }
 }
 
 /** They ask for the app to be opened: when the alerts run out, on the next two days, and for good. */
@@ -197,12 +209,11 @@ export function planAlerts(
   wording: Wording,
   { nearestOnly = false } = {},
 ): PlannedAlert[] {
-  const wanted = wantedTimes(records, now, capacity);
-  let runsOutAt = wanted.firstLeftOut;
+  const favoured = nearestOnly ? (times: AlertTime[]) => times : favouredOf(records, now);
+  const { places, firstLeftOut } = claims(records, now, capacity, favoured);
+  let runsOutAt = firstLeftOut;
   const alerts: PlannedAlert[] = [];
-  const times = wanted.times.sort(soonestFirst);
-  const claims = nearestOnly ? times : inOrderOfClaim(records, times, now);
-  for (const sharing of groupBy(new Set(claims), placeKey(records)).values()) {
+  for (const sharing of places) {
     const isFull = alerts.length === capacity;
     if (isFull && sharing[0]!.fireAt >= runsOutAt) continue;
     const alert = alertFor(records, sharing, now.zone, wording);
