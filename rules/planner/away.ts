@@ -58,12 +58,13 @@ export function withoutDaysAway<Days extends Run>(
 }
 
 export function isEverAway(records: Records, item: PlannerItem): boolean {
+  if (pausesByKey(records.plannerItems).size === 0) return false;
   return eventsPausing(records, { source: 'item', id: seriesIdOf(item) }).length > 0;
 }
 
 /** Whether an occurrence falls in time away. One that was moved there by itself is meant to. */
 export function isAway(records: Records, item: DatedItem, slot: Day, zone: string): boolean {
-  if (!item.recurrence && item.seriesSlot !== slot) return false;
+  if ((!item.recurrence && item.seriesSlot !== slot) || !isEverAway(records, item)) return false;
   return eventsPausing(records, { source: 'item', id: seriesIdOf(item) }).some((event) => {
     const away = timesOnPhone(event, dayOf(event.start), zone);
     if (item.allDay) return slot >= dayOf(away.start) && slot <= lastDayOf(away);

@@ -54,7 +54,8 @@ export function fallsOn(item: DatedItem, slot: Day): boolean {
 export function timesOnSlot(item: DatedItem, slot: Day): Times {
   const start = atClock(slot, clockOf(item.start));
   if (!item.end) return { start, end: null };
-  const [first, last] = [dayOf(item.start), dayOf(item.end)];
+  const first = dayOf(item.start);
+  const last = dayOf(item.end);
   const endDay = first === last ? slot : addDays(slot, daysBetween(first, last));
   return { start, end: atClock(endDay, clockOf(item.end)) };
 }

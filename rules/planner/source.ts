@@ -80,33 +80,39 @@ function alertTimesOf(
     .concat(alertTimesOf(records, item, rest, now, limit - upcoming.length, searched + limit));
 }
 
-function nightsOf({ start, end }: DatedItem): number {
-  const first = dayOf(start);
-  return end && !end.startsWith(first) ? daysBetween(first, dayOf(end)) : 0;
+interface Extent {
+  item: DatedItem;
+  nights: number;
+  /** The day number by which it is over. Most series of an imported calendar ended long ago. */
+  lastDay: number;
 }
 
-/** With the day number by which each is over. Most series of an imported calendar ended long ago. */
-const withLastDays = memoize((items: readonly PlannerItem[]) =>
-  items.filter(isDated).map((item) => {
-    const { start, end, recurrence } = item;
-    if (!recurrence) return { item, lastDay: toDayNumber(dayOf(end ?? start)) };
-    return { item, lastDay: lastDayNumberOf(recurrence, dayOf(start)) + nightsOf(item) };
+const extentsOf = memoize((items: readonly PlannerItem[]) =>
+  items.filter(isDated).map((item): Extent => {
+    const first = dayOf(item.start);
+    const nights =
+      item.end && !item.end.startsWith(first) ? daysBetween(first, dayOf(item.end)) : 0;
+    const lastStart = item.recurrence
+      ? lastDayNumberOf(item.recurrence, first)
+      : toDayNumber(first);
+    return { item, nights, lastDay: lastStart + nights };
   }),
 );
 
-/** The items that can fall within an inclusive range, unless they are over before it. */
-export function itemsLasting({ plannerItems }: Records, from: Day, to: Day): DatedItem[] {
+function extentsLasting({ plannerItems }: Records, from: Day, to: Day): Extent[] {
   const dayNumber = toDayNumber(from);
-  return plannerItems.batchesBetween(from, to).flatMap((batch) =>
-    withLastDays(batch)
-      .filter(({ lastDay }) => lastDay >= dayNumber)
-      .map(({ item }) => item),
-  );
+  return ([] as Extent[])
+    .concat(...plannerItems.batchesBetween(from, to).map(extentsOf))
+    .filter(({ lastDay }) => lastDay >= dayNumber);
+}
+
+/** The items that can fall within an inclusive range, unless they are over before it. */
+export function itemsLasting(records: Records, from: Day, to: Day): DatedItem[] {
+  return extentsLasting(records, from, to).map(({ item }) => item);
 }
 
 /** The first day on which an occurrence can have begun that still lasts on `day`. */
-function earliestLasting(item: DatedItem, day: Day): Day {
-  const length = nightsOf(item);
+function earliestLasting(item: DatedItem, length: number, day: Day): Day {
   if (length === 0) return day;
   const { start, recurrence } = item;
   const earliest = addDays(day, -length);
@@ -117,22 +123,17 @@ function earliestLasting(item: DatedItem, day: Day): Day {
   );
 }
 
-/** Whether a repeat has one entry on each day of its rule, and no other. */
-function keepsToItsDays(records: Records, item: DatedItem, zone: string): boolean {
-  return zoneOf(item, zone) === zone && nightsOf(item) === 0 && !isEverAway(records, item);
-}
-
 export const itemSource: AgendaSource<DayOccurrence> = {
   entriesBetween(records, from, to, { zone }, outline) {
     const [first, last] = [addDays(from, -ZONE_SLACK_DAYS), addDays(to, ZONE_SLACK_DAYS)];
     const entries: AgendaEntry[] = [];
-    for (const item of itemsLasting(records, first, last)) {
-      const slots =
-        zoneOf(item, zone) === zone
-          ? itemSlots(item, earliestLasting(item, from), to)
-          : itemSlots(item, earliestLasting(item, first), last);
+    for (const { item, nights } of extentsLasting(records, first, last)) {
+      const isLocal = zoneOf(item, zone) === zone;
+      const earliest = earliestLasting(item, nights, isLocal ? from : first);
+      const slots = itemSlots(item, earliest, isLocal ? to : last);
       if (slots.length === 0) continue;
-      if (outline && item.recurrence && keepsToItsDays(records, item, zone)) {
+      // Such a repeat has one entry on each day of its rule, and no other.
+      if (outline && item.recurrence && isLocal && nights === 0 && !isEverAway(records, item)) {
         outline(slots, isRoutineRule(item.recurrence) ? undefined : item);
         continue;
       }

@@ -103,8 +103,10 @@ export function daysBetween(from: Day, to: Day): number {
 
 /** Every day of an inclusive range. */
 export function eachDay(from: Day, to: Day): Day[] {
-  const first = toDayNumber(from);
-  return Array.from({ length: toDayNumber(to) - first + 1 }, (_, i) => fromDayNumber(first + i));
+  const last = toDayNumber(to);
+  const days: Day[] = [];
+  for (let day = toDayNumber(from); day <= last; day++) days.push(fromDayNumber(day));
+  return days;
 }
 
 /** 0 is Sunday. */
