@@ -8,7 +8,7 @@ import { changedFields, type RowChange, rowChanges } from '@/rules/records/undo'
 import { logClock, trustedNow } from '@/rules/time/clockLog';
 import { compareText, daysBetween } from '@/rules/time/days';
 import { dayOfTimestamp, type Moment, momentAt, timestampOf } from '@/rules/time/moment';
-import { deletedImportsIn } from '@/rules/transfer/deletedImports';
+import { deletedImportsIn } from './imported';
 import type { Deletion } from './schema';
 
 export const DAYS_KEPT = 30;

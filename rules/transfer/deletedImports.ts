@@ -1,8 +1,7 @@
-import type { DeletedImport, Deletion } from '@/rules/deleted/schema';
+import { importIdOf } from '@/rules/deleted/imported';
 import { COLLECTION_NAMES } from '@/rules/records/collections';
 import type { Records } from '@/rules/records/records';
 import { eachInSteps, type Steps } from '@/rules/steps';
-import { isImportedId } from './fingerprint';
 import type { ImportPlan } from './importPlan';
 import type { Interview, Question } from './questions';
 
@@ -16,20 +15,6 @@ const BRING_BACK: Question = {
     { value: 'in', label: 'Brought back' },
   ],
 };
-
-/** The id that an importer would give a row again. All rows of a repeat answer to one. */
-function importIdOf({ id, seriesId }: { id?: unknown; seriesId?: unknown }): string {
-  return String(seriesId ?? id);
-}
-
-/** What to remember of a deletion. A category comes back with the next row that names it. */
-export function deletedImportsIn(changes: Deletion['changes']): DeletedImport[] {
-  return changes.flatMap(({ name, key, was, became }) =>
-    was && !became && name !== 'categories' && isImportedId(importIdOf(was))
-      ? { id: key, importId: importIdOf(was) }
-      : [],
-  );
-}
 
 /** What earlier imports added, and the user has deleted since. */
 export class DeletedImports {

@@ -9,8 +9,3 @@ export function fingerprint(text: string): string {
   }
   return `${(a >>> 0).toString(36)}-${(b >>> 0).toString(36)}`;
 }
-
-/** An importer's id is a fingerprint and a count, perhaps after a prefix. Any other is a UUID. */
-export function isImportedId(id: string): boolean {
-  return /^([a-z]+-)?\w{1,7}-\w{1,7}-\d+$/.test(id);
-}
