@@ -22,7 +22,7 @@ import { Navigation } from './navigation/Navigation';
 import { Notices } from './Notices';
 
 /** The snapshot follows once the changes pause for this long, so that no tap waits for it. */
-const SNAPSHOT_DELAY_MS = 3000;
+const SNAPSHOT_DELAY_MS = 15_000;
 
 /** Keeps the stores in step with the phone for as long as the app is on screen. Gives true once open. */
 function useSession(): boolean {

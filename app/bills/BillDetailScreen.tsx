@@ -7,7 +7,7 @@ import { useTheme } from '@/components/common/theme';
 import { Hexagon } from '@/components/icons/Hexagon';
 import { BackButton } from '@/components/ui/Dock';
 import { Hint } from '@/components/ui/Hint';
-import { List } from '@/components/ui/List';
+import { List } from '@/components/ui/lists/List';
 import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
 import { paymentHistory } from '@/rules/bills/payments';

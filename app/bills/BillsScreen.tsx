@@ -7,7 +7,7 @@ import { useFormat } from '@/components/common/format';
 import { Receipt } from '@/components/icons/glyphs';
 import { BackButton } from '@/components/ui/Dock';
 import { EmptyState, NoMatches } from '@/components/ui/EmptyState';
-import { List } from '@/components/ui/List';
+import { List } from '@/components/ui/lists/List';
 import { Row, type RowProps } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
 import { SearchAndAdd } from '@/components/ui/SearchBox';
@@ -137,6 +137,7 @@ export function BillsScreen(): ReactNode {
         <NoMatches query={query} />
       ) : (
         <List
+          usuallyShort
           data={found}
           subject={query}
           ListHeaderComponent={

@@ -2,7 +2,7 @@ import { type ReactNode, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '@/components/common/theme';
 import { useSize } from '@/components/common/useSize';
-import { List } from '@/components/ui/List';
+import { List } from '@/components/ui/lists/List';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { SPACE } from '@/constants/sizes';
 import type { StoredDocument } from '@/rules/documents/schema';

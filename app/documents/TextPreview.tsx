@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { Text } from '@/components/common/Text';
 import { themedStyles } from '@/components/common/theme';
 import { Hint } from '@/components/ui/Hint';
-import { List } from '@/components/ui/List';
+import { List } from '@/components/ui/lists/List';
 import { RADIUS, SPACE } from '@/constants/sizes';
 import { TEXT_PREVIEW_BYTES } from '@/rules/documents/textPreview';
 

@@ -5,7 +5,7 @@ import { useFormat } from '@/components/common/format';
 import { Archive } from '@/components/icons/glyphs';
 import { BackButton } from '@/components/ui/Dock';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { List } from '@/components/ui/List';
+import { List } from '@/components/ui/lists/List';
 import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
 import { DONE, lastDayWith } from '@/rules/habits/checks';

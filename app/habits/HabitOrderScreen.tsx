@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { useAnnouncement } from '@/components/common/useAnnouncement';
 import { BackButton } from '@/components/ui/Dock';
-import { List } from '@/components/ui/List';
+import { List } from '@/components/ui/lists/List';
 import { MoveButtons } from '@/components/ui/MoveButtons';
 import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';

@@ -1,5 +1,4 @@
 import { type ReactNode, useMemo, useState } from 'react';
-import { AfterPaint } from '@/components/common/AfterPaint';
 import { useFormat } from '@/components/common/format';
 import { Pencil } from '@/components/icons/glyphs';
 import { Icon } from '@/components/icons/Icon';
@@ -52,7 +51,7 @@ export function HabitReport({ habit }: { habit: Habit }): ReactNode {
   const age = daysBetween(firstDayOf(records, habit, today), today);
 
   return (
-    <ScrollArea>
+    <ScrollArea further={age >= HEATMAP_DAYS && <YearView habit={habit} />}>
       {goal && !archived && (
         <Row
           title={describeProgress(progress, format.decimalMark)}
@@ -107,12 +106,9 @@ export function HabitReport({ habit }: { habit: Habit }): ReactNode {
         streak={currentStreak}
         schedule={schedule}
       />
-      <AfterPaint>
-        {age >= 7 && bestWeekday !== null && (
-          <WeekdayBars weekdays={weekdays} bestWeekday={bestWeekday} />
-        )}
-        {age >= HEATMAP_DAYS && <YearView habit={habit} />}
-      </AfterPaint>
+      {age >= 7 && bestWeekday !== null && (
+        <WeekdayBars weekdays={weekdays} bestWeekday={bestWeekday} />
+      )}
     </ScrollArea>
   );
 }

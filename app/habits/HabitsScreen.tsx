@@ -6,7 +6,7 @@ import { useTheme } from '@/components/common/theme';
 import { useSteady } from '@/components/common/useSteady';
 import { Archive, ArrowUpDown, HexagonOutline } from '@/components/icons/glyphs';
 import { EmptyState, NoMatches } from '@/components/ui/EmptyState';
-import { List } from '@/components/ui/List';
+import { List } from '@/components/ui/lists/List';
 import { Screen } from '@/components/ui/Screen';
 import { SearchAndAdd } from '@/components/ui/SearchBox';
 import { SPACE } from '@/constants/sizes';
@@ -93,6 +93,7 @@ export function HabitsScreen(): ReactNode {
             <WeekdayLetters days={days} />
           </View>
           <List
+            usuallyShort
             firstRows={6}
             data={found}
             subject={query}

@@ -7,7 +7,7 @@ import { ChevronRight, FlaskConical, PaperclipGlyph } from '@/components/icons/g
 import { Icon } from '@/components/icons/Icon';
 import { EmptyState, NoMatches } from '@/components/ui/EmptyState';
 import { Fold } from '@/components/ui/Fold';
-import { List } from '@/components/ui/List';
+import { List } from '@/components/ui/lists/List';
 import { Row } from '@/components/ui/Row';
 import { needsSearch, SearchBox } from '@/components/ui/SearchBox';
 import { SectionTitle } from '@/components/ui/SectionTitle';

@@ -7,7 +7,7 @@ import { ChevronRight, Droplet, HeartPulse, Moon, Weight } from '@/components/ic
 import { Icon } from '@/components/icons/Icon';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Hint } from '@/components/ui/Hint';
-import { List } from '@/components/ui/List';
+import { List } from '@/components/ui/lists/List';
 import { Row } from '@/components/ui/Row';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { StatTile, StatTiles } from '@/components/ui/StatTile';

@@ -4,7 +4,7 @@ import { PermissionBanner } from '@/app/alerts/PermissionBanner';
 import { Pill } from '@/components/icons/glyphs';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Fold } from '@/components/ui/Fold';
-import { OrderedList } from '@/components/ui/OrderedList';
+import { OrderedList } from '@/components/ui/lists/OrderedList';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import type { Medicine } from '@/rules/medicines/dose';
 import { medicinesByStatus } from '@/rules/medicines/overview';

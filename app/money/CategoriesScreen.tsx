@@ -4,7 +4,7 @@ import { Button } from '@/components/common/Button';
 import { useFormat } from '@/components/common/format';
 import { Plus } from '@/components/icons/glyphs';
 import { BackButton } from '@/components/ui/Dock';
-import { List } from '@/components/ui/List';
+import { List } from '@/components/ui/lists/List';
 import { MoveButtons } from '@/components/ui/MoveButtons';
 import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
@@ -64,6 +64,7 @@ export function CategoriesScreen(): ReactNode {
       }
     >
       <List
+        usuallyShort
         data={categories}
         keyExtractor={({ id }) => id}
         renderItem={({ item, index }) => (

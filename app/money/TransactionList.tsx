@@ -3,8 +3,8 @@ import { memo, type ReactElement, type ReactNode, useMemo } from 'react';
 import { useFormat } from '@/components/common/format';
 import { Banknote, Undo2 } from '@/components/icons/glyphs';
 import { Icon } from '@/components/icons/Icon';
+import { SectionedList } from '@/components/ui/lists/SectionedList';
 import { Row } from '@/components/ui/Row';
-import { SectionedList } from '@/components/ui/SectionedList';
 import { categoryOf } from '@/rules/money/categories';
 import { formatForeign } from '@/rules/money/foreign';
 import {

@@ -6,7 +6,7 @@ import { useFormat } from '@/components/common/format';
 import { ChartColumn } from '@/components/icons/glyphs';
 import { BackButton } from '@/components/ui/Dock';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { List } from '@/components/ui/List';
+import { List } from '@/components/ui/lists/List';
 import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
 import { SectionTitle } from '@/components/ui/SectionTitle';
@@ -85,6 +85,7 @@ export function TrendScreen({ route, navigation }: RouteProps<'SpendingTrend'>):
         />
       ) : (
         <List
+          usuallyShort
           data={[...trend].reverse()}
           firstRows={4}
           keyExtractor={({ month }) => month}

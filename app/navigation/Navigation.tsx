@@ -3,7 +3,7 @@ import {
   createNativeStackNavigator,
   type NativeStackNavigationOptions,
 } from '@react-navigation/native-stack';
-import { type ComponentType, type ReactNode, useMemo } from 'react';
+import { type ComponentType, type ReactNode, useMemo, useState } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 import { backupScreens } from '@/app/backup/screens';
 import { billsScreens } from '@/app/bills/screens';
@@ -19,7 +19,8 @@ import { searchScreens } from '@/app/search/screens';
 import { settingsScreens } from '@/app/settings/screens';
 import { transferScreens } from '@/app/transfer/screens';
 import { weekScreens } from '@/app/week/screens';
-import { useTheme } from '@/components/common/theme';
+import { prepareStyles, type Theme, useTheme } from '@/components/common/theme';
+import { memoize } from '@/rules/memoize';
 import type { Screens } from './routes';
 import { screenLayout } from './screenLayout';
 import { Tabs } from './Tabs';
@@ -47,7 +48,11 @@ const SCREENS: Screens = {
   ...transferScreens,
 };
 
-const PREPARATIONS = [...Object.values(EVERYDAY_SCREENS), rehearseTyping];
+const preparationsFor = memoize((theme: Theme) => [
+  ...Object.values(EVERYDAY_SCREENS),
+  () => prepareStyles(theme),
+  rehearseTyping,
+]);
 
 // A native modal would cover the toasts, the sheets and the app lock, so this one only rises like one.
 const MODAL: NativeStackNavigationOptions = {
@@ -63,9 +68,10 @@ function screenId({ params }: { params?: object }): string {
 const Stack = createNativeStackNavigator();
 
 export function Navigation(): ReactNode {
+  const [firstTheme] = useState(useTheme());
   const { scheme, page } = useTheme();
   const still = useReducedMotion();
-  useIdleWork(PREPARATIONS);
+  useIdleWork(preparationsFor(firstTheme));
   const theme = useMemo(() => {
     const base = scheme === 'dark' ? DarkTheme : DefaultTheme;
     return { ...base, colors: { ...base.colors, background: page, card: page } };

@@ -9,7 +9,7 @@ import { Icon } from '@/components/icons/Icon';
 import { AddButton } from '@/components/ui/Dock';
 import { ToggleField } from '@/components/ui/form/fields';
 import { Hint } from '@/components/ui/Hint';
-import { List } from '@/components/ui/List';
+import { List } from '@/components/ui/lists/List';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { chooseOption } from '@/components/ui/sheets/chooseOption';
 import { SPACE } from '@/constants/sizes';

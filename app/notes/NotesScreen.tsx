@@ -5,11 +5,11 @@ import { ListChecks, NotebookPen, TextAlignStart } from '@/components/icons/glyp
 import { Icon } from '@/components/icons/Icon';
 import { BackButton } from '@/components/ui/Dock';
 import { EmptyState, NoMatches } from '@/components/ui/EmptyState';
+import { countedSection, type Section, SectionedList } from '@/components/ui/lists/SectionedList';
 import type { Option } from '@/components/ui/OptionRow';
 import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
 import { SearchAndAdd } from '@/components/ui/SearchBox';
-import { countedSection, type Section, SectionedList } from '@/components/ui/SectionedList';
 import { chooseOption } from '@/components/ui/sheets/chooseOption';
 import {
   describeNotes,

@@ -11,7 +11,6 @@ import type { Day } from '@/rules/time/days';
 import { DaySections } from './DaySections';
 import { MonthGrid } from './MonthGrid';
 import { NothingPlanned } from './NothingPlanned';
-import { SwipeToPage } from './SwipeToPage';
 import { Timeline } from './timeline/Timeline';
 import { stackUntimed, UntimedStack } from './UntimedStack';
 import { usePlannerDays } from './usePlannerDays';
@@ -40,30 +39,24 @@ export function Calendar({
   const chosen = days.find((each) => each.day === day)!;
 
   if (view === 'month') {
-    const grid = (
-      <SwipeToPage view={view}>
-        <MonthGrid {...period} chosenDay={day} width={width} />
-      </SwipeToPage>
-    );
+    const grid = <MonthGrid {...period} chosenDay={day} width={width} />;
     return <DaySections days={[chosen]} header={grid} order={routinesLast} />;
   }
   if (view === 'week')
     return (
       <>
-        <SwipeToPage view={view} fill>
-          {width < WIDTH_FOR_SEVEN_COLUMNS * theme.textScale ? (
-            <DaySections key={day} days={days} opensOn={day} />
-          ) : (
-            <>
-              <WeekHeader days={days} chosenDay={day} />
-              <Timeline
-                days={days}
-                width={width}
-                height={height - WEEK_HEADER_HEIGHT - TOUCH_TARGET}
-              />
-            </>
-          )}
-        </SwipeToPage>
+        {width < WIDTH_FOR_SEVEN_COLUMNS * theme.textScale ? (
+          <DaySections key={day} days={days} opensOn={day} />
+        ) : (
+          <>
+            <WeekHeader days={days} chosenDay={day} />
+            <Timeline
+              days={days}
+              width={width}
+              height={height - WEEK_HEADER_HEIGHT - TOUCH_TARGET}
+            />
+          </>
+        )}
         <Button
           label="Your week"
           icon={CalendarCheck}
@@ -74,13 +67,13 @@ export function Calendar({
     );
   const stack = stackUntimed(chosen.entries, height, theme);
   return (
-    <SwipeToPage view={view} fill>
+    <>
       {chosen.entries.length > 0 ? (
         <UntimedStack day={day} {...stack} />
       ) : (
         <NothingPlanned day={day} />
       )}
       <Timeline days={days} width={width} height={height - stack.height} />
-    </SwipeToPage>
+    </>
   );
 }

@@ -8,7 +8,7 @@ import { useSteady } from '@/components/common/useSteady';
 import { CalendarCheck } from '@/components/icons/glyphs';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Fold } from '@/components/ui/Fold';
-import { OrderedList } from '@/components/ui/OrderedList';
+import { OrderedList } from '@/components/ui/lists/OrderedList';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import type { AgendaEntry } from '@/rules/agenda/entry';
 import { occurrenceKey } from '@/rules/agenda/schema';

@@ -5,7 +5,7 @@ import { Button } from '@/components/common/Button';
 import { useFormat } from '@/components/common/format';
 import { Plus } from '@/components/icons/glyphs';
 import { BackButton } from '@/components/ui/Dock';
-import { List } from '@/components/ui/List';
+import { List } from '@/components/ui/lists/List';
 import { Screen } from '@/components/ui/Screen';
 import { occurrenceKey } from '@/rules/agenda/schema';
 import { allDayEntries, entriesDuring } from '@/rules/planner/timeline';
@@ -43,6 +43,7 @@ export function DayListScreen({ route, navigation }: RouteProps<'DayList'>): Rea
       }
     >
       <List
+        usuallyShort
         data={entries}
         ListEmptyComponent={<NothingPlanned day={day} />}
         keyExtractor={(entry) => occurrenceKey(entry.occurrence)}

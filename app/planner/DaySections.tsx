@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { EntryRow } from '@/app/agenda/EntryRow';
 import { useFormat } from '@/components/common/format';
-import { List } from '@/components/ui/List';
+import { List } from '@/components/ui/lists/List';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import type { AgendaEntry } from '@/rules/agenda/entry';
 import type { PlannerDay } from '@/rules/planner/plannerDays';
@@ -51,7 +51,8 @@ export function DaySections({
   const lines = days.flatMap((planned) => linesOf(planned.day, order(planned)));
   return (
     <List
-      firstRows={opensOn ? 0 : 6}
+      usuallyShort
+      firstRows={opensOn ? 0 : 5}
       data={lines}
       subject={monthOf(days[0]!.day)}
       initialScrollIndex={opensOn ? lines.findIndex(({ day }) => day === opensOn) : undefined}

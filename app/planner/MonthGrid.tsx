@@ -17,6 +17,7 @@ import { usePlannedRecords } from './usePlannerDays';
 const GAP = SPACE.hair;
 /** With large text there is no room for titles, and a bar is a stroke of its colour. */
 const STROKE = 3;
+const LANE_STYLES = ['firstLane', 'secondLane', 'lastLane'] as const;
 
 function measuresOf(theme: Theme): {
   count: TextStyle;
@@ -46,8 +47,6 @@ function Title({ bar: { entry, lane }, place }: { bar: Bar; place: TextStyle }):
   const theme = useTheme();
   const styles = useStyles();
   const { borderColor, backgroundColor } = entryColors(theme, entry);
-  const measures = measuresOf(theme);
-  const top = measures.head + lane * measures.lane;
   return (
     <Text
       aria-hidden
@@ -57,7 +56,8 @@ function Title({ bar: { entry, lane }, place }: { bar: Bar; place: TextStyle }):
       style={[
         styles.bar,
         place,
-        { top, backgroundColor: theme.largeText ? borderColor : backgroundColor },
+        styles[LANE_STYLES[lane]!],
+        { backgroundColor: theme.largeText ? borderColor : backgroundColor },
       ]}
     >
       {!theme.largeText && entry.title}
@@ -108,7 +108,11 @@ const DateCell = memo(function DateCell({
         <Title key={bar.lane} bar={bar} place={styles.inCell} />
       ))}
       {hidden > 0 && !largeText && (
-        <Text size="small" tone="muted" style={styles.hidden}>{`+${hidden}`}</Text>
+        <Text
+          size="small"
+          tone="muted"
+          style={[styles.hidden, styles.lastLane]}
+        >{`+${hidden}`}</Text>
       )}
     </Tappable>
   );
@@ -224,7 +228,10 @@ const useStyles = themedStyles((theme) => {
       overflow: 'hidden',
       pointerEvents: 'none',
     },
+    firstLane: { top: head },
+    secondLane: { top: head + lane },
+    lastLane: { top: head + 2 * lane },
     inCell: { left: BORDER, right: BORDER },
-    hidden: { position: 'absolute', left: GAP + BORDER, top: head + (LANES - 1) * lane },
+    hidden: { position: 'absolute', left: GAP + BORDER },
   };
 });

@@ -25,6 +25,7 @@ import {
 } from '@/stores/viewState/planner';
 import { Calendar, type Room } from './Calendar';
 import { ComingUpList } from './ComingUpList';
+import { SwipeToPage } from './SwipeToPage';
 
 const VIEWS = PLANNER_VIEWS.map((value) => ({ value, label: capitalize(value) }));
 
@@ -126,7 +127,9 @@ export function PlannerScreen(): ReactNode {
         {view === 'list' ? (
           <ComingUpList key={`${tasksOnly}`} tasksOnly={tasksOnly} />
         ) : (
-          <Calendar key={`${view}${returns}`} view={view} day={day} {...room} />
+          <SwipeToPage view={view}>
+            <Calendar key={`${view}${returns}`} view={view} day={day} {...room} />
+          </SwipeToPage>
         )}
       </View>
     </Screen>

@@ -14,11 +14,9 @@ const GIVE = 0.3;
 
 export function SwipeToPage({
   view,
-  fill,
   children,
 }: {
   view: CalendarView;
-  fill?: boolean;
   children: ReactNode;
 }): ReactNode {
   const pull = useSharedValue(0);
@@ -38,11 +36,11 @@ export function SwipeToPage({
   );
   return (
     <GestureDetector gesture={swipe} touchAction="pan-y">
-      <View collapsable={false} style={[styles.frame, fill && styles.fill]}>
-        <Animated.View style={[fill && styles.fill, pulled]}>{children}</Animated.View>
+      <View collapsable={false} style={styles.frame}>
+        <Animated.View style={[styles.page, pulled]}>{children}</Animated.View>
       </View>
     </GestureDetector>
   );
 }
 
-const styles = StyleSheet.create({ frame: { overflow: 'hidden' }, fill: { flex: 1 } });
+const styles = StyleSheet.create({ frame: { flex: 1, overflow: 'hidden' }, page: { flex: 1 } });

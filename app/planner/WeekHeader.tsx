@@ -42,39 +42,37 @@ const AllDayCell = memo(function AllDayCell({ planned }: { planned: PlannerDay }
     .concat(hasHabits ? `habits ${done} of ${total} done` : []);
   const allDone = total > 0 && done === total;
   return (
-    <View style={styles.column}>
-      <Tappable
-        label={`All day on ${format.day(day, 'long')}: ${spoken.join(', ')}`}
-        onPress={() =>
-          entries.length === 1 ? open(first.occurrence) : navigation.navigate('DayList', { day })
-        }
-        style={styles.cell}
-      >
-        {shown.map((entry) => (
-          <View
-            key={occurrenceKey(entry.occurrence)}
-            style={[styles.title, entryColors(theme, entry)]}
-          >
-            {wrapWords(entry.title, LETTERS_IN_A_CELL)
-              .slice(0, others.length > 1 ? 1 : TITLES_IN_A_CELL)
-              .map((line, index) => (
-                <Text key={index} size="small" numberOfLines={1} struck={entry.state === 'done'}>
-                  {line}
-                </Text>
-              ))}
-          </View>
-        ))}
-        {shown.length < others.length && (
-          <Text size="small" centered>{`+${others.length - shown.length}`}</Text>
-        )}
-        {hasHabits && (
-          <View style={styles.habits}>
-            <Hexagon size={11} filled={allDone} color={allDone ? theme.good : theme.muted} />
-            <Text size="small">{`${done}/${total}`}</Text>
-          </View>
-        )}
-      </Tappable>
-    </View>
+    <Tappable
+      label={`All day on ${format.day(day, 'long')}: ${spoken.join(', ')}`}
+      onPress={() =>
+        entries.length === 1 ? open(first.occurrence) : navigation.navigate('DayList', { day })
+      }
+      style={[styles.column, styles.cell]}
+    >
+      {shown.map((entry) => (
+        <View
+          key={occurrenceKey(entry.occurrence)}
+          style={[styles.title, entryColors(theme, entry)]}
+        >
+          {wrapWords(entry.title, LETTERS_IN_A_CELL)
+            .slice(0, others.length > 1 ? 1 : TITLES_IN_A_CELL)
+            .map((line, index) => (
+              <Text key={index} size="small" numberOfLines={1} struck={entry.state === 'done'}>
+                {line}
+              </Text>
+            ))}
+        </View>
+      ))}
+      {shown.length < others.length && (
+        <Text size="small" centered>{`+${others.length - shown.length}`}</Text>
+      )}
+      {hasHabits && (
+        <View style={styles.habits}>
+          <Hexagon size={11} filled={allDone} color={allDone ? theme.good : theme.muted} />
+          <Text size="small">{`${done}/${total}`}</Text>
+        </View>
+      )}
+    </Tappable>
   );
 });
 
@@ -99,22 +97,22 @@ export function WeekHeader({ days, chosenDay }: WeekHeaderProps): ReactNode {
         {days.map(({ day, entries }, column) => {
           const tone = day === today ? 'page' : 'text';
           return (
-            <View key={column} style={styles.column}>
-              <Tappable
-                label={spokenDay(day, entries.length, day === today, format)}
-                onPress={() => openDay(day)}
-                style={[
-                  styles.date,
-                  day === today && styles.today,
-                  day === chosenDay && styles.chosen,
-                ]}
-              >
-                <Text size="small" tone={tone}>
-                  {weekdayName(weekdayOf(day), 1)}
-                </Text>
-                <Text tone={tone}>{dateOf(day)}</Text>
-              </Tappable>
-            </View>
+            <Tappable
+              key={column}
+              label={spokenDay(day, entries.length, day === today, format)}
+              onPress={() => openDay(day)}
+              style={[
+                styles.column,
+                styles.date,
+                day === today && styles.today,
+                day === chosenDay && styles.chosen,
+              ]}
+            >
+              <Text size="small" tone={tone}>
+                {weekdayName(weekdayOf(day), 1)}
+              </Text>
+              <Text tone={tone}>{dateOf(day)}</Text>
+            </Tappable>
           );
         })}
       </View>
@@ -134,7 +132,7 @@ export function WeekHeader({ days, chosenDay }: WeekHeaderProps): ReactNode {
 const useStyles = themedStyles((theme) => ({
   header: { gap: SPACE.hair },
   row: { flexDirection: 'row', paddingLeft: gutterWidth(theme, true) },
-  column: { flex: 1, paddingRight: SPACE.hair },
+  column: { flex: 1, marginRight: SPACE.hair },
   date: {
     alignItems: 'center',
     justifyContent: 'center',

@@ -10,7 +10,7 @@ import { History } from '@/components/icons/glyphs';
 import { BackButton } from '@/components/ui/Dock';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Hint } from '@/components/ui/Hint';
-import { List } from '@/components/ui/List';
+import { List } from '@/components/ui/lists/List';
 import { Screen } from '@/components/ui/Screen';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { SPACE } from '@/constants/sizes';

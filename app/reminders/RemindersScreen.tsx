@@ -6,10 +6,10 @@ import { Toggle } from '@/components/common/Toggle';
 import { Bell } from '@/components/icons/glyphs';
 import { BackButton } from '@/components/ui/Dock';
 import { EmptyState, NoMatches } from '@/components/ui/EmptyState';
+import { countedSection, type Section, SectionedList } from '@/components/ui/lists/SectionedList';
 import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
 import { SearchAndAdd } from '@/components/ui/SearchBox';
-import { countedSection, type Section, SectionedList } from '@/components/ui/SectionedList';
 import { groupBy } from '@/rules/groupBy';
 import { describeSchedule } from '@/rules/medicines/wording';
 import { reminderOverview, type ReminderStatus } from '@/rules/reminders/overview';
@@ -99,6 +99,7 @@ export function RemindersScreen(): ReactNode {
         <NoMatches query={query} />
       ) : (
         <SectionedList
+          usuallyShort
           sections={sections}
           subject={query}
           ListHeaderComponent={<PermissionBanner always />}

@@ -12,7 +12,7 @@ import { useAnnouncement } from '@/components/common/useAnnouncement';
 import { Search } from '@/components/icons/glyphs';
 import { BackButton } from '@/components/ui/Dock';
 import { EmptyState, NoMatches } from '@/components/ui/EmptyState';
-import { List } from '@/components/ui/List';
+import { List } from '@/components/ui/lists/List';
 import { Screen } from '@/components/ui/Screen';
 import { SearchBox } from '@/components/ui/SearchBox';
 import { SectionTitle } from '@/components/ui/SectionTitle';
@@ -130,6 +130,7 @@ export function SearchScreen(): ReactNode {
       ) : (
         <List
           subject={sought}
+          firstRows={14}
           data={lines}
           keyExtractor={(line) => line.key}
           getItemType={(line) => line.type}

@@ -7,7 +7,7 @@ import { ChevronRight } from '@/components/icons/glyphs';
 import { Icon } from '@/components/icons/Icon';
 import { BackButton } from '@/components/ui/Dock';
 import { NoMatches } from '@/components/ui/EmptyState';
-import { List } from '@/components/ui/List';
+import { List } from '@/components/ui/lists/List';
 import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
 import { SearchBox } from '@/components/ui/SearchBox';

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import type { RouteProps } from '@/app/navigation/routes';
-import { AfterPaint } from '@/components/common/AfterPaint';
 import { Button } from '@/components/common/Button';
 import { useFormat } from '@/components/common/format';
 import {
@@ -66,6 +65,27 @@ export function SettingsScreen({ navigation }: RouteProps<'Settings'>): ReactNod
   const permission = useAlertStatus((status) => status.permission);
   const device = useRecords((records) => records.device);
   const backedUpOn = lastBackupDay(device, useDayMoment());
+  const further = (
+    <>
+      <SectionTitle title="Privacy" />
+      <PrivacyFields />
+
+      <SectionTitle title="Daykeep" />
+      <SettingsLink
+        icon={Info}
+        title="About"
+        detail="Privacy promise and licences"
+        onPress={() => navigation.navigate('About')}
+      />
+      <SettingsLink
+        icon={Trash}
+        destructive
+        title="Erase everything"
+        detail="Remove all records from this phone"
+        onPress={() => navigation.navigate('Erase')}
+      />
+    </>
+  );
   return (
     <Screen
       eyebrow="Daykeep"
@@ -82,7 +102,7 @@ export function SettingsScreen({ navigation }: RouteProps<'Settings'>): ReactNod
         </>
       }
     >
-      <ScrollArea>
+      <ScrollArea further={further}>
         <SectionTitle title="Your records" />
         <SettingsLink
           icon={Archive}
@@ -139,26 +159,6 @@ export function SettingsScreen({ navigation }: RouteProps<'Settings'>): ReactNod
           onPress={() => navigation.navigate('Categories')}
         />
         <PreferenceFields />
-
-        <AfterPaint>
-          <SectionTitle title="Privacy" />
-          <PrivacyFields />
-
-          <SectionTitle title="Daykeep" />
-          <SettingsLink
-            icon={Info}
-            title="About"
-            detail="Privacy promise and licences"
-            onPress={() => navigation.navigate('About')}
-          />
-          <SettingsLink
-            icon={Trash}
-            destructive
-            title="Erase everything"
-            detail="Remove all records from this phone"
-            onPress={() => navigation.navigate('Erase')}
-          />
-        </AfterPaint>
       </ScrollArea>
     </Screen>
   );

@@ -7,7 +7,7 @@ import { type Format, useFormat } from '@/components/common/format';
 import { useTheme } from '@/components/common/theme';
 import { useSteady } from '@/components/common/useSteady';
 import { Fold } from '@/components/ui/Fold';
-import { OrderedList } from '@/components/ui/OrderedList';
+import { OrderedList } from '@/components/ui/lists/OrderedList';
 import { SectionTitle, type SectionTitleProps } from '@/components/ui/SectionTitle';
 import { ROW_HEIGHT, SPACE } from '@/constants/sizes';
 import type { AgendaEntry } from '@/rules/agenda/entry';

@@ -4,7 +4,7 @@ import { Button } from '@/components/common/Button';
 import { useFormat } from '@/components/common/format';
 import { Text } from '@/components/common/Text';
 import { themedStyles } from '@/components/common/theme';
-import { List } from '@/components/ui/List';
+import { List } from '@/components/ui/lists/List';
 import { Row } from '@/components/ui/Row';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { BORDER, SPACE } from '@/constants/sizes';

@@ -8,7 +8,7 @@ import { UndatedTaskRow } from '@/app/planner/UndatedTaskRow';
 import { useFormat } from '@/components/common/format';
 import { BackButton } from '@/components/ui/Dock';
 import { Hint } from '@/components/ui/Hint';
-import { List } from '@/components/ui/List';
+import { List } from '@/components/ui/lists/List';
 import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
 import { VITAL_NAMES, type VitalType } from '@/rules/health/units';

@@ -5,7 +5,7 @@ import { useFormat } from '@/components/common/format';
 import { CalendarCheck } from '@/components/icons/glyphs';
 import { BackButton } from '@/components/ui/Dock';
 import { EmptyMessage } from '@/components/ui/EmptyState';
-import { OrderedList } from '@/components/ui/OrderedList';
+import { OrderedList } from '@/components/ui/lists/OrderedList';
 import { Screen } from '@/components/ui/Screen';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { NextButton, PreviousButton } from '@/components/ui/StepButtons';

@@ -63,11 +63,19 @@ export function useTheme(): Theme {
   return useContext(ThemeContext);
 }
 
+const styleSheets: ((theme: Theme) => unknown)[] = [];
+
+/** Builds the styles of all the code that has loaded, so that a screen's first visit need not. */
+export function prepareStyles(theme: Theme): void {
+  for (const stylesOf of styleSheets) stylesOf(theme);
+}
+
 /** Makes a hook for styles that are built once a theme. */
 export function themedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
   build: (theme: Theme) => Styles,
 ): () => Styles {
   const stylesOf = memoize((theme: Theme) => StyleSheet.create(build(theme)));
+  styleSheets.push(stylesOf);
   return function useStyles() {
     return stylesOf(useTheme());
   };

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button, type ButtonProps } from '@/components/common/Button';
 import { Plus, Search } from '@/components/icons/glyphs';
@@ -28,13 +28,13 @@ export function EmptyMessage({ action, ...headline }: EmptyStateProps): ReactNod
   );
 }
 
-export function EmptyState(props: EmptyStateProps): ReactNode {
+export const EmptyState = memo(function EmptyState(props: EmptyStateProps): ReactNode {
   return (
     <ScrollArea>
       <EmptyMessage {...props} />
     </ScrollArea>
   );
-}
+});
 
 export function NoMatches({ query }: { query: string }): ReactNode {
   return (

@@ -1,18 +1,23 @@
 import { type ReactNode, type RefObject, useContext, useRef } from 'react';
-import { ScrollView, type ScrollViewProps, StyleSheet } from 'react-native';
-import { SPACE } from '@/constants/sizes';
+import { ScrollView, type ScrollViewProps, StyleSheet, View } from 'react-native';
+import { ROW_HEIGHT, SPACE } from '@/constants/sizes';
+import { useRestOfList } from './lists/useRestOfList';
 import { RoomLeftByToast } from './Toasts';
 import { useInputAboveKeyboard } from './useInputAboveKeyboard';
 
 interface ScrollAreaProps extends ScrollViewProps {
   /** Where content sits while it is shorter than the screen. Forms and menus sit at the bottom. */
   anchor?: 'top' | 'middle' | 'bottom';
+  /** Follows the children. It is drawn once the area is scrolled, or as soon as there is room for it. */
+  further?: ReactNode;
   ref?: RefObject<ScrollView | null>;
 }
 
 export function ScrollArea({
   anchor = 'top',
   contentContainerStyle,
+  children,
+  further,
   ref,
   ...props
 }: ScrollAreaProps): ReactNode {
@@ -21,6 +26,8 @@ export function ScrollArea({
   useInputAboveKeyboard(scroller);
   // Rows that sit at the bottom would otherwise drop from under a finger when a toast goes.
   const paddingBottom = SPACE.small + useContext(RoomLeftByToast);
+  const rest = useRestOfList(!!further);
+  const waits = !!further && !rest.isNeeded;
   return (
     <ScrollView
       ref={scroller}
@@ -31,13 +38,19 @@ export function ScrollArea({
         anchor === 'bottom' && { paddingBottom },
         contentContainerStyle,
       ]}
+      {...(further !== undefined && rest.onScroller)}
       {...props}
-    />
+    >
+      {children}
+      {waits ? <View onLayout={rest.onEndOfFirst} style={styles.further} /> : further}
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, gap: SPACE.tight, paddingBottom: SPACE.small },
+  // Room is kept, so that a first fling does not stop short.
+  further: { height: 1, marginBottom: 4 * ROW_HEIGHT },
   top: { justifyContent: 'flex-start' },
   middle: { justifyContent: 'center' },
   bottom: { justifyContent: 'flex-end' },

@@ -4,7 +4,7 @@ import { seriousAxeFindings, wordlessCharts } from './audit/speech';
 import { inspect } from './audit/survey';
 import { installYoga, yogaDifferences } from './audit/yoga/check';
 import { expect, test } from './fixtures';
-import { settle } from './tour';
+import { settle } from './settle';
 
 const UNDER = 'style="position:absolute;top:0;width:100%;height:100px"';
 const WORD = '<p style="position:relative">Word</p>';

@@ -46,7 +46,7 @@ test('acceptance check 10: backup and restore', async ({ app, page }) => {
   expect(JSON.parse(backup).documents[0].base64 === scan.toString('base64')).toBe(true);
   await app.tap('I saved it');
 
-  await app.tap(/^Erase everything/);
+  await app.scrollAndTap(/^Erase everything/);
   await app.tap('Erase');
   await app.tap('Erase everything');
   await expect(app.text('Nothing planned today')).toBeVisible();
@@ -188,7 +188,7 @@ test('a protected backup opens on a new phone with the key that was kept', async
   ]);
   await app.tap('Done');
 
-  await app.tap(/^Erase everything/);
+  await app.scrollAndTap(/^Erase everything/);
   await app.tap('Erase');
   await app.tap('Erase everything');
   await expect(app.text('Everything was erased')).toBeInViewport();

@@ -8,7 +8,8 @@ import { seriousAxeFindings, wordlessCharts } from './audit/speech';
 import { inspect } from './audit/survey';
 import { installYoga, yogaDifferences } from './audit/yoga/check';
 import { expect, test } from './fixtures';
-import { settle, TOUR, walk } from './tour';
+import { settle } from './settle';
+import { TOUR, walk } from './tour';
 
 const PHONE = { width: 390, height: 844 };
 const SMALL_PHONE = { width: 320, height: 568 };
@@ -44,9 +45,10 @@ async function recolour(page, palette, colorScheme) {
     async ([id, color]) => {
       if (window.shownPalette !== id) document.getElementById(id).click();
       window.shownPalette = id;
-      const title = document.querySelector('#root h1:not([aria-hidden="true"] *)');
+      // Looked up each time, since the screen in front can change meanwhile.
+      const title = () => document.querySelector('#root h1:not([aria-hidden="true"] *)');
       const wanted = Object.assign(new Option().style, { color }).color;
-      while (getComputedStyle(title).color !== wanted)
+      while (getComputedStyle(title() ?? document.body).color !== wanted)
         await document.body.animate(null, 1).finished;
     },
     [`palette-${palette}`, PALETTES[palette][colorScheme].text],
@@ -122,26 +124,27 @@ for (const leg of Object.keys(TOUR)) {
 }
 
 for (const [viewport, textScale] of SIZES.slice(2)) {
-  test(`the week and the month can be used ${viewport.width} wide at ${textScale}00%`, async ({
-    app,
-    page,
-  }) => {
-    await page.setViewportSize(viewport);
-    const plannerItems = [
-      anItem({ title: 'Hike', start: '2027-01-10T14:00' }),
-      anItem({ start: '2027-01-31T09:00' }),
-    ];
-    await app.open({ records: recordsWith({ plannerItems }), textScale });
-    await app.tab('Planner');
-    await app.segment('Week');
-    await app.tap(/^Hike/);
-    await expect(app.control('textbox', 'Title')).toHaveValue('Hike');
-    await app.tap('Cancel');
-    await app.segment('Month');
-    await app.segment('Sunday 31 January, 1 item');
-    await app.check('Pick up parcel').click();
-    await expect(app.check('Pick up parcel')).toBeChecked();
-  });
+  test(
+    `the week and the month can be used ${viewport.width} wide at ${textScale}00%`,
+    { tag: '@tour' },
+    async ({ app, page }) => {
+      await page.setViewportSize(viewport);
+      const plannerItems = [
+        anItem({ title: 'Hike', start: '2027-01-10T14:00' }),
+        anItem({ start: '2027-01-31T09:00' }),
+      ];
+      await app.open({ records: recordsWith({ plannerItems }), textScale });
+      await app.tab('Planner');
+      await app.segment('Week');
+      await app.tap(/^Hike/);
+      await expect(app.control('textbox', 'Title')).toHaveValue('Hike');
+      await app.tap('Cancel');
+      await app.segment('Month');
+      await app.segment('Sunday 31 January, 1 item');
+      await app.check('Pick up parcel').click();
+      await expect(app.check('Pick up parcel')).toBeChecked();
+    },
+  );
 }
 
 test('a new install, laid out by Yoga, goes through add, ring, snooze, Done and reload', async ({

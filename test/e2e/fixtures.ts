@@ -3,6 +3,7 @@ import { test as base, expect } from '@playwright/test';
 import { toInstant } from '@/rules/time/zones';
 import { NOW } from '../support/builders';
 import { seed, storedValues } from './seed';
+import { reach } from './settle';
 
 /** Drives the built preview the way a person would. Names match whole, unless they are patterns. */
 function drive(page, zone) {
@@ -30,6 +31,8 @@ function drive(page, zone) {
         .and(page.locator(':not([aria-hidden="true"] *)'))
         .filter({ visible: true }),
     tap: (name) => app.button(name).click(),
+    /** For a control further down than what is drawn at first. */
+    scrollAndTap: async (name, role = 'button') => (await reach(page, control(role, name))).click(),
     tab: (name) => control('tab', name).click(),
     segment: (name) => control('radio', name).click(),
     fill: (label, text) => control('textbox', label).fill(text),

@@ -88,7 +88,7 @@ test('a day years ago can be corrected, and shows in its year', async ({ app }) 
   await app.answerPicker('2024-03-10');
   await app.tap('Sunday 10 March 2024, missed');
   await app.segment('Done');
-  await app.tap('2027, choose a year');
+  await app.scrollAndTap('2027, choose a year');
   await app.segment('2024');
   await expect(app.control('img', 'March 2024: 6 done, 25 missed')).toBeVisible();
   await expect(app.button('Previous year')).toBeDisabled();

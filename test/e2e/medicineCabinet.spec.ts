@@ -15,7 +15,7 @@ for (const textScale of [1, 2]) {
       records: recordsWith({ reminders, ...rows }),
     });
 
-  test.describe(`at ${textScale * 100}% text`, () => {
+  test.describe(`at ${textScale * 100}% text`, { tag: textScale > 1 ? '@tour' : [] }, () => {
     test('a medicine set up at 08:30 records that morning, runs low and is refilled', async ({
       app,
     }) => {

@@ -83,7 +83,7 @@ test('the alerts page promises nothing while notifications are off', async ({ ap
 test('an alert can ring without its title', async ({ app }) => {
   await app.open({ records: recordsWith({ reminders: [aReminder()] }) });
   await app.more('Settings');
-  await app.control('switch', 'Hide titles in alerts').click();
+  await app.scrollAndTap('Hide titles in alerts', 'switch');
   await expect(app.control('switch', 'Hide titles in alerts')).toBeChecked();
   await app.advanceTo('2027-01-08T17:00');
   await expect(app.alert('Reminder')).toBeVisible();
@@ -93,7 +93,7 @@ test('an alert can ring without its title', async ({ app }) => {
 test('the app lock hides an open sheet and keeps what was typed', async ({ app, page }) => {
   await app.open();
   await app.more('Settings');
-  await app.control('switch', 'App lock').click();
+  await app.scrollAndTap('App lock', 'switch');
   await app.tap('Recognise me');
   await expect(app.control('switch', 'App lock')).toBeChecked();
   await app.field('Currency symbol').click();
@@ -118,7 +118,7 @@ test('the app lock hides an open sheet and keeps what was typed', async ({ app, 
 test('About has the privacy promise and the typeface’s licence', async ({ app, page }) => {
   await app.open();
   await app.more('Settings');
-  await app.tap(/^About/);
+  await app.scrollAndTap(/^About/);
   await expect(app.text(/never connects to the internet/)).toBeVisible();
   await app.tap(/^Licences/);
   await page.getByLabel('Search licences').fill('oxanium');
@@ -129,7 +129,7 @@ test('About has the privacy promise and the typeface’s licence', async ({ app,
 test('About offers the error log only once something has failed', async ({ app, page }) => {
   await app.open();
   await app.more('Settings');
-  await app.tap(/^About/);
+  await app.scrollAndTap(/^About/);
   await expect(app.button(/^Licences/)).toBeVisible();
   await expect(app.button(/^Share the error log/)).toHaveCount(0);
   await app.tap('Back');
@@ -142,7 +142,7 @@ test('About offers the error log only once something has failed', async ({ app, 
   });
   await app.choose('First day of week', 'Monday');
   await expect(page.getByText(/This is a fault in Daykeep/).first()).toBeVisible();
-  await app.tap(/^About/);
+  await app.scrollAndTap(/^About/);
   const [log] = await Promise.all([page.waitForEvent('download'), app.tap(/^Share the error log/)]);
   const text = readFileSync(await log.path(), 'utf8');
   expect(text).toMatch(/saving\nTypeError\n {2}at /);

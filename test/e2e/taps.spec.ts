@@ -1,7 +1,8 @@
 import { aBill, aHabit, anItem, recordsWith } from '../support/builders';
 import { expect, test } from './fixtures';
+import { settle } from './settle';
 import { TOUR, walk } from './tour';
-import { settle, waitOutToast } from './tour/steps';
+import { waitOutToast } from './tour/steps';
 
 test.use({ contextOptions: { reducedMotion: 'reduce' } });
 

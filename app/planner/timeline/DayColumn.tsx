@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo, type ReactNode, useDeferredValue, useMemo, useRef, useState } from 'react';
+import { memo, type ReactNode, useRef, useState } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { useFormat } from '@/components/common/format';
 import { useShieldedPress } from '@/components/common/TapShield';
@@ -10,7 +10,7 @@ import { minuteOfDay, SLOT_MINUTES, slotAt } from '@/rules/planner/timeline';
 import type { Day } from '@/rules/time/days';
 import { minutesToClock } from '@/rules/time/localTime';
 import { useCalendarDay, useNow } from '@/stores/clock';
-import { type PlacedBlock, reachesInto } from './measures';
+import { type PlacedBlock, reachesInto, type Stretch } from './measures';
 import { TimelineBlock } from './TimelineBlock';
 
 function NowLine({ scale }: { scale: HourScale }): ReactNode {
@@ -65,14 +65,11 @@ function FreeTime({ day, scale }: { day: Day; scale: HourScale }): ReactNode {
   );
 }
 
-interface DayColumnProps {
+interface DayColumnProps extends Stretch {
   day: Day;
   blocks: PlacedBlock[];
   scale: HourScale;
   width: number;
-  /** What is in view when the page opens. */
-  top: number;
-  bottom: number;
 }
 
 export const DayColumn = memo(function DayColumn({
@@ -84,20 +81,15 @@ export const DayColumn = memo(function DayColumn({
   bottom,
 }: DayColumnProps): ReactNode {
   const today = useCalendarDay();
-  const isInView = (block: PlacedBlock): boolean => reachesInto(block, top, bottom);
-  // On a new page, blocks out of view catch up after the paint. All keep their places' views.
-  const page = useMemo(() => ({ day, blocks }), [day, blocks]);
-  const lagging = useDeferredValue<typeof page | null>(page, null);
-  const drawn = blocks.map((block, place) => {
-    // An open page may have been scrolled anywhere, so a change to it shows at once.
-    if (lagging?.day === day) return block;
-    const old = lagging?.blocks[place];
-    return isInView(block) || (old && isInView(old)) ? block : old;
-  });
+  // One more on each side, so that a screen reader scrolls on coming to it.
+  const above = blocks.findLast(({ frame }) => frame.top + frame.height <= top);
+  const below = blocks.find(({ frame }) => frame.top >= bottom);
+  const isDrawn = (block: PlacedBlock): boolean =>
+    block === above || block === below || reachesInto(block, top, bottom);
   return (
     <View style={{ width }}>
       <FreeTime day={day} scale={scale} />
-      {drawn.map((block, place) => block && <TimelineBlock key={place} block={block} />)}
+      {blocks.map((block, place) => isDrawn(block) && <TimelineBlock key={place} block={block} />)}
       {day === today && <NowLine scale={scale} />}
     </View>
   );

@@ -7,7 +7,7 @@ import { BORDER, SPACE } from '@/constants/sizes';
 import { type HourScale, yAt } from '@/rules/planner/hourScale';
 import { twoDigits } from '@/rules/time/days';
 import { onTwelveHourClock } from '@/rules/time/wording';
-import { gutterWidth } from './measures';
+import { gutterWidth, type Stretch } from './measures';
 
 const HOURS = Array.from({ length: 24 }, (_, hour) => twoDigits(hour));
 
@@ -21,13 +21,13 @@ function hourLabel(hour: string, clock24: boolean, brief: boolean): string {
 interface HourProps {
   label: string;
   gutter: number;
-  height: number;
+  top: number;
 }
 
-const Hour = memo(function Hour({ label, gutter, height }: HourProps): ReactNode {
+const Hour = memo(function Hour({ label, gutter, top }: HourProps): ReactNode {
   const styles = useStyles();
   return (
-    <View style={[styles.hour, { marginLeft: gutter, height }]}>
+    <View style={[styles.hour, { left: gutter, top }]}>
       <Text size="small" tone="muted" style={[styles.label, { width: gutter, left: -gutter }]}>
         {label}
       </Text>
@@ -38,28 +38,31 @@ const Hour = memo(function Hour({ label, gutter, height }: HourProps): ReactNode
 export const HourLines = memo(function HourLines({
   scale,
   brief,
-}: {
+  top,
+  bottom,
+}: Stretch & {
   scale: HourScale;
   brief: boolean;
 }): ReactNode {
   const { clock24 } = useFormat();
   const gutter = gutterWidth(useTheme(), brief);
   return (
-    <View aria-hidden>
-      {HOURS.map((hour) => (
-        <Hour
-          key={hour}
-          label={hourLabel(hour, clock24, brief)}
-          gutter={gutter}
-          height={yAt(scale, (+hour + 1) * 60) - yAt(scale, +hour * 60)}
-        />
-      ))}
+    <View aria-hidden style={{ height: scale.at(-1) }}>
+      {HOURS.map((hour) => {
+        const y = yAt(scale, +hour * 60);
+        return (
+          y >= top - SPACE.small &&
+          y <= bottom && (
+            <Hour key={hour} label={hourLabel(hour, clock24, brief)} gutter={gutter} top={y} />
+          )
+        );
+      })}
     </View>
   );
 });
 
 const useStyles = themedStyles((theme) => ({
-  hour: { borderTopWidth: BORDER, borderColor: theme.well },
+  hour: { position: 'absolute', right: 0, borderTopWidth: BORDER, borderColor: theme.well },
   label: {
     position: 'absolute',
     top: -typeStyle(theme, 'small').lineHeight / 2,

@@ -16,6 +16,8 @@ import { gutterWidth, layOutTimeline, MARGIN, reachesInto, type TimelineLayout }
 import { OutOfView, type Viewport } from './OutOfView';
 import { useDrag } from './useDrag';
 
+const SLACK = 2 * MARGIN;
+
 /** Today opens near the present hour. A week has six other days, so it opens on its plans. */
 function openingOf({ scale, columns }: TimelineLayout, height: number): number {
   const { calendarDay, local } = currentMoment();
@@ -68,7 +70,21 @@ export function Timeline({ days, width, height }: TimelineProps): ReactNode {
       y: showsABlock(layout, seen) ? seen.top : openingOf(layout, height),
     });
   }
-  useLayoutEffect(() => scroller.current?.scrollTo({ y: opening.y, animated: false }), [opening]);
+  useLayoutEffect(() => {
+    viewport.setState({ top: opening.y });
+    scroller.current?.scrollTo({ y: opening.y, animated: false });
+  }, [opening, viewport]);
+
+  // A page is drawn whole only once more than its opening has come into view.
+  const [scrolledFrom, setScrolledFrom] = useState<typeof opening>();
+  const slack = scrolledFrom === opening ? Infinity : SLACK;
+  const drawn = { top: opening.y - slack, bottom: opening.y + height + slack };
+  function see(change: Partial<ReturnType<Viewport['getState']>>): void {
+    viewport.setState(change);
+    const seen = viewport.getState();
+    if (Math.abs(seen.top - opening.y) > SLACK / 2 || seen.top + seen.height > drawn.bottom)
+      setScrolledFrom(opening);
+  }
 
   return (
     <View style={styles.frame}>
@@ -76,24 +92,17 @@ export function Timeline({ days, width, height }: TimelineProps): ReactNode {
       <ScrollView
         ref={scroller}
         contentOffset={offset}
-        onLayout={({ nativeEvent }) => viewport.setState({ height: nativeEvent.layout.height })}
-        onScroll={({ nativeEvent }) => viewport.setState({ top: nativeEvent.contentOffset.y })}
+        onLayout={({ nativeEvent }) => see({ height: nativeEvent.layout.height })}
+        onScroll={({ nativeEvent }) => see({ top: nativeEvent.contentOffset.y })}
         scrollEventThrottle={16}
         contentContainerStyle={styles.content}
       >
         <View>
-          <HourLines scale={scale} brief={days.length > 1} />
+          <HourLines scale={scale} brief={days.length > 1} {...drawn} />
           <GestureDetector gesture={gesture} touchAction="pan-y">
             <View collapsable={false} style={[styles.days, { left: gutter }]}>
               {columns.map((column, index) => (
-                <DayColumn
-                  key={index}
-                  {...column}
-                  scale={scale}
-                  width={dayWidth}
-                  top={opening.y - MARGIN}
-                  bottom={opening.y + height}
-                />
+                <DayColumn key={index} {...column} scale={scale} width={dayWidth} {...drawn} />
               ))}
               <DropPreview held={held} layout={layout} />
             </View>

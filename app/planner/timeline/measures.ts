@@ -21,6 +21,12 @@ export interface PlacedBlock extends Block {
   room: number;
 }
 
+/** The part of the hours that is drawn. */
+export interface Stretch {
+  top: number;
+  bottom: number;
+}
+
 /** Whether any of a block lies between two heights. */
 export function reachesInto({ frame }: PlacedBlock, top: number, bottom: number): boolean {
   return frame.top < bottom && frame.top + frame.height > top;

@@ -1,9 +1,7 @@
 import { readdirSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { resolve } from 'node:path';
-import { settle } from './steps';
-
-export { settle };
+import { settle } from '../settle';
 
 const LEGS = resolve('test/e2e/tour/legs');
 

@@ -1,6 +1,7 @@
 import { type ReactElement, type ReactNode, useMemo } from 'react';
-import { List, type ListProps } from './List';
-import { SectionTitle, type SectionTitleProps } from './SectionTitle';
+import { SectionTitle, type SectionTitleProps } from '@/components/ui/SectionTitle';
+import { List } from './List';
+import type { ListProps } from './listParts';
 
 export interface Section<Item> {
   /** Its title must differ from those of the other sections. */
@@ -12,7 +13,7 @@ type Line<Item> = { heading: SectionTitleProps } | { item: Item };
 
 interface SectionedListProps<Item> extends Pick<
   ListProps<Item>,
-  'firstRows' | 'subject' | 'ListHeaderComponent' | 'ListEmptyComponent'
+  'firstRows' | 'usuallyShort' | 'subject' | 'ListHeaderComponent' | 'ListEmptyComponent'
 > {
   sections: Section<Item>[];
   keyOf(item: Item): string;

@@ -1,0 +1,89 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { type ReactNode, useLayoutEffect, useMemo, useRef } from 'react';
+import { View, type ViewProps } from 'react-native';
+import { ROW_HEIGHT, ROWS_ON_SCREEN, SPACE } from '@/constants/sizes';
+import { type ListProps, listStyles, rowsOf, useOnChange } from './listParts';
+import { useRestOfList } from './useRestOfList';
+
+/** How far beyond the screen rows are drawn. */
+const DRAW_DISTANCE = 250;
+/** Two rows at a time, the default, takes a dozen layout passes to fill a screen. */
+const FIRST_DRAW = { initialDrawBatchSize: 8 };
+// Otherwise a row added at the top lands out of sight.
+const FOLLOW_THE_TOP = { disabled: true };
+
+function Gap(): ReactNode {
+  return <View style={listStyles.gap} />;
+}
+
+/** FlashList throws when a row's measurement arrives after the row has gone, so those are dropped. */
+function Cell({ onLayout, ...props }: ViewProps): ReactNode {
+  const listener = useRef(onLayout);
+  useLayoutEffect(() => {
+    listener.current = onLayout;
+    return () => {
+      listener.current = undefined;
+    };
+  }, [onLayout]);
+  return <View {...props} onLayout={(event) => listener.current?.(event)} />;
+}
+
+/** Past its first rows, it draws only those in view. */
+export function RecyclingList<Item>({
+  data,
+  renderItem,
+  firstRows = ROWS_ON_SCREEN,
+  ListHeaderComponent: header,
+  ListEmptyComponent: empty,
+  subject,
+  ref,
+  ...props
+}: ListProps<Item>): ReactNode {
+  const ownRef = useRef<FlashListRef<Item>>(null);
+  const list = ref ?? ownRef;
+  useOnChange(subject, () => list.current?.scrollToTop({ animated: false }));
+
+  const { isNeeded, onScroller, onEndOfFirst } = useRestOfList(data.length > firstRows);
+  const isRestNeeded = isNeeded || firstRows === 0;
+  const rest = useMemo(
+    () => (isRestNeeded ? data.slice(firstRows) : []),
+    [data, firstRows, isRestNeeded],
+  );
+  const first = data.slice(0, firstRows);
+  const later = data.length - first.length;
+  const firstScreen = first.length > 0 && (
+    <View
+      onLayout={onEndOfFirst}
+      // Room is kept for the rows to come, so that a first fling does not stop short.
+      style={[
+        listStyles.rows,
+        later > 0 && { marginBottom: isRestNeeded ? SPACE.tight : later * ROW_HEIGHT },
+      ]}
+    >
+      {rowsOf({ ...props, data, renderItem }, 0, firstRows)}
+    </View>
+  );
+  return (
+    <FlashList
+      ref={list}
+      data={rest}
+      renderItem={({ item, index }) => renderItem({ item, index: firstRows + index })}
+      ListHeaderComponent={
+        <>
+          {header}
+          {firstScreen}
+        </>
+      }
+      ListEmptyComponent={data.length === 0 ? empty : null}
+      {...onScroller}
+      drawDistance={DRAW_DISTANCE}
+      overrideProps={FIRST_DRAW}
+      CellRendererComponent={Cell}
+      ItemSeparatorComponent={Gap}
+      keyboardShouldPersistTaps="handled"
+      maintainVisibleContentPosition={FOLLOW_THE_TOP}
+      contentContainerStyle={listStyles.content}
+      {...props}
+    />
+  );
+}
