@@ -15,3 +15,10 @@ export function ignoreClicksAfterDrags(): void {
   }
   addEventListener('click', swallow, true);
 }
+
+/** As on a phone, a drag selects no label. With `user-select`, Chromium searches the page in every frame. */
+export function selectOnlyInFields(): void {
+  addEventListener('selectstart', (event) => {
+    if (!(event.target as Element).matches?.('input, textarea')) event.preventDefault();
+  });
+}

@@ -4,7 +4,7 @@ import { cryptography } from '@/device/cryptography';
 import { soundPlayer } from '@/device/soundPlayer';
 import { beginSession } from '@/stores/session';
 import { connectControls } from './controls';
-import { ignoreClicksAfterDrags } from './page';
+import { ignoreClicksAfterDrags, selectOnlyInFields } from './page';
 import { datePicker } from './standIns/datePicker';
 import { fileExchange, folders } from './standIns/fileExchange';
 import { files } from './standIns/files';
@@ -33,5 +33,6 @@ export function startPreview(): ComponentType {
   });
   connectControls();
   ignoreClicksAfterDrags();
+  selectOnlyInFields();
   return App;
 }

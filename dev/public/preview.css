@@ -36,7 +36,7 @@ body {
   width: 100%;
   height: 100%;
   overflow: clip;
-  user-select: none;
+  cursor: default;
   background: var(--page);
 }
 #phone * {
