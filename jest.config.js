@@ -23,7 +23,7 @@ const shared = {
 
 const LOGIC_TESTS = '<rootDir>/test/{rules,stores}/**/*.test.ts';
 /** These spoil every step or bit in turn. */
-const FAULT_SWEEPS = '**/test/stores/backup/{faults,bitFlips}.test.ts';
+const FAULT_SWEEPS = '**/test/stores/backup/{faults,migrationFaults,bitFlips}.test.ts';
 
 const logic = {
   ...shared,
@@ -52,6 +52,7 @@ function phone(system, folders, displayName = system) {
 
 module.exports = {
   maxWorkers: '100%',
+  testSequencer: '<rootDir>/test/support/sequencer.js',
   testTimeout: 300_000,
   projects: [
     { ...logic, displayName: 'logic', testMatch: [LOGIC_TESTS, `!${FAULT_SWEEPS}`] },

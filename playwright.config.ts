@@ -3,6 +3,10 @@ import { chromiumOptions } from './dev/tools/chromium';
 
 const port = Number(process.env.PREVIEW_PORT ?? 4173);
 
+/** A test's page is closed before optimised code or a small heap could pay off. */
+const SHORT_LIVED_PAGES =
+  '--js-flags=--no-maglev --no-turbofan --wasm-lazy-validation --min-semi-space-size=32';
+
 export default defineConfig({
   testDir: 'test/e2e',
   tsconfig: './tsconfig.json',
@@ -18,7 +22,7 @@ export default defineConfig({
     locale: 'en-GB',
     timezoneId: 'Europe/Berlin',
     actionTimeout: 20_000,
-    launchOptions: chromiumOptions(),
+    launchOptions: chromiumOptions(SHORT_LIVED_PAGES),
     screenshot: 'only-on-failure',
   },
   webServer: { command: `npx sirv dev/dist --host 127.0.0.1 --port ${port} --quiet`, port },

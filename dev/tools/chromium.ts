@@ -2,7 +2,15 @@ import { existsSync } from 'node:fs';
 import path from 'node:path';
 import type { LaunchOptions } from '@playwright/test';
 
-const NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'chrome.exe'];
+/** The headless shell comes first, since it opens a page at a fraction of the cost. */
+const NAMES = [
+  'chromium-headless-shell',
+  'chrome-headless-shell',
+  'chromium',
+  'chromium-browser',
+  'google-chrome',
+  'chrome.exe',
+];
 
 /** Without a graphics processor Chromium emulates one, which is far slower than drawing without. */
 const SOFTWARE_DRAWING = ['--disable-gpu-compositing', '--disable-gpu-rasterization'];
