@@ -4,7 +4,7 @@ import { Oxanium_500Medium } from '@expo-google-fonts/oxanium/500Medium';
 import { Oxanium_600SemiBold } from '@expo-google-fonts/oxanium/600SemiBold';
 import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
-import { type ReactNode, useEffect, useState } from 'react';
+import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { AppState } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
@@ -24,11 +24,14 @@ import { Notices } from './Notices';
 /** The snapshot follows once the changes pause for this long, so that no tap waits for it. */
 const SNAPSHOT_DELAY_MS = 15_000;
 
-/** Keeps the stores in step with the phone for as long as the app is on screen. Gives true once open. */
-function useSession(): boolean {
+/** Keeps the stores in step with the phone while the app is on screen. Gives true once it can be drawn. */
+function useSession(hasFonts: boolean): boolean {
   const [isOpen, setOpen] = useState(false);
+  const isLoading = useRecordsStore((state) => state.status === 'loading');
+  const ready = isOpen && !isLoading && hasFonts;
+  const tellDrawn = useRef<() => void>(undefined);
   useEffect(() => {
-    const session = openSession();
+    const session = openSession(new Promise((resolve) => (tellDrawn.current = resolve)));
     void session.opened.then(() => setOpen(true));
     const stopClock = runClock();
     const stopWatchingDay = useClock.subscribe(({ day }, previous) => {
@@ -53,12 +56,16 @@ function useSession(): boolean {
       session.close();
     };
   }, []);
-  return isOpen;
+  useEffect(() => {
+    if (!ready) return;
+    void SplashScreen.hideAsync();
+    tellDrawn.current?.();
+  }, [ready]);
+  return ready;
 }
 
 /** The entry point calls `beginSession` before this is drawn. */
 export function App(): ReactNode {
-  const isOpen = useSession();
   const status = useRecordsStore((state) => state.status);
   const [fontsLoaded, fontError] = useFonts({
     Oxanium_300Light,
@@ -66,11 +73,7 @@ export function App(): ReactNode {
     Oxanium_500Medium,
     Oxanium_600SemiBold,
   });
-  const ready = isOpen && status !== 'loading' && (fontsLoaded || fontError !== null);
-
-  useEffect(() => {
-    if (ready) void SplashScreen.hideAsync();
-  }, [ready]);
+  const ready = useSession(fontsLoaded || fontError !== null);
 
   if (!ready) return null;
   return (

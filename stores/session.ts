@@ -119,8 +119,8 @@ interface Session {
   close(): void;
 }
 
-/** Starts what runs while the app is on screen. */
-export function openSession(): Session {
+/** Starts what runs while the app is on screen. The launch's other work waits until Today is `drawn`. */
+export function openSession(drawn?: Promise<void>): Session {
   // Here and not in `beginSession`, which also runs for a button pressed with the app closed.
   rearmAllAlerts();
   const stopListening = ports().scheduler.onAction(handleAlertAnswer);
@@ -137,8 +137,9 @@ export function openSession(): Session {
   return {
     opened,
     ready: Promise.all([
-      // Today is drawn first.
-      opened.then(() => (areRecordsReady() ? yieldToUi().then(catchUp) : undefined)),
+      Promise.all([opened, drawn]).then(() =>
+        areRecordsReady() ? yieldToUi().then(catchUp) : undefined,
+      ),
       // Leftovers that cannot be swept now are tried again at the next launch.
       sweepLeftovers().catch((error) => logError('tidying up', error)),
     ]).then(() => undefined),
