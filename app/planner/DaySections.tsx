@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useDeferredValue } from 'react';
 import { EntryRow } from '@/app/agenda/EntryRow';
 import { useFormat } from '@/components/common/format';
 import { List } from '@/components/ui/lists/List';
@@ -48,7 +48,9 @@ export function DaySections({
   opensOn,
   order = byTime,
 }: DaySectionsProps): ReactNode {
-  const lines = days.flatMap((planned) => linesOf(planned.day, order(planned)));
+  // A header that fills most of the screen is painted first.
+  const hasRows = useDeferredValue(true, !header);
+  const lines = hasRows ? days.flatMap((planned) => linesOf(planned.day, order(planned))) : [];
   return (
     <List
       usuallyShort

@@ -46,7 +46,7 @@ function measuresOf(theme: Theme): {
 function Title({ bar: { entry, lane }, place }: { bar: Bar; place: TextStyle }): ReactNode {
   const theme = useTheme();
   const styles = useStyles();
-  const { borderColor, backgroundColor } = entryColors(theme, entry);
+  const colors = entryColors(theme, entry);
   return (
     <Text
       aria-hidden
@@ -57,7 +57,7 @@ function Title({ bar: { entry, lane }, place }: { bar: Bar; place: TextStyle }):
         styles.bar,
         place,
         styles[LANE_STYLES[lane]!],
-        { backgroundColor: theme.largeText ? borderColor : backgroundColor },
+        theme.largeText ? { backgroundColor: colors.borderColor } : colors,
       ]}
     >
       {!theme.largeText && entry.title}

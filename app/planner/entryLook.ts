@@ -1,4 +1,4 @@
-import type { ViewStyle } from 'react-native';
+import { StyleSheet, type ViewStyle } from 'react-native';
 import { interpolateColor } from 'react-native-reanimated';
 import { describeWhen } from '@/app/agenda/describeEntry';
 import { KINDS } from '@/app/agenda/kinds';
@@ -20,10 +20,10 @@ export function wash({ page }: Theme, ink: string, strength: number): string {
 const colorsIn = memoize((theme: Theme) =>
   memoizeForGood((color: string) => {
     const ink = swatchColor(theme, color);
-    return {
+    return StyleSheet.create({
       open: { borderColor: ink, backgroundColor: wash(theme, ink, 0.2) },
       settled: { borderColor: ink, backgroundColor: wash(theme, ink, 0.08) },
-    };
+    });
   }),
 );
 
