@@ -15,6 +15,9 @@ const NAMES = [
 /** Without a graphics processor Chromium emulates one, which is far slower than drawing without. */
 const SOFTWARE_DRAWING = ['--disable-gpu-compositing', '--disable-gpu-rasterization'];
 
+/** Hinting rounds each letter's width to whole pixels, which a phone's dense screen does not. */
+const TRUE_TEXT_WIDTHS = '--font-render-hinting=none';
+
 /** Launches the Chromium named by `CHROMIUM_PATH`, or else the one on the PATH. */
 export function chromiumOptions(...flags: string[]): LaunchOptions {
   const folders: string[] = (process.env.PATH ?? '').split(path.delimiter);
@@ -23,5 +26,8 @@ export function chromiumOptions(...flags: string[]): LaunchOptions {
     NAMES.flatMap((name) => folders.map((folder) => path.join(folder, name))).find(existsSync);
   if (!executablePath)
     throw new Error('Chromium was not found. Put it on the PATH, or set CHROMIUM_PATH.');
-  return { executablePath, args: ['--disable-quic', ...SOFTWARE_DRAWING, ...flags] };
+  return {
+    executablePath,
+    args: ['--disable-quic', TRUE_TEXT_WIDTHS, ...SOFTWARE_DRAWING, ...flags],
+  };
 }
