@@ -5,9 +5,11 @@ import {
   findDose,
   type Found,
   hasName,
+  hasSecondDose,
   hasUnreadSteps,
   impliesDaily,
   isToBeTaken,
+  mayBeLessOften,
   mayBeMedicine,
   ONE_DOSE,
 } from '@/rules/typing/doses';
@@ -21,6 +23,10 @@ import { type Choices, fillDraft, type Present } from './fill';
 const DAILY: Meaning = { repeat: { kind: 'daily' } };
 const UNREAD_STEPS =
   'This schedule was not read. Write a taper as “40mg for 3 days then 20mg for 3 days at 8am”, or add it in More → Health → Medicines.';
+const UNREAD_DOSES =
+  'This schedule was not read. Give each time am or pm, and add a different dose as its own line.';
+const UNREAD_REPEAT =
+  'This schedule was not read. Say how often, as in “every monday”, “every other day” or “every day”.';
 
 /** The fields that a line fills, the words that filled them, and a remark. */
 type Filled = EntryDraft & {
@@ -91,7 +97,9 @@ export function withMedicine(
     return { ...draft, ...left, times: hasTime ? draft.times : [], dose, isMedicine: !!dose };
   }
   const opening = parts.filter(({ meaning }) => namesOnlyType(meaning));
-  if (isUnread) return { ...fill({}, opening), dose: dose && ONE_DOSE, hint: UNREAD_STEPS };
+  const unread = (hint: string): Filled => ({ ...fill({}, opening), dose: dose && ONE_DOSE, hint });
+  if (isUnread) return unread(UNREAD_STEPS);
+  if (dose && hasSecondDose(simplify(line))) return unread(UNREAD_DOSES);
   // Words such as "every 6 hours" are then a limit, and stay in the title.
   if (asNeeded)
     return {
@@ -109,6 +117,8 @@ export function withMedicine(
     };
   const daily = !namesOneDay(parts) && impliesDaily(words, isTimed) && DAILY;
   const filled = fill({ ...daily, ...said, ...course?.meaning }, [...parts, course], part);
+  const isDaily = filled.recurrence?.kind === 'daily' && !chosen.recurrence;
+  if (isDaily && mayBeLessOften(simplify(line), filled.title, parts)) return unread(UNREAD_REPEAT);
   const isSingle =
     dose && !filled.recurrence && !namesOneDay(parts) && chosen.recurrence === undefined;
   const remark = isSingle ? 'This rings only once. Add “every day” if it repeats.' : undefined;

@@ -21,12 +21,18 @@ export const ONE_DOSE: Amount = { quantity: 1, unit: 'dose' };
 
 const QUANTITY = String.raw`(?:half(?: a)?|(?:\d )?[13]/[24]|\d? ?[¼½¾]|\d\d?(?:[.,]\d\d?)?|\d{3,4}(?= ?(?:mg|unit))|(?!\d)${NUMBER})`;
 const UNIT = `(?:${DOSE_UNITS.join('|')}|pill)`;
+const LIMIT = String.raw`(?:max|maximum|limit)(?: daily)?(?: dose)?(?: of| is)?[.:]?|than|up ?to|exceed(?:ing)?|at most`;
 /** Not a figure that ends something longer: "1-2 tablets", "2 x 5ml", "omega 3 capsules", "max 8 tablets". */
-const ALONE = String.raw`(?<![^ (]|(?:[-/×]|[\d ]x|\b(?:or|per|and a|\w+ty|omega|[bdk](?= \d\d? ?[ct])|max|maximum|than|up to)|(?:\d|one|two) to) +)`;
+const ALONE = String.raw`(?<![^ (]|(?:[-/×]|[\d ]x|\b(?:or|per|in|and a|half of|\w+ty|omega|[bdk](?= \d\d? ?[ct])|${LIMIT}|\d+(?= \d{3}\D)|(?:\d|one|two)(?: and|(?= [\d.]+ ?ml)))|(?:\d|one|two) to) +)`;
+/** After a figure, these make it a day's total, a part of the dose, or a drink. */
+const NOT_THE_DOSE = String.raw`(?:a|per) (?:day|week|kg)|in 24|and a half|(?:of )?(?:water|milk(?! of)|juice|formula)\b|(?:(?:daily|${TAKEN}+) +)?(?:(?:in )?total|split|divided|(?:max|maximum|at most)\W*$)`;
 const DOSE = new RegExp(
-  String.raw`${ALONE}(${QUANTITY}) *(${UNIT})(?:e?s)?\b(?! */| +(?:a|per) (?:day|week|kg)| +in 24)(?: of\b)?`,
+  String.raw`${ALONE}(${QUANTITY}) *(${UNIT})(?:e?s)?\b(?! */| +(?:${NOT_THE_DOSE}))(?: of\b)?`,
   'g',
 );
+/** The figure of "aspirin 81 tablet" is in its name, and "28 tablets" are a pack. */
+const NAME_OR_PACK =
+  /^(?:(?:1[3-9]|[2-9]\d) *(?:tablet|capsule|pill)s|(?:[3-9]|\d\d) *(?:tablet|capsule|pill))\b/;
 const MENTION = new RegExp(String.raw`(?<![a-z])${UNIT}(?:e?s)?\b|${MEDICINE.source}`, 'i');
 const STRENGTH = /\d ?(?:mg|mcg|µg|iu)\b/;
 /** Beside one of these, "500mg" may be what one tablet holds. */
@@ -34,7 +40,7 @@ const COUNT = new RegExp(
   String.raw`(?<![a-wyz\d])\d|[¼½¾]|\b(?:half|quarter|${NUMBER}|(?:tab|tablet|cap|capsule|pill|patch)(?:e?s)?)\b`,
 );
 const NOT_A_DOSE =
-  /\b(?:plants?|fertili[sz]er|aquarium|tank|pool|caffeine|study|revise|dishwasher|pharmacy|chemist|prescription)\b|^(?:i )?(?:took|taken|had|gave|missed|forgot|stop|skip|no|don't|do not|need|reorder|restock|review|discuss|sort|count|charge) /;
+  /\b(?:plants?|fertili[sz]er|aquarium|tank|pool|caffeine|study|revise|dishwasher|pharmacy|chemist|prescription|runs? out|whiske?y|nespresso|baby bottle)\b|^(?:i )?(?:took|taken|had|gave|missed|forgot|stop|skip|no|don't|do not|need|reorder|restock|review|discuss|sort|count|charge|set up(?= \d)|deliver|ship|deploy|descale|tell) /;
 
 const AS_NEEDED = /\b(?:(?:only +)?(?:as|when|if) +(?:needed|required|necessary)|as-needed|prn)\b/;
 const EACH_DAY = new RegExp(
@@ -42,10 +48,16 @@ const EACH_DAY = new RegExp(
 );
 const MEAL = /\b(?:with|before|after|at) (?:food|breakfast|lunch|dinner|supper)\b/;
 const LESS_OFTEN = new RegExp(
-  String.raw`\b(?:(?<!for \w+ )(?:week|wk|fortnight|month|days)|other|alternate|${WEEKDAY}s?\b)`,
+  String.raw`\b(?:(?<!for \w+ )(?:week|wk|fortnight|month|days)|other|alternate|qw|qod|${WEEKDAY}s?\b)`,
 );
 const STEP_OR_CYCLE = new RegExp(
-  String.raw`\b(?:then (?:take )?${QUANTITY}|(?:reduc|[di][en]creas|taper|alternat)\w* (?:by |to |with )?\d|(?<=mg )(?:taper|reduc)|(?:days?|weeks?) (?:off\b|on,? (?:and )?\d))`,
+  String.raw`\b(?:then (?:take )?(?:${QUANTITY}|once|twice|${TAKEN})|other days|(?:reduc|[di][en]creas|taper|alternat)\w* (?:by |to |with )?\d|(?<=mg )(?:taper|reduc)|(?:days?|weeks?) (?:off\b|on,? (?:and )?\d))`,
+);
+/** In "10 units at 8am and 6 at night", the 6 is no time. */
+const SECOND_DOSE = new RegExp(
+  anySpaces(
+    String.raw`(?:\d ?[ap]m|:\d\d|(?<!\d in the )morning|breakfast),? (?:and )?${QUANTITY} (?:at|in the|with|before) |\band ${QUANTITY} at \d`,
+  ),
 );
 const DIRECTIONS = new RegExp(
   [AS_NEEDED, EACH_DAY, MEAL, STEP_OR_CYCLE].map(({ source }) => source).join('|'),
@@ -97,7 +109,7 @@ export function findDose(words: string, mark: DecimalMark): { dose?: Amount; par
   const [only, another] = counted[0]
     ? counted
     : all.filter(([mg]) => !COUNT.test(words.replace(mg, '')));
-  const quantity = only && !another && quantityOf(only[1]!, mark);
+  const quantity = only && !another && !NAME_OR_PACK.test(only[0]) && quantityOf(only[1]!, mark);
   if (!quantity) return STRENGTH.test(words) ? { dose: ONE_DOSE } : {};
   const dose = { quantity, unit: unitOf(only[2]) };
   return { dose, part: found(only, { dosing: { dose } }) };
@@ -109,9 +121,12 @@ export function readDose(title: string, mark: DecimalMark): Amount | undefined {
   return isToBeTaken(words) ? findDose(words, mark).dose : undefined;
 }
 
+/** Not that of "every morning and as needed", which has times as well. */
 export function findAsNeeded(words: string): Found | undefined {
   const match = AS_NEEDED.exec(words);
-  return match ? found(match, { dosing: { asNeeded: true } }) : undefined;
+  if (!match || /(?:\b(?:and|plus|then)|[+&]) *$/.test(words.slice(0, match.index)))
+    return undefined;
+  return found(match, { dosing: { asNeeded: true } });
 }
 
 /** The "for 7 days" of a medicine whose times are still to be chosen. */
@@ -129,9 +144,12 @@ export function findTaper(words: string, mark: DecimalMark): Found | undefined {
   if (!first) return undefined;
   const unit = unitOf(first[2]);
   const taper = [];
-  let end = first.index;
+  let [end, period] = [first.index, first[4]];
   for (let step: RegExpExecArray | null = first; step; step = NEXT_STEP.exec(words.slice(end))) {
-    const [typed, figure, ownUnit = unit, length, period = first[4]] = step;
+    const [typed, figure, ownUnit = unit, length] = step;
+    period = step[4] ?? period;
+    // "40mg, then half" is not half a milligram.
+    if (!step[2] && unit !== 'tablet' && /^(?:half|1\/2|½)/.test(figure!)) return undefined;
     const quantity = quantityOf(figure!, mark);
     const days = length ? numberOf(length) * (period === 'week' ? 7 : 1) : undefined;
     if (!quantity || unitOf(ownUnit) !== unit || days === 0 || (days ?? 0) > MAX_INTERVAL)
@@ -153,7 +171,23 @@ export function hasUnreadSteps(words: string, taper?: Found): boolean {
   const after = words.slice(taper.end).replaceAll(TAKEN, '').replace(DIRECTIONS, '');
   const goesOn = steps!.at(-1)!.days ? /\d|\bthen\b|^ (?:more|month|fortnight|wk)/ : /\w/;
   return (
-    goesOn.test(after) || matchesOf(DOSE, words).some(([, , unit]) => unitOf(unit) === dose!.unit)
+    goesOn.test(after) ||
+    AS_NEEDED.test(words) ||
+    matchesOf(DOSE, words).some(([, , unit]) => unitOf(unit) === dose!.unit)
+  );
+}
+
+export function hasSecondDose(line: string): boolean {
+  return SECOND_DOSE.test(line);
+}
+
+/** Whether a line that never says "daily" may mean less: "10mg a week", or "on Monday for 6 weeks". */
+export function mayBeLessOften(line: string, title: string, parts: Part[]): boolean {
+  const namesWeekday = parts.some(
+    ({ meaning, end }) => meaning.byWeekday && !/\b(?:from|start|begin)/.test(line.slice(0, end)),
+  );
+  return (
+    !/daily|(?:every|each) ?day/.test(line) && (namesWeekday || LESS_OFTEN.test(simplify(title)))
   );
 }
 

@@ -4,6 +4,14 @@ export const MEDICINE_PHRASES = {
   'paracetamol 500mg every 6 hours as needed': 'paracetamol every 6 hours | 500 mg | as needed',
   'paracetamol 1g prn': 'paracetamol 1g | 1 dose | as needed',
   'codeine 30mg as needed max 8 tablets': 'codeine 30mg max 8 tablets | 1 dose | as needed',
+  'paracetamol 2 tablets max 4 times a day prn':
+    'paracetamol max 4 times a day | 2 tablet | as needed',
+  'inhaler 2 puffs every morning and as needed': 'inhaler and as needed | 2 puff | 09:00 | Daily',
+  'ramipril 5mg at 8 in the morning and 8 at night': 'ramipril | 5 mg | 08:00 20:00 | Daily',
+  'amoxicillin 5ml from monday at 8am for 5 days':
+    'amoxicillin | 5 ml | 08:00 | Daily, until 15 Jan 2027',
+  'prednisolone 40mg for 1 week then 20mg for 3 days then 10 for 3':
+    'prednisolone | 40×7 20×3 10×3 mg | no time | Daily',
   'take 2 tablets as needed': 'take 2 tablets | 2 tablet | as needed',
   'Calpol 5ml when needed': 'Calpol | 5 ml | as needed',
   'paracetamol 500mg at 6pm if needed': 'paracetamol if needed | 500 mg | 18:00 | once',

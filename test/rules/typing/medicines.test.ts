@@ -2,6 +2,7 @@ import * as v from 'valibot';
 import { entrySchema } from '@/rules/quickEntry/check';
 import { withChoices, withLine, withType } from '@/rules/quickEntry/entry';
 import { describeRecurrence } from '@/rules/recurrence/describe';
+import { ONE_DOSE } from '@/rules/typing/doses';
 import { MEDICINE_PHRASES } from './medicinePhrases';
 import { asTyped, CONTEXT, shown, typed } from './outcome';
 
@@ -37,13 +38,47 @@ test.each([
   'prednisolone 2 x 5mg for 3 days then 5mg for 3 days',
   'prednisolone 40mg reduce by 5mg every 3 days',
   'pill 30mcg every day 9pm 21 days on 7 off',
+  'prednisolone 40mg for 3 days then half for 3 days',
+  'prednisolone 40mg for 3 days then 20mg as needed',
+  'ibuprofen 400mg at 8am and 8pm for 3 days then once a day',
+  'warfarin 5mg mon wed fri 3mg other days 6pm',
+  'insulin 10 units at 8am and 6 at 8pm',
+  'metformin 2 tablets in the morning and one at night',
+  'methotrexate 10mg a week for 6 weeks',
+  'methotrexate 10mg qw for 6 weeks',
+  'methotrexate 10mg on monday at 8am for 6 weeks',
+  'weekly methotrexate 10mg at 8am and 8pm',
+  'prednisolone 5mg alternate days for 2 weeks',
 ])('reads no part of the schedule of “%s”, and says so', (line) => {
   expect(medicineOf(typed(line))).toBe(`${line} | 1 dose | no time | once`);
   expect(typed(line).hint).toMatch(/^This schedule was not read/);
 });
 
 test.each([
+  'paracetamol 500mg as needed not to exceed 8 tablets',
+  'paracetamol as needed maximum of 8 tablets',
+  'paracetamol as needed max dose 4000mg',
+  'ibuprofen as needed at most 1200mg',
+  'ibuprofen as needed, 6 tablets daily max',
+  'metformin 1000mg total at 8am and 8pm',
+  'metformin 1000mg daily in two doses at 8am and 8pm',
+  'sertraline 50mg 1 and 1/2 tablets daily 8am',
+  'sertraline 50mg 1 tablet and a half daily 8am',
+  'sertraline 50mg half of 1 tablet daily 8am',
+  'heparin 12 500 units at 8am and 8pm',
+  'amoxicillin two 5ml spoons daily 8am',
+  'aspirin 75mg 28 tablets daily 8am',
+  'aspirin 81 tablet daily 8am',
+])('no figure of “%s” is taken for the dose', (line) => {
+  const { type, dose = ONE_DOSE } = typed(line);
+  expect([type, dose]).toEqual(['reminder', ONE_DOSE]);
+});
+
+test.each([
   'buy 500g flour',
+  'add 50ml milk before dinner',
+  'whisky 50ml after dinner',
+  'set up 2 tablets after lunch',
   'order 12 units',
   'water plants as needed',
   'dishwasher tablets as needed',
