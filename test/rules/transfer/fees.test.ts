@@ -28,6 +28,22 @@ test.each([
     ['Soup -1000', 'Cash -20400', 'To CHF · Fee -100', 'Plan · Fee -799'],
   ],
   [
+    'as many fees given back as charged',
+    table(
+      'Description,Amount,Fee,Balance',
+      'Tea,-2.00,,100.00',
+      'Shop,-10.00,0.50,89.50',
+      'Shop refund,10.00,-0.50,100.00',
+      'Bun,-2.00,,98.00',
+    ),
+    ['Tea -200', 'Shop -1050', 'Bun -200', 'Shop refund +1050'],
+  ],
+  [
+    'a net amount that shows the only fee to be given back',
+    table('Name,Gross,Fee,Net', 'Lamp,-100.00,2.90,-97.10'),
+    ['Lamp -9710'],
+  ],
+  [
     'a balance that moves by the amount alone',
     table(
       'Amount,Description,Running Balance,Total fees',

@@ -79,9 +79,13 @@ export function* settleFees(
     const fee = Math.abs(feeMinor);
     // Beside an expense without a sign, a smaller net is what the payee got.
     const mayBeLess = isIncoming(payment) || payment.kind === 'transfer' || !!payment.sign;
-    if (gaps.includes(fee) || (gaps.includes(-fee) && mayBeLess)) separateLead++;
+    const [isMore, isLess] = [gaps.includes(fee), gaps.includes(-fee) && mayBeLess];
+    if (isMore || isLess) separateLead++;
     else if (gaps.includes(0)) separateLead--;
-    signLead += Math.sign(feeMinor);
+    const isGivenBack =
+      isMore !== isLess &&
+      (isMore ? isIncoming(payment) : (payment.kind ?? 'expense') === 'expense');
+    signLead += Math.sign(isGivenBack ? -feeMinor : feeMinor);
   }
   yield* within(0.5, 0.9, eachInSteps([...lines.keys()], weigh));
 
