@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ComponentType, ReactElement, ReactNode } from 'react';
 import { DueRow } from '@/app/agenda/DueRow';
 import { KINDS } from '@/app/agenda/kinds';
@@ -58,9 +59,13 @@ export const EXTRA_ROWS: Record<Place, ((records: Records, day: Moment) => React
   afterBills: [expiryRows, checklistRows, cancelQuestionRows, weekOfferRows],
 };
 
-function LapsedRow({ entry: { title, start } }: { entry: AgendaEntry }): ReactNode {
+/** It has no box, which would invite a late dose. One that was taken is ticked in its history. */
+function LapsedRow({ entry: { occurrence, title, start } }: { entry: AgendaEntry }): ReactNode {
+  const navigation = useNavigation();
+  const open = (): void =>
+    navigation.navigate('ReminderHistory', { id: occurrence.id, slot: start });
   const detail = joinDetails(useFormat().time(start), 'not recorded');
-  return <Row title={title} detail={detail} color={KINDS.reminder.color} dimmed />;
+  return <Row title={title} detail={detail} color={KINDS.reminder.color} dimmed onPress={open} />;
 }
 
 export function entryRows(entries: TodayEntry[], records: Records): ReactElement[] {

@@ -1,3 +1,4 @@
+import { DAY_MINUTES } from '@/constants/durations';
 import { billsDueSoon } from '@/rules/bills/dueSoon';
 import { memoize } from '@/rules/memoize';
 import { missedTasks } from '@/rules/planner/missed';
@@ -14,6 +15,7 @@ import {
   LAST_TIME,
   type LocalTime,
   makeClock,
+  minutesBetween,
   START_OF_DAY,
 } from '@/rules/time/localTime';
 import type { Moment } from '@/rules/time/moment';
@@ -25,6 +27,8 @@ const EVENING = makeClock(18);
 export interface TodayAgenda {
   /** A row dealt with today stays, ticked, until the day ends. */
   overdue: AgendaEntry[];
+  /** Missed doses that are no longer asked for, but are told of until a day after their time. */
+  lapsed?: AgendaEntry[];
   schedule: AgendaEntry[];
   habits: AgendaEntry[];
   bills: AgendaEntry[];
@@ -141,7 +145,12 @@ export function withoutOvertaken(agenda: TodayAgenda, now: LocalTime): TodayAgen
           ({ occurrence, start }) => occurrence.id === id && (lapse ?? start === dueAgainAt),
         )),
   );
-  return overdue.length === agenda.overdue.length ? agenda : { ...agenda, overdue };
+  if (overdue.length === agenda.overdue.length) return agenda;
+  const lapsed = agenda.overdue.filter(
+    (dose) =>
+      dose.lapsesAt && !overdue.includes(dose) && minutesBetween(dose.start, now) < DAY_MINUTES,
+  );
+  return { ...agenda, overdue, lapsed };
 }
 
 export interface Progress {

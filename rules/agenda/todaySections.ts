@@ -23,7 +23,7 @@ export type SectionName =
   'overdue' | 'moreOverdue' | 'schedule' | 'habits' | 'bills' | 'tomorrow' | 'done';
 
 export interface TodayEntry extends AgendaEntry {
-  /** A missed dose that was overtaken during the visit. It only holds its place. */
+  /** A missed dose that is shown but no longer asked for. One overtaken in a visit holds its place. */
   lapsed?: boolean;
 }
 
@@ -38,7 +38,7 @@ export function beginVisit(agenda: TodayAgenda, now: Moment, rowsOnScreen: numbe
   const settled = entries.filter((entry) => entry.state !== 'open' || hasPassed(entry, now.local));
   return {
     settled: new Set(settled.map(({ occurrence }) => occurrenceKey(occurrence))),
-    doses: entries.filter(isDose),
+    doses: entries.concat(agenda.lapsed ?? []).filter(isDose),
     foldsDone: entries.length + (isEvening(now) ? agenda.tomorrow.length : 0) > rowsOnScreen,
   };
 }
@@ -46,6 +46,8 @@ export function beginVisit(agenda: TodayAgenda, now: Moment, rowsOnScreen: numbe
 function isDose({ kind, repeats }: AgendaEntry): boolean {
   return kind === 'reminder' && repeats;
 }
+
+const asLapsed = (dose: AgendaEntry): TodayEntry => ({ ...dose, lapsed: true });
 
 /**
  * Ticking one dose can uncover a missed one, or overtake it. The first waits for the next visit,
@@ -58,7 +60,7 @@ function steadyDoses(missed: AgendaEntry[], { doses }: Visit, now: Moment): Toda
     doses.every(({ occurrence }) => occurrence.id !== id);
   const lapsed = doses
     .filter((dose) => isFromEarlier(dose, now) && !isAmong(missed, dose))
-    .map((dose) => ({ ...dose, lapsed: true }));
+    .map(asLapsed);
   return missed
     .filter((dose) => isAmong(doses, dose) || isOfNewRecord(dose))
     .concat(lapsed)
@@ -72,8 +74,9 @@ export function todaySections(agenda: TodayAgenda, visit: Visit, now: Moment): T
   const shown = (entries: AgendaEntry[]): AgendaEntry[] =>
     entries.filter((entry) => !isFolded(entry));
 
-  const doses = steadyDoses(agenda.overdue.filter(isDose), visit, now);
-  const missed = agenda.overdue.filter((entry) => !isDose(entry));
+  const overdue = agenda.overdue.concat(agenda.lapsed?.map(asLapsed) ?? []);
+  const doses = steadyDoses(overdue.filter(isDose), visit, now);
+  const missed = overdue.filter((entry) => !isDose(entry));
   const [others, bills] = [shown(missed), shown(agenda.bills)];
   // A fold takes the room of one row, so it never holds just one.
   const unfolded = others.length > OVERDUE_ROWS + 1 ? OVERDUE_ROWS : others.length;

@@ -157,3 +157,19 @@ test('past midnight, only tonight’s dose can be snoozed, and it is taken tonig
   await app.tap(/^Tonight 01:00, Took/);
   await expect(app.button('Day: Tonight')).toBeVisible();
 });
+
+test('last night’s missed dose is on Today with no box, and opens on its history', async ({
+  app,
+}) => {
+  const medicine = aMedicine({
+    title: 'Metformin',
+    at: '2027-01-07T08:00',
+    times: ['08:00', '22:00'],
+  });
+  await app.open({ now: '2027-01-08T08:30', records: recordsWith({ reminders: [medicine] }) });
+  await expect(app.button(/^Metformin.*22:00.*not recorded/)).toBeVisible();
+  // Only today's two doses can be ticked.
+  await expect(app.check('Metformin')).toHaveCount(2);
+  await app.tap(/^Metformin.*22:00.*not recorded/);
+  await expect(app.button('Back')).toBeVisible();
+});

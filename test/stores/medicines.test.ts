@@ -1,5 +1,6 @@
 import { markOf } from '@/rules/agenda/marks';
 import { progressOf, todayAgenda, withoutOvertaken } from '@/rules/agenda/today';
+import { beginVisit, todaySections } from '@/rules/agenda/todaySections';
 import { historiesOf } from '@/rules/health/report/reminderSection';
 import { passedDoses } from '@/rules/medicines/changes';
 import { amountAt } from '@/rules/medicines/dose';
@@ -145,6 +146,28 @@ describe('a missed dose', () => {
   ])('of %s each day is overdue at seven next morning as %j', async (time, overdue) => {
     await begin({ times: [time] });
     expect(overdueAt('2027-01-09T07:00')).toEqual(overdue);
+  });
+
+  test.each([
+    ['twice a day', { times: ['08:00', '22:00'] }, '22:00'],
+    ['just once', { times: ['18:00'], recurrence: null }, '18:00'],
+  ])('of last night, due %s, is told of but not asked for', async (_, fields, time) => {
+    const phone = await begin(fields);
+    function shownAt(clock) {
+      const now = at(`2027-01-09T${clock}`);
+      const agenda = withoutOvertaken(todayAgenda(currentRecords(), now), now.local);
+      return todaySections(agenda, beginVisit(agenda, now, 10), now).overdue.map(
+        ({ start, state, lapsed }) => [start, lapsed ? 'lapsed' : state],
+      );
+    }
+    const missed = `2027-01-08T${time}`;
+    expect(shownAt('07:00')).toEqual([[missed, 'lapsed']]);
+    await phone.advanceTo('2027-01-09T09:00', 'done');
+    await mark(`01-08T${time}`, 'open');
+    expect(shownAt('09:00')).toEqual([[missed, 'lapsed']]);
+    expect(shownAt(time)).toEqual([]);
+    await mark(`01-08T${time}`);
+    expect(shownAt('09:00')).toEqual([[missed, 'done']]);
   });
 
   test('of this morning stays in the schedule, and is asked for until halfway', async () => {
