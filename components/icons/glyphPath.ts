@@ -9,12 +9,14 @@ function roundedBox(x: number, y: number, width: number, height: number, radius:
 }
 
 function shapePath([tag, shape]: LucideIconNode): string {
-  const { d, cx, cy, r, x, y, width, height, rx = 0, x1, y1, x2, y2 } = shape;
+  const { d, cx, cy, r, x, y, width, height, rx = 0, x1, y1, x2, y2, fill } = shape;
   // A path may begin with a relative move.
   if (tag === 'path') return `M0 0${d}`;
   if (tag === 'line') return `M${x1} ${y1}L${x2} ${y2}`;
   if (tag === 'rect') return roundedBox(+x, +y, +width, +height, +rx);
-  if (tag === 'circle') return roundedBox(cx - r, cy - r, 2 * r, 2 * r, +r);
+  // Only dots are filled, and a stroke across one covers it.
+  if (tag === 'circle')
+    return roundedBox(cx - r, cy - r, 2 * r, 2 * r, +r) + (fill ? `M${cx - r} ${cy}h${2 * r}` : '');
   throw new Error(`An icon cannot have a ${tag}.`);
 }
 

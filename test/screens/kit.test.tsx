@@ -24,6 +24,11 @@ test('each shape of an icon starts from the origin, and keeps its measures', () 
   ]);
 });
 
+test('a filled dot is left with no hole', () => {
+  const node = [['circle', { cx: '13', cy: '7', r: '1', fill: 'currentColor' }]];
+  expect(glyphPath({ node })).toMatch(/zM12 7h2$/);
+});
+
 test('a control is drawn again for a new label but not a new handler, and calls the latest', async () => {
   const draw = jest.fn((props) => <Pressable role="button" {...props} />);
   const Control = memoControl((props) => draw(props));
