@@ -1,6 +1,8 @@
+import { repeating } from '@/rules/recurrence/schema';
 import { aHabit, anItem, aReminder, recordsWith } from '../support/builders';
 import { aTrip } from '../support/planner';
 import { expect, test } from './fixtures';
+import { settle } from './settle';
 
 const aTask = (title, day = '08') => anItem({ title, allDay: true, start: `2027-01-${day}T00:00` });
 const routines = { habits: [aHabit({ reminderTime: '15:00' })], reminders: [aReminder()] };
@@ -24,6 +26,16 @@ test('Month names what is not routine, draws a trip as one bar, and is remembere
   await app.reload();
   await app.tab('Planner');
   await expect(app.control('radio', 'Month')).toBeChecked();
+});
+
+test('a month of fewer weeks fills the room that it leaves with rows', async ({ app, page }) => {
+  const daily = ['A', 'B', 'C', 'D', 'E'].map((title, hour) =>
+    anItem({ title, start: `2027-01-08T0${hour + 5}:00`, recurrence: repeating('daily') }),
+  );
+  await openView(app, 'Month', daily);
+  await settle(page);
+  await app.tap('Next month');
+  await expect(app.check('E')).toBeInViewport();
 });
 
 test('List folds routines, moves and ticks tasks, and can show tasks only', async ({ app }) => {

@@ -1,7 +1,7 @@
 import { type ReactNode, useRef } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView } from 'react-native';
 import { ROW_HEIGHT, ROWS_ON_SCREEN } from '@/constants/sizes';
-import { type ListProps, listStyles, rowsOf, useOnChange } from './listParts';
+import { type ListProps, ListStart, listStyles, rowsOf, useOnChange } from './listParts';
 import { useRestOfList } from './useRestOfList';
 
 /** Spares FlashList's passes of measuring. */
@@ -19,17 +19,13 @@ export function PlainList<Item>(props: ListProps<Item>): ReactNode {
       contentContainerStyle={listStyles.content}
       {...onScroller}
     >
-      {props.ListHeaderComponent}
-      {data.length === 0 ? (
-        props.ListEmptyComponent
-      ) : (
-        <View
-          onLayout={onEndOfFirst}
-          style={[listStyles.rows, { marginBottom: (data.length - rows.length) * ROW_HEIGHT }]}
-        >
-          {rows}
-        </View>
-      )}
+      <ListStart
+        header={props.ListHeaderComponent}
+        rows={rows}
+        roomBelow={(data.length - rows.length) * ROW_HEIGHT}
+        onLayout={onEndOfFirst}
+      />
+      {data.length === 0 && props.ListEmptyComponent}
     </ScrollView>
   );
 }

@@ -2,7 +2,7 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { type ReactNode, useLayoutEffect, useMemo, useRef } from 'react';
 import { View, type ViewProps } from 'react-native';
 import { ROW_HEIGHT, ROWS_ON_SCREEN, SPACE } from '@/constants/sizes';
-import { type ListProps, listStyles, rowsOf, useOnChange } from './listParts';
+import { type ListProps, ListStart, listStyles, rowsOf, useOnChange } from './listParts';
 import { useRestOfList } from './useRestOfList';
 
 /** How far beyond the screen rows are drawn. */
@@ -49,30 +49,21 @@ export function RecyclingList<Item>({
     () => (isRestNeeded ? data.slice(firstRows) : []),
     [data, firstRows, isRestNeeded],
   );
-  const first = data.slice(0, firstRows);
+  const first = rowsOf({ ...props, data, renderItem }, 0, firstRows);
   const later = data.length - first.length;
-  const firstScreen = first.length > 0 && (
-    <View
-      onLayout={onEndOfFirst}
-      // Room is kept for the rows to come, so that a first fling does not stop short.
-      style={[
-        listStyles.rows,
-        later > 0 && { marginBottom: isRestNeeded ? SPACE.tight : later * ROW_HEIGHT },
-      ]}
-    >
-      {rowsOf({ ...props, data, renderItem }, 0, firstRows)}
-    </View>
-  );
+  const roomForRest = isRestNeeded ? SPACE.tight : later * ROW_HEIGHT;
   return (
     <FlashList
       ref={list}
       data={rest}
       renderItem={({ item, index }) => renderItem({ item, index: firstRows + index })}
       ListHeaderComponent={
-        <>
-          {header}
-          {firstScreen}
-        </>
+        <ListStart
+          header={header}
+          rows={first}
+          roomBelow={first.length > 0 && later > 0 ? roomForRest : 0}
+          onLayout={onEndOfFirst}
+        />
       }
       ListEmptyComponent={data.length === 0 ? empty : null}
       {...onScroller}

@@ -1,6 +1,13 @@
 import { type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { Fragment, type ReactElement, type RefObject, useLayoutEffect, useRef } from 'react';
-import { StyleSheet } from 'react-native';
+import {
+  Fragment,
+  type ReactElement,
+  type ReactNode,
+  type RefObject,
+  useLayoutEffect,
+  useRef,
+} from 'react';
+import { type LayoutChangeEvent, StyleSheet, View } from 'react-native';
 import { SPACE } from '@/constants/sizes';
 
 export interface ListProps<Item> extends Omit<FlashListProps<Item>, 'renderItem'> {
@@ -42,6 +49,25 @@ export function rowsOf<Item>(
         {renderItem({ item, index: from + i })}
       </Fragment>
     ));
+}
+
+interface ListStartProps {
+  header?: ReactElement;
+  rows: ReactElement[];
+  /** Kept for the rows to come, so that a first fling does not stop short. */
+  roomBelow: number;
+  onLayout(event: LayoutChangeEvent): void;
+}
+
+/** The header is measured with the first rows, since one that shrinks leaves room for more. */
+export function ListStart({ header, rows, roomBelow, onLayout }: ListStartProps): ReactNode {
+  const hasRows = rows.length > 0;
+  return (
+    <View onLayout={(event) => hasRows && onLayout(event)} style={{ marginBottom: roomBelow }}>
+      {header}
+      {hasRows && <View style={listStyles.rows}>{rows}</View>}
+    </View>
+  );
 }
 
 export const listStyles = StyleSheet.create({
