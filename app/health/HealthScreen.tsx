@@ -1,4 +1,5 @@
 import { type ReactNode, useEffect, useMemo, useState } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { MedicinesTab } from '@/app/medicines/MedicinesTab';
 import type { RouteProps } from '@/app/navigation/routes';
 import { Button } from '@/components/common/Button';
@@ -20,8 +21,12 @@ import { Disclaimer } from './Disclaimer';
 import { LabsTab } from './LabsTab';
 import { VitalsTab } from './VitalsTab';
 
+/** At the usual text size. Any narrower, and the dock would take two rows. */
+const WIDTH_FOR_FULL_NAMES = 340;
+
 export function HealthScreen({ navigation }: RouteProps<'Health'>): ReactNode {
-  const { largeText } = useTheme();
+  const { largeText, textScale } = useTheme();
+  const isCramped = useWindowDimensions().width < WIDTH_FOR_FULL_NAMES * textScale || largeText;
   const format = useFormat();
   const records = useAllRecords();
   const today = useCalendarDay();
@@ -84,7 +89,7 @@ export function HealthScreen({ navigation }: RouteProps<'Health'>): ReactNode {
             label="Health notes"
             options={[
               { value: 'vitals', label: 'Vitals' },
-              { value: 'labs', label: largeText ? 'Labs' : 'Lab\nSummaries' },
+              { value: 'labs', label: isCramped ? 'Labs' : 'Lab\nSummaries' },
               { value: 'medicines', label: 'Medicines' },
             ]}
             value={shown}

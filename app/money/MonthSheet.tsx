@@ -52,6 +52,11 @@ export function MonthSheet({ current, close }: MonthSheetProps): ReactNode {
 }
 
 const useStyles = themedStyles((theme) => ({
-  months: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.tight },
-  month: { flexGrow: 1, minWidth: theme.largeText ? '100%' : '49%' },
+  months: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    gap: SPACE.tight,
+  },
+  month: { minWidth: theme.largeText ? '100%' : '49%' },
 }));

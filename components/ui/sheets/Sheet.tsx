@@ -50,5 +50,5 @@ const useStyles = themedStyles((theme) => ({
     paddingHorizontal: SPACE.page,
   },
   body: { flexGrow: 0 },
-  title: { paddingHorizontal: SPACE.tight, paddingTop: SPACE.large, paddingBottom: SPACE.small },
+  title: { paddingHorizontal: SPACE.tight, paddingTop: SPACE.large, marginBottom: SPACE.small },
 }));
