@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/common/Button';
 import { useFormat } from '@/components/common/format';
 import { useTheme } from '@/components/common/theme';
 import { CalendarCheck } from '@/components/icons/glyphs';
-import { TOUCH_TARGET } from '@/constants/sizes';
+import { SPACE, TOUCH_TARGET } from '@/constants/sizes';
 import { type CalendarView, periodOf } from '@/rules/planner/periods';
 import { routinesLast } from '@/rules/planner/plannerDays';
 import type { Day } from '@/rules/time/days';
@@ -46,7 +47,9 @@ export function Calendar({
     return (
       <>
         {width < WIDTH_FOR_SEVEN_COLUMNS * theme.textScale ? (
-          <DaySections key={day} days={days} opensOn={day} />
+          <View style={styles.weekRows}>
+            <DaySections key={day} days={days} opensOn={day} />
+          </View>
         ) : (
           <>
             <WeekHeader days={days} chosenDay={day} />
@@ -77,3 +80,5 @@ export function Calendar({
     </>
   );
 }
+
+const styles = StyleSheet.create({ weekRows: { flex: 1, marginBottom: SPACE.tight } });

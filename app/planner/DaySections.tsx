@@ -1,4 +1,5 @@
-import { type ReactElement, type ReactNode, useDeferredValue } from 'react';
+import type { FlashListRef } from '@shopify/flash-list';
+import { type ReactElement, type ReactNode, useDeferredValue, useRef } from 'react';
 import { EntryRow } from '@/app/agenda/EntryRow';
 import { useFormat } from '@/components/common/format';
 import { List } from '@/components/ui/lists/List';
@@ -51,13 +52,20 @@ export function DaySections({
   // A header that fills most of the screen is painted first.
   const hasRows = useDeferredValue(true, !header);
   const lines = hasRows ? days.flatMap((planned) => linesOf(planned.day, order(planned))) : [];
+  const list = useRef<FlashListRef<Line>>(null);
+  // FlashList's `initialScrollIndex` can leave a gap below that row.
+  function showOpeningDay(): void {
+    const index = lines.findIndex(({ day }) => day === opensOn);
+    if (index > 0) void list.current?.scrollToIndex({ index, animated: false });
+  }
   return (
     <List
+      ref={list}
       usuallyShort
       firstRows={opensOn ? 0 : 5}
       data={lines}
       subject={monthOf(days[0]!.day)}
-      initialScrollIndex={opensOn ? lines.findIndex(({ day }) => day === opensOn) : undefined}
+      onLoad={showOpeningDay}
       ListHeaderComponent={header}
       getItemType={(line) => line.type}
       renderItem={({ item }) => <DayLine line={item} />}
