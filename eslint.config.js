@@ -27,7 +27,7 @@ function forbiddenImports(folder) {
     { regex: '^\\.\\./', message: 'Use @/ for other folders.' },
     { regex: '^node:', message: 'A phone has no Node.' },
     {
-      regex: '^(lucide-react-native|date-fns|chrono-node)$',
+      regex: '^(date-fns|chrono-node)$',
       allowTypeImports: true,
       message: 'Metro does not tree-shake: use a deep import.',
     },

@@ -1,13 +1,11 @@
-import type { LucideIconData } from 'lucide-react-native';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import type { Tone } from '@/components/common/Text';
 import { useTheme } from '@/components/common/theme';
-import { glyphPath } from './glyphPath';
 
-/** One of `glyphs.ts`. */
-export type Glyph = LucideIconData;
+/** One of the SVG paths in `glyphs.ts`. */
+export type Glyph = `M${string}`;
 
 /** A phone's defaults, which a browser gives to views but not to drawings. */
 export const { drawingStyle } = StyleSheet.create({
@@ -32,7 +30,7 @@ export const Icon = memo(function Icon({
   return (
     <Svg aria-hidden width={size} height={size} viewBox="0 0 24 24" style={drawingStyle}>
       <Path
-        d={glyphPath(glyph)}
+        d={glyph}
         fill="none"
         stroke={color ?? theme[tone]}
         strokeWidth={1.5}

@@ -77,6 +77,8 @@ function paragraphsOf(text: string): string[] {
 async function main(): Promise<void> {
   const named = [
     ...Object.keys(dependencies),
+    // The app holds its icons, but none of its code.
+    'lucide-react-native',
     ...linkedPackages('android'),
     ...linkedPackages('ios'),
   ];

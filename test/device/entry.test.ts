@@ -33,7 +33,7 @@ jest.mock('expo/src/launch/withDevTools', () => ({ withDevTools: (Root) => Root 
 const mockLoadApp = jest.fn(() => ({ App: () => null }));
 
 const ONLY_FOR_SCREENS =
-  /^\/(app|components|(rules|stores)\/transfer)\/|\/node_modules\/(@react-navigation|@shopify|@exodus|papaparse|ical|lucide-|chrono-node|react-native-(reanimated|gesture-handler|svg|screens))/;
+  /^\/(app|components|(rules|stores)\/transfer)\/|\/node_modules\/(@react-navigation|@shopify|@exodus|papaparse|ical|chrono-node|react-native-(reanimated|gesture-handler|svg|screens))/;
 
 const evaluated = () =>
   Object.keys(require.cache)

@@ -1,12 +1,15 @@
 import { render, screen, userEvent } from '@testing-library/react-native';
 import { Pressable } from 'react-native';
 import { memoControl } from '@/components/common/memoControl';
-import { glyphPath } from '@/components/icons/glyphPath';
 import * as glyphs from '@/components/icons/glyphs';
+import { glyphPath } from '@/dev/glyphs/glyphPath';
+import * as lucide from '@/dev/glyphs/lucide';
 
-test('every icon becomes one path of plain numbers', () => {
-  for (const glyph of Object.values(glyphs))
-    expect(glyphPath(glyph)).toMatch(/^M[-\d .,achlmqstvz]+$/i);
+test('every icon is Lucide’s, as one path of plain numbers', () => {
+  expect({ ...glyphs }).toEqual(
+    Object.fromEntries(Object.entries(lucide).map(([name, icon]) => [name, glyphPath(icon)])),
+  );
+  for (const glyph of Object.values(glyphs)) expect(glyph).toMatch(/^M[-\d .,achlmqstvz]+$/i);
 });
 
 test('each shape of an icon starts from the origin, and keeps its measures', () => {

@@ -1,5 +1,4 @@
 import type { LucideIconData, LucideIconNode } from 'lucide-react-native';
-import { memoize } from '@/rules/memoize';
 
 function roundedBox(x: number, y: number, width: number, height: number, radius: number): string {
   const [across, down] = [width - 2 * radius, height - 2 * radius];
@@ -21,4 +20,6 @@ function shapePath([tag, shape]: LucideIconNode): string {
 }
 
 /** All of an icon's shapes as one SVG path, since a phone makes a native view for each. */
-export const glyphPath = memoize(({ node }: LucideIconData) => node.map(shapePath).join(''));
+export function glyphPath({ node }: LucideIconData): string {
+  return node.map(shapePath).join('');
+}
