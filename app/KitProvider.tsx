@@ -1,14 +1,26 @@
 import { StatusBar } from 'expo-status-bar';
-import { type ReactNode, useMemo } from 'react';
-import { useColorScheme, useWindowDimensions } from 'react-native';
+import { type ReactNode, useMemo, useSyncExternalStore } from 'react';
+import { Appearance, useWindowDimensions } from 'react-native';
 import { createFormat, FormatContext } from '@/components/common/format';
 import { createTheme, ThemeContext } from '@/components/common/theme';
 import { DatePickerContext } from '@/components/ui/sheets/usePickDate';
-import { DEFAULT_PALETTE } from '@/constants/palettes';
+import { DEFAULT_PALETTE, type Scheme } from '@/constants/palettes';
 import { SIDE_BY_SIDE_WIDTH } from '@/constants/sizes';
 import { useClock, useDayMoment } from '@/stores/clock';
 import { ports } from '@/stores/ports';
 import { useRecords } from '@/stores/records';
+
+function onSchemeChange(listener: () => void): () => void {
+  const subscription = Appearance.addChangeListener(listener);
+  return () => subscription.remove();
+}
+
+/** In a browser, `useColorScheme` misses a change that comes just before a render. */
+function usePhoneScheme(): Scheme {
+  return useSyncExternalStore(onSchemeChange, () =>
+    Appearance.getColorScheme() === 'dark' ? 'dark' : 'light',
+  );
+}
 
 /** Gives the kit, which reads no records, the user's look and conventions. */
 export function KitProvider({ children }: { children: ReactNode }): ReactNode {
@@ -18,7 +30,7 @@ export function KitProvider({ children }: { children: ReactNode }): ReactNode {
   const { useTextScale } = ports().system;
   const textScale = useTextScale();
   const narrow = useWindowDimensions().width < SIDE_BY_SIDE_WIDTH * textScale;
-  const phoneScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const phoneScheme = usePhoneScheme();
   const {
     palette = DEFAULT_PALETTE,
     scheme = phoneScheme,

@@ -45,10 +45,9 @@ async function recolour(page, palette, colorScheme) {
     async ([id, color]) => {
       if (window.shownPalette !== id) document.getElementById(id).click();
       window.shownPalette = id;
-      // Looked up each time, since the screen in front can change meanwhile.
-      const title = () => document.querySelector('#root h1:not([aria-hidden="true"] *)');
+      const title = document.querySelector('#root h1:not([aria-hidden="true"] *)');
       const wanted = Object.assign(new Option().style, { color }).color;
-      while (getComputedStyle(title() ?? document.body).color !== wanted)
+      while (getComputedStyle(title).color !== wanted)
         await document.body.animate(null, 1).finished;
     },
     [`palette-${palette}`, PALETTES[palette][colorScheme].text],
