@@ -87,3 +87,21 @@ test('Week opens on its plans at night, wraps titles, and tells what is out of v
   await page.mouse.wheel(0, 300);
   await expect(page.getByText('1 earlier')).toBeVisible();
 });
+
+test('a full day draws one block past the edge at first, and the rest on scrolling', async ({
+  app,
+}) => {
+  const hours = Array.from({ length: 16 }, (_, i) => `${8 + i}`.padStart(2, '0'));
+  const calls = hours.map((hour) =>
+    anItem({ title: `Call ${hour}`, start: `2027-01-09T${hour}:00` }),
+  );
+  await openView(app, 'Day', calls);
+  await app.tap('Next day');
+  const blocks = app.button(/^Call \d/);
+  await expect(blocks.first()).toBeInViewport();
+  await expect(blocks.last()).not.toBeInViewport();
+  expect(await blocks.count()).toBeLessThan(hours.length);
+  // As a keyboard or a screen reader does.
+  await blocks.last().focus();
+  await expect(blocks).toHaveCount(hours.length);
+});

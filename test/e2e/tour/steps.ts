@@ -8,6 +8,10 @@ const press =
     for (const name of names) await click(await reach(page, app.control(role, name).first()));
   };
 export const [tap, tab, segment, toggle] = ['button', 'tab', 'radio', 'switch'].map(press);
+export const scrollTo =
+  (name) =>
+  ({ app, page }) =>
+    reach(page, app.button(name));
 export const more =
   (entry) =>
   ({ app }) =>

@@ -1,4 +1,4 @@
-import { launch, segment, tab, tap } from '../steps';
+import { launch, scrollTo, segment, tab, tap } from '../steps';
 
 export const legs = {
   Habits: {
@@ -8,7 +8,7 @@ export const legs = {
     'HabitDetail, long name': [tap('Back', /^Walk/)],
     'HabitDetail, delete sheet': [tap('Delete')],
     HabitEditor: [tap('Cancel', 'Edit', /^Schedule: /), segment('Chosen weekdays')],
-    HabitDetail: [tap('Cancel', 'Discard', 'Back', /^Stretch, /)],
+    HabitDetail: [tap('Cancel', 'Discard', 'Back', /^Stretch, /), scrollTo(/choose a year$/)],
     'HabitDetail, day sheet': [tap(/^Tuesday 5 January/)],
   },
   'Counted habits': {

@@ -1,9 +1,9 @@
 import { expect } from '../../fixtures';
-import { launch, more, tap, toggle } from '../steps';
+import { launch, more, scrollTo, tap, toggle } from '../steps';
 
 export const legs = {
   Settings: {
-    Settings: [launch(), more('Settings')],
+    Settings: [launch(), more('Settings'), scrollTo(/^About/)],
     'Settings, currency sheet': [tap(/^Currency symbol: /)],
     Appearance: [tap('Cancel', /^Appearance/)],
     Alerts: [tap('Back', /^Alerts/)],
