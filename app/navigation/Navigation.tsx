@@ -20,7 +20,6 @@ import { settingsScreens } from '@/app/settings/screens';
 import { transferScreens } from '@/app/transfer/screens';
 import { weekScreens } from '@/app/week/screens';
 import { prepareStyles, type Theme, useTheme } from '@/components/common/theme';
-import { memoize } from '@/rules/memoize';
 import type { Screens } from './routes';
 import { screenLayout } from './screenLayout';
 import { Tabs } from './Tabs';
@@ -48,11 +47,9 @@ const SCREENS: Screens = {
   ...transferScreens,
 };
 
-const preparationsFor = memoize((theme: Theme) => [
-  ...Object.values(EVERYDAY_SCREENS),
-  () => prepareStyles(theme),
-  rehearseTyping,
-]);
+function preparationsFor(theme: Theme): (() => unknown)[] {
+  return [...Object.values(EVERYDAY_SCREENS), () => prepareStyles(theme), rehearseTyping];
+}
 
 // A native modal would cover the toasts, the sheets and the app lock, so this one only rises like one.
 const MODAL: NativeStackNavigationOptions = {
@@ -68,10 +65,11 @@ function screenId({ params }: { params?: object }): string {
 const Stack = createNativeStackNavigator();
 
 export function Navigation(): ReactNode {
-  const [firstTheme] = useState(useTheme());
-  const { scheme, page } = useTheme();
+  const kitTheme = useTheme();
+  const { scheme, page } = kitTheme;
   const still = useReducedMotion();
-  useIdleWork(preparationsFor(firstTheme));
+  const [preparations] = useState(() => preparationsFor(kitTheme));
+  useIdleWork(preparations);
   const theme = useMemo(() => {
     const base = scheme === 'dark' ? DarkTheme : DefaultTheme;
     return { ...base, colors: { ...base.colors, background: page, card: page } };

@@ -57,15 +57,20 @@ export function withoutDaysAway<Days extends Run>(
   );
 }
 
+/** Asked of every repeat in a month, and most people are never away. */
+function eventsPausingItem(records: Records, item: PlannerItem): DatedItem[] {
+  if (pausesByKey(records.plannerItems).size === 0) return [];
+  return eventsPausing(records, { source: 'item', id: seriesIdOf(item) });
+}
+
 export function isEverAway(records: Records, item: PlannerItem): boolean {
-  if (pausesByKey(records.plannerItems).size === 0) return false;
-  return eventsPausing(records, { source: 'item', id: seriesIdOf(item) }).length > 0;
+  return eventsPausingItem(records, item).length > 0;
 }
 
 /** Whether an occurrence falls in time away. One that was moved there by itself is meant to. */
 export function isAway(records: Records, item: DatedItem, slot: Day, zone: string): boolean {
-  if ((!item.recurrence && item.seriesSlot !== slot) || !isEverAway(records, item)) return false;
-  return eventsPausing(records, { source: 'item', id: seriesIdOf(item) }).some((event) => {
+  if (!item.recurrence && item.seriesSlot !== slot) return false;
+  return eventsPausingItem(records, item).some((event) => {
     const away = timesOnPhone(event, dayOf(event.start), zone);
     if (item.allDay) return slot >= dayOf(away.start) && slot <= lastDayOf(away);
     const { start } = timesOnPhone(item, slot, zone);

@@ -16,15 +16,19 @@ const BRING_BACK: Question = {
   ],
 };
 
+function deletedImportIds({ deletedImports }: Records): Set<string> {
+  return new Set(deletedImports.all().map(({ importId }) => importId));
+}
+
 /** What earlier imports added, and the user has deleted since. */
 export class DeletedImports {
   private readonly ids: Set<string>;
 
   constructor(
-    { deletedImports }: Records,
+    records: Records,
     private readonly interview: Interview,
   ) {
-    this.ids = new Set(deletedImports.all().map(({ importId }) => importId));
+    this.ids = deletedImportIds(records);
   }
 
   has(importId: string): boolean {
@@ -40,7 +44,7 @@ export class DeletedImports {
 /** For rows that come in afresh, or whose import is undone. */
 export function* forgetDeleted(records: Records, rows: ImportPlan['rows']): Steps<Records> {
   const { deletedImports } = records;
-  const lasting = new Set(deletedImports.all().map(({ importId }) => importId));
+  const lasting = deletedImportIds(records);
   if (lasting.size === 0) return records;
   for (const name of COLLECTION_NAMES)
     yield* eachInSteps<object>(rows[name] ?? [], (row) => lasting.delete(importIdOf(row)));
