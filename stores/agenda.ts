@@ -29,13 +29,15 @@ export async function commitTick(change: Change, undoText?: UndoText): Promise<b
   return saved;
 }
 
-export function describeWarning({ loses, title, time }: TickWarning): string {
+export function describeWarning({ kind, title, time }: TickWarning): string {
   const { today } = currentMoment();
   const day = dayOf(time) === today ? '' : `on ${formatDay(dayOf(time), 'short', today)} `;
   const when = `${day}at ${alertWording(currentRecords()).clock(clockOf(time))}`;
-  return loses === 'alert'
-    ? `Ticked early: ${title} will not ring ${when}`
-    : `Unticked ${title}, done ${when}`;
+  return {
+    untick: `Unticked ${title}, done ${when}`,
+    early: `Ticked early: ${title} will not ring ${when}`,
+    late: `Recorded ${title}, due ${when}`,
+  }[kind];
 }
 
 /** Ticks, skips or reopens an occurrence of anything. */

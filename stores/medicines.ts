@@ -34,8 +34,8 @@ export function takeDoses(doses: Occurrence[]): Promise<boolean> {
         .filter(({ id, slot }) => !markOf(records, id, slot))
         .reduce((next, dose) => setOccurrenceState(next, dose, 'done', context), records),
     (before) => {
-      const early = doses[0] && tickWarning(before, doses[0], 'done', currentMoment());
-      return early ? describeWarning({ ...early, title }) : `Took ${title}`;
+      const warning = doses[0] && tickWarning(before, doses[0], 'done', currentMoment());
+      return warning ? describeWarning({ ...warning, title }) : `Took ${title}`;
     },
   );
 }

@@ -38,7 +38,7 @@ export const EntryRow = memo(function EntryRow({
           <StepButton id={occurrence.id} day={tickDayOf(entry)} />
         ) : (
           <Check
-            label={title}
+            label={row.title ?? title}
             hint={row.detail ?? describeWhen(entry, format)}
             checked={state === 'done'}
             skipped={state === 'skipped'}

@@ -59,22 +59,26 @@ export const ReminderEntryRow = memo(function ReminderEntryRow({
       prefill: { type },
       asked: { source: 'reminder', id, slot },
     });
+  const isEarlier = isFromEarlier(entry, now);
+  // Its day leads its title, so that it is not ticked in mistake for today's.
+  const isEarlierDose = isEarlier && !!dose;
+  const isAsNeeded = asNeeded && entry.recordedAt === slot;
+  const clock = !grouped && !isAsNeeded && format.clock(clockOf(slot));
+  const outcome = isEarlier ? state !== 'open' && state : describeOutcome(entry, format);
   return (
     <DueRow
       entry={entry}
       note={joinDetails(dose, note)}
       figure={reading && formatReading(reading, format.decimalMark)}
-      {...((grouped || isLapsed || (asNeeded && entry.recordedAt === slot)) &&
-        !isSnoozed && {
-          detail: isLapsed
-            ? joinDetails(!grouped && format.clock(clockOf(slot)), dose, 'not recorded')
-            : joinDetails(dose, note, describeOutcome(entry, format)),
-          detailTone: 'muted',
-        })}
+      {...(isEarlierDose && { title: `${format.nearDayOf(slot)}: ${title}` })}
+      {...((isEarlierDose || ((grouped || isLapsed || isAsNeeded) && !isSnoozed)) && {
+        detail: joinDetails(clock, dose, isLapsed ? 'not recorded' : note, outcome),
+        detailTone: isEarlier && state === 'open' && !grouped && !isLapsed ? 'bad' : 'muted',
+      })}
       {...((repeats || !!dose) && { onPress: openHistory })}
       {...(type && { onPress: enter })}
       {...(type &&
-        !isFromEarlier(entry, now) && {
+        !isEarlier && {
           actions: <Button label="Enter" spokenLabel={`Enter ${title}`} small onPress={enter} />,
         })}
     />

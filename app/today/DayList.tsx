@@ -68,15 +68,13 @@ function headingsOf(
     const minor = owedFor(records, entries, format.today);
     return minor > 0 ? format.money(minor) : undefined;
   }
-  const overdue = open(
-    [...sections.overdue, ...sections.moreOverdue].filter(({ lapsed }) => !lapsed),
-  );
+  const overdue = open([...sections.overdue, ...sections.moreOverdue]);
   const habits = progressOf(agenda.habits);
   return {
     overdue:
       overdue.length > 0
         ? { title: 'Overdue', note: joinDetails(`${overdue.length}`, toPay(overdue)), tone: 'bad' }
-        : { title: sections.overdue.some(({ lapsed }) => lapsed) ? 'Earlier' : 'Caught up' },
+        : { title: 'Caught up' },
     schedule: {
       title: 'Schedule',
       note: sections.schedule.length > 0 ? `${sections.schedule.length}` : undefined,

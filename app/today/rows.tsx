@@ -1,7 +1,5 @@
-import { useNavigation } from '@react-navigation/native';
-import type { ComponentType, ReactElement, ReactNode } from 'react';
+import type { ComponentType, ReactElement } from 'react';
 import { DueRow } from '@/app/agenda/DueRow';
-import { KINDS } from '@/app/agenda/kinds';
 import { ZoneChangeBanner } from '@/app/alerts/ZoneChangeBanner';
 import { BackupNudge } from '@/app/backup/BackupNudge';
 import { BillEntryRow } from '@/app/bills/BillEntryRow';
@@ -12,15 +10,11 @@ import { DOSE_GROUPS, refillRows } from '@/app/medicines/todayRows';
 import { checklistRows } from '@/app/notes/checklistRows';
 import { ReminderEntryRow } from '@/app/reminders/ReminderEntryRow';
 import { weekOfferRows } from '@/app/week/rows';
-import { useFormat } from '@/components/common/format';
-import { Row } from '@/components/ui/Row';
 import type { AgendaEntry, EntryKind } from '@/rules/agenda/entry';
 import { occurrenceKey } from '@/rules/agenda/schema';
-import type { TodayEntry } from '@/rules/agenda/todaySections';
 import { groupBy } from '@/rules/groupBy';
 import type { Records } from '@/rules/records/records';
 import type { Moment } from '@/rules/time/moment';
-import { joinDetails } from '@/rules/words';
 import { DateDoubtBanner } from './DateDoubtBanner';
 
 // What each feature puts on Today.
@@ -59,31 +53,20 @@ export const EXTRA_ROWS: Record<Place, ((records: Records, day: Moment) => React
   afterBills: [expiryRows, checklistRows, cancelQuestionRows, weekOfferRows],
 };
 
-/** It has no box, which would invite a late dose. One that was taken is ticked in its history. */
-function LapsedRow({ entry: { occurrence, title, start } }: { entry: AgendaEntry }): ReactNode {
-  const navigation = useNavigation();
-  const open = (): void =>
-    navigation.navigate('ReminderHistory', { id: occurrence.id, slot: start });
-  const detail = joinDetails(useFormat().time(start), 'not recorded');
-  return <Row title={title} detail={detail} color={KINDS.reminder.color} dimmed onPress={open} />;
-}
-
-export function entryRows(entries: TodayEntry[], records: Records): ReactElement[] {
+export function entryRows(entries: AgendaEntry[], records: Records): ReactElement[] {
   // An item of several days is on both today and tomorrow.
   const keyOf = (entry: AgendaEntry): string => entry.day + occurrenceKey(entry.occurrence);
-  const rowsFor = ({ kind, lapsed }: TodayEntry): KindRows =>
-    lapsed ? { Row: LapsedRow } : ROWS[kind];
   const groups = groupBy(
     entries,
-    (entry) => rowsFor(entry).group?.keyOf(entry, records) ?? keyOf(entry),
+    (entry) => ROWS[entry.kind].group?.keyOf(entry, records) ?? keyOf(entry),
   );
   return [...groups.values()].map((members) => {
     const first = members[0]!;
-    const { Row: Single, group } = rowsFor(first);
+    const { Row, group } = ROWS[first.kind];
     return group && members.length > 1 ? (
       <group.Group key={keyOf(first)} entries={members} />
     ) : (
-      <Single key={keyOf(first)} entry={first} />
+      <Row key={keyOf(first)} entry={first} />
     );
   });
 }

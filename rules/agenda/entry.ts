@@ -27,8 +27,8 @@ export interface AgendaEntry {
   pinned?: { zone: string; start: LocalTime };
   /** For a missed dose: when the same one comes round today. */
   dueAgainAt?: LocalTime;
-  /** For a missed dose of a medicine: when it is too late to offer it. */
-  lapsesAt?: LocalTime;
+  /** For a missed dose of a medicine: when it leaves Today, even if it never comes round again. */
+  overdueUntil?: LocalTime;
   /** It adds up an amount, so each `done` is one more step. */
   counted?: boolean;
   /** It asks for nothing on this day, and so has no part in the day's progress. */

@@ -1,4 +1,3 @@
-import { DAY_MINUTES } from '@/constants/durations';
 import { billsDueSoon } from '@/rules/bills/dueSoon';
 import { memoize } from '@/rules/memoize';
 import { missedTasks } from '@/rules/planner/missed';
@@ -6,7 +5,7 @@ import { lastDayOf } from '@/rules/planner/occurrences';
 import type { PlannerItem } from '@/rules/planner/schema';
 import type { Records } from '@/rules/records/records';
 import { isRoutineRule } from '@/rules/recurrence/compare';
-import { lapsesAt, missedReminders } from '@/rules/reminders/missed';
+import { missedReminders, overdueUntil } from '@/rules/reminders/missed';
 import { addDays, compareText, type Day } from '@/rules/time/days';
 import {
   atClock,
@@ -15,7 +14,6 @@ import {
   LAST_TIME,
   type LocalTime,
   makeClock,
-  minutesBetween,
   START_OF_DAY,
 } from '@/rules/time/localTime';
 import type { Moment } from '@/rules/time/moment';
@@ -27,8 +25,6 @@ const EVENING = makeClock(18);
 export interface TodayAgenda {
   /** A row dealt with today stays, ticked, until the day ends. */
   overdue: AgendaEntry[];
-  /** Missed doses that are no longer asked for, but are told of until a day after their time. */
-  lapsed?: AgendaEntry[];
   schedule: AgendaEntry[];
   habits: AgendaEntry[];
   bills: AgendaEntry[];
@@ -92,7 +88,7 @@ function missedEntries(records: Records, onDate: AgendaEntry[], now: Moment): Ag
     )
     .map((entry) =>
       entry.kind === 'reminder'
-        ? { ...entry, lapsesAt: lapsesAt(records, entry.occurrence.id, entry.start) }
+        ? { ...entry, overdueUntil: overdueUntil(records, entry.occurrence.id, entry.start) }
         : entry,
     )
     .sort((a, b) => compareText(b.start, a.start));
@@ -130,27 +126,20 @@ export function todayAgenda(records: Records, now: Moment): TodayAgenda {
 }
 
 /**
- * Drops a reminder's missed time once the same one has come round again, and a medicine's once it has
- * lapsed or a later dose is recorded. Side by side, two invite a double dose, or a tick on the wrong one.
+ * Drops a missed dose once the same one has come round again. Side by side, the two invite a double
+ * dose, or a tick on the wrong one.
  */
 export function withoutOvertaken(agenda: TodayAgenda, now: LocalTime): TodayAgenda {
   const reached = agenda.schedule.filter(
     ({ kind, start, state }) => kind === 'reminder' && (start <= now || state !== 'open'),
   );
   const overdue = agenda.overdue.filter(
-    ({ occurrence: { id }, dueAgainAt, lapsesAt: lapse, state }) =>
+    ({ occurrence: { id }, dueAgainAt, overdueUntil: until = LAST_TIME, state }) =>
       state !== 'open' ||
-      ((lapse ?? LAST_TIME) > now &&
-        !reached.some(
-          ({ occurrence, start }) => occurrence.id === id && (lapse ?? start === dueAgainAt),
-        )),
+      (until > now &&
+        !reached.some(({ occurrence, start }) => occurrence.id === id && start === dueAgainAt)),
   );
-  if (overdue.length === agenda.overdue.length) return agenda;
-  const lapsed = agenda.overdue.filter(
-    (dose) =>
-      dose.lapsesAt && !overdue.includes(dose) && minutesBetween(dose.start, now) < DAY_MINUTES,
-  );
-  return { ...agenda, overdue, lapsed };
+  return overdue.length === agenda.overdue.length ? agenda : { ...agenda, overdue };
 }
 
 export interface Progress {

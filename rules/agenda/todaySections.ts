@@ -22,12 +22,7 @@ export interface Visit {
 export type SectionName =
   'overdue' | 'moreOverdue' | 'schedule' | 'habits' | 'bills' | 'tomorrow' | 'done';
 
-export interface TodayEntry extends AgendaEntry {
-  /** A missed dose that is shown but no longer asked for. One overtaken in a visit holds its place. */
-  lapsed?: boolean;
-}
-
-export type TodaySections = Record<SectionName, TodayEntry[]>;
+export type TodaySections = Record<SectionName, AgendaEntry[]>;
 
 function entriesOf({ overdue, schedule, habits, bills }: TodayAgenda): AgendaEntry[] {
   return [...overdue, ...schedule, ...habits, ...bills];
@@ -38,7 +33,7 @@ export function beginVisit(agenda: TodayAgenda, now: Moment, rowsOnScreen: numbe
   const settled = entries.filter((entry) => entry.state !== 'open' || hasPassed(entry, now.local));
   return {
     settled: new Set(settled.map(({ occurrence }) => occurrenceKey(occurrence))),
-    doses: entries.concat(agenda.lapsed ?? []).filter(isDose),
+    doses: entries.filter(isDose),
     foldsDone: entries.length + (isEvening(now) ? agenda.tomorrow.length : 0) > rowsOnScreen,
   };
 }
@@ -47,23 +42,21 @@ function isDose({ kind, repeats }: AgendaEntry): boolean {
   return kind === 'reminder' && repeats;
 }
 
-const asLapsed = (dose: AgendaEntry): TodayEntry => ({ ...dose, lapsed: true });
-
 /**
  * Ticking one dose can uncover a missed one, or overtake it. The first waits for the next visit,
  * since it would look like a tick that failed, and the second holds its place.
  */
-function steadyDoses(missed: AgendaEntry[], { doses }: Visit, now: Moment): TodayEntry[] {
+function steadyDoses(missed: AgendaEntry[], { doses }: Visit, now: Moment): AgendaEntry[] {
   const isAmong = (others: AgendaEntry[], { occurrence }: AgendaEntry): boolean =>
     others.some((other) => isSameData(other.occurrence, occurrence));
   const isOfNewRecord = ({ occurrence: { id } }: AgendaEntry): boolean =>
     doses.every(({ occurrence }) => occurrence.id !== id);
-  const lapsed = doses
+  const overtaken = doses
     .filter((dose) => isFromEarlier(dose, now) && !isAmong(missed, dose))
-    .map(asLapsed);
+    .map((dose): AgendaEntry => ({ ...dose, state: 'open', recordedAt: undefined }));
   return missed
     .filter((dose) => isAmong(doses, dose) || isOfNewRecord(dose))
-    .concat(lapsed)
+    .concat(overtaken)
     .sort((a, b) => compareText(b.start, a.start) || compareText(a.title, b.title));
 }
 
@@ -74,9 +67,8 @@ export function todaySections(agenda: TodayAgenda, visit: Visit, now: Moment): T
   const shown = (entries: AgendaEntry[]): AgendaEntry[] =>
     entries.filter((entry) => !isFolded(entry));
 
-  const overdue = agenda.overdue.concat(agenda.lapsed?.map(asLapsed) ?? []);
-  const doses = steadyDoses(overdue.filter(isDose), visit, now);
-  const missed = overdue.filter((entry) => !isDose(entry));
+  const doses = steadyDoses(agenda.overdue.filter(isDose), visit, now);
+  const missed = agenda.overdue.filter((entry) => !isDose(entry));
   const [others, bills] = [shown(missed), shown(agenda.bills)];
   // A fold takes the room of one row, so it never holds just one.
   const unfolded = others.length > OVERDUE_ROWS + 1 ? OVERDUE_ROWS : others.length;

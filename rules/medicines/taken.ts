@@ -2,18 +2,23 @@ import { DAY_MS } from '@/constants/durations';
 import { marksByOwner, marksSince } from '@/rules/agenda/marks';
 import { isReminderMark, type ReminderMark } from '@/rules/agenda/schema';
 import type { Records } from '@/rules/records/records';
-import { nextDoseAt } from '@/rules/reminders/missed';
+import { lapsesAt } from '@/rules/reminders/missed';
 import { addDays, later } from '@/rules/time/days';
 import { dayOf, LAST_TIME, type LocalTime } from '@/rules/time/localTime';
 import type { Moment } from '@/rules/time/moment';
 import { toInstant } from '@/rules/time/zones';
 import type { Medicine } from './dose';
 
-/** A tick on a later day, when the next dose was already due, fills in a dose that was taken at its time. */
-export function timeTaken(records: Records, { ownerId, slot, at }: ReminderMark): LocalTime {
-  const isFilledIn =
-    dayOf(at) > dayOf(slot) && at >= (nextDoseAt(records, ownerId, slot) ?? LAST_TIME);
-  return isFilledIn ? slot : at;
+/** A tick on a later day, from halfway to the next dose, fills in a dose that was taken at its time. */
+export function isFilledIn(records: Records, id: string, slot: LocalTime, at: LocalTime): boolean {
+  return dayOf(at) > dayOf(slot) && at >= (lapsesAt(records, id, slot) ?? LAST_TIME);
+}
+
+export function timeTaken(
+  records: Records,
+  { ownerId, slot, at, corrected }: ReminderMark,
+): LocalTime {
+  return !corrected && isFilledIn(records, ownerId, slot, at) ? slot : at;
 }
 
 function isDone({ state }: ReminderMark): boolean {

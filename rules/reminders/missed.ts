@@ -1,3 +1,4 @@
+import { DAY_MINUTES } from '@/constants/durations';
 import type { AgendaEntry } from '@/rules/agenda/entry';
 import { markOf } from '@/rules/agenda/marks';
 import type { Records } from '@/rules/records/records';
@@ -5,7 +6,7 @@ import { latestDay, reaches, Summary } from '@/rules/records/summary';
 import { flatMapReading } from '@/rules/records/unread';
 import { schedulePeriods } from '@/rules/recurrence/pastSchedules';
 import { repeating } from '@/rules/recurrence/schema';
-import { addDays, type Day, isMonth, LAST_DAY, monthOf } from '@/rules/time/days';
+import { addDays, type Day, isMonth, LAST_DAY, later, monthOf } from '@/rules/time/days';
 import {
   addMinutes,
   atClock,
@@ -70,7 +71,7 @@ function dueAgainAt(
  * When a medicine's next dose is due after `missed`, or would have been had its schedule gone on
  * past its end or through a cycle's days off.
  */
-export function nextDoseAt(records: Records, id: string, missed: LocalTime): LocalTime | undefined {
+function nextDoseAt(records: Records, id: string, missed: LocalTime): LocalTime | undefined {
   const medicine = records.reminders.get(id);
   const then = medicine?.dose && timetablesOf(records, medicine).find(({ last }) => last >= missed);
   if (!then) return undefined;
@@ -81,13 +82,23 @@ export function nextDoseAt(records: Records, id: string, missed: LocalTime): Loc
     .sort()[0];
 }
 
-/** From halfway to the next dose, taking a missed one would bring the two too close together. */
+/** A medicine's missed dose stays on Today for a day, or until its next if that is further off. */
+export function overdueUntil(
+  records: Records,
+  id: string,
+  missed: LocalTime,
+): LocalTime | undefined {
+  const next = nextDoseAt(records, id, missed);
+  return next && later(next, addMinutes(missed, DAY_MINUTES));
+}
+
+/** From halfway to the next dose, Daykeep asks only whether a missed one was taken. */
 export function lapsesAt(records: Records, id: string, missed: LocalTime): LocalTime | undefined {
   const next = nextDoseAt(records, id, missed);
   return next && addMinutes(missed, Math.ceil(minutesBetween(missed, next) / 2));
 }
 
-/** Whether it is an open dose of a medicine that is no longer asked for. */
+/** Whether it is an open dose of a medicine that is now only to be recorded. */
 export function hasLapsed(
   records: Records,
   { occurrence, start, state }: AgendaEntry,

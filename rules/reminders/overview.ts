@@ -2,10 +2,10 @@ import { markOf } from '@/rules/agenda/marks';
 import { urgencyOf } from '@/rules/agenda/urgency';
 import type { Records } from '@/rules/records/records';
 import { compareText, LAST_DAY } from '@/rules/time/days';
-import { addMinutes, type LocalTime } from '@/rules/time/localTime';
+import { addMinutes, LAST_TIME, type LocalTime } from '@/rules/time/localTime';
 import type { Moment } from '@/rules/time/moment';
 import { nextOpenSlots } from './history';
-import { hasLapsed, remindersSettledOn } from './missed';
+import { overdueUntil, remindersSettledOn } from './missed';
 import type { Reminder } from './schema';
 import { slotsUpTo } from './slots';
 import { reminderEntry } from './source';
@@ -27,12 +27,13 @@ function ringsOnce({ recurrence, times, overrides }: Reminder): boolean {
   return !recurrence && !times && !overrides;
 }
 
-/** A reminder with no time to come is finished only once its last has been dealt with, or has lapsed. */
+/** A reminder with no time to come is finished only once its last has been dealt with, or has left Today. */
 function afterLastTime(records: Records, reminder: Reminder, now: Moment): ReminderStatus {
   const [slot] = ringsOnce(reminder) ? [reminder.at] : slotsUpTo(records, reminder, now.local, 1);
   const entry =
     slot && !markOf(records, reminder.id, slot) && reminderEntry(records, reminder, slot);
-  if (!entry || hasLapsed(records, entry, now.local)) return { reminder, status: 'finished' };
+  if (!entry || (overdueUntil(records, reminder.id, entry.start) ?? LAST_TIME) <= now.local)
+    return { reminder, status: 'finished' };
   const urgency = urgencyOf(entry, records.snoozes, now);
   return urgency?.is === 'snoozed'
     ? { reminder, status: 'snoozed', next: urgency.until }

@@ -1,5 +1,6 @@
 import { markOf } from '@/rules/agenda/marks';
 import type { Occurrence, OccurrenceState } from '@/rules/agenda/schema';
+import { isFilledIn } from '@/rules/medicines/taken';
 import type { Records } from '@/rules/records/records';
 import { type LocalTime, minutesBetween } from '@/rules/time/localTime';
 import type { Moment } from '@/rules/time/moment';
@@ -7,9 +8,12 @@ import { titleAt } from './titles';
 
 const EARLY_MINUTES = 60;
 
-/** An untick forgets when a dose was taken, and an early tick silences its alert. */
+/**
+ * An untick forgets when a dose was taken, an early tick silences its alert, and a late one may have
+ * been meant for today's dose.
+ */
 export interface TickWarning {
-  loses: 'timeTaken' | 'alert';
+  kind: 'untick' | 'early' | 'late';
   title: string;
   time: LocalTime;
 }
@@ -26,8 +30,9 @@ export function tickWarning(
   if (!reminder || !reminder.recurrence) return undefined;
   const title = titleAt(reminder, slot);
   const mark = markOf(records, id, slot);
-  if (state === 'open' && mark?.state === 'done')
-    return { loses: 'timeTaken', title, time: mark.at };
-  const early = state === 'done' && minutesBetween(now.local, slot) > EARLY_MINUTES;
-  return early ? { loses: 'alert', title, time: slot } : undefined;
+  if (state === 'open' && mark?.state === 'done') return { kind: 'untick', title, time: mark.at };
+  if (state !== 'done') return undefined;
+  if (isFilledIn(records, id, slot, now.local)) return { kind: 'late', title, time: slot };
+  const early = minutesBetween(now.local, slot) > EARLY_MINUTES;
+  return early ? { kind: 'early', title, time: slot } : undefined;
 }

@@ -158,7 +158,7 @@ test('past midnight, only tonight’s dose can be snoozed, and it is taken tonig
   await expect(app.button('Day: Tonight')).toBeVisible();
 });
 
-test('last night’s missed dose is on Today with no box, and opens on its history', async ({
+test('last night’s missed dose is overdue, and is ticked or skipped apart from today’s', async ({
   app,
 }) => {
   const medicine = aMedicine({
@@ -167,9 +167,13 @@ test('last night’s missed dose is on Today with no box, and opens on its histo
     times: ['08:00', '22:00'],
   });
   await app.open({ now: '2027-01-08T08:30', records: recordsWith({ reminders: [medicine] }) });
-  await expect(app.button(/^Metformin.*22:00.*not recorded/)).toBeVisible();
-  // Only today's two doses can be ticked.
-  await expect(app.check('Metformin')).toHaveCount(2);
-  await app.tap(/^Metformin.*22:00.*not recorded/);
-  await expect(app.button('Back')).toBeVisible();
+  await expect(app.text('Overdue')).toBeVisible();
+  await expect(app.text('22:00 · 1 tablet · not recorded')).toBeVisible();
+  await app.check('Yesterday: Metformin').click();
+  await expect(app.text('Recorded Metformin, due on 7 Jan at 22:00')).toBeVisible();
+  await expect(app.check('Yesterday: Metformin')).toBeChecked();
+  await expect(app.check('Metformin').first()).not.toBeChecked();
+  await app.tap('Undo');
+  await app.tap('Skip Metformin');
+  await expect(app.text('22:00 · 1 tablet · skipped')).toBeVisible();
 });

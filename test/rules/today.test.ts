@@ -78,8 +78,13 @@ describe('a tick moves nothing', () => {
   test("a missed dose that today's overtakes only holds its place", () => {
     const today = visitToday(recordsWith({ reminders: [twiceDaily()] }), at('2027-01-08T19:50'));
     today.tick(today.sections().schedule[1]);
-    expect(today.sections().overdue).toMatchObject([{ start: '2027-01-07T20:00', lapsed: true }]);
+    expect(times(today.sections().overdue)).toEqual(['07T20:00 open']);
     expect(today.comeBack().sections().overdue).toEqual([]);
+    today.tick(today.sections().overdue[0]);
+    const later = today.comeBack();
+    expect(times(later.sections().overdue)).toEqual(['07T20:00 done']);
+    later.tick(later.sections().overdue[0], 'open');
+    expect(times(later.sections().overdue)).toEqual(['07T20:00 open']);
   });
 
   const longDay = recordsWith({
@@ -116,9 +121,7 @@ describe('a tick moves nothing', () => {
         for (const taps of visits) {
           const before = places(today.sections());
           for (const tap of taps) {
-            const rows = Object.values(today.sections())
-              .flat()
-              .filter(({ lapsed }) => !lapsed);
+            const rows = Object.values(today.sections()).flat();
             const row = rows[tap % rows.length];
             today.tick(row, row.state === 'done' ? 'open' : 'done');
             expect(places(today.sections())).toEqual(before);

@@ -1,6 +1,5 @@
 import { markOf } from '@/rules/agenda/marks';
 import { progressOf, todayAgenda, withoutOvertaken } from '@/rules/agenda/today';
-import { beginVisit, todaySections } from '@/rules/agenda/todaySections';
 import { historiesOf } from '@/rules/health/report/reminderSection';
 import { passedDoses } from '@/rules/medicines/changes';
 import { amountAt } from '@/rules/medicines/dose';
@@ -106,30 +105,34 @@ describe('a missed dose', () => {
   const once = { times: ['20:00'] };
 
   test.each([
-    ['a medicine that goes on', {}, '09T02:00'],
-    ['a course of a number of doses', { recurrence: repeating('daily', { count: 2 }) }, '09T02:00'],
+    ['a medicine that goes on', {}, '09T20:00'],
+    ['one of four a day', { times: ['08:00', '12:00', '16:00', '20:00'] }, '09T20:00'],
+    ['a course of a number of doses', { recurrence: repeating('daily', { count: 2 }) }, '09T20:00'],
     [
       'a course up to a date',
       { recurrence: repeating('daily', { until: '2027-01-08' }) },
-      '09T02:00',
+      '09T20:00',
     ],
-    ['a taper', { taper: [{ quantity: 1, days: 1 }] }, '09T02:00'],
-    ['a cycle', { recurrence: repeating('everyNDays', { interval: 8, daysOn: 1 }) }, '09T02:00'],
-    ['a daily medicine', once, '09T08:00'],
-    ['a single dose', { ...once, recurrence: null }, '09T08:00'],
-    ['a weekly course', { ...once, recurrence: repeating('weekly', { count: 1 }) }, '12T08:00'],
-  ])('of %s leaves Today halfway to the next, and stays missed', async (_, fields, halfway) => {
+    ['a taper', { taper: [{ quantity: 1, days: 1 }] }, '09T20:00'],
+    ['a cycle', { recurrence: repeating('everyNDays', { interval: 8, daysOn: 1 }) }, '09T20:00'],
+    ['a daily medicine', once, '09T20:00'],
+    ['a single dose', { ...once, recurrence: null }, '09T20:00'],
+    ['a weekly course', { ...once, recurrence: repeating('weekly', { count: 1 }) }, '15T20:00'],
+  ])('of %s is overdue until it would come round, and stays missed', async (_, fields, leaves) => {
     await begin(fields);
-    const [missed, then] = ['2027-01-08T20:00', `2027-01-${halfway}`];
+    const [missed, then] = ['2027-01-08T20:00', `2027-01-${leaves}`];
+    expect(overdueAt('2027-01-09T08:30')).toEqual([missed]);
     expect(overdueAt(addMinutes(then, -1))).toEqual([missed]);
     expect(overdueAt(then)).toEqual([]);
-    expect(reminderOverview(currentRecords(), at(then))[0].status).not.toBe('overdue');
+    const statusAt = (time) => reminderOverview(currentRecords(), at(time))[0].status;
+    expect(statusAt(addMinutes(then, -1))).not.toBe('finished');
+    expect(statusAt(then)).not.toBe('overdue');
     expect(reminderHistory(currentRecords(), medicine(), '2027-01-08', then)).toContainEqual({
       slot: missed,
     });
   });
 
-  test('leaves when the next is taken early, or the medicine is now taken as needed', async () => {
+  test('leaves when the same one is taken early, and also if the medicine is now as needed', async () => {
     const phone = await begin(once);
     await phone.advanceTo('2027-01-09T07:30');
     await mark('01-09T20:00');
@@ -137,37 +140,29 @@ describe('a missed dose', () => {
     await mark('01-09T20:00', 'open');
     expect(overdueAt('2027-01-09T07:30')).toHaveLength(1);
     await edit({ asNeeded: true });
-    expect(overdueAt('2027-01-09T08:00')).toEqual([]);
+    expect(overdueAt('2027-01-09T20:00')).toEqual([]);
   });
 
-  test.each([
-    ['08:00', []],
-    ['22:00', ['2027-01-08T22:00']],
-  ])('of %s each day is overdue at seven next morning as %j', async (time, overdue) => {
-    await begin({ times: [time] });
-    expect(overdueAt('2027-01-09T07:00')).toEqual(overdue);
+  test("of last night stays when this morning's is taken", async () => {
+    const phone = await begin();
+    await phone.advanceTo('2027-01-09T08:05');
+    await mark('01-09T08:00');
+    expect(overdueAt('2027-01-09T08:05')).toEqual(['2027-01-08T20:00']);
   });
 
+  const lastTaken = () => recentUse(currentRecords(), medicine(), currentMoment()).lastTaken;
+
   test.each([
-    ['twice a day', { times: ['08:00', '22:00'] }, '22:00'],
-    ['just once', { times: ['18:00'], recurrence: null }, '18:00'],
-  ])('of last night, due %s, is told of but not asked for', async (_, fields, time) => {
-    const phone = await begin(fields);
-    function shownAt(clock) {
-      const now = at(`2027-01-09T${clock}`);
-      const agenda = withoutOvertaken(todayAgenda(currentRecords(), now), now.local);
-      return todaySections(agenda, beginVisit(agenda, now, 10), now).overdue.map(
-        ({ start, state, lapsed }) => [start, lapsed ? 'lapsed' : state],
-      );
-    }
-    const missed = `2027-01-08T${time}`;
-    expect(shownAt('07:00')).toEqual([[missed, 'lapsed']]);
-    await phone.advanceTo('2027-01-09T09:00', 'done');
-    await mark(`01-08T${time}`, 'open');
-    expect(shownAt('09:00')).toEqual([[missed, 'lapsed']]);
-    expect(shownAt(time)).toEqual([]);
-    await mark(`01-08T${time}`);
-    expect(shownAt('09:00')).toEqual([[missed, 'done']]);
+    ['09T01:59', '09T01:59'],
+    ['09T02:00', '08T20:00'],
+    ['09T09:00', '08T20:00'],
+  ])('ticked at %s was taken at %s, unless that is corrected', async (ticked, taken) => {
+    const phone = await begin();
+    await phone.advanceTo(`2027-01-${ticked}`);
+    await mark('01-08T20:00');
+    expect(lastTaken()).toBe(`2027-01-${taken}`);
+    await correctMark(dose('01-08T20:00'), { at: `2027-01-${ticked}` });
+    expect(lastTaken()).toBe(`2027-01-${ticked}`);
   });
 
   test('of this morning stays in the schedule, and is asked for until halfway', async () => {
