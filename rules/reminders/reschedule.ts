@@ -3,6 +3,7 @@ import { markOf, marksSince, replaceMarks } from '@/rules/agenda/marks';
 import type { OccurrenceMark } from '@/rules/agenda/schema';
 import type { Records } from '@/rules/records/records';
 import { endedBy, endRest, endSchedule, presentSince } from '@/rules/recurrence/pastSchedules';
+import { isSameData } from '@/rules/sameData';
 import { addDays, later } from '@/rules/time/days';
 import {
   addMinutes,
@@ -32,6 +33,26 @@ function presentSchedule(reminder: Reminder): ReminderSchedule | null {
   return isScheduled(reminder) ? ownSchedule(reminder) : null;
 }
 
+/** What a wrong clock's correction needs in order to make the changes around a pause again. */
+function noteRest(
+  old: Reminder,
+  next: Reminder,
+  from: LocalTime,
+): Pick<Reminder, 'restedSchedules'> {
+  const { restedSchedules: rested } = old;
+  const before = addMinutes(from, -1);
+  if (!old.active) {
+    // An edit in the minute of a resumption counts as made before it, so that their order is kept.
+    const restedSchedules = next.active ? endedBy(rested, before) : rested;
+    return { restedSchedules: endRest({ ...old, restedSchedules }, ownSchedule(old), from) };
+  }
+  // A run of under a minute leaves no past schedule, so one with an edit in it is noted as no rest.
+  const resumed = rested?.find(({ endedAt }) => endedAt === from);
+  if (next.active || !resumed || isSameData(resumed.schedule, ownSchedule(old))) return {};
+  const run = { schedule: null, endedAt: before };
+  return { restedSchedules: endedBy(rested, addMinutes(before, -1))?.concat(run) };
+}
+
 /** Leaves everything before `from` to the schedule of `old`. */
 export function takeOver(
   records: Records,
@@ -42,14 +63,9 @@ export function takeOver(
   const ending = presentSchedule(old);
   const last = timetablesOf(records, old).at(-1)?.last;
   if (ending && last && last < from) ending.lastSlot = last;
-  const wasResting = !old.active && !old.asNeeded && !next.asNeeded;
-  // An edit in the minute of a resumption counts as made before it, so that their order is kept.
-  const rested = next.active
-    ? { ...old, restedSchedules: endedBy(old.restedSchedules, addMinutes(from, -1)) }
-    : old;
   return {
     ...next,
-    ...(wasResting && { restedSchedules: endRest(rested, ownSchedule(old), from) }),
+    ...(!old.asNeeded && !next.asNeeded && noteRest(old, next, from)),
     pastSchedules: endSchedule(old.pastSchedules, ending, presentSchedule(next), from),
   };
 }

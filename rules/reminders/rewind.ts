@@ -13,6 +13,7 @@ import { isScheduled } from './slots';
 /** Whether its schedule was changed while it ran, after the pause that it was in `at` a time. */
 function wasEditedAfterResuming(reminder: Reminder, at: LocalTime): boolean {
   const { active, pastSchedules, restedSchedules = [] } = reminder;
+  if (restedSchedules.some(({ schedule, endedAt }) => !schedule && endedAt > at)) return true;
   const [pause, ...since] = schedulePeriods<ReminderSchedule>(
     pastSchedules,
     active ? reminder : null,

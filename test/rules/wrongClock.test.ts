@@ -111,6 +111,20 @@ test.each([0, 5])(
 );
 
 test.each([
+  ['resume edit pause', '12:00'],
+  ['resume edit pause resume', '12:00'],
+  ['resume edit pause resume pause', '12:00'],
+  ['resume pause edit', '08:00'],
+  ['edit resume pause', '08:00'],
+])('“%s” within a minute, with the clock ahead, leaves a missed dose at %s', (names, time) => {
+  const { pause, edit, resume } = reminder;
+  const steps = names.split(' ').map((name) => (name === 'edit' ? edit('12:00') : reminder[name]));
+  const rows = live(reminder, [25, pause, ...aYearAhead(...steps), resume]);
+  expect(rows.slice(0, 2)).toEqual([`03-22T${time} open`, '03-23T12:00 open']);
+  expect(rows).toEqual(live(reminder, [25, pause, ...steps, resume]));
+});
+
+test.each([
   ['habit', habit, []],
   ['reminder', reminder, []],
   ['ticked reminder', reminder, [tick]],
@@ -127,9 +141,7 @@ test.each([
       fc.property(anySteps, anySteps, anyWrong, (...chosen) => {
         const [running, paused, wrong] = chosen.map((steps) => steps.map(stepOf));
         const before = [...opening, ...running, pause, ...paused];
-        // A resumption that is taken back within its minute leaves no trace to go by.
-        const ahead = wrong.flatMap((step) => (step === pause ? [1, step] : step));
-        expect(live(subject, [...before, ...aYearAhead(...ahead), resume])).toEqual(
+        expect(live(subject, [...before, ...aYearAhead(...wrong), resume])).toEqual(
           live(subject, [...before, ...wrong, resume]),
         );
       }),
