@@ -1,7 +1,9 @@
+import fc from 'fast-check';
 import { fallsOn } from '@/rules/planner/occurrences';
 import { editScopes, openToEdit, slotToEdit } from '@/rules/planner/scope';
 import { repeating } from '@/rules/recurrence/schema';
-import { edit, filledIn, listed, open, remove, tick } from '@/test/support/planner';
+import { addDays, eachDay, weekdayOf } from '@/rules/time/days';
+import { edit, filledIn, holds, listed, open, remove, tick } from '@/test/support/planner';
 import { anItem, recordsWith } from '../../support/builders';
 
 const FOUR_MONDAYS = repeating('weekly', { weekdays: [1], count: 4 });
@@ -334,3 +336,38 @@ test.each(['01-04', '01-17', '01-31'])(
     expect(dates(records)).toEqual(['01-06', '01-13', '01-20', '02-03']);
   },
 );
+
+test('any new weekdays for all keep every gap made by putting the repeat off', () => {
+  const anyWeekdays = (length) =>
+    fc.subarray([0, 1, 2, 3, 4, 5, 6], { minLength: length, maxLength: length });
+  const anyChange = fc
+    .integer({ min: 1, max: 3 })
+    .chain((length) => fc.tuple(anyWeekdays(length), anyWeekdays(length)));
+  const anyDelays = fc.array(fc.tuple(fc.integer({ min: 1, max: 7 }), fc.constantFrom(7, 14, 21)), {
+    minLength: 1,
+    maxLength: 3,
+  });
+  holds(
+    fc.property(anyChange, anyDelays, fc.nat(7), ([was, weekdays], delays, opened) => {
+      const recurrence = repeating('weekly', { weekdays: was, count: 8 });
+      let records = course({ start: `${addDays('2027-01-31', was[0])}T18:00`, recurrence });
+      const days = () => listed(records).map((line) => `2027-${line.slice(0, 5)}`);
+      const change = (day, scope, changes) =>
+        edit(records, idOn(records, day), day, scope, changes);
+      const leftOut = (pattern) =>
+        days().map(
+          (day, i, all) =>
+            eachDay(all[i - 1] ?? day, day)
+              .slice(1, -1)
+              .filter((each) => pattern.includes(weekdayOf(each))).length,
+        );
+      for (const [index, by] of delays) {
+        const day = days()[index];
+        records = change(day, 'following', { start: `${addDays(day, by)}T18:00` });
+      }
+      const gaps = leftOut(was);
+      records = change(days()[opened], 'all', { recurrence: { ...recurrence, weekdays } });
+      expect(leftOut(weekdays)).toEqual(gaps);
+    }),
+  );
+});
