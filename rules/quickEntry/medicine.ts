@@ -14,6 +14,7 @@ import {
   ONE_DOSE,
 } from '@/rules/typing/doses';
 import type { Meaning } from '@/rules/typing/meaning';
+import { countsOtherThings } from '@/rules/typing/otherThings';
 import { cover, type LineReading, namesOneDay, namesOnlyType } from '@/rules/typing/readLine';
 import { type Part, simplify, titleWithout } from '@/rules/typing/title';
 import { MEDICINE } from '@/rules/typing/vocabulary';
@@ -70,8 +71,10 @@ export function withMedicine(
   const words = simplify(typed.title).trim();
   const isTimed = !!(said.times ?? said.roughTimes)?.length;
   if (!isToBeTaken(words)) return plain;
+  const isMeant = chosen.isMedicine ?? (!!taper || !countsOtherThings(words));
   if (plain.type !== 'reminder')
-    return !chosen.type &&
+    return isMeant &&
+      !chosen.type &&
       plain.type !== 'appointment' &&
       mayBeMedicine(words, isTimed || !!said.repeat, mark)
       ? { ...plain, hint: plain.hint ?? 'If this is a medicine to take, tap Reminder.' }
@@ -86,8 +89,7 @@ export function withMedicine(
     ? typed.rest.replace(typed.rest.slice(course.start, course.end), cover)
     : typed.rest;
   const { dose = taper || asNeeded ? ONE_DOSE : undefined, part } = findDose(rest, mark);
-  if (dose ? chosen.isMedicine === false : chosen.type || !MEDICINE.test(words))
-    return { ...plain, dose };
+  if (!isMeant || (!dose && (chosen.type || !MEDICINE.test(words)))) return { ...plain, dose };
 
   function fill(meaning: Meaning, read: (Found | undefined)[], dosePart?: Found): Filled {
     const named = without(line, [...read, dosePart]);

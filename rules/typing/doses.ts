@@ -3,10 +3,12 @@ import { type Amount, DOSE_UNITS, type DoseUnit } from '@/rules/medicines/schema
 import { readQuantity } from '@/rules/medicines/typedQuantity';
 import { MAX_INTERVAL } from '@/rules/recurrence/schema';
 import type { Meaning } from './meaning';
+import { countsOtherThings, namesBodyOrAilment } from './otherThings';
 import { matchesOf, TAKEN } from './phrase';
 import { type Part, simplify } from './title';
 import {
   anySpaces,
+  DRUG,
   ERRAND,
   MEDICINE,
   NUMBER,
@@ -40,7 +42,7 @@ const COUNT = new RegExp(
   String.raw`(?<![a-wyz\d])\d|[¼½¾]|\b(?:half|quarter|${NUMBER}|(?:tab|tablet|cap|capsule|pill|patch)(?:e?s)?)\b`,
 );
 const NOT_A_DOSE =
-  /\b(?:plants?|fertili[sz]er|aquarium|tank|pool|caffeine|study|revise|dishwasher|pharmacy|chemist|prescription|runs? out|whiske?y|nespresso|baby bottle)\b|^(?:i )?(?:took|taken|had|gave|missed|forgot|stop|skip|no|don't|do not|need|reorder|restock|review|discuss|sort|count|charge|set up(?= \d)|deliver|ship|deploy|descale|tell) /;
+  /\b(?:plants?|fertili[sz]er|aquarium|tank|pool|caffeine|study|revise|dishwasher|cistern|pharmacy|chemist|prescription|runs? out|whiske?y|nespresso|baby bottle)\b|^(?:i )?(?:took|taken|had|gave|missed|forgot|stop|skip|no|don't|do not|need|reorder|restock|review|discuss|sort|count|charge|set up(?= \d)|deliver|ship|deploy|descale|tell) /;
 
 const AS_NEEDED = /\b(?:(?:only +)?(?:as|when|if) +(?:needed|required|necessary)|as-needed|prn)\b/;
 const EACH_DAY = new RegExp(
@@ -66,7 +68,9 @@ const TAKE = '(?:(?:take|use|give) ?)?(?:my )?';
 const NAME_AND_DIRECTIONS = new RegExp(
   String.raw`^${TAKE}(?:\S+ )?[a-z-]*(?:${MEDICINE.source})(?: \w\d*| [\d.]+ ?g)?,? (?:${DIRECTIONS.source})`,
 );
-const NO_NAME = new RegExp(`^${TAKE}(?:${DIRECTIONS.source})?$`);
+const NO_NAME = new RegExp(
+  `^${TAKE}(?:${DIRECTIONS.source}|the|(?:at|in|on|to|for|from|under|before|after) .*)?$`,
+);
 const COURSE = new RegExp(String.raw`\bfor (${NUMBER}|a) (${SPAN_UNIT})s?\b`);
 
 const DAILY = '(?: (?:daily|(?:once )?a day|(?:every|each) day))?';
@@ -196,18 +200,20 @@ export function impliesDaily(words: string, isTimed: boolean): boolean {
   return (EACH_DAY.test(words) || (!isTimed && MEAL.test(words))) && !LESS_OFTEN.test(words);
 }
 
-/** False of the "take" that "take 2 tablets" leaves. */
+/** False of the "take" that "take 2 tablets" leaves, and of "in each eye". */
 export function hasName(title: string): boolean {
-  return !NO_NAME.test(simplify(title));
+  const words = simplify(title);
+  return DRUG.test(words) || !NO_NAME.test(words);
 }
 
 /** Whether a title says how or when to take a medicine, though it has no repeat. */
 export function isPrescribed(title: string, isTimed: boolean): boolean {
   if (!mentionsMedicine(title) || !isToBeTaken(title)) return false;
   const words = title.replace(/ +/g, ' ');
+  if (countsOtherThings(words)) return false;
   const units = matchesOf(DOSE, words).map(([, , unit]) => unit);
   // Units and patches are as often those of a course or a program.
-  if (!MEDICINE.test(words))
+  if (!MEDICINE.test(words) && !namesBodyOrAilment(words))
     return units.some((unit) => unit !== 'unit' && unit !== 'patch') && DIRECTIONS.test(words);
   return units[0] || STRENGTH.test(words)
     ? isTimed || DIRECTIONS.test(words) || COURSE.test(words)

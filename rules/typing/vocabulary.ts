@@ -48,9 +48,13 @@ export const AND = '(?:,? and | ?[,&+/] ?)';
 export const ERRAND = new RegExp(
   `^(?!(?:take|give|see|go|read|do|write) )(?:${CHORE}|confirm|(?:re)?schedule|(?:re)?arrange|rebook|(?:re)?fill|prepare) `,
 );
-/** A dose, a word for medicine, or the ending of a common drug's name. */
-export const MEDICINE =
-  /\d ?(?:mg|mcg|µg|iu)\b|\b(?:medicines?|medications?|meds|tablets?|pills?|capsules?|antibiotics?|painkillers?|vitamins?|insulin|inhaler|puffs?|drops|doses?)\b|(?:statin|[ao]pril|ipril|olol|sartan|dipine|formin|cillin|mycin|azole|thyroxine|aspirin|cetamol|minophen|profen|predniso(?:lo)?ne)s?\b(?<!\bapril)/;
+/** A strength, a word that only ever means medicine, or the ending of a common drug's name. */
+export const DRUG =
+  /\d ?(?:mg|mcg|µg|iu)\b|\b(?:medicines?|medications?|meds|pills?|antibiotics?|painkillers?|vitamins?|insulin|inhaler|nicotine)\b|(?:statin|[ao]pril|ipril|olol|sartan|dipine|formin|cillin|mycin|azole|thyroxine|aspirin|cetamol|minophen|profen|predniso(?:lo)?ne)s?\b(?<!\bapril)/;
+/** With the forms that a medicine takes, which have other meanings too. */
+export const MEDICINE = new RegExp(
+  String.raw`${DRUG.source}|\b(?:tablets?|capsules?|puffs?|drops|doses?)\b`,
+);
 /** What follows a figure that counts something other than money or a vital. */
 export const MEASURE =
   /^(?:%|(?:k?g|kilos?|lbs?|oz|[mc]?l|litres?|[kcm]?m|metres?|miles?|inch(?:es)?|mg|[ap]m|h|hrs?|hours?|mins?|minutes?|days?|nights?|weeks?|months?|years?|times|cups?|x)(?: |$))/i;

@@ -3,7 +3,7 @@ import { entrySchema } from '@/rules/quickEntry/check';
 import { withChoices, withLine, withType } from '@/rules/quickEntry/entry';
 import { describeRecurrence } from '@/rules/recurrence/describe';
 import { ONE_DOSE } from '@/rules/typing/doses';
-import { MEDICINE_PHRASES } from './medicinePhrases';
+import { DOSES, MEDICINE_PHRASES, OTHER_THINGS } from './medicinePhrases';
 import { asTyped, CONTEXT, shown, typed } from './outcome';
 
 function medicineOf({ type, title, dose, isMedicine, taper, asNeeded, day, times, recurrence }) {
@@ -98,6 +98,24 @@ test.each([
     hint: 'If this is a medicine to take, tap Reminder.',
   });
   expect(medicineOf(withType(typed(line), 'reminder', CONTEXT))).toBe(outcome);
+});
+
+test.each(OTHER_THINGS)('“%s” is no medicine', (line) => {
+  const { isMedicine, hint = '' } = typed(line);
+  expect(isMedicine).toBe(false);
+  expect(hint).not.toMatch(/medicine/);
+});
+
+test.each(DOSES)('“%s” is a medicine', (line) => {
+  expect(typed(line)).toMatchObject({ type: 'reminder', isMedicine: true });
+});
+
+test('a reminder that seems to count other things becomes a medicine with the switch', () => {
+  const entry = typed('2 drops of otex on cotton wool every day 8am');
+  expect(medicineOf(entry)).toBe('2 drops of otex on cotton wool | 08:00 | Daily');
+  expect(medicineOf(withChoices(entry, { isMedicine: true }, CONTEXT))).toBe(
+    'otex on cotton wool | 2 drop | 08:00 | Daily',
+  );
 });
 
 test('the dose outlasts a time set by hand, and goes back to the title with Medicine off', () => {
