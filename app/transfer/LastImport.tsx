@@ -14,7 +14,7 @@ import { type FinishedImport, undoImport, useUndoableImport } from '@/stores/tra
 async function askAndUndo(finished: FinishedImport, added: string): Promise<void> {
   const agreed = await confirm({
     title: 'Undo this import?',
-    text: `This removes ${added}, with any changes that you have made to them since.${finished.replaced.length > 0 ? ' Events that it updated go back to how they were.' : ''}`,
+    text: `This removes ${added}, with any changes that you have made to them since.${finished.replaced.plannerItems?.length ? ' Events that it updated go back to how they were.' : ''}`,
     confirmLabel: 'Remove',
     cancelLabel: 'Keep',
     destructive: true,

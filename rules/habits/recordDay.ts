@@ -1,4 +1,5 @@
 import type { OccurrenceState } from '@/rules/agenda/schema';
+import { deletedImportsIn } from '@/rules/deleted/imported';
 import type { Records } from '@/rules/records/records';
 import { Refusal } from '@/rules/refusal';
 import { isSameData } from '@/rules/sameData';
@@ -17,12 +18,24 @@ const UNMARKED = { done: false, skipped: false, slipped: false };
 /** Without the fields that say nothing, or undefined when none says anything. */
 export function tidyCheck({ habitId, date, done, ...rest }: HabitCheck): HabitCheck | undefined {
   const said = Object.entries(rest).filter(([, value]) => value);
-  return done || said.length > 0 ? { habitId, date, done, ...Object.fromEntries(said) } : undefined;
+  const saysAny = done || said.some(([field]) => field !== 'imported');
+  return saysAny ? { habitId, date, done, ...Object.fromEntries(said) } : undefined;
 }
 
 /** A day that was ticked before its habit came to be counted stands for the day's target. */
 export function amountOf(check: HabitCheck | undefined, goal: Goal | undefined): number {
   return check?.amount ?? (check?.done && goal?.per === 'day' && !goal.atMost ? goal.amount : 0);
+}
+
+/** A day that came from a file is remembered, so that no import ticks it again. */
+function withoutCheck(records: Records, was: HabitCheck): Records {
+  const key = records.habitChecks.keyOf(was);
+  const imported = deletedImportsIn([{ name: 'habitChecks', key, was }]);
+  return {
+    ...records,
+    habitChecks: records.habitChecks.remove([key]),
+    deletedImports: records.deletedImports.put(imported),
+  };
 }
 
 /** Changes what a day holds, and stores any milestone that this reaches. */
@@ -38,10 +51,10 @@ function changeCheck(
   if (!habit || isSameData(check, old)) return records;
   if (day > today && hasHappened(changes))
     throw new Refusal('A habit cannot be ticked before its day.');
-  const habitChecks = check
-    ? records.habitChecks.put([check])
-    : records.habitChecks.removeRows([old!]);
-  return storeMilestonesThrough({ ...records, habitChecks }, habit, day, today);
+  const next = check
+    ? { ...records, habitChecks: records.habitChecks.put([check]) }
+    : withoutCheck(records, old!);
+  return storeMilestonesThrough(next, habit, day, today);
 }
 
 function goalOn(records: Records, id: string, day: Day): Goal | undefined {

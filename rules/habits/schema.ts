@@ -96,6 +96,8 @@ export const habitCheckSchema = v.object({
   slipped: v.optional(v.boolean()),
   amount: v.optional(amountField),
   note: v.optional(dayNoteField),
+  /** It came from a file. Other rows show that by their id. */
+  imported: v.optional(v.boolean()),
 });
 
 export type Goal = v.InferOutput<typeof goalSchema>;

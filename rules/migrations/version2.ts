@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { groupBy } from '@/rules/groupBy';
+import { groupBy, groupInSteps } from '@/rules/groupBy';
 import { dayField, localTimeField } from '@/rules/records/fields';
 import { isLoose, type Loose, parseRecord } from '@/rules/records/parse';
 import { lastDayNumberOf } from '@/rules/recurrence/expand';
@@ -16,6 +16,7 @@ import {
   later,
 } from '@/rules/time/days';
 import { atClock, isLocalTime, START_OF_DAY } from '@/rules/time/localTime';
+import { isImportedId } from '@/rules/transfer/importedIds';
 import type { StoredData } from './migrate';
 import { version2Items } from './version2Items';
 import { reminderSchemaV1, reminderToVersion2 } from './version2Reminders';
@@ -138,7 +139,18 @@ export function* toVersion2(data: StoredData): Steps<StoredData> {
     );
     return rows;
   }
-  const checks = groupBy(rowsOf('habitChecks').filter(isLoose), ({ habitId }) => habitId);
+  const checks = yield* groupInSteps(
+    rowsOf('habitChecks').filter(isLoose),
+    ({ habitId }) => habitId,
+  );
+  // Version 1 did not note which days came from a file, so all those of an imported habit count.
+  const imported = new Set(
+    [...checks.keys()].filter((id) => typeof id === 'string' && isImportedId(id)),
+  );
+  const habitChecks: unknown[] = [];
+  yield* eachInSteps(rowsOf('habitChecks'), (row) =>
+    habitChecks.push(isLoose(row) && imported.has(row.habitId) ? { ...row, imported: true } : row),
+  );
   const allMarks = yield* read('occurrenceMarks', 'Ticks and skips', markSchemaV1);
   const marks = groupBy(allMarks, ({ ownerId }) => ownerId);
   const { appLock, lastZone, lastBackupAt, unbackedSince, backupNudgeDismissedOn, ...settings } =
@@ -162,6 +174,7 @@ export function* toVersion2(data: StoredData): Steps<StoredData> {
     ...(yield* version2Items(items, allMarks)),
     reminders,
     habits,
+    habitChecks,
     bills: (yield* read('bills', 'Bills', billSchemaV1)).map(billToVersion2),
   };
 }

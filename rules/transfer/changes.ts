@@ -1,6 +1,5 @@
 import { groupBy } from '@/rules/groupBy';
 import { storePastMilestones } from '@/rules/habits/milestones';
-import type { PlannerItem } from '@/rules/planner/schema';
 import { type AnyRow, COLLECTION_NAMES, type CollectionName } from '@/rules/records/collections';
 import { type Records, tableOf } from '@/rules/records/records';
 import { deleteRecords } from '@/rules/records/references';
@@ -12,6 +11,9 @@ import { forgetDeleted } from './deletedImports';
 import type { ImportPlan } from './importPlan';
 
 type Rows = ImportPlan['rows'];
+
+/** The earlier versions of the events that an import updated, and the deletions that it overruled. */
+export type Replaced = Pick<Rows, 'plannerItems' | 'deletedImports'>;
 
 const ROWS_TO_LOOK_FOR = 50;
 const ROWS_PER_STEP = 1000;
@@ -54,17 +56,17 @@ export function* addImported(
 }
 
 /**
- * What has since been recorded for an imported record goes with it, and the items that it
- * `replaced` return. A category in use stays.
+ * What has since been recorded for an imported record goes with it, and what the import `replaced`
+ * returns. A category in use stays.
  */
 export function* removeImported(
   records: Records,
   imported: Rows,
-  replaced: PlannerItem[] = [],
+  replaced: Replaced = {},
 ): Steps<Records> {
   const { categories = [], habitChecks = [], plannerItems, ...rows } = imported;
   let rest = plannerItems
-    ? yield* replaceItems(records, heldVersions(records, plannerItems), replaced)
+    ? yield* replaceItems(records, heldVersions(records, plannerItems), replaced.plannerItems ?? [])
     : records;
   // Ticks first, or each habit would take all of its own along at once.
   for (const checks of groupBy(habitChecks, ({ date }) => monthOf(date)).values()) {
@@ -83,7 +85,8 @@ export function* removeImported(
     ),
   );
   const unused = categories.map(({ id }) => id).filter((id) => !used.has(id));
-  return yield* forgetDeleted(deleteRecords(rest, 'categories', unused), imported);
+  rest = yield* forgetDeleted(deleteRecords(rest, 'categories', unused), imported);
+  return { ...rest, deletedImports: rest.deletedImports.put(replaced.deletedImports ?? []) };
 }
 
 /** False once the import has been undone, or the records have been erased or restored. */

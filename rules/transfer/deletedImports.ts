@@ -1,6 +1,6 @@
 import { importIdOf } from '@/rules/deleted/imported';
-import { COLLECTION_NAMES } from '@/rules/records/collections';
-import type { Records } from '@/rules/records/records';
+import { type AnyRow, COLLECTION_NAMES } from '@/rules/records/collections';
+import { type Records, tableOf } from '@/rules/records/records';
 import { eachInSteps, type Steps } from '@/rules/steps';
 import type { ImportPlan } from './importPlan';
 import type { Interview, Question } from './questions';
@@ -46,8 +46,12 @@ export function* forgetDeleted(records: Records, rows: ImportPlan['rows']): Step
   const { deletedImports } = records;
   const lasting = deletedImportIds(records);
   if (lasting.size === 0) return records;
-  for (const name of COLLECTION_NAMES)
-    yield* eachInSteps<object>(rows[name] ?? [], (row) => lasting.delete(importIdOf(row)));
+  for (const name of COLLECTION_NAMES) {
+    const { keyOf } = tableOf(records, name);
+    yield* eachInSteps<AnyRow>(rows[name] ?? [], (row) =>
+      lasting.delete(importIdOf(keyOf(row), row)),
+    );
+  }
   return {
     ...records,
     deletedImports: deletedImports.removeWhere(({ importId }) => !lasting.has(importId)),

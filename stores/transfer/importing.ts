@@ -1,8 +1,12 @@
 import { create } from 'zustand';
-import type { PlannerItem } from '@/rules/planner/schema';
 import { changedCollections, checkWritten, type Records } from '@/rules/records/records';
 import { finish, type Steps } from '@/rules/steps';
-import { addImported, holdsImported, removeImported } from '@/rules/transfer/changes';
+import {
+  addImported,
+  holdsImported,
+  removeImported,
+  type Replaced,
+} from '@/rules/transfer/changes';
 import { heldVersions } from '@/rules/transfer/ics/replace';
 import type { ImportPlan } from '@/rules/transfer/importPlan';
 import { checkFileSize } from '@/rules/transfer/limits';
@@ -29,8 +33,7 @@ export interface PendingImport {
 export interface FinishedImport {
   name: string;
   rows: ImportPlan['rows'];
-  /** The earlier versions of the events that it updated. */
-  replaced: PlannerItem[];
+  replaced: Replaced;
 }
 
 /** Opening a file is about this much of the work up to its preview. */
@@ -105,11 +108,14 @@ export async function confirmImport(
   pace: Pace,
 ): Promise<boolean> {
   const { today } = currentMoment();
-  let replaced: PlannerItem[] = [];
+  let replaced: Replaced = {};
   const saved = await commitInSteps(function* (records) {
-    replaced = heldVersions(records, rows.plannerItems);
+    const plannerItems = heldVersions(records, rows.plannerItems);
     yield;
-    return yield* addImported(records, rows, planned, today);
+    const after = yield* addImported(records, rows, planned, today);
+    const deletedImports = records.deletedImports.rowsNotIn(after.deletedImports);
+    replaced = { plannerItems, deletedImports };
+    return after;
   }, pace);
   if (saved) useImports.setState({ last: { name, rows, replaced } });
   return saved;

@@ -4,11 +4,19 @@ import { deleteVital } from '@/stores/health';
 import { deleteExpense, saveExpense } from '@/stores/money';
 import { createPace } from '@/stores/pace';
 import { commit, currentRecords } from '@/stores/records';
-import { confirmImport, pickImport, undoImport } from '@/stores/transfer/importing';
+import {
+  confirmImport,
+  pickImport,
+  reviewImport,
+  undoImport,
+  useImports,
+} from '@/stores/transfer/importing';
+import { aHabit } from '../support/builders';
 import { launchPhone } from '../support/phone';
 import { bytesOf, zipOf } from '../support/transfer';
 
 const BOOKS = 'Date,Amount,Category\n2027-01-04,5,Books\n2026-12-04,6,Games';
+const COFFEES = 'Date,Amount,Note,Category\n2027-01-04,3,Coffee,Food';
 const pace = async () => undefined;
 const loop = (history) =>
   zipOf({ 'Habits.csv': 'Position,Name\n001,Run', '001 Run/Checkmarks.csv': history });
@@ -20,11 +28,24 @@ function pick(phone, file) {
 
 async function confirm(pending) {
   expect(await confirmImport(pending, pending.review.plan, pace)).toBe(true);
-  return { name: pending.name, rows: pending.review.plan.rows };
+  return useImports.getState().last;
 }
 
-const tick = (id, day) =>
-  commit((records, { now }) => setHabitDay(records, id, day, 'done', now.today));
+const tick = (id, day, mark = 'done') =>
+  commit((records, { now }) => setHabitDay(records, id, day, mark, now.today));
+
+function untick(key) {
+  const { habitId, date } = currentRecords().habitChecks.get(key);
+  return tick(habitId, date, 'open');
+}
+
+const includeDeleted = (pending) => reviewImport(pending, { answers: { deleted: 'in' } }, pace);
+
+async function expectLeftOut(phone, file) {
+  const { plan } = (await pick(phone, file)).review;
+  expect(Object.values(plan.rows).flat()).toEqual([]);
+  expect(plan.leftOut).toMatchObject([{ reason: 'It came in before, and you have deleted it.' }]);
+}
 
 test('nothing changes before the confirmation, and all of it survives a restart', async () => {
   const phone = await launchPhone();
@@ -40,14 +61,47 @@ test.each([
   ['expenses', BOOKS, deleteExpense],
   ['vitals', 'Date,SYS,DIA\n2027-01-04 08:00,120,80', deleteVital],
   ['habits', loop('2027-01-04,2'), deleteHabit],
-])('the same file does not bring deleted %s back', async (name, file, remove) => {
+  ['habitChecks', loop('2027-01-04,2\n2027-01-05,2'), untick],
+  ['expenses', `${COFFEES}\n2027-01-04,3,Coffee,Work`, deleteExpense],
+  ['vitals', 'Date,SYS,DIA,Pulse\n2027-01-04,120,80,60\n2027-01-04,120,80,70', deleteVital],
+])(
+  'deleted %s come back only when asked for, and only until Undo (%#)',
+  async (name, file, remove) => {
+    const phone = await launchPhone();
+    const { rows } = await confirm(await pick(phone, file));
+    const held = () => new Set(currentRecords()[name].all());
+    await remove(currentRecords()[name].keyOf(rows[name][0]));
+    const left = held();
+    await phone.launch();
+    await expectLeftOut(phone, file);
+
+    const again = await confirm(await includeDeleted(await pick(phone, file)));
+    expect(held()).toEqual(new Set(rows[name]));
+    expect(currentRecords().deletedImports.size).toBe(0);
+
+    await undoImport(again);
+    expect(held()).toEqual(left);
+    await expectLeftOut(phone, file);
+  },
+);
+
+test('of a habit made here, only an unticked day that came from a file stays out', async () => {
   const phone = await launchPhone();
-  const { rows } = await confirm(await pick(phone, file));
-  await remove(rows[name][0].id);
-  await phone.launch();
-  const { plan } = (await pick(phone, file)).review;
-  expect(Object.values(plan.rows).flat()).toEqual([]);
-  expect(plan.leftOut).toMatchObject([{ reason: 'It came in before, and you have deleted it.' }]);
+  const own = aHabit({ name: 'Run' });
+  await commit((records) => ({ ...records, habits: records.habits.add([own]) }));
+  await confirm(await pick(phone, loop('2027-01-04,2')));
+  await tick(own.id, '2027-01-04', 'skipped');
+  await tick(own.id, '2027-01-05');
+  for (const day of ['2027-01-04', '2027-01-05']) await tick(own.id, day, 'open');
+  await confirm(await pick(phone, loop('2027-01-04,2\n2027-01-05,2')));
+  expect(currentRecords().habitChecks.all()).toMatchObject([{ date: '2027-01-05' }]);
+});
+
+test('the one coffee of a later file is the one that is left of two', async () => {
+  const phone = await launchPhone();
+  const { rows } = await confirm(await pick(phone, `${COFFEES}\n2027-01-04,3,Coffee,Food`));
+  await deleteExpense(rows.expenses[0].id);
+  expect((await pick(phone, COFFEES)).review.plan).toMatchObject({ alreadyHere: 1, leftOut: [] });
 });
 
 test('a cancelled import or a failed save adds nothing', async () => {

@@ -1,6 +1,6 @@
 import { IMPORTED } from '@/rules/planner/schema';
 import type { Steps } from '@/rules/steps';
-import { fingerprint } from '@/rules/transfer/fingerprint';
+import { importedId } from '@/rules/transfer/importedIds';
 import { type Entry, isOverride, startName } from './entry';
 import { textOf } from './parse';
 
@@ -16,8 +16,8 @@ export interface Family {
 const ROW_NUMBER = /^\d{1,6}$/;
 
 /** A UID can be hundreds of characters of any kind. */
-export function idOf({ key }: Family): string {
-  return IMPORTED + fingerprint(key);
+export function idOf({ key }: Family, item: number): string {
+  return importedId(key, item, IMPORTED);
 }
 
 export function sequenceOf({ component }: Entry): number {

@@ -169,9 +169,9 @@ function* fieldsOf(family: Family, reading: Reading): Steps<Fields[]> {
 export function* itemsOf(family: Family, reading: Reading): Steps<PlannerItem[]> {
   const all = yield* fieldsOf(family, reading);
   if (all.length === 0) throw new Refusal('Every one of its dates is deleted or cancelled.');
-  const [id, fileRevision] = [idOf(family), revisionOf(family)];
-  const label = all.length > 1 && { seriesId: `${id}-0` };
+  const fileRevision = revisionOf(family);
+  const label = all.length > 1 && { seriesId: idOf(family, 0) };
   return all.map((fields, i) =>
-    newItem({ ...fields, ...label, fileRevision, id: `${id}-${i}` }, reading),
+    newItem({ ...fields, ...label, fileRevision, id: idOf(family, i) }, reading),
   );
 }

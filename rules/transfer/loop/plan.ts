@@ -19,12 +19,16 @@ import { dayFrom, splitDate } from '@/rules/transfer/csv/dates';
 import { DELETED_HERE, DeletedImports } from '@/rules/transfer/deletedImports';
 import type { ImportPlan } from '@/rules/transfer/importPlan';
 import type { Interview } from '@/rules/transfer/questions';
-import { recogniserOf } from '@/rules/transfer/recognise';
+import { recognise, type Recognised } from '@/rules/transfer/recognise';
 import { quote, shorten } from '@/rules/transfer/wording';
 import { countCharacters, joinDetails } from '@/rules/words';
 import { convertHabit, nearestSwatch } from './convert';
 import type { LoopEntry, LoopHabit } from './files';
 import { readLoopValue } from './history';
+
+function nameOf({ name }: LoopHabit): string {
+  return shorten(name, MAX_HABIT_NAME_LENGTH) || 'Unnamed habit';
+}
 
 /** A habit that the app already has keeps its settings, and gains the days that it lacks. */
 export function* planLoopImport(
@@ -41,11 +45,6 @@ export function* planLoopImport(
     adjusted: [],
     leftOut: [],
   };
-  const recognise = yield* within(
-    0,
-    0,
-    recogniserOf(records.habits.all(), ({ name }) => name),
-  );
   const deleted = new DeletedImports(records, interview);
   const entries = ([] as LoopEntry[]).concat(...loopHabits.map((habit) => habit.entries));
   const order = yield* within(
@@ -78,9 +77,8 @@ export function* planLoopImport(
     return { values, notes };
   }
 
-  function* add(loop: LoopHabit): Steps<void> {
-    const name = shorten(loop.name, MAX_HABIT_NAME_LENGTH) || 'Unnamed habit';
-    if (!loop.position) return leaveOut(name, '', 'Its row in Habits.csv has no number.');
+  function* add({ id, known, thing: loop }: Recognised<LoopHabit>): Steps<void> {
+    const name = nameOf(loop);
     const { values, notes } = yield* within(0, 0.5, readValues(loop, name));
     const { timing, marks, amounts, difference } = convertHabit(
       loop,
@@ -88,7 +86,6 @@ export function* planLoopImport(
       today,
       records.settings.weekStart,
     );
-    const { id, known } = recognise(name);
     if (known) plan.alreadyHere++;
     else if (deleted.staysOut(id)) return leaveOut(name, '', DELETED_HERE);
     else {
@@ -121,10 +118,12 @@ export function* planLoopImport(
         skipped: mark && !done,
         amount: amounts?.get(date),
         note: note && shorten(note, MAX_DAY_NOTE_LENGTH),
+        imported: true,
       });
       if (!check) return;
       if (hasHappened(check) && date > today) leaveOut(name, date, 'This day is still to come.');
       else if (known && records.habitChecks.get(slotKey(date, id))) plan.alreadyHere++;
+      else if (known && deleted.staysOut(slotKey(date, id))) leaveOut(name, date, DELETED_HERE);
       else {
         habitChecks.push(check);
         if (countCharacters(note) > MAX_DAY_NOTE_LENGTH)
@@ -135,6 +134,10 @@ export function* planLoopImport(
     yield* within(0.5, 1, eachInSteps([...dates], addCheck));
   }
 
-  yield* within(0.1, 1, mapInSteps(loopHabits, add));
+  for (const loop of loopHabits)
+    if (!loop.position) leaveOut(nameOf(loop), '', 'Its row in Habits.csv has no number.');
+  const numbered = loopHabits.filter(({ position }) => position);
+  const recognising = recognise(numbered, nameOf, records.habits.all(), ({ name }) => name);
+  yield* within(0.1, 1, mapInSteps(yield* within(0.1, 0.1, recognising), add));
   return plan;
 }

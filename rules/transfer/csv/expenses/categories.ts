@@ -5,7 +5,7 @@ import { type Category, OTHER_CATEGORY_ID } from '@/rules/money/schema';
 import { MAX_TITLE_LENGTH } from '@/rules/records/fields';
 import type { Records } from '@/rules/records/records';
 import type { SheetReader } from '@/rules/transfer/csv/reader';
-import { fingerprint } from '@/rules/transfer/fingerprint';
+import { importedId } from '@/rules/transfer/importedIds';
 import { comparable } from '@/rules/transfer/recognise';
 import { quote, shorten } from '@/rules/transfer/wording';
 
@@ -24,7 +24,7 @@ export function createCategoryFinder(
     const name = shorten(text, MAX_TITLE_LENGTH);
     const key = comparable(name);
     // An id from the name finds the category even after it has been renamed.
-    const id = ids.get(key) ?? `${fingerprint(key)}-0`;
+    const id = ids.get(key) ?? importedId(key);
     if (ids.has(key) || records.categories.get(id)) return id;
     if (NO_CATEGORY.test(key)) return OTHER_CATEGORY_ID;
     if (categories.length === MAX_NEW_CATEGORIES) {

@@ -8,7 +8,7 @@ import type { SheetReader } from '@/rules/transfer/csv/reader';
 import { DELETED_HERE, DeletedImports } from '@/rules/transfer/deletedImports';
 import type { ImportPlan } from '@/rules/transfer/importPlan';
 import type { Question } from '@/rules/transfer/questions';
-import { recogniserOf } from '@/rules/transfer/recognise';
+import { recognise, type Recognised } from '@/rules/transfer/recognise';
 import { quote } from '@/rules/transfer/wording';
 import { createCategoryFinder } from './categories';
 import { inChosenCurrency } from './currencies';
@@ -49,30 +49,28 @@ export function* planExpenses(
   yield* within(0.55, 0.6, settleFees(payments, reader, readAmount));
   const keeping = reader.keep(payments, ({ kind }) => kind && WHY_LEFT_OUT[kind]);
   const counted = yield* within(0.6, 0.6, keeping);
-  const indexing = recogniserOf([...expenses.all(), ...refunds.all(), ...incomes.all()], (row) =>
+  const chosen = yield* within(0.6, 0.6, inChosenCurrency(counted, symbol, reader));
+
+  function contentOf({ line, kind = 'expense', date, statedMinor }: Payment): string {
+    // A row is the same one, whether or not its fee was counted when it came in.
+    const stated = { date, amountMinor: statedMinor };
+    const note = reader.words(line, 'note');
+    return kind === 'expense'
+      ? spentContent(stated, note || reader.words(line, 'category'))
+      : receivedContent(stated, note);
+  }
+  const held = [...expenses.all(), ...refunds.all(), ...incomes.all()];
+  const recognising = recognise(chosen, contentOf, held, (row) =>
     'billId' in row
       ? spentContent(row, row.note || categoryOf(records.categories, row.categoryId).name)
       : receivedContent(row, row.note),
   );
-  const recognise = yield* within(0.6, 0.7, indexing);
-
   const here = new Set<string>();
-  const fresh: [id: string, Payment][] = [];
-  function sort(payment: Payment): void {
-    const { line, kind = 'expense', date, statedMinor } = payment;
-    // A row is the same one, whether or not its fee was counted when it came in.
-    const stated = { date, amountMinor: statedMinor };
-    const note = reader.words(line, 'note');
-    const { id, known } = recognise(
-      kind === 'expense'
-        ? spentContent(stated, note || reader.words(line, 'category'))
-        : receivedContent(stated, note),
-    );
-    if (known) here.add(id);
-    else fresh.push([id, payment]);
-  }
-  const chosen = yield* within(0.7, 0.7, inChosenCurrency(counted, symbol, reader));
-  yield* within(0.7, 0.85, eachInSteps(chosen, sort));
+  const fresh: Recognised<Payment>[] = [];
+  const sorting = eachInSteps(yield* within(0.6, 0.85, recognising), (each) =>
+    each.known ? here.add(each.id) : fresh.push(each),
+  );
+  yield* within(0.85, 0.85, sorting);
 
   // The app logs bills and paydays in its own words, which a bank does not use.
   const logged: (Expense | Income)[] = [];
@@ -84,7 +82,7 @@ export function* planExpenses(
   const { categories, idFor } = createCategoryFinder(records, reader);
   const deleted = new DeletedImports(records, reader.interview);
   const rows = { expenses: [] as Expense[], refunds: [] as Refund[], incomes: [] as Income[] };
-  function add([id, payment]: [string, Payment]): void {
+  function add({ id, thing: payment }: Recognised<Payment>): void {
     const { line, kind = 'expense', date, amountMinor, statedMinor, note, foreign } = payment;
     if (deleted.staysOut(id)) return reader.leaveOut(line, DELETED_HERE);
     const twinOf = (amount: number): Expense | Income | undefined =>

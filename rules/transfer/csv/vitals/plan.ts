@@ -10,10 +10,18 @@ import type { Line } from '@/rules/transfer/csv/parse';
 import type { Cell, SheetReader } from '@/rules/transfer/csv/reader';
 import { DELETED_HERE, DeletedImports } from '@/rules/transfer/deletedImports';
 import type { ImportPlan } from '@/rules/transfer/importPlan';
-import { recogniserOf } from '@/rules/transfer/recognise';
+import { recognise, type Recognised } from '@/rules/transfer/recognise';
 import { quote } from '@/rules/transfer/wording';
 import { countOf, joinDetails } from '@/rules/words';
 import { createRowReader, type Found } from './readings';
+
+interface Reading {
+  line: Line;
+  fields: Omit<Vital, 'id'>;
+  isTimed: boolean;
+  /** Why its pulse was dropped. */
+  badPulse?: string | null;
+}
 
 /** Two readings are the same if these are. A spreadsheet may have rounded the value. */
 function contentOf(vital: Omit<Vital, 'id'>): string {
@@ -23,8 +31,8 @@ function contentOf(vital: Omit<Vital, 'id'>): string {
 
 export function* planVitals(reader: SheetReader, records: Records, now: Moment): Steps<ImportPlan> {
   const readRow = createRowReader(reader);
-  const recognise = yield* within(0, 0.1, recogniserOf<Vital>(records.vitals.all(), contentOf));
   const deleted = new DeletedImports(records, reader.interview);
+  const readings: Reading[] = [];
   const vitals: Vital[] = [];
   let [alreadyHere, untimed] = [0, 0];
 
@@ -60,7 +68,7 @@ export function* planVitals(reader: SheetReader, records: Records, now: Moment):
   }
 
   /** Gives the reason if it cannot. */
-  function add(line: Line, when: Dated, { measured, cell, label }: Found): string | undefined {
+  function read(line: Line, when: Dated, { measured, cell, label }: Found): string | undefined {
     if (typeof measured === 'string') return measured;
     const { type, unit, systolic = null, diastolic = null, value = null, pulse } = measured;
     const figures = { type, unit, systolic, diastolic, value };
@@ -75,31 +83,39 @@ export function* planVitals(reader: SheetReader, records: Records, now: Moment):
     if (dayOf(at) > now.calendarDay) return 'Its date is in the future.';
     const half = !time.at && reader.words(line, 'half');
     const fields = { ...figures, at, context: joinDetails(label, half, reader.note(line)) };
-    const { id, known } = recognise(contentOf(fields));
-    if (known) return void alreadyHere++;
-    if (deleted.staysOut(id)) return DELETED_HERE;
-    if (!time.at) untimed++;
     // A pulse that cannot be right is no reason to lose the blood pressure.
     const badPulse = checkReading(measured);
+    const whole = pulse && !badPulse ? { ...fields, pulse } : fields;
+    readings.push({ line, fields: whole, isTimed: !!time.at, badPulse });
+  }
+
+  function add({ id, known, thing }: Recognised<Reading>): void {
+    const { line, fields, isTimed, badPulse } = thing;
+    if (known) return void alreadyHere++;
+    if (deleted.staysOut(id)) return reader.leaveOut(line, DELETED_HERE);
+    if (!isTimed) untimed++;
     if (badPulse) reader.adjust(line, `Comes in without its pulse. ${badPulse}`);
-    vitals.push({ id, ...fields, ...(!!pulse && !badPulse && { pulse }) });
+    vitals.push({ id, ...fields });
     reader.added.add(line);
   }
 
   const rows: { line: Line; when: Dated }[] = [];
   const dating = reader.eachDated((line, when) => void rows.push({ line, when }));
-  yield* within(0.1, 0.4, dating);
+  yield* within(0, 0.3, dating);
   const text = 'This file has the readings of several people. Which are yours?';
   const choosing = reader.keepChosen(rows, 'person', text, ({ line }) =>
     reader.words(line, 'person'),
   );
-  const own = yield* within(0.4, 0.4, choosing);
-  const adding = eachInSteps(own, ({ line, when }) => {
+  const own = yield* within(0.3, 0.3, choosing);
+  const reading = eachInSteps(own, ({ line, when }) => {
     const found = readRow(line);
     if (found.length === 0) reader.leaveOut(line, 'No blood pressure, sugar, weight or sleep.');
-    for (const one of found) reader.leaveOut(line, add(line, when, one));
+    for (const one of found) reader.leaveOut(line, read(line, when, one));
   });
-  yield* within(0.4, 0.95, adding);
+  yield* within(0.3, 0.7, reading);
+  const held = records.vitals.all();
+  const recognising = recognise(readings, ({ fields }) => contentOf(fields), held, contentOf);
+  yield* within(0.9, 0.95, eachInSteps(yield* within(0.7, 0.9, recognising), add));
   const about = `${countOf(untimed, 'reading')} without a time`;
   if (untimed > 0) reader.warnings.push({ about, reason: 'Entered at noon.' });
   return yield* within(0.95, 1, reader.plan({ vitals }, alreadyHere));
