@@ -4,8 +4,8 @@ import { yieldToUi } from './yieldToUi';
 /** Called between the steps of a long job with the fraction done. It throws to cancel the job. */
 export type Pace = (fraction: number) => Promise<void>;
 
-/** With the step under way, about a frame. */
-const YIELD_EVERY_MS = 12;
+/** Half a frame, since the step under way and a garbage collection can come on top. */
+const YIELD_EVERY_MS = 8;
 
 /** Quick steps run together. Progress is in whole percents, as each new figure redraws a screen. */
 export function createPace(signal?: AbortSignal, onProgress?: (fraction: number) => void): Pace {

@@ -7,6 +7,7 @@ import { groupBy } from '@/rules/groupBy';
 import { allMedicines } from '@/rules/medicines/dose';
 import { SNOOZE_CHOICES } from '@/rules/records/fields';
 import type { Records } from '@/rules/records/records';
+import { finish, oneAStep, type Steps } from '@/rules/steps';
 import { addDays, compareText, type Day, LAST_DAY } from '@/rules/time/days';
 import { atClock, END_OF_DAY, type LocalTime } from '@/rules/time/localTime';
 import { type Moment, momentAt } from '@/rules/time/moment';
@@ -114,11 +115,12 @@ function withSnoozes(records: Records, times: AlertTime[], now: Moment): AlertTi
 }
 
 /** Every wanted time up to the end of a day, within the limit for each record. */
-function wantedUntil(records: Records, now: Moment, until: Day): Upcoming {
+function* wantedUntil(records: Records, now: Moment, until: Day): Steps<Upcoming> {
   const end = until === LAST_DAY ? Infinity : toInstant(atClock(until, END_OF_DAY), now.zone);
-  const upcoming = Object.values(SOURCES).flatMap((source) =>
+  const bySource = yield* oneAStep(Object.values(SOURCES), (source) =>
     upcomingTimes(source, records, now, OCCURRENCES_AHEAD, until),
   );
+  const upcoming = bySource.flat();
   const times = upcoming.flatMap((record) => record.times);
   return {
     times: withSnoozes(records, withoutRung(times, records.device, now), now).filter(
@@ -155,17 +157,17 @@ function favouredOf(records: Records, now: Moment): (times: AlertTime[]) => Aler
  * The times that share each place, in the order in which places are given. It looks no further than
  * it takes to fill the phone, so that birthdays are not worked out for 30 years.
  */
-function claims(
+function* claims(
   records: Records,
   now: Moment,
   capacity: number,
   favoured: (times: AlertTime[]) => AlertTime[],
-): { places: AlertTime[][]; firstLeftOut: number } {
+): Steps<{ places: AlertTime[][]; firstLeftOut: number }> {
   const keyOf = placeKey(records);
   for (let look = 0; ; look++) {
     const days = DAYS_LOOKED_AHEAD[look];
     const until = days ? addDays(now.calendarDay, days) : LAST_DAY;
-    const { times, firstLeftOut } = wantedUntil(records, now, until);
+    const { times, firstLeftOut } = yield* wantedUntil(records, now, until);
     const first = new Set(favoured(times.sort(soonestFirst)));
     const places = [...groupBy(new Set([...first, ...times]), keyOf).values()];
     const leftOver = places[capacity + records.snoozes.size + FAVOURED_ONE_OFFS]?.[0];
@@ -202,25 +204,30 @@ function warnings(
 }
 
 /** The alerts that should be pending now: `capacity` at most, and four warnings if they run out. */
-export function planAlerts(
+export function* planAlertsInSteps(
   records: Records,
   now: Moment,
   capacity: number,
   wording: Wording,
   { nearestOnly = false } = {},
-): PlannedAlert[] {
+): Steps<PlannedAlert[]> {
   const favoured = nearestOnly ? (times: AlertTime[]) => times : favouredOf(records, now);
-  const { places, firstLeftOut } = claims(records, now, capacity, favoured);
+  const { places, firstLeftOut } = yield* claims(records, now, capacity, favoured);
   let runsOutAt = firstLeftOut;
   const alerts: PlannedAlert[] = [];
   for (const sharing of places) {
     const isFull = alerts.length === capacity;
     if (isFull && sharing[0]!.fireAt >= runsOutAt) continue;
+    yield;
     const alert = alertFor(records, sharing, now.zone, wording);
     if (alert && isFull) runsOutAt = alert.fireAt;
     else if (alert) alerts.push(alert);
   }
   return alerts.sort(soonestFirst).concat(warnings(records, runsOutAt, now, wording));
+}
+
+export function planAlerts(...given: Parameters<typeof planAlertsInSteps>): PlannedAlert[] {
+  return finish(planAlertsInSteps(...given));
 }
 
 /** The alerts that a flight east jumped over, while they are open and the user has not been told. */

@@ -26,7 +26,7 @@ import { normaliseRow } from './normalise';
 export const MADE_BY_NEWER =
   'This backup was made by a newer Daykeep. Update the app to restore it.';
 
-const ROWS_PER_STEP = 300;
+const ROWS_PER_STEP = 200;
 const NORMALISED = 0.1;
 
 /** `base64` holds the number that `BackupSplitter` left in place of the value. */

@@ -59,7 +59,9 @@ export function* assemble(
   function* migrateWith(keep: (gap: Gap, rows: AnyRow[]) => AnyRow[]): Steps<Readable> {
     const lists = Object.entries(tables).map(([name, parts]) => [
       name,
-      [...parts].flatMap(([part, rows]) => keep({ name: name as CollectionName, part }, rows)),
+      ([] as AnyRow[]).concat(
+        ...[...parts].map(([part, rows]) => keep({ name: name as CollectionName, part }, rows)),
+      ),
     ]);
     yield;
     return {

@@ -94,7 +94,7 @@ function withLink(records: Records, link: Deletion['links'][number]): Records {
 
 /** As if the record had been deleted only now. What that takes joins its entry, if it still has one. */
 function withoutLinksTo(records: Records, { to, id }: { to: CollectionName; id: string }): Records {
-  const next = followGone(records, to, [id]);
+  const next = followGone(records, to, new Set([id]));
   const holder = holderOf(records, to, id);
   if (!holder) return next;
   const { changes, links } = takenBetween(records, next);

@@ -2,6 +2,7 @@ import { slotKey } from '@/rules/agenda/schema';
 import { memoize } from '@/rules/memoize';
 import type { Records } from '@/rules/records/records';
 import { latestDay, reaches, Summary } from '@/rules/records/summary';
+import { oneAStep, type Steps } from '@/rules/steps';
 import {
   dateOf,
   type Day,
@@ -52,6 +53,11 @@ const indexMonth = memoize((checks: readonly HabitCheck[]) => {
   }
   return index;
 });
+
+/** For a long new history, which the first look at a habit would otherwise index all at once. */
+export function indexChecks(checks: Checks): Steps<unknown> {
+  return oneAStep(checks.batches(), indexMonth);
+}
 
 function logIn(records: Records, habitId: string, month: Month): Omit<Log, 'from'> | undefined {
   return indexMonth(records.habitChecks.inMonth(month)).get(habitId);

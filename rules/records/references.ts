@@ -1,3 +1,4 @@
+import { eachInSteps, type Steps } from '@/rules/steps';
 import {
   type AnyRow,
   COLLECTION_NAMES,
@@ -25,6 +26,23 @@ export function deleteRecords(
   keys: readonly string[],
 ): Records {
   const table = records[name].remove(keys);
+  return table === records[name]
+    ? records
+    : followGone({ ...records, [name]: table }, name, new Set(keys));
+}
+
+/** The same, for very many rows. */
+export function* deleteInSteps(
+  records: Records,
+  name: CollectionName,
+  rows: readonly AnyRow[],
+): Steps<Records> {
+  if (rows.length === 0) return records;
+  const { keyOf } = tableOf(records, name);
+  const keys = new Set<string>();
+  yield* eachInSteps(rows, (row) => keys.add(keyOf(row)));
+  const table = yield* tableOf(records, name).removeInSteps(keys);
+  yield;
   return table === records[name] ? records : followGone({ ...records, [name]: table }, name, keys);
 }
 
@@ -32,9 +50,8 @@ export function deleteRecords(
 export function followGone(
   records: Records,
   name: CollectionName,
-  keys: readonly string[],
+  gone: ReadonlySet<unknown>,
 ): Records {
-  const gone = new Set<unknown>(keys);
   let next = records;
   for (const other of COLLECTION_NAMES) {
     for (const { field, to, when, onDelete } of collectionOf(other).references) {

@@ -1,4 +1,5 @@
 import { groupBy } from '@/rules/groupBy';
+import type { Steps } from '@/rules/steps';
 import { addDays, type Day, earlier, isMonth, type Month, monthOf } from '@/rules/time/days';
 import type { TableLayout } from './layouts';
 import { StoredPart, Unread } from './unread';
@@ -16,6 +17,11 @@ const keyIndexes = new WeakMap<object, Map<string, unknown>>();
 
 function rowsIfRead<Row>(part: Part<Row> = NO_ROWS): Batch<Row> | undefined {
   return part instanceof StoredPart ? part.rows : part;
+}
+
+function setPart<Row>(parts: Map<string, Part<Row>>, name: string, rows: Batch<Row>): void {
+  if (rows.length > 0) parts.set(name, rows);
+  else parts.delete(name);
 }
 
 /**
@@ -137,6 +143,22 @@ export class Table<Row> {
     );
   }
 
+  /** For very many keys: looks at every row, a part at a time. */
+  *removeInSteps(keys: ReadonlySet<string>): Steps<Table<Row>> {
+    const { keyOf } = this.layout;
+    const parts = new Map(this.parts);
+    let isChanged = false;
+    for (const name of this.partNames()) {
+      yield;
+      const rows = this.rowsOf(name);
+      const kept = rows.filter((row) => !keys.has(keyOf(row)));
+      if (kept.length === rows.length) continue;
+      setPart(parts, name, kept);
+      isChanged = true;
+    }
+    return isChanged ? new Table(this.layout, parts) : this;
+  }
+
   removeRows(rows: readonly Row[]): Table<Row> {
     return this.remove(rows.map(this.keyOf));
   }
@@ -234,8 +256,7 @@ export class Table<Row> {
       const rows = this.rowsOf(name)
         .map((row) => revise(row, name))
         .filter((row) => row !== undefined);
-      if (rows.length > 0) parts.set(name, rows);
-      else parts.delete(name);
+      setPart(parts, name, rows);
     }
     return new Table(this.layout, parts);
   }

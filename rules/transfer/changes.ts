@@ -1,11 +1,11 @@
-import { groupBy } from '@/rules/groupBy';
+import { indexChecks } from '@/rules/habits/checks';
 import { storePastMilestones } from '@/rules/habits/milestones';
 import { type AnyRow, COLLECTION_NAMES, type CollectionName } from '@/rules/records/collections';
 import { type Records, tableOf } from '@/rules/records/records';
-import { deleteRecords } from '@/rules/records/references';
+import { deleteInSteps } from '@/rules/records/references';
 import { tickForReadings } from '@/rules/reminders/readings';
-import { eachChunk, inFewChunks, type Steps } from '@/rules/steps';
-import { type Day, monthOf } from '@/rules/time/days';
+import { eachChunk, oneAStep, type Steps } from '@/rules/steps';
+import type { Day } from '@/rules/time/days';
 import { heldVersions, replaceItems } from '@/rules/transfer/ics/replace';
 import { forgetDeleted } from './deletedImports';
 import type { ImportPlan } from './importPlan';
@@ -49,9 +49,12 @@ export function* addImported(
   yield* eachChunk(rows.vitals ?? [], READINGS_PER_STEP, (vitals) => {
     next = tickForReadings(next, vitals);
   });
-  yield* eachChunk(rows.habitChecks?.length ? next.habits.all() : [], 1, (habits) => {
-    next = storePastMilestones(next, today, habits);
-  });
+  if (rows.habitChecks?.length) {
+    yield* indexChecks(next.habitChecks);
+    yield* eachChunk(next.habits.all(), 1, (habits) => {
+      next = storePastMilestones(next, today, habits);
+    });
+  }
   return yield* forgetDeleted(next, rows);
 }
 
@@ -69,23 +72,21 @@ export function* removeImported(
     ? yield* replaceItems(records, heldVersions(records, plannerItems), replaced.plannerItems ?? [])
     : records;
   // Ticks first, or each habit would take all of its own along at once.
-  for (const checks of groupBy(habitChecks, ({ date }) => monthOf(date)).values()) {
-    yield;
-    rest = deleteRecords(rest, 'habitChecks', checks.map(rest.habitChecks.keyOf));
+  rest = yield* deleteInSteps(rest, 'habitChecks', habitChecks);
+  for (const name of COLLECTION_NAMES) rest = yield* deleteInSteps(rest, name, rowsOf(rows, name));
+  const unused = new Set<unknown>(categories.map(({ id }) => id));
+  if (unused.size > 0) {
+    const users = [rest.expenses, rest.refunds, rest.bills].flatMap<readonly AnyRow[]>((table) =>
+      table.batches(),
+    );
+    yield* oneAStep(users, (batch) => batch.forEach(({ categoryId }) => unused.delete(categoryId)));
+    rest = yield* deleteInSteps(
+      rest,
+      'categories',
+      categories.filter(({ id }) => unused.has(id)),
+    );
   }
-  for (const name of COLLECTION_NAMES) {
-    yield* inFewChunks(rowsOf(rows, name), (chunk) => {
-      rest = deleteRecords(rest, name, chunk.map(tableOf(rest, name).keyOf));
-    });
-  }
-  yield;
-  const used = new Set(
-    [...rest.expenses.all(), ...rest.refunds.all(), ...rest.bills.all()].map(
-      (row) => row.categoryId,
-    ),
-  );
-  const unused = categories.map(({ id }) => id).filter((id) => !used.has(id));
-  rest = yield* forgetDeleted(deleteRecords(rest, 'categories', unused), imported);
+  rest = yield* forgetDeleted(rest, imported);
   return { ...rest, deletedImports: rest.deletedImports.put(replaced.deletedImports ?? []) };
 }
 

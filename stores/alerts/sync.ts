@@ -1,13 +1,14 @@
 import type { AlertPermission } from '@/ports/notificationScheduler';
 import type { Occurrence } from '@/rules/agenda/schema';
 import { alertsToDismiss, isWarning, type PlannedAlert } from '@/rules/alerts/alert';
-import { alertTextOf, planAlerts } from '@/rules/alerts/plan';
+import { alertTextOf, planAlerts, planAlertsInSteps } from '@/rules/alerts/plan';
 import { whenRead } from '@/rules/records/unread';
 import { currentMoment } from '@/stores/clock';
 import { logError } from '@/stores/errors/report';
 import { runWithoutLocking } from '@/stores/lock';
+import { createPace, type Pace, runSteps } from '@/stores/pace';
 import { ports } from '@/stores/ports';
-import { areRecordsReady, changeDevice, currentRecords, readRecords } from '@/stores/records';
+import { areRecordsReady, changeDevice, currentRecords } from '@/stores/records';
 import { createSerialQueue } from '@/stores/serialQueue';
 import { ArmedAlerts } from './armedAlerts';
 import { useAlertStatus } from './status';
@@ -20,6 +21,8 @@ interface AlertSession {
   armed: ArmedAlerts;
   wasRefused: boolean;
   asked: boolean;
+  /** A launch's plan finds nothing memoized while Today is in use, so it is made with pauses. */
+  isLaunching: boolean;
   /** Until then, one place is left free for an alert that is not in the plan. */
   placeKeptUntil: number;
 }
@@ -34,26 +37,29 @@ export function beginAlertSession(): void {
     armed: new ArmedAlerts(ports().scheduler),
     wasRefused: false,
     asked: false,
+    isLaunching: false,
     placeKeptUntil: 0,
   };
   useAlertStatus.setState(useAlertStatus.getInitialState());
 }
 
-/** Makes the next sync arm everything again, whatever the phone says it holds. */
+/** For a launch: makes the next sync arm everything again, whatever the phone says it holds. */
 export function rearmAllAlerts(): void {
-  session?.armed.doubt();
+  if (!session) return;
+  session.armed.doubt();
+  session.isLaunching = true;
 }
 
 function currentPlan(
   capacity: number,
   nearestOnly = false,
+  pace?: Pace,
 ): Promise<[plan: PlannedAlert[], now: number]> {
-  return readRecords((records) => {
-    const now = currentMoment();
-    return [
-      planAlerts(records, now, capacity, alertWording(records), { nearestOnly }),
-      now.instant,
-    ];
+  return whenRead(async () => {
+    const [records, now] = [currentRecords(), currentMoment()];
+    const given = [records, now, capacity, alertWording(records), { nearestOnly }] as const;
+    const plan = pace ? await runSteps(planAlertsInSteps(...given), pace) : planAlerts(...given);
+    return [plan, now.instant];
   });
 }
 
@@ -81,7 +87,9 @@ async function settlePermission(state: AlertSession, ask: boolean): Promise<Aler
 async function armPlan(state: AlertSession): Promise<{ plan: PlannedAlert[]; accepted: boolean }> {
   const capacity = state.wasRefused ? CAPACITY_AFTER_REFUSAL : ports().scheduler.capacity;
   const keptPlaces = Date.now() < state.placeKeptUntil ? 1 : 0;
-  const [plan, now] = await currentPlan(capacity - keptPlaces, state.wasRefused);
+  const pace = state.isLaunching ? createPace() : undefined;
+  state.isLaunching = false;
+  const [plan, now] = await currentPlan(capacity - keptPlaces, state.wasRefused, pace);
   const accepted = await state.armed.apply(plan, now, isSettled);
   if (accepted || state.wasRefused) return { plan, accepted };
   state.wasRefused = true;

@@ -40,8 +40,9 @@ export function fileMeter(): Pick<SliceWriter, 'write'> & { finish(): Promise<Me
 
 async function measureData(data: Loose, pace: Pace): Promise<Checksums['data']> {
   const measures: Checksums['data'] = {};
+  // `concat` copies a long list at once, where `flat` takes a frame or two.
   const lists = STORED_NAMES.filter((name) => name in data).map(
-    (name) => [name, [data[name]].flat()] as const,
+    (name) => [name, ([] as unknown[]).concat(data[name])] as const,
   );
   const total = lists.reduce((sum, [, rows]) => sum + rows.length, 0);
   let done = 0;

@@ -23,6 +23,7 @@ import {
   replaceRecords,
 } from '@/stores/records';
 import { checkTheDate } from '@/stores/wrongClock';
+import { yieldToUi } from '@/stores/yieldToUi';
 import { discard, exclusively, paceWithin } from './disk';
 import {
   adoptStrayFiles,
@@ -153,8 +154,11 @@ type Replacement = Omit<StagedRestore, 'kind'> & { kind: keyof typeof DONE };
 /** The way back and the new files go in first, so saving the records switches everything at once. */
 async function switchTo({ kind, records, files, spent }: Replacement): Promise<boolean> {
   const readable = await readAllRecords();
+  // Each save here has the alerts planned anew, which is work enough for one turn.
+  await yieldToUi();
   // On a new install, files beside an empty storage would look like lost records.
   if (readable && !(await settleStorage())) return false;
+  await yieldToUi();
   let wayBack: FilePath | undefined;
   try {
     const oldNames = await listDocumentFiles();
@@ -196,6 +200,7 @@ export async function applyRestore(staged: Replacement): Promise<boolean> {
   if (!(await switching)) return false;
   notify({ text: DONE[staged.kind], tone: 'good' });
   if (staged.key) await adoptKey(staged.key, isNewInstall);
+  await yieldToUi();
   await checkTheDate();
   await keepDailySnapshot();
   return true;

@@ -112,7 +112,8 @@ export async function takeSnapshot(
     const table = tableOf(records, name);
     for (const [part, held] of table.parts) {
       const known = (held instanceof StoredPart ? held.checksum : knownChecksum(held)) ?? '';
-      if (thorough || !written.has(known)) await pause();
+      const rows = held instanceof StoredPart ? held.rows : held;
+      if (thorough || !written.has(known)) await pause(rows?.length ?? 0);
       const isKept =
         written.has(known) && (!thorough || (await isIntact(await readText(`${PARTS}/${known}`))));
       (manifest.parts[name] ??= {})[part] = isKept

@@ -189,8 +189,9 @@ export class RecordKeeper {
     };
 
     const addPart = async (name: CollectionName, part: string): Promise<Place> => {
-      await pause?.();
-      const { text, checksum } = await seal(await whenRead(() => records[name].rowsOf(part)));
+      const rows = await whenRead(() => records[name].rowsOf(part));
+      await pause?.(rows.length);
+      const { text, checksum } = await seal(rows);
       const pieces = splitIntoPieces(text);
       const place: Place = [commit, pieces.length, checksum];
       pieceKeys({ name, part, place }).forEach((key, i) => add(key, pieces[i]!));

@@ -4,7 +4,7 @@ import { fallsOn, isDated, itemMark, markFields } from '@/rules/planner/occurren
 import type { PlannerItem } from '@/rules/planner/schema';
 import { isPart, seriesIdOf, singleOf } from '@/rules/planner/series';
 import type { Records } from '@/rules/records/records';
-import { deleteRecords } from '@/rules/records/references';
+import { deleteInSteps } from '@/rules/records/references';
 import { inFewChunks, type Steps } from '@/rules/steps';
 import { dayOf } from '@/rules/time/localTime';
 
@@ -57,16 +57,10 @@ export function* replaceItems(
   let { plannerItems } = records;
   yield* inFewChunks([...next.values()], (chunk) => (plannerItems = plannerItems.put(chunk)));
   yield;
-  const ids = new Set(old.map(({ id }) => id));
-  return deleteRecords(
-    {
-      ...records,
-      plannerItems,
-      occurrenceMarks: records.occurrenceMarks
-        .removeWhere(({ ownerId }) => ids.has(ownerId))
-        .put(marks),
-    },
-    'plannerItems',
-    [...ids].filter((id) => !next.has(id)),
-  );
+  const staying = new Set(old.map(({ id }) => id).filter((id) => next.has(id)));
+  const gone = old.filter(({ id }) => !staying.has(id));
+  const rest = yield* deleteInSteps({ ...records, plannerItems }, 'plannerItems', gone);
+  yield;
+  const others = rest.occurrenceMarks.removeWhere(({ ownerId }) => staying.has(ownerId));
+  return { ...rest, occurrenceMarks: others.put(marks) };
 }
