@@ -63,7 +63,7 @@ function headingsOf(
   format: Format,
 ): Record<Exclude<Place, 'afterBills'>, SectionTitleProps> {
   const open = (entries: AgendaEntry[]): AgendaEntry[] =>
-    entries.filter(({ state }) => state === 'open');
+    entries.filter(({ state, overtaken }) => state === 'open' && !overtaken);
   function toPay(entries: AgendaEntry[]): string | undefined {
     const minor = owedFor(records, entries, format.today);
     return minor > 0 ? format.money(minor) : undefined;
@@ -74,7 +74,7 @@ function headingsOf(
     overdue:
       overdue.length > 0
         ? { title: 'Overdue', note: joinDetails(`${overdue.length}`, toPay(overdue)), tone: 'bad' }
-        : { title: 'Caught up' },
+        : { title: sections.overdue.some(({ overtaken }) => overtaken) ? 'Earlier' : 'Caught up' },
     schedule: {
       title: 'Schedule',
       note: sections.schedule.length > 0 ? `${sections.schedule.length}` : undefined,

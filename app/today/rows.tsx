@@ -1,4 +1,5 @@
 import type { ComponentType, ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { DueRow } from '@/app/agenda/DueRow';
 import { ZoneChangeBanner } from '@/app/alerts/ZoneChangeBanner';
 import { BackupNudge } from '@/app/backup/BackupNudge';
@@ -63,10 +64,20 @@ export function entryRows(entries: AgendaEntry[], records: Records): ReactElemen
   return [...groups.values()].map((members) => {
     const first = members[0]!;
     const { Row, group } = ROWS[first.kind];
-    return group && members.length > 1 ? (
-      <group.Group key={keyOf(first)} entries={members} />
-    ) : (
-      <Row key={keyOf(first)} entry={first} />
+    const row =
+      group && members.length > 1 ? (
+        <group.Group key={keyOf(first)} entries={members} />
+      ) : (
+        <Row key={keyOf(first)} entry={first} />
+      );
+    if (!members.every(({ overtaken }) => overtaken)) return row;
+    return (
+      <View key={keyOf(first)} aria-hidden style={styles.overtaken}>
+        {row}
+      </View>
     );
   });
 }
+
+// A tick on it would be meant for today's.
+const styles = StyleSheet.create({ overtaken: { opacity: 0.4, pointerEvents: 'none' } });

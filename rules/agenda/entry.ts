@@ -29,6 +29,8 @@ export interface AgendaEntry {
   dueAgainAt?: LocalTime;
   /** For a missed dose of a medicine: when it leaves Today, even if it never comes round again. */
   overdueUntil?: LocalTime;
+  /** For a missed dose: the same one has come round since, and this one only holds its place. */
+  overtaken?: boolean;
   /** It adds up an amount, so each `done` is one more step. */
   counted?: boolean;
   /** It asks for nothing on this day, and so has no part in the day's progress. */

@@ -53,7 +53,12 @@ function steadyDoses(missed: AgendaEntry[], { doses }: Visit, now: Moment): Agen
     doses.every(({ occurrence }) => occurrence.id !== id);
   const overtaken = doses
     .filter((dose) => isFromEarlier(dose, now) && !isAmong(missed, dose))
-    .map((dose): AgendaEntry => ({ ...dose, state: 'open', recordedAt: undefined }));
+    .map((dose): AgendaEntry => ({
+      ...dose,
+      state: 'open',
+      recordedAt: undefined,
+      overtaken: true,
+    }));
   return missed
     .filter((dose) => isAmong(doses, dose) || isOfNewRecord(dose))
     .concat(overtaken)
