@@ -1,9 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactNode, useMemo, useState } from 'react';
+import { type ReactNode, useCallback, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/common/Button';
 import { useTheme } from '@/components/common/theme';
-import { useSteady } from '@/components/common/useSteady';
 import { Archive, ArrowUpDown, HexagonOutline } from '@/components/icons/glyphs';
 import { EmptyState, NoMatches } from '@/components/ui/EmptyState';
 import { List } from '@/components/ui/lists/List';
@@ -17,7 +16,7 @@ import type { Records } from '@/rules/records/records';
 import { filterByQuery } from '@/rules/search/filter';
 import type { Moment } from '@/rules/time/moment';
 import { useDayMoment } from '@/stores/clock';
-import { useAllRecords } from '@/stores/records';
+import { useDerived } from '@/stores/useDerived';
 import { STRIP_INSET } from './DayStrip';
 import { HabitCard } from './HabitCard';
 import { WeekdayLetters } from './WeekdayLetters';
@@ -36,18 +35,26 @@ function describeProgress(records: Records, now: Moment): string {
 export function HabitsScreen(): ReactNode {
   const navigation = useNavigation();
   const { largeText } = useTheme();
-  const records = useAllRecords();
   const now = useDayMoment();
   const { today } = now;
   const [query, setQuery] = useState('');
   const days = useMemo(() => daysEnding(today, STRIP_DAYS), [today]);
-  const all = useSteady(useMemo(() => habitOverview(records, today), [records, today]));
+  const { all, progress, hasAny } = useDerived(
+    useCallback(
+      (records) => ({
+        all: habitOverview(records, now.today),
+        progress: describeProgress(records, now),
+        hasAny: records.habits.size > 0,
+      }),
+      [now],
+    ),
+  );
   const found = filterByQuery(all, query, textOf);
   const add = (): void => navigation.navigate('HabitEditor');
 
   return (
     <Screen
-      eyebrow={all.length > 0 ? describeProgress(records, now) : 'A little, often'}
+      eyebrow={all.length > 0 ? progress : 'A little, often'}
       title="Habits"
       aside={
         all.length > 1 && (
@@ -81,7 +88,7 @@ export function HabitsScreen(): ReactNode {
       {all.length === 0 ? (
         <EmptyState
           icon={HexagonOutline}
-          title={records.habits.size > 0 ? 'Every habit is archived' : 'No habits yet'}
+          title={hasAny ? 'Every habit is archived' : 'No habits yet'}
           text="Choose something small, tick it off, and watch the streak grow."
           action={{ label: 'Add a habit', onPress: add }}
         />

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactNode, useMemo } from 'react';
+import { type ReactNode, useCallback } from 'react';
 import type { Routes } from '@/app/navigation/routes';
 import { Button } from '@/components/common/Button';
 import { useFormat } from '@/components/common/format';
@@ -10,15 +10,17 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Hint } from '@/components/ui/Hint';
 import { Screen } from '@/components/ui/Screen';
 import { chooseOption } from '@/components/ui/sheets/chooseOption';
-import { leftOfLimit, leftToSpend } from '@/rules/money/budget';
+import { leftOfLimit, type LeftToSpend, leftToSpend, type LimitLeft } from '@/rules/money/budget';
 import { orderedCategories } from '@/rules/money/categories';
-import { inCategory, loggedMonths, monthLedger } from '@/rules/money/ledger';
+import { inCategory, type Ledger, loggedMonths, monthLedger } from '@/rules/money/ledger';
 import { limitIn } from '@/rules/money/limits';
-import { spendingByCategory } from '@/rules/money/spending';
-import { earlier, endOfMonth, later, startOfMonth } from '@/rules/time/days';
+import type { Category } from '@/rules/money/schema';
+import { type CategorySpending, spendingByCategory } from '@/rules/money/spending';
+import type { Records } from '@/rules/records/records';
+import { type Day, earlier, endOfMonth, later, type Month, startOfMonth } from '@/rules/time/days';
 import { formatMonth } from '@/rules/time/wording';
 import { countOf } from '@/rules/words';
-import { useAllRecords } from '@/stores/records';
+import { useDerived } from '@/stores/useDerived';
 import { showCategory, showMonth, useMoneyView, useShownMonth } from '@/stores/viewState/money';
 import { LeftToSpendTile } from './LeftToSpendTile';
 import { Legend } from './Legend';
@@ -45,29 +47,51 @@ function MoneyLinks({ trend }: { trend: Routes['SpendingTrend'] }): ReactNode {
   return links.map((link) => <Button key={link.label} small {...link} />);
 }
 
-export function MoneyScreen(): ReactNode {
-  const navigation = useNavigation();
-  const { today } = useFormat();
-  const month = useShownMonth();
-  const categoryId = useMoneyView((view) => view.categoryId);
-  const records = useAllRecords();
-  const { expenses, refunds, incomes, categories } = records;
-  const ledger = useMemo(
-    () => monthLedger({ expenses, refunds, incomes }, month),
-    [expenses, refunds, incomes, month],
-  );
-  const anyLogged = loggedMonths(records).length > 0;
+interface MonthOverview {
+  /** The chosen category's part of the month, or all of it. */
+  listed: Ledger;
+  chosen?: Category;
+  spending: CategorySpending[];
+  limits: LimitLeft[];
+  left?: LeftToSpend;
+  anyLogged: boolean;
+}
+
+function monthOverview(
+  records: Records,
+  month: Month,
+  today: Day,
+  categoryId: string | null,
+): MonthOverview {
+  const { categories } = records;
+  const ledger = monthLedger(records, month);
+  const chosen = orderedCategories(categories).find(({ id }) => id === categoryId);
   const spending = spendingByCategory(
     [ledger],
     categories,
     (category) => category.id === categoryId || limitIn(category, month) !== undefined,
   );
-  const chosen = orderedCategories(categories).find(({ id }) => id === categoryId);
-  const listed = useMemo(
-    () => (chosen ? inCategory(ledger, chosen.id, categories) : ledger),
-    [ledger, categories, chosen],
+  return {
+    listed: chosen ? inCategory(ledger, chosen.id, categories) : ledger,
+    chosen,
+    spending,
+    limits: spending.flatMap(({ category }) => leftOfLimit(records, category.id, month) ?? []),
+    left: leftToSpend(records, month, today),
+    anyLogged: loggedMonths(records).length > 0,
+  };
+}
+
+export function MoneyScreen(): ReactNode {
+  const navigation = useNavigation();
+  const { today } = useFormat();
+  const month = useShownMonth();
+  const categoryId = useMoneyView((view) => view.categoryId);
+  const { listed, spending, limits, left, chosen, anyLogged } = useDerived(
+    useCallback(
+      (records) => monthOverview(records, month, today, categoryId),
+      [month, today, categoryId],
+    ),
   );
-  const left = leftToSpend(records, month, today);
   const nearestDay = earlier(later(today, startOfMonth(month)), endOfMonth(month));
   const add = (): void => navigation.navigate('ExpenseForm', { prefill: { date: nearestDay } });
 
@@ -76,7 +100,7 @@ export function MoneyScreen(): ReactNode {
       <SpendingDonut spending={spending} chosenId={chosen?.id}>
         <Legend
           spending={spending}
-          limitOf={(id) => leftOfLimit(records, id, month)}
+          limitOf={(id) => limits.find(({ category }) => category.id === id)}
           folding
           chosenId={chosen?.id}
           onChoose={showCategory}

@@ -1,18 +1,17 @@
-import { memo, type ReactNode, useMemo } from 'react';
+import { memo, type ReactNode, useCallback } from 'react';
 import { type TextStyle, View } from 'react-native';
 import { useFormat } from '@/components/common/format';
 import { Tappable } from '@/components/common/Tappable';
 import { Text, typeStyle } from '@/components/common/Text';
 import { type Theme, themedStyles, useTheme } from '@/components/common/theme';
-import { useSteady } from '@/components/common/useSteady';
 import { BORDER, LARGE_TEXT_SCALE, RADIUS, SPACE } from '@/constants/sizes';
 import { type Bar, LANES, type MonthCell, monthGrid } from '@/rules/planner/month';
 import { dateOf, type Day, monthOf, type Period, weekdaysFrom } from '@/rules/time/days';
 import { weekdayName } from '@/rules/time/wording';
 import { useCalendarDay, useDayMoment } from '@/stores/clock';
+import { useDerived } from '@/stores/useDerived';
 import { showDay } from '@/stores/viewState/planner';
 import { entryColors, spokenDay } from './entryLook';
-import { usePlannedRecords } from './usePlannerDays';
 
 const GAP = SPACE.hair;
 /** With large text there is no room for titles, and a bar is a stroke of its colour. */
@@ -139,10 +138,9 @@ const Weekdays = memo(function Weekdays(): ReactNode {
 export function MonthGrid({ from, to, chosenDay, width }: MonthGridProps): ReactNode {
   const styles = useStyles();
   const today = useCalendarDay();
-  const records = usePlannedRecords();
   const moment = useDayMoment();
-  const weeks = useSteady(
-    useMemo(() => monthGrid(records, { from, to }, moment), [records, from, to, moment]),
+  const weeks = useDerived(
+    useCallback((records) => monthGrid(records, { from, to }, moment), [from, to, moment]),
   );
   const columnWidth = (width + GAP) / 7;
   const across = ({ column, length }: Bar): TextStyle => ({
