@@ -80,7 +80,6 @@ export function TransactionList({ ledger, ...list }: TransactionListProps): Reac
     <SectionedList
       {...list}
       sections={sections}
-      keyOf={({ id }) => id}
       renderItem={(transaction) => <TransactionRow transaction={transaction} />}
     />
   );

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo, type ReactNode, useDeferredValue, useEffect } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { AppState } from 'react-native';
 import { useStore } from 'zustand';
 import { Button } from '@/components/common/Button';
@@ -55,34 +55,43 @@ function useAutosave(draft: NoteDraft): void {
   }, [draft]);
 }
 
-type Saving = ReturnType<NoteDraft['state']['getState']>['saving'];
+type Progress = 'Saved' | 'Saving…' | 'Not saved';
 
-const Frame = memo(function Frame({
-  draft,
-  title,
-  dock,
-  saving,
-  children,
-}: EditorFrameProps & { saving: Saving }): ReactNode {
+function useProgress(draft: NoteDraft): Progress {
+  return useStore(draft.state, ({ saving, excess }) => {
+    if (saving === 'failed' || excess.title + excess.content > 0) return 'Not saved';
+    return saving === 'due' ? 'Saving…' : 'Saved';
+  });
+}
+
+function Status({ draft }: { draft: NoteDraft }): ReactNode {
+  const progress = useProgress(draft);
+  const stored = useRecords((records) => records.notes.get(draft.note.id) !== undefined);
+  return stored || progress === 'Not saved' ? progress : 'New';
+}
+
+function SaveBeforeLeaving({ draft }: { draft: NoteDraft }): ReactNode {
+  return <PreventLeaving when={useProgress(draft) !== 'Saved'} mayLeave={() => mayLeave(draft)} />;
+}
+
+/** What notes and checklists share: saving and its problems, pinning and deleting. */
+export function EditorFrame({ draft, title, dock, children }: EditorFrameProps): ReactNode {
   const navigation = useNavigation();
   const { decimalMark } = useFormat();
   const { largeText } = useTheme();
   const pinned = useStore(draft.state, ({ note }) => note.pinned);
   const blank = useStore(draft.state, ({ note }) => isBlank(note));
   const over = useStore(draft.state, ({ excess }) => excess.content);
-  const longTitle = useStore(draft.state, ({ excess }) => excess.title > 0);
-  const stored = useRecords((records) => records.notes.get(draft.note.id) !== undefined);
-  const stuck = saving === 'failed' || over > 0 || longTitle;
+  const hasFailed = useStore(draft.state, ({ saving }) => saving === 'failed');
   useAutosave(draft);
 
   async function remove(): Promise<void> {
     if (await draft.remove()) navigation.goBack();
   }
 
-  const progress = saving === 'due' ? 'Saving…' : 'Saved';
   return (
     <Screen
-      eyebrow={stuck ? 'Not saved' : stored ? progress : 'New'}
+      eyebrow={<Status draft={draft} />}
       title={title}
       aside={
         <>
@@ -105,7 +114,7 @@ const Frame = memo(function Frame({
         </>
       }
       footer={
-        saving === 'failed' ? (
+        hasFailed ? (
           <Banner icon={TriangleAlert} tone="bad" text="Your text is still here.">
             <Button label="Save again" small onPress={() => draft.save()} />
           </Banner>
@@ -120,15 +129,8 @@ const Frame = memo(function Frame({
         </>
       }
     >
-      <PreventLeaving when={stuck || saving === 'due'} mayLeave={() => mayLeave(draft)} />
+      <SaveBeforeLeaving draft={draft} />
       {children}
     </Screen>
   );
-});
-
-/** What notes and checklists share: saving and its problems, pinning and deleting. */
-export function EditorFrame(props: EditorFrameProps): ReactNode {
-  // The typed letter is drawn first, and "Saving…" after it.
-  const saving = useDeferredValue(useStore(props.draft.state, (state) => state.saving));
-  return <Frame {...props} saving={saving} />;
 }

@@ -21,7 +21,7 @@ function Length({ draft }: Pick<EditorProps, 'draft'>): ReactNode {
   const styles = useStyles();
   const { decimalMark } = useFormat();
   const { largeText } = useTheme();
-  const length = useStore(draft.state, ({ note }) => noteLength(note));
+  const length = useStore(draft.state, ({ note }) => Math.max(noteLength(note), COUNTED_FROM - 1));
   if (length < COUNTED_FROM) return <View style={styles.length} />;
   const count = [length, MAX_NOTE_LENGTH].map((n) => groupThousands(n, decimalMark)).join(' of ');
   return (

@@ -132,7 +132,6 @@ export function SearchScreen(): ReactNode {
           subject={sought}
           firstRows={14}
           data={lines}
-          keyExtractor={(line) => line.key}
           getItemType={(line) => line.type}
           renderItem={renderLine}
         />

@@ -1,5 +1,5 @@
 import { type Ledger, totalOf, totalSpent } from '@/rules/money/ledger';
-import { collectionOf, type RowOf } from '@/rules/records/collections';
+import { type RowOf } from '@/rules/records/collections';
 import type { SearchGroup, SearchKind } from '@/rules/search/search';
 
 /** Few enough that the next kind is in sight. */
@@ -17,11 +17,10 @@ interface Total {
   lessRefunds?: boolean;
 }
 
-export type SearchLine = { key: string } & (
+export type SearchLine =
   | ({ type: 'title'; kind: SearchKind; count: number } & Total)
   | { type: 'hit'; hit: Hit }
-  | { type: 'more'; kind: SearchKind; shown: number }
-);
+  | { type: 'more'; kind: SearchKind; shown: number };
 
 /** How many rows of a kind the user has asked to see. */
 export type Shown = Partial<Record<SearchKind, number>>;
@@ -44,19 +43,11 @@ export function searchLines(groups: SearchGroup[], asked: Shown): SearchLine[] {
     // A button would take the room of the one row that it hides.
     const shown = rows.length === limit + 1 ? rows.length : limit;
     return [
-      {
-        type: 'title',
-        key: kind,
-        kind,
-        count: rows.length,
-        ...totals[kind],
-      },
-      ...rows.slice(0, shown).map((row): SearchLine => ({
-        type: 'hit',
-        key: `${kind}/${collectionOf(kind).layout.keyOf(row)}`,
-        hit: { kind, row, terms },
-      })),
-      ...(rows.length > shown ? [{ type: 'more', key: `more ${kind}`, kind, shown } as const] : []),
+      { type: 'title', kind, count: rows.length, ...totals[kind] },
+      ...rows
+        .slice(0, shown)
+        .map((row): SearchLine => ({ type: 'hit', hit: { kind, row, terms } })),
+      ...(rows.length > shown ? [{ type: 'more', kind, shown } as const] : []),
     ];
   });
 }

@@ -1,5 +1,5 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { type ReactNode, useContext } from 'react';
+import { type ReactElement, type ReactNode, useContext } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Arrive } from '@/components/common/Arrive';
@@ -12,12 +12,12 @@ import { Icon } from '@/components/icons/Icon';
 import { PAGE_MAX_WIDTH, SPACE, TOUCH_TARGET } from '@/constants/sizes';
 import { AboveKeyboard } from './AboveKeyboard';
 import { Dock } from './Dock';
-import { RoomLeftByToast, useToastSlot } from './Toasts';
+import { ToastSlot } from './Toasts';
 
 export interface ScreenProps {
   title: string;
-  /** The small line above the title. */
-  eyebrow?: string;
+  /** The small line above the title. An element that gives text can change it without the screen. */
+  eyebrow?: string | ReactElement;
   /** Makes the heading a button. */
   headingAction?: { label: string; onPress(): void };
   /** Sits beside the title, or under it when there is no room. */
@@ -86,7 +86,6 @@ export function Screen({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const aboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
-  const { slot, roomLeft } = useToastSlot();
   const bottomInset = aboveTabBar ? 0 : insets.bottom;
   const padding = {
     paddingTop: Math.max(insets.top, SPACE.medium) + SPACE.medium,
@@ -102,9 +101,9 @@ export function Screen({
             <Heading {...heading} {...headingAction} />
             {aside && <View style={styles.aside}>{aside}</View>}
           </View>
-          <RoomLeftByToast value={roomLeft}>{children}</RoomLeftByToast>
+          {children}
         </Arrive>
-        {slot}
+        <ToastSlot />
         {footer}
         {dock && <Dock>{dock}</Dock>}
       </View>

@@ -1,7 +1,7 @@
-import { type ReactNode, type RefObject, useContext, useRef } from 'react';
+import { type ReactNode, type RefObject, useRef } from 'react';
 import { ScrollView, type ScrollViewProps, StyleSheet, View } from 'react-native';
 import { ROW_HEIGHT, SPACE } from '@/constants/sizes';
-import { useRestOfList } from './lists/useRestOfList';
+import { useDrawnRows } from './lists/useDrawnRows';
 import { RoomLeftByToast } from './Toasts';
 import { useInputAboveKeyboard } from './useInputAboveKeyboard';
 
@@ -24,25 +24,25 @@ export function ScrollArea({
   const ownRef = useRef<ScrollView>(null);
   const scroller = ref ?? ownRef;
   useInputAboveKeyboard(scroller);
-  // Rows that sit at the bottom would otherwise drop from under a finger when a toast goes.
-  const paddingBottom = SPACE.small + useContext(RoomLeftByToast);
-  const rest = useRestOfList(!!further);
-  const waits = !!further && !rest.isNeeded;
+  const { count, onScroller, onDrawnTo } = useDrawnRows(further ? 1 : 0, 0);
   return (
     <ScrollView
       ref={scroller}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[
-        styles.content,
-        styles[anchor],
-        anchor === 'bottom' && { paddingBottom },
-        contentContainerStyle,
-      ]}
-      {...(further !== undefined && rest.onScroller)}
+      contentContainerStyle={[styles.content, styles[anchor], contentContainerStyle]}
+      {...(further !== undefined && onScroller)}
       {...props}
     >
       {children}
-      {waits ? <View onLayout={rest.onEndOfFirst} style={styles.further} /> : further}
+      {further && count === 0 ? (
+        <View
+          onLayout={({ nativeEvent }) => onDrawnTo(nativeEvent.layout.y)}
+          style={styles.further}
+        />
+      ) : (
+        further
+      )}
+      {anchor === 'bottom' && <RoomLeftByToast />}
     </ScrollView>
   );
 }

@@ -1,4 +1,4 @@
-import { createContext, type ReactNode, useContext, useEffect, useState } from 'react';
+import { createContext, memo, type ReactNode, useContext, useEffect, useLayoutEffect } from 'react';
 import { AccessibilityInfo, View, type ViewProps } from 'react-native';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { create } from 'zustand';
@@ -28,11 +28,11 @@ type ShownToast = ToastContent & { until: number };
 
 const useShownToast = create<{ toast?: ShownToast }>(() => ({}));
 
+/** Of the last toast since the screen or the sheet came to the front. */
+const useToastHeight = create(() => 0);
+
 /** True for the screen or the sheet in front, and never for the lock. */
 export const TakesToasts = createContext(false);
-
-/** The height of a toast that has come and gone since the screen came to the front. */
-export const RoomLeftByToast = createContext(0);
 
 function hideToast(): void {
   useShownToast.setState({ toast: undefined });
@@ -79,23 +79,22 @@ const CONFIG: ToastConfig = {
   notice: ({ isVisible, props }) => isVisible && <ToastCard {...(props as ToastCardProps)} />,
 };
 
-/** A toast has room of its own, so it covers nothing. It follows the user from screen to screen. */
-export function useToastSlot(): { slot: ReactNode; roomLeft: number } {
-  const inFront = useContext(TakesToasts);
-  const toast = useShownToast((state) => (inFront ? state.toast : undefined));
-  const [height, setHeight] = useState(0);
-  if (!inFront && height > 0) setHeight(0);
+function SlotInFront(): ReactNode {
+  const { toast } = useShownToast();
+  const height = useToastHeight();
+  useLayoutEffect(() => () => useToastHeight.setState(0), []);
 
   useEffect(() => {
     if (!toast) return;
     const props: ToastCardProps = {
       ...toast,
-      onLayout: ({ nativeEvent }) => setHeight(nativeEvent.layout.height),
+      onLayout: ({ nativeEvent }) => useToastHeight.setState(nativeEvent.layout.height),
     };
     Toast.show({ props, visibilityTime: Math.max(toast.until - performance.now(), 0) });
   }, [toast]);
 
-  const slot = toast && (
+  if (!toast) return null;
+  return (
     <View style={{ height }}>
       <Toast
         type="notice"
@@ -108,8 +107,20 @@ export function useToastSlot(): { slot: ReactNode; roomLeft: number } {
       />
     </View>
   );
-  return { slot, roomLeft: toast ? 0 : height };
 }
+
+/** A toast has room of its own, so it covers nothing. It follows the user from screen to screen. */
+export const ToastSlot = memo(function ToastSlot(): ReactNode {
+  return useContext(TakesToasts) && <SlotInFront />;
+});
+
+/** Follows rows that sit at the bottom, which would otherwise drop from under a finger when a toast goes. */
+export const RoomLeftByToast = memo(function RoomLeftByToast(): ReactNode {
+  const inFront = useContext(TakesToasts);
+  const { toast } = useShownToast();
+  const height = useToastHeight();
+  return inFront && !toast && height > 0 && <View style={{ height: height - SPACE.tight }} />;
+});
 
 const useStyles = themedStyles((theme) => ({
   frame: { width: '100%', paddingTop: SPACE.tight, paddingBottom: SPACE.small },

@@ -1,19 +1,7 @@
-import {
-  type ReactElement,
-  type ReactNode,
-  type RefObject,
-  useDeferredValue,
-  useRef,
-  useState,
-} from 'react';
-import {
-  type LayoutChangeEvent,
-  ScrollView,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-} from 'react-native';
+import { type ReactElement, type ReactNode, type RefObject, useDeferredValue, useRef } from 'react';
+import { type LayoutChangeEvent, ScrollView, StyleSheet, View } from 'react-native';
 import { ROWS_ON_SCREEN, SPACE } from '@/constants/sizes';
+import { useDrawnRows } from './useDrawnRows';
 
 /** Takes no room, and brings its place to the top once. */
 function ScrollHere({ scroller }: { scroller: RefObject<ScrollView | null> }): ReactNode {
@@ -50,14 +38,11 @@ export function OrderedList({
   scrollTo,
 }: OrderedListProps): ReactNode {
   const scroller = useRef<ScrollView>(null);
-  const window = useWindowDimensions();
-  const [wanted, setWanted] = useState(firstRows + ROWS_ON_SCREEN);
   const top = rows.findIndex(({ key }) => key === scrollTo);
+  const atFirst = useDeferredValue(firstRows + ROWS_ON_SCREEN, firstRows);
   // A row can only come to the top with a screenful drawn below it.
-  const count = Math.max(useDeferredValue(wanted, firstRows), top < 0 ? 0 : top + ROWS_ON_SCREEN);
-  function growIfNear(roomBelowTop: number): void {
-    if (count < rows.length && roomBelowTop < 2 * window.height) setWanted(count + ROWS_ON_SCREEN);
-  }
+  const least = Math.max(atFirst, top < 0 ? 0 : top + ROWS_ON_SCREEN);
+  const { count, onScroller, onDrawnTo } = useDrawnRows(rows.length, least);
   const drawn = rows
     .slice(0, count)
     .flatMap((row) =>
@@ -66,13 +51,8 @@ export function OrderedList({
   return (
     <ScrollView
       ref={scroller}
-      onContentSizeChange={(_, height) =>
-        growIfNear(height - (scroller.current?.getNativeScrollRef()?.scrollTop ?? 0))
-      }
-      onScroll={({ nativeEvent: { contentSize, contentOffset } }) =>
-        growIfNear(contentSize.height - contentOffset.y)
-      }
-      scrollEventThrottle={50}
+      onContentSizeChange={(_, height) => onDrawnTo(height)}
+      {...onScroller}
       contentContainerStyle={styles.content}
     >
       {header && <View style={[styles.header, headerFills && styles.fills]}>{header}</View>}

@@ -1,16 +1,15 @@
 import { type ReactNode, useRef } from 'react';
 import { ScrollView } from 'react-native';
 import { ROW_HEIGHT, ROWS_ON_SCREEN } from '@/constants/sizes';
-import { type ListProps, ListStart, listStyles, rowsOf, useOnChange } from './listParts';
-import { useRestOfList } from './useRestOfList';
+import { firstRowsOf, type ListProps, ListStart, listStyles, useOnChange } from './listParts';
+import { useDrawnRows } from './useDrawnRows';
 
 /** Spares FlashList's passes of measuring. */
 export function PlainList<Item>(props: ListProps<Item>): ReactNode {
   const { data, firstRows = ROWS_ON_SCREEN, subject, tabIndex } = props;
   const scroller = useRef<ScrollView>(null);
   useOnChange(subject, () => scroller.current?.scrollTo({ y: 0, animated: false }));
-  const { isNeeded, onScroller, onEndOfFirst } = useRestOfList(data.length > firstRows);
-  const rows = rowsOf(props, 0, isNeeded ? undefined : firstRows);
+  const { count, onScroller, onDrawnTo } = useDrawnRows(data.length, firstRows);
   return (
     <ScrollView
       ref={scroller}
@@ -21,9 +20,9 @@ export function PlainList<Item>(props: ListProps<Item>): ReactNode {
     >
       <ListStart
         header={props.ListHeaderComponent}
-        rows={rows}
-        roomBelow={(data.length - rows.length) * ROW_HEIGHT}
-        onLayout={onEndOfFirst}
+        rows={firstRowsOf(props, count)}
+        roomBelow={(data.length - count) * ROW_HEIGHT}
+        onDrawnTo={onDrawnTo}
       />
       {data.length === 0 && props.ListEmptyComponent}
     </ScrollView>

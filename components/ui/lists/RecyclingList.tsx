@@ -2,8 +2,8 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { type ReactNode, useLayoutEffect, useMemo, useRef } from 'react';
 import { View, type ViewProps } from 'react-native';
 import { ROW_HEIGHT, ROWS_ON_SCREEN, SPACE } from '@/constants/sizes';
-import { type ListProps, ListStart, listStyles, rowsOf, useOnChange } from './listParts';
-import { useRestOfList } from './useRestOfList';
+import { firstRowsOf, type ListProps, ListStart, listStyles, useOnChange } from './listParts';
+import { useDrawnRows } from './useDrawnRows';
 
 /** How far beyond the screen rows are drawn. */
 const DRAW_DISTANCE = 250;
@@ -43,13 +43,17 @@ export function RecyclingList<Item>({
   const list = ref ?? ownRef;
   useOnChange(subject, () => list.current?.scrollToTop({ animated: false }));
 
-  const { isNeeded, onScroller, onEndOfFirst } = useRestOfList(data.length > firstRows);
-  const isRestNeeded = isNeeded || firstRows === 0;
+  // Once one more row is wanted, FlashList decides about them all.
+  const { count, onScroller, onDrawnTo } = useDrawnRows(
+    Math.min(data.length, firstRows + 1),
+    firstRows,
+  );
+  const isRestNeeded = count > firstRows || firstRows === 0;
   const rest = useMemo(
     () => (isRestNeeded ? data.slice(firstRows) : []),
     [data, firstRows, isRestNeeded],
   );
-  const first = rowsOf({ ...props, data, renderItem }, 0, firstRows);
+  const first = firstRowsOf({ ...props, data, renderItem }, firstRows);
   const later = data.length - first.length;
   const roomForRest = isRestNeeded ? SPACE.tight : later * ROW_HEIGHT;
   return (
@@ -62,7 +66,7 @@ export function RecyclingList<Item>({
           header={header}
           rows={first}
           roomBelow={first.length > 0 && later > 0 ? roomForRest : 0}
-          onLayout={onEndOfFirst}
+          onDrawnTo={onDrawnTo}
         />
       }
       ListEmptyComponent={data.length === 0 ? empty : null}

@@ -16,7 +16,7 @@ interface SectionedListProps<Item> extends Pick<
   'firstRows' | 'usuallyShort' | 'subject' | 'ListHeaderComponent' | 'ListEmptyComponent'
 > {
   sections: Section<Item>[];
-  keyOf(item: Item): string;
+  keyOf?(item: Item): string;
   renderItem(item: Item): ReactElement;
 }
 
@@ -42,7 +42,7 @@ export function SectionedList<Item>({
     <List
       {...list}
       data={lines}
-      keyExtractor={(line) => ('item' in line ? keyOf(line.item) : line.heading.title)}
+      keyExtractor={keyOf && ((line) => ('item' in line ? keyOf(line.item) : line.heading.title))}
       getItemType={(line) => ('item' in line ? 'item' : 'heading')}
       renderItem={({ item: line }) =>
         'item' in line ? renderItem(line.item) : <SectionTitle {...line.heading} />

@@ -7,13 +7,14 @@ import {
   useLayoutEffect,
   useRef,
 } from 'react';
-import { type LayoutChangeEvent, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { SPACE } from '@/constants/sizes';
 
 export interface ListProps<Item> extends Omit<FlashListProps<Item>, 'renderItem'> {
   data: readonly Item[];
   /** Runs again with each change, so a costly row should be a `memo` of data that keeps its identity. */
   renderItem(row: { item: Item; index: number }): ReactElement;
+  /** Without it, other rows reuse the views. Rows that a tap removes need it, or a double tap removes two. */
   keyExtractor?(item: Item): string;
   ListHeaderComponent?: ReactElement;
   ListEmptyComponent?: ReactElement;
@@ -37,17 +38,14 @@ export function useOnChange(subject: string | undefined, act: () => void): void 
   });
 }
 
-export function rowsOf<Item>(
+export function firstRowsOf<Item>(
   { data, renderItem, keyExtractor }: ListProps<Item>,
-  from: number,
-  to?: number,
+  count: number,
 ): ReactElement[] {
   return data
-    .slice(from, to)
-    .map((item, i) => (
-      <Fragment key={keyExtractor?.(item) ?? from + i}>
-        {renderItem({ item, index: from + i })}
-      </Fragment>
+    .slice(0, count)
+    .map((item, index) => (
+      <Fragment key={keyExtractor?.(item) ?? index}>{renderItem({ item, index })}</Fragment>
     ));
 }
 
@@ -56,14 +54,17 @@ interface ListStartProps {
   rows: ReactElement[];
   /** Kept for the rows to come, so that a first fling does not stop short. */
   roomBelow: number;
-  onLayout(event: LayoutChangeEvent): void;
+  onDrawnTo(y: number): void;
 }
 
 /** The header is measured with the first rows, since one that shrinks leaves room for more. */
-export function ListStart({ header, rows, roomBelow, onLayout }: ListStartProps): ReactNode {
+export function ListStart({ header, rows, roomBelow, onDrawnTo }: ListStartProps): ReactNode {
   const hasRows = rows.length > 0;
   return (
-    <View onLayout={(event) => hasRows && onLayout(event)} style={{ marginBottom: roomBelow }}>
+    <View
+      onLayout={({ nativeEvent: { layout } }) => hasRows && onDrawnTo(layout.y + layout.height)}
+      style={{ marginBottom: roomBelow }}
+    >
       {header}
       {hasRows && <View style={listStyles.rows}>{rows}</View>}
     </View>

@@ -5,7 +5,7 @@ import { useShieldedPress } from '@/components/common/TapShield';
 import { themedStyles, tint } from '@/components/common/theme';
 import { useHardwareBack } from '@/components/common/useHardwareBack';
 import { AboveKeyboard } from '@/components/ui/AboveKeyboard';
-import { TakesToasts, useToastSlot } from '@/components/ui/Toasts';
+import { TakesToasts, ToastSlot } from '@/components/ui/Toasts';
 import { PAGE_MAX_WIDTH, SPACE } from '@/constants/sizes';
 import { dismissAllSheets, useOpenSheets } from './openSheet';
 
@@ -15,7 +15,6 @@ function AboveSheet({ onPress }: { onPress(): void }): ReactNode {
   const styles = useStyles();
   const minHeight = useSafeAreaInsets().top + SPACE.wide;
   const press = useShieldedPress('Close', { onPress });
-  const { slot } = useToastSlot();
   return (
     <>
       <Pressable
@@ -25,7 +24,9 @@ function AboveSheet({ onPress }: { onPress(): void }): ReactNode {
         {...press}
         style={[styles.app, { minHeight }]}
       />
-      <View style={styles.toast}>{slot}</View>
+      <View style={styles.toast}>
+        <ToastSlot />
+      </View>
     </>
   );
 }

@@ -1,0 +1,40 @@
+import { useRef, useState } from 'react';
+import type { ScrollViewProps } from 'react-native';
+import { createStore, useStore } from 'zustand';
+import { ROW_HEIGHT, ROWS_ON_SCREEN, SPACE } from '@/constants/sizes';
+
+/** The last row must reach past the edge, so that a screen reader scrolls on coming to it. */
+const OVERHANG = SPACE.small;
+
+interface DrawnRows {
+  count: number;
+  onScroller: Pick<ScrollViewProps, 'onLayout' | 'onScroll' | 'scrollEventThrottle'>;
+  /** To be told, after each layout, where the drawn rows end. */
+  onDrawnTo(y: number): void;
+}
+
+/** How many rows to draw: those that fill the view, and once it is scrolled, a screenful beyond. */
+export function useDrawnRows(total: number, firstRows: number): DrawnRows {
+  // A store, so that a list which has no more rows is not drawn again for nothing.
+  const [wanted] = useState(() => createStore(() => 0));
+  const count = useStore(wanted, (rows) => Math.min(Math.max(rows, firstRows), total));
+  const measures = useRef({ height: 0, scrolled: 0, drawnTo: Infinity });
+
+  function measured(found: Partial<typeof measures.current>): void {
+    const { height, scrolled, drawnTo } = Object.assign(measures.current, found);
+    const room = height + (scrolled > 0 ? scrolled + height : OVERHANG) - drawnTo;
+    if (height === 0 || room <= 0) return;
+    const more = Math.max(Math.ceil(room / ROW_HEIGHT), scrolled > 0 ? ROWS_ON_SCREEN : 0);
+    wanted.setState((rows) => Math.max(rows, count + more));
+  }
+
+  return {
+    count,
+    onScroller: {
+      onLayout: ({ nativeEvent }) => measured({ height: nativeEvent.layout.height }),
+      onScroll: ({ nativeEvent }) => measured({ scrolled: nativeEvent.contentOffset.y }),
+      scrollEventThrottle: 16,
+    },
+    onDrawnTo: (drawnTo) => measured({ drawnTo }),
+  };
+}
