@@ -1,11 +1,13 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Svg from 'react-native-svg';
 import { useFormat } from '@/components/common/format';
+import { memoControl } from '@/components/common/memoControl';
 import { Tappable } from '@/components/common/Tappable';
 import { Text } from '@/components/common/Text';
 import { useTheme } from '@/components/common/theme';
-import { PAGE_MAX_WIDTH, RADIUS, SPACE, TOUCH_TARGET } from '@/constants/sizes';
+import { usePageWidth } from '@/components/common/useSize';
+import { RADIUS, SPACE, TOUCH_TARGET } from '@/constants/sizes';
 import { type DecimalMark, formatNumber } from '@/rules/decimals';
 import { groupBy } from '@/rules/groupBy';
 import { kindOf } from '@/rules/habits/kinds';
@@ -52,9 +54,7 @@ function SignRun({
   columns: number;
   beside: number;
 }): ReactNode {
-  // The drawing stretches to its days, so reckoning its width spares measuring and drawing twice.
-  const page = Math.min(useWindowDimensions().width, PAGE_MAX_WIDTH);
-  const column = (page - 2 * SPACE.page - beside) / columns;
+  const column = (usePageWidth() - beside) / columns;
   const places = groupBy(shades.keys(), (place) => shades[place]!);
   return (
     <View
@@ -97,6 +97,58 @@ interface DayStripProps {
   onLongPress?(day: HabitDay): void;
 }
 
+interface DayTileProps extends Pick<DayStripProps, 'name' | 'onPress' | 'onLongPress'> {
+  day: HabitDay;
+  shade: Shade;
+  figure: string;
+}
+
+const DayTile = memoControl(function DayTile({
+  name,
+  day,
+  shade,
+  figure,
+  onPress,
+  onLongPress,
+}: DayTileProps): ReactNode {
+  const theme = useTheme();
+  const format = useFormat();
+  const label = `${name}, ${format.day(day.day, 'long')}, ${describeDay(day, format.decimalMark)}`;
+  // On a light page, green on its own tint is too faint to read.
+  const doneTone = theme.scheme === 'dark' ? 'good' : 'text';
+  const tile = (
+    <View style={[styles.tile, { backgroundColor: tileColor(theme, shade) }]}>
+      {figure ? (
+        <Text
+          size="secondary"
+          tone={shade === 'missed' ? 'bad' : shade === 'done' ? doneTone : 'text'}
+        >
+          {figure}
+        </Text>
+      ) : (
+        isPartial(day) && <Level day={day} />
+      )}
+    </View>
+  );
+  if (!onPress)
+    return (
+      <View accessible role="img" aria-label={label} style={styles.day}>
+        {tile}
+      </View>
+    );
+  return (
+    <Tappable
+      label={label}
+      {...(kindOf(day.schedule) === 'do' && { role: 'checkbox', 'aria-checked': shade === 'done' })}
+      onPress={() => onPress(day)}
+      onLongPress={onLongPress && (() => onLongPress(day))}
+      style={styles.day}
+    >
+      {tile}
+    </Tappable>
+  );
+});
+
 /** A row of a habit's days. Each shows its amount or its sign. */
 export function DayStrip({
   name,
@@ -112,8 +164,6 @@ export function DayStrip({
     shade: SHADE_OF[day.state],
     figure: theme.largeText ? '' : figureOf(day, format.decimalMark),
   }));
-  // On a light page, green on its own tint is too faint to read.
-  const doneTone = theme.scheme === 'dark' ? 'good' : 'text';
   const runs: { first: number; shades: Shade[] }[] = [];
   cells.forEach(({ shade, figure }, index) => {
     if (figure) return;
@@ -122,42 +172,15 @@ export function DayStrip({
   });
   return (
     <View style={styles.strip}>
-      {cells.map(({ day, shade, figure }) => {
-        const label = `${name}, ${format.day(day.day, 'long')}, ${describeDay(day, format.decimalMark)}`;
-        const tile = (
-          <View style={[styles.tile, { backgroundColor: tileColor(theme, shade) }]}>
-            {figure ? (
-              <Text
-                size="secondary"
-                tone={shade === 'missed' ? 'bad' : shade === 'done' ? doneTone : 'text'}
-              >
-                {figure}
-              </Text>
-            ) : (
-              isPartial(day) && <Level day={day} />
-            )}
-          </View>
-        );
-        return onPress ? (
-          <Tappable
-            key={day.day}
-            label={label}
-            {...(kindOf(day.schedule) === 'do' && {
-              role: 'checkbox',
-              'aria-checked': shade === 'done',
-            })}
-            onPress={() => onPress(day)}
-            onLongPress={onLongPress && (() => onLongPress(day))}
-            style={styles.day}
-          >
-            {tile}
-          </Tappable>
-        ) : (
-          <View key={day.day} accessible role="img" aria-label={label} style={styles.day}>
-            {tile}
-          </View>
-        );
-      })}
+      {cells.map((cell) => (
+        <DayTile
+          key={cell.day.day}
+          name={name}
+          {...cell}
+          onPress={onPress}
+          onLongPress={onLongPress}
+        />
+      ))}
       {runs.map((run) => (
         <SignRun key={run.first} {...run} columns={days.length} beside={beside} />
       ))}

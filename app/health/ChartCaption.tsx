@@ -1,9 +1,8 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { LineKey } from '@/components/charts/LineChart';
 import { Text } from '@/components/common/Text';
 import { themedStyles } from '@/components/common/theme';
-import { useSize } from '@/components/common/useSize';
 import { SPACE, TOUCH_TARGET } from '@/constants/sizes';
 import type { Marker } from '@/rules/charts/linePlot';
 
@@ -24,11 +23,13 @@ export function ChartCaption({
 }): ReactNode {
   const styles = useStyles();
   // It never shrinks, or a touch would pull the chart from under the finger.
-  const [{ height }, onLayout] = useSize();
+  const [minHeight, setMinHeight] = useState(TOUCH_TARGET);
   return (
     <View
-      style={[styles.row, { minHeight: Math.max(TOUCH_TARGET, Math.floor(height)) }]}
-      onLayout={onLayout}
+      style={[styles.row, { minHeight }]}
+      onLayout={({ nativeEvent }) =>
+        setMinHeight(Math.max(minHeight, Math.floor(nativeEvent.layout.height)))
+      }
     >
       {captions.map(({ headline, detail, line }) => (
         <View

@@ -39,7 +39,14 @@ const Tab = memo(function Tab({ routeKey, name, active, navigation }: TabProps):
     navigation.navigate(name);
   }
   return (
-    <Tappable role="tab" label={name} aria-selected={active} onPress={open} style={styles.tab}>
+    <Tappable
+      role="tab"
+      stays
+      label={name}
+      aria-selected={active}
+      onPress={open}
+      style={styles.tab}
+    >
       <Icon glyph={TAB_ICONS[name]} size={22} tone={tone} />
       <Text tone={tone} strong={active} style={styles.label}>
         {name}

@@ -12,6 +12,8 @@ import { useTheme } from './theme';
 export interface TappableProps extends Omit<PressableProps, 'style' | 'children'> {
   /** What a screen reader calls it. */
   label: string;
+  /** Nothing can take its place, so a double tap on it needs no shield. */
+  stays?: boolean;
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;
 }
@@ -20,6 +22,7 @@ export interface TappableProps extends Omit<PressableProps, 'style' | 'children'
 export function Tappable({
   label,
   role = 'button',
+  stays,
   style,
   disabled,
   onPress,
@@ -35,7 +38,7 @@ export function Tappable({
       disabled={disabled}
       android_ripple={{ color: theme.rule, foreground: true }}
       style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
-      {...press}
+      {...(stays ? { onPress, onPressIn } : press)}
       {...props}
     />
   );

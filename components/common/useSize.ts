@@ -1,5 +1,6 @@
 import { useState } from 'react';
-import type { LayoutChangeEvent } from 'react-native';
+import { type LayoutChangeEvent, useWindowDimensions } from 'react-native';
+import { PAGE_MAX_WIDTH, SPACE } from '@/constants/sizes';
 
 /** A view's size, zero at first. It is kept while the screen is hidden and measures as nothing. */
 export function useSize(): [{ width: number; height: number }, (event: LayoutChangeEvent) => void] {
@@ -11,4 +12,9 @@ export function useSize(): [{ width: number; height: number }, (event: LayoutCha
     setHeight(layout.height);
   }
   return [{ width, height }, onLayout];
+}
+
+/** About the width of a screen's content. For a drawing that stretches, it spares measuring and drawing twice. */
+export function usePageWidth(): number {
+  return Math.min(useWindowDimensions().width, PAGE_MAX_WIDTH) - 2 * SPACE.page;
 }

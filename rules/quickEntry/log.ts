@@ -193,6 +193,7 @@ export function readLog(
   const otherwise = shownDay && shownDay < today ? shownDay : undefined;
   const setting = { ...context, today, chosen, otherwise };
   if (chosen.type) return READERS[chosen.type](text, setting);
+  if (!text) return null;
   // On a day to come, a price is something to pay.
   if (shownDay && shownDay > dayOf(context.now)) return noteIn(text, setting);
   return noteIn(text, setting) ?? readingIn(text, setting) ?? expenseIn(text, setting);

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { type StoreApi, useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { Text, typeStyle } from '@/components/common/Text';
-import { themedStyles, useTheme } from '@/components/common/theme';
+import { type Theme, themedStyles, useTheme } from '@/components/common/theme';
 import { SPACE } from '@/constants/sizes';
 import { MARGIN, type PlacedBlock, type TimelineLayout } from './measures';
 
@@ -18,17 +18,23 @@ interface OutOfViewProps extends Pick<TimelineLayout, 'columns'> {
   side: 'above' | 'below';
   gutter: number;
   viewport: Viewport;
+  /** Where a page that has not been scrolled stands, which the viewport learns only once it is drawn. */
+  opensAt?: number;
+}
+
+export function stripHeight(theme: Theme): number {
+  return theme.largeText ? SPACE.small : typeStyle(theme, 'small').lineHeight + SPACE.hair;
 }
 
 /** Says for each day how much lies beyond one edge. A screen reader reaches those blocks anyway. */
-export function OutOfView({ side, columns, gutter, viewport }: OutOfViewProps): ReactNode {
+export function OutOfView({ side, columns, gutter, viewport, opensAt }: OutOfViewProps): ReactNode {
   const styles = useStyles();
   const { largeText } = useTheme();
   const counts = useStore(
     viewport,
     useShallow(({ top, height }) => {
       const isBeyond = ({ frame }: PlacedBlock): boolean => {
-        const y = frame.top + MARGIN - top;
+        const y = frame.top + MARGIN - (opensAt ?? top);
         return side === 'above' ? y + frame.height < GLIMPSE : y > height - GLIMPSE;
       };
       return columns.map(
@@ -56,7 +62,7 @@ export function OutOfView({ side, columns, gutter, viewport }: OutOfViewProps): 
 const useStyles = themedStyles((theme) => ({
   strip: {
     flexDirection: 'row',
-    height: theme.largeText ? SPACE.small : typeStyle(theme, 'small').lineHeight + SPACE.hair,
+    height: stripHeight(theme),
   },
   column: {
     flex: 1,

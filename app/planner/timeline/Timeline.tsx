@@ -13,7 +13,7 @@ import { DayColumn } from './DayColumn';
 import { DropPreview } from './DropPreview';
 import { HourLines } from './HourLines';
 import { gutterWidth, layOutTimeline, MARGIN, reachesInto, type TimelineLayout } from './measures';
-import { OutOfView, type Viewport } from './OutOfView';
+import { OutOfView, stripHeight, type Viewport } from './OutOfView';
 import { useDrag } from './useDrag';
 
 const SLACK = 2 * MARGIN;
@@ -54,7 +54,9 @@ export function Timeline({ days, width, height }: TimelineProps): ReactNode {
   const gutter = gutterWidth(theme, days.length > 1);
   const [offset] = useState(() => ({ x: 0, y: openingOf(layout, height) }));
   // Scrolling changes only this, so that it redraws no hours.
-  const [viewport] = useState<Viewport>(() => createStore(() => ({ top: offset.y, height })));
+  const [viewport] = useState<Viewport>(() =>
+    createStore(() => ({ top: offset.y, height: height - 2 * stripHeight(theme) })),
+  );
   const { gesture, held } = useDrag(layout, scroller, viewport);
 
   const { day } = columns[0]!;
@@ -77,7 +79,8 @@ export function Timeline({ days, width, height }: TimelineProps): ReactNode {
 
   // A page is drawn whole only once more than its opening has come into view.
   const [scrolledFrom, setScrolledFrom] = useState<typeof opening>();
-  const slack = scrolledFrom === opening ? Infinity : SLACK;
+  const isScrolled = scrolledFrom === opening;
+  const slack = isScrolled ? Infinity : SLACK;
   const drawn = { top: opening.y - slack, bottom: opening.y + height + slack };
   function see(change: Partial<ReturnType<Viewport['getState']>>): void {
     viewport.setState(change);
@@ -86,9 +89,10 @@ export function Timeline({ days, width, height }: TimelineProps): ReactNode {
       setScrolledFrom(opening);
   }
 
+  const edges = { columns, gutter, viewport, opensAt: isScrolled ? undefined : opening.y };
   return (
     <View style={styles.frame}>
-      <OutOfView side="above" columns={columns} gutter={gutter} viewport={viewport} />
+      <OutOfView side="above" {...edges} />
       <ScrollView
         ref={scroller}
         contentOffset={offset}
@@ -109,7 +113,7 @@ export function Timeline({ days, width, height }: TimelineProps): ReactNode {
           </GestureDetector>
         </View>
       </ScrollView>
-      <OutOfView side="below" columns={columns} gutter={gutter} viewport={viewport} />
+      <OutOfView side="below" {...edges} />
     </View>
   );
 }
