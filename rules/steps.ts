@@ -1,7 +1,8 @@
 /** Long work that pauses often, giving how far along it is, from 0 to 1, whenever it knows. */
 export type Steps<Result> = Generator<number | void, Result, void>;
 
-const ITEMS_PER_STEP = 200;
+/** A few milliseconds of the heaviest work, which is reading the rows of a CSV file. */
+const ITEMS_PER_STEP = 50;
 const FEW_CHUNKS = 6;
 
 /** Runs steps without a pause. */
