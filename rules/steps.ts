@@ -16,9 +16,10 @@ export function finish<Result>(steps: Steps<Result>): Result {
 export function* eachInSteps<Item>(
   items: readonly Item[],
   visit: (item: Item) => void,
+  perStep = ITEMS_PER_STEP,
 ): Steps<void> {
   for (let i = 0; i < items.length; i++) {
-    if (i % ITEMS_PER_STEP === 0) yield i / items.length;
+    if (i % perStep === 0) yield i / items.length;
     visit(items[i]!);
   }
 }

@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { createContext, type ReactNode, useContext, useState } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/common/Button';
 import { type Format, useFormat } from '@/components/common/format';
@@ -14,7 +14,8 @@ import { totalOf } from '@/rules/money/ledger';
 import { type CategorySpending, describeShare } from '@/rules/money/spending';
 
 const KEY_SIZE = 14;
-const AMOUNT_WIDTH = 60;
+/** Of one character of an amount, at the usual text size. */
+const DIGIT_WIDTH = 8;
 /** As many rows as stand beside the donut. */
 const FOLDED_ROWS = 4;
 
@@ -32,8 +33,12 @@ interface LegendLineProps extends Omit<CategorySpending, 'category'> {
   name: string;
 }
 
+/** The length of the longest amount, so that the shares stand in a column. */
+const AmountLength = createContext(0);
+
 function LegendLine({ mark, name, ...figures }: LegendLineProps): ReactNode {
   const styles = useStyles();
+  const minWidth = useContext(AmountLength) * DIGIT_WIDTH * useTheme().textScale;
   const { amountMinor } = figures;
   return (
     <View style={styles.line}>
@@ -47,7 +52,11 @@ function LegendLine({ mark, name, ...figures }: LegendLineProps): ReactNode {
         <Text size="secondary" tone="muted">
           {describeShare(figures)}
         </Text>
-        <Text size="label" tone={amountMinor < 0 ? 'good' : 'text'} style={styles.amount}>
+        <Text
+          size="label"
+          tone={amountMinor < 0 ? 'good' : 'text'}
+          style={[styles.amount, { minWidth }]}
+        >
           {describeSpent(amountMinor, useFormat())}
         </Text>
       </View>
@@ -148,6 +157,7 @@ interface LegendProps {
 /** Choosing a category folds the others away, which brings what it filters into view. */
 export function Legend({ spending, limitOf, folding, chosenId, onChoose }: LegendProps): ReactNode {
   const styles = useStyles();
+  const format = useFormat();
   const [unfolded, setUnfolded] = useState(false);
   const narrowed = chosenId !== undefined;
   const rows = spending.filter(({ category }) => !narrowed || category.id === chosenId);
@@ -157,20 +167,23 @@ export function Legend({ spending, limitOf, folding, chosenId, onChoose }: Legen
     .filter(({ category }) => (limitOf?.(category.id)?.leftMinor ?? 0) >= 0);
   const folds = folding && minor.length > 1;
   const hidden = folds && !unfolded ? minor : [];
+  const amounts = rows.map(({ amountMinor }) => describeSpent(amountMinor, format));
   return (
     <View style={narrowed && styles.narrowed}>
-      {rows
-        .filter((row) => !hidden.includes(row))
-        .map((row) => (
-          <LegendRow
-            key={row.category.id}
-            spending={row}
-            limit={limitOf?.(row.category.id)}
-            chosen={narrowed}
-            onPress={() => onChoose(narrowed ? null : row.category.id)}
-          />
-        ))}
-      {folds && <FoldRow hidden={hidden} onPress={() => setUnfolded(!unfolded)} />}
+      <AmountLength value={Math.max(...amounts.map(({ length }) => length))}>
+        {rows
+          .filter((row) => !hidden.includes(row))
+          .map((row) => (
+            <LegendRow
+              key={row.category.id}
+              spending={row}
+              limit={limitOf?.(row.category.id)}
+              chosen={narrowed}
+              onPress={() => onChoose(narrowed ? null : row.category.id)}
+            />
+          ))}
+        {folds && <FoldRow hidden={hidden} onPress={() => setUnfolded(!unfolded)} />}
+      </AmountLength>
       {narrowed && <Button label="Show all categories" small onPress={() => onChoose(null)} />}
     </View>
   );
@@ -208,6 +221,6 @@ const useStyles = themedStyles((theme) => ({
     borderRadius: RADIUS - 2,
   },
   name: { flexShrink: 1 },
-  amount: { minWidth: AMOUNT_WIDTH * theme.textScale, textAlign: 'right' },
+  amount: { textAlign: 'right' },
   limit: { paddingLeft: KEY_SIZE + SPACE.tight },
 }));

@@ -12,7 +12,7 @@ import { useAnnouncement } from '@/components/common/useAnnouncement';
 import { Search } from '@/components/icons/glyphs';
 import { BackButton } from '@/components/ui/Dock';
 import { EmptyState, NoMatches } from '@/components/ui/EmptyState';
-import { List } from '@/components/ui/lists/List';
+import { PlainList } from '@/components/ui/lists/PlainList';
 import { Screen } from '@/components/ui/Screen';
 import { SearchBox } from '@/components/ui/SearchBox';
 import { SectionTitle } from '@/components/ui/SectionTitle';
@@ -128,13 +128,7 @@ export function SearchScreen(): ReactNode {
       ) : lines.length === 0 ? (
         <NoMatches query={sought} />
       ) : (
-        <List
-          subject={sought}
-          firstRows={14}
-          data={lines}
-          getItemType={(line) => line.type}
-          renderItem={renderLine}
-        />
+        <PlainList subject={sought} firstRows={14} data={lines} renderItem={renderLine} />
       )}
     </Screen>
   );

@@ -41,7 +41,7 @@ const COMPOUND = /\S[-‐‑]\S|\d[.,]\d{3}/;
 
 /** A folded "Wi-Fi" or "1,200" as it is when written in one piece. */
 export function closeUp(term: string): string {
-  return term.replace(JOINTS, '');
+  return term.includes(' ') ? term.replace(JOINTS, '') : term;
 }
 
 /** Adds the one-piece spelling of each compound, so that either finds it. */

@@ -6,6 +6,8 @@ import { wordsNear, wordsWith } from './words';
 const BETWEEN_ROWS = '\0';
 /** How many characters or rows are indexed in one step, unless a single text has more. */
 const STEP_LENGTH = 10_000;
+/** Gathering a row's texts is so quick that more steps would cost more than the work. */
+export const ROWS_PER_STEP = 500;
 
 /** Rows with their texts folded once, ready for any number of keystrokes. */
 export interface RowIndex<Row> {
@@ -48,11 +50,12 @@ function addWords(places: Map<string, number[]>, text: string, holders: number[]
 export function* indexRows<Row>(all: Searchable<Row>[]): Steps<RowIndex<Row>> {
   const rows: Row[] = [];
   const holdersOf = new Map<string, number[]>();
-  yield* eachInSteps(all, ({ row, texts }) => {
+  function gather({ row, texts }: Searchable<Row>): void {
     const place = rows.push(row) - 1;
     for (let i = 0; i < texts.length; i++)
       if (texts[i] && !holdersOf.get(texts[i]!)?.push(place)) holdersOf.set(texts[i]!, [place]);
-  });
+  }
+  yield* eachInSteps(all, gather, ROWS_PER_STEP);
   const distinct = [...holdersOf.keys()];
   const texts = Array<string>(rows.length).fill(' ');
   const places = new Map<string, number[]>();

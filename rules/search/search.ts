@@ -21,6 +21,7 @@ import {
   type Matches,
   nearMatches,
   type RowIndex,
+  ROWS_PER_STEP,
   type Searchable,
 } from './matcher';
 
@@ -62,8 +63,10 @@ type Dated = Searchable<AnyRow> & { date: string };
 function* soonestFirst(newestFirst: Dated[], today: Day): Steps<Dated[]> {
   const ahead: Dated[] = [];
   const past: Dated[] = [];
-  yield* eachInSteps(newestFirst, (each) =>
-    (isOver(each.row as PlannerItem, today) ? past : ahead).push(each),
+  yield* eachInSteps(
+    newestFirst,
+    (each) => (isOver(each.row as PlannerItem, today) ? past : ahead).push(each),
+    ROWS_PER_STEP,
   );
   const startOf = ({ row }: Dated): string => (row as PlannerItem).start ?? today;
   return ahead.sort((a, b) => compareText(startOf(a), startOf(b))).concat(past);
@@ -76,10 +79,11 @@ function* inResultOrder(kind: SearchKind, records: Records, today: Day): Steps<D
   const sorted: Dated[][] = [];
   for (const batch of table.months().length > 0 ? table.batches() : [table.all()]) {
     const found: Dated[] = [];
-    yield* eachInSteps(batch, (row) => {
+    const gather = (row: AnyRow): void => {
       const texts = search.texts(row, records.categories);
       if (texts.length > 0) found.push({ row, texts, date: search.date(row) });
-    });
+    };
+    yield* eachInSteps(batch, gather, ROWS_PER_STEP);
     sorted.push(found.sort((a, b) => compareText(a.date, b.date)));
   }
   const newestFirst = ([] as Dated[]).concat(...sorted).reverse();

@@ -4,8 +4,20 @@ import { ROW_HEIGHT, ROWS_ON_SCREEN } from '@/constants/sizes';
 import { firstRowsOf, type ListProps, ListStart, listStyles, useOnChange } from './listParts';
 import { useDrawnRows } from './useDrawnRows';
 
-/** Spares FlashList's passes of measuring. */
-export function PlainList<Item>(props: ListProps<Item>): ReactNode {
+type PlainListProps<Item> = Pick<
+  ListProps<Item>,
+  | 'data'
+  | 'renderItem'
+  | 'keyExtractor'
+  | 'firstRows'
+  | 'subject'
+  | 'tabIndex'
+  | 'ListHeaderComponent'
+  | 'ListEmptyComponent'
+>;
+
+/** For a list that is short, or grows only when asked. It spares FlashList's passes of measuring. */
+export function PlainList<Item>(props: PlainListProps<Item>): ReactNode {
   const { data, firstRows = ROWS_ON_SCREEN, subject, tabIndex } = props;
   const scroller = useRef<ScrollView>(null);
   useOnChange(subject, () => scroller.current?.scrollTo({ y: 0, animated: false }));

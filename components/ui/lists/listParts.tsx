@@ -23,7 +23,7 @@ export interface ListProps<Item> extends Omit<FlashListProps<Item>, 'renderItem'
    * needed. Give 0 to hand every row to FlashList, for its columns or its scrolling to an index.
    */
   firstRows?: number;
-  /** A plain scroll view serves it for as long as it is. */
+  /** A `PlainList` serves it for as long as it is, which has none of FlashList's own props. */
   usuallyShort?: boolean;
   /** What is listed, such as a month or a search. Another subject starts at the top. */
   subject?: string;
@@ -39,7 +39,7 @@ export function useOnChange(subject: string | undefined, act: () => void): void 
 }
 
 export function firstRowsOf<Item>(
-  { data, renderItem, keyExtractor }: ListProps<Item>,
+  { data, renderItem, keyExtractor }: Pick<ListProps<Item>, 'data' | 'renderItem' | 'keyExtractor'>,
   count: number,
 ): ReactElement[] {
   return data
