@@ -1,4 +1,4 @@
-import { isImportedId } from '@/rules/transfer/importedIds';
+import { isImportedId } from '@/rules/records/importedIds';
 import type { DeletedImport, Deletion } from './schema';
 
 /** The key that an importer would give a row again. All rows of a repeat answer to one. */

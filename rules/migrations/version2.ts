@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 import { groupBy, groupInSteps } from '@/rules/groupBy';
 import { dayField, localTimeField } from '@/rules/records/fields';
+import { isImportedId } from '@/rules/records/importedIds';
 import { isLoose, type Loose, parseRecord } from '@/rules/records/parse';
 import { lastDayNumberOf } from '@/rules/recurrence/expand';
 import type { PastSchedule } from '@/rules/recurrence/pastSchedules';
@@ -16,7 +17,6 @@ import {
   later,
 } from '@/rules/time/days';
 import { atClock, isLocalTime, START_OF_DAY } from '@/rules/time/localTime';
-import { isImportedId } from '@/rules/transfer/importedIds';
 import type { StoredData } from './migrate';
 import { version2Items } from './version2Items';
 import { reminderSchemaV1, reminderToVersion2 } from './version2Reminders';

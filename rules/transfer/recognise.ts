@@ -1,7 +1,7 @@
 import { memoizeForGood } from '@/rules/memoize';
 import { plainWords } from '@/rules/money/expenses';
+import { importedId } from '@/rules/records/importedIds';
 import { eachInSteps, type Steps, within } from '@/rules/steps';
-import { importedId } from './importedIds';
 
 /** Something in a file, with the id that it has here or would get. */
 export interface Recognised<Thing> {

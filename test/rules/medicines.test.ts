@@ -93,7 +93,8 @@ test.each([
 });
 
 test.each([
-  ['2027-01-10T07:00', { lastTaken: '2027-01-10T07:00', quantity: 2 }],
+  ['2027-01-10T01:59', { lastTaken: '2027-01-10T01:59', quantity: 2 }],
+  ['2027-01-10T02:00', { lastTaken: '2027-01-09T20:00', quantity: 2 }],
   ['2027-01-10T10:00', { lastTaken: '2027-01-09T20:00', quantity: 1 }],
 ])('four old doses ticked at %s were not all taken then', (at, use) => {
   const medicine = aMedicine();

@@ -1,6 +1,6 @@
 import { IMPORTED } from '@/rules/planner/schema';
+import { importedId } from '@/rules/records/importedIds';
 import type { Steps } from '@/rules/steps';
-import { importedId } from '@/rules/transfer/importedIds';
 import { type Entry, isOverride, startName } from './entry';
 import { textOf } from './parse';
 

@@ -1,6 +1,6 @@
 import { toVersion2 } from '@/rules/migrations/version2';
+import { importedId } from '@/rules/records/importedIds';
 import { finish } from '@/rules/steps';
-import { importedId } from '@/rules/transfer/importedIds';
 
 test('only the days of an imported habit count as imported', () => {
   const [imported, own] = [importedId('run'), 'own'].map((habitId) => ({

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { IMPORTED } from '@/rules/planner/schema';
-import { importedId, isImportedId } from '@/rules/transfer/importedIds';
+import { importedId, isImportedId } from '@/rules/records/importedIds';
 
 test('every id that an importer makes is told from every id that the app makes', () => {
   const prefixes = fc.constantFrom('', IMPORTED);

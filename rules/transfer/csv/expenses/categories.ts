@@ -3,9 +3,9 @@ import { memoizeForGood } from '@/rules/memoize';
 import { orderedCategories } from '@/rules/money/categories';
 import { type Category, OTHER_CATEGORY_ID } from '@/rules/money/schema';
 import { MAX_TITLE_LENGTH } from '@/rules/records/fields';
+import { importedId } from '@/rules/records/importedIds';
 import type { Records } from '@/rules/records/records';
 import type { SheetReader } from '@/rules/transfer/csv/reader';
-import { importedId } from '@/rules/transfer/importedIds';
 import { comparable } from '@/rules/transfer/recognise';
 import { quote, shorten } from '@/rules/transfer/wording';
 
