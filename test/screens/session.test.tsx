@@ -55,7 +55,7 @@ test('a screen that keeps failing still allows a backup, and a restore that mend
   await press('Choose a file');
   await screen.findByText('Replace all');
   await press('Replace all');
-  await waitFor(() => expect(screen.queryAllByRole('button')).toHaveLength(0));
+  await waitFor(() => expect(screen.queryAllByRole('button').length).toBe(0));
   expect(currentRecords().reminders.size).toBe(0);
   broken.mockRestore();
   quiet.mockRestore();
