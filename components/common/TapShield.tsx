@@ -80,8 +80,8 @@ export function useShieldedPress(
   };
 }
 
-/** Lies over the whole app, and for a moment takes the taps on the spot that was last pressed. */
-export function TapShield(): ReactNode {
+/** It stays when its time is up, so that a tap which began on it is not lost. */
+function LastSpot(): ReactNode {
   const { tap, recent } = useLastTap();
   useEffect(() => {
     if (!tap) return;
@@ -91,18 +91,24 @@ export function TapShield(): ReactNode {
   if (!tap) return null;
   const { left, top, width, height } = tap.frame;
   return (
+    <Pressable
+      aria-hidden
+      accessible={false}
+      tabIndex={-1}
+      onPress={tap.repeat}
+      style={({ pressed }) => [
+        styles.shield,
+        { left, top, width, height, pointerEvents: recent || pressed ? 'auto' : 'none' },
+      ]}
+    />
+  );
+}
+
+/** Lies over the whole app, and for a moment takes the taps on the spot that was last pressed. */
+export function TapShield(): ReactNode {
+  return (
     <View style={[StyleSheet.absoluteFill, styles.layer]}>
-      {/* It stays when its time is up, so that a tap which began on it is not lost. */}
-      <Pressable
-        aria-hidden
-        accessible={false}
-        tabIndex={-1}
-        onPress={tap.repeat}
-        style={({ pressed }) => [
-          styles.shield,
-          { left, top, width, height, pointerEvents: recent || pressed ? 'auto' : 'none' },
-        ]}
-      />
+      <LastSpot />
     </View>
   );
 }
