@@ -8,13 +8,13 @@ import {
   hasSecondDose,
   hasUnreadSteps,
   impliesDaily,
+  isMedical,
   isToBeTaken,
   mayBeLessOften,
   mayBeMedicine,
   ONE_DOSE,
 } from '@/rules/typing/doses';
 import type { Meaning } from '@/rules/typing/meaning';
-import { countsOtherThings } from '@/rules/typing/otherThings';
 import { cover, type LineReading, namesOneDay, namesOnlyType } from '@/rules/typing/readLine';
 import { type Part, simplify, titleWithout } from '@/rules/typing/title';
 import { MEDICINE } from '@/rules/typing/vocabulary';
@@ -71,10 +71,10 @@ export function withMedicine(
   const words = simplify(typed.title).trim();
   const isTimed = !!(said.times ?? said.roughTimes)?.length;
   if (!isToBeTaken(words)) return plain;
-  const isMeant = chosen.isMedicine ?? (!!taper || !countsOtherThings(words));
+  const repeats = !!(said.repeat ?? said.span ?? chosen.recurrence);
+  const isMeant = chosen.isMedicine ?? (!!(taper ?? said.times?.[1]) || isMedical(words, repeats));
   if (plain.type !== 'reminder')
-    return isMeant &&
-      !chosen.type &&
+    return !chosen.type &&
       plain.type !== 'appointment' &&
       mayBeMedicine(words, isTimed || !!said.repeat, mark)
       ? { ...plain, hint: plain.hint ?? 'If this is a medicine to take, tap Reminder.' }
@@ -89,6 +89,12 @@ export function withMedicine(
     ? typed.rest.replace(typed.rest.slice(course.start, course.end), cover)
     : typed.rest;
   const { dose = taper || asNeeded ? ONE_DOSE : undefined, part } = findDose(rest, mark);
+  if (!isMeant && dose && chosen.isMedicine === undefined)
+    return {
+      ...plain,
+      dose,
+      hint: plain.hint ?? 'If this is a medicine to take, switch Medicine on.',
+    };
   if (!isMeant || (!dose && (chosen.type || !MEDICINE.test(words)))) return { ...plain, dose };
 
   function fill(meaning: Meaning, read: (Found | undefined)[], dosePart?: Found): Filled {

@@ -3,11 +3,11 @@ import { type Amount, DOSE_UNITS, type DoseUnit } from '@/rules/medicines/schema
 import { readQuantity } from '@/rules/medicines/typedQuantity';
 import { MAX_INTERVAL } from '@/rules/recurrence/schema';
 import type { Meaning } from './meaning';
-import { countsOtherThings, namesBodyOrAilment } from './otherThings';
 import { matchesOf, TAKEN } from './phrase';
 import { type Part, simplify } from './title';
 import {
   anySpaces,
+  BODY_OR_AILMENT,
   DRUG,
   ERRAND,
   MEDICINE,
@@ -71,6 +71,8 @@ const NAME_AND_DIRECTIONS = new RegExp(
 const NO_NAME = new RegExp(
   `^${TAKE}(?:${DIRECTIONS.source}|the|(?:at|in|on|to|for|from|under|before|after) .*)?$`,
 );
+/** "2 drops of oil on the chain", "4 drops in town". */
+const ELSEWHERE = /\bthe\b|^\d+ \w+ (?:in|to) /;
 const COURSE = new RegExp(String.raw`\bfor (${NUMBER}|a) (${SPAN_UNIT})s?\b`);
 
 const DAILY = '(?: (?:daily|(?:once )?a day|(?:every|each) day))?';
@@ -206,18 +208,33 @@ export function hasName(title: string): boolean {
   return DRUG.test(words) || !NO_NAME.test(words);
 }
 
-/** Whether a title says how or when to take a medicine, though it has no repeat. */
+/** Units and patches are as often those of a course or a program. */
+function hasDoseForm(words: string): boolean {
+  return (
+    MEDICINE.test(words) ||
+    matchesOf(DOSE, words).some(([, , unit]) => unit !== 'unit' && unit !== 'patch')
+  );
+}
+
+/**
+ * Drops and tablets are also deliveries and computers, and no list holds every brand or every chore.
+ * So without a medical word, a dose is one that is taken, given or regular, and goes nowhere else.
+ */
+export function isMedical(words: string, repeats: boolean): boolean {
+  if (DRUG.test(words) || BODY_OR_AILMENT.test(words)) return true;
+  if (/^(?:take|give) /.test(words)) return !/\bto the\b/.test(words);
+  const isRegular = (repeats && hasDoseForm(words)) || DIRECTIONS.test(words) || COURSE.test(words);
+  return isRegular && !ELSEWHERE.test(words);
+}
+
+/** Whether a title may say how or when to take a medicine. Any timed dose may, so that it rings. */
 export function isPrescribed(title: string, isTimed: boolean): boolean {
   if (!mentionsMedicine(title) || !isToBeTaken(title)) return false;
   const words = title.replace(/ +/g, ' ');
-  if (countsOtherThings(words)) return false;
-  const units = matchesOf(DOSE, words).map(([, , unit]) => unit);
-  // Units and patches are as often those of a course or a program.
-  if (!MEDICINE.test(words) && !namesBodyOrAilment(words))
-    return units.some((unit) => unit !== 'unit' && unit !== 'patch') && DIRECTIONS.test(words);
-  return units[0] || STRENGTH.test(words)
-    ? isTimed || DIRECTIONS.test(words) || COURSE.test(words)
-    : NAME_AND_DIRECTIONS.test(words);
+  if (!matchesOf(DOSE, words)[0] && !STRENGTH.test(words))
+    return NAME_AND_DIRECTIONS.test(words) || (isTimed && DRUG.test(words) && COUNT.test(words));
+  const isDirected = DIRECTIONS.test(words) || COURSE.test(words);
+  return isTimed || (isDirected && hasDoseForm(words) && isMedical(words, false));
 }
 
 /** Whether a title that was not taken for a medicine could well be one. */

@@ -55,6 +55,8 @@ export const DRUG =
 export const MEDICINE = new RegExp(
   String.raw`${DRUG.source}|\b(?:tablets?|capsules?|puffs?|drops|doses?)\b`,
 );
+export const BODY_OR_AILMENT =
+  /\b(?:eyes?|ears?|nose|nostrils?|nasal|tongue|mouth|throat|skin|scalp|stomach|tummy|belly|abdomen|thigh|pain|(?:head|back|tooth|ear)?aches?|migraines?|cough|(?:hay)?fever|allerg(?:y|ies)|asthma|nausea|sickness|heartburn|infection|rash|blood (?:pressure|sugar))\b/;
 /** What follows a figure that counts something other than money or a vital. */
 export const MEASURE =
   /^(?:%|(?:k?g|kilos?|lbs?|oz|[mc]?l|litres?|[kcm]?m|metres?|miles?|inch(?:es)?|mg|[ap]m|h|hrs?|hours?|mins?|minutes?|days?|nights?|weeks?|months?|years?|times|cups?|x)(?: |$))/i;

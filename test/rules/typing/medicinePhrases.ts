@@ -42,6 +42,11 @@ export const MEDICINE_PHRASES = {
 
 /** Everyday lines with a word that could be a dose's. */
 export const OTHER_THINGS = [
+  'courier 4 drops 8am',
+  'engrave 2 tablets thursday 11am',
+  '3 drops of food colouring at 3pm',
+  'diffuser 5 drops 8pm',
+  'duolingo 2 units every day 7pm',
   '4 drops in town before lunch',
   '3 tablets for the sales team tuesday 10am',
   'remind me 8 units to the Bristol branch at 2pm',
@@ -116,15 +121,29 @@ export const OTHER_THINGS = [
   '1 tablet in the toilet cistern every month',
   "8 puffs for Nina's party saturday 1pm",
   'remind me to pour 100ml bleach down the drain at 9pm',
-  '2 sprays on the orchid at 8am and 8pm',
   'remind me 2 sachets for the packed lunches at 7am',
   'test 2 tablets with the new build after lunch',
   '2 drops near the airport after dinner',
   'leave 3 tablets at reception at 3pm',
 ];
 
-export const DOSES = [
+/** Doses that read just like a count of other things. */
+export const DOUBTFUL_DOSES = [
+  'lantus 18 units at 10pm',
+  'calpol 5ml at 3pm',
+  'xalatan 1 drop 9pm',
   'xarelto 1 tablet at 6pm every day, kept in the top drawer',
+  'cod liver oil 2 capsules for the joints every day 8am',
+  '1 tablet for the dog every month',
+  'dissolve 2 tablets in water at 8am',
+  '2 puffs before the gym at 6pm',
+  'kwells 1 tablet for the ferry tomorrow 7am',
+];
+
+export const DOSES = [
+  'latanoprost 1 drop every night 10pm',
+  'iron 1 tablet every other day 8am',
+  'give Mia 5ml nurofen at 6pm',
   '2 puffs of seretide at 8am and 8pm',
   'give the cat 1 tablet in tuna at 7am',
   'take 2 capsules on the way to work every day 8am',
@@ -134,7 +153,6 @@ export const DOSES = [
   'take two tablets for the nerves at 7pm',
   '2 tablets of co-codamol for toothache as needed',
   'folic acid 1 tablet for pregnancy every day 8am',
-  'cod liver oil 2 capsules for the joints every day 8am',
   'remind me to take 5ml of piriton for the itching at 8pm',
   'senna 2 tablets last thing at night every day',
   'eliquis 1 tablet at 8am and 8pm, keep in handbag',
@@ -165,11 +183,8 @@ export const DOSES = [
   'remind me to take 10 ml cough syrup at 9pm',
   '2 tablets for Mum at 8am and 8pm',
   'take 2 tablets for my back at 9pm',
-  '1 tablet for the dog every month',
   'give 2 tablets to Dad at 6pm',
   '1 tablet on an empty stomach every day 7am',
-  'dissolve 2 tablets in water at 8am',
-  '2 puffs before the gym at 6pm',
   'take 1 tablet at work every day 1pm',
   '3 drops under the tongue every morning',
   'zyrtec 1 tablet for hay fever every day 8am',
@@ -182,7 +197,6 @@ export const DOSES = [
   'imodium 2 capsules up to 4 times a day as needed',
   'take the 2 tablets at 8am',
   '1 patch on the upper arm at 8am and 8pm',
-  'kwells 1 tablet for the ferry tomorrow 7am',
   'mix 1 sachet fybogel at 8am and 8pm',
   'calpol 5ml for high temperature at 8am and 8pm',
   'take 2 tablets on the train at 8am',

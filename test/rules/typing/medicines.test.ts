@@ -3,7 +3,7 @@ import { entrySchema } from '@/rules/quickEntry/check';
 import { withChoices, withLine, withType } from '@/rules/quickEntry/entry';
 import { describeRecurrence } from '@/rules/recurrence/describe';
 import { ONE_DOSE } from '@/rules/typing/doses';
-import { DOSES, MEDICINE_PHRASES, OTHER_THINGS } from './medicinePhrases';
+import { DOSES, DOUBTFUL_DOSES, MEDICINE_PHRASES, OTHER_THINGS } from './medicinePhrases';
 import { asTyped, CONTEXT, shown, typed } from './outcome';
 
 function medicineOf({ type, title, dose, isMedicine, taper, asNeeded, day, times, recurrence }) {
@@ -101,21 +101,32 @@ test.each([
 });
 
 test.each(OTHER_THINGS)('“%s” is no medicine', (line) => {
-  const { isMedicine, hint = '' } = typed(line);
-  expect(isMedicine).toBe(false);
-  expect(hint).not.toMatch(/medicine/);
+  expect(typed(line).isMedicine).toBe(false);
 });
 
 test.each(DOSES)('“%s” is a medicine', (line) => {
   expect(typed(line)).toMatchObject({ type: 'reminder', isMedicine: true });
 });
 
-test('a reminder that seems to count other things becomes a medicine with the switch', () => {
-  const entry = typed('2 drops of otex on cotton wool every day 8am');
-  expect(medicineOf(entry)).toBe('2 drops of otex on cotton wool | 08:00 | Daily');
-  expect(medicineOf(withChoices(entry, { isMedicine: true }, CONTEXT))).toBe(
-    'otex on cotton wool | 2 drop | 08:00 | Daily',
-  );
+test.each(DOUBTFUL_DOSES)(
+  '“%s” rings with its dose, and one switch makes it a medicine',
+  (line) => {
+    const entry = typed(line);
+    const [dose] = /\d+ ?[a-z]+/.exec(line);
+    expect(entry).toMatchObject({
+      type: 'reminder',
+      alert: true,
+      title: expect.stringContaining(dose),
+      hint: 'If this is a medicine to take, switch Medicine on.',
+    });
+    const medicine = withChoices(entry, { isMedicine: true }, CONTEXT);
+    expect(medicine).toMatchObject({ isMedicine: true, dose: { quantity: parseInt(dose, 10) } });
+    expect(withChoices(medicine, { isMedicine: false }, CONTEXT).hint).toBeUndefined();
+  },
+);
+
+test.each(['2 paracetamol tablets', 'take 2 aspirin'])('“%s” rings at its time', (title) => {
+  expect(medicineOf(typed(`${title} at 4pm`))).toBe(`${title} | 16:00 | once`);
 });
 
 test('the dose outlasts a time set by hand, and goes back to the title with Medicine off', () => {
