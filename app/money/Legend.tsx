@@ -50,7 +50,7 @@ function LegendLine({ mark, name, ...figures }: LegendLineProps): ReactNode {
       </View>
       <View style={styles.pair}>
         <Text size="secondary" tone="muted">
-          {describeShare(figures)}
+          {amountMinor >= 0 && describeShare(figures)}
         </Text>
         <Text
           size="label"
@@ -167,21 +167,22 @@ export function Legend({ spending, limitOf, folding, chosenId, onChoose }: Legen
     .filter(({ category }) => (limitOf?.(category.id)?.leftMinor ?? 0) >= 0);
   const folds = folding && minor.length > 1;
   const hidden = folds && !unfolded ? minor : [];
-  const amounts = rows.map(({ amountMinor }) => describeSpent(amountMinor, format));
+  const shown = rows.filter((row) => !hidden.includes(row));
+  const amounts = [...shown.map(({ amountMinor }) => amountMinor), totalOf(hidden)];
   return (
     <View style={narrowed && styles.narrowed}>
-      <AmountLength value={Math.max(...amounts.map(({ length }) => length))}>
-        {rows
-          .filter((row) => !hidden.includes(row))
-          .map((row) => (
-            <LegendRow
-              key={row.category.id}
-              spending={row}
-              limit={limitOf?.(row.category.id)}
-              chosen={narrowed}
-              onPress={() => onChoose(narrowed ? null : row.category.id)}
-            />
-          ))}
+      <AmountLength
+        value={Math.max(...amounts.map((minor) => describeSpent(minor, format).length))}
+      >
+        {shown.map((row) => (
+          <LegendRow
+            key={row.category.id}
+            spending={row}
+            limit={limitOf?.(row.category.id)}
+            chosen={narrowed}
+            onPress={() => onChoose(narrowed ? null : row.category.id)}
+          />
+        ))}
         {folds && <FoldRow hidden={hidden} onPress={() => setUnfolded(!unfolded)} />}
       </AmountLength>
       {narrowed && <Button label="Show all categories" small onPress={() => onChoose(null)} />}

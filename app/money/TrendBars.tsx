@@ -9,13 +9,30 @@ import { drawingStyle } from '@/components/icons/Icon';
 import { BORDER, RADIUS, SPACE } from '@/constants/sizes';
 import { groupBy } from '@/rules/groupBy';
 import { totalOf } from '@/rules/money/ledger';
-import { drawnOf, type MonthSpending, TREND_MONTHS } from '@/rules/money/spending';
+import { drawnOf, type MonthSpending } from '@/rules/money/spending';
 import { formatMonth } from '@/rules/time/wording';
 
 const HEIGHT = 150;
 const WIDEST_BAR = 64;
+/** What a month's short name needs, at the usual text size. */
+const NAME_WIDTH = 34;
 
-/** The outline of each category's piece of each bar. A bar's top piece has round corners. */
+/** The part of a bar between two heights. Its round corners may run through several thin pieces. */
+function sliceOf(
+  { left, right, peak }: { left: number; right: number; peak: number },
+  top: number,
+  foot: number,
+): string {
+  const straightFrom = peak + RADIUS;
+  const inset = (y: number): number =>
+    y >= straightFrom ? 0 : RADIUS - Math.sqrt(Math.max(RADIUS ** 2 - (straightFrom - y) ** 2, 0));
+  const knee = Math.min(Math.max(straightFrom, top), foot);
+  const arc = knee > top ? `A${RADIUS} ${RADIUS} 0 0 1` : 'L';
+  const up = `M${left + inset(foot)} ${foot}V${knee}${arc} ${left + inset(top)} ${top}`;
+  return `${up}H${right - inset(top)}${arc} ${right - inset(foot)} ${knee}V${foot}Z`;
+}
+
+/** The outline of each category's piece of each bar. */
 function piecesOf(
   trend: MonthSpending[],
   highest: number,
@@ -25,16 +42,15 @@ function piecesOf(
   const across = Math.min(WIDEST_BAR, column - SPACE.small);
   return trend.flatMap(({ amountMinor: total, byCategory }, place) => {
     const drawn = total > 0 ? drawnOf(byCategory) : [];
-    const scale = (HEIGHT * total) / highest / totalOf(drawn);
+    const height = (HEIGHT * total) / highest;
+    const scale = height / totalOf(drawn);
     const left = (place + 0.5) * column - across / 2;
+    const bar = { left, right: left + across, peak: HEIGHT - height };
     let top = HEIGHT;
-    return drawn.map(({ category, amountMinor }, index) => {
+    return drawn.map(({ category, amountMinor }) => {
       const foot = top;
       top -= amountMinor * scale;
-      const r = index === drawn.length - 1 ? Math.min(RADIUS, foot - top) : 0;
-      const corner = `a${r} ${r} 0 0 1 ${r}`;
-      const path = `M${left} ${foot}V${top + r}${corner} ${-r}h${across - 2 * r}${corner} ${r}V${foot}Z`;
-      return { color: category.color, path };
+      return { color: category.color, path: sliceOf(bar, top, foot) };
     });
   });
 }
@@ -47,7 +63,7 @@ export function TrendBars({ trend }: { trend: MonthSpending[] }): ReactNode {
   const width = usePageWidth() - 2 * SPACE.tight;
   const highest = Math.max(...trend.map(({ amountMinor }) => amountMinor));
   if (highest <= 0) return null;
-  const pattern = trend.length > TREND_MONTHS / 2 || theme.textScale > 1 ? 'MMMMM' : 'MMM';
+  const pattern = width / trend.length < NAME_WIDTH * theme.textScale ? 'MMMMM' : 'MMM';
   const inWords = trend.map(
     ({ month, amountMinor }) => `${formatMonth(month)} ${money(amountMinor)}`,
   );

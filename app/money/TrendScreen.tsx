@@ -26,11 +26,12 @@ import { formatMonth } from '@/rules/time/wording';
 import { countOf } from '@/rules/words';
 import { useAllRecords } from '@/stores/records';
 import { showCategory, showMonth } from '@/stores/viewState/money';
-import { Legend } from './Legend';
+import { describeSpent, Legend } from './Legend';
 import { TrendBars } from './TrendBars';
 
 export function TrendScreen({ route, navigation }: RouteProps<'SpendingTrend'>): ReactNode {
-  const { money, today } = useFormat();
+  const format = useFormat();
+  const { money, today } = format;
   const records = useAllRecords();
   const [lastMonth, setLastMonth] = useState(route.params.lastMonth);
   const [categoryId, setCategoryId] = useState(route.params.categoryId ?? null);
@@ -104,7 +105,7 @@ export function TrendScreen({ route, navigation }: RouteProps<'SpendingTrend'>):
             <Row
               title={formatMonth(month)}
               detail={month === thisMonth ? 'So far' : undefined}
-              figure={money(amountMinor)}
+              figure={describeSpent(amountMinor, format)}
               onPress={() => open(month)}
             />
           )}

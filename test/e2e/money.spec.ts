@@ -161,3 +161,26 @@ test.describe('on a German phone', () => {
     await expect(total(app, '1.204,50 €')).toBeVisible();
   });
 });
+
+test('shares line up above a longer folded amount, and a refund has no share', async ({ app }) => {
+  const amounts = {
+    food: 9000,
+    transport: 8000,
+    housing: 7000,
+    health: 6000,
+    shopping: 5000,
+    other: -100,
+  };
+  const expenses = Object.entries(amounts).map(([categoryId, amountMinor]) =>
+    anExpense({ categoryId, amountMinor }),
+  );
+  await openMoney(app, recordsWith({ expenses }));
+  const shares = app.text(/^\d+%$/);
+  await expect(shares).toHaveCount(4);
+  const ends = await shares.evaluateAll((all) =>
+    all.map((one) => one.getBoundingClientRect().right),
+  );
+  expect(new Set(ends.map(Math.round)).size).toBe(1);
+  await app.tap('3 more categories');
+  await expect(shares).toHaveCount(5);
+});
