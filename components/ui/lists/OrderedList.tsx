@@ -1,7 +1,10 @@
 import { type ReactElement, type ReactNode, type RefObject, useDeferredValue, useRef } from 'react';
 import { type LayoutChangeEvent, ScrollView, StyleSheet, View } from 'react-native';
-import { ROWS_ON_SCREEN, SPACE } from '@/constants/sizes';
+import { ROW_HEIGHT, ROWS_ON_SCREEN, SPACE } from '@/constants/sizes';
 import { useDrawnRows } from './useDrawnRows';
+
+/** Room is kept for this many rows to come, so that a fling does not stop short. */
+const ROWS_AHEAD = 5 * ROWS_ON_SCREEN;
 
 /** Takes no room, and brings its place to the top once. */
 function ScrollHere({ scroller }: { scroller: RefObject<ScrollView | null> }): ReactNode {
@@ -43,6 +46,7 @@ export function OrderedList({
   // A row can only come to the top with a screenful drawn below it.
   const least = Math.max(atFirst, top < 0 ? 0 : top + ROWS_ON_SCREEN);
   const { count, onScroller, onDrawnTo } = useDrawnRows(rows.length, least);
+  const roomBelow = Math.min(rows.length - count, ROWS_AHEAD) * ROW_HEIGHT;
   const drawn = rows
     .slice(0, count)
     .flatMap((row) =>
@@ -51,9 +55,9 @@ export function OrderedList({
   return (
     <ScrollView
       ref={scroller}
-      onContentSizeChange={(_, height) => onDrawnTo(height)}
+      onContentSizeChange={(_, height) => onDrawnTo(height - roomBelow)}
       {...onScroller}
-      contentContainerStyle={styles.content}
+      contentContainerStyle={[styles.content, { paddingBottom: SPACE.small + roomBelow }]}
     >
       {header && <View style={[styles.header, headerFills && styles.fills]}>{header}</View>}
       {drawn}
@@ -62,7 +66,7 @@ export function OrderedList({
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, gap: SPACE.tight, paddingBottom: SPACE.small },
+  content: { flexGrow: 1, gap: SPACE.tight },
   header: { gap: SPACE.tight, marginBottom: SPACE.hair - SPACE.tight },
   fills: { flexGrow: 1 },
   mark: { height: 1, marginBottom: -1 - SPACE.tight },

@@ -8,23 +8,31 @@ const OVERHANG = SPACE.small;
 
 interface DrawnRows {
   count: number;
-  onScroller: Pick<ScrollViewProps, 'onLayout' | 'onScroll' | 'scrollEventThrottle'>;
+  onScroller: Pick<
+    ScrollViewProps,
+    'onLayout' | 'onScroll' | 'scrollEventThrottle' | 'onPointerDown' | 'onFocus'
+  >;
   /** To be told, after each layout, where the drawn rows end. */
   onDrawnTo(y: number): void;
 }
 
-/** How many rows to draw: those that fill the view, and once it is scrolled, a screenful beyond. */
+/**
+ * How many rows to draw: those that fill the view, and once it is scrolled, a screenful beyond. A
+ * keyboard's focus counts as scrolling, or Tab would leave from the last control in view.
+ */
 export function useDrawnRows(total: number, firstRows: number): DrawnRows {
   // A store, so that a list which has no more rows is not drawn again for nothing.
   const [wanted] = useState(() => createStore(() => 0));
   const count = useStore(wanted, (rows) => Math.min(Math.max(rows, firstRows), total));
-  const measures = useRef({ height: 0, scrolled: 0, drawnTo: Infinity });
+  const measures = useRef({ height: 0, scrolled: 0, tabbedInto: false, drawnTo: Infinity });
+  const isPressed = useRef(false);
 
   function measured(found: Partial<typeof measures.current>): void {
-    const { height, scrolled, drawnTo } = Object.assign(measures.current, found);
-    const room = height + (scrolled > 0 ? scrolled + height : OVERHANG) - drawnTo;
+    const { height, scrolled, tabbedInto, drawnTo } = Object.assign(measures.current, found);
+    const looksAhead = scrolled > 0 || tabbedInto;
+    const room = height + (looksAhead ? scrolled + height : OVERHANG) - drawnTo;
     if (height === 0 || room <= 0) return;
-    const more = Math.max(Math.ceil(room / ROW_HEIGHT), scrolled > 0 ? ROWS_ON_SCREEN : 0);
+    const more = Math.max(Math.ceil(room / ROW_HEIGHT), looksAhead ? ROWS_ON_SCREEN : 0);
     wanted.setState((rows) => Math.max(rows, count + more));
   }
 
@@ -34,6 +42,13 @@ export function useDrawnRows(total: number, firstRows: number): DrawnRows {
       onLayout: ({ nativeEvent }) => measured({ height: nativeEvent.layout.height }),
       onScroll: ({ nativeEvent }) => measured({ scrolled: nativeEvent.contentOffset.y }),
       scrollEventThrottle: 16,
+      onPointerDown() {
+        isPressed.current = true;
+      },
+      onFocus() {
+        if (!isPressed.current) measured({ tabbedInto: true });
+        isPressed.current = false;
+      },
     },
     onDrawnTo: (drawnTo) => measured({ drawnTo }),
   };
