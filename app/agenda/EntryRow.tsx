@@ -33,6 +33,7 @@ export const EntryRow = memo(function EntryRow({
       figure={amountMinor === undefined ? undefined : format.money(amountMinor)}
       attached={attached}
       struck={state === 'done'}
+      checkState={state}
       check={
         entry.counted ? (
           <StepButton id={occurrence.id} day={tickDayOf(entry)} />

@@ -6,9 +6,10 @@ import { ReminderEntryRow } from '@/app/reminders/ReminderEntryRow';
 import { Button } from '@/components/common/Button';
 import { useFormat } from '@/components/common/format';
 import { Text } from '@/components/common/Text';
-import { themedStyles } from '@/components/common/theme';
+import { themedStyles, useTheme } from '@/components/common/theme';
 import { Pill } from '@/components/icons/glyphs';
 import { Icon } from '@/components/icons/Icon';
+import { KeepsHeight } from '@/components/ui/KeepsHeight';
 import { Row } from '@/components/ui/Row';
 import { BORDER, RADIUS, SPACE } from '@/constants/sizes';
 import type { AgendaEntry } from '@/rules/agenda/entry';
@@ -32,6 +33,7 @@ function DoseGroup({ entries }: { entries: AgendaEntry[] }): ReactNode {
   const styles = useStyles();
   const format = useFormat();
   const now = useNow();
+  const { textScale } = useTheme();
   const first = entries[0]!;
   const open = entries.filter(({ state }) => state === 'open');
   const isMissed = isFromEarlier(first, now);
@@ -47,7 +49,7 @@ function DoseGroup({ entries }: { entries: AgendaEntry[] }): ReactNode {
     open.length === 0 ? 'Recorded' : `${isMissed || isLapsed ? 'Took' : 'Take'} ${which}`;
   return (
     <View style={styles.group}>
-      <View style={styles.heading}>
+      <KeepsHeight through={open.length} subject={textScale} style={styles.heading}>
         <Text
           size="secondary"
           tone={!isDue ? 'muted' : isMissed ? 'bad' : 'warning'}
@@ -62,7 +64,7 @@ function DoseGroup({ entries }: { entries: AgendaEntry[] }): ReactNode {
           disabled={open.length === 0}
           onPress={() => takeDoses(open.map(({ occurrence }) => occurrence))}
         />
-      </View>
+      </KeepsHeight>
       {[...entries]
         .sort((a, b) => compareText(a.title, b.title))
         .map((entry) => (

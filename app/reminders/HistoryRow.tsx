@@ -142,6 +142,7 @@ export function HistoryRow({ reminder, row }: { reminder: Reminder; row: Recorde
       )}
       detailTone={state === 'done' ? 'good' : 'muted'}
       figure={reading && formatReading(reading, format.decimalMark)}
+      checkState={state}
       check={
         <Check
           label={title}

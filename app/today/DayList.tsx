@@ -7,6 +7,7 @@ import { type Format, useFormat } from '@/components/common/format';
 import { useTheme } from '@/components/common/theme';
 import { useSteady } from '@/components/common/useSteady';
 import { Fold } from '@/components/ui/Fold';
+import { KeepsHeight } from '@/components/ui/KeepsHeight';
 import { OrderedList } from '@/components/ui/lists/OrderedList';
 import { SectionTitle, type SectionTitleProps } from '@/components/ui/SectionTitle';
 import { ROW_HEIGHT, SPACE } from '@/constants/sizes';
@@ -16,6 +17,7 @@ import { isEvening, progressOf, type TodayAgenda } from '@/rules/agenda/today';
 import {
   beginVisit,
   leftOver,
+  offersMoveAll,
   type TodaySections,
   todaySections,
   type Visit,
@@ -102,16 +104,20 @@ function MoveAllButton({
   to: 'today' | 'tomorrow';
 }): ReactNode {
   const { today } = useFormat();
+  const { textScale } = useTheme();
   const what = [...groupBy(entries, ({ kind }) => kind)].map(([kind, { length }]) =>
     countOf(length, kind),
   );
   const occurrences = entries.map(({ occurrence }) => occurrence);
   return (
-    <Button
-      label={`Move ${what.join(' and ')} to ${to}`}
-      small
-      onPress={() => moveOccurrences(occurrences, moveDays(today)[to])}
-    />
+    <KeepsHeight through={entries.length} subject={textScale}>
+      <Button
+        label={entries.length > 0 ? `Move ${what.join(' and ')} to ${to}` : 'Nothing left to move'}
+        small
+        disabled={entries.length === 0}
+        onPress={() => moveOccurrences(occurrences, moveDays(today)[to])}
+      />
+    </KeepsHeight>
   );
 }
 
@@ -172,10 +178,9 @@ export function DayList({ records, agenda, now, banners, empty }: DayListProps):
   }
 
   const left = leftOver(agenda, now);
-  const moveAll =
-    left.length > 1
-      ? [<MoveAllButton key="moveAll" entries={left} to={evening ? 'tomorrow' : 'today'} />]
-      : [];
+  const moveAll = offersMoveAll(agenda, visit, now)
+    ? [<MoveAllButton key="moveAll" entries={left} to={evening ? 'tomorrow' : 'today'} />]
+    : [];
   const today = [
     ...section('overdue'),
     ...fold('More overdue', sections.moreOverdue, rowsOf),

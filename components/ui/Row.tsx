@@ -6,6 +6,7 @@ import { Text, type Tone } from '@/components/common/Text';
 import { swatchColor, themedStyles, useTheme } from '@/components/common/theme';
 import { Paperclip, spokenAttachments } from '@/components/icons/Paperclip';
 import { RADIUS, ROW_HEIGHT, SPACE } from '@/constants/sizes';
+import { KeepsHeight } from './KeepsHeight';
 
 export interface RowProps {
   title: string;
@@ -22,6 +23,8 @@ export interface RowProps {
   figureTone?: Tone;
   /** Done: dimmed and struck through. */
   struck?: boolean;
+  /** What its check stands at, where `struck` does not tell. The row keeps its height when that changes. */
+  checkState?: string;
   /** Over, though not ticked. */
   dimmed?: boolean;
   /** A stored colour, drawn as a bar at the start. */
@@ -134,11 +137,22 @@ export function Row(props: RowProps): ReactNode {
       {body}
     </>
   );
-  return (
-    <View style={[styles.surface, !largeText && styles.across]}>
+  const frame = [styles.surface, !largeText && styles.across];
+  const parts = (
+    <>
       {largeText ? <View style={styles.across}>{main}</View> : main}
       {!!actions && <View style={styles.actions}>{actions}</View>}
-    </View>
+    </>
+  );
+  if (!check) return <View style={frame}>{parts}</View>;
+  return (
+    <KeepsHeight
+      through={props.checkState ?? struck}
+      subject={`${title} ${theme.textScale}`}
+      style={frame}
+    >
+      {parts}
+    </KeepsHeight>
   );
 }
 

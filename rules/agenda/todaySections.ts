@@ -103,3 +103,14 @@ export function isLeftOver(entry: AgendaEntry, now: Moment): boolean {
 export function leftOver({ overdue, schedule }: TodayAgenda, now: Moment): AgendaEntry[] {
   return [...overdue, ...schedule].filter((entry) => isLeftOver(entry, now));
 }
+
+/** Whether several are left over. Those ticked during the visit count, so that the offer holds its place. */
+export function offersMoveAll(
+  { overdue, schedule }: TodayAgenda,
+  { settled }: Visit,
+  now: Moment,
+): boolean {
+  const asFound = (entry: AgendaEntry): AgendaEntry =>
+    settled.has(occurrenceKey(entry.occurrence)) ? entry : { ...entry, state: 'open' };
+  return [...overdue, ...schedule].filter((entry) => isLeftOver(asFound(entry), now)).length > 1;
+}

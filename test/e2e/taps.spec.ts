@@ -1,4 +1,6 @@
-import { aBill, aHabit, anItem, recordsWith } from '../support/builders';
+import { usualYears } from '@/dev/sample/records';
+import { aBill, aHabit, anItem, aReminder, at, recordsWith } from '../support/builders';
+import { aMedicine } from '../support/medicines';
 import { expect, test } from './fixtures';
 import { settle } from './settle';
 import { TOUR, walk } from './tour';
@@ -141,4 +143,68 @@ test('a form stays where it is when a toast goes', async ({ app, page }) => {
   const before = await app.field('Repeat').boundingBox();
   await waitOutToast({ page });
   expect(await app.field('Repeat').boundingBox()).toEqual(before);
+});
+
+for (const textScale of [1, 2]) {
+  test(`a tick or a skip moves no row, with text at ${textScale * 100}%`, async ({ app, page }) => {
+    await page.setViewportSize({ width: 390, height: 3000 });
+    const nightly = (title, time) => aMedicine({ title, at: `2027-01-07T${time}`, times: [time] });
+    const records = recordsWith({
+      reminders: [
+        nightly('Metformin slow release', '22:00'),
+        nightly('Ramipril with some water', '21:00'),
+        nightly('Statin', '21:00'),
+        aReminder({ title: 'Weigh in before having breakfast', reading: 'weight' }),
+      ],
+      plannerItems: ['Return the library books to town', 'Bank'].map((title) =>
+        anItem({ title, start: '2027-01-07T09:00' }),
+      ),
+      habits: [aHabit()],
+      bills: [aBill({ name: 'Internet and telephone', nextDue: '2027-01-05' })],
+    });
+    await app.open({ now: '2027-01-08T07:30', records, textScale });
+    const last = app.check('Stretch');
+    await settle(page);
+    const before = await last.boundingBox();
+    for (const name of [
+      /^Yesterday: Met/,
+      /^Yesterday: Statin/,
+      /^Return/,
+      'Bank',
+      /^Internet/,
+      /^Weigh/,
+    ]) {
+      await app.check(name).click();
+      await expect(app.check(name).and(page.locator('[aria-busy="false"]'))).toBeChecked();
+      expect(await last.boundingBox(), `After ticking ${name}`).toEqual(before);
+    }
+    await app.tap(/^Skip Ramipril/);
+    await expect(app.text('1 tablet · skipped')).toBeVisible();
+    expect(await last.boundingBox()).toEqual(before);
+    await expect(app.button('Nothing left to move')).toBeDisabled();
+  });
+}
+
+test('one fling reaches the late rows of a long day', async ({ app, page }) => {
+  const habits = Array.from({ length: 70 }, (_, order) =>
+    aHabit({ name: `Habit ${order}`, order }),
+  );
+  await app.open({ records: recordsWith({ habits }) });
+  await app.check('Habit 0').hover();
+  await page.mouse.wheel(0, 10_000);
+  await expect(app.check('Habit 62')).toBeInViewport();
+});
+
+test('Tab alone reaches a control below charts that fill the view', async ({ app, page }) => {
+  await app.open({ records: usualYears(1, at()) });
+  await app.tab('Habits');
+  await app
+    .button(/^Read 20 pages, /)
+    .first()
+    .click();
+  await app.button(/go to a d/).focus();
+  await settle(page);
+  await page.keyboard.press('Tab');
+  await page.keyboard.press('Tab');
+  await expect(app.button(/choose a year$/)).toBeFocused();
 });
