@@ -79,6 +79,7 @@ export function TransactionList({ ledger, ...list }: TransactionListProps): Reac
   return (
     <SectionedList
       {...list}
+      usuallyShort
       sections={sections}
       renderItem={(transaction) => <TransactionRow transaction={transaction} />}
     />

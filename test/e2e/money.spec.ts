@@ -184,3 +184,17 @@ test('shares line up above a longer folded amount, and a refund has no share', a
   await app.tap('3 more categories');
   await expect(shares).toHaveCount(5);
 });
+
+test('Tab goes through every expense of a month, in order', async ({ app, page }) => {
+  const days = Array.from({ length: 22 }, (_, index) => 31 - index);
+  const expenses = days.map((day) => anExpense({ note: `Meal ${day}`, date: `2026-12-${day}` }));
+  await openMoney(app, recordsWith({ expenses }));
+  await app.tap('Previous month');
+  await app.check(/^Food/).focus();
+  for (const day of days) {
+    const row = app.button(`Meal ${day}, Food, $12.50`);
+    await row.waitFor();
+    await page.keyboard.press('Tab');
+    await expect(row).toBeFocused();
+  }
+});

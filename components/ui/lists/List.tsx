@@ -3,7 +3,8 @@ import type { ListProps } from './listParts';
 import { PlainList } from './PlainList';
 import { RecyclingList } from './RecyclingList';
 
-const SHORT_LIST = 60;
+/** Holds a busy month's expenses. */
+const SHORT_LIST = 200;
 
 /** For any list that grows with the records. */
 export function List<Item>({ usuallyShort, ...list }: ListProps<Item>): ReactNode {

@@ -21,7 +21,7 @@ export function PlainList<Item>(props: PlainListProps<Item>): ReactNode {
   const { data, firstRows = ROWS_ON_SCREEN, subject, tabIndex } = props;
   const scroller = useRef<ScrollView>(null);
   useOnChange(subject, () => scroller.current?.scrollTo({ y: 0, animated: false }));
-  const { count, onScroller, onDrawnTo } = useDrawnRows(data.length, firstRows);
+  const { count, onScroller, onDrawnTo } = useDrawnRows(data.length, firstRows, subject);
   return (
     <ScrollView
       ref={scroller}
