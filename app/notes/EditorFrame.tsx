@@ -5,6 +5,7 @@ import { useStore } from 'zustand';
 import { Button } from '@/components/common/Button';
 import { useFormat } from '@/components/common/format';
 import { PreventLeaving } from '@/components/common/PreventLeaving';
+import { Text } from '@/components/common/Text';
 import { useTheme } from '@/components/common/theme';
 import { Pin, PinOff, Share, Trash, TriangleAlert } from '@/components/icons/glyphs';
 import { Banner } from '@/components/ui/Banner';
@@ -67,7 +68,12 @@ function useProgress(draft: NoteDraft): Progress {
 function Status({ draft }: { draft: NoteDraft }): ReactNode {
   const progress = useProgress(draft);
   const stored = useRecords((records) => records.notes.get(draft.note.id) !== undefined);
-  return stored || progress === 'Not saved' ? progress : 'New';
+  if (progress !== 'Not saved') return stored ? progress : 'New';
+  return (
+    <Text size="label" tone="bad">
+      {progress}
+    </Text>
+  );
 }
 
 function SaveBeforeLeaving({ draft }: { draft: NoteDraft }): ReactNode {

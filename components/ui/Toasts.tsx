@@ -63,7 +63,7 @@ function ToastCard({ text, tone = 'plain', undo, onLayout }: ToastCardProps): Re
   return (
     <Arrive from="below" onLayout={onLayout} style={styles.frame}>
       <View role={isError ? 'alert' : 'status'} style={[styles.card, { borderColor: color }]}>
-        {isError && <Icon glyph={TriangleAlert} tone="bad" />}
+        {isError && !theme.largeText && <Icon glyph={TriangleAlert} tone="bad" />}
         {!isError && !theme.largeText && <Hexagon filled color={color} />}
         <Text size="label" numberOfLines={isError ? undefined : 3} style={styles.text}>
           {isError ? text : text.replace(OVERLONG, '$1… $2')}
