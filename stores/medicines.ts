@@ -59,7 +59,10 @@ export function correctMark(
   );
 }
 
-export function changeStock(id: string, change: Omit<StockChange, 'day'>): Promise<boolean> {
+export function changeStock(
+  id: string,
+  change: Pick<StockChange, 'kind' | 'quantity'>,
+): Promise<boolean> {
   return commit(
     (records, { now }) => stock.changeStock(records, id, change, now),
     () =>

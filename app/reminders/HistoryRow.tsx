@@ -117,7 +117,7 @@ export function HistoryRow({ reminder, row }: { reminder: Reminder; row: Recorde
   const titleThen = titleAt(reminder, slot);
   const amount = amountAt(records, reminder, slot);
   const reading = readingAt(records, reminder.id, slot);
-  const doneAt = mark?.state === 'done' ? timeTaken(records, { ...mark, slot }) : undefined;
+  const doneAt = mark?.state === 'done' ? timeTaken({ ...mark, slot }) : undefined;
   const skipLabel = state === 'open' ? 'Skip' : 'Clear';
 
   function correct(at: LocalTime): void {

@@ -67,13 +67,13 @@ export function setMark(
   { id, slot }: Occurrence,
   state: OccurrenceState,
   now: Moment,
-  quantity?: number,
+  dose?: Pick<OccurrenceMark, 'quantity' | 'filledIn'>,
 ): Records {
   if ((markOf(records, id, slot)?.state ?? 'open') === state) return records;
   const occurrenceMarks =
     state === 'open'
       ? records.occurrenceMarks.remove([slotKey(slot, id)])
-      : records.occurrenceMarks.put([{ ownerId: id, slot, state, at: now.local, quantity }]);
+      : records.occurrenceMarks.put([{ ownerId: id, slot, state, at: now.local, ...dose }]);
   return { ...records, occurrenceMarks };
 }
 

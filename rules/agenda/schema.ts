@@ -40,8 +40,8 @@ export const occurrenceMarkSchema = v.object({
   vitalId: v.optional(v.nullable(idField)),
   /** It was ticked before it had that reading, and so outlasts it. */
   byHand: v.optional(v.boolean()),
-  /** The user gave `at` as the time taken, though a tick that late would only fill a dose in. */
-  corrected: v.optional(v.boolean()),
+  /** A dose that was taken at its own time, and only ticked `at`. */
+  filledIn: v.optional(v.boolean()),
 });
 
 export const snoozeSchema = v.variant('source', [

@@ -1,11 +1,12 @@
 import { billsDueSoon } from '@/rules/bills/dueSoon';
+import { overdueUntil } from '@/rules/medicines/missedDose';
 import { memoize } from '@/rules/memoize';
 import { missedTasks } from '@/rules/planner/missed';
 import { lastDayOf } from '@/rules/planner/occurrences';
 import type { PlannerItem } from '@/rules/planner/schema';
 import type { Records } from '@/rules/records/records';
 import { isRoutineRule } from '@/rules/recurrence/compare';
-import { missedReminders, overdueUntil } from '@/rules/reminders/missed';
+import { missedReminders } from '@/rules/reminders/missed';
 import { addDays, compareText, type Day } from '@/rules/time/days';
 import {
   atClock,

@@ -11,7 +11,7 @@ import { addMinutes, atClock, type LocalTime, START_OF_DAY } from '@/rules/time/
 import type { Moment } from '@/rules/time/moment';
 import { amountAt, isMedicine } from './dose';
 import { noteLowStock } from './stock';
-import { isFilledIn, timeTaken } from './taken';
+import { timeTaken } from './taken';
 
 export const NOT_YET = 'Choose a time that has passed.';
 
@@ -79,14 +79,15 @@ export function correctMark(
   const [reminder, mark] = [records.reminders.get(id), markOf(records, id, slot)];
   if (!reminder || mark?.state !== 'done') return records;
   const { at, quantity = mark.quantity } = correction;
-  if (at === timeTaken(records, { ...mark, slot }) && quantity === mark.quantity) return records;
+  const keepsTime = at === timeTaken({ ...mark, slot });
+  if (keepsTime && quantity === mark.quantity) return records;
   if (at !== mark.at && at > now.local) throw new Refusal(NOT_YET);
   const without = replaceMarks(records, [mark], []);
   const filedAt =
     hasSlot(records, reminder, slot) || !reminder.asNeeded ? slot : freeSlot(without, reminder, at);
-  const corrected = isFilledIn(records, id, filedAt, at) || undefined;
+  const time = !keepsTime && { at, filledIn: undefined };
   return noteLowStock(
-    replaceMarks(without, [], [{ ...mark, slot: filedAt, at, quantity, corrected }]),
+    replaceMarks(without, [], [{ ...mark, slot: filedAt, quantity, ...time }]),
     id,
     now,
   );

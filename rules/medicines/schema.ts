@@ -52,6 +52,8 @@ const stockChangeSchema = v.object({
   /** A count is what was there before the doses of this day and after. */
   day: dayField,
   quantity: quantityField,
+  /** Those doses that were due but not ticked `at` the count. One taken before it was already gone. */
+  unticked: v.optional(v.object({ at: localTimeField, slots: v.array(localTimeField) })),
 });
 
 export const stockSchema = v.object({

@@ -1,10 +1,10 @@
 import { DAY_MINUTES } from '@/constants/durations';
 import { MORNING_ALERT } from '@/rules/agenda/entry';
-import { marksSince, marksSummary, quantityOf } from '@/rules/agenda/marks';
+import { markOf, marksSince, marksSummary, quantityOf } from '@/rules/agenda/marks';
 import type { Records } from '@/rules/records/records';
 import { nextOpenSlots, reminderHistory } from '@/rules/reminders/history';
 import type { Reminder } from '@/rules/reminders/schema';
-import { finalSlot } from '@/rules/reminders/slots';
+import { finalSlot, slotsUpTo } from '@/rules/reminders/slots';
 import { isSameData } from '@/rules/sameData';
 import {
   addDays,
@@ -28,7 +28,9 @@ import {
 } from '@/rules/time/localTime';
 import type { Moment } from '@/rules/time/moment';
 import { amountAt, isMedicine, type Medicine } from './dose';
+import { overdueUntil } from './missedDose';
 import type { Stock, StockChange } from './schema';
+import { timeTaken } from './taken';
 
 const FORECAST_DAYS = 366;
 const AS_NEEDED_NOTICE_DAYS = 7;
@@ -67,6 +69,15 @@ function takenSince(records: Records, id: string, day: Day): number {
     );
 }
 
+/** What has come off a count: all since its day, but for doses taken before it and ticked after. */
+function takenFrom(records: Records, id: string, { day, unticked }: StockChange): number {
+  const alreadyGone = unticked?.slots.flatMap((slot) => {
+    const mark = markOf(records, id, slot);
+    return mark && timeTaken({ ...mark, slot }) < unticked.at ? mark : [];
+  });
+  return takenSince(records, id, day) - quantityOf(alreadyGone ?? []);
+}
+
 /** Below zero when more was taken than Daykeep was told of. */
 function balanceOf(records: Records, id: string, { changes }: Stock): number {
   const since = changes.slice(
@@ -76,7 +87,7 @@ function balanceOf(records: Records, id: string, { changes }: Stock): number {
     ),
   );
   const had = since.reduce((sum, { quantity }) => sum + quantity, 0);
-  return since[0] ? rounded(had - takenSince(records, id, since[0].day)) : 0;
+  return since[0] ? rounded(had - takenFrom(records, id, since[0])) : 0;
 }
 
 type Forecast = Omit<Supply, 'left' | 'full'>;
@@ -167,29 +178,44 @@ export function noteLowStock(
   });
 }
 
-/** Last night's dose may yet be taken from what was counted, but only until one of today's is due. */
+/** A missed dose may yet be taken from what was counted, but only until one of today's is due. */
 function countDay(records: Records, medicine: Reminder, { today, local }: Moment): Day {
-  const hasBegun = reminderHistory(records, medicine, today, local).some(
-    ({ slot }) => slot <= local,
+  const { id } = medicine;
+  if (reminderHistory(records, medicine, today, local).some(({ slot }) => slot <= local))
+    return today;
+  const [last] = slotsUpTo(records, medicine, local, 1);
+  const isMissed =
+    last && local < (overdueUntil(records, id, last) ?? local) && !markOf(records, id, last);
+  return isMissed ? dayOf(last) : addDays(today, -1);
+}
+
+function newCount(records: Records, medicine: Reminder, counted: number, now: Moment): StockChange {
+  const day = countDay(records, medicine, now);
+  const slots = reminderHistory(records, medicine, day, now.local).flatMap(({ slot, mark }) =>
+    mark?.state === 'done' ? [] : slot,
   );
-  return hasBegun ? today : addDays(today, -1);
+  return {
+    kind: 'count',
+    day,
+    quantity: rounded(counted + takenSince(records, medicine.id, day)),
+    ...(slots.length > 0 && { unticked: { at: now.local, slots } }),
+  };
 }
 
 /** Adds a refill, or says how much is really there. */
 export function changeStock(
   records: Records,
   id: string,
-  { kind, quantity }: Omit<StockChange, 'day'>,
+  { kind, quantity }: Pick<StockChange, 'kind' | 'quantity'>,
   now: Moment,
 ): Records {
   const medicine = records.reminders.get(id);
   if (!medicine?.stock) return records;
   const { stock } = medicine;
-  const day = countDay(records, medicine, now);
   const change: StockChange =
     kind === 'refill' && balanceOf(records, id, stock) >= 0
       ? { kind, day: now.today, quantity }
-      : { kind: 'count', day, quantity: rounded(quantity + takenSince(records, id, day)) };
+      : newCount(records, medicine, quantity, now);
   const changes = [...stock.changes, change];
   return noteLowStock(withStock(records, medicine, { ...stock, changes }), id, now, {
     renews: true,
@@ -207,8 +233,10 @@ export function rewindMedicines(records: Records, now: Moment): Records {
       const pastDoses = reminder.pastDoses?.map((past) =>
         dayOf(past.lastSlot) > now.calendarDay ? { ...past, lastSlot: now.local } : past,
       );
-      const bringBack = ({ kind, day, quantity }: StockChange): StockChange => {
-        if (day <= now.today) return { kind, day, quantity };
+      const bringBack = (change: StockChange): StockChange => {
+        const { kind, day, quantity, unticked } = change;
+        if (day <= now.today)
+          return unticked && unticked.at > now.local ? { kind, day, quantity } : change;
         const first = countDay(records, reminder, now);
         const between =
           kind === 'count' ? takenSince(records, id, first) - takenSince(records, id, day) : 0;

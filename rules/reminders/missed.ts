@@ -1,14 +1,12 @@
-import { DAY_MINUTES } from '@/constants/durations';
 import type { AgendaEntry } from '@/rules/agenda/entry';
 import { markOf } from '@/rules/agenda/marks';
+import { lapsesAt } from '@/rules/medicines/missedDose';
 import type { Records } from '@/rules/records/records';
 import { latestDay, reaches, Summary } from '@/rules/records/summary';
 import { flatMapReading } from '@/rules/records/unread';
 import { schedulePeriods } from '@/rules/recurrence/pastSchedules';
-import { repeating } from '@/rules/recurrence/schema';
-import { addDays, type Day, isMonth, LAST_DAY, later, monthOf } from '@/rules/time/days';
+import { addDays, type Day, isMonth, LAST_DAY, monthOf } from '@/rules/time/days';
 import {
-  addMinutes,
   atClock,
   clockOf,
   dayOf,
@@ -16,14 +14,13 @@ import {
   FIRST_TIME,
   LAST_TIME,
   type LocalTime,
-  minutesBetween,
   START_OF_DAY,
 } from '@/rules/time/localTime';
 import type { Moment } from '@/rules/time/moment';
 import { reminderHistory } from './history';
 import { pairTimes } from './pairTimes';
 import type { Reminder } from './schema';
-import { slotsBetween, slotsUpTo, timesOf, timetableSlots, timetablesOf } from './slots';
+import { slotsBetween, slotsUpTo, timesOf, timetablesOf } from './slots';
 import { reminderEntry } from './source';
 
 /** When the last of a month's one-offs was dealt with. A month settled before today needs no look. */
@@ -65,37 +62,6 @@ function dueAgainAt(
     clockOf(usual),
   );
   return time && atClock(today, time);
-}
-
-/**
- * When a medicine's next dose is due after `missed`, or would have been had its schedule gone on
- * past its end or through a cycle's days off.
- */
-function nextDoseAt(records: Records, id: string, missed: LocalTime): LocalTime | undefined {
-  const medicine = records.reminders.get(id);
-  const then = medicine?.dose && timetablesOf(records, medicine).find(({ last }) => last >= missed);
-  if (!then) return undefined;
-  const rule = then.rule.daysOn ? repeating('daily') : { ...then.rule, until: null };
-  const from = addMinutes(missed, 1);
-  return timetableSlots({ ...then, rule, last: LAST_TIME }, from, LAST_TIME, 1)
-    .concat(slotsBetween(records, medicine, from, LAST_TIME, 1))
-    .sort()[0];
-}
-
-/** A medicine's missed dose stays on Today for a day, or until its next if that is further off. */
-export function overdueUntil(
-  records: Records,
-  id: string,
-  missed: LocalTime,
-): LocalTime | undefined {
-  const next = nextDoseAt(records, id, missed);
-  return next && later(next, addMinutes(missed, DAY_MINUTES));
-}
-
-/** From halfway to the next dose, Daykeep asks only whether a missed one was taken. */
-export function lapsesAt(records: Records, id: string, missed: LocalTime): LocalTime | undefined {
-  const next = nextDoseAt(records, id, missed);
-  return next && addMinutes(missed, Math.ceil(minutesBetween(missed, next) / 2));
 }
 
 /** Whether it is an open dose of a medicine that is now only to be recorded. */

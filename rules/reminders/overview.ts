@@ -1,11 +1,12 @@
 import { markOf } from '@/rules/agenda/marks';
 import { urgencyOf } from '@/rules/agenda/urgency';
+import { overdueUntil } from '@/rules/medicines/missedDose';
 import type { Records } from '@/rules/records/records';
 import { compareText, LAST_DAY } from '@/rules/time/days';
 import { addMinutes, LAST_TIME, type LocalTime } from '@/rules/time/localTime';
 import type { Moment } from '@/rules/time/moment';
 import { nextOpenSlots } from './history';
-import { overdueUntil, remindersSettledOn } from './missed';
+import { remindersSettledOn } from './missed';
 import type { Reminder } from './schema';
 import { slotsUpTo } from './slots';
 import { reminderEntry } from './source';

@@ -4,6 +4,7 @@ import { markOf, setMark } from '@/rules/agenda/marks';
 import { isReminderMark, type ReminderOccurrence } from '@/rules/agenda/schema';
 import { describeWhen } from '@/rules/alerts/wording';
 import { amountAt } from '@/rules/medicines/dose';
+import { tickFillsIn } from '@/rules/medicines/missedDose';
 import { wasAsNeeded } from '@/rules/medicines/overview';
 import { noteLowStock } from '@/rules/medicines/stock';
 import { describeAmount } from '@/rules/medicines/wording';
@@ -109,8 +110,14 @@ export const reminderSource: AgendaSource<ReminderOccurrence> = {
     const reminder = records.reminders.get(id);
     const exists = reminder && (markOf(records, id, slot) ?? hasSlot(records, reminder, slot));
     if (!exists) return records;
-    const taken = state === 'done' ? amountAt(records, reminder, slot) : undefined;
-    const marked = setMark(records, occurrence, state, now, taken?.quantity);
+    const dose =
+      state === 'done'
+        ? {
+            quantity: amountAt(records, reminder, slot)?.quantity,
+            filledIn: tickFillsIn(records, id, slot, now) || undefined,
+          }
+        : undefined;
+    const marked = setMark(records, occurrence, state, now, dose);
     return marked === records ? records : noteLowStock(marked, id, now);
   },
 

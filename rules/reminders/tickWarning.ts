@@ -1,6 +1,7 @@
 import { markOf } from '@/rules/agenda/marks';
 import type { Occurrence, OccurrenceState } from '@/rules/agenda/schema';
-import { isFilledIn } from '@/rules/medicines/taken';
+import { tickFillsIn } from '@/rules/medicines/missedDose';
+import { timeTaken } from '@/rules/medicines/taken';
 import type { Records } from '@/rules/records/records';
 import { type LocalTime, minutesBetween } from '@/rules/time/localTime';
 import type { Moment } from '@/rules/time/moment';
@@ -30,9 +31,10 @@ export function tickWarning(
   if (!reminder || !reminder.recurrence) return undefined;
   const title = titleAt(reminder, slot);
   const mark = markOf(records, id, slot);
-  if (state === 'open' && mark?.state === 'done') return { kind: 'untick', title, time: mark.at };
+  if (state === 'open' && mark?.state === 'done')
+    return { kind: 'untick', title, time: timeTaken({ ...mark, slot }) };
   if (state !== 'done') return undefined;
-  if (isFilledIn(records, id, slot, now.local)) return { kind: 'late', title, time: slot };
+  if (tickFillsIn(records, id, slot, now)) return { kind: 'late', title, time: slot };
   const early = minutesBetween(now.local, slot) > EARLY_MINUTES;
   return early ? { kind: 'early', title, time: slot } : undefined;
 }

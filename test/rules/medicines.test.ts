@@ -9,6 +9,7 @@ import { addReminder, editReminder } from '@/rules/reminders/changes';
 import { toReminderDraft } from '@/rules/reminders/draft';
 import { reminderFormSchema, toReminderForm } from '@/rules/reminders/form';
 import { slotsBetween } from '@/rules/reminders/slots';
+import { reminderSource } from '@/rules/reminders/source';
 import { addDays, daysBetween, eachDay } from '@/rules/time/days';
 import { reminderRuns } from '@/rules/transfer/ics/exportRuns';
 import { fallsAt } from '@/rules/transfer/ics/runs';
@@ -98,13 +99,12 @@ test.each([
   ['2027-01-10T10:00', { lastTaken: '2027-01-09T20:00', quantity: 1 }],
 ])('four old doses ticked at %s were not all taken then', (at, use) => {
   const medicine = aMedicine();
-  const occurrenceMarks = ['08T08', '08T20', '09T08', '09T20'].map((time) => ({
-    ownerId: medicine.id,
-    slot: `2027-01-${time}:00`,
-    state: 'done',
-    at,
-  }));
-  const records = recordsWith({ reminders: [medicine], occurrenceMarks });
+  const records = ['08T08', '08T20', '09T08', '09T20']
+    .map((time) => ({ source: 'reminder', id: medicine.id, slot: `2027-01-${time}:00` }))
+    .reduce(
+      (before, dose) => reminderSource.setState(before, dose, 'done', contextAt(at)),
+      recordsWith({ reminders: [medicine] }),
+    );
   expect(recentUse(records, medicine, contextAt(at).now)).toEqual(use);
 });
 

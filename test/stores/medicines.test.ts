@@ -13,6 +13,7 @@ import { reminderHistory } from '@/rules/reminders/history';
 import { hasLapsed } from '@/rules/reminders/missed';
 import { reminderOverview } from '@/rules/reminders/overview';
 import { slotsBetween } from '@/rules/reminders/slots';
+import { tickWarning } from '@/rules/reminders/tickWarning';
 import { finish } from '@/rules/steps';
 import { addMinutes, FIRST_TIME } from '@/rules/time/localTime';
 import { weekSummary } from '@/rules/week/summary';
@@ -165,6 +166,36 @@ describe('a missed dose', () => {
     expect(lastTaken()).toBe(`2027-01-${ticked}`);
   });
 
+  test.each([
+    ['08T21:00', '09T00:30', '09T00:30'],
+    ['08T21:00', '09T04:00', '08T21:00'],
+    ['09T03:00', '09T11:59', '09T11:59'],
+    ['09T03:00', '09T14:00', '09T03:00'],
+  ])(
+    'of %s, ticked at %s when days end at 04:00, was taken at %s for good',
+    async (slot, ticked, taken) => {
+      const phone = await begin({ times: ['03:00', '21:00'] });
+      await changeSettings({ dayEndsAt: '04:00' });
+      await phone.advanceTo(`2027-01-${ticked}`);
+      await mark(`01-${slot}`);
+      expect(lastTaken()).toBe(`2027-01-${taken}`);
+      await changeSettings({ dayEndsAt: '00:00' });
+      await edit({ times: ['03:00', '15:00', '21:00'] });
+      expect(lastTaken()).toBe(`2027-01-${taken}`);
+      const untick = tickWarning(currentRecords(), dose(`01-${slot}`), 'open', currentMoment());
+      expect(untick.time).toBe(`2027-01-${taken}`);
+    },
+  );
+
+  test('that was filled in stays on Today when its quantity is corrected', async () => {
+    const phone = await begin(once);
+    await phone.advanceTo('2027-01-09T09:00');
+    await mark('01-08T20:00');
+    await correctMark(dose('01-08T20:00'), { at: '2027-01-08T20:00', quantity: 2 });
+    expect(overdueAt('2027-01-09T09:00')).toEqual(['2027-01-08T20:00']);
+    expect(lastTaken()).toBe('2027-01-08T20:00');
+  });
+
   test('of this morning stays in the schedule, and is asked for until halfway', async () => {
     await begin();
     const lapsedAt = (time) =>
@@ -230,12 +261,27 @@ describe('stock', () => {
     expect(supply().left).toBe(35);
   });
 
-  test("loses last night's dose if that is taken just after a count", async () => {
-    const phone = await begin({ count: 50 });
-    await phone.advanceTo('2027-01-09T00:30');
+  const weekly = { times: ['20:00'], recurrence: repeating('weekly') };
+
+  test.each([
+    ['taken just after', {}, '09T00:30', '09T00:30', 34],
+    ['filled in just after', {}, '09T07:00', '09T07:00', 35],
+    ['filled in on the morning after', {}, '08T21:00', '09T07:00', 35],
+    ['taken days late, after', weekly, '10T10:00', '10T10:10', 34],
+    ['filled in days after', weekly, '10T10:00', '14T10:00', 35],
+  ])('follows a dose that is %s a count', async (_, fields, counted, ticked, left) => {
+    const phone = await begin({ count: 50, ...fields });
+    await phone.advanceTo(`2027-01-${counted}`);
     await changeStock(medicine().id, { kind: 'count', quantity: 35 });
+    await phone.advanceTo(`2027-01-${ticked}`);
     await mark('01-08T20:00');
+    expect(supply().left).toBe(left);
+    await correctMark(dose('01-08T20:00'), { at: '2027-01-08T20:10' });
+    expect(supply().left).toBe(35);
+    await correctMark(dose('01-08T20:00'), { at: `2027-01-${ticked}` });
     expect(supply().left).toBe(34);
+    await mark('01-08T20:00', 'open');
+    expect(supply().left).toBe(35);
   });
 
   test('of a stopped medicine needs no refill', async () => {

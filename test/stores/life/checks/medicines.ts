@@ -19,8 +19,8 @@ const alertsOf = (alerts, source, ids) =>
 export const checks = {
   'the stock is what was counted and refilled, less what was taken'({ after }, life) {
     for (const medicine of life.all('medicine')) {
-      const { had, countsFrom } = after.memory[medicine.name];
-      expect(medicine.left).toBe(Math.max(0, had - takenFrom(medicine, countsFrom)));
+      const count = after.memory[medicine.name];
+      expect(medicine.left).toBe(Math.max(0, count.had - takenFrom(medicine, count)));
     }
   },
 

@@ -1,3 +1,4 @@
+import { markOf } from '@/rules/agenda/marks';
 import { occurrencesOf } from '@/rules/alerts/alert';
 import { allMedicines, amountAt } from '@/rules/medicines/dose';
 import { supplyOf } from '@/rules/medicines/stock';
@@ -38,19 +39,28 @@ export function look({ records, rows, now }) {
         ...row,
         detail: amountAt(records, record, row.at).quantity,
         alertAt: row.at,
+        takenAt: markOf(records, id, row.at)?.filledIn ? row.at : row.recordedAt,
       })),
       pastOf: ({ at }, { local }) => at <= local,
     };
   });
 }
 
-export const takenFrom = ({ rows }, day) =>
-  rows.filter((row) => isDone(row) && row.at >= day).reduce((sum, { detail }) => sum + detail, 0);
+export const takenFrom = ({ rows }, { countsFrom, countedAt, unticked = [] }) =>
+  rows
+    .filter((row) => isDone(row) && row.at >= countsFrom)
+    .filter(({ at, takenAt }) => !(unticked.includes(at) && takenAt < countedAt))
+    .reduce((sum, { detail }) => sum + detail, 0);
 
 function counted(medicine, quantity, { today, local }) {
-  const hasBegun = medicine.rows.some(({ at }) => at > today && at <= local);
-  const countsFrom = addDays(today, hasBegun ? 0 : -1);
-  return { countsFrom, had: quantity + takenFrom(medicine, countsFrom) };
+  const due = medicine.rows.filter(({ at }) => at <= local);
+  const countsFrom = addDays(today, due.some(({ at }) => at > today) ? 0 : -1);
+  return {
+    countsFrom,
+    countedAt: local,
+    unticked: due.filter((row) => !isDone(row)).map(({ at }) => at),
+    had: quantity + takenFrom(medicine, { countsFrom }),
+  };
 }
 
 const PLANS = {
@@ -109,12 +119,12 @@ export const actions = {
     weight: 3,
     choices: { kind: oneOf('refill', 'count'), quantity: between(1, 30) },
     plan(medicine, { kind, quantity }, { view: { now, memory } }) {
-      const { had, countsFrom } = memory[medicine.name];
-      const adds = kind === 'refill' && had >= takenFrom(medicine, countsFrom);
+      const count = memory[medicine.name];
+      const adds = kind === 'refill' && count.had >= takenFrom(medicine, count);
       return {
         says: `${kind} ${quantity} of ${medicine.name}`,
         run: () => changeStock(medicine.id, { kind, quantity }),
-        remembers: adds ? { had: had + quantity } : counted(medicine, quantity, now),
+        remembers: adds ? { had: count.had + quantity } : counted(medicine, quantity, now),
         keepsSnoozes: true,
       };
     },
