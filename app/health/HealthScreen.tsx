@@ -13,7 +13,7 @@ import { VITAL_NAMES } from '@/rules/health/units';
 import { settleView } from '@/rules/health/view';
 import { currentMedicines } from '@/rules/medicines/overview';
 import { countOf, joinDetails } from '@/rules/words';
-import { useCalendarDay } from '@/stores/clock';
+import { useCalendarDay, useToday } from '@/stores/clock';
 import { useAllRecords } from '@/stores/records';
 import { showVitals, useChosenVitals } from '@/stores/viewState/health';
 import { describeLatest } from './describeTrend';
@@ -32,7 +32,7 @@ export function HealthScreen({ navigation }: RouteProps<'Health'>): ReactNode {
   const today = useCalendarDay();
   const chosen = useChosenVitals();
   const view = useMemo(() => settleView(records, chosen, today), [records, chosen, today]);
-  const medicineCount = currentMedicines(records, today).length;
+  const medicineCount = currentMedicines(records, useToday()).length;
   const [shown, setShown] = useState<'vitals' | 'labs' | 'medicines'>(
     medicineCount > 0 && records.vitals.size === 0 ? 'medicines' : 'vitals',
   );

@@ -64,7 +64,7 @@ function HealthMenuRow(): ReactNode {
   const navigation = useNavigation();
   const records = useAllRecords();
   const today = useCalendarDay();
-  const medicines = currentMedicines(records, today).length;
+  const medicines = currentMedicines(records, useToday()).length;
   return (
     <MenuRow
       icon={HeartPulse}

@@ -62,11 +62,12 @@ export function doseDateOf(medicine: Medicine, now: Moment): Day {
 
 export type MedicineStatus = 'scheduled' | 'asNeeded' | 'stopped';
 
-/** A course that has finished counts as stopped. */
+/** A course that has finished counts as stopped. `today` is the user's day. */
 export function medicineStatus(records: Records, medicine: Medicine, today: Day): MedicineStatus {
   if (!medicine.active) return 'stopped';
   if (medicine.asNeeded) return 'asNeeded';
-  const [next] = nextOpenSlots(records, medicine, atClock(today, START_OF_DAY), 1);
+  const dayStart = atClock(today, records.settings.dayEndsAt ?? START_OF_DAY);
+  const [next] = nextOpenSlots(records, medicine, dayStart, 1);
   return next ? 'scheduled' : 'stopped';
 }
 

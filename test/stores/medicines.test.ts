@@ -187,6 +187,13 @@ describe('a missed dose', () => {
     },
   );
 
+  test('at the end of a night is the last that keeps its course current', async () => {
+    await begin({ times: ['03:00', '21:00'], recurrence: repeating('daily', { count: 2 }) });
+    await changeSettings({ dayEndsAt: '04:00' });
+    expect(medicineStatus(currentRecords(), medicine(), '2027-01-08')).toBe('scheduled');
+    expect(medicineStatus(currentRecords(), medicine(), '2027-01-09')).toBe('stopped');
+  });
+
   test('that was filled in stays on Today when its quantity is corrected', async () => {
     const phone = await begin(once);
     await phone.advanceTo('2027-01-09T09:00');

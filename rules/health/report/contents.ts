@@ -18,6 +18,7 @@ import {
   type LocalTime,
   START_OF_DAY,
 } from '@/rules/time/localTime';
+import { userDayOf } from '@/rules/time/moment';
 
 /** About ten pages of tables. */
 const MOST_ROWS_BY_DEFAULT = 400;
@@ -82,7 +83,8 @@ function resultsUpTo({ labSummaries }: Records, period: Period): DatedResult[][]
 export function entriesIn(records: Records, period: Period, now: LocalTime): Entries {
   const readings = (type: VitalType): Vital[] => readingsBetween(records.vitals, type, period);
   const due = remindersDueIn(records, period, now);
-  const { scheduled, asNeeded, stopped } = medicinesByStatus(records, dayOf(now));
+  const today = userDayOf(now, { dayEnd: records.settings.dayEndsAt ?? START_OF_DAY });
+  const { scheduled, asNeeded, stopped } = medicinesByStatus(records, today);
   const wasInUse = (medicine: Medicine): boolean =>
     due.includes(medicine) ||
     marksSince(records.occurrenceMarks, medicine.id, period.from, period.to).length > 0;

@@ -78,7 +78,7 @@ export function* writeReport(
     ),
   );
 
-  const current = currentMedicines(records, now.calendarDay)
+  const current = currentMedicines(records, now.today)
     .filter((medicine) => entries.medicines.includes(medicine))
     .map((medicine) => ({ medicine, histories: ofEach[entries.medicines.indexOf(medicine)]! }));
   const medicines = medicinesOverview(records, current, conventions, now.calendarDay);
