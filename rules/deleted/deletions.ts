@@ -8,7 +8,7 @@ import { changedFields, type RowChange, rowChanges } from '@/rules/records/undo'
 import { logClock, trustedNow } from '@/rules/time/clockLog';
 import { compareText, daysBetween } from '@/rules/time/days';
 import { dayOfTimestamp, type Moment, momentAt, timestampOf } from '@/rules/time/moment';
-import { deletedImportsIn } from './imported';
+import { deletedImportsIn, joinedHabitsIn } from './imported';
 import type { Deletion } from './schema';
 
 export const DAYS_KEPT = 30;
@@ -46,7 +46,9 @@ export function keepDeleted(
   const taken = takenBetween(before, after);
   if (taken.changes.length === 0) return after;
   const deletedAt = timestampOf(trustedNow(before.device.clock, now));
-  const imported = deletedImportsIn(taken.changes.filter(({ name }) => name === record.collection));
+  const imported = deletedImportsIn(
+    taken.changes.filter(({ name }) => name === record.collection),
+  ).concat(joinedHabitsIn(taken.changes));
   // Among the changes, so that putting the record back takes them away again.
   for (const became of imported)
     taken.changes.push({ name: 'deletedImports', key: became.id, became });

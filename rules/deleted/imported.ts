@@ -14,3 +14,9 @@ export function deletedImportsIn(changes: Deletion['changes']): DeletedImport[] 
     return was.imported || isImportedId(importId) ? { id: key, importId } : [];
   });
 }
+
+/** A habit made here goes with the days that files gave it, so their habits stay out too. */
+export function joinedHabitsIn(changes: Deletion['changes']): DeletedImport[] {
+  const ids = changes.flatMap(({ was }) => (was?.importedAs ? String(was.importedAs) : []));
+  return [...new Set(ids)].map((id) => ({ id, importId: id }));
+}

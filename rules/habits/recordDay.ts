@@ -18,7 +18,7 @@ const UNMARKED = { done: false, skipped: false, slipped: false };
 /** Without the fields that say nothing, or undefined when none says anything. */
 export function tidyCheck({ habitId, date, done, ...rest }: HabitCheck): HabitCheck | undefined {
   const said = Object.entries(rest).filter(([, value]) => value);
-  const saysAny = done || said.some(([field]) => field !== 'imported');
+  const saysAny = done || said.some(([field]) => field !== 'imported' && field !== 'importedAs');
   return saysAny ? { habitId, date, done, ...Object.fromEntries(said) } : undefined;
 }
 

@@ -98,6 +98,8 @@ export const habitCheckSchema = v.object({
   note: v.optional(dayNoteField),
   /** It came from a file. Other rows show that by their id. */
   imported: v.optional(v.boolean()),
+  /** It joined a habit made here, which the file knows by this id whatever it is renamed to. */
+  importedAs: v.optional(idField),
 });
 
 export type Goal = v.InferOutput<typeof goalSchema>;

@@ -8,6 +8,8 @@ export interface Recognised<Thing> {
   thing: Thing;
   id: string;
   known: boolean;
+  /** How many identical ones the file has before it. */
+  earlier: number;
 }
 
 export function comparable(text: string): string {
@@ -53,7 +55,7 @@ export function* recognise<Thing, Row extends { id: string }>(
     const { key, inFile, ids: here } = twins;
     if (here.length > 0 && here.length < inFile) twins.ids = idsOfTwins(key, inFile, here);
     const id = twins.ids[earlier] ?? importedId(key, earlier);
-    recognised.push({ thing, id, known: ids.has(id) });
+    recognised.push({ thing, id, known: ids.has(id), earlier });
   });
   yield* within(0.7, 1, naming);
   return recognised;

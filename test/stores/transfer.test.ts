@@ -97,6 +97,28 @@ test('of a habit made here, only an unticked day that came from a file stays out
   expect(currentRecords().habitChecks.all()).toMatchObject([{ date: '2027-01-05' }]);
 });
 
+test('a habit made here stays the one of a file when it is renamed or deleted', async () => {
+  const phone = await launchPhone();
+  const own = aHabit({ name: 'Run' });
+  const save = (habit) =>
+    commit((records) => ({ ...records, habits: records.habits.put([habit]) }));
+  await save(own);
+  await confirm(await pick(phone, loop('2027-01-04,2')));
+  await save({ ...own, name: 'Jog' });
+  const newer = loop('2027-01-04,2\n2027-01-05,2');
+  const { rows } = await confirm(await pick(phone, newer));
+  expect(rows).toMatchObject({
+    habits: [],
+    habitChecks: [{ habitId: own.id, date: '2027-01-05' }],
+  });
+
+  await deleteHabit(own.id);
+  await expectLeftOut(phone, newer);
+  await confirm(await includeDeleted(await pick(phone, newer)));
+  expect(currentRecords().habitChecks.size).toBe(2);
+  expect(currentRecords().deletedImports.size).toBe(0);
+});
+
 test('the one coffee of a later file is the one that is left of two', async () => {
   const phone = await launchPhone();
   const { rows } = await confirm(await pick(phone, `${COFFEES}\n2027-01-04,3,Coffee,Food`));

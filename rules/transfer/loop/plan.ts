@@ -10,6 +10,7 @@ import {
   MAX_HABIT_NAME_LENGTH,
 } from '@/rules/habits/schema';
 import { memoizeForGood } from '@/rules/memoize';
+import { importedId } from '@/rules/records/importedIds';
 import type { Records } from '@/rules/records/records';
 import { eachInSteps, mapInSteps, type Steps, within } from '@/rules/steps';
 import { addDays, type Day, earlier, later } from '@/rules/time/days';
@@ -19,7 +20,7 @@ import { dayFrom, splitDate } from '@/rules/transfer/csv/dates';
 import { DELETED_HERE, DeletedImports } from '@/rules/transfer/deletedImports';
 import type { ImportPlan } from '@/rules/transfer/importPlan';
 import type { Interview } from '@/rules/transfer/questions';
-import { recognise, type Recognised } from '@/rules/transfer/recognise';
+import { comparable, recognise, type Recognised } from '@/rules/transfer/recognise';
 import { quote, shorten } from '@/rules/transfer/wording';
 import { countCharacters, joinDetails } from '@/rules/words';
 import { convertHabit, nearestSwatch } from './convert';
@@ -77,8 +78,18 @@ export function* planLoopImport(
     return { values, notes };
   }
 
-  function* add({ id, known, thing: loop }: Recognised<LoopHabit>): Steps<void> {
+  const joined = new Map<string, string>();
+  const joining = eachInSteps(
+    records.habitChecks.all(),
+    ({ importedAs, habitId }) => importedAs && joined.set(importedAs, habitId),
+  );
+  yield* within(0.1, 0.1, joining);
+
+  function* add({ thing: loop, ...byName }: Recognised<LoopHabit>): Steps<void> {
     const name = nameOf(loop);
+    const idInFile = importedId(comparable(name), byName.earlier);
+    const id = (!byName.known && joined.get(idInFile)) || byName.id;
+    const known = !!records.habits.get(id);
     const { values, notes } = yield* within(0, 0.5, readValues(loop, name));
     const { timing, marks, amounts, difference } = convertHabit(
       loop,
@@ -119,6 +130,7 @@ export function* planLoopImport(
         amount: amounts?.get(date),
         note: note && shorten(note, MAX_DAY_NOTE_LENGTH),
         imported: true,
+        importedAs: id === idInFile ? undefined : idInFile,
       });
       if (!check) return;
       if (hasHappened(check) && date > today) leaveOut(name, date, 'This day is still to come.');
