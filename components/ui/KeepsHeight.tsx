@@ -16,14 +16,19 @@ export class KeepsHeight extends Component<KeepsHeightProps> {
   override state: { minHeight?: number } = {};
   private readonly view = createRef<View>();
 
-  override getSnapshotBeforeUpdate({ subject, through }: KeepsHeightProps): typeof this.state {
-    if (subject !== this.props.subject) return {};
-    if (through === this.props.through) return this.state;
-    return { minHeight: this.view.current?.offsetHeight };
+  override getSnapshotBeforeUpdate({ subject, through }: KeepsHeightProps): number {
+    const isTicked = subject === this.props.subject && through !== this.props.through;
+    return isTicked ? this.height() : 0;
   }
 
-  override componentDidUpdate(_: unknown, __: unknown, { minHeight }: typeof this.state): void {
-    if (minHeight !== this.state.minHeight) this.setState({ minHeight });
+  override componentDidUpdate({ subject }: KeepsHeightProps, _: unknown, before: number): void {
+    if (before > 0 && before > this.height()) this.setState({ minHeight: before });
+    else if (subject !== this.props.subject && this.state.minHeight)
+      this.setState({ minHeight: undefined });
+  }
+
+  private height(): number {
+    return this.view.current?.offsetHeight ?? 0;
   }
 
   override render(): ReactNode {
