@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactNode, useEffect } from 'react';
+import { type ReactNode, useDeferredValue, useEffect } from 'react';
 import { AppState } from 'react-native';
 import { useStore } from 'zustand';
 import { Button } from '@/components/common/Button';
@@ -66,7 +66,8 @@ function useProgress(draft: NoteDraft): Progress {
 }
 
 function Status({ draft }: { draft: NoteDraft }): ReactNode {
-  const progress = useProgress(draft);
+  // The typed letter is drawn first, and "Saving…" after it.
+  const progress = useDeferredValue(useProgress(draft));
   const stored = useRecords((records) => records.notes.get(draft.note.id) !== undefined);
   if (progress !== 'Not saved') return stored ? progress : 'New';
   return (

@@ -74,7 +74,7 @@ function answerOf({ slot, mark }: HistoryRow, clock24: boolean): string {
   if (mark.state === 'skipped') return 'skipped';
   const [ticked, due] = [dayOf(mark.at), dayOf(slot)];
   const day = ticked === due ? '' : `${formatDay(ticked, 'short', due)} `;
-  return `done, ticked ${day}${formatClock(clockOf(mark.at), clock24)}`;
+  return `done, ${mark.filledIn ? 'ticked' : 'recorded as'} ${day}${formatClock(clockOf(mark.at), clock24)}`;
 }
 
 function tally(history: HistoryRow[]): [done: number, skipped: number, unrecorded: number] {

@@ -64,7 +64,7 @@ test('an unanswered time reads "not recorded", and one still to come is left out
   });
   expect(text).toContain('due 3 times: 1 done, 1 skipped, 1 not recorded');
   expect(text).toMatch(
-    /5 Jan 2027 20:00 done, ticked 6 Jan 00:06 .* 20:00 skipped Thu 7 Jan 2027 20:00 not recorded $/,
+    /5 Jan 2027 20:00 done, recorded as 6 Jan 00:06 .* 20:00 skipped Thu 7 Jan 2027 20:00 not recorded $/,
   );
 });
 
