@@ -7,6 +7,7 @@ import { flatMapReading } from '@/rules/records/unread';
 import { schedulePeriods } from '@/rules/recurrence/pastSchedules';
 import { addDays, type Day, isMonth, LAST_DAY, monthOf } from '@/rules/time/days';
 import {
+  addMinutes,
   atClock,
   clockOf,
   dayOf,
@@ -57,11 +58,13 @@ function dueAgainAt(
 ): LocalTime | undefined {
   const then = timetablesOf(records, reminder).find(({ last }) => last >= missed);
   const usual = then?.overrides.find(({ at }) => at === missed)?.slot ?? missed;
-  const rows = reminderHistory(records, reminder, today, atClock(today, END_OF_DAY));
-  const time = pairTimes(then?.times ?? [], rows.map(({ slot }) => clockOf(slot)).reverse()).get(
-    clockOf(usual),
-  );
-  return time && atClock(today, time);
+  // A day that ends late also has a time that was moved past midnight.
+  const dayEnd = atClock(addDays(today, 1), records.settings.dayEndsAt ?? START_OF_DAY);
+  const slots = reminderHistory(records, reminder, today, addMinutes(dayEnd, -1))
+    .flatMap(({ slot }) => (slot < dayEnd ? slot : []))
+    .reverse();
+  const time = pairTimes(then?.times ?? [], [...new Set(slots.map(clockOf))]).get(clockOf(usual));
+  return slots.find((slot) => clockOf(slot) === time);
 }
 
 /** Whether it is an open dose of a medicine that is now only to be recorded. */

@@ -7,7 +7,7 @@ import { setOccurrenceState } from '@/stores/agenda';
 import { payBill, saveBill, setBillActive, unpayBill } from '@/stores/bills';
 import { currentMoment } from '@/stores/clock';
 import { saveHabit } from '@/stores/habits';
-import { currentRecords } from '@/stores/records';
+import { changeSettings, currentRecords } from '@/stores/records';
 import { saveReminder, setReminderActive } from '@/stores/reminders';
 import { catchUp } from '@/stores/session';
 import { confirmDate } from '@/stores/wrongClock';
@@ -123,6 +123,15 @@ test('a dose that stayed at its old time leaves Today', async () => {
       ({ start }) => start,
     ),
   ).toEqual([]);
+});
+test('a missed dose stays overtaken when tonight’s is moved past midnight', async () => {
+  await add({ times: ['21:00'] });
+  await changeSettings({ dayEndsAt: '03:00' });
+  await openAt('2027-03-24T08:50');
+  await mark('2027-03-24T21:00');
+  await edit({ times: ['00:00'] });
+  const now = currentMoment();
+  expect(withoutOvertaken(todayAgenda(currentRecords(), now), now.local).overdue).toEqual([]);
 });
 test('a habit rescheduled with the clock ahead counts from today', async () => {
   await saveHabit({ ...blankHabitDraft('#4A2FE0'), name: 'Stretch' });
