@@ -105,3 +105,15 @@ export function attachToReturned(before: Records, after: Records): Records {
     after,
   );
 }
+
+/** Gives a document or a note that returns to the rows that its series have gained meanwhile. */
+export function attachToWholeSeries(before: Records, after: Records): Records {
+  return after.attachments.rowsNotIn(before.attachments).reduce((next, link) => {
+    const item = link.ownerKind === 'plannerItems' && next.plannerItems.get(link.ownerId);
+    if (!item) return next;
+    const lacking = rowsOf(next, item)
+      .map(({ id }) => ({ ...link, ownerId: id }))
+      .filter((each) => !next.attachments.get(next.attachments.keyOf(each)));
+    return { ...next, attachments: next.attachments.put(lacking) };
+  }, after);
+}

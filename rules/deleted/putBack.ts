@@ -1,4 +1,4 @@
-import { attachToReturned } from '@/rules/attachments/changes';
+import { attachToReturned, attachToWholeSeries } from '@/rules/attachments/changes';
 import { payAutomaticBills } from '@/rules/bills/payments';
 import { groupBy } from '@/rules/groupBy';
 import { archiveHabit, unarchiveHabit } from '@/rules/habits/changes';
@@ -124,7 +124,10 @@ export function putBack(records: Records, id: string, context: ChangeContext): R
   const distinct = new Map(references.map((each) => [`${each.to}|${each.id}`, each]));
   const gone = [...distinct.values()].filter((each) => !returned[each.to].get(each.id));
   const linked = gone.reduce(withoutLinksTo, returned);
-  const next = collection === 'plannerItems' ? attachToReturned(records, linked) : linked;
+  const next =
+    collection === 'plannerItems'
+      ? attachToReturned(records, linked)
+      : attachToWholeSeries(records, linked);
   if (!wentWhole) return next;
 
   if (!next[collection].get(key)) {

@@ -11,7 +11,7 @@ import { saveLabSummary } from '@/stores/health';
 import { deleteExpense, saveExpense, saveIncome, saveRefund } from '@/stores/money';
 import { NoteDraft } from '@/stores/notes/noteDraft';
 import { deleteItem } from '@/stores/planner';
-import { currentRecords } from '@/stores/records';
+import { commit, currentRecords } from '@/stores/records';
 import { attachedNames, withPhotos } from '../support/attachments';
 import { anItem, recordsWith } from '../support/builders';
 import { aLabSummary } from '../support/healthBuilders';
@@ -174,6 +174,16 @@ describe('a repeating item', () => {
     const { id } = split.plannerItems.all().find(({ title }) => title === 'Swim');
     await deleteItem({ id, slot: '2027-01-20', scope: 'following' });
     await link('plannerItems', 'gym', LEASE);
+    await putBack(only('deletions'));
+    expect(currentRecords().plannerItems.size).toBe(2);
+    expectOnEveryRow(currentRecords());
+  });
+
+  test('gives a document that is put back to the parts made meanwhile', async () => {
+    await launchWith({ plannerItems: [anItem({ id: 'gym', recurrence: repeating('daily') })] });
+    await link('plannerItems', 'gym', LEASE);
+    await deleteDocument('lease');
+    await commit((records) => edit(records, 'gym', '2027-01-20', 'following', { title: 'Swim' }));
     await putBack(only('deletions'));
     expect(currentRecords().plannerItems.size).toBe(2);
     expectOnEveryRow(currentRecords());
