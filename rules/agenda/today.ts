@@ -6,11 +6,10 @@ import { lastDayOf } from '@/rules/planner/occurrences';
 import type { PlannerItem } from '@/rules/planner/schema';
 import type { Records } from '@/rules/records/records';
 import { isRoutineRule } from '@/rules/recurrence/compare';
-import { missedReminders } from '@/rules/reminders/missed';
+import { dueAgainAt, missedReminders } from '@/rules/reminders/missed';
 import { addDays, compareText, type Day } from '@/rules/time/days';
 import {
   atClock,
-  clockOf,
   FIRST_TIME,
   LAST_TIME,
   type LocalTime,
@@ -72,10 +71,12 @@ function missedEntries(records: Records, onDate: AgendaEntry[], now: Moment): Ag
   const dayStart = atClock(now.today, now.dayEnd);
   const lastNight = onDate
     .filter((entry) => ['task', 'reminder'].includes(entry.kind) && isFromEarlier(entry, now))
-    .map((entry) => ({
-      ...entry,
-      dueAgainAt: atClock(addDays(now.today, 1), clockOf(entry.start)),
-    }));
+    .map((entry) => {
+      const reminder = entry.kind === 'reminder' && records.reminders.get(entry.occurrence.id);
+      return reminder
+        ? { ...entry, dueAgainAt: dueAgainAt(records, reminder, entry.start, now.today) }
+        : entry;
+    });
   const isReplaced = ({ occurrence, kind, start, dueAgainAt }: AgendaEntry): boolean =>
     lastNight.some(
       (next) =>

@@ -28,7 +28,9 @@ function addNext(
 }
 
 /** A next task that has been worked on stays, and ticking this one again adds no second. */
-function takeBackNext(records: Records, task: PlannerItem, nextId: string): Records {
+export function takeBackNext(records: Records, task: PlannerItem): Records {
+  const { nextId } = task;
+  if (!nextId) return records;
   const next = records.plannerItems.get(nextId);
   if (next && (next.done || next.skipped || next.updatedAt !== next.createdAt)) return records;
   const plannerItems = records.plannerItems.put([{ ...task, nextId: undefined }]);
@@ -42,5 +44,5 @@ export function settleNextTask(records: Records, id: string, context: ChangeCont
   const { done, skipped, repeatAfter, nextId } = task;
   if (done || skipped)
     return repeatAfter && !nextId ? addNext(records, task, repeatAfter, context) : records;
-  return nextId ? takeBackNext(records, task, nextId) : records;
+  return takeBackNext(records, task);
 }

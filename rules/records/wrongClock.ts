@@ -4,6 +4,7 @@ import { rewindHabits } from '@/rules/habits/changes';
 import { withoutFutureChecks } from '@/rules/habits/recordDay';
 import { rewindIncome } from '@/rules/money/income';
 import { rewindLimits } from '@/rules/money/limits';
+import { takeBackNext } from '@/rules/planner/nextTask';
 import { markFields } from '@/rules/planner/occurrences';
 import { rewindReminders } from '@/rules/reminders/rewind';
 import { hasGoneBack, latestByTravel, logClock, wasAhead } from '@/rules/time/clockLog';
@@ -38,18 +39,17 @@ function withoutFutureTicks(records: Records, now: Moment): Records {
     table.batchesBetween(now.calendarDay, LAST_DAY).flat();
   const latest = latestByTravel(now);
   const isWrong = (day: Day, at: LocalTime): boolean => day > now.calendarDay && at > latest;
-  return {
+  const unticked = ahead(plannerItems)
+    .filter(({ start, doneAt }) => start && doneAt && isWrong(dayOf(start), doneAt))
+    .map((item) => ({ ...item, ...markFields() }));
+  return unticked.reduce(takeBackNext, {
     ...records,
     occurrenceMarks: occurrenceMarks.removeRows(
       ahead(occurrenceMarks).filter(({ slot, at }) => isWrong(dayOf(slot), at)),
     ),
     habitChecks: withoutFutureChecks(records, dayOf(latest)),
-    plannerItems: plannerItems.put(
-      ahead(plannerItems)
-        .filter(({ start, doneAt }) => start && doneAt && isWrong(dayOf(start), doneAt))
-        .map((item) => ({ ...item, ...markFields() })),
-    ),
-  };
+    plannerItems: plannerItems.put(unticked),
+  });
 }
 
 function believe(records: Records, now: Moment): Records {

@@ -50,7 +50,7 @@ function wasPausedOvernight({ pastSchedules }: Reminder, since: LocalTime): bool
 }
 
 /** Today's time for the dose that was due at `missed`, even if the times have been changed since. */
-function dueAgainAt(
+export function dueAgainAt(
   records: Records,
   reminder: Reminder,
   missed: LocalTime,
@@ -61,7 +61,7 @@ function dueAgainAt(
   // A day that ends late also has a time that was moved past midnight.
   const dayEnd = atClock(addDays(today, 1), records.settings.dayEndsAt ?? START_OF_DAY);
   const slots = reminderHistory(records, reminder, today, addMinutes(dayEnd, -1))
-    .flatMap(({ slot }) => (slot < dayEnd ? slot : []))
+    .flatMap(({ slot }) => (slot > missed && slot < dayEnd ? slot : []))
     .reverse();
   const time = pairTimes(then?.times ?? [], [...new Set(slots.map(clockOf))]).get(clockOf(usual));
   return slots.find((slot) => clockOf(slot) === time);

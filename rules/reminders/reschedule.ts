@@ -24,7 +24,13 @@ export function nextMinute({ pastSchedules }: Reminder, now: Moment): LocalTime 
   return later(addMinutes(now.local, 1), presentSince(pastSchedules));
 }
 
-function ownSchedule({ at, recurrence, times, overrides, lastSlot }: Reminder): ReminderSchedule {
+export function ownSchedule({
+  at,
+  recurrence,
+  times,
+  overrides,
+  lastSlot,
+}: Reminder): ReminderSchedule {
   return { at, recurrence, times, overrides, lastSlot };
 }
 

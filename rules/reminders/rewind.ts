@@ -6,7 +6,7 @@ import { latestByTravel } from '@/rules/time/clockLog';
 import { addDays, earlier, LAST_DAY } from '@/rules/time/days';
 import { dayOf, type LocalTime } from '@/rules/time/localTime';
 import { type Moment } from '@/rules/time/moment';
-import { nextMinute, rescheduleRepeat, takeOver } from './reschedule';
+import { nextMinute, ownSchedule, rescheduleRepeat, takeOver } from './reschedule';
 import type { Reminder, ReminderSchedule } from './schema';
 import { isScheduled } from './slots';
 
@@ -30,7 +30,7 @@ function wasEditedAfterResuming(reminder: Reminder, at: LocalTime): boolean {
 function rewindReminder(records: Records, reminder: Reminder, now: Moment): Records {
   const then = standingAt(reminder, latestByTravel(now));
   if (!then) return records;
-  const { isPaused, schedule = reminder, ...history } = then;
+  const { isPaused, schedule = ownSchedule(reminder), ...history } = then;
   const { lastSlot, overrides, ...rest } = { lastSlot: undefined, times: undefined, ...schedule };
   const edited = {
     ...reminder,

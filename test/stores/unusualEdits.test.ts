@@ -11,6 +11,8 @@ import { changeSettings, currentRecords } from '@/stores/records';
 import { saveReminder, setReminderActive } from '@/stores/reminders';
 import { catchUp } from '@/stores/session';
 import { confirmDate } from '@/stores/wrongClock';
+import { anItem, recordsWith } from '../support/builders';
+import { aMedicineDraft } from '../support/medicines';
 import { launchPhone } from '../support/phone';
 
 let phone;
@@ -132,6 +134,33 @@ test('a missed dose stays overtaken when tonight’s is moved past midnight', as
   await edit({ times: ['00:00'] });
   const now = currentMoment();
   expect(withoutOvertaken(todayAgenda(currentRecords(), now), now.local).overdue).toEqual([]);
+});
+test('last night’s missed dose stays overtaken when tonight’s is moved before midnight', async () => {
+  await add({ times: ['02:30'] });
+  await changeSettings({ dayEndsAt: '03:00' });
+  await openAt('2027-03-24T20:00');
+  await mark('2027-03-25T02:30', 'skipped');
+  await edit({ times: ['23:30'] });
+  const now = currentMoment();
+  expect(withoutOvertaken(todayAgenda(currentRecords(), now), now.local).overdue).toEqual([]);
+});
+test('an as-needed medicine that is given times with the clock ahead is due from now', async () => {
+  await saveReminder(aMedicineDraft({ day: '2027-03-22', times: ['08:00'], asNeeded: true }));
+  await ahead(() => edit({ asNeeded: undefined }));
+  expect(rows('2027-03-23')).toEqual(['03-22T08:00 open', '03-23T08:00 open']);
+});
+test('confirming the date takes back the next task of a tick from the wrong day', async () => {
+  const chore = anItem({ start: '2027-03-25T19:00', repeatAfter: { interval: 5, unit: 'day' } });
+  phone = await launchPhone({
+    now: '2027-03-22T07:50',
+    records: recordsWith({ plannerItems: [chore] }),
+  });
+  await ahead(() =>
+    setOccurrenceState({ source: 'item', id: chore.id, slot: '2027-03-25' }, 'done'),
+  );
+  expect(currentRecords().plannerItems.size).toBe(2);
+  await confirmDate();
+  expect(currentRecords().plannerItems.all()).toMatchObject([{ id: chore.id, done: false }]);
 });
 test('a habit rescheduled with the clock ahead counts from today', async () => {
   await saveHabit({ ...blankHabitDraft('#4A2FE0'), name: 'Stretch' });

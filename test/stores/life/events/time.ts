@@ -44,7 +44,8 @@ export const actions = {
         const row = thing.rows.find(
           ({ occurrence }) => occurrenceKey(occurrence) === occurrenceKey(alert.payload.occurrence),
         );
-        if (!isOpen(row)) return undefined;
+        // Where Done has to ask for an amount, it only opens the app.
+        if (!isOpen(row) || (button === 'done' && alert.payload.occurrence.asks)) return undefined;
         return {
           ...(button === 'done'
             ? markStep(thing, row, 'done')
