@@ -74,7 +74,7 @@ function missedEntries(records: Records, onDate: AgendaEntry[], now: Moment): Ag
     .map((entry) => {
       const reminder = entry.kind === 'reminder' && records.reminders.get(entry.occurrence.id);
       return reminder
-        ? { ...entry, dueAgainAt: dueAgainAt(records, reminder, entry.start, now.today) }
+        ? { ...entry, dueAgainAt: dueAgainAt(records, reminder, entry.start, now) }
         : entry;
     });
   const isReplaced = ({ occurrence, kind, start, dueAgainAt }: AgendaEntry): boolean =>

@@ -5,7 +5,7 @@ import type { Records } from '@/rules/records/records';
 import { latestDay, reaches, Summary } from '@/rules/records/summary';
 import { flatMapReading } from '@/rules/records/unread';
 import { schedulePeriods } from '@/rules/recurrence/pastSchedules';
-import { addDays, type Day, isMonth, LAST_DAY, monthOf } from '@/rules/time/days';
+import { addDays, isMonth, LAST_DAY, monthOf } from '@/rules/time/days';
 import {
   addMinutes,
   atClock,
@@ -54,14 +54,14 @@ export function dueAgainAt(
   records: Records,
   reminder: Reminder,
   missed: LocalTime,
-  today: Day,
+  { today, dayEnd }: Moment,
 ): LocalTime | undefined {
   const then = timetablesOf(records, reminder).find(({ last }) => last >= missed);
   const usual = then?.overrides.find(({ at }) => at === missed)?.slot ?? missed;
   // A day that ends late also has a time that was moved past midnight.
-  const dayEnd = atClock(addDays(today, 1), records.settings.dayEndsAt ?? START_OF_DAY);
-  const slots = reminderHistory(records, reminder, today, addMinutes(dayEnd, -1))
-    .flatMap(({ slot }) => (slot > missed && slot < dayEnd ? slot : []))
+  const end = atClock(addDays(today, 1), dayEnd);
+  const slots = reminderHistory(records, reminder, today, addMinutes(end, -1))
+    .flatMap(({ slot }) => (slot > missed && slot < end ? slot : []))
     .reverse();
   const time = pairTimes(then?.times ?? [], [...new Set(slots.map(clockOf))]).get(clockOf(usual));
   return slots.find((slot) => clockOf(slot) === time);
@@ -79,7 +79,8 @@ export function hasLapsed(
 }
 
 /** Of the last day before today that it rang: the latest open time, and those settled today. */
-function missedEntries(records: Records, reminder: Reminder, today: Day): AgendaEntry[] {
+function missedEntries(records: Records, reminder: Reminder, now: Moment): AgendaEntry[] {
+  const { today } = now;
   const yesterday = addDays(today, -1);
   const [last] = slotsUpTo(records, reminder, atClock(yesterday, END_OF_DAY), 1);
   // A time from before a pause is worth catching up on only if it was yesterday's.
@@ -90,12 +91,13 @@ function missedEntries(records: Records, reminder: Reminder, today: Day): Agenda
   const open = entries.findLast(({ state }) => state === 'open');
   const settled = entries.filter(({ recordedAt = FIRST_TIME }) => dayOf(recordedAt) >= today);
   return open
-    ? [...settled, { ...open, dueAgainAt: dueAgainAt(records, reminder, open.start, today) }]
+    ? [...settled, { ...open, dueAgainAt: dueAgainAt(records, reminder, open.start, now) }]
     : settled;
 }
 
 /** One open row for a reminder at most, however long it was ignored. */
-export function missedReminders(records: Records, { today }: Moment): AgendaEntry[] {
+export function missedReminders(records: Records, now: Moment): AgendaEntry[] {
+  const { today } = now;
   const unsettled = remindersSettledOn
     .batchesWhere(
       records,
@@ -104,5 +106,5 @@ export function missedReminders(records: Records, { today }: Moment): AgendaEntr
     .flat()
     .filter(({ active }) => active);
   // A repeat that has ended needs the marks of its last day.
-  return flatMapReading(unsettled, (reminder) => missedEntries(records, reminder, today));
+  return flatMapReading(unsettled, (reminder) => missedEntries(records, reminder, now));
 }
