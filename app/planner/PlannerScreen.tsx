@@ -5,12 +5,13 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '@/components/common/Button';
 import { useFormat } from '@/components/common/format';
 import { useTheme } from '@/components/common/theme';
+import { usePageWidth } from '@/components/common/useSize';
 import { AddButton } from '@/components/ui/Dock';
 import { Screen, type ScreenProps } from '@/components/ui/Screen';
 import { Segmented } from '@/components/ui/Segmented';
 import { usePickDate } from '@/components/ui/sheets/usePickDate';
 import { NextButton, PreviousButton } from '@/components/ui/StepButtons';
-import { PAGE_MAX_WIDTH, SPACE, TOUCH_TARGET } from '@/constants/sizes';
+import { SPACE, TOUCH_TARGET } from '@/constants/sizes';
 import { type CalendarView, headingOf, PLANNER_VIEWS } from '@/rules/planner/periods';
 import { capitalize } from '@/rules/words';
 import { useCalendarDay } from '@/stores/clock';
@@ -37,11 +38,12 @@ const FRAME_HEIGHT = 220;
 /** The room for a view, reckoned from the window so that it is drawn once. Layout only corrects it. */
 function useRoom(): [Room, (event: LayoutChangeEvent) => void] {
   const window = useWindowDimensions();
+  const pageWidth = usePageWidth();
   const { textScale } = useTheme();
   const { top, bottom, left, right } = useSafeAreaInsets();
   const [corrected, correct] = useState<Room>();
   const room = corrected ?? {
-    width: Math.min(window.width, PAGE_MAX_WIDTH) - left - right - 2 * SPACE.page,
+    width: pageWidth - left - right,
     height: window.height - top - bottom - FRAME_HEIGHT,
   };
   // A toast or the keyboard takes some height for a moment, which must not rearrange the hours.

@@ -14,7 +14,7 @@ export function useSize(): [{ width: number; height: number }, (event: LayoutCha
   return [{ width, height }, onLayout];
 }
 
-/** About the width of a screen's content. For a drawing that stretches, it spares measuring and drawing twice. */
+/** The width of a screen's content, before any safe area. It spares measuring and drawing twice. */
 export function usePageWidth(): number {
   return Math.min(useWindowDimensions().width, PAGE_MAX_WIDTH) - 2 * SPACE.page;
 }

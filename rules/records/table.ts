@@ -15,7 +15,7 @@ const FEW_KEYS = 50;
 const NO_ROWS: readonly never[] = [];
 const keyIndexes = new WeakMap<object, Map<string, unknown>>();
 
-function rowsIfRead<Row>(part: Part<Row> = NO_ROWS): Batch<Row> | undefined {
+export function rowsIfRead<Row>(part: Part<Row> = NO_ROWS): Batch<Row> | undefined {
   return part instanceof StoredPart ? part.rows : part;
 }
 

@@ -4,6 +4,7 @@ import { outdatedSnapshots, type SnapshotLabel } from '@/rules/backup/retention'
 import { assemble, type StoredParts } from '@/rules/backup/storedParts';
 import { type AnyRow, COLLECTION_NAMES, type CollectionName } from '@/rules/records/collections';
 import { type Records, tableOf, withDevice } from '@/rules/records/records';
+import { rowsIfRead } from '@/rules/records/table';
 import { StoredPart, whenRead } from '@/rules/records/unread';
 import { Refusal } from '@/rules/refusal';
 import { type Moment, momentAt } from '@/rules/time/moment';
@@ -112,8 +113,7 @@ export async function takeSnapshot(
     const table = tableOf(records, name);
     for (const [part, held] of table.parts) {
       const known = (held instanceof StoredPart ? held.checksum : knownChecksum(held)) ?? '';
-      const rows = held instanceof StoredPart ? held.rows : held;
-      if (thorough || !written.has(known)) await pause(rows?.length ?? 0);
+      if (thorough || !written.has(known)) await pause(rowsIfRead(held)?.length ?? 0);
       const isKept =
         written.has(known) && (!thorough || (await isIntact(await readText(`${PARTS}/${known}`))));
       (manifest.parts[name] ??= {})[part] = isKept
